@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { emptyResponseSchema, type Endpoint } from '../api/endpoint.ts';
+import { phoneSchema } from '../phone/phone-number.ts';
+import { profileSchema } from '../profile/schemas.ts';
+import {
+  codeSentSchema,
+  emailSchema,
+  emailVerificationSchema,
+  tokenSchema,
+  verificationCodeSchema,
+} from './schemas.ts';
+
+/** CODE_LOCKED, CODE_RESEND_TOO_SOON and RATE_LIMITED carry `details.retryAfterSeconds`. */
+export const sendEmailCodeEndpoint = {
+  method: 'POST',
+  url: '/api/auth/email-code',
+  config: { access: 'public' },
+  schema: { body: z.object({ email: emailSchema }), response: { 200: codeSentSchema } },
+} as const satisfies Endpoint;
+
+/** CODE_INCORRECT carries `details.remainingAttemptCount`. */
+export const verifyEmailCodeEndpoint = {
+  method: 'POST',
+  url: '/api/auth/email-code/verify',
+  config: { access: 'public' },
+  schema: {
+    body: z.object({ email: emailSchema, code: verificationCodeSchema }),
+    response: { 200: emailVerificationSchema },
+  },
+} as const satisfies Endpoint;
+
+export const sendPhoneCodeEndpoint = {
+  method: 'POST',
+  url: '/api/auth/phone-code',
+  config: { access: 'public' },
+  schema: { body: z.object({ signInToken: tokenSchema, phone: phoneSchema }), response: { 200: codeSentSchema } },
+} as const satisfies Endpoint;
+
+export const verifyPhoneCodeEndpoint = {
+  method: 'POST',
+  url: '/api/auth/phone-code/verify',
+  config: { access: 'public' },
+  schema: {
+    body: z.object({ signInToken: tokenSchema, phone: phoneSchema, code: verificationCodeSchema }),
+    response: { 200: z.object({ sessionToken: z.string(), profile: profileSchema }) },
+  },
+} as const satisfies Endpoint;
+
+export const signOutEndpoint = {
+  method: 'DELETE',
+  url: '/api/auth/session',
+  schema: { response: { 200: emptyResponseSchema } },
+} as const satisfies Endpoint;

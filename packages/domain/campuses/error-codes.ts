@@ -1,0 +1,1 @@
+export const CAMPUS_ERROR_STATUSES = {} as const;

@@ -1,0 +1,1 @@
+export const DRIVER_ERROR_STATUSES = {} as const;

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { idSchema } from '../api/endpoint.ts';
+import { phoneSchema } from '../phone/phone-number.ts';
+import { nameSchema } from '../text/text-schema.ts';
+
+export const trustedContactSchema = z.object({ name: nameSchema, phone: phoneSchema });
+export type TrustedContact = z.infer<typeof trustedContactSchema>;
+
+/** `name` and `campusId` are null until the first run has asked for them. */
+export const profileSchema = z.object({
+  id: idSchema,
+  email: z.string(),
+  phone: z.string(),
+  name: z.string().nullable(),
+  campusId: idSchema.nullable(),
+  trustedContact: trustedContactSchema.nullable(),
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const profileUpdateSchema = z
+  .object({ name: nameSchema, campusId: idSchema, trustedContact: trustedContactSchema.nullable() })
+  .partial();
+export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
+
+export const accountDeletionRequestSchema = z.object({
+  /** The wallet balance that the user was shown. It becomes a refund due. */
+  expectedBalancePesewas: z.int32().nonnegative(),
+  /** Receives the refund. Defaults to the account's phone. */
+  payoutPhone: phoneSchema.optional(),
+});
+export type AccountDeletionRequest = z.infer<typeof accountDeletionRequestSchema>;

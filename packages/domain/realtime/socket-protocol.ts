@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { tokenSchema } from '../auth/schemas.ts';
+import { SECOND_MS } from '../time/durations.ts';
+
+export const HEARTBEAT_INTERVAL_MS = 10 * SECOND_MS;
+
+/** A client reconnects after any close code except `unauthenticated` and `notFound`. */
+export const SOCKET_CLOSE_CODES = {
+  internalError: 1011,
+  serviceRestart: 1012,
+  invalidMessage: 4400,
+  unauthenticated: 4401,
+  notFound: 4404,
+  authenticationTimeout: 4408,
+  limitExceeded: 4429,
+} as const;
+
+/** The first message on every socket. A token in the URL would reach proxy logs. */
+export const authenticateMessageSchema = z.object({ type: z.literal('authenticate'), token: tokenSchema });
+
+/** `version` is the stored version of the socket's snapshot, or null if it has none. A client that is behind refetches. */
+export const heartbeatMessageSchema = z.object({ type: z.literal('heartbeat'), version: z.int().nullable() });
+export type HeartbeatMessage = z.infer<typeof heartbeatMessageSchema>;

@@ -1,0 +1,1 @@
+export const SOS_ERROR_STATUSES = {} as const;

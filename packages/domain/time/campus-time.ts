@@ -1,0 +1,36 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import utc from 'dayjs/plugin/utc.js';
+
+dayjs.extend(utc);
+
+/** A Date, an ISO 8601 timestamp or milliseconds since the epoch. */
+export type Instant = Date | string | number;
+
+const RELATIVE_DAY_NAMES = new Map([
+  [-1, 'Yesterday'],
+  [0, 'Today'],
+  [1, 'Tomorrow'],
+]);
+
+/** Africa/Accra is UTC all year, so the device's time zone is never consulted. */
+export function toCampusTime(instant: Instant): Dayjs {
+  return dayjs.utc(instant);
+}
+
+/** For example `7:30 am`. */
+export function formatTime(instant: Instant): string {
+  return toCampusTime(instant).format('h:mm a');
+}
+
+/** For example `Today` or `Mon 4 Jan`. */
+export function formatDay(instant: Instant, now: Instant): string {
+  const day = toCampusTime(instant).startOf('day');
+  const today = toCampusTime(now).startOf('day');
+  const dateFormat = day.isSame(today, 'year') ? 'ddd D MMM' : 'D MMM YYYY';
+  return RELATIVE_DAY_NAMES.get(day.diff(today, 'day')) ?? day.format(dateFormat);
+}
+
+/** For example `Today, 7:30 am`. */
+export function formatDayAndTime(instant: Instant, now: Instant): string {
+  return `${formatDay(instant, now)}, ${formatTime(instant)}`;
+}

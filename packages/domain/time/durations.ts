@@ -1,0 +1,13 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export function addMilliseconds(date: Date, durationMs: number): Date {
+  return new Date(date.getTime() + durationMs);
+}
+
+/** Rounded up, and 0 once `deadline` has passed. */
+export function calculateSecondsUntil(deadline: Date, now: Date): number {
+  return Math.max(0, Math.ceil((deadline.getTime() - now.getTime()) / SECOND_MS));
+}
