@@ -1,0 +1,4 @@
+import type { SOS_ERROR_STATUSES } from '@campus-ride/domain/sos/error-codes';
+import type { ErrorMessages } from './error-messages';
+
+export const SOS_ERROR_MESSAGES: ErrorMessages<typeof SOS_ERROR_STATUSES> = {};
