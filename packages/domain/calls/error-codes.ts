@@ -1,1 +1,5 @@
-export const CALL_ERROR_STATUSES = {} as const;
+export const CALL_ERROR_STATUSES = {
+  CALL_NOT_ALLOWED: 409,
+  CALL_PEER_BUSY: 409,
+  CALL_NOT_RINGING: 409,
+} as const;

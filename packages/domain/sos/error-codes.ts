@@ -1,1 +1,3 @@
-export const SOS_ERROR_STATUSES = {} as const;
+export const SOS_ERROR_STATUSES = {
+  RIDE_NOT_SHAREABLE: 409,
+} as const;

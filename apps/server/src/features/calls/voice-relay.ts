@@ -1,0 +1,11 @@
+import type { IceConfiguration } from '@campus-ride/domain/calls/schemas';
+
+export interface RelayGrant {
+  /** The relay applies its allocation quota to this id. */
+  participantId: string;
+  expiresAt: Date;
+}
+
+export interface VoiceRelay {
+  createIceConfiguration(grant: RelayGrant): IceConfiguration;
+}

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { idSchema } from '../api/endpoint.ts';
+import { SECOND_MS } from '../time/durations.ts';
+
+export const RING_TIMEOUT_MS = 30 * SECOND_MS;
+export const CALL_KEEP_ALIVE_INTERVAL_MS = 10 * SECOND_MS;
+
+/** The subset of `RTCConfiguration` that the server decides. */
+export const iceConfigurationSchema = z.object({
+  iceServers: z.array(z.object({ urls: z.array(z.string()), username: z.string(), credential: z.string() })),
+  iceTransportPolicy: z.enum(['relay', 'all']),
+});
+export type IceConfiguration = z.infer<typeof iceConfigurationSchema>;
+
+/** One participant's view of a call. `peerName` is the other participant's first name. */
+export const callSchema = z.object({
+  id: idSchema,
+  peerName: z.string(),
+  peerRole: z.enum(['rider', 'driver']),
+});
+export type Call = z.infer<typeof callSchema>;
+
+export const callEndReasonSchema = z.enum(['hungUp', 'declined', 'noAnswer', 'dropped']);
+export type CallEndReason = z.infer<typeof callEndReasonSchema>;
