@@ -1,0 +1,69 @@
+import type { BandFares, Boundary, FareBand, MapRoad, StopCategory } from '@campus-ride/domain/campuses/schemas';
+import type { Generated, JSONColumnType } from 'kysely';
+import type { RoadNetwork } from '../../features/routing/road-network.ts';
+
+interface CampusesTable {
+  id: Generated<string>;
+  slug: string;
+  name: string;
+  version: Generated<number>;
+  isLive: boolean;
+  boundary: JSONColumnType<Boundary>;
+  shortMaxMeters: number;
+  maxDetourSeconds: number;
+  advanceDiscountMinutes: number;
+  operatorSmsNumber: string;
+  offCampusSeatPricePesewas: number;
+  offCampusMinSeatCount: number;
+}
+
+interface FareTablesTable extends BandFares {
+  campusId: string;
+  band: FareBand;
+}
+
+interface StopsTable {
+  id: Generated<string>;
+  campusId: string;
+  /** The name without case, accents or punctuation. It identifies the stop across imports. */
+  nameKey: string;
+  name: string;
+  category: StopCategory;
+  roadName: string | null;
+  lat: number;
+  lng: number;
+  isActive: boolean;
+}
+
+interface PassProductsTable {
+  id: Generated<string>;
+  campusId: string;
+  slug: string;
+  kind: 'bundle' | 'pass';
+  rideCount: number | null;
+  dayCount: number | null;
+  pricePesewas: number;
+  isActive: boolean;
+}
+
+interface RoadNetworksTable {
+  campusId: string;
+  network: JSONColumnType<RoadNetwork>;
+}
+
+interface CampusMapsTable {
+  campusId: string;
+  roads: JSONColumnType<MapRoad[]>;
+  parks: string[];
+  water: string[];
+  buildings: string[];
+}
+
+export interface CampusTables {
+  campuses: CampusesTable;
+  fareTables: FareTablesTable;
+  stops: StopsTable;
+  passProducts: PassProductsTable;
+  roadNetworks: RoadNetworksTable;
+  campusMaps: CampusMapsTable;
+}

@@ -1,0 +1,32 @@
+import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import type { Database } from '../../database/database.ts';
+
+export interface Route {
+  /** The shortest legal driving distance, in whole metres. */
+  distanceMeters: number;
+  durationSeconds: number;
+  /** From the snapped origin to the snapped destination. The points are shared between routes. */
+  geometry: Readonly<Coordinates>[];
+}
+
+/** A point on a road. `lat` and `lng` are the snapped coordinates. */
+export interface RoadPosition extends Coordinates {
+  edgeIndex: number;
+  /** The distance along the edge from its first point. */
+  offsetMeters: number;
+  /** The distance from the original point to the road. */
+  snapDistanceMeters: number;
+}
+
+export interface Router {
+  /** Snaps both points, and returns null if no route joins them. */
+  route(from: Coordinates, to: Coordinates): Route | null;
+  /** Returns the nearest position on a road, however far it is. The result is valid for this router only. */
+  snapToRoad(point: Coordinates): RoadPosition;
+  /** The `durationSeconds` of the same route, without snapping or geometry. Infinity if there is no route. */
+  getDurationSeconds(from: RoadPosition, to: RoadPosition): number;
+}
+
+export interface RouterProvider {
+  getRouter(database: Database, campus: { id: string; version: number }): Promise<Router>;
+}
