@@ -1,1 +1,5 @@
-export const WALLET_ERROR_STATUSES = {} as const;
+export const WALLET_ERROR_STATUSES = {
+  INSUFFICIENT_BALANCE: 409,
+  PASS_UNAVAILABLE: 409,
+  PASS_PRICE_CHANGED: 409,
+} as const;

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from '../api/endpoint.ts';
+import { mobileMoneyNetworkSchema } from './mobile-money-network.ts';
+
+export const walletSchema = z.object({ balancePesewas: z.int() });
+export type Wallet = z.infer<typeof walletSchema>;
+
+export const walletTransactionSchema = z.object({
+  id: idSchema,
+  type: z.enum(['topUp', 'fare', 'passPurchase', 'refund']),
+  /** Negative for a fare or a pass purchase. A pass paid by mobile money does not change the balance. */
+  amountPesewas: z.int(),
+  description: z.string(),
+  /** Null unless mobile money paid for the transaction. */
+  network: mobileMoneyNetworkSchema.nullable(),
+  bookingId: idSchema.nullable(),
+  createdAt: timestampSchema,
+});
+export type WalletTransaction = z.infer<typeof walletTransactionSchema>;
