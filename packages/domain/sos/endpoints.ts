@@ -1,0 +1,25 @@
+import { idParamsSchema, type Endpoint } from '../api/endpoint.ts';
+import { createPageSchema, pageQuerySchema } from '../api/pagination.ts';
+import { sosEventSchema, sosReportSchema } from './schemas.ts';
+
+/**
+ * The first report of an id logs the alert and sends its texts. A later report adds a newer position,
+ * `wasComposerOpened` or `isMarkedSafe`. A repeat press returns the earlier event, which has another id.
+ */
+export const reportSosEndpoint = {
+  method: 'PUT',
+  url: '/api/sos-events/:id',
+  schema: { params: idParamsSchema, body: sosReportSchema, response: { 200: sosEventSchema } },
+} as const satisfies Endpoint;
+
+export const getSosEventEndpoint = {
+  method: 'GET',
+  url: '/api/sos-events/:id',
+  schema: { params: idParamsSchema, response: { 200: sosEventSchema } },
+} as const satisfies Endpoint;
+
+export const listSosEventsEndpoint = {
+  method: 'GET',
+  url: '/api/sos-events',
+  schema: { querystring: pageQuerySchema, response: { 200: createPageSchema(sosEventSchema) } },
+} as const satisfies Endpoint;

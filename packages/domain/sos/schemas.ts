@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from '../api/endpoint.ts';
+import { coordinatesSchema } from '../geometry/coordinates.ts';
+import { MINUTE_MS } from '../time/durations.ts';
+
+export const EMERGENCY_NUMBER = '112';
+
+/** Presses closer together than this are one alert, unless the user was marked safe between them. */
+export const SOS_REPEAT_WINDOW_MS = MINUTE_MS;
+
+const sosActorTypeSchema = z.enum(['rider', 'driver']);
+export type SosActorType = z.infer<typeof sosActorTypeSchema>;
+
+/** The device's record of an alert. */
+export const sosReportSchema = z.object({
+  actorType: sosActorTypeSchema,
+  bookingId: idSchema.nullable(),
+  position: coordinatesSchema.nullable(),
+  triggeredAt: timestampSchema,
+  wasComposerOpened: z.boolean(),
+  isMarkedSafe: z.boolean(),
+});
+export type SosReport = z.infer<typeof sosReportSchema>;
+
+/** What a helper needs to find the user, as it was when the alert was raised. */
+export const sosDetailsSchema = z.object({
+  locationName: z.string().nullable(),
+  car: z.object({ driverName: z.string(), vehicle: z.string(), plate: z.string() }).nullable(),
+  trip: z.object({ pickupName: z.string(), dropoffName: z.string() }).nullable(),
+});
+export type SosDetails = z.infer<typeof sosDetailsSchema>;
+
+/** `sent` means that the gateway accepted the text. It becomes `unconfirmed` after 60 s without a delivery report. */
+const sosSmsStatusSchema = z.enum(['queued', 'sent', 'unconfirmed', 'delivered', 'failed']);
+export type SosSmsStatus = z.infer<typeof sosSmsStatusSchema>;
+
+export const sosEventSchema = sosReportSchema.extend({
+  id: idSchema,
+  details: sosDetailsSchema,
+  /** The server's text to the trusted contact, or null if it sent none. */
+  contactSms: z.object({ contactName: z.string(), status: sosSmsStatusSchema, updatedAt: timestampSchema }).nullable(),
+});
+export type SosEvent = z.infer<typeof sosEventSchema>;

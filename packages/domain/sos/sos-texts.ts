@@ -1,0 +1,45 @@
+import { findNearestStop } from '../campuses/find-nearest-stop.ts';
+import type { Stop } from '../campuses/schemas.ts';
+import { calculateDistanceMeters, type Coordinates } from '../geometry/coordinates.ts';
+import { toCampusTime, type Instant } from '../time/campus-time.ts';
+import { EMERGENCY_NUMBER, type SosDetails } from './schemas.ts';
+
+// A farther stop would send a helper to the wrong place.
+const MAX_LANDMARK_DISTANCE_METERS = 400;
+
+interface SosTextInput {
+  senderName: string;
+  triggeredAt: Instant;
+  position: Coordinates | null;
+  details: SosDetails;
+  trackingUrl: string | null;
+}
+
+/** For example `Near Great Hall, Library Road`. Returns null if no stop is close. */
+export function describePosition(stops: readonly Stop[], position: Coordinates): string | null {
+  const stop = findNearestStop(stops, position);
+  if (!stop || calculateDistanceMeters(position, stop) > MAX_LANDMARK_DISTANCE_METERS) return null;
+  return stop.roadName ? `Near ${stop.name}, ${stop.roadName}` : `Near ${stop.name}`;
+}
+
+export function buildMapUrl({ lat, lng }: Coordinates): string {
+  return `https://maps.google.com/?q=${lat.toFixed(5)},${lng.toFixed(5)}`;
+}
+
+export function composeSosText({ senderName, triggeredAt, position, details, trackingUrl }: SosTextInput): string {
+  const { locationName, car, trip } = details;
+  const lines = [
+    `SOS from ${senderName} on Campus Ride, ${toCampusTime(triggeredAt).format('D MMM h:mm a')}.`,
+    locationName && `${locationName}.`,
+    car && `Car: ${car.vehicle}, ${car.plate}, driver ${car.driverName}.`,
+    trip && `Trip: ${trip.pickupName} to ${trip.dropoffName}.`,
+    position && `Map: ${buildMapUrl(position)}`,
+    trackingUrl && `Follow: ${trackingUrl}`,
+    `Can't reach them? Call ${EMERGENCY_NUMBER}.`,
+  ];
+  return lines.filter(Boolean).join('\n');
+}
+
+export function composeSafeText(senderName: string): string {
+  return `${senderName} says "I'm safe" and has ended their Campus Ride SOS.`;
+}
