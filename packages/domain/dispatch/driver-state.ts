@@ -1,0 +1,99 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from '../api/endpoint.ts';
+import { carPositionSchema, vehicleSchema } from '../drivers/schemas.ts';
+import { coordinatesSchema } from '../geometry/coordinates.ts';
+import { waypointKindSchema } from '../rides/schemas.ts';
+import { SECOND_MS } from '../time/durations.ts';
+
+export const OFFER_TIMEOUT_MS = 15 * SECOND_MS;
+
+/** `name` is never a pin's private label. */
+const namedLocationSchema = coordinatesSchema.extend({ name: z.string() });
+
+/** Fields of this type are null when no route is available. */
+const routeLegSchema = z.object({ distanceMeters: z.int(), durationSeconds: z.int(), polyline: z.string() });
+export type RouteLeg = z.infer<typeof routeLegSchema>;
+
+const offerSchema = z.object({
+  id: idSchema,
+  bookingId: idSchema,
+  expiresAt: timestampSchema,
+  isShared: z.boolean(),
+  seatCount: z.int(),
+  farePesewas: z.int(),
+  /** 0 when wallets and passes cover the fare. */
+  cashDuePesewas: z.int(),
+  scheduledFor: timestampSchema.nullable(),
+  pickup: namedLocationSchema,
+  dropOff: namedLocationSchema,
+  tripDistanceMeters: z.int(),
+  /** From the car to the pickup. */
+  pickupLeg: routeLegSchema.nullable(),
+  /** From the pickup to the drop-off. */
+  tripLeg: routeLegSchema.nullable(),
+});
+export type Offer = z.infer<typeof offerSchema>;
+
+const driverWaypointSchema = z.object({
+  bookingId: idSchema,
+  kind: waypointKindSchema,
+  location: namedLocationSchema,
+  /** The first name of the rider, or of the guest on a guest booking. */
+  passengerName: z.string(),
+  isGuest: z.boolean(),
+  seatCount: z.int(),
+  /** The cash expected at drop-off, so that it is known without signal. 0 when wallets and passes cover the fare. */
+  cashDuePesewas: z.int(),
+  scheduledFor: timestampSchema.nullable(),
+  /** `arrivedAt` and `noShowAllowedAt` are set on a pickup once the driver has arrived. */
+  arrivedAt: timestampSchema.nullable(),
+  noShowAllowedAt: timestampSchema.nullable(),
+  /** From the previous waypoint, or from the car for the first. The legs together are the route. */
+  leg: routeLegSchema.nullable(),
+});
+export type DriverWaypoint = z.infer<typeof driverWaypointSchema>;
+
+const cashCollectionSchema = z.object({
+  bookingId: idSchema,
+  passengerName: z.string(),
+  cashDuePesewas: z.int(),
+  /** True when a wallet balance was too low at drop-off. */
+  isCashFallback: z.boolean(),
+});
+export type CashCollection = z.infer<typeof cashCollectionSchema>;
+
+const riderCancellationSchema = z.object({
+  bookingId: idSchema,
+  passengerName: z.string(),
+  pickupName: z.string(),
+  cancelledAt: timestampSchema,
+});
+export type RiderCancellation = z.infer<typeof riderCancellationSchema>;
+
+const waitingSuggestionSchema = z.object({
+  stopId: idSchema,
+  location: namedLocationSchema,
+  leg: routeLegSchema.nullable(),
+});
+export type WaitingSuggestion = z.infer<typeof waitingSuggestionSchema>;
+
+/** Every driver action returns this, and `/user` sends it on change. A client discards a lower `version` than it holds. */
+export const driverStateSchema = z.object({
+  version: z.int(),
+  campusId: idSchema,
+  isOnDuty: z.boolean(),
+  vehicle: vehicleSchema,
+  averageRating: z.number().nullable(),
+  position: carPositionSchema.nullable(),
+  occupiedSeatCount: z.int(),
+  offer: offerSchema.nullable(),
+  /** The remaining waypoints in driving order. */
+  waypoints: z.array(driverWaypointSchema),
+  /** Completed trips whose cash the driver has not confirmed, oldest first. */
+  cashCollections: z.array(cashCollectionSchema),
+  /** Accepted bookings that were cancelled in the last few minutes by someone other than the driver, newest first. */
+  riderCancellations: z.array(riderCancellationSchema),
+  /** Where an idle driver is advised to wait. */
+  waitingSuggestion: waitingSuggestionSchema.nullable(),
+});
+export type DriverState = z.infer<typeof driverStateSchema>;

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { idSchema } from '../api/endpoint.ts';
+import { carPositionSchema } from '../drivers/schemas.ts';
+import { heartbeatMessageSchema } from '../realtime/socket-protocol.ts';
+
+export const waypointKindSchema = z.enum(['pickup', 'dropOff']);
+export type WaypointKind = z.infer<typeof waypointKindSchema>;
+
+/** `bookingId` selects the view when a user has several bookings in one car, such as their own and a guest's. */
+export const rideQuerySchema = z.object({ bookingId: idSchema.optional() });
+
+/** One booking's view of a ride. Its target is the booking's pickup until the rider boards, then its drop-off. */
+export const rideViewSchema = z.object({
+  id: idSchema,
+  bookingId: idSchema,
+  version: z.int(),
+  /** True while the car has another booking. */
+  isSharing: z.boolean(),
+  /** Other bookings' waypoints that come before the target. */
+  precedingPickupCount: z.int(),
+  precedingDropOffCount: z.int(),
+  position: carPositionSchema,
+  /** Time until the car reaches the target, or null when no route is available. */
+  etaSeconds: z.int().nullable(),
+  /** From the car to the target, omitting other riders' pins. Empty when no route is available. */
+  routePolyline: z.string(),
+});
+export type RideView = z.infer<typeof rideViewSchema>;
+
+const ridePositionMessageSchema = z.object({
+  type: z.literal('position'),
+  position: carPositionSchema,
+  etaSeconds: z.int().nullable(),
+  /** Present only when the car has left the previous route. */
+  routePolyline: z.string().optional(),
+});
+export type RidePositionMessage = z.infer<typeof ridePositionMessageSchema>;
+
+/** Sent on `/ride/{id}`. The socket closes with `notFound` once the booking has left the ride. */
+export const rideMessageSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('snapshot'), ride: rideViewSchema }),
+  ridePositionMessageSchema,
+  heartbeatMessageSchema,
+]);
+export type RideMessage = z.infer<typeof rideMessageSchema>;
