@@ -1,0 +1,106 @@
+import type { BookingEventType, BookingStatus } from '@campus-ride/domain/bookings/booking-machine';
+import type {
+  CancellationReason,
+  ChargeStatus,
+  MatchKind,
+  ProblemCategory,
+} from '@campus-ride/domain/bookings/schemas';
+import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
+import type { DiscountKind, PaymentMethod, RemainderMethod, Tariff } from '@campus-ride/domain/fares/schemas';
+import type { Generated, GeneratedAlways, JSONColumnType, Selectable } from 'kysely';
+
+export interface BookingsTable {
+  id: string;
+  /** The user who booked: the rider, a group's organiser or a guest's host. */
+  riderId: string;
+  campusId: string;
+  status: Generated<BookingStatus>;
+  version: Generated<number>;
+  /** Holds the public name of a pin. Only the booker may see `pickupLabel` and `dropOffLabel`. */
+  pickup: JSONColumnType<TripLocation>;
+  pickupLabel: string | null;
+  dropOff: JSONColumnType<TripLocation>;
+  dropOffLabel: string | null;
+  distanceMeters: number;
+  durationSeconds: number;
+  routePolyline: string;
+  /** The prices at booking time. A re-quote uses them, so later fare-table edits never change a booking. */
+  tariff: JSONColumnType<Tariff>;
+  seatCount: number;
+  /** False when the booking is priced as an own car, which is never pooled. */
+  isShared: boolean;
+  baseFarePesewas: number;
+  farePesewas: number;
+  discountKind: DiscountKind | null;
+  pickupCode: string;
+  guestName: string | null;
+  guestPhone: string | null;
+  routineId: string | null;
+  isGroup: Generated<boolean>;
+  isAwaitingGroup: Generated<boolean>;
+  driverId: string | null;
+  rideId: string | null;
+  matchKind: MatchKind | null;
+  rematchCount: Generated<number>;
+  cancellationReason: CancellationReason | null;
+  createdAt: Date;
+  scheduledFor: Date | null;
+  searchStartedAt: Date | null;
+  searchDeadlineAt: Date | null;
+  arrivedAt: Date | null;
+  pickedUpAt: Date | null;
+  endedAt: Date | null;
+}
+export type BookingRow = Selectable<BookingsTable>;
+
+interface BookingEventsTable {
+  id: GeneratedAlways<string>;
+  bookingId: string;
+  type: BookingEventType | 'create';
+  /** The status after the event. */
+  status: BookingStatus;
+  driverId: string | null;
+  createdAt: Date;
+}
+
+/** One row per payer. It is also what gives that user access to the booking. */
+interface BookingChargesTable {
+  bookingId: string;
+  userId: string;
+  status: Generated<ChargeStatus>;
+  paymentMethod: PaymentMethod;
+  remainderMethod: RemainderMethod;
+  sharePesewas: number;
+  passCoverPesewas: number;
+  amountDuePesewas: GeneratedAlways<number>;
+  isCashFallback: Generated<boolean>;
+  walletBalanceAfterPesewas: number | null;
+  /** A copy of the booking's `endedAt`, so that one index pages a user's history. */
+  closedAt: Date | null;
+  refundedAt: Date | null;
+}
+export type BookingChargeRow = Selectable<BookingChargesTable>;
+
+interface BookingRatingsTable {
+  bookingId: string;
+  userId: string;
+  starCount: number;
+  createdAt: Date;
+}
+
+interface ProblemReportsTable {
+  id: string;
+  bookingId: string;
+  userId: string;
+  category: ProblemCategory;
+  description: string;
+  createdAt: Date;
+}
+
+export interface BookingTables {
+  bookings: BookingsTable;
+  bookingEvents: BookingEventsTable;
+  bookingCharges: BookingChargesTable;
+  bookingRatings: BookingRatingsTable;
+  problemReports: ProblemReportsTable;
+}

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { emptyResponseSchema, idParamsSchema, type Endpoint } from '../api/endpoint.ts';
+import { createPageSchema, pageQuerySchema } from '../api/pagination.ts';
+import { bookingRequestSchema, bookingSchema, problemReportSchema, starCountSchema } from './schemas.ts';
+import { quoteRequestSchema, quoteSchema } from './trip-schemas.ts';
+
+/** Stores nothing. It is a POST because a pin's coordinates must not reach proxy logs. */
+export const quoteTripEndpoint = {
+  method: 'POST',
+  url: '/api/quotes',
+  schema: { body: quoteRequestSchema, response: { 200: quoteSchema } },
+} as const satisfies Endpoint;
+
+/**
+ * The client generates `id`, so a replay returns the first booking. FARE_CHANGED carries `details.farePesewas`, and
+ * INSUFFICIENT_BALANCE carries `details.balancePesewas`.
+ */
+export const createBookingEndpoint = {
+  method: 'POST',
+  url: '/api/bookings',
+  schema: { body: bookingRequestSchema, response: { 200: bookingSchema } },
+} as const satisfies Endpoint;
+
+/** Bookings in progress or scheduled, earliest pickup first. */
+export const listUpcomingBookingsEndpoint = {
+  method: 'GET',
+  url: '/api/bookings/upcoming',
+  schema: { querystring: pageQuerySchema, response: { 200: createPageSchema(bookingSchema) } },
+} as const satisfies Endpoint;
+
+/** Ended bookings, most recently ended first. */
+export const listPastBookingsEndpoint = {
+  method: 'GET',
+  url: '/api/bookings/past',
+  schema: { querystring: pageQuerySchema, response: { 200: createPageSchema(bookingSchema) } },
+} as const satisfies Endpoint;
+
+export const getBookingEndpoint = {
+  method: 'GET',
+  url: '/api/bookings/:id',
+  schema: { params: idParamsSchema, response: { 200: bookingSchema } },
+} as const satisfies Endpoint;
+
+/** Fails with BOOKING_STATUS_CONFLICT after pickup. */
+export const cancelBookingEndpoint = {
+  method: 'POST',
+  url: '/api/bookings/:id/cancel',
+  schema: { params: idParamsSchema, response: { 200: bookingSchema } },
+} as const satisfies Endpoint;
+
+/** Replaces the caller's earlier rating of the same booking. */
+export const rateBookingEndpoint = {
+  method: 'PUT',
+  url: '/api/bookings/:id/rating',
+  schema: { params: idParamsSchema, body: z.object({ starCount: starCountSchema }), response: { 200: bookingSchema } },
+} as const satisfies Endpoint;
+
+/** The client generates the report's `id`, so a replay stores one report. */
+export const reportProblemEndpoint = {
+  method: 'POST',
+  url: '/api/bookings/:id/problem-reports',
+  schema: { params: idParamsSchema, body: problemReportSchema, response: { 200: emptyResponseSchema } },
+} as const satisfies Endpoint;

@@ -1,0 +1,9 @@
+import { addMilliseconds, MINUTE_MS } from '../time/durations.ts';
+
+const NO_SHOW_WAIT_MS = 3 * MINUTE_MS;
+
+/** The earliest time at which the driver may report a no-show. */
+export function calculateNoShowAllowedAt(arrivedAt: Date, scheduledFor: Date | null): Date {
+  const waitEndsAt = addMilliseconds(arrivedAt, NO_SHOW_WAIT_MS);
+  return scheduledFor && scheduledFor > waitEndsAt ? scheduledFor : waitEndsAt;
+}

@@ -1,0 +1,152 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from '../api/endpoint.ts';
+import { vehicleSchema } from '../drivers/schemas.ts';
+import {
+  discountKindSchema,
+  MAX_SEAT_COUNT,
+  paymentChoiceSchema,
+  paymentMethodSchema,
+  pesewasSchema,
+  remainderMethodSchema,
+} from '../fares/schemas.ts';
+import { phoneSchema } from '../phone/phone-number.ts';
+import { createTextSchema, nameSchema } from '../text/text-schema.ts';
+import { BOOKING_STATUSES } from './booking-machine.ts';
+import { quoteSchema, tripRequestSchema, tripSchema } from './trip-schemas.ts';
+
+export const MAX_STAR_COUNT = 5;
+export const MAX_PROBLEM_DESCRIPTION_LENGTH = 1000;
+
+export const bookingStatusSchema = z.enum(BOOKING_STATUSES);
+
+export const guestSchema = z.object({ name: nameSchema, phone: phoneSchema });
+export type Guest = z.infer<typeof guestSchema>;
+
+export const bookingRequestSchema = z
+  .object({
+    id: idSchema,
+    ...tripRequestSchema.shape,
+    ...paymentChoiceSchema.shape,
+    /** Null for a ride now. */
+    scheduledFor: timestampSchema.nullable().default(null),
+    /** The `farePesewas` that the rider was shown: the whole trip, before any pass cover or group split. */
+    expectedFarePesewas: pesewasSchema,
+    guest: guestSchema.nullable().default(null),
+    /** The invited members of a group. `seatCount` counts them and the organiser. */
+    inviteeIds: z
+      .array(idSchema)
+      .max(MAX_SEAT_COUNT - 1)
+      .default([]),
+  })
+  .refine(({ guest, paymentMethod }) => guest === null || paymentMethod !== 'pass', {
+    path: ['paymentMethod'],
+    message: 'paymentMethod must not be pass when guest is set',
+  })
+  .refine(({ guest, inviteeIds }) => guest === null || inviteeIds.length === 0, {
+    path: ['inviteeIds'],
+    message: 'inviteeIds must be empty when guest is set',
+  })
+  .refine(({ inviteeIds }) => new Set(inviteeIds).size === inviteeIds.length, {
+    path: ['inviteeIds'],
+    message: 'inviteeIds must be distinct',
+  })
+  .refine(({ inviteeIds, seatCount }) => inviteeIds.length === 0 || seatCount === inviteeIds.length + 1, {
+    path: ['seatCount'],
+    message: 'seatCount must equal the length of inviteeIds plus 1',
+  });
+export type BookingRequest = z.infer<typeof bookingRequestSchema>;
+
+/** `ownCar` on a shared booking means that the car has no other rider yet. */
+const matchKindSchema = z.enum(['pooled', 'ownCar']);
+export type MatchKind = z.infer<typeof matchKindSchema>;
+
+const cancellationReasonSchema = z.enum([
+  'rider',
+  'noShow',
+  'breakdown',
+  'groupUnconfirmed',
+  'routineChanged',
+  'accountDeleted',
+  'operator',
+]);
+export type CancellationReason = z.infer<typeof cancellationReasonSchema>;
+
+/** `pending` until the booking ends; `cashDue` until the driver confirms the cash; `void` if no ride was completed. */
+const chargeStatusSchema = z.enum(['pending', 'cashDue', 'paid', 'void']);
+export type ChargeStatus = z.infer<typeof chargeStatusSchema>;
+
+/** What one payer owes for a booking. */
+const chargeSchema = z.object({
+  status: chargeStatusSchema,
+  paymentMethod: paymentMethodSchema,
+  /** How `amountDuePesewas` is paid. It equals `paymentMethod` unless that is `pass`. */
+  remainderMethod: remainderMethodSchema,
+  /** The whole fare, or this payer's part of a group's fare. */
+  sharePesewas: z.int(),
+  passCoverPesewas: z.int(),
+  amountDuePesewas: z.int(),
+  /** The wallet balance was too low at drop-off, so the method changed from wallet to cash. */
+  isCashFallback: z.boolean(),
+  /** Set once the wallet is debited. */
+  walletBalanceAfterPesewas: z.int().nullable(),
+  isRefunded: z.boolean(),
+});
+export type Charge = z.infer<typeof chargeSchema>;
+
+const bookingDriverSchema = z.object({
+  name: z.string(),
+  vehicle: vehicleSchema.omit({ seatCapacity: true }),
+  averageRating: z.number().nullable(),
+});
+export type BookingDriver = z.infer<typeof bookingDriverSchema>;
+
+export const starCountSchema = z.int().min(1).max(MAX_STAR_COUNT);
+
+/** A booking as one of its payers sees it. */
+export const bookingSchema = z.object({
+  id: idSchema,
+  /** Raised by every change. A client keeps the snapshot with the highest version. */
+  version: z.int(),
+  status: bookingStatusSchema,
+  /** Only the `booker` can cancel. A `member` accepted an invite to the booker's group. */
+  viewerRole: z.enum(['booker', 'member']),
+  ...tripSchema.shape,
+  ...quoteSchema.shape,
+  baseFarePesewas: z.int(),
+  farePesewas: z.int(),
+  discountKind: discountKindSchema.nullable(),
+  charge: chargeSchema,
+  guest: guestSchema.nullable(),
+  routineId: idSchema.nullable(),
+  isGroup: z.boolean(),
+  /** Dispatch is waiting for invite answers or for the organiser to confirm a re-quote. */
+  isAwaitingGroup: z.boolean(),
+  pickupCode: z.string(),
+  driver: bookingDriverSchema.nullable(),
+  rideId: idSchema.nullable(),
+  matchKind: matchKindSchema.nullable(),
+  /** How many times the booking lost its driver and was dispatched again. */
+  rematchCount: z.int(),
+  cancellationReason: cancellationReasonSchema.nullable(),
+  /** The viewer's rating of the driver. */
+  starCount: starCountSchema.nullable(),
+  createdAt: timestampSchema,
+  scheduledFor: timestampSchema.nullable(),
+  /** Null until dispatch starts. */
+  searchStartedAt: timestampSchema.nullable(),
+  searchDeadlineAt: timestampSchema.nullable(),
+  arrivedAt: timestampSchema.nullable(),
+  pickedUpAt: timestampSchema.nullable(),
+  endedAt: timestampSchema.nullable(),
+});
+export type Booking = z.infer<typeof bookingSchema>;
+
+export const problemCategorySchema = z.enum(['lostItem', 'fare', 'driver', 'safety', 'other']);
+export type ProblemCategory = z.infer<typeof problemCategorySchema>;
+
+export const problemReportSchema = z.object({
+  id: idSchema,
+  category: problemCategorySchema,
+  description: createTextSchema(MAX_PROBLEM_DESCRIPTION_LENGTH),
+});
+export type ProblemReport = z.infer<typeof problemReportSchema>;

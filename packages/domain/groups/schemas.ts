@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from '../api/endpoint.ts';
+import { tripSchema } from '../bookings/trip-schemas.ts';
+import { tariffSchema } from '../fares/schemas.ts';
+
+/** `name` is the first name and last initial, since any account can look up a phone number. */
+export const inviteeSchema = z.object({ id: idSchema, name: z.string() });
+export type Invitee = z.infer<typeof inviteeSchema>;
+
+/** `expired` was unanswered at the deadline. `cancelled` means that the booking ended without a ride. */
+const inviteStatusSchema = z.enum(['pending', 'accepted', 'declined', 'withdrawn', 'expired', 'cancelled', 'paid']);
+export type InviteStatus = z.infer<typeof inviteStatusSchema>;
+
+const groupMemberSchema = z.object({
+  inviteId: idSchema,
+  name: z.string(),
+  isViewer: z.boolean(),
+  status: inviteStatusSchema,
+  /** Null once the member's seat is dropped. */
+  sharePesewas: z.int().nullable(),
+});
+export type GroupMember = z.infer<typeof groupMemberSchema>;
+
+export const groupSchema = z.object({
+  bookingId: idSchema,
+  farePesewas: z.int(),
+  organiser: z.object({ name: z.string(), isViewer: z.boolean(), sharePesewas: z.int() }),
+  members: z.array(groupMemberSchema),
+  inviteDeadlineAt: timestampSchema,
+  /** Set while a dropped seat awaits the organiser's confirmation. At `deadlineAt` the booking is cancelled. */
+  requote: z.object({ previousSharePesewas: z.int(), deadlineAt: timestampSchema }).nullable(),
+});
+export type Group = z.infer<typeof groupSchema>;
+
+/** An invite as its invitee sees it. */
+export const groupInviteSchema = z.object({
+  id: idSchema,
+  status: inviteStatusSchema,
+  ...tripSchema.shape,
+  tariff: tariffSchema,
+  scheduledFor: timestampSchema.nullable(),
+  sharePesewas: z.int(),
+  /** The most that `sharePesewas` can become if other members drop out. */
+  maxSharePesewas: z.int(),
+  group: groupSchema,
+});
+export type GroupInvite = z.infer<typeof groupInviteSchema>;
