@@ -1,0 +1,68 @@
+import type { RequestParts } from '@campus-ride/domain/api/build-endpoint-path';
+import type { Endpoint, EndpointInput, EndpointResponse } from '@campus-ride/domain/api/endpoint';
+import { sendRequest, type HttpRequest, type HttpTransport } from '@campus-ride/domain/api/send-request';
+import { SERVER_TIME_HEADER } from '@campus-ride/domain/api/server-time';
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import type { NetworkService } from '../device/device-services';
+import type { Session } from '../session/session';
+import type { ServerClock } from '../time/server-clock';
+import { NetworkError } from './network-error';
+
+const DEFAULT_TIMEOUT_MS = 15 * SECOND_MS;
+const UNAUTHORIZED_STATUS = 401;
+
+export interface ApiClient {
+  /** Rejects with an `ApiError` when the server refuses, and with a `NetworkError` when it does not respond. */
+  request<E extends Endpoint>(
+    endpoint: E,
+    input: EndpointInput<E> & RequestParts,
+    options?: { timeoutMs?: number },
+  ): Promise<EndpointResponse<E>>;
+}
+
+interface ApiClientDependencies {
+  apiUrl: string;
+  network: NetworkService;
+  session: Session;
+  serverClock: ServerClock;
+}
+
+function buildFetchOptions({ method, body }: HttpRequest, token: string | null): RequestInit {
+  const headers: Record<string, string> = token === null ? {} : { authorization: `Bearer ${token}` };
+  if (body === undefined) return { method, headers };
+  return { method, headers: { ...headers, 'content-type': 'application/json' }, body: JSON.stringify(body) };
+}
+
+export function createApiClient({ apiUrl, network, session, serverClock }: ApiClientDependencies): ApiClient {
+  async function fetchJson(request: HttpRequest, signal: AbortSignal): ReturnType<HttpTransport> {
+    const token = session.getToken();
+    const response = await network.fetch(apiUrl + request.path, { ...buildFetchOptions(request, token), signal });
+
+    // A proxy's error page or a Wi-Fi login page is not the API's response, and must not end the session.
+    const serverTime = response.headers.get(SERVER_TIME_HEADER);
+    if (serverTime === null) throw new Error(`response with status ${response.status} has no ${SERVER_TIME_HEADER}`);
+    serverClock.synchronize(Number(serverTime));
+
+    const body: unknown = await response.json();
+    if (response.status === UNAUTHORIZED_STATUS && token !== null) await session.end(token);
+    return { statusCode: response.status, body };
+  }
+
+  async function fetchWithTimeout(request: HttpRequest, timeoutMs: number): ReturnType<HttpTransport> {
+    const controller = new AbortController();
+    const timeoutId = setTimeout(() => controller.abort(), timeoutMs);
+    try {
+      return await fetchJson(request, controller.signal);
+    } catch (error) {
+      const reason = controller.signal.aborted ? `timed out after ${timeoutMs} ms` : 'failed';
+      throw new NetworkError(`${request.method} request ${reason}`, { cause: error });
+    } finally {
+      clearTimeout(timeoutId);
+    }
+  }
+
+  return {
+    request: (endpoint, input, { timeoutMs = DEFAULT_TIMEOUT_MS } = {}) =>
+      sendRequest((request) => fetchWithTimeout(request, timeoutMs), endpoint, input),
+  };
+}

@@ -1,0 +1,26 @@
+import type { DeviceServices } from './device-services';
+import { createErrorReporter } from './error-reporter';
+import { createKeyValueCache } from './key-value-cache';
+import { createLocationService } from './location-service';
+import { createNetworkService } from './network-service';
+import { createNotificationService } from './notification-service';
+import { createSmsComposer } from './sms-composer';
+import { createTokenStorage } from './token-storage';
+
+interface DeviceServicesOptions {
+  /** Separates the storage of the two web apps, which share an origin. */
+  appName: 'rider' | 'driver';
+  sentryDsn: string | undefined;
+}
+
+export function createDeviceServices({ appName, sentryDsn }: DeviceServicesOptions): DeviceServices {
+  return {
+    errorReporter: createErrorReporter(sentryDsn),
+    tokenStorage: createTokenStorage(appName),
+    cache: createKeyValueCache(appName),
+    network: createNetworkService(),
+    location: createLocationService(),
+    smsComposer: createSmsComposer(),
+    notifications: createNotificationService(),
+  };
+}

@@ -1,0 +1,16 @@
+import type { ErrorReporter } from './device-services';
+
+/** Reports to Sentry when `sentryDsn` is set, and to the console otherwise. */
+export function createErrorReporter(sentryDsn: string | undefined): ErrorReporter {
+  if (!sentryDsn) return { reportError: console.error };
+
+  // The dynamic import keeps Sentry out of the web app's initial JavaScript.
+  const reporterPromise = import('./sentry-reporter').then(({ createSentryReporter }) =>
+    createSentryReporter(sentryDsn),
+  );
+  return {
+    reportError(error) {
+      reporterPromise.then((reporter) => reporter.reportError(error)).catch(() => console.error(error));
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { open, type DB } from '@op-engineering/op-sqlite';
+import { z } from 'zod';
+import type { KeyValueCache } from './device-services';
+
+const rowsSchema = z.array(z.object({ key: z.string(), value: z.string() }));
+
+/** `directory` defaults to the platform's database directory. */
+export function createKeyValueCache(namespace: string, directory?: string): KeyValueCache {
+  let database: DB | undefined;
+
+  // Opened on first use, so that a failure reaches the caller's error handling instead of the entry point.
+  function getDatabase(): DB {
+    if (!database) {
+      database = open({ name: `${namespace}-cache.sqlite`, ...(directory && { location: directory }) });
+      database.executeSync('PRAGMA secure_delete = ON');
+      database.executeSync('CREATE TABLE IF NOT EXISTS entries (key TEXT PRIMARY KEY, value TEXT NOT NULL)');
+    }
+    return database;
+  }
+
+  return {
+    readAll() {
+      const { rows } = getDatabase().executeSync('SELECT key, value FROM entries');
+      return Object.fromEntries(rowsSchema.parse(rows).map(({ key, value }) => [key, value]));
+    },
+    write(key, value) {
+      getDatabase().executeSync('INSERT OR REPLACE INTO entries (key, value) VALUES (?, ?)', [key, value]);
+    },
+    delete(key) {
+      getDatabase().executeSync('DELETE FROM entries WHERE key = ?', [key]);
+    },
+    clear() {
+      getDatabase().executeSync('DELETE FROM entries');
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import type { LocationService, PermissionStatus } from './device-services';
+
+// The timeout starts once the user has answered the permission prompt.
+const CACHED_POSITION_OPTIONS = { maximumAge: Infinity, timeout: 500 };
+
+function toCoordinates({ coords }: GeolocationPosition): Coordinates {
+  return { lat: coords.latitude, lng: coords.longitude };
+}
+
+function readCachedPosition(): Promise<GeolocationPosition | GeolocationPositionError> {
+  return new Promise((resolve) => navigator.geolocation.getCurrentPosition(resolve, resolve, CACHED_POSITION_OPTIONS));
+}
+
+export function createLocationService(): LocationService {
+  // Safari's Permissions API still reports `prompt` after the user has answered.
+  let promptResult: PermissionStatus = 'undetermined';
+
+  async function getPermission(): Promise<PermissionStatus> {
+    if (!('permissions' in navigator)) return promptResult;
+    const { state } = await navigator.permissions.query({ name: 'geolocation' });
+    return state === 'prompt' ? promptResult : state;
+  }
+
+  return {
+    getPermission,
+    async requestPermission() {
+      const result = await readCachedPosition();
+      promptResult = 'code' in result && result.code === result.PERMISSION_DENIED ? 'denied' : 'granted';
+      return promptResult;
+    },
+    async getLastKnownPosition() {
+      if ((await getPermission()) !== 'granted') return null;
+      const result = await readCachedPosition();
+      return 'coords' in result ? toCoordinates(result) : null;
+    },
+    watchPosition(listener) {
+      const watchId = navigator.geolocation.watchPosition((position) => listener(toCoordinates(position)), null, {
+        enableHighAccuracy: true,
+      });
+      return Promise.resolve(() => navigator.geolocation.clearWatch(watchId));
+    },
+  };
+}

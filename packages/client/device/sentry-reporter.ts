@@ -1,0 +1,14 @@
+import * as Sentry from '@sentry/react-native';
+import { scrubErrorEvent } from '../errors/scrub-error-event';
+import type { ErrorReporter } from './device-services';
+
+export function createSentryReporter(dsn: string): ErrorReporter {
+  Sentry.init({
+    dsn,
+    sendDefaultPii: false,
+    // Breadcrumbs hold URLs and console output, and native crash reports do not pass through `beforeSend`.
+    maxBreadcrumbs: 0,
+    beforeSend: scrubErrorEvent,
+  });
+  return { reportError: (error) => Sentry.captureException(error) };
+}

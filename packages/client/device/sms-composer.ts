@@ -1,0 +1,12 @@
+import * as SMS from 'expo-sms';
+import type { SmsComposer } from './device-services';
+
+export function createSmsComposer(): SmsComposer {
+  return {
+    async openComposer({ phone, text }) {
+      if (!(await SMS.isAvailableAsync())) return false;
+      await SMS.sendSMSAsync(phone, text);
+      return true;
+    },
+  };
+}

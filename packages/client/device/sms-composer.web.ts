@@ -1,0 +1,10 @@
+import type { SmsComposer } from './device-services';
+
+export function createSmsComposer(): SmsComposer {
+  return {
+    openComposer({ phone, text }) {
+      window.open(`sms:${phone}?body=${encodeURIComponent(text)}`, '_self');
+      return Promise.resolve(true);
+    },
+  };
+}

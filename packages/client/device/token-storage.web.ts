@@ -1,0 +1,11 @@
+import type { TokenStorage } from './device-services';
+
+export function createTokenStorage(namespace: string): TokenStorage {
+  const tokenKey = `${namespace}.sessionToken`;
+
+  return {
+    readToken: () => localStorage.getItem(tokenKey),
+    writeToken: (token) => localStorage.setItem(tokenKey, token),
+    deleteToken: () => localStorage.removeItem(tokenKey),
+  };
+}

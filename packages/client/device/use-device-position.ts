@@ -1,0 +1,27 @@
+import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { useDeviceServices } from './use-device-services';
+import { usePermission } from './use-permission';
+
+/** Follows the device while the calling screen is focused. Null without permission or a fix. Never prompts. */
+export function useDevicePosition(): Coordinates | null {
+  const { location, errorReporter } = useDeviceServices();
+  const isGranted = usePermission('location').status === 'granted';
+  const [position, setPosition] = useState<Coordinates | null>(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isGranted) return undefined;
+
+      location
+        .getLastKnownPosition()
+        .then((lastKnownPosition) => setPosition((currentPosition) => currentPosition ?? lastKnownPosition))
+        .catch(errorReporter.reportError);
+      const subscription = location.watchPosition(setPosition).catch(errorReporter.reportError);
+      return () => void subscription.then((unsubscribe) => unsubscribe?.());
+    }, [location, errorReporter, isGranted]),
+  );
+
+  return isGranted ? position : null;
+}

@@ -1,0 +1,30 @@
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import type { ErrorReporter } from '../device/device-services';
+import { isRequestError, isTransientError } from '../errors/classify-error';
+
+const DEFAULT_STALE_TIME_MS = 30 * SECOND_MS;
+const MAX_RETRY_COUNT = 1;
+
+export function createQueryClient(errorReporter: ErrorReporter): QueryClient {
+  function reportUnexpectedError(error: Error): void {
+    if (!isRequestError(error)) errorReporter.reportError(error);
+  }
+
+  return new QueryClient({
+    queryCache: new QueryCache({ onError: reportUnexpectedError }),
+    mutationCache: new MutationCache({ onError: reportUnexpectedError }),
+    defaultOptions: {
+      queries: {
+        staleTime: DEFAULT_STALE_TIME_MS,
+        // A screen that was not opened since launch must still find its data offline.
+        gcTime: Infinity,
+        refetchOnWindowFocus: 'always',
+        refetchOnReconnect: 'always',
+        retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
+      },
+      // A booking or a payment fails at once when offline. It is never queued for later.
+      mutations: { networkMode: 'always' },
+    },
+  });
+}

@@ -1,0 +1,47 @@
+import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
+import Constants from 'expo-constants';
+import { AppState } from 'react-native';
+import { createApiClient, type ApiClient } from '../api/api-client';
+import type { DeviceServices, Unsubscribe } from '../device/device-services';
+import { createQueryClient } from '../query/create-query-client';
+import { persistQueries } from '../query/persist-queries';
+import { createSession, type Session } from '../session/session';
+import { LocalStore } from '../storage/local-store';
+import { createServerClock, type ServerClock } from '../time/server-clock';
+
+/** The objects that live as long as the app's process. They also work outside React, as in a background task. */
+export interface AppRuntime {
+  apiUrl: string;
+  services: DeviceServices;
+  localStore: LocalStore;
+  queryClient: QueryClient;
+  session: Session;
+  serverClock: ServerClock;
+  api: ApiClient;
+}
+
+function watchAppFocus(listener: (isFocused: boolean) => void): Unsubscribe {
+  const subscription = AppState.addEventListener('change', (state) => listener(state !== 'background'));
+  return () => subscription.remove();
+}
+
+export function createAppRuntime({ apiUrl, services }: Pick<AppRuntime, 'apiUrl' | 'services'>): AppRuntime {
+  const localStore = new LocalStore(services);
+  const serverClock = createServerClock(localStore);
+
+  const queryClient = createQueryClient(services.errorReporter);
+  persistQueries(queryClient, localStore, Constants.expoConfig?.version ?? 'unversioned');
+  onlineManager.setEventListener((listener) => services.network.watchConnectivity(listener));
+  focusManager.setEventListener(watchAppFocus);
+
+  function eraseUserData(): void {
+    const serverTime = serverClock.now();
+    queryClient.clear();
+    localStore.clear();
+    serverClock.synchronize(serverTime.getTime());
+  }
+
+  const session = createSession(services, eraseUserData);
+  const api = createApiClient({ apiUrl, network: services.network, session, serverClock });
+  return { apiUrl, services, localStore, queryClient, session, serverClock, api };
+}

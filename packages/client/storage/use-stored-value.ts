@@ -1,0 +1,17 @@
+import { useCallback, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useAppRuntime } from '../runtime/app-runtime-context';
+import { decodeStoredValue, type StoredValue } from './local-store';
+
+/** Like `useState`, but shared by every caller and persisted. `storedValue` must be a module constant. */
+export function useStoredValue<Value>(storedValue: StoredValue<Value>): [Value, (value: Value) => void] {
+  const { localStore } = useAppRuntime();
+  const json = useStore(localStore.jsonByKey, (jsonByKey) => jsonByKey[storedValue.key]);
+
+  const value = useMemo(() => decodeStoredValue(storedValue, json), [storedValue, json]);
+  const setValue = useCallback(
+    (nextValue: Value) => localStore.write(storedValue, nextValue),
+    [localStore, storedValue],
+  );
+  return [value, setValue];
+}
