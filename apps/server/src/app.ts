@@ -1,0 +1,64 @@
+import type { AppContext } from './context.ts';
+import { registerAuthRoutes } from './features/auth/routes.ts';
+import { registerBookingLifecycleRoutes } from './features/booking-lifecycle/routes.ts';
+import { registerBookingRoutes } from './features/bookings/routes.ts';
+import { registerCallRoutes } from './features/calls/routes.ts';
+import { registerCampusRoutes } from './features/campuses/routes.ts';
+import { registerDispatchRoutes } from './features/dispatch/routes.ts';
+import { registerDriverRoutes } from './features/drivers/routes.ts';
+import { registerEarningsRoutes } from './features/earnings/routes.ts';
+import { registerGroupRoutes } from './features/groups/routes.ts';
+import { registerNotificationRoutes } from './features/notifications/routes.ts';
+import { registerPassRoutes } from './features/passes/routes.ts';
+import { registerPaymentRoutes } from './features/payments/routes.ts';
+import { registerPinRoutes } from './features/pins/routes.ts';
+import { registerProfileRoutes } from './features/profile/routes.ts';
+import { registerRideRoutes } from './features/rides/routes.ts';
+import { registerRoutineRoutes } from './features/routines/routes.ts';
+import { registerSavedTripRoutes } from './features/saved-trips/routes.ts';
+import { registerSmsRoutes } from './features/sms/routes.ts';
+import { registerSosRoutes } from './features/sos/routes.ts';
+import { registerTrackingRoutes } from './features/tracking/routes.ts';
+import { registerUserSocketRoutes } from './features/user-socket/routes.ts';
+import { registerWalletRoutes } from './features/wallet/routes.ts';
+import { createFastifyApp, type App } from './http/fastify-app.ts';
+import { registerAccessControl } from './http/register-access-control.ts';
+import { registerRequestRateLimit } from './http/register-request-rate-limit.ts';
+import { registerPageAssetRoutes } from './pages/routes.ts';
+
+const FEATURE_REGISTRARS: ((app: App, context: AppContext) => Promise<void> | void)[] = [
+  registerAuthRoutes,
+  registerBookingLifecycleRoutes,
+  registerBookingRoutes,
+  registerCallRoutes,
+  registerCampusRoutes,
+  registerDispatchRoutes,
+  registerDriverRoutes,
+  registerEarningsRoutes,
+  registerGroupRoutes,
+  registerNotificationRoutes,
+  registerPassRoutes,
+  registerPaymentRoutes,
+  registerPinRoutes,
+  registerProfileRoutes,
+  registerRideRoutes,
+  registerRoutineRoutes,
+  registerSavedTripRoutes,
+  registerSmsRoutes,
+  registerSosRoutes,
+  registerTrackingRoutes,
+  registerUserSocketRoutes,
+  registerWalletRoutes,
+];
+
+export async function buildApp(context: AppContext): Promise<App> {
+  const app = await createFastifyApp(context);
+  await app.register(registerPageAssetRoutes);
+
+  await app.register(async (featureScope: App) => {
+    registerAccessControl(featureScope, context);
+    await registerRequestRateLimit(featureScope, context.config);
+    for (const registerRoutes of FEATURE_REGISTRARS) await registerRoutes(featureScope, context);
+  });
+  return app;
+}

@@ -1,0 +1,51 @@
+import type { Kysely } from 'kysely';
+import type { PgBoss } from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Tables } from './database/schema.ts';
+import type { EmailSender } from './features/auth/email-sender.ts';
+import type { VoiceRelay } from './features/calls/voice-relay.ts';
+import type { PushSender } from './features/notifications/push-sender.ts';
+import type { PaymentGateway } from './features/payments/payment-gateway.ts';
+import type { RouterProvider } from './features/routing/router.ts';
+import type { SmsSender } from './features/sms/sms-sender.ts';
+import type { EventBus } from './realtime/event-bus.ts';
+
+export interface Clock {
+  now(): Date;
+}
+
+export interface AppConfig {
+  /** The server's origin as phones reach it, with no trailing slash. Links in SMS start with it. */
+  publicUrl: string;
+  /** The rider web app's origin. It differs from `publicUrl` only in development. */
+  riderWebUrl: string;
+  /** Signs tokens and keys the HMAC of verification codes. */
+  secret: string;
+  metricsToken: string;
+  corsOrigins: string[];
+  /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
+  trustedProxies: string[];
+  maxUserRequestsPerMinute: number;
+}
+
+/** What a process needs to read and change stored state. The operator's CLI has only this part. */
+export interface CoreContext {
+  database: Kysely<Tables>;
+  jobQueue: PgBoss;
+  eventBus: EventBus;
+  routerProvider: RouterProvider;
+  clock: Clock;
+  logger: Logger;
+}
+
+export interface Adapters {
+  emailSender: EmailSender;
+  smsSender: SmsSender;
+  paymentGateway: PaymentGateway;
+  voiceRelay: VoiceRelay;
+  pushSender: PushSender;
+}
+
+export interface AppContext extends CoreContext, Adapters {
+  config: AppConfig;
+}

@@ -1,0 +1,38 @@
+import { systemClock, type Clock as JobClock } from 'pg-boss';
+import type { Logger } from 'pino';
+import type { CoreContext } from './context.ts';
+import { connectDatabase } from './database/connect-database.ts';
+import { migrateDatabase } from './database/migrate-database.ts';
+import { createRouterProvider } from './features/routing/router-provider.ts';
+import { startJobQueue } from './jobs/start-job-queue.ts';
+import { connectEventBus } from './realtime/event-bus.ts';
+
+interface CoreContextOptions {
+  databaseUrl: string;
+  poolSize: number;
+  logger: Logger;
+  /** The one time source of the job queue and of `Clock`. */
+  jobClock?: JobClock;
+}
+
+/** Connects to PostgreSQL and applies pending migrations. */
+export async function openCoreContext(options: CoreContextOptions): Promise<CoreContext> {
+  const { databaseUrl, poolSize, logger, jobClock = systemClock } = options;
+  const database = connectDatabase(databaseUrl, poolSize, logger);
+  await migrateDatabase(database);
+
+  return {
+    database,
+    jobQueue: await startJobQueue(databaseUrl, jobClock, logger),
+    eventBus: await connectEventBus(databaseUrl, logger),
+    routerProvider: createRouterProvider(),
+    clock: { now: () => new Date(jobClock.now()) },
+    logger,
+  };
+}
+
+export async function closeCoreContext(context: CoreContext): Promise<void> {
+  await context.jobQueue.stop();
+  await context.eventBus.close();
+  await context.database.destroy();
+}

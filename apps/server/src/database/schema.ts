@@ -1,0 +1,43 @@
+import type { Kysely } from 'kysely';
+import type { AuthTables } from './tables/auth.ts';
+import type { BookingTables } from './tables/bookings.ts';
+import type { CallTables } from './tables/calls.ts';
+import type { CampusTables } from './tables/campuses.ts';
+import type { DispatchTables } from './tables/dispatch.ts';
+import type { DriverTables } from './tables/drivers.ts';
+import type { GroupTables } from './tables/groups.ts';
+import type { NotificationTables } from './tables/notifications.ts';
+import type { PassTables } from './tables/passes.ts';
+import type { PaymentTables } from './tables/payments.ts';
+import type { PinTables } from './tables/pins.ts';
+import type { RideTables } from './tables/rides.ts';
+import type { RoutineTables } from './tables/routines.ts';
+import type { SavedTripTables } from './tables/saved-trips.ts';
+import type { SmsTables } from './tables/sms.ts';
+import type { SosTables } from './tables/sos.ts';
+import type { TrackingTables } from './tables/tracking.ts';
+import type { WalletTables } from './tables/wallet.ts';
+
+export interface Tables
+  extends
+    AuthTables,
+    BookingTables,
+    CallTables,
+    CampusTables,
+    DispatchTables,
+    DriverTables,
+    GroupTables,
+    NotificationTables,
+    PassTables,
+    PaymentTables,
+    PinTables,
+    RideTables,
+    RoutineTables,
+    SavedTripTables,
+    SmsTables,
+    SosTables,
+    TrackingTables,
+    WalletTables {}
+
+/** The connection pool or an open transaction. */
+export type Database = Kysely<Tables>;

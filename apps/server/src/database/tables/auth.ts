@@ -1,0 +1,53 @@
+import type { Generated } from 'kysely';
+
+/** `email` and `phone` are null only after deletion, when the row remains for the ledger's references. */
+export interface UsersTable {
+  id: Generated<string>;
+  email: string | null;
+  phone: string | null;
+  name: string | null;
+  campusId: string | null;
+  isEmailVerified: Generated<boolean>;
+  isPhoneVerified: Generated<boolean>;
+  trustedContactName: string | null;
+  trustedContactPhone: string | null;
+  createdAt: Date;
+  suspendedAt: Date | null;
+  deletedAt: Date | null;
+}
+
+interface SessionsTable {
+  id: Generated<string>;
+  userId: string;
+  createdAt: Date;
+}
+
+export interface VerificationChallengesTable {
+  key: string;
+  failedAttemptCount: Generated<number>;
+  lockedUntil: Date | null;
+  updatedAt: Date;
+}
+
+interface VerificationCodesTable {
+  id: Generated<string>;
+  challengeKey: string;
+  recipientHmac: string;
+  codeHmac: string;
+  createdAt: Date;
+  expiresAt: Date;
+}
+
+interface RateLimitCountersTable {
+  key: string;
+  useCount: number;
+  expiresAt: Date;
+}
+
+export interface AuthTables {
+  users: UsersTable;
+  sessions: SessionsTable;
+  verificationChallenges: VerificationChallengesTable;
+  verificationCodes: VerificationCodesTable;
+  rateLimitCounters: RateLimitCountersTable;
+}

@@ -1,0 +1,18 @@
+import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
+import type { AppContext } from '../../context.ts';
+import { defineScheduledWorker, HOURLY_CRON, type JobWorker } from '../../jobs/job-worker.ts';
+
+const CHALLENGE_RETENTION_MS = DAY_MS;
+
+async function deleteExpiredCodes({ database, clock }: AppContext): Promise<void> {
+  const now = clock.now();
+  await database.deleteFrom('verificationCodes').where('expiresAt', '<=', now).execute();
+  await database
+    .deleteFrom('verificationChallenges')
+    .where('updatedAt', '<=', addMilliseconds(now, -CHALLENGE_RETENTION_MS))
+    .execute();
+}
+
+export const authWorkers: JobWorker[] = [
+  defineScheduledWorker('delete-expired-codes', HOURLY_CRON, deleteExpiredCodes),
+];

@@ -1,0 +1,79 @@
+import { randomInt } from 'node:crypto';
+import { ApiError } from '@campus-ride/domain/api/api-error';
+import { VERIFICATION_CODE_LENGTH, type CodeSent } from '@campus-ride/domain/auth/schemas';
+import { addMilliseconds, calculateSecondsUntil, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
+import type { AppContext } from '../../context.ts';
+import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
+import { calculateHmac, lockChallenge, type VerificationTarget } from './verification-challenge.ts';
+
+const CODE_LIFETIME_MINUTES = 10;
+const RESEND_DELAY_MS = 30 * SECOND_MS;
+
+export function formatCodeMessage(code: string): string {
+  return `${code} is your Campus Ride code. It expires in ${CODE_LIFETIME_MINUTES} minutes. Never share it with anyone.`;
+}
+
+async function assertResendAllowed(
+  { database, now }: TransactionContext,
+  challengeKey: string,
+  recipientHmac: string,
+): Promise<void> {
+  const recentCode = await database
+    .selectFrom('verificationCodes')
+    .select('createdAt')
+    .where('challengeKey', '=', challengeKey)
+    .where('recipientHmac', '=', recipientHmac)
+    .where('createdAt', '>', addMilliseconds(now, -RESEND_DELAY_MS))
+    .executeTakeFirst();
+  if (!recentCode) return;
+
+  throw new ApiError('CODE_RESEND_TOO_SOON', `a code was sent less than ${RESEND_DELAY_MS} ms ago`, {
+    retryAfterSeconds: calculateSecondsUntil(addMilliseconds(recentCode.createdAt, RESEND_DELAY_MS), now),
+  });
+}
+
+/** Returns the id of the stored code. */
+async function storeCode(
+  transaction: TransactionContext,
+  secret: string,
+  target: VerificationTarget,
+  code: string,
+): Promise<string> {
+  const challenge = await lockChallenge(transaction, secret, target);
+  const recipientHmac = calculateHmac(secret, [target.recipient]);
+  await assertResendAllowed(transaction, challenge.key, recipientHmac);
+
+  const storedCode = await transaction.database
+    .insertInto('verificationCodes')
+    .values({
+      challengeKey: challenge.key,
+      recipientHmac,
+      codeHmac: calculateHmac(secret, [target.recipient, code]),
+      createdAt: transaction.now,
+      expiresAt: addMilliseconds(transaction.now, CODE_LIFETIME_MINUTES * MINUTE_MS),
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return storedCode.id;
+}
+
+/** Delivers the code in the request rather than in a job, whose payload would store it as plain text. */
+export async function sendCode(
+  context: AppContext,
+  target: VerificationTarget,
+  deliverCode: (code: string) => Promise<void>,
+): Promise<CodeSent> {
+  const code = String(randomInt(10 ** VERIFICATION_CODE_LENGTH)).padStart(VERIFICATION_CODE_LENGTH, '0');
+  const codeId = await runInTransaction(context, (transaction) =>
+    storeCode(transaction, context.config.secret, target, code),
+  );
+
+  try {
+    await deliverCode(code);
+  } catch (error) {
+    // An undelivered code must not start the resend delay.
+    await context.database.deleteFrom('verificationCodes').where('id', '=', codeId).execute();
+    throw error;
+  }
+  return { resendAfterSeconds: RESEND_DELAY_MS / SECOND_MS };
+}

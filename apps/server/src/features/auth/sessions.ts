@@ -1,0 +1,70 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
+import { z } from 'zod';
+import type { AppContext } from '../../context.ts';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import { defineTopic } from '../../realtime/topic.ts';
+import { signToken, verifyToken } from './tokens.ts';
+
+export interface AuthenticatedUser {
+  id: string;
+  sessionId: string;
+  name: string | null;
+  campusId: string | null;
+  /** Read with the session, so that a cached campus is validated without another query. */
+  campusVersion: number | null;
+}
+
+/** The event id is a session id. */
+export const sessionRevokedTopic = defineTopic('sessionRevoked', z.null());
+
+const sessionClaimsSchema = z.object({ sub: z.uuid(), sid: z.uuid() });
+
+/** Returns the session token. */
+export async function createSession({ database, config, clock }: AppContext, userId: string): Promise<string> {
+  const session = await database
+    .insertInto('sessions')
+    .values({ userId, createdAt: clock.now() })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return signToken(config.secret, { sub: userId, sid: session.id });
+}
+
+export async function authenticateSession(
+  { database, config }: AppContext,
+  sessionToken: string,
+): Promise<AuthenticatedUser> {
+  const claims = verifyToken(config.secret, sessionToken, sessionClaimsSchema);
+  if (!claims) throw new ApiError('UNAUTHENTICATED', 'session token is missing or invalid');
+
+  const user = await database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .leftJoin('campuses', 'campuses.id', 'users.campusId')
+    .select([
+      'users.id',
+      'sessions.id as sessionId',
+      'users.name',
+      'users.campusId',
+      'campuses.version as campusVersion',
+    ])
+    .where('sessions.id', '=', claims.sid)
+    .where('users.suspendedAt', 'is', null)
+    .where('users.deletedAt', 'is', null)
+    .executeTakeFirst();
+  if (!user) throw new ApiError('UNAUTHENTICATED', 'session is revoked');
+  return user;
+}
+
+export async function revokeSession(transaction: TransactionContext, sessionId: string): Promise<void> {
+  await transaction.database.deleteFrom('sessions').where('id', '=', sessionId).execute();
+  transaction.publishAfterCommit(sessionRevokedTopic, sessionId, null);
+}
+
+export async function revokeAllSessions(transaction: TransactionContext, userId: string): Promise<void> {
+  const sessions = await transaction.database
+    .selectFrom('sessions')
+    .select('id')
+    .where('userId', '=', userId)
+    .execute();
+  for (const session of sessions) await revokeSession(transaction, session.id);
+}

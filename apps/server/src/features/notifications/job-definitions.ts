@@ -1,0 +1,30 @@
+import { notificationChannelSchema, notificationTargetSchema } from '@campus-ride/domain/notifications/schemas';
+import { z } from 'zod';
+import { defineJob } from '../../jobs/job-definition.ts';
+
+const sendPushPayloadSchema = z.object({
+  pushTokenId: z.uuid(),
+  title: z.string(),
+  body: z.string(),
+  target: notificationTargetSchema,
+  channel: notificationChannelSchema,
+  expiresAt: z.coerce.date(),
+});
+export type SendPushPayload = z.infer<typeof sendPushPayloadSchema>;
+
+export const sendPushJob = defineJob({
+  name: 'send-push',
+  payloadSchema: sendPushPayloadSchema,
+  retryOptions: { retryLimit: 3, retryDelay: 5 },
+});
+
+export const checkPushReceiptJob = defineJob({
+  name: 'check-push-receipt',
+  payloadSchema: z.object({ pushTokenId: z.uuid(), receiptId: z.string() }),
+  retryOptions: { retryLimit: 2, retryDelay: 900 },
+});
+
+export const sendFallbackSmsJob = defineJob({
+  name: 'send-fallback-sms',
+  payloadSchema: z.object({ notificationId: z.uuid() }),
+});

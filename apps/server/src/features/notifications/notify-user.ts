@@ -1,0 +1,31 @@
+import type { Notification } from '@campus-ride/domain/notifications/schemas';
+import { addMilliseconds, HOUR_MS } from '@campus-ride/domain/time/durations';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import { userMessageTopic } from '../../realtime/user-messages.ts';
+import { scheduleFallbackSms } from './fallback-sms.ts';
+import { toNotification } from './queries.ts';
+import { enqueuePush } from './send-push.ts';
+
+const PUSH_LIFETIME_MS = HOUR_MS;
+
+export type NotificationContent = Pick<Notification, 'kind' | 'title' | 'body' | 'target'>;
+
+/** Stores the notification, and delivers it by socket, by push and, for some kinds, by SMS. */
+export async function notifyUser(
+  transaction: TransactionContext,
+  userId: string,
+  content: NotificationContent,
+): Promise<void> {
+  const row = await transaction.database
+    .insertInto('notifications')
+    .values({ ...content, userId, createdAt: transaction.now })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  const notification = toNotification(row);
+  const { title, body, target } = content;
+  const expiresAt = addMilliseconds(transaction.now, PUSH_LIFETIME_MS);
+
+  transaction.publishAfterCommit(userMessageTopic, userId, { type: 'notification', notification });
+  await enqueuePush(transaction, userId, { title, body, target, channel: 'updates', expiresAt });
+  await scheduleFallbackSms(transaction, notification);
+}

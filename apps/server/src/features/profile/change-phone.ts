@@ -1,0 +1,31 @@
+import type { CodeSent } from '@campus-ride/domain/auth/schemas';
+import type { Profile } from '@campus-ride/domain/profile/schemas';
+import type { AppContext } from '../../context.ts';
+import { runInTransaction } from '../../database/run-in-transaction.ts';
+import { publishResourceChange } from '../../realtime/user-messages.ts';
+import { consumeCode } from '../auth/consume-code.ts';
+import { getProfile, lockUser } from '../auth/queries.ts';
+import { sendPhoneCode } from '../auth/send-phone-code.ts';
+import { rethrowPhoneConflict } from '../auth/sign-in.ts';
+
+export async function sendPhoneChangeCode(context: AppContext, userId: string, phone: string): Promise<CodeSent> {
+  const { email } = await getProfile(context.database, userId);
+  return sendPhoneCode(context, email, phone);
+}
+
+export async function changePhone(context: AppContext, userId: string, phone: string, code: string): Promise<Profile> {
+  const { email } = await getProfile(context.database, userId);
+  await consumeCode(context, { channel: 'sms', accountEmail: email, recipient: phone }, code);
+
+  return runInTransaction(context, async (transaction) => {
+    await lockUser(transaction, userId);
+    await transaction.database
+      .updateTable('users')
+      .set({ phone })
+      .where('id', '=', userId)
+      .execute()
+      .catch(rethrowPhoneConflict);
+    publishResourceChange(transaction, userId, 'profile');
+    return getProfile(transaction.database, userId);
+  });
+}

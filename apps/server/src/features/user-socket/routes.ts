@@ -1,0 +1,35 @@
+import { USER_SOCKET_PATH, type UserServerMessage } from '@campus-ride/domain/user-socket/socket-messages';
+import { z } from 'zod';
+import type { AppContext } from '../../context.ts';
+import type { App } from '../../http/fastify-app.ts';
+import type { SocketConnection } from '../../realtime/socket-connection.ts';
+import { userMessageTopic } from '../../realtime/user-messages.ts';
+import { registerSocketRoute } from '../auth/register-socket-route.ts';
+import { cancelFallbackSms } from '../notifications/fallback-sms.ts';
+import { relayCallMessages } from './relay-call-messages.ts';
+import { streamDriverState } from './stream-driver-state.ts';
+import { isActiveDriver } from '../drivers/queries.ts';
+
+async function serveUserSocket(
+  context: AppContext,
+  connection: SocketConnection<UserServerMessage>,
+  userId: string,
+): Promise<void> {
+  connection.subscribe(userMessageTopic, userId, async (message) => {
+    if (message.type === 'notification') await cancelFallbackSms(context.database, message.notification);
+    connection.send(message);
+  });
+  relayCallMessages(context, connection, userId);
+  connection.send({ type: 'heartbeat', version: null });
+
+  if (await isActiveDriver(context.database, userId)) await streamDriverState(context, connection, userId);
+  else connection.startHeartbeat(() => null);
+}
+
+export function registerUserSocketRoutes(app: App, context: AppContext): void {
+  registerSocketRoute(app, context, {
+    url: USER_SOCKET_PATH,
+    paramsSchema: z.object({}),
+    handler: (connection: SocketConnection<UserServerMessage>, user) => serveUserSocket(context, connection, user.id),
+  });
+}

@@ -1,0 +1,21 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
+import { HTTP_STATUS_BY_ERROR_CODE } from '@campus-ride/domain/api/error-codes';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+function convertToApiError(error: FastifyError | ApiError, request: FastifyRequest): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.statusCode === 413) return new ApiError('PAYLOAD_TOO_LARGE', error.message);
+  if (error.statusCode !== undefined && error.statusCode < 500) return new ApiError('INVALID_REQUEST', error.message);
+
+  request.log.error({ err: error }, 'request failed');
+  return new ApiError('INTERNAL_ERROR', `request ${request.id} failed`);
+}
+
+export function handleError(error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply): void {
+  const { code, message, details } = convertToApiError(error, request);
+  reply.status(HTTP_STATUS_BY_ERROR_CODE[code]).type('application/json').send({ code, message, details });
+}
+
+export function handleUnknownRoute(request: FastifyRequest): never {
+  throw new ApiError('NOT_FOUND', `no ${request.method} route matches the requested path`);
+}

@@ -1,0 +1,15 @@
+import type { QueueOptions } from 'pg-boss';
+import type { z } from 'zod';
+
+/** A job runs at least once, so its handler must be idempotent. */
+export interface JobDefinition<Payload extends object> {
+  name: string;
+  payloadSchema: z.ZodType<Payload>;
+  /** Wakes a worker by NOTIFY instead of at its next poll. NOTIFY serialises commits, so few jobs should set it. */
+  isUrgent?: boolean;
+  retryOptions?: Pick<QueueOptions, 'retryLimit' | 'retryDelay' | 'retryBackoff'>;
+}
+
+export function defineJob<Payload extends object>(job: JobDefinition<Payload>): JobDefinition<Payload> {
+  return job;
+}

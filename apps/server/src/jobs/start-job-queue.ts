@@ -1,0 +1,20 @@
+import { PgBoss, type Clock as JobClock } from 'pg-boss';
+import type { Logger } from 'pino';
+
+const POOL_SIZE = 3;
+
+// Bounds the delay before the expired jobs of a killed process are retried.
+const SUPERVISE_INTERVAL_SECONDS = 10;
+
+export async function startJobQueue(databaseUrl: string, clock: JobClock, logger: Logger): Promise<PgBoss> {
+  const jobQueue = new PgBoss({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    clock,
+    useListenNotify: true,
+    superviseIntervalSeconds: SUPERVISE_INTERVAL_SECONDS,
+    monitorIntervalSeconds: SUPERVISE_INTERVAL_SECONDS,
+  });
+  jobQueue.on('error', (error) => logger.error({ err: error }, 'job queue failed'));
+  return jobQueue.start();
+}

@@ -1,0 +1,11 @@
+import { userServerMessageSchema, type UserResource } from '@campus-ride/domain/user-socket/socket-messages';
+import type { TransactionContext } from '../database/run-in-transaction.ts';
+import { defineTopic } from './topic.ts';
+
+/** The event id is a user id. The payload is forwarded to each of that user's `/user` sockets. */
+export const userMessageTopic = defineTopic('userMessage', userServerMessageSchema);
+
+/** Makes the user's open apps refetch `resource`. */
+export function publishResourceChange(transaction: TransactionContext, userId: string, resource: UserResource): void {
+  transaction.publishAfterCommit(userMessageTopic, userId, { type: 'changed', resource });
+}

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from '../api/endpoint.ts';
+
+const MAX_PUSH_TOKEN_LENGTH = 200;
+
+const notificationKindSchema = z.enum([
+  'driverAssigned',
+  'driverArriving',
+  'driverArrived',
+  'rematching',
+  'noDriverWarning',
+  'noDriver',
+  'bookingReminder',
+  'bookingCancelled',
+  'routineBooked',
+  'routineSkipped',
+  'routinePaused',
+  'groupInvite',
+  'groupUpdate',
+  'requote',
+  'cashFallback',
+  'walletUpdate',
+]);
+export type NotificationKind = z.infer<typeof notificationKindSchema>;
+
+/** What a tap opens. It is also the `data` of a push. */
+export const notificationTargetSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('booking'), id: idSchema }),
+  z.object({ type: z.literal('groupInvite'), id: idSchema }),
+  z.object({ type: z.literal('routines') }),
+  z.object({ type: z.literal('wallet') }),
+  z.object({ type: z.literal('drive') }),
+]);
+export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
+
+export const notificationSchema = z.object({
+  id: idSchema,
+  kind: notificationKindSchema,
+  title: z.string(),
+  body: z.string(),
+  target: notificationTargetSchema,
+  isRead: z.boolean(),
+  createdAt: timestampSchema,
+});
+export type Notification = z.infer<typeof notificationSchema>;
+
+/** The apps create these Android channels, and each push names one. */
+export const notificationChannelSchema = z.enum(['updates', 'offers', 'calls']);
+export type NotificationChannel = z.infer<typeof notificationChannelSchema>;
+
+export const pushRegistrationSchema = z.object({
+  app: z.enum(['rider', 'driver']),
+  token: z
+    .string()
+    .max(MAX_PUSH_TOKEN_LENGTH)
+    .regex(/^Expo(nent)?PushToken\[[\x21-\x7e]+\]$/),
+});
+export type PushRegistration = z.infer<typeof pushRegistrationSchema>;

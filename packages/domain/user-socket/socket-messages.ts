@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { callServerMessageSchema } from '../calls/socket-messages.ts';
+import { driverStateSchema } from '../dispatch/driver-state.ts';
+import { notificationSchema } from '../notifications/schemas.ts';
+import { heartbeatMessageSchema } from '../realtime/socket-protocol.ts';
+
+export const USER_SOCKET_PATH = '/user';
+
+/** The first element of the query keys that the apps invalidate. */
+const userResourceSchema = z.enum([
+  'profile',
+  'bookings',
+  'wallet',
+  'passes',
+  'payments',
+  'routines',
+  'groupInvites',
+  'sos',
+  'notifications',
+  'earnings',
+]);
+export type UserResource = z.infer<typeof userResourceSchema>;
+
+/** The first message is a heartbeat, which confirms that the socket is subscribed. */
+export const userServerMessageSchema = z.discriminatedUnion('type', [
+  heartbeatMessageSchema,
+  z.object({ type: z.literal('changed'), resource: userResourceSchema }),
+  z.object({ type: z.literal('notification'), notification: notificationSchema }),
+  z.object({ type: z.literal('driverState'), state: driverStateSchema }),
+  callServerMessageSchema,
+]);
+export type UserServerMessage = z.infer<typeof userServerMessageSchema>;

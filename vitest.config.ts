@@ -1,0 +1,29 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from 'vitest/config';
+
+// A test server holds up to 12 connections and a test may start two. PostgreSQL allows 100 by default.
+const MAX_WORKER_COUNT = 4;
+
+const databaseOptions = { globalSetup: 'test/support/global-setup.ts', testTimeout: 60_000, hookTimeout: 60_000 };
+
+export default defineConfig({
+  test: {
+    maxWorkers: Math.min(MAX_WORKER_COUNT, availableParallelism()),
+    // Tests share no state through modules, and loading the server once per worker saves seconds per file.
+    isolate: false,
+    projects: [
+      { extends: true, test: { name: 'domain', include: ['packages/domain/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          ...databaseOptions,
+          name: 'server',
+          include: ['{apps/server,bench,dev,test}/**/*.test.ts'],
+          exclude: ['**/node_modules', 'dev/driver', 'test/faults', 'test/services'],
+        },
+      },
+      { extends: true, test: { ...databaseOptions, name: 'services', include: ['test/services/**/*.test.ts'] } },
+      { extends: true, test: { ...databaseOptions, name: 'faults', include: ['test/faults/**/*.test.ts'] } },
+    ],
+  },
+});
