@@ -1,0 +1,107 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '../theme/colors';
+import { size, spacing } from '../theme/tokens';
+import type { Tone } from '../theme/tones';
+import { Divider } from './divider';
+import { Icon } from './icon';
+import { IconCircle } from './icon-circle';
+import { RadioIndicator } from './radio-indicator';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface ListRowProps {
+  title: string;
+  /** Rendered instead of `title`, for example with a search match highlighted. */
+  titleContent?: ReactNode;
+  titleColor?: ColorName;
+  subtitle?: string | null;
+  subtitleColor?: ColorName;
+  icon?: LucideIcon;
+  iconTone?: Tone;
+  /** Rendered instead of the icon circle. */
+  leading?: ReactNode;
+  /** Must not hold a control when `onPress` is set: nested controls are unreachable by screen readers. */
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  hasDivider?: boolean;
+  /** When defined, the row is a radio button. */
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+}
+
+export function ListRow(props: ListRowProps): ReactElement {
+  const { title, subtitle, icon, leading, hasDivider, isSelected, isDisabled, onPress, accessibilityLabel } = props;
+
+  return (
+    <View>
+      {onPress ? (
+        <Touchable
+          role={isSelected === undefined ? 'button' : 'radio'}
+          accessibilityLabel={accessibilityLabel ?? [title, subtitle].filter(Boolean).join(', ')}
+          aria-checked={isSelected}
+          disabled={isDisabled}
+          onPress={() => onPress()}
+          style={styles.row}
+        >
+          <ListRowContent {...props} />
+        </Touchable>
+      ) : (
+        <View style={styles.row}>
+          <ListRowContent {...props} />
+        </View>
+      )}
+      {hasDivider && <Divider isInset={Boolean(icon ?? leading)} />}
+    </View>
+  );
+}
+
+function ListRowContent({
+  title,
+  titleContent = title,
+  titleColor = 'text',
+  subtitle,
+  subtitleColor = 'textSecondary',
+  icon,
+  iconTone,
+  leading,
+  trailing,
+  hasChevron,
+  isSelected,
+  isDisabled,
+}: ListRowProps): ReactElement {
+  return (
+    <>
+      {leading ?? (icon && <IconCircle icon={icon} tone={iconTone} />)}
+      <View style={styles.text}>
+        <Text variant="label" color={isDisabled ? 'textSecondary' : titleColor} numberOfLines={2}>
+          {titleContent}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color={subtitleColor}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {isSelected !== undefined && !isDisabled && <RadioIndicator isSelected={isSelected} />}
+      {hasChevron && <Icon icon={ChevronRight} color="textSecondary" />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: size.minTouchTarget,
+    paddingVertical: 10,
+  },
+  text: { flex: 1 },
+  trailing: { maxWidth: '45%', alignItems: 'flex-end' },
+});

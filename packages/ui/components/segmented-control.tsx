@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, shadow, size, spacing } from '../theme/tokens';
+import { useTheme } from '../theme/use-theme';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface SegmentedControlProps<Value extends string> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const { colors } = useTheme();
+  const selectedStyle = { backgroundColor: colors.surfaceElevated, boxShadow: shadow.raised };
+
+  return (
+    <View role="tablist" style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            accessibilityLabel={option.label}
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.touchTarget}
+          >
+            <View style={[styles.segment, isSelected && selectedStyle]}>
+              <Text variant="captionStrong" color={isSelected ? 'text' : 'textSecondary'}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control },
+  // minWidth makes segments equal at the default text size; with large text they grow and wrap.
+  touchTarget: { flexGrow: 1, minWidth: '33%', minHeight: size.minTouchTarget, padding: spacing.xs },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xs,
+    borderRadius: radius.control - spacing.xs,
+  },
+});

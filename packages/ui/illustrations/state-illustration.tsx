@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useTheme } from '../theme/use-theme';
+import {
+  EarningsScene,
+  NotificationsScene,
+  OfflineScene,
+  PassScene,
+  RoutineScene,
+  SafetyScene,
+  SearchScene,
+  WalletScene,
+} from './object-scenes';
+import {
+  ErrorScene,
+  HistoryScene,
+  NoDriverScene,
+  NotFoundScene,
+  PinScene,
+  RideScene,
+  SavedTripScene,
+} from './travel-scenes';
+
+const SCENE_WIDTH = 240;
+const SCENE_HEIGHT = 130;
+
+const SCENES = {
+  ride: RideScene,
+  history: HistoryScene,
+  routine: RoutineScene,
+  wallet: WalletScene,
+  pass: PassScene,
+  pin: PinScene,
+  savedTrip: SavedTripScene,
+  search: SearchScene,
+  notifications: NotificationsScene,
+  safety: SafetyScene,
+  earnings: EarningsScene,
+  noDriver: NoDriverScene,
+  offline: OfflineScene,
+  error: ErrorScene,
+  notFound: NotFoundScene,
+};
+
+export type IllustrationName = keyof typeof SCENES;
+
+interface StateIllustrationProps {
+  name: IllustrationName;
+  width?: number;
+}
+
+export function StateIllustration({ name, width = SCENE_WIDTH }: StateIllustrationProps): ReactElement {
+  const { colors } = useTheme();
+  const Scene = SCENES[name];
+
+  return (
+    <View aria-hidden>
+      <Svg width={width} height={(width * SCENE_HEIGHT) / SCENE_WIDTH} viewBox={`0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}`}>
+        <Path d="M0 122a120 120 0 0 1 240 0z" fill={colors.primarySoft} />
+        <Scene />
+      </Svg>
+    </View>
+  );
+}

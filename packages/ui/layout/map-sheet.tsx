@@ -1,0 +1,100 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, screenPadding, shadow, spacing } from '../theme/tokens';
+import { useTheme } from '../theme/use-theme';
+import { Footer } from './footer';
+
+const HANDLE_HEIGHT = 24;
+const COLLAPSED_HEIGHT = 84;
+const MIN_VISIBLE_MAP_HEIGHT = 88;
+
+// Dynamic sizing appends the content's height as the second snap point.
+const SNAP_POINTS = [COLLAPSED_HEIGHT];
+const COLLAPSED_INDEX = 0;
+const EXPANDED_INDEX = 1;
+
+interface MapSheetProps {
+  /** The height at the top of the layout that the map's controls occupy. */
+  topClearance: number;
+  footer: ReactNode;
+  /** Receives the resting height of the sheet and the footer together. */
+  onHeightChange: (height: number) => void;
+  children: ReactNode;
+}
+
+export function MapSheet({ topClearance, footer, onHeightChange, children }: MapSheetProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [containerHeight, setContainerHeight] = useState(useWindowDimensions().height);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+
+  const maxHeight = Math.max(containerHeight - topClearance - MIN_VISIBLE_MAP_HEIGHT, 2 * COLLAPSED_HEIGHT);
+  const fullHeight = contentHeight + HANDLE_HEIGHT;
+  const sheetHeight = isCollapsed ? COLLAPSED_HEIGHT : Math.min(fullHeight, maxHeight);
+  const backgroundStyle = { backgroundColor: colors.background };
+
+  useEffect(() => {
+    if (contentHeight > 0) onHeightChange(Math.round(sheetHeight + footerHeight));
+  }, [contentHeight, sheetHeight, footerHeight, onHeightChange]);
+
+  return (
+    <>
+      <View style={styles.container} onLayout={(event) => setContainerHeight(event.nativeEvent.layout.height)}>
+        <BottomSheet
+          // By default the sheet exposes all of its content to screen readers as one slider.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          index={EXPANDED_INDEX}
+          snapPoints={SNAP_POINTS}
+          maxDynamicContentSize={maxHeight}
+          animateOnMount={false}
+          handleComponent={SheetHandle}
+          backgroundComponent={null}
+          style={[styles.sheet, backgroundStyle]}
+          onChange={(index) => setIsCollapsed(index === COLLAPSED_INDEX)}
+        >
+          <BottomSheetScrollView
+            contentContainerStyle={styles.content}
+            onContentSizeChange={(_width: number, height: number) => setContentHeight(height)}
+          >
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+      <View
+        style={[backgroundStyle, { paddingBottom: insets.bottom }]}
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      >
+        {footer ? <Footer hasDivider={fullHeight > sheetHeight}>{footer}</Footer> : null}
+      </View>
+    </>
+  );
+}
+
+function SheetHandle(): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.handleIndicator, { backgroundColor: colors.border }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, pointerEvents: 'box-none' },
+  sheet: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet, boxShadow: shadow.sheet },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', paddingTop: spacing.sm },
+  handleIndicator: { width: 38, height: 4, borderRadius: radius.pill },
+  content: {
+    gap: spacing.md,
+    minHeight: COLLAPSED_HEIGHT,
+    paddingHorizontal: screenPadding,
+    paddingBottom: spacing.sm,
+  },
+});

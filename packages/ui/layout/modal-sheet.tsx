@@ -1,0 +1,103 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { EnterTransition } from '../components/enter-transition';
+import { IconButton } from '../components/icon-button';
+import { Text } from '../components/text';
+import { radius, screenPadding, size, spacing } from '../theme/tokens';
+import { useTheme } from '../theme/use-theme';
+import { Footer } from './footer';
+import { useIsWideLayout } from './use-is-wide-layout';
+import { useWindowInsets } from './window-insets';
+
+interface ModalSheetProps {
+  title: string;
+  message?: string;
+  onClose: () => void;
+  /** Set to false when `footer` has its own dismiss action. */
+  hasCloseButton?: boolean;
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** Visible while mounted. It is a bottom sheet on a phone and a centred dialog when wide. */
+export function ModalSheet({
+  title,
+  message,
+  onClose,
+  hasCloseButton = true,
+  footer,
+  children,
+}: ModalSheetProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useWindowInsets();
+  const isWide = useIsWideLayout();
+  const surfaceStyle = { backgroundColor: colors.background, borderColor: colors.border };
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+      />
+      <KeyboardAvoidingView behavior="padding" style={[styles.container, isWide && styles.centredContainer]}>
+        <EnterTransition
+          offsetY={spacing.section}
+          style={[
+            styles.sheet,
+            surfaceStyle,
+            isWide ? styles.dialog : { marginTop: insets.top + spacing.xxl, paddingBottom: insets.bottom },
+          ]}
+        >
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            {hasCloseButton && <IconButton icon={X} accessibilityLabel="Close" onPress={onClose} />}
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, !footer && styles.lastContent]}
+          >
+            {message ? <Text color="textSecondary">{message}</Text> : null}
+            {children}
+          </ScrollView>
+          {footer ? <Footer>{footer}</Footer> : null}
+        </EnterTransition>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centredContainer: { justifyContent: 'center' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.contentColumn,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  dialog: { maxWidth: 440, marginVertical: spacing.xxl, borderWidth: 1, borderRadius: radius.sheet },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.md,
+    paddingLeft: screenPadding,
+    paddingRight: spacing.sm,
+  },
+  title: { flex: 1, paddingVertical: spacing.md },
+  content: { gap: spacing.lg, paddingHorizontal: screenPadding, paddingBottom: spacing.md },
+  lastContent: { paddingBottom: spacing.xl },
+});

@@ -1,0 +1,80 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { screenPadding, size, spacing } from '../theme/tokens';
+import { useTheme } from '../theme/use-theme';
+import { Footer } from './footer';
+import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { usePullToRefresh } from './use-pull-to-refresh';
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Pinned to the bottom, above the home indicator and the keyboard. */
+  footer?: ReactNode;
+  /** Set to false when `children` is a virtualised list, which scrolls and pads itself. */
+  isScrollable?: boolean;
+  /** Enables pull to refresh. The indicator shows until the promise settles. */
+  onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+export function Screen({
+  footer,
+  isScrollable = true,
+  onRefresh,
+  children,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const refreshProps = usePullToRefresh(onRefresh);
+  const backgroundStyle = { backgroundColor: colors.background };
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+  };
+  const hasRefreshControl = onRefresh !== undefined && Platform.OS !== 'web';
+
+  return (
+    <View role="main" style={[styles.fill, backgroundStyle, safeAreaStyle]}>
+      <View style={styles.column}>
+        <ScreenHeader {...headerProps} />
+      </View>
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + spacing.section}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={hasRefreshControl ? <RefreshControl {...refreshProps} /> : undefined}
+          style={styles.fill}
+          contentContainerStyle={[styles.column, styles.content]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[styles.fill, styles.column]}>{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: insets.bottom }} style={backgroundStyle}>
+          <View style={styles.column} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            <Footer>{footer}</Footer>
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: size.contentColumn, alignSelf: 'center' },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: screenPadding,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+});

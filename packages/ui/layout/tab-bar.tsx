@@ -1,0 +1,99 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../components/icon';
+import { Text } from '../components/text';
+import { Touchable } from '../components/touchable';
+import { radius, size, spacing } from '../theme/tokens';
+import { useTheme } from '../theme/use-theme';
+
+// Four labels must fit side by side at 320 wide.
+const MAX_LABEL_FONT_SCALE = 1.4;
+
+export interface TabDefinition {
+  /** The name of the route file. */
+  name: string;
+  label: string;
+  icon: LucideIcon;
+}
+
+interface TabBarProps extends BottomTabBarProps {
+  tabs: readonly TabDefinition[];
+  isRail: boolean;
+}
+
+export function TabBar({ state, emitter, navigateToTab, insets, tabs, isRail }: TabBarProps): ReactElement {
+  const { colors } = useTheme();
+  const selectedRouteKey = state.routes[state.index]?.key;
+  const surfaceStyle = { backgroundColor: colors.background, borderColor: colors.border };
+  const layoutStyle = isRail
+    ? [styles.rail, { paddingTop: insets.top + spacing.lg, paddingLeft: insets.left + spacing.sm }]
+    : [styles.bar, { paddingBottom: insets.bottom }];
+
+  function selectTab(routeKey: string): void {
+    const event = emitter.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (routeKey !== selectedRouteKey && !event.defaultPrevented) navigateToTab(routeKey);
+  }
+
+  return (
+    <View role="navigation" style={isRail && styles.railContainer}>
+      <View role="tablist" style={[layoutStyle, surfaceStyle]}>
+        {state.routes.map((route) => {
+          const tab = tabs.find(({ name }) => name === route.name);
+          if (!tab) return null;
+          const isSelected = route.key === selectedRouteKey;
+          return (
+            <Tab
+              key={route.key}
+              tab={tab}
+              isRail={isRail}
+              isSelected={isSelected}
+              onPress={() => selectTab(route.key)}
+            />
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+interface TabProps {
+  tab: TabDefinition;
+  isRail: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function Tab({ tab, isRail, isSelected, onPress }: TabProps): ReactElement {
+  const { colors } = useTheme();
+  const color = isSelected ? 'primary' : 'textSecondary';
+
+  return (
+    <Touchable
+      role="tab"
+      accessibilityLabel={tab.label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[
+        styles.tab,
+        isRail ? styles.railTab : styles.barTab,
+        isRail && isSelected && { backgroundColor: colors.primarySoft },
+      ]}
+    >
+      <Icon icon={tab.icon} color={color} size={size.largeIcon} />
+      <Text variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+        {tab.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  railContainer: { flexDirection: 'row' },
+  rail: { gap: spacing.sm, paddingRight: spacing.sm, borderRightWidth: 1 },
+  tab: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
+  barTab: { flex: 1, minHeight: size.button },
+  railTab: { width: 76, minHeight: 68, borderRadius: radius.control },
+});

@@ -1,0 +1,41 @@
+import { DarkTheme, DefaultTheme, ThemeProvider, type Theme } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastProvider } from '../components/toast';
+import { darkColors, lightColors, type Colors } from '../theme/colors';
+import { useTheme } from '../theme/use-theme';
+import { WindowInsetsContext } from './window-insets';
+
+const lightNavigationTheme = createNavigationTheme(DefaultTheme, lightColors);
+const darkNavigationTheme = createNavigationTheme(DarkTheme, darkColors);
+
+/** Mounted once in the root layout. expo-router supplies the safe area provider above it. */
+export function UiProvider({ children }: { children: ReactNode }): ReactElement {
+  const { colors, isDark } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.background }]}>
+      <ThemeProvider value={isDark ? darkNavigationTheme : lightNavigationTheme}>
+        <KeyboardProvider>
+          <StatusBar style="auto" />
+          <WindowInsetsContext value={insets}>
+            <ToastProvider>{children}</ToastProvider>
+          </WindowInsetsContext>
+        </KeyboardProvider>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function createNavigationTheme(baseTheme: Theme, { primary, background, text, border }: Colors): Theme {
+  return { ...baseTheme, colors: { ...baseTheme.colors, primary, background, text, border, card: background } };
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,27 @@
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32, section: 48 } as const;
+
+export const screenPadding = spacing.xl;
+
+export const radius = { badge: 8, control: 14, card: 18, sheet: 28, pill: 999 } as const;
+
+export const size = {
+  minTouchTarget: 48,
+  button: 56,
+  driverButton: 64,
+  smallIcon: 16,
+  icon: 20,
+  largeIcon: 24,
+  iconCircle: 42,
+  sidePanel: 400,
+  contentColumn: 560,
+  wideBreakpoint: 900,
+} as const;
+
+export const durationMs = { press: 100, transition: 240, camera: 600 } as const;
+
+/** Values for the `boxShadow` style. */
+export const shadow = {
+  raised: '0 1px 3px rgba(0, 0, 0, 0.16)',
+  floating: '0 2px 10px rgba(0, 0, 0, 0.16)',
+  sheet: '0 -4px 24px rgba(0, 0, 0, 0.12)',
+} as const;
