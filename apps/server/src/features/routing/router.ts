@@ -1,5 +1,6 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
-import type { Database } from '../../database/database.ts';
+import type { Database } from '../../database/schema.ts';
+import type { ArcPosition } from './road-graph.ts';
 
 export interface Route {
   /** The shortest legal driving distance, in whole metres. */
@@ -11,15 +12,14 @@ export interface Route {
 
 /** A point on a road. `lat` and `lng` are the snapped coordinates. */
 export interface RoadPosition extends Coordinates {
-  edgeIndex: number;
-  /** The distance along the edge from its first point. */
-  offsetMeters: number;
   /** The distance from the original point to the road. */
   snapDistanceMeters: number;
+  /** One for each direction in which a car can pass the point. */
+  arcPositions: ArcPosition[];
 }
 
 export interface Router {
-  /** Snaps both points, and returns null if no route joins them. */
+  /** Snaps both points, and returns null if either is far outside the map or no route joins them. */
   route(from: Coordinates, to: Coordinates): Route | null;
   /** Returns the nearest position on a road, however far it is. The result is valid for this router only. */
   snapToRoad(point: Coordinates): RoadPosition;

@@ -1,0 +1,64 @@
+import type { BandFares } from '@campus-ride/domain/campuses/schemas';
+import { phoneSchema } from '@campus-ride/domain/phone/phone-number';
+import { createTextSchema } from '@campus-ride/domain/text/text-schema';
+import { z } from 'zod';
+import { readJsonFile } from '../../../input-files/read-json-file.ts';
+
+const MAX_CAMPUS_NAME_LENGTH = 100;
+const MAX_PRICE_PESEWAS = 1_000_000;
+
+const slugSchema = z.string().regex(/^[a-z0-9][a-z0-9_-]{0,59}$/, 'must be 1-60 lower-case letters, digits or hyphens');
+const priceSchema = z.int('must be a whole number of pesewas').positive().max(MAX_PRICE_PESEWAS);
+
+const bandFaresSchema = z
+  .object({ sharedSolo: priceSchema, sharedParty2to3: priceSchema, ownCar: priceSchema, discounted: priceSchema })
+  .refine((fares) => fares.discounted <= fares.sharedSolo, {
+    path: ['discounted'],
+    error: 'must not exceed sharedSolo',
+  })
+  .transform((fares): BandFares => ({
+    sharedSoloPesewas: fares.sharedSolo,
+    sharedPartyPesewas: fares.sharedParty2to3,
+    ownCarPesewas: fares.ownCar,
+    discountedPesewas: fares.discounted,
+  }));
+
+const passProductSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('bundle'),
+    slug: slugSchema,
+    rideCount: z.int().min(1).max(1000),
+    pricePesewas: priceSchema,
+  }),
+  z.object({ kind: z.literal('pass'), slug: slugSchema, dayCount: z.int().min(1).max(366), pricePesewas: priceSchema }),
+]);
+
+const settingsSchema = z
+  .object({
+    slug: slugSchema,
+    name: createTextSchema(MAX_CAMPUS_NAME_LENGTH),
+    live: z.boolean(),
+    shortMaxKm: z.number().min(0.001).max(100),
+    maxDetourMin: z.number().min(0).max(120),
+    advanceDiscountHours: z.number().min(0).max(336),
+    operatorSmsNumber: phoneSchema,
+    offCampus: z.object({ seatPricePesewas: priceSchema, minSeatCount: z.int().min(1).max(100) }),
+    faresPesewas: z.object({ short: bandFaresSchema, long: bandFaresSchema }),
+    passProducts: z
+      .array(passProductSchema)
+      .refine((products) => new Set(products.map(({ slug }) => slug)).size === products.length, 'has a duplicate slug'),
+  })
+  .transform(({ live, shortMaxKm, maxDetourMin, advanceDiscountHours, faresPesewas, ...otherSettings }) => ({
+    ...otherSettings,
+    isLive: live,
+    shortMaxMeters: Math.round(shortMaxKm * 1000),
+    maxDetourSeconds: Math.round(maxDetourMin * 60),
+    advanceDiscountMinutes: Math.round(advanceDiscountHours * 60),
+    fareTable: faresPesewas,
+  }));
+
+export type CampusSettings = z.infer<typeof settingsSchema>;
+
+export function readSettingsFile(filePath: string): Promise<CampusSettings> {
+  return readJsonFile(filePath, settingsSchema);
+}

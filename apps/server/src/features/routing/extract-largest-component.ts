@@ -1,0 +1,37 @@
+import findStronglyConnectedComponents from 'strongly-connected-components';
+import { ARCS_PER_EDGE, getArcIndex, getEdgeIndex, type RoadNetwork, type Turn } from './road-network.ts';
+
+function findLargestComponent({ edges, turns }: RoadNetwork): number[] {
+  const successorsByArc = Array.from({ length: edges.length * ARCS_PER_EDGE }, (): number[] => []);
+  for (const [fromArcIndex, toArcIndex] of turns) successorsByArc[fromArcIndex]?.push(toArcIndex);
+
+  function countPoints(arcIndexes: number[]): number {
+    // An arc that is on no cycle connects none of its points in both directions, however long it is.
+    const hasCycle =
+      arcIndexes.length > 1 || arcIndexes.some((arcIndex) => successorsByArc[arcIndex]?.includes(arcIndex));
+    return hasCycle ? new Set(arcIndexes.flatMap((arcIndex) => edges[getEdgeIndex(arcIndex)]?.points)).size : 0;
+  }
+
+  const [largestComponent] = findStronglyConnectedComponents(successorsByArc)
+    .components.map((arcIndexes) => ({ arcIndexes, pointCount: countPoints(arcIndexes) }))
+    .sort((first, second) => second.pointCount - first.pointCount);
+  return largestComponent?.arcIndexes ?? [];
+}
+
+/** Keeps the edges of the largest strongly connected component, so that a car can both reach and leave each of them. */
+export function extractLargestComponent(network: RoadNetwork): RoadNetwork {
+  const componentEdgeIndexes = new Set(findLargestComponent(network).map(getEdgeIndex));
+  const componentEntries = [...network.edges.entries()].filter(([edgeIndex]) => componentEdgeIndexes.has(edgeIndex));
+
+  const newArcIndexes = new Map<number, number>();
+  for (const [newEdgeIndex, [oldEdgeIndex]] of componentEntries.entries()) {
+    newArcIndexes.set(getArcIndex(oldEdgeIndex, 'forward'), getArcIndex(newEdgeIndex, 'forward'));
+    newArcIndexes.set(getArcIndex(oldEdgeIndex, 'backward'), getArcIndex(newEdgeIndex, 'backward'));
+  }
+
+  const turns = network.turns.flatMap((turn): Turn[] => {
+    const [fromArcIndex, toArcIndex] = turn.map((arcIndex) => newArcIndexes.get(arcIndex));
+    return fromArcIndex === undefined || toArcIndex === undefined ? [] : [[fromArcIndex, toArcIndex]];
+  });
+  return { edges: componentEntries.map(([, edge]) => edge), turns };
+}
