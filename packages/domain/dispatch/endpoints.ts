@@ -47,7 +47,7 @@ export const arriveAtPickupEndpoint = {
   schema: { params: idParamsSchema, response: { 200: driverStateSchema } },
 } as const satisfies Endpoint;
 
-/** PICKUP_CODE_INCORRECT carries `details.remainingAttemptCount`, and PICKUP_CODE_LOCKED `details.retryAfterSeconds`. */
+/** A wrong code is PICKUP_CODE_INCORRECT. PICKUP_CODE_LOCKED, after five in a minute, carries `details.retryAfterSeconds`. */
 export const pickUpRiderEndpoint = {
   method: 'POST',
   url: '/api/driver/bookings/:id/pick-up',

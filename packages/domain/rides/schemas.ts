@@ -14,7 +14,7 @@ export const rideViewSchema = z.object({
   id: idSchema,
   bookingId: idSchema,
   version: z.int(),
-  /** True while the car has another booking. */
+  /** True when another booking is in the car for part of the remaining trip. */
   isSharing: z.boolean(),
   /** Other bookings' waypoints that come before the target. */
   precedingPickupCount: z.int(),

@@ -1,0 +1,37 @@
+import type { Generated } from 'kysely';
+
+export interface DriversTable {
+  userId: string;
+  campusId: string;
+  vehicleModel: string;
+  vehicleColor: string;
+  plate: string;
+  seatCapacity: Generated<number>;
+  ratingSum: Generated<number>;
+  ratingCount: Generated<number>;
+  stateVersion: Generated<number>;
+  onDutySince: Date | null;
+  /** Where the driver is advised to wait while idle. */
+  suggestedStopId: string | null;
+  suspendedAt: Date | null;
+  createdAt: Date;
+}
+
+/** Only the latest position of each driver is stored. */
+export interface DriverPositionsTable {
+  driverId: string;
+  markerId: Generated<string>;
+  lat: number;
+  lng: number;
+  headingDegrees: number | null;
+  isAccurate: boolean;
+  /** The time of the GPS fix that gave `lat` and `lng`. */
+  recordedAt: Date;
+  /** When the server last received a report, whether or not the report moved the car. */
+  reportedAt: Date;
+}
+
+export interface DriverTables {
+  drivers: DriversTable;
+  driverPositions: DriverPositionsTable;
+}

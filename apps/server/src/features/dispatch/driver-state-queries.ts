@@ -1,0 +1,75 @@
+import type { RiderCancellation } from '@campus-ride/domain/dispatch/driver-state';
+import { getFirstName } from '@campus-ride/domain/text/get-first-name';
+import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { sql, type NotNull } from 'kysely';
+import type { Database } from '../../database/schema.ts';
+import type { BookingRow } from '../../database/tables/bookings.ts';
+import { calculateExpectedCashDue } from '../bookings/cash-due.ts';
+
+const CANCELLATION_DISPLAY_MS = 3 * MINUTE_MS;
+
+const passengerNameSelection = sql<string>`coalesce(bookings.guest_name, users.name, 'Rider')`.as('passengerName');
+
+/** The parts of a booking that its driver may see. */
+export interface DriverBooking extends Pick<
+  BookingRow,
+  | 'id'
+  | 'pickup'
+  | 'dropOff'
+  | 'seatCount'
+  | 'isShared'
+  | 'farePesewas'
+  | 'distanceMeters'
+  | 'scheduledFor'
+  | 'guestName'
+> {
+  passengerName: string;
+  cashDuePesewas: number;
+}
+
+export async function loadDriverBookings(
+  database: Database,
+  bookingIds: string[],
+): Promise<Map<string, DriverBooking>> {
+  if (bookingIds.length === 0) return new Map();
+
+  const cashDueByBookingId = await calculateExpectedCashDue(database, bookingIds);
+  const rows = await database
+    .selectFrom('bookings')
+    .innerJoin('users', 'users.id', 'bookings.riderId')
+    .select(['bookings.id', 'pickup', 'dropOff', 'seatCount', 'isShared', 'farePesewas', 'distanceMeters'])
+    .select(['scheduledFor', 'guestName', passengerNameSelection])
+    .where('bookings.id', 'in', bookingIds)
+    .execute();
+
+  return new Map(
+    rows.map((row) => [
+      row.id,
+      { ...row, passengerName: getFirstName(row.passengerName), cashDuePesewas: cashDueByBookingId.get(row.id) ?? 0 },
+    ]),
+  );
+}
+
+export async function listRiderCancellations(
+  database: Database,
+  driverId: string,
+  now: Date,
+): Promise<RiderCancellation[]> {
+  const rows = await database
+    .selectFrom('bookings')
+    .innerJoin('users', 'users.id', 'bookings.riderId')
+    .select(['bookings.id', 'pickup', 'endedAt', passengerNameSelection])
+    .where('driverId', '=', driverId)
+    .where('endedAt', '>', addMilliseconds(now, -CANCELLATION_DISPLAY_MS))
+    .where('cancellationReason', 'not in', ['noShow', 'breakdown'])
+    .orderBy('endedAt', 'desc')
+    .$narrowType<{ endedAt: NotNull }>()
+    .execute();
+
+  return rows.map((row) => ({
+    bookingId: row.id,
+    passengerName: getFirstName(row.passengerName),
+    pickupName: row.pickup.name,
+    cancelledAt: row.endedAt.toISOString(),
+  }));
+}

@@ -1,0 +1,69 @@
+import type { Campus } from '@campus-ride/domain/campuses/schemas';
+import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import type { Database } from '../../database/schema.ts';
+import type { BookingRow } from '../../database/tables/bookings.ts';
+import { getCampus } from '../campuses/get-campus.ts';
+import { listOnlineDrivers } from '../drivers/position-queries.ts';
+import { planWaypoint } from '../rides/plan-waypoint.ts';
+import { listCampusWaypoints, type StoredWaypoint } from '../rides/queries.ts';
+import type { Router, RouterProvider } from '../routing/router.ts';
+import type { RideRequest, Vehicle } from './assignment.ts';
+
+export interface PlanningContext {
+  campus: Campus;
+  router: Router;
+  now: Date;
+}
+
+interface RequestedTrip extends Pick<BookingRow, 'id' | 'seatCount' | 'isShared' | 'scheduledFor'> {
+  pickup: Coordinates;
+  dropOff: Coordinates;
+}
+
+interface LocatedDriver extends Coordinates {
+  driverId: string;
+  seatCapacity: number;
+}
+
+export async function loadPlanningContext(
+  { database, routerProvider, now }: { database: Database; routerProvider: RouterProvider; now: Date },
+  campusId: string,
+): Promise<PlanningContext> {
+  const campus = await getCampus(database, campusId);
+  return { campus, router: await routerProvider.getRouter(database, campus), now };
+}
+
+export function createRideRequest({ router, now }: PlanningContext, trip: RequestedTrip): RideRequest {
+  const { id, seatCount, isShared, scheduledFor } = trip;
+  const details = { bookingId: id, seatCount, isShared, scheduledFor, arrivedAt: null, addedDelaySeconds: 0 };
+  return {
+    pickup: planWaypoint({ ...details, kind: 'pickup', location: trip.pickup }, router, now),
+    dropOff: planWaypoint({ ...details, kind: 'dropOff', location: trip.dropOff }, router, now),
+  };
+}
+
+export function createVehicle(
+  { router, now }: PlanningContext,
+  driver: LocatedDriver,
+  waypoints: StoredWaypoint[],
+): Vehicle {
+  return {
+    driverId: driver.driverId,
+    position: router.snapToRoad(driver),
+    seatCapacity: driver.seatCapacity,
+    waypoints: waypoints.map((waypoint) => planWaypoint(waypoint, router, now)),
+  };
+}
+
+// Snapping puts a car on the campus's road network however far away it is.
+const MAX_SNAP_DISTANCE_METERS = 1000;
+
+/** Lists the cars of the campus's online drivers, including those with an open offer. */
+export async function listVehicles(database: Database, planning: PlanningContext): Promise<Vehicle[]> {
+  const drivers = await listOnlineDrivers(database, planning.campus.id, planning.now);
+  const waypoints = await listCampusWaypoints(database, planning.campus.id);
+  const waypointsByDriverId = Map.groupBy(waypoints, (waypoint) => waypoint.driverId);
+  return drivers
+    .map((driver) => createVehicle(planning, driver, waypointsByDriverId.get(driver.driverId) ?? []))
+    .filter((vehicle) => vehicle.position.snapDistanceMeters <= MAX_SNAP_DISTANCE_METERS);
+}

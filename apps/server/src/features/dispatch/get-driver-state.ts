@@ -1,0 +1,74 @@
+import type { DriverState } from '@campus-ride/domain/dispatch/driver-state';
+import { calculateAverageRating } from '@campus-ride/domain/drivers/rating';
+import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import type { CoreContext } from '../../context.ts';
+import { listUncollectedCash } from '../bookings/cash-due.ts';
+import { findDriverPosition, toCarPosition } from '../drivers/position-queries.ts';
+import { getDriver, type DriverRow } from '../drivers/queries.ts';
+import { listDriverWaypoints } from '../rides/queries.ts';
+import { countOccupiedSeats } from '../rides/ride-plan.ts';
+import { listRiderCancellations, loadDriverBookings } from './driver-state-queries.ts';
+import { buildOffer, buildRouteLeg, buildWaitingSuggestion, buildWaypoint } from './driver-state-views.ts';
+import { loadPlanningContext } from './fleet.ts';
+import { findOpenOffer } from './offers.ts';
+
+type Itinerary = Pick<DriverState, 'offer' | 'waypoints' | 'occupiedSeatCount' | 'waitingSuggestion'>;
+
+const EMPTY_ITINERARY: Itinerary = { offer: null, waypoints: [], occupiedSeatCount: 0, waitingSuggestion: null };
+
+async function getItinerary(
+  context: CoreContext,
+  driver: DriverRow,
+  position: Coordinates | undefined,
+): Promise<Itinerary> {
+  const { database } = context;
+  const offer = await findOpenOffer(database, 'driverId', driver.userId);
+  const waypoints = await listDriverWaypoints(database, driver.userId);
+  if (!offer && waypoints.length === 0 && !driver.suggestedStopId) return EMPTY_ITINERARY;
+
+  const { campus, router } = await loadPlanningContext({ ...context, now: context.clock.now() }, driver.campusId);
+  const bookingIds = (offer ? [offer, ...waypoints] : waypoints).map(({ bookingId }) => bookingId);
+  const bookingById = await loadDriverBookings(database, bookingIds);
+  const offeredBooking = offer && bookingById.get(offer.bookingId);
+  const suggestedStop = waypoints.length === 0 && campus.stops.find((stop) => stop.id === driver.suggestedStopId);
+
+  return {
+    offer: offeredBooking ? buildOffer(router, position, offer, offeredBooking) : null,
+    waypoints: waypoints.flatMap((waypoint, index) => {
+      const booking = bookingById.get(waypoint.bookingId);
+      const leg = buildRouteLeg(router, waypoints[index - 1]?.location ?? position, waypoint.location);
+      return booking ? [buildWaypoint(waypoint, booking, leg)] : [];
+    }),
+    occupiedSeatCount: countOccupiedSeats(waypoints),
+    waitingSuggestion: suggestedStop ? buildWaitingSuggestion(router, position, suggestedStop) : null,
+  };
+}
+
+export async function getDriverState(context: CoreContext, driverId: string): Promise<DriverState> {
+  const { database, clock } = context;
+  // The version is read first. A concurrent change can then make the rest newer than it, but never older.
+  const driver = await getDriver(database, driverId);
+  const position = await findDriverPosition(database, driverId);
+  const [itinerary, cashCollections, riderCancellations] = await Promise.all([
+    getItinerary(context, driver, position),
+    listUncollectedCash(database, driverId),
+    listRiderCancellations(database, driverId, clock.now()),
+  ]);
+
+  return {
+    version: driver.stateVersion,
+    campusId: driver.campusId,
+    isOnDuty: driver.onDutySince !== null,
+    vehicle: {
+      model: driver.vehicleModel,
+      color: driver.vehicleColor,
+      plate: driver.plate,
+      seatCapacity: driver.seatCapacity,
+    },
+    averageRating: calculateAverageRating(driver),
+    position: position ? toCarPosition(position) : null,
+    ...itinerary,
+    cashCollections,
+    riderCancellations,
+  };
+}

@@ -1,0 +1,43 @@
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { BookingRow } from '../../database/tables/bookings.ts';
+import { enqueuePush } from '../notifications/send-push.ts';
+import { notifyPayers } from '../rides/notify-riders.ts';
+
+export async function pushOffer(
+  transaction: TransactionContext,
+  booking: BookingRow,
+  offer: { driverId: string; expiresAt: Date },
+): Promise<void> {
+  await enqueuePush(transaction, offer.driverId, {
+    title: `New ride · ${formatCedis(booking.farePesewas)}`,
+    body: `${booking.pickup.name} to ${booking.dropOff.name}`,
+    target: { type: 'drive' },
+    channel: 'offers',
+    expiresAt: offer.expiresAt,
+  });
+}
+
+export async function notifyRematching(transaction: TransactionContext, booking: BookingRow): Promise<void> {
+  await notifyPayers(transaction, booking.id, {
+    kind: 'rematching',
+    title: 'Finding another driver',
+    body: 'Your driver can no longer make it. Your fare stays the same.',
+  });
+}
+
+export async function notifyStillSearching(transaction: TransactionContext, booking: BookingRow): Promise<void> {
+  await notifyPayers(transaction, booking.id, {
+    kind: 'noDriverWarning',
+    title: 'No driver yet',
+    body: `Your pickup at ${booking.pickup.name} is in 5 minutes. We’ll keep looking until then.`,
+  });
+}
+
+export async function notifyNoDriver(transaction: TransactionContext, booking: BookingRow): Promise<void> {
+  await notifyPayers(transaction, booking.id, {
+    kind: 'noDriver',
+    title: 'No drivers nearby',
+    body: `We couldn’t find a driver to ${booking.dropOff.name}, and nothing was charged. Try again or book ahead.`,
+  });
+}

@@ -1,0 +1,63 @@
+import { WAYPOINT_DURATION_SECONDS } from '../rides/ride-plan.ts';
+import type { Router } from '../routing/router.ts';
+import type { Assignment, RideRequest, Vehicle } from './assignment.ts';
+import { listFeasibleInsertions } from './list-feasible-insertions.ts';
+
+export const MAX_INSERTION_PICKUP_SECONDS = 10 * 60;
+const MAX_SECONDS_AFTER_IDLE_CAR = 2 * 60;
+
+function assignIdleVehicle(request: RideRequest, vehicle: Vehicle, router: Router): Assignment {
+  const { pickup, dropOff } = request;
+  const approachSeconds = router.getDurationSeconds(vehicle.position, pickup.position);
+  const directSeconds = router.getDurationSeconds(pickup.position, dropOff.position);
+  const pickupSeconds = Math.max(approachSeconds, pickup.earliestSeconds);
+  return {
+    vehicle,
+    pickupIndex: 0,
+    dropOffIndex: 1,
+    pickupSeconds,
+    dropOffSeconds: pickupSeconds + WAYPOINT_DURATION_SECONDS + directSeconds,
+    addedDrivingSeconds: approachSeconds + directSeconds,
+    addedDelaySeconds: pickupSeconds - pickup.earliestSeconds,
+  };
+}
+
+/** Ranks the idle cars among `vehicles` by the time that they take to reach the pickup. */
+export function rankIdleVehicles(request: RideRequest, vehicles: readonly Vehicle[], router: Router): Assignment[] {
+  return vehicles
+    .filter((vehicle) => vehicle.waypoints.length === 0)
+    .map((vehicle) => assignIdleVehicle(request, vehicle, router))
+    .filter((assignment) => Number.isFinite(assignment.addedDrivingSeconds))
+    .sort((first, second) => first.addedDrivingSeconds - second.addedDrivingSeconds);
+}
+
+function calculateCostSeconds(insertion: Assignment): number {
+  return insertion.addedDrivingSeconds + insertion.addedDelaySeconds;
+}
+
+/** On equal cost the later indexes win, so that riders at one stop board in booking order. */
+function chooseCheaperInsertion(earlier: Assignment, later: Assignment): Assignment {
+  return calculateCostSeconds(later) <= calculateCostSeconds(earlier) ? later : earlier;
+}
+
+/** Returns each vehicle's best way to serve `request`, best first: all feasible insertions, then the idle cars. */
+export function rankAssignments(
+  request: RideRequest,
+  vehicles: readonly Vehicle[],
+  router: Router,
+  { maxDetourSeconds }: { maxDetourSeconds: number },
+): Assignment[] {
+  const idleAssignments = rankIdleVehicles(request, vehicles, router);
+  const idlePickupSeconds = idleAssignments[0]?.pickupSeconds ?? Infinity;
+  const maxPickupSeconds = Math.min(MAX_INSERTION_PICKUP_SECONDS, idlePickupSeconds + MAX_SECONDS_AFTER_IDLE_CAR);
+  const limits = { maxDetourSeconds, maxPickupSeconds };
+
+  const insertions = vehicles
+    .filter((vehicle) => vehicle.waypoints.length > 0)
+    .map((vehicle) => listFeasibleInsertions(request, vehicle, router, limits))
+    .filter((vehicleInsertions) => vehicleInsertions.length > 0)
+    .map((vehicleInsertions) => vehicleInsertions.reduce(chooseCheaperInsertion))
+    .sort((first, second) => calculateCostSeconds(first) - calculateCostSeconds(second));
+
+  return [...insertions, ...idleAssignments];
+}

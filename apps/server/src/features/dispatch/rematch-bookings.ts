@@ -1,0 +1,31 @@
+import { addMilliseconds } from '@campus-ride/domain/time/durations';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { BookingRow } from '../../database/tables/bookings.ts';
+import { lockCampusAndBooking } from '../bookings/lock-booking.ts';
+import { transitionBooking } from '../bookings/transition-booking.ts';
+import { removeWaypoints } from '../rides/remove-waypoints.ts';
+import { SEARCH_TIMEOUT_MS, startSearch } from './driver-search.ts';
+import { notifyRematching } from './notifications.ts';
+
+/** Takes waiting bookings from their driver and starts a new search for each. The fares do not change. */
+export async function rematchBookings(
+  transaction: TransactionContext,
+  driverId: string,
+  bookingIds: string[],
+): Promise<void> {
+  if (bookingIds.length === 0) return;
+
+  const bookings: BookingRow[] = [];
+  for (const bookingId of bookingIds) {
+    const booking = await lockCampusAndBooking(transaction.database, bookingId);
+    bookings.push(await transitionBooking(transaction, booking, { type: 'rematch' }));
+  }
+  await removeWaypoints(transaction, driverId, (waypoint) => bookingIds.includes(waypoint.bookingId));
+
+  const timeoutAt = addMilliseconds(transaction.now, SEARCH_TIMEOUT_MS);
+  for (const booking of bookings) {
+    const deadline = booking.scheduledFor && booking.scheduledFor > timeoutAt ? booking.scheduledFor : timeoutAt;
+    await notifyRematching(transaction, booking);
+    await startSearch(transaction, booking, deadline);
+  }
+}

@@ -1,0 +1,49 @@
+import type { CoreContext } from '../../context.ts';
+import { runInTransaction } from '../../database/run-in-transaction.ts';
+import { lockCampus } from '../bookings/lock-booking.ts';
+import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
+import { listOnlineDrivers } from '../drivers/position-queries.ts';
+import { chooseWaitingStops, RECENT_PICKUP_COUNT, type WaitingStop } from './choose-waiting-stops.ts';
+import { listVehicles, loadPlanningContext } from './fleet.ts';
+
+async function chooseCampusWaitingStops(context: CoreContext, campusId: string): Promise<Map<string, WaitingStop>> {
+  const planning = await loadPlanningContext({ ...context, now: context.clock.now() }, campusId);
+  const { campus, router } = planning;
+  const vehicles = await listVehicles(context.database, planning);
+  const recentBookings = await context.database
+    .selectFrom('bookings')
+    .select('pickup')
+    .where('campusId', '=', campusId)
+    .where('searchStartedAt', 'is not', null)
+    .orderBy('searchStartedAt', 'desc')
+    .limit(RECENT_PICKUP_COUNT)
+    .execute();
+
+  const input = {
+    idleCars: vehicles.filter((vehicle) => vehicle.waypoints.length === 0),
+    stops: campus.stops.map((stop) => ({ id: stop.id, position: router.snapToRoad(stop) })),
+    recentPickups: recentBookings.map((booking) => router.snapToRoad(booking.pickup)),
+  };
+  return chooseWaitingStops(input, router);
+}
+
+export async function suggestWaitingStops(context: CoreContext): Promise<void> {
+  const campuses = await context.database
+    .selectFrom('drivers')
+    .select('campusId')
+    .distinct()
+    .where('onDutySince', 'is not', null)
+    .execute();
+
+  for (const { campusId } of campuses) {
+    const stopByDriverId = await chooseCampusWaitingStops(context, campusId);
+    await runInTransaction(context, async (transaction) => {
+      await lockCampus(transaction.database, campusId);
+      for (const driver of await listOnlineDrivers(transaction.database, campusId, transaction.now)) {
+        const suggestedStopId = stopByDriverId.get(driver.driverId)?.id ?? null;
+        if (suggestedStopId !== driver.suggestedStopId)
+          await markDriverChanged(transaction, driver.driverId, { suggestedStopId });
+      }
+    });
+  }
+}

@@ -1,0 +1,3 @@
+import type { JobWorker } from '../../jobs/job-worker.ts';
+
+export const driverWorkers: JobWorker[] = [];

@@ -1,0 +1,18 @@
+import { listNearbyCarsEndpoint, reportPositionEndpoint } from '@campus-ride/domain/drivers/endpoints';
+import type { AppContext } from '../../context.ts';
+import type { App } from '../../http/fastify-app.ts';
+import { listNearbyCars } from './list-nearby-cars.ts';
+import { createPositionBatcher } from './position-batcher.ts';
+
+export function registerDriverRoutes(app: App, context: AppContext): void {
+  const reportPosition = createPositionBatcher(context);
+
+  app.route({
+    ...reportPositionEndpoint,
+    handler: ({ user, body }) => reportPosition({ driverId: user.id, fixes: body.fixes }),
+  });
+  app.route({
+    ...listNearbyCarsEndpoint,
+    handler: async ({ params, query }) => ({ cars: await listNearbyCars(context, params.id, query.stopId) }),
+  });
+}

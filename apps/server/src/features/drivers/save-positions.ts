@@ -1,0 +1,76 @@
+import type { GpsFix } from '@campus-ride/domain/drivers/schemas';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../../database/schema.ts';
+import type { DriverPositionRow } from './position-queries.ts';
+
+const MAX_ACCURATE_FIX_METERS = 50;
+// About 1 m. Further digits are GPS noise that every rider would download.
+const COORDINATE_DECIMAL_COUNT = 5;
+
+export interface PositionReport {
+  driverId: string;
+  fixes: GpsFix[];
+}
+
+type NewPosition = Omit<DriverPositionRow, 'markerId'>;
+
+function createPosition(driverId: string, fix: GpsFix, now: Date): NewPosition {
+  return {
+    driverId,
+    lat: Number(fix.lat.toFixed(COORDINATE_DECIMAL_COUNT)),
+    lng: Number(fix.lng.toFixed(COORDINATE_DECIMAL_COUNT)),
+    headingDegrees: fix.headingDegrees === null ? null : Math.round(fix.headingDegrees) % 360,
+    isAccurate: (fix.accuracyMeters ?? 0) <= MAX_ACCURATE_FIX_METERS,
+    // A fix dated in the future would make every later fix look outdated.
+    recordedAt: new Date(Math.min(Math.max(0, Date.parse(fix.recordedAt)), now.getTime())),
+    reportedAt: now,
+  };
+}
+
+function choosePreferredPosition(first: NewPosition, second: NewPosition): NewPosition {
+  if (first.isAccurate !== second.isAccurate) return first.isAccurate ? first : second;
+  return first.recordedAt > second.recordedAt ? first : second;
+}
+
+/** The column's new value if the fix is neither older nor less accurate than the stored one, else its stored value. */
+function mergeColumn<Value>(column: keyof NewPosition): RawBuilder<Value> {
+  const newValue = sql.ref(`excluded.${column}`);
+  const storedValue = sql.ref(`driverPositions.${column}`);
+  return sql`
+    case
+      when excluded.recorded_at >= driver_positions.recorded_at and excluded.is_accurate >= driver_positions.is_accurate
+      then coalesce(${newValue}, ${storedValue})
+      else ${storedValue}
+    end`;
+}
+
+/** Writes all `reports` in one statement, and returns the resulting position of each driver. */
+export async function savePositions(
+  database: Database,
+  reports: readonly PositionReport[],
+  now: Date,
+): Promise<DriverPositionRow[]> {
+  if (reports.length === 0) return [];
+
+  const candidates = reports.flatMap(({ driverId, fixes }) => fixes.map((fix) => createPosition(driverId, fix, now)));
+  const positions = [...Map.groupBy(candidates, (position) => position.driverId).values()]
+    .map((driverPositions) => driverPositions.reduce(choosePreferredPosition))
+    // Every process locks the rows in the same order, so concurrent batches cannot deadlock.
+    .sort((first, second) => (first.driverId < second.driverId ? -1 : 1));
+
+  return database
+    .insertInto('driverPositions')
+    .values(positions)
+    .onConflict((conflict) =>
+      conflict.column('driverId').doUpdateSet({
+        lat: mergeColumn('lat'),
+        lng: mergeColumn('lng'),
+        headingDegrees: mergeColumn('headingDegrees'),
+        isAccurate: mergeColumn('isAccurate'),
+        recordedAt: mergeColumn('recordedAt'),
+        reportedAt: now,
+      }),
+    )
+    .returningAll()
+    .execute();
+}

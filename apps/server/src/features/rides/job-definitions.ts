@@ -1,0 +1,8 @@
+import { z } from 'zod';
+import { defineJob } from '../../jobs/job-definition.ts';
+
+/** Enqueues itself again for as long as the ride is active. */
+export const checkPositionTimeoutsJob = defineJob({
+  name: 'check-position-timeouts',
+  payloadSchema: z.object({ rideId: z.uuid() }),
+});

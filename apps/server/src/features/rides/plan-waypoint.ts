@@ -1,0 +1,23 @@
+import { calculateSecondsUntil } from '@campus-ride/domain/time/durations';
+import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import type { Router } from '../routing/router.ts';
+import type { StoredWaypoint } from './queries.ts';
+import type { PlannedWaypoint } from './ride-plan.ts';
+
+type UnplannedWaypoint = Omit<StoredWaypoint, 'rideId' | 'driverId' | 'location'> & { location: Coordinates };
+
+/** Snaps the waypoint to a road and makes its times relative to `now`. */
+export function planWaypoint(waypoint: UnplannedWaypoint, router: Router, now: Date): PlannedWaypoint {
+  const { bookingId, kind, seatCount, isShared, addedDelaySeconds, scheduledFor } = waypoint;
+  const isPickup = kind === 'pickup';
+  return {
+    bookingId,
+    kind,
+    position: router.snapToRoad(waypoint.location),
+    seatCount,
+    isShared,
+    earliestSeconds: isPickup && scheduledFor ? calculateSecondsUntil(scheduledFor, now) : 0,
+    addedDelaySeconds,
+    hasArrived: isPickup && waypoint.arrivedAt !== null,
+  };
+}

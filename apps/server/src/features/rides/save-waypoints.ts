@@ -1,0 +1,64 @@
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import { lockCampusAndBooking } from '../bookings/lock-booking.ts';
+import { transitionBooking } from '../bookings/transition-booking.ts';
+import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
+import { notifyDriverArriving } from './notify-riders.ts';
+import type { PlannedWaypoint } from './ride-plan.ts';
+import { rideChangedTopic } from './topics.ts';
+
+type NewWaypoint = Pick<PlannedWaypoint, 'bookingId' | 'kind' | 'addedDelaySeconds'>;
+
+/** A waiting booking is `driverArriving` exactly when its pickup is the next waypoint. */
+async function updatePickupStatuses(
+  transaction: TransactionContext,
+  rideId: string,
+  nextWaypoint: NewWaypoint,
+): Promise<void> {
+  const waitingBookings = await transaction.database
+    .selectFrom('bookings')
+    .select(['id', 'status'])
+    .where('rideId', '=', rideId)
+    .where('status', 'in', ['matched', 'driverArriving'])
+    .execute();
+
+  for (const { id, status } of waitingBookings) {
+    const isNext = id === nextWaypoint.bookingId;
+    if (isNext === (status === 'driverArriving')) continue;
+
+    const lockedBooking = await lockCampusAndBooking(transaction.database, id);
+    const booking = await transitionBooking(transaction, lockedBooking, { type: isNext ? 'approach' : 'defer' });
+    if (isNext) await notifyDriverArriving(transaction, booking);
+  }
+}
+
+/** Replaces the ride's remaining waypoints, and ends the ride if there are none. The caller holds the campus lock. */
+export async function saveWaypoints(
+  transaction: TransactionContext,
+  rideId: string,
+  waypoints: readonly NewWaypoint[],
+): Promise<void> {
+  const { database, now } = transaction;
+  const [nextWaypoint] = waypoints;
+
+  await database.deleteFrom('waypoints').where('rideId', '=', rideId).execute();
+  if (nextWaypoint) {
+    const rows = waypoints.map(({ bookingId, kind, addedDelaySeconds }, sequenceNumber) => ({
+      rideId,
+      sequenceNumber,
+      bookingId,
+      kind,
+      addedDelaySeconds,
+    }));
+    await database.insertInto('waypoints').values(rows).execute();
+    await updatePickupStatuses(transaction, rideId, nextWaypoint);
+  }
+
+  const { driverId } = await database
+    .updateTable('rides')
+    .set((builder) => ({ version: builder('version', '+', 1), endedAt: nextWaypoint ? null : now }))
+    .where('id', '=', rideId)
+    .returning('driverId')
+    .executeTakeFirstOrThrow();
+  transaction.publishAfterCommit(rideChangedTopic, rideId, null);
+  await markDriverChanged(transaction, driverId, { suggestedStopId: null });
+}

@@ -1,0 +1,20 @@
+import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { RideRow } from '../../database/tables/rides.ts';
+import type { DriverRow } from '../drivers/queries.ts';
+import { checkPositionTimeoutsJob } from './job-definitions.ts';
+
+const FIRST_TIMEOUT_CHECK_DELAY_MS = MINUTE_MS / 2;
+
+export async function startRide(transaction: TransactionContext, driver: DriverRow): Promise<RideRow> {
+  const { userId, campusId, vehicleModel, vehicleColor, plate } = driver;
+  const ride = await transaction.database
+    .insertInto('rides')
+    .values({ driverId: userId, campusId, vehicleModel, vehicleColor, plate, startedAt: transaction.now })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+  const startAfter = addMilliseconds(transaction.now, FIRST_TIMEOUT_CHECK_DELAY_MS);
+  await transaction.enqueueJob(checkPositionTimeoutsJob, { rideId: ride.id }, { startAfter });
+  return ride;
+}
