@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { defineJob } from '../../jobs/job-definition.ts';
+
+const RETRY_LIMIT = 3;
+
+const payloadSchema = z.object({ messageId: z.uuid() });
+
+export const sendSmsJob = defineJob({
+  name: 'send-sms',
+  payloadSchema,
+  retryOptions: { retryLimit: RETRY_LIMIT, retryDelay: 15 },
+});
+
+/** A separate queue, so that no backlog of other messages delays an SOS. */
+export const sendSosSmsJob = defineJob({
+  name: 'send-sos-sms',
+  payloadSchema,
+  isUrgent: true,
+  retryOptions: { retryLimit: RETRY_LIMIT, retryDelay: 3 },
+});

@@ -1,0 +1,22 @@
+import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
+import type { AppContext } from '../../context.ts';
+import { defineScheduledWorker, defineWorker, HOURLY_CRON, type JobWorker } from '../../jobs/job-worker.ts';
+import { sendSmsJob, sendSosSmsJob } from './job-definitions.ts';
+import { sendQueuedSms } from './send-queued-sms.ts';
+
+const MESSAGE_RETENTION_MS = 30 * DAY_MS;
+
+/** The status of an SOS message is part of the SOS log, so it stays. */
+async function deleteOldMessages({ database, clock }: AppContext): Promise<void> {
+  await database
+    .deleteFrom('smsMessages')
+    .where('purpose', '<>', 'sos')
+    .where('createdAt', '<=', addMilliseconds(clock.now(), -MESSAGE_RETENTION_MS))
+    .execute();
+}
+
+export const smsWorkers: JobWorker[] = [
+  defineWorker(sendSosSmsJob, sendQueuedSms),
+  defineWorker(sendSmsJob, sendQueuedSms),
+  defineScheduledWorker('delete-old-sms-messages', HOURLY_CRON, deleteOldMessages),
+];

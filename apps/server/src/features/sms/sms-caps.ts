@@ -1,0 +1,54 @@
+import { DAY_MS, HOUR_MS } from '@campus-ride/domain/time/durations';
+import type { Database } from '../../database/schema.ts';
+import type { SmsMessagesTable } from '../../database/tables/sms.ts';
+import { consumeRateLimit } from '../../rate-limits/consume-rate-limit.ts';
+
+interface SmsUsage {
+  purpose: SmsMessagesTable['purpose'] | 'verification';
+  account: string | null;
+  recipient: string;
+}
+
+interface SmsCap {
+  scope: 'account' | 'recipient';
+  maxCount: number;
+  windowMs: number;
+}
+
+// An account's caps are lower and are counted first, so one account cannot exhaust a recipient's caps.
+const CAPS_BY_PURPOSE: Record<SmsUsage['purpose'], SmsCap[]> = {
+  verification: [
+    { scope: 'account', maxCount: 8, windowMs: HOUR_MS },
+    { scope: 'account', maxCount: 20, windowMs: DAY_MS },
+    { scope: 'recipient', maxCount: 12, windowMs: HOUR_MS },
+    { scope: 'recipient', maxCount: 30, windowMs: DAY_MS },
+  ],
+  guest: [
+    { scope: 'account', maxCount: 12, windowMs: HOUR_MS },
+    { scope: 'account', maxCount: 30, windowMs: DAY_MS },
+    { scope: 'recipient', maxCount: 40, windowMs: DAY_MS },
+  ],
+  notification: [
+    { scope: 'account', maxCount: 20, windowMs: DAY_MS },
+    { scope: 'recipient', maxCount: 30, windowMs: DAY_MS },
+  ],
+  operatorAlert: [{ scope: 'recipient', maxCount: 60, windowMs: HOUR_MS }],
+  sos: [],
+};
+
+/** Counts one message against each of its caps, and stops at the first that it exceeds. */
+export async function consumeSmsCaps(
+  database: Database,
+  usage: SmsUsage,
+  now: Date,
+): Promise<{ isAllowed: boolean; retryAfterSeconds: number }> {
+  for (const { scope, maxCount, windowMs } of CAPS_BY_PURPOSE[usage.purpose]) {
+    const subject = usage[scope];
+    if (subject === null) continue;
+
+    const limit = { name: `sms:${usage.purpose}:${scope}:${windowMs}`, maxCount, windowMs };
+    const result = await consumeRateLimit(database, limit, subject, now);
+    if (!result.isAllowed) return result;
+  }
+  return { isAllowed: true, retryAfterSeconds: 0 };
+}
