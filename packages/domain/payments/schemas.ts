@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../api/endpoint.ts';
+import { idSchema } from '../api/endpoint.ts';
 import { passPurchaseSchema, passTermsSchema } from '../passes/schemas.ts';
 
 export const MIN_TOP_UP_PESEWAS = 1000;
@@ -35,6 +35,7 @@ export const paymentSchema = z.object({
   passTerms: passTermsSchema.nullable(),
   declineReason: z.string().nullable(),
   pageUrl: z.string(),
-  createdAt: timestampSchema,
+  /** The app's address that the payment page links back to. */
+  returnUrl: z.string(),
 });
 export type Payment = z.infer<typeof paymentSchema>;

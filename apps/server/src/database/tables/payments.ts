@@ -1,0 +1,53 @@
+import type { PassProduct } from '@campus-ride/domain/passes/schemas';
+import type { ReturnTarget } from '@campus-ride/domain/payments/schemas';
+import type { MobileMoneyNetwork } from '@campus-ride/domain/wallet/mobile-money-network';
+import type { ColumnType, Generated } from 'kysely';
+
+export interface PaymentsTable {
+  id: string;
+  userId: string;
+  amountPesewas: number;
+  /** The product as it was when the payment was created. Null for a top-up. */
+  passProduct: ColumnType<PassProduct | null, string | null, never>;
+  pageToken: string;
+  returnTarget: ReturnTarget;
+  createdAt: Date;
+  expiresAt: Date;
+}
+
+/** One charge at the gateway. A payment gains another attempt when the payer retries after a decline. */
+export interface PaymentAttemptsTable {
+  reference: Generated<string>;
+  paymentId: string;
+  attemptNumber: number;
+  network: MobileMoneyNetwork;
+  /** Null after account deletion. */
+  phone: string | null;
+  /** `mismatched`: the gateway reported success with a different amount or currency. */
+  status: 'processing' | 'awaitingApproval' | 'awaitingCode' | 'declined' | 'mismatched' | 'succeeded';
+  /** Text for the payer: the instructions for the current step, or the reason for the decline. */
+  message: string | null;
+  codeSubmissionCount: Generated<number>;
+  createdAt: Date;
+  polledAt: Date;
+  reconcileAt: Date | null;
+}
+
+/** A view of the ledger: how each payer's part of a completed booking was paid. */
+interface SettledChargesView {
+  bookingId: string;
+  campusId: string;
+  driverId: string;
+  userId: string;
+  completedAt: Date;
+  destinationName: string;
+  cashPesewas: number;
+  walletPesewas: number;
+  passPesewas: number;
+}
+
+export interface PaymentTables {
+  payments: PaymentsTable;
+  paymentAttempts: PaymentAttemptsTable;
+  settledCharges: SettledChargesView;
+}

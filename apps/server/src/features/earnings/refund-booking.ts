@@ -1,0 +1,84 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { BookingChargeRow, BookingRow } from '../../database/tables/bookings.ts';
+import { lockCampusAndBooking } from '../bookings/lock-booking.ts';
+import { markBookingChanged } from '../bookings/update-booking.ts';
+import { notifyUser } from '../notifications/notify-user.ts';
+import { restoreBundleRide } from '../passes/pass-reservations.ts';
+import { postLedgerTransaction } from '../wallet/post-ledger-transaction.ts';
+import { lockWallet } from '../wallet/queries.ts';
+
+interface Refund {
+  userId: string;
+  amountPesewas: number;
+  isBundleRideRestored: boolean;
+}
+
+function formatRefund({ amountPesewas, isBundleRideRestored }: Refund): string {
+  const sentences = [];
+  if (amountPesewas > 0) sentences.push(`${formatCedis(amountPesewas)} was added to your wallet.`);
+  if (isBundleRideRestored) sentences.push('The ride is back in your bundle.');
+  return sentences.join(' ');
+}
+
+/** Returns null if the payer's account is deleted, or if an unlimited pass covered the whole charge. */
+async function refundCharge(
+  transaction: TransactionContext,
+  booking: BookingRow,
+  charge: BookingChargeRow,
+): Promise<Refund | null> {
+  const { database, now } = transaction;
+  const { bookingId, userId, amountDuePesewas: amountPesewas } = charge;
+  if ((await lockWallet(database, userId)).closedAt) return null;
+
+  const isBundleRideRestored = await restoreBundleRide(transaction, { bookingId, userId });
+  if (amountPesewas === 0 && !isBundleRideRestored) return null;
+
+  if (amountPesewas > 0) {
+    await postLedgerTransaction(transaction, {
+      cause: { type: 'refund', causeId: bookingId, userId },
+      entries: [
+        { account: 'refundExpense', amountPesewas: -amountPesewas },
+        { account: 'wallet', ownerId: userId, amountPesewas },
+      ],
+      activity: { type: 'refund', amountPesewas, description: `Refund for ${booking.dropOff.name}`, bookingId },
+    });
+  }
+  await database
+    .updateTable('bookingCharges')
+    .set({ refundedAt: now })
+    .where((builder) => builder.and({ bookingId, userId }))
+    .execute();
+
+  const refund = { userId, amountPesewas, isBundleRideRestored };
+  await notifyUser(transaction, userId, {
+    kind: 'walletUpdate',
+    title: 'Your ride was refunded',
+    body: formatRefund(refund),
+    target: { type: 'wallet' },
+  });
+  return refund;
+}
+
+/** Credits each payer's wallet with what they paid by wallet or cash, once. The driver keeps the earnings. */
+export async function refundBooking(transaction: TransactionContext, bookingId: string): Promise<Refund[]> {
+  const booking = await lockCampusAndBooking(transaction.database, bookingId);
+  if (booking.status !== 'completed') {
+    throw new ApiError('BOOKING_STATUS_CONFLICT', `booking ${bookingId} is ${booking.status}, so nothing was charged`);
+  }
+
+  const charges = await transaction.database
+    .selectFrom('bookingCharges')
+    .selectAll()
+    .where('bookingId', '=', bookingId)
+    .orderBy('userId')
+    .execute();
+  if (charges.some((charge) => charge.refundedAt)) {
+    throw new ApiError('BOOKING_STATUS_CONFLICT', `booking ${bookingId} is already refunded`);
+  }
+
+  const refunds = await Array.fromAsync(charges, (charge) => refundCharge(transaction, booking, charge));
+  await markBookingChanged(transaction, bookingId);
+  return refunds.filter((refund) => refund !== null);
+}

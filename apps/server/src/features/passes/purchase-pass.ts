@@ -1,0 +1,38 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
+import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
+import type { PassPurchase } from '@campus-ride/domain/passes/schemas';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import { listLedgerEntries, postLedgerTransaction, type LedgerCause } from '../wallet/post-ledger-transaction.ts';
+import { lockWallet } from '../wallet/queries.ts';
+import { getProductForPurchase } from './get-product-for-purchase.ts';
+import { grantPass } from './grant-pass.ts';
+
+/** Pays from the wallet balance. A replay of `purchase.id` does nothing. */
+export async function purchasePass(
+  transaction: TransactionContext,
+  userId: string,
+  purchase: PassPurchase,
+): Promise<void> {
+  const { database } = transaction;
+  const cause: LedgerCause = { type: 'passPurchase', causeId: purchase.id, userId };
+
+  const { balancePesewas } = await lockWallet(database, userId);
+  if ((await listLedgerEntries(database, cause)).length > 0) return;
+
+  const product = await getProductForPurchase(database, userId, purchase);
+  const { pricePesewas } = product;
+  if (balancePesewas < pricePesewas) {
+    const message = `balancePesewas ${balancePesewas} is below pricePesewas ${pricePesewas}`;
+    throw new ApiError('INSUFFICIENT_BALANCE', message, { balancePesewas });
+  }
+
+  await postLedgerTransaction(transaction, {
+    cause,
+    entries: [
+      { account: 'wallet', ownerId: userId, amountPesewas: -pricePesewas },
+      { account: 'passSales', amountPesewas: pricePesewas },
+    ],
+    activity: { type: 'passPurchase', amountPesewas: -pricePesewas, description: formatPassName(product) },
+  });
+  await grantPass(transaction, userId, product);
+}

@@ -1,0 +1,55 @@
+import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
+import type { AppContext } from '../../context.ts';
+import { runInTransaction } from '../../database/run-in-transaction.ts';
+import { publishResourceChange } from '../../realtime/user-messages.ts';
+import { callGateway } from './call-gateway.ts';
+import { creditPayment } from './credit-payment.ts';
+import { CURRENCY } from './payment-gateway.ts';
+import { findAttempt, getPayment, type PaymentAttemptRow } from './queries.ts';
+import { saveChargeProgress } from './save-charge-progress.ts';
+
+// A charge request that timed out can still be in transit to the gateway.
+const CHARGE_ARRIVAL_TIMEOUT_MS = 2 * MINUTE_MS;
+const NOT_CHARGED_MESSAGE = 'We couldn’t reach your mobile money network.';
+
+async function applySuccess(
+  context: AppContext,
+  { reference, paymentId, network }: PaymentAttemptRow,
+  received: { amountPesewas: number; currency: string },
+): Promise<void> {
+  const { userId, amountPesewas } = await getPayment(context.database, paymentId, context.clock.now());
+  if (received.amountPesewas === amountPesewas && received.currency === CURRENCY) {
+    const charge = { reference, userId, amountPesewas, network };
+    return runInTransaction(context, (transaction) => creditPayment(transaction, paymentId, charge));
+  }
+
+  context.logger.error({ reference, amountPesewas, received }, 'charge amount or currency differs from the payment');
+  const message = `The amount paid didn’t match. Text your campus operator this reference: ${reference}`;
+  return runInTransaction(context, async (transaction) => {
+    await transaction.database
+      .updateTable('paymentAttempts')
+      .set({ status: 'mismatched', message, reconcileAt: null })
+      .where('reference', '=', reference)
+      .where('status', '!=', 'succeeded')
+      .execute();
+    publishResourceChange(transaction, userId, 'payments');
+  });
+}
+
+/**
+ * Verifies a charge with the gateway, compares its amount and currency, and credits it once. The webhook, polling and
+ * reconciliation all call this function, and supply nothing but the reference.
+ */
+export async function confirmPayment(context: AppContext, reference: string): Promise<void> {
+  const attempt = await findAttempt(context.database, reference);
+  if (!attempt || attempt.status === 'succeeded') return;
+
+  const verification = await callGateway(context, (gateway) => gateway.verifyCharge(reference));
+  if (verification?.status === 'succeeded') return applySuccess(context, attempt, verification);
+  if (verification?.status === 'declined') return saveChargeProgress(context, reference, verification);
+
+  const isOverdue = context.clock.now() >= addMilliseconds(attempt.createdAt, CHARGE_ARRIVAL_TIMEOUT_MS);
+  if (verification?.status === 'notFound' && isOverdue) {
+    await saveChargeProgress(context, reference, { status: 'declined', message: NOT_CHARGED_MESSAGE });
+  }
+}

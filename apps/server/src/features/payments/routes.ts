@@ -1,0 +1,45 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
+import {
+  createPaymentEndpoint,
+  getPaymentEndpoint,
+  listPendingPaymentsEndpoint,
+} from '@campus-ride/domain/payments/endpoints';
+import type { AppContext } from '../../context.ts';
+import { runInTransaction } from '../../database/run-in-transaction.ts';
+import type { App } from '../../http/fastify-app.ts';
+import { createPayment } from './create-payment.ts';
+import { registerPageRoutes } from './page-routes.ts';
+import { buildPaymentView } from './payment-view.ts';
+import { pollPayment } from './poll-payment.ts';
+import { findPayment, listPendingPayments } from './queries.ts';
+import { registerWebhookRoute } from './webhook-route.ts';
+
+export function registerPaymentRoutes(app: App, context: AppContext): void {
+  const { database, clock, config } = context;
+
+  app.route({
+    ...createPaymentEndpoint,
+    handler: async ({ user, body }) => {
+      const payment = await runInTransaction(context, (transaction) => createPayment(transaction, user.id, body));
+      return buildPaymentView(config, payment);
+    },
+  });
+  app.route({
+    ...listPendingPaymentsEndpoint,
+    handler: async ({ user }) => {
+      const payments = await listPendingPayments(database, user.id, clock.now());
+      return { payments: payments.map((payment) => buildPaymentView(config, payment)) };
+    },
+  });
+  app.route({
+    ...getPaymentEndpoint,
+    handler: async ({ user, params }) => {
+      const payment = await findPayment(database, { id: params.id }, clock.now());
+      if (payment?.userId !== user.id) throw new ApiError('NOT_FOUND', `payment ${params.id} does not exist`);
+      return buildPaymentView(config, await pollPayment(context, payment));
+    },
+  });
+
+  app.register((scope) => registerPageRoutes(scope, context));
+  app.register((scope) => registerWebhookRoute(scope, context));
+}

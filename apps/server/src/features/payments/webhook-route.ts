@@ -1,0 +1,23 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
+import { idSchema } from '@campus-ride/domain/api/endpoint';
+import type { FastifyInstance } from 'fastify';
+import type { AppContext } from '../../context.ts';
+import { confirmPayment } from './confirm-payment.ts';
+
+/** Replaces the body parsers of `scope`, since the signature covers the raw bytes. */
+export function registerWebhookRoute(scope: FastifyInstance, context: AppContext): void {
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+
+  scope.post('/api/payments/webhook', { config: { access: 'public' } }, async ({ body, headers }) => {
+    const rawBody = Buffer.isBuffer(body) ? body : Buffer.alloc(0);
+    const event = context.paymentGateway.parseWebhook({ rawBody, headers });
+    if (event.type === 'invalidSignature') throw new ApiError('UNAUTHENTICATED', 'webhook signature is invalid');
+
+    // The gateway account can also hold charges that this server did not create.
+    if (event.type === 'charge' && idSchema.safeParse(event.reference).success) {
+      await confirmPayment(context, event.reference);
+    }
+    return {};
+  });
+}

@@ -1,0 +1,37 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import { postLedgerTransaction } from './post-ledger-transaction.ts';
+import { lockWallet } from './queries.ts';
+
+interface WalletClosure {
+  userId: string;
+  expectedBalancePesewas: number;
+  payoutPhone: string;
+}
+
+/** Moves the balance into a refund due. A closed wallet accepts no further credit. */
+export async function closeWallet(transaction: TransactionContext, closure: WalletClosure): Promise<void> {
+  const { database, now } = transaction;
+  const { userId, expectedBalancePesewas, payoutPhone } = closure;
+
+  const { balancePesewas } = await lockWallet(database, userId);
+  if (balancePesewas !== expectedBalancePesewas) {
+    const message = `expectedBalancePesewas is ${expectedBalancePesewas}, but the balance is ${balancePesewas}`;
+    throw new ApiError('ACCOUNT_BALANCE_CHANGED', message, { balancePesewas });
+  }
+
+  if (balancePesewas > 0) {
+    const id = await postLedgerTransaction(transaction, {
+      cause: { type: 'walletClosure', causeId: userId, userId },
+      entries: [
+        { account: 'wallet', ownerId: userId, amountPesewas: -balancePesewas },
+        { account: 'refundsDue', amountPesewas: balancePesewas },
+      ],
+    });
+    await database
+      .insertInto('refundsDue')
+      .values({ id, userId, amountPesewas: balancePesewas, payoutPhone, createdAt: now })
+      .execute();
+  }
+  await database.updateTable('wallets').set({ closedAt: now }).where('userId', '=', userId).execute();
+}

@@ -1,0 +1,79 @@
+import type { MobileMoneyNetwork } from '@campus-ride/domain/wallet/mobile-money-network';
+import type { WalletTransaction } from '@campus-ride/domain/wallet/schemas';
+import type { Database } from '../../database/schema.ts';
+import type { LedgerAccount, LedgerTransactionType } from '../../database/tables/wallet.ts';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import { publishResourceChange } from '../../realtime/user-messages.ts';
+
+/** The ledger accepts one transaction per cause. */
+export interface LedgerCause {
+  type: LedgerTransactionType;
+  causeId: string;
+  userId: string;
+}
+
+interface LedgerEntry {
+  account: LedgerAccount;
+  ownerId?: string;
+  amountPesewas: number;
+}
+
+interface WalletActivity extends Pick<WalletTransaction, 'type' | 'amountPesewas' | 'description'> {
+  network?: MobileMoneyNetwork;
+  bookingId?: string;
+}
+
+interface LedgerPosting {
+  cause: LedgerCause;
+  /** Must sum to zero. Entries of 0 are omitted. */
+  entries: LedgerEntry[];
+  /** The row that the rider sees in the wallet. Omitted if its amount is 0. */
+  activity?: WalletActivity;
+}
+
+/** Returns an empty array if `cause` has not been posted. */
+export function listLedgerEntries(database: Database, cause: LedgerCause): Promise<LedgerEntry[]> {
+  return database
+    .selectFrom('ledgerTransactions')
+    .innerJoin('ledgerEntries', 'ledgerEntries.transactionId', 'ledgerTransactions.id')
+    .select(['account', 'amountPesewas'])
+    .where((builder) => builder.and(cause))
+    .execute();
+}
+
+/** The only writer of the ledger and of wallet balances. The caller holds `lockWallet`. Returns the transaction id. */
+export async function postLedgerTransaction(
+  transaction: TransactionContext,
+  { cause, entries, activity }: LedgerPosting,
+): Promise<string> {
+  const { database, now } = transaction;
+  const nonZeroEntries = entries.filter((entry) => entry.amountPesewas !== 0);
+
+  const { id } = await database
+    .insertInto('ledgerTransactions')
+    .values({ ...cause, createdAt: now })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await database
+    .insertInto('ledgerEntries')
+    .values(nonZeroEntries.map((entry) => ({ ...entry, transactionId: id })))
+    .execute();
+
+  const walletEntry = nonZeroEntries.find((entry) => entry.account === 'wallet');
+  if (walletEntry) {
+    await database
+      .updateTable('wallets')
+      .set((builder) => ({ balancePesewas: builder('balancePesewas', '+', walletEntry.amountPesewas) }))
+      .where('userId', '=', cause.userId)
+      .execute();
+  }
+
+  if (activity && activity.amountPesewas !== 0) {
+    await database
+      .insertInto('walletTransactions')
+      .values({ ...activity, id, userId: cause.userId, createdAt: now })
+      .execute();
+    publishResourceChange(transaction, cause.userId, 'wallet');
+  }
+  return id;
+}

@@ -1,0 +1,15 @@
+import { getWalletEndpoint, listWalletTransactionsEndpoint } from '@campus-ride/domain/wallet/endpoints';
+import type { AppContext } from '../../context.ts';
+import type { App } from '../../http/fastify-app.ts';
+import { getWalletBalance, listWalletTransactions } from './queries.ts';
+
+export function registerWalletRoutes(app: App, { database }: AppContext): void {
+  app.route({
+    ...getWalletEndpoint,
+    handler: async ({ user }) => ({ balancePesewas: await getWalletBalance(database, user.id) }),
+  });
+  app.route({
+    ...listWalletTransactionsEndpoint,
+    handler: ({ user, query }) => listWalletTransactions(database, user.id, query),
+  });
+}

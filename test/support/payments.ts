@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { createPaymentEndpoint, getPaymentEndpoint } from '@campus-ride/domain/payments/endpoints';
+import type { Payment, ReturnTarget } from '@campus-ride/domain/payments/schemas';
+import { FAKE_APPROVAL_DELAY_MS } from '../../dev/server/fakes/fake-payment-gateway.ts';
+import { advanceClock } from './advance-clock.ts';
+import type { TestApp } from './create-test-app.ts';
+import type { TestUser } from './users.ts';
+
+export { FAKE_PAYER_PHONES, FAKE_PAYMENT_CODE } from '../../dev/server/fakes/fake-payment-gateway.ts';
+
+export function createTestTopUp(rider: TestUser, amountPesewas: number, returnTarget: ReturnTarget = 'native') {
+  return rider.api.request(createPaymentEndpoint, {
+    body: { id: randomUUID(), purpose: 'topUp', amountPesewas, returnTarget },
+  });
+}
+
+export function fetchPayment(rider: TestUser, { id }: Payment) {
+  return rider.api.request(getPaymentEndpoint, { params: { id } });
+}
+
+export async function fetchPaymentPage(pageUrl: string) {
+  return (await fetch(pageUrl)).text();
+}
+
+async function submitForm(url: string, fields: Record<string, string>) {
+  const headers = { 'content-type': 'application/x-www-form-urlencoded' };
+  return (await fetch(url, { method: 'POST', headers, body: new URLSearchParams(fields).toString() })).text();
+}
+
+/** Returns the HTML of the next step. */
+export function submitPaymentDetails(pageUrl: string, fields: { network?: string; phone?: string } = {}) {
+  return submitForm(pageUrl, { network: 'mtn', phone: '024 123 4567', ...fields });
+}
+
+/** Returns the HTML of the next step. */
+export function submitPaymentCode(pageUrl: string, code: string) {
+  return submitForm(`${pageUrl}/code`, { code });
+}
+
+/** Advances the clock until the fake gateway has the outcome. The server does not know it until it verifies. */
+export function advanceToChargeOutcome(app: TestApp) {
+  return advanceClock(app, FAKE_APPROVAL_DELAY_MS);
+}
+
+/** Submits the page, waits for the outcome and refreshes the page. Returns its HTML. */
+export async function completePaymentPage(app: TestApp, pageUrl: string, fields: { phone?: string } = {}) {
+  await submitPaymentDetails(pageUrl, fields);
+  await advanceToChargeOutcome(app);
+  return fetchPaymentPage(pageUrl);
+}
+
+export function getLastChargeReference(app: TestApp) {
+  const charge = app.paymentGateway.charges.at(-1);
+  if (!charge) throw new Error('the gateway has received no charge');
+  return charge.reference;
+}
+
+export function sendTestWebhook(app: TestApp, reference: string) {
+  return fetch(`${app.url}/api/payments/webhook`, { method: 'POST', body: reference });
+}
