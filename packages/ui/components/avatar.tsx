@@ -1,3 +1,4 @@
+import { getInitials } from '@campus-ride/domain/text/get-initials';
 import type { ReactElement } from 'react';
 import { size as sizeTokens } from '../theme/tokens';
 import { toneColors, type Tone } from '../theme/tones';
@@ -27,10 +28,4 @@ export function Avatar({ name, tone = 'primary', size = 'regular' }: AvatarProps
       </Text>
     </ToneCircle>
   );
-}
-
-function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/);
-  const [firstInitial = '', ...otherInitials] = words.map((word) => Array.from(word)[0]);
-  return `${firstInitial}${otherInitials.at(-1) ?? ''}`.toUpperCase();
 }

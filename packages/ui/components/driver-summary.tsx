@@ -1,7 +1,7 @@
+import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { spacing } from '../theme/tokens';
 import { Avatar } from './avatar';
 import { Icon } from './icon';

@@ -1,9 +1,10 @@
+import type { WaypointKind } from '@campus-ride/domain/rides/schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { Text } from './text';
-import { WaypointSymbol, type WaypointKind } from './waypoint-symbol';
+import { WaypointSymbol } from './waypoint-symbol';
 
 const ROW_PADDING = spacing.sm;
 

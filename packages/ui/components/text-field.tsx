@@ -3,8 +3,8 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { radius, size, spacing } from '../theme/tokens';
 import { typography } from '../theme/typography';
 import { useTheme } from '../theme/use-theme';
-import { FieldError } from './field-error';
 import { getFieldColors } from './field-colors';
+import { FieldError } from './field-error';
 import { Text } from './text';
 
 const BORDER_WIDTH = 2;

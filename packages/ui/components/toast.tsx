@@ -1,11 +1,11 @@
 import { createContext, use, useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EnterTransition } from './enter-transition';
-import { Text } from './text';
+import { LiveRegion } from '../feedback/live-region';
 import { radius, screenPadding, shadow, size, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
-import { LiveRegion } from '../feedback/live-region';
+import { EnterTransition } from './enter-transition';
+import { Text } from './text';
 
 const TOAST_DURATION_MS = 4000;
 

@@ -1,9 +1,8 @@
+import type { WaypointKind } from '@campus-ride/domain/rides/schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
-
-export type WaypointKind = 'pickup' | 'dropOff';
 
 /** A green ring for a pickup and a square for a drop-off, as on the map. */
 export function WaypointSymbol({ kind }: { kind: WaypointKind }): ReactElement {

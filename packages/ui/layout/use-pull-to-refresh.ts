@@ -1,4 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+
+// A refetch that starts offline stays pending until the connection returns.
+const INDICATOR_TIMEOUT_MS = 4000;
 
 interface RefreshProps {
   refreshing: boolean;
@@ -8,6 +11,12 @@ interface RefreshProps {
 /** Props for a list or `RefreshControl`. The indicator follows the gesture only, never a background refetch. */
 export function usePullToRefresh(refresh: (() => Promise<unknown>) | undefined): RefreshProps {
   const [isRefreshing, setIsRefreshing] = useState(false);
+
+  useEffect(() => {
+    if (!isRefreshing) return;
+    const timer = setTimeout(() => setIsRefreshing(false), INDICATOR_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isRefreshing]);
 
   function handleRefresh(): void {
     if (!refresh) return;

@@ -1,5 +1,6 @@
 import { useApi } from '@campus-ride/client/api/use-api';
 import { refreshQueries } from '@campus-ride/client/query/refresh-queries';
+import { usePagedQuery } from '@campus-ride/client/query/use-paged-query';
 import { getPollingInterval } from '@campus-ride/client/realtime/get-polling-interval';
 import { useSocket } from '@campus-ride/client/realtime/use-socket';
 import { ApiError } from '@campus-ride/domain/api/api-error';
@@ -17,7 +18,6 @@ import type { Booking, bookingRequestSchema, ProblemReport } from '@campus-ride/
 import { bookingSocketMessageSchema } from '@campus-ride/domain/bookings/socket-messages';
 import type { Quote, QuoteRequest } from '@campus-ride/domain/bookings/trip-schemas';
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
@@ -54,20 +54,14 @@ export function useQuoteQuery(request: QuoteRequest): UseQueryResult<Quote> {
 export function useBookingsQuery(list: keyof typeof LIST_ENDPOINTS): UseInfiniteQueryResult<Booking[]> {
   const api = useApi();
   const queryClient = useQueryClient();
-  return useInfiniteQuery({
-    queryKey: [...BOOKING_LISTS_KEY, list],
-    queryFn: async ({ pageParam }: { pageParam: string | null }) => {
-      const page = await api.request(LIST_ENDPOINTS[list], { querystring: { cursor: pageParam ?? undefined } });
-      // A booking that was opened earlier must not reopen in an older status than its row shows.
-      for (const booking of page.items) {
-        const cachedBooking = findCachedBooking(queryClient, booking.id);
-        if (cachedBooking && cachedBooking.version < booking.version) cacheBooking(queryClient, booking);
-      }
-      return page;
-    },
-    initialPageParam: null,
-    getNextPageParam: (lastPage) => lastPage.nextCursor,
-    select: (data) => data.pages.flatMap((page) => page.items),
+  return usePagedQuery([...BOOKING_LISTS_KEY, list], async (cursor) => {
+    const page = await api.request(LIST_ENDPOINTS[list], { querystring: { cursor } });
+    // A booking that was opened earlier must not reopen in an older status than its row shows.
+    for (const booking of page.items) {
+      const cachedBooking = findCachedBooking(queryClient, booking.id);
+      if (cachedBooking && cachedBooking.version < booking.version) cacheBooking(queryClient, booking);
+    }
+    return page;
   });
 }
 

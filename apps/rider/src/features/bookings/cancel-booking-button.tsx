@@ -1,0 +1,57 @@
+import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import { canTransition } from '@campus-ride/domain/bookings/booking-machine';
+import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import { getFirstName } from '@campus-ride/domain/text/get-first-name';
+import { Button } from '@campus-ride/ui/components/button';
+import { ConfirmDialog } from '@campus-ride/ui/layout/confirm-dialog';
+import { useState, type ReactElement } from 'react';
+import { formatPhase } from './format-booking';
+import { useCancelBookingMutation } from './queries';
+
+interface CancelBookingButtonProps {
+  booking: Booking;
+  label: string;
+  variant: 'secondary' | 'text';
+  size?: 'compact' | 'regular';
+}
+
+/** Renders nothing unless the viewer may cancel `booking`. */
+export function CancelBookingButton({ booking, ...buttonProps }: CancelBookingButtonProps): ReactElement | null {
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  if (booking.viewerRole !== 'booker' || !canTransition(booking.status, 'cancel')) return null;
+  return (
+    <>
+      <Button {...buttonProps} onPress={() => setIsConfirming(true)} />
+      {isConfirming && <CancelBookingDialog booking={booking} onClose={() => setIsConfirming(false)} />}
+    </>
+  );
+}
+
+function CancelBookingDialog({ booking, onClose }: { booking: Booking; onClose: () => void }): ReactElement {
+  const cancelMutation = useCancelBookingMutation(booking.id);
+
+  return (
+    <ConfirmDialog
+      title="Cancel this ride?"
+      message={describeCancellationEffects(booking)}
+      confirmLabel="Yes, cancel"
+      cancelLabel="Keep ride"
+      isLoading={cancelMutation.isPending}
+      error={cancelMutation.error && getErrorMessage(cancelMutation.error)}
+      onConfirm={() => cancelMutation.mutate(undefined, { onSuccess: onClose })}
+      onCancel={onClose}
+    />
+  );
+}
+
+function describeCancellationEffects(booking: Booking): string {
+  const sentences = [
+    booking.driver && `${formatPhase(booking)}.`,
+    'Cancelling is free, and nothing has been charged.',
+    booking.guest && `We’ll text ${getFirstName(booking.guest.name)}.`,
+    booking.isGroup && 'It cancels the ride for everyone in your group.',
+    booking.routineId && 'The rest of your routine stays as it is.',
+  ];
+  return sentences.filter(Boolean).join(' ');
+}

@@ -1,0 +1,23 @@
+import { MAX_SEAT_COUNT } from '@campus-ride/domain/fares/schemas';
+import { Stepper } from '@campus-ride/ui/components/stepper';
+import type { ReactElement } from 'react';
+import { formatSeatCount } from './format-booking';
+
+interface SeatStepperProps {
+  seatCount: number;
+  onChange: (seatCount: number) => void;
+}
+
+export function SeatStepper({ seatCount, onChange }: SeatStepperProps): ReactElement {
+  return (
+    <Stepper
+      label={formatSeatCount(seatCount)}
+      value={seatCount}
+      min={1}
+      max={MAX_SEAT_COUNT}
+      decrementLabel="Remove a seat"
+      incrementLabel="Add a seat"
+      onChange={onChange}
+    />
+  );
+}

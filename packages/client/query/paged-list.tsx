@@ -1,0 +1,78 @@
+import { Banner } from '@campus-ride/ui/components/banner';
+import { usePullToRefresh } from '@campus-ride/ui/layout/use-pull-to-refresh';
+import { screenPadding, spacing } from '@campus-ride/ui/theme/tokens';
+import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { getErrorMessage } from '../errors/get-error-message';
+import { QueryFallback } from './query-fallback';
+import { loadNextPage } from './use-paged-query';
+
+interface PagedListProps<Item> {
+  query: UseInfiniteQueryResult<Item[]>;
+  renderItem: (item: Item) => ReactElement;
+  skeleton: ReactElement;
+  emptyState: ReactElement;
+}
+
+/** A virtualised list of a `usePagedQuery`, with its loading, empty, offline and error states. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  skeleton,
+  emptyState,
+}: PagedListProps<Item>): ReactElement {
+  const refreshProps = usePullToRefresh(query.refetch);
+
+  if (!query.data?.length) {
+    return (
+      <ScrollView
+        refreshControl={<RefreshControl {...refreshProps} />}
+        contentContainerStyle={[styles.content, styles.fill]}
+      >
+        {query.data ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
+      </ScrollView>
+    );
+  }
+
+  return (
+    <FlashList
+      {...refreshProps}
+      data={query.data}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => renderItem(item)}
+      onEndReached={() => loadNextPage(query)}
+      // The default keeps the first visible item in position, which would hide a new first item.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        query.isRefetchError ? (
+          <RetryBanner title="This list may be out of date" error={query.error} onRetry={refreshProps.onRefresh} />
+        ) : null
+      }
+      ListFooterComponent={
+        <>
+          {query.isFetchNextPageError && (
+            <RetryBanner title="The rest didn’t load" error={query.error} onRetry={() => loadNextPage(query)} />
+          )}
+          {query.isFetchingNextPage && <View style={styles.listEdge}>{skeleton}</View>}
+        </>
+      }
+    />
+  );
+}
+
+function RetryBanner({ title, error, onRetry }: { title: string; error: Error; onRetry: () => void }): ReactElement {
+  return (
+    <View style={styles.listEdge}>
+      <Banner tone="warning" title={title} message={getErrorMessage(error)} onPress={onRetry} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: screenPadding, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  fill: { flexGrow: 1 },
+  listEdge: { marginVertical: spacing.sm },
+});

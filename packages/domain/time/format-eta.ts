@@ -1,0 +1,13 @@
+import { toCampusTime, type Instant } from './campus-time.ts';
+
+const SECONDS_PER_MINUTE = 60;
+
+/** For example `3 min`. Never below one minute, because only the driver reports an arrival. */
+export function formatEta(etaSeconds: number): string {
+  return `${Math.max(1, Math.round(etaSeconds / SECONDS_PER_MINUTE))} min`;
+}
+
+/** For example `9:54`. An arrival is minutes away, so it needs no am or pm. */
+export function formatArrivalTime(instant: Instant): string {
+  return toCampusTime(instant).format('h:mm');
+}

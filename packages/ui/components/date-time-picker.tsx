@@ -1,0 +1,40 @@
+import { formatTime, toCampusTime } from '@campus-ride/domain/time/campus-time';
+import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { useTheme } from '../theme/use-theme';
+import { Chip } from './chip';
+import type { DateTimePickerProps } from './date-time-picker-props';
+
+const CAMPUS_TIME_ZONE = 'Africa/Accra';
+
+export function DateTimePicker({ label, onChange, ...valueProps }: DateTimePickerProps): ReactElement {
+  const { colors } = useTheme();
+  const pickerProps = {
+    ...valueProps,
+    timeZoneName: CAMPUS_TIME_ZONE,
+    onValueChange: (_event: unknown, date: Date): void => onChange(toCampusTime(date).startOf('minute').toDate()),
+  };
+
+  if (Platform.OS === 'ios') {
+    return (
+      <NativeDateTimePicker
+        {...pickerProps}
+        accessibilityLabel={label}
+        display="compact"
+        accentColor={colors.primary}
+      />
+    );
+  }
+
+  const { mode, value } = valueProps;
+  const valueText = mode === 'date' ? toCampusTime(value).format('ddd D MMM') : formatTime(value);
+  return (
+    <Chip
+      label={valueText}
+      accessibilityLabel={`${label}, ${valueText}`}
+      hasChevron
+      onPress={() => DateTimePickerAndroid.open(pickerProps)}
+    />
+  );
+}
