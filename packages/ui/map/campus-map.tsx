@@ -1,0 +1,69 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { IconButton } from '../components/icon-button';
+import { spacing } from '../theme/tokens';
+import type { Size } from './camera/projection';
+import { useMapCamera } from './camera/use-map-camera';
+import type { CampusMapProps } from './campus-map-props';
+import { CenterPin } from './center-pin';
+import { MapAttribution } from './map-attribution';
+import { PlatformMap } from './platform-map';
+
+const MIN_VISIBLE_LENGTH = 48;
+
+/** Fills its parent. Screens use `ConnectedMap`, which loads the data and handles failure. */
+export function CampusMap(props: CampusMapProps): ReactElement {
+  const { padding, pin, onError } = props;
+  const [size, setSize] = useState<Size>(useWindowDimensions());
+  const visibleSize = {
+    width: Math.max(size.width - padding.left - padding.right, MIN_VISIBLE_LENGTH),
+    height: Math.max(size.height - padding.top - padding.bottom, MIN_VISIBLE_LENGTH),
+  };
+  const { camera, isFollowing, stopFollowing, resumeFollowing } = useMapCamera(props, visibleSize);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // On the web, a screen has no size while another screen covers it.
+    if (layout.height > 0) setSize(layout);
+  }
+
+  function handleGesture(): void {
+    stopFollowing();
+    pin?.onMoveStart();
+  }
+
+  return (
+    <View style={styles.container} onLayout={handleLayout}>
+      <ErrorBoundary fallback={null} onError={onError}>
+        <PlatformMap
+          {...props}
+          camera={camera}
+          isFollowing={isFollowing}
+          visibleSize={visibleSize}
+          onGesture={handleGesture}
+        />
+      </ErrorBoundary>
+      <View style={[styles.visibleArea, padding]}>
+        <MapAttribution />
+        {pin && <CenterPin isValid={pin.isValid} isMoving={pin.isMoving} />}
+        {!pin && !isFollowing && (
+          <View style={styles.recenterButton}>
+            <IconButton
+              icon={LocateFixed}
+              variant="floating"
+              accessibilityLabel="Recentre the map"
+              onPress={resumeFollowing}
+            />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  visibleArea: { position: 'absolute', pointerEvents: 'box-none' },
+  recenterButton: { position: 'absolute', right: spacing.lg, bottom: spacing.xxl },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from '../components/text';
+import { spacing } from '../theme/tokens';
+import { useTheme } from '../theme/use-theme';
+
+/** The credit that the ODbL requires. The bottom left corner belongs to the platform map's own logo. */
+export function MapAttribution(): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <Text
+      variant="caption"
+      color="mapLabel"
+      allowFontScaling={false}
+      style={[styles.text, { backgroundColor: colors.mapLand }]}
+    >
+      © OpenStreetMap contributors
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: spacing.xs,
+    fontSize: 10,
+    lineHeight: 14,
+  },
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/text';
+import type { ColorName } from '../../theme/colors';
+import { shadow, spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/use-theme';
+
+// The sheet repeats each callout's text at the full scale.
+const MAX_FONT_SCALE = 1.2;
+
+interface CalloutProps {
+  text: string;
+  prefix?: string | null;
+  isWarning?: boolean;
+}
+
+/** The transparent padding keeps the callout clear of its marker, and its shadow inside Android's marker bitmap. */
+export function Callout({ text, prefix, isWarning }: CalloutProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <View style={styles.container}>
+      <View style={[styles.callout, { backgroundColor: isWarning ? colors.warningSoft : colors.surfaceElevated }]}>
+        {prefix ? (
+          <View style={{ backgroundColor: colors.primary }}>
+            <CalloutText text={prefix} color="onPrimary" />
+          </View>
+        ) : null}
+        <CalloutText text={text} color={isWarning ? 'warning' : 'text'} />
+      </View>
+    </View>
+  );
+}
+
+function CalloutText({ text, color }: { text: string; color: ColorName }): ReactElement {
+  return (
+    <Text
+      variant="captionStrong"
+      color={color}
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={styles.text}
+    >
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.md, paddingVertical: 18 },
+  callout: { flexDirection: 'row', borderRadius: 10, overflow: 'hidden', boxShadow: shadow.floating },
+  text: { maxWidth: 190, paddingHorizontal: 10, paddingVertical: 6, fontSize: 13 },
+});

@@ -1,0 +1,56 @@
+import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import { decodePolyline } from '@campus-ride/domain/geometry/polyline';
+import { getRouteProgress } from '@campus-ride/domain/rides/route-progress';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { MapCar } from '../campus-map-props';
+import type { MapPrimitives, RouteLineProps } from '../platform-map-props';
+import { useCarMotion, type CarMotion } from './use-car-motion';
+
+const STALE_OPACITY = 0.6;
+
+// About 11 m. The car's image covers that much of its route, so the route need not be redrawn on every frame.
+const TRIM_STEP_DEGREES = 0.0001;
+
+interface MovingCarProps {
+  car: MapCar;
+  primitives: MapPrimitives;
+}
+
+export function MovingCar({ car, primitives }: MovingCarProps): ReactElement {
+  const polyline = car.route?.polyline ?? '';
+  const path = useMemo(() => decodePolyline(polyline), [polyline]);
+  const motion = useCarMotion(car, path);
+  const [initialPosition] = useState<Coordinates>(car);
+
+  return (
+    <>
+      {path.length > 1 && (
+        <RemainingRoute car={car} motion={motion} path={path} isDotted={car.route?.isDotted} primitives={primitives} />
+      )}
+      <primitives.CarMarker
+        initialPosition={initialPosition}
+        motion={motion}
+        opacity={car.staleLabel ? STALE_OPACITY : 1}
+      />
+    </>
+  );
+}
+
+type RemainingRouteProps = MovingCarProps & RouteLineProps & { motion: CarMotion };
+
+function RemainingRoute({ car, motion: { lat, lng }, path, isDotted, primitives }: RemainingRouteProps): ReactElement {
+  const [drawnPosition, setDrawnPosition] = useState<Coordinates>(car);
+  const remainingPath = useMemo(() => getRouteProgress(path, drawnPosition).remainingPath, [path, drawnPosition]);
+
+  useAnimatedReaction(
+    () => `${Math.round(lat.get() / TRIM_STEP_DEGREES)},${Math.round(lng.get() / TRIM_STEP_DEGREES)}`,
+    (gridCell, previousGridCell) => {
+      const hasMoved = previousGridCell !== null && gridCell !== previousGridCell;
+      if (hasMoved) scheduleOnRN(setDrawnPosition, { lat: lat.get(), lng: lng.get() });
+    },
+  );
+
+  return <primitives.RouteLine path={remainingPath} isDotted={isDotted} />;
+}

@@ -1,0 +1,34 @@
+import type { CampusMapData } from '@campus-ride/domain/campuses/schemas';
+import { useLayoutEffect, useMemo } from 'react';
+import { useTheme } from '../../theme/use-theme';
+import type { CampusMapProps } from '../campus-map-props';
+import { createCampusLayers } from './campus-layers';
+import { createCampusSources } from './campus-sources';
+import { useMap } from './map-context';
+import { ROUTE_SEPARATOR_LAYER_ID } from './use-maplibre';
+
+type CampusShapesProps = Pick<CampusMapProps, 'campus' | 'waypoints'> & { mapData: CampusMapData; isMasked: boolean };
+
+export function CampusShapes({ campus, mapData, waypoints = [], isMasked }: CampusShapesProps): null {
+  const map = useMap();
+  const { colors } = useTheme();
+  const sources = useMemo(() => createCampusSources(campus, mapData), [campus, mapData]);
+  const layers = useMemo(() => createCampusLayers(colors, isMasked), [colors, isMasked]);
+
+  useLayoutEffect(() => {
+    for (const [id, source] of Object.entries(sources)) map.addSource(id, source);
+    for (const layer of layers) map.addLayer(layer, ROUTE_SEPARATOR_LAYER_ID);
+    return () => {
+      for (const { id } of layers) map.removeLayer(id);
+      for (const id of Object.keys(sources)) map.removeSource(id);
+    };
+  }, [map, sources, layers]);
+
+  // A stop with a callout needs no label. MapLibre ignores a filter that equals the current one.
+  useLayoutEffect(() => {
+    const calloutNames = waypoints.flatMap(({ name }) => name ?? []);
+    map.setFilter('stop-labels', ['!', ['in', ['get', 'name'], ['literal', calloutNames]]]);
+  });
+
+  return null;
+}

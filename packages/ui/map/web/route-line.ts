@@ -1,0 +1,39 @@
+import type { GeoJSONSource } from 'maplibre-gl';
+import { useId, useLayoutEffect } from 'react';
+import { useTheme } from '../../theme/use-theme';
+import { ROUTE_WIDTH } from '../line-widths';
+import type { RouteLineProps } from '../platform-map-props';
+import { toLineString } from './campus-sources';
+import { useMap } from './map-context';
+
+// In line widths. With round caps, a dash of no length is a dot.
+const DOT_PATTERN = [0, 2];
+
+export function RouteLine({ path, isDotted }: RouteLineProps): null {
+  const map = useMap();
+  const id = useId();
+  const { colors } = useTheme();
+
+  useLayoutEffect(() => {
+    map.addSource(id, { type: 'geojson', data: { type: 'FeatureCollection', features: [] } });
+    map.addLayer({
+      id,
+      source: id,
+      type: 'line',
+      layout: { 'line-cap': 'round', 'line-join': 'round' },
+      paint: { 'line-width': ROUTE_WIDTH },
+    });
+    return () => void map.removeLayer(id).removeSource(id);
+  }, [map, id]);
+
+  useLayoutEffect(() => {
+    map.setPaintProperty(id, 'line-color', isDotted ? colors.text : colors.mapRoute);
+    map.setPaintProperty(id, 'line-dasharray', isDotted ? DOT_PATTERN : undefined);
+  }, [map, id, colors, isDotted]);
+
+  useLayoutEffect(() => {
+    void map.getSource<GeoJSONSource>(id)?.setData(toLineString(path));
+  }, [map, id, path]);
+
+  return null;
+}

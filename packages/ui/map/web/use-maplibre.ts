@@ -1,0 +1,61 @@
+import { getVersion, Map as MapLibreMap, setWorkerUrl, type StyleSpecification } from 'maplibre-gl';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
+import type { PlatformMapProps } from '../platform-map-props';
+import { ZOOM_RANGE } from './campus-layers';
+
+/** An invisible layer. The campus is inserted below it and routes above it, whichever loads first. */
+export const ROUTE_SEPARATOR_LAYER_ID = 'route-separator';
+
+const EMPTY_STYLE: StyleSpecification = {
+  version: 8,
+  sources: {},
+  layers: [{ id: ROUTE_SEPARATOR_LAYER_ID, type: 'background', layout: { visibility: 'none' } }],
+};
+
+// copy-maplibre-worker.mjs puts the worker in public/. Expo's development server ignores the app's base path.
+const BASE_PATH = __DEV__ ? '' : (process.env.EXPO_BASE_URL ?? '');
+setWorkerUrl(`${BASE_PATH}/maplibre-gl-worker.mjs?v=${getVersion()}`);
+
+function createMap(container: HTMLElement, { camera, padding }: PlatformMapProps): MapLibreMap {
+  const map = new MapLibreMap({
+    container,
+    style: EMPTY_STYLE,
+    ...ZOOM_RANGE,
+    attributionControl: false,
+    dragRotate: false,
+    maxPitch: 0,
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  return map.jumpTo({ ...camera, padding });
+}
+
+/**
+ * Creates a map in the container, and returns it once it has loaded. Components add their layers in layout
+ * effects, which React cleans up before this hook's passive effect destroys the map.
+ */
+export function useMapLibre(containerRef: RefObject<HTMLElement | null>, props: PlatformMapProps): MapLibreMap | null {
+  const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
+  const createInitialMap = useEffectEvent((container: HTMLElement) => createMap(container, props));
+  const handleError = useEffectEvent(props.onError);
+  const handleGesture = useEffectEvent(props.onGesture);
+  const handleMoveEnd = useEffectEvent((map: MapLibreMap) => {
+    const { lat, lng } = map.getCenter().wrap();
+    props.pin?.onMoveEnd({ lat, lng });
+  });
+
+  useEffect(() => {
+    if (!containerRef.current) return;
+
+    const map = createInitialMap(containerRef.current);
+    map.on('load', () => setLoadedMap(map));
+    map.on('error', ({ error }) => handleError(error));
+    map.on('webglcontextlost', () => handleError(new Error('the map lost its WebGL context')));
+    map.on('movestart', ({ originalEvent }) => originalEvent && handleGesture());
+    map.on('moveend', () => handleMoveEnd(map));
+    return () => map.remove();
+  }, [containerRef]);
+
+  return loadedMap;
+}
