@@ -12,7 +12,7 @@ export default defineConfig({
     // Tests share no state through modules, and loading the server once per worker saves seconds per file.
     isolate: false,
     projects: [
-      { extends: true, test: { name: 'domain', include: ['packages/domain/**/*.test.ts'] } },
+      { extends: true, test: { name: 'domain', include: ['packages/{domain,app-config}/**/*.test.ts'] } },
       {
         extends: true,
         test: {

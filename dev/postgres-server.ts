@@ -1,11 +1,10 @@
-import { existsSync } from 'node:fs';
 import { Client, escapeIdentifier } from 'pg';
+import { loadEnvironmentFile } from './load-environment-file.ts';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/campus_ride_dev';
-const ENV_FILE_URL = new URL('../.env', import.meta.url);
 
 export function getDevelopmentDatabaseUrl(): string {
-  if (existsSync(ENV_FILE_URL)) process.loadEnvFile(ENV_FILE_URL);
+  loadEnvironmentFile();
   return process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
 }
 

@@ -1,11 +1,18 @@
 import { test as baseTest } from 'vitest';
-import { createTestApp, type TestApp } from './create-test-app.ts';
+import { provideTestAppFactory, type TestApp, type TestAppFactory } from './create-test-app.ts';
+import { startTestServer, type TestServer } from './start-test-server.ts';
 
-/** Gives each test that names `app` its own server and database. */
-export const test = baseTest.extend<{ app: TestApp }>({
-  app: async ({}, provideFixture) => {
-    const app = await createTestApp();
+/** Gives each test that names `app` a new server on a restored database. `secondServer` shares that database. */
+export const test = baseTest.extend<{ appFactory: TestAppFactory; app: TestApp; secondServer: TestServer }>({
+  appFactory: [({}, provideFixture) => provideTestAppFactory(provideFixture), { scope: 'worker' }],
+  app: async ({ appFactory }, provideFixture) => {
+    const app = await appFactory.createApp();
     await provideFixture(app);
     await app.close();
+  },
+  secondServer: async ({ app }, provideFixture) => {
+    const server = await startTestServer(app);
+    await provideFixture(server);
+    await server.close();
   },
 });

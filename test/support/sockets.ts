@@ -31,3 +31,10 @@ export async function openTestSocket(server: { url: string }, path: string, sess
   if (sessionToken !== undefined) sendMessage({ type: 'authenticate', token: sessionToken });
   return { socket, messages, closeCode, sendMessage, waitForMessage };
 }
+
+/** Resolves once the `/user` socket is subscribed. */
+export async function openUserSocket(server: { url: string }, user: { sessionToken: string }) {
+  const socket = await openTestSocket(server, '/user', user.sessionToken);
+  await socket.waitForMessage('heartbeat');
+  return socket;
+}

@@ -1,20 +1,28 @@
-import { buildApp } from '@campus-ride/server/app';
-import type { Adapters, AppConfig, AppContext } from '@campus-ride/server/context';
+import type { Adapters, AppConfig, AppContext, CoreContext } from '@campus-ride/server/context';
 import { closeCoreContext, openCoreContext } from '@campus-ride/server/core-context';
 import { createLogger } from '@campus-ride/server/create-logger';
-import type { App } from '@campus-ride/server/http/fastify-app';
-import { startWorkers } from '@campus-ride/server/jobs/start-workers';
-import { WORKERS } from '@campus-ride/server/workers';
+import { startServer, type RunningServer } from '@campus-ride/server/start-server';
 import type { Clock as JobClock } from 'pg-boss';
 import type { Logger } from 'pino';
 
 const POOL_SIZE = 6;
 
+export const TEST_CONFIG: AppConfig = {
+  publicUrl: '',
+  riderWebUrl: '',
+  secret: 'test-secret-of-at-least-32-characters',
+  metricsToken: 'test-metrics-token',
+  corsOrigins: [],
+  trustedProxies: [],
+  // Tests compress hours of fake time into seconds of real time.
+  maxUserRequestsPerMinute: 1_000_000,
+  webApps: [],
+  errorReportOrigins: [],
+};
+
 export interface TestServerOptions {
   config?: Partial<AppConfig>;
   logger?: Logger;
-  /** Runs before the server listens. */
-  extendApp?: (app: App) => Promise<void>;
 }
 
 interface SharedDependencies extends Adapters {
@@ -22,11 +30,25 @@ interface SharedDependencies extends Adapters {
   jobClock: JobClock;
 }
 
-export interface TestServer {
-  url: string;
+export interface TestServer extends RunningServer {
   context: AppContext;
-  fastify: App;
-  close: () => Promise<void>;
+}
+
+export function openTestCoreContext(databaseUrl: string, jobClock: JobClock) {
+  return openCoreContext({ databaseUrl, poolSize: POOL_SIZE, logger: createLogger('error'), jobClock });
+}
+
+export async function startServerOnContext(
+  baseContext: CoreContext & Adapters,
+  options: TestServerOptions,
+): Promise<TestServer> {
+  const config = { ...TEST_CONFIG, ...options.config };
+  const context = { ...baseContext, config, logger: options.logger ?? baseContext.logger };
+
+  const server = await startServer(context, { host: '127.0.0.1', port: 0 });
+  config.publicUrl ||= server.url;
+  config.riderWebUrl ||= server.url;
+  return { ...server, context };
 }
 
 /** Pass a `TestApp` as `shared` to start a second server with the same database, clock and fakes. */
@@ -35,31 +57,13 @@ export async function startTestServer(
   options: TestServerOptions = {},
 ): Promise<TestServer> {
   const { databaseUrl, jobClock, emailSender, smsSender, paymentGateway, voiceRelay, pushSender } = shared;
-  const logger = options.logger ?? createLogger('error');
-  const config: AppConfig = {
-    publicUrl: '',
-    riderWebUrl: '',
-    secret: 'test-secret-of-at-least-32-characters',
-    metricsToken: 'test-metrics-token',
-    corsOrigins: [],
-    trustedProxies: [],
-    // Tests compress hours of fake time into seconds of real time.
-    maxUserRequestsPerMinute: 1_000_000,
-    ...options.config,
-  };
-  const coreContext = await openCoreContext({ databaseUrl, poolSize: POOL_SIZE, logger, jobClock });
-  const context = { ...coreContext, config, emailSender, smsSender, paymentGateway, voiceRelay, pushSender };
-
-  await startWorkers(context, WORKERS);
-  const fastify = await buildApp(context);
-  await options.extendApp?.(fastify);
-  const url = await fastify.listen({ host: '127.0.0.1', port: 0 });
-  config.publicUrl ||= url;
-  config.riderWebUrl ||= url;
+  const coreContext = await openTestCoreContext(databaseUrl, jobClock);
+  const adapters = { emailSender, smsSender, paymentGateway, voiceRelay, pushSender };
+  const server = await startServerOnContext({ ...coreContext, ...adapters }, options);
 
   async function closeServer() {
-    await fastify.close();
-    await closeCoreContext(context);
+    await server.close();
+    await closeCoreContext(coreContext);
   }
-  return { url, context, fastify, close: closeServer };
+  return { ...server, close: closeServer };
 }

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import type { AppContext } from './context.ts';
 import { registerAuthRoutes } from './features/auth/routes.ts';
 import { registerBookingLifecycleRoutes } from './features/booking-lifecycle/routes.ts';
@@ -24,7 +25,11 @@ import { registerWalletRoutes } from './features/wallet/routes.ts';
 import { createFastifyApp, type App } from './http/fastify-app.ts';
 import { registerAccessControl } from './http/register-access-control.ts';
 import { registerRequestRateLimit } from './http/register-request-rate-limit.ts';
+import { registerSecurityHeaders } from './http/register-security-headers.ts';
+import { registerHealthRoutes } from './monitoring/register-health-routes.ts';
+import { registerMetrics } from './monitoring/register-metrics.ts';
 import { registerPageAssetRoutes } from './pages/routes.ts';
+import { registerWebApp } from './web-apps/register-web-app.ts';
 
 const FEATURE_REGISTRARS: ((app: App, context: AppContext) => Promise<void> | void)[] = [
   registerAuthRoutes,
@@ -53,7 +58,12 @@ const FEATURE_REGISTRARS: ((app: App, context: AppContext) => Promise<void> | vo
 
 export async function buildApp(context: AppContext): Promise<App> {
   const app = await createFastifyApp(context);
+  await app.register(compress, { globalDecompression: false });
+  await registerSecurityHeaders(app, context.config);
+  registerMetrics(app, context);
+  registerHealthRoutes(app, context);
   await app.register(registerPageAssetRoutes);
+  for (const webApp of context.config.webApps) await registerWebApp(app, webApp);
 
   await app.register(async (featureScope: App) => {
     registerAccessControl(featureScope, context);

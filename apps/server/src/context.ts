@@ -9,6 +9,7 @@ import type { PaymentGateway } from './features/payments/payment-gateway.ts';
 import type { RouterProvider } from './features/routing/router.ts';
 import type { SmsSender } from './features/sms/sms-sender.ts';
 import type { EventBus } from './realtime/event-bus.ts';
+import type { WebApp } from './web-apps/web-apps.ts';
 
 export interface Clock {
   now(): Date;
@@ -26,6 +27,10 @@ export interface AppConfig {
   /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
   maxUserRequestsPerMinute: number;
+  /** Empty in development, where Metro serves the apps. */
+  webApps: WebApp[];
+  /** Origins that the content security policy lets the web apps send error reports to. */
+  errorReportOrigins: string[];
 }
 
 /** What a process needs to read and change stored state. The operator's CLI has only this part. */

@@ -7,7 +7,7 @@ import { heartbeatMessageSchema } from '../realtime/socket-protocol.ts';
 export const USER_SOCKET_PATH = '/user';
 
 /** The first element of the query keys that the apps invalidate. */
-const userResourceSchema = z.enum([
+export const userResourceSchema = z.enum([
   'profile',
   'bookings',
   'wallet',

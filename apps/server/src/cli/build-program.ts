@@ -16,7 +16,7 @@ export function buildProgram(runWithContext: RunWithContext): Command {
   const program = new Command('npm run operator --').description('Operates Campus Ride.').exitOverride();
 
   addCampusCommands(program.command('campus').description('check and import campuses'), runWithContext);
-  addRouteCommands(program.command('route').description('route on a map file'), runWithContext);
+  addRouteCommands(program.command('route').description('route on a map file'));
 
   const driverGroup = program.command('driver').description('register, suspend and pay drivers');
   addDriverCommands(driverGroup, runWithContext);

@@ -6,6 +6,8 @@ import type { AppConfig } from '../context.ts';
 import type { App } from './fastify-app.ts';
 import { isPublicRequest } from './register-access-control.ts';
 
+export const MAX_USER_REQUESTS_PER_MINUTE = 600;
+
 // A whole campus may share one IP address.
 const MAX_ADDRESS_REQUESTS_PER_MINUTE = 30_000;
 

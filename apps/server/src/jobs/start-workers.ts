@@ -53,3 +53,7 @@ export async function startWorkers(context: AppContext, workers: JobWorker[]): P
   await createQueues(context.jobQueue, workers);
   await Promise.all(workers.map((worker) => startWorker(context, worker)));
 }
+
+export async function stopWorkers(jobQueue: PgBoss, workers: JobWorker[]): Promise<void> {
+  await Promise.all(workers.map(({ job }) => jobQueue.offWork(job.name, { wait: true })));
+}

@@ -19,6 +19,7 @@ declare module 'fastify' {
 
 interface SocketRoute<Params, ServerMessage> {
   url: string;
+  /** Covers the path and query parameters together. */
   paramsSchema: z.ZodType<Params>;
   /** Runs once the socket is authenticated. Throwing NOT_FOUND closes it with the `notFound` code. */
   handler: (connection: SocketConnection<ServerMessage>, user: AuthenticatedUser, params: Params) => Promise<void>;
@@ -68,8 +69,8 @@ export function registerSocketRoute<Params, ServerMessage>(
         await authenticateSession(context, token);
       });
 
-      const params = route.paramsSchema.safeParse(request.params);
-      if (!params.success) throw new ApiError('NOT_FOUND', `path parameters of ${route.url} are invalid`);
+      const params = route.paramsSchema.safeParse(Object.assign({}, request.query, request.params));
+      if (!params.success) throw new ApiError('NOT_FOUND', `parameters of ${route.url} are invalid`);
       await route.handler(connection, user, params.data);
     });
   });

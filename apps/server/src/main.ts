@@ -1,0 +1,79 @@
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import closeWithGrace from 'close-with-grace';
+import { Agent } from 'undici';
+import { createCoturnVoiceRelay } from './adapters/coturn-voice-relay.ts';
+import { createExpoPushSender } from './adapters/expo-push-sender.ts';
+import { createKannelSmsSender } from './adapters/kannel-sms-sender.ts';
+import { createPaystackPaymentGateway } from './adapters/paystack-payment-gateway.ts';
+import { createSmtpEmailSender } from './adapters/smtp-email-sender.ts';
+import type { Adapters, AppConfig, Clock } from './context.ts';
+import { closeCoreContext, openCoreContext } from './core-context.ts';
+import { createLogger } from './create-logger.ts';
+import { checkDatabaseConnection } from './database/check-database-connection.ts';
+import { exitOnError } from './exit-on-error.ts';
+import { MAX_USER_REQUESTS_PER_MINUTE } from './http/register-request-rate-limit.ts';
+import { parseSettings, type Settings } from './settings.ts';
+import { startServer } from './start-server.ts';
+import { assertWebAppsAreBuilt, WEB_APPS } from './web-apps/web-apps.ts';
+
+const PUSH_TIMEOUT_MS = 10 * SECOND_MS;
+const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
+
+function createAdapters(settings: Settings, clock: Clock): Adapters {
+  return {
+    emailSender: createSmtpEmailSender({ url: settings.SMTP_URL, from: settings.EMAIL_FROM }),
+    smsSender: createKannelSmsSender({
+      sendSmsUrl: settings.KANNEL_URL,
+      username: settings.KANNEL_USERNAME,
+      password: settings.KANNEL_PASSWORD,
+      senderId: settings.SMS_SENDER_ID,
+      reportOrigin: settings.PUBLIC_URL,
+      reportSecret: settings.SERVER_SECRET,
+    }),
+    paymentGateway: createPaystackPaymentGateway({
+      baseUrl: settings.PAYSTACK_URL,
+      secretKey: settings.PAYSTACK_SECRET_KEY,
+      clock,
+    }),
+    voiceRelay: createCoturnVoiceRelay({ urls: settings.TURN_URLS, secret: settings.TURN_SECRET }),
+    pushSender: createExpoPushSender({
+      accessToken: settings.EXPO_ACCESS_TOKEN,
+      httpAgent: new Agent({ headersTimeout: PUSH_TIMEOUT_MS, bodyTimeout: PUSH_TIMEOUT_MS }),
+    }),
+  };
+}
+
+function createConfig(settings: Settings): AppConfig {
+  const sentryDsn = settings.EXPO_PUBLIC_SENTRY_DSN;
+  return {
+    publicUrl: settings.PUBLIC_URL,
+    riderWebUrl: settings.PUBLIC_URL,
+    secret: settings.SERVER_SECRET,
+    metricsToken: settings.METRICS_TOKEN,
+    corsOrigins: [],
+    trustedProxies: settings.TRUSTED_PROXIES,
+    maxUserRequestsPerMinute: MAX_USER_REQUESTS_PER_MINUTE,
+    webApps: WEB_APPS,
+    errorReportOrigins: sentryDsn ? [new URL(sentryDsn).origin] : [],
+  };
+}
+
+const settings = await exitOnError(() => parseSettings(process.env));
+await exitOnError(assertWebAppsAreBuilt);
+await exitOnError(() => checkDatabaseConnection(settings.DATABASE_URL));
+
+const logger = createLogger(settings.LOG_LEVEL);
+const coreContext = await openCoreContext({
+  databaseUrl: settings.DATABASE_URL,
+  poolSize: settings.DATABASE_POOL_SIZE,
+  logger,
+});
+const context = { ...coreContext, ...createAdapters(settings, coreContext.clock), config: createConfig(settings) };
+const server = await startServer(context, { host: settings.HOST, port: settings.PORT });
+
+closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ signal, err }) => {
+  if (err) logger.error({ err }, 'shutting down after an uncaught error');
+  else logger.info({ signal }, 'shutting down');
+  await server.close();
+  await closeCoreContext(coreContext);
+});

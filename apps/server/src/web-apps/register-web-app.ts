@@ -1,0 +1,39 @@
+import path from 'node:path';
+import fastifyStatic from '@fastify/static';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { App } from '../http/fastify-app.ts';
+import { handleUnknownRoute } from '../http/handle-error.ts';
+import type { WebApp } from './web-apps.ts';
+
+const CONTENT_HASH_PATTERN = /[.-][0-9a-f]{32}\b/;
+
+function setCacheControl(reply: FastifyReply, filePath: string): void {
+  const hasContentHash = CONTENT_HASH_PATTERN.test(path.basename(filePath));
+  reply.header('cache-control', hasContentHash ? 'public, max-age=31536000, immutable' : 'no-cache');
+}
+
+function isPageNavigation(request: FastifyRequest): boolean {
+  return !request.url.startsWith('/api/') && !path.extname(request.url.replace(/\?.*/, ''));
+}
+
+/** Serves the exported files, and index.html for every route of the app's own router. */
+export async function registerWebApp(app: App, { basePath, directory }: WebApp): Promise<void> {
+  await app.register(
+    async (scope) => {
+      await scope.register(fastifyStatic, {
+        root: directory,
+        index: false,
+        wildcard: false,
+        preCompressed: true,
+        cacheControl: false,
+        setHeaders: setCacheControl,
+      });
+      for (const url of ['/', '/*']) {
+        scope.get(url, (request, reply) =>
+          isPageNavigation(request) ? reply.sendFile('index.html') : handleUnknownRoute(request),
+        );
+      }
+    },
+    { prefix: basePath },
+  );
+}

@@ -1,0 +1,32 @@
+import { checkDatabaseConnection } from '@campus-ride/server/database/check-database-connection';
+import { exitOnError } from '@campus-ride/server/exit-on-error';
+import { concurrently } from 'concurrently';
+import { DRIVER_PORT, RIDER_PORT, SERVER_PORT } from './addresses.ts';
+import { getMaintenanceDatabaseUrl } from './postgres-server.ts';
+
+await exitOnError(() => checkDatabaseConnection(getMaintenanceDatabaseUrl()));
+
+// On a phone, the apps replace `localhost` with the host that served the bundle.
+const appEnvironment = { EXPO_PUBLIC_API_URL: `http://localhost:${SERVER_PORT}`, EXPO_OFFLINE: '1' };
+
+const { result } = concurrently(
+  [
+    { name: 'server', command: 'node dev/server/main.ts' },
+    {
+      name: 'rider',
+      command: `npm start --silent --workspace apps/rider -- --port ${RIDER_PORT}`,
+      env: appEnvironment,
+    },
+    {
+      name: 'driver',
+      command: `npm start --silent --workspace dev/driver -- --port ${DRIVER_PORT}`,
+      env: appEnvironment,
+    },
+  ],
+  { killOthersOn: ['failure', 'success'], prefixColors: ['green', 'yellow', 'cyan'] },
+);
+
+// The process that failed has already printed its error.
+await result.catch(() => {
+  process.exitCode = 1;
+});

@@ -1,0 +1,83 @@
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import { importX } from 'eslint-plugin-import-x';
+
+/** Lowest first. A server feature imports only from lower layers. */
+const SERVER_LAYERS = [
+  ['routing', 'wallet', 'sms'],
+  ['auth', 'campuses', 'notifications'],
+  ['drivers', 'pins', 'passes'],
+  ['bookings', 'payments'],
+  ['rides', 'groups', 'saved-trips', 'earnings'],
+  ['dispatch', 'tracking', 'calls'],
+  ['booking-lifecycle', 'sos'],
+  ['routines'],
+  ['profile', 'user-socket'],
+];
+
+const ALLOWED_WORKSPACE_IMPORTS = {
+  'packages/domain': [],
+  'packages/ui': ['packages/domain'],
+  'packages/client': ['packages/domain', 'packages/ui'],
+  'apps/server': ['packages/domain'],
+  'apps/rider': ['packages/domain', 'packages/ui', 'packages/client'],
+  'apps/driver': ['packages/domain', 'packages/ui', 'packages/client'],
+};
+
+function createLayerZones(featuresDirectory, layers) {
+  return layers.flatMap((features, layerIndex) =>
+    features.map((feature) => ({
+      target: `${featuresDirectory}/${feature}`,
+      from: featuresDirectory,
+      except: [feature, ...layers.slice(0, layerIndex).flat()],
+      message: `${feature} may import only from features in lower layers.`,
+    })),
+  );
+}
+
+function createWorkspaceZones() {
+  const workspaces = Object.keys(ALLOWED_WORKSPACE_IMPORTS);
+  return Object.entries(ALLOWED_WORKSPACE_IMPORTS).map(([target, allowed]) => ({
+    target,
+    from: [
+      'dev',
+      'test',
+      'bench',
+      ...workspaces.filter((workspace) => workspace !== target && !allowed.includes(workspace)),
+    ],
+    message: `${target} may import only from [${allowed.join(', ')}].`,
+  }));
+}
+
+export const importRules = [
+  {
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/ignore': ['node_modules'],
+      'import-x/resolver-next': [createTypeScriptImportResolver({ project: 'tsconfig.base.json' })],
+    },
+    rules: {
+      'import-x/no-cycle': 'error',
+      'import-x/no-duplicates': 'error',
+      'import-x/order': [
+        'error',
+        { groups: ['builtin', ['external', 'internal'], 'parent', 'sibling'], alphabetize: { order: 'asc' } },
+      ],
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [{ regex: '^(\\.|@campus-ride/).*\\b(utils|helpers)\\b', message: 'Name a module after its job.' }],
+        },
+      ],
+    },
+  },
+  {
+    ignores: ['**/*.test.{ts,tsx}'],
+    rules: {
+      'import-x/no-restricted-paths': [
+        'error',
+        { zones: [...createWorkspaceZones(), ...createLayerZones('apps/server/src/features', SERVER_LAYERS)] },
+      ],
+    },
+  },
+];

@@ -1,0 +1,32 @@
+import { defineConfig } from '@playwright/test';
+import { loadEnvironmentFile } from './dev/load-environment-file.ts';
+import { findChromium } from './dev/prerequisites/find-chromium.ts';
+
+loadEnvironmentFile();
+
+export default defineConfig({
+  globalSetup: ['./test/support/browser/web-builds.ts', './test/support/global-setup.ts'],
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GH',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--use-fake-device-for-media-stream', '--allow-loopback-in-peer-connection'],
+    },
+  },
+  projects: [
+    { name: 'journeys', testDir: 'test/e2e' },
+    { name: 'services', testDir: 'test/services' },
+    { name: 'screenshots', testDir: 'test/screenshots', use: { deviceScaleFactor: 2 } },
+  ],
+});
