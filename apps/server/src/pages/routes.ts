@@ -3,15 +3,16 @@ import { fileURLToPath } from 'node:url';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
-const ASSET_DIRECTORY = path.join(import.meta.dirname, 'assets');
-const FONT_DIRECTORY = path.dirname(fileURLToPath(import.meta.resolve('@fontsource-variable/inter/wght.css')));
+function resolveModuleDirectory(specifier: string): string {
+  return path.dirname(fileURLToPath(import.meta.resolve(specifier)));
+}
+
+const ASSET_DIRECTORIES = [
+  { prefix: '/page-assets/', root: path.join(import.meta.dirname, 'assets') },
+  { prefix: '/page-assets/inter/', root: resolveModuleDirectory('@fontsource-variable/inter/wght.css'), maxAge: '30d' },
+  { prefix: '/page-assets/morphdom/', root: resolveModuleDirectory('morphdom/dist/morphdom-esm.js'), maxAge: '30d' },
+];
 
 export async function registerPageAssetRoutes(app: FastifyInstance): Promise<void> {
-  await app.register(fastifyStatic, { root: ASSET_DIRECTORY, prefix: '/page-assets/', decorateReply: false });
-  await app.register(fastifyStatic, {
-    root: FONT_DIRECTORY,
-    prefix: '/page-assets/inter/',
-    decorateReply: false,
-    maxAge: '30d',
-  });
+  for (const options of ASSET_DIRECTORIES) await app.register(fastifyStatic, { ...options, decorateReply: false });
 }

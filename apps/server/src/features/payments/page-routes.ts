@@ -68,6 +68,7 @@ async function submitCode(context: AppContext, { payment, body, reply }: PageReq
 const PAGE_ROUTES = [
   { method: 'GET', url: '/pay/:pageToken', handleRequest: showPage },
   { method: 'POST', url: '/pay/:pageToken', handleRequest: submitDetails },
+  { method: 'GET', url: '/pay/:pageToken/code', handleRequest: showPage },
   { method: 'POST', url: '/pay/:pageToken/code', handleRequest: submitCode },
 ] as const;
 

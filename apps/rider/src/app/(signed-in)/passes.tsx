@@ -1,0 +1,1 @@
+export { PassStoreScreen as default } from '../../features/pass-store/pass-store-screen';

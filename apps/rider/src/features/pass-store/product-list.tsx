@@ -1,0 +1,101 @@
+import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { ASSUMED_RIDES_PER_DAY, calculatePassSaving } from '@campus-ride/domain/passes/calculate-pass-saving';
+import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
+import type { PassProduct } from '@campus-ride/domain/passes/schemas';
+import { Badge } from '@campus-ride/ui/components/badge';
+import { Card } from '@campus-ride/ui/components/card';
+import { Headline } from '@campus-ride/ui/components/headline';
+import { ListRow } from '@campus-ride/ui/components/list-row';
+import { SectionHeader } from '@campus-ride/ui/components/section-header';
+import { Text } from '@campus-ride/ui/components/text';
+import { spacing } from '@campus-ride/ui/theme/tokens';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PASS_ICONS } from '../passes/pass-icons';
+
+const SECTIONS = [
+  { kind: 'bundle', title: 'Ride bundles', detail: 'Never expire' },
+  { kind: 'pass', title: 'Day passes', detail: 'Unlimited rides' },
+];
+
+interface ProductListProps {
+  products: PassProduct[];
+  onSelect: (productId: string) => void;
+}
+
+export function ProductList({ products, onSelect }: ProductListProps): ReactElement {
+  const farePesewas = useCampus().fareTable.short.sharedSoloPesewas;
+  const sections = SECTIONS.filter(({ kind }) => products.some((product) => product.kind === kind));
+
+  return (
+    <>
+      <Headline
+        variant="title"
+        title="Ride more, pay less"
+        subtitle="Each covers your own shared seat, on short and long trips. You pay only for extra seats or your own car."
+      />
+      {sections.map(({ kind, title, detail }) => (
+        <View key={kind} style={styles.section}>
+          <SectionHeader title={title} detail={detail} />
+          {products
+            .filter((product) => product.kind === kind)
+            .map((product) => (
+              <ProductCard
+                key={product.id}
+                product={product}
+                farePesewas={farePesewas}
+                onPress={() => onSelect(product.id)}
+              />
+            ))}
+        </View>
+      ))}
+      <Text variant="caption" color="textSecondary">
+        {`Savings compare with short shared rides at ${formatCedis(farePesewas)}, and assume ${ASSUMED_RIDES_PER_DAY} rides a day on a day pass.`}
+      </Text>
+    </>
+  );
+}
+
+interface ProductCardProps {
+  product: PassProduct;
+  farePesewas: number;
+  onPress: () => void;
+}
+
+function ProductCard({ product, farePesewas, onPress }: ProductCardProps): ReactElement {
+  const name = formatPassName(product);
+  const price = formatCedis(product.pricePesewas);
+  const savingPesewas = calculatePassSaving(product, farePesewas);
+  const saving = savingPesewas > 0 ? `Save ${formatCedis(savingPesewas)}` : null;
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        icon={PASS_ICONS[product.kind]}
+        title={name}
+        subtitle={formatUnitPrice(product)}
+        trailing={
+          <View style={styles.price}>
+            <Text variant="subheading">{price}</Text>
+            {saving ? <Badge tone="primary" label={saving} /> : null}
+          </View>
+        }
+        accessibilityLabel={[name, price, saving].filter(Boolean).join(', ')}
+        onPress={onPress}
+      />
+    </Card>
+  );
+}
+
+function formatUnitPrice(product: PassProduct): string {
+  return product.kind === 'bundle'
+    ? `${formatCedis(Math.round(product.pricePesewas / product.rideCount))} a ride`
+    : `${formatCedis(Math.round(product.pricePesewas / product.dayCount))} a day`;
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.md, marginTop: spacing.sm },
+  card: { paddingVertical: spacing.xs },
+  price: { alignItems: 'flex-end', gap: spacing.xs },
+});

@@ -1,0 +1,54 @@
+import { isTransientError } from '@campus-ride/client/errors/classify-error';
+import type { PassProduct } from '@campus-ride/domain/passes/schemas';
+import { formatPaymentSuccess } from '@campus-ride/domain/payments/format-payment-success';
+import { useToast } from '@campus-ride/ui/components/toast';
+import { playHaptic } from '@campus-ride/ui/feedback/haptics';
+import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useCheckout } from '../payments/use-checkout';
+import { useWalletQuery } from '../wallet/queries';
+import { usePurchasePassMutation } from './queries';
+
+type PurchaseMethod = 'wallet' | 'mobileMoney';
+
+interface PassPurchaseForm {
+  balancePesewas: number | undefined;
+  canUseWallet: boolean;
+  method: PurchaseMethod;
+  isPending: boolean;
+  error: Error | null;
+  selectMethod: (method: PurchaseMethod) => void;
+  submitPurchase: () => void;
+}
+
+export function usePassPurchase(product: PassProduct, onError: () => void): PassPurchaseForm {
+  const showToast = useToast();
+  const checkout = useCheckout();
+  const walletMutation = usePurchasePassMutation();
+  const balancePesewas = useWalletQuery().data?.balancePesewas;
+  const [selectedMethod, selectMethod] = useState<PurchaseMethod>('wallet');
+  // A retry reuses the id, so it cannot debit twice.
+  const [purchaseId] = useState(randomUUID);
+
+  // After a lost response, the balance may be low because this purchase was already debited.
+  const mayBeDebited = walletMutation.isPending || walletMutation.isSuccess || isTransientError(walletMutation.error);
+  const canUseWallet = mayBeDebited || (balancePesewas ?? 0) >= product.pricePesewas;
+  const method = canUseWallet ? selectedMethod : 'mobileMoney';
+
+  function handleWalletSuccess(): void {
+    playHaptic('success');
+    showToast(formatPaymentSuccess(product.pricePesewas, product));
+    navigateBack();
+  }
+
+  function submitPurchase(): void {
+    const item = { productId: product.id, expectedPricePesewas: product.pricePesewas };
+    if (method === 'mobileMoney') checkout.startCheckout({ ...item, purpose: 'pass' }, onError);
+    else walletMutation.mutate({ ...item, id: purchaseId }, { onSuccess: handleWalletSuccess, onError });
+  }
+
+  const isPending = walletMutation.isPending || checkout.isStarting;
+  const error = checkout.error ?? walletMutation.error;
+  return { balancePesewas, canUseWallet, method, isPending, error, selectMethod, submitPurchase };
+}

@@ -1,0 +1,82 @@
+import { useServerTime } from '@campus-ride/client/time/use-server-time';
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { Banner } from '@campus-ride/ui/components/banner';
+import { Card } from '@campus-ride/ui/components/card';
+import { ListRow } from '@campus-ride/ui/components/list-row';
+import { SectionHeader } from '@campus-ride/ui/components/section-header';
+import { Skeleton, SkeletonGroup } from '@campus-ride/ui/components/skeleton';
+import { radius, spacing } from '@campus-ride/ui/theme/tokens';
+import { router } from 'expo-router';
+import Ticket from 'lucide-react-native/icons/ticket';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PassCard } from './pass-card';
+import { usePassesQuery } from './queries';
+
+const CARD_HEIGHT = 74;
+
+export function ActivePasses(): ReactElement {
+  return (
+    <View style={styles.section}>
+      <SectionHeader
+        title="Passes"
+        action={{ label: 'Buy', accessibilityLabel: 'Buy a pass', onPress: openPassStore }}
+      />
+      <PassList />
+    </View>
+  );
+}
+
+function PassList(): ReactElement {
+  const passesQuery = usePassesQuery();
+  const now = useServerTime(MINUTE_MS);
+  // A cached pass can expire while the device is offline.
+  const passes = passesQuery.data?.filter((pass) => pass.kind === 'bundle' || now < new Date(pass.expiresAt));
+
+  if (passesQuery.isLoading) {
+    return (
+      <SkeletonGroup accessibilityLabel="Loading your passes">
+        <Skeleton height={CARD_HEIGHT} borderRadius={radius.card} />
+      </SkeletonGroup>
+    );
+  }
+  if (!passes)
+    return (
+      <Banner
+        icon={Ticket}
+        title="Your passes didn’t load"
+        message="Tap to try again."
+        onPress={() => void passesQuery.refetch()}
+      />
+    );
+  if (passes.length === 0) {
+    return (
+      <Card style={styles.promotion}>
+        <ListRow
+          hasChevron
+          icon={Ticket}
+          iconTone="primary"
+          title="Ride often? Pay less"
+          subtitle="See ride bundles and day passes"
+          onPress={openPassStore}
+        />
+      </Card>
+    );
+  }
+  return (
+    <>
+      {passes.map((pass) => (
+        <PassCard key={pass.id} pass={pass} now={now} />
+      ))}
+    </>
+  );
+}
+
+function openPassStore(): void {
+  router.push('/passes');
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.md },
+  promotion: { paddingVertical: spacing.xs },
+});

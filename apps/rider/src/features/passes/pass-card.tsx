@@ -1,0 +1,62 @@
+import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
+import type { Pass } from '@campus-ride/domain/passes/schemas';
+import { formatCount } from '@campus-ride/domain/text/format-count';
+import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
+import { DAY_MS } from '@campus-ride/domain/time/durations';
+import { Badge } from '@campus-ride/ui/components/badge';
+import { Card } from '@campus-ride/ui/components/card';
+import { Icon } from '@campus-ride/ui/components/icon';
+import { ProgressSegments } from '@campus-ride/ui/components/progress-segments';
+import { Text } from '@campus-ride/ui/components/text';
+import { spacing } from '@campus-ride/ui/theme/tokens';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PASS_ICONS } from './pass-icons';
+
+const MAX_SEGMENT_COUNT = 30;
+
+export function PassCard({ pass, now }: { pass: Pass; now: Date }): ReactElement {
+  const isAtCurrentCampus = useCampus().id === pass.campusId;
+  const note = isAtCurrentCampus ? formatNote(pass, now) : 'Valid only at the campus where you bought it';
+
+  return (
+    <Card>
+      <View style={styles.header}>
+        <Icon icon={PASS_ICONS[pass.kind]} />
+        <Text variant="label" style={styles.name}>
+          {formatPassName(pass)}
+        </Text>
+        <Badge tone={isAtCurrentCampus ? 'primary' : 'neutral'} label={formatRemainder(pass, now)} />
+      </View>
+      {pass.kind === 'bundle' && <BundleProgress rideCount={pass.rideCount} ridesLeft={pass.ridesLeft} />}
+      {note ? (
+        <Text variant="caption" color="textSecondary">
+          {note}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}
+
+function BundleProgress({ rideCount, ridesLeft }: { rideCount: number; ridesLeft: number }): ReactElement {
+  const segmentCount = Math.min(rideCount, MAX_SEGMENT_COUNT);
+  const filledCount = Math.ceil((ridesLeft * segmentCount) / rideCount);
+  return <ProgressSegments accessibilityLabel="Rides left" segmentCount={segmentCount} filledCount={filledCount} />;
+}
+
+function formatRemainder(pass: Pass, now: Date): string {
+  if (pass.kind === 'bundle') return `${formatCount(pass.ridesLeft, 'ride')} left`;
+  const remainingDays = (Date.parse(pass.expiresAt) - now.getTime()) / DAY_MS;
+  return remainingDays < 1 ? 'Last day' : `${formatCount(Math.round(remainingDays), 'day')} left`;
+}
+
+function formatNote(pass: Pass, now: Date): string | null {
+  if (pass.kind === 'pass') return `Unlimited rides · Ends ${formatDayAndTime(pass.expiresAt, now)}`;
+  return pass.reservedRideCount > 0 ? `${formatCount(pass.reservedRideCount, 'ride')} already booked` : null;
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  name: { flexGrow: 1 },
+});

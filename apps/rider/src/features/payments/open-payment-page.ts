@@ -1,0 +1,8 @@
+import type { Payment } from '@campus-ride/domain/payments/schemas';
+import { openAuthSessionAsync } from 'expo-web-browser';
+
+/** Resolves when the in-app browser closes, which it does on reaching `returnUrl`. */
+export async function openPaymentPage({ pageUrl, returnUrl }: Payment): Promise<void> {
+  // Without an ephemeral session, iOS first asks whether the app may use the website "to sign in".
+  await openAuthSessionAsync(pageUrl, returnUrl, { preferEphemeralSession: true });
+}

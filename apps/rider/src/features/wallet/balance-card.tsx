@@ -1,0 +1,59 @@
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { Button } from '@campus-ride/ui/components/button';
+import { Skeleton, SkeletonGroup } from '@campus-ride/ui/components/skeleton';
+import { Text } from '@campus-ride/ui/components/text';
+import { KenteStrip } from '@campus-ride/ui/illustrations/kente-strip';
+import { radius, spacing } from '@campus-ride/ui/theme/tokens';
+import { useTheme } from '@campus-ride/ui/theme/use-theme';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWalletQuery } from './queries';
+
+const CARD_HEIGHT = 146;
+
+export function BalanceCard(): ReactElement {
+  const { colors } = useTheme();
+  const { data: wallet, isLoading } = useWalletQuery();
+
+  if (isLoading) {
+    return (
+      <SkeletonGroup accessibilityLabel="Loading your balance">
+        <Skeleton height={CARD_HEIGHT} borderRadius={radius.card} />
+      </SkeletonGroup>
+    );
+  }
+
+  return (
+    <View style={[styles.card, { backgroundColor: colors.brandSurface }]}>
+      <View style={styles.content}>
+        <Text variant="caption" color="onBrandSurfaceSecondary">
+          Balance
+        </Text>
+        <View style={styles.balanceRow}>
+          <Text variant={wallet ? 'display' : 'heading'} color="onBrandSurface" numberOfLines={1} adjustsFontSizeToFit>
+            {wallet ? formatCedis(wallet.balancePesewas) : 'Unavailable'}
+          </Text>
+          <Button variant="accent" size="compact" icon={Plus} label="Top up" onPress={() => router.push('/top-up')} />
+        </View>
+        <Text variant="caption" color="onBrandSurfaceSecondary">
+          Pay by wallet and save on shared rides
+        </Text>
+      </View>
+      <KenteStrip />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { overflow: 'hidden', borderRadius: radius.card },
+  content: { gap: spacing.xs, padding: spacing.xl },
+  balanceRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+});

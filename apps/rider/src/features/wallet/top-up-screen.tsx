@@ -1,0 +1,106 @@
+import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import type { TextFieldDefinition } from '@campus-ride/client/forms/text-fields';
+import { useTextForm } from '@campus-ride/client/forms/use-text-form';
+import { useIsOnline } from '@campus-ride/client/query/use-is-online';
+import { formatCedis, PESEWAS_PER_CEDI } from '@campus-ride/domain/money/format-cedis';
+import { parseCedis } from '@campus-ride/domain/money/parse-cedis';
+import { MAX_TOP_UP_PESEWAS, MIN_TOP_UP_PESEWAS, topUpAmountSchema } from '@campus-ride/domain/payments/schemas';
+import { Banner } from '@campus-ride/ui/components/banner';
+import { Button } from '@campus-ride/ui/components/button';
+import { Chip } from '@campus-ride/ui/components/chip';
+import { Headline } from '@campus-ride/ui/components/headline';
+import { ListRow } from '@campus-ride/ui/components/list-row';
+import { TextField } from '@campus-ride/ui/components/text-field';
+import { Screen } from '@campus-ride/ui/layout/screen';
+import { spacing } from '@campus-ride/ui/theme/tokens';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import { MOBILE_MONEY_OPTION } from '../payments/mobile-money-option';
+import { useCheckout } from '../payments/use-checkout';
+import { useWalletQuery } from './queries';
+
+const PRESET_AMOUNTS_PESEWAS = [1000, 2000, 5000, 10_000];
+const DEFAULT_AMOUNT_PESEWAS = 2000;
+const RANGE_TEXT = `${formatCedis(MIN_TOP_UP_PESEWAS)} to ${formatCedis(MAX_TOP_UP_PESEWAS)}`;
+
+const AMOUNT_FIELD: TextFieldDefinition = {
+  schema: z.string().refine((text) => parseTopUpAmount(text) !== undefined),
+  invalidMessage: `Enter an amount from ${RANGE_TEXT}.`,
+  inputProps: {
+    label: 'Amount',
+    prefix: 'GH₵',
+    hint: `From ${RANGE_TEXT}`,
+    inputMode: 'decimal',
+    enterKeyHint: 'done',
+    maxLength: 20,
+    selectTextOnFocus: true,
+  },
+};
+
+export function TopUpScreen(): ReactElement {
+  const { shortfallPesewas } = useLocalSearchParams<{ shortfallPesewas?: string }>();
+  const suggestedPesewas = PRESET_AMOUNTS_PESEWAS.find((preset) => preset >= Number(shortfallPesewas));
+  const { inputProps, submitForm } = useTextForm(
+    AMOUNT_FIELD,
+    formatAmountInput(suggestedPesewas ?? DEFAULT_AMOUNT_PESEWAS),
+  );
+  const { data: wallet } = useWalletQuery();
+  const checkout = useCheckout();
+  const isOnline = useIsOnline();
+  const amountPesewas = parseTopUpAmount(inputProps.value ?? '');
+
+  function handleSubmit(): void {
+    submitForm(() => {
+      if (amountPesewas && !checkout.isStarting) checkout.startCheckout({ purpose: 'topUp', amountPesewas });
+    });
+  }
+
+  const footer = (
+    <>
+      {checkout.error && <Banner tone="danger" title={getErrorMessage(checkout.error)} />}
+      <Button
+        label={amountPesewas ? `Top up ${formatCedis(amountPesewas)}` : 'Top up'}
+        isLoading={checkout.isStarting}
+        disabledReason={isOnline ? null : 'You’re offline. Connect to top up.'}
+        onPress={handleSubmit}
+      />
+    </>
+  );
+
+  return (
+    <Screen navigation="back" footer={footer}>
+      <Headline
+        variant="title"
+        title="Top up your wallet"
+        subtitle={wallet && `Your balance is ${formatCedis(wallet.balancePesewas)}.`}
+      />
+      <TextField {...inputProps} onSubmitEditing={handleSubmit} />
+      <View role="radiogroup" aria-label="Common amounts" style={styles.presets}>
+        {PRESET_AMOUNTS_PESEWAS.map((preset) => (
+          <Chip
+            key={preset}
+            label={formatCedis(preset)}
+            selectionRole="radio"
+            isSelected={preset === amountPesewas}
+            onPress={() => inputProps.onChangeText?.(formatAmountInput(preset))}
+          />
+        ))}
+      </View>
+      <ListRow {...MOBILE_MONEY_OPTION} />
+    </Screen>
+  );
+}
+
+function parseTopUpAmount(text: string): number | undefined {
+  return topUpAmountSchema.safeParse(parseCedis(text)).data;
+}
+
+function formatAmountInput(amountPesewas: number): string {
+  return String(amountPesewas / PESEWAS_PER_CEDI);
+}
+
+const styles = StyleSheet.create({
+  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,0 +1,58 @@
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { formatDay, formatDayAndTime } from '@campus-ride/domain/time/campus-time';
+import { MOBILE_MONEY_NAMES } from '@campus-ride/domain/wallet/mobile-money-network';
+import type { WalletTransaction } from '@campus-ride/domain/wallet/schemas';
+import { ListRow } from '@campus-ride/ui/components/list-row';
+import { Text } from '@campus-ride/ui/components/text';
+import { router } from 'expo-router';
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import CarFront from 'lucide-react-native/icons/car-front';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+
+const ICON_BY_TYPE = { topUp: ArrowDownLeft, fare: CarFront, passPurchase: Ticket, refund: Undo2 };
+
+interface TransactionRowProps {
+  transaction: WalletTransaction;
+  now: Date;
+  hasDivider: boolean;
+}
+
+export function TransactionRow({ transaction, now, hasDivider }: TransactionRowProps): ReactElement {
+  const { type, description, bookingId } = transaction;
+  const { subtitle, amount } = describeTransaction(transaction, now);
+  const isCredit = transaction.amountPesewas > 0;
+
+  return (
+    <ListRow
+      hasDivider={hasDivider}
+      icon={ICON_BY_TYPE[type]}
+      iconTone={isCredit ? 'primary' : 'neutral'}
+      title={description}
+      subtitle={subtitle}
+      trailing={
+        <Text variant="label" color={isCredit ? 'primary' : 'text'}>
+          {amount}
+        </Text>
+      }
+      accessibilityLabel={`${description}, ${subtitle}, ${amount}`}
+      onPress={bookingId ? () => router.push(`/bookings/${bookingId}`) : undefined}
+    />
+  );
+}
+
+function describeTransaction(transaction: WalletTransaction, now: Date): { subtitle: string; amount: string } {
+  const { type, network, amountPesewas, createdAt } = transaction;
+  // The amount has no sign, since mobile money paid and the balance did not change.
+  if (type === 'passPurchase' && network) {
+    return {
+      subtitle: `${formatDay(createdAt, now)} · ${MOBILE_MONEY_NAMES[network]}`,
+      amount: formatCedis(-amountPesewas),
+    };
+  }
+  return {
+    subtitle: formatDayAndTime(createdAt, now),
+    amount: `${amountPesewas > 0 ? '+' : ''}${formatCedis(amountPesewas)}`,
+  };
+}

@@ -1,0 +1,71 @@
+import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
+import { PagedList } from '@campus-ride/client/query/paged-list';
+import { useServerTime } from '@campus-ride/client/time/use-server-time';
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { EmptyState } from '@campus-ride/ui/components/empty-state';
+import { SectionHeader } from '@campus-ride/ui/components/section-header';
+import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import { Screen } from '@campus-ride/ui/layout/screen';
+import { spacing } from '@campus-ride/ui/theme/tokens';
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActivePasses } from '../passes/active-passes';
+import { PendingPaymentRow } from '../payments/pending-payment-row';
+import { refreshMoneyQueries, usePendingPaymentsQuery } from '../payments/queries';
+import { BalanceCard } from './balance-card';
+import { useWalletTransactionsQuery } from './queries';
+import { TransactionRow } from './transaction-row';
+
+export function WalletScreen(): ReactElement {
+  const queryClient = useQueryClient();
+  const now = useServerTime(MINUTE_MS);
+  const transactionsQuery = useWalletTransactionsQuery();
+  const pendingPayments = usePendingPaymentsQuery().data ?? [];
+  const lastTransaction = transactionsQuery.data?.at(-1);
+
+  const header = (
+    <>
+      <View style={styles.sections}>
+        <ConnectionBanner message="You’re offline. Your balance may have changed." />
+        <BalanceCard />
+        <ActivePasses />
+        <SectionHeader title="Activity" />
+      </View>
+      {pendingPayments.map((payment) => (
+        <PendingPaymentRow key={payment.id} payment={payment} />
+      ))}
+    </>
+  );
+
+  return (
+    <Screen title="Wallet" isScrollable={false}>
+      <PagedList
+        query={transactionsQuery}
+        header={header}
+        renderItem={(item) => <TransactionRow transaction={item} now={now} hasDivider={item !== lastTransaction} />}
+        skeleton={
+          <SkeletonGroup accessibilityLabel="Loading activity">
+            <SkeletonRows rowCount={3} />
+          </SkeletonGroup>
+        }
+        emptyState={
+          pendingPayments.length > 0 ? (
+            <View />
+          ) : (
+            <EmptyState
+              illustration="wallet"
+              title="No activity yet"
+              message="Top up with mobile money and ride without counting change."
+            />
+          )
+        }
+        onRefresh={() => refreshMoneyQueries(queryClient)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: spacing.xl, marginBottom: spacing.xs },
+});
