@@ -1,5 +1,7 @@
+import { z } from 'zod';
 import { idParamsSchema, type Endpoint } from '../api/endpoint.ts';
 import { driverStateSchema } from '../dispatch/driver-state.ts';
+import { pesewasSchema } from '../fares/schemas.ts';
 
 // Each action names its booking and is idempotent, so an offline queue can replay it at any later time.
 const driverAction = {
@@ -13,9 +15,14 @@ export const dropOffRiderEndpoint = {
   url: '/api/driver/bookings/:id/drop-off',
 } as const satisfies Endpoint;
 
+/**
+ * `amountPesewas` is the amount that the driver was shown. If a wallet fell back to cash while the driver had no signal,
+ * more is due, and the collection stays open.
+ */
 export const confirmCashReceivedEndpoint = {
   ...driverAction,
   url: '/api/driver/bookings/:id/cash-received',
+  schema: { ...driverAction.schema, body: z.object({ amountPesewas: pesewasSchema }) },
 } as const satisfies Endpoint;
 
 /** NO_SHOW_TOO_EARLY before the waypoint's `noShowAllowedAt`. */

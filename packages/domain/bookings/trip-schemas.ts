@@ -21,6 +21,7 @@ export type Quote = z.infer<typeof quoteSchema>;
 
 /** The fields that a booking, a saved trip and a routine share in a request. */
 export const tripRequestSchema = quoteRequestSchema.extend({ seatCount: seatCountSchema, isShared: z.boolean() });
+export type TripRequest = z.infer<typeof tripRequestSchema>;
 
 /** The fields that a booking, a saved trip and a routine share in a response. */
 export const tripSchema = tripRequestSchema.extend({ pickup: tripLocationSchema, dropOff: tripLocationSchema });

@@ -2,9 +2,13 @@ import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/endpoint.ts';
 import { tripRequestSchema, tripSchema } from '../bookings/trip-schemas.ts';
 import { paymentChoiceSchema, paymentMethodSchema, remainderMethodSchema } from '../fares/schemas.ts';
+import { DAY_MS } from '../time/durations.ts';
 
 export const MAX_ROUTINE_COUNT = 20;
 export const DAYS_PER_WEEK = 7;
+
+/** A routine books each ride this long before its pickup. */
+export const ROUTINE_LEAD_TIME_MS = DAY_MS;
 
 const routineScheduleSchema = z.object({
   /** `HH:mm` in campus time. */

@@ -6,6 +6,7 @@ import type {
   ProblemCategory,
 } from '@campus-ride/domain/bookings/schemas';
 import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
+import type { CarPosition } from '@campus-ride/domain/drivers/schemas';
 import type { DiscountKind, PaymentMethod, RemainderMethod, Tariff } from '@campus-ride/domain/fares/schemas';
 import type { Generated, GeneratedAlways, JSONColumnType, Selectable } from 'kysely';
 
@@ -45,11 +46,14 @@ export interface BookingsTable {
   cancellationReason: CancellationReason | null;
   createdAt: Date;
   scheduledFor: Date | null;
+  remindedAt: Date | null;
   searchStartedAt: Date | null;
   searchDeadlineAt: Date | null;
   arrivedAt: Date | null;
   pickedUpAt: Date | null;
   endedAt: Date | null;
+  /** Where the car was when the trip ended. An SOS link shows it instead of following the driver. */
+  endPosition: JSONColumnType<CarPosition | null, string | null, string | null>;
 }
 export type BookingRow = Selectable<BookingsTable>;
 

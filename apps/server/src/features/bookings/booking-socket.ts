@@ -1,0 +1,27 @@
+import type { BookingSocketMessage } from '@campus-ride/domain/bookings/socket-messages';
+import type { Database } from '../../database/schema.ts';
+import type { SocketConnection } from '../../realtime/socket-connection.ts';
+import { getBookingView } from './booking-view.ts';
+import { getPayerBooking, type BookingAccess } from './queries.ts';
+import { bookingChangedTopic } from './update-booking.ts';
+
+/** Each read checks access again, so the socket of a member who withdraws closes. */
+export async function streamBooking(
+  database: Database,
+  connection: SocketConnection<BookingSocketMessage>,
+  access: BookingAccess,
+): Promise<void> {
+  let sentVersion = 0;
+
+  async function sendSnapshot(): Promise<void> {
+    const booking = await getBookingView(database, access);
+    sentVersion = booking.version;
+    connection.send({ type: 'snapshot', booking });
+  }
+
+  connection.subscribe(bookingChangedTopic, access.bookingId, async ({ version }) => {
+    if (version > sentVersion) await sendSnapshot();
+  });
+  await sendSnapshot();
+  connection.startHeartbeat(async () => (await getPayerBooking(database, access)).version);
+}

@@ -1,0 +1,118 @@
+import type { Booking, BookingDriver } from '@campus-ride/domain/bookings/schemas';
+import { calculateAverageRating } from '@campus-ride/domain/drivers/rating';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
+import type { Database } from '../../database/schema.ts';
+import type { BookingRow } from '../../database/tables/bookings.ts';
+import { buildMemberLocations, buildOwnerLocations } from './location-views.ts';
+import { createBookingNotFoundError, type BookingAccess } from './queries.ts';
+
+type DriverColumns = BookingDriver['vehicle'] & { name: string | null; ratingSum: number; ratingCount: number };
+
+interface BookingViewRow extends BookingRow, Pick<Booking, 'charge' | 'starCount'> {
+  driver: DriverColumns | null;
+}
+
+function listViewRows(database: Database, viewerId: string, bookingIds: string[]): Promise<BookingViewRow[]> {
+  return database
+    .selectFrom('bookings')
+    .innerJoin('bookingCharges as charges', 'charges.bookingId', 'bookings.id')
+    .leftJoin('bookingRatings as ratings', (join) =>
+      join.onRef('ratings.bookingId', '=', 'bookings.id').on('ratings.userId', '=', viewerId),
+    )
+    .selectAll('bookings')
+    .select((builder) => [
+      'ratings.starCount',
+      jsonBuildObject({
+        status: builder.ref('charges.status'),
+        paymentMethod: builder.ref('paymentMethod'),
+        remainderMethod: builder.ref('remainderMethod'),
+        sharePesewas: builder.ref('sharePesewas'),
+        passCoverPesewas: builder.ref('passCoverPesewas'),
+        amountDuePesewas: builder.ref('amountDuePesewas'),
+        isCashFallback: builder.ref('isCashFallback'),
+        walletBalanceAfterPesewas: builder.ref('walletBalanceAfterPesewas'),
+        isRefunded: builder('refundedAt', 'is not', null).$castTo<boolean>(),
+      }).as('charge'),
+      builder
+        .selectFrom('rides')
+        .innerJoin('drivers', 'drivers.userId', 'rides.driverId')
+        .innerJoin('users', 'users.id', 'rides.driverId')
+        .whereRef('rides.id', '=', 'bookings.rideId')
+        .select((driverBuilder) =>
+          jsonBuildObject({
+            name: driverBuilder.ref('users.name'),
+            model: driverBuilder.ref('rides.vehicleModel'),
+            color: driverBuilder.ref('rides.vehicleColor'),
+            plate: driverBuilder.ref('rides.plate'),
+            ratingSum: driverBuilder.ref('drivers.ratingSum'),
+            ratingCount: driverBuilder.ref('drivers.ratingCount'),
+          }).as('driver'),
+        )
+        .as('driver'),
+    ])
+    .where('bookings.id', 'in', bookingIds)
+    .where('charges.userId', '=', viewerId)
+    .execute();
+}
+
+function buildDriverView(driver: DriverColumns): BookingDriver {
+  const { name, model, color, plate } = driver;
+  return { name: name ?? 'Driver', vehicle: { model, color, plate }, averageRating: calculateAverageRating(driver) };
+}
+
+// Socket messages have no response schema to strip private columns, so each field is listed.
+function buildBookingView(row: BookingViewRow, viewerId: string): Booking {
+  const isBooker = row.riderId === viewerId;
+  return {
+    id: row.id,
+    version: row.version,
+    status: row.status,
+    viewerRole: isBooker ? 'booker' : 'member',
+    campusId: row.campusId,
+    ...(isBooker ? buildOwnerLocations(row) : buildMemberLocations(row)),
+    seatCount: row.seatCount,
+    isShared: row.isShared,
+    distanceMeters: row.distanceMeters,
+    durationSeconds: row.durationSeconds,
+    routePolyline: row.routePolyline,
+    tariff: row.tariff,
+    baseFarePesewas: row.baseFarePesewas,
+    farePesewas: row.farePesewas,
+    discountKind: row.discountKind,
+    charge: row.charge,
+    guest: row.guestName !== null && row.guestPhone !== null ? { name: row.guestName, phone: row.guestPhone } : null,
+    routineId: row.routineId,
+    isGroup: row.isGroup,
+    isAwaitingGroup: row.isAwaitingGroup,
+    pickupCode: row.pickupCode,
+    driver: row.driver && buildDriverView(row.driver),
+    rideId: row.rideId,
+    matchKind: row.matchKind,
+    rematchCount: row.rematchCount,
+    cancellationReason: row.cancellationReason,
+    starCount: row.starCount,
+    createdAt: row.createdAt.toISOString(),
+    scheduledFor: row.scheduledFor?.toISOString() ?? null,
+    searchStartedAt: row.searchStartedAt?.toISOString() ?? null,
+    searchDeadlineAt: row.searchDeadlineAt?.toISOString() ?? null,
+    arrivedAt: row.arrivedAt?.toISOString() ?? null,
+    pickedUpAt: row.pickedUpAt?.toISOString() ?? null,
+    endedAt: row.endedAt?.toISOString() ?? null,
+  };
+}
+
+/** Keeps the order of `bookingIds`, and omits any booking that `viewerId` does not pay for. */
+export async function listBookingViews(database: Database, viewerId: string, bookingIds: string[]): Promise<Booking[]> {
+  if (bookingIds.length === 0) return [];
+
+  const rows = await listViewRows(database, viewerId, bookingIds);
+  return rows
+    .toSorted((left, right) => bookingIds.indexOf(left.id) - bookingIds.indexOf(right.id))
+    .map((row) => buildBookingView(row, viewerId));
+}
+
+export async function getBookingView(database: Database, { bookingId, userId }: BookingAccess): Promise<Booking> {
+  const [booking] = await listBookingViews(database, userId, [bookingId]);
+  if (!booking) throw createBookingNotFoundError(bookingId);
+  return booking;
+}

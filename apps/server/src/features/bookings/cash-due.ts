@@ -1,0 +1,42 @@
+import type { CashCollection } from '@campus-ride/domain/dispatch/driver-state';
+import { getFirstName } from '@campus-ride/domain/text/get-first-name';
+import { sql } from 'kysely';
+import type { Database } from '../../database/schema.ts';
+import { getWalletBalance } from '../wallet/queries.ts';
+
+/** The cash that each booking would owe if it were settled now, including wallet charges that would fall back. */
+export async function calculateExpectedCashDue(database: Database, bookingIds: string[]): Promise<Map<string, number>> {
+  const pesewasByBookingId = new Map<string, number>();
+  if (bookingIds.length === 0) return pesewasByBookingId;
+
+  const charges = await database
+    .selectFrom('bookingCharges')
+    .selectAll()
+    .where('bookingId', 'in', bookingIds)
+    .execute();
+  for (const { bookingId, userId, remainderMethod, amountDuePesewas } of charges) {
+    const isCash = remainderMethod === 'cash' || (await getWalletBalance(database, userId)) < amountDuePesewas;
+    pesewasByBookingId.set(bookingId, (pesewasByBookingId.get(bookingId) ?? 0) + (isCash ? amountDuePesewas : 0));
+  }
+  return pesewasByBookingId;
+}
+
+/** The driver's completed bookings whose cash is not confirmed, oldest first. */
+export async function listUncollectedCash(database: Database, driverId: string): Promise<CashCollection[]> {
+  const rows = await database
+    .selectFrom('bookingCharges')
+    .innerJoin('bookings', 'bookings.id', 'bookingCharges.bookingId')
+    .innerJoin('users', 'users.id', 'bookings.riderId')
+    .select([
+      'bookings.id as bookingId',
+      sql<string>`coalesce(bookings.guest_name, users.name, 'Rider')`.as('passengerName'),
+      sql<number>`sum(amount_due_pesewas)::integer`.as('cashDuePesewas'),
+      sql<boolean>`bool_or(is_cash_fallback)`.as('isCashFallback'),
+    ])
+    .where('bookingCharges.status', '=', 'cashDue')
+    .where('bookings.driverId', '=', driverId)
+    .groupBy(['bookings.id', 'users.id'])
+    .orderBy('bookings.endedAt')
+    .execute();
+  return rows.map((row) => ({ ...row, passengerName: getFirstName(row.passengerName) }));
+}

@@ -1,0 +1,58 @@
+import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../../database/schema.ts';
+
+interface DayReport {
+  campusSlug: string;
+  completedCount: number;
+  cancelledCount: number;
+  unservedCount: number;
+  /** From the booked pickup time to the driver's arrival. Null if no ride was completed. */
+  meanWaitSeconds: number | null;
+  p95WaitSeconds: number | null;
+  farePesewas: number;
+  walletPesewas: number;
+  cashPesewas: number;
+  passPesewas: number;
+  refundedPesewas: number;
+}
+
+const WAIT_SECONDS = sql`greatest(0, extract(epoch from coalesce(arrived_at, picked_up_at) - coalesce(scheduled_for, created_at)))`;
+const COMPLETED_FILTER = sql`filter (where bookings.status = 'completed')`;
+
+function sumCharges(amount: RawBuilder<unknown>, condition = sql`true`): RawBuilder<number> {
+  const bookingSum = sql`(select sum(${amount}) from booking_charges where booking_id = bookings.id and ${condition})`;
+  return sql`coalesce(sum(${bookingSum}) ${COMPLETED_FILTER}, 0)::integer`;
+}
+
+/** One row for each campus, over the bookings that ended in the 24 hours from `dayStart`. */
+export function listDayReports(database: Database, dayStart: Date): Promise<DayReport[]> {
+  return database
+    .selectFrom('campuses')
+    .leftJoin('bookings', (join) =>
+      join
+        .onRef('bookings.campusId', '=', 'campuses.id')
+        .on('bookings.endedAt', '>=', dayStart)
+        .on('bookings.endedAt', '<', addMilliseconds(dayStart, DAY_MS)),
+    )
+    .select([
+      'campuses.slug as campusSlug',
+      sql<number>`(count(*) ${COMPLETED_FILTER})::integer`.as('completedCount'),
+      sql<number>`(count(*) filter (where status = 'cancelled'))::integer`.as('cancelledCount'),
+      sql<number>`(count(*) filter (where status = 'noDriver'))::integer`.as('unservedCount'),
+      sql<number | null>`(avg(${WAIT_SECONDS}) ${COMPLETED_FILTER})::integer`.as('meanWaitSeconds'),
+      sql<
+        number | null
+      >`(percentile_disc(0.95) within group (order by ${WAIT_SECONDS}) ${COMPLETED_FILTER})::integer`.as(
+        'p95WaitSeconds',
+      ),
+      sumCharges(sql`share_pesewas`).as('farePesewas'),
+      sumCharges(sql`amount_due_pesewas`, sql`remainder_method = 'wallet'`).as('walletPesewas'),
+      sumCharges(sql`amount_due_pesewas`, sql`remainder_method = 'cash'`).as('cashPesewas'),
+      sumCharges(sql`pass_cover_pesewas`).as('passPesewas'),
+      sumCharges(sql`amount_due_pesewas`, sql`refunded_at is not null`).as('refundedPesewas'),
+    ])
+    .groupBy('campuses.slug')
+    .orderBy('campuses.slug')
+    .execute();
+}

@@ -1,0 +1,51 @@
+import { buildPage, type Page, type PageQuery } from '@campus-ride/domain/api/pagination';
+import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import { sql } from 'kysely';
+import type { Database } from '../../database/schema.ts';
+import { listBookingViews } from './booking-view.ts';
+
+async function loadPage(database: Database, userId: string, idPage: Page<{ id: string }>): Promise<Page<Booking>> {
+  const bookingIds = idPage.items.map((item) => item.id);
+  return { items: await listBookingViews(database, userId, bookingIds), nextCursor: idPage.nextCursor };
+}
+
+export async function listUpcomingBookings(
+  database: Database,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Booking>> {
+  const pickupTime = sql`coalesce(scheduled_for, created_at)`;
+  const rows = await database
+    .selectFrom('bookingCharges')
+    .innerJoin('bookings', 'bookings.id', 'bookingCharges.bookingId')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('closedAt', 'is', null)
+    .$if(cursor !== undefined, (query) =>
+      query.where(sql<boolean>`(${pickupTime}, id) > (select ${pickupTime}, id from bookings where id = ${cursor})`),
+    )
+    .orderBy(pickupTime)
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  return loadPage(database, userId, buildPage(rows, limit));
+}
+
+export async function listPastBookings(
+  database: Database,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Booking>> {
+  const cursorKey = sql`select closed_at, booking_id from booking_charges where booking_id = ${cursor} and user_id = ${userId}`;
+  const rows = await database
+    .selectFrom('bookingCharges')
+    .select('bookingId as id')
+    .where('userId', '=', userId)
+    .where('closedAt', 'is not', null)
+    .$if(cursor !== undefined, (query) => query.where(sql<boolean>`(closed_at, booking_id) < (${cursorKey})`))
+    .orderBy('closedAt', 'desc')
+    .orderBy('bookingId', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return loadPage(database, userId, buildPage(rows, limit));
+}

@@ -1,0 +1,29 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
+import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import type { CoreContext } from '../../context.ts';
+import { runInTransaction } from '../../database/run-in-transaction.ts';
+import { addDriverRating } from '../drivers/queries.ts';
+import { getBookingView } from './booking-view.ts';
+import { lockCampusAndBooking } from './lock-booking.ts';
+import type { BookingAccess } from './queries.ts';
+import { markBookingChanged } from './update-booking.ts';
+
+export function rateBooking(context: CoreContext, access: BookingAccess, starCount: number): Promise<Booking> {
+  return runInTransaction(context, async (transaction) => {
+    const { database, now } = transaction;
+    const { id: bookingId, status, driverId } = await lockCampusAndBooking(database, access.bookingId);
+    const { starCount: previousStarCount } = await getBookingView(database, access);
+    if (status !== 'completed' || driverId === null) {
+      throw new ApiError('BOOKING_STATUS_CONFLICT', `booking ${bookingId} cannot be rated in status ${status}`);
+    }
+
+    await database
+      .insertInto('bookingRatings')
+      .values({ ...access, starCount, createdAt: now })
+      .onConflict((conflict) => conflict.columns(['bookingId', 'userId']).doUpdateSet({ starCount }))
+      .execute();
+    await addDriverRating(database, driverId, { starCount, previousStarCount });
+    await markBookingChanged(transaction, bookingId);
+    return getBookingView(database, access);
+  });
+}

@@ -1,0 +1,61 @@
+import { idParamsSchema } from '@campus-ride/domain/api/endpoint';
+import {
+  getBookingEndpoint,
+  listPastBookingsEndpoint,
+  listUpcomingBookingsEndpoint,
+  quoteTripEndpoint,
+  rateBookingEndpoint,
+  reportProblemEndpoint,
+} from '@campus-ride/domain/bookings/endpoints';
+import { BOOKING_SOCKET_URL, type BookingSocketMessage } from '@campus-ride/domain/bookings/socket-messages';
+import type { AppContext } from '../../context.ts';
+import type { App } from '../../http/fastify-app.ts';
+import { registerSocketRoute } from '../auth/register-socket-route.ts';
+import { createCampusCache } from '../campuses/campus-cache.ts';
+import { streamBooking } from './booking-socket.ts';
+import { getBookingView } from './booking-view.ts';
+import { listPastBookings, listUpcomingBookings } from './list-bookings.ts';
+import { quoteTrip } from './quote-trip.ts';
+import { rateBooking } from './rate-booking.ts';
+import { reportProblem } from './report-problem.ts';
+
+export function registerBookingRoutes(app: App, context: AppContext): void {
+  const { database } = context;
+  const campusCache = createCampusCache(database);
+
+  app.route({
+    ...quoteTripEndpoint,
+    handler: async ({ user, body }) => {
+      const campusVersion = body.campusId === user.campusId ? user.campusVersion : null;
+      const campus = await campusCache.getCampus(body.campusId, campusVersion);
+      return quoteTrip(context, { campus, userId: user.id }, body);
+    },
+  });
+  app.route({
+    ...listUpcomingBookingsEndpoint,
+    handler: ({ user, query }) => listUpcomingBookings(database, user.id, query),
+  });
+  app.route({ ...listPastBookingsEndpoint, handler: ({ user, query }) => listPastBookings(database, user.id, query) });
+  app.route({
+    ...getBookingEndpoint,
+    handler: ({ user, params }) => getBookingView(database, { bookingId: params.id, userId: user.id }),
+  });
+  app.route({
+    ...rateBookingEndpoint,
+    handler: ({ user, params, body }) =>
+      rateBooking(context, { bookingId: params.id, userId: user.id }, body.starCount),
+  });
+  app.route({
+    ...reportProblemEndpoint,
+    handler: async ({ user, params, body }) => {
+      await reportProblem(context, { bookingId: params.id, userId: user.id }, body);
+      return {};
+    },
+  });
+  registerSocketRoute<{ id: string }, BookingSocketMessage>(app, context, {
+    url: BOOKING_SOCKET_URL,
+    paramsSchema: idParamsSchema,
+    handler: (connection, user, params) =>
+      streamBooking(database, connection, { bookingId: params.id, userId: user.id }),
+  });
+}

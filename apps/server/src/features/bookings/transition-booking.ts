@@ -1,0 +1,78 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
+import { getNextStatus } from '@campus-ride/domain/bookings/booking-machine';
+import type { CancellationReason, MatchKind } from '@campus-ride/domain/bookings/schemas';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { Database } from '../../database/schema.ts';
+import type { BookingRow } from '../../database/tables/bookings.ts';
+import { publishResourceChange } from '../../realtime/user-messages.ts';
+import { findDriverPosition, toCarPosition } from '../drivers/position-queries.ts';
+import { appendBookingEvent } from './append-booking-event.ts';
+import { voidCharges } from './charges.ts';
+import { endBookingCallsJob, sendGuestSmsJob } from './job-definitions.ts';
+import { updateBooking, type BookingChanges } from './update-booking.ts';
+
+type BookingEvent =
+  | { type: 'match'; driverId: string; rideId: string; matchKind: MatchKind }
+  | { type: 'cancel' | 'abort'; reason: CancellationReason }
+  | { type: 'approach' | 'defer' | 'rematch' | 'pickUp' | 'complete' | 'expireSearch' };
+
+function buildChanges(booking: BookingRow, event: BookingEvent, now: Date): BookingChanges {
+  switch (event.type) {
+    case 'match':
+      return { driverId: event.driverId, rideId: event.rideId, matchKind: event.matchKind };
+    case 'rematch':
+      return { driverId: null, rideId: null, matchKind: null, arrivedAt: null, rematchCount: booking.rematchCount + 1 };
+    case 'pickUp':
+      return { pickedUpAt: now };
+    case 'cancel':
+    case 'abort':
+      return { endedAt: now, cancellationReason: event.reason, isAwaitingGroup: false };
+    case 'complete':
+    case 'expireSearch':
+      return { endedAt: now };
+    case 'approach':
+    case 'defer':
+      return {};
+  }
+}
+
+async function readEndPosition(database: Database, { status, driverId }: BookingRow): Promise<string | null> {
+  // Every event in `onTrip` ends the trip.
+  if (status !== 'onTrip' || driverId === null) return null;
+
+  const position = await findDriverPosition(database, driverId);
+  return position ? JSON.stringify(toCarPosition(position)) : null;
+}
+
+/** `lockedBooking` must be the current row, read under `lockCampusAndBooking`. */
+export async function transitionBooking(
+  transaction: TransactionContext,
+  lockedBooking: BookingRow,
+  event: BookingEvent,
+): Promise<BookingRow> {
+  const bookingId = lockedBooking.id;
+  const status = getNextStatus(lockedBooking.status, event.type);
+  if (status === null) {
+    throw new ApiError(
+      'BOOKING_STATUS_CONFLICT',
+      `booking ${bookingId} cannot ${event.type} in status ${lockedBooking.status}`,
+    );
+  }
+
+  const changes = buildChanges(lockedBooking, event, transaction.now);
+  const endPosition = await readEndPosition(transaction.database, lockedBooking);
+  const booking = await updateBooking(transaction, bookingId, { ...changes, status, endPosition });
+  await appendBookingEvent(transaction, booking, event.type);
+
+  const hasEndedWithoutRide = status === 'cancelled' || status === 'noDriver';
+  if (hasEndedWithoutRide) await voidCharges(transaction, bookingId);
+  if (booking.guestPhone !== null && (event.type === 'match' || hasEndedWithoutRide)) {
+    await transaction.enqueueJob(sendGuestSmsJob, { bookingId });
+  }
+  if (lockedBooking.driverId !== null && (event.type === 'rematch' || booking.endedAt !== null)) {
+    await transaction.enqueueJob(endBookingCallsJob, { bookingId });
+  }
+  if (booking.routineId !== null && booking.endedAt !== null)
+    publishResourceChange(transaction, booking.riderId, 'routines');
+  return booking;
+}

@@ -1,0 +1,37 @@
+import type { Updateable } from 'kysely';
+import { z } from 'zod';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { BookingRow, BookingsTable } from '../../database/tables/bookings.ts';
+import { defineTopic } from '../../realtime/topic.ts';
+import { publishResourceChange } from '../../realtime/user-messages.ts';
+import { listPayerIds } from './queries.ts';
+
+/** The event id is a booking id. */
+export const bookingChangedTopic = defineTopic('bookingChanged', z.object({ version: z.int() }));
+
+export type BookingChanges = Omit<Updateable<BookingsTable>, 'id' | 'version'>;
+
+/** Raises the version and publishes the change. Only `transitionBooking` may pass `status`. */
+export async function updateBooking(
+  transaction: TransactionContext,
+  bookingId: string,
+  changes: BookingChanges,
+): Promise<BookingRow> {
+  const booking = await transaction.database
+    .updateTable('bookings')
+    .set((builder) => ({ ...changes, version: builder('version', '+', 1) }))
+    .where('id', '=', bookingId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+  transaction.publishAfterCommit(bookingChangedTopic, bookingId, { version: booking.version });
+  for (const payerId of await listPayerIds(transaction.database, bookingId)) {
+    publishResourceChange(transaction, payerId, 'bookings');
+  }
+  return booking;
+}
+
+/** Call after changing another table that the booking's view includes, such as its charges. */
+export async function markBookingChanged(transaction: TransactionContext, bookingId: string): Promise<void> {
+  await updateBooking(transaction, bookingId, {});
+}

@@ -1,0 +1,6 @@
+import type { InviteStatus } from './schemas.ts';
+
+/** An unanswered invite holds its seat until the deadline. */
+export function holdsSeat({ status }: { status: InviteStatus }): boolean {
+  return status === 'pending' || status === 'accepted' || status === 'paid';
+}
