@@ -1,0 +1,59 @@
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { formatDayAndTime, toCampusTime } from '@campus-ride/domain/time/campus-time';
+import type { Command } from 'commander';
+import type { CoreContext } from '../context.ts';
+import { listDayReports } from '../features/bookings/day-report.ts';
+import { listProblemReports } from '../features/bookings/operator-queries.ts';
+import { formatContact } from './format-contact.ts';
+import { formatTable } from './format-table.ts';
+import { parseDateArgument } from './parse-arguments.ts';
+import type { RunWithContext } from './run-with-context.ts';
+
+const DEFAULT_PROBLEM_DAY_COUNT = 7;
+
+async function printDayReport({ database, clock }: CoreContext, date: Date | undefined): Promise<void> {
+  const day = toCampusTime(date ?? clock.now()).startOf('day');
+  const rows = (await listDayReports(database, day.toDate())).map((report) => [
+    report.campusSlug,
+    report.completedCount,
+    report.cancelledCount,
+    report.unservedCount,
+    report.meanWaitSeconds,
+    report.p95WaitSeconds,
+    ...[report.farePesewas, report.walletPesewas, report.cashPesewas, report.passPesewas, report.refundedPesewas].map(
+      formatCedis,
+    ),
+  ]);
+
+  const countHeaders = ['Campus', 'Rides', 'Cancelled', 'Unserved', 'Mean wait (s)', 'p95 wait (s)'];
+  console.log(day.format('dddd D MMMM YYYY'));
+  console.log(formatTable([...countHeaders, 'Revenue', 'Wallet', 'Cash', 'Passes', 'Refunded'], rows));
+}
+
+async function printProblemReports({ database, clock }: CoreContext, since: Date | undefined): Promise<void> {
+  const now = clock.now();
+  const defaultSince = toCampusTime(now).subtract(DEFAULT_PROBLEM_DAY_COUNT, 'day').toDate();
+  const rows = (await listProblemReports(database, since ?? defaultSince)).map((report) => [
+    formatDayAndTime(report.createdAt, now),
+    report.category,
+    report.bookingId,
+    formatContact(report.riderName, report.riderPhone),
+    formatContact(report.driverName, report.driverPhone),
+    report.description,
+  ]);
+  console.log(formatTable(['Reported', 'Category', 'Booking', 'Rider', 'Driver', 'Description'], rows));
+}
+
+export function addReportCommands(group: Command, runWithContext: RunWithContext): void {
+  group
+    .command('day')
+    .description("print each campus's rides, waits, unserved requests and revenue for one day")
+    .argument('[date]', 'YYYY-MM-DD; defaults to today', parseDateArgument)
+    .action((date: Date | undefined) => runWithContext((context) => printDayReport(context, date)));
+
+  group
+    .command('problems')
+    .description('list the problems and lost items that riders reported, newest first')
+    .option('--since <date>', `YYYY-MM-DD; defaults to ${DEFAULT_PROBLEM_DAY_COUNT} days ago`, parseDateArgument)
+    .action((options: { since?: Date }) => runWithContext((context) => printProblemReports(context, options.since)));
+}

@@ -1,0 +1,84 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
+import { calculateNoShowAllowedAt } from '@campus-ride/domain/bookings/no-show';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import { updateCharge } from '../bookings/charges.ts';
+import { listCharges } from '../bookings/queries.ts';
+import { markBookingChanged } from '../bookings/update-booking.ts';
+import { endDriverDuty } from '../dispatch/driver-duty.ts';
+import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
+import { markInvitesPaid } from '../groups/queries.ts';
+import { lockAssignedBooking } from '../rides/lock-assigned-booking.ts';
+import { cancelLockedBooking } from './cancel-booking.ts';
+import { completeLockedBooking } from './complete-booking.ts';
+import { checkRoutineNoShowsJob } from './job-definitions.ts';
+
+// An action can be a late replay from the driver's offline queue, so each does nothing once its effect is obsolete.
+
+export async function dropOffRider(
+  transaction: TransactionContext,
+  driverId: string,
+  bookingId: string,
+): Promise<void> {
+  const booking = await lockAssignedBooking(transaction, driverId, bookingId);
+  if (booking.endedAt === null) await completeLockedBooking(transaction, booking);
+}
+
+export async function confirmCashReceived(
+  transaction: TransactionContext,
+  driverId: string,
+  bookingId: string,
+  amountPesewas: number,
+): Promise<void> {
+  const { database } = transaction;
+  const booking = await lockAssignedBooking(transaction, driverId, bookingId);
+  if (booking.endedAt === null) {
+    throw new ApiError('BOOKING_STATUS_CONFLICT', `booking ${booking.id} has no cash due in status ${booking.status}`);
+  }
+
+  const dueCharges = (await listCharges(database, booking.id)).filter((charge) => charge.status === 'cashDue');
+  const cashDuePesewas = dueCharges.reduce((sum, charge) => sum + charge.amountDuePesewas, 0);
+  if (dueCharges.length === 0 || amountPesewas < cashDuePesewas) return;
+
+  for (const charge of dueCharges) await updateCharge(transaction, charge, { status: 'paid' });
+  if (booking.isGroup) await markInvitesPaid(database, booking.id);
+  await markBookingChanged(transaction, booking.id);
+  await markDriverChanged(transaction, driverId);
+}
+
+export async function reportNoShow(
+  transaction: TransactionContext,
+  driverId: string,
+  bookingId: string,
+): Promise<void> {
+  const booking = await lockAssignedBooking(transaction, driverId, bookingId);
+  const { arrivedAt, scheduledFor, routineId, riderId } = booking;
+  if (booking.endedAt !== null) return;
+  if (arrivedAt === null || transaction.now < calculateNoShowAllowedAt(arrivedAt, scheduledFor)) {
+    throw new ApiError('NO_SHOW_TOO_EARLY', `the wait for the rider of booking ${booking.id} has not elapsed`);
+  }
+
+  await cancelLockedBooking(transaction, booking, { type: 'cancel', reason: 'noShow' });
+  if (routineId !== null) await transaction.enqueueJob(checkRoutineNoShowsJob, { routineId, riderId });
+}
+
+export async function reportBreakdown(
+  transaction: TransactionContext,
+  driverId: string,
+  bookingId: string,
+): Promise<void> {
+  const { rideId, endedAt } = await lockAssignedBooking(transaction, driverId, bookingId);
+  if (endedAt !== null) return;
+
+  // Going off duty comes first, so that the emptied car is offered no booking.
+  await endDriverDuty(transaction, driverId);
+  const bookingsAboard = await transaction.database
+    .selectFrom('bookings')
+    .selectAll()
+    .where('rideId', '=', rideId)
+    .where('status', '=', 'onTrip')
+    .forNoKeyUpdate()
+    .execute();
+  for (const booking of bookingsAboard) {
+    await cancelLockedBooking(transaction, booking, { type: 'abort', reason: 'breakdown' });
+  }
+}

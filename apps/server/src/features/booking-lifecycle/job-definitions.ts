@@ -1,0 +1,11 @@
+import { idSchema } from '@campus-ride/domain/api/endpoint';
+import { z } from 'zod';
+import { defineJob } from '../../jobs/job-definition.ts';
+
+export const routineJobPayloadSchema = z.object({ routineId: idSchema, riderId: idSchema });
+
+/** Enqueued when a routine's booking ends as a no-show. */
+export const checkRoutineNoShowsJob = defineJob({
+  name: 'check-routine-no-shows',
+  payloadSchema: routineJobPayloadSchema,
+});

@@ -1,0 +1,72 @@
+import { randomInt } from 'node:crypto';
+import { ApiError } from '@campus-ride/domain/api/api-error';
+import type { BookingRequest } from '@campus-ride/domain/bookings/schemas';
+import { PICKUP_CODE_LENGTH } from '@campus-ride/domain/dispatch/schemas';
+import type { Fare } from '@campus-ride/domain/fares/calculate-fare';
+import { calculateGroupShares } from '@campus-ride/domain/fares/group-shares';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { BookingRow } from '../../database/tables/bookings.ts';
+import { appendBookingEvent } from '../bookings/append-booking-event.ts';
+import { addCharge } from '../bookings/charges.ts';
+import { lockCampus } from '../bookings/lock-booking.ts';
+import type { QuotedTrip } from '../bookings/quote-trip.ts';
+import { requestDispatch } from '../dispatch/request-dispatch.ts';
+import { createGroup } from '../groups/create-group.ts';
+import { scheduleReminder } from './booking-reminder.ts';
+
+interface NewBooking extends Omit<BookingRequest, 'pickup' | 'dropOff' | 'scheduledFor' | 'expectedFarePesewas'> {
+  riderId: string;
+  routineId: string | null;
+  scheduledFor: Date | null;
+  trip: QuotedTrip;
+  fare: Fare;
+}
+
+function generatePickupCode(): string {
+  return String(randomInt(10 ** PICKUP_CODE_LENGTH)).padStart(PICKUP_CODE_LENGTH, '0');
+}
+
+function insertBooking({ database, now }: TransactionContext, newBooking: NewBooking): Promise<BookingRow> {
+  const { id, riderId, campusId, routineId, seatCount, scheduledFor, guest, trip, fare } = newBooking;
+  const isGroup = newBooking.inviteeIds.length > 0;
+
+  return database
+    .insertInto('bookings')
+    .values({
+      ...trip,
+      ...fare,
+      id,
+      riderId,
+      campusId,
+      routineId,
+      seatCount,
+      scheduledFor,
+      pickup: JSON.stringify(trip.pickup),
+      dropOff: JSON.stringify(trip.dropOff),
+      tariff: JSON.stringify(trip.tariff),
+      pickupCode: generatePickupCode(),
+      guestName: guest?.name,
+      guestPhone: guest?.phone,
+      isGroup,
+      isAwaitingGroup: isGroup,
+      createdAt: now,
+    })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returningAll()
+    .executeTakeFirstOrThrow(() => new ApiError('ID_CONFLICT', `booking id ${id} is in use`));
+}
+
+/** Stores a booking that has passed its checks, and sends its invites or starts its dispatch. */
+export async function openBooking(transaction: TransactionContext, newBooking: NewBooking): Promise<void> {
+  const { riderId, paymentMethod, remainderMethod, inviteeIds } = newBooking;
+  await lockCampus(transaction.database, newBooking.campusId);
+  const booking = await insertBooking(transaction, newBooking);
+  await appendBookingEvent(transaction, booking, 'create');
+
+  const sharePesewas = calculateGroupShares(booking.farePesewas, inviteeIds.length + 1).organiserSharePesewas;
+  await addCharge(transaction, booking, { userId: riderId, paymentMethod, remainderMethod, sharePesewas });
+  await scheduleReminder(transaction, booking);
+
+  if (booking.isGroup) await createGroup(transaction, booking, newBooking);
+  else await requestDispatch(transaction, booking.id);
+}

@@ -1,0 +1,102 @@
+import { calculateLeadTimeMs } from '@campus-ride/domain/bookings/booking-window';
+import type { Fare } from '@campus-ride/domain/fares/calculate-fare';
+import { calculateGroupShares, calculateRequotedFare } from '@campus-ride/domain/fares/group-shares';
+import { holdsSeat } from '@campus-ride/domain/groups/holds-seat';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { Database } from '../../database/schema.ts';
+import type { BookingRow } from '../../database/tables/bookings.ts';
+import type { BookingGroupRow, GroupInviteRow } from '../../database/tables/groups.ts';
+import { calculateChargeAmounts, removeCharge, updateCharge } from '../bookings/charges.ts';
+import { listCharges } from '../bookings/queries.ts';
+import { updateBooking } from '../bookings/update-booking.ts';
+import { notifyUser } from '../notifications/notify-user.ts';
+import { getWalletBalance } from '../wallet/queries.ts';
+import { calculateRequoteDeadline } from './group-deadlines.ts';
+import { expireGroupRequoteJob } from './job-definitions.ts';
+import { getGroup, listInvites, updateInvites } from './queries.ts';
+
+async function requoteFare(
+  database: Database,
+  booking: BookingRow,
+  group: BookingGroupRow,
+  seatCount: number,
+): Promise<Fare> {
+  const { tariff, isShared, baseFarePesewas, farePesewas, discountKind } = booking;
+  const charges = await listCharges(database, booking.id);
+  const paysByWallet = charges.some((charge) => charge.userId === booking.riderId && charge.paymentMethod === 'wallet');
+  // As at booking time, an organiser who is left alone earns the wallet discount only with the balance to pay it.
+  const earnsWalletDiscount =
+    paysByWallet && (await getWalletBalance(database, booking.riderId)) >= tariff.discountedPesewas;
+
+  return calculateRequotedFare(
+    tariff,
+    { isShared, baseFarePesewas, farePesewas, discountKind },
+    {
+      seatCount,
+      isShared: group.isSharingRequested,
+      paymentMethod: earnsWalletDiscount ? 'wallet' : 'cash',
+      leadTimeMs: calculateLeadTimeMs(booking.scheduledFor, booking.createdAt),
+    },
+  );
+}
+
+async function redistributeShares(transaction: TransactionContext, booking: BookingRow): Promise<void> {
+  const { database } = transaction;
+  const { organiserSharePesewas, memberSharePesewas } = calculateGroupShares(booking.farePesewas, booking.seatCount);
+
+  const invites = await listInvites(database, booking.id);
+  await updateInvites(database, invites.filter(holdsSeat), { sharePesewas: memberSharePesewas });
+
+  for (const charge of await listCharges(database, booking.id)) {
+    const isOrganiser = charge.userId === booking.riderId;
+    const sharePesewas = isOrganiser ? organiserSharePesewas : memberSharePesewas;
+    await updateCharge(transaction, charge, calculateChargeAmounts(booking, charge.paymentMethod, sharePesewas));
+    if (isOrganiser || sharePesewas === charge.sharePesewas) continue;
+
+    await notifyUser(transaction, charge.userId, {
+      kind: 'groupUpdate',
+      title: `Your share is now ${formatCedis(sharePesewas)}`,
+      body: `It was ${formatCedis(charge.sharePesewas)}. A friend can’t make the ride to ${booking.dropOff.name}.`,
+      target: { type: 'booking', id: booking.id },
+    });
+  }
+}
+
+async function requestConfirmation(
+  transaction: TransactionContext,
+  booking: BookingRow,
+  deadlineAt: Date,
+): Promise<void> {
+  const { organiserSharePesewas } = calculateGroupShares(booking.farePesewas, booking.seatCount);
+  await transaction.enqueueJob(expireGroupRequoteJob, { bookingId: booking.id }, { startAfter: deadlineAt });
+  await notifyUser(transaction, booking.riderId, {
+    kind: 'requote',
+    title: `Your share is now ${formatCedis(organiserSharePesewas)}`,
+    body: `A friend can’t make the ride to ${booking.dropOff.name}. To keep it, confirm by ${formatDayAndTime(deadlineAt, transaction.now)}.`,
+    target: { type: 'booking', id: booking.id },
+  });
+}
+
+/** Removes the seats of `droppedInvites`, re-quotes the fare and asks the organiser to confirm it. */
+export async function dropSeats(
+  transaction: TransactionContext,
+  lockedBooking: BookingRow,
+  droppedInvites: GroupInviteRow[],
+  status: 'declined' | 'withdrawn' | 'expired',
+): Promise<BookingRow> {
+  const { database } = transaction;
+  await updateInvites(database, droppedInvites, { status });
+  for (const { bookingId, inviteeId } of droppedInvites)
+    await removeCharge(transaction, { bookingId, userId: inviteeId });
+
+  const group = await getGroup(database, lockedBooking.id);
+  const seatCount = lockedBooking.seatCount - droppedInvites.length;
+  const fare = await requoteFare(database, lockedBooking, group, seatCount);
+  const booking = await updateBooking(transaction, lockedBooking.id, { ...fare, seatCount });
+
+  await redistributeShares(transaction, booking);
+  await requestConfirmation(transaction, booking, calculateRequoteDeadline(group));
+  return booking;
+}

@@ -1,0 +1,9 @@
+import { listNotificationsEndpoint } from '@campus-ride/domain/notifications/endpoints';
+import type { NotificationKind } from '@campus-ride/domain/notifications/schemas';
+import type { TestUser } from './users.ts';
+
+/** Newest first. */
+export async function fetchNotifications(user: TestUser, kind: NotificationKind) {
+  const { items } = await user.api.request(listNotificationsEndpoint, { querystring: { limit: 50 } });
+  return items.filter((notification) => notification.kind === kind);
+}
