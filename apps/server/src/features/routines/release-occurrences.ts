@@ -1,0 +1,23 @@
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { RoutineRow } from '../../database/tables/routines.ts';
+import { cancelLockedBooking } from '../booking-lifecycle/cancel-booking.ts';
+import { lockCampusAndBooking } from '../bookings/lock-booking.ts';
+import { listUpcomingRoutineBookings } from './queries.ts';
+
+/**
+ * Cancels the routine's undispatched bookings, and lets their dates and the failed dates be booked again. A date that
+ * the rider cancelled or skipped stays closed.
+ */
+export async function releaseOccurrences(transaction: TransactionContext, lockedRoutine: RoutineRow): Promise<void> {
+  const { database } = transaction;
+  const deleteQuery = database.deleteFrom('routineOccurrences').where('routineId', '=', lockedRoutine.id);
+  await deleteQuery.where('outcome', '=', 'failed').execute();
+
+  for (const { id } of await listUpcomingRoutineBookings(database, lockedRoutine.id)) {
+    const booking = await lockCampusAndBooking(database, id);
+    if (booking.endedAt !== null || booking.searchStartedAt !== null) continue;
+
+    await cancelLockedBooking(transaction, booking, { type: 'cancel', reason: 'routineChanged' });
+    await deleteQuery.where('bookingId', '=', id).execute();
+  }
+}

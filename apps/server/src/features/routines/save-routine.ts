@@ -1,0 +1,69 @@
+import { isDeepStrictEqual } from 'node:util';
+import { ApiError } from '@campus-ride/domain/api/api-error';
+import { isSameTrip } from '@campus-ride/domain/bookings/is-same-trip';
+import { listOccurrences } from '@campus-ride/domain/routines/list-occurrences';
+import { DAYS_PER_WEEK, MAX_ROUTINE_COUNT, type RoutineRequest } from '@campus-ride/domain/routines/schemas';
+import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { RoutineRow } from '../../database/tables/routines.ts';
+import { publishResourceChange } from '../../realtime/user-messages.ts';
+import { lockUser } from '../auth/queries.ts';
+import { assertHasName } from '../booking-lifecycle/booking-limits.ts';
+import { lockCampuses } from '../bookings/lock-booking.ts';
+import { quoteTrip } from '../bookings/quote-trip.ts';
+import { getCampus } from '../campuses/get-campus.ts';
+import { bookDueOccurrences } from './book-due-occurrences.ts';
+import { listRoutines, type RoutineKey } from './queries.ts';
+import { releaseOccurrences } from './release-occurrences.ts';
+
+const SETTING_NAMES = ['time', 'weekdays', 'endDate', 'paymentMethod', 'remainderMethod'] as const;
+
+function isUnchanged(routine: RoutineRow, request: RoutineRequest): boolean {
+  return isSameTrip(routine, request) && SETTING_NAMES.every((name) => isDeepStrictEqual(routine[name], request[name]));
+}
+
+function assertHasOccurrence(request: RoutineRequest, now: Date): void {
+  if (listOccurrences(request, { from: now, to: addMilliseconds(now, DAYS_PER_WEEK * DAY_MS) }).length > 0) return;
+  throw new ApiError('ROUTINE_HAS_NO_OCCURRENCE', `no occurrence remains on or before endDate ${request.endDate}`);
+}
+
+async function upsertRoutine(
+  transaction: TransactionContext,
+  { routineId, riderId }: RoutineKey,
+  request: RoutineRequest,
+): Promise<RoutineRow> {
+  const campus = await getCampus(transaction.database, request.campusId);
+  const trip = await quoteTrip(transaction, { campus, userId: riderId }, request);
+  const settings = { ...request, pickup: JSON.stringify(trip.pickup), dropOff: JSON.stringify(trip.dropOff) };
+
+  return transaction.database
+    .insertInto('routines')
+    .values({ ...settings, id: routineId, riderId, activatedAt: transaction.now })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(settings).where('routines.riderId', '=', riderId))
+    .returningAll()
+    .executeTakeFirstOrThrow(() => new ApiError('ID_CONFLICT', `routine id ${routineId} is in use`));
+}
+
+/** Creates the routine, or changes its settings and replaces its undispatched booking. */
+export async function saveRoutine(
+  transaction: TransactionContext,
+  routineKey: RoutineKey,
+  request: RoutineRequest,
+): Promise<void> {
+  const { routineId, riderId } = routineKey;
+  assertHasName(await lockUser(transaction, riderId));
+  const routines = await listRoutines(transaction.database, riderId);
+  const previousRoutine = routines.find((routine) => routine.id === routineId);
+  if (previousRoutine && isUnchanged(previousRoutine, request)) return;
+
+  assertHasOccurrence(request, transaction.now);
+  if (previousRoutine) {
+    await lockCampuses(transaction.database, [previousRoutine.campusId, request.campusId]);
+    await releaseOccurrences(transaction, previousRoutine);
+  } else if (routines.length >= MAX_ROUTINE_COUNT) {
+    throw new ApiError('ROUTINE_LIMIT_REACHED', `user ${riderId} has ${routines.length} routines`);
+  }
+
+  await bookDueOccurrences(transaction, await upsertRoutine(transaction, routineKey, request));
+  publishResourceChange(transaction, riderId, 'routines');
+}

@@ -1,0 +1,21 @@
+import type { SavedTrip } from '@campus-ride/domain/saved-trips/schemas';
+import { quoteStoredTrip } from '../bookings/quote-stored-trip.ts';
+import type { QuoteContext } from '../bookings/quote-trip.ts';
+import { getCampus } from '../campuses/get-campus.ts';
+
+export async function listSavedTrips(context: QuoteContext, ownerId: string, campusId: string): Promise<SavedTrip[]> {
+  const rows = await context.database
+    .selectFrom('savedTrips')
+    .select(['id', 'campusId', 'pickup', 'dropOff', 'seatCount', 'isShared'])
+    .where('ownerId', '=', ownerId)
+    .where('campusId', '=', campusId)
+    .orderBy('createdAt', 'desc')
+    .orderBy('id')
+    .execute();
+  if (rows.length === 0) return [];
+
+  const owner = { campus: await getCampus(context.database, campusId), userId: ownerId };
+  const savedTrips: SavedTrip[] = [];
+  for (const row of rows) savedTrips.push({ ...row, ...(await quoteStoredTrip(context, owner, row)) });
+  return savedTrips;
+}
