@@ -8,7 +8,7 @@ export const startCallEndpoint = {
   url: '/api/calls',
   schema: {
     body: z.object({ id: idSchema, bookingId: idSchema }),
-    response: { 200: iceConfigurationSchema },
+    response: { 200: z.object({ call: callSchema, iceConfiguration: iceConfigurationSchema }) },
   },
 } as const satisfies Endpoint;
 

@@ -15,6 +15,7 @@ export type IceConfiguration = z.infer<typeof iceConfigurationSchema>;
 /** One participant's view of a call. `peerName` is the other participant's first name. */
 export const callSchema = z.object({
   id: idSchema,
+  bookingId: idSchema,
   peerName: z.string(),
   peerRole: z.enum(['rider', 'driver']),
 });

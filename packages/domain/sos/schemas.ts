@@ -1,12 +1,19 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/endpoint.ts';
 import { coordinatesSchema } from '../geometry/coordinates.ts';
-import { MINUTE_MS } from '../time/durations.ts';
+import { DAY_MS, MINUTE_MS } from '../time/durations.ts';
 
 export const EMERGENCY_NUMBER = '112';
 
 /** Presses closer together than this are one alert, unless the user was marked safe between them. */
 export const SOS_REPEAT_WINDOW_MS = MINUTE_MS;
+
+export const SOS_LINK_LIFETIME_MS = DAY_MS;
+
+export const SOS_LOG_RETENTION_MS = 365 * DAY_MS;
+
+const sosPositionSchema = coordinatesSchema.extend({ reportedAt: timestampSchema });
+export type SosPosition = z.infer<typeof sosPositionSchema>;
 
 const sosActorTypeSchema = z.enum(['rider', 'driver']);
 export type SosActorType = z.infer<typeof sosActorTypeSchema>;
@@ -15,7 +22,7 @@ export type SosActorType = z.infer<typeof sosActorTypeSchema>;
 export const sosReportSchema = z.object({
   actorType: sosActorTypeSchema,
   bookingId: idSchema.nullable(),
-  position: coordinatesSchema.nullable(),
+  position: sosPositionSchema.nullable(),
   triggeredAt: timestampSchema,
   wasComposerOpened: z.boolean(),
   isMarkedSafe: z.boolean(),
@@ -26,11 +33,11 @@ export type SosReport = z.infer<typeof sosReportSchema>;
 export const sosDetailsSchema = z.object({
   locationName: z.string().nullable(),
   car: z.object({ driverName: z.string(), vehicle: z.string(), plate: z.string() }).nullable(),
-  trip: z.object({ pickupName: z.string(), dropoffName: z.string() }).nullable(),
+  trip: z.object({ pickupName: z.string(), dropOffName: z.string() }).nullable(),
 });
 export type SosDetails = z.infer<typeof sosDetailsSchema>;
 
-/** `sent` means that the gateway accepted the text. It becomes `unconfirmed` after 60 s without a delivery report. */
+/** `sent` means that the gateway accepted the text. */
 const sosSmsStatusSchema = z.enum(['queued', 'sent', 'unconfirmed', 'delivered', 'failed']);
 export type SosSmsStatus = z.infer<typeof sosSmsStatusSchema>;
 

@@ -27,7 +27,7 @@ test('composes an SOS text with the ride details', () => {
     details: {
       locationName: 'Near Great Hall, Library Road',
       car: { driverName: 'Kwame Mensah', vehicle: 'White Toyota Vitz', plate: 'AS 4821-24' },
-      trip: { pickupName: 'Unity Hall', dropoffName: 'Main Library' },
+      trip: { pickupName: 'Unity Hall', dropOffName: 'Main Library' },
     },
     trackingUrl: 'https://rides.example/t/token',
   });

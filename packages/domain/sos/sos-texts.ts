@@ -32,7 +32,7 @@ export function composeSosText({ senderName, triggeredAt, position, details, tra
     `SOS from ${senderName} on Campus Ride, ${toCampusTime(triggeredAt).format('D MMM h:mm a')}.`,
     locationName && `${locationName}.`,
     car && `Car: ${car.vehicle}, ${car.plate}, driver ${car.driverName}.`,
-    trip && `Trip: ${trip.pickupName} to ${trip.dropoffName}.`,
+    trip && `Trip: ${trip.pickupName} to ${trip.dropOffName}.`,
     position && `Map: ${buildMapUrl(position)}`,
     trackingUrl && `Follow: ${trackingUrl}`,
     `Can't reach them? Call ${EMERGENCY_NUMBER}.`,

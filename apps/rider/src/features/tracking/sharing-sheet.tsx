@@ -1,0 +1,48 @@
+import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import { Banner } from '@campus-ride/ui/components/banner';
+import { Button } from '@campus-ride/ui/components/button';
+import { useToast } from '@campus-ride/ui/components/toast';
+import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { useShareRideMutation, useStopSharingMutation } from './queries';
+
+export function SharingSheet({ booking, onClose }: { booking: Booking; onClose: () => void }): ReactElement {
+  const shareMutation = useShareRideMutation(booking);
+  const stopMutation = useStopSharingMutation(booking.id);
+  const showToast = useToast();
+  const error = stopMutation.error ?? shareMutation.error;
+
+  function stopSharing(): void {
+    stopMutation.mutate(undefined, {
+      onSuccess() {
+        showToast('Sharing stopped. The link no longer works.');
+        onClose();
+      },
+    });
+  }
+
+  const footer = (
+    <>
+      <Button
+        label="Share again"
+        icon={Share}
+        isLoading={shareMutation.isPending}
+        onPress={() => shareMutation.mutate()}
+      />
+      <Button label="Stop sharing" variant="dangerText" isLoading={stopMutation.isPending} onPress={stopSharing} />
+    </>
+  );
+  return (
+    <ModalSheet
+      title="You’re sharing this ride"
+      message="Anyone with the link can see the driver and where the car is, until drop-off."
+      footer={footer}
+      onClose={onClose}
+    >
+      {shareMutation.data?.result === 'copied' && <Banner tone="primary" title="Link copied" />}
+      {error && <Banner tone="danger" title={getErrorMessage(error)} />}
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,42 @@
+import { useToast } from '@campus-ride/ui/components/toast';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { CallScreen } from './call-screen';
+import type { CallSession } from './call-session';
+import { CallWindow } from './call-window';
+import { EndedCallScreen } from './ended-call-screen';
+import { MinimizedCall } from './minimized-call';
+import { usePhaseEffects } from './use-phase-effects';
+
+interface CallOverlayProps {
+  session: CallSession;
+  onDismiss: () => void;
+}
+
+export function CallOverlay({ session, onDismiss }: CallOverlayProps): ReactElement | null {
+  const state = useStore(session.store);
+  const { call, phase, outcome } = state;
+  const showToast = useToast();
+  const [isMinimized, setIsMinimized] = useState(false);
+  usePhaseEffects(session, phase);
+
+  // These outcomes need no action, so they do not cover the map or the SOS button.
+  useEffect(() => {
+    if (outcome === 'hungUp') showToast('Call ended');
+    if (outcome === 'missed') showToast(`Missed call from ${call.peerName}`);
+  }, [outcome, call.peerName, showToast]);
+
+  if (outcome === 'dismissed' || outcome === 'hungUp' || outcome === 'missed') return null;
+  if (outcome === null && isMinimized) return <MinimizedCall state={state} onPress={() => setIsMinimized(false)} />;
+
+  const closeWindow = outcome === null ? (): void => setIsMinimized(true) : onDismiss;
+  return (
+    <CallWindow title={`Call with ${call.peerName}`} onRequestClose={closeWindow}>
+      {outcome === null ? (
+        <CallScreen session={session} state={state} onMinimize={closeWindow} />
+      ) : (
+        <EndedCallScreen call={call} outcome={outcome} error={state.error} onClose={closeWindow} />
+      )}
+    </CallWindow>
+  );
+}

@@ -1,0 +1,49 @@
+import { Icon } from '@campus-ride/ui/components/icon';
+import { Text } from '@campus-ride/ui/components/text';
+import { Touchable } from '@campus-ride/ui/components/touchable';
+import { useWindowInsets } from '@campus-ride/ui/layout/window-insets';
+import { radius, shadow, size, spacing } from '@campus-ride/ui/theme/tokens';
+import { useTheme } from '@campus-ride/ui/theme/use-theme';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { CallState } from './call-state';
+import { useCallStatusText } from './use-call-status-text';
+
+// Below the row of map buttons, so that SOS stays reachable.
+const TOP_OFFSET = size.minTouchTarget + spacing.xxl;
+
+export function MinimizedCall({ state, onPress }: { state: CallState; onPress: () => void }): ReactElement {
+  const { colors } = useTheme();
+  const insets = useWindowInsets();
+  const statusText = useCallStatusText(state);
+
+  return (
+    <View role="region" aria-label="Call" style={[styles.container, { top: insets.top + TOP_OFFSET }]}>
+      <Touchable
+        accessibilityLabel={`Return to the call with ${state.call.peerName}`}
+        onPress={onPress}
+        style={[styles.button, { backgroundColor: colors.primary }]}
+      >
+        <Icon icon={Phone} color="onPrimary" size={size.smallIcon} />
+        <Text variant="captionStrong" color="onPrimary" style={styles.status}>
+          {statusText}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', right: spacing.lg },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: size.minTouchTarget,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.pill,
+    boxShadow: shadow.floating,
+  },
+  status: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,86 @@
+import { isAlertOpen } from '@campus-ride/domain/sos/alert-rules';
+import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { Badge } from '@campus-ride/ui/components/badge';
+import { Banner } from '@campus-ride/ui/components/banner';
+import { Button } from '@campus-ride/ui/components/button';
+import { ListRow } from '@campus-ride/ui/components/list-row';
+import { SectionHeader } from '@campus-ride/ui/components/section-header';
+import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { getErrorMessage } from '../errors/get-error-message';
+import { QueryFallback } from '../query/query-fallback';
+import { loadNextPage } from '../query/use-paged-query';
+import { useStoredValue } from '../storage/use-stored-value';
+import { useServerTime } from '../time/use-server-time';
+import { buildEventView, buildStoredAlertView, type AlertView } from './alert-view';
+import { STATUS_DESCRIPTIONS } from './describe-alert';
+import { listTextStatuses } from './list-text-statuses';
+import { useSosHistoryQuery } from './queries';
+import { openSosScreen } from './sos-routes';
+import { STORED_ALERTS } from './stored-alerts';
+
+export function SosHistory(): ReactElement {
+  const historyQuery = useSosHistoryQuery();
+  const [storedAlerts] = useStoredValue(STORED_ALERTS);
+  const now = useServerTime(MINUTE_MS);
+
+  const events = historyQuery.data ?? [];
+  // The server can hold an alert whose response never reached the device.
+  const unloggedAlerts = storedAlerts.filter(
+    ({ id, eventId }) => eventId === null && !events.some((event) => event.id === id),
+  );
+  const views = [
+    ...unloggedAlerts.map(buildStoredAlertView),
+    ...events.map((event) => buildEventView(event, storedAlerts, now)),
+  ];
+  const skeleton = (
+    <SkeletonGroup accessibilityLabel="Loading your SOS history">
+      <SkeletonRows rowCount={2} />
+    </SkeletonGroup>
+  );
+
+  return (
+    <View>
+      <SectionHeader title="SOS history" />
+      {views.map((view, index) => (
+        <HistoryRow key={view.alert.id} view={view} now={now} hasDivider={index < views.length - 1} />
+      ))}
+      {!historyQuery.data && <QueryFallback query={historyQuery} skeleton={skeleton} />}
+      {historyQuery.data && views.length === 0 && (
+        <ListRow icon={ShieldCheck} iconTone="primary" title="No alerts" subtitle="Any SOS you send will show here" />
+      )}
+      {historyQuery.isFetchNextPageError && <Banner tone="warning" title={getErrorMessage(historyQuery.error)} />}
+      {historyQuery.hasNextPage && (
+        <Button
+          label="Show older alerts"
+          variant="text"
+          isLoading={historyQuery.isFetchingNextPage}
+          onPress={() => loadNextPage(historyQuery)}
+        />
+      )}
+    </View>
+  );
+}
+
+function HistoryRow({ view, now, hasDivider }: { view: AlertView; now: Date; hasDivider: boolean }): ReactElement {
+  const { id, report } = view.alert;
+  const isOpen = isAlertOpen(report, now);
+  const statusLabels = listTextStatuses(view).map((status) => STATUS_DESCRIPTIONS[status].label);
+
+  return (
+    <ListRow
+      icon={report.isMarkedSafe ? ShieldCheck : ShieldAlert}
+      iconTone={isOpen ? 'danger' : 'neutral'}
+      title={formatDayAndTime(report.triggeredAt, now)}
+      subtitle={[...statusLabels, report.isMarkedSafe && 'Marked safe'].filter(Boolean).join(' · ')}
+      trailing={isOpen && <Badge label="Active" tone="danger" />}
+      hasChevron
+      hasDivider={hasDivider}
+      onPress={() => openSosScreen(id)}
+    />
+  );
+}
