@@ -14,6 +14,9 @@ interface PagedListProps<Item> {
   renderItem: (item: Item) => ReactElement;
   skeleton: ReactElement;
   emptyState: ReactElement;
+  header?: ReactElement;
+  /** Defaults to refetching `query`. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** A virtualised list of a `usePagedQuery`, with its loading, empty, offline and error states. */
@@ -22,8 +25,10 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   skeleton,
   emptyState,
+  header,
+  onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactElement {
-  const refreshProps = usePullToRefresh(query.refetch);
+  const refreshProps = usePullToRefresh(onRefresh);
 
   if (!query.data?.length) {
     return (
@@ -31,6 +36,7 @@ export function PagedList<Item extends { id: string }>({
         refreshControl={<RefreshControl {...refreshProps} />}
         contentContainerStyle={[styles.content, styles.fill]}
       >
+        {header}
         {query.data ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
       </ScrollView>
     );
@@ -47,9 +53,12 @@ export function PagedList<Item extends { id: string }>({
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        query.isRefetchError ? (
-          <RetryBanner title="This list may be out of date" error={query.error} onRetry={refreshProps.onRefresh} />
-        ) : null
+        <>
+          {header}
+          {query.isRefetchError && (
+            <RetryBanner title="This list may be out of date" error={query.error} onRetry={refreshProps.onRefresh} />
+          )}
+        </>
       }
       ListFooterComponent={
         <>

@@ -1,0 +1,1 @@
+export { ReportProblemScreen as default } from '../../../../features/receipts/report-problem-screen';

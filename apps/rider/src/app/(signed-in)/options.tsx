@@ -1,0 +1,1 @@
+export { TripOptionsScreen as default } from '../../features/trip-options/trip-options-screen';

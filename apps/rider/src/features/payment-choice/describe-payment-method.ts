@@ -1,0 +1,28 @@
+import type { PaymentMethod } from '@campus-ride/domain/fares/schemas';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
+import type { LucideIcon } from 'lucide-react-native';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { PaymentSources } from './price-trip';
+
+export const METHOD_DESCRIPTIONS: Record<PaymentMethod, string> = {
+  wallet: 'Charged at drop-off',
+  cash: 'Pay the driver at drop-off',
+  pass: 'Covers your own seat',
+};
+
+export function describePaymentMethod(
+  method: PaymentMethod,
+  { balancePesewas, pass }: PaymentSources,
+): { icon: LucideIcon; title: string } {
+  switch (method) {
+    case 'wallet':
+      return { icon: Wallet, title: balancePesewas === null ? 'Wallet' : `Wallet · ${formatCedis(balancePesewas)}` };
+    case 'cash':
+      return { icon: Banknote, title: 'Cash' };
+    case 'pass':
+      return { icon: Ticket, title: pass ? `Pass · ${formatPassName(pass)}` : 'Pass' };
+  }
+}

@@ -1,0 +1,35 @@
+import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import { FieldError } from '@campus-ride/ui/components/field-error';
+import { StarRating } from '@campus-ride/ui/components/star-rating';
+import { Text } from '@campus-ride/ui/components/text';
+import { spacing } from '@campus-ride/ui/theme/tokens';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatDriverName } from '../bookings/format-booking';
+import { useRateBookingMutation } from '../bookings/queries';
+
+export function DriverRating({ booking }: { booking: Booking }): ReactElement {
+  const rateMutation = useRateBookingMutation(booking.id);
+  const driverName = formatDriverName(booking);
+  const question = `How was ${booking.guest ? 'the' : 'your'} ride with ${driverName}?`;
+
+  return (
+    <View style={styles.container}>
+      <Text variant="label" align="center">
+        {booking.starCount === null ? question : `Thanks for rating ${driverName}`}
+      </Text>
+      <StarRating
+        value={rateMutation.isPending ? rateMutation.variables : booking.starCount}
+        onChange={rateMutation.mutate}
+      />
+      {rateMutation.error && (
+        <FieldError message={`Your rating wasn’t saved. ${getErrorMessage(rateMutation.error)}`} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xs, marginTop: spacing.sm },
+});

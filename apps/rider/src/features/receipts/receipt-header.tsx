@@ -1,0 +1,64 @@
+import { useServerTime } from '@campus-ride/client/time/use-server-time';
+import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { getFirstName } from '@campus-ride/domain/text/get-first-name';
+import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { EnterTransition } from '@campus-ride/ui/components/enter-transition';
+import { IconCircle } from '@campus-ride/ui/components/icon-circle';
+import { Text } from '@campus-ride/ui/components/text';
+import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
+import { spacing } from '@campus-ride/ui/theme/tokens';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatDriverName } from '../bookings/format-booking';
+
+const RECENT_ARRIVAL_MS = 15 * MINUTE_MS;
+
+export function ReceiptHeader({ booking }: { booking: Booking }): ReactElement {
+  const now = useServerTime(MINUTE_MS);
+  const isCashDue = booking.charge.status === 'cashDue';
+  const arrival = describeArrival(booking, now);
+  const amount = formatCedis(booking.charge.amountDuePesewas);
+  const payment = describePayment(booking);
+
+  return (
+    <EnterTransition style={styles.header}>
+      <IconCircle size="large" icon={isCashDue ? Banknote : Check} tone={isCashDue ? 'warning' : 'primary'} />
+      <LiveRegion announcement={`${arrival}. ${amount}. ${payment}`}>
+        <Text role="heading" color="textSecondary" align="center">
+          {arrival}
+        </Text>
+        <Text variant="display" align="center">
+          {amount}
+        </Text>
+        <Text variant={isCashDue ? 'label' : 'caption'} color={isCashDue ? 'warning' : 'textSecondary'} align="center">
+          {payment}
+        </Text>
+      </LiveRegion>
+    </EnterTransition>
+  );
+}
+
+function describeArrival({ endedAt, guest }: Booking, now: Date): string {
+  if (endedAt !== null && now.getTime() - Date.parse(endedAt) > RECENT_ARRIVAL_MS)
+    return formatDayAndTime(endedAt, now);
+  return guest ? `${getFirstName(guest.name)} has arrived` : 'You’ve arrived';
+}
+
+function describePayment(booking: Booking): string {
+  const { charge, guest } = booking;
+  if (charge.status === 'cashDue') {
+    const instruction = guest ? `${getFirstName(guest.name)} pays` : 'Pay';
+    return `${instruction} ${formatDriverName(booking)} in cash`;
+  }
+  if (charge.amountDuePesewas === 0) return charge.paymentMethod === 'pass' ? 'Covered by your pass' : 'Nothing to pay';
+  if (charge.walletBalanceAfterPesewas === null) return 'Paid in cash';
+  return `Paid from wallet · ${formatCedis(charge.walletBalanceAfterPesewas)} left`;
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
+});

@@ -1,0 +1,42 @@
+import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import { Banner } from '@campus-ride/ui/components/banner';
+import { Button } from '@campus-ride/ui/components/button';
+import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
+import { Screen } from '@campus-ride/ui/layout/screen';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactElement } from 'react';
+import { SaveTripButton } from '../saved-trips/save-trip-button';
+import { DriverRating } from './driver-rating';
+import { FareBreakdown } from './fare-breakdown';
+import { ReceiptHeader } from './receipt-header';
+import { ReportProblemButton } from './report-problem-button';
+
+export function ReceiptScreen({ booking }: { booking: Booking }): ReactElement {
+  const { isCashFallback, isRefunded } = booking.charge;
+
+  return (
+    <Screen
+      navigation="close"
+      footer={
+        <>
+          <SaveTripButton trip={booking} />
+          <Button label="Done" onPress={navigateBack} />
+        </>
+      }
+    >
+      <ReceiptHeader booking={booking} />
+      {isCashFallback && (
+        <Banner
+          tone="warning"
+          icon={Wallet}
+          title="Your wallet was too low, so this ride is cash. Your wallet wasn’t charged."
+        />
+      )}
+      {isRefunded && <Banner tone="primary" icon={Undo2} title="This ride was refunded to your wallet." />}
+      <FareBreakdown booking={booking} />
+      <DriverRating booking={booking} />
+      <ReportProblemButton bookingId={booking.id} />
+    </Screen>
+  );
+}

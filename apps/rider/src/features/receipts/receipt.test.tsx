@@ -1,0 +1,124 @@
+import { listSavedTripsEndpoint } from '@campus-ride/domain/saved-trips/endpoints';
+import {
+  completeTestRide,
+  createTestBooking,
+  fetchBooking,
+  type TestBookingOptions,
+} from '@campus-ride/test-support/bookings';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { enterText, pressButton } from '@campus-ride/test-support/native/interactions';
+import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
+import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
+import { selectRadio } from '@campus-ride/test-support/native/trip-options-screen';
+import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
+import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
+import { screen } from '@testing-library/react-native';
+
+let app: TestApp;
+let rider: TestUser;
+
+beforeEach(async () => {
+  app = await startTestApp();
+  rider = await createTestRider(app);
+});
+
+async function openReceipt(options?: TestBookingOptions) {
+  const booking = await completeTestRide(app, await createTestBooking(app, rider, options));
+  const device = await renderRiderApp(app, { user: rider, path: `/bookings/${booking.id}` });
+  await screen.findByText('You’ve arrived');
+  return { booking, device };
+}
+
+describe('payment', () => {
+  test('shows the balance left after a wallet ride', async () => {
+    await creditTestWallet(app, rider, 2000);
+
+    await openReceipt({ paymentMethod: 'wallet' });
+
+    expect(screen.getByText('Paid from wallet · GH₵13 left')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Wallet discount, −GH₵1')).toBeOnTheScreen();
+  });
+
+  test('asks for cash when the wallet was too low at drop-off', async () => {
+    await openReceipt({ paymentMethod: 'wallet', isShared: false });
+
+    expect(screen.getByText('Pay Kwame in cash')).toBeOnTheScreen();
+    expect(screen.getByText(/wallet was too low/)).toBeOnTheScreen();
+  });
+
+  test('shows which seats a pass covered', async () => {
+    await grantTestPass(app, rider, { rideCount: 3 });
+
+    await openReceipt({ paymentMethod: 'pass', seatCount: 2 });
+
+    expect(screen.getByLabelText('Pass covered 1 of 2 seats, −GH₵8')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Total, GH₵4')).toBeOnTheScreen();
+  });
+});
+
+describe('rating', () => {
+  test('stores the rating', async () => {
+    const { booking } = await openReceipt();
+
+    await selectRadio('4 stars');
+    await screen.findByText('Thanks for rating Kwame');
+
+    expect(await fetchBooking(rider, booking)).toMatchObject({ starCount: 4 });
+  });
+
+  test('clears a rating that was not stored', async () => {
+    const { device } = await openReceipt();
+
+    device.network.setMode('offline');
+    await selectRadio('4 stars');
+    await screen.findByText(/rating wasn’t saved/);
+
+    expect(screen.getByRole('radio', { name: '4 stars' })).not.toBeChecked();
+  });
+});
+
+test('saves the trip', async () => {
+  await openReceipt();
+
+  await pressButton('Save this trip');
+  await screen.findByText('Trip saved');
+
+  const savedTrips = await rider.api.request(listSavedTripsEndpoint, { querystring: { campusId: app.campusId } });
+  expect(savedTrips).toMatchObject([{ pickup: { name: 'Unity Hall' }, dropOff: { name: 'Main Library' } }]);
+});
+
+describe('report a problem', () => {
+  test('stores one report when it is resent after a lost response', async () => {
+    const { booking, device } = await openReceipt();
+    await pressButton('Report a problem');
+    await enterText('What happened?', 'I left a blue umbrella.');
+    device.network.dropNextResponse(`POST /api/bookings/${booking.id}/problem-reports`);
+    await pressButton('Send report');
+    await screen.findByText(/couldn’t reach Campus Ride/);
+
+    await pressButton('Send report');
+    await screen.findByText('Report sent');
+
+    const reports = await app.context.database.selectFrom('problemReports').selectAll().execute();
+    expect(reports).toMatchObject([{ category: 'lostItem', description: 'I left a blue umbrella.' }]);
+  });
+
+  test('asks for a description', async () => {
+    await openReceipt();
+    await pressButton('Report a problem');
+
+    await pressButton('Send report');
+
+    expect(await screen.findByText('Tell us what happened.')).toBeOnTheScreen();
+  });
+
+  test('asks before discarding typed text', async () => {
+    await openReceipt();
+    await pressButton('Report a problem');
+    await enterText('What happened?', 'I left a blue umbrella.');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});

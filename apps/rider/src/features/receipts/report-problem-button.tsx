@@ -1,0 +1,13 @@
+import { Button } from '@campus-ride/ui/components/button';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+export function ReportProblemButton({ bookingId }: { bookingId: string }): ReactElement {
+  return (
+    <Button
+      label="Report a problem"
+      variant="text"
+      onPress={() => router.push({ pathname: '/bookings/[id]/report', params: { id: bookingId } })}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { calculateNoShowAllowedAt } from '@campus-ride/domain/bookings/no-show';
+import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import type { RideView } from '@campus-ride/domain/rides/schemas';
+import { getFirstName } from '@campus-ride/domain/text/get-first-name';
+import { formatTime } from '@campus-ride/domain/time/campus-time';
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import { formatArrivalTime, formatEta } from '@campus-ride/domain/time/format-eta';
+import { formatDriverName, formatPhase } from '../bookings/format-booking';
+
+interface RideDescription {
+  title: string;
+  subtitle: string;
+  /** A shared booking that has the car to itself so far. */
+  canOthersJoin: boolean;
+}
+
+/** The headline of a booking that has a driver. `ride` is undefined until its first snapshot arrives. */
+export function describeRide(booking: Booking, ride: RideView | undefined): RideDescription {
+  if (booking.status === 'onTrip') return { ...describeTrip(booking, ride), canOthersJoin: false };
+
+  const isSharing = ride?.isSharing ?? booking.matchKind === 'pooled';
+  const meetingPoint = booking.guest
+    ? `Picking up ${getFirstName(booking.guest.name)} at ${booking.pickup.name}`
+    : `Meet at ${booking.pickup.name}`;
+  const details = [
+    `${meetingPoint}${formatBoardingDeadline(booking)}`,
+    isSharing ? 'Sharing with another rider' : 'Your own car',
+    ride && formatPrecedingStops(ride),
+  ];
+  return {
+    title: formatPickupTitle(booking, ride?.etaSeconds ?? null),
+    subtitle: details.filter(Boolean).join(' · '),
+    canOthersJoin: booking.isShared && !isSharing,
+  };
+}
+
+function formatPickupTitle(booking: Booking, etaSeconds: number | null): string {
+  if (booking.arrivedAt !== null || etaSeconds === null) return formatPhase(booking);
+  return `${formatDriverName(booking)} arrives in ${formatEta(etaSeconds)}`;
+}
+
+function formatBoardingDeadline({ arrivedAt, scheduledFor }: Booking): string {
+  if (arrivedAt === null) return '';
+  const scheduledDate = scheduledFor === null ? null : new Date(scheduledFor);
+  return ` by ${formatTime(calculateNoShowAllowedAt(new Date(arrivedAt), scheduledDate))}`;
+}
+
+function describeTrip({ guest, dropOff }: Booking, ride: RideView | undefined): Omit<RideDescription, 'canOthersJoin'> {
+  const destination = guest ? `Taking ${getFirstName(guest.name)} to ${dropOff.name}` : `Heading to ${dropOff.name}`;
+  const etaSeconds = ride?.etaSeconds ?? null;
+  if (!ride || etaSeconds === null) return { title: 'On the way', subtitle: destination };
+
+  const arrivalTime = Date.parse(ride.position.reportedAt) + etaSeconds * SECOND_MS;
+  return {
+    title: `Arriving around ${formatArrivalTime(arrivalTime)}`,
+    subtitle: [destination, formatPrecedingStops(ride)].filter(Boolean).join(' · '),
+  };
+}
+
+function formatPrecedingStops({ precedingPickupCount, precedingDropOffCount }: RideView): string | null {
+  const stopCount = precedingPickupCount + precedingDropOffCount;
+  if (stopCount === 0) return null;
+  if (stopCount > 1) return `${stopCount} stops before yours`;
+  return precedingPickupCount === 1 ? 'One pickup before yours' : 'One drop-off before yours';
+}

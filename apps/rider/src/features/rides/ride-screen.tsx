@@ -1,0 +1,64 @@
+import { RiderSosButton } from '@campus-ride/client/sos/rider-sos-button';
+import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import { ButtonRow } from '@campus-ride/ui/components/button-row';
+import { IconButton } from '@campus-ride/ui/components/icon-button';
+import { MapSheetLayout } from '@campus-ride/ui/layout/map-sheet-layout';
+import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactElement } from 'react';
+import { getBookingPhase } from '../bookings/booking-phase';
+import { CancelBookingButton } from '../bookings/cancel-booking-button';
+import { CallDriverButton } from '../calls/call-driver-button';
+import { ShareRideButton } from '../tracking/share-ride-button';
+import { ActiveRideDetails } from './active-ride-details';
+import { MatchingDetails } from './matching-details';
+import { useRideSelector, useRideSubscription } from './queries';
+import { RideMap } from './ride-map';
+import { ScheduledDetails } from './scheduled-details';
+
+/** One layout serves every phase of an open booking, so the map stays mounted from matching to drop-off. */
+export function RideScreen({ booking }: { booking: Booking }): ReactElement {
+  useRideSubscription(booking);
+
+  return (
+    <MapSheetLayout
+      renderMap={(padding) => <RideMap booking={booking} padding={padding} />}
+      topLeft={<IconButton variant="floating" icon={ChevronDown} accessibilityLabel="Back" onPress={navigateBack} />}
+      topRight={<RideSosButton booking={booking} />}
+      footer={<RideActions booking={booking} />}
+    >
+      <RideDetails booking={booking} />
+    </MapSheetLayout>
+  );
+}
+
+function RideSosButton({ booking }: { booking: Booking }): ReactElement | null {
+  const carPosition = useRideSelector(booking, (ride) => ride.position);
+
+  if (booking.guest || getBookingPhase(booking) === 'scheduled') return null;
+  return <RiderSosButton booking={booking} carPosition={carPosition} />;
+}
+
+function RideDetails({ booking }: { booking: Booking }): ReactElement {
+  if (booking.driver) return <ActiveRideDetails booking={booking} driver={booking.driver} />;
+  if (getBookingPhase(booking) === 'scheduled') return <ScheduledDetails booking={booking} />;
+  return <MatchingDetails booking={booking} />;
+}
+
+function RideActions({ booking }: { booking: Booking }): ReactElement {
+  return (
+    <>
+      {booking.driver && (
+        <ButtonRow>
+          <CallDriverButton booking={booking} />
+          <ShareRideButton booking={booking} />
+        </ButtonRow>
+      )}
+      <CancelBookingButton
+        booking={booking}
+        label={getBookingPhase(booking) === 'matching' ? 'Cancel request' : 'Cancel ride'}
+        variant={booking.driver ? 'text' : 'secondary'}
+      />
+    </>
+  );
+}

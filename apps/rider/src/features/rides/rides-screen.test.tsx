@@ -1,0 +1,76 @@
+import { HOUR_MS } from '@campus-ride/domain/time/durations';
+import { cancelTestBooking, completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { pressButton } from '@campus-ride/test-support/native/interactions';
+import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
+import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
+import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+const PAGE_SIZE = 20;
+
+let app: TestApp;
+let rider: TestUser;
+
+beforeEach(async () => {
+  app = await startTestApp();
+  rider = await createTestRider(app);
+});
+
+test('gives the book-ahead price when nothing is booked', async () => {
+  await renderRiderApp(app, { user: rider, path: '/rides' });
+
+  expect(await screen.findByText('Book 2 hours ahead and a short shared ride costs GH₵7.')).toBeOnTheScreen();
+});
+
+test('removes an upcoming booking once it is cancelled', async () => {
+  await createTestBooking(app, rider, { leadTimeMs: 3 * HOUR_MS });
+  await renderRiderApp(app, { user: rider, path: '/rides' });
+
+  await pressButton('Cancel ride');
+  await pressButton('Yes, cancel');
+
+  expect(await screen.findByText('Nothing booked yet')).toBeOnTheScreen();
+});
+
+test('opens the receipt of a past ride', async () => {
+  await completeTestRide(app, await createTestBooking(app, rider));
+  await renderRiderApp(app, { user: rider, path: '/rides' });
+
+  await fireEvent.press(await screen.findByRole('tab', { name: 'Past' }));
+  await pressButton('Main Library, Today, 9:41 am, GH₵8');
+
+  expect(await screen.findByLabelText('Total, GH₵8')).toBeOnTheScreen();
+});
+
+test('loads the next page at the end of the list', async () => {
+  const destinations = ['Sports Field', ...Array<string>(PAGE_SIZE).fill('Main Library')];
+  for (const dropOff of destinations) {
+    await cancelTestBooking(rider, await createTestBooking(app, rider, { dropOff }));
+    await app.jobClock.setTime(app.jobClock.now() + HOUR_MS);
+  }
+  await renderRiderApp(app, { user: rider, path: '/rides?tab=past' });
+  const firstRow = await screen.findByRole('button', { name: 'Main Library, Today, 5:41 am, Cancelled' });
+
+  await fireEvent.scroll(firstRow, {
+    nativeEvent: {
+      contentOffset: { x: 0, y: 1300 },
+      contentSize: { width: 400, height: 2000 },
+      layoutMeasurement: { width: 400, height: 900 },
+    },
+  });
+
+  expect(await screen.findByText('Sports Field')).toBeOnTheScreen();
+});
+
+test('opens a listed booking on a cold start offline', async () => {
+  await createTestBooking(app, rider, { leadTimeMs: 3 * HOUR_MS });
+  const device = await renderRiderApp(app, { user: rider, path: '/rides' });
+  await screen.findByText('Today, 12:41 pm');
+  device.network.setMode('offline');
+  await renderRiderApp(app, { device, path: '/rides' });
+
+  await pressButton(/^Today, 12:41 pm/);
+
+  expect(await screen.findByText('Booked. Your fare is fixed.')).toBeOnTheScreen();
+});

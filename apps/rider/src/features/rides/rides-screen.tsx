@@ -1,0 +1,71 @@
+import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { EmptyState } from '@campus-ride/ui/components/empty-state';
+import { SegmentedControl } from '@campus-ride/ui/components/segmented-control';
+import { Screen } from '@campus-ride/ui/layout/screen';
+import { screenPadding, spacing } from '@campus-ride/ui/theme/tokens';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BookingList } from '../bookings/booking-list';
+import { formatLeadTime } from '../bookings/format-lead-time';
+
+const SEGMENTS = [
+  { value: 'upcoming', label: 'Upcoming', Content: UpcomingBookings },
+  { value: 'past', label: 'Past', Content: PastBookings },
+] as const;
+
+export function RidesScreen(): ReactElement {
+  const params = useLocalSearchParams();
+  const { value, Content } = SEGMENTS.find((segment) => segment.value === params.tab) ?? SEGMENTS[0];
+
+  return (
+    <Screen title="Rides" isScrollable={false}>
+      <View style={styles.controls}>
+        <SegmentedControl options={SEGMENTS} value={value} onChange={(tab) => router.setParams({ tab })} />
+        <ConnectionBanner />
+      </View>
+      <Content />
+    </Screen>
+  );
+}
+
+function UpcomingBookings(): ReactElement {
+  const { fareTable, advanceDiscountMinutes } = useCampus();
+  const farePesewas = Math.min(fareTable.short.discountedPesewas, fareTable.short.sharedSoloPesewas);
+
+  return (
+    <BookingList
+      list="upcoming"
+      emptyState={
+        <EmptyState
+          illustration="ride"
+          title="Nothing booked yet"
+          message={`Book ${formatLeadTime(advanceDiscountMinutes)} ahead and a short shared ride costs ${formatCedis(farePesewas)}.`}
+          action={{ label: 'Book ahead', onPress: () => router.push({ pathname: '/plan', params: { when: 'later' } }) }}
+        />
+      }
+    />
+  );
+}
+
+function PastBookings(): ReactElement {
+  return (
+    <BookingList
+      list="past"
+      emptyState={
+        <EmptyState
+          illustration="history"
+          title="No rides yet"
+          message="Your trips and their receipts will be kept here."
+          action={{ label: 'Book a ride', onPress: () => router.push('/plan') }}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.md, paddingHorizontal: screenPadding, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,35 @@
+import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
+import { useServerTime } from '@campus-ride/client/time/use-server-time';
+import { DISPATCH_LEAD_TIME_MS } from '@campus-ride/domain/bookings/booking-window';
+import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import { getFirstName } from '@campus-ride/domain/text/get-first-name';
+import { formatDayAndTime, formatTime } from '@campus-ride/domain/time/campus-time';
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { Banner } from '@campus-ride/ui/components/banner';
+import { Headline } from '@campus-ride/ui/components/headline';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import type { ReactElement } from 'react';
+import { TripSummary } from './trip-summary';
+
+export function ScheduledDetails({ booking }: { booking: Booking }): ReactElement {
+  const now = useServerTime(MINUTE_MS);
+  const pickupTimeMs = Date.parse(booking.scheduledFor ?? booking.createdAt);
+  const dispatchTime = formatTime(pickupTimeMs - DISPATCH_LEAD_TIME_MS);
+  const followUp = booking.guest ? `text ${getFirstName(booking.guest.name)} the details` : 'let you know';
+
+  return (
+    <>
+      <Headline
+        title={formatDayAndTime(pickupTimeMs, now)}
+        subtitle={`We’ll look for a driver at ${dispatchTime} and ${followUp}.`}
+      />
+      <Banner
+        tone="primary"
+        icon={CalendarCheck}
+        title={booking.routineId ? 'Booked from your routine at a fixed fare' : 'Booked. Your fare is fixed.'}
+      />
+      <ConnectionBanner />
+      <TripSummary booking={booking} />
+    </>
+  );
+}

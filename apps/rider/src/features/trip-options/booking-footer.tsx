@@ -1,0 +1,92 @@
+import { hasErrorCode } from '@campus-ride/client/errors/classify-error';
+import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import { useIsOnline } from '@campus-ride/client/query/use-is-online';
+import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import type { Tariff } from '@campus-ride/domain/fares/schemas';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { Banner } from '@campus-ride/ui/components/banner';
+import { Button } from '@campus-ride/ui/components/button';
+import { OfflineBanner } from '@campus-ride/ui/components/offline-banner';
+import { Text } from '@campus-ride/ui/components/text';
+import { playHaptic } from '@campus-ride/ui/feedback/haptics';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { getBookingHref } from '../bookings/booking-routes';
+import { useCreateBookingMutation, type NewBooking } from '../bookings/queries';
+import type { TripPrice } from '../payment-choice/price-trip';
+import { BookingWindowBanner } from './booking-window-banner';
+import { priceDraft, type BookingDraft } from './use-booking-draft';
+
+export function BookingFooter({ draft, tariff }: { draft: BookingDraft; tariff: Tariff }): ReactElement {
+  const isOnline = useIsOnline();
+  const bookingMutation = useCreateBookingMutation();
+  const price = priceDraft(tariff, draft);
+  const amountDue = formatCedis(price.amountDuePesewas);
+  const isBlocked = !isOnline || draft.windowError !== null;
+
+  function bookTrip(): void {
+    playHaptic('impact');
+    bookingMutation.mutate(buildNewBooking(draft, price), { onSuccess: openBooking });
+  }
+
+  function openTopUp(): void {
+    bookingMutation.reset();
+    router.push({ pathname: '/top-up', params: { shortfallPesewas: price.shortfallPesewas } });
+  }
+
+  return (
+    <>
+      {!isOnline && <OfflineBanner message="You’re offline. Reconnect to book." />}
+      {draft.windowError && <BookingWindowBanner error={draft.windowError} />}
+      {!isBlocked && bookingMutation.isError && (
+        <BookingErrorBanner error={bookingMutation.error} request={bookingMutation.variables} />
+      )}
+      <Button
+        label={price.isTopUpRequired ? `Top up to book · ${amountDue}` : `Book · ${amountDue}`}
+        isDisabled={isBlocked}
+        isLoading={bookingMutation.isPending}
+        onPress={price.isTopUpRequired ? openTopUp : bookTrip}
+      />
+      {!isBlocked && !bookingMutation.isError && (
+        <Text variant="caption" color="textSecondary" align="center">
+          Fixed fare. Free to cancel before pickup.
+        </Text>
+      )}
+    </>
+  );
+}
+
+function buildNewBooking(draft: BookingDraft, { fare, choice }: TripPrice): NewBooking {
+  const { campusId, pickup, dropOff, seatCount, isShared, guest } = draft;
+  const scheduledFor = draft.scheduledFor?.toISOString() ?? null;
+  return {
+    campusId,
+    pickup,
+    dropOff,
+    seatCount,
+    isShared,
+    guest,
+    scheduledFor,
+    ...choice,
+    expectedFarePesewas: fare.farePesewas,
+  };
+}
+
+/** Closes the stop chooser and this screen first, so that going back from the booking returns to the tabs. */
+function openBooking(booking: Booking): void {
+  router.dismissTo('/');
+  router.push(getBookingHref(booking.id));
+}
+
+function BookingErrorBanner({ error, request }: { error: Error; request: NewBooking }): ReactElement {
+  const newFarePesewas = hasErrorCode(error, 'FARE_CHANGED') ? error.details.farePesewas : undefined;
+
+  if (newFarePesewas === undefined) return <Banner tone="danger" title={getErrorMessage(error)} />;
+  return (
+    <Banner
+      tone="warning"
+      title={`The fare changed to ${formatCedis(newFarePesewas)}`}
+      message={`It was ${formatCedis(request.expectedFarePesewas)}. Nothing is booked yet.`}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { Tariff } from '@campus-ride/domain/fares/schemas';
+import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
+import { Chip } from '@campus-ride/ui/components/chip';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState, type ReactElement } from 'react';
+import { PickupTimeSheet } from './pickup-time-sheet';
+import type { BookingDraft } from './use-booking-draft';
+
+interface PickupTimeChipProps {
+  draft: BookingDraft;
+  tariff: Tariff;
+  isInitiallyOpen: boolean;
+}
+
+export function PickupTimeChip({ draft, tariff, isInitiallyOpen }: PickupTimeChipProps): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(isInitiallyOpen && draft.scheduledFor === null);
+  const label = draft.scheduledFor ? formatDayAndTime(draft.scheduledFor, draft.now) : 'Now';
+
+  return (
+    <>
+      <Chip
+        icon={Clock}
+        label={label}
+        accessibilityLabel={`Pickup time: ${label}`}
+        hasChevron
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <PickupTimeSheet draft={draft} tariff={tariff} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}

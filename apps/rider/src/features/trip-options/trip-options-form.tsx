@@ -1,0 +1,87 @@
+import type { Quote } from '@campus-ride/domain/bookings/trip-schemas';
+import type { PickupEstimate } from '@campus-ride/domain/dispatch/schemas';
+import { formatDistance } from '@campus-ride/domain/fares/format-distance';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { Divider } from '@campus-ride/ui/components/divider';
+import { SectionHeader } from '@campus-ride/ui/components/section-header';
+import type { ColorName } from '@campus-ride/ui/theme/colors';
+import { spacing } from '@campus-ride/ui/theme/tokens';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SeatStepper } from '../bookings/seat-stepper';
+import { METHOD_DESCRIPTIONS } from '../payment-choice/describe-payment-method';
+import { PaymentRow } from '../payment-choice/payment-row';
+import type { TripPrice } from '../payment-choice/price-trip';
+import { PickupTimeChip } from './pickup-time-chip';
+import { RideTypePicker } from './ride-type-picker';
+import { priceDraft, type BookingDraft } from './use-booking-draft';
+
+const BAND_NAMES = { short: 'Short trip', long: 'Long trip' };
+
+interface TripOptionsFormProps {
+  draft: BookingDraft;
+  quote: Quote;
+  estimate: PickupEstimate | undefined;
+  isBookingAhead: boolean;
+}
+
+export function TripOptionsForm({ draft, quote, estimate, isBookingAhead }: TripOptionsFormProps): ReactElement {
+  const { tariff, distanceMeters } = quote;
+  const price = priceDraft(tariff, draft);
+
+  return (
+    <>
+      <SectionHeader
+        title="Choose a ride"
+        detail={`${formatDistance(distanceMeters, tariff.shortMaxMeters)} · ${BAND_NAMES[tariff.band]}`}
+      />
+      <View style={styles.sections}>
+        <RideTypePicker draft={draft} tariff={tariff} estimate={estimate} />
+        <Divider />
+        <View style={styles.chips}>
+          <SeatStepper seatCount={draft.seatCount} onChange={(seatCount) => draft.updateOptions({ seatCount })} />
+          <PickupTimeChip draft={draft} tariff={tariff} isInitiallyOpen={isBookingAhead} />
+        </View>
+      </View>
+      <View style={styles.payment}>
+        <PaymentRow
+          {...describePayment(price)}
+          choice={price.choice}
+          sources={draft.paymentSources}
+          calculateAmountDue={(paymentChoice) => priceDraft(tariff, { ...draft, paymentChoice }).amountDuePesewas}
+          onChange={draft.setPaymentChoice}
+        />
+      </View>
+    </>
+  );
+}
+
+function describePayment(price: TripPrice): { subtitle: string; subtitleColor?: ColorName } {
+  const { fare, choice, amountDuePesewas, shortfallPesewas } = price;
+  const amountDue = formatCedis(amountDuePesewas);
+  const saving = formatCedis(fare.baseFarePesewas - fare.farePesewas);
+
+  if (price.isTopUpRequired)
+    return { subtitle: `Add ${formatCedis(shortfallPesewas)} to get the wallet price`, subtitleColor: 'warning' };
+  if (shortfallPesewas > 0)
+    return {
+      subtitle: `Wallet too low. Top up before drop-off, or pay ${amountDue} in cash.`,
+      subtitleColor: 'warning',
+    };
+  if (choice.paymentMethod === 'pass') {
+    const remainder = amountDuePesewas > 0 ? ` · ${amountDue} by ${choice.remainderMethod}` : '';
+    return { subtitle: `Covers your seat${remainder}`, subtitleColor: 'primary' };
+  }
+  if (fare.discountKind === 'wallet')
+    return { subtitle: `You save ${saving} paying by wallet`, subtitleColor: 'primary' };
+  if (fare.discountKind === 'advance')
+    return { subtitle: `You save ${saving} booking ahead`, subtitleColor: 'primary' };
+  return { subtitle: METHOD_DESCRIPTIONS[choice.paymentMethod] };
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
+  // The row has vertical padding of its own.
+  payment: { marginVertical: -spacing.sm },
+});

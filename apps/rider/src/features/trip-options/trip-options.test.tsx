@@ -1,0 +1,210 @@
+import { listUpcomingBookingsEndpoint } from '@campus-ride/domain/bookings/endpoints';
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { createTestDriver } from '@campus-ride/test-support/drivers';
+import { enterText, pressButton } from '@campus-ride/test-support/native/interactions';
+import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
+import {
+  dialPickupTime,
+  findBookButton,
+  openTripOptions,
+  selectPaymentMethod,
+  selectRadio,
+} from '@campus-ride/test-support/native/trip-options-screen';
+import { disableRouter, setShortSharedFare } from '@campus-ride/test-support/trip-options';
+import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
+import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
+import { screen } from '@testing-library/react-native';
+
+let app: TestApp;
+let rider: TestUser;
+
+beforeEach(async () => {
+  app = await startTestApp();
+  rider = await createTestRider(app);
+});
+
+async function fetchUpcomingBookings() {
+  return (await rider.api.request(listUpcomingBookingsEndpoint, { querystring: {} })).items;
+}
+
+async function enterGuest(name: string, phone: string) {
+  await pressButton('For me');
+  await selectRadio(/^For someone else/);
+  await enterText('Their name', name);
+  await enterText('Their mobile number', phone);
+}
+
+describe('ride types', () => {
+  test('shows the arrival window of a shared ride', async () => {
+    await createTestDriver(app);
+
+    await openTripOptions(app, { rider });
+
+    expect(await screen.findByRole('radio', { name: 'Shared, GH₵8, Arrive 9:48–9:56' })).toBeChecked();
+  });
+
+  test('says when an own car is cheaper than sharing', async () => {
+    await openTripOptions(app, { rider, dropOff: 'Livestock Farm' });
+
+    await pressButton('Add a seat');
+
+    expect(await screen.findByRole('radio', { name: /^Own car, GH₵17, Cheaper/ })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: /^Shared, GH₵24/ })).toBeOnTheScreen();
+  });
+});
+
+describe('payment', () => {
+  test('remembers the payment method after a restart', async () => {
+    await creditTestWallet(app, rider, 2000);
+    const { device } = await openTripOptions(app, { rider });
+    await selectPaymentMethod('Wallet');
+
+    await openTripOptions(app, { rider, device });
+
+    expect(await screen.findByText('You save GH₵1 paying by wallet')).toBeOnTheScreen();
+  });
+
+  test('offers a top-up when the balance does not cover the wallet price', async () => {
+    await creditTestWallet(app, rider, 500);
+    await openTripOptions(app, { rider });
+
+    await selectPaymentMethod('Wallet');
+
+    expect(await screen.findByRole('button', { name: 'Top up to book · GH₵7' })).toBeEnabled();
+    expect(screen.getByText('Add GH₵2 to get the wallet price')).toBeOnTheScreen();
+  });
+
+  test('only warns of a low balance when the wallet earns no discount', async () => {
+    await openTripOptions(app, { rider });
+
+    await selectPaymentMethod('Wallet');
+    await selectRadio(/^Own car/);
+
+    expect(await screen.findByText(/pay GH₵14 in cash/)).toBeOnTheScreen();
+    expect(await findBookButton('GH₵14')).toBeEnabled();
+  });
+
+  test('books the remainder of a pass ride with the chosen method', async () => {
+    await grantTestPass(app, rider, { rideCount: 3 });
+    await openTripOptions(app, { rider });
+
+    await pressButton('Add a seat');
+    await selectPaymentMethod('Pass');
+    await selectRadio('Pay the rest by wallet');
+    await pressButton('Done');
+    await pressButton('Book · GH₵4');
+    await screen.findByRole('button', { name: 'Cancel request' });
+
+    expect(await fetchUpcomingBookings()).toMatchObject([
+      { charge: { paymentMethod: 'pass', remainderMethod: 'wallet', amountDuePesewas: 400 } },
+    ]);
+  });
+});
+
+describe('booking', () => {
+  test('books nothing when the fare changed after it was shown', async () => {
+    await openTripOptions(app, { rider });
+    await findBookButton('GH₵8');
+    await setShortSharedFare(app, 900);
+
+    await pressButton('Book · GH₵8');
+
+    expect(await screen.findByText('The fare changed to GH₵9')).toBeOnTheScreen();
+    expect(await findBookButton('GH₵9')).toBeEnabled();
+    expect(await fetchUpcomingBookings()).toEqual([]);
+  });
+
+  test('creates one booking when Book is retried after a lost response', async () => {
+    const { device } = await openTripOptions(app, { rider });
+    // The server allows several guest bookings at once, so only the reused id prevents a second one.
+    await enterGuest('Esi Boateng', '024 555 0199');
+    await pressButton('Confirm passenger');
+    await screen.findByRole('button', { name: 'For Esi' });
+    device.network.dropNextResponse('POST /api/bookings');
+    await pressButton('Book · GH₵8');
+    await screen.findByText(/couldn’t reach Campus Ride/);
+
+    await pressButton('Book · GH₵8');
+    await screen.findByRole('button', { name: 'Cancel request' });
+
+    expect(await fetchUpcomingBookings()).toHaveLength(1);
+  });
+
+  test('disables Book under a banner while offline', async () => {
+    const { device } = await openTripOptions(app, { rider });
+    await findBookButton('GH₵8');
+
+    device.network.setMode('offline');
+
+    expect(await screen.findByText('You’re offline. Reconnect to book.')).toBeOnTheScreen();
+    expect(await findBookButton('GH₵8')).toBeDisabled();
+  });
+
+  test('quotes on retry once the router is available again', async () => {
+    const enableRouter = disableRouter(app);
+    await openTripOptions(app, { rider });
+    await screen.findByText(/can’t work out your route and fare/);
+
+    enableRouter();
+    await pressButton('Try again');
+
+    expect(await findBookButton('GH₵8')).toBeEnabled();
+  });
+
+  test('gives the reason when the destination is the pickup', async () => {
+    await openTripOptions(app, { rider, dropOff: 'Unity Hall' });
+
+    expect(await screen.findByText(/pickup and destination are the same/)).toBeOnTheScreen();
+  });
+
+  test('a phone in Los Angeles time that is 40 minutes slow books Monday 00:30 in Accra', async () => {
+    // The pickup is 100 minutes ahead. By the phone's clock it would be 140, which earns a discount.
+    const serverTimeMs = Date.parse('2027-01-17T22:50Z');
+    await app.jobClock.setTime(serverTimeMs);
+    jest.setSystemTime(serverTimeMs - 40 * MINUTE_MS);
+    await openTripOptions(app, { rider });
+
+    await dialPickupTime('2027-01-18T00:30', 'America/Los_Angeles');
+    await pressButton('Set pickup time');
+    await pressButton('Book · GH₵8');
+    await screen.findByRole('heading', { name: 'Tomorrow, 12:30 am' });
+
+    expect(await fetchUpcomingBookings()).toMatchObject([{ scheduledFor: '2027-01-18T00:30:00.000Z' }]);
+  });
+});
+
+describe('for someone else', () => {
+  test('shows an error beside an invalid number', async () => {
+    await openTripOptions(app, { rider });
+
+    await enterGuest('Esi Boateng', '12345');
+    await pressButton('Confirm passenger');
+
+    expect(await screen.findByText(/Enter a Ghanaian mobile number/)).toBeOnTheScreen();
+  });
+
+  test('keeps typed text when the sheet is closed', async () => {
+    await openTripOptions(app, { rider });
+    await enterGuest('Esi Boateng', '024');
+
+    await pressButton('Close');
+    await pressButton('For me');
+    await selectRadio(/^For someone else/);
+
+    expect(await screen.findByLabelText('Their name')).toHaveDisplayValue('Esi Boateng');
+  });
+
+  test('does not apply a pass to a guest', async () => {
+    await grantTestPass(app, rider, { rideCount: 3 });
+    await openTripOptions(app, { rider });
+    await selectPaymentMethod('Pass');
+    await pressButton('Done');
+    await findBookButton('GH₵0');
+
+    await enterGuest('Esi Boateng', '024 555 0199');
+    await pressButton('Confirm passenger');
+
+    expect(await findBookButton('GH₵8')).toBeEnabled();
+  });
+});

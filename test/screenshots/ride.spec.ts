@@ -1,0 +1,105 @@
+import { cancelAssignmentEndpoint } from '@campus-ride/domain/dispatch/endpoints';
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { cancelTestBooking, getTestStop } from '@campus-ride/test-support/bookings';
+import { test } from '@campus-ride/test-support/browser/browser-test';
+import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
+import { openRiderApp, SMALL_VIEWPORT, WIDE_VIEWPORT } from '@campus-ride/test-support/browser/open-app';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import {
+  arriveAtTestPickup,
+  createTestDriver,
+  pickUpTestRider,
+  reportTestPosition,
+} from '@campus-ride/test-support/drivers';
+import { createMatchedRide, createPooledRide, createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
+import type { TestUser } from '@campus-ride/test-support/users';
+import { expect, type Page } from '@playwright/test';
+
+async function openRide(page: Page, { rider, path }: { rider: TestUser; path: string }, headline: string) {
+  await openRiderApp(page, rider, path);
+  await expect(page.getByRole('heading', { name: headline })).toBeVisible();
+}
+
+async function createArrivedRide(app: TestApp) {
+  const ride = await createPooledRide(app);
+  await advanceClock(app, 50 * SECOND_MS);
+  await reportTestPosition(app, ride.driver, ride.booking.pickup);
+  await arriveAtTestPickup(ride.driver, ride.booking);
+  return ride;
+}
+
+test('matching', async ({ app, page }) => {
+  await createTestDriver(app, { position: await getTestStop(app, 'Nkabom Hostel') });
+  await openRide(page, await createRequestedRide(app), 'Finding your ride');
+  await captureScreen(page, 'matching');
+});
+
+test('no-driver', async ({ app, page }) => {
+  const ride = await createRequestedRide(app);
+  await advanceClock(app, 90 * SECOND_MS);
+  await openRide(page, ride, 'No drivers nearby');
+  await captureScreen(page, 'no-driver');
+});
+
+test('ride-shared', async ({ app, page }) => {
+  await openRide(page, await createPooledRide(app), 'Kwame arrives in');
+  await captureScreen(page, 'ride-shared');
+});
+
+for (const { id, viewport } of [
+  { id: 'ride-own-car' },
+  { id: 'wide-ride', viewport: WIDE_VIEWPORT },
+  { id: 'small-ride', viewport: SMALL_VIEWPORT },
+]) {
+  test(id, async ({ app, page }) => {
+    if (viewport) await page.setViewportSize(viewport);
+    await openRide(page, await createMatchedRide(app), 'Kwame arrives in');
+    await captureScreen(page, id);
+  });
+}
+
+test('ride-arrived', async ({ app, page }) => {
+  await openRide(page, await createArrivedRide(app), 'Kwame has arrived');
+  await captureScreen(page, 'ride-arrived');
+});
+
+test('ride-on-trip', async ({ app, page }) => {
+  const ride = await createArrivedRide(app);
+  await pickUpTestRider(ride.driver, ride.booking);
+  await openRide(page, ride, 'Arriving around');
+  await captureScreen(page, 'ride-on-trip');
+});
+
+test('ride-stale', async ({ app, page }) => {
+  const ride = await createArrivedRide(app);
+  await pickUpTestRider(ride.driver, ride.booking);
+  await advanceClock(app, 35 * SECOND_MS);
+  await openRide(page, ride, 'Arriving around');
+  await expect(page.getByText(/^Last seen/)).toBeVisible();
+  await expect(page.locator('[data-map-status="idle"]:visible')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByText('SOS still works by text')).toBeVisible();
+  await captureScreen(page, 'ride-stale');
+});
+
+test('ride-rematching', async ({ app, page }) => {
+  const ride = await createMatchedRide(app);
+  await ride.driver.api.request(cancelAssignmentEndpoint, { params: { id: ride.booking.id } });
+  await openRide(page, ride, 'Finding another driver');
+  await captureScreen(page, 'ride-rematching');
+});
+
+test('ride-cancel-confirm', async ({ app, page }) => {
+  await openRide(page, await createMatchedRide(app), 'Kwame arrives in');
+  await page.getByRole('button', { name: 'Cancel ride' }).click();
+  await expect(page.getByRole('dialog', { name: 'Cancel this ride?' })).toBeVisible();
+  await captureScreen(page, 'ride-cancel-confirm');
+});
+
+test('ride-cancelled', async ({ app, page }) => {
+  const ride = await createMatchedRide(app);
+  await cancelTestBooking(ride.rider, ride.booking);
+  await openRide(page, ride, 'Ride cancelled');
+  await captureScreen(page, 'ride-cancelled');
+});

@@ -1,0 +1,30 @@
+import { createTestBooking, fetchBooking, getTestStop, type TestBookingOptions } from './bookings.ts';
+import type { TestApp } from './create-test-app.ts';
+import { acceptTestOffer, createTestDriver, startTestTrip } from './drivers.ts';
+import { createTestRider } from './users.ts';
+
+/** A new rider's booking that no driver has accepted, with the rider app's path to it. */
+export async function createRequestedRide(app: TestApp, options?: TestBookingOptions) {
+  const rider = await createTestRider(app);
+  const booking = await createTestBooking(app, rider, options);
+  return { rider, booking, path: `/bookings/${booking.id}` };
+}
+
+/** Kwame has accepted, and is at Great Hall, 1 km from the pickup. */
+export async function createMatchedRide(app: TestApp, options?: TestBookingOptions) {
+  const driver = await createTestDriver(app);
+  const { rider, booking, path } = await createRequestedRide(app, options);
+  await acceptTestOffer(app, driver);
+  return { rider, driver, booking: await fetchBooking(rider, booking), path };
+}
+
+/** Kwame has accepted while carrying another rider, who gets out first at Great Hall. */
+export async function createPooledRide(app: TestApp) {
+  const driver = await createTestDriver(app, { position: await getTestStop(app, 'Nkabom Hostel') });
+  const otherRide = await createRequestedRide(app, { pickup: 'Nkabom Hostel', dropOff: 'Great Hall' });
+  await startTestTrip(app, driver, otherRide.booking);
+
+  const ride = await createRequestedRide(app);
+  await acceptTestOffer(app, driver);
+  return { ...ride, driver };
+}

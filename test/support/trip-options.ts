@@ -1,0 +1,33 @@
+import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
+import type { TestApp } from './create-test-app.ts';
+
+/** The rider app's path to Trip options. The default trip is 2.1 km. */
+export async function buildOptionsPath(app: TestApp, { pickup = 'Unity Hall', dropOff = 'Main Library' } = {}) {
+  const { stops } = await getCampus(app.context.database, app.campusId);
+  const stopIds = new Map(stops.map((stop) => [stop.name, stop.id]));
+  return `/options?pickup=${stopIds.get(pickup)}&dropOff=${stopIds.get(dropOff)}`;
+}
+
+/** Returns a function that makes the router available again. */
+export function disableRouter(app: TestApp) {
+  const { routerProvider } = app.context;
+  app.context.routerProvider = { getRouter: () => Promise.reject(new Error('router is unavailable')) };
+  return () => {
+    app.context.routerProvider = routerProvider;
+  };
+}
+
+export async function setShortSharedFare(app: TestApp, sharedSoloPesewas: number) {
+  const { database } = app.context;
+  await database
+    .updateTable('fareTables')
+    .set({ sharedSoloPesewas })
+    .where('campusId', '=', app.campusId)
+    .where('band', '=', 'short')
+    .execute();
+  await database
+    .updateTable('campuses')
+    .set((builder) => ({ version: builder('version', '+', 1) }))
+    .where('id', '=', app.campusId)
+    .execute();
+}
