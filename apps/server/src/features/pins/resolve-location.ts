@@ -20,7 +20,11 @@ export interface ResolvedLocation {
   privateLabel: string | null;
 }
 
-export function assertValidPinPosition(campus: Campus, router: Router, point: Coordinates): void {
+export function assertValidPinPosition(
+  campus: Pick<Campus, 'id' | 'boundary'>,
+  router: Router,
+  point: Coordinates,
+): void {
   if (!isOnCampus(campus.boundary, point)) {
     throw new ApiError('PIN_OFF_CAMPUS', `pin is outside the boundary of campus ${campus.id}`);
   }

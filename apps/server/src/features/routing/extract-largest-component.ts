@@ -5,16 +5,17 @@ function findLargestComponent({ edges, turns }: RoadNetwork): number[] {
   const successorsByArc = Array.from({ length: edges.length * ARCS_PER_EDGE }, (): number[] => []);
   for (const [fromArcIndex, toArcIndex] of turns) successorsByArc[fromArcIndex]?.push(toArcIndex);
 
-  function countPoints(arcIndexes: number[]): number {
+  function countSegments(arcIndexes: number[]): number {
     // An arc that is on no cycle connects none of its points in both directions, however long it is.
     const hasCycle =
       arcIndexes.length > 1 || arcIndexes.some((arcIndex) => successorsByArc[arcIndex]?.includes(arcIndex));
-    return hasCycle ? new Set(arcIndexes.flatMap((arcIndex) => edges[getEdgeIndex(arcIndex)]?.points)).size : 0;
+    if (!hasCycle) return 0;
+    return arcIndexes.reduce((count, arcIndex) => count + (edges[getEdgeIndex(arcIndex)]?.points.length ?? 1) - 1, 0);
   }
 
   const [largestComponent] = findStronglyConnectedComponents(successorsByArc)
-    .components.map((arcIndexes) => ({ arcIndexes, pointCount: countPoints(arcIndexes) }))
-    .sort((first, second) => second.pointCount - first.pointCount);
+    .components.map((arcIndexes) => ({ arcIndexes, segmentCount: countSegments(arcIndexes) }))
+    .sort((first, second) => second.segmentCount - first.segmentCount);
   return largestComponent?.arcIndexes ?? [];
 }
 

@@ -14,7 +14,7 @@ export interface Route {
 export interface RoadPosition extends Coordinates {
   /** The distance from the original point to the road. */
   snapDistanceMeters: number;
-  /** One for each direction in which a car can pass the point. */
+  /** One for each direction in which a car can pass the point; none if the point is far outside the map. */
   arcPositions: ArcPosition[];
 }
 

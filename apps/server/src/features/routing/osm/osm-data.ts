@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
-const tagsSchema = z.record(z.string(), z.string()).default({});
+// Most nodes have no tags, so they share one object.
+const NO_TAGS = Object.freeze({});
+
+const tagsSchema = z.record(z.string(), z.string()).default(() => NO_TAGS);
 export type OsmTags = z.infer<typeof tagsSchema>;
 
 const osmIdSchema = z.coerce.number().int();

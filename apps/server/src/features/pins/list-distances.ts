@@ -1,0 +1,23 @@
+import type { DistancesById, DistancesRequest } from '@campus-ride/domain/pins/distance-endpoints';
+import type { CoreContext } from '../../context.ts';
+import { getLiveCampus } from '../campuses/get-campus.ts';
+import { listPins } from './queries.ts';
+import { resolveLocation } from './resolve-location.ts';
+
+export async function listDistances(
+  { database, routerProvider }: CoreContext,
+  userId: string,
+  request: DistancesRequest,
+): Promise<DistancesById> {
+  const campus = await getLiveCampus(database, request.campusId);
+  const router = await routerProvider.getRouter(database, campus);
+  const { location: origin } = await resolveLocation(database, { campus, router, userId }, request.origin);
+  const pins = await listPins(database, userId);
+
+  const distancesById: DistancesById = {};
+  for (const destination of [...campus.stops, ...pins.filter(({ campusId }) => campusId === campus.id)]) {
+    const route = router.route(origin, destination);
+    if (route) distancesById[destination.id] = route.distanceMeters;
+  }
+  return distancesById;
+}
