@@ -1,3 +1,4 @@
+import { listDistancesEndpoint } from '@campus-ride/domain/pins/distance-endpoints';
 import {
   createPinEndpoint,
   deletePinEndpoint,
@@ -9,6 +10,7 @@ import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
 import { getLiveCampus } from '../campuses/get-campus.ts';
 import { createPin } from './create-pin.ts';
+import { listDistances } from './list-distances.ts';
 import { deletePin, listPins, renamePin } from './queries.ts';
 import { resolveLocation } from './resolve-location.ts';
 
@@ -28,6 +30,7 @@ export function registerPinRoutes(app: App, context: AppContext): void {
       return {};
     },
   });
+  app.route({ ...listDistancesEndpoint, handler: ({ user, body }) => listDistances(context, user.id, body) });
   app.route({
     ...resolveLocationEndpoint,
     handler: async ({ user, body }) => {
