@@ -10,8 +10,6 @@ export const SOS_REPEAT_WINDOW_MS = MINUTE_MS;
 
 export const SOS_LINK_LIFETIME_MS = DAY_MS;
 
-export const SOS_LOG_RETENTION_MS = 365 * DAY_MS;
-
 const sosPositionSchema = coordinatesSchema.extend({ reportedAt: timestampSchema });
 export type SosPosition = z.infer<typeof sosPositionSchema>;
 

@@ -14,6 +14,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       check ((text is not null) = (status = 'queued'))
     );
     create index on sms_messages (account_id);
-    create index on sms_messages (created_at) where purpose <> 'sos';
+    create index on sms_messages (created_at);
   `.execute(database);
 }

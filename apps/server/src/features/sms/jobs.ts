@@ -6,7 +6,7 @@ import { sendQueuedSms } from './send-queued-sms.ts';
 
 const MESSAGE_RETENTION_MS = 30 * DAY_MS;
 
-/** The status of an SOS message is part of the SOS log, so it stays. */
+/** The status of an SOS message is part of the SOS log, and is deleted with it. */
 async function deleteOldMessages({ database, clock }: AppContext): Promise<void> {
   await database
     .deleteFrom('smsMessages')

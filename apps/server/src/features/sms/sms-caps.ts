@@ -32,7 +32,7 @@ const CAPS_BY_PURPOSE: Record<SmsUsage['purpose'], SmsCap[]> = {
     { scope: 'account', maxCount: 20, windowMs: DAY_MS },
     { scope: 'recipient', maxCount: 30, windowMs: DAY_MS },
   ],
-  operatorAlert: [{ scope: 'recipient', maxCount: 60, windowMs: HOUR_MS }],
+  operatorAlert: [],
   sos: [],
 };
 

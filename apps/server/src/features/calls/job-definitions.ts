@@ -1,0 +1,7 @@
+import { z } from 'zod';
+import { defineJob } from '../../jobs/job-definition.ts';
+
+export const endUnansweredCallJob = defineJob({
+  name: 'end-unanswered-call',
+  payloadSchema: z.object({ callId: z.uuid() }),
+});

@@ -1,0 +1,30 @@
+import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
+import type { CoreContext } from '../../context.ts';
+import { runInTransaction } from '../../database/run-in-transaction.ts';
+import { defineScheduledWorker, defineWorker, HOURLY_CRON, type JobWorker } from '../../jobs/job-worker.ts';
+import { endBookingCallsJob } from '../bookings/job-definitions.ts';
+import { endCalls } from './end-call.ts';
+import { endUnansweredCallJob } from './job-definitions.ts';
+
+const CALL_RETENTION_MS = 7 * DAY_MS;
+
+function endUnansweredCall(context: CoreContext, { callId }: { callId: string }): Promise<void> {
+  return runInTransaction(context, (transaction) => endCalls(transaction, { id: callId }, 'noAnswer'));
+}
+
+function endBookingCalls(context: CoreContext, { bookingId }: { bookingId: string }): Promise<void> {
+  return runInTransaction(context, (transaction) => endCalls(transaction, { bookingId }, 'hungUp'));
+}
+
+async function deleteOldCalls({ database, clock }: CoreContext): Promise<void> {
+  await database
+    .deleteFrom('calls')
+    .where('createdAt', '<=', addMilliseconds(clock.now(), -CALL_RETENTION_MS))
+    .execute();
+}
+
+export const callWorkers: JobWorker[] = [
+  defineWorker(endUnansweredCallJob, endUnansweredCall),
+  defineWorker(endBookingCallsJob, endBookingCalls),
+  defineScheduledWorker('delete-old-calls', HOURLY_CRON, deleteOldCalls),
+];

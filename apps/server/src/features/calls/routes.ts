@@ -1,0 +1,41 @@
+import {
+  answerCallEndpoint,
+  endCallEndpoint,
+  getIncomingCallEndpoint,
+  startCallEndpoint,
+} from '@campus-ride/domain/calls/endpoints';
+import type { AppContext } from '../../context.ts';
+import type { App } from '../../http/fastify-app.ts';
+import { answerCall } from './answer-call.ts';
+import { endCall } from './end-call.ts';
+import { grantRelayAccess } from './grant-relay-access.ts';
+import { findIncomingCall } from './queries.ts';
+import { startCall } from './start-call.ts';
+
+export function registerCallRoutes(app: App, context: AppContext): void {
+  app.route({
+    ...startCallEndpoint,
+    handler: async ({ user, body }) => {
+      const call = await startCall(context, user.id, body);
+      return { call, iceConfiguration: grantRelayAccess(context, user.id) };
+    },
+  });
+  app.route({
+    ...getIncomingCallEndpoint,
+    handler: async ({ user }) => ({ call: await findIncomingCall(context.database, user.id, context.clock.now()) }),
+  });
+  app.route({
+    ...answerCallEndpoint,
+    handler: async ({ user, params }) => {
+      await answerCall(context, user.id, params.id);
+      return grantRelayAccess(context, user.id);
+    },
+  });
+  app.route({
+    ...endCallEndpoint,
+    handler: async ({ user, params, body }) => {
+      await endCall(context, user.id, params.id, body.reason);
+      return {};
+    },
+  });
+}

@@ -1,0 +1,40 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
+import { formatVehicle } from '@campus-ride/domain/drivers/format-vehicle';
+import type { SosDetails, SosReport } from '@campus-ride/domain/sos/schemas';
+import type { Database } from '../../database/schema.ts';
+import type { UserRow } from '../auth/queries.ts';
+import { getBooking, listPayerIds } from '../bookings/queries.ts';
+import { getDriver } from '../drivers/queries.ts';
+import { findBookingCar } from '../tracking/find-booking-car.ts';
+
+interface RideContext extends Pick<SosDetails, 'car' | 'trip'> {
+  campusId: string;
+  bookingId: string | null;
+}
+
+async function getDriverContext(database: Database, actor: UserRow): Promise<RideContext> {
+  const { campusId, vehicleColor: color, vehicleModel: model, plate } = await getDriver(database, actor.id);
+  const car = { driverName: actor.name ?? 'Driver', vehicle: formatVehicle({ color, model }), plate };
+  return { campusId, bookingId: null, car, trip: null };
+}
+
+async function getBookingContext(database: Database, bookingId: string): Promise<RideContext> {
+  const booking = await getBooking(database, bookingId);
+  const trip = { pickupName: booking.pickup.name, dropOffName: booking.dropOff.name };
+  return { campusId: booking.campusId, bookingId, car: await findBookingCar(database, booking), trip };
+}
+
+/** A `bookingId` that is not the actor's is ignored, so that a stale id on the device cannot block an alert. */
+export async function getRideContext(
+  database: Database,
+  actor: UserRow,
+  { actorType, bookingId }: SosReport,
+): Promise<RideContext> {
+  if (actorType === 'driver') return getDriverContext(database, actor);
+  if (bookingId !== null && (await listPayerIds(database, bookingId)).includes(actor.id)) {
+    return getBookingContext(database, bookingId);
+  }
+
+  if (actor.campusId === null) throw new ApiError('PROFILE_INCOMPLETE', `user ${actor.id} has no campusId`);
+  return { campusId: actor.campusId, bookingId: null, car: null, trip: null };
+}

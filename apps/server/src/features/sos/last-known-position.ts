@@ -1,0 +1,27 @@
+import { selectNewerPosition } from '@campus-ride/domain/sos/alert-rules';
+import type { SosPosition } from '@campus-ride/domain/sos/schemas';
+import type { Database } from '../../database/schema.ts';
+import type { SosEventRow } from '../../database/tables/sos.ts';
+import { getBooking } from '../bookings/queries.ts';
+import { findDriverPosition, toCarPosition } from '../drivers/position-queries.ts';
+
+type PositionSource = Pick<SosEventRow, 'actorType' | 'actorId' | 'bookingId' | 'position' | 'markedSafeAt'>;
+
+async function findCurrentCarPosition(database: Database, driverId: string): Promise<SosPosition | null> {
+  const driverPosition = await findDriverPosition(database, driverId);
+  return driverPosition ? toCarPosition(driverPosition) : null;
+}
+
+/** A rider's car counts only while the rider is in it, so the link never follows the driver after the drop-off. */
+async function findCarPosition(database: Database, event: PositionSource): Promise<SosPosition | null> {
+  if (event.actorType === 'driver') return event.markedSafeAt ? null : findCurrentCarPosition(database, event.actorId);
+  if (event.bookingId === null) return null;
+
+  const { status, driverId, endPosition } = await getBooking(database, event.bookingId);
+  return status === 'onTrip' && driverId !== null ? findCurrentCarPosition(database, driverId) : endPosition;
+}
+
+/** The newer of the car's position and the one that the actor's device reported. */
+export async function findLastKnownPosition(database: Database, event: PositionSource): Promise<SosPosition | null> {
+  return selectNewerPosition(await findCarPosition(database, event), event.position);
+}

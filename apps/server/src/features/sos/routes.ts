@@ -1,0 +1,29 @@
+import { getSosEventEndpoint, listSosEventsEndpoint, reportSosEndpoint } from '@campus-ride/domain/sos/endpoints';
+import type { AppContext } from '../../context.ts';
+import type { App } from '../../http/fastify-app.ts';
+import { sendPage } from '../../pages/send-page.ts';
+import { linkParamsSchema } from '../tracking/link-token.ts';
+import { getSosEvent, listSosEvents } from './queries.ts';
+import { reportSos } from './report-sos.ts';
+import { findSosPage } from './sos-page.ts';
+
+export function registerSosRoutes(app: App, context: AppContext): void {
+  app.route({
+    ...reportSosEndpoint,
+    // A route-level limit has its own counter, so other requests cannot use up an SOS's quota.
+    config: { rateLimit: {} },
+    handler: ({ user, params, body }) => reportSos(context, user.id, params.id, body),
+  });
+  app.route({ ...getSosEventEndpoint, handler: ({ user, params }) => getSosEvent(context, user.id, params.id) });
+  app.route({ ...listSosEventsEndpoint, handler: ({ user, query }) => listSosEvents(context, user.id, query) });
+  app.route({
+    method: 'GET',
+    url: '/t/sos/:token',
+    config: { access: 'public' },
+    schema: { params: linkParamsSchema },
+    handler: async ({ params }, reply) => {
+      const page = await findSosPage(context, params.token);
+      return page ? sendPage(reply, 'tracking-sos', page) : sendPage(reply.status(404), 'tracking-expired', {});
+    },
+  });
+}

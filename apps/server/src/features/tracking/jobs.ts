@@ -1,0 +1,20 @@
+import { addMilliseconds } from '@campus-ride/domain/time/durations';
+import type { CoreContext } from '../../context.ts';
+import { defineScheduledWorker, defineWorker, HOURLY_CRON, type JobWorker } from '../../jobs/job-worker.ts';
+import { sendGuestSmsJob } from '../bookings/job-definitions.ts';
+import { sendGuestSms } from './send-guest-sms.ts';
+import { LINK_LIFETIME_AFTER_RIDE_MS } from './tracking-links.ts';
+
+async function deleteExpiredLinks({ database, clock }: CoreContext): Promise<void> {
+  await database
+    .deleteFrom('trackingLinks')
+    .using('bookings')
+    .whereRef('bookings.id', '=', 'trackingLinks.bookingId')
+    .where('bookings.endedAt', '<=', addMilliseconds(clock.now(), -LINK_LIFETIME_AFTER_RIDE_MS))
+    .execute();
+}
+
+export const trackingWorkers: JobWorker[] = [
+  defineWorker(sendGuestSmsJob, sendGuestSms),
+  defineScheduledWorker('delete-expired-tracking-links', HOURLY_CRON, deleteExpiredLinks),
+];

@@ -1,0 +1,97 @@
+import type { Campus } from '@campus-ride/domain/campuses/schemas';
+import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import { formatPathData, projectCoordinates, type Point } from './map-geometry.ts';
+
+// In pixels of the SVG's view box.
+const VIEW_WIDTH = 360;
+const VIEW_HEIGHT = 300;
+const VIEW_PADDING = 48;
+const LABEL_CHARACTER_WIDTH = 6.5;
+const LABEL_CLEARANCE = 26;
+
+/** Pixels per map unit, when there is only one point to fit. */
+const MAX_SCALE = 0.7;
+
+export interface MapMarker extends Coordinates {
+  kind: 'pickup' | 'dropOff' | 'car' | 'sos';
+  headingDegrees?: number;
+}
+
+interface MapLabel extends Point {
+  text: string;
+}
+
+interface Camera extends Point {
+  scale: number;
+}
+
+/** The values of the `tracking-map` template. */
+export interface MapView {
+  viewBox: string;
+  drawingPath: string;
+  camera: Camera;
+  routePathData: string;
+  markers: (MapMarker & Point)[];
+  labels: MapLabel[];
+}
+
+function measureRange(values: number[]): { center: number; length: number } {
+  const [min, max] = [Math.min(...values), Math.max(...values)];
+  return { center: (min + max) / 2, length: max - min };
+}
+
+function fitCamera(points: Point[]): Camera {
+  const xRange = measureRange(points.map(({ x }) => x));
+  const yRange = measureRange(points.map(({ y }) => y));
+  const scale = Math.min(
+    MAX_SCALE,
+    (VIEW_WIDTH - 2 * VIEW_PADDING) / xRange.length,
+    (VIEW_HEIGHT - 2 * VIEW_PADDING) / yRange.length,
+  );
+  return { scale, x: VIEW_WIDTH / 2 - xRange.center * scale, y: VIEW_HEIGHT / 2 - yRange.center * scale };
+}
+
+function convertToViewPoint(camera: Camera, coordinates: Coordinates): Point {
+  const { x, y } = projectCoordinates(coordinates);
+  return { x: Math.round(x * camera.scale + camera.x), y: Math.round(y * camera.scale + camera.y) };
+}
+
+function estimateHalfWidth({ text }: MapLabel): number {
+  return (text.length * LABEL_CHARACTER_WIDTH) / 2;
+}
+
+function isInsideView(label: MapLabel): boolean {
+  const fitsWidth = Math.abs(label.x - VIEW_WIDTH / 2) + estimateHalfWidth(label) < VIEW_WIDTH / 2;
+  return fitsWidth && Math.abs(label.y - VIEW_HEIGHT / 2) + LABEL_CLEARANCE < VIEW_HEIGHT / 2;
+}
+
+function areOverlapping(first: MapLabel, second: MapLabel): boolean {
+  const horizontalGap = Math.abs(first.x - second.x) - estimateHalfWidth(first) - estimateHalfWidth(second);
+  return horizontalGap < LABEL_CLEARANCE && Math.abs(first.y - second.y) < LABEL_CLEARANCE;
+}
+
+/** Keeps each label that is clear of the markers and of the labels before it. */
+function selectLabels(candidates: MapLabel[], markerPoints: Point[]): MapLabel[] {
+  const markerAreas = markerPoints.map((point) => ({ ...point, text: '' }));
+  const labels: MapLabel[] = [];
+  for (const candidate of candidates.filter(isInsideView)) {
+    if (![...markerAreas, ...labels].some((other) => areOverlapping(candidate, other))) labels.push(candidate);
+  }
+  return labels;
+}
+
+/** Fits the view to `markers`, which must not be empty, and `route`. */
+export function buildMapView(campus: Campus, markers: MapMarker[], route: Coordinates[] = []): MapView {
+  const camera = fitCamera([...markers, ...route].map(projectCoordinates));
+  const positionedMarkers = markers.map((marker) => ({ ...marker, ...convertToViewPoint(camera, marker) }));
+  const stopLabels = campus.stops.map((stop) => ({ text: stop.name, ...convertToViewPoint(camera, stop) }));
+
+  return {
+    viewBox: `0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`,
+    drawingPath: `/t/campuses/${campus.id}/drawing.svg?version=${campus.version}`,
+    camera,
+    routePathData: formatPathData(route),
+    markers: positionedMarkers,
+    labels: selectLabels(stopLabels, positionedMarkers),
+  };
+}

@@ -1,0 +1,35 @@
+import { idParamsSchema } from '@campus-ride/domain/api/endpoint';
+import type { AppContext } from '../../context.ts';
+import type { App } from '../../http/fastify-app.ts';
+import { sendPage } from '../../pages/send-page.ts';
+import { getCampusMap } from '../campuses/queries.ts';
+import { renderCampusDrawing } from './campus-drawing.ts';
+import { linkParamsSchema } from './link-token.ts';
+import { findTrackingPage } from './tracking-page.ts';
+
+export function registerTrackingPageRoutes(app: App, context: AppContext): void {
+  app.route({
+    method: 'GET',
+    url: '/t/:token',
+    config: { access: 'public' },
+    schema: { params: linkParamsSchema },
+    handler: async ({ params }, reply) => {
+      const page = await findTrackingPage(context, params.token);
+      return page ? sendPage(reply, 'tracking', page) : sendPage(reply.status(404), 'tracking-expired', {});
+    },
+  });
+  app.route({
+    method: 'GET',
+    url: '/t/campuses/:id/drawing.svg',
+    config: { access: 'public' },
+    schema: { params: idParamsSchema },
+    handler: async ({ params }, reply) => {
+      const map = await getCampusMap(context.database, params.id, { hasBuildings: false });
+      // Pages put the campus's version in the query, so an import changes the URL.
+      return reply
+        .type('image/svg+xml')
+        .header('cache-control', 'private, max-age=2592000')
+        .send(renderCampusDrawing(map));
+    },
+  });
+}

@@ -1,0 +1,33 @@
+import {
+  createShareLinkEndpoint,
+  getShareLinkEndpoint,
+  revokeShareLinkEndpoint,
+} from '@campus-ride/domain/tracking/endpoints';
+import type { AppContext } from '../../context.ts';
+import type { App } from '../../http/fastify-app.ts';
+import { registerTrackingPageRoutes } from './page-routes.ts';
+import { createShareUrl, findShareUrl, revokeShareLink } from './tracking-links.ts';
+
+export function registerTrackingRoutes(app: App, context: AppContext): void {
+  registerTrackingPageRoutes(app, context);
+
+  app.route({
+    ...getShareLinkEndpoint,
+    handler: async ({ user, params }) => ({
+      url: await findShareUrl(context, { bookingId: params.id, userId: user.id }),
+    }),
+  });
+  app.route({
+    ...createShareLinkEndpoint,
+    handler: async ({ user, params }) => ({
+      url: await createShareUrl(context, { bookingId: params.id, userId: user.id }),
+    }),
+  });
+  app.route({
+    ...revokeShareLinkEndpoint,
+    handler: async ({ user, params }) => {
+      await revokeShareLink(context.database, { bookingId: params.id, userId: user.id });
+      return {};
+    },
+  });
+}

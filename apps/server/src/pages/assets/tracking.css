@@ -1,0 +1,243 @@
+/* Only the Latin subset: one Akan letter in a name would otherwise download another 85 KB. */
+@font-face {
+  font-family: 'Inter Latin';
+  font-weight: 100 900;
+  font-display: swap;
+  src: url('inter/files/inter-latin-wght-normal.woff2') format('woff2');
+}
+
+:root {
+  --map-land: #eef0ea;
+  --map-park: #d5e9ce;
+  --map-water: #bfddf0;
+  --map-road: #ffffff;
+  --map-road-casing: #d9dcd3;
+  --map-label: #626c66;
+  --map-route: #111814;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --map-land: #1a201d;
+    --map-park: #1b2c21;
+    --map-water: #16303f;
+    --map-road: #39433e;
+    --map-road-casing: #161b18;
+    --map-label: #939e98;
+    --map-route: #3dd68c;
+  }
+}
+
+body {
+  font-family: 'Inter Latin', system-ui, sans-serif;
+}
+
+.status-icon,
+.button.compact {
+  flex: none;
+}
+
+.button.compact {
+  min-height: 48px;
+  padding-inline: 16px;
+  font-size: 0.875rem;
+}
+
+.caption a {
+  color: inherit;
+  white-space: nowrap;
+}
+
+.pinned {
+  position: sticky;
+  bottom: 0;
+  margin-bottom: -20px;
+  padding-block: 12px max(20px, env(safe-area-inset-bottom));
+  background: var(--background);
+}
+
+.progress {
+  display: flex;
+  gap: 5px;
+  margin-top: 8px;
+}
+
+.progress span {
+  flex: 1;
+  height: 5px;
+  border-radius: 3px;
+  background: var(--border);
+}
+
+.progress .filled {
+  background: var(--primary);
+}
+
+.driver {
+  flex-wrap: wrap;
+}
+
+.driver-text {
+  flex: 1 1 5.5rem;
+}
+
+.avatar {
+  display: grid;
+  place-items: center;
+  width: 44px;
+  height: 44px;
+  border-radius: 50%;
+  font-weight: 700;
+}
+
+.plate {
+  padding: 3px 8px;
+  border: 1px solid var(--on-accent);
+  border-radius: 8px;
+  background: var(--accent);
+  color: var(--on-accent);
+  font-weight: 700;
+}
+
+.trip {
+  display: grid;
+  gap: 14px;
+  padding: 0;
+  font-weight: 600;
+  list-style: none;
+}
+
+.driver + .trip {
+  margin-top: 14px;
+  padding-top: 14px;
+  border-top: 1px solid var(--border);
+}
+
+.trip li {
+  position: relative;
+  padding-left: 26px;
+}
+
+.trip li::before {
+  position: absolute;
+  top: 0.32rem;
+  left: 0;
+  width: 7px;
+  height: 7px;
+  border: 3px solid var(--text);
+  border-radius: 3px;
+  content: '';
+}
+
+.trip li:first-child::before {
+  border-color: var(--primary);
+  border-radius: 50%;
+}
+
+.trip li:first-child::after {
+  position: absolute;
+  inset: 22px auto -15px 5.5px;
+  width: 2px;
+  background: var(--border);
+  content: '';
+}
+
+.map {
+  position: relative;
+  overflow: hidden;
+  border-radius: 18px;
+  background: var(--map-land);
+}
+
+.map svg {
+  display: block;
+  fill: none;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
+.map figcaption {
+  position: absolute;
+  right: 0;
+  bottom: 0;
+  padding: 2px 12px 3px 8px;
+  border-top-left-radius: 8px;
+  background: var(--map-land);
+  color: var(--map-label);
+  font-size: 0.625rem;
+}
+
+.map text {
+  fill: var(--map-label);
+  stroke: var(--map-land);
+  stroke-width: 3px;
+  font-size: 11px;
+  font-weight: 600;
+  text-anchor: middle;
+  dominant-baseline: middle;
+  paint-order: stroke;
+}
+
+.parks {
+  fill: var(--map-park);
+}
+
+.water {
+  fill: var(--map-water);
+}
+
+.service {
+  --road-width: 2px;
+}
+
+.minor {
+  --road-width: 4px;
+}
+
+.major {
+  --road-width: 7px;
+}
+
+.road {
+  stroke: var(--map-road);
+  stroke-width: var(--road-width);
+}
+
+.road-casing {
+  stroke: var(--map-road-casing);
+  stroke-width: calc(var(--road-width) + 1.5px);
+}
+
+.route {
+  stroke: var(--map-route);
+  stroke-width: 4.5px;
+  vector-effect: non-scaling-stroke;
+}
+
+.pickup,
+.drop-off {
+  fill: var(--background);
+  stroke: var(--text);
+  stroke-width: 5px;
+}
+
+.pickup {
+  stroke: var(--primary);
+}
+
+.sos {
+  fill: var(--danger);
+  stroke: var(--background);
+  stroke-width: 3px;
+}
+
+.sos-halo {
+  fill: var(--danger);
+  opacity: 0.2;
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  .moving {
+    transition: transform 1.5s linear;
+  }
+}
