@@ -28,11 +28,6 @@ export function CampusMap(props: CampusMapProps): ReactElement {
     if (layout.height > 0) setSize(layout);
   }
 
-  function handleGesture(): void {
-    stopFollowing();
-    pin?.onMoveStart();
-  }
-
   return (
     <View style={styles.container} onLayout={handleLayout}>
       <ErrorBoundary fallback={null} onError={onError}>
@@ -41,7 +36,7 @@ export function CampusMap(props: CampusMapProps): ReactElement {
           camera={camera}
           isFollowing={isFollowing}
           visibleSize={visibleSize}
-          onGesture={handleGesture}
+          onGesture={stopFollowing}
         />
       </ErrorBoundary>
       <View style={[styles.visibleArea, padding]}>

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import MapView, { type MapViewProps, type Region } from 'react-native-maps';
+import MapView, { type Details, type MapViewProps, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import { durationMs } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
@@ -52,6 +52,12 @@ export function PlatformMap(props: PlatformMapProps): ReactElement {
     mapRef.current?.animateToRegion(toRegion(camera, { width, height }), isMotionReduced ? 0 : durationMs.camera);
   }, [isReady, isFollowing, camera, width, height, isMotionReduced]);
 
+  function handleMoveStart(_region: Region, { isGesture }: Details): void {
+    if (isGesture) onGesture();
+    // Apple Maps reports the end of a move only once it is ready.
+    if (isReady) pin?.onMoveStart();
+  }
+
   function handleMoveEnd(region: Region): void {
     setZoom(roundZoom(calculateZoom(region.longitudeDelta, width)));
     if (!pin) return;
@@ -75,7 +81,7 @@ export function PlatformMap(props: PlatformMapProps): ReactElement {
         userInterfaceStyle={isDark ? 'dark' : 'light'}
         onMapReady={() => setIsReady(true)}
         onPanDrag={onGesture}
-        onRegionChangeStart={(_region, details) => details.isGesture && onGesture()}
+        onRegionChangeStart={handleMoveStart}
         onRegionChangeComplete={handleMoveEnd}
       >
         {mapData && (

@@ -39,7 +39,10 @@ export function useMapLibre(containerRef: RefObject<HTMLElement | null>, props: 
   const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
   const createInitialMap = useEffectEvent((container: HTMLElement) => createMap(container, props));
   const handleError = useEffectEvent(props.onError);
-  const handleGesture = useEffectEvent(props.onGesture);
+  const handleMoveStart = useEffectEvent((isGesture: boolean) => {
+    if (isGesture) props.onGesture();
+    props.pin?.onMoveStart();
+  });
   const handleMoveEnd = useEffectEvent((map: MapLibreMap) => {
     const { lat, lng } = map.getCenter().wrap();
     props.pin?.onMoveEnd({ lat, lng });
@@ -52,7 +55,7 @@ export function useMapLibre(containerRef: RefObject<HTMLElement | null>, props: 
     map.on('load', () => setLoadedMap(map));
     map.on('error', ({ error }) => handleError(error));
     map.on('webglcontextlost', () => handleError(new Error('the map lost its WebGL context')));
-    map.on('movestart', ({ originalEvent }) => originalEvent && handleGesture());
+    map.on('movestart', ({ originalEvent }) => handleMoveStart(originalEvent !== undefined));
     map.on('moveend', () => handleMoveEnd(map));
     return () => map.remove();
   }, [containerRef]);

@@ -1,5 +1,6 @@
 import { seatCountSchema } from '@campus-ride/domain/fares/schemas';
 import { waypointKindSchema } from '@campus-ride/domain/rides/schemas';
+import type { Href } from 'expo-router';
 import { z } from 'zod';
 
 /** The search params of `/plan`, `/pin` and `/options`. An invalid value reads as an absent one. */
@@ -16,3 +17,5 @@ export const tripParamsSchema = z.object({
   routineId: z.string().optional().catch(undefined),
 });
 export type TripParams = z.infer<typeof tripParamsSchema>;
+
+export const BOOK_AHEAD_HREF: Href = { pathname: '/plan', params: { when: 'later' } satisfies TripParams };

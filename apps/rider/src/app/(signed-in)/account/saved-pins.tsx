@@ -1,0 +1,1 @@
+export { SavedPinsScreen as default } from '../../../features/pins/saved-pins-screen';

@@ -1,0 +1,1 @@
+export { StopChooserScreen as default } from '../../features/stops/stop-chooser-screen';

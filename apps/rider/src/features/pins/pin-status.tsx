@@ -1,0 +1,65 @@
+import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import { isTransientError } from '@campus-ride/client/errors/classify-error';
+import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
+import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import { formatPublicPinName } from '@campus-ride/domain/pins/pin-location';
+import { Banner } from '@campus-ride/ui/components/banner';
+import { Icon } from '@campus-ride/ui/components/icon';
+import { OfflineBanner } from '@campus-ride/ui/components/offline-banner';
+import { Text } from '@campus-ride/ui/components/text';
+import { Touchable } from '@campus-ride/ui/components/touchable';
+import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
+import { radius, size, spacing } from '@campus-ride/ui/theme/tokens';
+import { useTheme } from '@campus-ride/ui/theme/use-theme';
+import type { UseQueryResult } from '@tanstack/react-query';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+interface PinStatusProps {
+  position: Coordinates;
+  isPinOnCampus: boolean;
+  pinQuery: UseQueryResult<TripLocation>;
+  onAddLabel: () => void;
+}
+
+/** Names the pin, or gives the reason that it cannot be confirmed. */
+export function PinStatus({ position, isPinOnCampus, pinQuery, onAddLabel }: PinStatusProps): ReactElement {
+  const { stops } = useCampus();
+
+  if (!isPinOnCampus) return <Banner tone="danger" title="Pins must be on campus" />;
+  if (pinQuery.isPaused) return <OfflineBanner message="You’re offline. Pins need a connection." />;
+  if (pinQuery.error) {
+    const onRetry = isTransientError(pinQuery.error) ? () => void pinQuery.refetch() : undefined;
+    return <Banner tone="danger" title={getErrorMessage(pinQuery.error)} onPress={onRetry} />;
+  }
+  return <PinName name={formatPublicPinName(stops, position)} onAddLabel={onAddLabel} />;
+}
+
+/** One line high, like the banners, so that the sheet does not resize while the rider moves the pin. */
+function PinName({ name, onAddLabel }: { name: string; onAddLabel: () => void }): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <View style={[styles.row, { backgroundColor: colors.surfaceMuted }]}>
+      <Icon icon={MapPin} />
+      <LiveRegion announcement={name} style={styles.name}>
+        <Text variant="captionStrong" numberOfLines={1}>
+          {name}
+        </Text>
+      </LiveRegion>
+      <Touchable accessibilityLabel="Add label" onPress={onAddLabel} style={styles.action}>
+        <Text variant="captionStrong" color="primary">
+          Add label
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, borderRadius: radius.control },
+  name: { flex: 1, marginLeft: spacing.md },
+  action: { justifyContent: 'center', minHeight: size.minTouchTarget, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,78 @@
+import { useApi } from '@campus-ride/client/api/use-api';
+import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import { refreshQueries } from '@campus-ride/client/query/refresh-queries';
+import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
+import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import {
+  createPinEndpoint,
+  deletePinEndpoint,
+  listPinsEndpoint,
+  renamePinEndpoint,
+  resolveLocationEndpoint,
+} from '@campus-ride/domain/pins/endpoints';
+import type { Pin } from '@campus-ride/domain/pins/schemas';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+// Each of these holds a pin's label or its distance.
+const DEPENDENT_RESOURCES = ['distances', 'savedTrips', 'routines'];
+
+export function usePinsQuery(): UseQueryResult<Pin[]> {
+  const api = useApi();
+  return useQuery({ queryKey: ['pins'], queryFn: () => api.request(listPinsEndpoint, {}) });
+}
+
+/** Asks the server whether a car can reach an unsaved pin. */
+export function useResolvedPinQuery(
+  { lat, lng }: Coordinates,
+  { isEnabled }: { isEnabled: boolean },
+): UseQueryResult<TripLocation> {
+  const api = useApi();
+  const campusId = useCampus().id;
+  return useQuery({
+    queryKey: ['resolvedPins', campusId, lat, lng],
+    queryFn: () =>
+      api.request(resolveLocationEndpoint, { body: { campusId, location: { kind: 'pin', pinId: null, lat, lng } } }),
+    enabled: isEnabled,
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+}
+
+function usePinMutation<Result, Variables>(
+  mutationFn: (variables: Variables) => Promise<Result>,
+): UseMutationResult<Result, Error, Variables> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: async () => {
+      for (const resource of DEPENDENT_RESOURCES) void refreshQueries(queryClient, [resource]);
+      await refreshQueries(queryClient, ['pins']);
+    },
+  });
+}
+
+/** Takes the label. The id is fixed while the caller is mounted, so a retry after a lost response saves one pin. */
+export function useCreatePinMutation({ lat, lng }: Coordinates): UseMutationResult<Pin, Error, string> {
+  const api = useApi();
+  const campusId = useCampus().id;
+  const [id] = useState(randomUUID);
+  return usePinMutation((label: string) => api.request(createPinEndpoint, { body: { id, campusId, label, lat, lng } }));
+}
+
+export function useRenamePinMutation(id: string): UseMutationResult<Pin, Error, string> {
+  const api = useApi();
+  return usePinMutation((label: string) => api.request(renamePinEndpoint, { params: { id }, body: { label } }));
+}
+
+export function useDeletePinMutation(id: string): UseMutationResult<unknown, Error, void> {
+  const api = useApi();
+  return usePinMutation(() => api.request(deletePinEndpoint, { params: { id } }));
+}

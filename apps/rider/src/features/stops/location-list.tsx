@@ -1,0 +1,77 @@
+import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
+import { Text } from '@campus-ride/ui/components/text';
+import { screenPadding, spacing } from '@campus-ride/ui/theme/tokens';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import type { LocationOption } from './location-options';
+import { LocationRow } from './location-row';
+import type { LocationItem } from './use-location-items';
+
+interface LocationListProps {
+  items: LocationItem[];
+  header: ReactElement;
+  emptyState: ReactElement;
+  formatDetail: (option: LocationOption) => string | null;
+  onSelect: (location: TripLocation) => void;
+  /** The list returns to its top when this changes. */
+  scrollKey: string;
+}
+
+export function LocationList({
+  items,
+  header,
+  emptyState,
+  formatDetail,
+  onSelect,
+  scrollKey,
+}: LocationListProps): ReactElement {
+  const listRef = useRef<FlashListRef<LocationItem>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [scrollKey]);
+
+  function renderItem({ item, index }: ListRenderItemInfo<LocationItem>): ReactElement {
+    if (item.type === 'header') {
+      return (
+        <Text role="heading" variant="captionStrong" color="textSecondary" style={styles.sectionTitle}>
+          {item.title}
+        </Text>
+      );
+    }
+    return (
+      <LocationRow
+        option={item.option}
+        ranges={item.ranges}
+        detail={formatDetail(item.option)}
+        hasDivider={items[index + 1]?.type === 'option'}
+        onPress={() => onSelect(item.option.location)}
+      />
+    );
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.container}>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={renderItem}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+      />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingHorizontal: screenPadding, paddingBottom: spacing.lg },
+  sectionTitle: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
+});
