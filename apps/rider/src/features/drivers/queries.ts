@@ -18,7 +18,7 @@ const SAVE_DATA_POLLING_INTERVAL_MS = MINUTE_MS;
  * Polls while the calling screen is focused. Undefined while loading, offline or failing, when old positions would
  * mislead. The server receives the nearest stop, never `position`.
  */
-export function useNearbyCars(position: Coordinates | null): NearbyCar[] | undefined {
+export function useNearbyCars(position: Coordinates | null, { isEnabled = true } = {}): NearbyCar[] | undefined {
   const api = useApi();
   const campus = useCampus();
   const isFocused = useIsFocused();
@@ -29,12 +29,12 @@ export function useNearbyCars(position: Coordinates | null): NearbyCar[] | undef
   const { data, isError } = useQuery({
     queryKey: ['nearbyCars', campus.id, stopId],
     queryFn: () => api.request(listNearbyCarsEndpoint, { params: { id: campus.id }, querystring: { stopId } }),
-    enabled: isFocused,
+    enabled: isEnabled && isFocused,
     staleTime: 0,
     gcTime: 0,
     refetchInterval: isSavingData ? SAVE_DATA_POLLING_INTERVAL_MS : POLLING_INTERVAL_MS,
     placeholderData: keepPreviousData,
     meta: { isPersisted: false },
   });
-  return isOnline && !isError ? data?.cars : undefined;
+  return isEnabled && isOnline && !isError ? data?.cars : undefined;
 }

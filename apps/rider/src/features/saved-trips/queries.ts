@@ -17,7 +17,7 @@ import {
 } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-export const SAVED_TRIPS_KEY = ['savedTrips'];
+const SAVED_TRIPS_KEY = ['savedTrips'];
 
 export function useSavedTripsQuery(): UseQueryResult<SavedTrip[]> {
   const api = useApi();

@@ -1,0 +1,1 @@
+export { OffCampusScreen as default } from '../../../features/off-campus/off-campus-screen';

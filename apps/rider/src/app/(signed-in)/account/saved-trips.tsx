@@ -1,0 +1,1 @@
+export { SavedTripsScreen as default } from '../../../features/saved-trips/saved-trips-screen';

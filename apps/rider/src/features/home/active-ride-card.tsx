@@ -1,0 +1,49 @@
+import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import { Icon } from '@campus-ride/ui/components/icon';
+import { Text } from '@campus-ride/ui/components/text';
+import { Touchable } from '@campus-ride/ui/components/touchable';
+import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
+import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
+import { radius, spacing } from '@campus-ride/ui/theme/tokens';
+import { useTheme } from '@campus-ride/ui/theme/use-theme';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { getBookingHref } from '../bookings/booking-routes';
+import { formatPhase } from '../bookings/format-booking';
+
+function describeRide({ status, driver, pickup, dropOff }: Booking): string {
+  if (driver && status !== 'onTrip') return `${driver.vehicle.plate} · ${pickup.name}`;
+  return `To ${dropOff.name}`;
+}
+
+export function ActiveRideCard({ booking }: { booking: Booking }): ReactElement {
+  const { colors } = useTheme();
+  const title = formatPhase(booking);
+  const subtitle = describeRide(booking);
+
+  return (
+    <Touchable
+      accessibilityLabel={`${title}, ${subtitle}`}
+      onPress={() => router.push(getBookingHref(booking.id))}
+      style={[styles.card, { backgroundColor: colors.brandSurface }]}
+    >
+      <CarIllustration width={64} />
+      <LiveRegion announcement={title} style={styles.text}>
+        <Text variant="subheading" color="onBrandSurface">
+          {title}
+        </Text>
+        <Text variant="caption" color="onBrandSurfaceSecondary">
+          {subtitle}
+        </Text>
+      </LiveRegion>
+      <Icon icon={ChevronRight} color="onBrandSurface" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg, borderRadius: radius.card },
+  text: { flex: 1 },
+});

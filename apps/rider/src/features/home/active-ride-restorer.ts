@@ -1,0 +1,21 @@
+import { router, usePathname } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { findActiveBooking } from '../bookings/booking-phase';
+import { getBookingHref } from '../bookings/booking-routes';
+import { useBookingsQuery } from '../bookings/queries';
+
+/** Opens the ride in progress once, when the app starts on Home. A deep link or the rider's own navigation wins. */
+export function ActiveRideRestorer(): null {
+  const isOnHome = usePathname() === '/';
+  const { data: upcomingBookings = [], isFetchedAfterMount } = useBookingsQuery('upcoming');
+  const activeBookingId = findActiveBooking(upcomingBookings)?.id;
+  const isSettledRef = useRef(false);
+
+  useEffect(() => {
+    if (isSettledRef.current) return;
+    isSettledRef.current = !isOnHome || isFetchedAfterMount || activeBookingId !== undefined;
+    if (isOnHome && activeBookingId) router.push(getBookingHref(activeBookingId));
+  }, [isOnHome, isFetchedAfterMount, activeBookingId]);
+
+  return null;
+}

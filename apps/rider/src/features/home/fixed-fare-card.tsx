@@ -1,0 +1,28 @@
+import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { Card } from '@campus-ride/ui/components/card';
+import { Text } from '@campus-ride/ui/components/text';
+import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+export function FixedFareCard(): ReactElement {
+  const { discountedPesewas, sharedSoloPesewas } = useCampus().fareTable.short;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.text}>
+        <Text variant="label">Shared rides from {formatCedis(Math.min(discountedPesewas, sharedSoloPesewas))}</Text>
+        <Text variant="caption" color="textSecondary">
+          See the exact fare before you book. No surge, rain or shine.
+        </Text>
+      </View>
+      <CarIllustration width={92} passengerCount={2} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,81 @@
+import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
+import { RiderSosButton } from '@campus-ride/client/sos/rider-sos-button';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { Banner } from '@campus-ride/ui/components/banner';
+import { Chip } from '@campus-ride/ui/components/chip';
+import { MapSheetLayout } from '@campus-ride/ui/layout/map-sheet-layout';
+import { router } from 'expo-router';
+import CarFront from 'lucide-react-native/icons/car-front';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useState, type ReactElement } from 'react';
+import { findActiveBooking } from '../bookings/booking-phase';
+import { useBookingsQuery } from '../bookings/queries';
+import { BOOK_AHEAD_HREF } from '../trip-plan/trip-params';
+import { useWalletQuery } from '../wallet/queries';
+import { ActiveRideCard } from './active-ride-card';
+import { HomeMap } from './home-map';
+import { SavedTripShortcuts } from './saved-trip-shortcuts';
+import { UpcomingBookingBanner } from './upcoming-booking-banner';
+import { WhereToField } from './where-to-field';
+
+export function HomeScreen(): ReactElement {
+  const { data: upcomingBookings = [] } = useBookingsQuery('upcoming');
+  const [carCount, setCarCount] = useState<number>();
+  const activeBooking = findActiveBooking(upcomingBookings);
+  const nextBooking = upcomingBookings.find((booking) => booking !== activeBooking);
+
+  return (
+    <MapSheetLayout
+      renderMap={(padding) => <HomeMap padding={padding} onCarCountChange={setCarCount} />}
+      topLeft={<CampusChip />}
+      topRight={activeBooking ? <RiderSosButton booking={activeBooking} /> : <WalletChip />}
+    >
+      {activeBooking && <ActiveRideCard booking={activeBooking} />}
+      <WhereToField />
+      <ConnectionBanner
+        message={
+          activeBooking ? 'You’re offline. SOS still works by text.' : 'You’re offline. Booking needs a connection.'
+        }
+      />
+      {carCount === 0 && !activeBooking && (
+        <Banner
+          icon={CarFront}
+          title="No drivers nearby"
+          message="Check again soon, or book ahead."
+          onPress={() => router.push(BOOK_AHEAD_HREF)}
+        />
+      )}
+      {nextBooking && <UpcomingBookingBanner booking={nextBooking} />}
+      {!activeBooking && <SavedTripShortcuts />}
+    </MapSheetLayout>
+  );
+}
+
+function CampusChip(): ReactElement {
+  const { name } = useCampus();
+  return (
+    <Chip
+      variant="floating"
+      icon={GraduationCap}
+      label={name}
+      accessibilityLabel={`${name}, change campus`}
+      onPress={() => router.push('/account/campus')}
+    />
+  );
+}
+
+function WalletChip(): ReactElement {
+  const { data: wallet } = useWalletQuery();
+  const label = wallet ? formatCedis(wallet.balancePesewas) : 'Wallet';
+  return (
+    <Chip
+      variant="floating"
+      icon={Wallet}
+      label={label}
+      accessibilityLabel={wallet ? `Wallet balance ${label}` : 'Wallet balance'}
+      onPress={() => router.navigate('/wallet')}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { Banner } from '@campus-ride/ui/components/banner';
+import { Button } from '@campus-ride/ui/components/button';
+import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import { spacing } from '@campus-ride/ui/theme/tokens';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BookableTripRow } from '../saved-trips/bookable-trip-row';
+import { useSavedTripsQuery } from '../saved-trips/queries';
+import { FixedFareCard } from './fixed-fare-card';
+
+const COLLAPSED_TRIP_COUNT = 3;
+
+export function SavedTripShortcuts(): ReactElement {
+  const { data: trips = [], isLoading, isLoadingError, refetch } = useSavedTripsQuery();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleTrips = isExpanded ? trips : trips.slice(0, COLLAPSED_TRIP_COUNT);
+
+  if (isLoadingError)
+    return <Banner tone="warning" title="Your saved trips didn’t load. Try again." onPress={() => void refetch()} />;
+  if (isLoading) {
+    return (
+      <SkeletonGroup accessibilityLabel="Loading saved trips">
+        <SkeletonRows rowCount={1} />
+      </SkeletonGroup>
+    );
+  }
+  if (trips.length === 0) return <FixedFareCard />;
+  return (
+    <View style={styles.list}>
+      {visibleTrips.map((trip, index) => (
+        <BookableTripRow key={trip.id} trip={trip} hasDivider={index < visibleTrips.length - 1} />
+      ))}
+      {trips.length > COLLAPSED_TRIP_COUNT && (
+        <Button
+          label={isExpanded ? 'Show fewer' : 'Show all saved trips'}
+          variant="text"
+          size="compact"
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Offsets the rows' own vertical padding.
+  list: { marginVertical: -spacing.xs },
+});

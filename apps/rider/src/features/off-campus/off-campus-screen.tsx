@@ -1,0 +1,86 @@
+import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import { useDeviceServices } from '@campus-ride/client/device/use-device-services';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
+import { Banner } from '@campus-ride/ui/components/banner';
+import { Button } from '@campus-ride/ui/components/button';
+import { Card } from '@campus-ride/ui/components/card';
+import { ListRow } from '@campus-ride/ui/components/list-row';
+import { Text } from '@campus-ride/ui/components/text';
+import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
+import { Screen } from '@campus-ride/ui/layout/screen';
+import { spacing } from '@campus-ride/ui/theme/tokens';
+import { useMutation } from '@tanstack/react-query';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatSeatCount } from '../bookings/format-booking';
+
+export function OffCampusScreen(): ReactElement {
+  const { offCampus, operatorSmsNumber } = useCampus();
+  const { seatPricePesewas, minSeatCount } = offCampus;
+
+  return (
+    <Screen title="Off-campus pickups" navigation="back" footer={<TextOperatorButton />}>
+      <Card variant="filled" style={styles.priceCard}>
+        <CarIllustration width={168} passengerCount={2} />
+        <View>
+          <Text variant="title" align="center">
+            {formatCedis(seatPricePesewas)} a seat
+          </Text>
+          <Text color="textSecondary" align="center">
+            to anywhere on campus
+          </Text>
+        </View>
+      </Card>
+      <View>
+        <ListRow
+          icon={MapPinned}
+          title="From near the campus"
+          subtitle="For hostels and homes outside the gates"
+          hasDivider
+        />
+        <ListRow
+          icon={Users}
+          title={`Minimum of ${formatSeatCount(minSeatCount)}`}
+          subtitle={`From ${formatCedis(seatPricePesewas * minSeatCount)} for the group`}
+          hasDivider
+        />
+        <ListRow
+          icon={MessageSquareText}
+          title="Arranged by text"
+          subtitle={`Send the place, time and number of people to ${formatPhoneNumber(operatorSmsNumber)}`}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+function TextOperatorButton(): ReactElement {
+  const { offCampus, operatorSmsNumber } = useCampus();
+  const { smsComposer } = useDeviceServices();
+  const text = `Off-campus pickup request\nSeats: ${offCampus.minSeatCount}\nFrom: \nTo: \nTime: `;
+  const composerMutation = useMutation({
+    mutationFn: () => smsComposer.openComposer({ phone: operatorSmsNumber, text }),
+  });
+  const hasFailed = composerMutation.isError || composerMutation.data === false;
+
+  return (
+    <>
+      {hasFailed && (
+        <Banner
+          tone="warning"
+          title="This device can’t send texts"
+          message={`Text ${formatPhoneNumber(operatorSmsNumber)} from a phone instead.`}
+        />
+      )}
+      <Button label="Text the operator" icon={MessageSquareText} onPress={() => composerMutation.mutate()} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  priceCard: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xxxl },
+});

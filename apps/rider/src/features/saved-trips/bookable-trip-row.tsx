@@ -1,0 +1,74 @@
+import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import { useIsOnline } from '@campus-ride/client/query/use-is-online';
+import { useStoredValue } from '@campus-ride/client/storage/use-stored-value';
+import { useServerTime } from '@campus-ride/client/time/use-server-time';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import type { SavedTrip } from '@campus-ride/domain/saved-trips/schemas';
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { Banner } from '@campus-ride/ui/components/banner';
+import { Chip } from '@campus-ride/ui/components/chip';
+import { playHaptic } from '@campus-ride/ui/feedback/haptics';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { getBookingHref } from '../bookings/booking-routes';
+import { PAYMENT_METHOD_NAMES } from '../bookings/format-booking';
+import { useCreateBookingMutation } from '../bookings/queries';
+import { priceTrip, type TripPrice } from '../payment-choice/price-trip';
+import { STORED_PAYMENT_CHOICE } from '../payment-choice/stored-payment-choice';
+import { usePaymentSources } from '../payment-choice/use-payment-sources';
+import { useSavedTripsQuery } from './queries';
+import { SavedTripRow } from './saved-trip-row';
+import { useOpenSavedTrip } from './use-open-saved-trip';
+
+/** The price of a ride now with the rider's last payment method, or null if the trip cannot be quoted. */
+function useTripPrice({ campusId, tariff, seatCount, isShared }: SavedTrip): TripPrice | null {
+  const [choice] = useStoredValue(STORED_PAYMENT_CHOICE);
+  const sources = usePaymentSources({ campusId, pickupAt: useServerTime(MINUTE_MS) });
+  return tariff && priceTrip(tariff, { seatCount, isShared, leadTimeMs: 0 }, choice, sources);
+}
+
+/** Books in one tap. A trip that needs a decision first, such as a top-up, opens Trip options instead. */
+export function BookableTripRow({ trip, hasDivider }: { trip: SavedTrip; hasDivider: boolean }): ReactElement {
+  const price = useTripPrice(trip);
+  const isOnline = useIsOnline();
+  const openTrip = useOpenSavedTrip(trip);
+  const createMutation = useCreateBookingMutation();
+  const { refetch: refetchTariffs } = useSavedTripsQuery();
+
+  function bookTrip({ choice, fare }: TripPrice): void {
+    const { campusId, pickup, dropOff, seatCount, isShared } = trip;
+    createMutation.mutate(
+      { campusId, pickup, dropOff, seatCount, isShared, ...choice, expectedFarePesewas: fare.farePesewas },
+      {
+        onSuccess: (booking) => {
+          playHaptic('success');
+          router.push(getBookingHref(booking.id));
+        },
+        onError: () => void refetchTariffs(),
+      },
+    );
+  }
+
+  function renderAction(): ReactElement {
+    if (!price || price.shortfallPesewas > 0) {
+      return <Chip label="Review" accessibilityLabel={`Review the trip to ${trip.dropOff.name}`} onPress={openTrip} />;
+    }
+    const label = `Book · ${formatCedis(price.amountDuePesewas)}`;
+    return (
+      <Chip
+        label={label}
+        accessibilityLabel={`${label}, ${PAYMENT_METHOD_NAMES[price.choice.paymentMethod]}, to ${trip.dropOff.name}`}
+        isDisabled={!isOnline}
+        isLoading={createMutation.isPending}
+        onPress={() => bookTrip(price)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SavedTripRow trip={trip} action={renderAction()} hasDivider={hasDivider && !createMutation.error} />
+      {createMutation.error && <Banner tone="danger" title={getErrorMessage(createMutation.error)} />}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
+import { QueryFallback } from '@campus-ride/client/query/query-fallback';
+import type { SavedTrip } from '@campus-ride/domain/saved-trips/schemas';
+import { EmptyState } from '@campus-ride/ui/components/empty-state';
+import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import { Text } from '@campus-ride/ui/components/text';
+import { Screen } from '@campus-ride/ui/layout/screen';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { DeleteTripButton } from './delete-trip-button';
+import { useSavedTripsQuery } from './queries';
+import { SavedTripRow } from './saved-trip-row';
+
+const SAVE_HINT = 'Tap “Save this trip” on a receipt, then rebook it from Home in one tap.';
+
+const SKELETON = (
+  <SkeletonGroup accessibilityLabel="Loading saved trips">
+    <SkeletonRows rowCount={3} />
+  </SkeletonGroup>
+);
+
+export function SavedTripsScreen(): ReactElement {
+  const tripsQuery = useSavedTripsQuery();
+
+  return (
+    <Screen title="Saved trips" navigation="back" onRefresh={tripsQuery.refetch}>
+      <ConnectionBanner />
+      {tripsQuery.data ? (
+        <TripList trips={tripsQuery.data} />
+      ) : (
+        <QueryFallback query={tripsQuery} skeleton={SKELETON} />
+      )}
+    </Screen>
+  );
+}
+
+function TripList({ trips }: { trips: SavedTrip[] }): ReactElement {
+  if (trips.length === 0) {
+    return (
+      <EmptyState
+        illustration="savedTrip"
+        title="No saved trips"
+        message={SAVE_HINT}
+        action={{ label: 'Book a ride', onPress: () => router.push('/plan') }}
+      />
+    );
+  }
+  return (
+    <>
+      <View>
+        {trips.map((trip, index) => (
+          <SavedTripRow
+            key={trip.id}
+            trip={trip}
+            action={<DeleteTripButton trip={trip} />}
+            hasDivider={index < trips.length - 1}
+          />
+        ))}
+      </View>
+      <Text variant="caption" color="textSecondary">
+        {SAVE_HINT}
+      </Text>
+    </>
+  );
+}
