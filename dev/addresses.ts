@@ -1,6 +1,7 @@
 import { networkInterfaces } from 'node:os';
 
 export const SERVER_PORT = 3000;
+export const OUTBOX_PORT = 3001;
 export const RIDER_PORT = 8081;
 export const DRIVER_PORT = 8082;
 

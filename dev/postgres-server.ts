@@ -30,10 +30,6 @@ async function executeMaintenanceSql(statement: string, values: string[] = []): 
   }
 }
 
-export async function hasDatabase(databaseName: string): Promise<boolean> {
-  return (await executeMaintenanceSql('select from pg_database where datname = $1', [databaseName])) > 0;
-}
-
 export async function createDatabase(databaseName: string, templateName = 'template0'): Promise<void> {
   await executeMaintenanceSql(
     `create database ${escapeIdentifier(databaseName)} template ${escapeIdentifier(templateName)} encoding 'UTF8'`,
@@ -42,4 +38,13 @@ export async function createDatabase(databaseName: string, templateName = 'templ
 
 export async function dropDatabase(databaseName: string): Promise<void> {
   await executeMaintenanceSql(`drop database ${escapeIdentifier(databaseName)} with (force)`);
+}
+
+/** Creates the development database if it is missing, and returns its URL. */
+export async function ensureDevelopmentDatabase(): Promise<string> {
+  const databaseUrl = getDevelopmentDatabaseUrl();
+  const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+  const rowCount = await executeMaintenanceSql('select from pg_database where datname = $1', [databaseName]);
+  if (rowCount === 0) await createDatabase(databaseName);
+  return databaseUrl;
 }

@@ -1,0 +1,53 @@
+import path from 'node:path';
+import type { AppConfig } from '@campus-ride/server/context';
+import { openCoreContext } from '@campus-ride/server/core-context';
+import { createLogger } from '@campus-ride/server/create-logger';
+import { exitOnError } from '@campus-ride/server/exit-on-error';
+import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
+import { importCampus } from '@campus-ride/server/features/campuses/import-campus';
+import { MAX_USER_REQUESTS_PER_MINUTE } from '@campus-ride/server/http/register-request-rate-limit';
+import { startServer } from '@campus-ride/server/start-server';
+import { DRIVER_PORT, listNetworkAddresses, OUTBOX_PORT, RIDER_PORT, SERVER_PORT } from '../addresses.ts';
+import { ensureDevelopmentDatabase } from '../postgres-server.ts';
+import { createFakeAdapters } from './create-fake-adapters.ts';
+import { seedDemoAccounts } from './demo/seed-demo-accounts.ts';
+import { getPickupCode } from './get-pickup-code.ts';
+import { startOutbox } from './outbox.ts';
+import { printInstructions } from './print-instructions.ts';
+import { startSimulatedDrivers } from './simulated-drivers/start-simulated-drivers.ts';
+
+const POOL_SIZE = 8;
+const SAMPLE_CAMPUS_DIRECTORY = path.join(import.meta.dirname, '../sample-campus');
+
+const hosts = [...listNetworkAddresses(), 'localhost', '127.0.0.1'];
+const [publicHost = 'localhost'] = hosts;
+const config: AppConfig = {
+  publicUrl: `http://${publicHost}:${SERVER_PORT}`,
+  riderWebUrl: `http://localhost:${RIDER_PORT}`,
+  secret: 'development-only-server-secret-value',
+  metricsToken: 'development-only-metrics-token',
+  corsOrigins: hosts.flatMap((host) => [`http://${host}:${RIDER_PORT}`, `http://${host}:${DRIVER_PORT}`]),
+  trustedProxies: [],
+  maxUserRequestsPerMinute: MAX_USER_REQUESTS_PER_MINUTE,
+  webApps: [],
+  errorReportOrigins: [],
+};
+
+const databaseUrl = await exitOnError(ensureDevelopmentDatabase);
+const coreContext = await openCoreContext({ databaseUrl, poolSize: POOL_SIZE, logger: createLogger('warn') });
+const outbox = await exitOnError(() => startOutbox(OUTBOX_PORT));
+const context = { ...coreContext, ...createFakeAdapters(coreContext, outbox), config };
+
+const campusDirectory = process.env.CAMPUS_DIRECTORY || SAMPLE_CAMPUS_DIRECTORY;
+const campusId = await exitOnError(() => importCampus(context.database, campusDirectory));
+const campus = await getCampus(context.database, campusId);
+
+await exitOnError(() => startServer(context, { host: '0.0.0.0', port: SERVER_PORT }));
+await seedDemoAccounts(context, campus);
+await startSimulatedDrivers({
+  context,
+  campusId,
+  serverUrl: `http://127.0.0.1:${SERVER_PORT}`,
+  getPickupCode: (bookingId) => getPickupCode(context.database, bookingId),
+});
+printInstructions(campus.name, publicHost);
