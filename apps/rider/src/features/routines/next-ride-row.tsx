@@ -1,0 +1,51 @@
+import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
+import { Chip } from '@campus-ride/ui/components/chip';
+import { ListRow } from '@campus-ride/ui/components/list-row';
+import { ConfirmDialog } from '@campus-ride/ui/layout/confirm-dialog';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useState, type ReactElement } from 'react';
+import { useSkipRoutineRideMutation } from './queries';
+
+interface NextRideRowProps {
+  routineId: string;
+  nextRideAt: string;
+  now: Date;
+}
+
+export function NextRideRow({ routineId, nextRideAt, now }: NextRideRowProps): ReactElement {
+  // Held while the dialog is open, so a retry after a lost response does not skip the following ride.
+  const [skippedRideAt, setSkippedRideAt] = useState<string | null>(null);
+  const skipMutation = useSkipRoutineRideMutation(routineId);
+
+  function closeDialog(): void {
+    setSkippedRideAt(null);
+    skipMutation.reset();
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={Repeat}
+        iconTone="primary"
+        title={formatDayAndTime(nextRideAt, now)}
+        subtitle="Next ride"
+        trailing={
+          <Chip label="Skip" accessibilityLabel="Skip the next ride" onPress={() => setSkippedRideAt(nextRideAt)} />
+        }
+      />
+      {skippedRideAt !== null && (
+        <ConfirmDialog
+          title="Skip the next ride?"
+          message={`${formatDayAndTime(skippedRideAt, now)} will be skipped for free. The routine carries on after that.`}
+          confirmLabel="Skip ride"
+          cancelLabel="Keep ride"
+          isLoading={skipMutation.isPending}
+          error={skipMutation.error && getErrorMessage(skipMutation.error)}
+          onConfirm={() => skipMutation.mutate(skippedRideAt, { onSuccess: closeDialog })}
+          onCancel={closeDialog}
+        />
+      )}
+    </>
+  );
+}

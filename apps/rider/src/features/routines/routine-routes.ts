@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+
+export const NEW_ROUTINE_ID = 'new';
+
+export function openRoutineEditor(id: string): void {
+  router.push({ pathname: '/routines/[id]', params: { id } });
+}

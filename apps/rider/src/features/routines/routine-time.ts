@@ -1,0 +1,10 @@
+import { toCampusTime } from '@campus-ride/domain/time/campus-time';
+
+/** Converts a routine's `HH:mm` to an instant, on an arbitrary date, for pickers and formatting. */
+export function parseRoutineTime(time: string): Date {
+  return new Date(`2000-01-01T${time}:00Z`);
+}
+
+export function toRoutineTime(date: Date): string {
+  return toCampusTime(date).format('HH:mm');
+}

@@ -1,0 +1,33 @@
+import { Card } from '@campus-ride/ui/components/card';
+import { Icon } from '@campus-ride/ui/components/icon';
+import { RouteSummary } from '@campus-ride/ui/components/route-summary';
+import { Touchable } from '@campus-ride/ui/components/touchable';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { RoutineTrip } from './use-routine-draft';
+
+export function RoutineTripField({ trip, onPress }: { trip: RoutineTrip | null; onPress: () => void }): ReactElement {
+  const label = trip
+    ? `Change the trip from ${trip.pickup.name} to ${trip.dropOff.name}`
+    : 'Choose a pickup and a destination';
+
+  return (
+    <Touchable accessibilityLabel={label} onPress={onPress}>
+      <Card style={styles.card}>
+        <View style={styles.summary}>
+          <RouteSummary
+            pickupName={trip?.pickup.name ?? 'Choose a pickup'}
+            dropOffName={trip?.dropOff.name ?? 'Choose a destination'}
+          />
+        </View>
+        <Icon icon={ChevronRight} color="textSecondary" />
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1 },
+});
