@@ -4,13 +4,19 @@ import { defineConfig } from 'vitest/config';
 // A test server holds up to 12 connections and a test may start two. PostgreSQL allows 100 by default.
 const MAX_WORKER_COUNT = 4;
 
-const databaseOptions = { globalSetup: 'test/support/global-setup.ts', testTimeout: 60_000, hookTimeout: 60_000 };
+const databaseOptions = {
+  globalSetup: 'test/support/global-setup.ts',
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  expect: { poll: { timeout: 20_000 } },
+};
 
 export default defineConfig({
   test: {
     maxWorkers: Math.min(MAX_WORKER_COUNT, availableParallelism()),
     // Tests share no state through modules, and loading the server once per worker saves seconds per file.
     isolate: false,
+    slowTestThreshold: 5000,
     projects: [
       { extends: true, test: { name: 'domain', include: ['packages/{domain,app-config}/**/*.test.ts'] } },
       {

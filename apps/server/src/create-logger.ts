@@ -8,9 +8,9 @@ function serializeRequest(request: FastifyRequest): object {
 
 /** Omits all other properties: pg's `detail` and nodemailer's `rejected` hold personal data. */
 function serializeError(error: unknown): object {
-  return error instanceof Error
-    ? { type: error.name, message: error.message, stack: error.stack }
-    : { type: typeof error };
+  if (!(error instanceof Error)) return { type: typeof error };
+  const cause = error.cause === undefined ? undefined : serializeError(error.cause);
+  return { type: error.name, message: error.message, stack: error.stack, cause };
 }
 
 export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {

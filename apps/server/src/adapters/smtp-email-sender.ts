@@ -7,6 +7,11 @@ const TIMEOUT_MS = 10 * SECOND_MS;
 
 const smtpErrorSchema = z.object({ code: z.string().optional(), responseCode: z.number().optional() });
 
+/** nodemailer's own message quotes the recipient's address, which must not be logged. */
+function throwRedactedError(error: unknown): never {
+  throw new Error(`SMTP delivery failed: ${JSON.stringify(smtpErrorSchema.parse(error))}`);
+}
+
 export function createSmtpEmailSender({ url, from }: { url: string; from: string }): EmailSender {
   const transport = createTransport({
     url,
@@ -17,12 +22,7 @@ export function createSmtpEmailSender({ url, from }: { url: string; from: string
 
   return {
     async send({ to, subject, text }) {
-      try {
-        await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
-      } catch (error) {
-        // The original message quotes the recipient's address, which must not be logged.
-        throw new Error(`SMTP delivery failed: ${JSON.stringify(smtpErrorSchema.parse(error))}`, { cause: error });
-      }
+      await transport.sendMail({ from, to: { name: '', address: to }, subject, text }).catch(throwRedactedError);
     },
   };
 }

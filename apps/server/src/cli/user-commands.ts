@@ -1,4 +1,50 @@
-import type { Command } from 'commander';
+import { formatPhoneNumber, parsePhoneNumber } from '@campus-ride/domain/phone/phone-number';
+import { InvalidArgumentError, type Command } from 'commander';
+import type { CoreContext } from '../context.ts';
+import { runInTransaction, type TransactionContext } from '../database/run-in-transaction.ts';
+import { findUserByEmail } from '../features/auth/queries.ts';
+import { resetPhone } from '../features/profile/reset-phone.ts';
+import { reinstateUser, suspendUser } from '../features/profile/suspend-user.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
-export function addUserCommands(group: Command, runWithContext: RunWithContext): void {}
+type UserOperation = (transaction: TransactionContext, userId: string) => Promise<void>;
+
+function parsePhoneArgument(text: string): string {
+  const phone = parsePhoneNumber(text);
+  if (!phone) throw new InvalidArgumentError('Expected a Ghanaian mobile number.');
+  return phone;
+}
+
+async function updateUser(context: CoreContext, email: string, operation: UserOperation): Promise<void> {
+  const user = await findUserByEmail(context.database, email.trim().toLowerCase());
+  if (!user) throw new Error(`no account has the email ${email}`);
+  await runInTransaction(context, (transaction) => operation(transaction, user.id));
+}
+
+export function addUserCommands(group: Command, runWithContext: RunWithContext): void {
+  group
+    .command('suspend <email>')
+    .description('sign an account out everywhere and refuse its sign-in')
+    .action(async (email: string) => {
+      await runWithContext((context) => updateUser(context, email, suspendUser));
+      console.log(`Suspended ${email}. "user reinstate" lifts the suspension.`);
+    });
+
+  group
+    .command('reinstate <email>')
+    .description('let a suspended account sign in again')
+    .action(async (email: string) => {
+      await runWithContext((context) => updateUser(context, email, reinstateUser));
+      console.log(`Reinstated ${email}.`);
+    });
+
+  group
+    .command('reset-phone <email>')
+    .argument('<phone>', 'the new mobile number', parsePhoneArgument)
+    .description('replace the number of a user who lost their SIM')
+    .action(async (email: string, phone: string) => {
+      const operation: UserOperation = (transaction, userId) => resetPhone(transaction, userId, phone);
+      await runWithContext((context) => updateUser(context, email, operation));
+      console.log(`${email} is signed out everywhere, and now signs in with ${formatPhoneNumber(phone)}.`);
+    });
+}

@@ -6,14 +6,14 @@ function convertToApiError(error: FastifyError | ApiError, request: FastifyReque
   if (error instanceof ApiError) return error;
   if (error.statusCode === 413) return new ApiError('PAYLOAD_TOO_LARGE', error.message);
   if (error.statusCode !== undefined && error.statusCode < 500) return new ApiError('INVALID_REQUEST', error.message);
-
-  request.log.error({ err: error }, 'request failed');
   return new ApiError('INTERNAL_ERROR', `request ${request.id} failed`);
 }
 
 export function handleError(error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply): void {
   const { code, message, details } = convertToApiError(error, request);
-  reply.status(HTTP_STATUS_BY_ERROR_CODE[code]).type('application/json').send({ code, message, details });
+  const statusCode = HTTP_STATUS_BY_ERROR_CODE[code];
+  if (statusCode >= 500) request.log.error({ err: error }, 'request failed');
+  reply.status(statusCode).type('application/json').send({ code, message, details });
 }
 
 export function handleUnknownRoute(request: FastifyRequest): never {

@@ -1,0 +1,56 @@
+import { getProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
+import { runOperatorCommand } from '@campus-ride/test-support/operator';
+import { test } from '@campus-ride/test-support/server-test';
+import { signInThroughApi } from '@campus-ride/test-support/sign-in';
+import { openUserSocket } from '@campus-ride/test-support/sockets';
+import { createTestRider } from '@campus-ride/test-support/users';
+import { expect } from 'vitest';
+
+test("user suspend closes the user's sockets", async ({ app }) => {
+  const rider = await createTestRider(app);
+  const socket = await openUserSocket(app, rider);
+
+  await runOperatorCommand(app, ['user', 'suspend', rider.email]);
+
+  expect(await socket.closeCode).toBe(4401);
+});
+
+test('user suspend refuses a new sign-in', async ({ app }) => {
+  const rider = await createTestRider(app);
+
+  await runOperatorCommand(app, ['user', 'suspend', rider.email.toUpperCase()]);
+
+  await expect(signInThroughApi(app, rider)).rejects.toMatchObject({ code: 'ACCOUNT_SUSPENDED' });
+});
+
+test('user suspend names an unknown email', async ({ app }) => {
+  const result = runOperatorCommand(app, ['user', 'suspend', 'unknown@example.edu.gh']);
+
+  await expect(result).rejects.toThrow('no account has the email unknown@example.edu.gh');
+});
+
+test('user reinstate allows sign-in again', async ({ app }) => {
+  const rider = await createTestRider(app);
+  await runOperatorCommand(app, ['user', 'suspend', rider.email]);
+
+  await runOperatorCommand(app, ['user', 'reinstate', rider.email]);
+
+  await expect(signInThroughApi(app, rider)).resolves.toMatchObject({ profile: { id: rider.id } });
+});
+
+test('user reset-phone lets the account sign in with the new number', async ({ app }) => {
+  const rider = await createTestRider(app);
+
+  await runOperatorCommand(app, ['user', 'reset-phone', rider.email, '020 765 4321']);
+
+  const { profile } = await signInThroughApi(app, { email: rider.email, phone: '+233207654321' });
+  expect(profile.id).toBe(rider.id);
+});
+
+test('user reset-phone signs the lost phone out', async ({ app }) => {
+  const rider = await createTestRider(app);
+
+  await runOperatorCommand(app, ['user', 'reset-phone', rider.email, '020 765 4321']);
+
+  await expect(rider.api.request(getProfileEndpoint, {})).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
+});

@@ -1,0 +1,24 @@
+import { readdirSync } from 'node:fs';
+import { createTestDatabase } from '@campus-ride/test-support/test-database';
+import { expect, onTestFinished, test } from 'vitest';
+import { closeCoreContext, openCoreContext } from '../core-context.ts';
+import { createLogger } from '../create-logger.ts';
+import { createQueues } from '../jobs/start-workers.ts';
+import { WORKERS } from '../workers.ts';
+
+async function openContextWithQueues(databaseUrl) {
+  const context = await openCoreContext({ databaseUrl, poolSize: 1, logger: createLogger('error') });
+  onTestFinished(() => closeCoreContext(context));
+  await createQueues(context.jobQueue, WORKERS);
+  return context;
+}
+
+test('three servers that start at once on an empty database apply each migration once', async () => {
+  const database = await createTestDatabase();
+  onTestFinished(database.drop);
+
+  const [context] = await Promise.all(Array.from({ length: 3 }, () => openContextWithQueues(database.url)));
+
+  const appliedMigrations = await context.database.selectFrom('kyselyMigration').select('name').execute();
+  expect(appliedMigrations).toHaveLength(readdirSync(new URL('migrations', import.meta.url)).length);
+});

@@ -1,3 +1,0 @@
-import type { JobWorker } from '../../jobs/job-worker.ts';
-
-export const driverWorkers: JobWorker[] = [];

@@ -1,0 +1,15 @@
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import { revokeAllSessions } from '../auth/sessions.ts';
+import { isActiveDriver } from '../drivers/queries.ts';
+import { suspendDriver } from '../drivers/suspend-driver.ts';
+
+export async function suspendUser(transaction: TransactionContext, userId: string): Promise<void> {
+  const { database, now } = transaction;
+  await database.updateTable('users').set({ suspendedAt: now }).where('id', '=', userId).execute();
+  await revokeAllSessions(transaction, userId);
+  if (await isActiveDriver(database, userId)) await suspendDriver(transaction, userId);
+}
+
+export async function reinstateUser(transaction: TransactionContext, userId: string): Promise<void> {
+  await transaction.database.updateTable('users').set({ suspendedAt: null }).where('id', '=', userId).execute();
+}

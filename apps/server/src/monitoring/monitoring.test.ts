@@ -1,0 +1,100 @@
+import { getProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
+import { createTestDriver, reportTestPosition } from '@campus-ride/test-support/drivers';
+import { createTestTopUp, fetchPaymentPage } from '@campus-ride/test-support/payments';
+import { test } from '@campus-ride/test-support/server-test';
+import { signInThroughApi } from '@campus-ride/test-support/sign-in';
+import { createTestRider } from '@campus-ride/test-support/users';
+import { expect, onTestFinished } from 'vitest';
+import { buildApp } from '../app.ts';
+import { createLogger } from '../create-logger.ts';
+import { connectDatabase } from '../database/connect-database.ts';
+
+async function createLoggingApp(appFactory) {
+  const entries = [];
+  const app = await appFactory.createApp({
+    logger: createLogger('info', { write: (line) => entries.push(JSON.parse(line)) }),
+  });
+  onTestFinished(app.close);
+  return { app, entries };
+}
+
+async function buildAppWithoutDatabase(app) {
+  const logger = createLogger('silent');
+  const fastify = await buildApp({
+    ...app.context,
+    logger,
+    database: connectDatabase('postgres://127.0.0.1:1/rides', 1, logger),
+  });
+  onTestFinished(() => fastify.close());
+  return fastify;
+}
+
+test('/ready succeeds while the database answers', async ({ app }) => {
+  expect((await app.fastify.inject('/ready')).statusCode).toBe(200);
+});
+
+test.for([
+  ['/health', 200],
+  ['/ready', 503],
+])('%s responds %i while the database is unreachable', async ([path, expected], { app }) => {
+  const fastify = await buildAppWithoutDatabase(app);
+
+  expect((await fastify.inject(path)).statusCode).toBe(expected);
+});
+
+test('/metrics counts requests by route', async ({ app }) => {
+  const rider = await createTestRider(app);
+  await rider.api.request(getProfileEndpoint, {});
+
+  const response = await app.fastify.inject({
+    url: '/metrics',
+    headers: { authorization: 'Bearer test-metrics-token' },
+  });
+
+  expect(response.body).toContain(
+    'http_request_duration_seconds_count{method="GET",route="/api/profile",status="200"} 1',
+  );
+});
+
+test('log entries carry the request id that the response reports', async ({ appFactory }) => {
+  const { app, entries } = await createLoggingApp(appFactory);
+
+  const response = await app.fastify.inject('/api/profile');
+
+  expect(entries).toContainEqual(expect.objectContaining({ reqId: response.headers['x-request-id'] }));
+});
+
+test('requests with codes, phones and positions log only their route', async ({ appFactory }) => {
+  const { app, entries } = await createLoggingApp(appFactory);
+  const driver = await createTestDriver(app);
+
+  await signInThroughApi(app, driver);
+  await reportTestPosition(app, driver);
+
+  const loggedKeys = new Set(entries.flatMap(({ req, res, ...entry }) => Object.keys({ ...entry, ...req, ...res })));
+  expect(loggedKeys).toEqual(
+    new Set(['level', 'time', 'pid', 'hostname', 'msg', 'reqId', 'method', 'route', 'statusCode', 'responseTime']),
+  );
+});
+
+test("a page's secret address is not logged", async ({ appFactory }) => {
+  const { app, entries } = await createLoggingApp(appFactory);
+  const { pageUrl } = await createTestTopUp(await createTestRider(app), 2000);
+
+  await fetchPaymentPage(pageUrl);
+
+  expect(JSON.stringify(entries)).not.toContain(new URL(pageUrl).pathname);
+});
+
+test('a database error is logged without the values in its detail', async ({ appFactory }) => {
+  const { app, entries } = await createLoggingApp(appFactory);
+  const { phone } = await createTestRider(app);
+
+  await createTestRider(app, { phone }).catch((error) => app.context.logger.error({ err: error }, 'insert failed'));
+
+  expect(entries.at(-1).err).toEqual({
+    type: 'error',
+    message: expect.not.stringContaining(phone),
+    stack: expect.not.stringContaining(phone),
+  });
+});
