@@ -33,6 +33,11 @@ function buildFetchOptions({ method, body }: HttpRequest, token: string | null):
   return { method, headers: { ...headers, 'content-type': 'application/json' }, body: JSON.stringify(body) };
 }
 
+/** A response from the HTTP cache carries the server time of the day it was stored. */
+function isCacheable(response: Response): boolean {
+  return response.headers.get('cache-control')?.includes('max-age') ?? false;
+}
+
 export function createApiClient({ apiUrl, network, session, serverClock }: ApiClientDependencies): ApiClient {
   async function fetchJson(request: HttpRequest, signal: AbortSignal): ReturnType<HttpTransport> {
     const token = session.getToken();
@@ -41,10 +46,11 @@ export function createApiClient({ apiUrl, network, session, serverClock }: ApiCl
     // A proxy's error page or a Wi-Fi login page is not the API's response, and must not end the session.
     const serverTime = response.headers.get(SERVER_TIME_HEADER);
     if (serverTime === null) throw new Error(`response with status ${response.status} has no ${SERVER_TIME_HEADER}`);
-    serverClock.synchronize(Number(serverTime));
+    if (!isCacheable(response)) serverClock.synchronize(Number(serverTime));
 
     const body: unknown = await response.json();
-    if (response.status === UNAUTHORIZED_STATUS && token !== null) await session.end(token);
+    const isCurrentSession = token !== null && token === session.getToken();
+    if (response.status === UNAUTHORIZED_STATUS && isCurrentSession) session.end();
     return { statusCode: response.status, body };
   }
 

@@ -1,15 +1,17 @@
-import type { DeviceServices } from './device-services';
+import { createCallMediaService } from './call-media-service';
+import type { AppName, DeviceServices } from './device-services';
 import { createErrorReporter } from './error-reporter';
 import { createKeyValueCache } from './key-value-cache';
 import { createLocationService } from './location-service';
 import { createNetworkService } from './network-service';
 import { createNotificationService } from './notification-service';
+import { createShareSheet } from './share-sheet';
 import { createSmsComposer } from './sms-composer';
 import { createTokenStorage } from './token-storage';
 
 interface DeviceServicesOptions {
   /** Separates the storage of the two web apps, which share an origin. */
-  appName: 'rider' | 'driver';
+  appName: AppName;
   sentryDsn: string | undefined;
 }
 
@@ -21,6 +23,8 @@ export function createDeviceServices({ appName, sentryDsn }: DeviceServicesOptio
     network: createNetworkService(),
     location: createLocationService(),
     smsComposer: createSmsComposer(),
-    notifications: createNotificationService(),
+    shareSheet: createShareSheet(),
+    callMedia: createCallMediaService(),
+    notifications: createNotificationService(appName),
   };
 }

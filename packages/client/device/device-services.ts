@@ -1,4 +1,8 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import type { Notification } from '@campus-ride/domain/notifications/schemas';
+import type { CallMediaService } from './call-media-types';
+
+export type AppName = 'rider' | 'driver';
 
 export type Unsubscribe = () => void;
 
@@ -30,8 +34,8 @@ export interface NetworkService {
 export interface LocationService {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
-  /** Does not wait for a GPS fix. Null without permission or a cached position. */
-  getLastKnownPosition(): Promise<Coordinates | null>;
+  /** Does not wait for a GPS fix. Null without permission or a cached position within `maxAgeMs`. */
+  getLastKnownPosition(maxAgeMs?: number): Promise<Coordinates | null>;
   watchPosition(listener: (position: Coordinates) => void): Promise<Unsubscribe>;
 }
 
@@ -40,22 +44,23 @@ export interface SmsComposer {
   openComposer(message: { phone: string; text: string }): Promise<boolean>;
 }
 
-export interface LocalNotification {
-  id: string;
-  title: string;
-  body: string;
-  channelId: string;
-  data: Record<string, unknown>;
-}
-
 export interface NotificationService {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   /** Null where push is unavailable: on the web, and in a build without an EAS project. */
   getPushToken(): Promise<string | null>;
-  showNotification(notification: LocalNotification): Promise<void>;
-  /** Calls `listener` with the `data` of each pressed notification, including one that launched the app. */
-  watchPresses(listener: (data: unknown) => void): Unsubscribe;
+  showNotification(notification: Notification): Promise<void>;
+  /** Whether a push that arrives while the app is in the foreground is displayed. */
+  setForegroundPushVisible(isVisible: boolean): void;
+  /** Calls `listener` with the unvalidated target of each pressed notification, including one that launched the app. */
+  watchPresses(listener: (target: unknown) => void): Unsubscribe;
+}
+
+export type ShareResult = 'shared' | 'copied' | 'dismissed';
+
+export interface ShareSheet {
+  /** Copies `text` where the platform has no share sheet. */
+  shareText(text: string): Promise<ShareResult>;
 }
 
 export interface ErrorReporter {
@@ -68,6 +73,8 @@ export interface DeviceServices {
   network: NetworkService;
   location: LocationService;
   smsComposer: SmsComposer;
+  shareSheet: ShareSheet;
+  callMedia: CallMediaService;
   notifications: NotificationService;
   errorReporter: ErrorReporter;
 }

@@ -12,9 +12,9 @@ export function createLocationService(): LocationService {
   return {
     getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
     requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
-    async getLastKnownPosition() {
+    async getLastKnownPosition(maxAgeMs) {
       const { granted } = await Location.getForegroundPermissionsAsync();
-      const location = granted ? await Location.getLastKnownPositionAsync() : null;
+      const location = granted ? await Location.getLastKnownPositionAsync({ maxAge: maxAgeMs }) : null;
       return location && toCoordinates(location);
     },
     async watchPosition(listener) {

@@ -2,14 +2,15 @@ import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import type { LocationService, PermissionStatus } from './device-services';
 
 // The timeout starts once the user has answered the permission prompt.
-const CACHED_POSITION_OPTIONS = { maximumAge: Infinity, timeout: 500 };
+const CACHED_POSITION_TIMEOUT_MS = 500;
 
 function toCoordinates({ coords }: GeolocationPosition): Coordinates {
   return { lat: coords.latitude, lng: coords.longitude };
 }
 
-function readCachedPosition(): Promise<GeolocationPosition | GeolocationPositionError> {
-  return new Promise((resolve) => navigator.geolocation.getCurrentPosition(resolve, resolve, CACHED_POSITION_OPTIONS));
+function readCachedPosition(maxAgeMs = Infinity): Promise<GeolocationPosition | GeolocationPositionError> {
+  const options = { maximumAge: maxAgeMs, timeout: CACHED_POSITION_TIMEOUT_MS };
+  return new Promise((resolve) => navigator.geolocation.getCurrentPosition(resolve, resolve, options));
 }
 
 export function createLocationService(): LocationService {
@@ -29,9 +30,9 @@ export function createLocationService(): LocationService {
       promptResult = 'code' in result && result.code === result.PERMISSION_DENIED ? 'denied' : 'granted';
       return promptResult;
     },
-    async getLastKnownPosition() {
+    async getLastKnownPosition(maxAgeMs) {
       if ((await getPermission()) !== 'granted') return null;
-      const result = await readCachedPosition();
+      const result = await readCachedPosition(maxAgeMs);
       return 'coords' in result ? toCoordinates(result) : null;
     },
     watchPosition(listener) {

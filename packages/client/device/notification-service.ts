@@ -1,23 +1,71 @@
+import type { NotificationChannel } from '@campus-ride/domain/notifications/schemas';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { z } from 'zod';
-import type { NotificationService } from './device-services';
+import type { AppName, NotificationService, PermissionStatus } from './device-services';
+
+const { HIGH, MAX } = Notifications.AndroidImportance;
+
+const ANDROID_CHANNELS: {
+  id: NotificationChannel;
+  apps: AppName[];
+  options: Notifications.NotificationChannelInput;
+}[] = [
+  { id: 'updates', apps: ['rider', 'driver'], options: { name: 'Ride updates', importance: HIGH } },
+  { id: 'calls', apps: ['rider', 'driver'], options: { name: 'Calls', importance: MAX } },
+  { id: 'offers', apps: ['driver'], options: { name: 'Ride offers', importance: MAX } },
+];
 
 const easConfigSchema = z.object({ eas: z.object({ projectId: z.string() }) });
 
-export function createNotificationService(): NotificationService {
+async function createAndroidChannels(appName: AppName): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  const channels = ANDROID_CHANNELS.filter(({ apps }) => apps.includes(appName));
+  await Promise.all(channels.map(({ id, options }) => Notifications.setNotificationChannelAsync(id, options)));
+}
+
+// Android 13 reports `denied` before it has ever asked.
+function toPermissionStatus({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): PermissionStatus {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+function setForegroundPushVisible(isPushVisible: boolean): void {
+  Notifications.setNotificationHandler({
+    handleNotification({ request: { trigger } }) {
+      const isPush = trigger !== null && 'type' in trigger && trigger.type === 'push';
+      const isVisible = isPushVisible || !isPush;
+      return Promise.resolve({
+        shouldShowBanner: isVisible,
+        shouldShowList: isVisible,
+        shouldPlaySound: isVisible,
+        shouldSetBadge: false,
+      });
+    },
+  });
+}
+
+export function createNotificationService(appName: AppName): NotificationService {
   return {
-    getPermission: async () => (await Notifications.getPermissionsAsync()).status,
-    requestPermission: async () => (await Notifications.requestPermissionsAsync()).status,
+    setForegroundPushVisible,
+    async getPermission() {
+      // Android shows no permission prompt, and no notification, until a channel exists.
+      await createAndroidChannels(appName);
+      return toPermissionStatus(await Notifications.getPermissionsAsync());
+    },
+    requestPermission: async () => toPermissionStatus(await Notifications.requestPermissionsAsync()),
     async getPushToken() {
       const projectId = easConfigSchema.safeParse(Constants.expoConfig?.extra).data?.eas.projectId;
       return projectId ? (await Notifications.getExpoPushTokenAsync({ projectId })).data : null;
     },
-    async showNotification({ id, channelId, ...content }) {
-      if (AppState.currentState !== 'active') return;
-      const trigger = Platform.OS === 'android' ? { channelId } : null;
-      await Notifications.scheduleNotificationAsync({ identifier: id, content, trigger });
+    async showNotification({ id, title, body, target }) {
+      const trigger = Platform.OS === 'android' ? { channelId: 'updates' satisfies NotificationChannel } : null;
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, data: target, sound: true },
+        trigger,
+      });
     },
     watchPresses(listener) {
       function handleResponse(response: Notifications.NotificationResponse): void {

@@ -1,12 +1,13 @@
 import type { NotificationService, PermissionStatus } from './device-services';
 
 function getPermissionStatus(): PermissionStatus {
-  if (!('Notification' in window)) return 'denied';
+  // Android browsers define Notification, but its constructor throws outside a service worker.
+  if (!('Notification' in window) || navigator.userAgent.includes('Android')) return 'denied';
   return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
 }
 
 export function createNotificationService(): NotificationService {
-  const pressListeners = new Set<(data: unknown) => void>();
+  const pressListeners = new Set<(target: unknown) => void>();
 
   return {
     getPermission: () => Promise.resolve(getPermissionStatus()),
@@ -15,13 +16,14 @@ export function createNotificationService(): NotificationService {
       return getPermissionStatus();
     },
     getPushToken: () => Promise.resolve(null),
-    showNotification({ id, title, body, data }) {
+    setForegroundPushVisible: () => undefined,
+    showNotification({ id, title, body, target }) {
       // Tabs that show the same `tag` produce one notification.
       const notification = new Notification(title, { body, tag: id });
       notification.addEventListener('click', () => {
         window.focus();
         notification.close();
-        pressListeners.forEach((listener) => listener(data));
+        pressListeners.forEach((listener) => listener(target));
       });
       return Promise.resolve();
     },

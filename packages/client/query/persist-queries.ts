@@ -53,6 +53,9 @@ export function persistQueries(queryClient: QueryClient, localStore: LocalStore,
     // Undefined after sign-out has cleared the cache, so a late response is not stored.
     const cachedQuery = queryCache.get(event.query.queryHash);
     if (event.type === 'updated' && event.action.type === 'success' && cachedQuery) storeQuery(cachedQuery);
-    if (event.type === 'removed') localStore.delete({ key: KEY_PREFIX + event.query.queryHash });
+
+    const isReset =
+      event.type === 'updated' && event.action.type === 'setState' && cachedQuery?.state.data === undefined;
+    if (event.type === 'removed' || isReset) localStore.delete({ key: KEY_PREFIX + event.query.queryHash });
   });
 }

@@ -22,84 +22,84 @@ function calculateReconnectDelayMs(failureCount: number): number {
 
 /** Live from the server's first message until the connection closes or misses its heartbeat. */
 export class ReconnectingSocket {
-  private readonly options: ReconnectingSocketOptions;
-  private status: 'connecting' | 'live' | 'waiting' | 'closed' = 'waiting';
-  private connection: SocketConnection | undefined;
-  private timeoutId: ReturnType<typeof setTimeout> | undefined;
-  private failureCount = 0;
+  readonly #options: ReconnectingSocketOptions;
+  #status: 'connecting' | 'live' | 'waiting' | 'closed' = 'waiting';
+  #connection: SocketConnection | undefined;
+  #timeoutId: ReturnType<typeof setTimeout> | undefined;
+  #failureCount = 0;
 
   constructor(options: ReconnectingSocketOptions) {
-    this.options = options;
+    this.#options = options;
   }
 
   /** Skips any remaining backoff delay. Does nothing while a connection exists, or after `close`. */
   connect(): void {
-    if (this.status !== 'waiting') return;
+    if (this.#status !== 'waiting') return;
 
-    const connection = this.options.openConnection();
+    const connection = this.#options.openConnection();
     connection.onopen = (): void =>
-      connection.send(JSON.stringify({ type: 'authenticate', token: this.options.token }));
-    connection.onmessage = ({ data }): void => this.handleMessage(data);
-    connection.onclose = ({ code }): void => this.handleClose(code);
-    this.connection = connection;
-    this.status = 'connecting';
-    this.restartTimer(() => this.scheduleReconnect(), HEARTBEAT_TIMEOUT_MS);
+      connection.send(JSON.stringify({ type: 'authenticate', token: this.#options.token }));
+    connection.onmessage = ({ data }): void => this.#handleMessage(data);
+    connection.onclose = ({ code }): void => this.#handleClose(code);
+    this.#connection = connection;
+    this.#status = 'connecting';
+    this.#restartTimer(() => this.#scheduleReconnect(), HEARTBEAT_TIMEOUT_MS);
   }
 
   /** Returns false, and discards `message`, unless the socket is live. */
   send(message: unknown): boolean {
-    if (this.status !== 'live') return false;
-    this.connection?.send(JSON.stringify(message));
+    if (this.#status !== 'live') return false;
+    this.#connection?.send(JSON.stringify(message));
     return true;
   }
 
   close(): void {
-    this.disconnect('closed');
+    this.#disconnect('closed');
   }
 
-  private handleMessage(data: unknown): void {
-    this.restartTimer(() => this.scheduleReconnect(), HEARTBEAT_TIMEOUT_MS);
-    if (this.status !== 'live') {
-      this.status = 'live';
-      this.failureCount = 0;
-      this.options.onLiveChange(true);
+  #handleMessage(data: unknown): void {
+    this.#restartTimer(() => this.#scheduleReconnect(), HEARTBEAT_TIMEOUT_MS);
+    if (this.#status !== 'live') {
+      this.#status = 'live';
+      this.#failureCount = 0;
+      this.#options.onLiveChange(true);
     }
-    this.options.onMessage(data);
+    this.#options.onMessage(data);
   }
 
-  private handleClose(code: number): void {
+  #handleClose(code: number): void {
     if (code === SOCKET_CLOSE_CODES.unauthenticated) {
       this.close();
-      this.options.onUnauthenticated();
+      this.#options.onUnauthenticated();
     } else if (code === SOCKET_CLOSE_CODES.notFound) {
       this.close();
     } else {
-      this.scheduleReconnect();
+      this.#scheduleReconnect();
     }
   }
 
-  private scheduleReconnect(): void {
-    this.disconnect('waiting');
-    this.restartTimer(() => this.connect(), calculateReconnectDelayMs(this.failureCount));
-    this.failureCount += 1;
+  #scheduleReconnect(): void {
+    this.#disconnect('waiting');
+    this.#restartTimer(() => this.connect(), calculateReconnectDelayMs(this.#failureCount));
+    this.#failureCount += 1;
   }
 
-  private disconnect(nextStatus: 'waiting' | 'closed'): void {
-    clearTimeout(this.timeoutId);
-    if (this.connection) {
+  #disconnect(nextStatus: 'waiting' | 'closed'): void {
+    clearTimeout(this.#timeoutId);
+    if (this.#connection) {
       // A dead connection may report its close minutes later, after its replacement has opened.
-      Object.assign(this.connection, { onopen: null, onmessage: null, onclose: null });
-      this.connection.close();
-      this.connection = undefined;
+      Object.assign(this.#connection, { onopen: null, onmessage: null, onclose: null });
+      this.#connection.close();
+      this.#connection = undefined;
     }
 
-    const wasLive = this.status === 'live';
-    this.status = nextStatus;
-    if (wasLive) this.options.onLiveChange(false);
+    const wasLive = this.#status === 'live';
+    this.#status = nextStatus;
+    if (wasLive) this.#options.onLiveChange(false);
   }
 
-  private restartTimer(callback: () => void, delayMs: number): void {
-    clearTimeout(this.timeoutId);
-    this.timeoutId = setTimeout(callback, delayMs);
+  #restartTimer(callback: () => void, delayMs: number): void {
+    clearTimeout(this.#timeoutId);
+    this.#timeoutId = setTimeout(callback, delayMs);
   }
 }

@@ -42,7 +42,7 @@ export function useSocket<Message>({ path, messageSchema, onMessage }: SocketOpt
       token,
       onMessage: (data) => handleMessage(data),
       onLiveChange: setIsLive,
-      onUnauthenticated: () => void session.end(token),
+      onUnauthenticated: () => session.end(),
     });
     socketRef.current = socket;
     socket.connect();

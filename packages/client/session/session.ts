@@ -4,9 +4,9 @@ import type { DeviceServices, Unsubscribe } from '../device/device-services';
 export interface Session {
   getToken: () => string | null;
   watchToken: (listener: () => void) => Unsubscribe;
-  start(token: string): Promise<void>;
-  /** Does nothing unless `token` is current, so a late 401 cannot end a newer session. */
-  end(token: string): Promise<void>;
+  start(token: string): void;
+  /** Deletes the token and all cached data. */
+  end(): void;
 }
 
 type SessionServices = Pick<DeviceServices, 'tokenStorage' | 'errorReporter'>;
@@ -25,27 +25,21 @@ export function createSession(services: SessionServices, eraseUserData: () => vo
   const { tokenStorage, errorReporter } = services;
   const tokenStore = createStore(() => readStoredToken(services));
 
-  async function setToken(token: string | null): Promise<void> {
+  async function storeToken(token: string | null): Promise<void> {
+    await (token === null ? tokenStorage.deleteToken() : tokenStorage.writeToken(token));
+  }
+
+  function replaceToken(token: string | null): void {
+    // Also at sign-in: a restored backup holds the previous user's cache without their token.
+    eraseUserData();
     tokenStore.setState(token);
-    try {
-      await (token === null ? tokenStorage.deleteToken() : tokenStorage.writeToken(token));
-    } catch (error) {
-      errorReporter.reportError(error);
-    }
+    storeToken(token).catch(errorReporter.reportError);
   }
 
   return {
     getToken: tokenStore.getState,
     watchToken: tokenStore.subscribe,
-    async start(token) {
-      // A restored backup holds the previous user's cache without their token.
-      eraseUserData();
-      await setToken(token);
-    },
-    async end(token) {
-      if (token !== tokenStore.getState()) return;
-      eraseUserData();
-      await setToken(null);
-    },
+    start: replaceToken,
+    end: () => replaceToken(null),
   };
 }

@@ -18,12 +18,12 @@ export function decodeStoredValue<Value>(storedValue: StoredValue<Value>, json: 
 /** An in-memory store that writes through to the device's cache, and keeps working if that cache fails. */
 export class LocalStore {
   readonly jsonByKey = createStore<Record<string, string>>(() => ({}));
-  private readonly services: Pick<DeviceServices, 'cache' | 'errorReporter'>;
-  private hasReportedFailure = false;
+  readonly #services: Pick<DeviceServices, 'cache' | 'errorReporter'>;
+  #hasReportedFailure = false;
 
   constructor(services: Pick<DeviceServices, 'cache' | 'errorReporter'>) {
-    this.services = services;
-    this.accessCache((cache) => this.jsonByKey.setState(cache.readAll()));
+    this.#services = services;
+    this.#accessCache((cache) => this.jsonByKey.setState(cache.readAll()));
   }
 
   listKeys(): string[] {
@@ -36,18 +36,19 @@ export class LocalStore {
 
   write<Value>({ key }: StoredValue<Value>, value: Value): void {
     const json = JSON.stringify(value);
-    this.accessCache((cache) => cache.write(key, json));
+    this.#accessCache((cache) => cache.write(key, json));
     this.jsonByKey.setState({ [key]: json });
   }
 
   delete({ key }: { key: string }): void {
+    if (!(key in this.jsonByKey.getState())) return;
     const remainingEntries = Object.entries(this.jsonByKey.getState()).filter(([entryKey]) => entryKey !== key);
-    this.accessCache((cache) => cache.delete(key));
+    this.#accessCache((cache) => cache.delete(key));
     this.jsonByKey.setState(Object.fromEntries(remainingEntries), true);
   }
 
   clear(): void {
-    this.accessCache((cache) => cache.clear());
+    this.#accessCache((cache) => cache.clear());
     this.jsonByKey.setState({}, true);
   }
 
@@ -57,12 +58,12 @@ export class LocalStore {
     });
   }
 
-  private accessCache(operation: (cache: KeyValueCache) => void): void {
+  #accessCache(operation: (cache: KeyValueCache) => void): void {
     try {
-      operation(this.services.cache);
+      operation(this.#services.cache);
     } catch (error) {
-      if (!this.hasReportedFailure) this.services.errorReporter.reportError(error);
-      this.hasReportedFailure = true;
+      if (!this.#hasReportedFailure) this.#services.errorReporter.reportError(error);
+      this.#hasReportedFailure = true;
     }
   }
 }

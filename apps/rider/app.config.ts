@@ -1,0 +1,24 @@
+import { buildAppConfig } from '@campus-ride/app-config/build-app-config';
+
+export default buildAppConfig(
+  {
+    name: 'Campus Ride',
+    slug: 'campus-ride',
+    scheme: 'campusride',
+    identifier: 'app.campusride.rider',
+    iconBackgroundColor: '#0B6B43',
+    microphonePermissionText: 'Your microphone is used only while you’re on a call with your driver.',
+    locationOptions: {
+      locationWhenInUsePermission:
+        'Your location finds your nearest stop, lets you drop a pin and goes with an SOS alert.',
+    },
+    extraPlugins: [
+      [
+        'expo-contacts',
+        { contactsPermission: 'Pick friends to invite to a ride. Only the numbers you pick leave your phone.' },
+      ],
+      '@react-native-community/datetimepicker',
+    ],
+  },
+  process.env,
+);

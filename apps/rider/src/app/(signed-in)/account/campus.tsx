@@ -1,0 +1,1 @@
+export { ChangeCampusScreen as default } from '../../../features/campuses/change-campus-screen';

@@ -1,0 +1,1 @@
+export { ChangePhoneCodeScreen as default } from '../../../features/profile/change-phone-code-screen';

@@ -1,0 +1,102 @@
+import { useCampusesQuery, useSelectCampusMutation } from '@campus-ride/client/campuses/queries';
+import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import { useProfile } from '@campus-ride/client/profile/use-profile';
+import { QueryFallback } from '@campus-ride/client/query/query-fallback';
+import type { CampusSummary } from '@campus-ride/domain/campuses/schemas';
+import { Banner } from '@campus-ride/ui/components/banner';
+import { Button } from '@campus-ride/ui/components/button';
+import { EmptyState } from '@campus-ride/ui/components/empty-state';
+import { ListRow } from '@campus-ride/ui/components/list-row';
+import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import { Screen } from '@campus-ride/ui/layout/screen';
+import type { UseQueryResult } from '@tanstack/react-query';
+import School from 'lucide-react-native/icons/school';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+interface CampusFormScreenProps {
+  heading: ReactNode;
+  submitLabel: string;
+  secondaryAction?: ReactNode;
+  /** Called by the back button and after a save. The first run has neither. */
+  onClose?: () => void;
+}
+
+export function CampusFormScreen({
+  heading,
+  submitLabel,
+  secondaryAction,
+  onClose,
+}: CampusFormScreenProps): ReactElement {
+  const campusesQuery = useCampusesQuery();
+  const selectCampusMutation = useSelectCampusMutation();
+  const [selectedId, setSelectedId] = useState(useProfile().campusId);
+  const campuses = campusesQuery.data ?? [];
+  const selectedCampus = campuses.length === 1 ? campuses[0] : campuses.find(({ id }) => id === selectedId);
+
+  const footer = (
+    <>
+      {selectCampusMutation.error && <Banner tone="danger" title={getErrorMessage(selectCampusMutation.error)} />}
+      {campuses.length > 0 && (
+        <Button
+          label={submitLabel}
+          isLoading={selectCampusMutation.isPending}
+          disabledReason={selectedCampus ? null : 'Pick your campus first.'}
+          onPress={() => selectedCampus && selectCampusMutation.mutate(selectedCampus.id, { onSuccess: onClose })}
+        />
+      )}
+      {secondaryAction}
+    </>
+  );
+
+  return (
+    <Screen navigation={onClose && 'back'} onNavigate={onClose} onRefresh={campusesQuery.refetch} footer={footer}>
+      {heading}
+      <CampusList query={campusesQuery} selectedId={selectedCampus?.id} onSelect={setSelectedId} />
+    </Screen>
+  );
+}
+
+interface CampusListProps {
+  query: UseQueryResult<CampusSummary[]>;
+  selectedId: string | undefined;
+  onSelect: (campusId: string) => void;
+}
+
+function CampusList({ query, selectedId, onSelect }: CampusListProps): ReactElement {
+  if (!query.data) return <QueryFallback query={query} skeleton={<CampusListSkeleton />} />;
+  if (query.data.length === 0) {
+    return (
+      <EmptyState
+        illustration="search"
+        title="No campus is open yet"
+        message="Campus Ride isn’t running anywhere right now."
+        action={{ label: 'Check again', onPress: () => void query.refetch() }}
+      />
+    );
+  }
+
+  return (
+    <View role="radiogroup" aria-label="Campus">
+      {query.data.map(({ id, name, stopCount }, index) => (
+        <ListRow
+          key={id}
+          icon={School}
+          title={name}
+          subtitle={`${stopCount} stops`}
+          isSelected={id === selectedId}
+          hasDivider={index < query.data.length - 1}
+          onPress={() => onSelect(id)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function CampusListSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup accessibilityLabel="Loading campuses">
+      <SkeletonRows rowCount={2} />
+    </SkeletonGroup>
+  );
+}

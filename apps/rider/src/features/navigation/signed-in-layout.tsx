@@ -1,0 +1,26 @@
+import { CampusProvider } from '@campus-ride/client/campuses/campus-provider';
+import { SignedInNavigator } from '@campus-ride/client/navigation/signed-in-navigator';
+import { ProfileProvider } from '@campus-ride/client/profile/profile-provider';
+import { useProfile } from '@campus-ride/client/profile/use-profile';
+import { UserSocketProvider } from '@campus-ride/client/realtime/user-socket';
+import type { ReactElement, ReactNode } from 'react';
+import { CampusPickerScreen } from '../campuses/campus-picker-screen';
+
+export function SignedInLayout(): ReactElement {
+  return (
+    <UserSocketProvider>
+      <ProfileProvider>
+        <SelectedCampusProvider>
+          <SignedInNavigator appName="rider" />
+        </SelectedCampusProvider>
+      </ProfileProvider>
+    </UserSocketProvider>
+  );
+}
+
+function SelectedCampusProvider({ children }: { children: ReactNode }): ReactElement {
+  const { campusId } = useProfile();
+
+  if (campusId === null) return <CampusPickerScreen />;
+  return <CampusProvider campusId={campusId}>{children}</CampusProvider>;
+}

@@ -1,0 +1,58 @@
+import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import { NotificationsLinkRow } from '@campus-ride/client/notifications/notifications-link-row';
+import { useProfile } from '@campus-ride/client/profile/use-profile';
+import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
+import { SignOutButton } from '@campus-ride/client/session/sign-out-button';
+import { SaveDataRow } from '@campus-ride/client/settings/save-data-row';
+import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
+import { Button } from '@campus-ride/ui/components/button';
+import { ListRow } from '@campus-ride/ui/components/list-row';
+import { SectionHeader } from '@campus-ride/ui/components/section-header';
+import { Screen } from '@campus-ride/ui/layout/screen';
+import { router } from 'expo-router';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Signpost from 'lucide-react-native/icons/signpost';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Star from 'lucide-react-native/icons/star';
+import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
+import { ProfileSummary } from './profile-summary';
+
+export function AccountScreen(): ReactElement {
+  const { phone, trustedContact } = useProfile();
+  const campus = useCampus();
+
+  return (
+    <Screen title="Account">
+      <ConnectionBanner />
+      <ProfileSummary />
+      <View>
+        <LinkRow
+          href="/safety"
+          icon={ShieldCheck}
+          iconTone={trustedContact ? 'primary' : 'warning'}
+          title="Safety"
+          subtitle={trustedContact ? `SOS texts ${trustedContact.name}` : 'Add a trusted contact for SOS'}
+        />
+        <NotificationsLinkRow appName="rider" />
+        <LinkRow href="/account/saved-trips" icon={Star} title="Saved trips" />
+        <LinkRow href="/account/saved-pins" icon={MapPin} title="Saved pins" />
+        <LinkRow href="/account/off-campus" icon={Signpost} title="Off-campus pickups" hasDivider={false} />
+      </View>
+      <View>
+        <SectionHeader title="Settings" />
+        <LinkRow href="/account/campus" icon={GraduationCap} title="Campus" subtitle={campus.name} />
+        <LinkRow href="/account/phone" icon={Smartphone} title="Phone" subtitle={formatPhoneNumber(phone)} />
+        <SaveDataRow />
+      </View>
+      <SignOutButton variant="secondary" />
+      <Button label="Delete account" variant="dangerText" onPress={() => router.push('/account/delete')} />
+    </Screen>
+  );
+}
+
+function LinkRow({ href, ...rowProps }: ComponentProps<typeof ListRow> & { href: string }): ReactElement {
+  return <ListRow hasChevron hasDivider onPress={() => router.push(href)} {...rowProps} />;
+}

@@ -1,0 +1,183 @@
+import { getProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
+import { createTestBooking } from '@campus-ride/test-support/bookings';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { enterText, pressButton } from '@campus-ride/test-support/native/interactions';
+import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
+import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
+import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
+import { getLastSmsCode } from '@campus-ride/test-support/verification-codes';
+import { creditTestWallet } from '@campus-ride/test-support/wallet';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+let app: TestApp;
+let rider: TestUser;
+
+beforeEach(async () => {
+  app = await startTestApp();
+  rider = await createTestRider(app, { name: 'Ama Owusu', email: 'ama@example.edu.gh', phone: '+233241234567' });
+});
+
+function openAccount() {
+  return renderRiderApp(app, { user: rider, path: '/account' });
+}
+
+describe('profile', () => {
+  test('shows the email of the account', async () => {
+    await openAccount();
+
+    expect(await screen.findByText('ama@example.edu.gh')).toBeVisible();
+  });
+
+  test('shows the edited name on returning to Account', async () => {
+    await openAccount();
+
+    await pressButton('Edit name');
+    await enterText('Full name', '  Ama   Mensah ');
+    await pressButton('Save name');
+
+    expect(await screen.findByText('Ama Mensah')).toBeVisible();
+  });
+
+  test('keeps the typed name when saving fails', async () => {
+    const device = await openAccount();
+    await pressButton('Edit name');
+    await enterText('Full name', 'Ama Mensah');
+    device.network.setMode('offline');
+
+    await pressButton('Save name');
+
+    await screen.findByText(/We couldn’t reach Campus Ride/);
+    expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Ama Mensah');
+  });
+
+  test('discards an edited name only after confirmation', async () => {
+    await openAccount();
+    await pressButton('Edit name');
+    await enterText('Full name', 'Ama Mensah');
+
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    expect(await screen.findByText('Ama Owusu')).toBeVisible();
+  });
+
+  test('changes the phone once its code is verified', async () => {
+    await openAccount();
+    await pressButton(/^Phone/);
+    await enterText('Mobile number', '+233 020 765 4321');
+    await pressButton('Text me a code');
+    await screen.findByText('Check your texts');
+
+    await enterText('Text message code', getLastSmsCode(app, '+233207654321'));
+
+    expect(await screen.findByRole('button', { name: 'Phone, 020 765 4321' })).toBeVisible();
+  });
+
+  test('changes the campus', async () => {
+    await createSecondCampus(app, { name: 'North Campus' });
+    await openAccount();
+    await pressButton(/^Campus/);
+
+    await fireEvent.press(await screen.findByRole('radio', { name: /^North Campus/ }));
+    await pressButton('Save campus');
+
+    expect(await screen.findByRole('button', { name: 'Campus, North Campus' })).toBeVisible();
+  });
+
+  test('remembers Save data after a restart', async () => {
+    const device = await openAccount();
+    await fireEvent(await screen.findByRole('switch', { name: 'Save data' }), 'valueChange', true);
+
+    await renderRiderApp(app, { device, path: '/account' });
+
+    expect(await screen.findByRole('switch', { name: 'Save data' })).toBeChecked();
+  });
+});
+
+describe('sign-out', () => {
+  async function signOut() {
+    await pressButton('Sign out');
+    await pressButton('Yes, sign out');
+    await screen.findByText('Across campus in minutes');
+  }
+
+  test('revokes the session token', async () => {
+    await openAccount();
+
+    await signOut();
+
+    await expect(rider.api.request(getProfileEndpoint, {})).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
+  });
+
+  test('leaves no user data in the cache', async () => {
+    const device = await openAccount();
+
+    await signOut();
+
+    expect(Object.keys(device.cache.readAll())).toEqual(['clockOffsetMs']);
+  });
+
+  test('deletes the stored token while offline', async () => {
+    const device = await openAccount();
+    await screen.findByText('Ama Owusu');
+    device.network.setMode('offline');
+
+    await signOut();
+
+    expect(device.tokenStorage.readToken()).toBeNull();
+  });
+});
+
+describe('account deletion', () => {
+  async function confirmDeletion() {
+    await pressButton('Delete my account');
+    await pressButton('Yes, delete it');
+  }
+
+  test('shows the remaining balance first', async () => {
+    await creditTestWallet(app, rider, 1350);
+    await openAccount();
+
+    await pressButton('Delete account');
+
+    expect(await screen.findByText('You have GH₵13.50 in your wallet')).toBeVisible();
+  });
+
+  test('returns to the welcome screen', async () => {
+    await renderRiderApp(app, { user: rider, path: '/account/delete' });
+
+    await confirmDeletion();
+
+    expect(await screen.findByText('Across campus in minutes')).toBeVisible();
+  });
+
+  test('records the refund for the number that the rider entered', async () => {
+    await creditTestWallet(app, rider, 1350);
+    await renderRiderApp(app, { user: rider, path: '/account/delete' });
+    await enterText('Send the refund to', '020 765 4321');
+
+    await confirmDeletion();
+
+    await screen.findByText('Your account has been deleted');
+    const refunds = await app.context.database
+      .selectFrom('refundsDue')
+      .select(['amountPesewas', 'payoutPhone'])
+      .execute();
+    expect(refunds).toEqual([{ amountPesewas: 1350, payoutPhone: '+233207654321' }]);
+  });
+
+  test('explains the refusal during a ride', async () => {
+    await createTestBooking(app, rider);
+    await renderRiderApp(app, { user: rider, path: '/account/delete' });
+
+    await confirmDeletion();
+
+    expect(await screen.findByText('You have a ride in progress. Finish or cancel it first.')).toBeVisible();
+  });
+});
+
+test('shows the not-found screen for an unknown link', async () => {
+  await renderRiderApp(app, { user: rider, path: '/no-such-page' });
+
+  expect(await screen.findByText('We can’t find that page')).toBeVisible();
+});

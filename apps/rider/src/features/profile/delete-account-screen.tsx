@@ -1,0 +1,113 @@
+import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import { FormHeading } from '@campus-ride/client/forms/form-heading';
+import { PHONE_FIELD } from '@campus-ride/client/forms/text-fields';
+import { useTextForm } from '@campus-ride/client/forms/use-text-form';
+import { useProfile } from '@campus-ride/client/profile/use-profile';
+import { QueryFallback } from '@campus-ride/client/query/query-fallback';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
+import { Banner } from '@campus-ride/ui/components/banner';
+import { Button } from '@campus-ride/ui/components/button';
+import { ListRow } from '@campus-ride/ui/components/list-row';
+import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import { TextField } from '@campus-ride/ui/components/text-field';
+import { ConfirmDialog } from '@campus-ride/ui/layout/confirm-dialog';
+import { Screen } from '@campus-ride/ui/layout/screen';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Eraser from 'lucide-react-native/icons/eraser';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useWalletQuery } from '../wallet/queries';
+import { useDeleteAccountMutation } from './queries';
+
+const CONSEQUENCES = [
+  { icon: CalendarX, title: 'Future rides are cancelled', subtitle: 'Your routines stop too.' },
+  { icon: Ticket, title: 'Passes and bundles end', subtitle: 'Unused rides aren’t refunded.' },
+  { icon: Eraser, title: 'Your details are erased', subtitle: 'Name, email, phone, contacts and places.' },
+  { icon: ReceiptText, title: 'Payment records are kept', subtitle: 'They no longer carry your name.' },
+];
+
+export function DeleteAccountScreen(): ReactElement {
+  const walletQuery = useWalletQuery();
+  if (walletQuery.data) return <DeleteAccountForm balancePesewas={walletQuery.data.balancePesewas} />;
+
+  const skeleton = (
+    <SkeletonGroup accessibilityLabel="Loading your balance">
+      <SkeletonRows rowCount={CONSEQUENCES.length} />
+    </SkeletonGroup>
+  );
+  return (
+    <Screen navigation="back">
+      <DeleteAccountHeading />
+      <QueryFallback query={walletQuery} skeleton={skeleton} />
+    </Screen>
+  );
+}
+
+function DeleteAccountHeading(): ReactElement {
+  return <FormHeading title="Delete your account">This can’t be undone.</FormHeading>;
+}
+
+function DeleteAccountForm({ balancePesewas }: { balancePesewas: number }): ReactElement {
+  const [payoutPhone, setPayoutPhone] = useState<string | null>(null);
+  const payoutForm = useTextForm(PHONE_FIELD, formatPhoneNumber(useProfile().phone));
+  const footer = (
+    <Button label="Delete my account" variant="danger" onPress={() => payoutForm.submitForm(setPayoutPhone)} />
+  );
+
+  return (
+    <Screen navigation="back" footer={footer}>
+      <DeleteAccountHeading />
+      {balancePesewas > 0 && (
+        <>
+          <Banner
+            tone="warning"
+            icon={Wallet}
+            title={`You have ${formatCedis(balancePesewas)} in your wallet`}
+            message="We’ll refund it by mobile money, and keep the number only until it’s paid."
+          />
+          <TextField {...payoutForm.inputProps} label="Send the refund to" />
+        </>
+      )}
+      <View>
+        {CONSEQUENCES.map((consequence) => (
+          <ListRow key={consequence.title} {...consequence} />
+        ))}
+      </View>
+      {payoutPhone !== null && (
+        <DeleteAccountDialog
+          balancePesewas={balancePesewas}
+          payoutPhone={payoutPhone}
+          onCancel={() => setPayoutPhone(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+interface DeleteAccountDialogProps {
+  balancePesewas: number;
+  payoutPhone: string;
+  onCancel: () => void;
+}
+
+function DeleteAccountDialog({ balancePesewas, payoutPhone, onCancel }: DeleteAccountDialogProps): ReactElement {
+  const deleteMutation = useDeleteAccountMutation();
+  const refundMessage = `We’ll send ${formatCedis(balancePesewas)} to ${formatPhoneNumber(payoutPhone)}.`;
+
+  return (
+    <ConfirmDialog
+      title="Delete your account for good?"
+      message={balancePesewas > 0 ? refundMessage : 'Your wallet is empty, so there’s nothing to refund.'}
+      confirmLabel="Yes, delete it"
+      cancelLabel="Keep my account"
+      isLoading={deleteMutation.isPending}
+      error={deleteMutation.error && getErrorMessage(deleteMutation.error)}
+      onConfirm={() => deleteMutation.mutate({ expectedBalancePesewas: balancePesewas, payoutPhone })}
+      onCancel={onCancel}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+// Renders the PNG files in apps/*/assets from the SVG marks beside this file: node dev/app-icons/main.ts
+import { readFile } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import { chromium } from '@playwright/test';
+import { findChromium } from '../prerequisites/find-chromium.ts';
+
+const APPS = [
+  { name: 'rider', color: '#FFC532', background: '#0B6B43' },
+  { name: 'driver', color: '#111814', background: '#FFC532' },
+];
+
+const ICONS = [
+  { fileName: 'icon.png', sizePixels: 1024, markPercent: 68 },
+  // Android masks an adaptive icon and the splash icon to a circle that spans 61% of the image.
+  { fileName: 'foreground-icon.png', sizePixels: 1024, markPercent: 46, background: 'transparent' },
+  { fileName: 'notification-icon.png', sizePixels: 96, markPercent: 92, background: 'transparent', color: '#FFFFFF' },
+  { fileName: 'favicon.png', sizePixels: 96, markPercent: 80, borderRadius: '22%' },
+];
+
+const browser = await chromium.launch({ executablePath: findChromium() });
+const page = await browser.newPage();
+
+for (const app of APPS) {
+  const markSvg = await readFile(new URL(`${app.name}-mark.svg`, import.meta.url), 'utf8');
+  for (const {
+    fileName,
+    sizePixels,
+    markPercent,
+    color = app.color,
+    background = app.background,
+    borderRadius = '0',
+  } of ICONS) {
+    await page.setViewportSize({ width: sizePixels, height: sizePixels });
+    await page.setContent(`
+      <div style="position: fixed; inset: 0; padding: ${(100 - markPercent) / 2}%; border-radius: ${borderRadius};
+        color: ${color}; background: ${background}">${markSvg}</div>`);
+    const path = fileURLToPath(new URL(`../../apps/${app.name}/assets/${fileName}`, import.meta.url));
+    await page.screenshot({ path, omitBackground: true });
+  }
+}
+
+await browser.close();

@@ -1,0 +1,54 @@
+import { createRequire } from 'node:module';
+
+const require = createRequire(import.meta.url);
+
+const BABEL_PATTERN = '\\.[jt]sx?$';
+
+// Modules that Node loads itself. See test/support/native/node-module-transformer.cjs.
+const NODE_MODULE_PATTERN = '/(apps/server/src/.+|dev/server/.+|test/support/[\\w-]+)\\.ts$';
+
+// Packages that publish JSX, Flow or ES modules.
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@hookform',
+  '@op-engineering',
+  '@sentry/react-native',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'robust-predicates',
+  'standard-navigation',
+];
+
+function createProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: [
+      '<rootDir>/{apps/rider,apps/driver,dev/driver,packages/client,packages/ui}/**/*.test.{ts,tsx}',
+      '<rootDir>/test/acceptance/*.test.tsx',
+    ],
+    testEnvironment: '<rootDir>/test/support/native/test-environment.cjs',
+    setupFiles: ['<rootDir>/test/support/native/mock-native-modules.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/native/configure-tests.ts'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    // op-sqlite's own Node build runs real SQL.
+    moduleNameMapper: { '^@op-engineering/op-sqlite$': require.resolve('@op-engineering/op-sqlite') },
+    transform: {
+      [NODE_MODULE_PATTERN]: '<rootDir>/test/support/native/node-module-transformer.cjs',
+      '\\.mjs$': preset.transform[BABEL_PATTERN],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  };
+}
+
+export default {
+  projects: [createProject('ios'), createProject('android')],
+  globalSetup: '<rootDir>/test/support/native/global-setup.mjs',
+  globalTeardown: '<rootDir>/test/support/native/global-teardown.mjs',
+  testTimeout: 120_000,
+};

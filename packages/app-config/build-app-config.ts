@@ -1,0 +1,107 @@
+import type { ExpoConfig } from 'expo/config';
+
+type Plugins = NonNullable<ExpoConfig['plugins']>;
+
+interface AppDefinition {
+  name: string;
+  slug: string;
+  /** The deep link scheme. */
+  scheme: string;
+  /** The iOS bundle identifier and the Android package. */
+  identifier: string;
+  iconBackgroundColor: string;
+  /** The path at which the server serves the web app. */
+  webBaseUrl?: string;
+  microphonePermissionText: string;
+  /** Options of expo-location's config plugin. */
+  locationOptions: { locationWhenInUsePermission: string } & Record<string, string | boolean>;
+  extraPlugins: Plugins;
+}
+
+type Environment = Record<string, string | undefined>;
+
+const PRIMARY_COLOR = '#0B6B43';
+
+// Libraries and Expo's template declare these, but neither app uses them.
+const BLOCKED_ANDROID_PERMISSIONS = [
+  'android.permission.CAMERA',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'android.permission.WRITE_CONTACTS',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+];
+
+// The plugin adds a default text for each permission that is not set to false.
+const UNUSED_LOCATION_PERMISSIONS = {
+  locationAlwaysAndWhenInUsePermission: false,
+  locationAlwaysPermission: false,
+  locationFullAccuracyPermission: false,
+  motionUsagePermission: false,
+};
+
+function listPlugins(app: AppDefinition, environment: Environment): Plugins {
+  const webRtcOptions = {
+    microphonePermission: app.microphonePermissionText,
+    // App Store validation requires this text because the WebRTC framework links the camera API.
+    cameraPermission: 'Calls are voice only. This app never turns on your camera.',
+  };
+  // The plugin uploads source maps, and fails the build without SENTRY_ORG, SENTRY_PROJECT and this token.
+  const sentryPlugins = environment.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : [];
+
+  return [
+    ['expo-router', { sitemap: false }],
+    ['expo-location', { ...UNUSED_LOCATION_PERMISSIONS, ...app.locationOptions }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY_COLOR, defaultChannel: 'updates' }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/foreground-icon.png', imageWidth: 288, backgroundColor: app.iconBackgroundColor },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: environment.GOOGLE_MAPS_API_KEY }],
+    ['@config-plugins/react-native-webrtc', webRtcOptions],
+    ...sentryPlugins,
+    ...app.extraPlugins,
+  ];
+}
+
+export function buildAppConfig(app: AppDefinition, environment: Environment): ExpoConfig {
+  return {
+    name: app.name,
+    slug: app.slug,
+    scheme: app.scheme,
+    // A new version discards the queries that the previous one cached on the device.
+    version: '1.0.0',
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    primaryColor: PRIMARY_COLOR,
+    icon: './assets/icon.png',
+    ios: {
+      bundleIdentifier: app.identifier,
+      config: { usesNonExemptEncryption: false },
+      // Keeps a call connected while the screen is locked.
+      infoPlist: { UIBackgroundModes: ['audio'] },
+    },
+    android: {
+      package: app.identifier,
+      // The cache holds rides and the trusted contact.
+      allowBackup: false,
+      blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
+      googleServicesFile: environment.GOOGLE_SERVICES_JSON,
+      adaptiveIcon: {
+        foregroundImage: './assets/foreground-icon.png',
+        monochromeImage: './assets/foreground-icon.png',
+        backgroundColor: app.iconBackgroundColor,
+      },
+    },
+    web: { output: 'single', favicon: './assets/favicon.png', lang: 'en-GH', themeColor: PRIMARY_COLOR },
+    experiments: { baseUrl: app.webBaseUrl },
+    plugins: listPlugins(app, environment),
+    extra: {
+      eas: { projectId: environment.EAS_PROJECT_ID },
+      // react-native-maps crashes on Android when it mounts without a key.
+      hasGoogleMapsApiKey: Boolean(environment.GOOGLE_MAPS_API_KEY),
+    },
+  };
+}

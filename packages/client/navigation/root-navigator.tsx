@@ -1,0 +1,39 @@
+import { UiProvider } from '@campus-ride/ui/layout/ui-provider';
+import { useAppFonts } from '@campus-ride/ui/theme/use-app-fonts';
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
+import { useSessionToken } from '../session/use-session-token';
+import { getCurrentStep, SIGN_IN_PROGRESS } from '../sign-in/sign-in-progress';
+import { useStoredValue } from '../storage/use-stored-value';
+
+// Expo requires this call at module scope. In a component it can come after the splash screen has hidden.
+void SplashScreen.preventAutoHideAsync();
+
+/** The root of both apps. It expects the routes `(signed-in)` and `sign-in/[step]`. */
+export function RootNavigator(): ReactElement | null {
+  const areFontsReady = useAppFonts();
+  const isSignedIn = useSessionToken() !== null;
+  const [signInProgress] = useStoredValue(SIGN_IN_PROGRESS);
+
+  useEffect(() => {
+    if (areFontsReady) SplashScreen.hide();
+  }, [areFontsReady]);
+
+  if (!areFontsReady) return null;
+  return (
+    <UiProvider>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected
+          guard={isSignedIn}
+          redirectTo={{ name: 'sign-in/[step]', params: { step: getCurrentStep(signInProgress) } }}
+        >
+          <Stack.Screen name="(signed-in)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn} redirectTo="(signed-in)">
+          <Stack.Screen name="sign-in/[step]" dangerouslySingular />
+        </Stack.Protected>
+      </Stack>
+    </UiProvider>
+  );
+}

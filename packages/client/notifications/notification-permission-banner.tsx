@@ -1,0 +1,33 @@
+import { Banner } from '@campus-ride/ui/components/banner';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import type { ReactElement } from 'react';
+import { Linking, Platform } from 'react-native';
+import { usePermission } from '../device/use-permission';
+
+export function NotificationPermissionBanner(): ReactElement | null {
+  const { status, requestPermission } = usePermission('notifications');
+
+  if (status === 'undetermined') {
+    return (
+      <Banner
+        tone="primary"
+        icon={BellRing}
+        title="Turn on notifications"
+        message="Hear about your rides as they happen."
+        onPress={requestPermission}
+      />
+    );
+  }
+  if (status === 'denied' && Platform.OS !== 'web') {
+    return (
+      <Banner
+        icon={BellOff}
+        title="Notifications are off"
+        message="Turn them on in Settings."
+        onPress={() => void Linking.openSettings()}
+      />
+    );
+  }
+  return null;
+}

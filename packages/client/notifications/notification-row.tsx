@@ -1,0 +1,69 @@
+import type { Notification, NotificationKind } from '@campus-ride/domain/notifications/schemas';
+import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
+import { Badge } from '@campus-ride/ui/components/badge';
+import { Divider } from '@campus-ride/ui/components/divider';
+import { IconCircle } from '@campus-ride/ui/components/icon-circle';
+import { Text } from '@campus-ride/ui/components/text';
+import { Touchable } from '@campus-ride/ui/components/touchable';
+import { spacing } from '@campus-ride/ui/theme/tokens';
+import type { Tone } from '@campus-ride/ui/theme/tones';
+import type { LucideIcon } from 'lucide-react-native';
+import Banknote from 'lucide-react-native/icons/banknote';
+import CarFront from 'lucide-react-native/icons/car-front';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Search from 'lucide-react-native/icons/search';
+import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { openTarget } from './notification-target';
+
+const KIND_SYMBOLS: Record<NotificationKind, { icon: LucideIcon; tone: Tone }> = {
+  driverAssigned: { icon: CarFront, tone: 'primary' },
+  driverArriving: { icon: CarFront, tone: 'primary' },
+  driverArrived: { icon: MapPin, tone: 'primary' },
+  rematching: { icon: Search, tone: 'warning' },
+  noDriverWarning: { icon: Search, tone: 'warning' },
+  noDriver: { icon: CircleX, tone: 'danger' },
+  bookingReminder: { icon: Clock, tone: 'neutral' },
+  bookingCancelled: { icon: CircleX, tone: 'danger' },
+  routineBooked: { icon: Repeat, tone: 'neutral' },
+  routineSkipped: { icon: Repeat, tone: 'warning' },
+  routinePaused: { icon: Repeat, tone: 'warning' },
+  groupInvite: { icon: Users, tone: 'primary' },
+  groupUpdate: { icon: Users, tone: 'neutral' },
+  requote: { icon: Users, tone: 'warning' },
+  cashFallback: { icon: Banknote, tone: 'warning' },
+  walletUpdate: { icon: Wallet, tone: 'neutral' },
+};
+
+export function NotificationRow({ notification, now }: { notification: Notification; now: Date }): ReactElement {
+  const { kind, title, body, target, isRead, createdAt } = notification;
+  const time = formatDayAndTime(createdAt, now);
+  const accessibilityLabel = `${isRead ? '' : 'New, '}${title}, ${body}, ${time}`;
+
+  return (
+    <>
+      <Touchable accessibilityLabel={accessibilityLabel} onPress={() => openTarget(target)} style={styles.row}>
+        <IconCircle {...KIND_SYMBOLS[kind]} />
+        <View style={styles.text}>
+          <Text variant="label">{title}</Text>
+          <Text variant="caption">{body}</Text>
+          <Text variant="caption" color="textSecondary">
+            {time}
+          </Text>
+        </View>
+        {!isRead && <Badge label="New" tone="primary" />}
+      </Touchable>
+      <Divider isInset />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, paddingVertical: spacing.md },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,24 @@
+import type { NotificationTarget } from '@campus-ride/domain/notifications/schemas';
+import { router } from 'expo-router';
+import type { AppName } from '../device/device-services';
+
+/** One account can use both apps, and each app's socket receives all of that account's notifications. */
+export function isTargetForApp(target: NotificationTarget, appName: AppName): boolean {
+  return appName === (target.type === 'drive' ? 'driver' : 'rider');
+}
+
+/** A tab is reached by closing the screens above it, since navigating to it would open a second tab bar. */
+export function openTarget(target: NotificationTarget): void {
+  switch (target.type) {
+    case 'booking':
+      return router.navigate(`/bookings/${target.id}`);
+    case 'groupInvite':
+      return router.navigate(`/invites/${target.id}`);
+    case 'routines':
+      return router.dismissTo('/rides?tab=routines');
+    case 'wallet':
+      return router.dismissTo('/wallet');
+    case 'drive':
+      return router.dismissTo('/');
+  }
+}

@@ -1,0 +1,24 @@
+import { Badge } from '@campus-ride/ui/components/badge';
+import { ListRow } from '@campus-ride/ui/components/list-row';
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactElement } from 'react';
+import type { AppName } from '../device/device-services';
+import { useNotificationsQuery } from './queries';
+
+/** Opens the route `account/notifications`. */
+export function NotificationsLinkRow({ appName }: { appName: AppName }): ReactElement {
+  const hasUnread = useNotificationsQuery(appName).data?.some(({ isRead }) => !isRead);
+
+  return (
+    <ListRow
+      icon={Bell}
+      title="Notifications"
+      accessibilityLabel={hasUnread ? 'Notifications, new' : 'Notifications'}
+      trailing={hasUnread && <Badge label="New" tone="primary" />}
+      hasChevron
+      hasDivider
+      onPress={() => router.push('/account/notifications')}
+    />
+  );
+}

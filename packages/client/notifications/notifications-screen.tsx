@@ -1,0 +1,69 @@
+import type { Notification } from '@campus-ride/domain/notifications/schemas';
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { EmptyState } from '@campus-ride/ui/components/empty-state';
+import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import { Screen } from '@campus-ride/ui/layout/screen';
+import { screenPadding, spacing } from '@campus-ride/ui/theme/tokens';
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { AppName } from '../device/device-services';
+import { ConnectionBanner } from '../query/connection-banner';
+import { PagedList } from '../query/paged-list';
+import { useServerTime } from '../time/use-server-time';
+import { NotificationPermissionBanner } from './notification-permission-banner';
+import { NotificationRow } from './notification-row';
+import { useMarkNotificationsReadMutation, useNotificationsQuery } from './queries';
+
+export function NotificationsScreen({ appName }: { appName: AppName }): ReactElement {
+  const notificationsQuery = useNotificationsQuery(appName);
+  const now = useServerTime(MINUTE_MS);
+  useMarkReadOnUnmount(notificationsQuery.data?.[0]);
+
+  return (
+    <Screen title="Notifications" navigation="back" isScrollable={false}>
+      <View style={styles.banners}>
+        <ConnectionBanner />
+        <NotificationPermissionBanner />
+      </View>
+      <PagedList
+        query={notificationsQuery}
+        renderItem={(notification) => <NotificationRow notification={notification} now={now} />}
+        skeleton={<NotificationsSkeleton />}
+        emptyState={<NoNotifications />}
+      />
+    </Screen>
+  );
+}
+
+/** The "New" badges stay until the user leaves the screen. */
+function useMarkReadOnUnmount(newestNotification: Notification | undefined): void {
+  const markReadMutation = useMarkNotificationsReadMutation();
+  const markRead = useEffectEvent(() => {
+    if (newestNotification?.isRead === false) markReadMutation.mutate(newestNotification.id);
+  });
+  useEffect(() => () => markRead(), []);
+}
+
+function NoNotifications(): ReactElement {
+  return (
+    <EmptyState
+      illustration="notifications"
+      title="Nothing new"
+      message="Updates about your rides will show here."
+      action={{ label: 'Go home', onPress: () => router.dismissTo('/') }}
+    />
+  );
+}
+
+function NotificationsSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup accessibilityLabel="Loading notifications">
+      <SkeletonRows rowCount={5} />
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  banners: { gap: spacing.sm, paddingHorizontal: screenPadding },
+});

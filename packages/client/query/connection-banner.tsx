@@ -1,0 +1,9 @@
+import { OfflineBanner } from '@campus-ride/ui/components/offline-banner';
+import type { ReactElement } from 'react';
+import { useIsOnline } from './use-is-online';
+
+/** Shows the offline banner while the device has no connection. */
+export function ConnectionBanner({ message }: { message?: string }): ReactElement | null {
+  const isOnline = useIsOnline();
+  return isOnline ? null : <OfflineBanner message={message} />;
+}

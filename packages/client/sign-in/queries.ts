@@ -1,0 +1,60 @@
+import {
+  sendEmailCodeEndpoint,
+  sendPhoneCodeEndpoint,
+  verifyEmailCodeEndpoint,
+  verifyPhoneCodeEndpoint,
+} from '@campus-ride/domain/auth/endpoints';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { requestCode } from '../forms/request-code';
+import { PROFILE_QUERY_KEY } from '../profile/queries';
+import { useAppRuntime } from '../runtime/app-runtime-context';
+import { useStoredValue } from '../storage/use-stored-value';
+import { SIGN_IN_PROGRESS } from './sign-in-progress';
+import { useRestartIfExpired } from './use-restart-if-expired';
+
+export function useSendEmailCodeMutation(): UseMutationResult<unknown, Error, string> {
+  const { api, serverClock } = useAppRuntime();
+  const [, setProgress] = useStoredValue(SIGN_IN_PROGRESS);
+  return useMutation({
+    mutationFn: (email: string) =>
+      requestCode(serverClock, () => api.request(sendEmailCodeEndpoint, { body: { email } })),
+    onSuccess: (resendAt, email) => setProgress({ emailCode: { recipient: email, resendAt } }),
+  });
+}
+
+export function useVerifyEmailCodeMutation(email: string): UseMutationResult<unknown, Error, string> {
+  const { api } = useAppRuntime();
+  const [progress, setProgress] = useStoredValue(SIGN_IN_PROGRESS);
+  return useMutation({
+    mutationFn: (code: string) => api.request(verifyEmailCodeEndpoint, { body: { email, code } }),
+    onSuccess: (emailVerification) => setProgress({ emailCode: progress.emailCode, emailVerification }),
+  });
+}
+
+export function useSendPhoneCodeMutation(signInToken: string): UseMutationResult<unknown, Error, string> {
+  const { api, serverClock } = useAppRuntime();
+  const [progress, setProgress] = useStoredValue(SIGN_IN_PROGRESS);
+  const restartIfExpired = useRestartIfExpired();
+  return useMutation({
+    mutationFn: (phone: string) =>
+      requestCode(serverClock, () => api.request(sendPhoneCodeEndpoint, { body: { signInToken, phone } })),
+    onSuccess: (resendAt, phone) => setProgress({ ...progress, phoneCode: { recipient: phone, resendAt } }),
+    onError: restartIfExpired,
+  });
+}
+
+export function useVerifyPhoneCodeMutation(
+  signInToken: string,
+  phone: string,
+): UseMutationResult<unknown, Error, string> {
+  const { api, session, queryClient } = useAppRuntime();
+  const restartIfExpired = useRestartIfExpired();
+  return useMutation({
+    mutationFn: (code: string) => api.request(verifyPhoneCodeEndpoint, { body: { signInToken, phone, code } }),
+    onSuccess({ sessionToken, profile }) {
+      session.start(sessionToken);
+      queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
+    },
+    onError: restartIfExpired,
+  });
+}

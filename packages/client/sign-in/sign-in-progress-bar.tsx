@@ -1,0 +1,16 @@
+import { ProgressSegments } from '@campus-ride/ui/components/progress-segments';
+import type { ReactElement } from 'react';
+import type { SignInStep } from './sign-in-progress';
+
+const FORM_STEPS: SignInStep[] = ['email', 'email-code', 'phone', 'phone-code'];
+
+export function SignInProgressBar({ step }: { step: SignInStep }): ReactElement {
+  const stepNumber = FORM_STEPS.indexOf(step) + 1;
+  return (
+    <ProgressSegments
+      accessibilityLabel={`Step ${stepNumber} of ${FORM_STEPS.length}`}
+      segmentCount={FORM_STEPS.length}
+      filledCount={stepNumber}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import type {
+  DeviceServices,
+  ShareResult,
+  SmsComposer,
+  TokenStorage,
+} from '@campus-ride/client/device/device-services';
+import { createKeyValueCache } from '@campus-ride/client/device/key-value-cache';
+import { FakeCallMedia } from './fake-call-media';
+import { FakeLocation } from './fake-location';
+import { FakeNetwork } from './fake-network';
+import { FakeNotifications } from './fake-notifications';
+
+class FakeTokenStorage implements TokenStorage {
+  #token: string | null = null;
+
+  readToken() {
+    return this.#token;
+  }
+
+  writeToken(token: string) {
+    this.#token = token;
+  }
+
+  deleteToken() {
+    this.#token = null;
+  }
+}
+
+class FakeSmsComposer implements SmsComposer {
+  isAvailable = true;
+  readonly messages: { phone: string; text: string }[] = [];
+
+  openComposer(message: { phone: string; text: string }) {
+    if (this.isAvailable) this.messages.push(message);
+    return Promise.resolve(this.isAvailable);
+  }
+}
+
+export type FakeDevice = ReturnType<typeof createFakeDevice>;
+
+/** Rendering an app again with the same device is a cold start: only the token and the cache remain. */
+export function createFakeDevice() {
+  return {
+    tokenStorage: new FakeTokenStorage(),
+    cache: createKeyValueCache('test', ':memory:'),
+    network: new FakeNetwork(),
+    location: new FakeLocation(),
+    smsComposer: new FakeSmsComposer(),
+    shareSheet: { shareText: jest.fn<Promise<ShareResult>, [string]>().mockResolvedValue('shared') },
+    callMedia: new FakeCallMedia(),
+    notifications: new FakeNotifications(),
+    errorReporter: { reportError: jest.fn((error: unknown) => console.error(error)) },
+  } satisfies DeviceServices;
+}

@@ -1,0 +1,33 @@
+import type { LocationService, PermissionStatus } from '@campus-ride/client/device/device-services';
+import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+
+export class FakeLocation implements LocationService {
+  permission: PermissionStatus = 'granted';
+  /** The user's response to the permission prompt. */
+  promptResult: PermissionStatus = 'granted';
+  #position: Coordinates | null = null;
+  readonly #listeners = new Set<(position: Coordinates) => void>();
+
+  setPosition({ lat, lng }: Coordinates) {
+    this.#position = { lat, lng };
+    this.#listeners.forEach((listener) => listener({ lat, lng }));
+  }
+
+  getPermission() {
+    return Promise.resolve(this.permission);
+  }
+
+  requestPermission() {
+    if (this.permission === 'undetermined') this.permission = this.promptResult;
+    return this.getPermission();
+  }
+
+  getLastKnownPosition() {
+    return Promise.resolve(this.permission === 'granted' ? this.#position : null);
+  }
+
+  watchPosition(listener: (position: Coordinates) => void) {
+    this.#listeners.add(listener);
+    return Promise.resolve(() => void this.#listeners.delete(listener));
+  }
+}

@@ -1,0 +1,71 @@
+import type { NetworkService, SocketConnection } from '@campus-ride/client/device/device-services';
+
+declare const nodeGlobals: Pick<typeof globalThis, 'fetch' | 'WebSocket'>;
+
+/** `unresponsive` reports a connection but never delivers a response, like a phone with no data left. */
+type NetworkMode = 'online' | 'offline' | 'unresponsive';
+
+function rejectOnAbort(signal: AbortSignal | null | undefined) {
+  return new Promise<never>((_resolve, reject) =>
+    signal?.addEventListener('abort', () => reject(new Error('request was aborted'))),
+  );
+}
+
+/** Carries the app's requests and sockets to the real test server, and injects faults. */
+export class FakeNetwork implements NetworkService {
+  /** Every request that the app started, such as `GET /api/profile`. */
+  readonly requests: string[] = [];
+  /** The path of each socket that received a message, once per connection. */
+  readonly liveSocketPaths: string[] = [];
+  /** While true, sockets deliver no message and no close event. */
+  areSocketsSilent = false;
+  #mode: NetworkMode = 'online';
+  readonly #connectivityListeners = new Set<(isOnline: boolean) => void>();
+  readonly #requestsWithDroppedResponse = new Set<string>();
+
+  setMode(mode: NetworkMode) {
+    this.#mode = mode;
+    this.#connectivityListeners.forEach((listener) => listener(mode !== 'offline'));
+  }
+
+  /** The server processes the next `request`, such as `POST /api/bookings`, but the app sees a network error. */
+  dropNextResponse(request: string) {
+    this.#requestsWithDroppedResponse.add(request);
+  }
+
+  async fetch(url: string, options: RequestInit) {
+    const request = `${options.method} ${new URL(url).pathname}`;
+    this.requests.push(request);
+    if (this.#mode === 'offline') throw new TypeError('network is offline');
+    if (this.#mode === 'unresponsive') return rejectOnAbort(options.signal);
+
+    const response = await nodeGlobals.fetch(url, options);
+    if (this.#requestsWithDroppedResponse.delete(request)) throw new TypeError('response was dropped');
+    return response;
+  }
+
+  openSocket(url: string) {
+    const socket = new nodeGlobals.WebSocket(url);
+    const connection: SocketConnection = {
+      send: (data) => socket.send(data),
+      close: () => socket.close(),
+      onopen: null,
+      onmessage: null,
+      onclose: null,
+    };
+    const isDelivering = () => this.#mode === 'online' && !this.areSocketsSilent;
+    const recordLiveSocket = () => isDelivering() && this.liveSocketPaths.push(new URL(url).pathname);
+
+    socket.addEventListener('open', (event) => isDelivering() && connection.onopen?.call(socket, event));
+    socket.addEventListener('message', (event) => isDelivering() && connection.onmessage?.call(socket, event));
+    socket.addEventListener('message', recordLiveSocket, { once: true });
+    socket.addEventListener('close', (event) => isDelivering() && connection.onclose?.call(socket, event));
+    return connection;
+  }
+
+  watchConnectivity(listener: (isOnline: boolean) => void) {
+    this.#connectivityListeners.add(listener);
+    listener(this.#mode !== 'offline');
+    return () => void this.#connectivityListeners.delete(listener);
+  }
+}

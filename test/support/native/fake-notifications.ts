@@ -1,0 +1,45 @@
+import type { NotificationService, PermissionStatus } from '@campus-ride/client/device/device-services';
+import type { Notification, NotificationTarget } from '@campus-ride/domain/notifications/schemas';
+
+export class FakeNotifications implements NotificationService {
+  permission: PermissionStatus = 'granted';
+  pushToken: string | null = null;
+  isForegroundPushVisible = false;
+  /** The target of a notification whose press launched the app. */
+  launchTarget: NotificationTarget | null = null;
+  readonly shownNotifications: Notification[] = [];
+  readonly #pressListeners = new Set<(target: unknown) => void>();
+
+  pressNotification(target: NotificationTarget) {
+    this.#pressListeners.forEach((listener) => listener(target));
+  }
+
+  getPermission() {
+    return Promise.resolve(this.permission);
+  }
+
+  requestPermission() {
+    if (this.permission === 'undetermined') this.permission = 'granted';
+    return this.getPermission();
+  }
+
+  getPushToken() {
+    return Promise.resolve(this.pushToken);
+  }
+
+  showNotification(notification: Notification) {
+    this.shownNotifications.push(notification);
+    return Promise.resolve();
+  }
+
+  setForegroundPushVisible(isVisible: boolean) {
+    this.isForegroundPushVisible = isVisible;
+  }
+
+  watchPresses(listener: (target: unknown) => void) {
+    if (this.launchTarget) listener(this.launchTarget);
+    this.launchTarget = null;
+    this.#pressListeners.add(listener);
+    return () => void this.#pressListeners.delete(listener);
+  }
+}

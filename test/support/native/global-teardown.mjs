@@ -1,0 +1,3 @@
+export default async function tearDownJestRun() {
+  await globalThis.tearDownTestRun();
+}

@@ -1,0 +1,60 @@
+import 'react-native-gesture-handler/jestSetup';
+import type { Ref } from 'react';
+import type { MapViewProps, Region } from 'react-native-maps';
+
+jest.mock('react-native-worklets', () => jest.requireActual<object>('react-native-worklets/src/mock'));
+
+jest.mock('react-native-reanimated', () => ({
+  ...jest.requireActual<object>('react-native-reanimated/mock'),
+  __esModule: true,
+  useReducedMotion: () => true,
+}));
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual<object>('react-native-keyboard-controller/jest'),
+);
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
+  __esModule: true,
+}));
+
+jest.requireActual('@shopify/flash-list/jestSetup');
+
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual<object>('expo-constants'),
+  __esModule: true,
+  default: {
+    executionEnvironment: 'bare',
+    expoConfig: { scheme: 'campusride', version: '1.0.0', extra: { hasGoogleMapsApiKey: true } },
+  },
+}));
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
+
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn(() => Promise.resolve({ type: 'dismiss' })) }));
+
+jest.mock('react-native-maps', () => {
+  const { useEffect, useEffectEvent, useImperativeHandle, useRef } =
+    jest.requireActual<typeof import('react')>('react');
+  const { View } = jest.requireActual<typeof import('react-native')>('react-native');
+
+  function MapView({ ref, ...props }: MapViewProps & { ref?: Ref<object> }) {
+    const regionRef = useRef(props.initialRegion);
+    function moveToRegion(region: Region) {
+      regionRef.current = region;
+      props.onRegionChangeComplete?.(region, {});
+    }
+    useImperativeHandle(ref, () => ({
+      animateToRegion: moveToRegion,
+      coordinateForPoint: () => Promise.resolve(regionRef.current),
+    }));
+
+    const handleMount = useEffectEvent(() => props.onMapReady?.());
+    useEffect(() => void handleMount(), []);
+    return <View testID="map-view" {...{ ...props, onRegionChangeComplete: moveToRegion }} />;
+  }
+  return { __esModule: true, default: MapView, Marker: View, Polyline: View, Polygon: View, Circle: View };
+});
