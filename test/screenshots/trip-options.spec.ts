@@ -1,9 +1,10 @@
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
 import { openRiderApp, SMALL_VIEWPORT, WIDE_VIEWPORT } from '@campus-ride/test-support/browser/open-app';
+import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
-import { buildOptionsPath, disableRouter, setShortSharedFare } from '@campus-ride/test-support/trip-options';
+import { buildOptionsPath, disableRouter } from '@campus-ride/test-support/trip-options';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
 import { expect, type Page } from '@playwright/test';
@@ -112,7 +113,7 @@ test('options-guest', async ({ app, page }) => {
 
 test('options-fare-changed', async ({ app, page }) => {
   await openTripOptions(app, page);
-  await setShortSharedFare(app, 900);
+  await importTestCampus(app, { shortSharedSoloPesewas: 900 });
   await page.getByRole('button', { name: 'Book · GH₵8' }).click();
   await expect(page.getByText('The fare changed to GH₵9')).toBeVisible();
   await captureScreen(page, 'options-fare-changed');

@@ -16,18 +16,3 @@ export function disableRouter(app: TestApp) {
     app.context.routerProvider = routerProvider;
   };
 }
-
-export async function setShortSharedFare(app: TestApp, sharedSoloPesewas: number) {
-  const { database } = app.context;
-  await database
-    .updateTable('fareTables')
-    .set({ sharedSoloPesewas })
-    .where('campusId', '=', app.campusId)
-    .where('band', '=', 'short')
-    .execute();
-  await database
-    .updateTable('campuses')
-    .set((builder) => ({ version: builder('version', '+', 1) }))
-    .where('id', '=', app.campusId)
-    .execute();
-}

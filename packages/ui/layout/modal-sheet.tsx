@@ -1,13 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { EnterTransition } from '../components/enter-transition';
 import { IconButton } from '../components/icon-button';
 import { Text } from '../components/text';
 import { radius, screenPadding, size, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { Footer } from './footer';
+import { ModalHost } from './modal-host';
 import { useIsWideLayout } from './use-is-wide-layout';
 import { useWindowInsets } from './window-insets';
 
@@ -36,52 +36,35 @@ export function ModalSheet({
   const surfaceStyle = { backgroundColor: colors.background, borderColor: colors.border };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={onClose}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-      />
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, isWide && styles.centredContainer]}>
-        <EnterTransition
-          offsetY={spacing.section}
-          style={[
-            styles.sheet,
-            surfaceStyle,
-            isWide ? styles.dialog : { marginTop: insets.top + spacing.xxl, paddingBottom: insets.bottom },
-          ]}
+    <ModalHost accessibilityLabel={title} onClose={onClose}>
+      <EnterTransition
+        offsetY={spacing.section}
+        style={[
+          styles.sheet,
+          surfaceStyle,
+          isWide ? styles.dialog : { marginTop: insets.top + spacing.xxl, paddingBottom: insets.bottom },
+        ]}
+      >
+        <View style={styles.header}>
+          <Text role="heading" variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          {hasCloseButton && <IconButton icon={X} accessibilityLabel="Close" onPress={onClose} />}
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, !footer && styles.lastContent]}
         >
-          <View style={styles.header}>
-            <Text role="heading" variant="heading" style={styles.title}>
-              {title}
-            </Text>
-            {hasCloseButton && <IconButton icon={X} accessibilityLabel="Close" onPress={onClose} />}
-          </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, !footer && styles.lastContent]}
-          >
-            {message ? <Text color="textSecondary">{message}</Text> : null}
-            {children}
-          </ScrollView>
-          {footer ? <Footer>{footer}</Footer> : null}
-        </EnterTransition>
-      </KeyboardAvoidingView>
-    </Modal>
+          {message ? <Text color="textSecondary">{message}</Text> : null}
+          {children}
+        </ScrollView>
+        {footer ? <Footer>{footer}</Footer> : null}
+      </EnterTransition>
+    </ModalHost>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  centredContainer: { justifyContent: 'center' },
   sheet: {
     flexShrink: 1,
     width: '100%',

@@ -24,13 +24,9 @@ export function UpcomingBookingCard({ booking, now }: { booking: Booking; now: D
   const pickupTime = scheduledFor ? formatDayAndTime(scheduledFor, now) : 'Now';
   const amountDue = formatCedis(charge.amountDuePesewas);
   const badgeLabel = getBadgeLabel(booking);
-  const accessibilityLabel = [
-    pickupTime,
-    `${pickup.name} to ${dropOff.name}`,
-    amountDue,
-    formatPhase(booking),
-    badgeLabel,
-  ]
+  const phaseText = getBookingPhase(booking) === 'scheduled' ? null : formatPhase(booking);
+  const optionsText = `${formatRideOptions(booking)} · ${PAYMENT_METHOD_NAMES[charge.paymentMethod]}`;
+  const accessibilityLabel = [pickupTime, badgeLabel, phaseText, optionsText, pickup.name, dropOff.name, amountDue]
     .filter(Boolean)
     .join(', ');
 
@@ -47,13 +43,13 @@ export function UpcomingBookingCard({ booking, now }: { booking: Booking; now: D
               <Text variant="heading">{pickupTime}</Text>
               {badgeLabel ? <Badge label={badgeLabel} tone="primary" /> : null}
             </View>
-            {getBookingPhase(booking) !== 'scheduled' && (
+            {phaseText !== null && (
               <Text variant="captionStrong" color="primary">
-                {formatPhase(booking)}
+                {phaseText}
               </Text>
             )}
             <Text variant="caption" color="textSecondary">
-              {formatRideOptions(booking)} · {PAYMENT_METHOD_NAMES[charge.paymentMethod]}
+              {optionsText}
             </Text>
           </View>
           <Icon icon={ChevronRight} color="textSecondary" />

@@ -9,6 +9,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { getBookingPhase } from '../bookings/booking-phase';
 import { useLiveBookingQuery } from '../bookings/queries';
+import { GroupScreen } from '../groups/group-screen';
 import { ReceiptScreen } from '../receipts/receipt-screen';
 import { NoRideScreen } from './no-ride-screen';
 import { RideScreen } from './ride-screen';
@@ -35,6 +36,7 @@ function PhaseScreen({ booking }: { booking: Booking }): ReactElement {
   const phase = getBookingPhase(booking);
   usePhaseHaptics(phase);
 
+  if (phase === 'awaitingGroup' || (phase === 'scheduled' && booking.isGroup)) return <GroupScreen booking={booking} />;
   if (phase === 'completed') return <ReceiptScreen booking={booking} />;
   if (phase === 'cancelled' || phase === 'noDriver') return <NoRideScreen booking={booking} />;
   return <RideScreen booking={booking} />;

@@ -10,9 +10,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BookingList } from '../bookings/booking-list';
 import { formatLeadTime } from '../bookings/format-lead-time';
+import { NewRoutineChip, RoutineList } from '../routines/routine-list';
+import { BOOK_AHEAD_HREF } from '../trip-plan/trip-params';
 
 const SEGMENTS = [
   { value: 'upcoming', label: 'Upcoming', Content: UpcomingBookings },
+  { value: 'routines', label: 'Routines', Content: RoutineList },
   { value: 'past', label: 'Past', Content: PastBookings },
 ] as const;
 
@@ -21,7 +24,7 @@ export function RidesScreen(): ReactElement {
   const { value, Content } = SEGMENTS.find((segment) => segment.value === params.tab) ?? SEGMENTS[0];
 
   return (
-    <Screen title="Rides" isScrollable={false}>
+    <Screen title="Rides" isScrollable={false} headerAction={value === 'routines' && <NewRoutineChip />}>
       <View style={styles.controls}>
         <SegmentedControl options={SEGMENTS} value={value} onChange={(tab) => router.setParams({ tab })} />
         <ConnectionBanner />
@@ -43,7 +46,7 @@ function UpcomingBookings(): ReactElement {
           illustration="ride"
           title="Nothing booked yet"
           message={`Book ${formatLeadTime(advanceDiscountMinutes)} ahead and a short shared ride costs ${formatCedis(farePesewas)}.`}
-          action={{ label: 'Book ahead', onPress: () => router.push({ pathname: '/plan', params: { when: 'later' } }) }}
+          action={{ label: 'Book ahead', onPress: () => router.push(BOOK_AHEAD_HREF) }}
         />
       }
     />

@@ -49,7 +49,8 @@ export function BookingFooter({ draft, tariff }: { draft: BookingDraft; tariff: 
       />
       {!isBlocked && !bookingMutation.isError && (
         <Text variant="caption" color="textSecondary" align="center">
-          Fixed fare. Free to cancel before pickup.
+          {draft.invitees.length > 0 ? `Your share of ${formatCedis(price.fare.farePesewas)}` : 'Fixed fare'}. Free to
+          cancel before pickup.
         </Text>
       )}
     </>
@@ -67,6 +68,7 @@ function buildNewBooking(draft: BookingDraft, { fare, choice }: TripPrice): NewB
     isShared,
     guest,
     scheduledFor,
+    inviteeIds: draft.invitees.map((invitee) => invitee.id),
     ...choice,
     expectedFarePesewas: fare.farePesewas,
   };

@@ -1,84 +1,70 @@
 import { guestSchema, type Guest } from '@campus-ride/domain/bookings/schemas';
+import type { Invitee } from '@campus-ride/domain/groups/schemas';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
-import { Button } from '@campus-ride/ui/components/button';
 import { Chip } from '@campus-ride/ui/components/chip';
-import { ListRow } from '@campus-ride/ui/components/list-row';
-import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
+import { ModalHost } from '@campus-ride/ui/layout/modal-host';
 import { zodResolver } from '@hookform/resolvers/zod';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import UserRound from 'lucide-react-native/icons/user-round';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
-import { View } from 'react-native';
-import { GuestField } from './guest-field';
+import { useForm } from 'react-hook-form';
+import { formatFirstNames } from '../groups/format-first-names';
+import { InviteFriendsSheet } from '../groups/invite-friends-sheet';
+import { GuestSheet } from './guest-sheet';
+import { PassengerKindSheet } from './passenger-kind-sheet';
 import type { BookingDraft } from './use-booking-draft';
 
-type PassengerKind = 'self' | 'guest';
-
 export function PassengerChip({ draft }: { draft: BookingDraft }): ReactElement {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'kind' | 'guest' | 'group' | null>(null);
   // Held outside the sheet, so that closing the sheet loses no typed text.
-  const guestForm = useForm({ defaultValues: { name: '', phone: '' }, resolver: zodResolver(guestSchema) });
-  const label = draft.guest ? `For ${getFirstName(draft.guest.name)}` : 'For me';
+  const guestForm = useForm({
+    defaultValues: draft.guest ?? { name: '', phone: '' },
+    resolver: zodResolver(guestSchema),
+  });
+  const isGroup = draft.invitees.length > 0;
+
+  function closeSheet(): void {
+    setOpenSheet(null);
+  }
+
+  function selectGuest(guest: Guest | null): void {
+    draft.updateOptions({ guest, invitees: [], seatCount: isGroup ? 1 : draft.seatCount });
+    closeSheet();
+  }
+
+  function setInvitees(invitees: Invitee[]): void {
+    draft.updateOptions({ invitees, guest: null, seatCount: invitees.length + 1 });
+  }
 
   return (
     <>
-      <Chip variant="floating" icon={UserRound} label={label} hasChevron onPress={() => setIsSheetOpen(true)} />
-      {isSheetOpen && <PassengerSheet draft={draft} guestForm={guestForm} onClose={() => setIsSheetOpen(false)} />}
+      <Chip
+        variant="floating"
+        icon={isGroup ? UsersRound : UserRound}
+        label={formatPassengers(draft)}
+        hasChevron
+        onPress={() => setOpenSheet('kind')}
+      />
+      {openSheet && (
+        <ModalHost accessibilityLabel="Who’s riding?" onClose={closeSheet}>
+          {openSheet === 'kind' && (
+            <PassengerKindSheet
+              draft={draft}
+              onSelect={(kind) => (kind === 'self' ? selectGuest(null) : setOpenSheet(kind))}
+              onClose={closeSheet}
+            />
+          )}
+          {openSheet === 'guest' && <GuestSheet form={guestForm} onConfirm={selectGuest} onClose={closeSheet} />}
+          {openSheet === 'group' && (
+            <InviteFriendsSheet invitees={draft.invitees} onChange={setInvitees} onClose={closeSheet} />
+          )}
+        </ModalHost>
+      )}
     </>
   );
 }
 
-interface PassengerSheetProps {
-  draft: BookingDraft;
-  guestForm: UseFormReturn<Guest>;
-  onClose: () => void;
-}
-
-function PassengerSheet({ draft, guestForm, onClose }: PassengerSheetProps): ReactElement {
-  const [isEditingGuest, setIsEditingGuest] = useState(false);
-  const selectedKind: PassengerKind = draft.guest ? 'guest' : 'self';
-
-  function selectGuest(guest: Guest | null): void {
-    draft.updateOptions({ guest });
-    onClose();
-  }
-
-  function submitGuest(): void {
-    void guestForm.handleSubmit(selectGuest)();
-  }
-
-  if (isEditingGuest) {
-    return (
-      <ModalSheet
-        title="For someone else"
-        message="We’ll text them the driver’s details and a tracking link. They don’t need an account."
-        onClose={onClose}
-        footer={<Button label="Confirm passenger" onPress={submitGuest} />}
-      >
-        <GuestField form={guestForm} name="name" onSubmit={() => guestForm.setFocus('phone')} />
-        <GuestField form={guestForm} name="phone" onSubmit={submitGuest} />
-      </ModalSheet>
-    );
-  }
-  return (
-    <ModalSheet title="Who’s riding?" onClose={onClose}>
-      <View role="radiogroup" aria-label="Passenger">
-        <ListRow
-          icon={UserRound}
-          title="For me"
-          isSelected={selectedKind === 'self'}
-          hasDivider
-          onPress={() => selectGuest(null)}
-        />
-        <ListRow
-          icon={MessageSquareText}
-          title="For someone else"
-          subtitle={draft.guest?.name ?? 'They get the ride’s details by text'}
-          isSelected={selectedKind === 'guest'}
-          onPress={() => setIsEditingGuest(true)}
-        />
-      </View>
-    </ModalSheet>
-  );
+function formatPassengers({ guest, invitees }: BookingDraft): string {
+  if (invitees.length > 0) return `With ${formatFirstNames(invitees)}`;
+  return guest ? `For ${getFirstName(guest.name)}` : 'For me';
 }

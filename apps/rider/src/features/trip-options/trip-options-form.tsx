@@ -2,12 +2,15 @@ import type { Quote } from '@campus-ride/domain/bookings/trip-schemas';
 import type { PickupEstimate } from '@campus-ride/domain/dispatch/schemas';
 import { formatDistance } from '@campus-ride/domain/fares/format-distance';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { Chip } from '@campus-ride/ui/components/chip';
 import { Divider } from '@campus-ride/ui/components/divider';
 import { SectionHeader } from '@campus-ride/ui/components/section-header';
 import type { ColorName } from '@campus-ride/ui/theme/colors';
 import { spacing } from '@campus-ride/ui/theme/tokens';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatSeatCount } from '../bookings/format-booking';
 import { SeatStepper } from '../bookings/seat-stepper';
 import { METHOD_DESCRIPTIONS } from '../payment-choice/describe-payment-method';
 import { PaymentRow } from '../payment-choice/payment-row';
@@ -39,7 +42,7 @@ export function TripOptionsForm({ draft, quote, estimate, isBookingAhead }: Trip
         <RideTypePicker draft={draft} tariff={tariff} estimate={estimate} />
         <Divider />
         <View style={styles.chips}>
-          <SeatStepper seatCount={draft.seatCount} onChange={(seatCount) => draft.updateOptions({ seatCount })} />
+          <SeatControl draft={draft} />
           <PickupTimeChip draft={draft} tariff={tariff} isInitiallyOpen={isBookingAhead} />
         </View>
       </View>
@@ -54,6 +57,11 @@ export function TripOptionsForm({ draft, quote, estimate, isBookingAhead }: Trip
       </View>
     </>
   );
+}
+
+function SeatControl({ draft }: { draft: BookingDraft }): ReactElement {
+  if (draft.invitees.length > 0) return <Chip icon={UsersRound} label={formatSeatCount(draft.seatCount)} />;
+  return <SeatStepper seatCount={draft.seatCount} onChange={(seatCount) => draft.updateOptions({ seatCount })} />;
 }
 
 function describePayment(price: TripPrice): { subtitle: string; subtitleColor?: ColorName } {

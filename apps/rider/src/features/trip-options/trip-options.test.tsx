@@ -1,5 +1,6 @@
 import { listUpcomingBookingsEndpoint } from '@campus-ride/domain/bookings/endpoints';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
 import { enterText, pressButton } from '@campus-ride/test-support/native/interactions';
@@ -11,7 +12,7 @@ import {
   selectPaymentMethod,
   selectRadio,
 } from '@campus-ride/test-support/native/trip-options-screen';
-import { disableRouter, setShortSharedFare } from '@campus-ride/test-support/trip-options';
+import { disableRouter } from '@campus-ride/test-support/trip-options';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
 import { screen } from '@testing-library/react-native';
@@ -41,7 +42,7 @@ describe('ride types', () => {
 
     await openTripOptions(app, { rider });
 
-    expect(await screen.findByRole('radio', { name: 'Shared, GH₵8, Arrive 9:48–9:56' })).toBeChecked();
+    expect(await screen.findByRole('radio', { name: 'Shared, GH₵8, Arrive 9:47–9:55' })).toBeChecked();
   });
 
   test('says when an own car is cheaper than sharing', async () => {
@@ -106,7 +107,7 @@ describe('booking', () => {
   test('books nothing when the fare changed after it was shown', async () => {
     await openTripOptions(app, { rider });
     await findBookButton('GH₵8');
-    await setShortSharedFare(app, 900);
+    await importTestCampus(app, { shortSharedSoloPesewas: 900 });
 
     await pressButton('Book · GH₵8');
 

@@ -9,6 +9,7 @@ import {
 import type { Guest } from '@campus-ride/domain/bookings/schemas';
 import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
 import type { PaymentChoice, Tariff } from '@campus-ride/domain/fares/schemas';
+import type { Invitee } from '@campus-ride/domain/groups/schemas';
 import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { useState } from 'react';
 import { priceTrip, type PaymentSources, type TripPrice } from '../payment-choice/price-trip';
@@ -25,6 +26,7 @@ export interface DraftTrip {
 
 interface TripOptions extends DraftTrip {
   scheduledFor: Date | null;
+  invitees: Invitee[];
 }
 
 /** The rider's choices, the values derived from them, and the functions that change them. */
@@ -40,7 +42,7 @@ export interface BookingDraft extends TripOptions {
 
 export function useBookingDraft(trip: DraftTrip): BookingDraft {
   const { id: campusId } = useCampus();
-  const [options, setOptions] = useState<TripOptions>({ ...trip, scheduledFor: null });
+  const [options, setOptions] = useState<TripOptions>({ ...trip, scheduledFor: null, invitees: [] });
   const [paymentChoice, setPaymentChoice] = useStoredValue(STORED_PAYMENT_CHOICE);
   const { scheduledFor, guest } = options;
   // A scheduled pickup can lose its discount, or leave the booking window, while the screen is open.
@@ -61,6 +63,11 @@ export function useBookingDraft(trip: DraftTrip): BookingDraft {
 
 export function priceDraft(tariff: Tariff, draft: BookingDraft): TripPrice {
   const { seatCount, isShared, scheduledFor, now } = draft;
-  const options = { seatCount, isShared, leadTimeMs: calculateLeadTimeMs(scheduledFor, now) };
+  const options = {
+    seatCount,
+    isShared,
+    isGroup: draft.invitees.length > 0,
+    leadTimeMs: calculateLeadTimeMs(scheduledFor, now),
+  };
   return priceTrip(tariff, options, draft.paymentChoice, draft.paymentSources);
 }

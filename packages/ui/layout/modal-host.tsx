@@ -1,0 +1,55 @@
+import { createContext, use, type ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useTheme } from '../theme/use-theme';
+import { useIsWideLayout } from './use-is-wide-layout';
+
+const IsHostedContext = createContext(false);
+
+interface ModalHostProps {
+  accessibilityLabel: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * The native modal and backdrop of a `ModalSheet`. Wrap consecutive sheets in one host: iOS cannot present a modal while
+ * it dismisses another, so a nested host reuses the outer one.
+ */
+export function ModalHost({ accessibilityLabel, onClose, children }: ModalHostProps): ReactNode {
+  const { colors } = useTheme();
+  const isWide = useIsWideLayout();
+
+  if (use(IsHostedContext)) return children;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={accessibilityLabel}
+      onRequestClose={onClose}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, styles.backdrop, { backgroundColor: colors.backdrop }]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        style={[styles.container, isWide && styles.centredContainer]}
+      >
+        <IsHostedContext value>{children}</IsHostedContext>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A browser focuses the backdrop when the modal opens.
+  backdrop: { outlineStyle: 'solid', outlineWidth: 0 },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  centredContainer: { justifyContent: 'center' },
+});
