@@ -13,6 +13,7 @@ import { getCampus } from '../campuses/get-campus.ts';
 import { findBookingCar } from '../tracking/find-booking-car.ts';
 import { buildMapView, type MapView } from '../tracking/map-view.ts';
 import type { RideDetailsView } from '../tracking/tracking-page.ts';
+import { findLastKnownPosition } from './last-known-position.ts';
 
 interface SosPage extends RideDetailsView {
   actorName: string;

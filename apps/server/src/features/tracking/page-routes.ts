@@ -7,6 +7,9 @@ import { renderCampusDrawing } from './campus-drawing.ts';
 import { linkParamsSchema } from './link-token.ts';
 import { findTrackingPage } from './tracking-page.ts';
 
+// Per IP address. Rendering takes milliseconds of CPU, and a browser caches the result.
+const MAX_DRAWING_REQUESTS_PER_MINUTE = 300;
+
 export function registerTrackingPageRoutes(app: App, context: AppContext): void {
   app.route({
     method: 'GET',
@@ -21,7 +24,7 @@ export function registerTrackingPageRoutes(app: App, context: AppContext): void 
   app.route({
     method: 'GET',
     url: '/t/campuses/:id/drawing.svg',
-    config: { access: 'public' },
+    config: { access: 'public', rateLimit: { max: MAX_DRAWING_REQUESTS_PER_MINUTE } },
     schema: { params: idParamsSchema },
     handler: async ({ params }, reply) => {
       const map = await getCampusMap(context.database, params.id, { hasBuildings: false });

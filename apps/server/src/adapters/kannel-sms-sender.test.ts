@@ -1,0 +1,76 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { expect, onTestFinished, test } from 'vitest';
+import { createKannelSmsSender } from './kannel-sms-sender.ts';
+
+const MESSAGE = { id: '00000000-0000-4000-8000-000000000001', to: '+233241234567', text: 'Hello' };
+
+/** Records the query of the last request. test/services runs the same adapter against real Kannel. */
+async function startGateway(statusCode = 202) {
+  let query = new URLSearchParams();
+  const server = createServer((request, response) => {
+    query = new URL(request.url ?? '', 'http://localhost').searchParams;
+    response.writeHead(statusCode).end();
+  }).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  onTestFinished(() => void server.close());
+
+  const sender = createKannelSmsSender({
+    sendSmsUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}/cgi-bin/sendsms`,
+    username: 'rides',
+    password: 'send-secret',
+    senderId: 'CampusRide',
+    reportOrigin: 'https://rides.example',
+    reportSecret: 'report-secret',
+  });
+  const getReportQuery = (type: string) =>
+    Object.fromEntries(new URL(String(query.get('dlr-url')).replace('%d', type)).searchParams);
+  return { sender, getQuery: () => query, getReportQuery };
+}
+
+test('keeps query syntax inside the text parameter', async () => {
+  const { sender, getQuery } = await startGateway();
+
+  await sender.send({ ...MESSAGE, text: 'Ama&to=+233200000000 100%' });
+
+  expect(Object.fromEntries(getQuery())).toMatchObject({ to: '+233241234567', text: 'Ama&to=+233200000000 100%' });
+});
+
+test('gives an urgent message the highest priority', async () => {
+  const { sender, getQuery } = await startGateway();
+
+  await sender.send({ ...MESSAGE, isUrgent: true });
+
+  expect(getQuery().get('priority')).toBe('3');
+});
+
+test('rejects when the gateway does not respond with 202', async () => {
+  const { sender } = await startGateway(503);
+
+  await expect(sender.send(MESSAGE)).rejects.toThrow('with status 503');
+});
+
+test.each([
+  ['1', 'delivered'],
+  ['2', 'failed'],
+  ['4', 'sent'],
+  ['8', 'sent'],
+  ['16', 'failed'],
+])('parses report type %s as %s', async (type, status) => {
+  const { sender, getReportQuery } = await startGateway();
+  await sender.send(MESSAGE);
+
+  expect(sender.parseDeliveryReport(getReportQuery(type))).toEqual({ messageId: MESSAGE.id, status });
+});
+
+test.each([
+  ['the signature of another message', { id: '00000000-0000-4000-8000-000000000002' }],
+  ['a truncated signature', { signature: 'ab' }],
+  ['no signature', { signature: undefined }],
+])('does not authenticate a report with %s', async (_description, changes) => {
+  const { sender, getReportQuery } = await startGateway();
+  await sender.send(MESSAGE);
+
+  expect(sender.parseDeliveryReport({ ...getReportQuery('1'), ...changes })).toBeNull();
+});

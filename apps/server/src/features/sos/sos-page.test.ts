@@ -1,0 +1,104 @@
+import { deleteAccountEndpoint } from '@campus-ride/domain/profile/endpoints';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { dropOffTestRider, getTestStop } from '@campus-ride/test-support/bookings';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { reportTestPosition, type TestDriver } from '@campus-ride/test-support/drivers';
+import {
+  createRideOnTrip,
+  fetchPageHtml,
+  getTextedLink,
+  reportTestSos,
+  TRUSTED_CONTACT,
+} from '@campus-ride/test-support/safety';
+import { test } from '@campus-ride/test-support/server-test';
+import { expect } from 'vitest';
+
+async function raiseSosOnTrip(app: TestApp, actorType: 'rider' | 'driver' = 'rider') {
+  const ride = await createRideOnTrip(app);
+  const event = await reportTestSos(app, ride[actorType], { actorType, bookingId: ride.booking.id });
+  return { ...ride, event, link: await getTextedLink(app, TRUSTED_CONTACT.phone) };
+}
+
+async function driveToStop(app: TestApp, driver: TestDriver, stopName: string) {
+  await advanceClock(app, MINUTE_MS);
+  await reportTestPosition(app, driver, await getTestStop(app, stopName));
+}
+
+test('follows the car during the trip', async ({ app }) => {
+  const { driver, link } = await raiseSosOnTrip(app);
+
+  await driveToStop(app, driver, 'Engineering');
+
+  expect(await fetchPageHtml(link)).toContain('Near Engineering');
+});
+
+test('still shows the plate an hour after the drop-off', async ({ app }) => {
+  const { driver, booking, link } = await raiseSosOnTrip(app);
+  await dropOffTestRider(driver, booking);
+
+  await advanceClock(app, HOUR_MS);
+
+  expect(await fetchPageHtml(link)).toContain('AS 4821-24');
+});
+
+test('still shows the position of the drop-off an hour after the driver left it', async ({ app }) => {
+  const { driver, booking, link } = await raiseSosOnTrip(app);
+  await driveToStop(app, driver, 'Engineering');
+  await dropOffTestRider(driver, booking);
+
+  await driveToStop(app, driver, 'Graduate Village');
+  await advanceClock(app, HOUR_MS);
+
+  expect(await fetchPageHtml(link)).toContain('Near Engineering');
+});
+
+test('follows the device of the rider after the drop-off', async ({ app }) => {
+  const { rider, driver, booking, event, link } = await raiseSosOnTrip(app);
+  await dropOffTestRider(driver, booking);
+  await advanceClock(app, MINUTE_MS);
+
+  const position = { ...(await getTestStop(app, 'Observatory')), reportedAt: '2027-01-11T09:42:00.000Z' };
+  await reportTestSos(app, rider, { id: event.id, position });
+
+  expect(await fetchPageHtml(link)).toContain('Near Observatory');
+});
+
+test('says that the rider is safe', async ({ app }) => {
+  const { rider, event, link } = await raiseSosOnTrip(app);
+
+  await reportTestSos(app, rider, { id: event.id, isMarkedSafe: true });
+
+  expect(await fetchPageHtml(link)).toContain('<h1>Ama says they’re safe</h1>');
+});
+
+test('stops following a driver who is marked safe', async ({ app }) => {
+  const { driver, event, link } = await raiseSosOnTrip(app, 'driver');
+  await driveToStop(app, driver, 'Engineering');
+  await reportTestSos(app, driver, { id: event.id, isMarkedSafe: true });
+
+  await driveToStop(app, driver, 'Graduate Village');
+
+  expect(await fetchPageHtml(link)).toContain('Near Engineering');
+});
+
+test.for([
+  { elapsedMs: DAY_MS - 1, expectedStatus: 200 },
+  { elapsedMs: DAY_MS, expectedStatus: 404 },
+])('responds with $expectedStatus after $elapsedMs ms', async ({ elapsedMs, expectedStatus }, { app }) => {
+  const { driver, booking, link } = await raiseSosOnTrip(app);
+  await dropOffTestRider(driver, booking);
+
+  await advanceClock(app, elapsedMs);
+
+  expect((await fetch(link)).status).toBe(expectedStatus);
+});
+
+test('expires when the rider deletes their account', async ({ app }) => {
+  const { rider, driver, booking, link } = await raiseSosOnTrip(app);
+  await dropOffTestRider(driver, booking);
+
+  await rider.api.request(deleteAccountEndpoint, { body: { expectedBalancePesewas: 0 } });
+
+  expect((await fetch(link)).status).toBe(404);
+});

@@ -1,0 +1,104 @@
+import { cancelAssignmentEndpoint } from '@campus-ride/domain/dispatch/endpoints';
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
+import { cancelTestBooking, createTestBooking } from '@campus-ride/test-support/bookings';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { acceptTestOffer, createTestDriver } from '@campus-ride/test-support/drivers';
+import { fetchNotifications } from '@campus-ride/test-support/notifications';
+import { createMatchedRide, fetchPageHtml, getTextedLink, listTextsTo } from '@campus-ride/test-support/safety';
+import { test } from '@campus-ride/test-support/server-test';
+import { createTestRider } from '@campus-ride/test-support/users';
+import { creditTestWallet } from '@campus-ride/test-support/wallet';
+import { expect } from 'vitest';
+import { sendGuestSms } from './send-guest-sms.ts';
+
+const guest = { name: 'Kofi Boateng', phone: '+233201112222' };
+
+async function runBookAndCancelLoop(app: TestApp, iterationCount: number) {
+  const rider = await createTestRider(app);
+  for (let index = 0; index < iterationCount; index += 1) {
+    await cancelTestBooking(rider, await createTestBooking(app, rider, { guest }));
+  }
+  await runDueJobs(app);
+  return rider;
+}
+
+test('is complete without its link', async ({ app }) => {
+  const { booking } = await createMatchedRide(app, { guest, pickup: 'Ɔdɔ Hostel' });
+
+  const [text] = await listTextsTo(app, guest.phone);
+
+  expect(text?.split('\n')).toEqual([
+    'Ama Owusu booked you a Campus Ride from Odo Hostel to Main Library.',
+    'Driver: Kwame, White Toyota Vitz, AS 4821-24.',
+    `Pickup code: ${booking.pickupCode}.`,
+    'Pay the driver GHS 8 in cash.',
+    expect.stringMatching(/^Track: http/),
+  ]);
+});
+
+test('links to a page that needs no account', async ({ app }) => {
+  await createMatchedRide(app, { guest });
+
+  expect(await fetchPageHtml(await getTextedLink(app, guest.phone))).toContain('Kofi’s ride');
+});
+
+test('asks for no cash when the wallet pays', async ({ app }) => {
+  const rider = await createTestRider(app);
+  await creditTestWallet(app, rider, 2000);
+  await createTestBooking(app, rider, { guest, paymentMethod: 'wallet', remainderMethod: 'wallet' });
+
+  await acceptTestOffer(app, await createTestDriver(app));
+
+  expect(await listTextsTo(app, guest.phone)).toEqual([expect.stringContaining('Nothing to pay.')]);
+});
+
+test('is not repeated when its job runs again', async ({ app }) => {
+  const { booking } = await createMatchedRide(app, { guest });
+  await runDueJobs(app);
+
+  await sendGuestSms(app.context, { bookingId: booking.id });
+
+  expect(await listTextsTo(app, guest.phone)).toHaveLength(1);
+});
+
+test('names the new driver after a rematch', async ({ app }) => {
+  const { driver, booking } = await createMatchedRide(app, { guest });
+  await runDueJobs(app);
+  await driver.api.request(cancelAssignmentEndpoint, { params: { id: booking.id } });
+
+  await acceptTestOffer(app, await createTestDriver(app, { name: 'Abena Darko', plate: 'GT 1000-25' }));
+
+  expect((await listTextsTo(app, guest.phone))[1]).toContain('New driver: Abena, White Toyota Vitz, GT 1000-25.');
+});
+
+test('reports a cancellation', async ({ app }) => {
+  const { rider, booking } = await createMatchedRide(app, { guest });
+  await runDueJobs(app);
+
+  await cancelTestBooking(rider, booking);
+
+  expect((await listTextsTo(app, guest.phone))[1]).toBe(
+    'Campus Ride: the ride Ama Owusu booked for you from Unity Hall to Main Library was cancelled. Nothing to pay.',
+  );
+});
+
+test('reports that no driver was found', async ({ app }) => {
+  await createTestBooking(app, await createTestRider(app), { guest });
+
+  await advanceClock(app, 90 * SECOND_MS);
+
+  expect(await listTextsTo(app, guest.phone)).toEqual([expect.stringContaining('found no driver')]);
+});
+
+test('stops a book-and-cancel loop at 12 texts', async ({ app }) => {
+  await runBookAndCancelLoop(app, 13);
+
+  expect(await listTextsTo(app, guest.phone)).toHaveLength(12);
+});
+
+test('tells the booker when a cap drops the text', async ({ app }) => {
+  const rider = await runBookAndCancelLoop(app, 13);
+
+  expect(await fetchNotifications(rider, 'guestNotTexted')).toMatchObject([{ title: 'We couldn’t text Kofi' }]);
+});

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import { answerCallEndpoint, endCallEndpoint, startCallEndpoint } from '@campus-ride/domain/calls/endpoints';
+import type { CallEndReason } from '@campus-ride/domain/calls/schemas';
+import { listSosEventsEndpoint, reportSosEndpoint } from '@campus-ride/domain/sos/endpoints';
+import type { SosReport } from '@campus-ride/domain/sos/schemas';
+import { createShareLinkEndpoint } from '@campus-ride/domain/tracking/endpoints';
+import { recordDeliveryReport } from '@campus-ride/server/features/sms/record-delivery-report';
+import { runDueJobs } from './advance-clock.ts';
+import { createTestBooking, type TestBookingOptions } from './bookings.ts';
+import type { TestApp } from './create-test-app.ts';
+import { acceptTestOffer, arriveAtTestPickup, createTestDriver, pickUpTestRider } from './drivers.ts';
+import { createTestRider, type TestUser } from './users.ts';
+
+export const TRUSTED_CONTACT = { name: 'Mum', phone: '+233244000111' };
+export const OPERATOR_PHONE = '+233240000000';
+
+/** Kwame is at Great Hall, on his way to Ama. Both have `TRUSTED_CONTACT`. */
+export async function createMatchedRide(app: TestApp, options: TestBookingOptions = {}) {
+  const rider = await createTestRider(app, { trustedContact: TRUSTED_CONTACT });
+  const driver = await createTestDriver(app, { trustedContact: TRUSTED_CONTACT });
+  const booking = await createTestBooking(app, rider, options);
+  await acceptTestOffer(app, driver);
+  return { rider, driver, booking };
+}
+
+/** As `createMatchedRide`, with Ama in the car. */
+export async function createRideOnTrip(app: TestApp, options: TestBookingOptions = {}) {
+  const ride = await createMatchedRide(app, options);
+  await arriveAtTestPickup(ride.driver, ride.booking);
+  await pickUpTestRider(ride.driver, ride.booking);
+  return ride;
+}
+
+/** Raises a new alert, or updates the one whose `id` is in `overrides`. */
+export function reportTestSos(app: TestApp, user: TestUser, overrides: Partial<SosReport & { id: string }> = {}) {
+  const report: SosReport = {
+    actorType: 'rider',
+    bookingId: null,
+    position: null,
+    triggeredAt: app.context.clock.now().toISOString(),
+    wasComposerOpened: false,
+    isMarkedSafe: false,
+    ...overrides,
+  };
+  return user.api.request(reportSosEndpoint, { params: { id: overrides.id ?? randomUUID() }, body: report });
+}
+
+export async function fetchSosEvents(user: TestUser) {
+  return (await user.api.request(listSosEventsEndpoint, { querystring: {} })).items;
+}
+
+/** Sends the queued messages first. */
+export async function listTextsTo(app: TestApp, phone: string) {
+  await runDueJobs(app);
+  return app.smsSender.messages.filter((message) => message.to === phone).map((message) => message.text);
+}
+
+export async function getTextedLink(app: TestApp, phone: string) {
+  const [link] = (await listTextsTo(app, phone)).join('\n').match(/http\S+\/t\/\S+/) ?? [];
+  if (!link) throw new Error(`no text to ${phone} contains a tracking link`);
+  return link;
+}
+
+export async function deliverQueuedTexts(app: TestApp) {
+  await runDueJobs(app);
+  for (const { id } of app.smsSender.messages)
+    await recordDeliveryReport(app.context, { messageId: id, status: 'delivered' });
+}
+
+export async function shareTestRide(rider: TestUser, { id }: Pick<Booking, 'id'>) {
+  return (await rider.api.request(createShareLinkEndpoint, { params: { id } })).url;
+}
+
+export async function fetchPageHtml(url: string) {
+  return (await fetch(url)).text();
+}
+
+export async function startTestCall(caller: TestUser, booking: Pick<Booking, 'id'>, id: string = randomUUID()) {
+  return (await caller.api.request(startCallEndpoint, { body: { id, bookingId: booking.id } })).call;
+}
+
+export function answerTestCall(callee: TestUser, { id }: { id: string }) {
+  return callee.api.request(answerCallEndpoint, { params: { id } });
+}
+
+export function endTestCall(user: TestUser, { id }: { id: string }, reason: CallEndReason) {
+  return user.api.request(endCallEndpoint, { params: { id }, body: { reason } });
+}
