@@ -5,12 +5,14 @@ import {
   cancelBookingEndpoint,
   createBookingEndpoint,
   getBookingEndpoint,
+  listUpcomingBookingsEndpoint,
   quoteTripEndpoint,
 } from '@campus-ride/domain/bookings/endpoints';
 import type { Booking, BookingRequest } from '@campus-ride/domain/bookings/schemas';
 import { createStopLocation, type LocationReference } from '@campus-ride/domain/campuses/trip-location';
 import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { calculateFare } from '@campus-ride/domain/fares/calculate-fare';
+import { createPinEndpoint } from '@campus-ride/domain/pins/endpoints';
 import { addMilliseconds } from '@campus-ride/domain/time/durations';
 import { getBookingView } from '@campus-ride/server/features/bookings/booking-view';
 import { getBooking } from '@campus-ride/server/features/bookings/queries';
@@ -38,6 +40,15 @@ export async function getTestStop(app: TestApp, name: string, campusId = app.cam
   const stop = stops.find((candidate) => candidate.name === name);
   if (!stop) throw new Error(`campus ${campusId} has no stop named ${name}`);
   return createStopLocation(stop);
+}
+
+/** Saves a pin at Unity Hall. */
+export async function createTestPinLocation(app: TestApp, rider: TestUser, label: string) {
+  const { lat, lng } = await getTestStop(app, 'Unity Hall');
+  const pin = await rider.api.request(createPinEndpoint, {
+    body: { id: randomUUID(), campusId: app.campusId, label, lat, lng },
+  });
+  return { kind: 'pin', pinId: pin.id, lat, lng } as const;
 }
 
 /** Defaults to one shared seat from Unity Hall to Main Library, 2.1 km. */
@@ -88,6 +99,10 @@ export async function createTestBooking(app: TestApp, rider: TestUser, options: 
 
 export function fetchBooking(rider: TestUser, { id }: Pick<Booking, 'id'>) {
   return rider.api.request(getBookingEndpoint, { params: { id } });
+}
+
+export async function fetchUpcomingBookings(rider: TestUser) {
+  return (await rider.api.request(listUpcomingBookingsEndpoint, { querystring: {} })).items;
 }
 
 export function cancelTestBooking(rider: TestUser, { id }: Pick<Booking, 'id'>) {

@@ -1,9 +1,9 @@
 import { calculateLeadTimeMs } from '@campus-ride/domain/bookings/booking-window';
 import type { Fare } from '@campus-ride/domain/fares/calculate-fare';
 import { calculateGroupShares, calculateRequotedFare } from '@campus-ride/domain/fares/group-shares';
+import { formatDeadline } from '@campus-ride/domain/groups/format-deadline';
 import { holdsSeat } from '@campus-ride/domain/groups/holds-seat';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
@@ -74,7 +74,7 @@ async function requestConfirmation(
   await notifyUser(transaction, booking.riderId, {
     kind: 'requote',
     title: `Your share is now ${formatCedis(organiserSharePesewas)}`,
-    body: `A friend can’t make the ride to ${booking.dropOff.name}. To keep it, confirm by ${formatDayAndTime(deadlineAt, transaction.now)}.`,
+    body: `A friend can’t make the ride to ${booking.dropOff.name}. To keep it, confirm by ${formatDeadline(deadlineAt, transaction.now)}.`,
     target: { type: 'booking', id: booking.id },
   });
 }

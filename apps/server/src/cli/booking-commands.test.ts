@@ -1,0 +1,55 @@
+import { createTestBooking, fetchBooking } from '@campus-ride/test-support/bookings';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { createTestDriver, getTestDriverState, startTestTrip } from '@campus-ride/test-support/drivers';
+import { runOperatorCommand } from '@campus-ride/test-support/operator';
+import { test } from '@campus-ride/test-support/server-test';
+import { createTestRider } from '@campus-ride/test-support/users';
+import { expect } from 'vitest';
+
+async function arrangeTrip(app: TestApp) {
+  const [rider, driver] = await Promise.all([createTestRider(app), createTestDriver(app)]);
+  const booking = await createTestBooking(app, rider);
+  await startTestTrip(app, driver, booking);
+  return { rider, driver, booking };
+}
+
+test('booking list prints a booking in progress', async ({ app }) => {
+  const { booking } = await arrangeTrip(app);
+
+  expect(await runOperatorCommand(app, ['booking', 'list'])).toContain(`${booking.id} │ onTrip`);
+});
+
+test('booking end cancels a trip at no charge', async ({ app }) => {
+  const { rider, booking } = await arrangeTrip(app);
+
+  await runOperatorCommand(app, ['booking', 'end', booking.id]);
+
+  expect(await fetchBooking(rider, booking)).toMatchObject({
+    cancellationReason: 'operator',
+    charge: { status: 'void' },
+  });
+});
+
+test('booking end frees the driver', async ({ app }) => {
+  const { driver, booking } = await arrangeTrip(app);
+
+  await runOperatorCommand(app, ['booking', 'end', booking.id]);
+
+  expect((await getTestDriverState(driver)).waypoints).toEqual([]);
+});
+
+test('booking end --complete settles the fare', async ({ app }) => {
+  const { rider, booking } = await arrangeTrip(app);
+
+  await runOperatorCommand(app, ['booking', 'end', booking.id, '--complete']);
+
+  expect(await fetchBooking(rider, booking)).toMatchObject({ status: 'completed', charge: { status: 'cashDue' } });
+});
+
+test('booking end --complete refuses a rider who never boarded', async ({ app }) => {
+  const booking = await createTestBooking(app, await createTestRider(app));
+
+  await expect(runOperatorCommand(app, ['booking', 'end', booking.id, '--complete'])).rejects.toThrow(
+    'cannot complete in status requested',
+  );
+});

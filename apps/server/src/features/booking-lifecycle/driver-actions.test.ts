@@ -1,0 +1,233 @@
+import {
+  confirmCashReceivedEndpoint,
+  reportBreakdownEndpoint,
+  reportNoShowEndpoint,
+} from '@campus-ride/domain/bookings/driver-endpoints';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
+import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import {
+  createTestBooking,
+  dropOffTestRider,
+  fetchBooking,
+  type TestBookingOptions,
+} from '@campus-ride/test-support/bookings';
+import { importTestCampus } from '@campus-ride/test-support/campus-variants';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import {
+  acceptTestOffer,
+  arriveAtTestPickup,
+  createTestDriver,
+  getTestDriverState,
+  pickUpTestRider,
+  startTestDuty,
+} from '@campus-ride/test-support/drivers';
+import { fetchNotifications } from '@campus-ride/test-support/notifications';
+import { test } from '@campus-ride/test-support/server-test';
+import { createTestRider } from '@campus-ride/test-support/users';
+import { creditTestWallet, fetchBalance, grantTestPass } from '@campus-ride/test-support/wallet';
+import { describe, expect } from 'vitest';
+
+const BALANCE_PESEWAS = 1000;
+const OWN_CAR_BY_WALLET = { isShared: false, paymentMethod: 'wallet' } as const;
+
+/** The rider has `BALANCE_PESEWAS` and a one-day pass, and the driver has arrived at the pickup. */
+async function arrangeArrival(app: TestApp, options: TestBookingOptions = {}) {
+  const rider = await createTestRider(app);
+  await creditTestWallet(app, rider, BALANCE_PESEWAS);
+  await grantTestPass(app, rider, { dayCount: 1 });
+  const booking = await createTestBooking(app, rider, options);
+  if (options.leadTimeMs) await advanceClock(app, options.leadTimeMs - 10 * MINUTE_MS);
+
+  const driver = await createTestDriver(app);
+  await acceptTestOffer(app, driver);
+  await arriveAtTestPickup(driver, booking);
+  return { rider, driver, booking, params: { id: booking.id } };
+}
+
+async function arrangeTrip(app: TestApp, options?: TestBookingOptions) {
+  const fixture = await arrangeArrival(app, options);
+  await pickUpTestRider(fixture.driver, fixture.booking);
+  return fixture;
+}
+
+describe('drop-off', () => {
+  test('is refused before pickup', async ({ app }) => {
+    const { driver, booking } = await arrangeArrival(app);
+
+    await expect(dropOffTestRider(driver, booking)).rejects.toMatchObject({ code: 'BOOKING_STATUS_CONFLICT' });
+  });
+
+  test('debits once when it is replayed', async ({ app }) => {
+    const { rider, driver, booking } = await arrangeTrip(app, { paymentMethod: 'wallet' });
+    await creditTestWallet(app, rider, 2000);
+
+    await Promise.all([dropOffTestRider(driver, booking), dropOffTestRider(driver, booking)]);
+    await dropOffTestRider(driver, booking);
+
+    expect(await fetchBalance(rider)).toBe(2300);
+  });
+
+  test('charges the stored fare after the fare table changed', async ({ app }) => {
+    const { driver, booking } = await arrangeTrip(app);
+    await importTestCampus(app, { shortSharedSoloPesewas: 900 });
+
+    const driverState = await dropOffTestRider(driver, booking);
+
+    expect(driverState.cashCollections).toMatchObject([{ cashDuePesewas: 800 }]);
+  });
+
+  test('debits the wallet for the part that a pass does not cover', async ({ app }) => {
+    const { rider, driver, booking } = await arrangeTrip(app, {
+      seatCount: 2,
+      paymentMethod: 'pass',
+      remainderMethod: 'wallet',
+    });
+
+    await dropOffTestRider(driver, booking);
+
+    expect((await fetchBooking(rider, booking)).charge).toMatchObject({
+      status: 'paid',
+      passCoverPesewas: 800,
+      amountDuePesewas: 400,
+      walletBalanceAfterPesewas: 600,
+    });
+  });
+
+  test('honours a pass that expired after the booked pickup time', async ({ app }) => {
+    const { rider, driver, booking } = await arrangeTrip(app, {
+      paymentMethod: 'pass',
+      leadTimeMs: DAY_MS - MINUTE_MS,
+    });
+    await advanceClock(app, 20 * MINUTE_MS);
+
+    await dropOffTestRider(driver, booking);
+
+    expect((await fetchBooking(rider, booking)).charge).toMatchObject({ status: 'paid', amountDuePesewas: 0 });
+  });
+});
+
+describe('wallet balance below the fare', () => {
+  test('sends the driver the expected cash at pickup', async ({ app }) => {
+    const { driver } = await arrangeTrip(app, OWN_CAR_BY_WALLET);
+
+    expect((await getTestDriverState(driver)).waypoints).toMatchObject([{ cashDuePesewas: 1400 }]);
+  });
+
+  test('makes the whole fare due in cash', async ({ app }) => {
+    const { rider, driver, booking } = await arrangeTrip(app, OWN_CAR_BY_WALLET);
+
+    const driverState = await dropOffTestRider(driver, booking);
+
+    expect(driverState.cashCollections).toMatchObject([{ cashDuePesewas: 1400, isCashFallback: true }]);
+    expect((await fetchBooking(rider, booking)).charge).toMatchObject({
+      status: 'cashDue',
+      paymentMethod: 'cash',
+      isCashFallback: true,
+    });
+    expect(await fetchBalance(rider)).toBe(1000);
+  });
+
+  test('notifies the rider', async ({ app }) => {
+    const { rider, driver, booking } = await arrangeTrip(app, OWN_CAR_BY_WALLET);
+
+    await dropOffTestRider(driver, booking);
+
+    expect(await fetchNotifications(rider, 'cashFallback')).toMatchObject([{ title: 'Pay the driver GH₵14 in cash' }]);
+  });
+});
+
+describe('cash received', () => {
+  test('marks the charge as paid', async ({ app }) => {
+    const { rider, driver, booking, params } = await arrangeTrip(app);
+    await dropOffTestRider(driver, booking);
+
+    await driver.api.request(confirmCashReceivedEndpoint, { params, body: { amountPesewas: 800 } });
+
+    expect((await fetchBooking(rider, booking)).charge.status).toBe('paid');
+  });
+
+  test('leaves the collection open when more is due than the driver was shown', async ({ app }) => {
+    const { driver, booking, params } = await arrangeTrip(app);
+    await dropOffTestRider(driver, booking);
+
+    const driverState = await driver.api.request(confirmCashReceivedEndpoint, { params, body: { amountPesewas: 400 } });
+
+    expect(driverState.cashCollections).toMatchObject([{ cashDuePesewas: 800 }]);
+  });
+});
+
+describe('no-show', () => {
+  test('is refused until 3 minutes after arrival', async ({ app }) => {
+    const { driver, params } = await arrangeArrival(app);
+    await advanceClock(app, 179 * SECOND_MS);
+
+    await expect(driver.api.request(reportNoShowEndpoint, { params })).rejects.toMatchObject({
+      code: 'NO_SHOW_TOO_EARLY',
+    });
+  });
+
+  test('is refused before the booked time', async ({ app }) => {
+    const { driver, params } = await arrangeArrival(app, { leadTimeMs: 30 * MINUTE_MS });
+    await advanceClock(app, 9 * MINUTE_MS);
+
+    await expect(driver.api.request(reportNoShowEndpoint, { params })).rejects.toMatchObject({
+      code: 'NO_SHOW_TOO_EARLY',
+    });
+  });
+
+  test('is refused after pickup', async ({ app }) => {
+    const { driver, params } = await arrangeTrip(app);
+    await advanceClock(app, 3 * MINUTE_MS);
+
+    await expect(driver.api.request(reportNoShowEndpoint, { params })).rejects.toMatchObject({
+      code: 'BOOKING_STATUS_CONFLICT',
+    });
+  });
+
+  test('cancels the booking at no charge', async ({ app }) => {
+    const { rider, driver, booking, params } = await arrangeArrival(app, { paymentMethod: 'wallet' });
+    await advanceClock(app, 3 * MINUTE_MS);
+
+    await driver.api.request(reportNoShowEndpoint, { params });
+
+    expect(await fetchBooking(rider, booking)).toMatchObject({
+      cancellationReason: 'noShow',
+      charge: { status: 'void' },
+    });
+  });
+});
+
+describe('breakdown', () => {
+  test('ends the trip at no charge', async ({ app }) => {
+    const { rider, driver, booking, params } = await arrangeTrip(app, { paymentMethod: 'wallet' });
+
+    await driver.api.request(reportBreakdownEndpoint, { params });
+
+    expect(await fetchBooking(rider, booking)).toMatchObject({
+      cancellationReason: 'breakdown',
+      charge: { status: 'void' },
+    });
+    expect(await fetchBalance(rider)).toBe(1000);
+  });
+
+  test('dispatches a waiting rider again', async ({ app }) => {
+    const { driver, params } = await arrangeTrip(app);
+    const waitingRider = await createTestRider(app);
+    const waitingBooking = await createTestBooking(app, waitingRider, { pickup: 'Great Hall' });
+    await acceptTestOffer(app, driver);
+
+    await driver.api.request(reportBreakdownEndpoint, { params });
+
+    expect(await fetchBooking(waitingRider, waitingBooking)).toMatchObject({ status: 'requested', rematchCount: 1 });
+  });
+
+  test('has no effect when it is replayed after the driver resumed duty', async ({ app }) => {
+    const { driver, params } = await arrangeTrip(app);
+    await driver.api.request(reportBreakdownEndpoint, { params });
+    await startTestDuty(app, driver);
+
+    const driverState = await driver.api.request(reportBreakdownEndpoint, { params });
+
+    expect(driverState.isOnDuty).toBe(true);
+  });
+});
