@@ -1,0 +1,91 @@
+import type { ContactsService } from '@campus-ride/client/device/device-services';
+import { useDeviceServices } from '@campus-ride/client/device/use-device-services';
+import { formatPhoneNumber, parsePhoneNumber } from '@campus-ride/domain/phone/phone-number';
+import { Banner } from '@campus-ride/ui/components/banner';
+import { Button } from '@campus-ride/ui/components/button';
+import { ListRow } from '@campus-ride/ui/components/list-row';
+import { Text } from '@campus-ride/ui/components/text';
+import { useMutation } from '@tanstack/react-query';
+import BookUser from 'lucide-react-native/icons/book-user';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+import { Linking, View } from 'react-native';
+
+type PickResult = { status: 'denied' | 'dismissed' } | { status: 'picked'; phones: string[] };
+
+async function pickContact(contacts: ContactsService): Promise<PickResult> {
+  if ((await contacts.requestPermission()) !== 'granted') return { status: 'denied' };
+
+  const phoneNumbers = await contacts.pickPhoneNumbers();
+  if (phoneNumbers === null) return { status: 'dismissed' };
+  return { status: 'picked', phones: [...new Set(phoneNumbers.flatMap((text) => parsePhoneNumber(text) ?? []))] };
+}
+
+interface ContactPickerProps {
+  contacts: ContactsService;
+  /** Receives one E.164 number. A contact's other numbers never leave the device. */
+  onPick: (phone: string) => void;
+}
+
+export function ContactPicker({ contacts, onPick }: ContactPickerProps): ReactElement {
+  const { errorReporter } = useDeviceServices();
+  const pickMutation = useMutation({
+    mutationFn: () => pickContact(contacts),
+    onSuccess: (result) => {
+      const [phone, ...otherPhones] = result.status === 'picked' ? result.phones : [];
+      if (phone && otherPhones.length === 0) onPick(phone);
+    },
+  });
+  const phones = pickMutation.data?.status === 'picked' ? pickMutation.data.phones : null;
+
+  function selectPhone(phone: string): void {
+    pickMutation.reset();
+    onPick(phone);
+  }
+
+  function openSettings(): void {
+    pickMutation.reset();
+    Linking.openSettings().catch(errorReporter.reportError);
+  }
+
+  if (pickMutation.data?.status === 'denied') {
+    return (
+      <Banner
+        tone="warning"
+        icon={BookUser}
+        title="Contacts are off"
+        message="Add friends by number, or allow contacts in Settings."
+        onPress={openSettings}
+      />
+    );
+  }
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon={BookUser}
+        label="Choose from contacts"
+        isLoading={pickMutation.isPending}
+        onPress={() => pickMutation.mutate()}
+      />
+      {pickMutation.isError && (
+        <Banner tone="warning" title="We couldn’t read that contact. Type their number instead." />
+      )}
+      {phones?.length === 0 && <Banner tone="warning" title="That contact has no Ghanaian mobile number." />}
+      {phones && phones.length > 1 && (
+        <View>
+          <Text variant="captionStrong">Which number do they use for Campus Ride?</Text>
+          {phones.map((phone) => (
+            <ListRow
+              key={phone}
+              icon={Smartphone}
+              title={formatPhoneNumber(phone)}
+              hasChevron
+              onPress={() => selectPhone(phone)}
+            />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import type { ContactsService } from '@campus-ride/client/device/device-services';
+import { Contact, requestPermissionsAsync } from 'expo-contacts';
+
+export function createContactsService(): ContactsService | null {
+  return {
+    requestPermission: async () => (await requestPermissionsAsync()).status,
+    async pickPhoneNumbers() {
+      const contact = await Contact.presentPicker();
+      return contact && (await contact.getPhones()).flatMap((phone) => phone.number ?? []);
+    },
+  };
+}

@@ -1,0 +1,6 @@
+import type { ContactsService } from '@campus-ride/client/device/device-services';
+
+/** On the web, friends are invited by phone number. */
+export function createContactsService(): ContactsService | null {
+  return null;
+}

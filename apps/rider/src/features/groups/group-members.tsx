@@ -1,0 +1,83 @@
+import type { Group, InviteStatus } from '@campus-ride/domain/groups/schemas';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { getFirstName } from '@campus-ride/domain/text/get-first-name';
+import { Avatar } from '@campus-ride/ui/components/avatar';
+import { Badge } from '@campus-ride/ui/components/badge';
+import { ListRow } from '@campus-ride/ui/components/list-row';
+import { SectionHeader } from '@campus-ride/ui/components/section-header';
+import { Text } from '@campus-ride/ui/components/text';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+const STATUS_LABELS: Record<InviteStatus, string> = {
+  pending: 'Invited',
+  accepted: 'Accepted',
+  paid: 'Paid',
+  declined: 'Declined',
+  withdrawn: 'Left',
+  expired: 'No answer',
+  cancelled: 'Cancelled',
+};
+
+interface GroupMembersProps {
+  group: Group;
+  /** Shown on the viewer's row. No rider sees how another pays. */
+  paymentLabel?: string;
+}
+
+export function GroupMembers({ group, paymentLabel }: GroupMembersProps): ReactElement {
+  return (
+    <View>
+      <SectionHeader title="Who’s riding" detail={`${formatCedis(group.farePesewas)} in total`} />
+      <MemberRow {...group.organiser} statusLabel="Organiser" paymentLabel={paymentLabel} hasDivider />
+      {group.members.map((member, index) => (
+        <MemberRow
+          key={member.inviteId}
+          {...member}
+          statusLabel={STATUS_LABELS[member.status]}
+          paymentLabel={paymentLabel}
+          hasDivider={index < group.members.length - 1}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface MemberRowProps {
+  name: string;
+  isViewer: boolean;
+  sharePesewas: number | null;
+  statusLabel: string;
+  paymentLabel: string | undefined;
+  hasDivider: boolean;
+}
+
+function MemberRow({
+  name,
+  isViewer,
+  sharePesewas,
+  statusLabel,
+  paymentLabel,
+  hasDivider,
+}: MemberRowProps): ReactElement {
+  const rowProps = { title: isViewer ? 'You' : getFirstName(name), hasDivider };
+
+  if (sharePesewas === null) {
+    return (
+      <ListRow
+        {...rowProps}
+        subtitle="Seat dropped"
+        leading={<Avatar name={name} tone="neutral" />}
+        trailing={<Badge label={statusLabel} />}
+      />
+    );
+  }
+  return (
+    <ListRow
+      {...rowProps}
+      subtitle={isViewer && paymentLabel ? `${statusLabel} · ${paymentLabel}` : statusLabel}
+      leading={<Avatar name={name} tone={isViewer ? 'primary' : 'warning'} />}
+      trailing={<Text variant="label">{formatCedis(sharePesewas)}</Text>}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import type { Group } from '@campus-ride/domain/groups/schemas';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { getFirstName } from '@campus-ride/domain/text/get-first-name';
+import { Banner } from '@campus-ride/ui/components/banner';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactElement } from 'react';
+import { formatFirstNames } from './format-first-names';
+
+// Indexed by the number of members who remain. A re-quoted group has at most two.
+const SPLIT_DESCRIPTIONS = ['you’re riding alone', 'the fare is split between two', 'the fare is split between three'];
+
+function describeRequote({ members }: Group, previousSharePesewas: number): string {
+  const droppedMembers = members.filter((member) => member.sharePesewas === null);
+  const split = SPLIT_DESCRIPTIONS[members.length - droppedMembers.length];
+  return `It was ${formatCedis(previousSharePesewas)}. ${formatFirstNames(droppedMembers)} can’t make it, so ${split}.`;
+}
+
+export function GroupStatusBanner({ group }: { group: Group }): ReactElement {
+  const { organiser, requote } = group;
+  const pendingMembers = group.members.filter((member) => member.status === 'pending');
+
+  if (requote && organiser.isViewer) {
+    return (
+      <Banner
+        tone="warning"
+        title={`Your share is now ${formatCedis(organiser.sharePesewas)}`}
+        message={describeRequote(group, requote.previousSharePesewas)}
+      />
+    );
+  }
+  if (requote) {
+    return (
+      <Banner
+        icon={Hourglass}
+        title={`Waiting for ${getFirstName(organiser.name)} to confirm`}
+        message="A seat was dropped, so the shares have changed."
+      />
+    );
+  }
+  if (pendingMembers.length > 0) {
+    return (
+      <Banner
+        icon={Hourglass}
+        title={`Waiting for ${formatFirstNames(pendingMembers)}`}
+        message="If a friend doesn’t accept, their seat is dropped and the fare is split again."
+      />
+    );
+  }
+  return (
+    <Banner
+      tone="primary"
+      icon={CircleCheck}
+      title="Everyone’s in"
+      message="We’ll let you all know when a driver is on the way."
+    />
+  );
+}

@@ -1,0 +1,221 @@
+import { HOUR_MS, MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { cancelTestBooking, createTestBooking, type TestBookingOptions } from '@campus-ride/test-support/bookings';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { acceptTestInvite, createTestGroup, declineTestInvite, fetchGroup } from '@campus-ride/test-support/groups';
+import { enterText, pressButton, waitForSocket } from '@campus-ride/test-support/native/interactions';
+import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
+import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
+import {
+  openTripOptions,
+  selectPaymentMethod,
+  selectRadio,
+} from '@campus-ride/test-support/native/trip-options-screen';
+import { createTestRider } from '@campus-ride/test-support/users';
+import { grantTestPass } from '@campus-ride/test-support/wallet';
+import { screen } from '@testing-library/react-native';
+
+let app: TestApp;
+
+beforeEach(async () => {
+  app = await startTestApp();
+});
+
+describe('inviting friends', () => {
+  async function openInviteSheet() {
+    await createTestRider(app, { name: 'Esi Boateng', phone: '+233241234567' });
+    const { device } = await openTripOptions(app);
+    await pressButton('For me');
+    await selectRadio(/^With friends/);
+    return device;
+  }
+
+  async function addFriend(phoneText: string) {
+    await enterText('Friend’s mobile number', phoneText);
+    await pressButton('Add friend');
+  }
+
+  test("books a group at the organiser's share", async () => {
+    await openInviteSheet();
+    await addFriend('024 123 4567');
+    await pressButton('Done');
+
+    await pressButton('Book · GH₵6');
+
+    expect(await screen.findByText('Waiting for Esi')).toBeOnTheScreen();
+  });
+
+  test('adds a friend from the contact picker', async () => {
+    const device = await openInviteSheet();
+    device.contacts.pickedPhoneNumbers = ['+233 (024) 123-4567', '0241234567', '030 221 3456'];
+
+    await pressButton('Choose from contacts');
+
+    expect(await screen.findByText('Esi B.')).toBeOnTheScreen();
+  });
+
+  test('looks up only the chosen number of a contact with several', async () => {
+    const device = await openInviteSheet();
+    device.contacts.pickedPhoneNumbers = ['0209876543', '0241234567'];
+    await pressButton('Choose from contacts');
+
+    await pressButton('024 123 4567');
+
+    await screen.findByText('Esi B.');
+    expect(device.network.requests.filter((request) => request === 'POST /api/invitees/look-up')).toHaveLength(1);
+  });
+
+  test('adds a friend by number when the contacts permission is denied', async () => {
+    const device = await openInviteSheet();
+    device.contacts.permission = 'denied';
+    await pressButton('Choose from contacts');
+    await screen.findByText('Contacts are off');
+
+    await addFriend('0241234567');
+
+    expect(await screen.findByText('Esi B.')).toBeOnTheScreen();
+  });
+
+  test('keeps a number that has no account in the field, with the reason', async () => {
+    await openInviteSheet();
+
+    await addFriend('020 987 6543');
+
+    expect(await screen.findByText('No one on this campus uses Campus Ride with that number.')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('020 987 6543')).toBeOnTheScreen();
+  });
+
+  test('refuses the same friend twice', async () => {
+    await openInviteSheet();
+    await addFriend('0241234567');
+    await screen.findByText('Esi B.');
+
+    await addFriend('+233 24 123 4567');
+
+    expect(await screen.findByText('Esi is already in your group.')).toBeOnTheScreen();
+  });
+
+  test('returns to the solo fare when the last friend is removed', async () => {
+    await openInviteSheet();
+    await addFriend('0241234567');
+
+    await pressButton('Remove Esi B.');
+    await pressButton('Close');
+
+    expect(await screen.findByRole('button', { name: 'Book · GH₵8' })).toBeOnTheScreen();
+  });
+});
+
+async function arrangeGroup(options?: TestBookingOptions) {
+  const organiser = await createTestRider(app);
+  const group = await createTestGroup(app, organiser, options);
+  return { ...group, organiser, path: `/bookings/${group.booking.id}` };
+}
+
+describe('organiser', () => {
+  test('sees the re-quote when a friend declines', async () => {
+    const { organiser, yaw, path } = await arrangeGroup();
+    await renderRiderApp(app, { user: organiser, path });
+    await screen.findByText('Waiting for Esi and Yaw');
+
+    await declineTestInvite(yaw);
+
+    expect(
+      await screen.findByText('It was GH₵4. Yaw can’t make it, so the fare is split between two.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('starts matching by confirming the re-quote', async () => {
+    const { organiser, esi, yaw, path } = await arrangeGroup();
+    await Promise.all([acceptTestInvite(esi), declineTestInvite(yaw)]);
+    await renderRiderApp(app, { user: organiser, path });
+
+    await pressButton('Confirm GH₵6');
+
+    expect(await screen.findByRole('heading', { name: 'Finding your ride' })).toBeOnTheScreen();
+  });
+
+  test('stops waiting for an unanswered invite', async () => {
+    const { organiser, esi, path } = await arrangeGroup();
+    await acceptTestInvite(esi);
+    await renderRiderApp(app, { user: organiser, path });
+
+    await pressButton('Go without Yaw');
+    await pressButton('Stop waiting');
+
+    expect(await screen.findByText('No answer')).toBeOnTheScreen();
+  });
+});
+
+describe('invitee', () => {
+  async function openInvite() {
+    const group = await arrangeGroup();
+    const device = await renderRiderApp(app, { user: group.esi, path: `/invites/${group.esi.inviteId}` });
+    await screen.findByText('Your share is GH₵4');
+    await waitForSocket(device, '/user');
+    return group;
+  }
+
+  test('sees the most that the share can become', async () => {
+    await openInvite();
+
+    expect(screen.getByText('If others drop out, it can rise to GH₵6 at most.')).toBeOnTheScreen();
+  });
+
+  test('accepts with their own payment method', async () => {
+    const { esi } = await openInvite();
+    await grantTestPass(app, esi, { rideCount: 3 });
+    await selectPaymentMethod('Pass');
+
+    await pressButton('Accept · GH₵0');
+
+    expect(await screen.findByText('Accepted · Pass')).toBeOnTheScreen();
+  });
+
+  test('sees why an invite cannot be accepted', async () => {
+    const { esi } = await openInvite();
+    await createTestBooking(app, esi);
+
+    await pressButton('Accept · GH₵4');
+
+    expect(await screen.findByText(/^You already have a ride in progress/)).toBeOnTheScreen();
+  });
+
+  test('declines after a confirmation', async () => {
+    const { organiser, booking } = await openInvite();
+
+    await pressButton('Decline');
+    await pressButton('Yes, decline');
+
+    await screen.findByText('Invite declined');
+    expect((await fetchGroup(organiser, booking)).members[0]?.status).toBe('declined');
+  });
+
+  test('sees the invite expire', async () => {
+    await openInvite();
+
+    await advanceClock(app, 3 * MINUTE_MS);
+
+    expect(await screen.findByText('This invite has expired')).toBeOnTheScreen();
+  });
+
+  test('sees that the organiser cancelled', async () => {
+    const { organiser, booking } = await openInvite();
+
+    await cancelTestBooking(organiser, booking);
+
+    expect(await screen.findByText('This ride was cancelled')).toBeOnTheScreen();
+  });
+
+  test('withdraws from a scheduled group', async () => {
+    const { organiser, booking, esi, yaw, path } = await arrangeGroup({ leadTimeMs: HOUR_MS });
+    await Promise.all([acceptTestInvite(esi), acceptTestInvite(yaw)]);
+    await renderRiderApp(app, { user: esi, path });
+
+    await pressButton('Leave group');
+    await pressButton('Yes, leave');
+
+    await screen.findByText('You left the group');
+    expect((await fetchGroup(organiser, booking)).members[0]?.status).toBe('withdrawn');
+  });
+});

@@ -1,0 +1,79 @@
+import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import type { Group } from '@campus-ride/domain/groups/schemas';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { Banner } from '@campus-ride/ui/components/banner';
+import { Button } from '@campus-ride/ui/components/button';
+import { ConfirmDialog } from '@campus-ride/ui/layout/confirm-dialog';
+import { useState, type ReactElement } from 'react';
+import { CancelBookingButton } from '../bookings/cancel-booking-button';
+import { DeadlineNote } from './deadline-note';
+import { formatFirstNames } from './format-first-names';
+import { useCloseInvitesMutation, useConfirmRequoteMutation } from './queries';
+
+interface OrganiserActionsProps {
+  booking: Booking;
+  group: Group;
+}
+
+export function OrganiserActions({ booking, group }: OrganiserActionsProps): ReactElement {
+  const pendingMembers = group.members.filter((member) => member.status === 'pending');
+
+  return (
+    <>
+      {group.requote && (
+        <>
+          <DeadlineNote action="To keep this ride, confirm" deadlineAt={group.requote.deadlineAt} />
+          <ConfirmRequoteButton booking={booking} />
+        </>
+      )}
+      {!group.requote && pendingMembers.length > 0 && (
+        <>
+          <DeadlineNote action="Friends can answer" deadlineAt={group.inviteDeadlineAt} />
+          <CloseInvitesButton bookingId={booking.id} pendingNames={formatFirstNames(pendingMembers)} />
+        </>
+      )}
+      <CancelBookingButton booking={booking} label="Cancel for free" variant="text" />
+    </>
+  );
+}
+
+function ConfirmRequoteButton({ booking }: { booking: Booking }): ReactElement {
+  const confirmMutation = useConfirmRequoteMutation(booking.id);
+  const { sharePesewas, amountDuePesewas } = booking.charge;
+
+  return (
+    <>
+      {confirmMutation.error && <Banner tone="danger" title={getErrorMessage(confirmMutation.error)} />}
+      <Button
+        label={`Confirm ${formatCedis(amountDuePesewas)}`}
+        isLoading={confirmMutation.isPending}
+        onPress={() => confirmMutation.mutate(sharePesewas)}
+      />
+    </>
+  );
+}
+
+function CloseInvitesButton({ bookingId, pendingNames }: { bookingId: string; pendingNames: string }): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const closeMutation = useCloseInvitesMutation(bookingId);
+
+  return (
+    <>
+      <Button variant="secondary" label={`Go without ${pendingNames}`} onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <ConfirmDialog
+          title={`Go without ${pendingNames}?`}
+          message="We’ll stop waiting, and show you your new share to confirm."
+          confirmLabel="Stop waiting"
+          cancelLabel="Keep waiting"
+          isDestructive={false}
+          isLoading={closeMutation.isPending}
+          error={closeMutation.error && getErrorMessage(closeMutation.error)}
+          onConfirm={() => closeMutation.mutate()}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import { useStoredValue } from '@campus-ride/client/storage/use-stored-value';
+import { useServerTime } from '@campus-ride/client/time/use-server-time';
+import { calculatePassCover } from '@campus-ride/domain/fares/calculate-pass-cover';
+import type { PaymentChoice } from '@campus-ride/domain/fares/schemas';
+import type { GroupInvite } from '@campus-ride/domain/groups/schemas';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { getFirstName } from '@campus-ride/domain/text/get-first-name';
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { Banner } from '@campus-ride/ui/components/banner';
+import { Button } from '@campus-ride/ui/components/button';
+import { Screen } from '@campus-ride/ui/layout/screen';
+import type { ReactElement } from 'react';
+import { METHOD_DESCRIPTIONS } from '../payment-choice/describe-payment-method';
+import { PaymentRow } from '../payment-choice/payment-row';
+import { resolvePaymentChoice } from '../payment-choice/price-trip';
+import { STORED_PAYMENT_CHOICE } from '../payment-choice/stored-payment-choice';
+import { usePaymentSources } from '../payment-choice/use-payment-sources';
+import { DeadlineNote } from './deadline-note';
+import { DeclineInviteButton } from './decline-invite-button';
+import { GroupMembers } from './group-members';
+import { GroupTrip } from './group-trip';
+import { useAcceptInviteMutation } from './queries';
+
+function calculateAmountDue({ tariff, sharePesewas }: GroupInvite, { paymentMethod }: PaymentChoice): number {
+  return paymentMethod === 'pass' ? sharePesewas - calculatePassCover(tariff, sharePesewas) : sharePesewas;
+}
+
+function describeMaxShare({ sharePesewas, maxSharePesewas }: GroupInvite): string {
+  if (maxSharePesewas === sharePesewas) return 'It’s fixed, and nothing is charged before drop-off.';
+  return `If others drop out, it can rise to ${formatCedis(maxSharePesewas)} at most.`;
+}
+
+export function PendingInviteScreen({ invite }: { invite: GroupInvite }): ReactElement {
+  const now = useServerTime(MINUTE_MS);
+  const acceptMutation = useAcceptInviteMutation(invite.id);
+  const [storedChoice, setStoredChoice] = useStoredValue(STORED_PAYMENT_CHOICE);
+  const sources = usePaymentSources({ campusId: invite.campusId, pickupAt: invite.scheduledFor ?? now });
+  const choice = resolvePaymentChoice(storedChoice, sources);
+  const amountDuePesewas = calculateAmountDue(invite, choice);
+  const dueMethod = choice.paymentMethod === 'pass' ? choice.remainderMethod : choice.paymentMethod;
+  const isWalletLow =
+    dueMethod === 'wallet' && sources.balancePesewas !== null && sources.balancePesewas < amountDuePesewas;
+
+  return (
+    <Screen
+      title="Group invite"
+      navigation="back"
+      footer={
+        <>
+          {acceptMutation.error && <Banner tone="danger" title={getErrorMessage(acceptMutation.error)} />}
+          <DeadlineNote action="Answer" deadlineAt={invite.group.inviteDeadlineAt} />
+          <Button
+            label={`Accept · ${formatCedis(amountDuePesewas)}`}
+            isLoading={acceptMutation.isPending}
+            onPress={() => acceptMutation.mutate(choice)}
+          />
+          <DeclineInviteButton inviteId={invite.id} action="decline" />
+        </>
+      }
+    >
+      <GroupTrip
+        trip={invite}
+        subtitle={`${getFirstName(invite.group.organiser.name)} invited you to ride together.`}
+      />
+      <Banner
+        tone="primary"
+        title={`Your share is ${formatCedis(invite.sharePesewas)}`}
+        message={describeMaxShare(invite)}
+      />
+      <PaymentRow
+        choice={choice}
+        sources={sources}
+        subtitle={
+          isWalletLow
+            ? 'Wallet too low. Top up before drop-off, or pay in cash.'
+            : METHOD_DESCRIPTIONS[choice.paymentMethod]
+        }
+        subtitleColor={isWalletLow ? 'warning' : undefined}
+        calculateAmountDue={(paymentChoice) => calculateAmountDue(invite, paymentChoice)}
+        onChange={setStoredChoice}
+      />
+      <GroupMembers group={invite.group} />
+    </Screen>
+  );
+}

@@ -1,0 +1,108 @@
+import { useApi } from '@campus-ride/client/api/use-api';
+import { refreshQueries } from '@campus-ride/client/query/refresh-queries';
+import { getPollingInterval } from '@campus-ride/client/realtime/get-polling-interval';
+import { useUserSocket } from '@campus-ride/client/realtime/user-socket';
+import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import type { PaymentChoice } from '@campus-ride/domain/fares/schemas';
+import {
+  acceptGroupInviteEndpoint,
+  closeGroupInvitesEndpoint,
+  confirmGroupRequoteEndpoint,
+  declineGroupInviteEndpoint,
+  getGroupEndpoint,
+  getGroupInviteEndpoint,
+  listGroupInvitesEndpoint,
+  lookUpInviteeEndpoint,
+} from '@campus-ride/domain/groups/endpoints';
+import type { Group, GroupInvite, Invitee } from '@campus-ride/domain/groups/schemas';
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+/** Each change to a group raises its booking's version, so the group is as current as `booking`. */
+export function useGroupQuery({ id, version }: Booking): UseQueryResult<Group> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['groups', id, version],
+    queryFn: () => api.request(getGroupEndpoint, { params: { id } }),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useGroupInvitesQuery(): UseQueryResult<GroupInvite[]> {
+  const api = useApi();
+  return useQuery({ queryKey: ['groupInvites', 'list'], queryFn: () => api.request(listGroupInvitesEndpoint, {}) });
+}
+
+export function useInviteQuery(inviteId: string): UseQueryResult<GroupInvite> {
+  const api = useApi();
+  const { isLive } = useUserSocket();
+  return useQuery({
+    queryKey: ['groupInvites', 'detail', inviteId],
+    queryFn: () => api.request(getGroupInviteEndpoint, { params: { id: inviteId } }),
+    refetchInterval: getPollingInterval(isLive),
+  });
+}
+
+export function useLookUpInviteeMutation(): UseMutationResult<Invitee, Error, string> {
+  const api = useApi();
+  return useMutation({ mutationFn: (phone) => api.request(lookUpInviteeEndpoint, { body: { phone } }) });
+}
+
+function useGroupMutation<Variables>(
+  mutationFn: (variables: Variables) => Promise<Group>,
+): UseMutationResult<Group, Error, Variables> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: (group) => queryClient.setQueriesData({ queryKey: ['groups', group.bookingId] }, group),
+    onSettled: () => refreshQueries(queryClient, ['bookings']),
+  });
+}
+
+export function useCloseInvitesMutation(bookingId: string): UseMutationResult<Group, Error, void> {
+  const api = useApi();
+  return useGroupMutation(() => api.request(closeGroupInvitesEndpoint, { params: { id: bookingId } }));
+}
+
+export function useConfirmRequoteMutation(bookingId: string): UseMutationResult<Group, Error, number> {
+  const api = useApi();
+  return useGroupMutation((expectedSharePesewas) =>
+    api.request(confirmGroupRequoteEndpoint, { params: { id: bookingId }, body: { expectedSharePesewas } }),
+  );
+}
+
+function useInviteMutation<Variables>(
+  mutationFn: (variables: Variables) => Promise<GroupInvite>,
+  onAnswered?: () => void,
+): UseMutationResult<GroupInvite, Error, Variables> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: (invite) => {
+      onAnswered?.();
+      queryClient.setQueryData(['groupInvites', 'detail', invite.id], invite);
+      void refreshQueries(queryClient, ['bookings']);
+    },
+    onSettled: () => void refreshQueries(queryClient, ['groupInvites']),
+  });
+}
+
+export function useAcceptInviteMutation(inviteId: string): UseMutationResult<GroupInvite, Error, PaymentChoice> {
+  const api = useApi();
+  return useInviteMutation((body) => api.request(acceptGroupInviteEndpoint, { params: { id: inviteId }, body }));
+}
+
+/** `onDeclined` runs even if the caller has unmounted, as it does when a withdrawal ends access to the booking. */
+export function useDeclineInviteMutation(
+  inviteId: string,
+  onDeclined: () => void,
+): UseMutationResult<GroupInvite, Error, void> {
+  const api = useApi();
+  return useInviteMutation(() => api.request(declineGroupInviteEndpoint, { params: { id: inviteId } }), onDeclined);
+}
