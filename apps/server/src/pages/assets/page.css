@@ -197,6 +197,11 @@ strong {
   font-weight: 600;
 }
 
+.banner-detail {
+  display: block;
+  font-weight: 400;
+}
+
 .success {
   background: var(--primary-soft);
   color: var(--primary);

@@ -1,0 +1,131 @@
+import { getEarningsEndpoint, listEarningsTripsEndpoint } from '@campus-ride/domain/earnings/endpoints';
+import { DAY_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
+import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { completeTestRide, createTestBooking, type TestBookingOptions } from '@campus-ride/test-support/bookings';
+import { createTestDriver, type TestDriver } from '@campus-ride/test-support/drivers';
+import { acceptTestInvite, createTestGroup } from '@campus-ride/test-support/groups';
+import { runOperatorCommand } from '@campus-ride/test-support/operator';
+import { test as serverTest } from '@campus-ride/test-support/server-test';
+import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
+import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
+import { parse } from 'csv-parse/sync';
+import { describe, expect } from 'vitest';
+
+interface Fixtures {
+  /** Has a wallet balance and an unlimited pass. */
+  rider: TestUser;
+  driver: TestDriver;
+  completeRide: (options?: TestBookingOptions) => Promise<unknown>;
+  exportStatement: (from: string, to: string) => Promise<unknown>;
+}
+
+const test = serverTest.extend<Fixtures>({
+  rider: async ({ app }, provideFixture) => {
+    const rider = await createTestRider(app);
+    await creditTestWallet(app, rider, 5000);
+    await grantTestPass(app, rider, { dayCount: 7 });
+    await provideFixture(rider);
+  },
+  driver: async ({ app }, provideFixture) => provideFixture(await createTestDriver(app)),
+  completeRide: ({ app, rider, driver }, provideFixture) =>
+    provideFixture(async (options) => completeTestRide(app, await createTestBooking(app, rider, options), driver)),
+  exportStatement: ({ app }, provideFixture) =>
+    provideFixture(async (from, to) => {
+      const csv = await runOperatorCommand(app, ['driver', 'export-statement', '--from', from, '--to', to]);
+      return parse(csv, { bom: true, columns: true });
+    }),
+});
+
+describe('earnings', () => {
+  test('separate cash from wallet and pass fares', async ({ driver, completeRide }) => {
+    await completeRide({ paymentMethod: 'wallet' });
+    await completeRide({ paymentMethod: 'pass', isShared: false });
+
+    const { days } = await driver.api.request(getEarningsEndpoint, {});
+
+    expect(days[0]).toEqual({ date: '2027-01-11', tripCount: 2, cashPesewas: 600, cashlessPesewas: 1500 });
+  });
+
+  test('cover the week from Monday to Sunday', async ({ app, driver, completeRide }) => {
+    await completeRide();
+    await advanceClock(app, 6 * DAY_MS);
+    await completeRide();
+
+    const { days } = await driver.api.request(getEarningsEndpoint, {});
+
+    expect(days.map((day) => day.tripCount)).toEqual([1, 0, 0, 0, 0, 0, 1]);
+  });
+
+  test("omit other drivers' trips", async ({ app, completeRide }) => {
+    await completeRide();
+    const otherDriver = await createTestDriver(app, { plate: 'GR 1937-25' });
+
+    const { items } = await otherDriver.api.request(listEarningsTripsEndpoint, { querystring: { period: 'week' } });
+
+    expect(items).toEqual([]);
+  });
+
+  test('list a group as one trip', async ({ app, rider, driver }) => {
+    const { booking, esi, yaw } = await createTestGroup(app, rider, { paymentMethod: 'wallet' });
+    await acceptTestInvite(esi);
+    await acceptTestInvite(yaw);
+    await completeTestRide(app, booking, driver);
+
+    const { items } = await driver.api.request(listEarningsTripsEndpoint, { querystring: { period: 'today' } });
+
+    expect(items).toMatchObject([{ destinationName: 'Main Library', cashPesewas: 800, walletPesewas: 400 }]);
+  });
+
+  test('page trips newest first', async ({ app, driver, completeRide }) => {
+    await completeRide();
+    await advanceClock(app, SECOND_MS);
+    await completeRide({ isShared: false });
+
+    const firstPage = await driver.api.request(listEarningsTripsEndpoint, {
+      querystring: { period: 'week', limit: 1 },
+    });
+    const cursor = firstPage.nextCursor ?? undefined;
+    const lastPage = await driver.api.request(listEarningsTripsEndpoint, { querystring: { period: 'week', cursor } });
+
+    expect([...firstPage.items, ...lastPage.items]).toMatchObject([{ cashPesewas: 1400 }, { cashPesewas: 800 }]);
+  });
+});
+
+describe('driver export-statement', () => {
+  test('gives the cash collected and the amount owed', async ({ completeRide, exportStatement }) => {
+    for (const paymentMethod of ['cash', 'wallet', 'pass'] as const) await completeRide({ paymentMethod });
+
+    expect(await exportStatement('2027-01-11', '2027-01-11')).toMatchObject([
+      { name: 'Kwame Mensah', trips: '3', fares_ghs: '23.00', cash_collected_ghs: '8.00', owed_ghs: '15.00', flag: '' },
+    ]);
+  });
+
+  test('omits trips outside the date range', async ({ completeRide, exportStatement }) => {
+    await completeRide();
+
+    expect(await exportStatement('2027-01-04', '2027-01-10')).toEqual([]);
+  });
+
+  test('flags 11 pass rides in a week between one rider and one driver', async ({
+    rider,
+    completeRide,
+    exportStatement,
+  }) => {
+    for (let count = 0; count < 11; count += 1) await completeRide({ paymentMethod: 'pass' });
+
+    expect(await exportStatement('2027-01-11', '2027-01-17')).toMatchObject([
+      { flag: `11 pass rides with rider ${rider.id}` },
+    ]);
+  });
+
+  test('escapes a name that a spreadsheet would evaluate', async ({ app, driver, completeRide, exportStatement }) => {
+    await completeRide();
+    await app.context.database.updateTable('users').set({ name: '=1+1, "K"' }).where('id', '=', driver.id).execute();
+
+    expect(await exportStatement('2027-01-11', '2027-01-11')).toMatchObject([{ name: `'=1+1, "K"` }]);
+  });
+
+  test('rejects a reversed date range', async ({ exportStatement }) => {
+    await expect(exportStatement('2027-01-12', '2027-01-11')).rejects.toThrow('--from must not be later than --to');
+  });
+});

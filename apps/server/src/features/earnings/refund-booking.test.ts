@@ -1,0 +1,60 @@
+import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { acceptTestInvite, createTestGroup } from '@campus-ride/test-support/groups';
+import { runOperatorCommand } from '@campus-ride/test-support/operator';
+import { test } from '@campus-ride/test-support/server-test';
+import { createTestRider } from '@campus-ride/test-support/users';
+import { creditTestWallet, fetchBalance, fetchPasses, grantTestPass } from '@campus-ride/test-support/wallet';
+import { expect } from 'vitest';
+
+function runRefundCommand(app: TestApp, booking: { id: string }) {
+  return runOperatorCommand(app, ['booking', 'refund', booking.id]);
+}
+
+test('returns a wallet fare to the wallet', async ({ app }) => {
+  const rider = await createTestRider(app);
+  await creditTestWallet(app, rider, 2000);
+  const booking = await completeTestRide(app, await createTestBooking(app, rider, { paymentMethod: 'wallet' }));
+
+  await runRefundCommand(app, booking);
+
+  expect(await fetchBalance(rider)).toBe(2000);
+});
+
+test('refunds a booking once', async ({ app }) => {
+  const rider = await createTestRider(app);
+  const booking = await completeTestRide(app, await createTestBooking(app, rider));
+  await runRefundCommand(app, booking);
+
+  await expect(runRefundCommand(app, booking)).rejects.toThrow('is already refunded');
+  expect(await fetchBalance(rider)).toBe(800);
+});
+
+test('returns a bundle ride instead of money', async ({ app }) => {
+  const rider = await createTestRider(app);
+  await grantTestPass(app, rider, { rideCount: 1 });
+  const booking = await completeTestRide(app, await createTestBooking(app, rider, { paymentMethod: 'pass' }));
+
+  await runRefundCommand(app, booking);
+
+  expect(await fetchPasses(rider)).toMatchObject([{ ridesLeft: 1 }]);
+  expect(await fetchBalance(rider)).toBe(0);
+});
+
+test('refunds each member of a group their own share', async ({ app }) => {
+  const organiser = await createTestRider(app);
+  const { booking, esi, yaw } = await createTestGroup(app, organiser);
+  await acceptTestInvite(esi);
+  await acceptTestInvite(yaw);
+  await completeTestRide(app, booking);
+
+  await runRefundCommand(app, booking);
+
+  expect(await Promise.all([organiser, esi, yaw].map(fetchBalance))).toEqual([400, 400, 400]);
+});
+
+test('refuses a booking that was not charged', async ({ app }) => {
+  const booking = await createTestBooking(app, await createTestRider(app));
+
+  await expect(runRefundCommand(app, booking)).rejects.toThrow('nothing was charged');
+});

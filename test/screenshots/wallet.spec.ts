@@ -1,0 +1,100 @@
+import { createPaymentEndpoint } from '@campus-ride/domain/payments/endpoints';
+import { DAY_MS } from '@campus-ride/domain/time/durations';
+import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
+import { test } from '@campus-ride/test-support/browser/browser-test';
+import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
+import { openRiderApp, SMALL_VIEWPORT, WIDE_VIEWPORT } from '@campus-ride/test-support/browser/open-app';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import {
+  completePaymentPage,
+  createTestTopUp,
+  FAKE_PAYER_PHONES,
+  submitPaymentDetails,
+} from '@campus-ride/test-support/payments';
+import { createTestRider } from '@campus-ride/test-support/users';
+import { buildTestPassPurchase, creditTestWallet } from '@campus-ride/test-support/wallet';
+import type { Page } from '@playwright/test';
+
+async function openWalletWithActivity(app: TestApp, page: Page) {
+  const rider = await createTestRider(app);
+  const purchase = await buildTestPassPurchase(app, 'bundle-10');
+  const payment = await rider.api.request(createPaymentEndpoint, {
+    body: { ...purchase, purpose: 'pass', returnTarget: 'web' },
+  });
+  await completePaymentPage(app, payment.pageUrl);
+  await completeTestRide(app, await createTestBooking(app, rider, { paymentMethod: 'pass' }));
+  await creditTestWallet(app, rider, 2000);
+  await advanceClock(app, DAY_MS);
+  await completeTestRide(app, await createTestBooking(app, rider, { paymentMethod: 'wallet' }));
+  await submitPaymentDetails((await createTestTopUp(rider, 5000)).pageUrl);
+
+  await openRiderApp(page, rider, '/wallet');
+  for (const text of ['GH₵13', '9 rides left', 'Top-up pending', '+GH₵20']) await page.getByText(text).waitFor();
+}
+
+async function openWithBalance(app: TestApp, page: Page, path: string) {
+  const rider = await createTestRider(app);
+  await creditTestWallet(app, rider, 1300);
+  await openRiderApp(page, rider, path);
+}
+
+test('wallet-empty', async ({ app, page }) => {
+  await openRiderApp(page, await createTestRider(app), '/wallet');
+  for (const text of ['GH₵0', 'Ride often? Pay less', 'No activity yet']) await page.getByText(text).waitFor();
+  await captureScreen(page, 'wallet-empty');
+});
+
+for (const [id, viewport] of [
+  ['wallet', null],
+  ['wide-wallet', WIDE_VIEWPORT],
+  ['small-wallet', SMALL_VIEWPORT],
+] as const) {
+  test(id, async ({ app, page }) => {
+    if (viewport) await page.setViewportSize(viewport);
+    await openWalletWithActivity(app, page);
+    await captureScreen(page, id);
+  });
+}
+
+test('top-up', async ({ app, page }) => {
+  await openWithBalance(app, page, '/top-up');
+  await page.getByText('Your balance is GH₵13.').waitFor();
+  await captureScreen(page, 'top-up');
+});
+
+test('top-up-invalid', async ({ app, page }) => {
+  await openWithBalance(app, page, '/top-up');
+  await page.getByRole('textbox', { name: 'Amount' }).fill('5');
+  await page.getByRole('button', { name: 'Top up' }).click();
+  await page.getByText('Enter an amount').waitFor();
+  await captureScreen(page, 'top-up-invalid');
+});
+
+for (const { id, phone, heading } of [
+  { id: 'top-up-pending', phone: FAKE_PAYER_PHONES.unanswered, heading: 'Payment pending' },
+  { id: 'top-up-declined', phone: FAKE_PAYER_PHONES.declined, heading: 'Payment declined' },
+  { id: 'top-up-complete', phone: '024 123 4567', heading: 'Payment received' },
+]) {
+  test(id, async ({ app, page }) => {
+    const rider = await createTestRider(app);
+    const payment = await createTestTopUp(rider, 5000, 'web');
+    await completePaymentPage(app, payment.pageUrl, { phone });
+    await openRiderApp(page, rider, payment.returnUrl);
+    await page.getByRole('heading', { name: heading }).waitFor();
+    await captureScreen(page, id);
+  });
+}
+
+test('pass-store', async ({ app, page }) => {
+  await openWithBalance(app, page, '/passes');
+  await page.getByText('Save GH₵15').waitFor();
+  await captureScreen(page, 'pass-store');
+});
+
+test('pass-purchase', async ({ app, page }) => {
+  await openWithBalance(app, page, '/passes');
+  await page.getByRole('button', { name: '10-ride bundle' }).click();
+  await page.getByText('Balance GH₵13').waitFor();
+  await captureScreen(page, 'pass-purchase');
+});
