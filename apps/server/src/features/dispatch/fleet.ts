@@ -33,7 +33,7 @@ export async function loadPlanningContext(
   return { campus, router: await routerProvider.getRouter(database, campus), now };
 }
 
-export function createRideRequest({ router, now }: PlanningContext, trip: RequestedTrip): RideRequest {
+export function createRideRequest({ router, now }: Omit<PlanningContext, 'campus'>, trip: RequestedTrip): RideRequest {
   const { id, seatCount, isShared, scheduledFor } = trip;
   const details = { bookingId: id, seatCount, isShared, scheduledFor, arrivedAt: null, addedDelaySeconds: 0 };
   return {

@@ -14,6 +14,7 @@ interface InsertionSearch {
   router: Router;
   limits: InsertionLimits;
   currentSchedule: number[];
+  currentDrivingSeconds: number;
   occupiedSeatCount: number;
   directSeconds: number;
 }
@@ -58,7 +59,7 @@ function evaluateInsertion(search: InsertionSearch, indexes: InsertionIndexes): 
     position = waypoint.position;
   }
 
-  const addedDrivingSeconds = drivingSeconds - calculateDrivingSeconds(router, vehicle);
+  const addedDrivingSeconds = drivingSeconds - search.currentDrivingSeconds;
   return { vehicle, pickupIndex, dropOffIndex, pickupSeconds, dropOffSeconds, addedDrivingSeconds, addedDelaySeconds };
 }
 
@@ -97,6 +98,7 @@ export function listFeasibleInsertions(
     router,
     limits,
     currentSchedule: calculateSchedule(router, vehicle.position, waypoints),
+    currentDrivingSeconds: calculateDrivingSeconds(router, vehicle),
     occupiedSeatCount: countOccupiedSeats(waypoints),
     directSeconds: router.getDurationSeconds(request.pickup.position, request.dropOff.position),
   };

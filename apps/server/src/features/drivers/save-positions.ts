@@ -1,9 +1,9 @@
+import { isAccurateFix } from '@campus-ride/domain/drivers/is-accurate-fix';
 import type { GpsFix } from '@campus-ride/domain/drivers/schemas';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import type { DriverPositionRow } from './position-queries.ts';
 
-const MAX_ACCURATE_FIX_METERS = 50;
 // About 1 m. Further digits are GPS noise that every rider would download.
 const COORDINATE_DECIMAL_COUNT = 5;
 
@@ -20,7 +20,7 @@ function createPosition(driverId: string, fix: GpsFix, now: Date): NewPosition {
     lat: Number(fix.lat.toFixed(COORDINATE_DECIMAL_COUNT)),
     lng: Number(fix.lng.toFixed(COORDINATE_DECIMAL_COUNT)),
     headingDegrees: fix.headingDegrees === null ? null : Math.round(fix.headingDegrees) % 360,
-    isAccurate: (fix.accuracyMeters ?? 0) <= MAX_ACCURATE_FIX_METERS,
+    isAccurate: isAccurateFix(fix),
     // A fix dated in the future would make every later fix look outdated.
     recordedAt: new Date(Math.min(Math.max(0, Date.parse(fix.recordedAt)), now.getTime())),
     reportedAt: now,

@@ -1,0 +1,104 @@
+import { runDueJobs } from '@campus-ride/test-support/advance-clock';
+import { fetchBooking } from '@campus-ride/test-support/bookings';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { createTestDriver, getTestDriverState } from '@campus-ride/test-support/drivers';
+import { runOperatorCommand } from '@campus-ride/test-support/operator';
+import { matchTestRide } from '@campus-ride/test-support/pooling';
+import { test } from '@campus-ride/test-support/server-test';
+import { createTestRider, signInTestUser } from '@campus-ride/test-support/users';
+import { expect } from 'vitest';
+
+const SIGN_IN_DETAILS = { email: 'yaw@example.com', phone: '+233241234567' };
+
+function addDriver(app: TestApp, overrides: Record<string, string> = {}) {
+  const options = {
+    name: 'Yaw Darko',
+    email: ' Yaw@Example.com',
+    phone: '024 123 4567',
+    vehicle: 'Kia Picanto',
+    colour: 'Silver',
+    plate: 'gr 1937-25',
+    campus: 'sample',
+    ...overrides,
+  };
+  return runOperatorCommand(app, [
+    'driver',
+    'add',
+    ...Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]),
+  ]);
+}
+
+test('lists an added driver with normalised details', async ({ app }) => {
+  await addDriver(app);
+
+  expect(await runOperatorCommand(app, ['driver', 'list'])).toMatch(
+    /Yaw Darko.*yaw@example.com.*024 123 4567.*Silver Kia Picanto.*GR 1937-25.*off duty/,
+  );
+});
+
+test('lets an existing account drive once it is added', async ({ app }) => {
+  const user = await createTestRider(app, SIGN_IN_DETAILS);
+
+  await addDriver(app);
+
+  expect(await getTestDriverState(user)).toMatchObject({ vehicle: { plate: 'GR 1937-25' } });
+});
+
+test('names the option that is invalid', async ({ app }) => {
+  await expect(addDriver(app, { phone: '12345' })).rejects.toThrow('--phone: phone must be a Ghanaian mobile number');
+});
+
+test('refuses a phone number that belongs to another account', async ({ app }) => {
+  await createTestRider(app, { phone: SIGN_IN_DETAILS.phone });
+
+  await expect(addDriver(app)).rejects.toMatchObject({ code: 'PHONE_IN_USE' });
+});
+
+test('refuses to change the details of a driver who is on duty', async ({ app }) => {
+  await createTestDriver(app, SIGN_IN_DETAILS);
+
+  await expect(addDriver(app)).rejects.toThrow('must go off duty');
+});
+
+test('revokes the session of a suspended driver', async ({ app }) => {
+  const driver = await createTestDriver(app);
+
+  await runOperatorCommand(app, ['driver', 'suspend', driver.email]);
+
+  await expect(getTestDriverState(driver)).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
+});
+
+test('refuses the driver API to a suspended driver who signs in again', async ({ app }) => {
+  const driver = await createTestDriver(app);
+
+  await runOperatorCommand(app, ['driver', 'suspend', driver.email]);
+
+  await expect(getTestDriverState(await signInTestUser(app, driver))).rejects.toMatchObject({
+    code: 'DRIVER_NOT_REGISTERED',
+  });
+});
+
+test('matches the waiting rider of a suspended driver again', async ({ app }) => {
+  const driver = await createTestDriver(app);
+  const { rider, booking } = await matchTestRide(app, driver);
+
+  await runOperatorCommand(app, ['driver', 'suspend', driver.email]);
+  await runDueJobs(app);
+
+  expect(await fetchBooking(rider, booking)).toMatchObject({ status: 'requested', rematchCount: 1 });
+});
+
+test('lifts a suspension when the driver is added again', async ({ app }) => {
+  await addDriver(app);
+  await runOperatorCommand(app, ['driver', 'suspend', 'YAW@example.com']);
+
+  await addDriver(app);
+
+  expect(await runOperatorCommand(app, ['driver', 'list'])).toContain('off duty');
+});
+
+test('refuses to suspend an email that has no driver', async ({ app }) => {
+  await expect(runOperatorCommand(app, ['driver', 'suspend', 'nobody@example.com'])).rejects.toThrow(
+    'no active driver has the email nobody@example.com',
+  );
+});

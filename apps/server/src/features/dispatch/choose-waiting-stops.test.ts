@@ -1,0 +1,30 @@
+import { createLinePosition, createLineVehicle, lineRouter } from '@campus-ride/test-support/ride-plans';
+import { expect, test } from 'vitest';
+import { chooseWaitingStops } from './choose-waiting-stops.ts';
+
+const STOPS = [0, 500, 1000].map((seconds) => ({ id: `stop-${seconds}`, position: createLinePosition(seconds) }));
+
+function chooseStopIds(carPositions: number[], pickupPositions: number[]) {
+  const idleCars = carPositions.map((seconds, index) => createLineVehicle(String(index), seconds));
+  const stopByDriverId = chooseWaitingStops(
+    { idleCars, stops: STOPS, recentPickups: pickupPositions.map(createLinePosition) },
+    lineRouter,
+  );
+  return idleCars.map((car) => stopByDriverId.get(car.driverId)?.id);
+}
+
+test('sends an idle car to the stop of the recent pickups', () => {
+  expect(chooseStopIds([0], [1000, 1000, 1000])).toEqual(['stop-1000']);
+});
+
+test('leaves a car where it is when the gain is less than 1.5 times the drive', () => {
+  expect(chooseStopIds([0], [1000])).toEqual([undefined]);
+});
+
+test('sends no second car to pickups that another car covers', () => {
+  expect(chooseStopIds([500, 500], [1000, 1000, 1000, 0, 0])).toEqual(['stop-1000', 'stop-0']);
+});
+
+test('moves no car when there are no recent pickups', () => {
+  expect(chooseStopIds([200], [])).toEqual([undefined]);
+});

@@ -1,0 +1,106 @@
+import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import {
+  cancelTestBooking,
+  createTestBooking,
+  createTestPinLocation,
+  dropOffTestRider,
+  getTestStop,
+} from '@campus-ride/test-support/bookings';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import {
+  acceptTestOffer,
+  createTestDriver,
+  getTestDriverState,
+  pickUpTestRider,
+  reportTestPosition,
+} from '@campus-ride/test-support/drivers';
+import { matchTestRide, requestTestRide } from '@campus-ride/test-support/pooling';
+import { test } from '@campus-ride/test-support/server-test';
+import { createTestRider } from '@campus-ride/test-support/users';
+import { expect } from 'vitest';
+
+async function createDriverWithSuggestion(app: TestApp) {
+  for (const { rider, booking } of [await requestTestRide(app), await requestTestRide(app)]) {
+    await cancelTestBooking(rider, booking);
+  }
+  const driver = await createTestDriver(app);
+  await advanceClock(app, MINUTE_MS);
+  return driver;
+}
+
+test('shows a driver neither the phone, the pin label nor the pickup code of a rider', async ({ app }) => {
+  const driver = await createTestDriver(app);
+  const rider = await createTestRider(app, { phone: '+233241234567' });
+  const booking = await createTestBooking(app, rider, { pickup: await createTestPinLocation(app, rider, 'My room') });
+
+  const states = [await getTestDriverState(driver), await acceptTestOffer(app, driver)];
+
+  expect(JSON.stringify(states)).not.toMatch(new RegExp(`241234567|My room|"${booking.pickupCode}"`));
+});
+
+test('names the guest as the passenger of a guest booking', async ({ app }) => {
+  const driver = await createTestDriver(app);
+
+  await matchTestRide(app, driver, { guest: { name: 'Kofi Asante', phone: '+233201234567' } });
+
+  expect((await getTestDriverState(driver)).waypoints[0]).toMatchObject({ passengerName: 'Kofi', isGuest: true });
+});
+
+test('lists the cash to confirm after a drop-off', async ({ app }) => {
+  const driver = await createTestDriver(app);
+  const { booking } = await matchTestRide(app, driver);
+  await pickUpTestRider(driver, booking);
+
+  const state = await dropOffTestRider(driver, booking);
+
+  expect(state.cashCollections).toMatchObject([{ passengerName: 'Ama', cashDuePesewas: 800 }]);
+});
+
+test.for([
+  { elapsedMinutes: 0, expected: [{ passengerName: 'Ama', pickupName: 'Unity Hall' }] },
+  { elapsedMinutes: 3, expected: [] },
+])(
+  'lists $expected.length cancellations $elapsedMinutes minutes after a rider cancels',
+  async ({ elapsedMinutes, expected }, { app }) => {
+    const driver = await createTestDriver(app);
+    const { rider, booking } = await matchTestRide(app, driver);
+
+    await cancelTestBooking(rider, booking);
+    await advanceClock(app, elapsedMinutes * MINUTE_MS);
+
+    expect((await getTestDriverState(driver)).riderCancellations).toMatchObject(expected);
+  },
+);
+
+test('refuses to take a driver with waypoints off duty', async ({ app }) => {
+  const driver = await createTestDriver(app);
+  await matchTestRide(app, driver);
+
+  await expect(driver.api.request(setDutyEndpoint, { body: { isOnDuty: false } })).rejects.toMatchObject({
+    code: 'DRIVER_HAS_ACTIVE_RIDE',
+  });
+});
+
+test('suggests the stop of recent pickups to an idle driver', async ({ app }) => {
+  const driver = await createDriverWithSuggestion(app);
+
+  expect(await getTestDriverState(driver)).toMatchObject({ waitingSuggestion: { location: { name: 'Unity Hall' } } });
+});
+
+test('removes the suggestion when the driver reaches the stop', async ({ app }) => {
+  const driver = await createDriverWithSuggestion(app);
+
+  await reportTestPosition(app, driver, await getTestStop(app, 'Unity Hall'));
+
+  expect(await getTestDriverState(driver)).toMatchObject({ waitingSuggestion: null });
+});
+
+test('removes the suggestion when the driver accepts a booking', async ({ app }) => {
+  const driver = await createDriverWithSuggestion(app);
+
+  await matchTestRide(app, driver);
+
+  expect(await getTestDriverState(driver)).toMatchObject({ waitingSuggestion: null });
+});
