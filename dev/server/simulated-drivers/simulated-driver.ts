@@ -1,0 +1,96 @@
+import { confirmCashReceivedEndpoint, dropOffRiderEndpoint } from '@campus-ride/domain/bookings/driver-endpoints';
+import type { DriverState, DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
+import {
+  acceptOfferEndpoint,
+  arriveAtPickupEndpoint,
+  getDriverStateEndpoint,
+  pickUpRiderEndpoint,
+  setDutyEndpoint,
+} from '@campus-ride/domain/dispatch/endpoints';
+import { reportPositionEndpoint } from '@campus-ride/domain/drivers/endpoints';
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import type { Clock } from '@campus-ride/server/context';
+import type { SimulatedCar } from '../../simulated-car.ts';
+import type { HttpClient } from '../http-client.ts';
+
+// Long enough for the rider to see the arrival screen and the pickup code.
+const BOARDING_DURATION_MS = 6 * SECOND_MS;
+
+export type GetPickupCode = (bookingId: string) => Promise<string>;
+
+interface SimulatedDriverOptions {
+  api: HttpClient;
+  car: SimulatedCar;
+  clock: Clock;
+  getPickupCode: GetPickupCode;
+}
+
+/** Accepts every offer and completes every trip, through the public driver API only. */
+export class SimulatedDriver {
+  readonly #options: SimulatedDriverOptions;
+  #state: DriverState | undefined;
+
+  constructor(options: SimulatedDriverOptions) {
+    this.#options = options;
+  }
+
+  /** A driver who has waypoints stays on duty. */
+  async setDuty(isOnDuty: boolean): Promise<void> {
+    const { api, car, clock } = this.#options;
+    const state = this.#state ?? this.applyState(await api.request(getDriverStateEndpoint, {}));
+    if (state.isOnDuty === isOnDuty || state.waypoints.length > 0 || state.cashCollections.length > 0) return;
+
+    this.applyState(await api.request(setDutyEndpoint, { body: { isOnDuty, fix: car.getFix(clock.now()) } }));
+  }
+
+  /** Drives for `elapsedMs`, reports the position and performs the next action that is due. */
+  async runStep(elapsedMs: number): Promise<void> {
+    const { api, car, clock } = this.#options;
+    if (!this.#state?.isOnDuty) return;
+
+    car.drive(elapsedMs);
+    const { stateVersion } = await api.request(reportPositionEndpoint, { body: { fixes: [car.getFix(clock.now())] } });
+    if (stateVersion > this.#state.version) this.applyState(await api.request(getDriverStateEndpoint, {}));
+
+    const nextState = await this.#performNextAction(this.#state);
+    if (nextState) this.applyState(nextState);
+  }
+
+  /** Keeps and returns the newer of `state` and the current state. */
+  applyState(state: DriverState): DriverState {
+    if (this.#state && this.#state.version > state.version) return this.#state;
+    this.#state = state;
+    this.#options.car.followRoute(state);
+    return state;
+  }
+
+  async #performNextAction({
+    offer,
+    cashCollections: [cashCollection],
+    waypoints: [waypoint],
+  }: DriverState): Promise<DriverState | null> {
+    const { api, car } = this.#options;
+    if (offer) return api.request(acceptOfferEndpoint, { params: { id: offer.id } });
+    if (cashCollection) {
+      return api.request(confirmCashReceivedEndpoint, {
+        params: { id: cashCollection.bookingId },
+        body: { amountPesewas: cashCollection.cashDuePesewas },
+      });
+    }
+    return waypoint && car.hasArrived ? this.#serveWaypoint(waypoint) : null;
+  }
+
+  async #serveWaypoint({ bookingId, kind, arrivedAt, scheduledFor }: DriverWaypoint): Promise<DriverState | null> {
+    const { api, clock, getPickupCode } = this.#options;
+    const params = { id: bookingId };
+    if (kind === 'dropOff') return api.request(dropOffRiderEndpoint, { params });
+    if (!arrivedAt) return api.request(arriveAtPickupEndpoint, { params });
+
+    const boardingTimeMs = Math.max(
+      Date.parse(arrivedAt) + BOARDING_DURATION_MS,
+      Date.parse(scheduledFor ?? arrivedAt),
+    );
+    if (clock.now().getTime() < boardingTimeMs) return null;
+    return api.request(pickUpRiderEndpoint, { params, body: { pickupCode: await getPickupCode(bookingId) } });
+  }
+}

@@ -1,0 +1,78 @@
+import type { AppContext } from '@campus-ride/server/context';
+import { findUserByEmail } from '@campus-ride/server/features/auth/queries';
+import { createSession } from '@campus-ride/server/features/auth/sessions';
+import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
+import { findDriverPosition, listOnlineDrivers } from '@campus-ride/server/features/drivers/position-queries';
+import { registerDriver } from '@campus-ride/server/features/drivers/register-driver';
+import { SimulatedCar } from '../../simulated-car.ts';
+import { createHttpClient } from '../http-client.ts';
+import { SimulatedDriver, type GetPickupCode } from './simulated-driver.ts';
+
+const DRIVER_PROFILES = [
+  { name: 'Kwame Mensah', vehicleModel: 'Toyota Vitz', vehicleColor: 'White', plate: 'AS 4821-24' },
+  { name: 'Abena Boateng', vehicleModel: 'Kia Picanto', vehicleColor: 'Silver', plate: 'GR 1937-25' },
+  { name: 'Yaw Darko', vehicleModel: 'Hyundai i10', vehicleColor: 'Blue', plate: 'GT 6052-23' },
+  { name: 'Ibrahim Sulley', vehicleModel: 'Toyota Yaris', vehicleColor: 'Grey', plate: 'GE 7714-26' },
+  { name: 'Esi Quansah', vehicleModel: 'Suzuki Swift', vehicleColor: 'Red', plate: 'GW 3308-25' },
+  { name: 'Selorm Agbeko', vehicleModel: 'Nissan March', vehicleColor: 'Black', plate: 'GN 5186-24' },
+];
+
+export interface SimulatedFleetOptions {
+  context: AppContext;
+  serverUrl: string;
+  campusId: string;
+  getPickupCode: GetPickupCode;
+}
+
+export interface SimulatedFleet {
+  runStep(elapsedMs: number): Promise<void>;
+}
+
+/** A development database can hold several campuses, each with drivers of its own. */
+function createSignInDetails(campusId: string, index: number): { email: string; phone: string } {
+  const campusNumber = String(parseInt(campusId.slice(0, 4), 16)).padStart(6, '0');
+  return { email: `simulated-driver-${campusNumber}${index}@example.com`, phone: `+23327${campusNumber}${index}` };
+}
+
+async function createDrivers(options: SimulatedFleetOptions): Promise<Map<string, SimulatedDriver>> {
+  const { context, serverUrl, campusId, getPickupCode } = options;
+  const { database, clock } = context;
+  const campus = await getCampus(database, campusId);
+  const router = await context.routerProvider.getRouter(database, campus);
+
+  const driverById = new Map<string, SimulatedDriver>();
+  for (const [index, profile] of DRIVER_PROFILES.entries()) {
+    const stop = campus.stops[Math.floor((index * campus.stops.length) / DRIVER_PROFILES.length)];
+    if (!stop) throw new Error(`campus ${campusId} has no stops`);
+
+    const details = { ...profile, ...createSignInDetails(campusId, index), campusId };
+    const driverId = (await findUserByEmail(database, details.email))?.id ?? (await registerDriver(context, details));
+    const api = createHttpClient(serverUrl, await createSession(context, driverId));
+    const car = new SimulatedCar((await findDriverPosition(database, driverId)) ?? router.snapToRoad(stop));
+    driverById.set(driverId, new SimulatedDriver({ api, car, clock, getPickupCode }));
+  }
+  return driverById;
+}
+
+/** While a person is on duty, the simulated drivers finish their trips and go off duty, so the person gets every offer. */
+export async function createSimulatedFleet(options: SimulatedFleetOptions): Promise<SimulatedFleet> {
+  const { database, clock, logger } = options.context;
+  const driverById = await createDrivers(options);
+
+  async function runStep(elapsedMs: number): Promise<void> {
+    const onlineDrivers = await listOnlineDrivers(database, options.campusId, clock.now());
+    const isPersonOnDuty = onlineDrivers.some(({ driverId }) => !driverById.has(driverId));
+
+    await Promise.all(
+      [...driverById].map(async ([driverId, driver]) => {
+        try {
+          await driver.setDuty(!isPersonOnDuty);
+          await driver.runStep(elapsedMs);
+        } catch (error) {
+          logger.warn({ err: error, driverId }, 'simulated driver step failed');
+        }
+      }),
+    );
+  }
+  return { runStep };
+}

@@ -1,0 +1,23 @@
+import { setTimeout } from 'node:timers/promises';
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import { createSimulatedFleet, type SimulatedFleetOptions } from './simulated-fleet.ts';
+
+const STEP_INTERVAL_MS = SECOND_MS;
+
+/** Call once the server is listening. The returned function stops the drivers after their current step. */
+export async function startSimulatedDrivers(options: SimulatedFleetOptions): Promise<() => Promise<void>> {
+  const fleet = await createSimulatedFleet(options);
+  const logError = (error: unknown): void => options.context.logger.warn({ err: error }, 'simulated fleet step failed');
+  let isRunning = true;
+
+  async function runSteps(): Promise<void> {
+    while (isRunning)
+      await Promise.all([fleet.runStep(STEP_INTERVAL_MS).catch(logError), setTimeout(STEP_INTERVAL_MS)]);
+  }
+
+  const completion = runSteps();
+  return () => {
+    isRunning = false;
+    return completion;
+  };
+}
