@@ -1,0 +1,59 @@
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import type { Database } from '@campus-ride/server/database/schema';
+import { sql } from 'kysely';
+import type { ProviderSimulator } from './provider-simulator.ts';
+import type { SeededRandom } from './seeded-random.ts';
+import type { ServerProcess } from './server-process.ts';
+
+const FAULT_KINDS = ['databaseDisconnect', 'paymentOutage', 'smsOutage', 'processKill'] as const;
+const MIN_RIDES_BETWEEN_FAULTS = 5;
+const MAX_RIDES_BETWEEN_FAULTS = 20;
+const OUTAGE_DURATION_MS = 3 * SECOND_MS;
+
+interface FaultTargets {
+  servers: ServerProcess[];
+  providers: ProviderSimulator;
+  database: Database;
+}
+
+/** Injects each kind of fault in turn, at seeded ride counts, while other requests are in progress. */
+export class FaultInjector {
+  readonly faultCounts = { databaseDisconnect: 0, paymentOutage: 0, smsOutage: 0, processKill: 0 };
+  readonly #targets: FaultTargets;
+  readonly #random: SeededRandom;
+  #ridesUntilFault: number;
+
+  constructor(targets: FaultTargets, random: SeededRandom) {
+    this.#targets = targets;
+    this.#random = random;
+    this.#ridesUntilFault = MIN_RIDES_BETWEEN_FAULTS;
+  }
+
+  async handleRideEnd() {
+    const { servers, providers } = this.#targets;
+    const runningServers = servers.filter(({ url }) => url !== null);
+    this.#ridesUntilFault -= 1;
+    if (this.#ridesUntilFault > 0 || runningServers.length === 0) return;
+
+    this.#ridesUntilFault = this.#random.drawInteger(MIN_RIDES_BETWEEN_FAULTS, MAX_RIDES_BETWEEN_FAULTS);
+    const server = this.#random.drawItem(runningServers);
+    const kind = FAULT_KINDS.reduce((first, second) =>
+      this.faultCounts[second] < this.faultCounts[first] ? second : first,
+    );
+    this.faultCounts[kind] += 1;
+
+    if (kind === 'processKill') server.kill();
+    if (kind === 'databaseDisconnect') await this.#terminateConnections(server);
+    if (kind === 'paymentOutage') providers.downUntilMs.payments = Date.now() + OUTAGE_DURATION_MS;
+    if (kind === 'smsOutage') providers.downUntilMs.sms = Date.now() + OUTAGE_DURATION_MS;
+  }
+
+  /** Affects only the connections of `server` to this run's own database. */
+  async #terminateConnections(server: ServerProcess) {
+    await sql`
+      select pg_terminate_backend(pid)
+      from pg_stat_activity
+      where datname = current_database() and application_name = ${server.name}
+    `.execute(this.#targets.database);
+  }
+}

@@ -1,0 +1,61 @@
+import { setTimeout } from 'node:timers/promises';
+import { sendRequest, type HttpTransport } from '@campus-ride/domain/api/send-request';
+import type { HttpClient } from '../../dev/server/http-client.ts';
+import type { SeededRandom } from './seeded-random.ts';
+import type { ServerProcess } from './server-process.ts';
+
+const RESPONSE_LOSS_PROBABILITY = 0.05;
+const RETRY_DELAY_MS = 200;
+const MAX_ATTEMPT_COUNT = 600;
+
+/** Sends each attempt to a random process, drops some responses, and retries as the apps do. */
+export class LossyNetwork {
+  requestCount = 0;
+  droppedResponseCount = 0;
+  readonly #servers: ServerProcess[];
+  readonly #random: SeededRandom;
+  readonly #signal: AbortSignal;
+
+  constructor(servers: ServerProcess[], random: SeededRandom, signal: AbortSignal) {
+    this.#servers = servers;
+    this.#random = random;
+    this.#signal = signal;
+  }
+
+  createApiClient(sessionToken: string): HttpClient {
+    const transport: HttpTransport = async ({ method, path, body }) => {
+      const headers = new Headers({ authorization: `Bearer ${sessionToken}` });
+      if (body !== undefined) headers.set('content-type', 'application/json');
+      const { statusCode, text } = await this.sendRequest(path, { method, headers, body: JSON.stringify(body) });
+      const responseBody: unknown = JSON.parse(text);
+      return { statusCode, body: responseBody };
+    };
+    return { request: (endpoint, input) => sendRequest(transport, endpoint, input) };
+  }
+
+  async sendRequest(path: string, options: RequestInit) {
+    for (let attemptNumber = 1; ; attemptNumber += 1) {
+      try {
+        return await this.#sendAttempt(path, options);
+      } catch (error) {
+        if (attemptNumber === MAX_ATTEMPT_COUNT) throw error;
+        await setTimeout(RETRY_DELAY_MS, null, { signal: this.#signal });
+      }
+    }
+  }
+
+  async #sendAttempt(path: string, options: RequestInit) {
+    const serverUrls = this.#servers.flatMap(({ url }) => url ?? []);
+    if (serverUrls.length === 0) throw new Error('no server process is listening');
+
+    this.requestCount += 1;
+    const response = await fetch(this.#random.drawItem(serverUrls) + path, { ...options, redirect: 'manual' });
+    const text = await response.text();
+    if (response.status >= 500) throw new Error(`${path} returned status ${response.status}`);
+    if (this.#random.drawBoolean(RESPONSE_LOSS_PROBABILITY)) {
+      this.droppedResponseCount += 1;
+      throw new Error(`the response to ${path} was dropped`);
+    }
+    return { statusCode: response.status, text };
+  }
+}

@@ -1,0 +1,55 @@
+import type { Database } from '@campus-ride/server/database/schema';
+import { auditLedger } from '@campus-ride/server/features/earnings/audit-ledger';
+import { sql, type RawBuilder } from 'kysely';
+
+async function listIds(database: Database, query: RawBuilder<{ id: string }>) {
+  const { rows } = await query.execute(database);
+  return rows.map(({ id }) => id).sort();
+}
+
+/** Work that the servers finish without a rider: every list is empty once they have recovered. */
+export async function readUnfinishedWork(database: Database, chargedReferences: string[]) {
+  return {
+    uncreditedReferences: await listIds(
+      database,
+      sql`
+      select unnest(${chargedReferences}::uuid[]) as id
+      except select cause_id from ledger_transactions where type = 'payment'`,
+    ),
+    queuedSmsIds: await listIds(database, sql`select id from sms_messages where status = 'queued'`),
+    openBookingIds: await listIds(
+      database,
+      sql`
+      select id from bookings where ended_at is null
+      union select booking_id from booking_charges where status in ('pending', 'cashDue')
+      union select booking_id from offers where status = 'open'
+      union select booking_id from waypoints
+      union select booking_id from driver_searches`,
+    ),
+    openRideIds: await listIds(database, sql`select id from rides where ended_at is null`),
+  };
+}
+
+/** Each list of ids is sorted, and repeats an id whose effect was stored twice. */
+export async function readStoredState(database: Database) {
+  const { rows: credits } = await sql<{ reference: string; amountPesewas: number }>`
+    select cause_id as reference, -amount_pesewas as amount_pesewas
+    from ledger_transactions join ledger_entries on transaction_id = id
+    where account = 'gateway'
+  `.execute(database);
+
+  return {
+    createdBookingIds: await listIds(database, sql`select booking_id as id from booking_events where type = 'create'`),
+    endedBookingIds: await listIds(
+      database,
+      sql`select booking_id as id from booking_events where status in ('completed', 'cancelled', 'noDriver')`,
+    ),
+    completedBookingIds: await listIds(database, sql`select id from bookings where status = 'completed'`),
+    attemptedPaymentIds: await listIds(database, sql`select payment_id as id from payment_attempts`),
+    sosEventIds: await listIds(database, sql`select id from sos_events`),
+    sosSmsIds: await listIds(database, sql`select id from sms_messages where purpose = 'sos'`),
+    failedSmsIds: await listIds(database, sql`select id from sms_messages where status = 'failed'`),
+    creditedPesewasByReference: new Map(credits.map((credit) => [credit.reference, credit.amountPesewas])),
+    auditViolations: await auditLedger(database),
+  };
+}

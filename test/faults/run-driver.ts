@@ -1,0 +1,68 @@
+import { setTimeout } from 'node:timers/promises';
+import type { ErrorCode } from '@campus-ride/domain/api/error-codes';
+import { confirmCashReceivedEndpoint, dropOffRiderEndpoint } from '@campus-ride/domain/bookings/driver-endpoints';
+import type { DriverState } from '@campus-ride/domain/dispatch/driver-state';
+import {
+  acceptOfferEndpoint,
+  arriveAtPickupEndpoint,
+  getDriverStateEndpoint,
+  pickUpRiderEndpoint,
+  setDutyEndpoint,
+} from '@campus-ride/domain/dispatch/endpoints';
+import { reportPositionEndpoint } from '@campus-ride/domain/drivers/endpoints';
+import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import { createSession } from '@campus-ride/server/features/auth/sessions';
+import { registerDriver } from '@campus-ride/server/features/drivers/register-driver';
+import { createTestIdentity } from '@campus-ride/test-support/users';
+import type { HttpClient } from '../../dev/server/http-client.ts';
+import { allowRefusal, type Simulation } from './simulation.ts';
+
+const IDLE_INTERVAL_MS = 500;
+const VEHICLE = { vehicleModel: 'Toyota Vitz', vehicleColor: 'White', plate: 'AS 4821-24' };
+
+// A rider can cancel, or an offer can expire, after the driver fetched the state.
+const STALE_STATE_CODES: ErrorCode[] = ['OFFER_UNAVAILABLE', 'BOOKING_STATUS_CONFLICT', 'WAYPOINT_NOT_NEXT'];
+
+function createFix({ lat, lng }: Coordinates) {
+  return { lat, lng, headingDegrees: null, accuracyMeters: 5, recordedAt: new Date().toISOString() };
+}
+
+async function performNextAction(simulation: Simulation, api: HttpClient, state: DriverState) {
+  const [collection] = state.cashCollections;
+  const [waypoint] = state.waypoints;
+  if (state.offer) return api.request(acceptOfferEndpoint, { params: { id: state.offer.id } });
+  if (collection) {
+    return api.request(confirmCashReceivedEndpoint, {
+      params: { id: collection.bookingId },
+      body: { amountPesewas: collection.cashDuePesewas },
+    });
+  }
+  if (!waypoint) return null;
+
+  const params = { id: waypoint.bookingId };
+  if (waypoint.kind === 'dropOff') return api.request(dropOffRiderEndpoint, { params });
+  if (!waypoint.arrivedAt) return api.request(arriveAtPickupEndpoint, { params });
+
+  // The rider has no code while they are still retrying the booking request.
+  const pickupCode = simulation.pickupCodeByBookingId.get(waypoint.bookingId);
+  return pickupCode ? api.request(pickUpRiderEndpoint, { params, body: { pickupCode } }) : null;
+}
+
+/** Serves every offer, with no driving time between waypoints, until the simulation is aborted. */
+export async function runDriver(simulation: Simulation, startPosition: Coordinates): Promise<never> {
+  const { context, campusId, network, signal } = simulation;
+  const driverId = await registerDriver(context, { ...createTestIdentity(), ...VEHICLE, name: 'Kwame', campusId });
+  const api = network.createApiClient(await createSession(context, driverId));
+  let position = startPosition;
+  let state = await api.request(setDutyEndpoint, { body: { isOnDuty: true, fix: createFix(position) } });
+
+  for (;;) {
+    position = state.waypoints[0]?.location ?? position;
+    const nextState = await allowRefusal(performNextAction(simulation, api, state), STALE_STATE_CODES);
+    if (!nextState) await setTimeout(IDLE_INTERVAL_MS, null, { signal });
+    state = nextState ?? state;
+
+    const { stateVersion } = await api.request(reportPositionEndpoint, { body: { fixes: [createFix(position)] } });
+    if (stateVersion > state.version) state = await api.request(getDriverStateEndpoint, {});
+  }
+}
