@@ -1,5 +1,5 @@
 import { createCallMediaService } from './call-media-service';
-import type { AppName, DeviceServices } from './device-services';
+import type { AppName, ContactsService, DeviceServices } from './device-services';
 import { createErrorReporter } from './error-reporter';
 import { createKeyValueCache } from './key-value-cache';
 import { createLocationService } from './location-service';
@@ -13,9 +13,11 @@ interface DeviceServicesOptions {
   /** Separates the storage of the two web apps, which share an origin. */
   appName: AppName;
   sentryDsn: string | undefined;
+  /** The rider app passes it, so that the driver app does not link expo-contacts. */
+  contacts?: ContactsService | null;
 }
 
-export function createDeviceServices({ appName, sentryDsn }: DeviceServicesOptions): DeviceServices {
+export function createDeviceServices({ appName, sentryDsn, contacts = null }: DeviceServicesOptions): DeviceServices {
   return {
     errorReporter: createErrorReporter(sentryDsn),
     tokenStorage: createTokenStorage(appName),
@@ -25,6 +27,7 @@ export function createDeviceServices({ appName, sentryDsn }: DeviceServicesOptio
     smsComposer: createSmsComposer(),
     shareSheet: createShareSheet(),
     callMedia: createCallMediaService(),
+    contacts,
     notifications: createNotificationService(appName),
   };
 }

@@ -63,6 +63,12 @@ export interface ShareSheet {
   shareText(text: string): Promise<ShareResult>;
 }
 
+export interface ContactsService {
+  requestPermission(): Promise<PermissionStatus>;
+  /** Opens the platform's picker. Resolves to the chosen contact's phone numbers as stored, or null if dismissed. */
+  pickPhoneNumbers(): Promise<string[] | null>;
+}
+
 export interface ErrorReporter {
   reportError: (error: unknown) => void;
 }
@@ -75,6 +81,8 @@ export interface DeviceServices {
   smsComposer: SmsComposer;
   shareSheet: ShareSheet;
   callMedia: CallMediaService;
+  /** Null on the web and in the driver app. */
+  contacts: ContactsService | null;
   notifications: NotificationService;
   errorReporter: ErrorReporter;
 }

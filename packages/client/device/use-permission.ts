@@ -1,11 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import type { PermissionStatus } from './device-services';
 import { useDeviceServices } from './use-device-services';
 
 interface Permission {
   /** Undefined until the system has answered. Read again when the app returns from the system settings. */
   status: PermissionStatus | undefined;
-  requestPermission: () => void;
+  requestPermission: (onGranted?: () => void) => void;
 }
 
 export function usePermission(serviceName: 'location' | 'notifications'): Permission {
@@ -19,10 +20,15 @@ export function usePermission(serviceName: 'location' | 'notifications'): Permis
     networkMode: 'always',
     meta: { isPersisted: false },
   });
-  const { mutate: requestPermission } = useMutation({
+  const { mutate } = useMutation({
     mutationFn: () => service.requestPermission(),
     onSuccess: (nextStatus) => queryClient.setQueryData(queryKey, nextStatus),
   });
 
+  const requestPermission = useCallback(
+    (onGranted?: () => void) =>
+      mutate(undefined, { onSuccess: (nextStatus) => nextStatus === 'granted' && onGranted?.() }),
+    [mutate],
+  );
   return { status, requestPermission };
 }

@@ -6,6 +6,7 @@ import type {
 } from '@campus-ride/client/device/device-services';
 import { createKeyValueCache } from '@campus-ride/client/device/key-value-cache';
 import { FakeCallMedia } from './fake-call-media';
+import { FakeContacts } from './fake-contacts';
 import { FakeLocation } from './fake-location';
 import { FakeNetwork } from './fake-network';
 import { FakeNotifications } from './fake-notifications';
@@ -48,6 +49,7 @@ export function createFakeDevice() {
     smsComposer: new FakeSmsComposer(),
     shareSheet: { shareText: jest.fn<Promise<ShareResult>, [string]>().mockResolvedValue('shared') },
     callMedia: new FakeCallMedia(),
+    contacts: new FakeContacts(),
     notifications: new FakeNotifications(),
     errorReporter: { reportError: jest.fn((error: unknown) => console.error(error)) },
   } satisfies DeviceServices;

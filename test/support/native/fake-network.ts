@@ -19,7 +19,9 @@ export class FakeNetwork implements NetworkService {
   readonly liveSocketPaths: string[] = [];
   /** While true, sockets deliver no message and no close event. */
   areSocketsSilent = false;
+  pendingRequestCount = 0;
   #mode: NetworkMode = 'online';
+  #socketGeneration = 0;
   readonly #connectivityListeners = new Set<(isOnline: boolean) => void>();
   readonly #requestsWithDroppedResponse = new Set<string>();
 
@@ -33,7 +35,21 @@ export class FakeNetwork implements NetworkService {
     this.#requestsWithDroppedResponse.add(request);
   }
 
+  /** Like `areSocketsSilent`, but permanent, and only for the sockets that are open now. */
+  silenceOpenSockets() {
+    this.#socketGeneration += 1;
+  }
+
   async fetch(url: string, options: RequestInit) {
+    this.pendingRequestCount += 1;
+    try {
+      return await this.#sendRequest(url, options);
+    } finally {
+      this.pendingRequestCount -= 1;
+    }
+  }
+
+  async #sendRequest(url: string, options: RequestInit) {
     const request = `${options.method} ${new URL(url).pathname}`;
     this.requests.push(request);
     if (this.#mode === 'offline') throw new TypeError('network is offline');
@@ -53,7 +69,9 @@ export class FakeNetwork implements NetworkService {
       onmessage: null,
       onclose: null,
     };
-    const isDelivering = () => this.#mode === 'online' && !this.areSocketsSilent;
+    const generation = this.#socketGeneration;
+    const isDelivering = () =>
+      this.#mode === 'online' && !this.areSocketsSilent && generation === this.#socketGeneration;
     const recordLiveSocket = () => isDelivering() && this.liveSocketPaths.push(new URL(url).pathname);
 
     socket.addEventListener('open', (event) => isDelivering() && connection.onopen?.call(socket, event));

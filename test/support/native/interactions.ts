@@ -25,11 +25,10 @@ export async function setAppState(state: AppStateStatus) {
   await act(() => activeCalls.forEach(([, listener]) => listener(state)));
 }
 
-/** Waits until `connectionCount` sockets on `path`, such as `/user`, have received their first message. */
+/** Waits until `connectionCount` sockets on `path`, such as `/user`, have gone live, and the refetches have finished. */
 export async function waitForSocket(device: FakeDevice, path: string, connectionCount = 1) {
-  await waitFor(() =>
-    expect(device.network.liveSocketPaths.filter((livePath) => livePath === path).length).toBeGreaterThanOrEqual(
-      connectionCount,
-    ),
-  );
+  const countConnections = () => device.network.liveSocketPaths.filter((livePath) => livePath === path).length;
+  await waitFor(() => expect(countConnections()).toBeGreaterThanOrEqual(connectionCount));
+  await advanceAppTime(0);
+  await waitFor(() => expect(device.network.pendingRequestCount).toBe(0));
 }

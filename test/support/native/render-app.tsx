@@ -1,6 +1,7 @@
 import { RootNavigator } from '@campus-ride/client/navigation/root-navigator';
 import { AppProviders } from '@campus-ride/client/runtime/app-providers';
 import { createAppRuntime } from '@campus-ride/client/runtime/app-runtime';
+import { focusManager } from '@tanstack/react-query';
 import { cleanup, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
@@ -28,6 +29,7 @@ export async function renderApp(
   { user, path = '/', device = createFakeDevice() }: RenderAppOptions = {},
 ) {
   await cleanup();
+  focusManager.setFocused(true);
   if (user) device.tokenStorage.writeToken(user.sessionToken);
   const runtime = createAppRuntime({ apiUrl: app.url, services: device });
   const routeContext = getMockContext({ appDir: routeDirectory, overrides: { _layout: RootNavigator } });

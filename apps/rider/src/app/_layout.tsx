@@ -4,10 +4,15 @@ import { RootNavigator } from '@campus-ride/client/navigation/root-navigator';
 import { AppProviders } from '@campus-ride/client/runtime/app-providers';
 import { createAppRuntime } from '@campus-ride/client/runtime/app-runtime';
 import type { ReactElement } from 'react';
+import { createContactsService } from '../features/groups/contacts-service';
 
 const runtime = createAppRuntime({
   apiUrl: resolveApiUrl(process.env.EXPO_PUBLIC_API_URL),
-  services: createDeviceServices({ appName: 'rider', sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN }),
+  services: createDeviceServices({
+    appName: 'rider',
+    sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
+    contacts: createContactsService(),
+  }),
 });
 
 export default function RootLayout(): ReactElement {

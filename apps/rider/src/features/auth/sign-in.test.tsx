@@ -111,7 +111,8 @@ test('enables the code field when the lockout ends', async () => {
   await renderRiderApp(app);
   await exhaustAttempts(await requestEmailCode());
 
-  await advanceAppTime(10 * MINUTE_MS);
+  jest.setSystemTime(Date.now() + 10 * MINUTE_MS);
+  await advanceAppTime(SECOND_MS);
 
   expect(screen.getByLabelText('Email code')).toBeEnabled();
 });

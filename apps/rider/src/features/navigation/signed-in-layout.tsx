@@ -5,6 +5,7 @@ import { useProfile } from '@campus-ride/client/profile/use-profile';
 import { UserSocketProvider } from '@campus-ride/client/realtime/user-socket';
 import type { ReactElement, ReactNode } from 'react';
 import { CampusPickerScreen } from '../campuses/campus-picker-screen';
+import { ActiveRideRestorer } from '../home/active-ride-restorer';
 
 export function SignedInLayout(): ReactElement {
   return (
@@ -12,6 +13,7 @@ export function SignedInLayout(): ReactElement {
       <ProfileProvider>
         <SelectedCampusProvider>
           <SignedInNavigator appName="rider" />
+          <ActiveRideRestorer />
         </SelectedCampusProvider>
       </ProfileProvider>
     </UserSocketProvider>

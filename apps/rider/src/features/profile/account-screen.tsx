@@ -4,6 +4,7 @@ import { useProfile } from '@campus-ride/client/profile/use-profile';
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { SignOutButton } from '@campus-ride/client/session/sign-out-button';
 import { SaveDataRow } from '@campus-ride/client/settings/save-data-row';
+import { SafetyLinkRow } from '@campus-ride/client/sos/safety-link-row';
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { Button } from '@campus-ride/ui/components/button';
 import { ListRow } from '@campus-ride/ui/components/list-row';
@@ -12,7 +13,6 @@ import { Screen } from '@campus-ride/ui/layout/screen';
 import { router } from 'expo-router';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Signpost from 'lucide-react-native/icons/signpost';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Star from 'lucide-react-native/icons/star';
@@ -21,7 +21,7 @@ import { View } from 'react-native';
 import { ProfileSummary } from './profile-summary';
 
 export function AccountScreen(): ReactElement {
-  const { phone, trustedContact } = useProfile();
+  const { phone } = useProfile();
   const campus = useCampus();
 
   return (
@@ -29,13 +29,7 @@ export function AccountScreen(): ReactElement {
       <ConnectionBanner />
       <ProfileSummary />
       <View>
-        <LinkRow
-          href="/safety"
-          icon={ShieldCheck}
-          iconTone={trustedContact ? 'primary' : 'warning'}
-          title="Safety"
-          subtitle={trustedContact ? `SOS texts ${trustedContact.name}` : 'Add a trusted contact for SOS'}
-        />
+        <SafetyLinkRow />
         <NotificationsLinkRow appName="rider" />
         <LinkRow href="/account/saved-trips" icon={Star} title="Saved trips" />
         <LinkRow href="/account/saved-pins" icon={MapPin} title="Saved pins" />

@@ -1,5 +1,6 @@
 import { getProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { createTestBooking } from '@campus-ride/test-support/bookings';
+import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { enterText, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
@@ -74,7 +75,12 @@ describe('profile', () => {
   });
 
   test('changes the campus', async () => {
-    await createSecondCampus(app, { name: 'North Campus' });
+    const campusId = await importTestCampus(app, { slug: 'north' });
+    await app.context.database
+      .updateTable('campuses')
+      .set({ name: 'North Campus' })
+      .where('id', '=', campusId)
+      .execute();
     await openAccount();
     await pressButton(/^Campus/);
 

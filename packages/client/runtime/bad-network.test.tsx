@@ -1,0 +1,163 @@
+import { signOutEndpoint } from '@campus-ride/domain/auth/endpoints';
+import { updateProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
+import { HOUR_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
+import { createTestBooking } from '@campus-ride/test-support/bookings';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
+import { advanceAppTime, pressButton, setAppState, waitForSocket } from '@campus-ride/test-support/native/interactions';
+import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
+import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
+import { buildOptionsPath } from '@campus-ride/test-support/trip-options';
+import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
+import { act, screen } from '@testing-library/react-native';
+import { createKeyValueCache } from '../device/key-value-cache';
+
+let app: TestApp;
+let rider: TestUser;
+
+beforeEach(async () => {
+  app = await startTestApp();
+  rider = await createTestRider(app, { name: 'Ama Owusu', trustedContact: { name: 'Mum', phone: '+233201234567' } });
+});
+
+async function openAccount() {
+  const device = await renderRiderApp(app, { user: rider, path: '/account' });
+  await screen.findByText('Ama Owusu');
+  await waitForSocket(device, '/user');
+  return device;
+}
+
+function renameRider() {
+  return rider.api.request(updateProfileEndpoint, { body: { name: 'Ama Mensah' } });
+}
+
+describe('cold start offline', () => {
+  test('reads the trusted contact from the cache', async () => {
+    const device = await openAccount();
+    device.network.setMode('offline');
+
+    await renderRiderApp(app, { device, path: '/account' });
+
+    expect(await screen.findByText('SOS texts Mum')).toBeVisible();
+  });
+
+  test('reads the stops from the cache', async () => {
+    const device = await openAccount();
+    device.network.setMode('offline');
+
+    await renderRiderApp(app, { device, path: '/plan' });
+
+    const firstStop = await app.context.database
+      .selectFrom('stops')
+      .select('name')
+      .orderBy('name')
+      .executeTakeFirstOrThrow();
+    expect(await screen.findByText(firstStop.name)).toBeVisible();
+  });
+
+  test('reads the bookings from the cache', async () => {
+    await createTestBooking(app, rider, { leadTimeMs: 3 * HOUR_MS });
+    const device = await renderRiderApp(app, { user: rider, path: '/rides' });
+    await screen.findByText('Main Library');
+    device.network.setMode('offline');
+
+    await renderRiderApp(app, { device, path: '/rides' });
+
+    expect(await screen.findByText('Main Library')).toBeVisible();
+  });
+
+  test('recovers from an empty cache once the device is online', async () => {
+    const device = createFakeDevice();
+    device.network.setMode('offline');
+    await renderRiderApp(app, { user: rider, device, path: '/account' });
+    await screen.findByText(/offline/);
+
+    await act(() => device.network.setMode('online'));
+
+    expect(await screen.findByText('Ama Owusu')).toBeVisible();
+  });
+});
+
+describe('a socket that died silently', () => {
+  test('is replaced after the heartbeat timeout, which refetches what was missed', async () => {
+    const device = await openAccount();
+    device.network.silenceOpenSockets();
+    await renameRider();
+
+    await advanceAppTime(16 * SECOND_MS);
+
+    await waitForSocket(device, '/user', 2);
+    expect(await screen.findByText('Ama Mensah')).toBeVisible();
+  });
+
+  test('does not prevent a refetch on returning to the foreground', async () => {
+    const device = await openAccount();
+    device.network.areSocketsSilent = true;
+    await setAppState('background');
+    await renameRider();
+
+    await setAppState('active');
+
+    expect(await screen.findByText('Ama Mensah')).toBeVisible();
+  });
+});
+
+describe('a revoked session', () => {
+  test('signs out when its socket is closed', async () => {
+    await openAccount();
+
+    await rider.api.request(signOutEndpoint, {});
+
+    expect(await screen.findByText('Across campus in minutes')).toBeVisible();
+  });
+
+  test('signs out on a 401 response', async () => {
+    const device = createFakeDevice();
+    device.network.areSocketsSilent = true;
+    await rider.api.request(signOutEndpoint, {});
+
+    await renderRiderApp(app, { user: rider, device });
+
+    expect(await screen.findByText('Across campus in minutes')).toBeVisible();
+  });
+});
+
+test('books a ride when the cache fails to open', async () => {
+  // SQLite cannot open a database whose directory is a file.
+  const device = { ...createFakeDevice(), cache: createKeyValueCache('rider', 'package.json') };
+  device.errorReporter.reportError.mockReturnValue();
+  await renderRiderApp(app, { user: rider, device, path: await buildOptionsPath(app) });
+
+  await pressButton(/^Book · /);
+
+  expect(await screen.findByRole('button', { name: /^Cancel/ })).toBeVisible();
+});
+
+describe('a screen that throws', () => {
+  async function restartWithCorruptCache() {
+    const device = await openAccount();
+    device.errorReporter.reportError.mockReturnValue();
+    jest.spyOn(console, 'error').mockReturnValue();
+    for (const [key, json] of Object.entries(device.cache.readAll()))
+      device.cache.write(key, json.replace('"Ama Owusu"', '42'));
+    await renderRiderApp(app, { device, path: '/account' });
+    await screen.findByText('This screen stopped working');
+    return device;
+  }
+
+  afterEach(() => jest.mocked(console.error).mockRestore());
+
+  test('is reported', async () => {
+    const device = await restartWithCorruptCache();
+
+    expect(device.errorReporter.reportError).toHaveBeenCalledWith(expect.any(TypeError));
+  });
+
+  test('recovers on retry', async () => {
+    await restartWithCorruptCache();
+
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('tab', { name: 'Account' })).toBeVisible();
+  });
+});
