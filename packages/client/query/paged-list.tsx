@@ -45,6 +45,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <FlashList
       {...refreshProps}
+      testID="paged-list"
       data={query.data}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}

@@ -64,7 +64,6 @@ export function Button({
   const isUnavailable = isDisabled || Boolean(disabledReason);
   const { background, foreground } = getButtonColors(variant, isUnavailable);
   const { minHeight, textVariant } = SIZE_METRICS[background ? size : 'compact'];
-  const borderRadius = variant === 'accent' ? radius.pill : radius.control;
 
   return (
     <View style={[styles.container, style]}>
@@ -74,7 +73,11 @@ export function Button({
         aria-busy={isLoading}
         disabled={isUnavailable || isLoading}
         onPress={() => onPress()}
-        style={[styles.button, { minHeight, borderRadius, backgroundColor: background && colors[background] }]}
+        style={[
+          styles.button,
+          variant === 'accent' && styles.pill,
+          { minHeight, backgroundColor: background && colors[background] },
+        ]}
       >
         {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
         {icon && !isLoading && <Icon icon={icon} color={foreground} />}
@@ -104,8 +107,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radius.control,
   },
+  pill: { paddingHorizontal: spacing.lg, borderRadius: radius.pill },
   label: { flexShrink: 1 },
 });

@@ -33,7 +33,8 @@ export function CodeInput({
 
   function handleChangeText(text: string): void {
     const code = parseCode(text, value, length);
-    if (code === value) return;
+    // `editable={false}` would close the keyboard while a code is being checked.
+    if (isDisabled || code === value) return;
     onChange(code);
     if (code.length === length) onComplete?.(code);
   }
@@ -50,7 +51,6 @@ export function CodeInput({
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          editable={!isDisabled}
           autoFocus
           caretHidden
           inputMode="numeric"

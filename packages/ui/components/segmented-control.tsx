@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, shadow, size, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+// Below this width, multiplied by the font scale, segments wrap.
+const MIN_SEGMENT_WIDTH = 88;
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -17,6 +20,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
+  const minWidth = MIN_SEGMENT_WIDTH * useWindowDimensions().fontScale;
   const selectedStyle = { backgroundColor: colors.surfaceElevated, boxShadow: shadow.raised };
 
   return (
@@ -30,7 +34,7 @@ export function SegmentedControl<Value extends string>({
             accessibilityLabel={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, { minWidth }]}
           >
             <View style={[styles.segment, isSelected && selectedStyle]}>
               <Text variant="captionStrong" color={isSelected ? 'text' : 'textSecondary'}>
@@ -46,8 +50,7 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control },
-  // minWidth makes segments equal at the default text size; with large text they grow and wrap.
-  touchTarget: { flexGrow: 1, minWidth: '33%', minHeight: size.minTouchTarget, padding: spacing.xs },
+  touchTarget: { flex: 1, minHeight: size.minTouchTarget, padding: spacing.xs },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

@@ -35,6 +35,7 @@ export function MapSheet({ topClearance, footer, onHeightChange, children }: Map
   const maxHeight = Math.max(containerHeight - topClearance - MIN_VISIBLE_MAP_HEIGHT, 2 * COLLAPSED_HEIGHT);
   const fullHeight = contentHeight + HANDLE_HEIGHT;
   const sheetHeight = isCollapsed ? COLLAPSED_HEIGHT : Math.min(fullHeight, maxHeight);
+  const isOverflowing = fullHeight > sheetHeight;
   const backgroundStyle = { backgroundColor: colors.background };
 
   useEffect(() => {
@@ -59,6 +60,8 @@ export function MapSheet({ topClearance, footer, onHeightChange, children }: Map
           onChange={(index) => setIsCollapsed(index === COLLAPSED_INDEX)}
         >
           <BottomSheetScrollView
+            // Content without a control must still be scrollable by keyboard.
+            tabIndex={isOverflowing ? 0 : undefined}
             contentContainerStyle={styles.content}
             onContentSizeChange={(_width: number, height: number) => setContentHeight(height)}
           >
@@ -70,7 +73,7 @@ export function MapSheet({ topClearance, footer, onHeightChange, children }: Map
         style={[backgroundStyle, { paddingBottom: insets.bottom }]}
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >
-        {footer ? <Footer hasDivider={fullHeight > sheetHeight}>{footer}</Footer> : null}
+        {footer ? <Footer hasDivider={isOverflowing}>{footer}</Footer> : null}
       </View>
     </>
   );

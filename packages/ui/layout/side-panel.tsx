@@ -21,7 +21,9 @@ export function SidePanel({ footer, children }: SidePanelProps): ReactElement {
         { backgroundColor: colors.background, paddingTop: insets.top, paddingBottom: insets.bottom },
       ]}
     >
-      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+      <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
       {footer ? <Footer>{footer}</Footer> : null}
     </View>
   );
@@ -29,5 +31,6 @@ export function SidePanel({ footer, children }: SidePanelProps): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { flex: 1, width: size.sidePanel, boxShadow: shadow.sheet },
-  content: { gap: spacing.lg, paddingHorizontal: screenPadding, paddingVertical: spacing.xxl },
+  scrollView: { flexGrow: 0 },
+  content: { gap: spacing.lg, paddingHorizontal: screenPadding, paddingTop: spacing.xxl, paddingBottom: spacing.lg },
 });

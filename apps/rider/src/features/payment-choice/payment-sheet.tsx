@@ -45,18 +45,19 @@ export function PaymentSheet({
       <View role="radiogroup" aria-label="Payment method">
         {paymentMethodSchema.options.map((paymentMethod) => {
           const isAvailable = paymentMethod !== 'pass' || sources.pass !== null;
+          const { icon, title } = describePaymentMethod(paymentMethod, sources);
+          const subtitle = isAvailable ? METHOD_DESCRIPTIONS[paymentMethod] : 'You have no pass that covers this ride';
+          const amount =
+            isAvailable && calculateAmountDue && formatCedis(calculateAmountDue({ ...choice, paymentMethod }));
           return (
             <ListRow
               key={paymentMethod}
-              {...describePaymentMethod(paymentMethod, sources)}
+              icon={icon}
+              title={title}
               iconTone={paymentMethod === choice.paymentMethod ? 'primary' : 'neutral'}
-              subtitle={isAvailable ? METHOD_DESCRIPTIONS[paymentMethod] : 'You have no pass that covers this ride'}
-              trailing={
-                isAvailable &&
-                calculateAmountDue && (
-                  <Text variant="label">{formatCedis(calculateAmountDue({ ...choice, paymentMethod }))}</Text>
-                )
-              }
+              subtitle={subtitle}
+              accessibilityLabel={[title, subtitle, amount].filter(Boolean).join(', ')}
+              trailing={amount ? <Text variant="label">{amount}</Text> : null}
               isSelected={paymentMethod === choice.paymentMethod}
               isDisabled={!isAvailable}
               hasDivider={paymentMethod !== 'pass'}

@@ -1,7 +1,8 @@
 import { calculateFare, type Fare, type FareOptions } from '@campus-ride/domain/fares/calculate-fare';
 import { calculatePassCover } from '@campus-ride/domain/fares/calculate-pass-cover';
+import { getDueMethod } from '@campus-ride/domain/fares/get-due-method';
 import { calculateGroupShares } from '@campus-ride/domain/fares/group-shares';
-import type { PaymentChoice, RemainderMethod, Tariff } from '@campus-ride/domain/fares/schemas';
+import type { PaymentChoice, Tariff } from '@campus-ride/domain/fares/schemas';
 import type { Pass } from '@campus-ride/domain/passes/schemas';
 
 export interface PaymentSources {
@@ -30,10 +31,6 @@ interface PricingOptions extends Omit<FareOptions, 'paymentMethod'> {
 /** Falls back to `remainderMethod` when the choice is a pass and none is usable. */
 export function resolvePaymentChoice(choice: PaymentChoice, { pass }: PaymentSources): PaymentChoice {
   return pass ? choice : { ...choice, paymentMethod: getDueMethod(choice) };
-}
-
-function getDueMethod({ paymentMethod, remainderMethod }: PaymentChoice): RemainderMethod {
-  return paymentMethod === 'pass' ? remainderMethod : paymentMethod;
 }
 
 export function priceTrip(

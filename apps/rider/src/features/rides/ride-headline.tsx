@@ -15,7 +15,7 @@ export function RideHeadline({ booking }: { booking: Booking }): ReactElement {
       <Headline title={title} subtitle={subtitle} />
       {canOthersJoin && (
         <Text variant="caption" color="textSecondary">
-          Others may join on the way. Your fare won’t change.
+          Others may join later. Your fare is fixed.
         </Text>
       )}
     </View>

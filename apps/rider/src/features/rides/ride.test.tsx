@@ -58,7 +58,7 @@ test('takes a rider from Book to the receipt', async () => {
   await findHeadline(/^Arriving around/);
   await dropOffTestRider(driver, { id });
   await screen.findByText('Pay Kwame in cash');
-  await driver.api.request(confirmCashReceivedEndpoint, { params: { id } });
+  await driver.api.request(confirmCashReceivedEndpoint, { params: { id }, body: { amountPesewas: 800 } });
 
   expect(await screen.findByText('Paid in cash')).toBeOnTheScreen();
 });

@@ -50,9 +50,9 @@ test('loads the next page at the end of the list', async () => {
     await app.jobClock.setTime(app.jobClock.now() + HOUR_MS);
   }
   await renderRiderApp(app, { user: rider, path: '/rides?tab=past' });
-  const firstRow = await screen.findByRole('button', { name: 'Main Library, Today, 5:41 am, Cancelled' });
+  await screen.findByRole('button', { name: 'Main Library, Today, 5:41 am, Cancelled' });
 
-  await fireEvent.scroll(firstRow, {
+  await fireEvent.scroll(screen.getByTestId('paged-list'), {
     nativeEvent: {
       contentOffset: { x: 0, y: 1300 },
       contentSize: { width: 400, height: 2000 },

@@ -9,23 +9,32 @@ import { Button } from '@campus-ride/ui/components/button';
 import { OfflineBanner } from '@campus-ride/ui/components/offline-banner';
 import { Text } from '@campus-ride/ui/components/text';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
+import { hashKey, type UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { getBookingHref } from '../bookings/booking-routes';
-import { useCreateBookingMutation, type NewBooking } from '../bookings/queries';
+import type { NewBooking } from '../bookings/queries';
 import type { TripPrice } from '../payment-choice/price-trip';
 import { BookingWindowBanner } from './booking-window-banner';
 import { priceDraft, type BookingDraft } from './use-booking-draft';
 
-export function BookingFooter({ draft, tariff }: { draft: BookingDraft; tariff: Tariff }): ReactElement {
+interface BookingFooterProps {
+  draft: BookingDraft;
+  tariff: Tariff;
+  bookingMutation: UseMutationResult<Booking, Error, NewBooking>;
+}
+
+export function BookingFooter({ draft, tariff, bookingMutation }: BookingFooterProps): ReactElement {
   const isOnline = useIsOnline();
-  const bookingMutation = useCreateBookingMutation();
+  const [submittedChoicesHash, setSubmittedChoicesHash] = useState<string>();
   const price = priceDraft(tariff, draft);
   const amountDue = formatCedis(price.amountDuePesewas);
   const isBlocked = !isOnline || draft.windowError !== null;
+  const isErrorShown = bookingMutation.isError && !isBlocked && submittedChoicesHash === hashChoices(draft);
 
   function bookTrip(): void {
     playHaptic('impact');
+    setSubmittedChoicesHash(hashChoices(draft));
     bookingMutation.mutate(buildNewBooking(draft, price), { onSuccess: openBooking });
   }
 
@@ -38,16 +47,14 @@ export function BookingFooter({ draft, tariff }: { draft: BookingDraft; tariff: 
     <>
       {!isOnline && <OfflineBanner message="You’re offline. Reconnect to book." />}
       {draft.windowError && <BookingWindowBanner error={draft.windowError} />}
-      {!isBlocked && bookingMutation.isError && (
-        <BookingErrorBanner error={bookingMutation.error} request={bookingMutation.variables} />
-      )}
+      {isErrorShown && <BookingErrorBanner error={bookingMutation.error} request={bookingMutation.variables} />}
       <Button
         label={price.isTopUpRequired ? `Top up to book · ${amountDue}` : `Book · ${amountDue}`}
         isDisabled={isBlocked}
         isLoading={bookingMutation.isPending}
         onPress={price.isTopUpRequired ? openTopUp : bookTrip}
       />
-      {!isBlocked && !bookingMutation.isError && (
+      {!isBlocked && !isErrorShown && (
         <Text variant="caption" color="textSecondary" align="center">
           {draft.invitees.length > 0 ? `Your share of ${formatCedis(price.fare.farePesewas)}` : 'Fixed fare'}. Free to
           cancel before pickup.
@@ -55,6 +62,10 @@ export function BookingFooter({ draft, tariff }: { draft: BookingDraft; tariff: 
       )}
     </>
   );
+}
+
+function hashChoices({ seatCount, isShared, scheduledFor, guest, invitees, paymentChoice }: BookingDraft): string {
+  return hashKey([seatCount, isShared, scheduledFor, guest, invitees, paymentChoice]);
 }
 
 function buildNewBooking(draft: BookingDraft, { fare, choice }: TripPrice): NewBooking {

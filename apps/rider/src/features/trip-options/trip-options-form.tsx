@@ -2,9 +2,12 @@ import type { Quote } from '@campus-ride/domain/bookings/trip-schemas';
 import type { PickupEstimate } from '@campus-ride/domain/dispatch/schemas';
 import { formatDistance } from '@campus-ride/domain/fares/format-distance';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { Card } from '@campus-ride/ui/components/card';
 import { Chip } from '@campus-ride/ui/components/chip';
 import { Divider } from '@campus-ride/ui/components/divider';
+import { RouteSummary } from '@campus-ride/ui/components/route-summary';
 import { SectionHeader } from '@campus-ride/ui/components/section-header';
+import { useIsWideLayout } from '@campus-ride/ui/layout/use-is-wide-layout';
 import type { ColorName } from '@campus-ride/ui/theme/colors';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -31,6 +34,7 @@ interface TripOptionsFormProps {
 export function TripOptionsForm({ draft, quote, estimate, isBookingAhead }: TripOptionsFormProps): ReactElement {
   const { tariff, distanceMeters } = quote;
   const price = priceDraft(tariff, draft);
+  const isWide = useIsWideLayout();
 
   return (
     <>
@@ -38,6 +42,11 @@ export function TripOptionsForm({ draft, quote, estimate, isBookingAhead }: Trip
         title="Choose a ride"
         detail={`${formatDistance(distanceMeters, tariff.shortMaxMeters)} · ${BAND_NAMES[tariff.band]}`}
       />
+      {isWide && (
+        <Card variant="filled">
+          <RouteSummary pickupName={draft.pickup.name} dropOffName={draft.dropOff.name} />
+        </Card>
+      )}
       <View style={styles.sections}>
         <RideTypePicker draft={draft} tariff={tariff} estimate={estimate} />
         <Divider />

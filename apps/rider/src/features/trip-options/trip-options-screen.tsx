@@ -9,7 +9,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement } from 'react';
 import { findCachedBooking } from '../bookings/booking-cache';
-import { useQuoteQuery } from '../bookings/queries';
+import { useCreateBookingMutation, useQuoteQuery } from '../bookings/queries';
 import { useNearbyCars } from '../drivers/queries';
 import { usePlannedTrip } from '../trip-plan/use-planned-trip';
 import { BookingFooter } from './booking-footer';
@@ -37,6 +37,7 @@ function TripOptions({ trip, isBookingAhead }: { trip: DraftTrip; isBookingAhead
   const isRidingNow = draft.scheduledFor === null;
   const quoteQuery = useQuoteQuery({ campusId, pickup, dropOff });
   const quote = quoteQuery.data;
+  const bookingMutation = useCreateBookingMutation();
   const nearbyCars = useNearbyCars(pickup, { isEnabled: isRidingNow });
   const estimate = usePickupEstimate(isRidingNow && quote ? { campusId, pickup, dropOff, seatCount } : null);
   const selectedEstimate = draft.isShared && seatCount < MAX_SEAT_COUNT ? estimate?.shared : estimate?.ownCar;
@@ -56,7 +57,7 @@ function TripOptions({ trip, isBookingAhead }: { trip: DraftTrip; isBookingAhead
       )}
       topLeft={<IconButton variant="floating" icon={ArrowLeft} accessibilityLabel="Back" onPress={navigateBack} />}
       topRight={<PassengerChip draft={draft} />}
-      footer={quote && <BookingFooter draft={draft} tariff={quote.tariff} />}
+      footer={quote && <BookingFooter draft={draft} tariff={quote.tariff} bookingMutation={bookingMutation} />}
     >
       {quote ? (
         <TripOptionsForm draft={draft} quote={quote} estimate={estimate} isBookingAhead={isBookingAhead} />

@@ -1,5 +1,6 @@
 import { listUpcomingBookingsEndpoint } from '@campus-ride/domain/bookings/endpoints';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { createTestBooking } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
@@ -130,6 +131,19 @@ describe('booking', () => {
     await screen.findByRole('button', { name: 'Cancel request' });
 
     expect(await fetchUpcomingBookings()).toHaveLength(1);
+  });
+
+  test('clears a refusal when the options change', async () => {
+    await createTestBooking(app, rider, { scheduledFor: '2027-01-11T12:00:00.000Z' });
+    await openTripOptions(app, { rider });
+    await dialPickupTime('2027-01-11T12:05');
+    await pressButton('Set pickup time');
+    await pressButton('Book · GH₵7');
+    await screen.findByText(/another pickup within 15 minutes/);
+
+    await dialPickupTime('2027-01-11T13:00');
+
+    expect(screen.queryByText(/another pickup within 15 minutes/)).not.toBeOnTheScreen();
   });
 
   test('disables Book under a banner while offline', async () => {

@@ -1,0 +1,117 @@
+import { listUpcomingBookingsEndpoint } from '@campus-ride/domain/bookings/endpoints';
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { runDueJobs } from '@campus-ride/test-support/advance-clock';
+import { dropOffTestRider } from '@campus-ride/test-support/bookings';
+import { test } from '@campus-ride/test-support/browser/browser-test';
+import { openRiderApp, setBrowserPosition } from '@campus-ride/test-support/browser/open-app';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import {
+  acceptTestOffer,
+  arriveAtTestPickup,
+  createTestDriver,
+  getTestOffer,
+  pickUpTestRider,
+  type TestDriver,
+} from '@campus-ride/test-support/drivers';
+import { SAMPLE_POSITIONS } from '@campus-ride/test-support/sample-positions';
+import { buildOptionsPath } from '@campus-ride/test-support/trip-options';
+import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
+import { getLastEmailCode, getLastSmsCode } from '@campus-ride/test-support/verification-codes';
+import { expect, type Page } from '@playwright/test';
+
+async function signIn(app: TestApp, page: Page, { email, phone }: TestUser) {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Continue with email' }).click();
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await page.getByText('Check your email').waitFor();
+  await page.getByLabel('Email code').fill(getLastEmailCode(app, email));
+  await page.getByRole('textbox', { name: 'Mobile number' }).fill(phone);
+  await page.getByRole('button', { name: 'Text me a code' }).click();
+  await page.getByText('Check your texts').waitFor();
+  await page.getByLabel('Text message code').fill(getLastSmsCode(app, phone));
+}
+
+async function bookTripFromHome(page: Page) {
+  await page.getByRole('button', { name: 'Where to?' }).click();
+  await page.getByRole('textbox', { name: 'Destination' }).fill('main lib');
+  await page.getByRole('button', { name: /^Main Library.*2\.1 km/ }).click();
+  await page.getByRole('button', { name: 'Book · GH₵8' }).click();
+}
+
+async function acceptBooking(app: TestApp, page: Page, driver: TestDriver) {
+  await page.getByRole('button', { name: 'Cancel request' }).waitFor();
+  const { bookingId } = await getTestOffer(driver);
+  await acceptTestOffer(app, driver);
+  return bookingId;
+}
+
+async function driveTrip(driver: TestDriver, booking: { id: string; pickupCode: string }) {
+  await arriveAtTestPickup(driver, booking);
+  await pickUpTestRider(driver, booking);
+  await dropOffTestRider(driver, booking);
+}
+
+test('a rider goes from sign-in to the receipt', async ({ app, page }) => {
+  const driver = await createTestDriver(app);
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await setBrowserPosition(page, SAMPLE_POSITIONS.nearUnityHall);
+
+  await signIn(app, page, await createTestRider(app));
+  await bookTripFromHome(page);
+  const id = await acceptBooking(app, page, driver);
+  await driveTrip(driver, { id, pickupCode: await page.getByText(/^\d{4}$/).innerText() });
+
+  await expect(page.getByText('Pay Kwame in cash')).toBeVisible();
+  await expect(page.getByLabel('Total, GH₵8')).toBeVisible();
+});
+
+test('a guest rides with the pickup code from their text', async ({ app, page }) => {
+  const driver = await createTestDriver(app);
+  await openRiderApp(page, await createTestRider(app), await buildOptionsPath(app));
+
+  await page.getByRole('button', { name: 'For me' }).click();
+  await page.getByRole('radio', { name: 'For someone else' }).click();
+  await page.getByLabel('Their name').fill('Esi Boateng');
+  await page.getByLabel('Their mobile number').fill('024 555 0199');
+  await page.getByRole('button', { name: 'Confirm passenger' }).click();
+  await page.getByRole('button', { name: 'Book · GH₵8' }).click();
+  const id = await acceptBooking(app, page, driver);
+  await runDueJobs(app);
+  const guestMessage = app.smsSender.messages.find((message) => message.to === '+233245550199');
+  await driveTrip(driver, { id, pickupCode: String(guestMessage?.text.match(/code\D*(\d{4})/)?.[1]) });
+
+  await expect(page.getByRole('heading', { name: 'Esi has arrived' })).toBeVisible();
+});
+
+test('the browser’s back button goes from a new booking to Home', async ({ app, page }) => {
+  await setBrowserPosition(page, SAMPLE_POSITIONS.nearUnityHall);
+  await openRiderApp(page, await createTestRider(app));
+  await bookTripFromHome(page);
+  await page.waitForURL('**/bookings/*');
+
+  await page.goBack();
+
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test.describe('in Los Angeles time', () => {
+  test.use({ timezoneId: 'America/Los_Angeles' });
+
+  test('a browser that is 40 minutes slow books Monday 00:30 in Accra', async ({ app, page }) => {
+    const serverTimeMs = Date.parse('2027-01-17T22:50Z');
+    await app.jobClock.setTime(serverTimeMs);
+    await page.clock.setSystemTime(serverTimeMs - 40 * MINUTE_MS);
+    const rider = await createTestRider(app);
+    await openRiderApp(page, rider, `${await buildOptionsPath(app)}&when=later`);
+
+    await page.getByLabel('Date', { exact: true }).fill('2027-01-18');
+    await page.getByLabel('Time', { exact: true }).fill('00:30');
+    await page.getByRole('button', { name: 'Set pickup time' }).click();
+    await page.getByRole('button', { name: 'Book · GH₵8' }).click();
+    await page.getByRole('heading', { name: 'Tomorrow, 12:30 am' }).waitFor();
+
+    const { items } = await rider.api.request(listUpcomingBookingsEndpoint, { querystring: {} });
+    expect(items).toMatchObject([{ scheduledFor: '2027-01-18T00:30:00.000Z' }]);
+  });
+});
