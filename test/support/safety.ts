@@ -2,33 +2,29 @@ import { randomUUID } from 'node:crypto';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { answerCallEndpoint, endCallEndpoint, startCallEndpoint } from '@campus-ride/domain/calls/endpoints';
 import type { CallEndReason } from '@campus-ride/domain/calls/schemas';
+import { updateProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { listSosEventsEndpoint, reportSosEndpoint } from '@campus-ride/domain/sos/endpoints';
 import type { SosReport } from '@campus-ride/domain/sos/schemas';
 import { createShareLinkEndpoint } from '@campus-ride/domain/tracking/endpoints';
 import { recordDeliveryReport } from '@campus-ride/server/features/sms/record-delivery-report';
 import { runDueJobs } from './advance-clock.ts';
-import { createTestBooking, type TestBookingOptions } from './bookings.ts';
+import type { TestBookingOptions } from './bookings.ts';
 import type { TestApp } from './create-test-app.ts';
-import { acceptTestOffer, arriveAtTestPickup, createTestDriver, pickUpTestRider } from './drivers.ts';
-import { createTestRider, type TestUser } from './users.ts';
+import { arriveAtTestPickup, pickUpTestRider } from './drivers.ts';
+import { createMatchedRide } from './ride-fixtures.ts';
+import type { TestUser } from './users.ts';
 
 export const TRUSTED_CONTACT = { name: 'Mum', phone: '+233244000111' };
 export const OPERATOR_PHONE = '+233240000000';
 
-/** Kwame is at Great Hall, on his way to Ama. Both have `TRUSTED_CONTACT`. */
-export async function createMatchedRide(app: TestApp, options: TestBookingOptions = {}) {
-  const rider = await createTestRider(app, { trustedContact: TRUSTED_CONTACT });
-  const driver = await createTestDriver(app, { trustedContact: TRUSTED_CONTACT });
-  const booking = await createTestBooking(app, rider, options);
-  await acceptTestOffer(app, driver);
-  return { rider, driver, booking };
-}
-
-/** As `createMatchedRide`, with Ama in the car. */
-export async function createRideOnTrip(app: TestApp, options: TestBookingOptions = {}) {
+/** Ama is in Kwame's car, which is at Great Hall. Both have `TRUSTED_CONTACT`. */
+export async function createRideOnTrip(app: TestApp, options?: TestBookingOptions) {
   const ride = await createMatchedRide(app, options);
   await arriveAtTestPickup(ride.driver, ride.booking);
   await pickUpTestRider(ride.driver, ride.booking);
+  for (const { api } of [ride.rider, ride.driver]) {
+    await api.request(updateProfileEndpoint, { body: { trustedContact: TRUSTED_CONTACT } });
+  }
   return ride;
 }
 

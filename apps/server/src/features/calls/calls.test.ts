@@ -5,7 +5,8 @@ import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-cloc
 import { cancelTestBooking, createTestBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { acceptTestOffer } from '@campus-ride/test-support/drivers';
-import { answerTestCall, createMatchedRide, endTestCall, startTestCall } from '@campus-ride/test-support/safety';
+import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
+import { answerTestCall, endTestCall, startTestCall } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
 import { openUserSocket } from '@campus-ride/test-support/sockets';
 import { createTestRider } from '@campus-ride/test-support/users';

@@ -1,12 +1,12 @@
 import { getProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { getSosEventEndpoint, listSosEventsEndpoint } from '@campus-ride/domain/sos/endpoints';
-import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { createTestBooking, createTestPinLocation } from '@campus-ride/test-support/bookings';
 import { acceptTestInvite, createTestGroup } from '@campus-ride/test-support/groups';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
+import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
 import {
-  createMatchedRide,
   createRideOnTrip,
   deliverQueuedTexts,
   fetchSosEvents,

@@ -5,7 +5,8 @@ import { cancelTestBooking, createTestBooking } from '@campus-ride/test-support/
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { acceptTestOffer, createTestDriver } from '@campus-ride/test-support/drivers';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
-import { createMatchedRide, fetchPageHtml, getTextedLink, listTextsTo } from '@campus-ride/test-support/safety';
+import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
+import { fetchPageHtml, getTextedLink, listTextsTo } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';

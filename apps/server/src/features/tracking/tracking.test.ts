@@ -8,7 +8,8 @@ import {
   createTestPinLocation,
   dropOffTestRider,
 } from '@campus-ride/test-support/bookings';
-import { createMatchedRide, createRideOnTrip, fetchPageHtml, shareTestRide } from '@campus-ride/test-support/safety';
+import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
+import { createRideOnTrip, fetchPageHtml, shareTestRide } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { describe, expect } from 'vitest';

@@ -1,0 +1,167 @@
+import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { createTestBooking, createTestPinLocation } from '@campus-ride/test-support/bookings';
+import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
+import { holdSosButton } from '@campus-ride/test-support/native/hold-sos-button';
+import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
+import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
+import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
+import { createRideOnTrip, fetchSosEvents, listTextsTo, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
+import { createTestRider } from '@campus-ride/test-support/users';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+const EXPECTED_MESSAGE = {
+  phone: '+233244000111',
+  text: expect.stringContaining(
+    'Car: White Toyota Vitz, AS 4821-24, driver Kwame Mensah.\nTrip: Unity Hall to Main Library.',
+  ),
+};
+
+async function renderTrip(device = createFakeDevice()) {
+  const app = await startTestApp();
+  const { rider, path } = await createRideOnTrip(app);
+  await renderRiderApp(app, { user: rider, path, device });
+  await screen.findByText(/^Arriving around/);
+  return { app, rider, path, device };
+}
+
+async function raiseSosOffline(device = createFakeDevice()) {
+  const trip = await renderTrip(device);
+  await act(() => device.network.setMode('offline'));
+  await holdSosButton();
+  await screen.findByText('Opened in Messages');
+  return trip;
+}
+
+describe('acceptance 11: offline SOS', () => {
+  test('stores the event on the device', async () => {
+    const { device } = await raiseSosOffline();
+
+    expect(JSON.parse(device.cache.readAll().sosAlerts ?? '[]')).toMatchObject([
+      { eventId: null, report: { actorType: 'rider' } },
+    ]);
+  });
+
+  test('opens the composer prefilled with the ride details', async () => {
+    const { device } = await raiseSosOffline();
+
+    expect(device.smsComposer.messages).toEqual([EXPECTED_MESSAGE]);
+  });
+
+  test('opens the composer after 5 s when the server never answers', async () => {
+    const { device } = await renderTrip();
+    await act(() => device.network.setMode('unresponsive'));
+    await holdSosButton();
+
+    await advanceAppTime(5000);
+
+    expect(device.smsComposer.messages).toEqual([EXPECTED_MESSAGE]);
+  });
+
+  test('opens the composer when the location call never returns', async () => {
+    const device = createFakeDevice();
+    device.location.getLastKnownPosition = () => new Promise(() => undefined);
+
+    await raiseSosOffline(device);
+
+    expect(device.smsComposer.messages).toEqual([EXPECTED_MESSAGE]);
+  });
+
+  test('opens the composer when the cache cannot be written', async () => {
+    const device = createFakeDevice();
+    device.errorReporter.reportError.mockReturnValue();
+    device.cache.write = () => {
+      throw new Error('disk is full');
+    };
+
+    await raiseSosOffline(device);
+
+    expect(device.smsComposer.messages).toEqual([EXPECTED_MESSAGE]);
+  });
+
+  test('opens the composer after a cold start offline', async () => {
+    const { app, path, device } = await renderTrip();
+    await act(() => device.network.setMode('offline'));
+    await renderRiderApp(app, { path, device });
+
+    await holdSosButton();
+
+    await waitFor(() => expect(device.smsComposer.messages).toEqual([EXPECTED_MESSAGE]));
+  });
+});
+
+test('the composer text has the position of the device', async () => {
+  const device = createFakeDevice();
+  device.location.setPosition({ lat: 7.4228, lng: -0.3638 });
+
+  await raiseSosOffline(device);
+
+  expect(device.smsComposer.messages[0]?.text).toContain('https://maps.google.com/?q=7.42280,-0.36380');
+});
+
+test('the composer text does not have the label of a pin', async () => {
+  const app = await startTestApp();
+  const rider = await createTestRider(app, { trustedContact: TRUSTED_CONTACT });
+  const booking = await createTestBooking(app, rider, {
+    pickup: await createTestPinLocation(app, rider, 'My secret place'),
+  });
+  const device = await renderRiderApp(app, { user: rider, path: `/bookings/${booking.id}` });
+  await screen.findByText('Finding your ride');
+  await act(() => device.network.setMode('offline'));
+
+  await holdSosButton();
+
+  await waitFor(() =>
+    expect(device.smsComposer.messages[0]?.text).toContain('Trip: Pin near Unity Hall to Main Library.'),
+  );
+});
+
+test('the history says "Opened in Messages" after a restart', async () => {
+  const { app, device } = await raiseSosOffline();
+
+  await renderRiderApp(app, { path: '/safety', device });
+
+  expect(await screen.findByRole('button', { name: 'Today, 9:41 am, Opened in Messages' })).toBeOnTheScreen();
+});
+
+test('the event syncs when the connection returns', async () => {
+  const { rider, device } = await raiseSosOffline();
+
+  await act(() => device.network.setMode('online'));
+
+  await screen.findByText('Alert logged');
+  expect(await fetchSosEvents(rider)).toMatchObject([{ wasComposerOpened: true }]);
+});
+
+test('a sync whose response was lost texts the contact once', async () => {
+  const { app, rider, device } = await raiseSosOffline();
+  device.network.dropNextResponse(
+    String(device.network.requests.find((request) => request.startsWith('PUT /api/sos-events'))),
+  );
+  await act(() => device.network.setMode('online'));
+  await waitFor(async () => expect(await fetchSosEvents(rider)).toHaveLength(1));
+  await advanceClock(app, 120_000);
+
+  await advanceAppTime(8000);
+
+  await screen.findByText('Alert logged');
+  expect(await listTextsTo(app, TRUSTED_CONTACT.phone)).toHaveLength(1);
+});
+
+test('"I’m safe" opens the composer offline', async () => {
+  const { device } = await raiseSosOffline();
+
+  await pressButton('I’m safe');
+  await pressButton('Yes, I’m safe');
+
+  await waitFor(() => expect(device.smsComposer.messages[1]?.text).toContain("I'm safe"));
+});
+
+test('a device that cannot send SMS says that nobody was texted', async () => {
+  const { device } = await renderTrip();
+  device.smsComposer.isAvailable = false;
+  await act(() => device.network.setMode('offline'));
+
+  await holdSosButton();
+
+  expect(await screen.findByText('We can’t reach Mum yet')).toBeOnTheScreen();
+});

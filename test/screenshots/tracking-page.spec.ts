@@ -1,0 +1,46 @@
+import { dropOffTestRider } from '@campus-ride/test-support/bookings';
+import { test } from '@campus-ride/test-support/browser/browser-test';
+import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
+import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
+import {
+  createRideOnTrip,
+  getTextedLink,
+  reportTestSos,
+  shareTestRide,
+  TRUSTED_CONTACT,
+} from '@campus-ride/test-support/safety';
+import { expect } from '@playwright/test';
+
+test('tracking-page', async ({ app, page }) => {
+  const { rider, booking } = await createMatchedRide(app);
+  await page.goto(await shareTestRide(rider, booking));
+
+  await expect(page.getByRole('heading', { name: /Kwame arrives in/ })).toBeVisible();
+  await captureScreen(page, 'tracking-page');
+});
+
+test('tracking-page-arrived', async ({ app, page }) => {
+  const { rider, driver, booking } = await createRideOnTrip(app);
+  const link = await shareTestRide(rider, booking);
+  await dropOffTestRider(driver, booking);
+  await page.goto(link);
+
+  await expect(page.getByRole('heading', { name: 'Arrived at Main Library' })).toBeVisible();
+  await captureScreen(page, 'tracking-page-arrived');
+});
+
+test('tracking-page-sos', async ({ app, page }) => {
+  const { rider, booking } = await createRideOnTrip(app);
+  await reportTestSos(app, rider, { bookingId: booking.id });
+  await page.goto(await getTextedLink(app, TRUSTED_CONTACT.phone));
+
+  await expect(page.getByRole('heading', { name: 'Ama sent an SOS' })).toBeVisible();
+  await captureScreen(page, 'tracking-page-sos');
+});
+
+test('tracking-page-expired', async ({ page }) => {
+  await page.goto('/t/00000000000000000000000000000000');
+
+  await expect(page.getByRole('heading', { name: 'This link has expired' })).toBeVisible();
+  await captureScreen(page, 'tracking-page-expired');
+});
