@@ -1,5 +1,6 @@
 import { buildApp } from './app.ts';
 import type { AppContext } from './context.ts';
+import { closeApp } from './http/close-app.ts';
 import type { App } from './http/fastify-app.ts';
 import { startWorkers, stopWorkers } from './jobs/start-workers.ts';
 import { WORKERS } from './workers.ts';
@@ -20,7 +21,7 @@ export async function startServer(
   const url = await fastify.listen(address);
 
   async function closeServer(): Promise<void> {
-    await fastify.close();
+    await closeApp(fastify);
     await stopWorkers(context.jobQueue, WORKERS);
   }
   return { url, fastify, close: closeServer };
