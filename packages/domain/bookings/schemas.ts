@@ -40,19 +40,19 @@ export const bookingRequestSchema = z
   })
   .refine(({ guest, paymentMethod }) => guest === null || paymentMethod !== 'pass', {
     path: ['paymentMethod'],
-    message: 'paymentMethod must not be pass when guest is set',
+    error: 'paymentMethod must not be pass when guest is set',
   })
   .refine(({ guest, inviteeIds }) => guest === null || inviteeIds.length === 0, {
     path: ['inviteeIds'],
-    message: 'inviteeIds must be empty when guest is set',
+    error: 'inviteeIds must be empty when guest is set',
   })
   .refine(({ inviteeIds }) => new Set(inviteeIds).size === inviteeIds.length, {
     path: ['inviteeIds'],
-    message: 'inviteeIds must be distinct',
+    error: 'inviteeIds must be distinct',
   })
   .refine(({ inviteeIds, seatCount }) => inviteeIds.length === 0 || seatCount === inviteeIds.length + 1, {
     path: ['seatCount'],
-    message: 'seatCount must equal the length of inviteeIds plus 1',
+    error: 'seatCount must equal the length of inviteeIds plus 1',
   });
 export type BookingRequest = z.infer<typeof bookingRequestSchema>;
 

@@ -2,6 +2,7 @@ import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useStoredValue } from '@campus-ride/client/storage/use-stored-value';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
 import { calculatePassCover } from '@campus-ride/domain/fares/calculate-pass-cover';
+import { getDueMethod } from '@campus-ride/domain/fares/get-due-method';
 import type { PaymentChoice } from '@campus-ride/domain/fares/schemas';
 import type { GroupInvite } from '@campus-ride/domain/groups/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
@@ -38,9 +39,8 @@ export function PendingInviteScreen({ invite }: { invite: GroupInvite }): ReactE
   const sources = usePaymentSources({ campusId: invite.campusId, pickupAt: invite.scheduledFor ?? now });
   const choice = resolvePaymentChoice(storedChoice, sources);
   const amountDuePesewas = calculateAmountDue(invite, choice);
-  const dueMethod = choice.paymentMethod === 'pass' ? choice.remainderMethod : choice.paymentMethod;
   const isWalletLow =
-    dueMethod === 'wallet' && sources.balancePesewas !== null && sources.balancePesewas < amountDuePesewas;
+    getDueMethod(choice) === 'wallet' && sources.balancePesewas !== null && sources.balancePesewas < amountDuePesewas;
 
   return (
     <Screen

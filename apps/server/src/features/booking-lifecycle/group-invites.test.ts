@@ -9,10 +9,11 @@ import {
   createTestPinLocation,
   fetchBooking,
 } from '@campus-ride/test-support/bookings';
-import { createTestDriver, getTestDriverState } from '@campus-ride/test-support/drivers';
-import { acceptTestInvite, createTestGroup, declineTestInvite } from '@campus-ride/test-support/groups';
+import { acceptTestOffer, createTestDriver, getTestDriverState } from '@campus-ride/test-support/drivers';
+import { acceptTestInvite, createTestGroup, declineTestInvite, fetchGroup } from '@campus-ride/test-support/groups';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { test } from '@campus-ride/test-support/server-test';
+import { openTestSocket } from '@campus-ride/test-support/sockets';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { creditTestWallet, fetchBalance, grantTestPass } from '@campus-ride/test-support/wallet';
 import { describe, expect } from 'vitest';
@@ -148,6 +149,17 @@ describe('member', () => {
     expect((await createTestBooking(app, esi, { paymentMethod: 'pass' })).charge.passCoverPesewas).toBe(800);
   });
 
+  test('can track the car', async ({ app }) => {
+    const { booking, esi, yaw } = await createTestGroup(app, await createTestRider(app));
+    await Promise.all([acceptTestInvite(esi), acceptTestInvite(yaw)]);
+    await acceptTestOffer(app, await createTestDriver(app));
+    const { rideId } = await fetchBooking(esi, booking);
+
+    const socket = await openTestSocket(app, `/ride/${rideId}?bookingId=${booking.id}`, esi.sessionToken);
+
+    expect(await socket.waitForMessage('snapshot')).toMatchObject({ ride: { position: { headingDegrees: 90 } } });
+  });
+
   test('cannot withdraw once dispatch has started', async ({ app }) => {
     const { esi, yaw } = await createTestGroup(app, await createTestRider(app));
     await Promise.all([acceptTestInvite(esi), acceptTestInvite(yaw)]);
@@ -167,4 +179,14 @@ test('settles each share by its own payment method', async ({ app }) => {
   expect(organiserReceipt.charge).toMatchObject({ status: 'cashDue', amountDuePesewas: 468 });
   expect(await fetchBalance(esi)).toBe(534);
   expect((await fetchBooking(yaw, booking)).charge).toMatchObject({ passCoverPesewas: 466, amountDuePesewas: 0 });
+});
+
+test('marks an invite as paid once its share is collected', async ({ app }) => {
+  const { booking, esi, yaw } = await createTestGroup(app, await createTestRider(app));
+  await creditTestWallet(app, esi, 1000);
+  await Promise.all([acceptTestInvite(esi, 'wallet'), acceptTestInvite(yaw, 'cash')]);
+
+  await completeTestRide(app, booking);
+
+  expect((await fetchGroup(esi, booking)).members).toMatchObject([{ status: 'paid' }, { status: 'accepted' }]);
 });

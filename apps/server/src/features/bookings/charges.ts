@@ -1,5 +1,6 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import { calculatePassCover } from '@campus-ride/domain/fares/calculate-pass-cover';
+import { getDueMethod } from '@campus-ride/domain/fares/get-due-method';
 import type { PaymentChoice, PaymentMethod } from '@campus-ride/domain/fares/schemas';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingChargeRow, BookingRow } from '../../database/tables/bookings.ts';
@@ -50,7 +51,7 @@ export async function addCharge(
       bookingId,
       userId,
       paymentMethod,
-      remainderMethod: paymentMethod === 'pass' ? charge.remainderMethod : paymentMethod,
+      remainderMethod: getDueMethod(charge),
       ...calculateChargeAmounts(booking, paymentMethod, charge.sharePesewas),
     })
     .execute();

@@ -12,7 +12,7 @@ export function createCampusCache(database: Database): CampusCache {
   const campusesById = new Map<string, Campus>();
 
   return {
-    async getCampus(campusId, currentVersion) {
+    async getCampus(campusId, currentVersion): Promise<Campus> {
       const cachedCampus = campusesById.get(campusId);
       if (cachedCampus?.version === currentVersion) return cachedCampus;
 
