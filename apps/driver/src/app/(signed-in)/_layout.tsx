@@ -1,0 +1,2 @@
+export { ErrorScreen as ErrorBoundary } from '@campus-ride/client/errors/error-screen';
+export { SignedInLayout as default } from '../../features/navigation/signed-in-layout';

@@ -1,0 +1,1 @@
+export { TrustedContactScreen as default } from '@campus-ride/client/sos/trusted-contact-screen';

@@ -1,0 +1,1 @@
+export { SafetyScreen as default } from '@campus-ride/client/sos/safety-screen';

@@ -1,0 +1,1 @@
+export { SosScreen as default } from '@campus-ride/client/sos/sos-screen';

@@ -1,0 +1,1 @@
+export { NotFoundScreen as default } from '@campus-ride/client/navigation/not-found-screen';

@@ -1,0 +1,1 @@
+export { RootNavigator as default } from '@campus-ride/client/navigation/root-navigator';

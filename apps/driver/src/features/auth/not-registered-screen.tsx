@@ -1,0 +1,35 @@
+import { useProfileQuery } from '@campus-ride/client/profile/queries';
+import { SignOutButton } from '@campus-ride/client/session/sign-out-button';
+import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
+import { Button } from '@campus-ride/ui/components/button';
+import { Card } from '@campus-ride/ui/components/card';
+import { DetailRow } from '@campus-ride/ui/components/detail-row';
+import { EmptyState } from '@campus-ride/ui/components/empty-state';
+import { Screen } from '@campus-ride/ui/layout/screen';
+import type { ReactElement } from 'react';
+
+export function NotRegisteredScreen({ onRetry }: { onRetry: () => void }): ReactElement {
+  const profile = useProfileQuery().data;
+  const footer = (
+    <>
+      <Button label="Check again" onPress={onRetry} />
+      <SignOutButton />
+    </>
+  );
+
+  return (
+    <Screen title="Campus Ride Driver" footer={footer}>
+      <EmptyState
+        illustration="noDriver"
+        title="You’re not registered to drive"
+        message="Ask your campus operator to register you and your car with this account."
+      />
+      {profile && (
+        <Card variant="filled">
+          <DetailRow variant="muted" label="Email" value={profile.email} />
+          <DetailRow variant="muted" label="Phone" value={formatPhoneNumber(profile.phone)} />
+        </Card>
+      )}
+    </Screen>
+  );
+}

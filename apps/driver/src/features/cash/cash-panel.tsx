@@ -1,0 +1,54 @@
+import type { CashCollection } from '@campus-ride/domain/dispatch/driver-state';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { Banner } from '@campus-ride/ui/components/banner';
+import { Button } from '@campus-ride/ui/components/button';
+import { IconCircle } from '@campus-ride/ui/components/icon-circle';
+import { Text } from '@campus-ride/ui/components/text';
+import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
+import { spacing } from '@campus-ride/ui/theme/tokens';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDriverRuntime } from '../../runtime/driver-runtime';
+import { useIsSendingAction } from '../driver-state/use-driver-state';
+import { formatCashInstruction } from './format-cash-instruction';
+
+export function CashPanel({ collection }: { collection: CashCollection }): ReactElement {
+  return (
+    <>
+      <View style={styles.header}>
+        <LiveRegion announcement={formatCashInstruction(collection)} style={styles.summary}>
+          <Text role="heading" variant="label" color="primary">
+            Collect cash from {collection.passengerName}
+          </Text>
+          <Text variant="display">{formatCedis(collection.cashDuePesewas)}</Text>
+        </LiveRegion>
+        <IconCircle icon={Banknote} tone="warning" size="large" />
+      </View>
+      {collection.isCashFallback && (
+        <Banner tone="warning" icon={Wallet} title="Their wallet was too low, so they pay in cash." />
+      )}
+    </>
+  );
+}
+
+export function ConfirmCashButton({ collection }: { collection: CashCollection }): ReactElement {
+  const { actionQueue } = useDriverRuntime();
+  const isSending = useIsSendingAction();
+  const { bookingId, cashDuePesewas } = collection;
+
+  return (
+    <Button
+      size="driver"
+      label={`Received ${formatCedis(cashDuePesewas)}`}
+      isLoading={isSending}
+      onPress={() => actionQueue.enqueueAction({ type: 'confirmCash', bookingId, amountPesewas: cashDuePesewas })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  summary: { flex: 1 },
+});

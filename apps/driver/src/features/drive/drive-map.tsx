@@ -1,0 +1,45 @@
+import { ConnectedMap } from '@campus-ride/client/map/connected-map';
+import type { DriverState, DriverWaypoint, Offer } from '@campus-ride/domain/dispatch/driver-state';
+import { formatEta } from '@campus-ride/domain/time/format-eta';
+import type { MapContentProps, MapWaypoint } from '@campus-ride/ui/map/campus-map-props';
+import type { ReactElement } from 'react';
+import { useDriverState } from '../driver-state/use-driver-state';
+import { useCarPosition } from '../position/use-car-position';
+import { useLegProgress } from '../position/use-leg-progress';
+
+type MapTarget = Pick<DriverWaypoint, 'kind' | 'location' | 'leg'> & { arrivedAt?: string | null };
+
+function listTargets({ waypoints, waitingSuggestion }: DriverState, offer: Offer | null): MapTarget[] {
+  if (offer) {
+    return [
+      { kind: 'pickup', location: offer.pickup, leg: offer.pickupLeg },
+      { kind: 'dropOff', location: offer.dropOff, leg: offer.tripLeg },
+    ];
+  }
+  return waitingSuggestion ? [{ kind: 'pickup', ...waitingSuggestion }] : waypoints;
+}
+
+export function DriveMap({ padding, offer }: Pick<MapContentProps, 'padding'> & { offer: Offer | null }): ReactElement {
+  const targets = listTargets(useDriverState(), offer);
+  const [nextTarget, ...laterTargets] = targets;
+  const currentLeg = nextTarget && !nextTarget.arrivedAt ? nextTarget.leg : null;
+  const carPosition = useCarPosition();
+  const { etaSeconds } = useLegProgress(currentLeg);
+
+  const carRoute = currentLeg ? { polyline: currentLeg.polyline, isDotted: offer !== null } : undefined;
+  const waypoints = targets.map(({ kind, location: { lat, lng, name } }, index): MapWaypoint => {
+    if (index === 0) return { kind, lat, lng, name, etaLabel: etaSeconds === null ? null : formatEta(etaSeconds) };
+    return { kind, lat, lng, sequenceNumber: offer ? undefined : index + 1 };
+  });
+
+  return (
+    <ConnectedMap
+      padding={padding}
+      cameraKey={`${offer?.id ?? ''}:${targets.length}`}
+      cameraPoints={carPosition && !currentLeg ? [carPosition, ...waypoints] : undefined}
+      cars={carPosition ? [{ markerId: 'ownCar', ...carPosition, route: carRoute }] : []}
+      waypoints={waypoints}
+      routes={laterTargets.flatMap(({ leg }) => leg ?? [])}
+    />
+  );
+}

@@ -1,0 +1,309 @@
+import { cancelAssignmentEndpoint } from '@campus-ride/domain/dispatch/endpoints';
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import {
+  cancelTestBooking,
+  createTestBooking,
+  dropOffTestRider,
+  fetchBooking,
+  getTestStop,
+} from '@campus-ride/test-support/bookings';
+import {
+  acceptTestOffer,
+  arriveAtTestPickup,
+  createTestDriver,
+  getTestDriverState,
+  startTestTrip,
+} from '@campus-ride/test-support/drivers';
+import { advanceAppTime, enterText, pressButton, waitForSocket } from '@campus-ride/test-support/native/interactions';
+import { confirmSlider, renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
+import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
+import { createTestRider } from '@campus-ride/test-support/users';
+import { creditTestWallet, fetchBalance } from '@campus-ride/test-support/wallet';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+
+type Stage = 'offered' | 'accepted' | 'arrived' | 'onTrip';
+
+/** Ama, who has GH₵10 in her wallet, books Unity Hall to Main Library. */
+async function arrangeBooking(stage: Stage, bookingOptions?: Parameters<typeof createTestBooking>[2]) {
+  const app = await startTestApp();
+  const driver = await createTestDriver(app);
+  const rider = await createTestRider(app);
+  await creditTestWallet(app, rider, 1000);
+  const booking = await createTestBooking(app, rider, bookingOptions);
+
+  if (stage === 'accepted' || stage === 'arrived') await acceptTestOffer(app, driver);
+  if (stage === 'arrived') await arriveAtTestPickup(driver, booking);
+  if (stage === 'onTrip') await startTestTrip(app, driver, booking);
+
+  async function waitForBooking(expected: object) {
+    await waitFor(async () => expect(await fetchBooking(rider, booking)).toMatchObject(expected));
+  }
+  return { app, driver, rider, booking, waitForBooking };
+}
+
+async function renderBooking(...parameters: Parameters<typeof arrangeBooking>) {
+  const context = await arrangeBooking(...parameters);
+  const device = await renderDriverApp(context.app, { user: context.driver });
+  await screen.findByTestId('map-view');
+  await waitForSocket(device, '/user');
+  return { ...context, device };
+}
+
+describe('an offer', () => {
+  test('shows the fare', async () => {
+    await renderBooking('offered', { seatCount: 2 });
+
+    expect(screen.getByRole('heading', { name: 'GH₵12' })).toBeOnTheScreen();
+  });
+
+  test('sounds the alert', async () => {
+    const { device } = await renderBooking('offered');
+
+    await waitFor(() => expect(device.offerAlert.isPlaying).toBe(true));
+  });
+
+  test.each(['/earnings', '/safety'])('opens the Drive tab from %s', async (path) => {
+    const app = await startTestApp();
+    await waitForSocket(await renderDriverApp(app, { user: await createTestDriver(app), path }), '/user');
+
+    await createTestBooking(app, await createTestRider(app));
+
+    expect(await screen.findByRole('button', { name: 'Accept' })).toBeOnTheScreen();
+  });
+
+  test('assigns the booking when accepted', async () => {
+    const { waitForBooking } = await renderBooking('offered');
+
+    await pressButton('Accept');
+
+    await waitForBooking({ status: 'driverArriving' });
+  });
+
+  test('stops the alert when declined', async () => {
+    const { device } = await renderBooking('offered');
+
+    await pressButton('Decline');
+
+    await screen.findByText('Looking for rides');
+    await waitFor(() => expect(device.offerAlert.isPlaying).toBe(false));
+  });
+
+  test('closes after 15 s without a signal', async () => {
+    const { device } = await renderBooking('offered');
+    device.network.setMode('offline');
+
+    await advanceAppTime(17_000);
+
+    expect(await screen.findByText('Looking for rides')).toBeOnTheScreen();
+  });
+
+  test('explains an accept that came too late', async () => {
+    const { device, rider, booking } = await renderBooking('offered');
+    device.network.areSocketsSilent = true;
+    await cancelTestBooking(rider, booking);
+
+    await pressButton('Accept');
+
+    expect(await screen.findByText('That ride is no longer available.')).toBeOnTheScreen();
+  });
+
+  test('keeps uncollected cash in view', async () => {
+    const { app, driver, booking } = await renderBooking('onTrip');
+    await dropOffTestRider(driver, booking);
+
+    await createTestBooking(app, await createTestRider(app, { name: 'Kofi Boateng' }));
+
+    expect(await screen.findByText('Collect GH₵8 from Ama')).toBeOnTheScreen();
+  });
+});
+
+describe('a pickup', () => {
+  test('hands the stop to the platform’s navigation app', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+    await renderBooking('accepted');
+
+    await pressButton('Navigate to Unity Hall');
+
+    const expectedText = Platform.OS === 'ios' ? 'maps.apple.com/?daddr=' : 'google.com/maps/dir/?api=1&destination=';
+    expect(openUrl).toHaveBeenCalledWith(expect.stringContaining(`${expectedText}7.413945,-0.366614`));
+  });
+
+  test('requests a new route when the car leaves the current one', async () => {
+    const { app, device } = await renderBooking('accepted');
+    await device.locationTracker.emitReading(await getTestStop(app, 'Main Library'));
+    device.network.requests.length = 0;
+
+    await advanceAppTime(4000);
+
+    await waitFor(() => expect(device.network.requests).toContain('GET /api/driver/state'));
+  });
+
+  test('starts the wait timer on arrival', async () => {
+    await renderBooking('accepted');
+
+    await confirmSlider('Arrived at Unity Hall');
+
+    expect(await screen.findByText(/^Waiting 0:0\d$/)).toBeOnTheScreen();
+  });
+
+  test('starts the trip with the right code', async () => {
+    const { booking } = await renderBooking('arrived');
+
+    await pressButton('Enter pickup code');
+    await enterText('Pickup code', booking.pickupCode);
+
+    expect(await screen.findByText('1 of 4 seats')).toBeOnTheScreen();
+  });
+
+  test('explains a wrong code', async () => {
+    const { booking } = await renderBooking('arrived');
+
+    await pressButton('Enter pickup code');
+    await enterText('Pickup code', booking.pickupCode === '1111' ? '2222' : '1111');
+
+    expect(await screen.findByText('That code isn’t right. Ask the rider to read it again.')).toBeOnTheScreen();
+  });
+
+  test('offers no no-show in the first three minutes', async () => {
+    await renderBooking('arrived');
+
+    expect(screen.queryByRole('button', { name: 'Report a no-show' })).toBeNull();
+  });
+
+  test('reports a no-show after three minutes', async () => {
+    const { app, driver, waitForBooking } = await arrangeBooking('arrived');
+    await advanceClock(app, 3 * MINUTE_MS);
+    await renderDriverApp(app, { user: driver });
+
+    await pressButton('Report a no-show');
+    await pressButton('Yes, report no-show');
+
+    await waitForBooking({ status: 'cancelled', cancellationReason: 'noShow' });
+  });
+
+  test('returns the booking to matching when the driver cancels', async () => {
+    const { waitForBooking } = await renderBooking('accepted');
+
+    await pressButton('Problem with this trip');
+    await pressButton(/I can’t pick up Ama/);
+    await pressButton('Yes, cancel pickup');
+
+    await waitForBooking({ status: 'requested' });
+  });
+
+  test('tells the driver that the rider cancelled', async () => {
+    const { rider, booking } = await renderBooking('accepted');
+
+    await cancelTestBooking(rider, booking);
+
+    expect(await screen.findByText('Ama’s ride was cancelled')).toBeOnTheScreen();
+  });
+
+  test('hides a dismissed cancellation', async () => {
+    const { rider, booking } = await renderBooking('accepted');
+    await cancelTestBooking(rider, booking);
+
+    await pressButton('Dismiss');
+
+    expect(screen.queryByText('Ama’s ride was cancelled')).toBeNull();
+  });
+});
+
+describe('a drop-off', () => {
+  test('confirms the cash with the server', async () => {
+    const { driver } = await renderBooking('onTrip');
+
+    await confirmSlider('Drop off Ama');
+    await pressButton('Received GH₵8');
+
+    await screen.findByText('Looking for rides');
+    expect(await getTestDriverState(driver)).toMatchObject({ waypoints: [], cashCollections: [] });
+  });
+
+  test('adds a wallet fare to today’s earnings without asking for cash', async () => {
+    await renderBooking('onTrip', { paymentMethod: 'wallet' });
+
+    await confirmSlider('Drop off Ama');
+
+    expect(await screen.findByText('GH₵7 today')).toBeOnTheScreen();
+  });
+
+  test('explains a wallet that fell back to cash', async () => {
+    await renderBooking('onTrip', { paymentMethod: 'wallet', isShared: false });
+
+    await confirmSlider('Drop off Ama');
+
+    expect(await screen.findByText('Their wallet was too low, so they pay in cash.')).toBeOnTheScreen();
+  });
+
+  test('ends the trip early after a breakdown', async () => {
+    const { waitForBooking } = await renderBooking('onTrip');
+
+    await pressButton('Problem with this trip');
+    await pressButton(/My car has broken down/);
+    await pressButton('Yes, end trip');
+
+    await waitForBooking({ status: 'cancelled', cancellationReason: 'breakdown' });
+  });
+});
+
+describe('without a signal', () => {
+  test('sends a stored arrival when the signal returns', async () => {
+    const { device, waitForBooking } = await renderBooking('accepted');
+    device.network.setMode('offline');
+    await confirmSlider('Arrived at Unity Hall');
+    await screen.findByRole('button', { name: 'Enter pickup code' });
+
+    device.network.setMode('online');
+
+    await waitForBooking({ arrivedAt: '2027-01-11T09:41:00.000Z' });
+  });
+
+  test('shows the expected cash after 4 s on a connection that does not respond', async () => {
+    const { device } = await renderBooking('onTrip');
+    device.network.setMode('unresponsive');
+
+    await confirmSlider('Drop off Ama');
+    await advanceAppTime(4000);
+
+    expect(await screen.findByRole('button', { name: 'Received GH₵8' })).toBeOnTheScreen();
+  });
+
+  test('sends stored actions in order after a restart', async () => {
+    const { app, device, waitForBooking } = await renderBooking('onTrip');
+    device.network.setMode('offline');
+    await confirmSlider('Drop off Ama');
+    await pressButton('Received GH₵8');
+    await renderDriverApp(app, { device });
+    await screen.findByText(/^2 updates saved/);
+
+    device.network.setMode('online');
+
+    await waitForBooking({ status: 'completed', charge: { status: 'paid' } });
+  });
+
+  test('charges once when the response to a drop-off is lost', async () => {
+    const { device, rider, booking } = await renderBooking('onTrip', { paymentMethod: 'wallet' });
+    device.network.dropNextResponse(`POST /api/driver/bookings/${booking.id}/drop-off`);
+    await confirmSlider('Drop off Ama');
+    await screen.findByText('No signal');
+
+    await advanceAppTime(5000);
+
+    await waitFor(() => expect(screen.queryByText('No signal')).toBeNull());
+    expect(await fetchBalance(rider)).toBe(300);
+  });
+
+  test('explains a stored action that the server refuses', async () => {
+    const { device, driver, booking } = await renderBooking('accepted');
+    device.network.setMode('offline');
+    await confirmSlider('Arrived at Unity Hall');
+    await driver.api.request(cancelAssignmentEndpoint, { params: { id: booking.id } });
+
+    device.network.setMode('online');
+
+    expect(await screen.findByText('That ride is no longer assigned to you.')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,24 @@
+import { useSecondsUntil } from '@campus-ride/client/time/use-seconds-until';
+import type { CashCollection, DriverWaypoint, Offer } from '@campus-ride/domain/dispatch/driver-state';
+import { useDriverState } from '../driver-state/use-driver-state';
+
+/** The one thing that the driver should do next. */
+export type DriveStep =
+  | { kind: 'offer'; offer: Offer }
+  | { kind: 'cash'; collection: CashCollection }
+  | { kind: 'waypoint'; waypoint: DriverWaypoint }
+  | { kind: 'idle' }
+  | { kind: 'offDuty' };
+
+export function useDriveStep(): DriveStep {
+  const { offer, cashCollections, waypoints, isOnDuty } = useDriverState();
+  const [collection] = cashCollections;
+  const [waypoint] = waypoints;
+  // Without a signal, no message withdraws an expired offer.
+  const isOfferOpen = useSecondsUntil(offer?.expiresAt ?? null) > 0;
+
+  if (offer && isOfferOpen) return { kind: 'offer', offer };
+  if (collection) return { kind: 'cash', collection };
+  if (waypoint) return { kind: 'waypoint', waypoint };
+  return { kind: isOnDuty ? 'idle' : 'offDuty' };
+}

@@ -1,0 +1,47 @@
+import { calculateNoShowAllowedAt } from '@campus-ride/domain/bookings/no-show';
+import type { DriverState, DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
+import type { DriverAction } from '../../runtime/queued-actions';
+
+function applyArrival(state: DriverState, bookingId: string, arrivedAt: string): DriverState {
+  const waypoints = state.waypoints.map((waypoint): DriverWaypoint => {
+    if (waypoint.bookingId !== bookingId || waypoint.kind !== 'pickup' || waypoint.arrivedAt) return waypoint;
+    const scheduledFor = waypoint.scheduledFor === null ? null : new Date(waypoint.scheduledFor);
+    const noShowAllowedAt = calculateNoShowAllowedAt(new Date(arrivedAt), scheduledFor).toISOString();
+    return { ...waypoint, arrivedAt, noShowAllowedAt };
+  });
+  return { ...state, waypoints };
+}
+
+function applyDropOff(state: DriverState, bookingId: string): DriverState {
+  const dropOff = state.waypoints.find((waypoint) => waypoint.bookingId === bookingId && waypoint.kind === 'dropOff');
+  if (!dropOff) return state;
+
+  const { passengerName, cashDuePesewas, seatCount } = dropOff;
+  const newCollections =
+    cashDuePesewas > 0 ? [{ bookingId, passengerName, cashDuePesewas, isCashFallback: false }] : [];
+  return {
+    ...state,
+    waypoints: state.waypoints.filter((waypoint) => waypoint !== dropOff),
+    occupiedSeatCount: state.occupiedSeatCount - seatCount,
+    cashCollections: [...state.cashCollections, ...newCollections],
+  };
+}
+
+function applyCashConfirmation(state: DriverState, bookingId: string, amountPesewas: number): DriverState {
+  const cashCollections = state.cashCollections.filter(
+    (collection) => collection.bookingId !== bookingId || collection.cashDuePesewas > amountPesewas,
+  );
+  return { ...state, cashCollections };
+}
+
+/** Predicts the server's state after `action`. It changes nothing if `state` already includes the action. */
+export function applyAction(state: DriverState, action: DriverAction): DriverState {
+  switch (action.type) {
+    case 'arrive':
+      return applyArrival(state, action.bookingId, action.arrivedAt);
+    case 'dropOff':
+      return applyDropOff(state, action.bookingId);
+    case 'confirmCash':
+      return applyCashConfirmation(state, action.bookingId, action.amountPesewas);
+  }
+}

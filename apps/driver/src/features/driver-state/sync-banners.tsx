@@ -1,0 +1,33 @@
+import { useIsOnline } from '@campus-ride/client/query/use-is-online';
+import { useStoredValue } from '@campus-ride/client/storage/use-stored-value';
+import { formatCount } from '@campus-ride/domain/text/format-count';
+import { Banner } from '@campus-ride/ui/components/banner';
+import { IconButton } from '@campus-ride/ui/components/icon-button';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useDriverRuntime } from '../../runtime/driver-runtime';
+import { QUEUED_ACTIONS } from '../../runtime/queued-actions';
+
+export function SyncBanners(): ReactElement {
+  const { actionQueue } = useDriverRuntime();
+  const [{ actions, isDeferred, refusalMessage }] = useStoredValue(QUEUED_ACTIONS);
+  const isOnline = useIsOnline();
+  const offlineMessage = isDeferred
+    ? `${formatCount(actions.length, 'update')} saved, to send when it’s back.`
+    : 'New rides can’t reach you until it’s back.';
+
+  return (
+    <>
+      {(isDeferred || !isOnline) && <Banner tone="warning" icon={WifiOff} title="No signal" message={offlineMessage} />}
+      {refusalMessage !== null && (
+        <Banner
+          tone="danger"
+          title="An update wasn’t accepted"
+          message={refusalMessage}
+          trailing={<IconButton icon={X} accessibilityLabel="Dismiss" onPress={() => actionQueue.dismissRefusal()} />}
+        />
+      )}
+    </>
+  );
+}

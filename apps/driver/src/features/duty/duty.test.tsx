@@ -1,0 +1,213 @@
+import { signOutEndpoint } from '@campus-ride/domain/auth/endpoints';
+import { completeTestRide, createTestBooking, getTestStop } from '@campus-ride/test-support/bookings';
+import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { createTestDriver, getTestDriverState } from '@campus-ride/test-support/drivers';
+import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
+import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
+import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
+import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
+import { createTestRider } from '@campus-ride/test-support/users';
+import { creditTestWallet } from '@campus-ride/test-support/wallet';
+import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
+import { DAY_MS } from '@campus-ride/domain/time/durations';
+import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+async function renderOffDutyDriver(baseDevice = createFakeDevice()) {
+  const app = await startTestApp();
+  const driver = await createTestDriver(app, { isOnDuty: false });
+  return { driver, device: await renderDriverApp(app, { user: driver, device: baseDevice }) };
+}
+
+async function renderOnDutyDriver() {
+  const app = await startTestApp();
+  const driver = await createTestDriver(app);
+  // The server discards a fix that is older than the one with which the driver went on duty.
+  await advanceClock(app, 5000);
+  const device = await renderDriverApp(app, { user: driver });
+  await screen.findByText('Looking for rides');
+  await waitFor(() => expect(device.locationTracker.isStarted).toBe(true));
+  return { app, driver, device, unityHall: await getTestStop(app, 'Unity Hall') };
+}
+
+describe('duty', () => {
+  test('tells an unregistered account to contact the operator', async () => {
+    const app = await startTestApp();
+
+    await renderDriverApp(app, { user: await createTestRider(app) });
+
+    expect(await screen.findByText('You’re not registered to drive')).toBeOnTheScreen();
+  });
+
+  test('shows the driver welcome screen when signed out', async () => {
+    await renderDriverApp(await startTestApp());
+
+    expect(await screen.findByText('Fill your seats on campus')).toBeOnTheScreen();
+  });
+
+  test('starts location updates on going on duty', async () => {
+    const { device } = await renderOffDutyDriver();
+
+    await pressButton('Go on duty');
+
+    await waitFor(() => expect(device.locationTracker.isStarted).toBe(true));
+  });
+
+  test('goes on duty once the location prompt is accepted', async () => {
+    const device = createFakeDevice();
+    device.location.permission = 'undetermined';
+    await renderOffDutyDriver(device);
+
+    await pressButton('Go on duty');
+
+    expect(await screen.findByText('Looking for rides')).toBeOnTheScreen();
+  });
+
+  test('stays off duty when the location prompt is refused', async () => {
+    const device = createFakeDevice();
+    Object.assign(device.location, { permission: 'undetermined', promptResult: 'denied' });
+    const { driver } = await renderOffDutyDriver(device);
+
+    await pressButton('Go on duty');
+
+    await screen.findByText('Turn on location to drive');
+    expect(await getTestDriverState(driver)).toMatchObject({ isOnDuty: false });
+  });
+
+  test('opens the system settings when location is denied', async () => {
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+    const device = createFakeDevice();
+    device.location.permission = 'denied';
+    await renderOffDutyDriver(device);
+
+    await pressButton('Open Settings');
+
+    expect(openSettings).toHaveBeenCalled();
+  });
+
+  test('stops location updates on going off duty', async () => {
+    const { device } = await renderOnDutyDriver();
+
+    await pressButton('Go off duty');
+
+    await waitFor(() => expect(device.locationTracker.isStarted).toBe(false));
+  });
+
+  test('warns after 30 s without a GPS reading', async () => {
+    await renderOnDutyDriver();
+
+    await advanceAppTime(30_000);
+
+    expect(await screen.findByText('No GPS signal')).toBeOnTheScreen();
+  });
+});
+
+describe('position reports with no screen mounted', () => {
+  async function startBackgroundReports() {
+    const context = await renderOnDutyDriver();
+    await cleanup();
+    await context.device.locationTracker.emitReading(context.unityHall);
+    const countReports = () =>
+      context.device.network.requests.filter((request) => request === 'POST /api/driver/positions').length;
+    return { ...context, tracker: context.device.locationTracker, countReports };
+  }
+
+  const UNITY_HALL_POSITION = { lat: expect.closeTo(7.413945, 4), lng: expect.closeTo(-0.366614, 4) };
+
+  test('sends a reading to the server', async () => {
+    const { driver } = await startBackgroundReports();
+
+    expect((await getTestDriverState(driver)).position).toMatchObject(UNITY_HALL_POSITION);
+  });
+
+  test.each([
+    { movement: 'moving', elapsedMs: 2000, expectedCount: 1 },
+    { movement: 'moving', elapsedMs: 4000, expectedCount: 2 },
+    { movement: 'stationary', elapsedMs: 8000, expectedCount: 1 },
+    { movement: 'stationary', elapsedMs: 14_000, expectedCount: 2 },
+  ])(
+    'has sent $expectedCount for a $movement car after $elapsedMs ms',
+    async ({ movement, elapsedMs, expectedCount }) => {
+      const { driver, tracker, unityHall, countReports } = await startBackgroundReports();
+      jest.advanceTimersByTime(elapsedMs);
+
+      await tracker.emitReading(movement === 'moving' ? driver.position : unityHall);
+
+      expect(countReports()).toBe(expectedCount);
+    },
+  );
+
+  test('stops when the server says that the driver is off duty', async () => {
+    const { driver, tracker, unityHall } = await startBackgroundReports();
+    await driver.api.request(setDutyEndpoint, { body: { isOnDuty: false } });
+    jest.advanceTimersByTime(14_000);
+
+    await tracker.emitReading(unityHall);
+
+    expect(tracker.isStarted).toBe(false);
+  });
+
+  test('stops when the session is revoked', async () => {
+    const { driver, tracker, unityHall } = await startBackgroundReports();
+    await driver.api.request(signOutEndpoint, {});
+    jest.advanceTimersByTime(14_000);
+
+    await tracker.emitReading(unityHall);
+
+    expect(tracker.isStarted).toBe(false);
+  });
+});
+
+describe('earnings', () => {
+  async function renderEarningsOfTwoDays() {
+    const app = await startTestApp();
+    const driver = await createTestDriver(app);
+    const rider = await createTestRider(app);
+    await completeTestRide(app, await createTestBooking(app, rider), driver);
+    await advanceClock(app, DAY_MS);
+    await creditTestWallet(app, rider, 2000);
+    await completeTestRide(app, await createTestBooking(app, rider, { paymentMethod: 'wallet' }), driver);
+    await renderDriverApp(app, { user: driver, path: '/earnings' });
+  }
+
+  test('shows an empty state before the first trip', async () => {
+    const app = await startTestApp();
+
+    await renderDriverApp(app, { user: await createTestDriver(app), path: '/earnings' });
+
+    expect(await screen.findByText('No trips yet today')).toBeOnTheScreen();
+  });
+
+  test('counts only today’s trips at first', async () => {
+    await renderEarningsOfTwoDays();
+
+    expect(await screen.findByText('Tue 12 Jan · 1 trip')).toBeOnTheScreen();
+  });
+
+  test('adds cash and wallet fares for the week', async () => {
+    await renderEarningsOfTwoDays();
+
+    await fireEvent.press(await screen.findByText('This week'));
+
+    expect(await screen.findByText('GH₵15')).toBeOnTheScreen();
+  });
+});
+
+describe('account', () => {
+  test('shows the registered car', async () => {
+    const app = await startTestApp();
+
+    await renderDriverApp(app, { user: await createTestDriver(app), path: '/account' });
+
+    expect(await screen.findByText('White Toyota Vitz')).toBeOnTheScreen();
+  });
+
+  test('does not offer sign-out on duty', async () => {
+    const app = await startTestApp();
+
+    await renderDriverApp(app, { user: await createTestDriver(app), path: '/account' });
+
+    await screen.findByRole('button', { name: 'Go off duty to sign out' });
+    expect(screen.queryByRole('button', { name: 'Sign out' })).toBeNull();
+  });
+});

@@ -1,0 +1,59 @@
+import { usePermission } from '@campus-ride/client/device/use-permission';
+import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import { Button } from '@campus-ride/ui/components/button';
+import { Divider } from '@campus-ride/ui/components/divider';
+import { FieldError } from '@campus-ride/ui/components/field-error';
+import { Headline } from '@campus-ride/ui/components/headline';
+import { IconCircle } from '@campus-ride/ui/components/icon-circle';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { useLocationAccess } from '../position/use-location-access';
+import { VehicleRow } from '../profile/vehicle-row';
+import { useSetDutyMutation } from './queries';
+
+const LOCATION_DENIED_TEXT = Platform.select({
+  web: { instruction: 'Allow location for this site in your browser.', buttonLabel: 'Try again' },
+  default: { instruction: 'Allow location in your phone’s settings.', buttonLabel: 'Open Settings' },
+});
+
+export function OffDutyPanel(): ReactElement {
+  const isLocationDenied = usePermission('location').status === 'denied';
+
+  if (isLocationDenied) {
+    return (
+      <>
+        <IconCircle icon={LocateOff} tone="warning" size="large" />
+        <Headline
+          variant="title"
+          title="Turn on location to drive"
+          subtitle={`${LOCATION_DENIED_TEXT.instruction} It brings you nearby rides, and is shared only while you’re on duty.`}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <Headline variant="title" title="You’re off duty" subtitle="Go on duty to get ride offers." />
+      <Divider />
+      <VehicleRow />
+    </>
+  );
+}
+
+export function StartDutyButton(): ReactElement {
+  const { status, requestAccess } = useLocationAccess();
+  const dutyMutation = useSetDutyMutation();
+
+  return (
+    <>
+      {dutyMutation.error && <FieldError message={getErrorMessage(dutyMutation.error)} />}
+      <Button
+        size="driver"
+        label={status === 'denied' ? LOCATION_DENIED_TEXT.buttonLabel : 'Go on duty'}
+        isLoading={dutyMutation.isPending}
+        onPress={() => requestAccess(() => dutyMutation.mutate({ isOnDuty: true }))}
+      />
+    </>
+  );
+}

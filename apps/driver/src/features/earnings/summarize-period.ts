@@ -1,0 +1,28 @@
+import type { Earnings, EarningsDay, EarningsPeriod } from '@campus-ride/domain/earnings/schemas';
+import { sumEarnings } from '@campus-ride/domain/earnings/sum-earnings';
+import { toCampusTime } from '@campus-ride/domain/time/campus-time';
+
+interface PeriodSummary extends Omit<EarningsDay, 'date'> {
+  /** For example `Mon 11 Jan`, `11–17 Jan` or `28 Dec – 3 Jan`. */
+  dateLabel: string;
+  totalPesewas: number;
+}
+
+function formatDateRange(firstDate: string, lastDate: string): string {
+  const first = toCampusTime(firstDate);
+  const last = toCampusTime(lastDate);
+  if (first.isSame(last, 'day')) return first.format('ddd D MMM');
+  if (first.isSame(last, 'month')) return `${first.format('D')}–${last.format('D MMM')}`;
+  return `${first.format('D MMM')} – ${last.format('D MMM')}`;
+}
+
+export function calculateTotalPesewas({ cashPesewas, cashlessPesewas }: Omit<EarningsDay, 'date'>): number {
+  return cashPesewas + cashlessPesewas;
+}
+
+export function summarizePeriod({ today, days }: Earnings, period: EarningsPeriod): PeriodSummary {
+  const periodDays = period === 'week' ? days : days.filter((day) => day.date === today);
+  const totals = sumEarnings(periodDays);
+  const dateLabel = formatDateRange(periodDays[0]?.date ?? today, periodDays.at(-1)?.date ?? today);
+  return { ...totals, dateLabel, totalPesewas: calculateTotalPesewas(totals) };
+}

@@ -1,0 +1,22 @@
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { Chip } from '@campus-ride/ui/components/chip';
+import { router } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import type { ReactElement } from 'react';
+import { useEarningsQuery } from './queries';
+import { summarizePeriod } from './summarize-period';
+
+export function TodayEarningsChip(): ReactElement | null {
+  const earnings = useEarningsQuery().data;
+
+  if (!earnings) return null;
+  const { totalPesewas } = summarizePeriod(earnings, 'today');
+  return (
+    <Chip
+      variant="floating"
+      icon={ChartColumn}
+      label={`${formatCedis(totalPesewas)} today`}
+      onPress={() => router.navigate('/earnings')}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import type { Earnings } from '@campus-ride/domain/earnings/schemas';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { toCampusTime } from '@campus-ride/domain/time/campus-time';
+import { Text } from '@campus-ride/ui/components/text';
+import { radius, spacing } from '@campus-ride/ui/theme/tokens';
+import { useTheme } from '@campus-ride/ui/theme/use-theme';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { calculateTotalPesewas } from './summarize-period';
+
+const MAX_BAR_HEIGHT = 136;
+const MIN_BAR_HEIGHT = 4;
+
+export function WeekChart({ earnings: { days, today } }: { earnings: Earnings }): ReactElement {
+  const { colors } = useTheme();
+  const maxPesewas = Math.max(1, ...days.map(calculateTotalPesewas));
+
+  return (
+    <View style={styles.chart}>
+      {days.map((day) => {
+        const totalPesewas = calculateTotalPesewas(day);
+        const weekday = toCampusTime(day.date).format('dddd');
+        const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * totalPesewas) / maxPesewas);
+        const isToday = day.date === today;
+        return (
+          <View
+            key={day.date}
+            accessible
+            role="img"
+            aria-label={`${weekday}, ${formatCedis(totalPesewas)}`}
+            style={styles.column}
+          >
+            <View style={[styles.bar, { height, backgroundColor: colors.primary }, !isToday && styles.mutedBar]} />
+            <Text
+              variant={isToday ? 'captionStrong' : 'caption'}
+              color={isToday ? 'text' : 'textSecondary'}
+              align="center"
+            >
+              {weekday.charAt(0)}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  column: { flex: 1, gap: spacing.sm },
+  bar: { borderRadius: radius.badge },
+  mutedBar: { opacity: 0.25 },
+});

@@ -1,0 +1,55 @@
+import { CampusProvider } from '@campus-ride/client/campuses/campus-provider';
+import { hasErrorCode } from '@campus-ride/client/errors/classify-error';
+import { SignedInNavigator } from '@campus-ride/client/navigation/signed-in-navigator';
+import { ProfileProvider } from '@campus-ride/client/profile/profile-provider';
+import { UserSocketProvider } from '@campus-ride/client/realtime/user-socket';
+import { StartupScreen } from '@campus-ride/client/runtime/startup-screen';
+import { useKeepAwake } from 'expo-keep-awake';
+import type { ReactElement } from 'react';
+import { NotRegisteredScreen } from '../auth/not-registered-screen';
+import { useDriveStep } from '../drive/use-drive-step';
+import { useDriverStateQuery } from '../driver-state/queries';
+import { DriverStateContext, useDriverState } from '../driver-state/use-driver-state';
+import { useDriverStateSync } from '../driver-state/use-driver-state-sync';
+import { useOfferAlert } from '../offers/use-offer-alert';
+import { usePositionReporting } from '../position/use-position-reporting';
+
+export function SignedInLayout(): ReactElement {
+  const stateQuery = useDriverStateQuery();
+
+  if (hasErrorCode(stateQuery.error, 'DRIVER_NOT_REGISTERED')) {
+    return <NotRegisteredScreen onRetry={() => void stateQuery.refetch()} />;
+  }
+  if (!stateQuery.data) return <StartupScreen query={stateQuery} />;
+  return (
+    <DriverStateContext value={stateQuery.data}>
+      <UserSocketProvider>
+        <ProfileProvider>
+          <CampusProvider campusId={stateQuery.data.campusId}>
+            <DriverNavigator />
+          </CampusProvider>
+        </ProfileProvider>
+      </UserSocketProvider>
+    </DriverStateContext>
+  );
+}
+
+function DriverNavigator(): ReactElement {
+  const { isOnDuty } = useDriverState();
+  const step = useDriveStep();
+  useDriverStateSync();
+  usePositionReporting(isOnDuty);
+  useOfferAlert(step.kind === 'offer' ? step.offer.id : null);
+
+  return (
+    <>
+      <SignedInNavigator appName="driver" />
+      {isOnDuty && <ScreenWakeLock />}
+    </>
+  );
+}
+
+function ScreenWakeLock(): null {
+  useKeepAwake('onDuty', { suppressDeactivateWarnings: true });
+  return null;
+}

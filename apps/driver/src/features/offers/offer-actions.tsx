@@ -1,0 +1,30 @@
+import { Button } from '@campus-ride/ui/components/button';
+import { Chip } from '@campus-ride/ui/components/chip';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useOfferResponseMutation } from './queries';
+
+export function AcceptOfferButton({ offerId }: { offerId: string }): ReactElement {
+  const acceptMutation = useOfferResponseMutation('accept');
+  return (
+    <Button
+      size="driver"
+      label="Accept"
+      isLoading={acceptMutation.isPending}
+      onPress={() => acceptMutation.mutate(offerId)}
+    />
+  );
+}
+
+export function DeclineOfferChip({ offerId }: { offerId: string }): ReactElement {
+  const declineMutation = useOfferResponseMutation('decline');
+  return (
+    <Chip
+      variant="floating"
+      icon={X}
+      label="Decline"
+      isLoading={declineMutation.isPending}
+      onPress={() => declineMutation.mutate(offerId)}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import type { Offer } from '@campus-ride/domain/dispatch/driver-state';
+import { formatDistance } from '@campus-ride/domain/fares/format-distance';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { formatCount } from '@campus-ride/domain/text/format-count';
+import { formatTime } from '@campus-ride/domain/time/campus-time';
+import { formatEta } from '@campus-ride/domain/time/format-eta';
+import { Badge } from '@campus-ride/ui/components/badge';
+import { Banner } from '@campus-ride/ui/components/banner';
+import { Divider } from '@campus-ride/ui/components/divider';
+import { RouteSummary } from '@campus-ride/ui/components/route-summary';
+import { Text } from '@campus-ride/ui/components/text';
+import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
+import { spacing } from '@campus-ride/ui/theme/tokens';
+import Banknote from 'lucide-react-native/icons/banknote';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCashInstruction } from '../cash/format-cash-instruction';
+import { useDriverState } from '../driver-state/use-driver-state';
+import { OfferCountdown } from './offer-countdown';
+
+function formatPaymentLabel({ cashDuePesewas, farePesewas }: Offer): string {
+  if (cashDuePesewas === 0) return 'Paid in app';
+  return cashDuePesewas === farePesewas ? 'Cash' : `${formatCedis(cashDuePesewas)} in cash`;
+}
+
+export function OfferPanel({ offer }: { offer: Offer }): ReactElement {
+  const { waypoints, cashCollections } = useDriverState();
+  const { shortMaxMeters } = useCampus();
+  const fare = formatCedis(offer.farePesewas);
+
+  return (
+    <>
+      {cashCollections.map((collection) => (
+        <Banner key={collection.bookingId} tone="warning" icon={Banknote} title={formatCashInstruction(collection)} />
+      ))}
+      <View style={styles.header}>
+        <LiveRegion role="alert" announcement={`New ride, ${fare}, from ${offer.pickup.name}`} style={styles.summary}>
+          <View style={styles.badges}>
+            <Badge
+              tone="primary"
+              label={`${offer.isShared ? 'Shared' : 'Own car'} · ${formatCount(offer.seatCount, 'seat')}`}
+            />
+            <Badge tone={offer.cashDuePesewas > 0 ? 'warning' : 'primary'} label={formatPaymentLabel(offer)} />
+            {waypoints.length > 0 && <Badge label="Adds to your trip" />}
+            {offer.scheduledFor !== null && <Badge label={`Booked for ${formatTime(offer.scheduledFor)}`} />}
+          </View>
+          <Text role="heading" variant="display">
+            {fare}
+          </Text>
+        </LiveRegion>
+        <OfferCountdown expiresAt={offer.expiresAt} />
+      </View>
+      <Divider />
+      <RouteSummary
+        pickupName={offer.pickup.name}
+        pickupDetail={offer.pickupLeg && `${formatEta(offer.pickupLeg.durationSeconds)} away`}
+        dropOffName={offer.dropOff.name}
+        dropOffDetail={`${formatDistance(offer.tripDistanceMeters, shortMaxMeters)} trip`}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  summary: { flex: 1, gap: spacing.xs },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

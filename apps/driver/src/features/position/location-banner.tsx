@@ -1,0 +1,43 @@
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import { Banner } from '@campus-ride/ui/components/banner';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useDriverRuntime } from '../../runtime/driver-runtime';
+import { useLocationAccess } from './use-location-access';
+
+const READING_TIMEOUT_MS = 30 * SECOND_MS;
+
+function useIsGpsUnavailable(): boolean {
+  const { updatedAtMs, hasStartFailed } = useStore(useDriverRuntime().positionReporter.store);
+  const [timedOutUpdateMs, setTimedOutUpdateMs] = useState<number | null>(null);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setTimedOutUpdateMs(updatedAtMs), READING_TIMEOUT_MS);
+    return (): void => clearTimeout(timeoutId);
+  }, [updatedAtMs]);
+
+  return hasStartFailed || (updatedAtMs !== null && updatedAtMs === timedOutUpdateMs);
+}
+
+/** Warns an on-duty driver whose position is not being reported. */
+export function LocationBanner(): ReactElement | null {
+  const { status, requestAccess } = useLocationAccess();
+  const isGpsUnavailable = useIsGpsUnavailable();
+
+  if (status === 'denied' || status === 'undetermined') {
+    return (
+      <Banner
+        tone="danger"
+        icon={LocateOff}
+        title="Allow location"
+        message="Without it you get no rides, and riders can’t see you."
+        onPress={requestAccess}
+      />
+    );
+  }
+  if (!isGpsUnavailable) return null;
+  return (
+    <Banner tone="warning" icon={LocateOff} title="No GPS signal" message="Check that precise location is turned on." />
+  );
+}

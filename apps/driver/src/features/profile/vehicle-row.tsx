@@ -1,0 +1,22 @@
+import { formatVehicle } from '@campus-ride/domain/drivers/format-vehicle';
+import { formatCount } from '@campus-ride/domain/text/format-count';
+import { ListRow } from '@campus-ride/ui/components/list-row';
+import { NumberPlate } from '@campus-ride/ui/components/number-plate';
+import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
+import type { ReactElement } from 'react';
+import { useDriverState } from '../driver-state/use-driver-state';
+
+const CAR_WIDTH = 64;
+
+export function VehicleRow(): ReactElement {
+  const { vehicle } = useDriverState();
+
+  return (
+    <ListRow
+      leading={<CarIllustration width={CAR_WIDTH} />}
+      title={formatVehicle(vehicle)}
+      subtitle={formatCount(vehicle.seatCapacity, 'seat')}
+      trailing={<NumberPlate plate={vehicle.plate} />}
+    />
+  );
+}

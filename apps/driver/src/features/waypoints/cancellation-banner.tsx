@@ -1,0 +1,44 @@
+import type { StoredValue } from '@campus-ride/client/storage/local-store';
+import { useStoredValue } from '@campus-ride/client/storage/use-stored-value';
+import { Banner } from '@campus-ride/ui/components/banner';
+import { IconButton } from '@campus-ride/ui/components/icon-button';
+import { playHaptic } from '@campus-ride/ui/feedback/haptics';
+import UserX from 'lucide-react-native/icons/user-x';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactElement } from 'react';
+import { z } from 'zod';
+import { useDriverState } from '../driver-state/use-driver-state';
+
+const DISMISSED_BOOKING_IDS: StoredValue<string[]> = {
+  key: 'dismissedCancellations',
+  schema: z.array(z.string()),
+  defaultValue: [],
+};
+
+/** The newest cancellation that the driver has not dismissed. */
+export function CancellationBanner(): ReactElement | null {
+  const { riderCancellations } = useDriverState();
+  const [dismissedBookingIds, setDismissedBookingIds] = useStoredValue(DISMISSED_BOOKING_IDS);
+  const cancellation = riderCancellations.find(({ bookingId }) => !dismissedBookingIds.includes(bookingId));
+  const shownBookingId = cancellation?.bookingId;
+
+  useEffect(() => {
+    if (shownBookingId) playHaptic('warning');
+  }, [shownBookingId]);
+
+  function dismissCancellation(): void {
+    const bookingIds = riderCancellations.map(({ bookingId }) => bookingId);
+    setDismissedBookingIds(bookingIds.filter((id) => id === shownBookingId || dismissedBookingIds.includes(id)));
+  }
+
+  if (!cancellation) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon={UserX}
+      title={`${cancellation.passengerName}’s ride was cancelled`}
+      message={`No need to collect them at ${cancellation.pickupName}.`}
+      trailing={<IconButton icon={X} color="warning" accessibilityLabel="Dismiss" onPress={dismissCancellation} />}
+    />
+  );
+}

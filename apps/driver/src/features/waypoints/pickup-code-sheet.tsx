@@ -1,0 +1,51 @@
+import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
+import { PICKUP_CODE_LENGTH } from '@campus-ride/domain/dispatch/schemas';
+import { Button } from '@campus-ride/ui/components/button';
+import { CodeInput } from '@campus-ride/ui/components/code-input';
+import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
+import { useState, type ReactElement } from 'react';
+import { usePickUpMutation } from './queries';
+
+/** The right code completes the waypoint, which unmounts this sheet. */
+export function PickupCodeSheet({
+  waypoint,
+  onClose,
+}: {
+  waypoint: DriverWaypoint;
+  onClose: () => void;
+}): ReactElement {
+  const [code, setCode] = useState('');
+  const pickUpMutation = usePickUpMutation(waypoint.bookingId);
+
+  function handleChange(nextCode: string): void {
+    setCode(nextCode);
+    pickUpMutation.reset();
+  }
+
+  return (
+    <ModalSheet
+      title={`Ask ${waypoint.passengerName} for the code`}
+      message={waypoint.isGuest ? 'It’s in the text message we sent them.' : 'It’s on their ride screen.'}
+      onClose={onClose}
+      footer={
+        <Button
+          size="driver"
+          label="Start trip"
+          disabledReason={code.length < PICKUP_CODE_LENGTH ? `Enter all ${PICKUP_CODE_LENGTH} digits` : undefined}
+          isLoading={pickUpMutation.isPending}
+          onPress={() => pickUpMutation.mutate(code)}
+        />
+      }
+    >
+      <CodeInput
+        accessibilityLabel="Pickup code"
+        length={PICKUP_CODE_LENGTH}
+        value={code}
+        onChange={handleChange}
+        onComplete={(completeCode) => pickUpMutation.mutate(completeCode)}
+        error={pickUpMutation.error && getErrorMessage(pickUpMutation.error)}
+      />
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,54 @@
+import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
+import { ConfirmDialog } from '@campus-ride/ui/layout/confirm-dialog';
+import type { ReactElement } from 'react';
+import { useReportProblemMutation, type RideProblem } from './queries';
+
+interface ProblemDialogProps {
+  problem: RideProblem;
+  waypoint: DriverWaypoint;
+  onClose: () => void;
+}
+
+function getDialogText(
+  problem: RideProblem,
+  passengerName: string,
+): Record<'title' | 'message' | 'confirmLabel' | 'cancelLabel', string> {
+  switch (problem) {
+    case 'cancelPickup':
+      return {
+        title: `Cancel ${passengerName}’s pickup?`,
+        message: 'We’ll look for another driver for them.',
+        confirmLabel: 'Yes, cancel pickup',
+        cancelLabel: 'Keep pickup',
+      };
+    case 'noShow':
+      return {
+        title: `${passengerName} didn’t come?`,
+        message: 'The ride is cancelled, and nothing is charged.',
+        confirmLabel: 'Yes, report no-show',
+        cancelLabel: 'Keep waiting',
+      };
+    case 'breakdown':
+      return {
+        title: 'End the trip early?',
+        message: 'Riders in your car pay nothing, riders who are waiting get another driver, and you go off duty.',
+        confirmLabel: 'Yes, end trip',
+        cancelLabel: 'Keep driving',
+      };
+  }
+}
+
+export function ProblemDialog({ problem, waypoint, onClose }: ProblemDialogProps): ReactElement {
+  const problemMutation = useReportProblemMutation(waypoint.bookingId);
+
+  return (
+    <ConfirmDialog
+      {...getDialogText(problem, waypoint.passengerName)}
+      isLoading={problemMutation.isPending}
+      error={problemMutation.error && getErrorMessage(problemMutation.error)}
+      onConfirm={() => problemMutation.mutate(problem, { onSuccess: onClose })}
+      onCancel={onClose}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { hasErrorCode, isRequestError, isTransientError } from '@campus-ride/client/errors/classify-error';
+import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import type { AppRuntime } from '@campus-ride/client/runtime/app-runtime';
+import { confirmCashReceivedEndpoint, dropOffRiderEndpoint } from '@campus-ride/domain/bookings/driver-endpoints';
+import type { DriverState } from '@campus-ride/domain/dispatch/driver-state';
+import { arriveAtPickupEndpoint } from '@campus-ride/domain/dispatch/endpoints';
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import { cacheDriverState, refetchDriverState } from './driver-state-cache';
+import { QUEUED_ACTIONS, type DriverAction, type QueuedActions } from './queued-actions';
+
+/** The driver waits for the first attempt. Retries have the API client's longer default. */
+const FIRST_ATTEMPT_TIMEOUT_MS = 4 * SECOND_MS;
+
+function isSameAction(first: DriverAction, second: DriverAction): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
+/** Stores the actions that need no signal, and sends them in order. The server ignores a repeat. */
+export class ActionQueue {
+  readonly #runtime: AppRuntime;
+  #activeFlush: Promise<boolean> | null = null;
+
+  constructor(runtime: AppRuntime) {
+    this.#runtime = runtime;
+  }
+
+  enqueueAction(action: DriverAction): void {
+    this.#updateQueue({ actions: [...this.#readQueue().actions, action], refusalMessage: null });
+    void this.flushActions();
+  }
+
+  /** Resolves to true if no action is left to send. */
+  flushActions(): Promise<boolean> {
+    if (this.#readQueue().actions.length === 0) return Promise.resolve(true);
+    this.#activeFlush ??= this.#sendQueuedActions().finally(() => (this.#activeFlush = null));
+    return this.#activeFlush;
+  }
+
+  dismissRefusal(): void {
+    this.#updateQueue({ refusalMessage: null });
+  }
+
+  async #sendQueuedActions(): Promise<boolean> {
+    const [action] = this.#readQueue().actions;
+    if (!action) return true;
+
+    try {
+      cacheDriverState(this.#runtime, await this.#sendAction(action));
+    } catch (error) {
+      if (isTransientError(error) || hasErrorCode(error, 'RATE_LIMITED')) {
+        this.#updateQueue({ isDeferred: true });
+        return false;
+      }
+      this.#recordRefusal(error);
+    }
+
+    this.#removeAction(action);
+    return this.#sendQueuedActions();
+  }
+
+  #sendAction(action: DriverAction): Promise<DriverState> {
+    const { api } = this.#runtime;
+    const params = { id: action.bookingId };
+    const options = this.#readQueue().isDeferred ? {} : { timeoutMs: FIRST_ATTEMPT_TIMEOUT_MS };
+    switch (action.type) {
+      case 'arrive':
+        return api.request(arriveAtPickupEndpoint, { params }, options);
+      case 'dropOff':
+        return api.request(dropOffRiderEndpoint, { params }, options);
+      case 'confirmCash':
+        return api.request(
+          confirmCashReceivedEndpoint,
+          { params, body: { amountPesewas: action.amountPesewas } },
+          options,
+        );
+    }
+  }
+
+  #recordRefusal(error: unknown): void {
+    if (!isRequestError(error)) this.#runtime.services.errorReporter.reportError(error);
+    const isReassigned = hasErrorCode(error, 'NOT_FOUND');
+    this.#updateQueue({
+      refusalMessage: isReassigned ? 'That ride is no longer assigned to you.' : getErrorMessage(error),
+    });
+    refetchDriverState(this.#runtime);
+  }
+
+  #removeAction(sentAction: DriverAction): void {
+    const { actions, isDeferred } = this.#readQueue();
+    const remainingActions = actions.filter((action) => !isSameAction(action, sentAction));
+    this.#updateQueue({ actions: remainingActions, isDeferred: isDeferred && remainingActions.length > 0 });
+  }
+
+  #readQueue(): QueuedActions {
+    return this.#runtime.localStore.read(QUEUED_ACTIONS);
+  }
+
+  #updateQueue(changes: Partial<QueuedActions>): void {
+    this.#runtime.localStore.write(QUEUED_ACTIONS, { ...this.#readQueue(), ...changes });
+  }
+}

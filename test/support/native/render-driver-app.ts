@@ -1,0 +1,26 @@
+import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
+import { createDriverRuntime, DriverRuntimeContext } from '@campus-ride/driver/src/runtime/driver-runtime';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createElement, useState, type ReactNode } from 'react';
+import type { TestApp } from '../create-test-app';
+import { createFakeDriverDevice } from './fake-driver-device';
+import { renderApp, type RenderAppOptions } from './render-app';
+
+/** Returns the fake device, with the driver's location tracker and offer alert. */
+export async function renderDriverApp(app: TestApp, options: RenderAppOptions = {}) {
+  const device = createFakeDriverDevice(options.device);
+
+  function Providers({ children }: { children: ReactNode }) {
+    const appRuntime = useAppRuntime();
+    const [driverRuntime] = useState(() => createDriverRuntime(appRuntime, device));
+    return createElement(DriverRuntimeContext, { value: driverRuntime }, children);
+  }
+
+  await renderApp({ routeDirectory: 'apps/driver/src/app', Providers }, app, { ...options, device });
+  return device;
+}
+
+/** Confirms a slide control through its screen-reader action. */
+export async function confirmSlider(name: string) {
+  await fireEvent(await screen.findByRole('button', { name, busy: false }), 'accessibilityAction');
+}
