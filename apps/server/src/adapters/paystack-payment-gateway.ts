@@ -1,5 +1,4 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
-import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { MobileMoneyNetwork } from '@campus-ride/domain/wallet/mobile-money-network';
 import { z } from 'zod';
 import {

@@ -65,6 +65,7 @@ interface ProductCardProps {
 
 function ProductCard({ product, farePesewas, onPress }: ProductCardProps): ReactElement {
   const name = formatPassName(product);
+  const unitPrice = formatUnitPrice(product);
   const price = formatCedis(product.pricePesewas);
   const savingPesewas = calculatePassSaving(product, farePesewas);
   const saving = savingPesewas > 0 ? `Save ${formatCedis(savingPesewas)}` : null;
@@ -74,14 +75,14 @@ function ProductCard({ product, farePesewas, onPress }: ProductCardProps): React
       <ListRow
         icon={PASS_ICONS[product.kind]}
         title={name}
-        subtitle={formatUnitPrice(product)}
+        subtitle={unitPrice}
         trailing={
           <View style={styles.price}>
             <Text variant="subheading">{price}</Text>
             {saving ? <Badge tone="primary" label={saving} /> : null}
           </View>
         }
-        accessibilityLabel={[name, price, saving].filter(Boolean).join(', ')}
+        accessibilityLabel={[name, unitPrice, price, saving].filter(Boolean).join(', ')}
         onPress={onPress}
       />
     </Card>

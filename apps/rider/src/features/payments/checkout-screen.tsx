@@ -56,7 +56,7 @@ function PaymentStatus({ payment }: { payment: Payment }): ReactElement {
       </EnterTransition>
       <Card>
         <DetailRow
-          variant="strongValue"
+          variant="muted"
           label={payment.passTerms ? formatPassName(payment.passTerms) : 'Wallet top-up'}
           value={formatCedis(payment.amountPesewas)}
         />

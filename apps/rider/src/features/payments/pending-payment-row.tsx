@@ -7,6 +7,8 @@ import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 
+const SUBTITLE = 'Approve it on your phone';
+
 export function PendingPaymentRow({ payment }: { payment: Payment }): ReactElement {
   const title = `${payment.passTerms ? formatPassName(payment.passTerms) : 'Top-up'} pending`;
   const amount = formatCedis(payment.amountPesewas);
@@ -17,13 +19,13 @@ export function PendingPaymentRow({ payment }: { payment: Payment }): ReactEleme
       icon={Clock}
       iconTone="warning"
       title={title}
-      subtitle="Approve it on your phone"
+      subtitle={SUBTITLE}
       trailing={
         <Text variant="label" color="textSecondary">
           {amount}
         </Text>
       }
-      accessibilityLabel={`${title}, ${amount}`}
+      accessibilityLabel={`${title}, ${SUBTITLE}, ${amount}`}
       onPress={() => router.push(`/checkout/${payment.id}`)}
     />
   );

@@ -8,14 +8,21 @@ import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useWalletQuery } from './queries';
 
 const CARD_HEIGHT = 146;
 
+// The display size fits beside the button only within these limits.
+const MAX_DISPLAY_TEXT_LENGTH = 6;
+const MIN_DISPLAY_WINDOW_WIDTH = 375;
+
 export function BalanceCard(): ReactElement {
   const { colors } = useTheme();
   const { data: wallet, isLoading } = useWalletQuery();
+  const { width } = useWindowDimensions();
+  const balanceText = wallet ? formatCedis(wallet.balancePesewas) : 'Unavailable';
+  const fitsDisplaySize = balanceText.length <= MAX_DISPLAY_TEXT_LENGTH && width >= MIN_DISPLAY_WINDOW_WIDTH;
 
   if (isLoading) {
     return (
@@ -32,8 +39,13 @@ export function BalanceCard(): ReactElement {
           Balance
         </Text>
         <View style={styles.balanceRow}>
-          <Text variant={wallet ? 'display' : 'heading'} color="onBrandSurface" numberOfLines={1} adjustsFontSizeToFit>
-            {wallet ? formatCedis(wallet.balancePesewas) : 'Unavailable'}
+          <Text
+            variant={fitsDisplaySize ? 'display' : 'title'}
+            color="onBrandSurface"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {balanceText}
           </Text>
           <Button variant="accent" size="compact" icon={Plus} label="Top up" onPress={() => router.push('/top-up')} />
         </View>

@@ -21,7 +21,7 @@ import { MOBILE_MONEY_OPTION } from '../payments/mobile-money-option';
 import { useCheckout } from '../payments/use-checkout';
 import { useWalletQuery } from './queries';
 
-const PRESET_AMOUNTS_PESEWAS = [1000, 2000, 5000, 10_000];
+const PRESET_AMOUNTS_PESEWAS = [1000, 2000, 5000];
 const DEFAULT_AMOUNT_PESEWAS = 2000;
 const RANGE_TEXT = `${formatCedis(MIN_TOP_UP_PESEWAS)} to ${formatCedis(MAX_TOP_UP_PESEWAS)}`;
 
@@ -31,6 +31,7 @@ const AMOUNT_FIELD: TextFieldDefinition = {
   inputProps: {
     label: 'Amount',
     prefix: 'GH₵',
+    isLarge: true,
     hint: `From ${RANGE_TEXT}`,
     inputMode: 'decimal',
     enterKeyHint: 'done',
@@ -102,5 +103,5 @@ function formatAmountInput(amountPesewas: number): string {
 }
 
 const styles = StyleSheet.create({
-  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

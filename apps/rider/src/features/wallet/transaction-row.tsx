@@ -37,7 +37,7 @@ export function TransactionRow({ transaction, now, hasDivider }: TransactionRowP
         </Text>
       }
       accessibilityLabel={`${description}, ${subtitle}, ${amount}`}
-      onPress={bookingId ? () => router.push(`/bookings/${bookingId}`) : undefined}
+      onPress={bookingId ? (): void => router.push(`/bookings/${bookingId}`) : undefined}
     />
   );
 }

@@ -139,8 +139,10 @@ describe('Pass store', () => {
   test("shows each product's saving", async () => {
     await openScreen('/passes');
 
-    expect(await screen.findByRole('button', { name: '10-ride bundle, GH₵65, Save GH₵15' })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: '7-day pass, GH₵90, Save GH₵22' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: '10-ride bundle, GH₵6.50 a ride, GH₵65, Save GH₵15' }),
+    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: '7-day pass, GH₵12.86 a day, GH₵90, Save GH₵22' })).toBeOnTheScreen();
   });
 
   test('pays from the wallet when the balance covers the price', async () => {

@@ -36,6 +36,14 @@ test('credits the wallet once the payer approves', async ({ app, rider, pageUrl 
   expect(await fetchBalance(rider)).toBe(2050);
 });
 
+test('fills in the number that paid last time', async ({ app, rider, pageUrl }) => {
+  await completePaymentPage(app, pageUrl, { phone: '0551234987' });
+
+  const nextPayment = await createTestTopUp(rider, 2000);
+
+  expect(await fetchPaymentPage(nextPayment.pageUrl)).toContain('value="055 123 4987"');
+});
+
 test('does not credit from the page address alone', async ({ app, rider, pageUrl }) => {
   await submitPaymentDetails(pageUrl, { phone: FAKE_PAYER_PHONES.unanswered });
   await advanceToChargeOutcome(app);

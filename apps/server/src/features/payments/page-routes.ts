@@ -1,4 +1,4 @@
-import { phoneSchema } from '@campus-ride/domain/phone/phone-number';
+import { formatPhoneNumber, phoneSchema } from '@campus-ride/domain/phone/phone-number';
 import { mobileMoneyNetworkSchema } from '@campus-ride/domain/wallet/mobile-money-network';
 import formBody from '@fastify/formbody';
 import type { FastifyInstance, FastifyReply } from 'fastify';
@@ -7,7 +7,7 @@ import type { AppContext } from '../../context.ts';
 import { sendPage } from '../../pages/send-page.ts';
 import { buildPagePath } from './payment-view.ts';
 import { pollPayment } from './poll-payment.ts';
-import { findPayment, type PaymentState } from './queries.ts';
+import { findLastPayer, findPayment, type PaymentState } from './queries.ts';
 import { sendPaymentPage } from './send-payment-page.ts';
 import { startPaymentAttempt } from './start-payment-attempt.ts';
 import { submitPaymentCode } from './submit-payment-code.ts';
@@ -34,7 +34,9 @@ const CODE_ERRORS = {
 };
 
 async function showPage(context: AppContext, { payment, reply }: PageRequest): Promise<FastifyReply> {
-  return sendPaymentPage(reply, context.config, await pollPayment(context, payment));
+  const lastPayer = payment.status === 'created' ? await findLastPayer(context.database, payment.userId) : undefined;
+  const values = lastPayer && { network: lastPayer.network, phone: formatPhoneNumber(lastPayer.phone ?? '') };
+  return sendPaymentPage(reply, context.config, await pollPayment(context, payment), { values });
 }
 
 async function submitDetails(context: AppContext, { payment, body, reply }: PageRequest): Promise<FastifyReply> {

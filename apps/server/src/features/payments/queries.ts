@@ -77,3 +77,19 @@ export async function listMismatchedReferences(database: Database): Promise<stri
     .execute();
   return attempts.map(({ reference }) => reference);
 }
+
+/** The network and number of the user's latest successful payment. */
+export function findLastPayer(
+  database: Database,
+  userId: string,
+): Promise<Pick<PaymentAttemptRow, 'network' | 'phone'> | undefined> {
+  return database
+    .selectFrom('payments')
+    .innerJoin('paymentAttempts', 'paymentId', 'payments.id')
+    .select(['network', 'phone'])
+    .where('userId', '=', userId)
+    .where('status', '=', 'succeeded')
+    .orderBy('expiresAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}

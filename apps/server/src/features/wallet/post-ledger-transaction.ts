@@ -1,8 +1,8 @@
 import type { MobileMoneyNetwork } from '@campus-ride/domain/wallet/mobile-money-network';
 import type { WalletTransaction } from '@campus-ride/domain/wallet/schemas';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import type { LedgerAccount, LedgerTransactionType } from '../../database/tables/wallet.ts';
-import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 
 /** The ledger accepts one transaction per cause. */

@@ -1,6 +1,6 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
-import type { Database } from '../../database/schema.ts';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { Database } from '../../database/schema.ts';
 import { postLedgerTransaction } from './post-ledger-transaction.ts';
 
 interface RefundDue {
