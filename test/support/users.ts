@@ -19,6 +19,8 @@ export interface TestRiderOptions {
   trustedContact?: TrustedContact;
 }
 
+type TestUserHost = Pick<TestApp, 'context' | 'campusId' | 'url'>;
+
 let identityCount = 0;
 
 export function createTestIdentity() {
@@ -27,12 +29,15 @@ export function createTestIdentity() {
 }
 
 /** Opens a new session for an existing user. */
-export async function signInTestUser(app: TestApp, user: Pick<TestUser, 'id' | 'email' | 'phone'>): Promise<TestUser> {
+export async function signInTestUser(
+  app: TestUserHost,
+  user: Pick<TestUser, 'id' | 'email' | 'phone'>,
+): Promise<TestUser> {
   const sessionToken = await createSession(app.context, user.id);
   return { ...user, sessionToken, api: createHttpClient(app.url, sessionToken) };
 }
 
-export async function createTestRider(app: TestApp, options: TestRiderOptions = {}): Promise<TestUser> {
+export async function createTestRider(app: TestUserHost, options: TestRiderOptions = {}): Promise<TestUser> {
   const identity = createTestIdentity();
   const { name = 'Ama Owusu', email = identity.email, phone = identity.phone, campusId = app.campusId } = options;
 

@@ -20,6 +20,7 @@ const notificationKindSchema = z.enum([
   'requote',
   'cashFallback',
   'walletUpdate',
+  'guestNotTexted',
 ]);
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 

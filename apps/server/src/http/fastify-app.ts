@@ -7,7 +7,7 @@ import websocket from '@fastify/websocket';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { AppContext } from '../context.ts';
-import { handleError, handleUnknownRoute } from './handle-error.ts';
+import { handleError, handleInvalidUrl, handleUnknownRoute } from './handle-error.ts';
 
 const MAX_BODY_BYTES = 32 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 7 * 1024;
@@ -20,6 +20,7 @@ export async function createFastifyApp({ config, clock, logger }: AppContext): P
   const app = fastify({
     loggerInstance,
     genReqId: () => randomUUID(),
+    frameworkErrors: handleInvalidUrl,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.trustedProxies,

@@ -16,6 +16,12 @@ export function handleError(error: FastifyError | ApiError, request: FastifyRequ
   reply.status(statusCode).type('application/json').send({ code, message, details });
 }
 
+/** A URL that the router rejects runs no hook, so nothing else would close the socket of a WebSocket upgrade. */
+export function handleInvalidUrl(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  reply.header('connection', 'close').raw.once('finish', () => request.socket.destroy());
+  handleError(error, request, reply);
+}
+
 export function handleUnknownRoute(request: FastifyRequest): never {
   throw new ApiError('NOT_FOUND', `no ${request.method} route matches the requested path`);
 }

@@ -1,3 +1,4 @@
+import { promisify } from 'node:util';
 import { listNotificationsEndpoint } from '@campus-ride/domain/notifications/endpoints';
 import { getProfileEndpoint, updateProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { test } from '@campus-ride/test-support/server-test';
@@ -67,4 +68,12 @@ test("closes a user's thirteenth socket", async ({ app }) => {
   const socket = await openTestSocket(app, '/user', rider.sessionToken);
 
   expect(await socket.closeCode).toBe(4429);
+});
+
+test('releases the connection of a socket whose path parameter is too long', async ({ app }) => {
+  const countConnections = promisify(app.fastify.server.getConnections.bind(app.fastify.server));
+
+  await expect(openTestSocket(app, `/booking/${'a'.repeat(101)}`)).rejects.toThrow('400');
+
+  await expect.poll(() => countConnections()).toBe(0);
 });

@@ -1,5 +1,6 @@
 import {
   changePhoneEndpoint,
+  deleteAccountEndpoint,
   getProfileEndpoint,
   sendPhoneChangeCodeEndpoint,
   updateProfileEndpoint,
@@ -8,6 +9,7 @@ import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
 import { getProfile } from '../auth/queries.ts';
 import { changePhone, sendPhoneChangeCode } from './change-phone.ts';
+import { deleteAccount } from './delete-account.ts';
 import { updateProfile } from './update-profile.ts';
 
 export function registerProfileRoutes(app: App, context: AppContext): void {
@@ -20,5 +22,12 @@ export function registerProfileRoutes(app: App, context: AppContext): void {
   app.route({
     ...changePhoneEndpoint,
     handler: ({ user, body }) => changePhone(context, user.id, body.phone, body.code),
+  });
+  app.route({
+    ...deleteAccountEndpoint,
+    handler: async ({ user, body }) => {
+      await deleteAccount(context, user.id, body);
+      return {};
+    },
   });
 }

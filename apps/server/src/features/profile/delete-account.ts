@@ -1,0 +1,59 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
+import type { AccountDeletionRequest } from '@campus-ride/domain/profile/schemas';
+import type { CoreContext } from '../../context.ts';
+import { runInTransaction } from '../../database/run-in-transaction.ts';
+import { eraseIdentity } from '../auth/erase-user-data.ts';
+import { getProfile, lockUser } from '../auth/queries.ts';
+import { cancelFutureRides } from '../booking-lifecycle/cancel-future-rides.ts';
+import { eraseBookings } from '../bookings/erase-user-data.ts';
+import { eraseCalls } from '../calls/erase-user-data.ts';
+import { eraseDriver } from '../drivers/erase-user-data.ts';
+import { eraseNotifications } from '../notifications/erase-user-data.ts';
+import { erasePaymentPhones } from '../payments/erase-user-data.ts';
+import { hasPendingPayment } from '../payments/queries.ts';
+import { erasePins } from '../pins/erase-user-data.ts';
+import { eraseRidePlates } from '../rides/erase-user-data.ts';
+import { findActiveRide } from '../rides/queries.ts';
+import { eraseRoutines } from '../routines/erase-user-data.ts';
+import { eraseSavedTrips } from '../saved-trips/erase-user-data.ts';
+import { eraseSmsMessages } from '../sms/erase-user-data.ts';
+import { eraseSosDetails } from '../sos/erase-user-data.ts';
+import { eraseTrackingLinks } from '../tracking/erase-user-data.ts';
+import { closeWallet } from '../wallet/close-wallet.ts';
+import { eraseWalletActivity } from '../wallet/erase-user-data.ts';
+
+/** Highest layer first. */
+const ERASE_OPERATIONS = [
+  eraseRoutines,
+  eraseSosDetails,
+  eraseTrackingLinks,
+  eraseCalls,
+  eraseSavedTrips,
+  eraseRidePlates,
+  eraseBookings,
+  erasePaymentPhones,
+  erasePins,
+  eraseDriver,
+  eraseNotifications,
+  eraseIdentity,
+  eraseWalletActivity,
+  eraseSmsMessages,
+];
+
+export function deleteAccount(context: CoreContext, userId: string, request: AccountDeletionRequest): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    const { database, now } = transaction;
+    await lockUser(transaction, userId);
+    if (await findActiveRide(database, userId))
+      throw new ApiError('ACCOUNT_HAS_ACTIVE_RIDE', `user ${userId} is driving a ride`);
+    await cancelFutureRides(transaction, userId);
+
+    const payoutPhone = request.payoutPhone ?? (await getProfile(database, userId)).phone;
+    await closeWallet(transaction, { userId, payoutPhone, expectedBalancePesewas: request.expectedBalancePesewas });
+    // The wallet's lock excludes a charge that is starting, so this check follows it.
+    if (await hasPendingPayment(database, userId, now))
+      throw new ApiError('ACCOUNT_HAS_PENDING_PAYMENT', `user ${userId} has a pending payment`);
+
+    for (const eraseData of ERASE_OPERATIONS) await eraseData(transaction, userId);
+  });
+}

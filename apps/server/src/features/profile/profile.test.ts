@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import {
+  changePhoneEndpoint,
+  getProfileEndpoint,
+  sendPhoneChangeCodeEndpoint,
+  updateProfileEndpoint,
+} from '@campus-ride/domain/profile/endpoints';
+import { test } from '@campus-ride/test-support/server-test';
+import { createTestRider } from '@campus-ride/test-support/users';
+import { createIncorrectCode, getLastSmsCode } from '@campus-ride/test-support/verification-codes';
+import { expect } from 'vitest';
+
+const NEW_PHONE = '+233207654321';
+const TRUSTED_CONTACT = { name: 'Mum', phone: '+233209998887' };
+
+async function requestPhoneChange(app, rider) {
+  await rider.api.request(sendPhoneChangeCodeEndpoint, { body: { phone: NEW_PHONE } });
+  return getLastSmsCode(app, NEW_PHONE);
+}
+
+function confirmPhoneChange(rider, code) {
+  return rider.api.request(changePhoneEndpoint, { body: { phone: NEW_PHONE, code } });
+}
+
+test('an update changes only the fields that it names', async ({ app }) => {
+  const rider = await createTestRider(app, { trustedContact: TRUSTED_CONTACT });
+
+  await rider.api.request(updateProfileEndpoint, { body: { name: ' Ɛsi  Boateng ' } });
+
+  expect(await rider.api.request(getProfileEndpoint, {})).toMatchObject({
+    name: 'Ɛsi Boateng',
+    campusId: app.campusId,
+    trustedContact: TRUSTED_CONTACT,
+  });
+});
+
+test('an unknown campus is refused', async ({ app }) => {
+  const rider = await createTestRider(app);
+
+  await expect(rider.api.request(updateProfileEndpoint, { body: { campusId: randomUUID() } })).rejects.toMatchObject({
+    code: 'NOT_FOUND',
+  });
+});
+
+test('the code sent to a new phone changes the number', async ({ app }) => {
+  const rider = await createTestRider(app);
+  const code = await requestPhoneChange(app, rider);
+
+  await expect(confirmPhoneChange(rider, code)).resolves.toMatchObject({ phone: NEW_PHONE });
+});
+
+test('an incorrect code does not change the number', async ({ app }) => {
+  const rider = await createTestRider(app);
+  const code = await requestPhoneChange(app, rider);
+
+  await expect(confirmPhoneChange(rider, createIncorrectCode(code))).rejects.toMatchObject({ code: 'CODE_INCORRECT' });
+});
+
+test("another account's number is refused", async ({ app }) => {
+  await createTestRider(app, { phone: NEW_PHONE });
+  const rider = await createTestRider(app);
+  const code = await requestPhoneChange(app, rider);
+
+  await expect(confirmPhoneChange(rider, code)).rejects.toMatchObject({ code: 'PHONE_IN_USE' });
+});

@@ -1,0 +1,146 @@
+import { randomUUID } from 'node:crypto';
+import type { Scenario } from './scenario.ts';
+
+/**
+ * Who may call a route.
+ * - `anyUser` and `anyDriver` act on the caller's own data.
+ * - `owner` and `assignedDriver` name a resource, which is reported as missing to everybody else.
+ * - `creator` takes a client-generated id, which conflicts for everybody else.
+ * - `service` needs a secret other than a session token.
+ */
+export type AccessRule = 'public' | 'service' | 'anyUser' | 'owner' | 'creator' | 'anyDriver' | 'assignedDriver';
+
+export interface RequestInput {
+  /** The value of the route's path parameter. */
+  id?: unknown;
+  query?: unknown;
+  body?: unknown;
+}
+
+export type RouteRow = [route: string, rule: AccessRule, buildInput?: (scenario: Scenario) => RequestInput];
+
+const EMAIL = 'new@example.edu.gh';
+const PHONE = '+233207654321';
+const CODE = '000000';
+const UNKNOWN_LINK_TOKEN = 'a'.repeat(22);
+
+const buildBookingInput = ({ booking }: Scenario) => ({ id: booking.id });
+const buildCampusInput = ({ app }: Scenario) => ({ id: app.campusId });
+const getPageToken = ({ payment }: Scenario) => payment.pageUrl.split('/').at(-1);
+
+// prettier-ignore
+export const ROUTE_TABLE: RouteRow[] = [
+  ['GET /health', 'public'],
+  ['GET /ready', 'public'],
+  ['GET /metrics', 'service'],
+  ['GET /page-assets/*', 'public', () => ({ id: 'page.css' })],
+  ['GET /page-assets/inter/*', 'public', () => ({ id: 'wght.css' })],
+  ['GET /page-assets/morphdom/*', 'public', () => ({ id: 'morphdom-esm.js' })],
+  ['GET /api/sms/delivery-report', 'service', () => ({ query: { id: randomUUID(), status: 1 } })],
+
+  ['POST /api/auth/email-code', 'public', () => ({ body: { email: EMAIL } })],
+  ['POST /api/auth/email-code/verify', 'public', () => ({ body: { email: EMAIL, code: CODE } })],
+  ['POST /api/auth/phone-code', 'public', () => ({ body: { signInToken: '', phone: PHONE } })],
+  ['POST /api/auth/phone-code/verify', 'public', () => ({ body: { signInToken: '', phone: PHONE, code: CODE } })],
+  ['DELETE /api/auth/session', 'anyUser'],
+  ['GET /api/profile', 'anyUser'],
+  ['PATCH /api/profile', 'anyUser', ({ app }) => ({ body: { name: 'Esi', campusId: app.campusId, trustedContact: { name: 'Dad', phone: PHONE } } })],
+  ['POST /api/profile/phone-code', 'anyUser', () => ({ body: { phone: PHONE } })],
+  ['PUT /api/profile/phone', 'anyUser', () => ({ body: { phone: PHONE, code: CODE } })],
+  ['POST /api/profile/deletion', 'anyUser', () => ({ body: { expectedBalancePesewas: 0, payoutPhone: PHONE } })],
+  ['GET /api/notifications', 'anyUser', () => ({ query: { limit: 20 } })],
+  ['POST /api/notifications/read', 'anyUser', () => ({ body: { newestId: randomUUID() } })],
+  ['PUT /api/push-token', 'anyUser', () => ({ body: { app: 'rider', token: 'ExpoPushToken[a]' } })],
+
+  ['GET /api/campuses', 'anyUser'],
+  ['GET /api/campuses/:id', 'anyUser', buildCampusInput],
+  ['GET /api/campuses/:id/map', 'anyUser', ({ app }) => ({ id: app.campusId, query: { version: 1, buildings: 'omit' } })],
+  ['GET /api/campuses/:id/nearby-cars', 'anyUser', buildCampusInput],
+  ['POST /api/locations/distances', 'anyUser', ({ booking }) => ({ body: { campusId: booking.campusId, origin: booking.pickup } })],
+  ['POST /api/locations/resolve', 'anyUser', ({ app, pin }) => ({ body: { campusId: app.campusId, location: { kind: 'pin', pinId: pin.id, lat: pin.lat, lng: pin.lng } } })],
+  ['GET /api/pins', 'anyUser'],
+  ['POST /api/pins', 'creator', ({ pin }) => ({ body: pin })],
+  ['PATCH /api/pins/:id', 'owner', ({ pin }) => ({ id: pin.id, body: { label: 'Renamed' } })],
+  ['DELETE /api/pins/:id', 'owner', ({ pin }) => ({ id: pin.id })],
+  ['GET /api/saved-trips', 'anyUser', ({ app }) => ({ query: { campusId: app.campusId } })],
+  ['POST /api/saved-trips', 'creator', ({ savedTrip }) => ({ body: savedTrip })],
+  ['DELETE /api/saved-trips/:id', 'owner', ({ savedTrip }) => ({ id: savedTrip.id })],
+
+  ['POST /api/quotes', 'anyUser', ({ bookingRequest }) => ({ body: bookingRequest })],
+  ['POST /api/pickup-estimates', 'anyUser', ({ bookingRequest }) => ({ body: bookingRequest })],
+  ['POST /api/bookings', 'anyUser', ({ bookingRequest }) => ({ body: { ...bookingRequest, id: randomUUID() } })],
+  ['POST /api/bookings', 'creator', ({ bookingRequest, booking }) => ({ body: { ...bookingRequest, id: booking.id } })],
+  ['GET /api/bookings/upcoming', 'anyUser', () => ({ query: { limit: 20 } })],
+  ['GET /api/bookings/past', 'anyUser', () => ({ query: { limit: 20 } })],
+  ['GET /api/bookings/:id', 'owner', buildBookingInput],
+  ['POST /api/bookings/:id/cancel', 'owner', buildBookingInput],
+  ['PUT /api/bookings/:id/rating', 'owner', ({ pastBooking }) => ({ id: pastBooking.id, body: { starCount: 1 } })],
+  ['POST /api/bookings/:id/problem-reports', 'owner', ({ pastBooking }) => ({ id: pastBooking.id, body: { id: randomUUID(), category: 'lostItem', description: 'A bag' } })],
+  ['GET /api/rides/:id', 'owner', ({ ride, booking }) => ({ id: ride.id, query: { bookingId: booking.id } })],
+
+  ['POST /api/invitees/look-up', 'anyUser', () => ({ body: { phone: PHONE } })],
+  ['GET /api/group-invites', 'anyUser'],
+  ['GET /api/group-invites/:id', 'owner', ({ invite }) => invite],
+  ['POST /api/group-invites/:id/accept', 'owner', ({ invite }) => ({ id: invite.id, body: { paymentMethod: 'cash' } })],
+  ['POST /api/group-invites/:id/decline', 'owner', ({ invite }) => invite],
+  ['GET /api/bookings/:id/group', 'owner', ({ groupBooking }) => ({ id: groupBooking.id })],
+  ['POST /api/bookings/:id/group/close-invites', 'owner', ({ groupBooking }) => ({ id: groupBooking.id })],
+  ['POST /api/bookings/:id/group/confirm', 'owner', ({ groupBooking }) => ({ id: groupBooking.id, body: { expectedSharePesewas: 400 } })],
+  ['GET /api/routines', 'anyUser'],
+  ['PUT /api/routines/:id', 'creator', ({ routine }) => ({ id: routine.id, body: routine })],
+  ['PUT /api/routines/:id/status', 'owner', ({ routine }) => ({ id: routine.id, body: { status: 'paused' } })],
+  ['POST /api/routines/:id/skip', 'owner', ({ routine }) => ({ id: routine.id, body: { rideAt: routine.nextRideAt } })],
+  ['DELETE /api/routines/:id', 'owner', ({ routine }) => ({ id: routine.id })],
+
+  ['GET /api/wallet', 'anyUser'],
+  ['GET /api/wallet/transactions', 'anyUser', () => ({ query: { limit: 20 } })],
+  ['GET /api/pass-products', 'anyUser'],
+  ['GET /api/passes', 'anyUser'],
+  ['POST /api/passes', 'anyUser', ({ passPurchase }) => ({ body: { ...passPurchase, id: randomUUID() } })],
+  ['POST /api/payments', 'anyUser', () => ({ body: { id: randomUUID(), purpose: 'topUp', amountPesewas: 2000, returnTarget: 'native' } })],
+  ['POST /api/payments', 'creator', ({ payment }) => ({ body: { id: payment.id, purpose: 'topUp', amountPesewas: 2000, returnTarget: 'native' } })],
+  ['GET /api/payments/pending', 'anyUser'],
+  ['GET /api/payments/:id', 'owner', ({ payment }) => ({ id: payment.id })],
+  // The gateway adapter checks the signature, and the fake accepts any.
+  ['POST /api/payments/webhook', 'public', () => ({ body: { event: 'charge.success' } })],
+  ['GET /pay/:pageToken', 'public', (scenario) => ({ id: getPageToken(scenario) })],
+  ['POST /pay/:pageToken', 'public', (scenario) => ({ id: getPageToken(scenario), body: { network: 'mtn', phone: PHONE } })],
+  ['GET /pay/:pageToken/code', 'public', (scenario) => ({ id: getPageToken(scenario) })],
+  ['POST /pay/:pageToken/code', 'public', (scenario) => ({ id: getPageToken(scenario), body: { code: CODE } })],
+
+  ['GET /api/sos-events', 'anyUser', () => ({ query: { limit: 20 } })],
+  ['GET /api/sos-events/:id', 'owner', ({ sosEvent }) => ({ id: sosEvent.id })],
+  ['PUT /api/sos-events/:id', 'anyUser', ({ sosReport }) => ({ id: randomUUID(), body: sosReport })],
+  ['PUT /api/sos-events/:id', 'creator', ({ sosEvent, sosReport }) => ({ id: sosEvent.id, body: sosReport })],
+  ['GET /api/bookings/:id/share-link', 'owner', buildBookingInput],
+  ['PUT /api/bookings/:id/share-link', 'owner', buildBookingInput],
+  ['DELETE /api/bookings/:id/share-link', 'owner', buildBookingInput],
+  ['GET /t/:token', 'public', () => ({ id: UNKNOWN_LINK_TOKEN })],
+  ['GET /t/sos/:token', 'public', () => ({ id: UNKNOWN_LINK_TOKEN })],
+  ['GET /t/campuses/:id/drawing.svg', 'public', buildCampusInput],
+  ['GET /api/calls/incoming', 'anyUser'],
+  ['POST /api/calls', 'owner', ({ booking }) => ({ body: { id: randomUUID(), bookingId: booking.id } })],
+  ['POST /api/calls/:id/answer', 'owner', ({ call }) => ({ id: call.id })],
+  ['POST /api/calls/:id/end', 'owner', ({ call }) => ({ id: call.id, body: { reason: 'hungUp' } })],
+
+  ['GET /api/driver/state', 'anyDriver'],
+  ['PUT /api/driver/duty', 'anyDriver', ({ fix }) => ({ body: { isOnDuty: true, fix } })],
+  ['POST /api/driver/positions', 'anyDriver', ({ fix }) => ({ body: { fixes: [fix] } })],
+  ['GET /api/driver/earnings', 'anyDriver'],
+  ['GET /api/driver/earnings/trips', 'anyDriver', () => ({ query: { period: 'week', limit: 20 } })],
+  ['POST /api/driver/offers/:id/accept', 'assignedDriver', ({ offer }) => ({ id: offer.id })],
+  ['POST /api/driver/offers/:id/decline', 'assignedDriver', ({ offer }) => ({ id: offer.id })],
+  ['POST /api/driver/bookings/:id/arrive', 'assignedDriver', buildBookingInput],
+  ['POST /api/driver/bookings/:id/pick-up', 'assignedDriver', ({ booking }) => ({ id: booking.id, body: { pickupCode: booking.pickupCode } })],
+  ['POST /api/driver/bookings/:id/cancel', 'assignedDriver', buildBookingInput],
+  ['POST /api/driver/bookings/:id/no-show', 'assignedDriver', buildBookingInput],
+  ['POST /api/driver/bookings/:id/breakdown', 'assignedDriver', buildBookingInput],
+  ['POST /api/driver/bookings/:id/drop-off', 'assignedDriver', buildBookingInput],
+  ['POST /api/driver/bookings/:id/cash-received', 'assignedDriver', ({ booking }) => ({ id: booking.id, body: { amountPesewas: 800 } })],
+];
+
+export const SOCKET_TABLE: RouteRow[] = [
+  ['GET /user', 'anyUser'],
+  ['GET /booking/:id', 'owner', buildBookingInput],
+  ['GET /ride/:id', 'owner', ({ ride, booking }) => ({ id: ride.id, query: { bookingId: booking.id } })],
+];

@@ -1,0 +1,140 @@
+import { randomUUID } from 'node:crypto';
+import { startCallEndpoint } from '@campus-ride/domain/calls/endpoints';
+import { reportSosEndpoint } from '@campus-ride/domain/sos/endpoints';
+import { HOUR_MS } from '@campus-ride/domain/time/durations';
+import { createShareLinkEndpoint } from '@campus-ride/domain/tracking/endpoints';
+import { runDueJobs } from '@campus-ride/test-support/advance-clock';
+import { buildTestBookingRequest, completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { createDatabaseSnapshot } from '@campus-ride/test-support/database-snapshot';
+import { acceptTestOffer, createTestDriver, createTestFix, getTestOffer } from '@campus-ride/test-support/drivers';
+import { createTestGroup } from '@campus-ride/test-support/groups';
+import { createTestTopUp, submitPaymentDetails } from '@campus-ride/test-support/payments';
+import { saveTestPin } from '@campus-ride/test-support/pins';
+import { saveTestRoutine } from '@campus-ride/test-support/routines';
+import { saveTestTrip } from '@campus-ride/test-support/saved-trips';
+import { test as serverTest } from '@campus-ride/test-support/server-test';
+import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
+import { buildTestPassPurchase, creditTestWallet } from '@campus-ride/test-support/wallet';
+
+async function createRides(app: TestApp, owner: TestUser) {
+  const pastBooking = await completeTestRide(app, await createTestBooking(app, owner, { paymentMethod: 'wallet' }));
+  const { booking: groupBooking } = await createTestGroup(app, owner, { leadTimeMs: 3 * HOUR_MS });
+  await createTestGroup(app, await createTestRider(app), { leadTimeMs: 5 * HOUR_MS, inviteeIds: [owner.id] });
+  const invite = await app.context.database
+    .selectFrom('groupInvites')
+    .select('id')
+    .where('inviteeId', '=', owner.id)
+    .executeTakeFirstOrThrow();
+
+  const driver = await createTestDriver(app);
+  const booking = await createTestBooking(app, owner);
+  await acceptTestOffer(app, driver);
+  const ride = await app.context.database
+    .selectFrom('rides')
+    .select('id')
+    .where('driverId', '=', driver.id)
+    .executeTakeFirstOrThrow();
+  await createTestBooking(app, await createTestRider(app));
+  return { pastBooking, groupBooking, invite, driver, booking, ride, offer: await getTestOffer(driver) };
+}
+
+async function createSafetyRecords(app: TestApp, owner: TestUser, driver: TestUser, bookingId: string) {
+  const call = { id: randomUUID(), bookingId };
+  const sosReport = {
+    actorType: 'rider',
+    bookingId,
+    position: { lat: 5.65, lng: -0.19, reportedAt: app.context.clock.now().toISOString() },
+    triggeredAt: app.context.clock.now().toISOString(),
+    wasComposerOpened: false,
+    isMarkedSafe: false,
+  } as const;
+
+  await driver.api.request(startCallEndpoint, { body: call });
+  await owner.api.request(createShareLinkEndpoint, { params: { id: bookingId } });
+  const sosEvent = await owner.api.request(reportSosEndpoint, { params: { id: randomUUID() }, body: sosReport });
+  return { call, sosReport, sosEvent };
+}
+
+/** `owner` has one of every resource, and `driver` has accepted the owner's booking and holds a further offer. */
+async function createScenario(app: TestApp) {
+  const owner = await createTestRider(app, { trustedContact: { name: 'Mum', phone: '+233209998887' } });
+  await creditTestWallet(app, owner, 10_000);
+  const rides = await createRides(app, owner);
+  const payment = await createTestTopUp(owner, 2000);
+  await submitPaymentDetails(payment.pageUrl, { network: 'telecel' });
+
+  return {
+    app,
+    owner,
+    ...rides,
+    ...(await createSafetyRecords(app, owner, rides.driver, rides.booking.id)),
+    payment,
+    pin: await saveTestPin(app, owner, 'Private label'),
+    savedTrip: await saveTestTrip(app, owner),
+    routine: await saveTestRoutine(app, owner),
+    bookingRequest: await buildTestBookingRequest(app, owner, {
+      leadTimeMs: 8 * HOUR_MS,
+      guest: { name: 'Kofi', phone: '+233501234567' },
+    }),
+    passPurchase: await buildTestPassPurchase(app, 'bundle-10'),
+    fix: createTestFix(app, rides.driver.position),
+    otherRider: await createTestRider(app),
+    otherDriver: await createTestDriver(app),
+  };
+}
+
+export type Scenario = Awaited<ReturnType<typeof createScenario>>;
+
+/** Values that no response to another user may contain. */
+export function listPrivateValues({
+  owner,
+  driver,
+  booking,
+  pastBooking,
+  invite,
+  offer,
+  call,
+  payment,
+  pin,
+  savedTrip,
+  routine,
+  sosEvent,
+}: Scenario) {
+  const resources = [
+    owner,
+    driver,
+    booking,
+    pastBooking,
+    invite,
+    offer,
+    call,
+    payment,
+    pin,
+    savedTrip,
+    routine,
+    sosEvent,
+  ];
+  return [...resources.map(({ id }) => id), owner.email, owner.phone, driver.phone, pin.label];
+}
+
+/** The scenario is created once per file and restored before each test. */
+export const test = serverTest.extend<{ restoreScenario: () => Promise<Scenario>; scenario: Scenario }>({
+  restoreScenario: [
+    async ({ appFactory }, provideFixture) => {
+      const app = await appFactory.createApp();
+      const scenario = await createScenario(app);
+      await runDueJobs(app);
+      const restoreSnapshot = await createDatabaseSnapshot(app.context.database);
+
+      await provideFixture(async () => {
+        await runDueJobs(app);
+        await restoreSnapshot();
+        return scenario;
+      });
+      await app.close();
+    },
+    { scope: 'file' },
+  ],
+  scenario: async ({ restoreScenario }, provideFixture) => provideFixture(await restoreScenario()),
+});
