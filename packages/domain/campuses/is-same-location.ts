@@ -1,6 +1,7 @@
-import type { TripLocation } from './trip-location.ts';
+import type { LocationReference } from './trip-location.ts';
 
-export function isSameLocation(first: TripLocation, second: TripLocation): boolean {
-  if (first.kind === 'stop' && second.kind === 'stop') return first.stopId === second.stopId;
-  return first.lat === second.lat && first.lng === second.lng;
+/** Names and pin labels are ignored. */
+export function isSameLocation(first: LocationReference, second: LocationReference): boolean {
+  if (first.kind === 'stop') return second.kind === 'stop' && first.stopId === second.stopId;
+  return second.kind === 'pin' && first.lat === second.lat && first.lng === second.lng;
 }

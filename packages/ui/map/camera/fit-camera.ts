@@ -3,12 +3,13 @@ import { projectPosition, type Camera, type Size } from './projection';
 
 const MAX_FIT_ZOOM = 16;
 
-// Leaves room for a marker and its callout at the edge of the fitted area.
-const MARGIN = { horizontal: 48, vertical: 62 };
-const MAX_MARGIN_FRACTION = 0.3;
+// Each margin leaves room at the edge of the fitted area.
+const MARKER_MARGIN = { horizontal: 16, vertical: 16 };
+const CALLOUT_MARGIN = { horizontal: 48, vertical: 62 };
+const MIN_SIZE_FOR_CALLOUTS = 190;
 
-function subtractMargins(length: number, margin: number): number {
-  return length - 2 * Math.min(margin, length * MAX_MARGIN_FRACTION);
+export function hasRoomForCallouts({ width, height }: Size): boolean {
+  return Math.min(width, height) >= MIN_SIZE_FOR_CALLOUTS;
 }
 
 /** The closest camera that shows all of `points`, which must not be empty, in an area of `visibleSize`. */
@@ -21,10 +22,11 @@ export function fitCamera(points: readonly Coordinates[], visibleSize: Size, sin
     lng: (Math.min(...longitudes) + southEast.lng) / 2,
   };
 
+  const margin = hasRoomForCallouts(visibleSize) ? CALLOUT_MARGIN : MARKER_MARGIN;
   const halfExtent = projectPosition({ center, zoom: 0 }, southEast);
   const scale = Math.min(
-    subtractMargins(visibleSize.width, MARGIN.horizontal) / (2 * halfExtent.x),
-    subtractMargins(visibleSize.height, MARGIN.vertical) / (2 * halfExtent.y),
+    (visibleSize.width - 2 * margin.horizontal) / (2 * halfExtent.x),
+    (visibleSize.height - 2 * margin.vertical) / (2 * halfExtent.y),
   );
   return { center, zoom: Number.isFinite(scale) ? Math.min(Math.log2(scale), MAX_FIT_ZOOM) : singlePointZoom };
 }

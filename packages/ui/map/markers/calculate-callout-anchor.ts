@@ -1,7 +1,14 @@
 import type { ScreenPoint } from '../camera/projection';
 
-const OBSTACLE_RADIUS = 90;
+const MARKER_RADIUS = 12;
 const MIN_ANCHOR_X = 0.1;
+
+/** Negative above `point` and positive below it, and larger for a nearer obstacle. */
+function weighObstacle(point: ScreenPoint, obstacle: ScreenPoint): number {
+  const offsetY = obstacle.y - point.y;
+  const distance = Math.hypot(obstacle.x - point.x, offsetY);
+  return distance < MARKER_RADIUS ? 0 : offsetY / distance ** 2;
+}
 
 /**
  * Positions a callout so that it stays on screen and covers as few `obstacles` as possible.
@@ -12,10 +19,7 @@ export function calculateCalloutAnchor(
   obstacles: readonly ScreenPoint[],
   visibleWidth: number,
 ): ScreenPoint {
-  const obstacleOffsetY = obstacles
-    .filter(({ x, y }) => Math.hypot(x - point.x, y - point.y) < OBSTACLE_RADIUS)
-    .reduce((sum, { y }) => sum + y - point.y, 0);
-  const isBelowPoint = obstacleOffsetY < 0;
+  const isBelowPoint = obstacles.reduce((sum, obstacle) => sum + weighObstacle(point, obstacle), 0) < 0;
 
   // A callout anchored at the same fraction of its width as the point is of the screen's cannot overflow either edge.
   const fractionX = 0.5 + point.x / visibleWidth;

@@ -1,6 +1,7 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { decodePolyline } from '@campus-ride/domain/geometry/polyline';
 import { Fragment, useMemo, type ComponentProps, type ReactElement } from 'react';
+import { hasRoomForCallouts } from '../camera/fit-camera';
 import { projectPosition } from '../camera/projection';
 import type { MapRoute } from '../campus-map-props';
 import { listRoutePoints } from '../list-route-points';
@@ -27,7 +28,9 @@ export function MapOverlays(props: PlatformMapProps & { primitives: MapPrimitive
   const { ViewMarker, SearchPulse } = primitives;
   const obstacles = [...waypoints, ...listRoutePoints(props)].map((point) => projectPosition(camera, point));
 
-  function renderCallout(position: Coordinates, calloutProps: ComponentProps<typeof Callout>): ReactElement {
+  function renderCallout(position: Coordinates, calloutProps: ComponentProps<typeof Callout>): ReactElement | null {
+    if (!hasRoomForCallouts(visibleSize)) return null;
+
     const anchor = calculateCalloutAnchor(projectPosition(camera, position), obstacles, visibleSize.width);
     return (
       <ViewMarker

@@ -4,7 +4,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { Polygon, Polyline, type LatLng } from 'react-native-maps';
 import { useTheme } from '../../theme/use-theme';
 import { createBoundaryMask, MASK_COLOR } from '../boundary-mask';
-import { BOUNDARY_WIDTH, calculateRoadWidth } from '../line-widths';
+import { BOUNDARY_WIDTH, calculateRoadWidth } from '../map-metrics';
 import { toLatLng } from './lat-lng';
 import { applyOpacity, scaleDashPattern, SHAPE_Z_INDEXES } from './shape-styles';
 

@@ -1,7 +1,7 @@
 import { createContext, use, type ReactElement } from 'react';
 import { Polyline } from 'react-native-maps';
 import { useTheme } from '../../theme/use-theme';
-import { ROUTE_WIDTH } from '../line-widths';
+import { ROUTE_WIDTH } from '../map-metrics';
 import type { RouteLineProps } from '../platform-map-props';
 import { toLatLng } from './lat-lng';
 import { scaleDashPattern, SHAPE_Z_INDEXES } from './shape-styles';

@@ -1,6 +1,7 @@
 import type { Stop } from '@campus-ride/domain/campuses/schemas';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { projectPosition } from '../camera/projection';
+import { MIN_STOP_LABEL_ZOOM } from '../map-metrics';
 
 export const STOP_LABEL_SIZE = { width: 110, height: 52 };
 
@@ -11,6 +12,8 @@ function areOverlapping(first: Coordinates, second: Coordinates, zoom: number): 
 
 /** The stops whose labels overlap neither each other nor a waypoint. The platform maps detect no collisions. */
 export function selectLabelledStops(stops: readonly Stop[], waypoints: readonly Coordinates[], zoom: number): Stop[] {
+  if (zoom < MIN_STOP_LABEL_ZOOM) return [];
+
   const labelledStops: Stop[] = [];
   for (const stop of stops) {
     const isBlocked = [...waypoints, ...labelledStops].some((other) => areOverlapping(stop, other, zoom));

@@ -2,7 +2,7 @@ import type { ExpressionSpecification, LayerSpecification, SymbolLayerSpecificat
 import type { Colors } from '../../theme/colors';
 import { fontFamilies } from '../../theme/typography';
 import { MASK_COLOR } from '../boundary-mask';
-import { BOUNDARY_WIDTH, calculateRoadWidth, ROAD_WIDTH_BASE } from '../line-widths';
+import { BOUNDARY_WIDTH, calculateRoadWidth, MIN_STOP_LABEL_ZOOM, ROAD_WIDTH_BASE } from '../map-metrics';
 
 export const ZOOM_RANGE = { minZoom: 9, maxZoom: 18 };
 
@@ -76,6 +76,7 @@ function createLabelLayers(colors: Colors): SymbolLayerSpecification[] {
     {
       id: 'stop-labels',
       source: 'stops',
+      minzoom: MIN_STOP_LABEL_ZOOM,
       type: 'symbol',
       layout: {
         'text-field': ['get', 'name'],
@@ -84,7 +85,7 @@ function createLabelLayers(colors: Colors): SymbolLayerSpecification[] {
         'text-anchor': 'top',
         'text-offset': [0, 1],
         'text-max-width': 9,
-        'text-padding': 14,
+        'text-padding': 20,
       },
       paint,
     },

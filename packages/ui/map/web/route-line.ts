@@ -1,7 +1,7 @@
 import type { GeoJSONSource } from 'maplibre-gl';
 import { useId, useLayoutEffect } from 'react';
 import { useTheme } from '../../theme/use-theme';
-import { ROUTE_WIDTH } from '../line-widths';
+import { ROUTE_WIDTH } from '../map-metrics';
 import type { RouteLineProps } from '../platform-map-props';
 import { toLineString } from './campus-sources';
 import { useMap } from './map-context';

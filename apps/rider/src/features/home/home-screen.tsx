@@ -5,6 +5,7 @@ import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Chip } from '@campus-ride/ui/components/chip';
 import { MapSheetLayout } from '@campus-ride/ui/layout/map-sheet-layout';
+import { useIsWideLayout } from '@campus-ride/ui/layout/use-is-wide-layout';
 import { router } from 'expo-router';
 import CarFront from 'lucide-react-native/icons/car-front';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
@@ -12,9 +13,11 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactElement } from 'react';
 import { findActiveBooking } from '../bookings/booking-phase';
 import { useBookingsQuery } from '../bookings/queries';
+import { PendingInviteBanners } from '../groups/pending-invite-banners';
 import { BOOK_AHEAD_HREF } from '../trip-plan/trip-params';
 import { useWalletQuery } from '../wallet/queries';
 import { ActiveRideCard } from './active-ride-card';
+import { Greeting } from './greeting';
 import { HomeMap } from './home-map';
 import { SavedTripShortcuts } from './saved-trip-shortcuts';
 import { UpcomingBookingBanner } from './upcoming-booking-banner';
@@ -22,6 +25,7 @@ import { WhereToField } from './where-to-field';
 
 export function HomeScreen(): ReactElement {
   const { data: upcomingBookings = [] } = useBookingsQuery('upcoming');
+  const isWide = useIsWideLayout();
   const [carCount, setCarCount] = useState<number>();
   const activeBooking = findActiveBooking(upcomingBookings);
   const nextBooking = upcomingBookings.find((booking) => booking !== activeBooking);
@@ -32,12 +36,11 @@ export function HomeScreen(): ReactElement {
       topLeft={<CampusChip />}
       topRight={activeBooking ? <RiderSosButton booking={activeBooking} /> : <WalletChip />}
     >
+      {isWide && <Greeting />}
       {activeBooking && <ActiveRideCard booking={activeBooking} />}
       <WhereToField />
       <ConnectionBanner
-        message={
-          activeBooking ? 'You’re offline. SOS still works by text.' : 'You’re offline. Booking needs a connection.'
-        }
+        message={activeBooking ? 'You’re offline. SOS still works by text.' : 'You’re offline. Reconnect to book.'}
       />
       {carCount === 0 && !activeBooking && (
         <Banner
@@ -47,6 +50,7 @@ export function HomeScreen(): ReactElement {
           onPress={() => router.push(BOOK_AHEAD_HREF)}
         />
       )}
+      <PendingInviteBanners />
       {nextBooking && <UpcomingBookingBanner booking={nextBooking} />}
       {!activeBooking && <SavedTripShortcuts />}
     </MapSheetLayout>

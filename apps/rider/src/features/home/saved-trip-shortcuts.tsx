@@ -1,6 +1,7 @@
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Button } from '@campus-ride/ui/components/button';
 import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import { useIsWideLayout } from '@campus-ride/ui/layout/use-is-wide-layout';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +13,7 @@ const COLLAPSED_TRIP_COUNT = 3;
 
 export function SavedTripShortcuts(): ReactElement {
   const { data: trips = [], isLoading, isLoadingError, refetch } = useSavedTripsQuery();
+  const isWide = useIsWideLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleTrips = isExpanded ? trips : trips.slice(0, COLLAPSED_TRIP_COUNT);
 
@@ -26,19 +28,22 @@ export function SavedTripShortcuts(): ReactElement {
   }
   if (trips.length === 0) return <FixedFareCard />;
   return (
-    <View style={styles.list}>
-      {visibleTrips.map((trip, index) => (
-        <BookableTripRow key={trip.id} trip={trip} hasDivider={index < visibleTrips.length - 1} />
-      ))}
-      {trips.length > COLLAPSED_TRIP_COUNT && (
-        <Button
-          label={isExpanded ? 'Show fewer' : 'Show all saved trips'}
-          variant="text"
-          size="compact"
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-      )}
-    </View>
+    <>
+      <View style={styles.list}>
+        {visibleTrips.map((trip, index) => (
+          <BookableTripRow key={trip.id} trip={trip} hasDivider={index < visibleTrips.length - 1} />
+        ))}
+        {trips.length > COLLAPSED_TRIP_COUNT && (
+          <Button
+            label={isExpanded ? 'Show fewer' : 'Show all saved trips'}
+            variant="text"
+            size="compact"
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
+      </View>
+      {isWide && <FixedFareCard />}
+    </>
   );
 }
 

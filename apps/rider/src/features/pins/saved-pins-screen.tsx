@@ -42,7 +42,7 @@ function PinList({ pins }: { pins: Pin[] }): ReactElement {
   }
   return (
     <>
-      <Banner icon={Lock} title="Only you can see your pins and their labels." />
+      <Banner icon={Lock} title="Only you can see your saved pins." />
       <View>
         {pins.map((pin, index) => (
           <SavedPinRow key={pin.id} pin={pin} hasDivider={index < pins.length - 1} />

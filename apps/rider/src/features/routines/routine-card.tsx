@@ -9,10 +9,10 @@ import { Divider } from '@campus-ride/ui/components/divider';
 import { RouteSummary } from '@campus-ride/ui/components/route-summary';
 import { Switch } from '@campus-ride/ui/components/switch';
 import { Text } from '@campus-ride/ui/components/text';
-import { Touchable } from '@campus-ride/ui/components/touchable';
-import { spacing } from '@campus-ride/ui/theme/tokens';
+import { radius, spacing } from '@campus-ride/ui/theme/tokens';
+import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { formatRideOptions } from '../bookings/format-booking';
 import { useSetRoutineStatusMutation } from './queries';
 import { openRoutineEditor } from './routine-routes';
@@ -25,41 +25,29 @@ function describeNextRide({ status, nextRideAt }: Routine, now: Date): string {
   return `Next ride ${formatDay(nextRideAt, now).replace(/^(Today|Tomorrow)$/, (day) => day.toLowerCase())}`;
 }
 
-export function RoutineCard({ routine, now }: { routine: Routine; now: Date }): ReactElement {
-  const { id, pickup, dropOff, farePesewas } = routine;
+interface RoutineCardProps {
+  routine: Routine;
+  now: Date;
+}
+
+export function RoutineCard({ routine, now }: RoutineCardProps): ReactElement {
+  const { id, dropOff } = routine;
+  const { colors } = useTheme();
   const isOnline = useIsOnline();
   const statusMutation = useSetRoutineStatusMutation(id);
-  const isRunning = routine.nextRideAt !== null;
-  const timeText = formatTime(parseRoutineTime(routine.time));
-  const [clockTime, meridiem] = timeText.split(' ');
-  const timeColor = isRunning ? 'text' : 'textSecondary';
-  const name = `${timeText} routine to ${dropOff.name}`;
-  const summary = `${describeNextRide(routine, now)} · ${formatRideOptions(routine)}`;
+  const name = `${formatTime(parseRoutineTime(routine.time))} routine to ${dropOff.name}`;
 
   return (
     <View style={styles.container}>
-      <Touchable accessibilityLabel={`${name}, from ${pickup.name}, ${summary}`} onPress={() => openRoutineEditor(id)}>
-        <Card>
-          <View style={styles.header}>
-            <Text variant="title" color={timeColor}>
-              {clockTime}{' '}
-              <Text variant="label" color={timeColor}>
-                {meridiem}
-              </Text>
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {summary}
-            </Text>
-          </View>
-          <WeekdaySummary weekdays={routine.weekdays} isActive={isRunning} />
-          <Divider />
-          <RouteSummary
-            pickupName={pickup.name}
-            dropOffName={dropOff.name}
-            dropOffDetail={farePesewas === null ? 'Unavailable' : formatCedis(farePesewas)}
-          />
-        </Card>
-      </Touchable>
+      <View>
+        <RoutineSummary routine={routine} now={now} />
+        <Pressable
+          role="button"
+          aria-label={`Edit the ${name}`}
+          onPress={() => openRoutineEditor(id)}
+          style={({ pressed }) => [styles.editButton, pressed && { backgroundColor: colors.background, opacity: 0.3 }]}
+        />
+      </View>
       <View style={styles.switch}>
         <Switch
           accessibilityLabel={name}
@@ -73,9 +61,41 @@ export function RoutineCard({ routine, now }: { routine: Routine; now: Date }): 
   );
 }
 
+function RoutineSummary({ routine, now }: RoutineCardProps): ReactElement {
+  const { pickup, dropOff, farePesewas } = routine;
+  const isRunning = routine.nextRideAt !== null;
+  const [clockTime, meridiem] = formatTime(parseRoutineTime(routine.time)).split(' ');
+  const timeColor = isRunning ? 'text' : 'textSecondary';
+  const summary = `${describeNextRide(routine, now)} · ${formatRideOptions(routine)}`;
+
+  return (
+    <Card>
+      <View style={styles.header}>
+        <Text variant="title" color={timeColor}>
+          {clockTime}{' '}
+          <Text variant="label" color={timeColor}>
+            {meridiem}
+          </Text>
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {summary}
+        </Text>
+      </View>
+      <WeekdaySummary weekdays={routine.weekdays} isActive={isRunning} />
+      <Divider />
+      <RouteSummary
+        pickupName={pickup.name}
+        dropOffName={dropOff.name}
+        dropOffDetail={farePesewas === null ? 'Unavailable' : formatCedis(farePesewas)}
+      />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   header: { paddingRight: 56 },
-  // Laid over the card instead of inside it, because screen readers cannot reach a nested control.
+  // Both controls lie over the card, because screen readers cannot reach content that is nested in a button.
+  editButton: { position: 'absolute', inset: 0, borderRadius: radius.card },
   switch: { position: 'absolute', top: spacing.lg, right: spacing.lg },
 });

@@ -8,18 +8,14 @@ import { StyleSheet, View } from 'react-native';
 import type { RoutineTrip } from './use-routine-draft';
 
 export function RoutineTripField({ trip, onPress }: { trip: RoutineTrip | null; onPress: () => void }): ReactElement {
-  const label = trip
-    ? `Change the trip from ${trip.pickup.name} to ${trip.dropOff.name}`
-    : 'Choose a pickup and a destination';
+  const pickupName = trip?.pickup.name ?? 'Choose a pickup';
+  const dropOffName = trip?.dropOff.name ?? 'Choose a destination';
 
   return (
-    <Touchable accessibilityLabel={label} onPress={onPress}>
+    <Touchable accessibilityLabel={`Change the trip: ${pickupName}, ${dropOffName}`} onPress={onPress}>
       <Card style={styles.card}>
         <View style={styles.summary}>
-          <RouteSummary
-            pickupName={trip?.pickup.name ?? 'Choose a pickup'}
-            dropOffName={trip?.dropOff.name ?? 'Choose a destination'}
-          />
+          <RouteSummary pickupName={pickupName} dropOffName={dropOffName} />
         </View>
         <Icon icon={ChevronRight} color="textSecondary" />
       </Card>

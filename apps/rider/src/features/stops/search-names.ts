@@ -35,12 +35,13 @@ function findMatches<Item extends { name: string }>(
     MAX_REORDERED_WORD_COUNT,
     Infinity,
   );
-  if (!info) return [];
+  // With no match, uFuzzy returns an `info` that has none of its declared fields.
+  if (!info || order.length === 0) return [];
 
-  const matches = info.idx.map((itemIndex, index) => ({ item: items[itemIndex], ranges: info.ranges[index] ?? [] }));
-  return order.flatMap((index) => {
-    const match = matches[index];
-    return match?.item ? { item: match.item, ranges: match.ranges } : [];
+  const matchedItems = info.idx.map((itemIndex) => items[itemIndex]);
+  return order.flatMap((matchIndex) => {
+    const item = matchedItems[matchIndex];
+    return item ? { item, ranges: info.ranges[matchIndex] ?? [] } : [];
   });
 }
 

@@ -69,7 +69,7 @@ export function StopChooserScreen(): ReactElement {
 function ChooserHeader({ params, arePinsEnabled }: { params: TripParams; arePinsEnabled: boolean }): ReactElement {
   return (
     <View style={styles.header}>
-      <ConnectionBanner message="You’re offline. You can book once you’re back online." />
+      <ConnectionBanner message="You’re offline. Reconnect to book." />
       {!arePinsEnabled && <LocationDeniedBanner />}
       <ListRow
         icon={MapPin}

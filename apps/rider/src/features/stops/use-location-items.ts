@@ -26,6 +26,18 @@ function createSection(title: string, options: LocationOption[]): LocationItem[]
   return items.length === 0 ? [] : [{ type: 'header', key: title, title }, ...items];
 }
 
+function listSearchResults(options: LocationOption[], query: string, recentOptions: LocationOption[]): LocationItem[] {
+  const matches = searchNames(options, query);
+  const recentMatches = matches.filter(({ item }) => recentOptions.includes(item));
+  const otherMatches = matches.filter(({ item }) => !recentOptions.includes(item));
+  return [...recentMatches, ...otherMatches].map(({ item, ranges }) => ({
+    type: 'option',
+    key: item.id,
+    option: item,
+    ranges,
+  }));
+}
+
 /** The search results, or without a query the recent locations, the rider's pins and every stop. */
 export function useLocationItems({ field, query, position, arePinsEnabled }: LocationItemOptions): LocationItem[] {
   const campus = useCampus();
@@ -39,20 +51,14 @@ export function useLocationItems({ field, query, position, arePinsEnabled }: Loc
   const pinOptions = arePinsEnabled ? pins.filter(({ campusId }) => campusId === campus.id).map(createPinOption) : [];
   const options = [...pinOptions, ...stopOptions];
 
-  if (query) {
-    return searchNames(options, query).map(({ item, ranges }) => ({
-      type: 'option',
-      key: item.id,
-      option: item,
-      ranges,
-    }));
-  }
-
-  const recentOptions = pastBookings.flatMap(
+  const pastOptions = pastBookings.flatMap(
     (booking) => options.find(({ location }) => isSameLocation(location, booking[field])) ?? [],
   );
+  const recentOptions = [...new Set(pastOptions)].slice(0, MAX_RECENT_COUNT);
+
+  if (query) return listSearchResults(options, query, recentOptions);
   return [
-    ...createSection('Recent', [...new Set(recentOptions)].slice(0, MAX_RECENT_COUNT)),
+    ...createSection('Recent', recentOptions),
     ...createSection('Your pins', pinOptions),
     ...createSection(isSortedByDistance ? 'Stops near you' : 'All stops', stopOptions),
   ];

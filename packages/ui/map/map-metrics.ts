@@ -1,5 +1,7 @@
 import type { MapRoad } from '@campus-ride/domain/campuses/schemas';
 
+export const MIN_STOP_LABEL_ZOOM = 12;
+
 export const ROUTE_WIDTH = 4.5;
 export const BOUNDARY_WIDTH = 2;
 

@@ -1,0 +1,133 @@
+import { isOnCampus } from '@campus-ride/domain/campuses/is-on-campus';
+import type { Boundary, Stop } from '@campus-ride/domain/campuses/schemas';
+import { createBoundaryMask } from './boundary-mask';
+import { fitCamera } from './camera/fit-camera';
+import { projectPosition } from './camera/projection';
+import { calculateCalloutAnchor } from './markers/calculate-callout-anchor';
+import { planCarMotion } from './markers/plan-car-motion';
+import { selectLabelledStops } from './native/select-labelled-stops';
+
+// A road that runs 110 m east from START to CORNER, then 110 m north to END.
+const START = { lat: 7.42, lng: -0.36 };
+const CORNER = { lat: 7.42, lng: -0.359 };
+const END = { lat: 7.421, lng: -0.359 };
+
+describe('fitCamera', () => {
+  const NORTH = { lat: 7.44, lng: -0.36 };
+
+  test('leaves room for a callout beyond the outermost point', () => {
+    const camera = fitCamera([START, NORTH], { width: 390, height: 400 }, 15);
+
+    expect(projectPosition(camera, NORTH).y).toBeCloseTo(-138);
+  });
+
+  test('leaves room only for a marker in an area too low for callouts', () => {
+    const camera = fitCamera([START, NORTH], { width: 320, height: 100 }, 15);
+
+    expect(projectPosition(camera, NORTH).y).toBeCloseTo(-34);
+  });
+
+  test('uses singlePointZoom for one point', () => {
+    expect(fitCamera([START], { width: 390, height: 400 }, 15)).toEqual({ center: START, zoom: 15 });
+  });
+
+  test('limits the zoom for points that are close together', () => {
+    expect(fitCamera([START, CORNER], { width: 390, height: 400 }, 15).zoom).toBe(16);
+  });
+});
+
+describe('planCarMotion', () => {
+  const from = { ...START, headingDegrees: 90 };
+  const to = { ...END, headingDegrees: 0 };
+
+  test('follows the route around a corner', () => {
+    const keyframes = planCarMotion(from, to, [START, CORNER, END]);
+
+    expect(keyframes.filter(({ lat, lng }) => lat !== 7.42 && lng !== -0.359)).toEqual([]);
+  });
+
+  test('ends at the reported pose', () => {
+    expect(planCarMotion(from, to, []).at(-1)).toEqual({ lat: 7.421, lng: -0.359, headingDegrees: 0 });
+  });
+
+  test('turns the short way through north', () => {
+    const keyframes = planCarMotion({ ...START, headingDegrees: 350 }, { ...START, headingDegrees: 10 }, []);
+
+    expect(keyframes.at(-1)?.headingDegrees).toBe(370);
+  });
+
+  test('does not turn a parked car towards GPS noise', () => {
+    const keyframes = planCarMotion(from, { ...from, lat: 7.41997 }, []);
+
+    expect(keyframes.filter(({ headingDegrees }) => headingDegrees !== 90)).toEqual([]);
+  });
+});
+
+describe('calculateCalloutAnchor', () => {
+  test('puts the callout below a route that leaves upwards', () => {
+    expect(calculateCalloutAnchor({ x: 0, y: 0 }, [{ x: 200, y: -60 }], 400).y).toBe(0);
+  });
+
+  test('ignores the end of a route that lies under the marker', () => {
+    expect(
+      calculateCalloutAnchor(
+        { x: 0, y: 0 },
+        [
+          { x: 0, y: -6 },
+          { x: -200, y: 60 },
+        ],
+        400,
+      ).y,
+    ).toBe(1);
+  });
+
+  test('extends the callout leftwards near the right edge', () => {
+    expect(calculateCalloutAnchor({ x: 140, y: 0 }, [], 400).x).toBeCloseTo(0.85);
+  });
+});
+
+describe('selectLabelledStops', () => {
+  const stops = [START, CORNER].map((position, index): Stop => ({
+    ...position,
+    id: `${index}`,
+    name: `Stop ${index}`,
+    category: 'other',
+    roadName: null,
+  }));
+
+  test.each([
+    [17, 2],
+    [14, 1],
+    [11, 0],
+  ])('at zoom %d labels %d of two neighbouring stops', (zoom, expected) => {
+    expect(selectLabelledStops(stops, [], zoom)).toHaveLength(expected);
+  });
+
+  test('omits the stop under a waypoint', () => {
+    expect(selectLabelledStops(stops, [START], 17)).toMatchObject([{ name: 'Stop 1' }]);
+  });
+});
+
+describe('createBoundaryMask', () => {
+  function createSquareRing(min: number, max: number): [number, number][] {
+    return [
+      [min, min],
+      [max, min],
+      [max, max],
+      [min, max],
+      [min, min],
+    ];
+  }
+  const boundary: Boundary = {
+    type: 'MultiPolygon',
+    coordinates: [[createSquareRing(0, 0.3), createSquareRing(0.1, 0.2)]],
+  };
+
+  test.each([
+    ['covers the surroundings', 0.4, true],
+    ['leaves the campus clear', 0.05, false],
+    ['covers a hole in the campus', 0.15, true],
+  ])('%s', (_description, degrees, expected) => {
+    expect(isOnCampus(createBoundaryMask(boundary), { lat: degrees, lng: degrees })).toBe(expected);
+  });
+});
