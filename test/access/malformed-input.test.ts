@@ -8,7 +8,7 @@ import { buildRowInput, buildRowPath, getPermittedUser, sendRouteRequest } from 
 const SEED = 20270111;
 const RUNS_PER_FIELD = 15;
 const NESTING_DEPTH = 1000;
-const MAX_PATH_PARAMETER_LENGTH = 100;
+const MAX_SOCKET_PATH_LENGTH = 105;
 
 // prettier-ignore
 const EXTREME_VALUES = [
@@ -65,7 +65,8 @@ test.for(SOCKET_TABLE)('the socket at %s never closes with a server error', asyn
   await assertForMutatedInputs(
     () => ({ ...buildRowInput(row, scenario), messages }),
     async (input) => {
-      fc.pre(JSON.stringify(input.id ?? '').length <= MAX_PATH_PARAMETER_LENGTH);
+      // A longer path is refused before the upgrade.
+      fc.pre(buildRowPath(row, input).length <= MAX_SOCKET_PATH_LENGTH);
       const { socket, sendMessage, closeCode } = await openTestSocket(scenario.app, buildRowPath(row, input));
       for (const message of [input.messages].flat()) sendMessage(message);
       // Messages are handled in order, so this closes a socket that has accepted all of the others.

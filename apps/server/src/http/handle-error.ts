@@ -18,7 +18,7 @@ export function handleError(error: FastifyError | ApiError, request: FastifyRequ
 
 /** A URL that the router rejects runs no hook, so nothing else would close the socket of a WebSocket upgrade. */
 export function handleInvalidUrl(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  reply.header('connection', 'close').raw.once('finish', () => request.socket.destroy());
+  if (request.headers.upgrade) reply.raw.once('finish', () => request.socket.destroy());
   handleError(error, request, reply);
 }
 
