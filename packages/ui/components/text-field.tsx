@@ -16,10 +16,19 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** Fixed text before the value, such as a currency symbol. */
   prefix?: string;
   trailing?: ReactNode;
+  isLarge?: boolean;
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
-export function TextField({ label, error, hint, prefix, trailing, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  error,
+  hint,
+  prefix,
+  trailing,
+  isLarge,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -27,7 +36,7 @@ export function TextField({ label, error, hint, prefix, trailing, ...inputProps 
     <View style={styles.field}>
       <Text variant="captionStrong">{label}</Text>
       <View style={[styles.box, getFieldColors(colors, { isFocused, hasError: Boolean(error) })]}>
-        {prefix ? <Text variant="label">{prefix}</Text> : null}
+        {prefix ? <Text variant={isLarge ? 'title' : 'label'}>{prefix}</Text> : null}
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
@@ -43,7 +52,12 @@ export function TextField({ label, error, hint, prefix, trailing, ...inputProps 
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multilineInput, { color: colors.text }]}
+          style={[
+            styles.input,
+            isLarge && styles.largeInput,
+            inputProps.multiline && styles.multilineInput,
+            { color: colors.text },
+          ]}
         />
         {trailing}
       </View>
@@ -80,5 +94,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  largeInput: { minHeight: 72, fontFamily: typography.title.fontFamily, fontSize: typography.title.fontSize },
   multilineInput: { minHeight: 2 * size.button, textAlignVertical: 'top' },
 });

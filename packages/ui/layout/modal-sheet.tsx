@@ -9,6 +9,7 @@ import { useTheme } from '../theme/use-theme';
 import { Footer } from './footer';
 import { ModalHost } from './modal-host';
 import { useIsWideLayout } from './use-is-wide-layout';
+import { useScrollOverflow } from './use-scroll-overflow';
 import { useWindowInsets } from './window-insets';
 
 interface ModalSheetProps {
@@ -33,6 +34,7 @@ export function ModalSheet({
   const { colors } = useTheme();
   const insets = useWindowInsets();
   const isWide = useIsWideLayout();
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
   const surfaceStyle = { backgroundColor: colors.background, borderColor: colors.border };
 
   return (
@@ -52,13 +54,14 @@ export function ModalSheet({
           {hasCloseButton && <IconButton icon={X} accessibilityLabel="Close" onPress={onClose} />}
         </View>
         <ScrollView
+          {...scrollViewProps}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, !footer && styles.lastContent]}
         >
           {message ? <Text color="textSecondary">{message}</Text> : null}
           {children}
         </ScrollView>
-        {footer ? <Footer>{footer}</Footer> : null}
+        {footer ? <Footer hasDivider={isOverflowing}>{footer}</Footer> : null}
       </EnterTransition>
     </ModalHost>
   );

@@ -7,6 +7,7 @@ import { useTheme } from '../theme/use-theme';
 import { Footer } from './footer';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { usePullToRefresh } from './use-pull-to-refresh';
+import { useScrollOverflow } from './use-scroll-overflow';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Pinned to the bottom, above the home indicator and the keyboard. */
@@ -28,6 +29,7 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
   const refreshProps = usePullToRefresh(onRefresh);
   const backgroundStyle = { backgroundColor: colors.background };
   const safeAreaStyle = {
@@ -45,6 +47,7 @@ export function Screen({
       </View>
       {isScrollable ? (
         <KeyboardAwareScrollView
+          {...scrollViewProps}
           bottomOffset={footerHeight + spacing.section}
           keyboardShouldPersistTaps="handled"
           refreshControl={hasRefreshControl ? <RefreshControl {...refreshProps} /> : undefined}
@@ -59,7 +62,7 @@ export function Screen({
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }} style={backgroundStyle}>
           <View style={styles.column} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
-            <Footer>{footer}</Footer>
+            <Footer hasDivider={isScrollable && isOverflowing}>{footer}</Footer>
           </View>
         </KeyboardStickyView>
       ) : null}

@@ -18,12 +18,18 @@ interface RideDescription {
 export function describeRide(booking: Booking, ride: RideView | undefined): RideDescription {
   if (booking.status === 'onTrip') return { ...describeTrip(booking, ride), canOthersJoin: false };
 
-  const isSharing = ride?.isSharing ?? booking.matchKind === 'pooled';
   const meetingPoint = booking.guest
     ? `Picking up ${getFirstName(booking.guest.name)} at ${booking.pickup.name}`
     : `Meet at ${booking.pickup.name}`;
+  if (booking.arrivedAt !== null) {
+    const scheduledFor = booking.scheduledFor === null ? null : new Date(booking.scheduledFor);
+    const deadline = formatTime(calculateNoShowAllowedAt(new Date(booking.arrivedAt), scheduledFor));
+    return { title: formatPhase(booking), subtitle: `${meetingPoint} by ${deadline}`, canOthersJoin: false };
+  }
+
+  const isSharing = ride?.isSharing ?? booking.matchKind === 'pooled';
   const details = [
-    `${meetingPoint}${formatBoardingDeadline(booking)}`,
+    meetingPoint,
     isSharing ? 'Sharing with another rider' : 'Your own car',
     ride && formatPrecedingStops(ride),
   ];
@@ -35,14 +41,8 @@ export function describeRide(booking: Booking, ride: RideView | undefined): Ride
 }
 
 function formatPickupTitle(booking: Booking, etaSeconds: number | null): string {
-  if (booking.arrivedAt !== null || etaSeconds === null) return formatPhase(booking);
+  if (etaSeconds === null) return formatPhase(booking);
   return `${formatDriverName(booking)} arrives in ${formatEta(etaSeconds)}`;
-}
-
-function formatBoardingDeadline({ arrivedAt, scheduledFor }: Booking): string {
-  if (arrivedAt === null) return '';
-  const scheduledDate = scheduledFor === null ? null : new Date(scheduledFor);
-  return ` by ${formatTime(calculateNoShowAllowedAt(new Date(arrivedAt), scheduledDate))}`;
 }
 
 function describeTrip({ guest, dropOff }: Booking, ride: RideView | undefined): Omit<RideDescription, 'canOthersJoin'> {

@@ -24,7 +24,7 @@ function formatTitle({ rematchCount, guest }: Booking): string {
 }
 
 function formatSubtitle({ rematchCount, scheduledFor, isShared }: Booking): string {
-  if (rematchCount > 0) return 'Your driver couldn’t make it. Your fare stays the same.';
+  if (rematchCount > 0) return 'Your driver couldn’t make it. Your fare is fixed.';
   if (scheduledFor !== null) return `Pickup is at ${formatTime(scheduledFor)}`;
   return isShared ? 'Checking cars already going your way' : 'Asking the nearest free drivers';
 }

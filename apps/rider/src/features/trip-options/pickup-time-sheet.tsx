@@ -1,7 +1,7 @@
 import { MAX_LEAD_TIME_MS, MIN_LEAD_TIME_MS } from '@campus-ride/domain/bookings/booking-window';
 import type { Tariff } from '@campus-ride/domain/fares/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import { toCampusTime } from '@campus-ride/domain/time/campus-time';
+import { formatDayAndTime, toCampusTime } from '@campus-ride/domain/time/campus-time';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Button } from '@campus-ride/ui/components/button';
@@ -39,7 +39,7 @@ export function PickupTimeSheet({ draft, tariff, onClose }: PickupTimeSheetProps
   return (
     <ModalSheet
       title="Book ahead"
-      message="From 30 minutes to two weeks ahead, in Ghana time."
+      message={`Pickup: ${formatDayAndTime(value, now)}, Ghana time`}
       onClose={onClose}
       footer={
         <>
