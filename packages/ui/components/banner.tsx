@@ -4,6 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LiveRegion } from '../feedback/live-region';
+import { useIsTextLarge } from '../layout/use-is-text-large';
 import { radius, size, spacing } from '../theme/tokens';
 import { toneColors, type Tone } from '../theme/tones';
 import { useTheme } from '../theme/use-theme';
@@ -30,6 +31,7 @@ export function Banner({
   onPress,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const { background, foreground } = toneColors[tone];
   const fullText = [title, message].filter(Boolean).join(', ');
   const style = [styles.banner, { backgroundColor: colors[background] }];
@@ -45,8 +47,9 @@ export function Banner({
             {message}
           </Text>
         ) : null}
+        {isTextLarge && trailing}
       </View>
-      {trailing}
+      {!isTextLarge && trailing}
     </>
   );
 

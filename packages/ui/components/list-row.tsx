@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../layout/use-is-text-large';
 import type { ColorName } from '../theme/colors';
 import { size, spacing } from '../theme/tokens';
 import type { Tone } from '../theme/tones';
@@ -74,11 +75,17 @@ function ListRowContent({
   isSelected,
   isDisabled,
 }: ListRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
+
   return (
     <>
       {leading ?? (icon && <IconCircle icon={icon} tone={iconTone} />)}
       <View style={styles.text}>
-        <Text variant="label" color={isDisabled ? 'textSecondary' : titleColor} numberOfLines={2}>
+        <Text
+          variant="label"
+          color={isDisabled ? 'textSecondary' : titleColor}
+          numberOfLines={isTextLarge ? undefined : 2}
+        >
           {titleContent}
         </Text>
         {subtitle ? (
@@ -86,8 +93,9 @@ function ListRowContent({
             {subtitle}
           </Text>
         ) : null}
+        {trailing && isTextLarge ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing && !isTextLarge ? <View style={styles.trailing}>{trailing}</View> : null}
       {isSelected !== undefined && !isDisabled && <RadioIndicator isSelected={isSelected} />}
       {hasChevron && <Icon icon={ChevronRight} color="textSecondary" />}
     </>
@@ -103,5 +111,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
+  stackedTrailing: { alignItems: 'flex-start', marginTop: spacing.xs },
   trailing: { maxWidth: '45%', alignItems: 'flex-end' },
 });

@@ -1,6 +1,7 @@
 import type { WaypointKind } from '@campus-ride/domain/rides/schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../layout/use-is-text-large';
 import { spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { Text } from './text';
@@ -37,6 +38,7 @@ interface WaypointRowProps {
 
 function WaypointRow({ kind, name, detail }: WaypointRowProps): ReactElement {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const isPickup = kind === 'pickup';
   const visibleConnectorStyle = { backgroundColor: colors.borderStrong };
   const accessibilityLabel = [`${isPickup ? 'From' : 'To'} ${name}`, detail].filter(Boolean).join(', ');
@@ -48,14 +50,16 @@ function WaypointRow({ kind, name, detail }: WaypointRowProps): ReactElement {
         <WaypointSymbol kind={kind} />
         <View style={[styles.connector, isPickup && visibleConnectorStyle]} />
       </View>
-      <Text variant="label" numberOfLines={2} style={styles.name}>
-        {name}
-      </Text>
-      {detail ? (
-        <Text variant="caption" color="textSecondary" align="right" style={styles.detail}>
-          {detail}
+      <View style={[styles.text, !isTextLarge && styles.row]}>
+        <Text variant="label" style={!isTextLarge && styles.name}>
+          {name}
         </Text>
-      ) : null}
+        {detail ? (
+          <Text variant="caption" color="textSecondary" style={!isTextLarge && styles.detail}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
     </View>
   );
 }
@@ -65,6 +69,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   symbolColumn: { alignSelf: 'stretch', alignItems: 'center', gap: spacing.xs },
   connector: { flex: 1, width: 2, opacity: 0.45 },
-  name: { flex: 1, marginVertical: ROW_PADDING },
+  text: { flex: 1, marginVertical: ROW_PADDING },
+  name: { flex: 1 },
   detail: { maxWidth: '40%' },
 });

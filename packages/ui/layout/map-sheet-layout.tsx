@@ -16,10 +16,19 @@ interface MapSheetLayoutProps {
   topRight?: ReactNode;
   /** Stays visible while `children` scrolls or the sheet is collapsed. */
   footer?: ReactNode;
+  /** A collapsed sheet expands when this key changes. */
+  expansionKey?: string;
   children: ReactNode;
 }
 
-export function MapSheetLayout({ renderMap, topLeft, topRight, footer, children }: MapSheetLayoutProps): ReactElement {
+export function MapSheetLayout({
+  renderMap,
+  topLeft,
+  topRight,
+  footer,
+  expansionKey,
+  children,
+}: MapSheetLayoutProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
@@ -41,7 +50,7 @@ export function MapSheetLayout({ renderMap, topLeft, topRight, footer, children 
       {isWide ? (
         <SidePanel footer={footer}>{children}</SidePanel>
       ) : (
-        <MapSheet topClearance={top} footer={footer} onHeightChange={setSheetHeight}>
+        <MapSheet topClearance={top} footer={footer} expansionKey={expansionKey} onHeightChange={setSheetHeight}>
           {children}
         </MapSheet>
       )}

@@ -1,10 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, screenPadding, shadow, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { Footer } from './footer';
+import { useIsTextLarge } from './use-is-text-large';
 
 const HANDLE_HEIGHT = 24;
 const COLLAPSED_HEIGHT = 84;
@@ -19,20 +20,29 @@ interface MapSheetProps {
   /** The height at the top of the layout that the map's controls occupy. */
   topClearance: number;
   footer: ReactNode;
+  expansionKey?: string;
   /** Receives the resting height of the sheet and the footer together. */
   onHeightChange: (height: number) => void;
   children: ReactNode;
 }
 
-export function MapSheet({ topClearance, footer, onHeightChange, children }: MapSheetProps): ReactElement {
+export function MapSheet({
+  topClearance,
+  footer,
+  expansionKey,
+  onHeightChange,
+  children,
+}: MapSheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [containerHeight, setContainerHeight] = useState(useWindowDimensions().height);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
+  const sheetRef = useRef<BottomSheet>(null);
 
-  const maxHeight = Math.max(containerHeight - topClearance - MIN_VISIBLE_MAP_HEIGHT, 2 * COLLAPSED_HEIGHT);
+  const minMapHeight = useIsTextLarge() ? spacing.md : MIN_VISIBLE_MAP_HEIGHT;
+  const maxHeight = Math.max(containerHeight - topClearance - minMapHeight, 2 * COLLAPSED_HEIGHT);
   const fullHeight = contentHeight + HANDLE_HEIGHT;
   const sheetHeight = isCollapsed ? COLLAPSED_HEIGHT : Math.min(fullHeight, maxHeight);
   const isOverflowing = fullHeight > sheetHeight;
@@ -42,10 +52,16 @@ export function MapSheet({ topClearance, footer, onHeightChange, children }: Map
     if (contentHeight > 0) onHeightChange(Math.round(sheetHeight + footerHeight));
   }, [contentHeight, sheetHeight, footerHeight, onHeightChange]);
 
+  const expandSheet = useEffectEvent(() => {
+    if (isCollapsed) sheetRef.current?.expand();
+  });
+  useEffect(() => expandSheet(), [expansionKey]);
+
   return (
     <>
       <View style={styles.container} onLayout={(event) => setContainerHeight(event.nativeEvent.layout.height)}>
         <BottomSheet
+          ref={sheetRef}
           // By default the sheet exposes all of its content to screen readers as one slider.
           accessible={false}
           accessibilityRole={null}

@@ -25,6 +25,7 @@ export function RideScreen({ booking }: { booking: Booking }): ReactElement {
       renderMap={(padding) => <RideMap booking={booking} padding={padding} />}
       topLeft={<IconButton variant="floating" icon={ChevronDown} accessibilityLabel="Back" onPress={navigateBack} />}
       topRight={<RideSosButton booking={booking} />}
+      expansionKey={getBookingPhase(booking)}
       footer={<RideActions booking={booking} />}
     >
       <RideDetails booking={booking} />

@@ -18,6 +18,9 @@ import type { TripPrice } from '../payment-choice/price-trip';
 import { BookingWindowBanner } from './booking-window-banner';
 import { priceDraft, type BookingDraft } from './use-booking-draft';
 
+// The footer is pinned, so a larger note would take its height from the options.
+const MAX_NOTE_FONT_SCALE = 1.3;
+
 interface BookingFooterProps {
   draft: BookingDraft;
   tariff: Tariff;
@@ -55,7 +58,7 @@ export function BookingFooter({ draft, tariff, bookingMutation }: BookingFooterP
         onPress={price.isTopUpRequired ? openTopUp : bookTrip}
       />
       {!isBlocked && !isErrorShown && (
-        <Text variant="caption" color="textSecondary" align="center">
+        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={MAX_NOTE_FONT_SCALE}>
           {draft.invitees.length > 0 ? `Your share of ${formatCedis(price.fare.farePesewas)}` : 'Fixed fare'}. Free to
           cancel before pickup.
         </Text>
