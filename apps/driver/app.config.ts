@@ -1,10 +1,11 @@
 import { buildAppConfig } from '@campus-ride/app-config/build-app-config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 const MICROPHONE_PERMISSION_TEXT = 'Your microphone is used only while you’re on a call with a rider.';
 const LOCATION_PERMISSION_TEXT =
   'While you’re on duty, your location brings you nearby rides and shows riders where you are.';
 
-export default buildAppConfig(
+const config = buildAppConfig(
   {
     name: 'Campus Ride Driver',
     slug: 'campus-ride-driver',
@@ -25,3 +26,9 @@ export default buildAppConfig(
   },
   process.env,
 );
+
+// expo-task-manager's plugin also adds `fetch`, which location tasks do not need.
+export default withInfoPlist(config, (plistConfig) => {
+  plistConfig.modResults.UIBackgroundModes = ['audio', 'location'];
+  return plistConfig;
+});

@@ -51,7 +51,8 @@ function listPlugins(app: AppDefinition, environment: Environment): Plugins {
   const sentryPlugins = environment.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : [];
 
   return [
-    ['expo-router', { sitemap: false }],
+    // A route in a separate chunk could not open offline on the web, and SOS must.
+    ['expo-router', { sitemap: false, asyncRoutes: false }],
     ['expo-location', { ...UNUSED_LOCATION_PERMISSIONS, ...app.locationOptions }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY_COLOR, defaultChannel: 'updates' }],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -80,13 +81,18 @@ export function buildAppConfig(app: AppDefinition, environment: Environment): Ex
     ios: {
       bundleIdentifier: app.identifier,
       config: { usesNonExemptEncryption: false },
-      // Keeps a call connected while the screen is locked.
-      infoPlist: { UIBackgroundModes: ['audio'] },
+      infoPlist: {
+        // Keeps a call connected while the screen is locked.
+        UIBackgroundModes: ['audio'],
+        // The development server uses plain HTTP.
+        NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+      },
     },
     android: {
       package: app.identifier,
       // The cache holds rides and the trusted contact.
       allowBackup: false,
+      permissions: ['android.permission.POST_NOTIFICATIONS'],
       blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
       googleServicesFile: environment.GOOGLE_SERVICES_JSON,
       adaptiveIcon: {

@@ -1,5 +1,5 @@
 import { emailSchema } from '@campus-ride/domain/auth/schemas';
-import { phoneSchema } from '@campus-ride/domain/phone/phone-number';
+import { formatPhoneNumber, phoneSchema } from '@campus-ride/domain/phone/phone-number';
 import { MAX_NAME_LENGTH, nameSchema } from '@campus-ride/domain/text/text-schema';
 import type { TextField } from '@campus-ride/ui/components/text-field';
 import type { ComponentProps } from 'react';
@@ -48,3 +48,8 @@ export const NAME_FIELD: TextFieldDefinition = {
     autoCorrect: false,
   },
 };
+
+/** Formats `+233241234567` as `24 123 4567`, which follows the prefix of `PHONE_FIELD`. */
+export function formatPhoneFieldValue(phone: string): string {
+  return formatPhoneNumber(phone).replace(/^0/, '');
+}

@@ -44,20 +44,24 @@ const KIND_SYMBOLS: Record<NotificationKind, { icon: LucideIcon; tone: Tone }> =
 export function NotificationRow({ notification, now }: { notification: Notification; now: Date }): ReactElement {
   const { kind, title, body, target, isRead, createdAt } = notification;
   const time = formatDayAndTime(createdAt, now);
-  const accessibilityLabel = `${isRead ? '' : 'New, '}${title}, ${body}, ${time}`;
+  const accessibilityLabel = `${title}${isRead ? '' : ', new'}. ${body} ${time}`;
 
   return (
     <>
       <Touchable accessibilityLabel={accessibilityLabel} onPress={() => openTarget(target)} style={styles.row}>
         <IconCircle {...KIND_SYMBOLS[kind]} />
         <View style={styles.text}>
-          <Text variant="label">{title}</Text>
+          <View style={styles.titleRow}>
+            <Text variant="label" style={styles.title}>
+              {title}
+            </Text>
+            {!isRead && <Badge label="New" tone="primary" />}
+          </View>
           <Text variant="caption">{body}</Text>
           <Text variant="caption" color="textSecondary">
             {time}
           </Text>
         </View>
-        {!isRead && <Badge label="New" tone="primary" />}
       </Touchable>
       <Divider isInset />
     </>
@@ -67,4 +71,6 @@ export function NotificationRow({ notification, now }: { notification: Notificat
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, paddingVertical: spacing.md },
   text: { flex: 1, gap: 2 },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  title: { flex: 1 },
 });

@@ -1,9 +1,8 @@
 import type { EmailVerification } from '@campus-ride/domain/auth/schemas';
-import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormHeading } from '../forms/form-heading';
-import { PHONE_FIELD } from '../forms/text-fields';
+import { formatPhoneFieldValue, PHONE_FIELD } from '../forms/text-fields';
 import { TextFormScreen } from '../forms/text-form-screen';
 import { formatSignInError } from './format-sign-in-error';
 import { useSendPhoneCodeMutation } from './queries';
@@ -38,7 +37,7 @@ export function PhoneScreen({ emailVerification, initialPhone }: PhoneScreenProp
         </>
       }
       field={PHONE_FIELD}
-      initialValue={initialPhone && formatPhoneNumber(initialPhone)}
+      initialValue={initialPhone && formatPhoneFieldValue(initialPhone)}
       submitLabel="Text me a code"
       mutation={sendCodeMutation}
       formatError={formatSignInError}

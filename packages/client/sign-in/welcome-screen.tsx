@@ -7,8 +7,11 @@ import { spacing } from '@campus-ride/ui/theme/tokens';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getStepPath } from './sign-in-progress';
+
+// Leaves room for the text on a short or a wide screen.
+const ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT = 0.42;
 
 export interface WelcomeContent {
   appName: string;
@@ -17,9 +20,11 @@ export interface WelcomeContent {
 }
 
 export function WelcomeScreen({ appName, headline, benefits }: WelcomeContent): ReactElement {
+  const maxWidth = useWindowDimensions().height * ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT;
+
   return (
     <Screen footer={<Button label="Continue with email" onPress={() => router.push(getStepPath('email'))} />}>
-      <View style={styles.illustration}>
+      <View style={[styles.illustration, { maxWidth }]}>
         <WelcomeIllustration />
       </View>
       <View style={styles.heading}>
@@ -40,6 +45,6 @@ export function WelcomeScreen({ appName, headline, benefits }: WelcomeContent): 
 }
 
 const styles = StyleSheet.create({
-  illustration: { flexGrow: 1, justifyContent: 'center' },
+  illustration: { flexGrow: 1, width: '100%', alignSelf: 'center', justifyContent: 'center' },
   heading: { gap: spacing.xs },
 });

@@ -21,6 +21,12 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 
 jest.requireActual('@shopify/flash-list/jestSetup');
 
+jest.mock('@react-native-community/datetimepicker', () => {
+  const { Platform } = jest.requireActual<typeof import('react-native')>('react-native');
+  if (Platform.OS === 'android') return { DateTimePickerAndroid: { open: jest.fn() } };
+  return jest.requireActual<object>('@react-native-community/datetimepicker');
+});
+
 jest.mock('expo-constants', () => ({
   ...jest.requireActual<object>('expo-constants'),
   __esModule: true,

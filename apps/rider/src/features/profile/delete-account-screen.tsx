@@ -1,6 +1,6 @@
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { FormHeading } from '@campus-ride/client/forms/form-heading';
-import { PHONE_FIELD } from '@campus-ride/client/forms/text-fields';
+import { formatPhoneFieldValue, PHONE_FIELD } from '@campus-ride/client/forms/text-fields';
 import { useTextForm } from '@campus-ride/client/forms/use-text-form';
 import { useProfile } from '@campus-ride/client/profile/use-profile';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
@@ -53,7 +53,7 @@ function DeleteAccountHeading(): ReactElement {
 
 function DeleteAccountForm({ balancePesewas }: { balancePesewas: number }): ReactElement {
   const [payoutPhone, setPayoutPhone] = useState<string | null>(null);
-  const payoutForm = useTextForm(PHONE_FIELD, formatPhoneNumber(useProfile().phone));
+  const payoutForm = useTextForm(PHONE_FIELD, formatPhoneFieldValue(useProfile().phone));
   const footer = (
     <Button label="Delete my account" variant="danger" onPress={() => payoutForm.submitForm(setPayoutPhone)} />
   );

@@ -15,8 +15,10 @@ export function ProfileSummary(): ReactElement {
     <View style={styles.summary}>
       <Avatar name={name} tone="primary" size="large" />
       <View style={styles.text}>
-        <Text variant="heading">{name}</Text>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="heading" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
           {email}
         </Text>
       </View>
