@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDriverRuntime } from '../../runtime/driver-runtime';
 import { useIsSendingAction } from '../driver-state/use-driver-state';
 import { formatCashInstruction } from './format-cash-instruction';
+import { useCashCollections } from './use-cash-collections';
 
 export function CashPanel({ collection }: { collection: CashCollection }): ReactElement {
   return (
@@ -33,18 +34,27 @@ export function CashPanel({ collection }: { collection: CashCollection }): React
   );
 }
 
-export function ConfirmCashButton({ collection }: { collection: CashCollection }): ReactElement {
+export function CashActions({ collection }: { collection: CashCollection }): ReactElement {
   const { actionQueue } = useDriverRuntime();
   const isSending = useIsSendingAction();
+  const { setPostponed } = useCashCollections();
   const { bookingId, cashDuePesewas } = collection;
 
   return (
-    <Button
-      size="driver"
-      label={`Received ${formatCedis(cashDuePesewas)}`}
-      isLoading={isSending}
-      onPress={() => actionQueue.enqueueAction({ type: 'confirmCash', bookingId, amountPesewas: cashDuePesewas })}
-    />
+    <>
+      <Button
+        variant="text"
+        label="Not paid yet"
+        isDisabled={isSending}
+        onPress={() => setPostponed(bookingId, true)}
+      />
+      <Button
+        size="driver"
+        label={`Received ${formatCedis(cashDuePesewas)}`}
+        isLoading={isSending}
+        onPress={() => actionQueue.enqueueAction({ type: 'confirmCash', bookingId, amountPesewas: cashDuePesewas })}
+      />
+    </>
   );
 }
 

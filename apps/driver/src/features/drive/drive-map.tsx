@@ -24,19 +24,23 @@ export function DriveMap({ padding, offer }: Pick<MapContentProps, 'padding'> & 
   const [nextTarget, ...laterTargets] = targets;
   const currentLeg = nextTarget && !nextTarget.arrivedAt ? nextTarget.leg : null;
   const carPosition = useCarPosition();
-  const { etaSeconds } = useLegProgress(currentLeg);
+  const progress = useLegProgress(currentLeg);
 
   const carRoute = currentLeg ? { polyline: currentLeg.polyline, isDotted: offer !== null } : undefined;
   const waypoints = targets.map(({ kind, location: { lat, lng, name } }, index): MapWaypoint => {
-    if (index === 0) return { kind, lat, lng, name, etaLabel: etaSeconds === null ? null : formatEta(etaSeconds) };
+    if (index === 0) return { kind, lat, lng, name, etaLabel: progress && formatEta(progress.etaSeconds) };
     return { kind, lat, lng, sequenceNumber: offer ? undefined : index + 1 };
   });
+
+  // The camera fits an offer's whole trip by default. While driving it fits only the way to the next waypoint.
+  const cameraPoints =
+    carPosition && !offer ? [carPosition, ...(progress?.remainingPath ?? []), ...waypoints.slice(0, 1)] : undefined;
 
   return (
     <ConnectedMap
       padding={padding}
       cameraKey={`${offer?.id ?? ''}:${targets.length}`}
-      cameraPoints={carPosition && !currentLeg ? [carPosition, ...waypoints] : undefined}
+      cameraPoints={cameraPoints}
       cars={carPosition ? [{ markerId: 'ownCar', ...carPosition, route: carRoute }] : []}
       waypoints={waypoints}
       routes={laterTargets.flatMap(({ leg }) => leg ?? [])}

@@ -1,7 +1,8 @@
 import { DriverSosButton } from '@campus-ride/client/sos/driver-sos-button';
 import { MapSheetLayout } from '@campus-ride/ui/layout/map-sheet-layout';
 import type { ReactElement } from 'react';
-import { CashPanel, ConfirmCashButton } from '../cash/cash-panel';
+import { CashActions, CashPanel } from '../cash/cash-panel';
+import { PostponedCashBanners } from '../cash/postponed-cash-banners';
 import { SyncBanners } from '../driver-state/sync-banners';
 import { useDriverState } from '../driver-state/use-driver-state';
 import { EndDutyButton, IdlePanel } from '../duty/idle-panel';
@@ -32,7 +33,7 @@ function renderStep(step: DriveStep): Record<'topLeft' | 'panel' | 'footer', Rea
       return {
         topLeft: <SeatCountChip />,
         panel: <CashPanel collection={step.collection} />,
-        footer: <ConfirmCashButton collection={step.collection} />,
+        footer: <CashActions collection={step.collection} />,
       };
     case 'waypoint':
       return {
@@ -69,6 +70,7 @@ export function DriveScreen(): ReactElement {
       {state.isOnDuty && <LocationBanner />}
       <CancellationBanner />
       {panel}
+      {step.kind !== 'offer' && <PostponedCashBanners />}
     </MapSheetLayout>
   );
 }

@@ -143,7 +143,7 @@ describe('a pickup', () => {
   test('starts the wait timer on arrival', async () => {
     await renderBooking('accepted');
 
-    await confirmSlider('Arrived at Unity Hall');
+    await confirmSlider('Slide when you arrive at Unity Hall');
 
     expect(await screen.findByText(/^Waiting 0:0\d$/)).toBeOnTheScreen();
   });
@@ -215,17 +215,28 @@ describe('a drop-off', () => {
   test('confirms the cash with the server', async () => {
     const { driver } = await renderBooking('onTrip');
 
-    await confirmSlider('Drop off Ama');
+    await confirmSlider('Slide to drop off Ama');
     await pressButton('Received GH₵8');
 
     await screen.findByText('Looking for rides');
     expect(await getTestDriverState(driver)).toMatchObject({ waypoints: [], cashCollections: [] });
   });
 
+  test('lets the driver return to cash that was not paid yet', async () => {
+    await renderBooking('onTrip');
+    await confirmSlider('Slide to drop off Ama');
+    await pressButton('Not paid yet');
+    await screen.findByText('Looking for rides');
+
+    await pressButton('Collect GH₵8 from Ama');
+
+    expect(screen.getByRole('button', { name: 'Received GH₵8' })).toBeOnTheScreen();
+  });
+
   test('adds a wallet fare to today’s earnings without asking for cash', async () => {
     await renderBooking('onTrip', { paymentMethod: 'wallet' });
 
-    await confirmSlider('Drop off Ama');
+    await confirmSlider('Slide to drop off Ama');
 
     expect(await screen.findByText('GH₵7 today')).toBeOnTheScreen();
   });
@@ -233,7 +244,7 @@ describe('a drop-off', () => {
   test('explains a wallet that fell back to cash', async () => {
     await renderBooking('onTrip', { paymentMethod: 'wallet', isShared: false });
 
-    await confirmSlider('Drop off Ama');
+    await confirmSlider('Slide to drop off Ama');
 
     expect(await screen.findByText('Their wallet was too low, so they pay in cash.')).toBeOnTheScreen();
   });
@@ -253,7 +264,7 @@ describe('without a signal', () => {
   test('sends a stored arrival when the signal returns', async () => {
     const { device, waitForBooking } = await renderBooking('accepted');
     device.network.setMode('offline');
-    await confirmSlider('Arrived at Unity Hall');
+    await confirmSlider('Slide when you arrive at Unity Hall');
     await screen.findByRole('button', { name: 'Enter pickup code' });
 
     device.network.setMode('online');
@@ -265,7 +276,7 @@ describe('without a signal', () => {
     const { device } = await renderBooking('onTrip');
     device.network.setMode('unresponsive');
 
-    await confirmSlider('Drop off Ama');
+    await confirmSlider('Slide to drop off Ama');
     await advanceAppTime(4000);
 
     expect(await screen.findByRole('button', { name: 'Received GH₵8' })).toBeOnTheScreen();
@@ -274,7 +285,7 @@ describe('without a signal', () => {
   test('sends stored actions in order after a restart', async () => {
     const { app, device, waitForBooking } = await renderBooking('onTrip');
     device.network.setMode('offline');
-    await confirmSlider('Drop off Ama');
+    await confirmSlider('Slide to drop off Ama');
     await pressButton('Received GH₵8');
     await renderDriverApp(app, { device });
     await screen.findByText(/^2 updates saved/);
@@ -287,7 +298,7 @@ describe('without a signal', () => {
   test('charges once when the response to a drop-off is lost', async () => {
     const { device, rider, booking } = await renderBooking('onTrip', { paymentMethod: 'wallet' });
     device.network.dropNextResponse(`POST /api/driver/bookings/${booking.id}/drop-off`);
-    await confirmSlider('Drop off Ama');
+    await confirmSlider('Slide to drop off Ama');
     await screen.findByText('No signal');
 
     await advanceAppTime(5000);
@@ -299,7 +310,7 @@ describe('without a signal', () => {
   test('explains a stored action that the server refuses', async () => {
     const { device, driver, booking } = await renderBooking('accepted');
     device.network.setMode('offline');
-    await confirmSlider('Arrived at Unity Hall');
+    await confirmSlider('Slide when you arrive at Unity Hall');
     await driver.api.request(cancelAssignmentEndpoint, { params: { id: booking.id } });
 
     device.network.setMode('online');

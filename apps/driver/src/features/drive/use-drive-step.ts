@@ -1,5 +1,6 @@
 import { useSecondsUntil } from '@campus-ride/client/time/use-seconds-until';
 import type { CashCollection, DriverWaypoint, Offer } from '@campus-ride/domain/dispatch/driver-state';
+import { useCashCollections } from '../cash/use-cash-collections';
 import { useDriverState } from '../driver-state/use-driver-state';
 
 /** The one thing that the driver should do next. */
@@ -11,8 +12,8 @@ export type DriveStep =
   | { kind: 'offDuty' };
 
 export function useDriveStep(): DriveStep {
-  const { offer, cashCollections, waypoints, isOnDuty } = useDriverState();
-  const [collection] = cashCollections;
+  const { offer, waypoints, isOnDuty } = useDriverState();
+  const [collection] = useCashCollections().dueCollections;
   const [waypoint] = waypoints;
   // Without a signal, no message withdraws an expired offer.
   const isOfferOpen = useSecondsUntil(offer?.expiresAt ?? null) > 0;

@@ -8,14 +8,18 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useDriverRuntime } from '../../runtime/driver-runtime';
 import { QUEUED_ACTIONS } from '../../runtime/queued-actions';
+import { useDriverState } from './use-driver-state';
+
+function formatOfflineMessage(queuedActionCount: number, hasWaypoints: boolean): string {
+  if (queuedActionCount > 0) return `${formatCount(queuedActionCount, 'update')} saved, to send when it’s back.`;
+  return hasWaypoints ? 'You can still arrive and drop off.' : 'New rides can’t reach you until it’s back.';
+}
 
 export function SyncBanners(): ReactElement {
   const { actionQueue } = useDriverRuntime();
   const [{ actions, isDeferred, refusalMessage }] = useStoredValue(QUEUED_ACTIONS);
   const isOnline = useIsOnline();
-  const offlineMessage = isDeferred
-    ? `${formatCount(actions.length, 'update')} saved, to send when it’s back.`
-    : 'New rides can’t reach you until it’s back.';
+  const offlineMessage = formatOfflineMessage(actions.length, useDriverState().waypoints.length > 0);
 
   return (
     <>

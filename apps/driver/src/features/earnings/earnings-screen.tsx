@@ -61,7 +61,7 @@ function NoTripsState({ period }: { period: EarningsPeriod }): ReactElement {
     <EmptyState
       illustration="earnings"
       title={period === 'today' ? 'No trips yet today' : 'No trips yet this week'}
-      message="Each trip you finish shows here with its fare."
+      message="Finished trips will show here."
       action={{ label: 'Start driving', onPress: () => router.navigate('/') }}
     />
   );

@@ -16,6 +16,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCashInstruction } from '../cash/format-cash-instruction';
+import { useCashCollections } from '../cash/use-cash-collections';
 import { useDriverState } from '../driver-state/use-driver-state';
 import { OfferCountdown } from './offer-countdown';
 
@@ -25,13 +26,14 @@ function formatPaymentLabel({ cashDuePesewas, farePesewas }: Offer): string {
 }
 
 export function OfferPanel({ offer }: { offer: Offer }): ReactElement {
-  const { waypoints, cashCollections } = useDriverState();
+  const { waypoints } = useDriverState();
+  const { dueCollections } = useCashCollections();
   const { shortMaxMeters } = useCampus();
   const fare = formatCedis(offer.farePesewas);
 
   return (
     <>
-      {cashCollections.map((collection) => (
+      {dueCollections.map((collection) => (
         <Banner key={collection.bookingId} tone="warning" icon={Banknote} title={formatCashInstruction(collection)} />
       ))}
       <View style={styles.header}>

@@ -13,14 +13,20 @@ import { useCarPosition } from './use-car-position';
 /** A car parked away from the road is off its route too, but needs no new one. */
 const MIN_REROUTE_MOVEMENT_METERS = 30;
 
-function measureProgress(leg: RouteLeg, carPosition: Coordinates): { etaSeconds: number; isOffRoute: boolean } {
+interface LegProgress {
+  remainingPath: Coordinates[];
+  etaSeconds: number;
+  isOffRoute: boolean;
+}
+
+function measureProgress(leg: RouteLeg, carPosition: Coordinates): LegProgress {
   const { remainingPath, isOffRoute } = getRouteProgress(decodePolyline(leg.polyline), carPosition);
   const remainingFraction = calculatePathLengthMeters(remainingPath) / Math.max(1, leg.distanceMeters);
-  return { etaSeconds: leg.durationSeconds * remainingFraction, isOffRoute };
+  return { remainingPath, etaSeconds: leg.durationSeconds * remainingFraction, isOffRoute };
 }
 
 /** Follows the car along `leg`, and requests a new route when the car leaves it. */
-export function useLegProgress(leg: RouteLeg | null): { etaSeconds: number | null } {
+export function useLegProgress(leg: RouteLeg | null): LegProgress | null {
   const runtime = useAppRuntime();
   const legOrigin = useDriverState().position;
   const carPosition = useCarPosition();
@@ -36,5 +42,5 @@ export function useLegProgress(leg: RouteLeg | null): { etaSeconds: number | nul
     return (): void => clearInterval(intervalId);
   }, [needsNewRoute, runtime]);
 
-  return { etaSeconds: progress?.etaSeconds ?? null };
+  return progress;
 }

@@ -37,7 +37,7 @@ export function CancellationBanner(): ReactElement | null {
       tone="warning"
       icon={UserX}
       title={`${cancellation.passengerName}’s ride was cancelled`}
-      message={`No need to collect them at ${cancellation.pickupName}.`}
+      message={`Skip their pickup at ${cancellation.pickupName}.`}
       trailing={<IconButton icon={X} color="warning" accessibilityLabel="Dismiss" onPress={dismissCancellation} />}
     />
   );

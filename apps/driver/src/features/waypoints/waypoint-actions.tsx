@@ -19,7 +19,7 @@ export function WaypointActions({ waypoint }: { waypoint: DriverWaypoint }): Rea
     return (
       <SlideButton
         label="Slide to drop off"
-        accessibilityLabel={`Drop off ${passengerName}`}
+        accessibilityLabel={`Slide to drop off ${passengerName}`}
         isLoading={isSending}
         onConfirm={() => actionQueue.enqueueAction({ type: 'dropOff', bookingId })}
       />
@@ -29,7 +29,7 @@ export function WaypointActions({ waypoint }: { waypoint: DriverWaypoint }): Rea
     return (
       <SlideButton
         label="Slide when you arrive"
-        accessibilityLabel={`Arrived at ${location.name}`}
+        accessibilityLabel={`Slide when you arrive at ${location.name}`}
         isLoading={isSending}
         onConfirm={() =>
           actionQueue.enqueueAction({ type: 'arrive', bookingId, arrivedAt: serverClock.now().toISOString() })

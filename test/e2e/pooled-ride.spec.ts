@@ -1,0 +1,76 @@
+import { getTestStop } from '@campus-ride/test-support/bookings';
+import { test } from '@campus-ride/test-support/browser/browser-test';
+import { openDriverApp, openRiderApp, setBrowserPosition } from '@campus-ride/test-support/browser/open-app';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { createTestDriver } from '@campus-ride/test-support/drivers';
+import { buildOptionsPath } from '@campus-ride/test-support/trip-options';
+import { createTestRider } from '@campus-ride/test-support/users';
+import { expect, type Page } from '@playwright/test';
+
+async function startDuty(app: TestApp, driverPage: Page) {
+  await setBrowserPosition(driverPage, await getTestStop(app, 'Nkabom Hostel'));
+  await openDriverApp(driverPage, await createTestDriver(app, { isOnDuty: false }));
+  const positionReport = driverPage.waitForResponse('**/api/driver/positions');
+  await driverPage.getByRole('button', { name: 'Go on duty' }).click();
+  await positionReport;
+}
+
+async function openTripOptions(app: TestApp, riderPage: Page, name: string, trip: { pickup: string; dropOff: string }) {
+  await openRiderApp(riderPage, await createTestRider(app, { name }), await buildOptionsPath(app, trip));
+  return riderPage;
+}
+
+async function bookAndAccept(riderPage: Page, driverPage: Page) {
+  await riderPage.getByRole('button', { name: 'Book · GH₵8' }).click();
+  await driverPage.getByRole('button', { name: 'Accept' }).click();
+}
+
+async function dragSlider(driverPage: Page, name: string) {
+  const slider = driverPage.getByRole('button', { name });
+  await slider.hover({ position: { x: 32, y: 32 } });
+  const box = await slider.boundingBox();
+  if (!box) throw new Error(`slider "${name}" is not visible`);
+
+  await driverPage.mouse.down();
+  await driverPage.mouse.move(box.x + box.width, box.y + box.height / 2, { steps: 10 });
+  await driverPage.mouse.up();
+}
+
+async function pickUpRider(riderPage: Page, driverPage: Page, stopName: string) {
+  await dragSlider(driverPage, `Slide when you arrive at ${stopName}`);
+  await driverPage.getByRole('button', { name: 'Enter pickup code' }).click();
+  const pickupCode = await riderPage.getByText(/^\d{4}$/).innerText();
+  await driverPage.getByRole('textbox', { name: 'Pickup code' }).fill(pickupCode);
+  await expect(driverPage.getByText('Slide to drop off')).toBeVisible();
+}
+
+async function dropOffRider(driverPage: Page, firstName: string) {
+  await dragSlider(driverPage, `Slide to drop off ${firstName}`);
+  await driverPage.getByRole('button', { name: 'Received GH₵8' }).click();
+}
+
+test('a driver takes two riders through one pooled ride', async ({ app, page: driverPage, createPage }) => {
+  test.slow();
+  await startDuty(app, driverPage);
+  const kofiPage = await openTripOptions(app, await createPage(), 'Kofi Boateng', {
+    pickup: 'Nkabom Hostel',
+    dropOff: 'Great Hall',
+  });
+  const amaPage = await openTripOptions(app, await createPage(), 'Ama Owusu', {
+    pickup: 'Unity Hall',
+    dropOff: 'Main Library',
+  });
+
+  await bookAndAccept(kofiPage, driverPage);
+  await pickUpRider(kofiPage, driverPage, 'Nkabom Hostel');
+  await bookAndAccept(amaPage, driverPage);
+  await expect(amaPage.getByText('Sharing with another rider')).toBeVisible();
+  await pickUpRider(amaPage, driverPage, 'Unity Hall');
+  await expect(driverPage.getByText('2 of 4 seats')).toBeVisible();
+  await dropOffRider(driverPage, 'Kofi');
+  await dropOffRider(driverPage, 'Ama');
+
+  await expect(kofiPage.getByText('Paid in cash')).toBeVisible();
+  await expect(amaPage.getByText('Paid in cash')).toBeVisible();
+  await expect(driverPage.getByText('GH₵16 today')).toBeVisible();
+});

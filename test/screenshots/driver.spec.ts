@@ -1,0 +1,222 @@
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
+import { suggestWaitingStops } from '@campus-ride/server/features/dispatch/suggest-waiting-stops';
+import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import {
+  cancelTestBooking,
+  completeTestRide,
+  createTestBooking,
+  dropOffTestRider,
+  getTestStop,
+} from '@campus-ride/test-support/bookings';
+import { test } from '@campus-ride/test-support/browser/browser-test';
+import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
+import { openDriverApp, setBrowserPosition, SMALL_VIEWPORT } from '@campus-ride/test-support/browser/open-app';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import {
+  acceptTestOffer,
+  arriveAtTestPickup,
+  createTestDriver,
+  reportTestPosition,
+  startTestTrip,
+  type TestDriver,
+} from '@campus-ride/test-support/drivers';
+import { createTestRider } from '@campus-ride/test-support/users';
+import { creditTestWallet } from '@campus-ride/test-support/wallet';
+import { expect, type Page } from '@playwright/test';
+
+async function getRoadPosition(app: TestApp, stopName: string) {
+  const router = await app.context.routerProvider.getRouter(app.context.database, { id: app.campusId, version: 1 });
+  const { lat, lng } = router.snapToRoad(await getTestStop(app, stopName));
+  return { lat, lng };
+}
+
+async function createDriverAt(app: TestApp, stopName: string) {
+  return createTestDriver(app, { position: await getRoadPosition(app, stopName) });
+}
+
+async function openDriveScreen(page: Page, driver: TestDriver, expectedText: string | RegExp) {
+  await setBrowserPosition(page, driver.position);
+  await openDriverApp(page, driver);
+  await expect(page.getByText(expectedText)).toBeVisible();
+}
+
+async function arrangeOffer(app: TestApp, driverStopName: string) {
+  const driver = await createDriverAt(app, driverStopName);
+  const rider = await createTestRider(app);
+  return { driver, rider, booking: await createTestBooking(app, rider, { seatCount: 2 }) };
+}
+
+async function arrangeWait(app: TestApp, waitMs: number) {
+  const { driver, booking } = await arrangeOffer(app, 'Unity Hall');
+  await acceptTestOffer(app, driver);
+  await arriveAtTestPickup(driver, booking);
+  await advanceClock(app, waitMs);
+  return driver;
+}
+
+async function arrangePooledRide(app: TestApp) {
+  const driver = await createDriverAt(app, 'Nkabom Hostel');
+  const kofi = await createTestRider(app, { name: 'Kofi Boateng' });
+  await creditTestWallet(app, kofi, 2000);
+  const booking = await createTestBooking(app, kofi, {
+    pickup: 'Nkabom Hostel',
+    dropOff: 'Great Hall',
+    paymentMethod: 'wallet',
+  });
+  await startTestTrip(app, driver, booking);
+  await createTestBooking(app, await createTestRider(app), { seatCount: 2 });
+  await acceptTestOffer(app, driver);
+  return driver;
+}
+
+test('driver-welcome', async ({ page }) => {
+  await page.goto('/driver/');
+  await expect(page.getByText('Fill your seats on campus')).toBeVisible();
+  await captureScreen(page, 'driver-welcome');
+});
+
+test('driver-not-registered', async ({ app, page }) => {
+  await openDriverApp(page, await createTestRider(app, { email: 'kwame@example.com' }));
+  await expect(page.getByText('kwame@example.com')).toBeVisible();
+  await captureScreen(page, 'driver-not-registered');
+});
+
+test('driver-off-duty', async ({ app, page }) => {
+  await openDriveScreen(page, await createTestDriver(app, { isOnDuty: false }), 'GH₵0 today');
+  await captureScreen(page, 'driver-off-duty');
+});
+
+test('driver-location-denied', async ({ app, page }) => {
+  // Granting an empty list denies every permission.
+  await page.context().grantPermissions([]);
+  await openDriverApp(page, await createTestDriver(app, { isOnDuty: false }));
+  await expect(page.getByText('Turn on location to drive')).toBeVisible();
+  await captureScreen(page, 'driver-location-denied');
+});
+
+test('driver-idle', async ({ app, page }) => {
+  await openDriveScreen(page, await createDriverAt(app, 'Great Hall'), 'GH₵0 today');
+  await captureScreen(page, 'driver-idle');
+});
+
+test('driver-relocate', async ({ app, page }) => {
+  const driver = await createDriverAt(app, 'Great Hall');
+  const rider = await createTestRider(app);
+  await creditTestWallet(app, rider, 5000);
+  for (let rideCount = 0; rideCount < 3; rideCount++) {
+    await completeTestRide(app, await createTestBooking(app, rider, { paymentMethod: 'wallet' }), driver);
+  }
+  await suggestWaitingStops(app.context);
+
+  await openDriveScreen(page, driver, /^Wait at /);
+  await captureScreen(page, 'driver-relocate');
+});
+
+test('driver-offer', async ({ app, page }) => {
+  const { driver } = await arrangeOffer(app, 'Sankofa Hall');
+  await advanceClock(app, 4 * SECOND_MS);
+  await page.clock.setFixedTime(app.context.clock.now());
+
+  await openDriveScreen(page, driver, 'Accept');
+  await captureScreen(page, 'driver-offer');
+});
+
+test('driver-waypoints', async ({ app, page }) => {
+  await openDriveScreen(page, await arrangePooledRide(app), 'Slide when you arrive');
+  await captureScreen(page, 'driver-waypoints');
+});
+
+test('small-driver-waypoints', async ({ app, page }) => {
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await openDriveScreen(page, await arrangePooledRide(app), 'Slide when you arrive');
+  await captureScreen(page, 'small-driver-waypoints');
+});
+
+test('driver-problem', async ({ app, page }) => {
+  await openDriveScreen(page, await arrangePooledRide(app), 'Slide when you arrive');
+  await page.getByRole('button', { name: 'Problem with this trip' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'driver-problem');
+});
+
+test('driver-waiting', async ({ app, page }) => {
+  await openDriveScreen(page, await arrangeWait(app, 84 * SECOND_MS), 'Enter pickup code');
+  await captureScreen(page, 'driver-waiting');
+});
+
+test('driver-no-show', async ({ app, page }) => {
+  await openDriveScreen(page, await arrangeWait(app, 3 * MINUTE_MS), /^Report a no-show$/);
+  await captureScreen(page, 'driver-no-show');
+});
+
+test('driver-pickup-code', async ({ app, page }) => {
+  await openDriveScreen(page, await arrangeWait(app, 20 * SECOND_MS), 'Enter pickup code');
+  await page.getByRole('button', { name: 'Enter pickup code' }).click();
+  await page.getByRole('dialog').getByRole('textbox', { name: 'Pickup code' }).fill('48');
+  await captureScreen(page, 'driver-pickup-code');
+});
+
+test('driver-collect-cash', async ({ app, page }) => {
+  const { driver, booking } = await arrangeOffer(app, 'Unity Hall');
+  await startTestTrip(app, driver, booking);
+  await reportTestPosition(app, driver, await getRoadPosition(app, 'Main Library'));
+  await dropOffTestRider(driver, booking);
+
+  await openDriveScreen(page, driver, 'Received GH₵12');
+  await captureScreen(page, 'driver-collect-cash');
+});
+
+test('driver-rider-cancelled', async ({ app, page }) => {
+  const { driver, rider, booking } = await arrangeOffer(app, 'Great Hall');
+  await acceptTestOffer(app, driver);
+  await openDriveScreen(page, driver, 'Slide when you arrive');
+
+  await cancelTestBooking(rider, booking);
+
+  await expect(page.getByText('Ama’s ride was cancelled')).toBeVisible();
+  await captureScreen(page, 'driver-rider-cancelled');
+});
+
+test('driver-offline', async ({ app, page }) => {
+  const { driver, booking } = await arrangeOffer(app, 'Unity Hall');
+  await startTestTrip(app, driver, booking);
+  await reportTestPosition(app, driver, await getRoadPosition(app, 'Great Hall'));
+  await openDriveScreen(page, driver, 'Slide to drop off');
+  await expect(page.locator('[data-map-status="idle"]')).toBeVisible();
+
+  await page.context().setOffline(true);
+
+  await expect(page.getByText('No signal')).toBeVisible();
+  await captureScreen(page, 'driver-offline');
+});
+
+test('driver-earnings', async ({ app, page }) => {
+  const driver = await createTestDriver(app);
+  const rider = await createTestRider(app);
+  await creditTestWallet(app, rider, 20_000);
+  for (const [dayIndex, tripCount] of [2, 3, 2, 4, 3].entries()) {
+    if (dayIndex > 0) await advanceClock(app, DAY_MS);
+    for (let tripIndex = 0; tripIndex < tripCount; tripIndex++) {
+      const options =
+        tripIndex % 2 === 0 ? { seatCount: 2 } : ({ dropOff: 'Great Hall', paymentMethod: 'wallet' } as const);
+      await completeTestRide(app, await createTestBooking(app, rider, options), driver);
+    }
+  }
+
+  await openDriverApp(page, driver, '/earnings');
+  await page.getByText('This week').click();
+  await expect(page.getByText(/^Yesterday/).first()).toBeAttached();
+  await captureScreen(page, 'driver-earnings');
+});
+
+test('driver-earnings-empty', async ({ app, page }) => {
+  await openDriverApp(page, await createTestDriver(app, { isOnDuty: false }), '/earnings');
+  await expect(page.getByText('No trips yet today')).toBeVisible();
+  await captureScreen(page, 'driver-earnings-empty');
+});
+
+test('driver-account', async ({ app, page }) => {
+  await openDriverApp(page, await createTestDriver(app, { isOnDuty: false, email: 'kwame@example.com' }), '/account');
+  await expect(page.getByText('Kwame Mensah')).toBeVisible();
+  await captureScreen(page, 'driver-account');
+});
