@@ -10,18 +10,16 @@ import { StyleSheet, View } from 'react-native';
 import type { CallState } from './call-state';
 import { useCallStatusText } from './use-call-status-text';
 
-// Below the row of map buttons, so that SOS stays reachable.
-const TOP_OFFSET = size.minTouchTarget + spacing.xxl;
-
+/** Sits between the map's two corner buttons, so that SOS stays reachable. */
 export function MinimizedCall({ state, onPress }: { state: CallState; onPress: () => void }): ReactElement {
   const { colors } = useTheme();
   const insets = useWindowInsets();
   const statusText = useCallStatusText(state);
 
   return (
-    <View role="region" aria-label="Call" style={[styles.container, { top: insets.top + TOP_OFFSET }]}>
+    <View role="region" aria-label="Call" style={[styles.container, { top: insets.top + spacing.sm }]}>
       <Touchable
-        accessibilityLabel={`Return to the call with ${state.call.peerName}`}
+        accessibilityLabel={`Return to the call with ${state.call.peerName}, ${statusText}`}
         onPress={onPress}
         style={[styles.button, { backgroundColor: colors.primary }]}
       >
@@ -35,7 +33,7 @@ export function MinimizedCall({ state, onPress }: { state: CallState; onPress: (
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', right: spacing.lg },
+  container: { position: 'absolute', alignSelf: 'center' },
   button: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import { RING_TIMEOUT_MS } from '@campus-ride/domain/calls/schemas';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import InCallManager from 'react-native-incall-manager';
-import { registerGlobals } from 'react-native-webrtc';
+import { MediaStream as NativeMediaStream, registerGlobals } from 'react-native-webrtc';
 import type { CallAudio, CallMediaService, CallTone } from './call-media-types';
 import { openWebRtcAudio } from './webrtc-audio';
 
@@ -10,8 +10,14 @@ const RING_SECONDS = RING_TIMEOUT_MS / SECOND_MS;
 // InCallManager plays a pattern once, so it spans the whole ring.
 const VIBRATION_PATTERN_MS = Array.from({ length: RING_SECONDS }, () => SECOND_MS);
 
+function closeAudio(microphoneStream: unknown): void {
+  // Stopping its tracks does not free a stream's native resources.
+  if (microphoneStream instanceof NativeMediaStream) microphoneStream.release();
+  InCallManager.stop();
+}
+
 async function openAudio(): Promise<CallAudio | null> {
-  const audio = await openWebRtcAudio({ close: () => InCallManager.stop() });
+  const audio = await openWebRtcAudio({ close: closeAudio });
   if (audio) InCallManager.start({ media: 'audio' });
   return audio;
 }

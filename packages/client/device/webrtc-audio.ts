@@ -1,8 +1,8 @@
 import type { CallAudio, CallConnection, ConnectionListeners } from './call-media-types';
 
-interface AudioOutput {
+interface PlatformAudio {
   playStream?: (remoteStream: MediaStream) => void;
-  close: () => void;
+  close: (microphoneStream: MediaStream) => void;
 }
 
 // Browsers reject with the first name and react-native-webrtc with the second.
@@ -47,7 +47,7 @@ function connectSignaling(peer: RTCPeerConnection, { onSignal, onStateChange }: 
 }
 
 /** Uses the standard WebRTC globals, which react-native-webrtc provides on the phone. */
-export async function openWebRtcAudio(output: AudioOutput): Promise<CallAudio | null> {
+export async function openWebRtcAudio(platformAudio: PlatformAudio): Promise<CallAudio | null> {
   const microphoneStream = await openMicrophone();
   if (!microphoneStream) return null;
   const tracks = microphoneStream.getAudioTracks();
@@ -58,7 +58,7 @@ export async function openWebRtcAudio(output: AudioOutput): Promise<CallAudio | 
       peer = new RTCPeerConnection(iceConfiguration);
       for (const track of tracks) peer.addTrack(track, microphoneStream);
       peer.addEventListener('track', ({ streams: [remoteStream] }) => {
-        if (remoteStream) output.playStream?.(remoteStream);
+        if (remoteStream) platformAudio.playStream?.(remoteStream);
       });
       return connectSignaling(peer, listeners);
     },
@@ -68,7 +68,7 @@ export async function openWebRtcAudio(output: AudioOutput): Promise<CallAudio | 
     close(): void {
       for (const track of tracks) track.stop();
       peer?.close();
-      output.close();
+      platformAudio.close(microphoneStream);
     },
   };
 }

@@ -1,5 +1,4 @@
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
-import { Avatar } from '@campus-ride/ui/components/avatar';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Button } from '@campus-ride/ui/components/button';
 import { ListRow } from '@campus-ride/ui/components/list-row';
@@ -8,6 +7,7 @@ import { Screen } from '@campus-ride/ui/layout/screen';
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useProfile } from '../profile/use-profile';
@@ -39,7 +39,8 @@ export function SafetyScreen(): ReactElement {
         <View>
           <SectionHeader title="Trusted contact" />
           <ListRow
-            leading={<Avatar name={trustedContact.name} />}
+            icon={UserRound}
+            iconTone="primary"
             title={trustedContact.name}
             subtitle={formatPhoneNumber(trustedContact.phone)}
             hasChevron

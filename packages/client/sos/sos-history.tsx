@@ -70,13 +70,16 @@ function HistoryRow({ view, now, hasDivider }: { view: AlertView; now: Date; has
   const { id, report } = view.alert;
   const isOpen = isAlertOpen(report, now);
   const statusLabels = listTextStatuses(view).map((status) => STATUS_DESCRIPTIONS[status].label);
+  const title = formatDayAndTime(report.triggeredAt, now);
+  const subtitle = [...statusLabels, report.isMarkedSafe && 'Marked safe'].filter(Boolean).join(' · ');
 
   return (
     <ListRow
       icon={report.isMarkedSafe ? ShieldCheck : ShieldAlert}
       iconTone={isOpen ? 'danger' : 'neutral'}
-      title={formatDayAndTime(report.triggeredAt, now)}
-      subtitle={[...statusLabels, report.isMarkedSafe && 'Marked safe'].filter(Boolean).join(' · ')}
+      title={title}
+      subtitle={subtitle}
+      accessibilityLabel={isOpen ? `${title}, ${subtitle}, Active` : undefined}
       trailing={isOpen && <Badge label="Active" tone="danger" />}
       hasChevron
       hasDivider={hasDivider}

@@ -188,7 +188,7 @@ describe('Safety screen', () => {
     await reportTestSos(app, rider);
     await deliverQueuedTexts(app);
 
-    await pressButton('Today, 9:41 am, Text delivered');
+    await pressButton('Today, 9:41 am, Text delivered, Active');
 
     expect(await screen.findByText('We’ve texted Mum')).toBeOnTheScreen();
   });

@@ -22,7 +22,7 @@ export function TrustedContactScreen(): ReactElement {
   const updateMutation = useUpdateProfileMutation();
   const showToast = useToast();
   const form = useForm({
-    defaultValues: { name: trustedContact?.name ?? '', phone: formatPhoneNumber(trustedContact?.phone ?? '') },
+    defaultValues: { name: trustedContact?.name ?? '', phone: formatFieldPhone(trustedContact?.phone ?? '') },
     resolver: zodResolver(trustedContactSchema),
   });
 
@@ -105,6 +105,11 @@ function ContactFields({
       />
     </>
   );
+}
+
+/** The field's prefix is +233, which replaces the leading zero. */
+function formatFieldPhone(phone: string): string {
+  return formatPhoneNumber(phone).replace(/^0/, '');
 }
 
 function getPhoneErrorMessage(errorType: string): string {

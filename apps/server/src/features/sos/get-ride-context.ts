@@ -5,6 +5,7 @@ import type { Database } from '../../database/schema.ts';
 import type { UserRow } from '../auth/queries.ts';
 import { getBooking, listPayerIds } from '../bookings/queries.ts';
 import { getDriver } from '../drivers/queries.ts';
+import { listDriverWaypoints } from '../rides/queries.ts';
 import { findBookingCar } from '../tracking/find-booking-car.ts';
 
 interface RideContext extends Pick<SosDetails, 'car' | 'trip'> {
@@ -12,10 +13,18 @@ interface RideContext extends Pick<SosDetails, 'car' | 'trip'> {
   bookingId: string | null;
 }
 
+/** The booking of a rider in the car, or else of the next pickup. It identifies the passenger to the operator. */
+async function findCurrentBookingId(database: Database, driverId: string): Promise<string | null> {
+  const waypoints = await listDriverWaypoints(database, driverId);
+  const waitingBookingIds = waypoints.filter(({ kind }) => kind === 'pickup').map(({ bookingId }) => bookingId);
+  const waypoint = waypoints.find(({ bookingId }) => !waitingBookingIds.includes(bookingId)) ?? waypoints[0];
+  return waypoint?.bookingId ?? null;
+}
+
 async function getDriverContext(database: Database, actor: UserRow): Promise<RideContext> {
   const { campusId, vehicleColor: color, vehicleModel: model, plate } = await getDriver(database, actor.id);
   const car = { driverName: actor.name ?? 'Driver', vehicle: formatVehicle({ color, model }), plate };
-  return { campusId, bookingId: null, car, trip: null };
+  return { campusId, bookingId: await findCurrentBookingId(database, actor.id), car, trip: null };
 }
 
 async function getBookingContext(database: Database, bookingId: string): Promise<RideContext> {

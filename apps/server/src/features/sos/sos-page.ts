@@ -30,7 +30,7 @@ async function getSosPage({ database, clock }: CoreContext, event: SosEventRow):
   const actor = await getUser(database, event.actorId);
   const campus = await getCampus(database, event.campusId);
   const position = await findLastKnownPosition(database, event);
-  const booking = event.bookingId === null ? null : await getBooking(database, event.bookingId);
+  const booking = event.actorType === 'rider' && event.bookingId ? await getBooking(database, event.bookingId) : null;
   // A booking can get its driver after the alert.
   const car = (booking && (await findBookingCar(database, booking))) ?? event.details.car;
 

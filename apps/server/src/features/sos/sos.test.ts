@@ -83,6 +83,14 @@ describe('raising an alert', () => {
     expect(event).toMatchObject({ actorType: 'driver', details: { car: { plate: 'AS 4821-24' }, trip: null } });
   });
 
+  test('logs the booking that a driver is carrying', async ({ app }) => {
+    const { driver, booking } = await createRideOnTrip(app);
+
+    const event = await reportTestSos(app, driver, { actorType: 'driver' });
+
+    expect(event.bookingId).toBe(booking.id);
+  });
+
   test('gives a group member the details of the group booking', async ({ app }) => {
     const { booking, esi } = await createTestGroup(app, await createTestRider(app));
     await acceptTestInvite(esi, 'cash');
@@ -156,6 +164,13 @@ describe('repeats', () => {
     await reportTestSos(app, rider);
 
     expect(await fetchSosEvents(rider)).toMatchObject([{ isMarkedSafe: false }, { isMarkedSafe: true }]);
+  });
+
+  test('logs an alert without a text after 200 SOS texts in a day', async ({ app, rider }) => {
+    // An alert that is already marked safe sends three texts.
+    for (let index = 0; index < 67; index += 1) await reportTestSos(app, rider, { isMarkedSafe: true });
+
+    expect(await reportTestSos(app, rider)).toMatchObject({ isMarkedSafe: false, contactSms: null });
   });
 
   test('refuses the id of another user’s event', async ({ app, rider }) => {
