@@ -12,7 +12,7 @@ export function MapAttribution(): ReactElement {
     <Text
       variant="caption"
       color="mapLabel"
-      allowFontScaling={false}
+      maxFontSizeMultiplier={1.2}
       style={[styles.text, { backgroundColor: colors.mapLand }]}
     >
       © OpenStreetMap contributors

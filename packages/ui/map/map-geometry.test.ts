@@ -1,9 +1,11 @@
 import { isOnCampus } from '@campus-ride/domain/campuses/is-on-campus';
 import type { Boundary, Stop } from '@campus-ride/domain/campuses/schemas';
+import { encodePolyline } from '@campus-ride/domain/geometry/polyline';
 import { createBoundaryMask } from './boundary-mask';
 import { fitCamera } from './camera/fit-camera';
 import { projectPosition } from './camera/projection';
 import { calculateCalloutAnchor } from './markers/calculate-callout-anchor';
+import { listWalkingRoutes } from './markers/list-walking-routes';
 import { planCarMotion } from './markers/plan-car-motion';
 import { selectLabelledStops } from './native/select-labelled-stops';
 
@@ -83,6 +85,18 @@ describe('calculateCalloutAnchor', () => {
 
   test('extends the callout leftwards near the right edge', () => {
     expect(calculateCalloutAnchor({ x: 140, y: 0 }, [], 400).x).toBeCloseTo(0.85);
+  });
+});
+
+describe('listWalkingRoutes', () => {
+  test.each([
+    ['draws nothing to a waypoint beside the route', 7.4201, 0],
+    ['joins a waypoint that is set back from the route', 7.4207, 1],
+    ['draws nothing to a waypoint that the route does not serve', 7.43, 0],
+  ])('%s', (_description, lat, expected) => {
+    const routes = [{ polyline: encodePolyline([START, CORNER]) }];
+
+    expect(listWalkingRoutes({ routes, waypoints: [{ ...CORNER, lat, kind: 'dropOff' }] })).toHaveLength(expected);
   });
 });
 

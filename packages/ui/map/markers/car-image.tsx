@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-// The web ignores @2x and @3x files, so car.web.png holds the largest one.
-import carImageSource from './car.png';
+// One high-resolution file, because the web ignores @2x and @3x variants.
+import carImageSource from './car-image.png';
 
 /** The container is square so that the image fits inside it at any heading. */
 export function CarImage({ headingDegrees }: { headingDegrees: SharedValue<number> }): ReactElement {

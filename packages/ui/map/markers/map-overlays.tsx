@@ -8,6 +8,7 @@ import { listRoutePoints } from '../list-route-points';
 import type { MapPrimitives, PlatformMapProps } from '../platform-map-props';
 import { calculateCalloutAnchor } from './calculate-callout-anchor';
 import { Callout } from './callout';
+import { listWalkingRoutes } from './list-walking-routes';
 import { MARKER_Z_INDEXES } from './marker-z-indexes';
 import { MovingCar } from './moving-car';
 import { UserLocationSymbol } from './user-location-symbol';
@@ -46,7 +47,7 @@ export function MapOverlays(props: PlatformMapProps & { primitives: MapPrimitive
 
   return (
     <>
-      {routes.map((route, index) => (
+      {[...routes, ...listWalkingRoutes(props)].map((route, index) => (
         <FixedRoute key={index} route={route} primitives={primitives} />
       ))}
       {pulsePosition && <SearchPulse position={pulsePosition} />}

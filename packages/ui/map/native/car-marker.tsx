@@ -3,9 +3,9 @@ import { Platform } from 'react-native';
 import { Marker } from 'react-native-maps';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import { CarImage } from '../markers/car-image';
-import carImageSource from '../markers/car.png';
 import { MARKER_Z_INDEXES } from '../markers/marker-z-indexes';
 import type { CarMarkerProps } from '../platform-map-props';
+import carImageSource from './car-marker.png';
 import { toLatLng } from './lat-lng';
 import { CENTER_ANCHOR } from './view-marker';
 

@@ -62,7 +62,7 @@ export function WeekdayPicker({
             onPress={() => toggleWeekday(isoWeekday)}
             style={styles.touchTarget}
           >
-            <WeekdayCircle name={name} diameter={40} {...CIRCLE_COLORS[isChecked ? 'checked' : 'unchecked']} />
+            <WeekdayCircle name={name} diameter={37} {...CIRCLE_COLORS[isChecked ? 'checked' : 'unchecked']} />
           </Touchable>
         );
       })}
@@ -92,7 +92,7 @@ function WeekdayCircle({ name, diameter, background, foreground }: WeekdayCircle
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-between' },
   // Aligns the outer circles, which are narrower than their touch targets, with the page's margins.
-  picker: { marginHorizontal: -6 },
+  picker: { marginHorizontal: -4 },
   touchTarget: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: size.minTouchTarget },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
 });
