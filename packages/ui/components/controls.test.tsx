@@ -1,4 +1,5 @@
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Button } from './button';
 import { CodeInput } from './code-input';
 import { SlideButton } from './slide-button';
@@ -51,7 +52,9 @@ describe('CodeInput', () => {
 describe('SlideButton', () => {
   async function renderSlideButton() {
     const onConfirm = jest.fn();
-    await render(<SlideButton label="Slide when you arrive" accessibilityLabel="Arrive" onConfirm={onConfirm} />);
+    await render(<SlideButton label="Slide when you arrive" accessibilityLabel="Arrive" onConfirm={onConfirm} />, {
+      wrapper: GestureHandlerRootView,
+    });
     return { onConfirm, button: screen.getByRole('button', { name: 'Arrive' }) };
   }
 

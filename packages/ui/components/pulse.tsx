@@ -27,7 +27,7 @@ export function Pulse({ style, children }: PulseProps): ReactElement {
   useEffect(() => {
     if (isMotionReduced) return;
     opacity.set(withRepeat(withTiming(MIN_OPACITY, { duration: HALF_PERIOD_MS }), REPEAT_FOREVER, true));
-    return () => cancelAnimation(opacity);
+    return (): void => cancelAnimation(opacity);
   }, [isMotionReduced, opacity]);
 
   return <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>;

@@ -27,7 +27,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   useEffect(() => {
     if (!toast) return;
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
+    return (): void => clearTimeout(timer);
   }, [toast]);
 
   return (

@@ -39,8 +39,8 @@ export function CarArtwork({ passengerCount = 0, transform }: CarArtworkProps): 
       ))}
       <Path d="M59 11v16" stroke={white} strokeWidth={2.5} />
       <Path d="M59 27v20M50 32h5M63 32h5" stroke={outline} strokeLinecap="round" strokeWidth={1.3} />
-      <Rect x={107} y={33} width={7} height={4} rx={2} fill={white} />
-      <Rect x={7} y={31} width={4} height={6} rx={1.5} fill={red} />
+      <Rect transform="translate(107 33)" width={7} height={4} rx={2} fill={white} />
+      <Rect transform="translate(7 31)" width={4} height={6} rx={1.5} fill={red} />
       {WHEEL_X_POSITIONS.map((x) => (
         <G key={x}>
           <Circle cx={x} cy={47} r={10} fill={black} stroke={grey} strokeOpacity={0.5} strokeWidth={0.6} />

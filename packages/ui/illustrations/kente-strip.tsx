@@ -16,10 +16,10 @@ export function KenteStrip({ height = 12 }: { height?: number }): ReactElement {
         <Defs>
           <Pattern id={patternId} width={4 * BLOCK_WIDTH} height={height} patternUnits="userSpaceOnUse">
             <Rect width={4 * BLOCK_WIDTH} height={height} fill={green} />
-            <Rect y={height / 3} width={4 * BLOCK_WIDTH} height={height / 3} fill={gold} />
+            <Rect transform={`translate(0 ${height / 3})`} width={4 * BLOCK_WIDTH} height={height / 3} fill={gold} />
             <Rect width={BLOCK_WIDTH} height={height} fill={gold} />
-            <Rect x={2 * BLOCK_WIDTH} width={BLOCK_WIDTH} height={height} fill={red} />
-            <Rect x={2.5 * BLOCK_WIDTH - 3} width={6} height={height} fill={black} />
+            <Rect transform={`translate(${2 * BLOCK_WIDTH} 0)`} width={BLOCK_WIDTH} height={height} fill={red} />
+            <Rect transform={`translate(${2.5 * BLOCK_WIDTH - 3} 0)`} width={6} height={height} fill={black} />
           </Pattern>
         </Defs>
         <Rect width="100%" height={height} fill={`url(#${patternId})`} />

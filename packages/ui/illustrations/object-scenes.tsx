@@ -10,7 +10,7 @@ const { white, black, gold, red, green, deepGreen, mint, grey, lightGrey, outlin
 export function RoutineScene(): ReactElement {
   return (
     <>
-      <Rect x={50} y={30} width={100} height={91} rx={12} fill={white} stroke={outline} />
+      <Rect transform="translate(50 30)" width={100} height={91} rx={12} fill={white} stroke={outline} />
       <Path d="M50 54V42a12 12 0 0 1 12-12h76a12 12 0 0 1 12 12v12z" fill={green} />
       <Path d="M74 23v14M126 23v14" stroke={gold} strokeWidth={6} strokeLinecap="round" />
       <G strokeWidth={10} strokeLinecap="round" strokeDasharray="0.1 16">
@@ -25,9 +25,9 @@ export function RoutineScene(): ReactElement {
 export function WalletScene(): ReactElement {
   return (
     <>
-      <Rect x={80} y={30} width={70} height={44} rx={6} fill={mint} transform="rotate(-12 115 52)" />
-      <Rect x={64} y={50} width={112} height={72} rx={14} fill={green} />
-      <Rect x={142} y={74} width={40} height={24} rx={10} fill={deepGreen} />
+      <Rect width={70} height={44} rx={6} fill={mint} transform="rotate(-12 115 52) translate(80 30)" />
+      <Rect transform="translate(64 50)" width={112} height={72} rx={14} fill={green} />
+      <Rect transform="translate(142 74)" width={40} height={24} rx={10} fill={deepGreen} />
       <Circle cx={156} cy={86} r={4.5} fill={gold} />
       <Circle cx={174} cy={30} r={15} fill={gold} />
       <Path d="M179 26a6.5 6.5 0 1 0 0 8M174 20v20" fill="none" stroke={black} strokeWidth={2} strokeLinecap="round" />
@@ -54,10 +54,10 @@ export function PassScene(): ReactElement {
 export function EarningsScene(): ReactElement {
   return (
     <>
-      <Rect x={58} y={88} width={26} height={34} rx={6} fill={mint} />
-      <Rect x={91} y={70} width={26} height={52} rx={6} fill={mint} />
-      <Rect x={124} y={78} width={26} height={44} rx={6} fill={mint} />
-      <Rect x={157} y={48} width={26} height={74} rx={6} fill={green} />
+      <Rect transform="translate(58 88)" width={26} height={34} rx={6} fill={mint} />
+      <Rect transform="translate(91 70)" width={26} height={52} rx={6} fill={mint} />
+      <Rect transform="translate(124 78)" width={26} height={44} rx={6} fill={mint} />
+      <Rect transform="translate(157 48)" width={26} height={74} rx={6} fill={green} />
       <Circle cx={170} cy={26} r={14} fill={gold} />
     </>
   );

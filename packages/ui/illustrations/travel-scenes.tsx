@@ -84,7 +84,7 @@ export function ErrorScene(): ReactElement {
       <CarArtwork transform="translate(18 54) scale(1.2)" />
       <Path d="M180 119l12-44h8l12 44z" fill={terracotta} />
       <Path d="M188 90h16l3 11h-22z" fill={white} />
-      <Rect x={173} y={117} width={46} height={6} rx={3} fill={terracotta} />
+      <Rect transform="translate(173 117)" width={46} height={6} rx={3} fill={terracotta} />
     </>
   );
 }

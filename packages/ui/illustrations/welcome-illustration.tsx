@@ -26,7 +26,7 @@ export function WelcomeIllustration(): ReactElement {
         <CampusHall />
         <PalmTree transform="translate(304 232) scale(1.5)" />
         <StopSign transform="translate(36 232) scale(1.1)" />
-        <Rect y={228} width={WIDTH} height={58} rx={18} fill={isDark ? colors.mapRoad : glass} />
+        <Rect transform="translate(0 228)" width={WIDTH} height={58} rx={18} fill={isDark ? colors.mapRoad : glass} />
         <Path
           d="M20 260h314"
           stroke={white}

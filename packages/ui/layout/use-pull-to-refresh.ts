@@ -15,7 +15,7 @@ export function usePullToRefresh(refresh: (() => Promise<unknown>) | undefined):
   useEffect(() => {
     if (!isRefreshing) return;
     const timer = setTimeout(() => setIsRefreshing(false), INDICATOR_TIMEOUT_MS);
-    return () => clearTimeout(timer);
+    return (): void => clearTimeout(timer);
   }, [isRefreshing]);
 
   function handleRefresh(): void {
