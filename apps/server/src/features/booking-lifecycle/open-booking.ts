@@ -6,12 +6,14 @@ import type { Fare } from '@campus-ride/domain/fares/calculate-fare';
 import { calculateGroupShares } from '@campus-ride/domain/fares/group-shares';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
+import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { appendBookingEvent } from '../bookings/append-booking-event.ts';
 import { addCharge } from '../bookings/charges.ts';
 import { lockCampus } from '../bookings/lock-booking.ts';
 import type { QuotedTrip } from '../bookings/quote-trip.ts';
 import { requestDispatch } from '../dispatch/request-dispatch.ts';
 import { createGroup } from '../groups/create-group.ts';
+import { assertAvailableBalance } from '../wallet/available-balance.ts';
 import { scheduleReminder } from './booking-reminder.ts';
 
 interface NewBooking extends Omit<BookingRequest, 'pickup' | 'dropOff' | 'scheduledFor' | 'expectedFarePesewas'> {
@@ -56,10 +58,15 @@ function insertBooking({ database, now }: TransactionContext, newBooking: NewBoo
     .executeTakeFirstOrThrow(() => new ApiError('ID_CONFLICT', `booking id ${id} is in use`));
 }
 
-/** Stores a booking that has passed its checks, and sends its invites or starts its dispatch. */
+/** Stores a quoted booking, reserves its pass or its wallet fare, and sends its invites or starts its dispatch. */
 export async function openBooking(transaction: TransactionContext, newBooking: NewBooking): Promise<void> {
-  const { riderId, paymentMethod, remainderMethod, inviteeIds } = newBooking;
+  const { riderId, paymentMethod, remainderMethod, inviteeIds, fare } = newBooking;
   await lockCampus(transaction.database, newBooking.campusId);
+  if (fare.discountKind === 'wallet') {
+    await assertAvailableBalance(transaction.database, riderId, fare.farePesewas);
+    publishResourceChange(transaction, riderId, 'wallet');
+  }
+
   const booking = await insertBooking(transaction, newBooking);
   await appendBookingEvent(transaction, booking, 'create');
 

@@ -72,7 +72,9 @@ export async function transitionBooking(
   if (lockedBooking.driverId !== null && (event.type === 'rematch' || booking.endedAt !== null)) {
     await transaction.enqueueJob(endBookingCallsJob, { bookingId });
   }
-  if (booking.routineId !== null && booking.endedAt !== null)
-    publishResourceChange(transaction, booking.riderId, 'routines');
+  if (booking.endedAt !== null) {
+    if (booking.routineId !== null) publishResourceChange(transaction, booking.riderId, 'routines');
+    if (booking.discountKind === 'wallet') publishResourceChange(transaction, booking.riderId, 'wallet');
+  }
   return booking;
 }

@@ -8,14 +8,25 @@ import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { BookingGroupRow, GroupInviteRow } from '../../database/tables/groups.ts';
+import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { calculateChargeAmounts, removeCharge, updateCharge } from '../bookings/charges.ts';
 import { listCharges } from '../bookings/queries.ts';
 import { updateBooking } from '../bookings/update-booking.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
-import { getWalletBalance } from '../wallet/queries.ts';
+import { getAvailableBalance } from '../wallet/available-balance.ts';
+import { lockWallet } from '../wallet/queries.ts';
 import { calculateRequoteDeadline } from './group-deadlines.ts';
 import { expireGroupRequoteJob } from './job-definitions.ts';
 import { getGroup, listInvites, updateInvites } from './queries.ts';
+
+/** As at booking time, the organiser earns the wallet discount only with the balance to pay it. */
+async function canFundWalletDiscount(database: Database, { id, riderId, tariff }: BookingRow): Promise<boolean> {
+  const charges = await listCharges(database, id);
+  if (!charges.some((charge) => charge.userId === riderId && charge.paymentMethod === 'wallet')) return false;
+
+  await lockWallet(database, riderId);
+  return (await getAvailableBalance(database, riderId)) >= tariff.discountedPesewas;
+}
 
 async function requoteFare(
   database: Database,
@@ -24,11 +35,7 @@ async function requoteFare(
   seatCount: number,
 ): Promise<Fare> {
   const { tariff, isShared, baseFarePesewas, farePesewas, discountKind } = booking;
-  const charges = await listCharges(database, booking.id);
-  const paysByWallet = charges.some((charge) => charge.userId === booking.riderId && charge.paymentMethod === 'wallet');
-  // As at booking time, an organiser who is left alone earns the wallet discount only with the balance to pay it.
-  const earnsWalletDiscount =
-    paysByWallet && (await getWalletBalance(database, booking.riderId)) >= tariff.discountedPesewas;
+  const earnsWalletDiscount = seatCount === 1 && (await canFundWalletDiscount(database, booking));
 
   return calculateRequotedFare(
     tariff,
@@ -95,6 +102,7 @@ export async function dropSeats(
   const seatCount = lockedBooking.seatCount - droppedInvites.length;
   const fare = await requoteFare(database, lockedBooking, group, seatCount);
   const booking = await updateBooking(transaction, lockedBooking.id, { ...fare, seatCount });
+  if (fare.discountKind === 'wallet') publishResourceChange(transaction, booking.riderId, 'wallet');
 
   await redistributeShares(transaction, booking);
   await requestConfirmation(transaction, booking, calculateRequoteDeadline(group));
