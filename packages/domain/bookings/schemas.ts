@@ -65,6 +65,7 @@ const cancellationReasonSchema = z.enum([
   'noShow',
   'breakdown',
   'groupUnconfirmed',
+  'earlierRide',
   'routineChanged',
   'accountDeleted',
   'operator',

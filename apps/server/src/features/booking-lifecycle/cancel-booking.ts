@@ -3,6 +3,7 @@ import type { CoreContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { getBookingView } from '../bookings/booking-view.ts';
+import { buildCancellationNotification } from '../bookings/cancellation-notification.ts';
 import { lockOwnBooking } from '../bookings/lock-booking.ts';
 import { listPayerIds, type BookingAccess } from '../bookings/queries.ts';
 import { transitionBooking } from '../bookings/transition-booking.ts';
@@ -11,26 +12,7 @@ import { publishGroupChange } from '../groups/publish-group-change.ts';
 import { listPendingInvites, updateInvites } from '../groups/queries.ts';
 import { notifyUser, type NotificationContent } from '../notifications/notify-user.ts';
 
-const EXPLANATIONS_BY_REASON: Record<CancellationReason, string> = {
-  rider: 'The organiser cancelled it.',
-  accountDeleted: 'The organiser cancelled it.',
-  routineChanged: 'The routine changed.',
-  noShow: 'The driver couldn’t find anyone at the pickup.',
-  breakdown: 'The driver had to end the trip early.',
-  groupUnconfirmed: 'The new fare wasn’t confirmed in time.',
-  operator: 'Campus Ride support ended it.',
-};
-
 const REASONS_CAUSED_BY_BOOKER: CancellationReason[] = ['rider', 'accountDeleted', 'routineChanged'];
-
-function buildNotification(booking: BookingRow, reason: CancellationReason): NotificationContent {
-  return {
-    kind: 'bookingCancelled',
-    title: `The ride to ${booking.dropOff.name} is cancelled`,
-    body: `${EXPLANATIONS_BY_REASON[reason]} Nothing was charged.`,
-    target: { type: 'booking', id: booking.id },
-  };
-}
 
 async function cancelPendingInvites(
   transaction: TransactionContext,
@@ -55,7 +37,7 @@ export async function cancelLockedBooking(
   const booking = await transitionBooking(transaction, lockedBooking, event);
   await releaseBooking(transaction, booking.id);
 
-  const notification = buildNotification(booking, event.reason);
+  const notification = buildCancellationNotification(booking, event.reason);
   if (booking.isGroup) await cancelPendingInvites(transaction, booking.id, notification);
   for (const payerId of await listPayerIds(transaction.database, booking.id)) {
     const isCause = payerId === booking.riderId && REASONS_CAUSED_BY_BOOKER.includes(event.reason);
