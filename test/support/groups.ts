@@ -12,7 +12,7 @@ import { createTestRider, type TestUser } from './users.ts';
 
 type TestMember = TestUser & { inviteId: string };
 
-async function attachInviteId(app: TestApp, user: TestUser): Promise<TestMember> {
+export async function attachInviteId(app: TestApp, user: TestUser): Promise<TestMember> {
   const invite = await app.context.database
     .selectFrom('groupInvites')
     .select('id')

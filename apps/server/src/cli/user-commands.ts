@@ -24,7 +24,7 @@ async function updateUser(context: CoreContext, email: string, operation: UserOp
 export function addUserCommands(group: Command, runWithContext: RunWithContext): void {
   group
     .command('suspend <email>')
-    .description('sign an account out everywhere and refuse its sign-in')
+    .description('sign an account out everywhere, cancel its rides before pickup and refuse its sign-in')
     .action(async (email: string) => {
       await runWithContext((context) => updateUser(context, email, suspendUser));
       console.log(`Suspended ${email}. "user reinstate" lifts the suspension.`);

@@ -27,6 +27,20 @@ test('stores a code only as an HMAC', async ({ app }) => {
   expect(JSON.stringify(row)).not.toContain(code);
 });
 
+test('responds to an incorrect code identically with and without an account', async ({ app }) => {
+  const rider = await createTestRider(app);
+
+  for (const email of [rider.email, EMAIL]) {
+    const code = createIncorrectCode(await requestEmailCode(app, email));
+
+    await expect(submitEmailCode(app, email, code)).rejects.toMatchObject({
+      code: 'CODE_INCORRECT',
+      message: 'code matches no unexpired code',
+      details: { remainingAttemptCount: 4 },
+    });
+  }
+});
+
 test('accepts a code once', async ({ app }) => {
   const code = await requestEmailCode(app, EMAIL);
   await submitEmailCode(app, EMAIL, code);

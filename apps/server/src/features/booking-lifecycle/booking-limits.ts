@@ -8,8 +8,10 @@ import { listOpenBookings } from '../bookings/queries.ts';
 const MIN_PICKUP_INTERVAL_MS = 15 * MINUTE_MS;
 const MAX_OPEN_GUEST_BOOKING_COUNT = 3;
 
-/** The driver needs a name to find the passenger. */
-export function assertHasName(user: UserRow): void {
+/** `user` is read under `lockUser`, since a suspension can commit after the request was authenticated. */
+export function assertCanBook(user: UserRow): void {
+  if (user.suspendedAt) throw new ApiError('ACCOUNT_SUSPENDED', `user ${user.id} is suspended`);
+  // The driver needs a name to find the passenger.
   if (user.name === null) throw new ApiError('PROFILE_INCOMPLETE', `user ${user.id} has no name`);
 }
 

@@ -58,7 +58,7 @@ test('releases the reserved bundle ride when no driver is found', async ({ app }
 describe('account deletion', () => {
   function deleteRides(app: TestApp, user: TestUser) {
     return runInTransaction(app.context, async (transaction) => {
-      await cancelFutureRides(transaction, user.id);
+      await cancelFutureRides(transaction, user.id, 'accountDeleted');
       await eraseBookings(transaction, user.id);
     });
   }

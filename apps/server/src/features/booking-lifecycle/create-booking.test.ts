@@ -210,3 +210,11 @@ describe('scheduled bookings', () => {
     expect(await fetchNotifications(rider, 'bookingReminder')).toEqual([]);
   });
 });
+
+test("refuses an account's 301st booking of a day", async ({ app }) => {
+  const rider = await createTestRider(app);
+  await cancelTestBooking(rider, await createTestBooking(app, rider));
+  await app.context.database.updateTable('rateLimitCounters').set({ useCount: 300 }).execute();
+
+  await expect(createTestBooking(app, rider)).rejects.toMatchObject({ code: 'RATE_LIMITED' });
+});

@@ -2,17 +2,20 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import { calculateLeadTimeMs, findBookingWindowError } from '@campus-ride/domain/bookings/booking-window';
 import type { Booking, BookingRequest } from '@campus-ride/domain/bookings/schemas';
 import { calculateFare, type Fare } from '@campus-ride/domain/fares/calculate-fare';
+import { DAY_MS } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
-import type { Database } from '../../database/schema.ts';
+import { enforceRateLimit, type RateLimit } from '../../rate-limits/consume-rate-limit.ts';
 import { lockUser } from '../auth/queries.ts';
 import { getBookingView } from '../bookings/booking-view.ts';
 import { findBooking } from '../bookings/queries.ts';
 import { quoteTrip } from '../bookings/quote-trip.ts';
 import { getCampus } from '../campuses/get-campus.ts';
-import { getWalletBalance } from '../wallet/queries.ts';
-import { assertBelowGuestLimit, assertHasName, assertNoOverlap } from './booking-limits.ts';
+import { assertBelowGuestLimit, assertCanBook, assertNoOverlap } from './booking-limits.ts';
 import { openBooking } from './open-booking.ts';
+
+// Cancellation is free, so nothing else stops a loop that books and cancels.
+const BOOKING_LIMIT: RateLimit = { name: 'bookings', maxCount: 300, windowMs: DAY_MS };
 
 function assertInBookingWindow(scheduledFor: Date, now: Date): void {
   const errorCode = findBookingWindowError(scheduledFor, now);
@@ -23,19 +26,6 @@ function assertInBookingWindow(scheduledFor: Date, now: Date): void {
 function assertExpectedFare({ farePesewas }: Fare, expectedFarePesewas: number): void {
   if (farePesewas === expectedFarePesewas) return;
   throw new ApiError('FARE_CHANGED', `farePesewas is ${farePesewas}, expected ${expectedFarePesewas}`, { farePesewas });
-}
-
-// Without this check, an empty wallet would earn the discount and then fall back to cash.
-async function assertDiscountFunded(database: Database, riderId: string, fare: Fare): Promise<void> {
-  if (fare.discountKind !== 'wallet') return;
-
-  const balancePesewas = await getWalletBalance(database, riderId);
-  if (balancePesewas >= fare.farePesewas) return;
-  throw new ApiError(
-    'INSUFFICIENT_BALANCE',
-    `balancePesewas ${balancePesewas} is below farePesewas ${fare.farePesewas}`,
-    { balancePesewas },
-  );
 }
 
 async function checkAndOpenBooking(
@@ -54,14 +44,14 @@ async function checkAndOpenBooking(
   const trip = await quoteTrip(transaction, { campus, userId: riderId }, request);
   const fare = calculateFare(trip.tariff, { ...request, leadTimeMs: calculateLeadTimeMs(scheduledFor, now) });
   assertExpectedFare(fare, request.expectedFarePesewas);
-  await assertDiscountFunded(database, riderId, fare);
+  await enforceRateLimit(database, BOOKING_LIMIT, riderId, now);
 
   await openBooking(transaction, { ...request, riderId, routineId: null, scheduledFor, trip, fare });
 }
 
 export async function createBooking(context: CoreContext, riderId: string, request: BookingRequest): Promise<Booking> {
   await runInTransaction(context, async (transaction) => {
-    assertHasName(await lockUser(transaction, riderId));
+    assertCanBook(await lockUser(transaction, riderId));
 
     const storedBooking = await findBooking(transaction.database, request.id);
     const isReplay = storedBooking?.riderId === riderId;

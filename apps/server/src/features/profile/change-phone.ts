@@ -14,8 +14,11 @@ export async function sendPhoneChangeCode(context: AppContext, userId: string, p
 }
 
 export async function changePhone(context: AppContext, userId: string, phone: string, code: string): Promise<Profile> {
-  const { email } = await getProfile(context.database, userId);
-  await consumeCode(context, { channel: 'sms', accountEmail: email, recipient: phone }, code);
+  const profile = await getProfile(context.database, userId);
+  // A replay after a lost response would otherwise fail, because its code is consumed.
+  if (profile.phone === phone) return profile;
+
+  await consumeCode(context, { channel: 'sms', accountEmail: profile.email, recipient: phone }, code);
 
   return runInTransaction(context, async (transaction) => {
     await lockUser(transaction, userId);

@@ -70,6 +70,7 @@ async function createRiderWithHistory(app) {
   await runDueJobs(app);
 
   const personalValues = [
+    'Adwoa',
     'Nyarko',
     rider.email,
     rider.phone,

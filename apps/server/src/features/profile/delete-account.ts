@@ -8,6 +8,7 @@ import { cancelFutureRides } from '../booking-lifecycle/cancel-future-rides.ts';
 import { eraseBookings } from '../bookings/erase-user-data.ts';
 import { eraseCalls } from '../calls/erase-user-data.ts';
 import { eraseDriver } from '../drivers/erase-user-data.ts';
+import { eraseInviteNotifications } from '../groups/erase-user-data.ts';
 import { eraseNotifications } from '../notifications/erase-user-data.ts';
 import { erasePaymentPhones } from '../payments/erase-user-data.ts';
 import { hasPendingPayment } from '../payments/queries.ts';
@@ -24,13 +25,12 @@ import { eraseWalletActivity } from '../wallet/erase-user-data.ts';
 
 /** Highest layer first. */
 const ERASE_OPERATIONS = [
-  eraseRoutines,
   eraseSosDetails,
   eraseTrackingLinks,
   eraseCalls,
+  eraseInviteNotifications,
   eraseSavedTrips,
   eraseRidePlates,
-  eraseBookings,
   erasePaymentPhones,
   erasePins,
   eraseDriver,
@@ -46,7 +46,11 @@ export function deleteAccount(context: CoreContext, userId: string, request: Acc
     await lockUser(transaction, userId);
     if (await findActiveRide(database, userId))
       throw new ApiError('ACCOUNT_HAS_ACTIVE_RIDE', `user ${userId} is driving a ride`);
-    await cancelFutureRides(transaction, userId);
+
+    // These lock bookings, so they precede the wallet's lock.
+    await cancelFutureRides(transaction, userId, 'accountDeleted');
+    await eraseRoutines(transaction, userId);
+    await eraseBookings(transaction, userId);
 
     const payoutPhone = request.payoutPhone ?? (await getProfile(database, userId)).phone;
     await closeWallet(transaction, { userId, payoutPhone, expectedBalancePesewas: request.expectedBalancePesewas });

@@ -63,3 +63,11 @@ test("another account's number is refused", async ({ app }) => {
 
   await expect(confirmPhoneChange(rider, code)).rejects.toMatchObject({ code: 'PHONE_IN_USE' });
 });
+
+test('a replayed phone change returns the changed profile', async ({ app }) => {
+  const rider = await createTestRider(app);
+  const code = await requestPhoneChange(app, rider);
+  await confirmPhoneChange(rider, code);
+
+  await expect(confirmPhoneChange(rider, code)).resolves.toMatchObject({ phone: NEW_PHONE });
+});

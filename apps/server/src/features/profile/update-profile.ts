@@ -1,15 +1,32 @@
 import type { Profile, ProfileUpdate } from '@campus-ride/domain/profile/schemas';
 import type { CoreContext } from '../../context.ts';
-import { runInTransaction } from '../../database/run-in-transaction.ts';
+import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { getProfile, lockUser } from '../auth/queries.ts';
+import { lockCampuses } from '../bookings/lock-booking.ts';
 import { getLiveCampus } from '../campuses/get-campus.ts';
+import { listRoutines } from '../routines/queries.ts';
+import { pauseRoutine } from '../routines/routine-status.ts';
+
+async function pauseRoutinesOutsideCampus(
+  transaction: TransactionContext,
+  userId: string,
+  campusId: string,
+): Promise<void> {
+  const routines = (await listRoutines(transaction.database, userId)).filter(
+    (routine) => routine.campusId !== campusId,
+  );
+  const campusIds = routines.map((routine) => routine.campusId);
+  await lockCampuses(transaction.database, campusIds);
+  for (const routine of routines) await pauseRoutine(transaction, routine, 'campusChanged');
+}
 
 export function updateProfile(context: CoreContext, userId: string, update: ProfileUpdate): Promise<Profile> {
   return runInTransaction(context, async (transaction) => {
     const { database } = transaction;
     if (update.campusId) await getLiveCampus(database, update.campusId);
     await lockUser(transaction, userId);
+    if (update.campusId) await pauseRoutinesOutsideCampus(transaction, userId, update.campusId);
 
     const profile = { ...(await getProfile(database, userId)), ...update };
     await database

@@ -3,6 +3,7 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import { calculateLeadTimeMs } from '@campus-ride/domain/bookings/booking-window';
 import { calculateFare, type Fare } from '@campus-ride/domain/fares/calculate-fare';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { ROUTINE_LEAD_TIME_MS } from '@campus-ride/domain/routines/schemas';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
@@ -13,7 +14,8 @@ import { quoteTrip, type QuotedTrip } from '../bookings/quote-trip.ts';
 import { getCampus } from '../campuses/get-campus.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 import { findUsablePass } from '../passes/find-usable-pass.ts';
-import { getWalletBalance } from '../wallet/queries.ts';
+import { getAvailableBalance } from '../wallet/available-balance.ts';
+import { notifyNotBooked } from './notify-not-booked.ts';
 import { recordOccurrence } from './queries.ts';
 
 /** Returns the error that rules the occurrence out. A router outage is thrown instead, so that the run is retried. */
@@ -39,15 +41,11 @@ async function recordFailure(
   error: ApiError,
 ): Promise<void> {
   await recordOccurrence(transaction.database, rideAt, { routineId: routine.id, outcome: 'failed', bookingId: null });
-  await notifyUser(transaction, routine.riderId, {
-    kind: 'routineSkipped',
-    title: `Routine ride not booked: ${formatDayAndTime(rideAt, transaction.now)}`,
-    body:
-      error.code === 'PICKUP_TIME_CONFLICT'
-        ? 'You have another pickup within 15 minutes of it.'
-        : 'This trip can’t be booked any more. Check the routine’s pickup and destination.',
-    target: { type: 'routines' },
-  });
+  const explanation =
+    error.code === 'PICKUP_TIME_CONFLICT'
+      ? 'You have another pickup within 15 minutes of it.'
+      : 'This trip can’t be booked any more. Check the routine’s pickup and destination.';
+  await notifyNotBooked(transaction, routine.riderId, rideAt, explanation);
 }
 
 /** Returns the text that tells the rider why the routine's payment method cannot be used, or null if it can. */
@@ -61,10 +59,24 @@ async function findCashFallbackReason(
   if (routine.paymentMethod === 'pass' && !(await findUsablePass(database, { userId, campusId, pickupAt: rideAt }))) {
     return 'Your pass has run out';
   }
-  if (fare.discountKind === 'wallet' && (await getWalletBalance(database, userId)) < fare.farePesewas) {
+  if (fare.discountKind === 'wallet' && (await getAvailableBalance(database, userId)) < fare.farePesewas) {
     return 'Your wallet balance is too low';
   }
   return null;
+}
+
+/** Returns null if the occurrence is paid as the routine's screen shows. */
+function describeFareChange(
+  routine: RoutineRow,
+  { tariff }: QuotedTrip,
+  { farePesewas }: Fare,
+  fallbackReason: string | null,
+): string | null {
+  if (fallbackReason) return `${fallbackReason}, so pay ${formatCedis(farePesewas)} in cash.`;
+
+  const shownFare = calculateFare(tariff, { ...routine, leadTimeMs: ROUTINE_LEAD_TIME_MS });
+  if (routine.paymentMethod === 'pass' || farePesewas === shownFare.farePesewas) return null;
+  return `It’s too soon for the book-ahead price, so this ride is ${formatCedis(farePesewas)}.`;
 }
 
 export async function bookOccurrence(
@@ -100,13 +112,11 @@ export async function bookOccurrence(
   });
   await recordOccurrence(database, rideAt, { routineId: routine.id, outcome: 'booked', bookingId });
 
-  const tripSummary = `${trip.pickup.name} to ${trip.dropOff.name}.`;
+  const fareNote = describeFareChange(routine, trip, fare, fallbackReason);
   await notifyUser(transaction, routine.riderId, {
     kind: 'routineBooked',
     title: `Routine ride booked: ${formatDayAndTime(rideAt, now)}`,
-    body: fallbackReason
-      ? `${tripSummary} ${fallbackReason}, so pay ${formatCedis(fare.farePesewas)} in cash.`
-      : tripSummary,
+    body: [`${trip.pickup.name} to ${trip.dropOff.name}.`, fareNote].filter(Boolean).join(' '),
     target: { type: 'booking', id: bookingId },
   });
 }

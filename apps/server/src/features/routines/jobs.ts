@@ -5,9 +5,10 @@ import { defineJob } from '../../jobs/job-definition.ts';
 import { defineScheduledWorker, defineWorker, EVERY_MINUTE_CRON, type JobWorker } from '../../jobs/job-worker.ts';
 import { getUser } from '../auth/queries.ts';
 import { checkRoutineNoShowsJob, routineJobPayloadSchema } from '../booking-lifecycle/job-definitions.ts';
+import { getCampus } from '../campuses/get-campus.ts';
 import { bookDueOccurrences } from './book-due-occurrences.ts';
 import { findRoutine, lockRoutine, type RoutineKey } from './queries.ts';
-import { pauseAfterNoShows, setRoutineStatus } from './routine-status.ts';
+import { pauseAfterNoShows, pauseRoutine } from './routine-status.ts';
 
 // A routine stays due until a run commits, so the next minute's scan is the retry.
 const runRoutineJob = defineJob({
@@ -30,8 +31,12 @@ async function enqueueDueRoutines({ database, clock, jobQueue }: AppContext): Pr
 
 async function runRoutine(transaction: TransactionContext, lockedRoutine: RoutineRow): Promise<void> {
   const rider = await getUser(transaction.database, lockedRoutine.riderId);
-  if (rider.suspendedAt) await setRoutineStatus(transaction, lockedRoutine, 'paused');
-  else await bookDueOccurrences(transaction, lockedRoutine);
+  if (rider.suspendedAt) return pauseRoutine(transaction, lockedRoutine, 'suspension');
+
+  const campus = await getCampus(transaction.database, lockedRoutine.campusId);
+  if (!campus.isLive) return pauseRoutine(transaction, lockedRoutine, 'campusNotLive');
+
+  return bookDueOccurrences(transaction, lockedRoutine);
 }
 
 async function runIfRoutineExists(

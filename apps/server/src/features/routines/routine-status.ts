@@ -8,6 +8,15 @@ import { releaseOccurrences } from './release-occurrences.ts';
 
 const MAX_CONSECUTIVE_NO_SHOW_COUNT = 2;
 
+const EXPLANATIONS_BY_PAUSE_CAUSE = {
+  noShows: 'You missed its last two pickups.',
+  campusChanged: 'You changed campus.',
+  campusNotLive: 'Campus Ride isn’t running on its campus for now.',
+  suspension: 'Your account was suspended.',
+};
+
+type PauseCause = keyof typeof EXPLANATIONS_BY_PAUSE_CAUSE;
+
 export async function setRoutineStatus(
   transaction: TransactionContext,
   lockedRoutine: RoutineRow,
@@ -27,6 +36,23 @@ export async function setRoutineStatus(
   else await releaseOccurrences(transaction, routine);
 }
 
+/** A pause that the rider did not request, so they are notified. */
+export async function pauseRoutine(
+  transaction: TransactionContext,
+  lockedRoutine: RoutineRow,
+  cause: PauseCause,
+): Promise<void> {
+  if (lockedRoutine.status === 'paused') return;
+
+  await setRoutineStatus(transaction, lockedRoutine, 'paused');
+  await notifyUser(transaction, lockedRoutine.riderId, {
+    kind: 'routinePaused',
+    title: `Your routine to ${lockedRoutine.dropOff.name} is paused`,
+    body: `${EXPLANATIONS_BY_PAUSE_CAUSE[cause]} Turn the routine back on when you need it.`,
+    target: { type: 'routines' },
+  });
+}
+
 /** Only completed rides and no-shows count: a ride that no car came for says nothing about the rider. */
 export async function pauseAfterNoShows(transaction: TransactionContext, lockedRoutine: RoutineRow): Promise<void> {
   const recentBookings = await transaction.database
@@ -39,13 +65,6 @@ export async function pauseAfterNoShows(transaction: TransactionContext, lockedR
     .limit(MAX_CONSECUTIVE_NO_SHOW_COUNT)
     .execute();
   const noShowCount = recentBookings.filter((booking) => booking.cancellationReason === 'noShow').length;
-  if (lockedRoutine.status === 'paused' || noShowCount < MAX_CONSECUTIVE_NO_SHOW_COUNT) return;
-
-  await setRoutineStatus(transaction, lockedRoutine, 'paused');
-  await notifyUser(transaction, lockedRoutine.riderId, {
-    kind: 'routinePaused',
-    title: `Your routine to ${lockedRoutine.dropOff.name} is paused`,
-    body: 'You missed its last two pickups. Turn it back on when you need it.',
-    target: { type: 'routines' },
-  });
+  if (noShowCount < MAX_CONSECUTIVE_NO_SHOW_COUNT) return;
+  await pauseRoutine(transaction, lockedRoutine, 'noShows');
 }

@@ -1,25 +1,57 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '@campus-ride/domain/api/api-error';
+import { findBookingWindowError } from '@campus-ride/domain/bookings/booking-window';
 import { isSameTrip } from '@campus-ride/domain/bookings/is-same-trip';
 import { listOccurrences } from '@campus-ride/domain/routines/list-occurrences';
 import { DAYS_PER_WEEK, MAX_ROUTINE_COUNT, type RoutineRequest } from '@campus-ride/domain/routines/schemas';
+import { toCampusTime } from '@campus-ride/domain/time/campus-time';
 import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { RoutineRow } from '../../database/tables/routines.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { lockUser } from '../auth/queries.ts';
-import { assertHasName } from '../booking-lifecycle/booking-limits.ts';
+import { assertCanBook } from '../booking-lifecycle/booking-limits.ts';
 import { lockCampuses } from '../bookings/lock-booking.ts';
 import { quoteTrip } from '../bookings/quote-trip.ts';
 import { getCampus } from '../campuses/get-campus.ts';
 import { bookDueOccurrences } from './book-due-occurrences.ts';
+import { notifyNotBooked } from './notify-not-booked.ts';
 import { listRoutines, type RoutineKey } from './queries.ts';
 import { releaseOccurrences } from './release-occurrences.ts';
 
-const SETTING_NAMES = ['time', 'weekdays', 'endDate', 'paymentMethod', 'remainderMethod'] as const;
+const RIDE_SETTING_NAMES = ['campusId', 'time', 'paymentMethod', 'remainderMethod'] as const;
+
+/** Compares everything except the dates on which the routine runs. */
+function isSameRide(routine: RoutineRow, request: RoutineRequest): boolean {
+  return isSameTrip(routine, request) && RIDE_SETTING_NAMES.every((name) => routine[name] === request[name]);
+}
 
 function isUnchanged(routine: RoutineRow, request: RoutineRequest): boolean {
-  return isSameTrip(routine, request) && SETTING_NAMES.every((name) => isDeepStrictEqual(routine[name], request[name]));
+  const hasSameDates = routine.endDate === request.endDate && isDeepStrictEqual(routine.weekdays, request.weekdays);
+  return hasSameDates && isSameRide(routine, request);
+}
+
+function findOccurrenceOnDate(request: RoutineRequest, instant: Date): Date | undefined {
+  const day = toCampusTime(instant);
+  return listOccurrences(request, { from: day.startOf('day').toDate(), to: day.endOf('day').toDate() })[0];
+}
+
+/** An unaffected booking is kept, because its replacement could cost more or be too close to its pickup to book. */
+async function cancelAffectedBookings(
+  transaction: TransactionContext,
+  routine: RoutineRow,
+  request: RoutineRequest,
+): Promise<void> {
+  const isUnaffected = (pickupAt: Date): boolean =>
+    isSameRide(routine, request) && findOccurrenceOnDate(request, pickupAt) !== undefined;
+
+  for (const pickupAt of await releaseOccurrences(transaction, routine, isUnaffected)) {
+    const replacementAt = findOccurrenceOnDate(request, pickupAt);
+    if (!replacementAt || !findBookingWindowError(replacementAt, transaction.now)) continue;
+
+    const explanation = 'Your change cancelled this ride, and it’s too soon to book it ahead. Book a ride now instead.';
+    await notifyNotBooked(transaction, routine.riderId, replacementAt, explanation);
+  }
 }
 
 function assertHasOccurrence(request: RoutineRequest, now: Date): void {
@@ -44,14 +76,14 @@ async function upsertRoutine(
     .executeTakeFirstOrThrow(() => new ApiError('ID_CONFLICT', `routine id ${routineId} is in use`));
 }
 
-/** Creates the routine, or changes its settings and replaces its undispatched booking. */
+/** Creates the routine, or changes its settings and replaces the undispatched bookings that they affect. */
 export async function saveRoutine(
   transaction: TransactionContext,
   routineKey: RoutineKey,
   request: RoutineRequest,
 ): Promise<void> {
   const { routineId, riderId } = routineKey;
-  assertHasName(await lockUser(transaction, riderId));
+  assertCanBook(await lockUser(transaction, riderId));
   const routines = await listRoutines(transaction.database, riderId);
   const previousRoutine = routines.find((routine) => routine.id === routineId);
   if (previousRoutine && isUnchanged(previousRoutine, request)) return;
@@ -59,7 +91,7 @@ export async function saveRoutine(
   assertHasOccurrence(request, transaction.now);
   if (previousRoutine) {
     await lockCampuses(transaction.database, [previousRoutine.campusId, request.campusId]);
-    await releaseOccurrences(transaction, previousRoutine);
+    await cancelAffectedBookings(transaction, previousRoutine, request);
   } else if (routines.length >= MAX_ROUTINE_COUNT) {
     throw new ApiError('ROUTINE_LIMIT_REACHED', `user ${riderId} has ${routines.length} routines`);
   }

@@ -1,0 +1,32 @@
+import { completeTestRide } from '@campus-ride/test-support/bookings';
+import { createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
+import { test } from '@campus-ride/test-support/server-test';
+import { sql } from 'kysely';
+import { expect, vi } from 'vitest';
+import { runInTransaction } from '../../database/run-in-transaction.ts';
+import type { Database } from '../../database/schema.ts';
+import { lockCampusAndBooking } from '../bookings/lock-booking.ts';
+import { refundBooking } from '../earnings/refund-booking.ts';
+import { deleteAccount } from './delete-account.ts';
+
+async function hasBlockedQuery(database: Database) {
+  const { rows } = await sql`
+    select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
+  `.execute(database);
+  return rows.length > 0;
+}
+
+test('account deletion waits for a concurrent refund without a deadlock', async ({ app }) => {
+  const { rider, booking } = await createRequestedRide(app);
+  await completeTestRide(app, booking);
+
+  const { deletionResults } = await runInTransaction(app.context, async (transaction) => {
+    await lockCampusAndBooking(transaction.database, booking.id);
+    const deletionResults = Promise.allSettled([deleteAccount(app.context, rider.id, { expectedBalancePesewas: 0 })]);
+    await vi.waitUntil(() => hasBlockedQuery(app.context.database), { timeout: 10_000 });
+    await refundBooking(transaction, booking.id);
+    return { deletionResults };
+  });
+
+  expect(await deletionResults).toMatchObject([{ reason: { code: 'ACCOUNT_BALANCE_CHANGED' } }]);
+});
