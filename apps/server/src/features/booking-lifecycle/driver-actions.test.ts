@@ -221,6 +221,13 @@ describe('breakdown', () => {
     expect(await fetchBooking(waitingRider, waitingBooking)).toMatchObject({ status: 'requested', rematchCount: 1 });
   });
 
+  test('accepts a replay that names a rider who was dispatched again', async ({ app }) => {
+    const { driver, params } = await arrangeArrival(app);
+    const driverState = await driver.api.request(reportBreakdownEndpoint, { params });
+
+    expect(await driver.api.request(reportBreakdownEndpoint, { params })).toEqual(driverState);
+  });
+
   test('has no effect when it is replayed after the driver resumed duty', async ({ app }) => {
     const { driver, params } = await arrangeTrip(app);
     await driver.api.request(reportBreakdownEndpoint, { params });

@@ -2,6 +2,7 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import { calculateNoShowAllowedAt } from '@campus-ride/domain/bookings/no-show';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { updateCharge } from '../bookings/charges.ts';
+import { lockCampusAndBooking } from '../bookings/lock-booking.ts';
 import { listCharges } from '../bookings/queries.ts';
 import { markBookingChanged } from '../bookings/update-booking.ts';
 import { endDriverDuty } from '../dispatch/driver-duty.ts';
@@ -61,11 +62,29 @@ export async function reportNoShow(
   if (routineId !== null) await transaction.enqueueJob(checkRoutineNoShowsJob, { routineId, riderId });
 }
 
+async function wasRematchedFrom(
+  { database }: TransactionContext,
+  driverId: string,
+  bookingId: string,
+): Promise<boolean> {
+  const booking = await lockCampusAndBooking(database, bookingId);
+  if (booking.driverId === driverId) return false;
+
+  const driverEvent = await database
+    .selectFrom('bookingEvents')
+    .select('id')
+    .where((builder) => builder.and({ bookingId, driverId }))
+    .executeTakeFirst();
+  return driverEvent !== undefined;
+}
+
 export async function reportBreakdown(
   transaction: TransactionContext,
   driverId: string,
   bookingId: string,
 ): Promise<void> {
+  if (await wasRematchedFrom(transaction, driverId, bookingId)) return;
+
   const { rideId, endedAt } = await lockAssignedBooking(transaction, driverId, bookingId);
   if (endedAt !== null) return;
 

@@ -4,7 +4,10 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import { getWalletBalance } from '../wallet/queries.ts';
 
-/** The cash that each booking would owe if it were settled now, including wallet charges that would fall back. */
+/**
+ * The cash that each booking would owe if it were settled now, including wallet charges that would fall back. Bookings
+ * that share a wallet are settled in the order of their last index in `bookingIds`.
+ */
 export async function calculateExpectedCashDue(database: Database, bookingIds: string[]): Promise<Map<string, number>> {
   const pesewasByBookingId = new Map<string, number>();
   if (bookingIds.length === 0) return pesewasByBookingId;
@@ -14,8 +17,13 @@ export async function calculateExpectedCashDue(database: Database, bookingIds: s
     .selectAll()
     .where('bookingId', 'in', bookingIds)
     .execute();
+  charges.sort((left, right) => bookingIds.lastIndexOf(left.bookingId) - bookingIds.lastIndexOf(right.bookingId));
+
+  const debitedPesewasByUserId = new Map<string, number>();
   for (const { bookingId, userId, remainderMethod, amountDuePesewas } of charges) {
-    const isCash = remainderMethod === 'cash' || (await getWalletBalance(database, userId)) < amountDuePesewas;
+    const debitedPesewas = (debitedPesewasByUserId.get(userId) ?? 0) + amountDuePesewas;
+    const isCash = remainderMethod === 'cash' || (await getWalletBalance(database, userId)) < debitedPesewas;
+    if (!isCash) debitedPesewasByUserId.set(userId, debitedPesewas);
     pesewasByBookingId.set(bookingId, (pesewasByBookingId.get(bookingId) ?? 0) + (isCash ? amountDuePesewas : 0));
   }
   return pesewasByBookingId;
