@@ -2,7 +2,11 @@ import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/endpoint.ts';
 import { mobileMoneyNetworkSchema } from './mobile-money-network.ts';
 
-export const walletSchema = z.object({ balancePesewas: z.int() });
+export const walletSchema = z.object({
+  balancePesewas: z.int(),
+  /** The balance less the fares of open bookings whose discount the wallet earned. */
+  availablePesewas: z.int(),
+});
 export type Wallet = z.infer<typeof walletSchema>;
 
 export const walletTransactionSchema = z.object({

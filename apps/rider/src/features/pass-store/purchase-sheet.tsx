@@ -3,11 +3,12 @@ import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
 import type { PassProduct } from '@campus-ride/domain/passes/schemas';
+import type { Wallet } from '@campus-ride/domain/wallet/schemas';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Button } from '@campus-ride/ui/components/button';
 import { ListRow } from '@campus-ride/ui/components/list-row';
 import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
-import Wallet from 'lucide-react-native/icons/wallet';
+import WalletIcon from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MOBILE_MONEY_OPTION } from '../payments/mobile-money-option';
@@ -43,9 +44,9 @@ export function PurchaseSheet({ product, onError, onClose }: PurchaseSheetProps)
       <View role="radiogroup" aria-label="Payment method">
         <ListRow
           hasDivider
-          icon={Wallet}
+          icon={WalletIcon}
           title="Wallet"
-          subtitle={formatBalance(purchase.balancePesewas, purchase.canUseWallet)}
+          subtitle={formatBalance(purchase.wallet, purchase.canUseWallet)}
           isSelected={purchase.method === 'wallet'}
           isDisabled={!purchase.canUseWallet}
           onPress={() => purchase.selectMethod('wallet')}
@@ -61,7 +62,11 @@ export function PurchaseSheet({ product, onError, onClose }: PurchaseSheetProps)
   );
 }
 
-function formatBalance(balancePesewas: number | undefined, isEnough: boolean): string {
-  if (balancePesewas === undefined) return 'Balance unavailable';
-  return `Balance ${formatCedis(balancePesewas)}${isEnough ? '' : ' · Not enough'}`;
+function formatBalance(wallet: Wallet | undefined, isEnough: boolean): string {
+  if (!wallet) return 'Balance unavailable';
+  const heldPesewas = wallet.balancePesewas - wallet.availablePesewas;
+  if (heldPesewas > 0) {
+    return `${formatCedis(wallet.availablePesewas)} available · ${formatCedis(heldPesewas)} is kept for a booked ride`;
+  }
+  return `Balance ${formatCedis(wallet.balancePesewas)}${isEnough ? '' : ' · Not enough'}`;
 }

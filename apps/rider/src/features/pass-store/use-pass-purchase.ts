@@ -1,6 +1,7 @@
 import { isTransientError } from '@campus-ride/client/errors/classify-error';
 import type { PassProduct } from '@campus-ride/domain/passes/schemas';
 import { formatPaymentSuccess } from '@campus-ride/domain/payments/format-payment-success';
+import type { Wallet } from '@campus-ride/domain/wallet/schemas';
 import { useToast } from '@campus-ride/ui/components/toast';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
@@ -13,7 +14,7 @@ import { usePurchasePassMutation } from './queries';
 type PurchaseMethod = 'wallet' | 'mobileMoney';
 
 interface PassPurchaseForm {
-  balancePesewas: number | undefined;
+  wallet: Wallet | undefined;
   canUseWallet: boolean;
   method: PurchaseMethod;
   isPending: boolean;
@@ -26,14 +27,14 @@ export function usePassPurchase(product: PassProduct, onError: () => void): Pass
   const showToast = useToast();
   const checkout = useCheckout();
   const walletMutation = usePurchasePassMutation();
-  const balancePesewas = useWalletQuery().data?.balancePesewas;
+  const { data: wallet } = useWalletQuery();
   const [selectedMethod, selectMethod] = useState<PurchaseMethod>('wallet');
   // A retry reuses the id, so it cannot debit twice.
   const [purchaseId] = useState(randomUUID);
 
   // After a lost response, the balance may be low because this purchase was already debited.
   const mayBeDebited = walletMutation.isPending || walletMutation.isSuccess || isTransientError(walletMutation.error);
-  const canUseWallet = mayBeDebited || (balancePesewas ?? 0) >= product.pricePesewas;
+  const canUseWallet = mayBeDebited || (wallet?.availablePesewas ?? 0) >= product.pricePesewas;
   const method = canUseWallet ? selectedMethod : 'mobileMoney';
 
   function handleWalletSuccess(): void {
@@ -50,5 +51,5 @@ export function usePassPurchase(product: PassProduct, onError: () => void): Pass
 
   const isPending = walletMutation.isPending || checkout.isStarting;
   const error = checkout.error ?? walletMutation.error;
-  return { balancePesewas, canUseWallet, method, isPending, error, selectMethod, submitPurchase };
+  return { wallet, canUseWallet, method, isPending, error, selectMethod, submitPurchase };
 }

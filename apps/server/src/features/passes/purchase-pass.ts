@@ -1,7 +1,7 @@
-import { ApiError } from '@campus-ride/domain/api/api-error';
 import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
 import type { PassPurchase } from '@campus-ride/domain/passes/schemas';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import { assertAvailableBalance } from '../wallet/available-balance.ts';
 import { listLedgerEntries, postLedgerTransaction, type LedgerCause } from '../wallet/post-ledger-transaction.ts';
 import { lockWallet } from '../wallet/queries.ts';
 import { getProductForPurchase } from './get-product-for-purchase.ts';
@@ -16,15 +16,12 @@ export async function purchasePass(
   const { database } = transaction;
   const cause: LedgerCause = { type: 'passPurchase', causeId: purchase.id, userId };
 
-  const { balancePesewas } = await lockWallet(database, userId);
+  await lockWallet(database, userId);
   if ((await listLedgerEntries(database, cause)).length > 0) return;
 
   const product = await getProductForPurchase(database, userId, purchase);
   const { pricePesewas } = product;
-  if (balancePesewas < pricePesewas) {
-    const message = `balancePesewas ${balancePesewas} is below pricePesewas ${pricePesewas}`;
-    throw new ApiError('INSUFFICIENT_BALANCE', message, { balancePesewas });
-  }
+  await assertAvailableBalance(database, userId, pricePesewas);
 
   await postLedgerTransaction(transaction, {
     cause,

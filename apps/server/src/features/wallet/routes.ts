@@ -1,12 +1,16 @@
 import { getWalletEndpoint, listWalletTransactionsEndpoint } from '@campus-ride/domain/wallet/endpoints';
 import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
+import { getAvailableBalance } from './available-balance.ts';
 import { getWalletBalance, listWalletTransactions } from './queries.ts';
 
 export function registerWalletRoutes(app: App, { database }: AppContext): void {
   app.route({
     ...getWalletEndpoint,
-    handler: async ({ user }) => ({ balancePesewas: await getWalletBalance(database, user.id) }),
+    handler: async ({ user }) => ({
+      balancePesewas: await getWalletBalance(database, user.id),
+      availablePesewas: await getAvailableBalance(database, user.id),
+    }),
   });
   app.route({
     ...listWalletTransactionsEndpoint,
