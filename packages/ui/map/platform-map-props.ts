@@ -1,7 +1,7 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import type { ComponentType, ReactNode } from 'react';
-import type { CampusMapProps } from './campus-map-props';
 import type { Camera, ScreenPoint, Size } from './camera/projection';
+import type { CampusMapProps } from './campus-map-props';
 import type { CarMotion } from './markers/use-car-motion';
 
 export interface PlatformMapProps extends CampusMapProps {

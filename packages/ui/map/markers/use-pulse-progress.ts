@@ -24,7 +24,7 @@ export function usePulseProgress(phase: number): DerivedValue<number> {
   useEffect(() => {
     if (isMotionReduced) return;
     cycle.set(withRepeat(withTiming(1, { duration: PERIOD_MS, easing: Easing.linear }), REPEAT_FOREVER));
-    return () => cancelAnimation(cycle);
+    return (): void => cancelAnimation(cycle);
   }, [isMotionReduced, cycle]);
 
   return useDerivedValue(() => (cycle.get() + phase) % 1);

@@ -11,6 +11,9 @@ import { applyOpacity, scaleDashPattern, SHAPE_Z_INDEXES } from './shape-styles'
 // Translucent, so that the buildings in the platform's tiles show through.
 const LAND_OPACITY = 0.5;
 
+// Each road is a native view. Most of a real campus's roads are service roads, which are hairlines below this zoom.
+const MIN_SERVICE_ROAD_ZOOM = 15.5;
+
 function decodePath(polyline: string): LatLng[] {
   return decodePolyline(polyline).map(toLatLng);
 }
@@ -65,14 +68,15 @@ export const CampusShapes = memo(function CampusShapes({
 }: CampusShapesProps): ReactElement {
   const { colors } = useTheme();
   const roads = useMemo(
-    () => mapData.roads.map(({ kind, polyline }) => ({ kind, path: decodePath(polyline) })),
+    () => mapData.roads.map(({ kind, polyline }, index) => ({ index, kind, path: decodePath(polyline) })),
     [mapData],
   );
+  const visibleRoads = roads.filter(({ kind }) => kind !== 'service' || zoom >= MIN_SERVICE_ROAD_ZOOM);
 
   return (
     <>
       <CampusAreas boundary={boundary} mapData={mapData} />
-      {roads.map(({ kind, path }, index) => (
+      {visibleRoads.map(({ index, kind, path }) => (
         <Polyline
           key={index}
           coordinates={path}

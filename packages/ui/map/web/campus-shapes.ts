@@ -18,7 +18,7 @@ export function CampusShapes({ campus, mapData, waypoints = [], isMasked }: Camp
   useLayoutEffect(() => {
     for (const [id, source] of Object.entries(sources)) map.addSource(id, source);
     for (const layer of layers) map.addLayer(layer, ROUTE_SEPARATOR_LAYER_ID);
-    return () => {
+    return (): void => {
       for (const { id } of layers) map.removeLayer(id);
       for (const id of Object.keys(sources)) map.removeSource(id);
     };

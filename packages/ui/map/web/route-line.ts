@@ -23,7 +23,7 @@ export function RouteLine({ path, isDotted }: RouteLineProps): null {
       layout: { 'line-cap': 'round', 'line-join': 'round' },
       paint: { 'line-width': ROUTE_WIDTH },
     });
-    return () => void map.removeLayer(id).removeSource(id);
+    return (): void => void map.removeLayer(id).removeSource(id);
   }, [map, id]);
 
   useLayoutEffect(() => {

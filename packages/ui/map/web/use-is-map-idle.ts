@@ -12,7 +12,7 @@ export function useIsMapIdle(map: MapLibreMap | null): boolean {
       map.on('render', () => setIsIdle(false)),
       map.on('idle', () => setIsIdle(true)),
     ];
-    return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
+    return (): void => subscriptions.forEach((subscription) => subscription.unsubscribe());
   }, [map]);
 
   return isIdle;

@@ -57,7 +57,7 @@ export function useMapLibre(containerRef: RefObject<HTMLElement | null>, props: 
     map.on('webglcontextlost', () => handleError(new Error('the map lost its WebGL context')));
     map.on('movestart', ({ originalEvent }) => handleMoveStart(originalEvent !== undefined));
     map.on('moveend', () => handleMoveEnd(map));
-    return () => map.remove();
+    return (): void => map.remove();
   }, [containerRef]);
 
   return loadedMap;

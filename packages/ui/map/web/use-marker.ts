@@ -21,7 +21,7 @@ export function useMarker({ lat, lng }: Coordinates, zIndex: number): Marker {
 
   useLayoutEffect(() => {
     marker.addTo(map);
-    return () => void marker.remove();
+    return (): void => void marker.remove();
   }, [marker, map]);
 
   return marker;

@@ -31,7 +31,7 @@ export function PinStatus({ position, isPinOnCampus, pinQuery, onAddLabel }: Pin
   if (!isPinOnCampus) return <Banner tone="danger" title="Pins must be on campus" />;
   if (pinQuery.isPaused) return <OfflineBanner message="You’re offline. Pins need a connection." />;
   if (pinQuery.error) {
-    const onRetry = isTransientError(pinQuery.error) ? () => void pinQuery.refetch() : undefined;
+    const onRetry = isTransientError(pinQuery.error) ? (): void => void pinQuery.refetch() : undefined;
     return <Banner tone="danger" title={getErrorMessage(pinQuery.error)} onPress={onRetry} />;
   }
   return <PinName name={formatPublicPinName(stops, position)} onAddLabel={onAddLabel} />;

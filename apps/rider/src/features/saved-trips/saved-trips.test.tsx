@@ -1,10 +1,10 @@
 import { fetchUpcomingBookings, type TestTripOptions } from '@campus-ride/test-support/bookings';
+import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
 import { pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { saveTestTrip } from '@campus-ride/test-support/saved-trips';
-import { setShortSharedFare } from '@campus-ride/test-support/trip-options';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';
 import { act, screen } from '@testing-library/react-native';
@@ -55,7 +55,7 @@ test('a low wallet balance leads to Trip options instead of a booking', async ()
 
 test('a changed fare is shown instead of being booked', async () => {
   const { app, rider } = await openWithSavedTrip();
-  await setShortSharedFare(app, 900);
+  await importTestCampus(app, { shortSharedSoloPesewas: 900 });
 
   await pressButton(/^Book · GH₵8/);
 

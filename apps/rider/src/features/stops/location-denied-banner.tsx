@@ -14,7 +14,7 @@ export function LocationDeniedBanner(): ReactElement {
       icon={LocateOff}
       title="Location is off"
       message={`Choose a listed stop, or allow location in ${isWeb ? 'your browser' : 'Settings'} to use pins.`}
-      onPress={isWeb ? undefined : () => void Linking.openSettings().catch(errorReporter.reportError)}
+      onPress={isWeb ? undefined : (): void => void Linking.openSettings().catch(errorReporter.reportError)}
     />
   );
 }

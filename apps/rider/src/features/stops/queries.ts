@@ -10,7 +10,9 @@ export function useDistancesQuery(originLocation: TripLocation | null): UseQuery
   const origin = originLocation && locationReferenceSchema.parse(originLocation);
   return useQuery({
     queryKey: ['distances', campusId, origin],
-    queryFn: origin ? () => api.request(listDistancesEndpoint, { body: { campusId, origin } }) : skipToken,
+    queryFn: origin
+      ? (): Promise<DistancesById> => api.request(listDistancesEndpoint, { body: { campusId, origin } })
+      : skipToken,
     meta: { isPersisted: false },
   });
 }

@@ -5,9 +5,14 @@ const ASCII_LETTERS: Record<string, string> = { ɛ: 'e', ɔ: 'o', ŋ: 'n', ɖ: '
 
 const MAX_REORDERED_WORD_COUNT = 3;
 
-// uFuzzy declares its modes as const enums, which Babel cannot import. 2 is BoundMode.Strict, 1 is IntraMode.SingleError.
-const wordPrefixMatcher = new uFuzzy({ interLft: 2 });
-const singleTypoMatcher = new uFuzzy({ intraMode: 1, intraSlice: [0, Infinity], intraChars: '.' });
+// uFuzzy types its modes as ambient const enums, which Babel cannot compile, so these options are plain objects.
+const STRICT_BOUND_MODE = 2;
+const SINGLE_ERROR_MODE = 1;
+const WORD_PREFIX_OPTIONS: object = { interLft: STRICT_BOUND_MODE };
+const SINGLE_TYPO_OPTIONS: object = { intraMode: SINGLE_ERROR_MODE, intraSlice: [0, Infinity], intraChars: '.' };
+
+const wordPrefixMatcher = new uFuzzy(WORD_PREFIX_OPTIONS);
+const singleTypoMatcher = new uFuzzy(SINGLE_TYPO_OPTIONS);
 
 export interface NameMatch<Item> {
   item: Item;

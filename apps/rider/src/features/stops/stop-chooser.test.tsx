@@ -1,6 +1,6 @@
 import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
-import { enterText, pressButton } from '@campus-ride/test-support/native/interactions';
+import { enterText } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { chooseLocation, createDeviceAt } from '@campus-ride/test-support/native/trip-plan-screens';
