@@ -1,7 +1,7 @@
 import { createContext, use, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useTheme } from '../theme/use-theme';
+import { KeyboardAvoidingView } from './keyboard-views';
 import { useIsWideLayout } from './use-is-wide-layout';
 
 const IsHostedContext = createContext(false);

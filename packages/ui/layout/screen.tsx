@@ -1,10 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { screenPadding, size, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { Footer } from './footer';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard-views';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { usePullToRefresh } from './use-pull-to-refresh';
 import { useScrollOverflow } from './use-scroll-overflow';

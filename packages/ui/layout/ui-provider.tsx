@@ -3,11 +3,11 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastProvider } from '../components/toast';
 import { darkColors, lightColors, type Colors } from '../theme/colors';
 import { useTheme } from '../theme/use-theme';
+import { KeyboardProvider } from './keyboard-views';
 import { WindowInsetsContext } from './window-insets';
 
 const lightNavigationTheme = createNavigationTheme(DefaultTheme, lightColors);

@@ -8,6 +8,8 @@ import type { Pass } from '@campus-ride/domain/passes/schemas';
 export interface PaymentSources {
   /** Null until the wallet has loaded. */
   balancePesewas: number | null;
+  /** The balance less the fares of open bookings that have the wallet discount. */
+  availablePesewas: number | null;
   /** The pass that would cover this trip. */
   pass: Pass | null;
 }
@@ -48,7 +50,8 @@ export function priceTrip(
   const amountDuePesewas = sharePesewas - passCoverPesewas;
 
   const walletDuePesewas = getDueMethod(choice) === 'wallet' ? amountDuePesewas : 0;
-  const shortfallPesewas = sources.balancePesewas === null ? 0 : Math.max(0, walletDuePesewas - sources.balancePesewas);
+  const fundsPesewas = fare.discountKind === 'wallet' ? sources.availablePesewas : sources.balancePesewas;
+  const shortfallPesewas = fundsPesewas === null ? 0 : Math.max(0, walletDuePesewas - fundsPesewas);
   const isTopUpRequired = shortfallPesewas > 0 && fare.discountKind === 'wallet';
   return { fare, choice, amountDuePesewas, shortfallPesewas, isTopUpRequired };
 }

@@ -17,6 +17,7 @@ export function usePaymentSources({ campusId, pickupAt, isForGuest = false }: Pa
 
   return {
     balancePesewas: wallet?.balancePesewas ?? null,
+    availablePesewas: wallet?.availablePesewas ?? null,
     pass: isForGuest ? null : selectPass(passes, { campusId, pickupAt }),
   };
 }

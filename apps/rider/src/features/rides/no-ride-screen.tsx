@@ -26,6 +26,7 @@ const CANCELLATION_TEXTS: Record<CancellationReason, { title: string; message: s
   groupUnconfirmed: { title: 'Group ride cancelled', message: 'The new fare wasn’t confirmed in time.' },
   routineChanged: { title: 'Ride cancelled', message: 'Its routine was paused, changed or deleted.' },
   accountDeleted: { title: 'Ride cancelled', message: 'The person who booked it deleted their account.' },
+  earlierRide: { title: 'Ride cancelled', message: 'Your earlier ride hadn’t ended by the pickup time.' },
   operator: { title: 'Ride ended', message: 'The campus operator ended this ride.' },
 };
 

@@ -14,14 +14,12 @@ import { TripSummary } from './trip-summary';
 export function ScheduledDetails({ booking }: { booking: Booking }): ReactElement {
   const now = useServerTime(MINUTE_MS);
   const pickupTimeMs = Date.parse(booking.scheduledFor ?? booking.createdAt);
-  const dispatchTime = formatTime(pickupTimeMs - DISPATCH_LEAD_TIME_MS);
-  const followUp = booking.guest ? `text ${getFirstName(booking.guest.name)} the details` : 'let you know';
 
   return (
     <>
       <Headline
         title={formatDayAndTime(pickupTimeMs, now)}
-        subtitle={`We’ll look for a driver at ${dispatchTime} and ${followUp}.`}
+        subtitle={describeDispatch(booking, pickupTimeMs - DISPATCH_LEAD_TIME_MS, now)}
       />
       <Banner
         tone="primary"
@@ -32,4 +30,12 @@ export function ScheduledDetails({ booking }: { booking: Booking }): ReactElemen
       <TripSummary booking={booking} />
     </>
   );
+}
+
+function describeDispatch({ guest }: Booking, dispatchTimeMs: number, now: Date): string {
+  const isWaitingForEarlierRide = guest === null && now.getTime() > dispatchTimeMs + MINUTE_MS;
+  if (isWaitingForEarlierRide) return 'We’ll look for a driver as soon as your current ride ends.';
+
+  const followUp = guest ? `text ${getFirstName(guest.name)} the details` : 'let you know';
+  return `We’ll look for a driver at ${formatTime(dispatchTimeMs)} and ${followUp}.`;
 }

@@ -17,7 +17,7 @@ import { formatSeatCount } from '../bookings/format-booking';
 import { SeatStepper } from '../bookings/seat-stepper';
 import { METHOD_DESCRIPTIONS } from '../payment-choice/describe-payment-method';
 import { PaymentRow } from '../payment-choice/payment-row';
-import type { TripPrice } from '../payment-choice/price-trip';
+import type { PaymentSources, TripPrice } from '../payment-choice/price-trip';
 import { PickupTimeChip } from './pickup-time-chip';
 import { RideTypePicker } from './ride-type-picker';
 import { priceDraft, type BookingDraft } from './use-booking-draft';
@@ -57,7 +57,7 @@ export function TripOptionsForm({ draft, quote, estimate, isBookingAhead }: Trip
       </View>
       <View style={styles.payment}>
         <PaymentRow
-          {...describePayment(price)}
+          {...describePayment(price, draft.paymentSources)}
           choice={price.choice}
           sources={draft.paymentSources}
           calculateAmountDue={(paymentChoice) => priceDraft(tariff, { ...draft, paymentChoice }).amountDuePesewas}
@@ -73,18 +73,24 @@ function SeatControl({ draft }: { draft: BookingDraft }): ReactElement {
   return <SeatStepper seatCount={draft.seatCount} onChange={(seatCount) => draft.updateOptions({ seatCount })} />;
 }
 
-function describePayment(price: TripPrice): { subtitle: string; subtitleColor?: ColorName } {
+function describePayment(price: TripPrice, sources: PaymentSources): { subtitle: string; subtitleColor?: ColorName } {
   const { fare, choice, amountDuePesewas, shortfallPesewas } = price;
   const amountDue = formatCedis(amountDuePesewas);
   const saving = formatCedis(fare.baseFarePesewas - fare.farePesewas);
 
-  if (price.isTopUpRequired)
-    return { subtitle: `Add ${formatCedis(shortfallPesewas)} to get the wallet price`, subtitleColor: 'warning' };
-  if (shortfallPesewas > 0)
+  if (price.isTopUpRequired) {
+    const reason = sources.availablePesewas === sources.balancePesewas ? '' : 'Other bookings use your balance. ';
+    return {
+      subtitle: `${reason}Add ${formatCedis(shortfallPesewas)} to get the wallet price`,
+      subtitleColor: 'warning',
+    };
+  }
+  if (shortfallPesewas > 0) {
     return {
       subtitle: `Wallet too low. Top up before drop-off, or pay ${amountDue} in cash.`,
       subtitleColor: 'warning',
     };
+  }
   if (choice.paymentMethod === 'pass') {
     const remainder = amountDuePesewas > 0 ? ` · ${amountDue} by ${choice.remainderMethod}` : '';
     return { subtitle: `Covers your seat${remainder}`, subtitleColor: 'primary' };

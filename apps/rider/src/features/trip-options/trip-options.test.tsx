@@ -77,6 +77,16 @@ describe('payment', () => {
     expect(screen.getByText('Add GH₵2 to get the wallet price')).toBeOnTheScreen();
   });
 
+  test('offers a top-up when another booking already uses the balance', async () => {
+    await creditTestWallet(app, rider, 1000);
+    await createTestBooking(app, rider, { paymentMethod: 'wallet', leadTimeMs: 60 * MINUTE_MS });
+    await openTripOptions(app, { rider });
+
+    await selectPaymentMethod('Wallet');
+
+    expect(await screen.findByText(/Other bookings use your balance. Add GH₵4/)).toBeOnTheScreen();
+  });
+
   test('only warns of a low balance when the wallet earns no discount', async () => {
     await openTripOptions(app, { rider });
 
