@@ -66,21 +66,13 @@ describe('planCarMotion', () => {
 });
 
 describe('calculateCalloutAnchor', () => {
-  test('puts the callout below a route that leaves upwards', () => {
-    expect(calculateCalloutAnchor({ x: 0, y: 0 }, [{ x: 200, y: -60 }], 400).y).toBe(0);
-  });
+  const origin = { x: 0, y: 0 };
 
-  test('ignores the end of a route that lies under the marker', () => {
-    expect(
-      calculateCalloutAnchor(
-        { x: 0, y: 0 },
-        [
-          { x: 0, y: -6 },
-          { x: -200, y: 60 },
-        ],
-        400,
-      ).y,
-    ).toBe(1);
+  test.each([
+    ['below a route that leaves upwards', -120, 0],
+    ['above a route that leaves downwards', 120, 1],
+  ])('puts the callout %s', (_description, y, expected) => {
+    expect(calculateCalloutAnchor(origin, [[origin, { x: 200, y }]], 400).y).toBe(expected);
   });
 
   test('extends the callout leftwards near the right edge', () => {

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { useMemo, useState } from 'react';
 import type { CampusMapProps } from '../campus-map-props';
-import { listRoutePoints } from '../list-route-points';
+import { listRoutePaths } from '../list-route-paths';
 import { fitCamera } from './fit-camera';
 import type { Camera, Size } from './projection';
 
@@ -19,7 +19,7 @@ interface MapCamera {
 
 function selectCameraPoints(props: CampusMapProps): readonly Coordinates[] {
   const { cameraPoints, waypoints = [], campus } = props;
-  const points = cameraPoints ?? [...waypoints, ...listRoutePoints(props)];
+  const points = cameraPoints ?? [...waypoints, ...listRoutePaths(props).flat()];
   return points.length > 0 ? points : campus.stops;
 }
 

@@ -1,27 +1,44 @@
 import type { ScreenPoint } from '../camera/projection';
 
-const MARKER_RADIUS = 12;
 const MIN_ANCHOR_X = 0.1;
+const SAMPLE_SPACING = 10;
 
-/** Negative above `point` and positive below it, and larger for a nearer obstacle. */
-function weighObstacle(point: ScreenPoint, obstacle: ScreenPoint): number {
-  const offsetY = obstacle.y - point.y;
-  const distance = Math.hypot(obstacle.x - point.x, offsetY);
-  return distance < MARKER_RADIUS ? 0 : offsetY / distance ** 2;
+// A typical callout, and the distances of its near and far edges from its marker.
+const CALLOUT_BOX = { width: 150, nearOffset: 16, farOffset: 54 };
+
+function samplePath(path: readonly ScreenPoint[]): ScreenPoint[] {
+  return path.flatMap((start, index) => {
+    const end = path[index + 1] ?? start;
+    const sampleCount = Math.max(1, Math.round(Math.hypot(end.x - start.x, end.y - start.y) / SAMPLE_SPACING));
+    return Array.from({ length: sampleCount }, (_, step) => ({
+      x: start.x + ((end.x - start.x) * step) / sampleCount,
+      y: start.y + ((end.y - start.y) * step) / sampleCount,
+    }));
+  });
+}
+
+function isWithinCalloutHeight(offset: number): boolean {
+  return offset > CALLOUT_BOX.nearOffset && offset < CALLOUT_BOX.farOffset;
 }
 
 /**
- * Positions a callout so that it stays on screen and covers as few `obstacles` as possible.
+ * Positions a callout so that it stays on screen and covers as little of `obstaclePaths` as possible.
  * All points are offsets from the centre of the visible area.
  */
 export function calculateCalloutAnchor(
   point: ScreenPoint,
-  obstacles: readonly ScreenPoint[],
+  obstaclePaths: readonly ScreenPoint[][],
   visibleWidth: number,
 ): ScreenPoint {
-  const isBelowPoint = obstacles.reduce((sum, obstacle) => sum + weighObstacle(point, obstacle), 0) < 0;
-
   // A callout anchored at the same fraction of its width as the point is of the screen's cannot overflow either edge.
-  const fractionX = 0.5 + point.x / visibleWidth;
-  return { x: Math.min(Math.max(fractionX, MIN_ANCHOR_X), 1 - MIN_ANCHOR_X), y: isBelowPoint ? 0 : 1 };
+  const anchorX = Math.min(Math.max(0.5 + point.x / visibleWidth, MIN_ANCHOR_X), 1 - MIN_ANCHOR_X);
+  const left = point.x - anchorX * CALLOUT_BOX.width;
+
+  const verticalOffsets = obstaclePaths
+    .flatMap(samplePath)
+    .filter(({ x }) => x > left && x < left + CALLOUT_BOX.width)
+    .map(({ y }) => y - point.y);
+  const coveredAboveCount = verticalOffsets.filter((offset) => isWithinCalloutHeight(-offset)).length;
+  const coveredBelowCount = verticalOffsets.filter(isWithinCalloutHeight).length;
+  return { x: anchorX, y: coveredBelowCount < coveredAboveCount ? 0 : 1 };
 }

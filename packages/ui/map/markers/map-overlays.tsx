@@ -4,7 +4,7 @@ import { Fragment, useMemo, type ComponentProps, type ReactElement } from 'react
 import { hasRoomForCallouts } from '../camera/fit-camera';
 import { projectPosition } from '../camera/projection';
 import type { MapRoute } from '../campus-map-props';
-import { listRoutePoints } from '../list-route-points';
+import { listRoutePaths } from '../list-route-paths';
 import type { MapPrimitives, PlatformMapProps } from '../platform-map-props';
 import { calculateCalloutAnchor } from './calculate-callout-anchor';
 import { Callout } from './callout';
@@ -27,12 +27,14 @@ export function MapOverlays(props: PlatformMapProps & { primitives: MapPrimitive
     pulsePosition,
   } = props;
   const { ViewMarker, SearchPulse } = primitives;
-  const obstacles = [...waypoints, ...listRoutePoints(props)].map((point) => projectPosition(camera, point));
+  const obstaclePaths = [...waypoints.map((waypoint) => [waypoint]), ...listRoutePaths(props)].map((path) =>
+    path.map((point) => projectPosition(camera, point)),
+  );
 
   function renderCallout(position: Coordinates, calloutProps: ComponentProps<typeof Callout>): ReactElement | null {
     if (!hasRoomForCallouts(visibleSize)) return null;
 
-    const anchor = calculateCalloutAnchor(projectPosition(camera, position), obstacles, visibleSize.width);
+    const anchor = calculateCalloutAnchor(projectPosition(camera, position), obstaclePaths, visibleSize.width);
     return (
       <ViewMarker
         position={position}

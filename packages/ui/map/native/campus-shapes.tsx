@@ -3,7 +3,7 @@ import { decodePolyline } from '@campus-ride/domain/geometry/polyline';
 import { memo, useMemo, type ReactElement } from 'react';
 import { Polygon, Polyline, type LatLng } from 'react-native-maps';
 import { useTheme } from '../../theme/use-theme';
-import { createBoundaryMask, MASK_COLOR } from '../boundary-mask';
+import { createBoundaryMask, getMaskColor } from '../boundary-mask';
 import { BOUNDARY_WIDTH, calculateRoadWidth } from '../map-metrics';
 import { toLatLng } from './lat-lng';
 import { applyOpacity, scaleDashPattern, SHAPE_Z_INDEXES } from './shape-styles';
@@ -66,7 +66,7 @@ export const CampusShapes = memo(function CampusShapes({
   zoom,
   isMasked,
 }: CampusShapesProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const roads = useMemo(
     () => mapData.roads.map(({ kind, polyline }, index) => ({ index, kind, path: decodePath(polyline) })),
     [mapData],
@@ -85,7 +85,7 @@ export const CampusShapes = memo(function CampusShapes({
           zIndex={SHAPE_Z_INDEXES.road}
         />
       ))}
-      {isMasked && renderPolygons(toPolygons(createBoundaryMask(boundary)), MASK_COLOR, SHAPE_Z_INDEXES.mask)}
+      {isMasked && renderPolygons(toPolygons(createBoundaryMask(boundary)), getMaskColor(isDark), SHAPE_Z_INDEXES.mask)}
       {toPolygons(boundary)
         .flat()
         .map((ring, index) => (

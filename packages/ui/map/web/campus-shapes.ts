@@ -11,9 +11,9 @@ type CampusShapesProps = Pick<CampusMapProps, 'campus' | 'waypoints'> & { mapDat
 
 export function CampusShapes({ campus, mapData, waypoints = [], isMasked }: CampusShapesProps): null {
   const map = useMap();
-  const { colors } = useTheme();
+  const theme = useTheme();
   const sources = useMemo(() => createCampusSources(campus, mapData), [campus, mapData]);
-  const layers = useMemo(() => createCampusLayers(colors, isMasked), [colors, isMasked]);
+  const layers = useMemo(() => createCampusLayers(theme, isMasked), [theme, isMasked]);
 
   useLayoutEffect(() => {
     for (const [id, source] of Object.entries(sources)) map.addSource(id, source);

@@ -52,6 +52,17 @@ describe('pin mode', () => {
     expect(screen.getByRole('button', { name: 'Confirm pin' })).toBeDisabled();
   });
 
+  test('the pin follows the last of two moves that end before a render', async () => {
+    await openPinMode();
+
+    await act(async () => {
+      await dragMapTo(SAMPLE_POSITIONS.outsideMainGate);
+      await dragMapTo(SAMPLE_POSITIONS.nearGreatHall);
+    });
+
+    expect(screen.getByText('Pin near Great Hall')).toBeOnTheScreen();
+  });
+
   test('a pin far from a road is refused with the reason', async () => {
     await openPinMode();
 

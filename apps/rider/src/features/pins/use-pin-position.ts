@@ -34,7 +34,10 @@ export function usePinPosition(initialPosition: Coordinates | null): PinPosition
 
   function handleMoveEnd(nextPosition: Coordinates): void {
     setIsMoving(false);
-    if (calculateDistanceMeters(position, nextPosition) >= MIN_MOVE_METERS) setMovedPosition(nextPosition);
+    // Two moves can end before the next render, so `position` may be stale here.
+    setMovedPosition((previous) =>
+      calculateDistanceMeters(previous ?? cameraTarget, nextPosition) < MIN_MOVE_METERS ? previous : nextPosition,
+    );
   }
 
   function moveToUser(): void {

@@ -1,10 +1,10 @@
 import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
 import { Text } from '@campus-ride/ui/components/text';
+import { KeyboardAvoidingView } from '@campus-ride/ui/layout/keyboard-views';
 import { screenPadding, spacing } from '@campus-ride/ui/theme/tokens';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import type { LocationOption } from './location-options';
 import { LocationRow } from './location-row';
 import type { LocationItem } from './use-location-items';

@@ -52,9 +52,7 @@ export function StopChooserScreen(): ReactElement {
             illustration="search"
             title={`No stops match “${query.trim()}”`}
             message={
-              arePinsEnabled
-                ? 'Check the spelling, or drop a pin on the map.'
-                : 'Check the spelling, or try a nearby building.'
+              arePinsEnabled ? 'Check the spelling, or drop a pin.' : 'Check the spelling, or try a nearby building.'
             }
           />
         }

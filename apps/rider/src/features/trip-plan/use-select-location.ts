@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { TripParams } from './trip-params';
 import { useLocationKeys } from './use-location-keys';
 
-export const OPPOSITE_FIELDS = { pickup: 'dropOff', dropOff: 'pickup' } as const;
+const OPPOSITE_FIELDS = { pickup: 'dropOff', dropOff: 'pickup' } as const;
 
 /**
  * Returns a function that sets `params.field` to a location. A complete trip opens the next screen, and an
