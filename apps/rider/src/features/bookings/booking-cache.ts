@@ -4,8 +4,9 @@ import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query'
 
 export const BOOKING_LISTS_KEY = ['bookings', 'list'];
 
+/** Not under `bookings`: a `changed` message would refetch the snapshot that `/booking/{id}` has just delivered. */
 export function getBookingKey(bookingId: string): QueryKey {
-  return ['bookings', 'detail', bookingId];
+  return ['bookingSnapshots', bookingId];
 }
 
 export function findCachedBooking(queryClient: QueryClient, bookingId: string): Booking | undefined {
