@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
 import { importCampus } from '@campus-ride/server/features/campuses/import-campus';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
@@ -7,7 +8,6 @@ import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createTestDriver, reportTestPosition, startTestTrip } from '@campus-ride/test-support/drivers';
 import { createRideOnTrip, shareTestRide } from '@campus-ride/test-support/safety';
 import { createTestRider } from '@campus-ride/test-support/users';
-import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { expect, type Request } from '@playwright/test';
 
 /** `CAMPUS_DIRECTORY` selects a campus other than the sample. */
@@ -36,9 +36,12 @@ test('the tracking page transfers under 100 KB', async ({ app, page }) => {
   await page.goto(link, { waitUntil: 'networkidle' });
 
   const sizes = await Promise.all(requests.map((request) => request.sizes()));
-  const byteCount = sizes.reduce((total, size) => total + size.responseHeadersSize + size.responseBodySize, 0);
-  console.log(`tracking page: ${byteCount} bytes in ${requests.length} responses`);
-  expect(byteCount).toBeLessThan(100_000);
+  const byteCounts = sizes.map((size) => size.responseHeadersSize + size.responseBodySize);
+  const totalByteCount = byteCounts.reduce((total, byteCount) => total + byteCount);
+  console.log(
+    `tracking page: ${totalByteCount} bytes, of which ${byteCounts[0]} are the HTML that each refresh fetches`,
+  );
+  expect(totalByteCount).toBeLessThan(100_000);
 });
 
 test('the tracking page moves the car', async ({ app, page }) => {

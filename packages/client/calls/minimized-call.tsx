@@ -17,7 +17,7 @@ export function MinimizedCall({ state, onPress }: { state: CallState; onPress: (
   const statusText = useCallStatusText(state);
 
   return (
-    <View role="region" aria-label="Call" style={[styles.container, { top: insets.top + spacing.sm }]}>
+    <View role="region" aria-label="Call" style={[styles.container, { top: insets.top + spacing.md }]}>
       <Touchable
         accessibilityLabel={`Return to the call with ${state.call.peerName}, ${statusText}`}
         onPress={onPress}

@@ -1,4 +1,5 @@
 import { createHmac } from 'node:crypto';
+import type { IceConfiguration } from '@campus-ride/domain/calls/schemas';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { VoiceRelay } from '../features/calls/voice-relay.ts';
 
@@ -12,7 +13,7 @@ interface CoturnOptions {
 /** Issues the time-limited credentials of coturn's `use-auth-secret` mechanism. */
 export function createCoturnVoiceRelay({ urls, secret }: CoturnOptions): VoiceRelay {
   return {
-    createIceConfiguration({ participantId, expiresAt }) {
+    createIceConfiguration({ participantId, expiresAt }): IceConfiguration {
       const username = `${Math.floor(expiresAt.getTime() / SECOND_MS)}:${participantId}`;
       const credential = createHmac('sha1', secret).update(username).digest('base64');
       return { iceServers: [{ urls, username, credential }], iceTransportPolicy: 'relay' };

@@ -2,11 +2,12 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import { formatVehicle } from '@campus-ride/domain/drivers/format-vehicle';
 import type { SosDetails, SosReport } from '@campus-ride/domain/sos/schemas';
 import type { Database } from '../../database/schema.ts';
+import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { UserRow } from '../auth/queries.ts';
-import { getBooking, listPayerIds } from '../bookings/queries.ts';
 import { getDriver } from '../drivers/queries.ts';
 import { listDriverWaypoints } from '../rides/queries.ts';
 import { findBookingCar } from '../tracking/find-booking-car.ts';
+import { findRiderBooking } from './find-rider-booking.ts';
 
 interface RideContext extends Pick<SosDetails, 'car' | 'trip'> {
   campusId: string;
@@ -27,10 +28,9 @@ async function getDriverContext(database: Database, actor: UserRow): Promise<Rid
   return { campusId, bookingId: await findCurrentBookingId(database, actor.id), car, trip: null };
 }
 
-async function getBookingContext(database: Database, bookingId: string): Promise<RideContext> {
-  const booking = await getBooking(database, bookingId);
+async function getBookingContext(database: Database, booking: BookingRow): Promise<RideContext> {
   const trip = { pickupName: booking.pickup.name, dropOffName: booking.dropOff.name };
-  return { campusId: booking.campusId, bookingId, car: await findBookingCar(database, booking), trip };
+  return { campusId: booking.campusId, bookingId: booking.id, car: await findBookingCar(database, booking), trip };
 }
 
 /** A `bookingId` that is not the actor's is ignored, so that a stale id on the device cannot block an alert. */
@@ -40,9 +40,8 @@ export async function getRideContext(
   { actorType, bookingId }: SosReport,
 ): Promise<RideContext> {
   if (actorType === 'driver') return getDriverContext(database, actor);
-  if (bookingId !== null && (await listPayerIds(database, bookingId)).includes(actor.id)) {
-    return getBookingContext(database, bookingId);
-  }
+  const booking = await findRiderBooking(database, { actorType, actorId: actor.id, bookingId });
+  if (booking) return getBookingContext(database, booking);
 
   if (actor.campusId === null) throw new ApiError('PROFILE_INCOMPLETE', `user ${actor.id} has no campusId`);
   return { campusId: actor.campusId, bookingId: null, car: null, trip: null };

@@ -2,8 +2,8 @@ import { selectNewerPosition } from '@campus-ride/domain/sos/alert-rules';
 import type { SosPosition } from '@campus-ride/domain/sos/schemas';
 import type { Database } from '../../database/schema.ts';
 import type { SosEventRow } from '../../database/tables/sos.ts';
-import { getBooking } from '../bookings/queries.ts';
 import { findDriverPosition, toCarPosition } from '../drivers/position-queries.ts';
+import { findRiderBooking } from './find-rider-booking.ts';
 
 type PositionSource = Pick<SosEventRow, 'actorType' | 'actorId' | 'bookingId' | 'position' | 'markedSafeAt'>;
 
@@ -15,9 +15,10 @@ async function findCurrentCarPosition(database: Database, driverId: string): Pro
 /** A rider's car counts only while the rider is in it, so the link never follows the driver after the drop-off. */
 async function findCarPosition(database: Database, event: PositionSource): Promise<SosPosition | null> {
   if (event.actorType === 'driver') return event.markedSafeAt ? null : findCurrentCarPosition(database, event.actorId);
-  if (event.bookingId === null) return null;
+  const booking = await findRiderBooking(database, event);
+  if (!booking) return null;
 
-  const { status, driverId, endPosition } = await getBooking(database, event.bookingId);
+  const { status, driverId, endPosition } = booking;
   return status === 'onTrip' && driverId !== null ? findCurrentCarPosition(database, driverId) : endPosition;
 }
 

@@ -3,15 +3,28 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { dropOffTestRider, getTestStop } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { reportTestPosition, type TestDriver } from '@campus-ride/test-support/drivers';
+import {
+  createTestDriver,
+  reportTestPosition,
+  startTestTrip,
+  type TestDriver,
+} from '@campus-ride/test-support/drivers';
+import {
+  acceptTestInvite,
+  confirmTestRequote,
+  createTestGroup,
+  declineTestInvite,
+} from '@campus-ride/test-support/groups';
 import {
   createRideOnTrip,
   fetchPageHtml,
   getTextedLink,
+  OPERATOR_PHONE,
   reportTestSos,
   TRUSTED_CONTACT,
 } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
+import { createTestRider } from '@campus-ride/test-support/users';
 import { expect } from 'vitest';
 
 async function raiseSosOnTrip(app: TestApp, actorType: 'rider' | 'driver' = 'rider') {
@@ -62,6 +75,22 @@ test('follows the device of the rider after the drop-off', async ({ app }) => {
   await reportTestSos(app, rider, { id: event.id, position });
 
   expect(await fetchPageHtml(link)).toContain('Near Observatory');
+});
+
+test('does not show the car of a group that the rider has left', async ({ app }) => {
+  const organiser = await createTestRider(app);
+  const { booking, esi, yaw } = await createTestGroup(app, organiser);
+  await acceptTestInvite(esi);
+  await reportTestSos(app, esi, { bookingId: booking.id });
+  await declineTestInvite(esi);
+  await acceptTestInvite(yaw);
+  await confirmTestRequote(organiser, booking, 600);
+
+  await startTestTrip(app, await createTestDriver(app), booking);
+
+  const html = await fetchPageHtml(await getTextedLink(app, OPERATOR_PHONE));
+  expect(html).toContain('No location yet');
+  expect(html).not.toContain('AS 4821-24');
 });
 
 test('says that the rider is safe', async ({ app }) => {

@@ -8,11 +8,11 @@ import { addMilliseconds } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
 import type { SosEventRow } from '../../database/tables/sos.ts';
 import { getUser } from '../auth/queries.ts';
-import { getBooking } from '../bookings/queries.ts';
 import { getCampus } from '../campuses/get-campus.ts';
 import { findBookingCar } from '../tracking/find-booking-car.ts';
 import { buildMapView, type MapView } from '../tracking/map-view.ts';
 import type { RideDetailsView } from '../tracking/tracking-page.ts';
+import { findRiderBooking } from './find-rider-booking.ts';
 import { findLastKnownPosition } from './last-known-position.ts';
 
 interface SosPage extends RideDetailsView {
@@ -30,7 +30,7 @@ async function getSosPage({ database, clock }: CoreContext, event: SosEventRow):
   const actor = await getUser(database, event.actorId);
   const campus = await getCampus(database, event.campusId);
   const position = await findLastKnownPosition(database, event);
-  const booking = event.actorType === 'rider' && event.bookingId ? await getBooking(database, event.bookingId) : null;
+  const booking = await findRiderBooking(database, event);
   // A booking can get its driver after the alert.
   const car = (booking && (await findBookingCar(database, booking))) ?? event.details.car;
 

@@ -53,11 +53,12 @@ async function composeGuestText(
 export function sendGuestSms(context: AppContext, { bookingId }: { bookingId: string }): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     const { database } = transaction;
-    const booking = await getBooking(database, bookingId);
-    const { riderId, guestName, guestPhone } = booking;
+    const { riderId, guestName, guestPhone } = await getBooking(database, bookingId);
     if (guestName === null || guestPhone === null) return;
 
     const link = await upsertLink(database, 'guest', { bookingId, userId: riderId });
+    // Read under the link's lock, so that a job that waited for it does not report an outdated status.
+    const booking = await getBooking(database, bookingId);
     const guestText = await composeGuestText(database, booking, buildTrackingUrl(context.config, link.token));
     if (!guestText || guestText.key === link.lastSmsKey) return;
 

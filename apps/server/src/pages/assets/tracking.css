@@ -1,9 +1,12 @@
-/* Only the Latin subset: one Akan letter in a name would otherwise download another 85 KB. */
+/*
+ * The layout's Inter is 48 KB, and 85 KB more if a name has an Akan letter. This subset of its Latin file is made by
+ * `fonttools varLib.instancer wght=400:700`, then `pyftsubset --unicodes=20-7E,A0-FF,2019 --layout-features=kern`.
+ */
 @font-face {
-  font-family: 'Inter Latin';
-  font-weight: 100 900;
+  font-family: 'Inter Subset';
+  font-weight: 400 700;
   font-display: swap;
-  src: url('inter/files/inter-latin-wght-normal.woff2') format('woff2');
+  src: url('inter-subset.woff2') format('woff2');
 }
 
 :root {
@@ -29,7 +32,7 @@
 }
 
 body {
-  font-family: 'Inter Latin', system-ui, sans-serif;
+  font-family: 'Inter Subset', system-ui, sans-serif;
 }
 
 .status-icon,
