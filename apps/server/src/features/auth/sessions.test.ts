@@ -1,7 +1,9 @@
 import { signOutEndpoint } from '@campus-ride/domain/auth/endpoints';
 import { getProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { test } from '@campus-ride/test-support/server-test';
-import { completeEmailStep } from '@campus-ride/test-support/sign-in';
+import { completeEmailStep, signInThroughApi } from '@campus-ride/test-support/sign-in';
 import { openTestSocket, openUserSocket } from '@campus-ride/test-support/sockets';
 import { createTestRider, signInTestUser } from '@campus-ride/test-support/users';
 import { expect } from 'vitest';
@@ -52,4 +54,14 @@ test('a socket whose first message is not a token is closed', async ({ app }) =>
   socket.sendMessage({ type: 'subscribe' });
 
   expect(await socket.closeCode).toBe(4400);
+});
+
+test('an eleventh sign-in revokes the oldest session', async ({ app }) => {
+  const rider = await createTestRider(app);
+  await advanceClock(app, SECOND_MS);
+  await Promise.all(Array.from({ length: 9 }, () => signInTestUser(app, rider)));
+
+  await signInThroughApi(app, rider);
+
+  await expect(rider.api.request(getProfileEndpoint, {})).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
 });

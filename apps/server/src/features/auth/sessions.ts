@@ -17,6 +17,8 @@ export interface AuthenticatedUser {
 /** The event id is a session id. */
 export const sessionRevokedTopic = defineTopic('sessionRevoked', z.null());
 
+const MAX_SESSIONS_PER_USER = 10;
+
 const sessionClaimsSchema = z.object({ sub: z.uuid(), sid: z.uuid() });
 
 /** Returns the session token. */
@@ -60,11 +62,22 @@ export async function revokeSession(transaction: TransactionContext, sessionId: 
   transaction.publishAfterCommit(sessionRevokedTopic, sessionId, null);
 }
 
-export async function revokeAllSessions(transaction: TransactionContext, userId: string): Promise<void> {
-  const sessions = await transaction.database
+/** Newest first. */
+function listSessions({ database }: TransactionContext, userId: string): Promise<{ id: string }[]> {
+  return database
     .selectFrom('sessions')
     .select('id')
     .where('userId', '=', userId)
+    .orderBy('createdAt', 'desc')
     .execute();
-  for (const session of sessions) await revokeSession(transaction, session.id);
+}
+
+export async function revokeAllSessions(transaction: TransactionContext, userId: string): Promise<void> {
+  for (const session of await listSessions(transaction, userId)) await revokeSession(transaction, session.id);
+}
+
+/** Call before creating a session. Sessions do not expire, so those of abandoned devices would accumulate. */
+export async function revokeExcessSessions(transaction: TransactionContext, userId: string): Promise<void> {
+  const sessions = await listSessions(transaction, userId);
+  for (const session of sessions.slice(MAX_SESSIONS_PER_USER - 1)) await revokeSession(transaction, session.id);
 }

@@ -3,11 +3,12 @@ import type { CodeSent } from '@campus-ride/domain/auth/schemas';
 import type { Profile } from '@campus-ride/domain/profile/schemas';
 import type { AppContext } from '../../context.ts';
 import { isUniqueViolation } from '../../database/is-unique-violation.ts';
+import { runInTransaction } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import { consumeCode } from './consume-code.ts';
 import { findUserByEmail, getProfile } from './queries.ts';
 import { sendPhoneCode } from './send-phone-code.ts';
-import { createSession } from './sessions.ts';
+import { createSession, revokeExcessSessions } from './sessions.ts';
 import { getVerifiedEmail } from './sign-in-token.ts';
 
 interface PhoneStep {
@@ -52,5 +53,6 @@ export async function completeSignIn(
     .executeTakeFirstOrThrow()
     .catch(rethrowPhoneConflict);
 
+  await runInTransaction(context, (transaction) => revokeExcessSessions(transaction, user.id));
   return { sessionToken: await createSession(context, user.id), profile: await getProfile(context.database, user.id) };
 }

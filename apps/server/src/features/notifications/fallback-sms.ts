@@ -1,5 +1,5 @@
 import type { Notification, NotificationKind } from '@campus-ride/domain/notifications/schemas';
-import { addMilliseconds, SECOND_MS } from '@campus-ride/domain/time/durations';
+import { addMilliseconds, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
@@ -11,6 +11,8 @@ const FALLBACK_KINDS = new Set<NotificationKind>(['driverArriving', 'requote', '
 
 // The time that an open socket, in any process, has to mark the notification as delivered.
 const FALLBACK_DELAY_MS = 5 * SECOND_MS;
+// After an outage, an older notification could announce a driver who has left.
+const MAX_NOTIFICATION_AGE_MS = 10 * MINUTE_MS;
 
 export async function scheduleFallbackSms(transaction: TransactionContext, notification: Notification): Promise<void> {
   if (!FALLBACK_KINDS.has(notification.kind)) return;
@@ -35,6 +37,7 @@ export async function sendFallbackSms(
       .whereRef('users.id', '=', 'notifications.userId')
       .where('notifications.id', '=', notificationId)
       .where('isDelivered', '=', false)
+      .where('notifications.createdAt', '>', addMilliseconds(transaction.now, -MAX_NOTIFICATION_AGE_MS))
       .returning(['userId', 'title', 'body', 'phone'])
       .executeTakeFirst();
     if (!notification?.phone) return;

@@ -139,6 +139,15 @@ describe('SMS fallback', () => {
     },
   );
 
+  test('skips a notification that a server outage delayed by 10 minutes', async ({ app }) => {
+    await sendNotification(app, await createTestRider(app));
+
+    await app.jobClock.setTime(app.jobClock.now() + 10 * MINUTE_MS);
+    await runDueJobs(app);
+
+    expect(app.smsSender.messages).toEqual([]);
+  });
+
   test('skips other kinds', async ({ app }) => {
     await sendNotification(app, await createTestRider(app), { kind: 'routineBooked' });
     await advanceClock(app, 5 * SECOND_MS);
