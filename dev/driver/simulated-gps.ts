@@ -46,17 +46,17 @@ export function createSimulatedLocationTracker(runtime: AppRuntime): LocationTra
   }
 
   return {
-    setListener(nextListener) {
+    setListener(nextListener): void {
       listener = nextListener;
     },
-    startUpdates() {
+    startUpdates(): Promise<void> {
       intervalId ??= setInterval(
         () => void driveCar().catch(runtime.services.errorReporter.reportError),
         READING_INTERVAL_MS,
       );
       return Promise.resolve();
     },
-    stopUpdates() {
+    stopUpdates(): Promise<void> {
       clearInterval(intervalId);
       intervalId = undefined;
       return Promise.resolve();

@@ -24,14 +24,14 @@ const TASK_OPTIONS: Location.LocationTaskOptions = {
 
 export function createLocationTracker(): LocationTracker {
   return {
-    setListener(listener) {
+    setListener(listener): void {
       // `data` is null when the system has no fix. The Drive screen reports the resulting gap in readings.
       TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(TASK_NAME, async ({ data }) => {
         if (data?.locations) await listener(data.locations.map(createGpsReading));
       });
     },
     startUpdates: () => Location.startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS),
-    async stopUpdates() {
+    async stopUpdates(): Promise<void> {
       if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) await Location.stopLocationUpdatesAsync(TASK_NAME);
     },
   };

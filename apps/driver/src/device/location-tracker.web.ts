@@ -12,10 +12,10 @@ export function createLocationTracker(): LocationTracker {
   }
 
   return {
-    setListener(nextListener) {
+    setListener(nextListener): void {
       listener = nextListener;
     },
-    startUpdates() {
+    startUpdates(): Promise<void> {
       subscription ??= {
         watchId: navigator.geolocation.watchPosition(
           (position) => deliverReading(createGpsReading(position)),
@@ -27,7 +27,7 @@ export function createLocationTracker(): LocationTracker {
       };
       return Promise.resolve();
     },
-    stopUpdates() {
+    stopUpdates(): Promise<void> {
       if (subscription) {
         navigator.geolocation.clearWatch(subscription.watchId);
         window.clearInterval(subscription.intervalId);

@@ -13,13 +13,13 @@ export function createOfferAlert(errorReporter: ErrorReporter): OfferAlert {
   setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }).catch(errorReporter.reportError);
 
   return {
-    startAlert() {
+    startAlert(): void {
       player ??= createAudioPlayer(offerChime, { keepAudioSessionActive: true });
       player.loop = true;
       player.play();
       Vibration.vibrate(VIBRATION_PATTERN_MS, true);
     },
-    stopAlert() {
+    stopAlert(): void {
       Vibration.cancel();
       player?.pause();
       player?.seekTo(0).catch(errorReporter.reportError);

@@ -15,13 +15,13 @@ function parseDegrees(text: string, positiveHemisphere: string, negativeHemisphe
 }
 
 function createDegreesSchema(maxDegrees: number, hemispheres: [string, string]): z.ZodType<number, string> {
-  return z.string().transform((text, context) => {
-    const degrees = parseDegrees(text, ...hemispheres);
-    if (Math.abs(degrees) <= maxDegrees) return degrees;
-
-    context.addIssue(`must be decimal degrees from -${maxDegrees} to ${maxDegrees}, received ${JSON.stringify(text)}`);
-    return z.NEVER;
-  });
+  return z
+    .string()
+    .refine((text) => Math.abs(parseDegrees(text, ...hemispheres)) <= maxDegrees, {
+      error: ({ input }) =>
+        `must be decimal degrees from -${maxDegrees} to ${maxDegrees}, received ${JSON.stringify(input)}`,
+    })
+    .transform((text) => parseDegrees(text, ...hemispheres));
 }
 
 export const latitudeCellSchema = createDegreesSchema(90, ['N', 'S']);

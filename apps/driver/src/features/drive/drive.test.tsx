@@ -20,7 +20,7 @@ import { confirmSlider, renderDriverApp } from '@campus-ride/test-support/native
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet, fetchBalance } from '@campus-ride/test-support/wallet';
-import { screen, waitFor } from '@testing-library/react-native';
+import { cleanup, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
 type Stage = 'offered' | 'accepted' | 'arrived' | 'onTrip';
@@ -305,6 +305,28 @@ describe('without a signal', () => {
 
     await waitFor(() => expect(screen.queryByText('No signal')).toBeNull());
     expect(await fetchBalance(rider)).toBe(300);
+  });
+
+  test('asks for cash when the wallet was too low at pickup', async () => {
+    const { device } = await renderBooking('onTrip', { paymentMethod: 'wallet', isShared: false });
+    device.network.setMode('offline');
+
+    await confirmSlider('Slide to drop off Ama');
+
+    expect(await screen.findByRole('button', { name: 'Received GH₵14' })).toBeOnTheScreen();
+  });
+
+  test('sends a stored drop-off from the background location task', async () => {
+    const { device, driver, rider, booking } = await renderBooking('onTrip');
+    device.network.setMode('offline');
+    await confirmSlider('Slide to drop off Ama');
+    await screen.findByRole('button', { name: 'Received GH₵8' });
+    await cleanup();
+    device.network.setMode('online');
+
+    await device.locationTracker.emitReading(driver.position);
+
+    expect(await fetchBooking(rider, booking)).toMatchObject({ status: 'completed' });
   });
 
   test('explains a stored action that the server refuses', async () => {

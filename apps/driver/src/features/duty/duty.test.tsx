@@ -1,6 +1,8 @@
 import { signOutEndpoint } from '@campus-ride/domain/auth/endpoints';
-import { completeTestRide, createTestBooking, getTestStop } from '@campus-ride/test-support/bookings';
+import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
+import { DAY_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { completeTestRide, createTestBooking, getTestStop } from '@campus-ride/test-support/bookings';
 import { createTestDriver, getTestDriverState } from '@campus-ride/test-support/drivers';
 import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
 import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
@@ -8,8 +10,6 @@ import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';
-import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
-import { DAY_MS } from '@campus-ride/domain/time/durations';
 import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 

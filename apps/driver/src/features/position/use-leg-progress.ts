@@ -1,8 +1,8 @@
 import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
 import type { RouteLeg } from '@campus-ride/domain/dispatch/driver-state';
 import { MOVING_REPORT_INTERVAL_MS } from '@campus-ride/domain/drivers/schemas';
-import { calculateDistanceMeters, type Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { calculatePathLengthMeters } from '@campus-ride/domain/geometry/calculate-path-length';
+import { calculateDistanceMeters, type Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { decodePolyline } from '@campus-ride/domain/geometry/polyline';
 import { getRouteProgress } from '@campus-ride/domain/rides/route-progress';
 import { useEffect } from 'react';

@@ -1,6 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Boundary } from '@campus-ride/domain/campuses/schemas';
 import { coordinatesSchema } from '@campus-ride/domain/geometry/coordinates';
-import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
 import { readJsonFile } from '../../../input-files/read-json-file.ts';
 

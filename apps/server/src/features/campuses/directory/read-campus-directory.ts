@@ -1,7 +1,7 @@
-import { isOnCampus } from '@campus-ride/domain/campuses/is-on-campus';
-import type { Boundary, Stop } from '@campus-ride/domain/campuses/schemas';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { isOnCampus } from '@campus-ride/domain/campuses/is-on-campus';
+import type { Boundary, Stop } from '@campus-ride/domain/campuses/schemas';
 import { InputFileError, type FileProblem } from '../../../input-files/input-file.ts';
 import { createRoadNameFinder } from '../../routing/create-road-name-finder.ts';
 import { createRouter } from '../../routing/create-router.ts';
