@@ -16,7 +16,7 @@ const TRANSFORMED_PACKAGES = [
   '@gorhom',
   '@hookform',
   '@op-engineering',
-  '@sentry/react-native',
+  '@sentry',
   '@shopify/flash-list',
   'lucide-react-native',
   'robust-predicates',

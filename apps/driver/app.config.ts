@@ -13,7 +13,6 @@ const config = buildAppConfig(
     identifier: 'app.campusride.driver',
     iconBackgroundColor: '#FFC532',
     webBaseUrl: '/driver',
-    splitsWebRoutes: false,
     microphonePermissionText: MICROPHONE_PERMISSION_TEXT,
     locationOptions: {
       locationWhenInUsePermission: LOCATION_PERMISSION_TEXT,

@@ -6,7 +6,7 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
-  type FetchQueryOptions,
+  type QueryExecuteOptions,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -27,7 +27,7 @@ export function useCampusesQuery(): UseQueryResult<CampusSummary[]> {
   return useQuery({ queryKey: ['campuses', 'list'], queryFn: () => api.request(listCampusesEndpoint, {}) });
 }
 
-function getCampusQueryOptions(api: ApiClient, campusId: string): FetchQueryOptions<Campus> {
+function getCampusQueryOptions(api: ApiClient, campusId: string): QueryExecuteOptions<Campus> {
   return {
     queryKey: ['campuses', campusId],
     queryFn: () => api.request(getCampusEndpoint, { params: { id: campusId } }),
@@ -44,7 +44,7 @@ export function useSelectCampusMutation(): UseMutationResult<Profile, Error, str
   return useMutation({
     async mutationFn(campusId) {
       // Fetched first, so that the open screens are not replaced by a loading state.
-      await queryClient.fetchQuery({ ...getCampusQueryOptions(api, campusId), networkMode: 'always' });
+      await queryClient.query({ ...getCampusQueryOptions(api, campusId), networkMode: 'always' });
       return api.request(updateProfileEndpoint, { body: { campusId } });
     },
     onSuccess(profile) {

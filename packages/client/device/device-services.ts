@@ -49,6 +49,7 @@ export interface NotificationService {
   requestPermission(): Promise<PermissionStatus>;
   /** Null where push is unavailable: on the web, and in a build without an EAS project. */
   getPushToken(): Promise<string | null>;
+  unregisterPush(): Promise<void>;
   showNotification(notification: Notification): Promise<void>;
   /** Whether a push that arrives while the app is in the foreground is displayed. */
   setForegroundPushVisible(isVisible: boolean): void;

@@ -9,7 +9,7 @@ export function createErrorReporter(sentryDsn: string | undefined): ErrorReporte
     createSentryReporter(sentryDsn),
   );
   return {
-    reportError(error) {
+    reportError(error): void {
       reporterPromise.then((reporter) => reporter.reportError(error)).catch(() => console.error(error));
     },
   };

@@ -19,17 +19,17 @@ export function createKeyValueCache(namespace: string, directory?: string): KeyV
   }
 
   return {
-    readAll() {
+    readAll(): Record<string, string> {
       const { rows } = getDatabase().executeSync('SELECT key, value FROM entries');
       return Object.fromEntries(rowsSchema.parse(rows).map(({ key, value }) => [key, value]));
     },
-    write(key, value) {
+    write(key, value): void {
       getDatabase().executeSync('INSERT OR REPLACE INTO entries (key, value) VALUES (?, ?)', [key, value]);
     },
-    delete(key) {
+    delete(key): void {
       getDatabase().executeSync('DELETE FROM entries WHERE key = ?', [key]);
     },
-    clear() {
+    clear(): void {
       getDatabase().executeSync('DELETE FROM entries');
     },
   };

@@ -12,7 +12,7 @@ export function createLocationService(): LocationService {
   return {
     getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
     requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
-    async getLastKnownPosition(maxAgeMs) {
+    async getLastKnownPosition(maxAgeMs): Promise<Coordinates | null> {
       const { granted } = await Location.getForegroundPermissionsAsync();
       const location = granted ? await Location.getLastKnownPositionAsync({ maxAge: maxAgeMs }) : null;
       return location && toCoordinates(location);

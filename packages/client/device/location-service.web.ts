@@ -1,5 +1,5 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
-import type { LocationService, PermissionStatus } from './device-services';
+import type { LocationService, PermissionStatus, Unsubscribe } from './device-services';
 
 // The timeout starts once the user has answered the permission prompt.
 const CACHED_POSITION_TIMEOUT_MS = 500;
@@ -25,17 +25,17 @@ export function createLocationService(): LocationService {
 
   return {
     getPermission,
-    async requestPermission() {
+    async requestPermission(): Promise<PermissionStatus> {
       const result = await readCachedPosition();
       promptResult = 'code' in result && result.code === result.PERMISSION_DENIED ? 'denied' : 'granted';
       return promptResult;
     },
-    async getLastKnownPosition(maxAgeMs) {
+    async getLastKnownPosition(maxAgeMs): Promise<Coordinates | null> {
       if ((await getPermission()) !== 'granted') return null;
       const result = await readCachedPosition(maxAgeMs);
       return 'coords' in result ? toCoordinates(result) : null;
     },
-    watchPosition(listener) {
+    watchPosition(listener): Promise<Unsubscribe> {
       const watchId = navigator.geolocation.watchPosition((position) => listener(toCoordinates(position)), null, {
         enableHighAccuracy: true,
       });

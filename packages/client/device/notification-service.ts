@@ -49,17 +49,18 @@ function setForegroundPushVisible(isPushVisible: boolean): void {
 export function createNotificationService(appName: AppName): NotificationService {
   return {
     setForegroundPushVisible,
-    async getPermission() {
+    async getPermission(): Promise<PermissionStatus> {
       // Android shows no permission prompt, and no notification, until a channel exists.
       await createAndroidChannels(appName);
       return toPermissionStatus(await Notifications.getPermissionsAsync());
     },
     requestPermission: async () => toPermissionStatus(await Notifications.requestPermissionsAsync()),
-    async getPushToken() {
+    async getPushToken(): Promise<string | null> {
       const projectId = easConfigSchema.safeParse(Constants.expoConfig?.extra).data?.eas.projectId;
       return projectId ? (await Notifications.getExpoPushTokenAsync({ projectId })).data : null;
     },
-    async showNotification({ id, title, body, target }) {
+    unregisterPush: () => Notifications.unregisterForNotificationsAsync(),
+    async showNotification({ id, title, body, target }): Promise<void> {
       const trigger = Platform.OS === 'android' ? { channelId: 'updates' satisfies NotificationChannel } : null;
       await Notifications.scheduleNotificationAsync({
         identifier: id,

@@ -11,13 +11,14 @@ export function createNotificationService(): NotificationService {
 
   return {
     getPermission: () => Promise.resolve(getPermissionStatus()),
-    async requestPermission() {
+    async requestPermission(): Promise<PermissionStatus> {
       if (getPermissionStatus() === 'undetermined') await Notification.requestPermission();
       return getPermissionStatus();
     },
     getPushToken: () => Promise.resolve(null),
+    unregisterPush: () => Promise.resolve(),
     setForegroundPushVisible: () => undefined,
-    showNotification({ id, title, body, target }) {
+    showNotification({ id, title, body, target }): Promise<void> {
       // Tabs that show the same `tag` produce one notification.
       const notification = new Notification(title, { body, tag: id });
       notification.addEventListener('click', () => {

@@ -5,7 +5,6 @@ import type { ErrorReporter } from './device-services';
 export function createSentryReporter(dsn: string): ErrorReporter {
   Sentry.init({
     dsn,
-    sendDefaultPii: false,
     // Breadcrumbs hold URLs and console output, and native crash reports do not pass through `beforeSend`.
     maxBreadcrumbs: 0,
     beforeSend: scrubErrorEvent,

@@ -3,7 +3,7 @@ import type { SmsComposer } from './device-services';
 
 export function createSmsComposer(): SmsComposer {
   return {
-    async openComposer({ phone, text }) {
+    async openComposer({ phone, text }): Promise<boolean> {
       if (!(await SMS.isAvailableAsync())) return false;
       await SMS.sendSMSAsync(phone, text);
       return true;

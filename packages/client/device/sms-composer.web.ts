@@ -2,7 +2,7 @@ import type { SmsComposer } from './device-services';
 
 export function createSmsComposer(): SmsComposer {
   return {
-    openComposer({ phone, text }) {
+    openComposer({ phone, text }): Promise<boolean> {
       window.open(`sms:${phone}?body=${encodeURIComponent(text)}`, '_self');
       return Promise.resolve(true);
     },

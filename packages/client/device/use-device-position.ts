@@ -19,7 +19,7 @@ export function useDevicePosition(): Coordinates | null {
         .then((lastKnownPosition) => setPosition((currentPosition) => currentPosition ?? lastKnownPosition))
         .catch(errorReporter.reportError);
       const subscription = location.watchPosition(setPosition).catch(errorReporter.reportError);
-      return () => void subscription.then((unsubscribe) => unsubscribe?.());
+      return (): void => void subscription.then((unsubscribe) => unsubscribe?.());
     }, [location, errorReporter, isGranted]),
   );
 

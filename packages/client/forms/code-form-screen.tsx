@@ -50,8 +50,6 @@ export function CodeFormScreen(props: CodeFormScreenProps): ReactElement {
         <Text variant="label">{recipient}</Text>
       </FormHeading>
       <CodeInput
-        // Remounting releases the focus for a lockout and takes it again afterwards.
-        key={String(isLocked)}
         accessibilityLabel={inputLabel}
         length={VERIFICATION_CODE_LENGTH}
         value={code}

@@ -42,7 +42,7 @@ function useMarkReadOnUnmount(newestNotification: Notification | undefined): voi
   const markRead = useEffectEvent(() => {
     if (newestNotification?.isRead === false) markReadMutation.mutate(newestNotification.id);
   });
-  useEffect(() => () => markRead(), []);
+  useEffect(() => (): void => markRead(), []);
 }
 
 function NoNotifications(): ReactElement {

@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { z } from 'zod';
+import type { SocketConnection } from '../device/device-services';
 import { useIsOnline } from '../query/use-is-online';
 import { useAppRuntime } from '../runtime/app-runtime-context';
 import { useSessionToken } from '../session/use-session-token';
@@ -38,17 +39,17 @@ export function useSocket<Message>({ path, messageSchema, onMessage }: SocketOpt
     if (path === null || token === null || !isOnline) return undefined;
 
     const socket = new ReconnectingSocket({
-      openConnection: () => services.network.openSocket(apiUrl.replace(/^http/, 'ws') + path),
+      openConnection: (): SocketConnection => services.network.openSocket(apiUrl.replace(/^http/, 'ws') + path),
       token,
-      onMessage: (data) => handleMessage(data),
+      onMessage: (data): void => handleMessage(data),
       onLiveChange: setIsLive,
-      onUnauthenticated: () => session.end(),
+      onUnauthenticated: (): void => session.end(),
     });
     socketRef.current = socket;
     socket.connect();
     const unsubscribeFromFocus = focusManager.subscribe(() => socket.connect());
 
-    return () => {
+    return (): void => {
       unsubscribeFromFocus();
       socket.close();
     };

@@ -68,6 +68,6 @@ export function useUserMessages(listener: MessageListener): void {
   useEffect(() => {
     const forwardMessage: MessageListener = (message) => handleMessage(message);
     listeners.add(forwardMessage);
-    return () => void listeners.delete(forwardMessage);
+    return (): void => void listeners.delete(forwardMessage);
   }, [listeners]);
 }

@@ -153,6 +153,14 @@ describe('a screen that throws', () => {
     expect(device.errorReporter.reportError).toHaveBeenCalledWith(expect.any(TypeError));
   });
 
+  test('can be left for Home', async () => {
+    await restartWithCorruptCache();
+
+    await pressButton('Go home');
+
+    expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+  });
+
   test('recovers on retry', async () => {
     await restartWithCorruptCache();
 

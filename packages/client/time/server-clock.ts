@@ -18,7 +18,7 @@ export interface ServerClock {
 export function createServerClock(localStore: LocalStore): ServerClock {
   return {
     now: () => new Date(Date.now() + localStore.read(CLOCK_OFFSET_MS)),
-    synchronize(serverTimeMs) {
+    synchronize(serverTimeMs): void {
       const offsetMs = serverTimeMs - Date.now();
       if (Math.abs(offsetMs - localStore.read(CLOCK_OFFSET_MS)) > OFFSET_TOLERANCE_MS) {
         localStore.write(CLOCK_OFFSET_MS, offsetMs);

@@ -11,7 +11,7 @@ export function useServerTime(intervalMs = SECOND_MS): Date {
     const updateNow = (): void => setNow(serverClock.now());
     const intervalId = setInterval(updateNow, intervalMs);
     const unsubscribe = serverClock.watchOffset(updateNow);
-    return () => {
+    return (): void => {
       clearInterval(intervalId);
       unsubscribe();
     };

@@ -27,6 +27,11 @@ export class FakeNotifications implements NotificationService {
     return Promise.resolve(this.pushToken);
   }
 
+  unregisterPush() {
+    this.pushToken = null;
+    return Promise.resolve();
+  }
+
   showNotification(notification: Notification) {
     this.shownNotifications.push(notification);
     return Promise.resolve();

@@ -123,6 +123,17 @@ describe('sign-out', () => {
     expect(Object.keys(device.cache.readAll())).toEqual(['clockOffsetMs']);
   });
 
+  test('unregisters from push when the server could not be told', async () => {
+    const device = await openAccount();
+    await screen.findByText('Ama Owusu');
+    device.notifications.pushToken = 'ExponentPushToken[rider-phone]';
+    device.network.setMode('offline');
+
+    await signOut();
+
+    expect(device.notifications.pushToken).toBeNull();
+  });
+
   test('deletes the stored token while offline', async () => {
     const device = await openAccount();
     await screen.findByText('Ama Owusu');
