@@ -3,7 +3,7 @@ import { loadEnvironmentFile } from './load-environment-file.ts';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/campus_ride_dev';
 
-export function getDevelopmentDatabaseUrl(): string {
+function getDevelopmentDatabaseUrl(): string {
   loadEnvironmentFile();
   return process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
 }
