@@ -1,4 +1,74 @@
 import type { ErrorDetails } from '@campus-ride/domain/api/api-error';
+import type { ErrorCode } from '@campus-ride/domain/api/error-codes';
+import { MAX_ROAD_DISTANCE_METERS } from '@campus-ride/domain/campuses/trip-location';
+import { MAX_PIN_COUNT } from '@campus-ride/domain/pins/schemas';
+import { formatRetryDelay } from './format-retry-delay';
 
-/** The text that users see for each error code of `Statuses`. */
-export type ErrorMessages<Statuses> = Record<keyof Statuses, string | ((details: ErrorDetails) => string)>;
+export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorDetails) => string)> = {
+  INVALID_REQUEST: 'Something you entered isn’t right. Check it and try again.',
+  NOT_FOUND: 'We couldn’t find that. It may have been removed.',
+  ID_CONFLICT: 'That didn’t go through. Go back and try again.',
+  PAYLOAD_TOO_LARGE: 'That’s too long to send. Shorten it and try again.',
+  RATE_LIMITED: (details) => `Too many tries. Try again in ${formatRetryDelay(details)}.`,
+  INTERNAL_ERROR: 'Something went wrong on our side. Try again.',
+  SERVICE_UNAVAILABLE: 'Campus Ride is unavailable right now. Try again in a moment.',
+
+  UNAUTHENTICATED: 'You’ve been signed out. Sign in again.',
+  ACCOUNT_SUSPENDED: 'This account is suspended. Contact your campus operator.',
+  DRIVER_NOT_REGISTERED: 'This account isn’t registered to drive. Contact your campus operator.',
+  SIGN_IN_EXPIRED: 'Your sign-in timed out. Start again with your email.',
+  CODE_INCORRECT: ({ remainingAttemptCount = 0 }) =>
+    `That code isn’t right. ${remainingAttemptCount} ${remainingAttemptCount === 1 ? 'try' : 'tries'} left.`,
+  CODE_EXPIRED: 'That code has expired. Ask for a new one.',
+  CODE_LOCKED: (details) => `Too many wrong codes. Try again in ${formatRetryDelay(details)}.`,
+  CODE_RESEND_TOO_SOON: (details) => `We’ve just sent a code. You can ask for another in ${formatRetryDelay(details)}.`,
+  CODE_DELIVERY_FAILED: 'We couldn’t send the code. Check what you typed and try again.',
+  PHONE_MISMATCH: 'That isn’t the number on this account.',
+  PHONE_IN_USE: 'That number belongs to another account.',
+  PROFILE_INCOMPLETE: 'Add your name and campus first.',
+  ACCOUNT_HAS_ACTIVE_RIDE: 'You have a ride in progress. Finish or cancel it first.',
+  ACCOUNT_HAS_PENDING_PAYMENT: 'A payment is still pending. Try again once it has finished.',
+  ACCOUNT_BALANCE_CHANGED: 'Your balance has just changed. Check the new amount and try again.',
+
+  CAMPUS_NOT_LIVE: 'Rides aren’t running on this campus right now.',
+  STOP_UNAVAILABLE: 'That stop is no longer served. Choose another.',
+  PIN_OFF_CAMPUS: 'Pins must be on campus',
+  PIN_FAR_FROM_ROAD: `A car can’t get there. Move the pin to within ${MAX_ROAD_DISTANCE_METERS} m of a road.`,
+  PIN_LIMIT_REACHED: `You can save up to ${MAX_PIN_COUNT} pins. Delete one first.`,
+
+  SAME_PICKUP_AND_DROP_OFF: 'Your pickup and destination are the same place. Change one of them.',
+  NO_ROUTE: 'No road connects these two places. Choose a different stop.',
+  ROUTER_UNAVAILABLE: 'We can’t work out your route and fare right now. Try again in a moment.',
+  FARE_CHANGED: 'The fare has changed. Check the new amount before you continue.',
+  PICKUP_TOO_SOON: 'Choose a time at least 30 minutes from now.',
+  PICKUP_TOO_FAR_AHEAD: 'You can book up to 14 days ahead.',
+  RIDE_IN_PROGRESS: 'You already have a ride in progress. Finish or cancel it first.',
+  PICKUP_TIME_CONFLICT: 'You have another pickup within 15 minutes of this one.',
+  GUEST_BOOKING_LIMIT_REACHED:
+    'You already have three open rides for other people. Wait for one to finish, or cancel it.',
+  BOOKING_STATUS_CONFLICT: 'This ride has just changed, so that’s no longer possible.',
+  NO_SHOW_TOO_EARLY: 'Wait 3 minutes after arriving, and until the booked time, before reporting a no-show.',
+  INVITEE_NOT_FOUND: 'No one on this campus uses Campus Ride with that number.',
+  INVITEE_IS_ORGANISER: 'That’s your own number. Add a friend’s.',
+  INVITE_CLOSED: 'This invite is no longer open.',
+  GROUP_ALREADY_DISPATCHED: 'We’re already getting a car for this group, so you can’t leave it now.',
+  SAVED_TRIP_LIMIT_REACHED: 'You have 20 saved trips. Delete one to save another.',
+  ROUTINE_LIMIT_REACHED: 'You have 20 routines. Delete one to add another.',
+  ROUTINE_HAS_NO_OCCURRENCE: 'This routine has no rides before its end date. Choose a later end date.',
+
+  DRIVER_HAS_ACTIVE_RIDE: 'Finish your trips before going off duty.',
+  OFFER_UNAVAILABLE: 'That ride is no longer available.',
+  WAYPOINT_NOT_NEXT: 'You have another stop before this one.',
+  PICKUP_CODE_INCORRECT: 'That code isn’t right. Ask the rider to read it again.',
+  PICKUP_CODE_LOCKED: (details) => `Too many wrong codes. Try again in ${formatRetryDelay(details)}.`,
+
+  INSUFFICIENT_BALANCE: 'There isn’t enough in your wallet. Top up, or pay another way.',
+  PASS_UNAVAILABLE: 'You have no pass for this ride. Choose another way to pay.',
+  PASS_PRICE_CHANGED: 'The price has changed, so nothing was charged. Check it and try again.',
+
+  CALL_NOT_ALLOWED: 'You can only call during a ride.',
+  CALL_PEER_BUSY: 'They’re on another call. Try again in a moment.',
+  CALL_NOT_RINGING: 'This call has already ended.',
+
+  RIDE_NOT_SHAREABLE: 'This ride has ended, so there’s nothing to share.',
+};

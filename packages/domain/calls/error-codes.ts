@@ -1,5 +1,0 @@
-export const CALL_ERROR_STATUSES = {
-  CALL_NOT_ALLOWED: 409,
-  CALL_PEER_BUSY: 409,
-  CALL_NOT_RINGING: 409,
-} as const;

@@ -1,3 +1,0 @@
-export const SOS_ERROR_STATUSES = {
-  RIDE_NOT_SHAREABLE: 409,
-} as const;
