@@ -24,13 +24,21 @@ export function createLineRequest({ from, to, ...overrides }: LineTripOptions): 
     seatCount: 1,
     isShared: true,
     earliestSeconds: 0,
+    latestSeconds: Infinity,
     addedDelaySeconds: 0,
     hasArrived: false,
   };
   const pickup: PlannedWaypoint = { ...defaults, ...overrides, kind: 'pickup', position: createLinePosition(from) };
   return {
     pickup,
-    dropOff: { ...pickup, kind: 'dropOff', position: createLinePosition(to), earliestSeconds: 0, hasArrived: false },
+    dropOff: {
+      ...pickup,
+      kind: 'dropOff',
+      position: createLinePosition(to),
+      earliestSeconds: 0,
+      latestSeconds: Infinity,
+      hasArrived: false,
+    },
   };
 }
 

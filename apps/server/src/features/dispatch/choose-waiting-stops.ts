@@ -1,12 +1,13 @@
 import type { RoadPosition, Router } from '../routing/router.ts';
 
 export const RECENT_PICKUP_COUNT = 60;
-const RELOCATION_COST_FACTOR = 1.5;
 
-export interface IdleCar {
-  driverId: string;
-  position: RoadPosition;
-}
+// Both weights are tuned with `npm run bench -- dispatch`.
+const RELOCATION_WEIGHT = 0.5;
+/** The nearest car is often taken by an earlier request, so the second nearest counts too. */
+const SECOND_CAR_WEIGHT = 0.4;
+/** The travel time that stands for a missing car. */
+const NO_CAR_SECONDS = 2000;
 
 export interface WaitingStop {
   id: string;
@@ -14,18 +15,34 @@ export interface WaitingStop {
 }
 
 interface WaitingStopInput {
-  idleCars: readonly IdleCar[];
+  idleCars: readonly { driverId: string; position: RoadPosition }[];
   stops: readonly WaitingStop[];
   recentPickups: readonly RoadPosition[];
 }
 
-/** The total travel time to the pickups when each is served by the nearer of one car and the other idle cars. */
-function sumNearestSeconds(carSeconds: number[], otherCarSeconds: number[]): number {
-  return carSeconds.reduce((sum, seconds, index) => sum + Math.min(seconds, otherCarSeconds[index] ?? Infinity), 0);
+/** The travel times of the two cars nearest to one pickup. */
+interface Coverage {
+  nearestSeconds: number;
+  secondNearestSeconds: number;
+}
+
+function addCar({ nearestSeconds, secondNearestSeconds }: Coverage, seconds = Infinity): Coverage {
+  return {
+    nearestSeconds: Math.min(nearestSeconds, seconds),
+    secondNearestSeconds: Math.min(secondNearestSeconds, Math.max(nearestSeconds, seconds)),
+  };
+}
+
+/** The expected travel time to all pickups when a car with `pickupSeconds` joins `coverages`. */
+function sumExpectedSeconds(coverages: Coverage[], pickupSeconds: number[]): number {
+  return coverages.reduce((sum, coverage, index) => {
+    const { nearestSeconds, secondNearestSeconds } = addCar(coverage, pickupSeconds[index]);
+    return sum + (1 - SECOND_CAR_WEIGHT) * nearestSeconds + SECOND_CAR_WEIGHT * secondNearestSeconds;
+  }, 0);
 }
 
 /**
- * Sends each idle car in turn to the stop that most reduces the fleet's total travel time to the recent pickups,
+ * Sends each idle car in turn to the stop that most reduces the fleet's expected travel time to the recent pickups,
  * less the cost of driving there. Returns the stop by driver id, omitting cars that should stay where they are.
  */
 export function chooseWaitingStops(input: WaitingStopInput, router: Router): Map<string, WaitingStop> {
@@ -33,19 +50,19 @@ export function chooseWaitingStops(input: WaitingStopInput, router: Router): Map
     input.recentPickups.map((pickup) => router.getDurationSeconds(origin, pickup));
   const candidates = input.stops.map((stop) => ({ stop, pickupSeconds: listPickupSeconds(stop.position) }));
   const cars = input.idleCars.map((car) => ({ ...car, pickupSeconds: listPickupSeconds(car.position) }));
+  const emptyCoverage: Coverage = { nearestSeconds: NO_CAR_SECONDS, secondNearestSeconds: NO_CAR_SECONDS };
 
   const stopByDriverId = new Map<string, WaitingStop>();
   for (const car of cars) {
     const otherCars = cars.filter((otherCar) => otherCar !== car);
-    const otherCarSeconds = input.recentPickups.map((_, index) =>
-      Math.min(...otherCars.map((otherCar) => otherCar.pickupSeconds[index] ?? Infinity)),
+    const coverages = input.recentPickups.map((_, index) =>
+      otherCars.reduce((coverage, otherCar) => addCar(coverage, otherCar.pickupSeconds[index]), emptyCoverage),
     );
 
-    let bestCostSeconds = sumNearestSeconds(car.pickupSeconds, otherCarSeconds);
+    let bestCostSeconds = sumExpectedSeconds(coverages, car.pickupSeconds);
     for (const { stop, pickupSeconds } of candidates) {
       const relocationSeconds = router.getDurationSeconds(car.position, stop.position);
-      const costSeconds =
-        sumNearestSeconds(pickupSeconds, otherCarSeconds) + RELOCATION_COST_FACTOR * relocationSeconds;
+      const costSeconds = sumExpectedSeconds(coverages, pickupSeconds) + RELOCATION_WEIGHT * relocationSeconds;
       if (costSeconds >= bestCostSeconds) continue;
 
       bestCostSeconds = costSeconds;

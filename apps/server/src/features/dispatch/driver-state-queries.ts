@@ -1,3 +1,5 @@
+import type { CancellationReason } from '@campus-ride/domain/bookings/schemas';
+import type { Stop } from '@campus-ride/domain/campuses/schemas';
 import type { RiderCancellation } from '@campus-ride/domain/dispatch/driver-state';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
@@ -7,6 +9,8 @@ import type { BookingRow } from '../../database/tables/bookings.ts';
 import { calculateExpectedCashDue } from '../bookings/cash-due.ts';
 
 const CANCELLATION_DISPLAY_MS = 3 * MINUTE_MS;
+
+export const DRIVER_CANCELLATION_REASONS: CancellationReason[] = ['noShow', 'breakdown'];
 
 const passengerNameSelection = sql<string>`coalesce(bookings.guest_name, users.name, 'Rider')`.as('passengerName');
 
@@ -25,6 +29,10 @@ export interface DriverBooking extends Pick<
 > {
   passengerName: string;
   cashDuePesewas: number;
+}
+
+export function getStop(database: Database, stopId: string): Promise<Stop> {
+  return database.selectFrom('stops').selectAll().where('id', '=', stopId).executeTakeFirstOrThrow();
 }
 
 export async function loadDriverBookings(
@@ -61,7 +69,7 @@ export async function listRiderCancellations(
     .select(['bookings.id', 'pickup', 'endedAt', passengerNameSelection])
     .where('driverId', '=', driverId)
     .where('endedAt', '>', addMilliseconds(now, -CANCELLATION_DISPLAY_MS))
-    .where('cancellationReason', 'not in', ['noShow', 'breakdown'])
+    .where('cancellationReason', 'not in', DRIVER_CANCELLATION_REASONS)
     .orderBy('endedAt', 'desc')
     .$narrowType<{ endedAt: NotNull }>()
     .execute();

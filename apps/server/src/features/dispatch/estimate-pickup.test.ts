@@ -31,11 +31,11 @@ test.for([
   });
 });
 
-test('estimates only a shared ride when every car has a shared rider', async ({ app }) => {
-  installRouter(app, new FakeRouter(180));
+test('estimates only a shared ride when the only car is busy for over 10 minutes', async ({ app }) => {
+  installRouter(app, new FakeRouter(300));
   await matchTestRide(app, await createTestDriver(app));
 
-  expect(await fetchEstimate(app)).toMatchObject({ shared: { pickupEtaSeconds: 210 }, ownCar: null });
+  expect(await fetchEstimate(app)).toMatchObject({ shared: { pickupEtaSeconds: 330 }, ownCar: null });
 });
 
 test('estimates nothing when no driver is on duty', async ({ app }) => {

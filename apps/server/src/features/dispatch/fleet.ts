@@ -1,16 +1,19 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { Campus } from '@campus-ride/domain/campuses/schemas';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
-import { getCampus } from '../campuses/get-campus.ts';
 import { listOnlineDrivers } from '../drivers/position-queries.ts';
 import { planWaypoint } from '../rides/plan-waypoint.ts';
 import { listCampusWaypoints, type StoredWaypoint } from '../rides/queries.ts';
 import type { Router, RouterProvider } from '../routing/router.ts';
 import type { RideRequest, Vehicle } from './assignment.ts';
 
+// Travel times ignore the distance to the road network, so a car farther from it than this is not dispatched.
+const MAX_SNAP_DISTANCE_METERS = 1000;
+
 export interface PlanningContext {
-  campus: Campus;
+  campus: Pick<Campus, 'id' | 'version' | 'maxDetourSeconds'>;
   router: Router;
   now: Date;
 }
@@ -29,13 +32,26 @@ export async function loadPlanningContext(
   { database, routerProvider, now }: { database: Database; routerProvider: RouterProvider; now: Date },
   campusId: string,
 ): Promise<PlanningContext> {
-  const campus = await getCampus(database, campusId);
+  const campus = await database
+    .selectFrom('campuses')
+    .select(['id', 'version', 'maxDetourSeconds'])
+    .where('id', '=', campusId)
+    .executeTakeFirst();
+  if (!campus) throw new ApiError('NOT_FOUND', `campus ${campusId} does not exist`);
   return { campus, router: await routerProvider.getRouter(database, campus), now };
 }
 
 export function createRideRequest({ router, now }: Omit<PlanningContext, 'campus'>, trip: RequestedTrip): RideRequest {
   const { id, seatCount, isShared, scheduledFor } = trip;
-  const details = { bookingId: id, seatCount, isShared, scheduledFor, arrivedAt: null, addedDelaySeconds: 0 };
+  const details = {
+    bookingId: id,
+    seatCount,
+    isShared,
+    scheduledFor,
+    searchStartedAt: null,
+    arrivedAt: null,
+    addedDelaySeconds: 0,
+  };
   return {
     pickup: planWaypoint({ ...details, kind: 'pickup', location: trip.pickup }, router, now),
     dropOff: planWaypoint({ ...details, kind: 'dropOff', location: trip.dropOff }, router, now),
@@ -54,9 +70,6 @@ export function createVehicle(
     waypoints: waypoints.map((waypoint) => planWaypoint(waypoint, router, now)),
   };
 }
-
-// Snapping puts a car on the campus's road network however far away it is.
-const MAX_SNAP_DISTANCE_METERS = 1000;
 
 /** Lists the cars of the campus's online drivers, including those with an open offer. */
 export async function listVehicles(database: Database, planning: PlanningContext): Promise<Vehicle[]> {

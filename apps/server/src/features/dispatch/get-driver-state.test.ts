@@ -16,6 +16,7 @@ import {
   pickUpTestRider,
   reportTestPosition,
 } from '@campus-ride/test-support/drivers';
+import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { matchTestRide, requestTestRide } from '@campus-ride/test-support/pooling';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
@@ -73,6 +74,17 @@ test.for([
     expect((await getTestDriverState(driver)).riderCancellations).toMatchObject(expected);
   },
 );
+
+test('notifies the driver when a rider cancels', async ({ app }) => {
+  const driver = await createTestDriver(app);
+  const { rider, booking } = await matchTestRide(app, driver);
+
+  await cancelTestBooking(rider, booking);
+
+  expect(await fetchNotifications(driver, 'bookingCancelled')).toMatchObject([
+    { body: 'Unity Hall to Main Library is off your route.', target: { type: 'drive' } },
+  ]);
+});
 
 test('refuses to take a driver with waypoints off duty', async ({ app }) => {
   const driver = await createTestDriver(app);

@@ -7,7 +7,7 @@ import { findDriverPosition, toCarPosition } from '../drivers/position-queries.t
 import { getDriver, type DriverRow } from '../drivers/queries.ts';
 import { listDriverWaypoints } from '../rides/queries.ts';
 import { countOccupiedSeats } from '../rides/ride-plan.ts';
-import { listRiderCancellations, loadDriverBookings } from './driver-state-queries.ts';
+import { getStop, listRiderCancellations, loadDriverBookings } from './driver-state-queries.ts';
 import { buildOffer, buildRouteLeg, buildWaitingSuggestion, buildWaypoint } from './driver-state-views.ts';
 import { loadPlanningContext } from './fleet.ts';
 import { findOpenOffer } from './offers.ts';
@@ -26,11 +26,12 @@ async function getItinerary(
   const waypoints = await listDriverWaypoints(database, driver.userId);
   if (!offer && waypoints.length === 0 && !driver.suggestedStopId) return EMPTY_ITINERARY;
 
-  const { campus, router } = await loadPlanningContext({ ...context, now: context.clock.now() }, driver.campusId);
-  const bookingIds = (offer ? [offer, ...waypoints] : waypoints).map(({ bookingId }) => bookingId);
+  const { router } = await loadPlanningContext({ ...context, now: context.clock.now() }, driver.campusId);
+  const bookingIds = (offer ? [...waypoints, offer] : waypoints).map(({ bookingId }) => bookingId);
   const bookingById = await loadDriverBookings(database, bookingIds);
   const offeredBooking = offer && bookingById.get(offer.bookingId);
-  const suggestedStop = waypoints.length === 0 && campus.stops.find((stop) => stop.id === driver.suggestedStopId);
+  const suggestedStop =
+    waypoints.length === 0 && driver.suggestedStopId && (await getStop(database, driver.suggestedStopId));
 
   return {
     offer: offeredBooking ? buildOffer(router, position, offer, offeredBooking) : null,

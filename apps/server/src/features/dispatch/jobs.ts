@@ -1,5 +1,11 @@
 import { runInTransaction } from '../../database/run-in-transaction.ts';
-import { defineScheduledWorker, defineWorker, HOURLY_CRON, type JobWorker } from '../../jobs/job-worker.ts';
+import {
+  defineScheduledWorker,
+  defineWorker,
+  EVERY_MINUTE_CRON,
+  HOURLY_CRON,
+  type JobWorker,
+} from '../../jobs/job-worker.ts';
 import { reassignDriverBookingsJob } from '../drivers/job-definitions.ts';
 import { checkPositionTimeoutsJob } from '../rides/job-definitions.ts';
 import { checkPositionTimeouts } from './check-position-timeouts.ts';
@@ -9,8 +15,6 @@ import { continueSearch, warnUnmatchedRider } from './driver-search.ts';
 import { continueSearchJob, dispatchScheduledBookingJob, warnUnmatchedRiderJob } from './job-definitions.ts';
 import { requestDispatch } from './request-dispatch.ts';
 import { suggestWaitingStops } from './suggest-waiting-stops.ts';
-
-const EVERY_TWO_MINUTES_CRON = '*/2 * * * *';
 
 export const dispatchWorkers: JobWorker[] = [
   defineWorker(dispatchScheduledBookingJob, (context, { bookingId }) =>
@@ -28,6 +32,6 @@ export const dispatchWorkers: JobWorker[] = [
   defineWorker(reassignDriverBookingsJob, (context, { driverId }) =>
     runInTransaction(context, (transaction) => endDriverDuty(transaction, driverId)),
   ),
-  defineScheduledWorker('suggest-waiting-stops', EVERY_TWO_MINUTES_CRON, suggestWaitingStops),
+  defineScheduledWorker('suggest-waiting-stops', EVERY_MINUTE_CRON, suggestWaitingStops),
   defineScheduledWorker('delete-expired-dispatch-records', HOURLY_CRON, deleteExpiredRecords),
 ];

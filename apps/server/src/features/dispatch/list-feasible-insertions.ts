@@ -50,6 +50,7 @@ function evaluateInsertion(search: InsertionSearch, indexes: InsertionIndexes): 
     } else {
       delaySeconds = startSeconds - (search.currentSchedule[currentIndex] ?? 0);
       currentIndex += 1;
+      if (delaySeconds > 0 && startSeconds > waypoint.latestSeconds) return null;
     }
     if (waypoint.addedDelaySeconds + delaySeconds > limits.maxDetourSeconds) return null;
 
@@ -82,6 +83,17 @@ function canReachPickup(search: InsertionSearch, pickupIndex: number): boolean {
   return departureSeconds + router.getDurationSeconds(origin, request.pickup.position) <= limits.maxPickupSeconds;
 }
 
+export function canPool(request: RideRequest, vehicle: Vehicle): boolean {
+  return request.pickup.isShared && vehicle.waypoints.every((waypoint) => waypoint.isShared);
+}
+
+function getFirstPickupIndex(request: RideRequest, vehicle: Vehicle): number {
+  // A booking priced as an own car shares no leg, so the request can only follow the car's last drop-off.
+  if (!canPool(request, vehicle)) return vehicle.waypoints.length;
+  // A driver who is waiting at a pickup stays there until its rider boards.
+  return vehicle.waypoints[0]?.hasArrived ? 1 : 0;
+}
+
 /** Lists every way to add `request` to a busy vehicle that keeps the order of its waypoints and all of `limits`. */
 export function listFeasibleInsertions(
   request: RideRequest,
@@ -90,8 +102,6 @@ export function listFeasibleInsertions(
   limits: InsertionLimits,
 ): Assignment[] {
   const { waypoints } = vehicle;
-  if (!request.pickup.isShared || waypoints.some((waypoint) => !waypoint.isShared)) return [];
-
   const search: InsertionSearch = {
     request,
     vehicle,
@@ -102,8 +112,7 @@ export function listFeasibleInsertions(
     occupiedSeatCount: countOccupiedSeats(waypoints),
     directSeconds: router.getDurationSeconds(request.pickup.position, request.dropOff.position),
   };
-  // A driver who is waiting at a pickup stays there until its rider boards.
-  const firstPickupIndex = waypoints[0]?.hasArrived ? 1 : 0;
+  const firstPickupIndex = getFirstPickupIndex(request, vehicle);
 
   const insertions: Assignment[] = [];
   for (let pickupIndex = firstPickupIndex; pickupIndex <= waypoints.length; pickupIndex += 1) {

@@ -1,8 +1,10 @@
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
+import { notifyUser } from '../notifications/notify-user.ts';
 import { enqueuePush } from '../notifications/send-push.ts';
 import { notifyPayers } from '../rides/notify-riders.ts';
+import { DRIVER_CANCELLATION_REASONS } from './driver-state-queries.ts';
 
 export async function pushOffer(
   transaction: TransactionContext,
@@ -15,6 +17,19 @@ export async function pushOffer(
     target: { type: 'drive' },
     channel: 'offers',
     expiresAt: offer.expiresAt,
+  });
+}
+
+/** The driver may have a navigation app in front, where only a push reaches them. */
+export async function notifyDriverOfCancellation(transaction: TransactionContext, booking: BookingRow): Promise<void> {
+  const { driverId, cancellationReason } = booking;
+  if (!driverId || !cancellationReason || DRIVER_CANCELLATION_REASONS.includes(cancellationReason)) return;
+
+  await notifyUser(transaction, driverId, {
+    kind: 'bookingCancelled',
+    title: 'Ride cancelled',
+    body: `${booking.pickup.name} to ${booking.dropOff.name} is off your route.`,
+    target: { type: 'drive' },
   });
 }
 

@@ -2,12 +2,12 @@ import { OFFER_TIMEOUT_MS } from '@campus-ride/domain/dispatch/driver-state';
 import { addMilliseconds, SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
+import { listPayerIds } from '../bookings/queries.ts';
 import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
 import { chooseDriver } from './choose-driver.ts';
 import { createRideRequest, listVehicles, loadPlanningContext } from './fleet.ts';
 import { continueSearchJob } from './job-definitions.ts';
 import { pushOffer } from './notifications.ts';
-import { rankAssignments } from './rank-assignments.ts';
 
 // Cars move, so a booking with no feasible car is ranked again at this interval.
 const RETRY_INTERVAL_MS = 5 * SECOND_MS;
@@ -59,16 +59,13 @@ async function createOffers(
 
   let offerCount = 0;
   for (const booking of bookings) {
-    const availableVehicles = vehicles.filter((vehicle) => !offeredDriverIds.has(vehicle.driverId));
-    const assignments = rankAssignments(
-      createRideRequest(planning, booking),
-      availableVehicles,
-      planning.router,
-      planning.campus,
+    // A driver's account can also book rides.
+    const payerIds = booking.isGroup ? await listPayerIds(database, booking.id) : [booking.riderId];
+    const availableVehicles = vehicles.filter(
+      ({ driverId }) => !offeredDriverIds.has(driverId) && !payerIds.includes(driverId),
     );
-    const rankedDriverIds = assignments.map((assignment) => assignment.vehicle.driverId);
     const previousOffers = offers.filter((offer) => offer.bookingId === booking.id);
-    const driverId = chooseDriver(rankedDriverIds, previousOffers, now);
+    const driverId = chooseDriver(planning, createRideRequest(planning, booking), availableVehicles, previousOffers);
     if (!driverId) continue;
 
     await createOffer(transaction, booking, driverId);

@@ -138,6 +138,17 @@ test('does not repeat an offer that the driver declined', async ({ app }) => {
   expect(await listOfferedBookingIds(driver)).toEqual([null]);
 });
 
+test('offers a busy car once the nearer idle driver has declined', async ({ app }) => {
+  const busyDriver = await createTestDriver(app);
+  await matchTestRide(app, busyDriver);
+  const idleDriver = await createTestDriver(app, { position: await getTestStop(app, 'Unity Hall') });
+  const { booking } = await requestTestRide(app);
+
+  await declineTestOffer(idleDriver);
+
+  expect(await listOfferedBookingIds(busyDriver)).toEqual([booking.id]);
+});
+
 test('repeats a missed offer when there is no other driver', async ({ app }) => {
   const driver = await createTestDriver(app);
   const { booking } = await requestTestRide(app);

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { cancelTestBooking, fetchBooking, getTestStop } from '@campus-ride/test-support/bookings';
 import {
   acceptTestOffer,
@@ -86,6 +87,16 @@ test('returns a booking to matched when a pickup is inserted before it', async (
   await matchTestRide(app, driver, { pickup: 'Great Hall', dropOff: 'Unity Hall' });
 
   expect(await fetchBooking(rider, booking)).toMatchObject({ status: 'matched' });
+});
+
+test('inserts no pickup ahead of a rider who would then wait over 10 minutes', async ({ app }) => {
+  const driver = await createTestDriver(app);
+  const { rider, booking } = await matchTestRide(app, driver);
+  await app.jobClock.setTime(app.jobClock.now() + 8 * MINUTE_MS);
+
+  await matchTestRide(app, driver, { pickup: 'Great Hall', dropOff: 'Unity Hall' });
+
+  expect(await fetchBooking(rider, booking)).toMatchObject({ status: 'driverArriving' });
 });
 
 test('refuses an acceptance when the insertion is no longer feasible', async ({ app }) => {

@@ -153,7 +153,7 @@ test('uses seats that a drop-off frees before the pickup', () => {
   ]);
 });
 
-test('gives a request priced as an own car only idle cars', () => {
+test('never pools a request priced as an own car', () => {
   const vehicles = [createBusyVehicle({ from: 0, to: 2000 }), createLineVehicle('idle', 900)];
 
   expect(rankDriverIds(createLineRequest({ from: 100, to: 500, isShared: false }), vehicles)).toEqual(['idle']);
@@ -174,6 +174,41 @@ test.each([
     const request = createLineRequest({ from: 100, to: 500, earliestSeconds });
 
     expect(rankDriverIds(request, [createBusyVehicle({ from: 0, to: 2000 })])).toEqual(expected);
+  },
+);
+
+test.each([
+  { idlePickupSeconds: 331, expected: ['busy', 'idle'] },
+  { idlePickupSeconds: 330, expected: ['idle'] },
+])(
+  'ranks $expected for a pickup 330 s away after a last drop-off, or $idlePickupSeconds s by idle car',
+  ({ idlePickupSeconds, expected }) => {
+    const vehicles = [
+      createBusyVehicle({ from: 0, to: 200, isShared: false }),
+      createLineVehicle('idle', 100 + idlePickupSeconds),
+    ];
+
+    expect(rankDriverIds(createLineRequest({ from: 100, to: 500 }), vehicles)).toEqual(expected);
+  },
+);
+
+test('starts a request priced as an own car only after the last drop-off of a busy car', () => {
+  const request = createLineRequest({ from: 100, to: 500, isShared: false });
+
+  expect(rankVehicles(request, [createBusyVehicle({ from: 0, to: 200 })])).toMatchObject([{ pickupIndex: 1 }]);
+});
+
+test.each([
+  { latestSeconds: 560, expected: ['busy'] },
+  { latestSeconds: 529, expected: [] },
+])(
+  'ranks $expected when a waiting rider 500 s away must be picked up within $latestSeconds s',
+  ({ latestSeconds, expected }) => {
+    const { pickup, dropOff } = createLineRequest({ from: 500, to: 2000, latestSeconds });
+
+    expect(
+      rankDriverIds(createLineRequest({ from: 100, to: 400 }), [createLineVehicle('busy', 0, [pickup, dropOff])]),
+    ).toEqual(expected);
   },
 );
 

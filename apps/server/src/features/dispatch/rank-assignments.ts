@@ -1,9 +1,8 @@
-import { WAYPOINT_DURATION_SECONDS } from '../rides/ride-plan.ts';
+import { MAX_PICKUP_WAIT_SECONDS, WAYPOINT_DURATION_SECONDS } from '../rides/ride-plan.ts';
 import type { Router } from '../routing/router.ts';
 import type { Assignment, RideRequest, Vehicle } from './assignment.ts';
 import { listFeasibleInsertions } from './list-feasible-insertions.ts';
 
-export const MAX_INSERTION_PICKUP_SECONDS = 10 * 60;
 const MAX_SECONDS_AFTER_IDLE_CAR = 2 * 60;
 
 function assignIdleVehicle(request: RideRequest, vehicle: Vehicle, router: Router): Assignment {
@@ -49,12 +48,16 @@ export function rankAssignments(
 ): Assignment[] {
   const idleAssignments = rankIdleVehicles(request, vehicles, router);
   const idlePickupSeconds = idleAssignments[0]?.pickupSeconds ?? Infinity;
-  const maxPickupSeconds = Math.min(MAX_INSERTION_PICKUP_SECONDS, idlePickupSeconds + MAX_SECONDS_AFTER_IDLE_CAR);
+  const maxPickupSeconds = Math.min(MAX_PICKUP_WAIT_SECONDS, idlePickupSeconds + MAX_SECONDS_AFTER_IDLE_CAR);
   const limits = { maxDetourSeconds, maxPickupSeconds };
+
+  // A trip that starts after the car's last drop-off shares no leg, so it must beat the idle car on pickup time.
+  const isPooledOrSooner = ({ vehicle, pickupIndex, pickupSeconds }: Assignment): boolean =>
+    pickupIndex < vehicle.waypoints.length || pickupSeconds < idlePickupSeconds;
 
   const insertions = vehicles
     .filter((vehicle) => vehicle.waypoints.length > 0)
-    .map((vehicle) => listFeasibleInsertions(request, vehicle, router, limits))
+    .map((vehicle) => listFeasibleInsertions(request, vehicle, router, limits).filter(isPooledOrSooner))
     .filter((vehicleInsertions) => vehicleInsertions.length > 0)
     .map((vehicleInsertions) => vehicleInsertions.reduce(chooseCheaperInsertion))
     .sort((first, second) => calculateCostSeconds(first) - calculateCostSeconds(second));

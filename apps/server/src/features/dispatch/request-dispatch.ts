@@ -4,6 +4,7 @@ import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { lockCampusAndBooking } from '../bookings/lock-booking.ts';
 import { SEARCH_TIMEOUT_MS, startSearch } from './driver-search.ts';
 import { dispatchScheduledBookingJob } from './job-definitions.ts';
+import { startScheduledSearch } from './start-scheduled-search.ts';
 
 /** Starts the search for a driver, or schedules its start. Does nothing if the booking is not ready or has been dispatched. */
 export async function requestDispatch(transaction: TransactionContext, bookingId: string): Promise<void> {
@@ -18,5 +19,5 @@ export async function requestDispatch(transaction: TransactionContext, bookingId
   const startAfter = addMilliseconds(booking.scheduledFor, -DISPATCH_LEAD_TIME_MS);
   if (startAfter > transaction.now)
     await transaction.enqueueJob(dispatchScheduledBookingJob, { bookingId }, { startAfter });
-  else await startSearch(transaction, booking, booking.scheduledFor);
+  else await startScheduledSearch(transaction, booking);
 }

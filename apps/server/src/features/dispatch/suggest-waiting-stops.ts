@@ -1,6 +1,7 @@
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { lockCampus } from '../bookings/lock-booking.ts';
+import { getCampus } from '../campuses/get-campus.ts';
 import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
 import { listOnlineDrivers } from '../drivers/position-queries.ts';
 import { chooseWaitingStops, RECENT_PICKUP_COUNT, type WaitingStop } from './choose-waiting-stops.ts';
@@ -8,7 +9,8 @@ import { listVehicles, loadPlanningContext } from './fleet.ts';
 
 async function chooseCampusWaitingStops(context: CoreContext, campusId: string): Promise<Map<string, WaitingStop>> {
   const planning = await loadPlanningContext({ ...context, now: context.clock.now() }, campusId);
-  const { campus, router } = planning;
+  const { router } = planning;
+  const campus = await getCampus(context.database, campusId);
   const vehicles = await listVehicles(context.database, planning);
   const recentBookings = await context.database
     .selectFrom('bookings')

@@ -68,6 +68,13 @@ test('uses an inaccurate fix while there is no better one', async ({ app }) => {
   expect(await reportFixes(driver, [createTestFix(app, START, { accuracyMeters: 200 })])).toMatchObject(START);
 });
 
+test('uses an inaccurate fix once the last accurate one is a minute old', async ({ app }) => {
+  const driver = await createTestDriver(app);
+  await advanceClock(app, 60 * SECOND_MS);
+
+  expect(await reportFixes(driver, [createTestFix(app, START, { accuracyMeters: 200 })])).toMatchObject(START);
+});
+
 test('keeps moving the car after a fix dated in the future', async ({ app }) => {
   const driver = await createTestDriver(app);
   await reportFixes(driver, [createTestFix(app, START, { recordedAt: '2028-01-01T00:00:00Z' })]);

@@ -32,13 +32,19 @@ function choosePreferredPosition(first: NewPosition, second: NewPosition): NewPo
   return first.recordedAt > second.recordedAt ? first : second;
 }
 
-/** The column's new value if the fix is neither older nor less accurate than the stored one, else its stored value. */
+/**
+ * Keeps the stored value if the new fix is older or less accurate. A less accurate fix is used once the stored one is a
+ * minute old, since the car would otherwise stay frozen for as long as the signal is poor.
+ */
 function mergeColumn<Value>(column: keyof NewPosition): RawBuilder<Value> {
   const newValue = sql.ref(`excluded.${column}`);
   const storedValue = sql.ref(`driverPositions.${column}`);
   return sql`
     case
-      when excluded.recorded_at >= driver_positions.recorded_at and excluded.is_accurate >= driver_positions.is_accurate
+      when excluded.recorded_at >= driver_positions.recorded_at and (
+        excluded.is_accurate >= driver_positions.is_accurate
+        or excluded.recorded_at >= driver_positions.recorded_at + interval '1 minute'
+      )
       then coalesce(${newValue}, ${storedValue})
       else ${storedValue}
     end`;

@@ -1,8 +1,8 @@
-import { calculateSecondsUntil } from '@campus-ride/domain/time/durations';
+import { addMilliseconds, calculateSecondsUntil, SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import type { Router } from '../routing/router.ts';
 import type { StoredWaypoint } from './queries.ts';
-import type { PlannedWaypoint } from './ride-plan.ts';
+import { MAX_PICKUP_WAIT_SECONDS, type PlannedWaypoint } from './ride-plan.ts';
 
 type UnplannedWaypoint = Omit<StoredWaypoint, 'rideId' | 'driverId' | 'location'> & { location: Coordinates };
 
@@ -10,6 +10,7 @@ type UnplannedWaypoint = Omit<StoredWaypoint, 'rideId' | 'driverId' | 'location'
 export function planWaypoint(waypoint: UnplannedWaypoint, router: Router, now: Date): PlannedWaypoint {
   const { bookingId, kind, seatCount, isShared, addedDelaySeconds, scheduledFor } = waypoint;
   const isPickup = kind === 'pickup';
+  const latestPickupAt = addMilliseconds(waypoint.searchStartedAt ?? now, MAX_PICKUP_WAIT_SECONDS * SECOND_MS);
   return {
     bookingId,
     kind,
@@ -17,6 +18,7 @@ export function planWaypoint(waypoint: UnplannedWaypoint, router: Router, now: D
     seatCount,
     isShared,
     earliestSeconds: isPickup && scheduledFor ? calculateSecondsUntil(scheduledFor, now) : 0,
+    latestSeconds: isPickup ? calculateSecondsUntil(latestPickupAt, now) : Infinity,
     addedDelaySeconds,
     hasArrived: isPickup && waypoint.arrivedAt !== null,
   };

@@ -5,7 +5,10 @@ import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { RideRow } from '../../database/tables/rides.ts';
 
-export interface StoredWaypoint extends Pick<BookingRow, 'seatCount' | 'isShared' | 'scheduledFor' | 'arrivedAt'> {
+export interface StoredWaypoint extends Pick<
+  BookingRow,
+  'seatCount' | 'isShared' | 'scheduledFor' | 'searchStartedAt' | 'arrivedAt'
+> {
   rideId: string;
   driverId: string;
   bookingId: string;
@@ -33,7 +36,7 @@ function listWaypoints(
     .innerJoin('waypoints', 'waypoints.rideId', 'rides.id')
     .innerJoin('bookings', 'bookings.id', 'waypoints.bookingId')
     .select(['waypoints.rideId', 'rides.driverId', 'bookingId', 'kind', 'addedDelaySeconds'])
-    .select(['seatCount', 'isShared', 'scheduledFor', 'arrivedAt'])
+    .select(['seatCount', 'isShared', 'scheduledFor', 'searchStartedAt', 'arrivedAt'])
     .select(sql<TripLocation>`case kind when 'pickup' then pickup else drop_off end`.as('location'))
     .where(column, '=', id)
     .where('rides.endedAt', 'is', null)

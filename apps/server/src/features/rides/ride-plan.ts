@@ -2,6 +2,7 @@ import type { WaypointKind } from '@campus-ride/domain/rides/schemas';
 import type { RoadPosition, Router } from '../routing/router.ts';
 
 export const WAYPOINT_DURATION_SECONDS = 30;
+export const MAX_PICKUP_WAIT_SECONDS = 10 * 60;
 
 /** A remaining waypoint. All times in a plan are seconds from now. */
 export interface PlannedWaypoint {
@@ -12,6 +13,8 @@ export interface PlannedWaypoint {
   isShared: boolean;
   /** The booked time of a scheduled pickup, otherwise 0. A car that arrives sooner waits. */
   earliestSeconds: number;
+  /** No insertion may delay the waypoint beyond this time. Infinity for a drop-off. */
+  latestSeconds: number;
   /** The delay that all insertions together have added to this waypoint. */
   addedDelaySeconds: number;
   /** True for a pickup at which the driver is waiting. */
