@@ -3,7 +3,6 @@ import type { AccessLevel } from '@campus-ride/domain/api/endpoint';
 import type { FastifyRequest } from 'fastify';
 import type { AppContext } from '../context.ts';
 import { authenticateSession, type AuthenticatedUser } from '../features/auth/sessions.ts';
-import { isActiveDriver } from '../features/drivers/queries.ts';
 import type { App } from './fastify-app.ts';
 
 declare module 'fastify' {
@@ -32,7 +31,7 @@ export function registerAccessControl(app: App, context: AppContext): void {
     if (isPublicRequest(request)) return;
     request.user = await authenticateSession(context, getBearerToken(request));
 
-    if (request.routeOptions.config.access === 'driver' && !(await isActiveDriver(context.database, request.user.id))) {
+    if (request.routeOptions.config.access === 'driver' && !request.user.isActiveDriver) {
       throw new ApiError('DRIVER_NOT_REGISTERED', `user ${request.user.id} is not an active driver`);
     }
   });

@@ -1,9 +1,14 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
+import DataLoader from 'dataloader';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { AppContext } from '../../context.ts';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { Database } from '../../database/schema.ts';
 import { defineTopic } from '../../realtime/topic.ts';
 import { signToken, verifyToken } from './tokens.ts';
+
+const MAX_BATCH_SIZE = 500;
 
 export interface AuthenticatedUser {
   id: string;
@@ -12,6 +17,8 @@ export interface AuthenticatedUser {
   campusId: string | null;
   /** Read with the session, so that a cached campus is validated without another query. */
   campusVersion: number | null;
+  /** True for a registered driver who is not suspended. */
+  isActiveDriver: boolean;
 }
 
 /** The event id is a session id. */
@@ -31,17 +38,18 @@ export async function createSession({ database, config, clock }: AppContext, use
   return signToken(config.secret, { sub: userId, sid: session.id });
 }
 
-export async function authenticateSession(
-  { database, config }: AppContext,
-  sessionToken: string,
-): Promise<AuthenticatedUser> {
-  const claims = verifyToken(config.secret, sessionToken, sessionClaimsSchema);
-  if (!claims) throw new ApiError('UNAUTHENTICATED', 'session token is missing or invalid');
+const loaderByDatabase = new WeakMap<Database, DataLoader<string, AuthenticatedUser | undefined>>();
 
-  const user = await database
+async function listSessionUsers(
+  database: Database,
+  sessionIds: readonly string[],
+): Promise<(AuthenticatedUser | undefined)[]> {
+  const users = await database
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .leftJoin('campuses', 'campuses.id', 'users.campusId')
+    .leftJoin('drivers', (join) => join.onRef('drivers.userId', '=', 'users.id').on('drivers.suspendedAt', 'is', null))
+    .select(sql<boolean>`drivers.user_id is not null`.as('isActiveDriver'))
     .select([
       'users.id',
       'sessions.id as sessionId',
@@ -49,10 +57,37 @@ export async function authenticateSession(
       'users.campusId',
       'campuses.version as campusVersion',
     ])
-    .where('sessions.id', '=', claims.sid)
+    .where('sessions.id', '=', sql<string>`any(${sessionIds})`)
     .where('users.suspendedAt', 'is', null)
     .where('users.deletedAt', 'is', null)
-    .executeTakeFirst();
+    .execute();
+
+  const userBySessionId = new Map(users.map((user) => [user.sessionId, user]));
+  return sessionIds.map((sessionId) => userBySessionId.get(sessionId));
+}
+
+/** Requests of one event-loop iteration share a query. Nothing is cached, so a revocation applies to the next request. */
+function findSessionUser(database: Database, sessionId: string): Promise<AuthenticatedUser | undefined> {
+  let loader = loaderByDatabase.get(database);
+  if (!loader) {
+    loader = new DataLoader((sessionIds) => listSessionUsers(database, sessionIds), {
+      cache: false,
+      maxBatchSize: MAX_BATCH_SIZE,
+      batchScheduleFn: setImmediate,
+    });
+    loaderByDatabase.set(database, loader);
+  }
+  return loader.load(sessionId);
+}
+
+export async function authenticateSession(
+  { database, config }: AppContext,
+  sessionToken: string,
+): Promise<AuthenticatedUser> {
+  const claims = verifyToken(config.secret, sessionToken, sessionClaimsSchema);
+  if (!claims) throw new ApiError('UNAUTHENTICATED', 'session token is missing or invalid');
+
+  const user = await findSessionUser(database, claims.sid);
   if (!user) throw new ApiError('UNAUTHENTICATED', 'session is revoked');
   return user;
 }
