@@ -8,13 +8,9 @@ import {
   setDutyEndpoint,
 } from '@campus-ride/domain/dispatch/endpoints';
 import { reportPositionEndpoint } from '@campus-ride/domain/drivers/endpoints';
-import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { Clock } from '@campus-ride/server/context';
 import type { SimulatedCar } from '../../simulated-car.ts';
 import type { HttpClient } from '../http-client.ts';
-
-// Long enough for the rider to see the arrival screen and the pickup code.
-const BOARDING_DURATION_MS = 6 * SECOND_MS;
 
 export type GetPickupCode = (bookingId: string) => Promise<string>;
 
@@ -23,6 +19,7 @@ interface SimulatedDriverOptions {
   car: SimulatedCar;
   clock: Clock;
   getPickupCode: GetPickupCode;
+  boardingDurationMs: number;
 }
 
 /** Accepts every offer and completes every trip, through the public driver API only. */
@@ -81,15 +78,12 @@ export class SimulatedDriver {
   }
 
   async #serveWaypoint({ bookingId, kind, arrivedAt, scheduledFor }: DriverWaypoint): Promise<DriverState | null> {
-    const { api, clock, getPickupCode } = this.#options;
+    const { api, clock, getPickupCode, boardingDurationMs } = this.#options;
     const params = { id: bookingId };
     if (kind === 'dropOff') return api.request(dropOffRiderEndpoint, { params });
     if (!arrivedAt) return api.request(arriveAtPickupEndpoint, { params });
 
-    const boardingTimeMs = Math.max(
-      Date.parse(arrivedAt) + BOARDING_DURATION_MS,
-      Date.parse(scheduledFor ?? arrivedAt),
-    );
+    const boardingTimeMs = Math.max(Date.parse(arrivedAt) + boardingDurationMs, Date.parse(scheduledFor ?? arrivedAt));
     if (clock.now().getTime() < boardingTimeMs) return null;
     return api.request(pickUpRiderEndpoint, { params, body: { pickupCode: await getPickupCode(bookingId) } });
   }

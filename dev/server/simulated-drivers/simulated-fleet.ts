@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '@campus-ride/server/context';
 import { findUserByEmail } from '@campus-ride/server/features/auth/queries';
 import { createSession } from '@campus-ride/server/features/auth/sessions';
@@ -7,6 +8,9 @@ import { registerDriver } from '@campus-ride/server/features/drivers/register-dr
 import { SimulatedCar } from '../../simulated-car.ts';
 import { createHttpClient } from '../http-client.ts';
 import { SimulatedDriver, type GetPickupCode } from './simulated-driver.ts';
+
+// Long enough for the rider to see the arrival screen and the pickup code.
+const BOARDING_DURATION_MS = 6 * SECOND_MS;
 
 const DRIVER_PROFILES = [
   { name: 'Kwame Mensah', vehicleModel: 'Toyota Vitz', vehicleColor: 'White', plate: 'AS 4821-24' },
@@ -49,7 +53,10 @@ async function createDrivers(options: SimulatedFleetOptions): Promise<Map<string
     const driverId = (await findUserByEmail(database, details.email))?.id ?? (await registerDriver(context, details));
     const api = createHttpClient(serverUrl, await createSession(context, driverId));
     const car = new SimulatedCar((await findDriverPosition(database, driverId)) ?? router.snapToRoad(stop));
-    driverById.set(driverId, new SimulatedDriver({ api, car, clock, getPickupCode }));
+    driverById.set(
+      driverId,
+      new SimulatedDriver({ api, car, clock, getPickupCode, boardingDurationMs: BOARDING_DURATION_MS }),
+    );
   }
   return driverById;
 }
