@@ -11,13 +11,13 @@ import { grantTestPass } from '@campus-ride/test-support/wallet';
 import { expect } from 'vitest';
 
 /** The second campus has the same map as the first, so only the campus id can separate the two. */
-async function arrangeSecondCampus(app: TestApp) {
+async function createSecondCampus(app: TestApp) {
   const campusId = await importTestCampus(app, { slug: 'second', shortSharedSoloPesewas: 950 });
   return { campusId, rider: await createTestRider(app, { campusId }) };
 }
 
 test('each campus charges its own fare', async ({ app }) => {
-  const { campusId, rider } = await arrangeSecondCampus(app);
+  const { campusId, rider } = await createSecondCampus(app);
 
   const firstBooking = await createTestBooking(app, await createTestRider(app));
   const secondBooking = await createTestBooking(app, rider, { campusId });
@@ -26,13 +26,13 @@ test('each campus charges its own fare', async ({ app }) => {
 });
 
 test('a campus lists only its own stops', async ({ app }) => {
-  const { campusId, rider } = await arrangeSecondCampus(app);
+  const { campusId, rider } = await createSecondCampus(app);
 
   expect((await rider.api.request(getCampusEndpoint, { params: { id: campusId } })).stops).toHaveLength(45);
 });
 
 test('a stop of another campus cannot be booked', async ({ app }) => {
-  const { campusId, rider } = await arrangeSecondCampus(app);
+  const { campusId, rider } = await createSecondCampus(app);
   const dropOff = await getTestStop(app, 'Main Library');
 
   await expect(createTestBooking(app, rider, { campusId, dropOff })).rejects.toMatchObject({
@@ -41,7 +41,7 @@ test('a stop of another campus cannot be booked', async ({ app }) => {
 });
 
 test('a driver is offered no booking of another campus', async ({ app }) => {
-  const { campusId, rider } = await arrangeSecondCampus(app);
+  const { campusId, rider } = await createSecondCampus(app);
   const driver = await createTestDriver(app);
 
   await createTestBooking(app, rider, { campusId });
@@ -50,7 +50,7 @@ test('a driver is offered no booking of another campus', async ({ app }) => {
 });
 
 test('a car of another campus is not nearby', async ({ app }) => {
-  const { campusId, rider } = await arrangeSecondCampus(app);
+  const { campusId, rider } = await createSecondCampus(app);
   await createTestDriver(app);
 
   expect(await rider.api.request(listNearbyCarsEndpoint, { params: { id: campusId }, querystring: {} })).toEqual({
@@ -59,7 +59,7 @@ test('a car of another campus is not nearby', async ({ app }) => {
 });
 
 test('a pass of another campus covers no ride', async ({ app }) => {
-  const { campusId, rider } = await arrangeSecondCampus(app);
+  const { campusId, rider } = await createSecondCampus(app);
   await grantTestPass(app, rider, { dayCount: 7 });
 
   await expect(createTestBooking(app, rider, { campusId, paymentMethod: 'pass' })).rejects.toMatchObject({
@@ -68,7 +68,7 @@ test('a pass of another campus covers no ride', async ({ app }) => {
 });
 
 test('a rider of another campus cannot be looked up', async ({ app }) => {
-  const { rider } = await arrangeSecondCampus(app);
+  const { rider } = await createSecondCampus(app);
   const { phone } = await createTestRider(app);
 
   await expect(rider.api.request(lookUpInviteeEndpoint, { body: { phone } })).rejects.toMatchObject({

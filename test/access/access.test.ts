@@ -1,9 +1,11 @@
 import { channel } from 'node:diagnostics_channel';
-import { openTestSocket } from '@campus-ride/test-support/sockets';
 import { buildApp } from '@campus-ride/server/app';
+import type { AppContext } from '@campus-ride/server/context';
+import { openTestSocket } from '@campus-ride/test-support/sockets';
 import { describe, expect } from 'vitest';
-import { ROUTE_TABLE, SOCKET_TABLE, type AccessRule } from './route-table.ts';
-import { listPrivateValues, test } from './scenario.ts';
+import type { TestUser } from '../support/users.ts';
+import { ROUTE_TABLE, SOCKET_TABLE, type AccessRule, type RouteRow } from './route-table.ts';
+import { listPrivateValues, test, type Scenario } from './scenario.ts';
 import { buildRowInput, buildRowPath, getPermittedUser, sendRouteRequest } from './send-route-request.ts';
 
 const CALLERS = ['anonymous', 'otherRider', 'otherDriver', 'permittedUser'];
@@ -24,29 +26,29 @@ const REFUSAL_PATTERN =
   /^\{"code":"(UNAUTHENTICATED|DRIVER_NOT_REGISTERED|NOT_FOUND|ID_CONFLICT|INVALID_REQUEST|INTERNAL_ERROR)"/;
 const RESULTS_BY_CLOSE_CODE = { 4401: 'UNAUTHENTICATED', 4404: 'NOT_FOUND' };
 
-function listUsers(row, scenario) {
+function listUsers(row: RouteRow, scenario: Scenario) {
   return [null, scenario.otherRider, scenario.otherDriver, getPermittedUser(row, scenario)];
 }
 
-function hasLeak(row, scenario, user, responseText) {
+function hasLeak(row: RouteRow, scenario: Scenario, user: TestUser | null, responseText: string) {
   // A public page's address is itself the secret that grants access.
   if (row[1] === 'public' || user === getPermittedUser(row, scenario)) return false;
   return listPrivateValues(scenario).some((value) => responseText.includes(value));
 }
 
-async function callRoute(row, scenario, user) {
+async function callRoute(row: RouteRow, scenario: Scenario, user: TestUser | null) {
   const { body } = await sendRouteRequest(scenario, row, user);
   return REFUSAL_PATTERN.exec(body)?.[1] ?? (hasLeak(row, scenario, user, body) ? 'leaked' : 'allowed');
 }
 
-async function callSocket(row, scenario, user) {
+async function callSocket(row: RouteRow, scenario: Scenario, user: TestUser | null) {
   const path = buildRowPath(row, buildRowInput(row, scenario));
   const { socket, closeCode } = await openTestSocket(scenario.app, path, user?.sessionToken ?? '');
   const firstMessage = new Promise((resolve) => socket.once('message', () => resolve('allowed')));
   return Promise.race([firstMessage, closeCode.then((code) => RESULTS_BY_CLOSE_CODE[code])]);
 }
 
-async function listRegisteredRoutes(context) {
+async function listRegisteredRoutes(context: AppContext) {
   const routes = new Set();
   const observeRoutes = ({ fastify }) =>
     fastify.addHook('onRoute', ({ method, url }) => {

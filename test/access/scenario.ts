@@ -1,8 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { startCallEndpoint } from '@campus-ride/domain/calls/endpoints';
-import { reportSosEndpoint } from '@campus-ride/domain/sos/endpoints';
 import { HOUR_MS } from '@campus-ride/domain/time/durations';
-import { createShareLinkEndpoint } from '@campus-ride/domain/tracking/endpoints';
 import { runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { buildTestBookingRequest, completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
@@ -16,16 +12,29 @@ import { saveTestTrip } from '@campus-ride/test-support/saved-trips';
 import { test as serverTest } from '@campus-ride/test-support/server-test';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { buildTestPassPurchase, creditTestWallet } from '@campus-ride/test-support/wallet';
+import { attachInviteId } from '../support/groups.ts';
+import { buildTestSosReport, reportTestSos, shareTestRide, startTestCall } from '../support/safety.ts';
+
+const PRIVATE_RESOURCE_NAMES = [
+  'owner',
+  'driver',
+  'booking',
+  'pastBooking',
+  'invite',
+  'offer',
+  'call',
+  'payment',
+  'pin',
+  'savedTrip',
+  'routine',
+  'sosEvent',
+] as const;
 
 async function createRides(app: TestApp, owner: TestUser) {
   const pastBooking = await completeTestRide(app, await createTestBooking(app, owner, { paymentMethod: 'wallet' }));
   const { booking: groupBooking } = await createTestGroup(app, owner, { leadTimeMs: 3 * HOUR_MS });
   await createTestGroup(app, await createTestRider(app), { leadTimeMs: 5 * HOUR_MS, inviteeIds: [owner.id] });
-  const invite = await app.context.database
-    .selectFrom('groupInvites')
-    .select('id')
-    .where('inviteeId', '=', owner.id)
-    .executeTakeFirstOrThrow();
+  const invite = { id: (await attachInviteId(app, owner)).inviteId };
 
   const driver = await createTestDriver(app);
   const booking = await createTestBooking(app, owner);
@@ -40,19 +49,11 @@ async function createRides(app: TestApp, owner: TestUser) {
 }
 
 async function createSafetyRecords(app: TestApp, owner: TestUser, driver: TestUser, bookingId: string) {
-  const call = { id: randomUUID(), bookingId };
-  const sosReport = {
-    actorType: 'rider',
-    bookingId,
-    position: { lat: 5.65, lng: -0.19, reportedAt: app.context.clock.now().toISOString() },
-    triggeredAt: app.context.clock.now().toISOString(),
-    wasComposerOpened: false,
-    isMarkedSafe: false,
-  } as const;
-
-  await driver.api.request(startCallEndpoint, { body: call });
-  await owner.api.request(createShareLinkEndpoint, { params: { id: bookingId } });
-  const sosEvent = await owner.api.request(reportSosEndpoint, { params: { id: randomUUID() }, body: sosReport });
+  const position = { lat: 5.65, lng: -0.19, reportedAt: app.context.clock.now().toISOString() };
+  const sosReport = buildTestSosReport(app, { bookingId, position });
+  const call = await startTestCall(driver, { id: bookingId });
+  await shareTestRide(owner, { id: bookingId });
+  const sosEvent = await reportTestSos(app, owner, sosReport);
   return { call, sosReport, sosEvent };
 }
 
@@ -87,35 +88,15 @@ async function createScenario(app: TestApp) {
 export type Scenario = Awaited<ReturnType<typeof createScenario>>;
 
 /** Values that no response to another user may contain. */
-export function listPrivateValues({
-  owner,
-  driver,
-  booking,
-  pastBooking,
-  invite,
-  offer,
-  call,
-  payment,
-  pin,
-  savedTrip,
-  routine,
-  sosEvent,
-}: Scenario) {
-  const resources = [
-    owner,
-    driver,
-    booking,
-    pastBooking,
-    invite,
-    offer,
-    call,
-    payment,
-    pin,
-    savedTrip,
-    routine,
-    sosEvent,
+export function listPrivateValues(scenario: Scenario) {
+  const { owner, driver, pin } = scenario;
+  return [
+    ...PRIVATE_RESOURCE_NAMES.map((name) => scenario[name].id),
+    owner.email,
+    owner.phone,
+    driver.phone,
+    pin.label,
   ];
-  return [...resources.map(({ id }) => id), owner.email, owner.phone, driver.phone, pin.label];
 }
 
 /** The scenario is created once per file and restored before each test. */

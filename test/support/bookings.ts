@@ -12,13 +12,13 @@ import type { Booking, BookingRequest } from '@campus-ride/domain/bookings/schem
 import { createStopLocation, type LocationReference } from '@campus-ride/domain/campuses/trip-location';
 import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { calculateFare } from '@campus-ride/domain/fares/calculate-fare';
-import { createPinEndpoint } from '@campus-ride/domain/pins/endpoints';
 import { addMilliseconds } from '@campus-ride/domain/time/durations';
 import { getBookingView } from '@campus-ride/server/features/bookings/booking-view';
 import { getBooking } from '@campus-ride/server/features/bookings/queries';
 import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
 import type { TestApp } from './create-test-app.ts';
 import { createTestDriver, startTestTrip, type TestDriver } from './drivers.ts';
+import { saveTestPin } from './pins.ts';
 import type { TestUser } from './users.ts';
 
 /** A location that is a string is the name of a stop. */
@@ -45,9 +45,7 @@ export async function getTestStop(app: TestApp, name: string, campusId = app.cam
 /** Saves a pin at Unity Hall. */
 export async function createTestPinLocation(app: TestApp, rider: TestUser, label: string) {
   const { lat, lng } = await getTestStop(app, 'Unity Hall');
-  const pin = await rider.api.request(createPinEndpoint, {
-    body: { id: randomUUID(), campusId: app.campusId, label, lat, lng },
-  });
+  const pin = await saveTestPin(app, rider, label, { lat, lng });
   return { kind: 'pin', pinId: pin.id, lat, lng } as const;
 }
 

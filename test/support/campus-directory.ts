@@ -2,8 +2,7 @@ import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { onTestFinished } from 'vitest';
-
-const SAMPLE_CAMPUS_DIRECTORY = path.join(import.meta.dirname, '../../dev/sample-campus');
+import { SAMPLE_CAMPUS_DIRECTORY } from './test-database.ts';
 
 /** The content of each file by its name. */
 type Files = Record<string, string | Buffer>;

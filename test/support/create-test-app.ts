@@ -37,8 +37,10 @@ export async function openTestAppFactory() {
       voiceRelay: new FakeVoiceRelay(),
       pushSender: new FakePushSender(),
     };
+    // A test may set the level of its app's logger, which must not affect later tests.
+    const logger = coreContext.logger.child({});
     const server = await startServerOnContext(
-      { ...coreContext, ...fakes, routerProvider: createRouterProvider() },
+      { ...coreContext, ...fakes, logger, routerProvider: createRouterProvider() },
       options,
     );
     return {

@@ -1,12 +1,11 @@
-import { createTestBooking, fetchBooking, getTestStop, type TestBookingOptions } from './bookings.ts';
+import { fetchBooking, getTestStop, type TestBookingOptions } from './bookings.ts';
 import type { TestApp } from './create-test-app.ts';
 import { acceptTestOffer, createTestDriver, startTestTrip } from './drivers.ts';
-import { createTestRider } from './users.ts';
+import { requestTestRide } from './pooling.ts';
 
 /** A new rider's booking that no driver has accepted, with the rider app's path to it. */
 export async function createRequestedRide(app: TestApp, options?: TestBookingOptions) {
-  const rider = await createTestRider(app);
-  const booking = await createTestBooking(app, rider, options);
+  const { rider, booking } = await requestTestRide(app, options);
   return { rider, booking, path: `/bookings/${booking.id}` };
 }
 

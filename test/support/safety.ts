@@ -28,9 +28,8 @@ export async function createRideOnTrip(app: TestApp, options?: TestBookingOption
   return ride;
 }
 
-/** Raises a new alert, or updates the one whose `id` is in `overrides`. */
-export function reportTestSos(app: TestApp, user: TestUser, overrides: Partial<SosReport & { id: string }> = {}) {
-  const report: SosReport = {
+export function buildTestSosReport(app: TestApp, overrides: Partial<SosReport> = {}): SosReport {
+  return {
     actorType: 'rider',
     bookingId: null,
     position: null,
@@ -39,6 +38,11 @@ export function reportTestSos(app: TestApp, user: TestUser, overrides: Partial<S
     isMarkedSafe: false,
     ...overrides,
   };
+}
+
+/** Raises a new alert, or updates the one whose `id` is in `overrides`. */
+export function reportTestSos(app: TestApp, user: TestUser, overrides: Partial<SosReport & { id: string }> = {}) {
+  const report = buildTestSosReport(app, overrides);
   return user.api.request(reportSosEndpoint, { params: { id: overrides.id ?? randomUUID() }, body: report });
 }
 

@@ -4,6 +4,7 @@ import { buildTestTrip, type TestTripOptions } from './bookings.ts';
 import type { TestApp } from './create-test-app.ts';
 import type { TestUser } from './users.ts';
 
-export async function saveTestTrip(app: TestApp, rider: TestUser, options: TestTripOptions = {}) {
-  return rider.api.request(saveTripEndpoint, { body: { id: randomUUID(), ...(await buildTestTrip(app, options)) } });
+export async function saveTestTrip(app: TestApp, rider: TestUser, options: TestTripOptions & { id?: string } = {}) {
+  const { id = randomUUID() } = options;
+  return rider.api.request(saveTripEndpoint, { body: { id, ...(await buildTestTrip(app, options)) } });
 }

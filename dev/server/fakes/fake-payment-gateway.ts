@@ -29,6 +29,14 @@ interface FakeCharge extends ChargeRequest {
   outcomeAtMs: number;
 }
 
+function selectOutcome({ phone, amountPesewas }: ChargeRequest): ChargeVerification {
+  if (phone === FAKE_PAYER_PHONES.unanswered) return { status: 'pending' };
+  if (phone === FAKE_PAYER_PHONES.declined) {
+    return { status: 'declined', message: 'There isn’t enough money in this mobile money account.' };
+  }
+  return { status: 'succeeded', amountPesewas, currency: CURRENCY };
+}
+
 export class FakePaymentGateway implements PaymentGateway {
   readonly charges: FakeCharge[] = [];
   isAvailable = true;
@@ -89,12 +97,4 @@ export class FakePaymentGateway implements PaymentGateway {
   #checkAvailability(): Promise<void> {
     return this.isAvailable ? Promise.resolve() : Promise.reject(new PaymentGatewayError('gateway is unavailable'));
   }
-}
-
-function selectOutcome({ phone, amountPesewas }: ChargeRequest): ChargeVerification {
-  if (phone === FAKE_PAYER_PHONES.unanswered) return { status: 'pending' };
-  if (phone === FAKE_PAYER_PHONES.declined) {
-    return { status: 'declined', message: 'There isn’t enough money in this mobile money account.' };
-  }
-  return { status: 'succeeded', amountPesewas, currency: CURRENCY };
 }

@@ -14,10 +14,10 @@ import { createTextSchema, nameSchema } from '../text/text-schema.ts';
 import { BOOKING_STATUSES } from './booking-machine.ts';
 import { quoteSchema, tripRequestSchema, tripSchema } from './trip-schemas.ts';
 
-export const MAX_STAR_COUNT = 5;
+const MAX_STAR_COUNT = 5;
 export const MAX_PROBLEM_DESCRIPTION_LENGTH = 1000;
 
-export const bookingStatusSchema = z.enum(BOOKING_STATUSES);
+const bookingStatusSchema = z.enum(BOOKING_STATUSES);
 
 export const guestSchema = z.object({ name: nameSchema, phone: phoneSchema });
 export type Guest = z.infer<typeof guestSchema>;
@@ -92,7 +92,6 @@ const chargeSchema = z.object({
   walletBalanceAfterPesewas: z.int().nullable(),
   isRefunded: z.boolean(),
 });
-export type Charge = z.infer<typeof chargeSchema>;
 
 const bookingDriverSchema = z.object({
   name: z.string(),

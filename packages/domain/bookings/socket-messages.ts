@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { heartbeatMessageSchema } from '../realtime/socket-protocol.ts';
 import { bookingSchema } from './schemas.ts';
 
-export const BOOKING_SOCKET_URL = '/booking/:id';
-
 /** The server sends a snapshot on connect and after each change. */
 export const bookingSocketMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('snapshot'), booking: bookingSchema }),

@@ -4,6 +4,7 @@ import { SECOND_MS } from '../time/durations.ts';
 
 export const RING_TIMEOUT_MS = 30 * SECOND_MS;
 export const CALL_KEEP_ALIVE_INTERVAL_MS = 10 * SECOND_MS;
+export const CALL_KEEP_ALIVE_TIMEOUT_MS = 4 * CALL_KEEP_ALIVE_INTERVAL_MS;
 
 /** The subset of `RTCConfiguration` that the server decides. */
 export const iceConfigurationSchema = z.object({

@@ -13,13 +13,14 @@ export type InviteStatus = z.infer<typeof inviteStatusSchema>;
 
 const groupMemberSchema = z.object({
   inviteId: idSchema,
+  /** Null unless the viewer is the organiser, who needs it to invite the member again. */
+  inviteeId: idSchema.nullable(),
   name: z.string(),
   isViewer: z.boolean(),
   status: inviteStatusSchema,
   /** Null once the member's seat is dropped. */
   sharePesewas: z.int().nullable(),
 });
-export type GroupMember = z.infer<typeof groupMemberSchema>;
 
 export const groupSchema = z.object({
   bookingId: idSchema,

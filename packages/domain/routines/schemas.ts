@@ -18,7 +18,7 @@ const routineScheduleSchema = z.object({
     .array(z.int().min(1).max(DAYS_PER_WEEK))
     .min(1)
     .max(DAYS_PER_WEEK)
-    .overwrite((weekdays) => [...new Set(weekdays)].sort((left, right) => left - right)),
+    .overwrite((weekdays) => [...new Set(weekdays)].sort((first, second) => first - second)),
   /** The last date that can have a ride, as `YYYY-MM-DD`. */
   endDate: z.iso.date().nullable(),
 });

@@ -27,7 +27,7 @@ export const sosReportSchema = z.object({
 });
 export type SosReport = z.infer<typeof sosReportSchema>;
 
-/** What a helper needs to find the user, as it was when the alert was raised. */
+/** A snapshot of the location and the ride at the time of the alert. */
 export const sosDetailsSchema = z.object({
   locationName: z.string().nullable(),
   car: z.object({ driverName: z.string(), vehicle: z.string(), plate: z.string() }).nullable(),

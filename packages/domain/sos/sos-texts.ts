@@ -4,7 +4,7 @@ import { calculateDistanceMeters, type Coordinates } from '../geometry/coordinat
 import { toCampusTime, type Instant } from '../time/campus-time.ts';
 import { EMERGENCY_NUMBER, type SosDetails } from './schemas.ts';
 
-// A farther stop would send a helper to the wrong place.
+// A farther stop would direct a responder to the wrong location.
 const MAX_LANDMARK_DISTANCE_METERS = 400;
 
 interface SosTextInput {

@@ -1,6 +1,4 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { fastify } from 'fastify';
 import { expect, onTestFinished, test } from 'vitest';
 import { createKannelSmsSender } from './kannel-sms-sender.ts';
 
@@ -9,15 +7,16 @@ const MESSAGE = { id: '00000000-0000-4000-8000-000000000001', to: '+233241234567
 /** Records the query of the last request. test/services runs the same adapter against real Kannel. */
 async function startGateway(statusCode = 202) {
   let query = new URLSearchParams();
-  const server = createServer((request, response) => {
-    query = new URL(request.url ?? '', 'http://localhost').searchParams;
-    response.writeHead(statusCode).end();
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  onTestFinished(() => void server.close());
+  const server = fastify({ forceCloseConnections: true });
+  server.get('/cgi-bin/sendsms', (request, reply) => {
+    query = new URL(request.url, 'http://localhost').searchParams;
+    return reply.status(statusCode).send();
+  });
+  onTestFinished(() => server.close());
+  const gatewayUrl = await server.listen({ host: '127.0.0.1', port: 0 });
 
   const sender = createKannelSmsSender({
-    sendSmsUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}/cgi-bin/sendsms`,
+    sendSmsUrl: `${gatewayUrl}/cgi-bin/sendsms`,
     username: 'rides',
     password: 'send-secret',
     senderId: 'CampusRide',

@@ -1,26 +1,19 @@
 import { createTestBooking, fetchBooking } from '@campus-ride/test-support/bookings';
-import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { createTestDriver, getTestDriverState, startTestTrip } from '@campus-ride/test-support/drivers';
+import { getTestDriverState } from '@campus-ride/test-support/drivers';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { expect } from 'vitest';
-
-async function arrangeTrip(app: TestApp) {
-  const [rider, driver] = await Promise.all([createTestRider(app), createTestDriver(app)]);
-  const booking = await createTestBooking(app, rider);
-  await startTestTrip(app, driver, booking);
-  return { rider, driver, booking };
-}
+import { createRideOnTrip } from '../../../../test/support/safety.ts';
 
 test('booking list prints a booking in progress', async ({ app }) => {
-  const { booking } = await arrangeTrip(app);
+  const { booking } = await createRideOnTrip(app);
 
   expect(await runOperatorCommand(app, ['booking', 'list'])).toContain(`${booking.id} │ onTrip`);
 });
 
 test('booking end cancels a trip at no charge', async ({ app }) => {
-  const { rider, booking } = await arrangeTrip(app);
+  const { rider, booking } = await createRideOnTrip(app);
 
   await runOperatorCommand(app, ['booking', 'end', booking.id]);
 
@@ -31,7 +24,7 @@ test('booking end cancels a trip at no charge', async ({ app }) => {
 });
 
 test('booking end frees the driver', async ({ app }) => {
-  const { driver, booking } = await arrangeTrip(app);
+  const { driver, booking } = await createRideOnTrip(app);
 
   await runOperatorCommand(app, ['booking', 'end', booking.id]);
 
@@ -39,7 +32,7 @@ test('booking end frees the driver', async ({ app }) => {
 });
 
 test('booking end --complete settles the fare', async ({ app }) => {
-  const { rider, booking } = await arrangeTrip(app);
+  const { rider, booking } = await createRideOnTrip(app);
 
   await runOperatorCommand(app, ['booking', 'end', booking.id, '--complete']);
 

@@ -1,16 +1,15 @@
 import { Command } from 'commander';
 import { addBookingCommands } from './booking-commands.ts';
-import { addBookingRefundCommands } from './booking-refund-commands.ts';
 import { addCampusCommands } from './campus-commands.ts';
 import { addDriverCommands } from './driver-commands.ts';
 import { addLedgerCommands } from './ledger-commands.ts';
 import { addRefundCommands } from './refund-commands.ts';
 import { addReportCommands } from './report-commands.ts';
 import { addRouteCommands } from './route-commands.ts';
+import type { RunWithContext } from './run-with-context.ts';
 import { addSosCommands } from './sos-commands.ts';
 import { addStatementCommands } from './statement-commands.ts';
 import { addUserCommands } from './user-commands.ts';
-import type { RunWithContext } from './run-with-context.ts';
 
 export function buildProgram(runWithContext: RunWithContext): Command {
   const program = new Command('npm run operator --').description('Operates Campus Ride.').exitOverride();
@@ -22,9 +21,7 @@ export function buildProgram(runWithContext: RunWithContext): Command {
   addDriverCommands(driverGroup, runWithContext);
   addStatementCommands(driverGroup, runWithContext);
 
-  const bookingGroup = program.command('booking').description('end and refund bookings');
-  addBookingCommands(bookingGroup, runWithContext);
-  addBookingRefundCommands(bookingGroup, runWithContext);
+  addBookingCommands(program.command('booking').description('end and refund bookings'), runWithContext);
 
   addUserCommands(program.command('user').description('suspend accounts and reset phones'), runWithContext);
   addLedgerCommands(program.command('ledger').description('audit the ledger'), runWithContext);

@@ -1,4 +1,6 @@
 import { idSchema } from '@campus-ride/domain/api/endpoint';
+import { emailSchema } from '@campus-ride/domain/auth/schemas';
+import { parsePhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 
@@ -13,4 +15,16 @@ export function parseDateArgument(text: string): Date {
   const { data: date } = z.iso.date().safeParse(text.trim());
   if (!date) throw new InvalidArgumentError('Expected a date as YYYY-MM-DD.');
   return new Date(date);
+}
+
+export function parseEmailArgument(text: string): string {
+  const { data: email } = emailSchema.safeParse(text);
+  if (!email) throw new InvalidArgumentError('Expected an email address.');
+  return email;
+}
+
+export function parsePhoneArgument(text: string): string {
+  const phone = parsePhoneNumber(text);
+  if (!phone) throw new InvalidArgumentError('Expected a Ghanaian mobile number.');
+  return phone;
 }

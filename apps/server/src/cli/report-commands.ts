@@ -9,7 +9,7 @@ import { formatTable } from './format-table.ts';
 import { parseDateArgument } from './parse-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
-const DEFAULT_PROBLEM_DAY_COUNT = 7;
+const DEFAULT_PROBLEM_REPORT_DAY_COUNT = 7;
 
 async function printDayReport({ database, clock }: CoreContext, date: Date | undefined): Promise<void> {
   const day = toCampusTime(date ?? clock.now()).startOf('day');
@@ -32,7 +32,7 @@ async function printDayReport({ database, clock }: CoreContext, date: Date | und
 
 async function printProblemReports({ database, clock }: CoreContext, since: Date | undefined): Promise<void> {
   const now = clock.now();
-  const defaultSince = toCampusTime(now).subtract(DEFAULT_PROBLEM_DAY_COUNT, 'day').toDate();
+  const defaultSince = toCampusTime(now).subtract(DEFAULT_PROBLEM_REPORT_DAY_COUNT, 'day').toDate();
   const rows = (await listProblemReports(database, since ?? defaultSince)).map((report) => [
     formatDayAndTime(report.createdAt, now),
     report.category,
@@ -54,6 +54,6 @@ export function addReportCommands(group: Command, runWithContext: RunWithContext
   group
     .command('problems')
     .description('list the problems and lost items that riders reported, newest first')
-    .option('--since <date>', `YYYY-MM-DD; defaults to ${DEFAULT_PROBLEM_DAY_COUNT} days ago`, parseDateArgument)
+    .option('--since <date>', `YYYY-MM-DD; defaults to ${DEFAULT_PROBLEM_REPORT_DAY_COUNT} days ago`, parseDateArgument)
     .action((options: { since?: Date }) => runWithContext((context) => printProblemReports(context, options.since)));
 }

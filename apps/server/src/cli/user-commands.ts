@@ -1,29 +1,25 @@
-import { formatPhoneNumber, parsePhoneNumber } from '@campus-ride/domain/phone/phone-number';
-import { InvalidArgumentError, type Command } from 'commander';
+import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
+import type { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction, type TransactionContext } from '../database/run-in-transaction.ts';
 import { findUserByEmail } from '../features/auth/queries.ts';
 import { resetPhone } from '../features/profile/reset-phone.ts';
 import { reinstateUser, suspendUser } from '../features/profile/suspend-user.ts';
+import { parseEmailArgument, parsePhoneArgument } from './parse-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
 type UserOperation = (transaction: TransactionContext, userId: string) => Promise<void>;
 
-function parsePhoneArgument(text: string): string {
-  const phone = parsePhoneNumber(text);
-  if (!phone) throw new InvalidArgumentError('Expected a Ghanaian mobile number.');
-  return phone;
-}
-
 async function updateUser(context: CoreContext, email: string, operation: UserOperation): Promise<void> {
-  const user = await findUserByEmail(context.database, email.trim().toLowerCase());
+  const user = await findUserByEmail(context.database, email);
   if (!user) throw new Error(`no account has the email ${email}`);
   await runInTransaction(context, (transaction) => operation(transaction, user.id));
 }
 
 export function addUserCommands(group: Command, runWithContext: RunWithContext): void {
   group
-    .command('suspend <email>')
+    .command('suspend')
+    .argument('<email>', 'sign-in email', parseEmailArgument)
     .description('sign an account out everywhere, cancel its rides before pickup and refuse its sign-in')
     .action(async (email: string) => {
       await runWithContext((context) => updateUser(context, email, suspendUser));
@@ -31,7 +27,8 @@ export function addUserCommands(group: Command, runWithContext: RunWithContext):
     });
 
   group
-    .command('reinstate <email>')
+    .command('reinstate')
+    .argument('<email>', 'sign-in email', parseEmailArgument)
     .description('let a suspended account sign in again')
     .action(async (email: string) => {
       await runWithContext((context) => updateUser(context, email, reinstateUser));
@@ -39,7 +36,8 @@ export function addUserCommands(group: Command, runWithContext: RunWithContext):
     });
 
   group
-    .command('reset-phone <email>')
+    .command('reset-phone')
+    .argument('<email>', 'sign-in email', parseEmailArgument)
     .argument('<phone>', 'the new mobile number', parsePhoneArgument)
     .description('replace the number of a user who lost their SIM')
     .action(async (email: string, phone: string) => {

@@ -19,7 +19,7 @@ function describeConnectionError(error: unknown, client: Client): string {
   return `${server} is unreachable. Start it, or set DATABASE_URL in .env to its address: ${URL_FORMAT}.`;
 }
 
-/** Throws one message that tells the reader what to fix. */
+/** Throws an error whose message names the cause and its correction. */
 export async function checkDatabaseConnection(databaseUrl: string): Promise<void> {
   if (!URL.parse(databaseUrl)?.protocol.startsWith('postgres')) {
     throw new Error(`DATABASE_URL must have the form ${URL_FORMAT}, with special characters percent-encoded.`);

@@ -6,7 +6,7 @@ import { createLogger } from '../create-logger.ts';
 import { createQueues } from '../jobs/start-workers.ts';
 import { WORKERS } from '../workers.ts';
 
-async function openContextWithQueues(databaseUrl) {
+async function openContextWithQueues(databaseUrl: string) {
   const context = await openCoreContext({ databaseUrl, poolSize: 1, logger: createLogger('error') });
   onTestFinished(() => closeCoreContext(context));
   await createQueues(context.jobQueue, WORKERS);

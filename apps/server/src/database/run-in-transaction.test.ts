@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { test } from '@campus-ride/test-support/server-test';
 import { expect } from 'vitest';
 import { z } from 'zod';
+import type { TestApp } from '../../../../test/support/create-test-app.ts';
 import { sendFallbackSmsJob } from '../features/notifications/job-definitions.ts';
 import { defineTopic } from '../realtime/topic.ts';
 import { runInTransaction } from './run-in-transaction.ts';
 
 const topic = defineTopic('test', z.string());
 
-async function runAndRollBack(app, operation) {
+async function runAndRollBack(app: TestApp, operation) {
   const result = runInTransaction(app.context, async (transaction) => {
     await operation(transaction);
     throw new Error('rollback');

@@ -2,7 +2,7 @@ import { sendEmailCodeEndpoint } from '@campus-ride/domain/auth/endpoints';
 import { test } from '@campus-ride/test-support/server-test';
 import { expect } from 'vitest';
 
-test('answers a request that is in progress before it finishes closing', async ({ appFactory }) => {
+test('responds to a request that is in progress before it finishes closing', async ({ appFactory }) => {
   const app = await appFactory.createApp();
   const sendStart = Promise.withResolvers();
   app.context.emailSender = { send: () => new Promise(sendStart.resolve) };

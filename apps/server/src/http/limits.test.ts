@@ -5,8 +5,9 @@ import { test } from '@campus-ride/test-support/server-test';
 import { openTestSocket, openUserSocket } from '@campus-ride/test-support/sockets';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { expect } from 'vitest';
+import type { TestApp } from '../../../../test/support/create-test-app.ts';
 
-async function createRiderAtRequestLimit(app) {
+async function createRiderAtRequestLimit(app: TestApp) {
   app.context.config.maxUserRequestsPerMinute = 1;
   const rider = await createTestRider(app);
   await rider.api.request(getProfileEndpoint, {});

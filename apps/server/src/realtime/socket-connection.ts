@@ -14,7 +14,7 @@ import type { Topic } from './topic.ts';
 const MAX_MESSAGES_PER_MINUTE = 240;
 const MAX_BUFFERED_BYTES = 256 * 1024;
 
-const CLOSE_CODES_BY_ERROR_CODE: Partial<Record<ErrorCode, number>> = {
+const CLOSE_CODE_BY_ERROR_CODE: Partial<Record<ErrorCode, number>> = {
   INVALID_REQUEST: SOCKET_CLOSE_CODES.invalidMessage,
   UNAUTHENTICATED: SOCKET_CLOSE_CODES.unauthenticated,
   NOT_FOUND: SOCKET_CLOSE_CODES.notFound,
@@ -100,7 +100,7 @@ export class SocketConnection<ServerMessage> {
   }
 
   #closeWithError(error: unknown): void {
-    const closeCode = error instanceof ApiError ? CLOSE_CODES_BY_ERROR_CODE[error.code] : undefined;
+    const closeCode = error instanceof ApiError ? CLOSE_CODE_BY_ERROR_CODE[error.code] : undefined;
     if (closeCode === undefined) this.#context.logger.error({ err: error }, 'socket handler failed');
     this.close(closeCode ?? SOCKET_CLOSE_CODES.internalError);
   }

@@ -7,7 +7,7 @@ import { expect } from 'vitest';
 
 const SCRIPT_NAME = 'entry-0123456789abcdef0123456789abcdef.js';
 
-async function createWebApp(basePath, name) {
+async function createWebApp(basePath: string, name: string) {
   const directory = await mkdtemp(path.join(tmpdir(), 'web-app-'));
   await writeFile(path.join(directory, 'index.html'), name);
   await writeFile(path.join(directory, SCRIPT_NAME), 'start()');

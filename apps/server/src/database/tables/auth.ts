@@ -1,7 +1,7 @@
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 
 /** `email` and `phone` are null only after deletion, when the row remains for the ledger's references. */
-export interface UsersTable {
+interface UsersTable {
   id: Generated<string>;
   email: string | null;
   phone: string | null;
@@ -16,18 +16,22 @@ export interface UsersTable {
   deletedAt: Date | null;
 }
 
+export type UserRow = Selectable<UsersTable>;
+
 interface SessionsTable {
   id: Generated<string>;
   userId: string;
   createdAt: Date;
 }
 
-export interface VerificationChallengesTable {
+interface VerificationChallengesTable {
   key: string;
   failedAttemptCount: Generated<number>;
   lockedUntil: Date | null;
   updatedAt: Date;
 }
+
+export type VerificationChallengeRow = Selectable<VerificationChallengesTable>;
 
 interface VerificationCodesTable {
   id: Generated<string>;

@@ -1,7 +1,7 @@
 import type { NotificationKind, NotificationTarget, PushRegistration } from '@campus-ride/domain/notifications/schemas';
-import type { Generated, GeneratedAlways } from 'kysely';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 
-export interface NotificationsTable {
+interface NotificationsTable {
   id: Generated<string>;
   sequenceNumber: GeneratedAlways<string>;
   userId: string;
@@ -14,6 +14,8 @@ export interface NotificationsTable {
   isRead: Generated<boolean>;
   createdAt: Date;
 }
+
+export type NotificationRow = Selectable<NotificationsTable>;
 
 interface PushTokensTable {
   id: Generated<string>;

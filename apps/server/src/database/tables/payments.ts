@@ -1,9 +1,9 @@
 import type { PassProduct } from '@campus-ride/domain/passes/schemas';
 import type { ReturnTarget } from '@campus-ride/domain/payments/schemas';
 import type { MobileMoneyNetwork } from '@campus-ride/domain/wallet/mobile-money-network';
-import type { ColumnType, Generated } from 'kysely';
+import type { ColumnType, Generated, Selectable } from 'kysely';
 
-export interface PaymentsTable {
+interface PaymentsTable {
   id: string;
   userId: string;
   amountPesewas: number;
@@ -15,8 +15,10 @@ export interface PaymentsTable {
   expiresAt: Date;
 }
 
+export type PaymentRow = Selectable<PaymentsTable>;
+
 /** One charge at the gateway. A payment gains another attempt when the payer retries after a decline. */
-export interface PaymentAttemptsTable {
+interface PaymentAttemptsTable {
   reference: Generated<string>;
   paymentId: string;
   attemptNumber: number;
@@ -32,6 +34,8 @@ export interface PaymentAttemptsTable {
   polledAt: Date;
   reconcileAt: Date | null;
 }
+
+export type PaymentAttemptRow = Selectable<PaymentAttemptsTable>;
 
 /** A view of the ledger: how each payer's part of a completed booking was paid. */
 interface SettledChargesView {

@@ -2,20 +2,15 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
-import {
-  calculateHmac,
-  createLockedError,
-  lockChallenge,
-  type VerificationChallenge,
-  type VerificationTarget,
-} from './verification-challenge.ts';
+import type { VerificationChallengeRow } from '../../database/tables/auth.ts';
+import { calculateHmac, createLockedError, lockChallenge, type VerificationTarget } from './verification-challenge.ts';
 
 const MAX_ATTEMPT_COUNT = 5;
 const LOCKOUT_DURATION_MS = 10 * MINUTE_MS;
 
 async function recordFailedAttempt(
   { database, now }: TransactionContext,
-  challenge: VerificationChallenge,
+  challenge: VerificationChallengeRow,
 ): Promise<ApiError> {
   const challengeUpdate = database.updateTable('verificationChallenges').where('key', '=', challenge.key);
   const failedAttemptCount = challenge.failedAttemptCount + 1;

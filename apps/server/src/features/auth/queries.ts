@@ -1,11 +1,8 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { Profile } from '@campus-ride/domain/profile/schemas';
-import type { Selectable } from 'kysely';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
-import type { UsersTable } from '../../database/tables/auth.ts';
-
-export type UserRow = Selectable<UsersTable>;
+import type { UserRow } from '../../database/tables/auth.ts';
 
 export function getUser(database: Database, userId: string): Promise<UserRow> {
   return database.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();

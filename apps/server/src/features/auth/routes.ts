@@ -10,8 +10,7 @@ import { runInTransaction } from '../../database/run-in-transaction.ts';
 import type { App } from '../../http/fastify-app.ts';
 import { sendEmailCode } from './send-email-code.ts';
 import { revokeSession } from './sessions.ts';
-import { completeSignIn, sendSignInPhoneCode } from './sign-in.ts';
-import { verifyEmailCode } from './verify-email-code.ts';
+import { completeSignIn, sendSignInPhoneCode, verifyEmailCode } from './sign-in.ts';
 
 export function registerAuthRoutes(app: App, context: AppContext): void {
   app.route({ ...sendEmailCodeEndpoint, handler: ({ body, ip }) => sendEmailCode(context, body.email, ip) });

@@ -1,9 +1,9 @@
-import { randomInt } from 'node:crypto';
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import { VERIFICATION_CODE_LENGTH, type CodeSent } from '@campus-ride/domain/auth/schemas';
 import { addMilliseconds, calculateSecondsUntil, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
+import { generateNumericCode } from './generate-numeric-code.ts';
 import { calculateHmac, lockChallenge, type VerificationTarget } from './verification-challenge.ts';
 
 const CODE_LIFETIME_MINUTES = 10;
@@ -63,7 +63,7 @@ export async function sendCode(
   target: VerificationTarget,
   deliverCode: (code: string) => Promise<void>,
 ): Promise<CodeSent> {
-  const code = String(randomInt(10 ** VERIFICATION_CODE_LENGTH)).padStart(VERIFICATION_CODE_LENGTH, '0');
+  const code = generateNumericCode(VERIFICATION_CODE_LENGTH);
   const codeId = await runInTransaction(context, (transaction) =>
     storeCode(transaction, context.config.secret, target, code),
   );

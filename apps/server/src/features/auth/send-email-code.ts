@@ -5,17 +5,17 @@ import type { AppContext } from '../../context.ts';
 import { enforceRateLimit, type RateLimit } from '../../rate-limits/consume-rate-limit.ts';
 import { formatCodeMessage, sendCode } from './send-code.ts';
 
-const RECIPIENT_LIMIT: RateLimit = { name: 'email-codes-per-recipient', maxCount: 10, windowMs: HOUR_MS };
+const RECIPIENT_RATE_LIMIT: RateLimit = { name: 'email-codes-per-recipient', maxCount: 10, windowMs: HOUR_MS };
 
 // A whole campus may share one IP address.
-const IP_ADDRESS_LIMIT: RateLimit = { name: 'email-codes-per-ip-address', maxCount: 3000, windowMs: HOUR_MS };
+const IP_ADDRESS_RATE_LIMIT: RateLimit = { name: 'email-codes-per-ip-address', maxCount: 3000, windowMs: HOUR_MS };
 
 export function sendEmailCode(context: AppContext, email: string, ipAddress: string): Promise<CodeSent> {
   const { database, clock, emailSender, logger } = context;
 
   return sendCode(context, { channel: 'email', accountEmail: email, recipient: email }, async (code) => {
-    await enforceRateLimit(database, RECIPIENT_LIMIT, email, clock.now());
-    await enforceRateLimit(database, IP_ADDRESS_LIMIT, ipAddress, clock.now());
+    await enforceRateLimit(database, RECIPIENT_RATE_LIMIT, email, clock.now());
+    await enforceRateLimit(database, IP_ADDRESS_RATE_LIMIT, ipAddress, clock.now());
 
     try {
       await emailSender.send({ to: email, subject: `${code} is your Campus Ride code`, text: formatCodeMessage(code) });

@@ -13,14 +13,15 @@ import { createTestIdentity, createTestRider } from '@campus-ride/test-support/u
 import { createIncorrectCode } from '@campus-ride/test-support/verification-codes';
 import { createDecoder } from 'fast-jwt';
 import { expect } from 'vitest';
+import type { TestApp } from '../../../../../test/support/create-test-app.ts';
 
 const IDENTITY = { email: 'ama@example.edu.gh', phone: '+233241234567' };
 
-function submitPhoneCode(app, body) {
+function submitPhoneCode(app: TestApp, body) {
   return app.api.request(verifyPhoneCodeEndpoint, { body });
 }
 
-async function lockPhoneStep(app, body) {
+async function lockPhoneStep(app: TestApp, body) {
   await Promise.allSettled(
     Array.from({ length: 5 }, () => submitPhoneCode(app, { ...body, code: createIncorrectCode(body.code) })),
   );

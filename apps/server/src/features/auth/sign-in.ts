@@ -1,15 +1,17 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
-import type { CodeSent } from '@campus-ride/domain/auth/schemas';
+import type { CodeSent, EmailVerification } from '@campus-ride/domain/auth/schemas';
 import type { Profile } from '@campus-ride/domain/profile/schemas';
 import type { AppContext } from '../../context.ts';
-import { isUniqueViolation } from '../../database/is-unique-violation.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import { consumeCode } from './consume-code.ts';
 import { findUserByEmail, getProfile } from './queries.ts';
+import { rethrowPhoneConflict } from './rethrow-phone-conflict.ts';
 import { sendPhoneCode } from './send-phone-code.ts';
 import { createSession, revokeExcessSessions } from './sessions.ts';
-import { getVerifiedEmail } from './sign-in-token.ts';
+import { createSignInToken, getVerifiedEmail } from './sign-in-token.ts';
+
+const PHONE_SUFFIX_LENGTH = 2;
 
 interface PhoneStep {
   signInToken: string;
@@ -23,11 +25,14 @@ async function assertSignInAllowed(database: Database, email: string, phone: str
   if (user.phone !== phone) throw new ApiError('PHONE_MISMATCH', "phone differs from the account's stored phone");
 }
 
-/** Call only after the phone's code is verified, so that nobody else learns that the number has an account. */
-export function rethrowPhoneConflict(error: unknown): never {
-  throw isUniqueViolation(error, 'users_phone_key')
-    ? new ApiError('PHONE_IN_USE', 'phone belongs to another account')
-    : error;
+export async function verifyEmailCode(context: AppContext, email: string, code: string): Promise<EmailVerification> {
+  await consumeCode(context, { channel: 'email', accountEmail: email, recipient: email }, code);
+
+  const user = await findUserByEmail(context.database, email);
+  return {
+    signInToken: createSignInToken(context, email),
+    phoneSuffix: user?.phone?.slice(-PHONE_SUFFIX_LENGTH) ?? null,
+  };
 }
 
 export async function sendSignInPhoneCode(context: AppContext, { signInToken, phone }: PhoneStep): Promise<CodeSent> {

@@ -1,9 +1,8 @@
 import { createHmac } from 'node:crypto';
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import { calculateSecondsUntil } from '@campus-ride/domain/time/durations';
-import type { Selectable } from 'kysely';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
-import type { VerificationChallengesTable } from '../../database/tables/auth.ts';
+import type { VerificationChallengeRow } from '../../database/tables/auth.ts';
 
 /**
  * Attempts are counted per channel and account, not per recipient. Entering another person's phone number therefore
@@ -14,8 +13,6 @@ export interface VerificationTarget {
   accountEmail: string;
   recipient: string;
 }
-
-export type VerificationChallenge = Selectable<VerificationChallengesTable>;
 
 export function calculateHmac(secret: string, parts: string[]): string {
   return createHmac('sha256', secret).update(JSON.stringify(parts)).digest('base64url');
@@ -32,7 +29,7 @@ export async function lockChallenge(
   transaction: TransactionContext,
   secret: string,
   target: VerificationTarget,
-): Promise<VerificationChallenge> {
+): Promise<VerificationChallengeRow> {
   const { database, now } = transaction;
   const challenge = await database
     .insertInto('verificationChallenges')

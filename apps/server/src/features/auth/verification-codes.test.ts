@@ -7,11 +7,12 @@ import { requestEmailCode, submitEmailCode } from '@campus-ride/test-support/sig
 import { createTestRider } from '@campus-ride/test-support/users';
 import { createIncorrectCode } from '@campus-ride/test-support/verification-codes';
 import { expect } from 'vitest';
+import type { TestApp } from '../../../../../test/support/create-test-app.ts';
 
 const EMAIL = 'ama@example.edu.gh';
 
 /** Submits concurrently, and returns the errors. */
-function submitIncorrectCodes(app, code, attemptCount) {
+function submitIncorrectCodes(app: TestApp, code: string, attemptCount: number) {
   return Promise.all(
     Array.from({ length: attemptCount }, () =>
       submitEmailCode(app, EMAIL, createIncorrectCode(code)).catch((error) => error),
@@ -27,10 +28,10 @@ test('stores a code only as an HMAC', async ({ app }) => {
   expect(JSON.stringify(row)).not.toContain(code);
 });
 
-test('responds to an incorrect code identically with and without an account', async ({ app }) => {
-  const rider = await createTestRider(app);
-
-  for (const email of [rider.email, EMAIL]) {
+test.for([EMAIL, 'unregistered@example.edu.gh'])(
+  'does not reveal in an incorrect-code error whether %s has an account',
+  async (email, { app }) => {
+    await createTestRider(app, { email: EMAIL });
     const code = createIncorrectCode(await requestEmailCode(app, email));
 
     await expect(submitEmailCode(app, email, code)).rejects.toMatchObject({
@@ -38,8 +39,8 @@ test('responds to an incorrect code identically with and without an account', as
       message: 'code matches no unexpired code',
       details: { remainingAttemptCount: 4 },
     });
-  }
-});
+  },
+);
 
 test('accepts a code once', async ({ app }) => {
   const code = await requestEmailCode(app, EMAIL);
@@ -51,6 +52,7 @@ test('accepts a code once', async ({ app }) => {
 test('expires a code after 10 minutes', async ({ app }) => {
   const code = await requestEmailCode(app, EMAIL);
 
+  // The last step is too short to run the clean-up job, so the expired row still exists.
   await advanceClock(app, 10 * MINUTE_MS - SECOND_MS);
   await advanceClock(app, SECOND_MS);
 
@@ -135,12 +137,14 @@ test('refuses an eleventh email to one address within an hour', async ({ app }) 
 });
 
 test('reports a mail server failure', async ({ app }) => {
+  app.context.logger.level = 'silent';
   app.emailSender.isAvailable = false;
 
   await expect(requestEmailCode(app, EMAIL)).rejects.toMatchObject({ code: 'CODE_DELIVERY_FAILED' });
 });
 
 test('allows an immediate retry after a mail server failure', async ({ app }) => {
+  app.context.logger.level = 'silent';
   app.emailSender.isAvailable = false;
   await Promise.allSettled([requestEmailCode(app, EMAIL)]);
   app.emailSender.isAvailable = true;

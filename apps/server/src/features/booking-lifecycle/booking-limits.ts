@@ -1,7 +1,7 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
-import type { UserRow } from '../auth/queries.ts';
+import type { UserRow } from '../../database/tables/auth.ts';
 import { getPickupTime, isInProgress } from '../bookings/booking-times.ts';
 import { listOpenBookings } from '../bookings/queries.ts';
 

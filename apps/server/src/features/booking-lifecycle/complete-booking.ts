@@ -11,9 +11,7 @@ import { notifyUser } from '../notifications/notify-user.ts';
 import { consumePasses } from '../passes/pass-reservations.ts';
 import { settleCharge } from '../wallet/settle-charge.ts';
 
-async function recordCashFallback(transaction: TransactionContext, charge: BookingChargeRow): Promise<void> {
-  const paymentMethod = charge.paymentMethod === 'pass' ? 'pass' : 'cash';
-  await updateCharge(transaction, charge, { paymentMethod, remainderMethod: 'cash', isCashFallback: true });
+async function notifyCashFallback(transaction: TransactionContext, charge: BookingChargeRow): Promise<void> {
   await notifyUser(transaction, charge.userId, {
     kind: 'cashFallback',
     title: `Pay the driver ${formatCedis(charge.amountDuePesewas)} in cash`,
@@ -32,21 +30,22 @@ async function closeCharge(
 
   const { dropOff } = charge.userId === booking.riderId ? buildOwnerLocations(booking) : booking;
   const { walletPaidPesewas, cashDuePesewas, balancePesewas } = await settleCharge(transaction, {
-    bookingId: booking.id,
-    userId: charge.userId,
+    ...charge,
     driverId,
-    method: charge.remainderMethod,
-    chargePesewas: charge.amountDuePesewas,
-    passCoveredPesewas: charge.passCoverPesewas,
     destinationName: dropOff.name,
   });
 
+  const isCashFallback = charge.remainderMethod === 'wallet' && cashDuePesewas > 0;
+  const remainderMethod = isCashFallback ? 'cash' : charge.remainderMethod;
   await updateCharge(transaction, charge, {
     status: cashDuePesewas > 0 ? 'cashDue' : 'paid',
+    paymentMethod: charge.paymentMethod === 'pass' ? 'pass' : remainderMethod,
+    remainderMethod,
+    isCashFallback,
     walletBalanceAfterPesewas: walletPaidPesewas > 0 ? balancePesewas : null,
     closedAt: transaction.now,
   });
-  if (charge.remainderMethod === 'wallet' && cashDuePesewas > 0) await recordCashFallback(transaction, charge);
+  if (isCashFallback) await notifyCashFallback(transaction, charge);
 }
 
 /** Completes the trip and settles every payer's charge. */

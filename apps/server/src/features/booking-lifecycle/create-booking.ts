@@ -4,7 +4,7 @@ import type { Booking, BookingRequest } from '@campus-ride/domain/bookings/schem
 import { calculateFare, type Fare } from '@campus-ride/domain/fares/calculate-fare';
 import { DAY_MS } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
-import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
+import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { enforceRateLimit, type RateLimit } from '../../rate-limits/consume-rate-limit.ts';
 import { lockUser } from '../auth/queries.ts';
 import { getBookingView } from '../bookings/booking-view.ts';
@@ -15,7 +15,7 @@ import { assertBelowGuestLimit, assertCanBook, assertNoOverlap } from './booking
 import { openBooking } from './open-booking.ts';
 
 // Cancellation is free, so nothing else stops a loop that books and cancels.
-const BOOKING_LIMIT: RateLimit = { name: 'bookings', maxCount: 300, windowMs: DAY_MS };
+const BOOKING_RATE_LIMIT: RateLimit = { name: 'bookings', maxCount: 300, windowMs: DAY_MS };
 
 function assertInBookingWindow(scheduledFor: Date, now: Date): void {
   const errorCode = findBookingWindowError(scheduledFor, now);
@@ -28,34 +28,25 @@ function assertExpectedFare({ farePesewas }: Fare, expectedFarePesewas: number):
   throw new ApiError('FARE_CHANGED', `farePesewas is ${farePesewas}, expected ${expectedFarePesewas}`, { farePesewas });
 }
 
-async function checkAndOpenBooking(
-  transaction: TransactionContext,
-  riderId: string,
-  request: BookingRequest,
-): Promise<void> {
-  const { database, now } = transaction;
-  const scheduledFor = request.scheduledFor === null ? null : new Date(request.scheduledFor);
-  if (scheduledFor) assertInBookingWindow(scheduledFor, now);
-
-  if (request.guest) await assertBelowGuestLimit(transaction, riderId);
-  else await assertNoOverlap(transaction, riderId, scheduledFor);
-
-  const campus = await getCampus(database, request.campusId);
-  const trip = await quoteTrip(transaction, { campus, userId: riderId }, request);
-  const fare = calculateFare(trip.tariff, { ...request, leadTimeMs: calculateLeadTimeMs(scheduledFor, now) });
-  assertExpectedFare(fare, request.expectedFarePesewas);
-  await enforceRateLimit(database, BOOKING_LIMIT, riderId, now);
-
-  await openBooking(transaction, { ...request, riderId, routineId: null, scheduledFor, trip, fare });
-}
-
 export async function createBooking(context: CoreContext, riderId: string, request: BookingRequest): Promise<Booking> {
   await runInTransaction(context, async (transaction) => {
+    const { database, now } = transaction;
     assertCanBook(await lockUser(transaction, riderId));
+    const isReplay = (await findBooking(database, request.id))?.riderId === riderId;
+    if (isReplay) return;
 
-    const storedBooking = await findBooking(transaction.database, request.id);
-    const isReplay = storedBooking?.riderId === riderId;
-    if (!isReplay) await checkAndOpenBooking(transaction, riderId, request);
+    const scheduledFor = request.scheduledFor === null ? null : new Date(request.scheduledFor);
+    if (scheduledFor) assertInBookingWindow(scheduledFor, now);
+    if (request.guest) await assertBelowGuestLimit(transaction, riderId);
+    else await assertNoOverlap(transaction, riderId, scheduledFor);
+
+    const campus = await getCampus(database, request.campusId);
+    const trip = await quoteTrip(transaction, { campus, userId: riderId }, request);
+    const fare = calculateFare(trip.tariff, { ...request, leadTimeMs: calculateLeadTimeMs(scheduledFor, now) });
+    assertExpectedFare(fare, request.expectedFarePesewas);
+
+    await enforceRateLimit(database, BOOKING_RATE_LIMIT, riderId, now);
+    await openBooking(transaction, { ...request, riderId, routineId: null, scheduledFor, trip, fare });
   });
   return getBookingView(context.database, { bookingId: request.id, userId: riderId });
 }

@@ -26,12 +26,13 @@ import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet, fetchBalance, grantTestPass } from '@campus-ride/test-support/wallet';
 import { describe, expect } from 'vitest';
+import { openUserSocket } from '../../../../../test/support/sockets.ts';
 
 const BALANCE_PESEWAS = 1000;
 const OWN_CAR_BY_WALLET = { isShared: false, paymentMethod: 'wallet' } as const;
 
 /** The rider has `BALANCE_PESEWAS` and a one-day pass, and the driver has arrived at the pickup. */
-async function arrangeArrival(app: TestApp, options: TestBookingOptions = {}) {
+async function createArrival(app: TestApp, options: TestBookingOptions = {}) {
   const rider = await createTestRider(app);
   await creditTestWallet(app, rider, BALANCE_PESEWAS);
   await grantTestPass(app, rider, { dayCount: 1 });
@@ -44,21 +45,21 @@ async function arrangeArrival(app: TestApp, options: TestBookingOptions = {}) {
   return { rider, driver, booking, params: { id: booking.id } };
 }
 
-async function arrangeTrip(app: TestApp, options?: TestBookingOptions) {
-  const fixture = await arrangeArrival(app, options);
+async function createTrip(app: TestApp, options?: TestBookingOptions) {
+  const fixture = await createArrival(app, options);
   await pickUpTestRider(fixture.driver, fixture.booking);
   return fixture;
 }
 
 describe('drop-off', () => {
   test('is refused before pickup', async ({ app }) => {
-    const { driver, booking } = await arrangeArrival(app);
+    const { driver, booking } = await createArrival(app);
 
     await expect(dropOffTestRider(driver, booking)).rejects.toMatchObject({ code: 'BOOKING_STATUS_CONFLICT' });
   });
 
   test('debits once when it is replayed', async ({ app }) => {
-    const { rider, driver, booking } = await arrangeTrip(app, { paymentMethod: 'wallet' });
+    const { rider, driver, booking } = await createTrip(app, { paymentMethod: 'wallet' });
     await creditTestWallet(app, rider, 2000);
 
     await Promise.all([dropOffTestRider(driver, booking), dropOffTestRider(driver, booking)]);
@@ -67,8 +68,17 @@ describe('drop-off', () => {
     expect(await fetchBalance(rider)).toBe(2300);
   });
 
+  test("publishes the change to the driver's earnings", async ({ app }) => {
+    const { driver, booking } = await createTrip(app);
+    const socket = await openUserSocket(app, driver);
+
+    await dropOffTestRider(driver, booking);
+
+    expect(await socket.waitForMessage('changed')).toEqual({ type: 'changed', resource: 'earnings' });
+  });
+
   test('charges the stored fare after the fare table changed', async ({ app }) => {
-    const { driver, booking } = await arrangeTrip(app);
+    const { driver, booking } = await createTrip(app);
     await importTestCampus(app, { shortSharedSoloPesewas: 900 });
 
     const driverState = await dropOffTestRider(driver, booking);
@@ -77,7 +87,7 @@ describe('drop-off', () => {
   });
 
   test('debits the wallet for the part that a pass does not cover', async ({ app }) => {
-    const { rider, driver, booking } = await arrangeTrip(app, {
+    const { rider, driver, booking } = await createTrip(app, {
       seatCount: 2,
       paymentMethod: 'pass',
       remainderMethod: 'wallet',
@@ -94,7 +104,7 @@ describe('drop-off', () => {
   });
 
   test('honours a pass that expired after the booked pickup time', async ({ app }) => {
-    const { rider, driver, booking } = await arrangeTrip(app, {
+    const { rider, driver, booking } = await createTrip(app, {
       paymentMethod: 'pass',
       leadTimeMs: DAY_MS - MINUTE_MS,
     });
@@ -108,27 +118,41 @@ describe('drop-off', () => {
 
 describe('wallet balance below the fare', () => {
   test('sends the driver the expected cash at pickup', async ({ app }) => {
-    const { driver } = await arrangeTrip(app, OWN_CAR_BY_WALLET);
+    const { driver } = await createTrip(app, OWN_CAR_BY_WALLET);
 
     expect((await getTestDriverState(driver)).waypoints).toMatchObject([{ cashDuePesewas: 1400 }]);
   });
 
-  test('makes the whole fare due in cash', async ({ app }) => {
-    const { rider, driver, booking } = await arrangeTrip(app, OWN_CAR_BY_WALLET);
+  test('has the driver collect the whole fare', async ({ app }) => {
+    const { driver, booking } = await createTrip(app, OWN_CAR_BY_WALLET);
 
     const driverState = await dropOffTestRider(driver, booking);
 
     expect(driverState.cashCollections).toMatchObject([{ cashDuePesewas: 1400, isCashFallback: true }]);
+  });
+
+  test("changes the rider's charge to cash", async ({ app }) => {
+    const { rider, driver, booking } = await createTrip(app, OWN_CAR_BY_WALLET);
+
+    await dropOffTestRider(driver, booking);
+
     expect((await fetchBooking(rider, booking)).charge).toMatchObject({
       status: 'cashDue',
       paymentMethod: 'cash',
       isCashFallback: true,
     });
+  });
+
+  test('leaves the balance unchanged', async ({ app }) => {
+    const { rider, driver, booking } = await createTrip(app, OWN_CAR_BY_WALLET);
+
+    await dropOffTestRider(driver, booking);
+
     expect(await fetchBalance(rider)).toBe(1000);
   });
 
   test('notifies the rider', async ({ app }) => {
-    const { rider, driver, booking } = await arrangeTrip(app, OWN_CAR_BY_WALLET);
+    const { rider, driver, booking } = await createTrip(app, OWN_CAR_BY_WALLET);
 
     await dropOffTestRider(driver, booking);
 
@@ -138,7 +162,7 @@ describe('wallet balance below the fare', () => {
 
 describe('cash received', () => {
   test('marks the charge as paid', async ({ app }) => {
-    const { rider, driver, booking, params } = await arrangeTrip(app);
+    const { rider, driver, booking, params } = await createTrip(app);
     await dropOffTestRider(driver, booking);
 
     await driver.api.request(confirmCashReceivedEndpoint, { params, body: { amountPesewas: 800 } });
@@ -147,7 +171,7 @@ describe('cash received', () => {
   });
 
   test('leaves the collection open when more is due than the driver was shown', async ({ app }) => {
-    const { driver, booking, params } = await arrangeTrip(app);
+    const { driver, booking, params } = await createTrip(app);
     await dropOffTestRider(driver, booking);
 
     const driverState = await driver.api.request(confirmCashReceivedEndpoint, { params, body: { amountPesewas: 400 } });
@@ -158,7 +182,7 @@ describe('cash received', () => {
 
 describe('no-show', () => {
   test('is refused until 3 minutes after arrival', async ({ app }) => {
-    const { driver, params } = await arrangeArrival(app);
+    const { driver, params } = await createArrival(app);
     await advanceClock(app, 179 * SECOND_MS);
 
     await expect(driver.api.request(reportNoShowEndpoint, { params })).rejects.toMatchObject({
@@ -167,7 +191,7 @@ describe('no-show', () => {
   });
 
   test('is refused before the booked time', async ({ app }) => {
-    const { driver, params } = await arrangeArrival(app, { leadTimeMs: 30 * MINUTE_MS });
+    const { driver, params } = await createArrival(app, { leadTimeMs: 30 * MINUTE_MS });
     await advanceClock(app, 9 * MINUTE_MS);
 
     await expect(driver.api.request(reportNoShowEndpoint, { params })).rejects.toMatchObject({
@@ -176,7 +200,7 @@ describe('no-show', () => {
   });
 
   test('is refused after pickup', async ({ app }) => {
-    const { driver, params } = await arrangeTrip(app);
+    const { driver, params } = await createTrip(app);
     await advanceClock(app, 3 * MINUTE_MS);
 
     await expect(driver.api.request(reportNoShowEndpoint, { params })).rejects.toMatchObject({
@@ -185,7 +209,7 @@ describe('no-show', () => {
   });
 
   test('cancels the booking at no charge', async ({ app }) => {
-    const { rider, driver, booking, params } = await arrangeArrival(app, { paymentMethod: 'wallet' });
+    const { rider, driver, booking, params } = await createArrival(app, { paymentMethod: 'wallet' });
     await advanceClock(app, 3 * MINUTE_MS);
 
     await driver.api.request(reportNoShowEndpoint, { params });
@@ -199,7 +223,7 @@ describe('no-show', () => {
 
 describe('breakdown', () => {
   test('ends the trip at no charge', async ({ app }) => {
-    const { rider, driver, booking, params } = await arrangeTrip(app, { paymentMethod: 'wallet' });
+    const { rider, driver, booking, params } = await createTrip(app, { paymentMethod: 'wallet' });
 
     await driver.api.request(reportBreakdownEndpoint, { params });
 
@@ -211,7 +235,7 @@ describe('breakdown', () => {
   });
 
   test('dispatches a waiting rider again', async ({ app }) => {
-    const { driver, params } = await arrangeTrip(app);
+    const { driver, params } = await createTrip(app);
     const waitingRider = await createTestRider(app);
     const waitingBooking = await createTestBooking(app, waitingRider, { pickup: 'Great Hall' });
     await acceptTestOffer(app, driver);
@@ -222,14 +246,14 @@ describe('breakdown', () => {
   });
 
   test('accepts a replay that names a rider who was dispatched again', async ({ app }) => {
-    const { driver, params } = await arrangeArrival(app);
+    const { driver, params } = await createArrival(app);
     const driverState = await driver.api.request(reportBreakdownEndpoint, { params });
 
     expect(await driver.api.request(reportBreakdownEndpoint, { params })).toEqual(driverState);
   });
 
   test('has no effect when it is replayed after the driver resumed duty', async ({ app }) => {
-    const { driver, params } = await arrangeTrip(app);
+    const { driver, params } = await createTrip(app);
     await driver.api.request(reportBreakdownEndpoint, { params });
     await startTestDuty(app, driver);
 

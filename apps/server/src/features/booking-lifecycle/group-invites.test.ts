@@ -23,7 +23,7 @@ describe('invitee look-up', () => {
     return rider.api.request(lookUpInviteeEndpoint, { body: { phone } });
   }
 
-  test('returns only the id and a short name', async ({ app }) => {
+  test('identifies the invitee by an abbreviated name', async ({ app }) => {
     const friend = await createTestRider(app, { name: 'Esi Afua Boateng', phone: '+233241234567' });
 
     expect(await lookUpInvitee(await createTestRider(app), '024 123 4567')).toEqual({ id: friend.id, name: 'Esi B.' });
@@ -132,6 +132,14 @@ describe('dispatch', () => {
 });
 
 describe('member', () => {
+  test("sees no other member's user id", async ({ app }) => {
+    const { esi } = await createTestGroup(app, await createTestRider(app));
+
+    const { group } = await acceptTestInvite(esi);
+
+    expect(group.members).toMatchObject([{ inviteeId: null }, { inviteeId: null }]);
+  });
+
   test('cannot cancel the booking', async ({ app }) => {
     const { booking, esi } = await createTestGroup(app, await createTestRider(app));
     await acceptTestInvite(esi);

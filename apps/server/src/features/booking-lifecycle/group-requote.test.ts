@@ -18,7 +18,7 @@ import { creditTestWallet } from '@campus-ride/test-support/wallet';
 import { describe, expect } from 'vitest';
 
 /** Esi has accepted, and Yaw has not answered. */
-async function arrangeGroup(app: TestApp, options?: TestBookingOptions) {
+async function createPendingGroup(app: TestApp, options?: TestBookingOptions) {
   const organiser = await createTestRider(app);
   const group = await createTestGroup(app, organiser, options);
   await acceptTestInvite(group.esi);
@@ -27,7 +27,7 @@ async function arrangeGroup(app: TestApp, options?: TestBookingOptions) {
 
 describe('a dropped seat', () => {
   test('splits the fare between the remaining riders', async ({ app }) => {
-    const { organiser, booking, yaw } = await arrangeGroup(app);
+    const { organiser, booking, yaw } = await createPendingGroup(app);
 
     await declineTestInvite(yaw);
 
@@ -42,7 +42,7 @@ describe('a dropped seat', () => {
   });
 
   test('is dropped once when the decline is replayed', async ({ app }) => {
-    const { organiser, booking, yaw } = await arrangeGroup(app);
+    const { organiser, booking, yaw } = await createPendingGroup(app);
 
     await Promise.all([declineTestInvite(yaw), declineTestInvite(yaw)]);
 
@@ -50,7 +50,7 @@ describe('a dropped seat', () => {
   });
 
   test('notifies each remaining rider of their new share', async ({ app }) => {
-    const { organiser, esi, yaw } = await arrangeGroup(app);
+    const { organiser, esi, yaw } = await createPendingGroup(app);
 
     await declineTestInvite(yaw);
 
@@ -60,7 +60,7 @@ describe('a dropped seat', () => {
 
   test('keeps a long trip as an own car at 17 when four riders become three', async ({ app }) => {
     const { id } = await createTestRider(app);
-    const { organiser, booking, yaw } = await arrangeGroup(app, { dropOff: 'Livestock Farm', inviteeIds: [id] });
+    const { organiser, booking, yaw } = await createPendingGroup(app, { dropOff: 'Livestock Farm', inviteeIds: [id] });
 
     await declineTestInvite(yaw);
 
@@ -68,7 +68,7 @@ describe('a dropped seat', () => {
   });
 
   test('is re-quoted with the fare table of booking time', async ({ app }) => {
-    const { organiser, booking, esi, yaw } = await arrangeGroup(app);
+    const { organiser, booking, esi, yaw } = await createPendingGroup(app);
     await importTestCampus(app, { shortSharedSoloPesewas: 900 });
 
     await Promise.all([declineTestInvite(esi), declineTestInvite(yaw)]);
@@ -82,7 +82,7 @@ describe('a dropped seat', () => {
   ])(
     'leaves a lone organiser with a wallet of $balancePesewas a fare of $expectedFarePesewas',
     async ({ balancePesewas, expectedFarePesewas }, { app }) => {
-      const { organiser, booking, esi, yaw } = await arrangeGroup(app, { paymentMethod: 'wallet' });
+      const { organiser, booking, esi, yaw } = await createPendingGroup(app, { paymentMethod: 'wallet' });
       await creditTestWallet(app, organiser, balancePesewas);
 
       await Promise.all([declineTestInvite(esi), declineTestInvite(yaw)]);
@@ -97,7 +97,7 @@ describe('an unanswered invite', () => {
     { deadline: '3 minutes after a ride now is booked', leadTimeMs: undefined, timeoutMs: 3 * MINUTE_MS },
     { deadline: '10 minutes before a scheduled pickup', leadTimeMs: HOUR_MS, timeoutMs: 50 * MINUTE_MS },
   ])('expires $deadline', async ({ leadTimeMs, timeoutMs }, { app }) => {
-    const { organiser, booking } = await arrangeGroup(app, { leadTimeMs });
+    const { organiser, booking } = await createPendingGroup(app, { leadTimeMs });
 
     await advanceClock(app, timeoutMs - SECOND_MS);
     expect((await fetchBooking(organiser, booking)).seatCount).toBe(3);
@@ -106,7 +106,7 @@ describe('an unanswered invite', () => {
   });
 
   test('expires when the organiser stops waiting', async ({ app }) => {
-    const { organiser, booking } = await arrangeGroup(app);
+    const { organiser, booking } = await createPendingGroup(app);
 
     const group = await organiser.api.request(closeGroupInvitesEndpoint, { params: { id: booking.id } });
 
@@ -116,7 +116,7 @@ describe('an unanswered invite', () => {
 
 describe("the organiser's confirmation", () => {
   test('starts dispatch', async ({ app }) => {
-    const { organiser, booking, yaw } = await arrangeGroup(app);
+    const { organiser, booking, yaw } = await createPendingGroup(app);
     await declineTestInvite(yaw);
     await advanceClock(app, 30 * SECOND_MS);
 
@@ -126,7 +126,7 @@ describe("the organiser's confirmation", () => {
   });
 
   test('is refused when the share changed again', async ({ app }) => {
-    const { organiser, booking, esi, yaw } = await arrangeGroup(app);
+    const { organiser, booking, esi, yaw } = await createPendingGroup(app);
     await declineTestInvite(yaw);
     await declineTestInvite(esi);
 
@@ -134,7 +134,7 @@ describe("the organiser's confirmation", () => {
   });
 
   test('is awaited by a scheduled dispatch after a withdrawal', async ({ app }) => {
-    const { organiser, booking, yaw } = await arrangeGroup(app, { leadTimeMs: HOUR_MS });
+    const { organiser, booking, yaw } = await createPendingGroup(app, { leadTimeMs: HOUR_MS });
     await acceptTestInvite(yaw);
     await declineTestInvite(yaw);
 
@@ -144,7 +144,7 @@ describe("the organiser's confirmation", () => {
   });
 
   test('times out 5 minutes after the invite deadline, at no charge', async ({ app }) => {
-    const { organiser, booking } = await arrangeGroup(app);
+    const { organiser, booking } = await createPendingGroup(app);
 
     await advanceClock(app, 10 * MINUTE_MS);
 
@@ -156,7 +156,7 @@ describe("the organiser's confirmation", () => {
   });
 
   test('notifies every rider when it times out', async ({ app }) => {
-    const { organiser, esi } = await arrangeGroup(app);
+    const { organiser, esi } = await createPendingGroup(app);
 
     await advanceClock(app, 8 * MINUTE_MS);
 

@@ -12,8 +12,7 @@ import type { App } from '../../http/fastify-app.ts';
 import { lockOwnBooking } from '../bookings/lock-booking.ts';
 import { getGroupView, getInviteView } from '../groups/group-views.ts';
 import type { InviteKey } from '../groups/queries.ts';
-import { acceptInvite, declineInvite } from './answer-invite.ts';
-import { closeGroupInvites } from './close-group-invites.ts';
+import { acceptInvite, closeGroupInvites, declineInvite } from './group-invites.ts';
 import { confirmGroupRequote } from './group-requote.ts';
 
 interface ResourceRequest {

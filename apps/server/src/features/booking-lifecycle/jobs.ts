@@ -3,7 +3,7 @@ import { defineWorker, type JobWorker } from '../../jobs/job-worker.ts';
 import { lockCampusAndBooking } from '../bookings/lock-booking.ts';
 import { expireGroupInvitesJob, expireGroupRequoteJob } from '../groups/job-definitions.ts';
 import { sendBookingReminder, sendBookingReminderJob } from './booking-reminder.ts';
-import { closeGroupInvites } from './close-group-invites.ts';
+import { closeGroupInvites } from './group-invites.ts';
 import { expireGroupRequote } from './group-requote.ts';
 
 export const bookingLifecycleWorkers: JobWorker[] = [

@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { BookingRequest } from '@campus-ride/domain/bookings/schemas';
 import { PICKUP_CODE_LENGTH } from '@campus-ride/domain/dispatch/schemas';
@@ -7,10 +6,11 @@ import { calculateGroupShares } from '@campus-ride/domain/fares/group-shares';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
-import { appendBookingEvent } from '../bookings/append-booking-event.ts';
+import { generateNumericCode } from '../auth/generate-numeric-code.ts';
 import { addCharge } from '../bookings/charges.ts';
 import { lockCampus } from '../bookings/lock-booking.ts';
 import type { QuotedTrip } from '../bookings/quote-trip.ts';
+import { appendBookingEvent } from '../bookings/transition-booking.ts';
 import { requestDispatch } from '../dispatch/request-dispatch.ts';
 import { createGroup } from '../groups/create-group.ts';
 import { assertAvailableBalance } from '../wallet/available-balance.ts';
@@ -22,10 +22,6 @@ interface NewBooking extends Omit<BookingRequest, 'pickup' | 'dropOff' | 'schedu
   scheduledFor: Date | null;
   trip: QuotedTrip;
   fare: Fare;
-}
-
-function generatePickupCode(): string {
-  return String(randomInt(10 ** PICKUP_CODE_LENGTH)).padStart(PICKUP_CODE_LENGTH, '0');
 }
 
 function insertBooking({ database, now }: TransactionContext, newBooking: NewBooking): Promise<BookingRow> {
@@ -46,7 +42,7 @@ function insertBooking({ database, now }: TransactionContext, newBooking: NewBoo
       pickup: JSON.stringify(trip.pickup),
       dropOff: JSON.stringify(trip.dropOff),
       tariff: JSON.stringify(trip.tariff),
-      pickupCode: generatePickupCode(),
+      pickupCode: generateNumericCode(PICKUP_CODE_LENGTH),
       guestName: guest?.name,
       guestPhone: guest?.phone,
       isGroup,

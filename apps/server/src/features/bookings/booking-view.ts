@@ -107,7 +107,7 @@ export async function listBookingViews(database: Database, viewerId: string, boo
 
   const rows = await listViewRows(database, viewerId, bookingIds);
   return rows
-    .toSorted((left, right) => bookingIds.indexOf(left.id) - bookingIds.indexOf(right.id))
+    .toSorted((first, second) => bookingIds.indexOf(first.id) - bookingIds.indexOf(second.id))
     .map((row) => buildBookingView(row, viewerId));
 }
 

@@ -2,7 +2,7 @@ import type { CancellationReason } from '@campus-ride/domain/bookings/schemas';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { NotificationContent } from '../notifications/notify-user.ts';
 
-const EXPLANATIONS_BY_REASON: Record<CancellationReason, string> = {
+const EXPLANATION_BY_REASON: Record<CancellationReason, string> = {
   rider: 'The organiser cancelled it.',
   accountDeleted: 'The organiser cancelled it.',
   routineChanged: 'The routine changed.',
@@ -17,7 +17,7 @@ export function buildCancellationNotification(booking: BookingRow, reason: Cance
   return {
     kind: 'bookingCancelled',
     title: `The ride to ${booking.dropOff.name} is cancelled`,
-    body: `${EXPLANATIONS_BY_REASON[reason]} Nothing was charged.`,
+    body: `${EXPLANATION_BY_REASON[reason]} Nothing was charged.`,
     target: { type: 'booking', id: booking.id },
   };
 }

@@ -1,4 +1,3 @@
-import { ApiError } from '@campus-ride/domain/api/api-error';
 import { calculatePassCover } from '@campus-ride/domain/fares/calculate-pass-cover';
 import { getDueMethod } from '@campus-ride/domain/fares/get-due-method';
 import type { PaymentChoice, PaymentMethod } from '@campus-ride/domain/fares/schemas';
@@ -35,14 +34,7 @@ export async function addCharge(
   const { id: bookingId, campusId } = booking;
 
   if (paymentMethod === 'pass') {
-    const pickupAt = getPickupTime(booking);
-    const pass = await reservePass(transaction, { bookingId, userId, campusId, pickupAt });
-    if (!pass) {
-      throw new ApiError(
-        'PASS_UNAVAILABLE',
-        `user ${userId} has no pass for campus ${campusId} at ${pickupAt.toISOString()}`,
-      );
-    }
+    await reservePass(transaction, bookingId, { userId, campusId, pickupAt: getPickupTime(booking) });
   }
 
   await transaction.database

@@ -18,6 +18,7 @@ interface DayReport {
 }
 
 const WAIT_SECONDS = sql`greatest(0, extract(epoch from coalesce(arrived_at, picked_up_at) - coalesce(scheduled_for, created_at)))`;
+const P95_WAIT_SECONDS = sql`percentile_disc(0.95) within group (order by ${WAIT_SECONDS})`;
 const COMPLETED_FILTER = sql`filter (where bookings.status = 'completed')`;
 
 function sumCharges(amount: RawBuilder<unknown>, condition = sql`true`): RawBuilder<number> {
@@ -41,11 +42,7 @@ export function listDayReports(database: Database, dayStart: Date): Promise<DayR
       sql<number>`(count(*) filter (where status = 'cancelled'))::integer`.as('cancelledCount'),
       sql<number>`(count(*) filter (where status = 'noDriver'))::integer`.as('unservedCount'),
       sql<number | null>`(avg(${WAIT_SECONDS}) ${COMPLETED_FILTER})::integer`.as('meanWaitSeconds'),
-      sql<
-        number | null
-      >`(percentile_disc(0.95) within group (order by ${WAIT_SECONDS}) ${COMPLETED_FILTER})::integer`.as(
-        'p95WaitSeconds',
-      ),
+      sql<number | null>`(${P95_WAIT_SECONDS} ${COMPLETED_FILTER})::integer`.as('p95WaitSeconds'),
       sumCharges(sql`share_pesewas`).as('farePesewas'),
       sumCharges(sql`amount_due_pesewas`, sql`remainder_method = 'wallet'`).as('walletPesewas'),
       sumCharges(sql`amount_due_pesewas`, sql`remainder_method = 'cash'`).as('cashPesewas'),

@@ -7,6 +7,7 @@ import { FakeRouter, installRouter } from '@campus-ride/test-support/fake-router
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { expect } from 'vitest';
+import { disableRouter } from '../../../../../test/support/trip-options.ts';
 
 async function fetchQuote(app: TestApp, options?: TestTripOptions) {
   const rider = await createTestRider(app);
@@ -53,7 +54,8 @@ test('refuses a campus that is not live', async ({ app }) => {
 });
 
 test('reports a router failure as ROUTER_UNAVAILABLE', async ({ app }) => {
-  app.context.routerProvider = { getRouter: () => Promise.reject(new Error('road network failed to load')) };
+  app.context.logger.level = 'silent';
+  disableRouter(app);
 
   await expect(fetchQuote(app)).rejects.toMatchObject({ code: 'ROUTER_UNAVAILABLE' });
 });

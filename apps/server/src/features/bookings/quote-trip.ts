@@ -6,6 +6,7 @@ import { selectTariff } from '@campus-ride/domain/fares/select-tariff';
 import { calculateDistanceMeters } from '@campus-ride/domain/geometry/coordinates';
 import { encodePolyline } from '@campus-ride/domain/geometry/polyline';
 import type { Database } from '../../database/schema.ts';
+import { assertCampusLive } from '../campuses/get-campus.ts';
 import { resolveLocation } from '../pins/resolve-location.ts';
 import type { Route, Router, RouterProvider } from '../routing/router.ts';
 
@@ -48,7 +49,7 @@ export async function quoteTrip(
   { campus, userId }: { campus: Campus; userId: string },
   request: Pick<QuoteRequest, 'pickup' | 'dropOff'>,
 ): Promise<QuotedTrip> {
-  if (!campus.isLive) throw new ApiError('CAMPUS_NOT_LIVE', `campus ${campus.id} is not live`);
+  assertCampusLive(campus);
 
   const router = await callRouter(() => routerProvider.getRouter(database, campus));
   const pickup = await resolveLocation(database, { campus, router, userId }, request.pickup);

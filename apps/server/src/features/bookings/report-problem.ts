@@ -7,7 +7,7 @@ import { enforceRateLimit, type RateLimit } from '../../rate-limits/consume-rate
 import { lockUser } from '../auth/queries.ts';
 import { getPayerBooking, type BookingAccess } from './queries.ts';
 
-const PROBLEM_REPORT_LIMIT: RateLimit = { name: 'problem-reports', maxCount: 10, windowMs: DAY_MS };
+const PROBLEM_REPORT_RATE_LIMIT: RateLimit = { name: 'problem-reports', maxCount: 10, windowMs: DAY_MS };
 
 export function reportProblem(context: CoreContext, access: BookingAccess, report: ProblemReport): Promise<void> {
   return runInTransaction(context, async (transaction) => {
@@ -21,12 +21,13 @@ export function reportProblem(context: CoreContext, access: BookingAccess, repor
       .where('id', '=', report.id)
       .executeTakeFirst();
     if (storedReport?.userId === access.userId && storedReport.bookingId === access.bookingId) return;
-    if (storedReport) throw new ApiError('ID_CONFLICT', `problem report id ${report.id} is in use`);
 
-    await enforceRateLimit(database, PROBLEM_REPORT_LIMIT, access.userId, now);
+    await enforceRateLimit(database, PROBLEM_REPORT_RATE_LIMIT, access.userId, now);
     await database
       .insertInto('problemReports')
       .values({ ...report, ...access, createdAt: now })
-      .execute();
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new ApiError('ID_CONFLICT', `problem report id ${report.id} is in use`));
   });
 }

@@ -7,17 +7,18 @@ import {
   rateBookingEndpoint,
   reportProblemEndpoint,
 } from '@campus-ride/domain/bookings/endpoints';
-import { BOOKING_SOCKET_URL, type BookingSocketMessage } from '@campus-ride/domain/bookings/socket-messages';
+import type { BookingSocketMessage } from '@campus-ride/domain/bookings/socket-messages';
 import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
+import { SocketConnection } from '../../realtime/socket-connection.ts';
 import { registerSocketRoute } from '../auth/register-socket-route.ts';
 import { createCampusCache } from '../campuses/campus-cache.ts';
-import { streamBooking } from './booking-socket.ts';
 import { getBookingView } from './booking-view.ts';
 import { listPastBookings, listUpcomingBookings } from './list-bookings.ts';
 import { quoteTrip } from './quote-trip.ts';
 import { rateBooking } from './rate-booking.ts';
 import { reportProblem } from './report-problem.ts';
+import { streamBooking } from './stream-booking.ts';
 
 export function registerBookingRoutes(app: App, context: AppContext): void {
   const { database } = context;
@@ -52,10 +53,10 @@ export function registerBookingRoutes(app: App, context: AppContext): void {
       return {};
     },
   });
-  registerSocketRoute<{ id: string }, BookingSocketMessage>(app, context, {
-    url: BOOKING_SOCKET_URL,
+  registerSocketRoute(app, context, {
+    url: '/booking/:id',
     paramsSchema: idParamsSchema,
-    handler: (connection, user, params) =>
+    handler: (connection: SocketConnection<BookingSocketMessage>, user, params) =>
       streamBooking(database, connection, { bookingId: params.id, userId: user.id }),
   });
 }

@@ -1,12 +1,11 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
-import { getNextStatus } from '@campus-ride/domain/bookings/booking-machine';
+import { getNextStatus, type BookingEventType } from '@campus-ride/domain/bookings/booking-machine';
 import type { CancellationReason, MatchKind } from '@campus-ride/domain/bookings/schemas';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { findDriverPosition, toCarPosition } from '../drivers/position-queries.ts';
-import { appendBookingEvent } from './append-booking-event.ts';
 import { voidCharges } from './charges.ts';
 import { endBookingCallsJob, sendGuestSmsJob } from './job-definitions.ts';
 import { updateBooking, type BookingChanges } from './update-booking.ts';
@@ -36,12 +35,30 @@ function buildChanges(booking: BookingRow, event: BookingEvent, now: Date): Book
   }
 }
 
-async function readEndPosition(database: Database, { status, driverId }: BookingRow): Promise<string | null> {
+async function findEndPosition(database: Database, { status, driverId }: BookingRow): Promise<string | null> {
   // Every event in `onTrip` ends the trip.
   if (status !== 'onTrip' || driverId === null) return null;
 
   const position = await findDriverPosition(database, driverId);
   return position ? JSON.stringify(toCarPosition(position)) : null;
+}
+
+/** `booking` is the row after the event. */
+export async function appendBookingEvent(
+  transaction: TransactionContext,
+  booking: BookingRow,
+  type: BookingEventType | 'create',
+): Promise<void> {
+  await transaction.database
+    .insertInto('bookingEvents')
+    .values({
+      bookingId: booking.id,
+      type,
+      status: booking.status,
+      driverId: booking.driverId,
+      createdAt: transaction.now,
+    })
+    .execute();
 }
 
 /** `lockedBooking` must be the current row, read under `lockCampusAndBooking`. */
@@ -60,7 +77,7 @@ export async function transitionBooking(
   }
 
   const changes = buildChanges(lockedBooking, event, transaction.now);
-  const endPosition = await readEndPosition(transaction.database, lockedBooking);
+  const endPosition = await findEndPosition(transaction.database, lockedBooking);
   const booking = await updateBooking(transaction, bookingId, { ...changes, status, endPosition });
   await appendBookingEvent(transaction, booking, event.type);
 

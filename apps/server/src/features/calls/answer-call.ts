@@ -1,9 +1,9 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
+import { CALL_KEEP_ALIVE_TIMEOUT_MS } from '@campus-ride/domain/calls/schemas';
 import { addMilliseconds } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { userMessageTopic } from '../../realtime/user-messages.ts';
-import { KEEP_ALIVE_TIMEOUT_MS } from './keep-alive.ts';
 import { getCall } from './queries.ts';
 
 /** Only the first of the callee's devices succeeds. The message to the callee stops the others ringing. */
@@ -12,7 +12,7 @@ export function answerCall(context: CoreContext, userId: string, callId: string)
     const { callerId } = await getCall(transaction.database, userId, callId);
     await transaction.database
       .updateTable('calls')
-      .set({ status: 'active', expiresAt: addMilliseconds(transaction.now, KEEP_ALIVE_TIMEOUT_MS) })
+      .set({ status: 'active', expiresAt: addMilliseconds(transaction.now, CALL_KEEP_ALIVE_TIMEOUT_MS) })
       .where('id', '=', callId)
       .where('calleeId', '=', userId)
       .where('status', '=', 'ringing')

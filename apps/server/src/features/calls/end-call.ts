@@ -6,14 +6,14 @@ import { userMessageTopic } from '../../realtime/user-messages.ts';
 import { getCall } from './queries.ts';
 
 // A decline or a ring timeout on one device must not end a call that was answered on another.
-const ENDABLE_STATUSES: Record<CallEndReason, CallRow['status'][]> = {
+const ENDABLE_STATUSES_BY_REASON: Record<CallEndReason, CallRow['status'][]> = {
   declined: ['ringing'],
   noAnswer: ['ringing'],
   hungUp: ['ringing', 'active'],
   dropped: ['ringing', 'active'],
 };
 
-/** Ends the matching calls, and tells both participants of each. */
+/** Ends the calls that match `filter`, and publishes `callEnded` to their participants. */
 export async function endCalls(
   transaction: TransactionContext,
   filter: { id: string } | { bookingId: string },
@@ -23,7 +23,7 @@ export async function endCalls(
     .updateTable('calls')
     .set({ status: 'ended', endReason: reason })
     .where((builder) => builder.and(filter))
-    .where('status', 'in', ENDABLE_STATUSES[reason])
+    .where('status', 'in', ENDABLE_STATUSES_BY_REASON[reason])
     .returningAll()
     .execute();
 

@@ -1,8 +1,17 @@
+import { CALL_KEEP_ALIVE_TIMEOUT_MS } from '@campus-ride/domain/calls/schemas';
 import type { CallClientMessage } from '@campus-ride/domain/calls/socket-messages';
+import { addMilliseconds } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
 import { userMessageTopic } from '../../realtime/user-messages.ts';
-import { extendCall } from './keep-alive.ts';
 import { findCall, getPeerId } from './queries.ts';
+
+async function extendCall({ database, clock }: CoreContext, callId: string): Promise<void> {
+  await database
+    .updateTable('calls')
+    .set({ expiresAt: addMilliseconds(clock.now(), CALL_KEEP_ALIVE_TIMEOUT_MS) })
+    .where('id', '=', callId)
+    .execute();
+}
 
 /** Signals travel on the event bus, because the other participant's socket may be on another process. */
 export async function handleCallMessage(

@@ -16,7 +16,7 @@ function endBookingCalls(context: CoreContext, { bookingId }: { bookingId: strin
   return runInTransaction(context, (transaction) => endCalls(transaction, { bookingId }, 'hungUp'));
 }
 
-async function deleteOldCalls({ database, clock }: CoreContext): Promise<void> {
+async function deleteExpiredCalls({ database, clock }: CoreContext): Promise<void> {
   await database
     .deleteFrom('calls')
     .where('createdAt', '<=', addMilliseconds(clock.now(), -CALL_RETENTION_MS))
@@ -26,5 +26,5 @@ async function deleteOldCalls({ database, clock }: CoreContext): Promise<void> {
 export const callWorkers: JobWorker[] = [
   defineWorker(endUnansweredCallJob, endUnansweredCall),
   defineWorker(endBookingCallsJob, endBookingCalls),
-  defineScheduledWorker('delete-old-calls', HOURLY_CRON, deleteOldCalls),
+  defineScheduledWorker('delete-expired-calls', HOURLY_CRON, deleteExpiredCalls),
 ];

@@ -26,7 +26,7 @@ export function listOpenCalls(database: Database, userId: string, now: Date): Pr
     .selectFrom('calls')
     .selectAll()
     .where((builder) => builder.or({ callerId: userId, calleeId: userId }))
-    .where('status', '<>', 'ended')
+    .where('status', '!=', 'ended')
     .where('expiresAt', '>', now)
     .execute();
 }

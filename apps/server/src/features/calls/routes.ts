@@ -4,13 +4,21 @@ import {
   getIncomingCallEndpoint,
   startCallEndpoint,
 } from '@campus-ride/domain/calls/endpoints';
+import type { IceConfiguration } from '@campus-ride/domain/calls/schemas';
+import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
 import { answerCall } from './answer-call.ts';
 import { endCall } from './end-call.ts';
-import { grantRelayAccess } from './grant-relay-access.ts';
 import { findIncomingCall } from './queries.ts';
 import { startCall } from './start-call.ts';
+
+const CREDENTIAL_LIFETIME_MS = 15 * MINUTE_MS;
+
+function grantRelayAccess({ voiceRelay, clock }: AppContext, userId: string): IceConfiguration {
+  const expiresAt = addMilliseconds(clock.now(), CREDENTIAL_LIFETIME_MS);
+  return voiceRelay.createIceConfiguration({ participantId: userId, expiresAt });
+}
 
 export function registerCallRoutes(app: App, context: AppContext): void {
   app.route({

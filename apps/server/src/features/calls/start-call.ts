@@ -5,7 +5,7 @@ import type { CoreContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import type { CallRow } from '../../database/tables/calls.ts';
-import { enforceRateLimit } from '../../rate-limits/consume-rate-limit.ts';
+import { enforceRateLimit, type RateLimit } from '../../rate-limits/consume-rate-limit.ts';
 import { userMessageTopic } from '../../realtime/user-messages.ts';
 import { lockUser } from '../auth/queries.ts';
 import { getBooking, getPayerBooking } from '../bookings/queries.ts';
@@ -14,7 +14,7 @@ import { endCalls } from './end-call.ts';
 import { endUnansweredCallJob } from './job-definitions.ts';
 import { findCall, getCallView, isRingingFor, listOpenCalls } from './queries.ts';
 
-const CALL_RATE_LIMIT = { name: 'calls', maxCount: 15, windowMs: 10 * MINUTE_MS };
+const CALL_RATE_LIMIT: RateLimit = { name: 'calls', maxCount: 15, windowMs: 10 * MINUTE_MS };
 
 type CallRequest = Pick<CallRow, 'id' | 'bookingId'>;
 type Participants = Pick<CallRow, 'callerId' | 'calleeId' | 'callerRole'>;
@@ -88,7 +88,7 @@ export function startCall(context: CoreContext, callerId: string, request: CallR
       })
       .onConflict((conflict) => conflict.column('id').doNothing())
       .returningAll()
-      .executeTakeFirstOrThrow(() => new ApiError('ID_CONFLICT', `call id ${request.id} is already in use`));
+      .executeTakeFirstOrThrow(() => new ApiError('ID_CONFLICT', `call id ${request.id} is in use`));
     await ringCallee(transaction, call);
     return getCallView(database, call, callerId);
   });

@@ -1,6 +1,6 @@
 import type { IceConfiguration } from '@campus-ride/domain/calls/schemas';
 
-export interface RelayGrant {
+interface RelayGrant {
   /** The relay applies its allocation quota to this id. */
   participantId: string;
   expiresAt: Date;

@@ -9,15 +9,15 @@ interface CampusCache {
 
 /** Holds one entry for each campus. */
 export function createCampusCache(database: Database): CampusCache {
-  const campusesById = new Map<string, Campus>();
+  const campusById = new Map<string, Campus>();
 
   return {
     async getCampus(campusId, currentVersion): Promise<Campus> {
-      const cachedCampus = campusesById.get(campusId);
+      const cachedCampus = campusById.get(campusId);
       if (cachedCampus?.version === currentVersion) return cachedCampus;
 
       const campus = await getCampus(database, campusId);
-      campusesById.set(campusId, campus);
+      campusById.set(campusId, campus);
       return campus;
     },
   };

@@ -54,9 +54,13 @@ export async function getCampus(database: Database, campusId: string): Promise<C
   };
 }
 
+export function assertCampusLive(campus: Campus): void {
+  if (!campus.isLive) throw new ApiError('CAMPUS_NOT_LIVE', `campus ${campus.id} is not live`);
+}
+
 export async function getLiveCampus(database: Database, campusId: string): Promise<Campus> {
   const campus = await getCampus(database, campusId);
-  if (!campus.isLive) throw new ApiError('CAMPUS_NOT_LIVE', `campus ${campusId} is not live`);
+  assertCampusLive(campus);
   return campus;
 }
 

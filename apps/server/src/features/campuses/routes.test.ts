@@ -7,7 +7,7 @@ import { createTestRider } from '@campus-ride/test-support/users';
 import { expect } from 'vitest';
 import { importCampus } from './import-campus.ts';
 
-async function getMapCacheControl(app: TestApp, version: number) {
+async function fetchMapCacheControl(app: TestApp, version: number) {
   const { sessionToken } = await createTestRider(app);
   const response = await fetch(`${app.url}/api/campuses/${app.campusId}/map?version=${version}`, {
     headers: { authorization: `Bearer ${sessionToken}` },
@@ -74,9 +74,9 @@ test('omits buildings from the map on request', async ({ app }) => {
 });
 
 test('makes the current version of the map cacheable', async ({ app }) => {
-  expect(await getMapCacheControl(app, 1)).toBe('private, max-age=31536000, immutable');
+  expect(await fetchMapCacheControl(app, 1)).toBe('private, max-age=31536000, immutable');
 });
 
 test('does not make the map cacheable under another version', async ({ app }) => {
-  expect(await getMapCacheControl(app, 2)).toBe('no-store');
+  expect(await fetchMapCacheControl(app, 2)).toBe('no-store');
 });

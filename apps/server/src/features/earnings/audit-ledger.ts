@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 
-/** Each check selects one message per violation. It is one statement, so concurrent writes cannot fail it. */
-const CHECKS = [
+/** Each query selects one message per violation. It is one statement, so concurrent writes cannot fail it. */
+const AUDIT_QUERIES = [
   sql<{ message: string }>`
     select format('entries of transaction %s sum to %s, expected 0', transaction_id, sum(amount_pesewas)) as message
     from ledger_entries
@@ -57,6 +57,6 @@ const CHECKS = [
 
 /** Returns a message for each violation, with amounts in pesewas. */
 export async function auditLedger(database: Database): Promise<string[]> {
-  const results = await Array.fromAsync(CHECKS, (check) => check.execute(database));
+  const results = await Array.fromAsync(AUDIT_QUERIES, (check) => check.execute(database));
   return results.flatMap(({ rows }) => rows.map((row) => row.message));
 }

@@ -1,10 +1,9 @@
-import { DAY_MS } from '@campus-ride/domain/time/durations';
+import { WEEK_MS } from '@campus-ride/domain/time/durations';
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 
 // The operator pays the driver for every pass ride, so a driver and a pass holder could collude.
 const MAX_PAIR_PASS_RIDES_PER_WEEK = 10;
-const WEEK_MS = 7 * DAY_MS;
 
 interface DriverTotals {
   driverId: string;

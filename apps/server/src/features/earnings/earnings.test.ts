@@ -37,7 +37,7 @@ const test = serverTest.extend<Fixtures>({
 });
 
 describe('earnings', () => {
-  test('separate cash from wallet and pass fares', async ({ driver, completeRide }) => {
+  test('separate cash from cashless fares', async ({ driver, completeRide }) => {
     await completeRide({ paymentMethod: 'wallet' });
     await completeRide({ paymentMethod: 'pass', isShared: false });
 
@@ -92,7 +92,7 @@ describe('earnings', () => {
 });
 
 describe('driver export-statement', () => {
-  test('gives the cash collected and the amount owed', async ({ completeRide, exportStatement }) => {
+  test('deducts the cash collected from the amount owed', async ({ completeRide, exportStatement }) => {
     for (const paymentMethod of ['cash', 'wallet', 'pass'] as const) await completeRide({ paymentMethod });
 
     expect(await exportStatement('2027-01-11', '2027-01-11')).toMatchObject([
@@ -106,7 +106,7 @@ describe('driver export-statement', () => {
     expect(await exportStatement('2027-01-04', '2027-01-10')).toEqual([]);
   });
 
-  test('flags 11 pass rides in a week between one rider and one driver', async ({
+  test('flags 11 pass rides in a week by one rider with one driver', async ({
     rider,
     completeRide,
     exportStatement,

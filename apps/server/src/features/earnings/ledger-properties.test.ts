@@ -77,7 +77,7 @@ const actionArbitrary = fc.record({
   paymentMethod: fc.constantFrom('wallet', 'cash', 'pass'),
 });
 
-test('random top-ups, rides, cancellations, purchases and refunds end with a clean audit', async ({ app }) => {
+test('the ledger agrees with the model after a random sequence of actions', async ({ app }) => {
   const property = fc.asyncProperty(fc.array(actionArbitrary, { minLength: 25, maxLength: 35 }), async (actions) => {
     const rider = await createTestRider(app);
     const model = new RiderModel(app, rider);

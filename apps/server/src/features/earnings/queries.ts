@@ -1,12 +1,12 @@
 import { buildPage, type Page, type PageQuery } from '@campus-ride/domain/api/pagination';
 import type { Earnings, EarningsPeriod, EarningsTrip } from '@campus-ride/domain/earnings/schemas';
+import { DAYS_PER_WEEK } from '@campus-ride/domain/routines/schemas';
 import { toCampusTime } from '@campus-ride/domain/time/campus-time';
 import type { Dayjs } from 'dayjs';
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
-const DAYS_PER_WEEK = 7;
 
 /** A week starts on Monday. */
 function getPeriodStart(period: EarningsPeriod, now: Date): Dayjs {
@@ -17,7 +17,7 @@ function getPeriodStart(period: EarningsPeriod, now: Date): Dayjs {
 
 export async function getEarnings(database: Database, driverId: string, now: Date): Promise<Earnings> {
   const weekStart = getPeriodStart('week', now);
-  const workedDays = await database
+  const daysWithTrips = await database
     .selectFrom('settledCharges')
     .select([
       sql<string>`to_char(completed_at at time zone 'UTC', 'YYYY-MM-DD')`.as('date'),
@@ -32,7 +32,7 @@ export async function getEarnings(database: Database, driverId: string, now: Dat
 
   const days = Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => {
     const date = weekStart.add(dayIndex, 'day').format(DATE_FORMAT);
-    return workedDays.find((day) => day.date === date) ?? { date, tripCount: 0, cashPesewas: 0, cashlessPesewas: 0 };
+    return daysWithTrips.find((day) => day.date === date) ?? { date, tripCount: 0, cashPesewas: 0, cashlessPesewas: 0 };
   });
   return { today: toCampusTime(now).format(DATE_FORMAT), days };
 }

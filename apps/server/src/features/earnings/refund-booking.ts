@@ -2,7 +2,9 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingChargeRow, BookingRow } from '../../database/tables/bookings.ts';
+import { updateCharge } from '../bookings/charges.ts';
 import { lockCampusAndBooking } from '../bookings/lock-booking.ts';
+import { listCharges } from '../bookings/queries.ts';
 import { markBookingChanged } from '../bookings/update-booking.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 import { restoreBundleRide } from '../passes/pass-reservations.ts';
@@ -45,11 +47,7 @@ async function refundCharge(
       activity: { type: 'refund', amountPesewas, description: `Refund for ${booking.dropOff.name}`, bookingId },
     });
   }
-  await database
-    .updateTable('bookingCharges')
-    .set({ refundedAt: now })
-    .where((builder) => builder.and({ bookingId, userId }))
-    .execute();
+  await updateCharge(transaction, charge, { refundedAt: now });
 
   const refund = { userId, amountPesewas, isBundleRideRestored };
   await notifyUser(transaction, userId, {
@@ -68,12 +66,7 @@ export async function refundBooking(transaction: TransactionContext, bookingId: 
     throw new ApiError('BOOKING_STATUS_CONFLICT', `booking ${bookingId} is ${booking.status}, so nothing was charged`);
   }
 
-  const charges = await transaction.database
-    .selectFrom('bookingCharges')
-    .selectAll()
-    .where('bookingId', '=', bookingId)
-    .orderBy('userId')
-    .execute();
+  const charges = await listCharges(transaction.database, bookingId);
   if (charges.some((charge) => charge.refundedAt)) {
     throw new ApiError('BOOKING_STATUS_CONFLICT', `booking ${bookingId} is already refunded`);
   }

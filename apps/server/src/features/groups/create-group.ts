@@ -16,7 +16,7 @@ import { expireGroupInvitesJob } from './job-definitions.ts';
 import { assertInvitable } from './look-up-invitee.ts';
 
 // Each group sends notifications to other users.
-const GROUP_LIMIT: RateLimit = { name: 'group-bookings', maxCount: 10, windowMs: HOUR_MS };
+const GROUP_RATE_LIMIT: RateLimit = { name: 'group-bookings', maxCount: 10, windowMs: HOUR_MS };
 
 async function notifyInvitees(
   transaction: TransactionContext,
@@ -44,7 +44,7 @@ export async function createGroup(
 ): Promise<void> {
   const { database, now } = transaction;
   const { id: bookingId, riderId, campusId, seatCount } = booking;
-  await enforceRateLimit(database, GROUP_LIMIT, riderId, now);
+  await enforceRateLimit(database, GROUP_RATE_LIMIT, riderId, now);
 
   const users = await database.selectFrom('users').selectAll().where('id', 'in', inviteeIds).execute();
   for (const inviteeId of inviteeIds) {

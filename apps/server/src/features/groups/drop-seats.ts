@@ -35,7 +35,7 @@ async function requoteFare(
   seatCount: number,
 ): Promise<Fare> {
   const { tariff, isShared, baseFarePesewas, farePesewas, discountKind } = booking;
-  const earnsWalletDiscount = seatCount === 1 && (await canFundWalletDiscount(database, booking));
+  const hasWalletDiscount = seatCount === 1 && (await canFundWalletDiscount(database, booking));
 
   return calculateRequotedFare(
     tariff,
@@ -43,7 +43,7 @@ async function requoteFare(
     {
       seatCount,
       isShared: group.isSharingRequested,
-      paymentMethod: earnsWalletDiscount ? 'wallet' : 'cash',
+      paymentMethod: hasWalletDiscount ? 'wallet' : 'cash',
       leadTimeMs: calculateLeadTimeMs(booking.scheduledFor, booking.createdAt),
     },
   );

@@ -32,6 +32,7 @@ async function buildGroupView(
     },
     members: invites.map((invite) => ({
       inviteId: invite.id,
+      inviteeId: organiser.id === viewerId ? invite.inviteeId : null,
       name: formatMemberName(invite.inviteeName),
       isViewer: invite.inviteeId === viewerId,
       status: invite.status,

@@ -2,11 +2,12 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { Invitee } from '@campus-ride/domain/groups/schemas';
 import { DAY_MS } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
+import type { UserRow } from '../../database/tables/auth.ts';
 import { enforceRateLimit, type RateLimit } from '../../rate-limits/consume-rate-limit.ts';
-import { findUserByPhone, type UserRow } from '../auth/queries.ts';
+import { findUserByPhone } from '../auth/queries.ts';
 import { formatMemberName } from './format-member-name.ts';
 
-const LOOK_UP_LIMIT: RateLimit = { name: 'invitee-look-ups', maxCount: 30, windowMs: DAY_MS };
+const LOOK_UP_RATE_LIMIT: RateLimit = { name: 'invitee-look-ups', maxCount: 30, windowMs: DAY_MS };
 
 interface Organiser {
   id: string;
@@ -27,7 +28,7 @@ export async function lookUpInvitee(
   organiser: Organiser,
   phone: string,
 ): Promise<Invitee> {
-  await enforceRateLimit(database, LOOK_UP_LIMIT, organiser.id, clock.now());
+  await enforceRateLimit(database, LOOK_UP_RATE_LIMIT, organiser.id, clock.now());
 
   const user = await findUserByPhone(database, phone);
   assertInvitable(user, organiser);

@@ -1,9 +1,10 @@
+import { idSchema } from '@campus-ride/domain/api/endpoint';
 import { notificationChannelSchema, notificationTargetSchema } from '@campus-ride/domain/notifications/schemas';
 import { z } from 'zod';
 import { defineJob } from '../../jobs/job-definition.ts';
 
 const sendPushPayloadSchema = z.object({
-  pushTokenId: z.uuid(),
+  pushTokenId: idSchema,
   title: z.string(),
   body: z.string(),
   target: notificationTargetSchema,
@@ -20,11 +21,11 @@ export const sendPushJob = defineJob({
 
 export const checkPushReceiptJob = defineJob({
   name: 'check-push-receipt',
-  payloadSchema: z.object({ pushTokenId: z.uuid(), receiptId: z.string() }),
+  payloadSchema: z.object({ pushTokenId: idSchema, receiptId: z.string() }),
   retryOptions: { retryLimit: 2, retryDelay: 900 },
 });
 
 export const sendFallbackSmsJob = defineJob({
   name: 'send-fallback-sms',
-  payloadSchema: z.object({ notificationId: z.uuid() }),
+  payloadSchema: z.object({ notificationId: idSchema }),
 });

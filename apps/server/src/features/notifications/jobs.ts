@@ -7,7 +7,7 @@ import { checkPushReceipt, sendPush } from './send-push.ts';
 
 const NOTIFICATION_RETENTION_MS = 90 * DAY_MS;
 
-async function deleteOldNotifications({ database, clock }: AppContext): Promise<void> {
+async function deleteExpiredNotifications({ database, clock }: AppContext): Promise<void> {
   await database
     .deleteFrom('notifications')
     .where('createdAt', '<=', addMilliseconds(clock.now(), -NOTIFICATION_RETENTION_MS))
@@ -18,5 +18,5 @@ export const notificationWorkers: JobWorker[] = [
   defineWorker(sendPushJob, sendPush),
   defineWorker(checkPushReceiptJob, checkPushReceipt),
   defineWorker(sendFallbackSmsJob, sendFallbackSms),
-  defineScheduledWorker('delete-old-notifications', HOURLY_CRON, deleteOldNotifications),
+  defineScheduledWorker('delete-expired-notifications', HOURLY_CRON, deleteExpiredNotifications),
 ];

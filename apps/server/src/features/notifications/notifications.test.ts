@@ -10,6 +10,8 @@ import { test } from '@campus-ride/test-support/server-test';
 import { openUserSocket } from '@campus-ride/test-support/sockets';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { describe, expect } from 'vitest';
+import type { TestApp } from '../../../../../test/support/create-test-app.ts';
+import type { TestUser } from '../../../../../test/support/users.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { notifyUser } from './notify-user.ts';
 import { listPushTokenIds } from './push-tokens.ts';
@@ -17,17 +19,17 @@ import { listPushTokenIds } from './push-tokens.ts';
 const PUSH_TOKEN = 'ExponentPushToken[abc]';
 const CONTENT = { kind: 'noDriver', title: 'No drivers nearby', body: 'Try again.', target: { type: 'routines' } };
 
-function sendNotification(app, rider, overrides = {}) {
+function sendNotification(app: TestApp, rider: TestUser, overrides = {}) {
   return runInTransaction(app.context, (transaction) =>
     notifyUser(transaction, rider.id, { ...CONTENT, ...overrides }),
   );
 }
 
-function listNotifications(rider, querystring = {}) {
+function fetchNotificationPage(rider: TestUser, querystring = {}) {
   return rider.api.request(listNotificationsEndpoint, { querystring });
 }
 
-async function createRiderWithPushToken(app, appName = 'rider') {
+async function createRiderWithPushToken(app: TestApp, appName = 'rider') {
   const rider = await createTestRider(app);
   await rider.api.request(registerPushTokenEndpoint, { body: { app: appName, token: PUSH_TOKEN } });
   return rider;
@@ -38,8 +40,8 @@ describe('list', () => {
     const rider = await createTestRider(app);
     for (const title of ['First', 'Second', 'Third']) await sendNotification(app, rider, { title });
 
-    const firstPage = await listNotifications(rider, { limit: 2 });
-    const secondPage = await listNotifications(rider, { limit: 2, cursor: firstPage.nextCursor });
+    const firstPage = await fetchNotificationPage(rider, { limit: 2 });
+    const secondPage = await fetchNotificationPage(rider, { limit: 2, cursor: firstPage.nextCursor });
 
     expect([...firstPage.items, ...secondPage.items].map(({ title }) => title)).toEqual(['Third', 'Second', 'First']);
   });
@@ -47,12 +49,12 @@ describe('list', () => {
   test('leaves unread a notification that arrived after the list was loaded', async ({ app }) => {
     const rider = await createTestRider(app);
     await sendNotification(app, rider);
-    const { items } = await listNotifications(rider);
+    const { items } = await fetchNotificationPage(rider);
     await sendNotification(app, rider);
 
     await rider.api.request(markNotificationsReadEndpoint, { body: { newestId: items[0].id } });
 
-    expect((await listNotifications(rider)).items.map(({ isRead }) => isRead)).toEqual([false, true]);
+    expect((await fetchNotificationPage(rider)).items.map(({ isRead }) => isRead)).toEqual([false, true]);
   });
 });
 

@@ -3,7 +3,7 @@ import { addMilliseconds, HOUR_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { userMessageTopic } from '../../realtime/user-messages.ts';
 import { scheduleFallbackSms } from './fallback-sms.ts';
-import { toNotification } from './queries.ts';
+import { buildNotificationView } from './queries.ts';
 import { enqueuePush } from './send-push.ts';
 
 const PUSH_LIFETIME_MS = HOUR_MS;
@@ -21,7 +21,7 @@ export async function notifyUser(
     .values({ ...content, userId, createdAt: transaction.now })
     .returningAll()
     .executeTakeFirstOrThrow();
-  const notification = toNotification(row);
+  const notification = buildNotificationView(row);
   const { title, body, target } = content;
   const expiresAt = addMilliseconds(transaction.now, PUSH_LIFETIME_MS);
 

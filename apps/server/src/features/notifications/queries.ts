@@ -1,10 +1,10 @@
 import { buildPage, type Page, type PageQuery } from '@campus-ride/domain/api/pagination';
 import type { Notification } from '@campus-ride/domain/notifications/schemas';
-import type { Expression, Selectable } from 'kysely';
+import type { Expression } from 'kysely';
 import type { Database } from '../../database/schema.ts';
-import type { NotificationsTable } from '../../database/tables/notifications.ts';
+import type { NotificationRow } from '../../database/tables/notifications.ts';
 
-export function toNotification(row: Selectable<NotificationsTable>): Notification {
+export function buildNotificationView(row: NotificationRow): Notification {
   const { id, kind, title, body, target, isRead, createdAt } = row;
   return { id, kind, title, body, target, isRead, createdAt: createdAt.toISOString() };
 }
@@ -30,7 +30,7 @@ export async function listNotifications(
     .orderBy('sequenceNumber', 'desc')
     .limit(limit + 1)
     .execute();
-  return buildPage(rows.map(toNotification), limit);
+  return buildPage(rows.map(buildNotificationView), limit);
 }
 
 export async function markNotificationsRead(database: Database, userId: string, newestId: string): Promise<void> {

@@ -1,30 +1,23 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { lockWallet } from '../wallet/queries.ts';
-import { findUsablePass, type PassTrip } from './find-usable-pass.ts';
+import { findUsablePass, type PassTrip } from './queries.ts';
 
-/** Returns null if the user has no usable pass. A replay returns the pass that the booking already holds. */
-export async function reservePass(
-  transaction: TransactionContext,
-  { bookingId, ...trip }: PassTrip & { bookingId: string },
-): Promise<{ id: string } | null> {
+export async function reservePass(transaction: TransactionContext, bookingId: string, trip: PassTrip): Promise<void> {
   const { database } = transaction;
-  const { userId } = trip;
+  const { userId, campusId, pickupAt } = trip;
   await lockWallet(database, userId);
-
-  const reservedPass = await database
-    .selectFrom('passReservations')
-    .select('passId as id')
-    .where((builder) => builder.and({ bookingId, userId }))
-    .executeTakeFirst();
-  if (reservedPass) return reservedPass;
-
   const pass = await findUsablePass(database, trip);
-  if (!pass) return null;
+  if (!pass) {
+    throw new ApiError(
+      'PASS_UNAVAILABLE',
+      `user ${userId} has no pass for campus ${campusId} at ${pickupAt.toISOString()}`,
+    );
+  }
 
   await database.insertInto('passReservations').values({ bookingId, userId, passId: pass.id }).execute();
   publishResourceChange(transaction, userId, 'passes');
-  return pass;
 }
 
 /** Releases the reservation of `userId`, or of every payer if `userId` is omitted. */
@@ -40,6 +33,21 @@ export async function releasePasses(
     .execute();
 
   for (const reservation of reservations) publishResourceChange(transaction, reservation.userId, 'passes');
+}
+
+/** Returns false if the pass is not a bundle. */
+async function addBundleRides(transaction: TransactionContext, passId: string, rideCount: number): Promise<boolean> {
+  const bundle = await transaction.database
+    .updateTable('passes')
+    .set((builder) => ({ ridesLeft: builder('ridesLeft', '+', rideCount) }))
+    .where('id', '=', passId)
+    .where('kind', '=', 'bundle')
+    .returning('userId')
+    .executeTakeFirst();
+  if (!bundle) return false;
+
+  publishResourceChange(transaction, bundle.userId, 'passes');
+  return true;
 }
 
 /** Decrements each bundle that the booking reserved. A replay does nothing. */
@@ -67,19 +75,4 @@ export async function restoreBundleRide(
     .returning('passId')
     .executeTakeFirst();
   return reservation ? addBundleRides(transaction, reservation.passId, 1) : false;
-}
-
-/** Returns false if the pass is not a bundle. */
-async function addBundleRides(transaction: TransactionContext, passId: string, rideCount: number): Promise<boolean> {
-  const bundle = await transaction.database
-    .updateTable('passes')
-    .set((builder) => ({ ridesLeft: builder('ridesLeft', '+', rideCount) }))
-    .where('id', '=', passId)
-    .where('kind', '=', 'bundle')
-    .returning('userId')
-    .executeTakeFirst();
-  if (!bundle) return false;
-
-  publishResourceChange(transaction, bundle.userId, 'passes');
-  return true;
 }

@@ -2,7 +2,7 @@ import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
 import type { PassPurchase } from '@campus-ride/domain/passes/schemas';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { assertAvailableBalance } from '../wallet/available-balance.ts';
-import { listLedgerEntries, postLedgerTransaction, type LedgerCause } from '../wallet/post-ledger-transaction.ts';
+import { hasLedgerTransaction, postLedgerTransaction, type LedgerCause } from '../wallet/post-ledger-transaction.ts';
 import { lockWallet } from '../wallet/queries.ts';
 import { getProductForPurchase } from './get-product-for-purchase.ts';
 import { grantPass } from './grant-pass.ts';
@@ -17,7 +17,7 @@ export async function purchasePass(
   const cause: LedgerCause = { type: 'passPurchase', causeId: purchase.id, userId };
 
   await lockWallet(database, userId);
-  if ((await listLedgerEntries(database, cause)).length > 0) return;
+  if (await hasLedgerTransaction(database, cause)) return;
 
   const product = await getProductForPurchase(database, userId, purchase);
   const { pricePesewas } = product;

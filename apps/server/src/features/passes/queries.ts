@@ -1,4 +1,5 @@
 import { passProductSchema, passSchema, type Pass, type PassProduct } from '@campus-ride/domain/passes/schemas';
+import { selectPass } from '@campus-ride/domain/passes/select-pass';
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 
@@ -36,4 +37,15 @@ export async function listActivePasses(database: Database, userId: string, activ
     .orderBy('sequenceNumber')
     .execute();
   return rows.map((row) => passSchema.parse({ ...row, expiresAt: row.expiresAt?.toISOString() }));
+}
+
+export interface PassTrip {
+  userId: string;
+  campusId: string;
+  /** The booked pickup time. A pass that is valid then is honoured however late the driver is. */
+  pickupAt: Date;
+}
+
+export async function findUsablePass(database: Database, trip: PassTrip): Promise<Pass | null> {
+  return selectPass(await listActivePasses(database, trip.userId, trip.pickupAt), trip);
 }

@@ -1,11 +1,12 @@
 import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
+import type { PaymentAttemptRow } from '../../database/tables/payments.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { callGateway } from './call-gateway.ts';
 import { creditPayment } from './credit-payment.ts';
 import { CURRENCY } from './payment-gateway.ts';
-import { findAttempt, getPayment, type PaymentAttemptRow } from './queries.ts';
+import { findAttempt, getPayment } from './queries.ts';
 import { saveChargeProgress } from './save-charge-progress.ts';
 
 // A charge request that timed out can still be in transit to the gateway.

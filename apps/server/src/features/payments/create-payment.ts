@@ -10,7 +10,7 @@ import { findPayment, getPayment, type PaymentState } from './queries.ts';
 
 export const PAYMENT_LIFETIME_MS = DAY_MS;
 
-const PAGE_TOKEN_BYTES = 16;
+const PAGE_TOKEN_BYTE_COUNT = 16;
 const PAYMENT_RATE_LIMIT: RateLimit = { name: 'payments-per-user', maxCount: 30, windowMs: DAY_MS };
 
 async function insertPayment(
@@ -29,7 +29,7 @@ async function insertPayment(
       userId,
       amountPesewas: request.purpose === 'pass' ? request.expectedPricePesewas : request.amountPesewas,
       passProduct: product && JSON.stringify(product),
-      pageToken: randomBytes(PAGE_TOKEN_BYTES).toString('base64url'),
+      pageToken: randomBytes(PAGE_TOKEN_BYTE_COUNT).toString('base64url'),
       returnTarget: request.returnTarget,
       createdAt: now,
       expiresAt: addMilliseconds(now, PAYMENT_LIFETIME_MS),

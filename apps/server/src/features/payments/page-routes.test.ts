@@ -114,13 +114,13 @@ test('continues after the code that the gateway asked for', async ({ pageUrl }) 
   expect(await submitPaymentCode(pageUrl, '123 456')).toContain('Approve it on your phone');
 });
 
-test('shows an error for a wrong code', async ({ pageUrl }) => {
+test('shows an error for an incorrect code', async ({ pageUrl }) => {
   await submitPaymentDetails(pageUrl, { network: 'telecel' });
 
   expect(await submitPaymentCode(pageUrl, '000000')).toContain('That code isn’t right.');
 });
 
-test('declines after five wrong codes', async ({ pageUrl }) => {
+test('declines after five incorrect codes', async ({ pageUrl }) => {
   await submitPaymentDetails(pageUrl, { network: 'telecel' });
 
   for (let count = 0; count < 5; count += 1) await submitPaymentCode(pageUrl, '000000');

@@ -28,7 +28,7 @@ const codeSchema = z
   .overwrite((text) => text.replace(/\s/g, ''))
   .regex(/^[a-z\d]{1,16}$/i);
 
-const CODE_ERRORS = {
+const MESSAGE_BY_CODE_RESULT = {
   rejected: 'That code isn’t right. Check it and try again.',
   unknown: 'We couldn’t check the code. Try again.',
 };
@@ -63,7 +63,7 @@ async function submitCode(context: AppContext, { payment, body, reply }: PageReq
   const result = code ? await submitPaymentCode(context, attempt.reference, code) : 'rejected';
   if (result === 'processed') return reply.redirect(buildPagePath(payment), 303);
 
-  const errors = { code: CODE_ERRORS[result] };
+  const errors = { code: MESSAGE_BY_CODE_RESULT[result] };
   return sendPaymentPage(reply.status(400), context.config, await pollPayment(context, payment), { errors });
 }
 
@@ -75,7 +75,7 @@ const PAGE_ROUTES = [
 ] as const;
 
 /** Adds a form body parser to `scope`. */
-export async function registerPageRoutes(scope: FastifyInstance, context: AppContext): Promise<void> {
+export async function registerPaymentPageRoutes(scope: FastifyInstance, context: AppContext): Promise<void> {
   await scope.register(formBody);
 
   for (const { method, url, handleRequest } of PAGE_ROUTES) {

@@ -3,7 +3,7 @@ import type { AppContext } from '../../context.ts';
 import { confirmPayment } from './confirm-payment.ts';
 import { getPayment, type PaymentState } from './queries.ts';
 
-// Keeps one client from using up the gateway's rate limit, which all users share.
+// Keeps one client from exhausting the gateway's rate limit, which all users share.
 const MIN_VERIFICATION_INTERVAL_MS = 2 * SECOND_MS;
 
 /** Confirms `payment` if it is pending, and returns its current state. */

@@ -1,10 +1,6 @@
 import type { PaymentStatus } from '@campus-ride/domain/payments/schemas';
-import type { Selectable } from 'kysely';
 import type { Database } from '../../database/schema.ts';
-import type { PaymentAttemptsTable, PaymentsTable } from '../../database/tables/payments.ts';
-
-export type PaymentRow = Selectable<PaymentsTable>;
-export type PaymentAttemptRow = Selectable<PaymentAttemptsTable>;
+import type { PaymentAttemptRow, PaymentRow } from '../../database/tables/payments.ts';
 
 export interface PaymentState extends PaymentRow {
   status: PaymentStatus;
@@ -19,7 +15,7 @@ function derivePaymentStatus(payment: PaymentRow, attempt: PaymentAttemptRow | u
   return attempt.status === 'declined' || attempt.status === 'mismatched' ? 'declined' : 'pending';
 }
 
-async function loadPaymentState(database: Database, payment: PaymentRow, now: Date): Promise<PaymentState> {
+async function getPaymentState(database: Database, payment: PaymentRow, now: Date): Promise<PaymentState> {
   const attempts = await database
     .selectFrom('paymentAttempts')
     .selectAll()
@@ -40,12 +36,12 @@ export async function findPayment(
     .selectAll()
     .where((builder) => builder.and(filter))
     .executeTakeFirst();
-  return payment && loadPaymentState(database, payment, now);
+  return payment && getPaymentState(database, payment, now);
 }
 
 export async function getPayment(database: Database, id: string, now: Date): Promise<PaymentState> {
   const payment = await database.selectFrom('payments').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
-  return loadPaymentState(database, payment, now);
+  return getPaymentState(database, payment, now);
 }
 
 /** Newest first. */
@@ -57,7 +53,7 @@ export async function listPendingPayments(database: Database, userId: string, no
     .where('expiresAt', '>', now)
     .orderBy('expiresAt', 'desc')
     .execute();
-  const payments = await Array.fromAsync(unexpiredPayments, (payment) => loadPaymentState(database, payment, now));
+  const payments = await Array.fromAsync(unexpiredPayments, (payment) => getPaymentState(database, payment, now));
   return payments.filter(({ status }) => status === 'pending');
 }
 

@@ -1,7 +1,7 @@
 import { addMilliseconds, DAY_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '../../context.ts';
+import type { PaymentAttemptRow } from '../../database/tables/payments.ts';
 import { confirmPayment } from './confirm-payment.ts';
-import type { PaymentAttemptRow } from './queries.ts';
 
 const BATCH_SIZE = 20;
 const MIN_RETRY_DELAY_MS = 50 * SECOND_MS;

@@ -8,7 +8,7 @@ import type { AppContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import type { App } from '../../http/fastify-app.ts';
 import { createPayment } from './create-payment.ts';
-import { registerPageRoutes } from './page-routes.ts';
+import { registerPaymentPageRoutes } from './page-routes.ts';
 import { buildPaymentView } from './payment-view.ts';
 import { pollPayment } from './poll-payment.ts';
 import { findPayment, listPendingPayments } from './queries.ts';
@@ -40,6 +40,6 @@ export function registerPaymentRoutes(app: App, context: AppContext): void {
     },
   });
 
-  app.register((scope) => registerPageRoutes(scope, context));
+  app.register((scope) => registerPaymentPageRoutes(scope, context));
   app.register((scope) => registerWebhookRoute(scope, context));
 }

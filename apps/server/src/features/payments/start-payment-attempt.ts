@@ -1,13 +1,14 @@
 import { addMilliseconds, SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
+import type { PaymentRow } from '../../database/tables/payments.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { getProfile } from '../auth/queries.ts';
 import { lockWallet } from '../wallet/queries.ts';
 import { callGateway } from './call-gateway.ts';
 import { PAYMENT_LIFETIME_MS } from './create-payment.ts';
 import type { ChargeRequest } from './payment-gateway.ts';
-import { getPayment, type PaymentRow, type PaymentState } from './queries.ts';
+import { getPayment, type PaymentState } from './queries.ts';
 import { saveChargeProgress } from './save-charge-progress.ts';
 
 type Payer = Pick<ChargeRequest, 'network' | 'phone'>;
@@ -54,7 +55,7 @@ async function insertAttempt(
 
 /** Does nothing while another attempt is pending, so a repeated form submission charges once. */
 export async function startPaymentAttempt(context: AppContext, payment: PaymentRow, payer: Payer): Promise<void> {
-  // The reference commits first, so reconciliation finds the charge if this process dies during the call.
+  // The reference commits first, so reconciliation finds the charge if this process is killed during the call.
   const request = await runInTransaction(context, (transaction) => insertAttempt(transaction, payment, payer));
   if (!request) return;
 

@@ -74,18 +74,18 @@ describe('saving', () => {
 });
 
 describe('another rider’s pin', () => {
-  async function arrangeOtherRidersPin(app: TestApp) {
+  async function createOtherRidersPin(app: TestApp) {
     return { pin: await savePin(app, await createTestRider(app)), rider: await createTestRider(app) };
   }
 
   test('is not listed', async ({ app }) => {
-    const { rider } = await arrangeOtherRidersPin(app);
+    const { rider } = await createOtherRidersPin(app);
 
     expect(await rider.api.request(listPinsEndpoint, {})).toEqual([]);
   });
 
   test('cannot be renamed', async ({ app }) => {
-    const { pin, rider } = await arrangeOtherRidersPin(app);
+    const { pin, rider } = await createOtherRidersPin(app);
 
     const response = rider.api.request(renamePinEndpoint, { params: { id: pin.id }, body: { label: 'Mine' } });
 
@@ -93,7 +93,7 @@ describe('another rider’s pin', () => {
   });
 
   test('cannot be deleted', async ({ app }) => {
-    const { pin, rider } = await arrangeOtherRidersPin(app);
+    const { pin, rider } = await createOtherRidersPin(app);
 
     await expect(rider.api.request(deletePinEndpoint, { params: { id: pin.id } })).rejects.toMatchObject({
       code: 'NOT_FOUND',
@@ -101,13 +101,13 @@ describe('another rider’s pin', () => {
   });
 
   test('cannot be read by reusing its id', async ({ app }) => {
-    const { pin, rider } = await arrangeOtherRidersPin(app);
+    const { pin, rider } = await createOtherRidersPin(app);
 
     await expect(savePin(app, rider, { id: pin.id })).rejects.toMatchObject({ code: 'ID_CONFLICT' });
   });
 
   test('resolves without its label', async ({ app }) => {
-    const { pin, rider } = await arrangeOtherRidersPin(app);
+    const { pin, rider } = await createOtherRidersPin(app);
 
     expect(await requestLocation(app, rider, createPinLocation(pin))).toMatchObject({
       pinId: null,

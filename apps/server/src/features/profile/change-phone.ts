@@ -5,8 +5,8 @@ import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { consumeCode } from '../auth/consume-code.ts';
 import { getProfile, lockUser } from '../auth/queries.ts';
+import { rethrowPhoneConflict } from '../auth/rethrow-phone-conflict.ts';
 import { sendPhoneCode } from '../auth/send-phone-code.ts';
-import { rethrowPhoneConflict } from '../auth/sign-in.ts';
 
 export async function sendPhoneChangeCode(context: AppContext, userId: string, phone: string): Promise<CodeSent> {
   const { email } = await getProfile(context.database, userId);

@@ -1,6 +1,4 @@
-import { randomUUID } from 'node:crypto';
 import { deleteAccountEndpoint } from '@campus-ride/domain/profile/endpoints';
-import { reportSosEndpoint } from '@campus-ride/domain/sos/endpoints';
 import { HOUR_MS } from '@campus-ride/domain/time/durations';
 import { runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
@@ -19,13 +17,19 @@ import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
+import { createTestPinLocation, fetchBooking } from '../../../../../test/support/bookings.ts';
+import type { TestApp } from '../../../../../test/support/create-test-app.ts';
+import { acceptTestInvite } from '../../../../../test/support/groups.ts';
+import { reportTestSos } from '../../../../../test/support/safety.ts';
+import type { TestUser } from '../../../../../test/support/users.ts';
+import type { Database } from '../../database/schema.ts';
 import { getBooking } from '../bookings/queries.ts';
 
-function deleteAccount(user, expectedBalancePesewas = 0) {
+function deleteAccount(user: TestUser, expectedBalancePesewas = 0) {
   return user.api.request(deleteAccountEndpoint, { body: { expectedBalancePesewas } });
 }
 
-async function listTablesContaining(database, values) {
+async function listTablesContaining(database: Database, values: string[]) {
   const matches = [];
   for (const { name } of await listTables(database)) {
     const { rows } = await sql.raw(`table ${name}`).execute(database);
@@ -35,16 +39,12 @@ async function listTablesContaining(database, values) {
 }
 
 /** Uses every feature that stores personal data, and leaves a balance of 13 cedis. */
-async function createRiderWithHistory(app) {
+async function createRiderWithHistory(app: TestApp) {
   const trustedContact = { name: 'Auntie Akos', phone: '+233209998887' };
   const guest = { name: 'Kofi Guest', phone: '+233501112223' };
   const rider = await createTestRider(app, { name: 'Adwoa Nyarko', trustedContact });
-  const {
-    id: pinId,
-    lat,
-    lng,
-    label,
-  } = await saveTestPin(app, rider, 'Private hostel', { ...SAMPLE_POSITIONS.nearGreatHall, lat: 7.41840123 });
+  const position = { ...SAMPLE_POSITIONS.nearGreatHall, lat: 7.41840123 };
+  const { id: pinId, lat, lng, label } = await saveTestPin(app, rider, 'Private hostel', position);
   const dropOff = { kind: 'pin', pinId, lat, lng };
   const now = app.context.clock.now().toISOString();
 
@@ -56,17 +56,7 @@ async function createRiderWithHistory(app) {
   await saveTestTrip(app, rider, { dropOff });
   await saveTestRoutine(app, rider, { dropOff });
   await createTestGroup(app, rider, { leadTimeMs: 3 * HOUR_MS });
-  await rider.api.request(reportSosEndpoint, {
-    params: { id: randomUUID() },
-    body: {
-      actorType: 'rider',
-      bookingId: booking.id,
-      position: { lat, lng, reportedAt: now },
-      triggeredAt: now,
-      wasComposerOpened: false,
-      isMarkedSafe: false,
-    },
-  });
+  await reportTestSos(app, rider, { bookingId: booking.id, position: { lat, lng, reportedAt: now } });
   await runDueJobs(app);
 
   const personalValues = [
@@ -150,4 +140,50 @@ test('frees the email for a new account', async ({ app }) => {
   const { profile } = await signInThroughApi(app, rider);
 
   expect(profile.id).not.toBe(rider.id);
+});
+
+test('keeps the fare of a past ride without its route', async ({ app }) => {
+  const rider = await createTestRider(app);
+  const booking = await completeTestRide(app, await createTestBooking(app, rider));
+
+  await deleteAccount(rider);
+
+  expect(await getBooking(app.context.database, booking.id)).toMatchObject({
+    pickup: { name: 'Removed location', lat: 0, lng: 0 },
+    dropOff: { name: 'Removed location', lat: 0, lng: 0 },
+    routePolyline: '',
+    endPosition: null,
+    farePesewas: 800,
+  });
+});
+
+test("drops a member's seat from a future group ride", async ({ app }) => {
+  const organiser = await createTestRider(app);
+  const { booking, esi } = await createTestGroup(app, organiser, { leadTimeMs: HOUR_MS });
+  await acceptTestInvite(esi);
+
+  await deleteAccount(esi);
+
+  expect((await fetchBooking(organiser, booking)).seatCount).toBe(2);
+});
+
+test("keeps a group's stops in another member's history", async ({ app }) => {
+  const organiser = await createTestRider(app);
+  const { booking, esi } = await createTestGroup(app, organiser, { leadTimeMs: HOUR_MS });
+  await acceptTestInvite(esi);
+
+  await deleteAccount(organiser);
+
+  expect((await fetchBooking(esi, booking)).pickup.name).toBe('Unity Hall');
+});
+
+test("erases the organiser's pin from another member's history", async ({ app }) => {
+  const organiser = await createTestRider(app);
+  const pickup = await createTestPinLocation(app, organiser, 'My room');
+  const { booking, esi } = await createTestGroup(app, organiser, { pickup, leadTimeMs: HOUR_MS });
+  await acceptTestInvite(esi);
+
+  await deleteAccount(organiser);
+
+  expect((await fetchBooking(esi, booking)).pickup.name).toBe('Removed location');
 });

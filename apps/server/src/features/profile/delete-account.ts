@@ -4,7 +4,7 @@ import type { CoreContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { eraseIdentity } from '../auth/erase-user-data.ts';
 import { getProfile, lockUser } from '../auth/queries.ts';
-import { cancelFutureRides } from '../booking-lifecycle/cancel-future-rides.ts';
+import { cancelFutureBookings } from '../booking-lifecycle/cancel-future-bookings.ts';
 import { eraseBookings } from '../bookings/erase-user-data.ts';
 import { eraseCalls } from '../calls/erase-user-data.ts';
 import { eraseDriver } from '../drivers/erase-user-data.ts';
@@ -48,7 +48,7 @@ export function deleteAccount(context: CoreContext, userId: string, request: Acc
       throw new ApiError('ACCOUNT_HAS_ACTIVE_RIDE', `user ${userId} is driving a ride`);
 
     // These lock bookings, so they precede the wallet's lock.
-    await cancelFutureRides(transaction, userId, 'accountDeleted');
+    await cancelFutureBookings(transaction, userId, 'accountDeleted');
     await eraseRoutines(transaction, userId);
     await eraseBookings(transaction, userId);
 

@@ -9,16 +9,18 @@ import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { createIncorrectCode, getLastSmsCode } from '@campus-ride/test-support/verification-codes';
 import { expect } from 'vitest';
+import type { TestApp } from '../../../../../test/support/create-test-app.ts';
+import { TRUSTED_CONTACT } from '../../../../../test/support/safety.ts';
+import type { TestUser } from '../../../../../test/support/users.ts';
 
 const NEW_PHONE = '+233207654321';
-const TRUSTED_CONTACT = { name: 'Mum', phone: '+233209998887' };
 
-async function requestPhoneChange(app, rider) {
+async function requestPhoneChange(app: TestApp, rider: TestUser) {
   await rider.api.request(sendPhoneChangeCodeEndpoint, { body: { phone: NEW_PHONE } });
   return getLastSmsCode(app, NEW_PHONE);
 }
 
-function confirmPhoneChange(rider, code) {
+function confirmPhoneChange(rider: TestUser, code: string) {
   return rider.api.request(changePhoneEndpoint, { body: { phone: NEW_PHONE, code } });
 }
 

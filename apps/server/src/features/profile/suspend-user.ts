@@ -1,6 +1,6 @@
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { revokeAllSessions } from '../auth/sessions.ts';
-import { cancelFutureRides } from '../booking-lifecycle/cancel-future-rides.ts';
+import { cancelFutureBookings } from '../booking-lifecycle/cancel-future-bookings.ts';
 import { isActiveDriver } from '../drivers/queries.ts';
 import { suspendDriver } from '../drivers/suspend-driver.ts';
 import { listRoutines } from '../routines/queries.ts';
@@ -11,7 +11,7 @@ export async function suspendUser(transaction: TransactionContext, userId: strin
   const { database, now } = transaction;
   await database.updateTable('users').set({ suspendedAt: now }).where('id', '=', userId).execute();
   await revokeAllSessions(transaction, userId);
-  await cancelFutureRides(transaction, userId, 'operator');
+  await cancelFutureBookings(transaction, userId, 'operator');
   for (const routine of await listRoutines(database, userId)) await pauseRoutine(transaction, routine, 'suspension');
   if (await isActiveDriver(database, userId)) await suspendDriver(transaction, userId);
 }

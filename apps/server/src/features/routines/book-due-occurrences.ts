@@ -1,6 +1,6 @@
 import { formatOccurrenceDate, listOccurrences } from '@campus-ride/domain/routines/list-occurrences';
-import { DAYS_PER_WEEK, ROUTINE_LEAD_TIME_MS } from '@campus-ride/domain/routines/schemas';
-import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
+import { ROUTINE_LEAD_TIME_MS } from '@campus-ride/domain/routines/schemas';
+import { addMilliseconds, WEEK_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { RoutineRow } from '../../database/tables/routines.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
@@ -9,7 +9,7 @@ import { listUnbookedOccurrences } from './queries.ts';
 
 function calculateNextRunTime(routine: RoutineRow, now: Date): Date | null {
   const from = addMilliseconds(now, ROUTINE_LEAD_TIME_MS + 1);
-  const [nextRideAt] = listOccurrences(routine, { from, to: addMilliseconds(from, DAYS_PER_WEEK * DAY_MS) });
+  const [nextRideAt] = listOccurrences(routine, { from, to: addMilliseconds(from, WEEK_MS) });
   return nextRideAt ? addMilliseconds(nextRideAt, -ROUTINE_LEAD_TIME_MS) : null;
 }
 

@@ -13,9 +13,8 @@ import { openBooking } from '../booking-lifecycle/open-booking.ts';
 import { quoteTrip, type QuotedTrip } from '../bookings/quote-trip.ts';
 import { getCampus } from '../campuses/get-campus.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
-import { findUsablePass } from '../passes/find-usable-pass.ts';
+import { findUsablePass } from '../passes/queries.ts';
 import { getAvailableBalance } from '../wallet/available-balance.ts';
-import { notifyNotBooked } from './notify-not-booked.ts';
 import { recordOccurrence } from './queries.ts';
 
 /** Returns the error that rules the occurrence out. A router outage is thrown instead, so that the run is retried. */
@@ -32,6 +31,20 @@ async function quoteOccurrence(
     if (error instanceof ApiError && error.code !== 'ROUTER_UNAVAILABLE') return error;
     throw error;
   }
+}
+
+export async function notifyNotBooked(
+  transaction: TransactionContext,
+  riderId: string,
+  rideAt: Date,
+  explanation: string,
+): Promise<void> {
+  await notifyUser(transaction, riderId, {
+    kind: 'routineSkipped',
+    title: `Routine ride not booked: ${formatDayAndTime(rideAt, transaction.now)}`,
+    body: explanation,
+    target: { type: 'routines' },
+  });
 }
 
 async function recordFailure(

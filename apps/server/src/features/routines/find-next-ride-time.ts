@@ -3,7 +3,7 @@ import type { Database } from '../../database/schema.ts';
 import type { RoutineRow } from '../../database/tables/routines.ts';
 import { listUnbookedOccurrences, listUpcomingRoutineBookings } from './queries.ts';
 
-// It also bounds how far ahead a rider can skip.
+// Also bounds how far ahead a rider can skip.
 const SEARCH_HORIZON_MS = 70 * DAY_MS;
 
 /** The pickup time of the routine's next ride, whether or not it is booked yet. */

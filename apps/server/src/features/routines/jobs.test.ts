@@ -14,7 +14,7 @@ async function enqueueDueRoutines({ context }: TestServer) {
   await context.jobQueue.drain('enqueue-due-routines');
 }
 
-test('books each occurrence of a fortnight once, with two servers and restarts', async ({ app }) => {
+test('books each occurrence of a fortnight once while a second server keeps restarting', async ({ app }) => {
   await saveTestRoutine(app, await createTestRider(app), { weekdays: [1, 3, 4, 7] });
   let secondServer = await startTestServer(app);
 

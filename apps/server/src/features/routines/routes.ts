@@ -12,7 +12,7 @@ import type { App } from '../../http/fastify-app.ts';
 import { deleteRoutine } from './delete-routine.ts';
 import { lockRoutine, type RoutineKey } from './queries.ts';
 import { setRoutineStatus } from './routine-status.ts';
-import { getRoutineView, listRoutineViews } from './routine-views.ts';
+import { getRoutineView, listRoutineViews } from './routine-view.ts';
 import { saveRoutine } from './save-routine.ts';
 import { skipRoutineRide } from './skip-routine-ride.ts';
 

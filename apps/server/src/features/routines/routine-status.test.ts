@@ -28,7 +28,7 @@ test('keeps a routine active when its rider selects the same campus', async ({ a
   expect(await rider.api.request(listRoutinesEndpoint, {})).toMatchObject([{ status: 'active' }]);
 });
 
-test('pauses a routine, with a notification, when its campus is no longer live', async ({ app }) => {
+test('notifies the rider of the pause when the campus is no longer live', async ({ app }) => {
   const rider = await createTestRider(app);
   await saveTestRoutine(app, rider, { weekdays: [3, 4] });
 

@@ -8,14 +8,14 @@ import { releaseOccurrences } from './release-occurrences.ts';
 
 const MAX_CONSECUTIVE_NO_SHOW_COUNT = 2;
 
-const EXPLANATIONS_BY_PAUSE_CAUSE = {
+const EXPLANATION_BY_PAUSE_CAUSE = {
   noShows: 'You missed its last two pickups.',
   campusChanged: 'You changed campus.',
   campusNotLive: 'Campus Ride isn’t running on its campus for now.',
   suspension: 'Your account was suspended.',
 };
 
-type PauseCause = keyof typeof EXPLANATIONS_BY_PAUSE_CAUSE;
+type PauseCause = keyof typeof EXPLANATION_BY_PAUSE_CAUSE;
 
 export async function setRoutineStatus(
   transaction: TransactionContext,
@@ -48,12 +48,12 @@ export async function pauseRoutine(
   await notifyUser(transaction, lockedRoutine.riderId, {
     kind: 'routinePaused',
     title: `Your routine to ${lockedRoutine.dropOff.name} is paused`,
-    body: `${EXPLANATIONS_BY_PAUSE_CAUSE[cause]} Turn the routine back on when you need it.`,
+    body: `${EXPLANATION_BY_PAUSE_CAUSE[cause]} Turn the routine back on when you need it.`,
     target: { type: 'routines' },
   });
 }
 
-/** Only completed rides and no-shows count: a ride that no car came for says nothing about the rider. */
+/** Only completed bookings and no-shows count, so a `noDriver` booking does not interrupt a sequence of no-shows. */
 export async function pauseAfterNoShows(transaction: TransactionContext, lockedRoutine: RoutineRow): Promise<void> {
   const recentBookings = await transaction.database
     .selectFrom('bookings')

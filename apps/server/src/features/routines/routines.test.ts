@@ -87,12 +87,19 @@ describe('booking an occurrence', () => {
     ]);
   });
 
-  test('falls back to cash, with a notification, when the pass has run out', async ({ app }) => {
+  test('falls back to cash when the pass has run out', async ({ app }) => {
     const rider = await createTestRider(app);
 
     await saveTestRoutine(app, rider, { paymentMethod: 'pass' });
 
     expect(await fetchUpcomingBookings(rider)).toMatchObject([{ charge: { paymentMethod: 'cash' } }]);
+  });
+
+  test('notifies the rider that the pass has run out', async ({ app }) => {
+    const rider = await createTestRider(app);
+
+    await saveTestRoutine(app, rider, { paymentMethod: 'pass' });
+
     expect(await fetchNotifications(rider, 'routineBooked')).toMatchObject([
       { body: 'Unity Hall to Main Library. Your pass has run out, so pay GH₵7 in cash.' },
     ]);
@@ -106,19 +113,27 @@ describe('booking an occurrence', () => {
     expect(await fetchUpcomingBookings(rider)).toMatchObject([{ farePesewas: 800, charge: { paymentMethod: 'cash' } }]);
   });
 
-  test('is skipped, with a notification, when it conflicts with another pickup', async ({ app }) => {
+  test('is skipped when it conflicts with another pickup', async ({ app }) => {
     const rider = await createTestRider(app);
     await createTestBooking(app, rider, { scheduledFor: '2027-01-12T07:40:00Z' });
 
     await saveTestRoutine(app, rider);
 
     expect(await fetchPickupTimes(rider)).toEqual(['2027-01-12T07:40:00.000Z']);
+  });
+
+  test('notifies the rider of a conflict with another pickup', async ({ app }) => {
+    const rider = await createTestRider(app);
+    await createTestBooking(app, rider, { scheduledFor: '2027-01-12T07:40:00Z' });
+
+    await saveTestRoutine(app, rider);
+
     expect(await fetchNotifications(rider, 'routineSkipped')).toMatchObject([
       { body: 'You have another pickup within 15 minutes of it.' },
     ]);
   });
 
-  test('is skipped, with a notification, after its stop is removed', async ({ app }) => {
+  test('notifies the rider of a skipped ride after its stop is removed', async ({ app }) => {
     const rider = await createTestRider(app);
     await saveTestRoutine(app, rider, { weekdays: [3] });
     await importTestCampus(app, { removedStopName: 'Main Library' });

@@ -3,9 +3,9 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import { findBookingWindowError } from '@campus-ride/domain/bookings/booking-window';
 import { isSameTrip } from '@campus-ride/domain/bookings/is-same-trip';
 import { listOccurrences } from '@campus-ride/domain/routines/list-occurrences';
-import { DAYS_PER_WEEK, MAX_ROUTINE_COUNT, type RoutineRequest } from '@campus-ride/domain/routines/schemas';
+import { MAX_ROUTINE_COUNT, type RoutineRequest } from '@campus-ride/domain/routines/schemas';
 import { toCampusTime } from '@campus-ride/domain/time/campus-time';
-import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
+import { addMilliseconds, WEEK_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { RoutineRow } from '../../database/tables/routines.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
@@ -15,7 +15,7 @@ import { lockCampuses } from '../bookings/lock-booking.ts';
 import { quoteTrip } from '../bookings/quote-trip.ts';
 import { getCampus } from '../campuses/get-campus.ts';
 import { bookDueOccurrences } from './book-due-occurrences.ts';
-import { notifyNotBooked } from './notify-not-booked.ts';
+import { notifyNotBooked } from './book-occurrence.ts';
 import { listRoutines, type RoutineKey } from './queries.ts';
 import { releaseOccurrences } from './release-occurrences.ts';
 
@@ -55,7 +55,7 @@ async function cancelAffectedBookings(
 }
 
 function assertHasOccurrence(request: RoutineRequest, now: Date): void {
-  if (listOccurrences(request, { from: now, to: addMilliseconds(now, DAYS_PER_WEEK * DAY_MS) }).length > 0) return;
+  if (listOccurrences(request, { from: now, to: addMilliseconds(now, WEEK_MS) }).length > 0) return;
   throw new ApiError('ROUTINE_HAS_NO_OCCURRENCE', `no occurrence remains on or before endDate ${request.endDate}`);
 }
 

@@ -8,7 +8,7 @@ const BLOCK_WITH_ONE_WAY_SOUTH_SIDE: TestMap = {
   ways: { 1: [[1, 2], { oneway: 'yes' }], 2: [[2, 3]], 3: [[3, 4, 1]] },
 };
 
-function matchPoint(eastMeters: number, northMeters: number): Record<string, unknown> {
+function createPointMatcher(eastMeters: number, northMeters: number): Record<string, unknown> {
   const { lat, lng } = createPoint(eastMeters, northMeters);
   return { lat: expect.closeTo(lat, 6), lng: expect.closeTo(lng, 6) };
 }
@@ -43,7 +43,7 @@ test('snaps to the nearest road when a farther road has the nearer bounding box'
     ways: { 1: [[1, 2, 3, 4]] },
   });
 
-  expect(router.snapToRoad(createPoint(490, 10))).toMatchObject(matchPoint(600, 10));
+  expect(router.snapToRoad(createPoint(490, 10))).toMatchObject(createPointMatcher(600, 10));
 });
 
 test('prefers the shortest route to the fastest', () => {
@@ -59,12 +59,12 @@ test('returns the geometry from the snapped origin to the snapped destination', 
   const route = createTestMapRouter(BLOCK_WITH_ONE_WAY_SOUTH_SIDE).route(createPoint(70, -5), createPoint(30, -5));
 
   expect(route?.geometry).toEqual([
-    matchPoint(70, 0),
-    matchPoint(100, 0),
-    matchPoint(100, 100),
-    matchPoint(0, 100),
-    matchPoint(0, 0),
-    matchPoint(30, 0),
+    createPointMatcher(70, 0),
+    createPointMatcher(100, 0),
+    createPointMatcher(100, 100),
+    createPointMatcher(0, 100),
+    createPointMatcher(0, 0),
+    createPointMatcher(30, 0),
   ]);
 });
 

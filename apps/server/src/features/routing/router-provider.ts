@@ -4,10 +4,10 @@ import type { Router, RouterProvider } from './router.ts';
 
 /** Holds one router for each campus, and replaces it when an import has raised the campus's version. */
 export function createRouterProvider(): RouterProvider {
-  const entriesByCampusId = new Map<string, { version: number; router: Router }>();
+  const entryByCampusId = new Map<string, { version: number; router: Router }>();
 
   function findCachedRouter(campus: { id: string; version: number }): Router | null {
-    const entry = entriesByCampusId.get(campus.id);
+    const entry = entryByCampusId.get(campus.id);
     return entry && entry.version >= campus.version ? entry.router : null;
   }
 
@@ -24,7 +24,7 @@ export function createRouterProvider(): RouterProvider {
     if (concurrentlyLoadedRouter) return concurrentlyLoadedRouter;
 
     const router = createRouter(network);
-    entriesByCampusId.set(campusId, { version, router });
+    entryByCampusId.set(campusId, { version, router });
     return router;
   }
 

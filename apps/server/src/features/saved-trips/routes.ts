@@ -5,8 +5,7 @@ import {
 } from '@campus-ride/domain/saved-trips/endpoints';
 import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
-import { deleteSavedTrip } from './delete-saved-trip.ts';
-import { listSavedTrips } from './list-saved-trips.ts';
+import { deleteSavedTrip, listSavedTrips } from './queries.ts';
 import { saveTrip } from './save-trip.ts';
 
 export function registerSavedTripRoutes(app: App, context: AppContext): void {

@@ -7,7 +7,7 @@ import { lockUser } from '../auth/queries.ts';
 import { buildOwnerLocations } from '../bookings/location-views.ts';
 import { quoteTrip } from '../bookings/quote-trip.ts';
 import { getCampus } from '../campuses/get-campus.ts';
-import { listSavedTrips } from './list-saved-trips.ts';
+import { listSavedTrips } from './queries.ts';
 
 export function saveTrip(context: CoreContext, ownerId: string, request: SavedTripRequest): Promise<SavedTrip> {
   return runInTransaction(context, async (transaction) => {

@@ -1,23 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { deletePinEndpoint } from '@campus-ride/domain/pins/endpoints';
-import {
-  deleteSavedTripEndpoint,
-  listSavedTripsEndpoint,
-  saveTripEndpoint,
-} from '@campus-ride/domain/saved-trips/endpoints';
-import { buildTestTrip, createTestPinLocation, type TestTripOptions } from '@campus-ride/test-support/bookings';
+import { deleteSavedTripEndpoint, listSavedTripsEndpoint } from '@campus-ride/domain/saved-trips/endpoints';
+import { createTestPinLocation } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { expect } from 'vitest';
+import { saveTestTrip } from '../../../../../test/support/saved-trips.ts';
 import { getCampus } from '../campuses/get-campus.ts';
-
-async function saveTrip(app: TestApp, rider: TestUser, options: TestTripOptions & { id?: string } = {}) {
-  return rider.api.request(saveTripEndpoint, {
-    body: { ...(await buildTestTrip(app, options)), id: options.id ?? randomUUID() },
-  });
-}
 
 function fetchSavedTrips(app: TestApp, rider: TestUser) {
   return rider.api.request(listSavedTripsEndpoint, { querystring: { campusId: app.campusId } });
@@ -25,7 +15,7 @@ function fetchSavedTrips(app: TestApp, rider: TestUser) {
 
 test('lists a saved trip with the current prices', async ({ app }) => {
   const rider = await createTestRider(app);
-  await saveTrip(app, rider);
+  await saveTestTrip(app, rider);
 
   await importTestCampus(app, { shortSharedSoloPesewas: 900 });
 
@@ -37,7 +27,7 @@ test('lists a saved trip with the current prices', async ({ app }) => {
 test('saves the same trip once', async ({ app }) => {
   const rider = await createTestRider(app);
 
-  await Promise.all([saveTrip(app, rider), saveTrip(app, rider)]);
+  await Promise.all([saveTestTrip(app, rider), saveTestTrip(app, rider)]);
 
   expect(await fetchSavedTrips(app, rider)).toHaveLength(1);
 });
@@ -45,7 +35,7 @@ test('saves the same trip once', async ({ app }) => {
 test('keeps a trip bookable after its pin is deleted', async ({ app }) => {
   const rider = await createTestRider(app);
   const pickup = await createTestPinLocation(app, rider, 'My room');
-  await saveTrip(app, rider, { pickup });
+  await saveTestTrip(app, rider, { pickup });
 
   await rider.api.request(deletePinEndpoint, { params: { id: pickup.pinId } });
 
@@ -56,7 +46,7 @@ test('keeps a trip bookable after its pin is deleted', async ({ app }) => {
 
 test('lists a trip without prices after its stop is removed', async ({ app }) => {
   const rider = await createTestRider(app);
-  await saveTrip(app, rider);
+  await saveTestTrip(app, rider);
 
   await importTestCampus(app, { removedStopName: 'Main Library' });
 
@@ -65,7 +55,7 @@ test('lists a trip without prices after its stop is removed', async ({ app }) =>
 
 test('deletes a saved trip', async ({ app }) => {
   const rider = await createTestRider(app);
-  const { id } = await saveTrip(app, rider);
+  const { id } = await saveTestTrip(app, rider);
 
   await rider.api.request(deleteSavedTripEndpoint, { params: { id } });
 
@@ -73,16 +63,16 @@ test('deletes a saved trip', async ({ app }) => {
 });
 
 test("refuses the id of another rider's saved trip", async ({ app }) => {
-  const { id } = await saveTrip(app, await createTestRider(app));
+  const { id } = await saveTestTrip(app, await createTestRider(app));
 
-  await expect(saveTrip(app, await createTestRider(app), { id })).rejects.toMatchObject({ code: 'ID_CONFLICT' });
+  await expect(saveTestTrip(app, await createTestRider(app), { id })).rejects.toMatchObject({ code: 'ID_CONFLICT' });
 });
 
 test('refuses a 21st saved trip', async ({ app }) => {
   const rider = await createTestRider(app);
   const { stops } = await getCampus(app.context.database, app.campusId);
   const destinations = stops.filter((stop) => stop.name !== 'Unity Hall').slice(0, 20);
-  for (const stop of destinations) await saveTrip(app, rider, { dropOff: stop.name });
+  for (const stop of destinations) await saveTestTrip(app, rider, { dropOff: stop.name });
 
-  await expect(saveTrip(app, rider, { seatCount: 2 })).rejects.toMatchObject({ code: 'SAVED_TRIP_LIMIT_REACHED' });
+  await expect(saveTestTrip(app, rider, { seatCount: 2 })).rejects.toMatchObject({ code: 'SAVED_TRIP_LIMIT_REACHED' });
 });

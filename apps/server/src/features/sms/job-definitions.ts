@@ -1,9 +1,10 @@
+import { idSchema } from '@campus-ride/domain/api/endpoint';
 import { z } from 'zod';
 import { defineJob } from '../../jobs/job-definition.ts';
 
 const RETRY_LIMIT = 3;
 
-const payloadSchema = z.object({ messageId: z.uuid() });
+const payloadSchema = z.object({ messageId: idSchema });
 
 export const sendSmsJob = defineJob({
   name: 'send-sms',

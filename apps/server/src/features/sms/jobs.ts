@@ -7,10 +7,10 @@ import { sendQueuedSms } from './send-queued-sms.ts';
 const MESSAGE_RETENTION_MS = 30 * DAY_MS;
 
 /** The status of an SOS message is part of the SOS log, and is deleted with it. */
-async function deleteOldMessages({ database, clock }: AppContext): Promise<void> {
+async function deleteExpiredMessages({ database, clock }: AppContext): Promise<void> {
   await database
     .deleteFrom('smsMessages')
-    .where('purpose', '<>', 'sos')
+    .where('purpose', '!=', 'sos')
     .where('createdAt', '<=', addMilliseconds(clock.now(), -MESSAGE_RETENTION_MS))
     .execute();
 }
@@ -18,5 +18,5 @@ async function deleteOldMessages({ database, clock }: AppContext): Promise<void>
 export const smsWorkers: JobWorker[] = [
   defineWorker(sendSosSmsJob, sendQueuedSms),
   defineWorker(sendSmsJob, sendQueuedSms),
-  defineScheduledWorker('delete-old-sms-messages', HOURLY_CRON, deleteOldMessages),
+  defineScheduledWorker('delete-expired-sms-messages', HOURLY_CRON, deleteExpiredMessages),
 ];

@@ -4,12 +4,12 @@ import { defineScheduledWorker, HOURLY_CRON, type JobWorker } from '../../jobs/j
 
 const SOS_LOG_RETENTION_MS = 365 * DAY_MS;
 
-async function deleteOldSosEvents({ database, clock }: CoreContext): Promise<void> {
+async function deleteExpiredSosEvents({ database, clock }: CoreContext): Promise<void> {
   const cutoffTime = addMilliseconds(clock.now(), -SOS_LOG_RETENTION_MS);
   await database.deleteFrom('sosEvents').where('triggeredAt', '<=', cutoffTime).execute();
   await database.deleteFrom('smsMessages').where('purpose', '=', 'sos').where('createdAt', '<=', cutoffTime).execute();
 }
 
 export const sosWorkers: JobWorker[] = [
-  defineScheduledWorker('delete-old-sos-events', HOURLY_CRON, deleteOldSosEvents),
+  defineScheduledWorker('delete-expired-sos-events', HOURLY_CRON, deleteExpiredSosEvents),
 ];

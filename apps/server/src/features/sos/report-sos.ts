@@ -4,13 +4,14 @@ import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
+import type { UserRow } from '../../database/tables/auth.ts';
 import type { SosEventRow } from '../../database/tables/sos.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
-import { lockUser, type UserRow } from '../auth/queries.ts';
+import { lockUser } from '../auth/queries.ts';
 import { createSosEvent } from './create-sos-event.ts';
+import { enqueueAlertSms, enqueueSafeSms } from './enqueue-sos-sms.ts';
 import { findLastKnownPosition } from './last-known-position.ts';
 import { getSosEvent } from './queries.ts';
-import { sendAlertTexts, sendSafeTexts } from './send-sos-texts.ts';
 
 const MAX_REPORT_AGE_MS = 30 * DAY_MS;
 
@@ -71,7 +72,7 @@ async function applyReport(
     .where('id', '=', event.id)
     .execute();
 
-  if (report.isMarkedSafe) await sendSafeTexts(transaction, actor, event);
+  if (report.isMarkedSafe) await enqueueSafeSms(transaction, actor, event);
   publishResourceChange(transaction, actor.id, 'sos');
 }
 
@@ -90,7 +91,7 @@ export async function reportSos(
     const existingEvent = await findReportedEvent(database, actorId, eventId, report);
     const event = existingEvent ?? (await createSosEvent(database, actor, eventId, report));
     if (!existingEvent) {
-      await sendAlertTexts(transaction, actor, event, {
+      await enqueueAlertSms(transaction, actor, event, {
         publicUrl: context.config.publicUrl,
         isMarkedSafe: report.isMarkedSafe,
       });

@@ -10,7 +10,7 @@ import { findSosPage } from './sos-page.ts';
 export function registerSosRoutes(app: App, context: AppContext): void {
   app.route({
     ...reportSosEndpoint,
-    // A route-level limit has its own counter, so other requests cannot use up an SOS's quota.
+    // A route-level limit has its own counter, so other requests cannot exhaust an SOS's quota.
     config: { rateLimit: {} },
     handler: ({ user, params, body }) => reportSos(context, user.id, params.id, body),
   });

@@ -4,7 +4,7 @@ import { z } from 'zod';
 const TOKEN_BYTE_COUNT = 16;
 
 /** Hexadecimal, because messaging apps cut a trailing `-` or `_` off a link. */
-export function createLinkToken(): string {
+export function generateLinkToken(): string {
   return randomBytes(TOKEN_BYTE_COUNT).toString('hex');
 }
 

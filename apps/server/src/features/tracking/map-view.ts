@@ -2,12 +2,11 @@ import type { Campus } from '@campus-ride/domain/campuses/schemas';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { formatPathData, projectCoordinates, type Point } from './map-geometry.ts';
 
-// In pixels of the SVG's view box.
-const VIEW_WIDTH = 360;
-const VIEW_HEIGHT = 300;
-const VIEW_PADDING = 48;
-const LABEL_CHARACTER_WIDTH = 6.5;
-const LABEL_CLEARANCE = 26;
+const VIEW_WIDTH_PIXELS = 360;
+const VIEW_HEIGHT_PIXELS = 300;
+const VIEW_PADDING_PIXELS = 48;
+const LABEL_CHARACTER_WIDTH_PIXELS = 6.5;
+const LABEL_CLEARANCE_PIXELS = 26;
 
 /** Pixels per map unit, when there is only one point to fit. */
 const MAX_SCALE = 0.7;
@@ -35,20 +34,20 @@ export interface MapView {
   labels: MapLabel[];
 }
 
-function measureRange(values: number[]): { center: number; length: number } {
+function calculateRange(values: number[]): { center: number; length: number } {
   const [min, max] = [Math.min(...values), Math.max(...values)];
   return { center: (min + max) / 2, length: max - min };
 }
 
 function fitCamera(points: Point[]): Camera {
-  const xRange = measureRange(points.map(({ x }) => x));
-  const yRange = measureRange(points.map(({ y }) => y));
+  const xRange = calculateRange(points.map(({ x }) => x));
+  const yRange = calculateRange(points.map(({ y }) => y));
   const scale = Math.min(
     MAX_SCALE,
-    (VIEW_WIDTH - 2 * VIEW_PADDING) / xRange.length,
-    (VIEW_HEIGHT - 2 * VIEW_PADDING) / yRange.length,
+    (VIEW_WIDTH_PIXELS - 2 * VIEW_PADDING_PIXELS) / xRange.length,
+    (VIEW_HEIGHT_PIXELS - 2 * VIEW_PADDING_PIXELS) / yRange.length,
   );
-  return { scale, x: VIEW_WIDTH / 2 - xRange.center * scale, y: VIEW_HEIGHT / 2 - yRange.center * scale };
+  return { scale, x: VIEW_WIDTH_PIXELS / 2 - xRange.center * scale, y: VIEW_HEIGHT_PIXELS / 2 - yRange.center * scale };
 }
 
 function convertToViewPoint(camera: Camera, coordinates: Coordinates): Point {
@@ -57,17 +56,17 @@ function convertToViewPoint(camera: Camera, coordinates: Coordinates): Point {
 }
 
 function estimateHalfWidth({ text }: MapLabel): number {
-  return (text.length * LABEL_CHARACTER_WIDTH) / 2;
+  return (text.length * LABEL_CHARACTER_WIDTH_PIXELS) / 2;
 }
 
 function isInsideView(label: MapLabel): boolean {
-  const fitsWidth = Math.abs(label.x - VIEW_WIDTH / 2) + estimateHalfWidth(label) < VIEW_WIDTH / 2;
-  return fitsWidth && Math.abs(label.y - VIEW_HEIGHT / 2) + LABEL_CLEARANCE < VIEW_HEIGHT / 2;
+  const fitsWidth = Math.abs(label.x - VIEW_WIDTH_PIXELS / 2) + estimateHalfWidth(label) < VIEW_WIDTH_PIXELS / 2;
+  return fitsWidth && Math.abs(label.y - VIEW_HEIGHT_PIXELS / 2) + LABEL_CLEARANCE_PIXELS < VIEW_HEIGHT_PIXELS / 2;
 }
 
 function areOverlapping(first: MapLabel, second: MapLabel): boolean {
   const horizontalGap = Math.abs(first.x - second.x) - estimateHalfWidth(first) - estimateHalfWidth(second);
-  return horizontalGap < LABEL_CLEARANCE && Math.abs(first.y - second.y) < LABEL_CLEARANCE;
+  return horizontalGap < LABEL_CLEARANCE_PIXELS && Math.abs(first.y - second.y) < LABEL_CLEARANCE_PIXELS;
 }
 
 /** Keeps each label that is clear of the markers and of the labels before it. */
@@ -87,7 +86,7 @@ export function buildMapView(campus: Campus, markers: MapMarker[], route: Coordi
   const stopLabels = campus.stops.map((stop) => ({ text: stop.name, ...convertToViewPoint(camera, stop) }));
 
   return {
-    viewBox: `0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`,
+    viewBox: `0 0 ${VIEW_WIDTH_PIXELS} ${VIEW_HEIGHT_PIXELS}`,
     drawingPath: `/t/campuses/${campus.id}/drawing.svg?version=${campus.version}`,
     camera,
     routePathData: formatPathData(route),

@@ -4,7 +4,7 @@ import type { AppConfig, AppContext } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import type { TrackingLinkRow } from '../../database/tables/tracking.ts';
 import { getPayerBooking, type BookingAccess } from '../bookings/queries.ts';
-import { createLinkToken } from './link-token.ts';
+import { generateLinkToken } from './link-token.ts';
 
 export const LINK_LIFETIME_AFTER_RIDE_MS = 30 * MINUTE_MS;
 
@@ -20,7 +20,7 @@ export function upsertLink(
 ): Promise<TrackingLinkRow> {
   return database
     .insertInto('trackingLinks')
-    .values({ ...access, kind, token: createLinkToken() })
+    .values({ ...access, kind, token: generateLinkToken() })
     .onConflict((conflict) => conflict.columns(['userId', 'bookingId', 'kind']).doUpdateSet({ kind }))
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -72,12 +72,16 @@ describe('share links', () => {
 });
 
 describe('tracking page', () => {
-  test('has the status, driver, vehicle and plate in its first HTML', async ({ app }) => {
+  test("has the driver's arrival time in its first HTML", async ({ app }) => {
     const { rider, booking } = await createMatchedRide(app);
 
-    const html = await fetchPageHtml(await shareTestRide(rider, booking));
+    expect(await fetchPageHtml(await shareTestRide(rider, booking))).toMatch(/<h1>Kwame arrives in \d min<\/h1>/);
+  });
 
-    expect(html).toMatch(/<h1>Kwame arrives in \d min<\/h1>.+White Toyota Vitz.+AS 4821-24/s);
+  test('identifies the car in its first HTML', async ({ app }) => {
+    const { rider, booking } = await createMatchedRide(app);
+
+    expect(await fetchPageHtml(await shareTestRide(rider, booking))).toMatch(/White Toyota Vitz.+AS 4821-24/s);
   });
 
   test('says when the position is 30 s old', async ({ app }) => {

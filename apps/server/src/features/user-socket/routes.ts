@@ -1,3 +1,4 @@
+import { callClientMessageSchema } from '@campus-ride/domain/calls/socket-messages';
 import { USER_SOCKET_PATH, type UserServerMessage } from '@campus-ride/domain/user-socket/socket-messages';
 import { z } from 'zod';
 import type { AppContext } from '../../context.ts';
@@ -5,10 +6,10 @@ import type { App } from '../../http/fastify-app.ts';
 import type { SocketConnection } from '../../realtime/socket-connection.ts';
 import { userMessageTopic } from '../../realtime/user-messages.ts';
 import { registerSocketRoute } from '../auth/register-socket-route.ts';
-import { cancelFallbackSms } from '../notifications/fallback-sms.ts';
-import { relayCallMessages } from './relay-call-messages.ts';
-import { streamDriverState } from './stream-driver-state.ts';
+import { handleCallMessage } from '../calls/handle-call-message.ts';
 import { isActiveDriver } from '../drivers/queries.ts';
+import { cancelFallbackSms } from '../notifications/fallback-sms.ts';
+import { streamDriverState } from './stream-driver-state.ts';
 
 async function serveUserSocket(
   context: AppContext,
@@ -19,7 +20,7 @@ async function serveUserSocket(
     if (message.type === 'notification') await cancelFallbackSms(context.database, message.notification);
     connection.send(message);
   });
-  relayCallMessages(context, connection, userId);
+  connection.onMessage(callClientMessageSchema, (message) => handleCallMessage(context, userId, message));
   connection.send({ type: 'heartbeat', version: null });
 
   if (await isActiveDriver(context.database, userId)) await streamDriverState(context, connection, userId);

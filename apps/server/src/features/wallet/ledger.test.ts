@@ -33,10 +33,10 @@ describe('the database', () => {
 });
 
 describe('settleCharge', () => {
-  function settleWalletCharge(app: TestApp, rider: TestUser, chargePesewas: number, bookingId = randomUUID()) {
-    const charge = { bookingId, userId: rider.id, driverId: randomUUID(), chargePesewas, passCoveredPesewas: 0 };
+  function settleWalletCharge(app: TestApp, rider: TestUser, amountDuePesewas: number, bookingId = randomUUID()) {
+    const charge = { bookingId, userId: rider.id, driverId: randomUUID(), amountDuePesewas, passCoverPesewas: 0 };
     return runInTransaction(app.context, (transaction) =>
-      settleCharge(transaction, { ...charge, method: 'wallet', destinationName: 'Main Library' }),
+      settleCharge(transaction, { ...charge, remainderMethod: 'wallet', destinationName: 'Main Library' }),
     );
   }
 
@@ -56,16 +56,11 @@ describe('settleCharge', () => {
     });
   });
 
-  test('keeps a cash fallback when it is replayed after a top-up', async ({ app, rider }) => {
+  test('refuses to settle a charge twice', async ({ app, rider }) => {
     const bookingId = randomUUID();
-    await settleWalletCharge(app, rider, 1400, bookingId);
-    await creditTestWallet(app, rider, 1000);
+    await settleWalletCharge(app, rider, 400, bookingId);
 
-    expect(await settleWalletCharge(app, rider, 1400, bookingId)).toEqual({
-      walletPaidPesewas: 0,
-      cashDuePesewas: 1400,
-      balancePesewas: 2000,
-    });
+    await expect(settleWalletCharge(app, rider, 400, bookingId)).rejects.toThrow('violates unique constraint');
   });
 
   test('debits one of two concurrent charges when the balance covers one', async ({ app, rider }) => {

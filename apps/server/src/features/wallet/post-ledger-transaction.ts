@@ -31,14 +31,13 @@ interface LedgerPosting {
   activity?: WalletActivity;
 }
 
-/** Returns an empty array if `cause` has not been posted. */
-export function listLedgerEntries(database: Database, cause: LedgerCause): Promise<LedgerEntry[]> {
-  return database
+export async function hasLedgerTransaction(database: Database, cause: LedgerCause): Promise<boolean> {
+  const row = await database
     .selectFrom('ledgerTransactions')
-    .innerJoin('ledgerEntries', 'ledgerEntries.transactionId', 'ledgerTransactions.id')
-    .select(['account', 'amountPesewas'])
+    .select('id')
     .where((builder) => builder.and(cause))
-    .execute();
+    .executeTakeFirst();
+  return row !== undefined;
 }
 
 /** The only writer of the ledger and of wallet balances. The caller holds `lockWallet`. Returns the transaction id. */

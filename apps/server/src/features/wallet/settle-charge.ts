@@ -1,16 +1,15 @@
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
-import { listLedgerEntries, postLedgerTransaction, type LedgerCause } from './post-ledger-transaction.ts';
+import type { BookingChargeRow } from '../../database/tables/bookings.ts';
+import { publishResourceChange } from '../../realtime/user-messages.ts';
+import { postLedgerTransaction } from './post-ledger-transaction.ts';
 import { lockWallet } from './queries.ts';
 
 /** One payer's part of a completed booking. */
-interface Charge {
-  bookingId: string;
-  userId: string;
+interface Charge extends Pick<
+  BookingChargeRow,
+  'bookingId' | 'userId' | 'remainderMethod' | 'amountDuePesewas' | 'passCoverPesewas'
+> {
   driverId: string;
-  method: 'wallet' | 'cash';
-  /** What the payer owes after `passCoveredPesewas` is deducted. */
-  chargePesewas: number;
-  passCoveredPesewas: number;
   destinationName: string;
 }
 
@@ -22,34 +21,25 @@ interface Settlement {
 
 /**
  * Debits the wallet, or falls back to cash for the whole charge if the balance is too low, and credits the driver
- * with the charge plus the part that a pass covered. A replay returns the first amounts.
+ * with the charge plus the part that a pass covered. The ledger rejects a second settlement of the same charge.
  */
 export async function settleCharge(transaction: TransactionContext, charge: Charge): Promise<Settlement> {
-  const { bookingId, userId, driverId, chargePesewas, passCoveredPesewas } = charge;
-  const cause: LedgerCause = { type: 'fare', causeId: bookingId, userId };
+  const { bookingId, userId, driverId, amountDuePesewas, passCoverPesewas } = charge;
   const { balancePesewas } = await lockWallet(transaction.database, userId);
 
-  const postedEntries = await listLedgerEntries(transaction.database, cause);
-  if (postedEntries.length > 0) {
-    const debitByAccount = new Map(postedEntries.map((entry) => [entry.account, -entry.amountPesewas]));
-    return {
-      walletPaidPesewas: debitByAccount.get('wallet') ?? 0,
-      cashDuePesewas: debitByAccount.get('driverCash') ?? 0,
-      balancePesewas,
-    };
-  }
-
-  const walletPaidPesewas = charge.method === 'wallet' && balancePesewas >= chargePesewas ? chargePesewas : 0;
-  const cashDuePesewas = chargePesewas - walletPaidPesewas;
+  const walletPaidPesewas =
+    charge.remainderMethod === 'wallet' && balancePesewas >= amountDuePesewas ? amountDuePesewas : 0;
+  const cashDuePesewas = amountDuePesewas - walletPaidPesewas;
   await postLedgerTransaction(transaction, {
-    cause,
+    cause: { type: 'fare', causeId: bookingId, userId },
     entries: [
       { account: 'wallet', ownerId: userId, amountPesewas: -walletPaidPesewas },
       { account: 'driverCash', ownerId: driverId, amountPesewas: -cashDuePesewas },
-      { account: 'passSales', amountPesewas: -passCoveredPesewas },
-      { account: 'driverEarnings', ownerId: driverId, amountPesewas: chargePesewas + passCoveredPesewas },
+      { account: 'passSales', amountPesewas: -passCoverPesewas },
+      { account: 'driverEarnings', ownerId: driverId, amountPesewas: amountDuePesewas + passCoverPesewas },
     ],
     activity: { type: 'fare', amountPesewas: -walletPaidPesewas, description: charge.destinationName, bookingId },
   });
+  publishResourceChange(transaction, driverId, 'earnings');
   return { walletPaidPesewas, cashDuePesewas, balancePesewas: balancePesewas - walletPaidPesewas };
 }

@@ -77,8 +77,13 @@ export async function readCampusDirectory(directory: string): Promise<CampusDire
 
   const { osmData, roadNetwork } = mapFile;
   const findRoadName = createRoadNameFinder(roadNetwork);
-  const stops = stopsTable.rows.map(({ name, nameKey, category, lat, lng }) => {
-    return { name, nameKey, category, lat, lng, roadName: findRoadName({ lat, lng }) };
-  });
+  const stops = stopsTable.rows.map(({ name, nameKey, category, lat, lng }) => ({
+    name,
+    nameKey,
+    category,
+    lat,
+    lng,
+    roadName: findRoadName({ lat, lng }),
+  }));
   return { settings, boundary, stops, roadNetwork, map: extractCampusMap(osmData, boundary) };
 }

@@ -1,12 +1,25 @@
-import { InputFileError } from '../../../input-files/input-file.ts';
+import { InputFileError, readInputFile } from '../../../input-files/input-file.ts';
 import type { RoadNetwork } from '../road-network.ts';
 import { buildRoadNetwork } from './build-road-network.ts';
 import type { OsmData } from './osm-data.ts';
-import { readOsmFile } from './read-osm-file.ts';
+import { parseOsmPbf } from './parse-osm-pbf.ts';
+import { parseOsmXml } from './parse-osm-xml.ts';
 
 export interface MapFile {
   osmData: OsmData;
   roadNetwork: RoadNetwork;
+}
+
+/** Reads OpenStreetMap PBF if `filePath` ends in `.pbf`, and XML otherwise. */
+async function readOsmFile(filePath: string): Promise<OsmData> {
+  const content = await readInputFile(filePath);
+  const format = filePath.toLowerCase().endsWith('.pbf') ? 'PBF' : 'XML';
+  try {
+    return format === 'PBF' ? await parseOsmPbf(content) : parseOsmXml(content.toString());
+  } catch (error) {
+    const message = `the map is truncated or is not OpenStreetMap ${format}; export it again (${String(error)})`;
+    throw new InputFileError([{ filePath, message }]);
+  }
 }
 
 export async function readMapFile(filePath: string): Promise<MapFile> {

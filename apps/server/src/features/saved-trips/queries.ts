@@ -1,4 +1,6 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { SavedTrip } from '@campus-ride/domain/saved-trips/schemas';
+import type { Database } from '../../database/schema.ts';
 import { quoteStoredTrip } from '../bookings/quote-stored-trip.ts';
 import type { QuoteContext } from '../bookings/quote-trip.ts';
 import { getCampus } from '../campuses/get-campus.ts';
@@ -18,4 +20,13 @@ export async function listSavedTrips(context: QuoteContext, ownerId: string, cam
   const savedTrips: SavedTrip[] = [];
   for (const row of rows) savedTrips.push({ ...row, ...(await quoteStoredTrip(context, owner, row)) });
   return savedTrips;
+}
+
+export async function deleteSavedTrip(database: Database, ownerId: string, savedTripId: string): Promise<void> {
+  await database
+    .deleteFrom('savedTrips')
+    .where('id', '=', savedTripId)
+    .where('ownerId', '=', ownerId)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', `saved trip ${savedTripId} does not exist`));
 }

@@ -6,14 +6,14 @@ import { isInProgress } from '../bookings/booking-times.ts';
 import { lockCampusAndBooking, lockCampuses } from '../bookings/lock-booking.ts';
 import { listOpenBookings } from '../bookings/queries.ts';
 import { listReceivedInvites } from '../groups/queries.ts';
-import { declineInvite } from './answer-invite.ts';
 import { cancelLockedBooking } from './cancel-booking.ts';
+import { declineInvite } from './group-invites.ts';
 
 /**
  * Cancels the user's bookings before pickup and leaves their undispatched groups. For `accountDeleted`, a booking in
  * progress throws ACCOUNT_HAS_ACTIVE_RIDE instead.
  */
-export async function cancelFutureRides(
+export async function cancelFutureBookings(
   transaction: TransactionContext,
   userId: string,
   reason: 'accountDeleted' | 'operator',

@@ -8,7 +8,7 @@ import { lockUser } from '../auth/queries.ts';
 import { addCharge } from '../bookings/charges.ts';
 import { lockCampusAndBooking } from '../bookings/lock-booking.ts';
 import { dropSeats } from '../groups/drop-seats.ts';
-import { getGroup, getInvite, updateInvites, type InviteKey } from '../groups/queries.ts';
+import { getGroup, getInvite, listPendingInvites, updateInvites, type InviteKey } from '../groups/queries.ts';
 import { assertNoOverlap } from './booking-limits.ts';
 import { updateGroupHold } from './update-group-hold.ts';
 
@@ -52,4 +52,11 @@ export async function declineInvite(transaction: TransactionContext, inviteKey: 
 
   const status = invite.status === 'pending' ? 'declined' : 'withdrawn';
   await updateGroupHold(transaction, await dropSeats(transaction, booking, [invite], status));
+}
+
+/** Drops the seat of each unanswered invite. */
+export async function closeGroupInvites(transaction: TransactionContext, lockedBooking: BookingRow): Promise<void> {
+  const pendingInvites = await listPendingInvites(transaction.database, lockedBooking.id);
+  if (pendingInvites.length === 0) return;
+  await updateGroupHold(transaction, await dropSeats(transaction, lockedBooking, pendingInvites, 'expired'));
 }

@@ -2,14 +2,14 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import { formatVehicle } from '@campus-ride/domain/drivers/format-vehicle';
 import type { SosDetails, SosReport } from '@campus-ride/domain/sos/schemas';
 import type { Database } from '../../database/schema.ts';
+import type { UserRow } from '../../database/tables/auth.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
-import type { UserRow } from '../auth/queries.ts';
 import { getDriver } from '../drivers/queries.ts';
 import { listDriverWaypoints } from '../rides/queries.ts';
 import { findBookingCar } from '../tracking/find-booking-car.ts';
 import { findRiderBooking } from './find-rider-booking.ts';
 
-interface RideContext extends Pick<SosDetails, 'car' | 'trip'> {
+interface RideDetails extends Pick<SosDetails, 'car' | 'trip'> {
   campusId: string;
   bookingId: string | null;
 }
@@ -22,26 +22,26 @@ async function findCurrentBookingId(database: Database, driverId: string): Promi
   return waypoint?.bookingId ?? null;
 }
 
-async function getDriverContext(database: Database, actor: UserRow): Promise<RideContext> {
+async function getDriverRideDetails(database: Database, actor: UserRow): Promise<RideDetails> {
   const { campusId, vehicleColor: color, vehicleModel: model, plate } = await getDriver(database, actor.id);
   const car = { driverName: actor.name ?? 'Driver', vehicle: formatVehicle({ color, model }), plate };
   return { campusId, bookingId: await findCurrentBookingId(database, actor.id), car, trip: null };
 }
 
-async function getBookingContext(database: Database, booking: BookingRow): Promise<RideContext> {
+async function getBookingRideDetails(database: Database, booking: BookingRow): Promise<RideDetails> {
   const trip = { pickupName: booking.pickup.name, dropOffName: booking.dropOff.name };
   return { campusId: booking.campusId, bookingId: booking.id, car: await findBookingCar(database, booking), trip };
 }
 
 /** A `bookingId` that is not the actor's is ignored, so that a stale id on the device cannot block an alert. */
-export async function getRideContext(
+export async function getRideDetails(
   database: Database,
   actor: UserRow,
   { actorType, bookingId }: SosReport,
-): Promise<RideContext> {
-  if (actorType === 'driver') return getDriverContext(database, actor);
+): Promise<RideDetails> {
+  if (actorType === 'driver') return getDriverRideDetails(database, actor);
   const booking = await findRiderBooking(database, { actorType, actorId: actor.id, bookingId });
-  if (booking) return getBookingContext(database, booking);
+  if (booking) return getBookingRideDetails(database, booking);
 
   if (actor.campusId === null) throw new ApiError('PROFILE_INCOMPLETE', `user ${actor.id} has no campusId`);
   return { campusId: actor.campusId, bookingId: null, car: null, trip: null };

@@ -2,14 +2,14 @@ import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { composeSafeText, composeSosText } from '@campus-ride/domain/sos/sos-texts';
 import { DAY_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { UserRow } from '../../database/tables/auth.ts';
 import type { SosEventRow } from '../../database/tables/sos.ts';
-import { consumeRateLimit } from '../../rate-limits/consume-rate-limit.ts';
-import type { UserRow } from '../auth/queries.ts';
+import { consumeRateLimit, type RateLimit } from '../../rate-limits/consume-rate-limit.ts';
 import { getCampus } from '../campuses/get-campus.ts';
 import { enqueueSms } from '../sms/enqueue-sms.ts';
 
 // No other SMS counts here. This only stops a script that raises and ends alerts in a loop; its alerts are still logged.
-const SOS_FLOOD_LIMIT = { name: 'sos-texts', maxCount: 200, windowMs: DAY_MS };
+const SOS_SMS_RATE_LIMIT: RateLimit = { name: 'sos-texts', maxCount: 200, windowMs: DAY_MS };
 
 type TextComposer = (senderName: string) => string;
 
@@ -19,11 +19,11 @@ async function enqueueSosSms(
   to: string,
   text: string,
 ): Promise<string | null> {
-  const { isAllowed } = await consumeRateLimit(transaction.database, SOS_FLOOD_LIMIT, accountId, transaction.now);
+  const { isAllowed } = await consumeRateLimit(transaction.database, SOS_SMS_RATE_LIMIT, accountId, transaction.now);
   return isAllowed ? enqueueSms(transaction, { accountId, to, text, purpose: 'sos' }) : null;
 }
 
-async function textContact(
+async function enqueueContactSms(
   transaction: TransactionContext,
   actor: UserRow,
   event: SosEventRow,
@@ -33,7 +33,7 @@ async function textContact(
   return enqueueSosSms(transaction, actor.id, event.contactPhone, composeText(actor.name ?? 'Someone'));
 }
 
-async function textOperator(
+async function enqueueOperatorSms(
   transaction: TransactionContext,
   actor: UserRow,
   event: SosEventRow,
@@ -44,8 +44,8 @@ async function textOperator(
   await enqueueSosSms(transaction, actor.id, operatorSmsNumber, composeText(senderName));
 }
 
-/** The contact is not alarmed by an alert that was already marked safe when it synced. */
-export async function sendAlertTexts(
+/** The contact gets no SOS text for an alert that was already marked safe when it synced. */
+export async function enqueueAlertSms(
   transaction: TransactionContext,
   actor: UserRow,
   event: SosEventRow,
@@ -54,16 +54,16 @@ export async function sendAlertTexts(
   const trackingUrl = event.linkToken && `${publicUrl}/t/sos/${event.linkToken}`;
   const composeText: TextComposer = (senderName) => composeSosText({ ...event, senderName, trackingUrl });
 
-  const contactSmsId = isMarkedSafe ? null : await textContact(transaction, actor, event, composeText);
+  const contactSmsId = isMarkedSafe ? null : await enqueueContactSms(transaction, actor, event, composeText);
   await transaction.database.updateTable('sosEvents').set({ contactSmsId }).where('id', '=', event.id).execute();
-  await textOperator(transaction, actor, event, composeText);
+  await enqueueOperatorSms(transaction, actor, event, composeText);
 }
 
-export async function sendSafeTexts(
+export async function enqueueSafeSms(
   transaction: TransactionContext,
   actor: UserRow,
   event: SosEventRow,
 ): Promise<void> {
-  await textContact(transaction, actor, event, composeSafeText);
-  await textOperator(transaction, actor, event, composeSafeText);
+  await enqueueContactSms(transaction, actor, event, composeSafeText);
+  await enqueueOperatorSms(transaction, actor, event, composeSafeText);
 }
