@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import type { Kysely, Transaction } from 'kysely';
 import type { AuthTables } from './tables/auth.ts';
 import type { BookingTables } from './tables/bookings.ts';
 import type { CallTables } from './tables/calls.ts';
@@ -41,3 +41,6 @@ export interface Tables
 
 /** The connection pool or an open transaction. */
 export type Database = Kysely<Tables>;
+
+/** For functions that take a lock, which the pool would release at once. */
+export type DatabaseTransaction = Transaction<Tables>;

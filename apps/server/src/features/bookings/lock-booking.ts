@@ -1,5 +1,5 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
-import type { Database } from '../../database/schema.ts';
+import type { DatabaseTransaction } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { createBookingNotFoundError, type BookingAccess } from './queries.ts';
 
@@ -8,16 +8,16 @@ function buildCampusLock(campusId: string | Expression<string>): RawBuilder<unkn
 }
 
 /** Held until the transaction ends, and re-entrant. The lock order is user, campus, booking, wallet. */
-export async function lockCampus(database: Database, campusId: string): Promise<void> {
+export async function lockCampus(database: DatabaseTransaction, campusId: string): Promise<void> {
   await database.selectNoFrom(buildCampusLock(campusId).as('lock')).execute();
 }
 
 /** Locks in a fixed order, so that two transactions cannot deadlock. */
-export async function lockCampuses(database: Database, campusIds: string[]): Promise<void> {
+export async function lockCampuses(database: DatabaseTransaction, campusIds: string[]): Promise<void> {
   for (const campusId of [...new Set(campusIds)].sort()) await lockCampus(database, campusId);
 }
 
-export async function lockCampusAndBooking(database: Database, bookingId: string): Promise<BookingRow> {
+export async function lockCampusAndBooking(database: DatabaseTransaction, bookingId: string): Promise<BookingRow> {
   const bookingQuery = database.selectFrom('bookings').where('id', '=', bookingId);
   await bookingQuery.select((builder) => buildCampusLock(builder.ref('campusId')).as('lock')).execute();
 
@@ -29,7 +29,10 @@ export async function lockCampusAndBooking(database: Database, bookingId: string
 }
 
 /** Throws NOT_FOUND unless `userId` is the booker. */
-export async function lockOwnBooking(database: Database, { bookingId, userId }: BookingAccess): Promise<BookingRow> {
+export async function lockOwnBooking(
+  database: DatabaseTransaction,
+  { bookingId, userId }: BookingAccess,
+): Promise<BookingRow> {
   const booking = await lockCampusAndBooking(database, bookingId);
   if (booking.riderId !== userId) throw createBookingNotFoundError(bookingId);
   return booking;

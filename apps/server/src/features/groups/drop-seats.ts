@@ -5,7 +5,7 @@ import { formatDeadline } from '@campus-ride/domain/groups/format-deadline';
 import { holdsSeat } from '@campus-ride/domain/groups/holds-seat';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
-import type { Database } from '../../database/schema.ts';
+import type { DatabaseTransaction } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { BookingGroupRow, GroupInviteRow } from '../../database/tables/groups.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
@@ -20,7 +20,10 @@ import { expireGroupRequoteJob } from './job-definitions.ts';
 import { getGroup, listInvites, updateInvites } from './queries.ts';
 
 /** As at booking time, the organiser earns the wallet discount only with the balance to pay it. */
-async function canFundWalletDiscount(database: Database, { id, riderId, tariff }: BookingRow): Promise<boolean> {
+async function canFundWalletDiscount(
+  database: DatabaseTransaction,
+  { id, riderId, tariff }: BookingRow,
+): Promise<boolean> {
   const charges = await listCharges(database, id);
   if (!charges.some((charge) => charge.userId === riderId && charge.paymentMethod === 'wallet')) return false;
 
@@ -29,7 +32,7 @@ async function canFundWalletDiscount(database: Database, { id, riderId, tariff }
 }
 
 async function requoteFare(
-  database: Database,
+  database: DatabaseTransaction,
   booking: BookingRow,
   group: BookingGroupRow,
   seatCount: number,

@@ -1,5 +1,5 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
-import type { Database } from '../../database/schema.ts';
+import type { Database, DatabaseTransaction } from '../../database/schema.ts';
 import { getWalletBalance, lockWallet } from './queries.ts';
 
 /**
@@ -20,7 +20,11 @@ export async function getAvailableBalance(database: Database, userId: string): P
 }
 
 /** Locks the wallet, so the amount stays available until the transaction ends. */
-export async function assertAvailableBalance(database: Database, userId: string, amountPesewas: number): Promise<void> {
+export async function assertAvailableBalance(
+  database: DatabaseTransaction,
+  userId: string,
+  amountPesewas: number,
+): Promise<void> {
   const { balancePesewas } = await lockWallet(database, userId);
   const availablePesewas = await getAvailableBalance(database, userId);
   if (availablePesewas >= amountPesewas) return;

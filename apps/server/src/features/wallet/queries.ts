@@ -1,6 +1,6 @@
 import { buildPage, type Page, type PageQuery } from '@campus-ride/domain/api/pagination';
 import type { WalletTransaction } from '@campus-ride/domain/wallet/schemas';
-import type { Database } from '../../database/schema.ts';
+import type { Database, DatabaseTransaction } from '../../database/schema.ts';
 
 export async function getWalletBalance(database: Database, userId: string): Promise<number> {
   const wallet = await database
@@ -13,7 +13,7 @@ export async function getWalletBalance(database: Database, userId: string): Prom
 
 /** Creates the wallet if needed. The row lock serialises all changes to the user's balance, passes and payments. */
 export function lockWallet(
-  database: Database,
+  database: DatabaseTransaction,
   userId: string,
 ): Promise<{ balancePesewas: number; closedAt: Date | null }> {
   return database
