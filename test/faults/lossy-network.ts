@@ -44,12 +44,18 @@ export class LossyNetwork {
     }
   }
 
-  async #sendAttempt(path: string, options: RequestInit) {
+  /** Returns null while no process is listening. */
+  selectServerUrl() {
     const serverUrls = this.#servers.flatMap(({ url }) => url ?? []);
-    if (serverUrls.length === 0) throw new Error('no server process is listening');
+    return serverUrls.length > 0 ? this.#random.drawItem(serverUrls) : null;
+  }
+
+  async #sendAttempt(path: string, options: RequestInit) {
+    const serverUrl = this.selectServerUrl();
+    if (!serverUrl) throw new Error('no server process is listening');
 
     this.requestCount += 1;
-    const response = await fetch(this.#random.drawItem(serverUrls) + path, { ...options, redirect: 'manual' });
+    const response = await fetch(serverUrl + path, { ...options, redirect: 'manual' });
     const text = await response.text();
     if (response.status >= 500) throw new Error(`${path} returned status ${response.status}`);
     if (this.#random.drawBoolean(RESPONSE_LOSS_PROBABILITY)) {

@@ -6,7 +6,7 @@ import { z } from 'zod';
 const ENTRY_POINT = path.join(import.meta.dirname, 'server-main.ts');
 const MAX_CRASH_COUNT = 10;
 
-const logLineSchema = z.object({ msg: z.string(), err: z.object({ message: z.string() }).optional() });
+const logLineSchema = z.object({ msg: z.string(), err: z.object({ message: z.string().optional() }).optional() });
 
 /** A server in a child process, restarted after each exit as a service manager would. */
 export class ServerProcess {

@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
-import { isFinalStatus } from '@campus-ride/domain/bookings/booking-machine';
 import {
   cancelBookingEndpoint,
   createBookingEndpoint,
-  getBookingEndpoint,
   quoteTripEndpoint,
 } from '@campus-ride/domain/bookings/endpoints';
 import type { Booking, BookingRequest } from '@campus-ride/domain/bookings/schemas';
@@ -18,13 +16,15 @@ import { createTestIdentity, createTestRider } from '@campus-ride/test-support/u
 import type { HttpClient } from '../../dev/server/http-client.ts';
 import type { SeededRandom } from './seeded-random.ts';
 import { allowRefusal, type Simulation } from './simulation.ts';
+import { waitForBookingEnd } from './wait-for-booking-end.ts';
 
-const POLLING_INTERVAL_MS = 1000;
+const MAX_CANCELLATION_DELAY_MS = 1000;
 const PROBABILITIES = { topUp: 0.4, webhook: 0.7, passPurchase: 0.3, shared: 0.7, cancellation: 0.1, sos: 0.15 };
 
 export class SimulatedRider {
   readonly #simulation: Simulation;
   readonly #random: SeededRandom;
+  readonly #sessionToken: string;
   readonly #api: HttpClient;
   #hasBundle = false;
   #hasSentSos = false;
@@ -32,6 +32,7 @@ export class SimulatedRider {
   private constructor(simulation: Simulation, random: SeededRandom, sessionToken: string) {
     this.#simulation = simulation;
     this.#random = random;
+    this.#sessionToken = sessionToken;
     this.#api = simulation.network.createApiClient(sessionToken);
   }
 
@@ -49,19 +50,16 @@ export class SimulatedRider {
     if (this.#random.drawBoolean(PROBABILITIES.topUp)) await this.#topUpWallet();
     if (this.#random.drawBoolean(PROBABILITIES.passPurchase)) await this.#purchaseBundle();
 
-    let booking = await this.#createBooking();
+    const booking = await this.#createBooking();
     const params = { id: booking.id };
     this.#simulation.pickupCodeByBookingId.set(booking.id, booking.pickupCode);
 
     if (this.#random.drawBoolean(PROBABILITIES.sos)) await this.#sendSos(booking);
     if (this.#random.drawBoolean(PROBABILITIES.cancellation)) {
-      await setTimeout(this.#random.drawInteger(0, POLLING_INTERVAL_MS));
+      await setTimeout(this.#random.drawInteger(0, MAX_CANCELLATION_DELAY_MS));
       await allowRefusal(this.#api.request(cancelBookingEndpoint, { params }), ['BOOKING_STATUS_CONFLICT']);
     }
-    while (!isFinalStatus(booking.status)) {
-      await setTimeout(POLLING_INTERVAL_MS, null, { signal: this.#simulation.signal });
-      booking = await this.#api.request(getBookingEndpoint, { params });
-    }
+    await waitForBookingEnd(this.#simulation, this.#sessionToken, booking);
   }
 
   async #createBooking() {
