@@ -1,3 +1,4 @@
+import { refreshQueries } from '@campus-ride/client/query/refresh-queries';
 import type { Page } from '@campus-ride/domain/api/pagination';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
@@ -29,4 +30,9 @@ export function selectNewestBooking(queryClient: QueryClient, booking: Booking):
 
 export function cacheBooking(queryClient: QueryClient, booking: Booking): void {
   queryClient.setQueryData(getBookingKey(booking.id), selectNewestBooking(queryClient, booking));
+}
+
+export function applyBookingChange(queryClient: QueryClient, booking: Booking): void {
+  cacheBooking(queryClient, booking);
+  void refreshQueries(queryClient, BOOKING_LISTS_KEY);
 }

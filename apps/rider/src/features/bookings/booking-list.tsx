@@ -2,7 +2,8 @@ import { PagedList } from '@campus-ride/client/query/paged-list';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { Card } from '@campus-ride/ui/components/card';
-import { Skeleton, SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
+import { Skeleton, SkeletonGroup } from '@campus-ride/ui/components/skeleton';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,8 +12,8 @@ import { useBookingsQuery } from './queries';
 import { UpcomingBookingCard } from './upcoming-booking-card';
 
 const LIST_COMPONENTS = {
-  upcoming: { Item: UpcomingBookingCard, ListSkeleton: UpcomingSkeleton },
-  past: { Item: PastBookingRow, ListSkeleton: PastSkeleton },
+  upcoming: { Item: UpcomingBookingCard, LoadingState: UpcomingSkeleton },
+  past: { Item: PastBookingRow, LoadingState: PastSkeleton },
 };
 
 interface BookingListProps {
@@ -23,13 +24,13 @@ interface BookingListProps {
 export function BookingList({ list, emptyState }: BookingListProps): ReactElement {
   const query = useBookingsQuery(list);
   const now = useServerTime(MINUTE_MS);
-  const { Item, ListSkeleton } = LIST_COMPONENTS[list];
+  const { Item, LoadingState } = LIST_COMPONENTS[list];
 
   return (
     <PagedList
       query={query}
       renderItem={(booking) => <Item booking={booking} now={now} />}
-      skeleton={<ListSkeleton />}
+      skeleton={<LoadingState />}
       emptyState={emptyState}
     />
   );
@@ -54,11 +55,7 @@ function UpcomingSkeleton(): ReactElement {
 }
 
 function PastSkeleton(): ReactElement {
-  return (
-    <SkeletonGroup accessibilityLabel="Loading rides">
-      <SkeletonRows rowCount={5} />
-    </SkeletonGroup>
-  );
+  return <ListSkeleton accessibilityLabel="Loading rides" rowCount={5} />;
 }
 
 const styles = StyleSheet.create({

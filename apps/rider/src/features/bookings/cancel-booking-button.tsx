@@ -1,9 +1,8 @@
-import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
 import { canTransition } from '@campus-ride/domain/bookings/booking-machine';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { Button } from '@campus-ride/ui/components/button';
-import { ConfirmDialog } from '@campus-ride/ui/layout/confirm-dialog';
 import { useState, type ReactElement } from 'react';
 import { formatPhase } from './format-booking';
 import { useCancelBookingMutation } from './queries';
@@ -32,13 +31,12 @@ function CancelBookingDialog({ booking, onClose }: { booking: Booking; onClose: 
   const cancelMutation = useCancelBookingMutation(booking.id);
 
   return (
-    <ConfirmDialog
+    <MutationDialog
       title="Cancel this ride?"
       message={describeCancellationEffects(booking)}
       confirmLabel="Yes, cancel"
       cancelLabel="Keep ride"
-      isLoading={cancelMutation.isPending}
-      error={cancelMutation.error && getErrorMessage(cancelMutation.error)}
+      mutation={cancelMutation}
       onConfirm={() => cancelMutation.mutate(undefined, { onSuccess: onClose })}
       onCancel={onClose}
     />

@@ -1,12 +1,15 @@
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import type { Campus } from '@campus-ride/domain/campuses/schemas';
 import type { PaymentMethod } from '@campus-ride/domain/fares/schemas';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { formatCount } from '@campus-ride/domain/text/format-count';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { getBookingPhase, type BookingPhase } from './booking-phase';
 
 export const PAYMENT_METHOD_NAMES: Record<PaymentMethod, string> = { wallet: 'Wallet', cash: 'Cash', pass: 'Pass' };
 
-export function formatSeatCount(seatCount: number): string {
-  return seatCount === 1 ? '1 seat' : `${seatCount} seats`;
+export function formatLowestFare({ fareTable: { short } }: Campus): string {
+  return formatCedis(Math.min(short.discountedPesewas, short.sharedSoloPesewas));
 }
 
 export function formatRideType(isShared: boolean): string {
@@ -15,7 +18,7 @@ export function formatRideType(isShared: boolean): string {
 
 /** For example `Shared · 2 seats`. */
 export function formatRideOptions({ isShared, seatCount }: Pick<Booking, 'isShared' | 'seatCount'>): string {
-  return `${formatRideType(isShared)} · ${formatSeatCount(seatCount)}`;
+  return `${formatRideType(isShared)} · ${formatCount(seatCount, 'seat')}`;
 }
 
 export function formatDriverName({ driver }: Booking): string {

@@ -4,11 +4,10 @@ import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
 import { Badge } from '@campus-ride/ui/components/badge';
 import { ListRow } from '@campus-ride/ui/components/list-row';
 import { Text } from '@campus-ride/ui/components/text';
-import { router } from 'expo-router';
 import CarFront from 'lucide-react-native/icons/car-front';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { getBookingHref } from './booking-routes';
+import { openBooking } from './booking-routes';
 import { formatPhase } from './format-booking';
 
 export function PastBookingRow({ booking, now }: { booking: Booking; now: Date }): ReactElement {
@@ -25,7 +24,7 @@ export function PastBookingRow({ booking, now }: { booking: Booking; now: Date }
       trailing={isCompleted ? <Text variant="label">{outcome}</Text> : <Badge label={outcome} />}
       accessibilityLabel={`${booking.dropOff.name}, ${endTime}, ${outcome}`}
       hasDivider
-      onPress={() => router.push(getBookingHref(booking.id))}
+      onPress={() => openBooking(booking.id)}
     />
   );
 }

@@ -3,10 +3,9 @@ import { refreshQueries } from '@campus-ride/client/query/refresh-queries';
 import { usePagedQuery } from '@campus-ride/client/query/use-paged-query';
 import { getPollingInterval } from '@campus-ride/client/realtime/get-polling-interval';
 import { useSocket } from '@campus-ride/client/realtime/use-socket';
-import { ApiError } from '@campus-ride/domain/api/api-error';
+import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
 import {
   cancelBookingEndpoint,
-  createBookingEndpoint,
   getBookingEndpoint,
   listPastBookingsEndpoint,
   listUpcomingBookingsEndpoint,
@@ -14,22 +13,20 @@ import {
   rateBookingEndpoint,
   reportProblemEndpoint,
 } from '@campus-ride/domain/bookings/endpoints';
-import type { Booking, bookingRequestSchema, ProblemReport } from '@campus-ride/domain/bookings/schemas';
+import type { Booking, ProblemReport } from '@campus-ride/domain/bookings/schemas';
 import { bookingSocketMessageSchema } from '@campus-ride/domain/bookings/socket-messages';
 import type { Quote, QuoteRequest } from '@campus-ride/domain/bookings/trip-schemas';
 import {
   useMutation,
   useQuery,
   useQueryClient,
-  type QueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
-import type { z } from 'zod';
+import { sendIdempotentRequest } from '../idempotency/send-idempotent-request';
 import {
+  applyBookingChange,
   BOOKING_LISTS_KEY,
   cacheBooking,
   findCachedBooking,
@@ -39,8 +36,6 @@ import {
 } from './booking-cache';
 
 const LIST_ENDPOINTS = { upcoming: listUpcomingBookingsEndpoint, past: listPastBookingsEndpoint };
-
-export type NewBooking = Omit<z.input<typeof bookingRequestSchema>, 'id'>;
 
 export function useQuoteQuery(request: QuoteRequest): UseQueryResult<Quote> {
   const api = useApi();
@@ -83,38 +78,16 @@ export function useLiveBookingQuery(bookingId: string): UseQueryResult<Booking> 
 
   return useQuery({
     queryKey,
-    queryFn: async () =>
-      selectNewestBooking(queryClient, await api.request(getBookingEndpoint, { params: { id: bookingId } })),
+    queryFn: async () => {
+      const booking = await api.request(getBookingEndpoint, { params: { id: bookingId } });
+      // The lists do not poll, so they are behind if `/user` is down too.
+      const listedVersion = findListedBooking(queryClient, bookingId)?.version ?? booking.version;
+      if (listedVersion < booking.version) void refreshQueries(queryClient, BOOKING_LISTS_KEY);
+      return selectNewestBooking(queryClient, booking);
+    },
     initialData: () => findListedBooking(queryClient, bookingId),
     staleTime: 0,
     refetchInterval: getPollingInterval(isLive),
-  });
-}
-
-function applyBookingChange(queryClient: QueryClient, booking: Booking): void {
-  cacheBooking(queryClient, booking);
-  void refreshQueries(queryClient, BOOKING_LISTS_KEY);
-}
-
-/** Reuses one id until the rider has seen its booking, so a retry after a lost response creates no second booking. */
-export function useCreateBookingMutation(): UseMutationResult<Booking, Error, NewBooking> {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  const bookingIdRef = useRef<string>(null);
-
-  return useMutation({
-    mutationFn: (newBooking) => {
-      if (bookingIdRef.current === null || findCachedBooking(queryClient, bookingIdRef.current)) {
-        bookingIdRef.current = randomUUID();
-      }
-      return api.request(createBookingEndpoint, { body: { ...newBooking, id: bookingIdRef.current } });
-    },
-    onSuccess: (booking) => applyBookingChange(queryClient, booking),
-    // A refusal can mean that the tariff, balance or passes used for local pricing are stale.
-    onError: async (error) => {
-      if (!(error instanceof ApiError)) return;
-      await Promise.all(['quotes', 'wallet', 'passes'].map((resource) => refreshQueries(queryClient, [resource])));
-    },
   });
 }
 
@@ -138,9 +111,14 @@ export function useRateBookingMutation(bookingId: string): UseMutationResult<Boo
   });
 }
 
-export function useReportProblemMutation(bookingId: string): UseMutationResult<unknown, Error, ProblemReport> {
-  const api = useApi();
+export function useReportProblemMutation(
+  bookingId: string,
+): UseMutationResult<unknown, Error, Omit<ProblemReport, 'id'>> {
+  const { api, localStore } = useAppRuntime();
   return useMutation({
-    mutationFn: (report) => api.request(reportProblemEndpoint, { params: { id: bookingId }, body: report }),
+    mutationFn: (report) =>
+      sendIdempotentRequest(localStore, ['reportProblem', bookingId, report], (id) =>
+        api.request(reportProblemEndpoint, { params: { id: bookingId }, body: { ...report, id } }),
+      ),
   });
 }

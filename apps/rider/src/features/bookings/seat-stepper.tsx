@@ -1,7 +1,7 @@
 import { MAX_SEAT_COUNT } from '@campus-ride/domain/fares/schemas';
+import { formatCount } from '@campus-ride/domain/text/format-count';
 import { Stepper } from '@campus-ride/ui/components/stepper';
 import type { ReactElement } from 'react';
-import { formatSeatCount } from './format-booking';
 
 interface SeatStepperProps {
   seatCount: number;
@@ -11,7 +11,7 @@ interface SeatStepperProps {
 export function SeatStepper({ seatCount, onChange }: SeatStepperProps): ReactElement {
   return (
     <Stepper
-      label={formatSeatCount(seatCount)}
+      label={formatCount(seatCount, 'seat')}
       value={seatCount}
       min={1}
       max={MAX_SEAT_COUNT}

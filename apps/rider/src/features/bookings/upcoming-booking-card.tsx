@@ -10,12 +10,11 @@ import { RouteSummary } from '@campus-ride/ui/components/route-summary';
 import { Text } from '@campus-ride/ui/components/text';
 import { Touchable } from '@campus-ride/ui/components/touchable';
 import { spacing } from '@campus-ride/ui/theme/tokens';
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getBookingPhase } from './booking-phase';
-import { getBookingHref } from './booking-routes';
+import { openBooking } from './booking-routes';
 import { CancelBookingButton } from './cancel-booking-button';
 import { formatPhase, formatRideOptions, PAYMENT_METHOD_NAMES } from './format-booking';
 
@@ -32,11 +31,7 @@ export function UpcomingBookingCard({ booking, now }: { booking: Booking; now: D
 
   return (
     <Card style={styles.card}>
-      <Touchable
-        accessibilityLabel={accessibilityLabel}
-        onPress={() => router.push(getBookingHref(booking.id))}
-        style={styles.summary}
-      >
+      <Touchable accessibilityLabel={accessibilityLabel} onPress={() => openBooking(booking.id)} style={styles.summary}>
         <View style={styles.header}>
           <View style={styles.headerText}>
             <View style={styles.titleRow}>

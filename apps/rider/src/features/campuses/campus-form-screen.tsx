@@ -3,11 +3,12 @@ import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useProfile } from '@campus-ride/client/profile/use-profile';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import type { CampusSummary } from '@campus-ride/domain/campuses/schemas';
+import { formatCount } from '@campus-ride/domain/text/format-count';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Button } from '@campus-ride/ui/components/button';
 import { EmptyState } from '@campus-ride/ui/components/empty-state';
 import { ListRow } from '@campus-ride/ui/components/list-row';
-import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import type { UseQueryResult } from '@tanstack/react-query';
 import School from 'lucide-react-native/icons/school';
@@ -64,7 +65,10 @@ interface CampusListProps {
 }
 
 function CampusList({ query, selectedId, onSelect }: CampusListProps): ReactElement {
-  if (!query.data) return <QueryFallback query={query} skeleton={<CampusListSkeleton />} />;
+  if (!query.data)
+    return (
+      <QueryFallback query={query} skeleton={<ListSkeleton accessibilityLabel="Loading campuses" rowCount={2} />} />
+    );
   if (query.data.length === 0) {
     return (
       <EmptyState
@@ -83,20 +87,12 @@ function CampusList({ query, selectedId, onSelect }: CampusListProps): ReactElem
           key={id}
           icon={School}
           title={name}
-          subtitle={`${stopCount} stops`}
+          subtitle={formatCount(stopCount, 'stop')}
           isSelected={id === selectedId}
           hasDivider={index < query.data.length - 1}
           onPress={() => onSelect(id)}
         />
       ))}
     </View>
-  );
-}
-
-function CampusListSkeleton(): ReactElement {
-  return (
-    <SkeletonGroup accessibilityLabel="Loading campuses">
-      <SkeletonRows rowCount={2} />
-    </SkeletonGroup>
   );
 }

@@ -4,37 +4,61 @@ import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import { SAVE_DATA_SETTING } from '@campus-ride/client/settings/save-data-setting';
 import { useStoredValue } from '@campus-ride/client/storage/use-stored-value';
 import { findNearestStop } from '@campus-ride/domain/campuses/find-nearest-stop';
+import { estimatePickupEndpoint } from '@campus-ride/domain/dispatch/endpoints';
+import type { PickupEstimate, PickupEstimateRequest } from '@campus-ride/domain/dispatch/schemas';
 import { listNearbyCarsEndpoint } from '@campus-ride/domain/drivers/endpoints';
 import type { NearbyCar } from '@campus-ride/domain/drivers/schemas';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery, type QueryKey } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
-const POLLING_INTERVAL_MS = 5 * SECOND_MS;
+const NEARBY_CARS_POLLING_INTERVAL_MS = 5 * SECOND_MS;
+const ESTIMATE_POLLING_INTERVAL_MS = 15 * SECOND_MS;
 const SAVE_DATA_POLLING_INTERVAL_MS = MINUTE_MS;
 
 /**
- * Polls while the calling screen is focused. Undefined while loading, offline or failing, when old positions would
- * mislead. The server receives the nearest stop, never `position`.
+ * Polls while the calling screen is focused and `fetchData` is set. Undefined while loading, offline or failing, when
+ * old data would mislead.
  */
-export function useNearbyCars(position: Coordinates | null, { isEnabled = true } = {}): NearbyCar[] | undefined {
-  const api = useApi();
-  const campus = useCampus();
+function usePolledData<Data extends object>(
+  queryKey: QueryKey,
+  fetchData: (() => Promise<Data>) | null,
+  intervalMs: number,
+): Data | undefined {
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const [isSavingData] = useStoredValue(SAVE_DATA_SETTING);
-  const stopId = position ? findNearestStop(campus.stops, position)?.id : undefined;
 
   const { data, isError } = useQuery({
-    queryKey: ['nearbyCars', campus.id, stopId],
-    queryFn: () => api.request(listNearbyCarsEndpoint, { params: { id: campus.id }, querystring: { stopId } }),
-    enabled: isEnabled && isFocused,
+    queryKey,
+    queryFn: fetchData ?? skipToken,
+    enabled: isFocused,
     staleTime: 0,
     gcTime: 0,
-    refetchInterval: isSavingData ? SAVE_DATA_POLLING_INTERVAL_MS : POLLING_INTERVAL_MS,
+    refetchInterval: isSavingData ? SAVE_DATA_POLLING_INTERVAL_MS : intervalMs,
     placeholderData: keepPreviousData,
     meta: { isPersisted: false },
   });
-  return isEnabled && isOnline && !isError ? data?.cars : undefined;
+  return fetchData && isOnline && !isError ? data : undefined;
+}
+
+/** The server receives the nearest stop, never `position`. */
+export function useNearbyCars(position: Coordinates | null, { isEnabled = true } = {}): NearbyCar[] | undefined {
+  const api = useApi();
+  const { id, stops } = useCampus();
+  const stopId = position ? findNearestStop(stops, position)?.id : undefined;
+
+  async function fetchCars(): Promise<NearbyCar[]> {
+    return (await api.request(listNearbyCarsEndpoint, { params: { id }, querystring: { stopId } })).cars;
+  }
+
+  return usePolledData(['nearbyCars', id, stopId], isEnabled ? fetchCars : null, NEARBY_CARS_POLLING_INTERVAL_MS);
+}
+
+export function usePickupEstimate(request: PickupEstimateRequest | null): PickupEstimate | undefined {
+  const api = useApi();
+  const fetchEstimate =
+    request && ((): Promise<PickupEstimate> => api.request(estimatePickupEndpoint, { body: request }));
+  return usePolledData(['pickupEstimates', request], fetchEstimate, ESTIMATE_POLLING_INTERVAL_MS);
 }

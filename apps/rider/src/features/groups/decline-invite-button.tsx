@@ -1,12 +1,11 @@
-import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
 import { Button } from '@campus-ride/ui/components/button';
 import { useToast } from '@campus-ride/ui/components/toast';
-import { ConfirmDialog } from '@campus-ride/ui/layout/confirm-dialog';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { useState, type ReactElement } from 'react';
 import { useDeclineInviteMutation } from './queries';
 
-const TEXTS_BY_ACTION = {
+const ACTION_TEXTS = {
   decline: { label: 'Decline', title: 'Decline this invite?', confirmLabel: 'Yes, decline', toast: 'Invite declined' },
   withdraw: {
     label: 'Leave group',
@@ -18,11 +17,11 @@ const TEXTS_BY_ACTION = {
 
 interface DeclineInviteButtonProps {
   inviteId: string;
-  action: keyof typeof TEXTS_BY_ACTION;
+  action: keyof typeof ACTION_TEXTS;
 }
 
 export function DeclineInviteButton({ inviteId, action }: DeclineInviteButtonProps): ReactElement {
-  const texts = TEXTS_BY_ACTION[action];
+  const texts = ACTION_TEXTS[action];
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const declineMutation = useDeclineInviteMutation(inviteId, () => {
@@ -35,13 +34,12 @@ export function DeclineInviteButton({ inviteId, action }: DeclineInviteButtonPro
     <>
       <Button variant="text" label={texts.label} onPress={() => setIsConfirming(true)} />
       {isConfirming && (
-        <ConfirmDialog
+        <MutationDialog
           title={texts.title}
           message="It’s free. Your seat is dropped, and the others split the fare."
           confirmLabel={texts.confirmLabel}
           cancelLabel="Keep my seat"
-          isLoading={declineMutation.isPending}
-          error={declineMutation.error && getErrorMessage(declineMutation.error)}
+          mutation={declineMutation}
           onConfirm={() => declineMutation.mutate()}
           onCancel={() => setIsConfirming(false)}
         />

@@ -1,7 +1,7 @@
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import type { Group } from '@campus-ride/domain/groups/schemas';
-import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -31,11 +31,7 @@ export function GroupScreen({ booking }: { booking: Booking }): ReactElement {
       ) : (
         <QueryFallback
           query={groupQuery}
-          skeleton={
-            <SkeletonGroup accessibilityLabel="Loading group">
-              <SkeletonRows rowCount={booking.seatCount} />
-            </SkeletonGroup>
-          }
+          skeleton={<ListSkeleton accessibilityLabel="Loading group" rowCount={booking.seatCount} />}
         />
       )}
     </Screen>

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { cancelTestBooking, createTestBooking, type TestBookingOptions } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
@@ -125,14 +125,30 @@ describe('organiser', () => {
     ).toBeOnTheScreen();
   });
 
-  test('starts matching by confirming the re-quote', async () => {
+  test('starts matching by confirming the re-quote, before the next poll if the sockets are down', async () => {
     const { organiser, esi, yaw, path } = await arrangeGroup();
     await Promise.all([acceptTestInvite(esi), declineTestInvite(yaw)]);
-    await renderRiderApp(app, { user: organiser, path });
+    const device = await renderRiderApp(app, { user: organiser, path });
+    await screen.findByRole('button', { name: 'Confirm GH₵6' });
+    device.network.areSocketsSilent = true;
 
     await pressButton('Confirm GH₵6');
 
-    expect(await screen.findByRole('heading', { name: 'Finding your ride' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('heading', { name: 'Finding your ride' }, { timeout: 9 * SECOND_MS }),
+    ).toBeOnTheScreen();
+  });
+
+  test('books again with the friends who had not dropped out', async () => {
+    const { organiser, booking, esi, yaw, path } = await arrangeGroup();
+    await Promise.all([acceptTestInvite(esi), declineTestInvite(yaw)]);
+    await cancelTestBooking(organiser, booking);
+    await renderRiderApp(app, { user: organiser, path });
+
+    await pressButton('Book again');
+    await pressButton('Book · GH₵6');
+
+    expect(await screen.findByText('Waiting for Esi')).toBeOnTheScreen();
   });
 
   test('stops waiting for an unanswered invite', async () => {
@@ -217,5 +233,28 @@ describe('invitee', () => {
 
     await screen.findByText('You left the group');
     expect((await fetchGroup(organiser, booking)).members[0]?.status).toBe('withdrawn');
+  });
+});
+
+describe('member of a cancelled group', () => {
+  async function openCancelledGroup() {
+    const { organiser, booking, esi, path } = await arrangeGroup();
+    await acceptTestInvite(esi);
+    await cancelTestBooking(organiser, booking);
+    await renderRiderApp(app, { user: esi, path });
+  }
+
+  test('sees that the organiser cancelled', async () => {
+    await openCancelledGroup();
+
+    expect(await screen.findByText('The organiser cancelled it for everyone.')).toBeOnTheScreen();
+  });
+
+  test('books again for one seat', async () => {
+    await openCancelledGroup();
+
+    await pressButton('Book again');
+
+    expect(await screen.findByRole('button', { name: 'Book · GH₵8' })).toBeOnTheScreen();
   });
 });

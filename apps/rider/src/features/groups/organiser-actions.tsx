@@ -1,10 +1,10 @@
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import type { Group } from '@campus-ride/domain/groups/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Button } from '@campus-ride/ui/components/button';
-import { ConfirmDialog } from '@campus-ride/ui/layout/confirm-dialog';
 import { useState, type ReactElement } from 'react';
 import { CancelBookingButton } from '../bookings/cancel-booking-button';
 import { DeadlineNote } from './deadline-note';
@@ -62,14 +62,13 @@ function CloseInvitesButton({ bookingId, pendingNames }: { bookingId: string; pe
     <>
       <Button variant="secondary" label={`Go without ${pendingNames}`} onPress={() => setIsConfirming(true)} />
       {isConfirming && (
-        <ConfirmDialog
+        <MutationDialog
           title={`Go without ${pendingNames}?`}
           message="We’ll stop waiting, and show you your new share to confirm."
           confirmLabel="Stop waiting"
           cancelLabel="Keep waiting"
           isDestructive={false}
-          isLoading={closeMutation.isPending}
-          error={closeMutation.error && getErrorMessage(closeMutation.error)}
+          mutation={closeMutation}
           onConfirm={() => closeMutation.mutate()}
           onCancel={() => setIsConfirming(false)}
         />

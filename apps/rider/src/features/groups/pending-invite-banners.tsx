@@ -17,7 +17,7 @@ export function PendingInviteBanners(): ReactElement[] {
       icon={UsersRound}
       title={`${getFirstName(group.organiser.name)} invited you to a ride`}
       message={`To ${dropOff.name} · Your share is ${formatCedis(sharePesewas)}`}
-      onPress={() => router.push({ pathname: '/invites/[id]', params: { id } })}
+      onPress={() => router.navigate({ pathname: '/invites/[id]', params: { id } })}
     />
   ));
 }

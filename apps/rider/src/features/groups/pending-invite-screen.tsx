@@ -1,9 +1,7 @@
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useStoredValue } from '@campus-ride/client/storage/use-stored-value';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
-import { calculatePassCover } from '@campus-ride/domain/fares/calculate-pass-cover';
 import { getDueMethod } from '@campus-ride/domain/fares/get-due-method';
-import type { PaymentChoice } from '@campus-ride/domain/fares/schemas';
 import type { GroupInvite } from '@campus-ride/domain/groups/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
@@ -14,7 +12,7 @@ import { Screen } from '@campus-ride/ui/layout/screen';
 import type { ReactElement } from 'react';
 import { METHOD_DESCRIPTIONS } from '../payment-choice/describe-payment-method';
 import { PaymentRow } from '../payment-choice/payment-row';
-import { resolvePaymentChoice } from '../payment-choice/price-trip';
+import { calculateAmountDue, resolvePaymentChoice } from '../payment-choice/price-trip';
 import { STORED_PAYMENT_CHOICE } from '../payment-choice/stored-payment-choice';
 import { usePaymentSources } from '../payment-choice/use-payment-sources';
 import { DeadlineNote } from './deadline-note';
@@ -22,10 +20,6 @@ import { DeclineInviteButton } from './decline-invite-button';
 import { GroupMembers } from './group-members';
 import { GroupTrip } from './group-trip';
 import { useAcceptInviteMutation } from './queries';
-
-function calculateAmountDue({ tariff, sharePesewas }: GroupInvite, { paymentMethod }: PaymentChoice): number {
-  return paymentMethod === 'pass' ? sharePesewas - calculatePassCover(tariff, sharePesewas) : sharePesewas;
-}
 
 function describeMaxShare({ sharePesewas, maxSharePesewas }: GroupInvite): string {
   if (maxSharePesewas === sharePesewas) return 'It’s fixed, and nothing is charged before drop-off.';

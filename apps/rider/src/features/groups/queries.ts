@@ -20,16 +20,23 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { getBookingKey } from '../bookings/booking-cache';
 
-/** Each change to a group raises its booking's version, so the group is as current as `booking`. */
-export function useGroupQuery({ id, version }: Booking): UseQueryResult<Group> {
+/** Each change to a group raises its booking's version, so the group is as current as the booking. */
+export function getGroupKey({ id, version }: Booking): QueryKey {
+  return ['groups', id, version];
+}
+
+export function useGroupQuery(booking: Booking): UseQueryResult<Group> {
   const api = useApi();
   return useQuery({
-    queryKey: ['groups', id, version],
-    queryFn: () => api.request(getGroupEndpoint, { params: { id } }),
+    queryKey: getGroupKey(booking),
+    queryFn: () => api.request(getGroupEndpoint, { params: { id: booking.id } }),
+    enabled: booking.isGroup,
     placeholderData: keepPreviousData,
   });
 }
@@ -55,24 +62,26 @@ export function useLookUpInviteeMutation(): UseMutationResult<Invitee, Error, st
 }
 
 function useGroupMutation<Variables>(
+  bookingId: string,
   mutationFn: (variables: Variables) => Promise<Group>,
 ): UseMutationResult<Group, Error, Variables> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: (group) => queryClient.setQueriesData({ queryKey: ['groups', group.bookingId] }, group),
-    onSettled: () => refreshQueries(queryClient, ['bookings']),
+    onSuccess: (group) => queryClient.setQueriesData({ queryKey: ['groups', bookingId] }, group),
+    // While `/booking/{id}` is down, the screen would otherwise wait for the next poll.
+    onSettled: () => void refreshQueries(queryClient, getBookingKey(bookingId)),
   });
 }
 
 export function useCloseInvitesMutation(bookingId: string): UseMutationResult<Group, Error, void> {
   const api = useApi();
-  return useGroupMutation(() => api.request(closeGroupInvitesEndpoint, { params: { id: bookingId } }));
+  return useGroupMutation(bookingId, () => api.request(closeGroupInvitesEndpoint, { params: { id: bookingId } }));
 }
 
 export function useConfirmRequoteMutation(bookingId: string): UseMutationResult<Group, Error, number> {
   const api = useApi();
-  return useGroupMutation((expectedSharePesewas) =>
+  return useGroupMutation(bookingId, (expectedSharePesewas) =>
     api.request(confirmGroupRequoteEndpoint, { params: { id: bookingId }, body: { expectedSharePesewas } }),
   );
 }

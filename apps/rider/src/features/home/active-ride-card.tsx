@@ -6,14 +6,13 @@ import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
 import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
 import { radius, spacing } from '@campus-ride/ui/theme/tokens';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { getBookingHref } from '../bookings/booking-routes';
+import { openBooking } from '../bookings/booking-routes';
 import { formatPhase } from '../bookings/format-booking';
 
-function describeRide({ status, driver, pickup, dropOff }: Booking): string {
+function formatSubtitle({ status, driver, pickup, dropOff }: Booking): string {
   if (driver && status !== 'onTrip') return `${driver.vehicle.plate} · ${pickup.name}`;
   return `To ${dropOff.name}`;
 }
@@ -21,12 +20,12 @@ function describeRide({ status, driver, pickup, dropOff }: Booking): string {
 export function ActiveRideCard({ booking }: { booking: Booking }): ReactElement {
   const { colors } = useTheme();
   const title = formatPhase(booking);
-  const subtitle = describeRide(booking);
+  const subtitle = formatSubtitle(booking);
 
   return (
     <Touchable
       accessibilityLabel={`${title}, ${subtitle}`}
-      onPress={() => router.push(getBookingHref(booking.id))}
+      onPress={() => openBooking(booking.id)}
       style={[styles.card, { backgroundColor: colors.brandSurface }]}
     >
       <CarIllustration width={64} />

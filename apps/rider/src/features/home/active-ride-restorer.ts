@@ -1,7 +1,7 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { findActiveBooking } from '../bookings/booking-phase';
-import { getBookingHref } from '../bookings/booking-routes';
+import { openBooking } from '../bookings/booking-routes';
 import { useBookingsQuery } from '../bookings/queries';
 
 /** Opens the ride in progress once, when the app starts on Home. A deep link or the rider's own navigation wins. */
@@ -9,12 +9,12 @@ export function ActiveRideRestorer(): null {
   const isOnHome = usePathname() === '/';
   const { data: upcomingBookings = [], isFetchedAfterMount } = useBookingsQuery('upcoming');
   const activeBookingId = findActiveBooking(upcomingBookings)?.id;
-  const isSettledRef = useRef(false);
+  const hasCheckedRef = useRef(false);
 
   useEffect(() => {
-    if (isSettledRef.current) return;
-    isSettledRef.current = !isOnHome || isFetchedAfterMount || activeBookingId !== undefined;
-    if (isOnHome && activeBookingId) router.push(getBookingHref(activeBookingId));
+    if (hasCheckedRef.current) return;
+    hasCheckedRef.current = !isOnHome || isFetchedAfterMount || activeBookingId !== undefined;
+    if (isOnHome && activeBookingId) openBooking(activeBookingId);
   }, [isOnHome, isFetchedAfterMount, activeBookingId]);
 
   return null;

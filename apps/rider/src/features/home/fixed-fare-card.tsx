@@ -1,18 +1,18 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
-import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Card } from '@campus-ride/ui/components/card';
 import { Text } from '@campus-ride/ui/components/text';
 import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatLowestFare } from '../bookings/format-booking';
 
 export function FixedFareCard(): ReactElement {
-  const { discountedPesewas, sharedSoloPesewas } = useCampus().fareTable.short;
+  const campus = useCampus();
 
   return (
     <Card style={styles.card}>
       <View style={styles.text}>
-        <Text variant="label">Shared rides from {formatCedis(Math.min(discountedPesewas, sharedSoloPesewas))}</Text>
+        <Text variant="label">Shared rides from {formatLowestFare(campus)}</Text>
         <Text variant="caption" color="textSecondary">
           See the exact fare before you book. No surge, rain or shine.
         </Text>

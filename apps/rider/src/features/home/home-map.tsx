@@ -23,8 +23,7 @@ function selectCentralStops(stops: readonly Stop[]): Stop[] {
 /** Holds the GPS position and the cars, so that their updates do not re-render the sheet. */
 export function HomeMap({ padding, onCarCountChange }: HomeMapProps): ReactElement {
   const { stops } = useCampus();
-  const campusPosition = useCampusPosition();
-  const { position } = campusPosition;
+  const { position, nearestStop } = useCampusPosition();
   const cars = useNearbyCars(position);
   const carCount = cars?.length;
 
@@ -36,7 +35,7 @@ export function HomeMap({ padding, onCarCountChange }: HomeMapProps): ReactEleme
       cars={cars}
       userPosition={position}
       cameraPoints={position ? [position] : selectCentralStops(stops)}
-      fallback={<StopListFallback {...campusPosition} cars={cars ?? []} />}
+      fallback={<StopListFallback carCount={carCount ?? 0} nearestStop={nearestStop} />}
     />
   );
 }

@@ -9,7 +9,7 @@ import { chooseLocation, createDeviceAt } from '@campus-ride/test-support/native
 import { SAMPLE_POSITIONS } from '@campus-ride/test-support/sample-positions';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
@@ -69,6 +69,19 @@ describe('without a ride', () => {
     await renderRiderApp(app, { user: esi });
 
     expect(await screen.findByRole('button', { name: /Abena/ })).toBeOnTheScreen();
+  });
+
+  test('a double tap opens one stop chooser', async () => {
+    const { openApp } = await setUpRider();
+    await openApp();
+    const button = await screen.findByRole('button', { name: 'Where to?' });
+
+    await act(async () => {
+      await fireEvent.press(button);
+      await fireEvent.press(button);
+    });
+
+    expect(await screen.findAllByText('Plan your ride', { includeHiddenElements: true })).toHaveLength(1);
   });
 
   test('Later asks for a pickup time once the stops are chosen', async () => {
@@ -131,10 +144,10 @@ describe('without a map', () => {
     return device;
   }
 
-  test('Save data gives the distance to the nearest car as text', async () => {
+  test('Save data gives the pickup ETA as text', async () => {
     await openWithSaveData();
 
-    expect(await screen.findByText('1 car nearby · Nearest 0.7 km')).toBeOnTheScreen();
+    expect(await screen.findByText('1 car nearby · Pickup in 2 min')).toBeOnTheScreen();
   });
 
   test('a position far from the campus is ignored', async () => {
@@ -156,11 +169,11 @@ describe('without a map', () => {
 
   test('a stop in the list opens Trip options', async () => {
     await openWithSaveData();
-    await screen.findByText(/Nearest 0.7 km/);
+    await screen.findByText(/Pickup in 2 min/);
 
-    await pressButton('Main Library, Library Road');
+    await pressButton('Botanic Garden, Independence Avenue');
 
-    expect(await screen.findByText('2.1 km · Short trip')).toBeOnTheScreen();
+    expect(await screen.findByText('2.0 km · Short trip')).toBeOnTheScreen();
   });
 
   test('a failed download can be retried', async () => {

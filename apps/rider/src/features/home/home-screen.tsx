@@ -47,7 +47,7 @@ export function HomeScreen(): ReactElement {
           icon={CarFront}
           title="No drivers nearby"
           message="Check again soon, or book ahead."
-          onPress={() => router.push(BOOK_AHEAD_HREF)}
+          onPress={() => router.navigate(BOOK_AHEAD_HREF)}
         />
       )}
       <PendingInviteBanners />
@@ -65,7 +65,7 @@ function CampusChip(): ReactElement {
       icon={GraduationCap}
       label={name}
       accessibilityLabel={`${name}, change campus`}
-      onPress={() => router.push('/account/campus')}
+      onPress={() => router.navigate('/account/campus')}
     />
   );
 }

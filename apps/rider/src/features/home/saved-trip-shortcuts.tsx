@@ -1,6 +1,6 @@
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Button } from '@campus-ride/ui/components/button';
-import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
 import { useIsWideLayout } from '@campus-ride/ui/layout/use-is-wide-layout';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import { useState, type ReactElement } from 'react';
@@ -20,11 +20,7 @@ export function SavedTripShortcuts(): ReactElement {
   if (isLoadingError)
     return <Banner tone="warning" title="Your saved trips didn’t load. Try again." onPress={() => void refetch()} />;
   if (isLoading) {
-    return (
-      <SkeletonGroup accessibilityLabel="Loading saved trips">
-        <SkeletonRows rowCount={1} />
-      </SkeletonGroup>
-    );
+    return <ListSkeleton accessibilityLabel="Loading saved trips" rowCount={1} />;
   }
   if (trips.length === 0) return <FixedFareCard />;
   return (

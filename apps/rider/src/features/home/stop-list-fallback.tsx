@@ -1,52 +1,63 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
-import type { NearbyCar } from '@campus-ride/domain/drivers/schemas';
-import { formatDistance } from '@campus-ride/domain/fares/format-distance';
-import { calculateDistanceMeters, type Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import type { Stop } from '@campus-ride/domain/campuses/schemas';
+import { formatCount } from '@campus-ride/domain/text/format-count';
+import { formatEta } from '@campus-ride/domain/time/format-eta';
 import { Banner } from '@campus-ride/ui/components/banner';
+import { ListRow } from '@campus-ride/ui/components/list-row';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import { router } from 'expo-router';
 import CarFront from 'lucide-react-native/icons/car-front';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { usePickupEstimate } from '../drivers/queries';
 import { createStopOption } from '../stops/location-options';
 import { LocationRow } from '../stops/location-row';
-import type { CampusPosition } from '../trip-plan/use-campus-position';
 import { useSelectLocation } from '../trip-plan/use-select-location';
 
-function describeCars(cars: readonly NearbyCar[], position: Coordinates | null): string {
-  const countText = cars.length === 1 ? '1 car nearby' : `${cars.length} cars nearby`;
-  if (!position) return countText;
+// This list is not virtualised and re-renders with each GPS fix, so the stop chooser shows the other stops.
+const MAX_LISTED_STOP_COUNT = 12;
 
-  const nearestMeters = Math.min(...cars.map((car) => calculateDistanceMeters(position, car)));
-  return `${countText} · Nearest ${formatDistance(nearestMeters)}`;
+interface StopListFallbackProps {
+  carCount: number;
+  nearestStop: Stop | null;
 }
 
-/** Home without a map: the cars as text, and each stop as a destination. */
-export function StopListFallback({
-  cars,
-  position,
-  nearestStop,
-}: CampusPosition & { cars: readonly NearbyCar[] }): ReactElement {
-  const options = useCampus().stops.map(createStopOption);
+/** Home without a map: the cars and their ETA as text, and the stops as destinations. */
+export function StopListFallback({ carCount, nearestStop }: StopListFallbackProps): ReactElement {
+  const { stops } = useCampus();
+  const options = stops.slice(0, MAX_LISTED_STOP_COUNT).map(createStopOption);
   const selectDestination = useSelectLocation({ field: 'dropOff', pickup: nearestStop?.id }, (params) =>
-    router.push({ pathname: '/plan', params }),
+    router.navigate({ pathname: '/plan', params }),
   );
 
   return (
     <View style={styles.container}>
-      {cars.length > 0 && <Banner tone="primary" icon={CarFront} title={describeCars(cars, position)} />}
+      {carCount > 0 && <NearbyCarsBanner carCount={carCount} nearestStop={nearestStop} />}
       <View>
-        {options.map((option, index) => (
-          <LocationRow
-            key={option.id}
-            option={option}
-            hasDivider={index < options.length - 1}
-            onPress={() => selectDestination(option.location)}
-          />
+        {options.map((option) => (
+          <LocationRow key={option.id} option={option} hasDivider onPress={() => selectDestination(option.location)} />
         ))}
+        <ListRow
+          icon={Search}
+          title={`Search all ${formatCount(stops.length, 'stop')}`}
+          hasChevron
+          onPress={() => router.navigate('/plan')}
+        />
       </View>
     </View>
   );
+}
+
+function NearbyCarsBanner({ carCount, nearestStop }: StopListFallbackProps): ReactElement {
+  const campusId = useCampus().id;
+  // The destination is not known yet, and an idle car's pickup time does not depend on it.
+  const estimate = usePickupEstimate(
+    nearestStop && { campusId, pickup: nearestStop, dropOff: nearestStop, seatCount: 1 },
+  );
+  const etaText = estimate?.ownCar ? ` · Pickup in ${formatEta(estimate.ownCar.pickupEtaSeconds)}` : '';
+
+  return <Banner tone="primary" icon={CarFront} title={`${formatCount(carCount, 'car')} nearby${etaText}`} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,12 +4,11 @@ import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { Banner } from '@campus-ride/ui/components/banner';
-import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Repeat from 'lucide-react-native/icons/repeat';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
-import { getBookingHref } from '../bookings/booking-routes';
+import { openBooking } from '../bookings/booking-routes';
 import { formatPhase } from '../bookings/format-booking';
 
 export function UpcomingBookingBanner({ booking }: { booking: Booking }): ReactElement {
@@ -23,7 +22,7 @@ export function UpcomingBookingBanner({ booking }: { booking: Booking }): ReactE
       tone="primary"
       icon={guest ? User : ownRideIcon}
       title={`${status} · ${guest ? `For ${getFirstName(guest.name)}` : dropOff.name}`}
-      onPress={() => router.push(getBookingHref(id))}
+      onPress={() => openBooking(id)}
     />
   );
 }

@@ -17,14 +17,14 @@ export function WhereToField(): ReactElement {
   return (
     <View style={[styles.field, { backgroundColor: colors.surfaceMuted }]}>
       <View role="heading" style={styles.fill}>
-        <Touchable accessibilityLabel="Where to?" onPress={() => router.push('/plan')} style={styles.search}>
+        <Touchable accessibilityLabel="Where to?" onPress={() => router.navigate('/plan')} style={styles.search}>
           <Icon icon={Search} size={22} strokeWidth={2.25} />
           <Text variant="heading" style={styles.fill}>
             Where to?
           </Text>
         </Touchable>
       </View>
-      <Chip icon={Clock} label="Later" variant="elevated" onPress={() => router.push(BOOK_AHEAD_HREF)} />
+      <Chip icon={Clock} label="Later" variant="elevated" onPress={() => router.navigate(BOOK_AHEAD_HREF)} />
     </View>
   );
 }

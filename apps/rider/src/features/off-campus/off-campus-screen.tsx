@@ -2,6 +2,7 @@ import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { useDeviceServices } from '@campus-ride/client/device/use-device-services';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
+import { formatCount } from '@campus-ride/domain/text/format-count';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Button } from '@campus-ride/ui/components/button';
 import { Card } from '@campus-ride/ui/components/card';
@@ -16,7 +17,6 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatSeatCount } from '../bookings/format-booking';
 
 export function OffCampusScreen(): ReactElement {
   const { offCampus, operatorSmsNumber } = useCampus();
@@ -44,7 +44,7 @@ export function OffCampusScreen(): ReactElement {
         />
         <ListRow
           icon={Users}
-          title={`Minimum of ${formatSeatCount(minSeatCount)}`}
+          title={`Minimum of ${formatCount(minSeatCount, 'seat')}`}
           subtitle={`From ${formatCedis(seatPricePesewas * minSeatCount)} for the group`}
           hasDivider
         />

@@ -1,7 +1,7 @@
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import { EmptyState } from '@campus-ride/ui/components/empty-state';
-import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -27,11 +27,7 @@ function PassStore(): ReactElement {
     return (
       <QueryFallback
         query={productsQuery}
-        skeleton={
-          <SkeletonGroup accessibilityLabel="Loading passes">
-            <SkeletonRows rowCount={4} />
-          </SkeletonGroup>
-        }
+        skeleton={<ListSkeleton accessibilityLabel="Loading passes" rowCount={4} />}
       />
     );
   }

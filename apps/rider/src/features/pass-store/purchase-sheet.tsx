@@ -14,7 +14,7 @@ import { View } from 'react-native';
 import { MOBILE_MONEY_OPTION } from '../payments/mobile-money-option';
 import { usePassPurchase } from './use-pass-purchase';
 
-const TERMS_BY_KIND = {
+const PASS_DESCRIPTIONS = {
   bundle: 'A ride comes off the bundle only when you’re dropped off.',
   pass: 'The days start when you pay, or are added to the pass you already have.',
 };
@@ -40,7 +40,12 @@ export function PurchaseSheet({ product, onError, onClose }: PurchaseSheetProps)
   );
 
   return (
-    <ModalSheet title={formatPassName(product)} message={TERMS_BY_KIND[product.kind]} footer={footer} onClose={onClose}>
+    <ModalSheet
+      title={formatPassName(product)}
+      message={PASS_DESCRIPTIONS[product.kind]}
+      footer={footer}
+      onClose={onClose}
+    >
       <View role="radiogroup" aria-label="Payment method">
         <ListRow
           hasDivider
@@ -54,6 +59,7 @@ export function PurchaseSheet({ product, onError, onClose }: PurchaseSheetProps)
         <ListRow
           {...MOBILE_MONEY_OPTION}
           isSelected={purchase.method === 'mobileMoney'}
+          isDisabled={!purchase.canUseMobileMoney}
           onPress={() => purchase.selectMethod('mobileMoney')}
         />
       </View>
@@ -62,11 +68,11 @@ export function PurchaseSheet({ product, onError, onClose }: PurchaseSheetProps)
   );
 }
 
-function formatBalance(wallet: Wallet | undefined, isEnough: boolean): string {
+function formatBalance(wallet: Wallet | undefined, canUseWallet: boolean): string {
   if (!wallet) return 'Balance unavailable';
   const heldPesewas = wallet.balancePesewas - wallet.availablePesewas;
   if (heldPesewas > 0) {
     return `${formatCedis(wallet.availablePesewas)} available · ${formatCedis(heldPesewas)} is kept for a booked ride`;
   }
-  return `Balance ${formatCedis(wallet.balancePesewas)}${isEnough ? '' : ' · Not enough'}`;
+  return `Balance ${formatCedis(wallet.balancePesewas)}${canUseWallet ? '' : ' · Not enough'}`;
 }

@@ -1,14 +1,10 @@
 import { useApi } from '@campus-ride/client/api/use-api';
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
 import { listPassProductsEndpoint, purchasePassEndpoint } from '@campus-ride/domain/passes/endpoints';
 import type { PassProduct, PassPurchase } from '@campus-ride/domain/passes/schemas';
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { sendIdempotentRequest } from '../idempotency/send-idempotent-request';
 import { refreshMoneyQueries } from '../payments/queries';
 
 export function usePassProductsQuery(): UseQueryResult<PassProduct[]> {
@@ -20,11 +16,13 @@ export function usePassProductsQuery(): UseQueryResult<PassProduct[]> {
   });
 }
 
-export function usePurchasePassMutation(): UseMutationResult<unknown, Error, PassPurchase> {
-  const api = useApi();
-  const queryClient = useQueryClient();
+export function usePurchasePassMutation(): UseMutationResult<unknown, Error, Omit<PassPurchase, 'id'>> {
+  const { api, localStore, queryClient } = useAppRuntime();
   return useMutation({
-    mutationFn: (body) => api.request(purchasePassEndpoint, { body }),
+    mutationFn: (purchase) =>
+      sendIdempotentRequest(localStore, ['purchasePass', purchase.productId], (id) =>
+        api.request(purchasePassEndpoint, { body: { ...purchase, id } }),
+      ),
     onSettled: () => void refreshMoneyQueries(queryClient),
   });
 }

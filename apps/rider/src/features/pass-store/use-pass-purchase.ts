@@ -5,7 +5,6 @@ import type { Wallet } from '@campus-ride/domain/wallet/schemas';
 import { useToast } from '@campus-ride/ui/components/toast';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useCheckout } from '../payments/use-checkout';
 import { useWalletQuery } from '../wallet/queries';
@@ -16,6 +15,7 @@ type PurchaseMethod = 'wallet' | 'mobileMoney';
 interface PassPurchaseForm {
   wallet: Wallet | undefined;
   canUseWallet: boolean;
+  canUseMobileMoney: boolean;
   method: PurchaseMethod;
   isPending: boolean;
   error: Error | null;
@@ -29,10 +29,8 @@ export function usePassPurchase(product: PassProduct, onError: () => void): Pass
   const walletMutation = usePurchasePassMutation();
   const { data: wallet } = useWalletQuery();
   const [selectedMethod, selectMethod] = useState<PurchaseMethod>('wallet');
-  // A retry reuses the id, so it cannot debit twice.
-  const [purchaseId] = useState(randomUUID);
 
-  // After a lost response, the balance may be low because this purchase was already debited.
+  // After a lost response the wallet may be debited already, so only a wallet retry is safe, whatever the balance.
   const mayBeDebited = walletMutation.isPending || walletMutation.isSuccess || isTransientError(walletMutation.error);
   const canUseWallet = mayBeDebited || (wallet?.availablePesewas ?? 0) >= product.pricePesewas;
   const method = canUseWallet ? selectedMethod : 'mobileMoney';
@@ -46,10 +44,19 @@ export function usePassPurchase(product: PassProduct, onError: () => void): Pass
   function submitPurchase(): void {
     const item = { productId: product.id, expectedPricePesewas: product.pricePesewas };
     if (method === 'mobileMoney') checkout.startCheckout({ ...item, purpose: 'pass' }, onError);
-    else walletMutation.mutate({ ...item, id: purchaseId }, { onSuccess: handleWalletSuccess, onError });
+    else walletMutation.mutate(item, { onSuccess: handleWalletSuccess, onError });
   }
 
   const isPending = walletMutation.isPending || checkout.isStarting;
   const error = checkout.error ?? walletMutation.error;
-  return { wallet, canUseWallet, method, isPending, error, selectMethod, submitPurchase };
+  return {
+    wallet,
+    canUseWallet,
+    canUseMobileMoney: !mayBeDebited,
+    method,
+    isPending,
+    error,
+    selectMethod,
+    submitPurchase,
+  };
 }

@@ -73,7 +73,7 @@ function PassList(): ReactElement {
 }
 
 function openPassStore(): void {
-  router.push('/passes');
+  router.navigate('/passes');
 }
 
 const styles = StyleSheet.create({

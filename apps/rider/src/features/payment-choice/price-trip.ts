@@ -35,6 +35,13 @@ export function resolvePaymentChoice(choice: PaymentChoice, { pass }: PaymentSou
   return pass ? choice : { ...choice, paymentMethod: getDueMethod(choice) };
 }
 
+export function calculateAmountDue(
+  { tariff, sharePesewas }: { tariff: Tariff; sharePesewas: number },
+  { paymentMethod }: PaymentChoice,
+): number {
+  return paymentMethod === 'pass' ? sharePesewas - calculatePassCover(tariff, sharePesewas) : sharePesewas;
+}
+
 export function priceTrip(
   tariff: Tariff,
   options: PricingOptions,
@@ -46,12 +53,11 @@ export function priceTrip(
 
   const payerCount = options.isGroup ? options.seatCount : 1;
   const sharePesewas = calculateGroupShares(fare.farePesewas, payerCount).organiserSharePesewas;
-  const passCoverPesewas = choice.paymentMethod === 'pass' ? calculatePassCover(tariff, sharePesewas) : 0;
-  const amountDuePesewas = sharePesewas - passCoverPesewas;
+  const amountDuePesewas = calculateAmountDue({ tariff, sharePesewas }, choice);
 
   const walletDuePesewas = getDueMethod(choice) === 'wallet' ? amountDuePesewas : 0;
-  const fundsPesewas = fare.discountKind === 'wallet' ? sources.availablePesewas : sources.balancePesewas;
-  const shortfallPesewas = fundsPesewas === null ? 0 : Math.max(0, walletDuePesewas - fundsPesewas);
+  const usableBalancePesewas = fare.discountKind === 'wallet' ? sources.availablePesewas : sources.balancePesewas;
+  const shortfallPesewas = usableBalancePesewas === null ? 0 : Math.max(0, walletDuePesewas - usableBalancePesewas);
   const isTopUpRequired = shortfallPesewas > 0 && fare.discountKind === 'wallet';
   return { fare, choice, amountDuePesewas, shortfallPesewas, isTopUpRequired };
 }

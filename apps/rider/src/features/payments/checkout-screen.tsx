@@ -1,5 +1,8 @@
+import { hasErrorCode } from '@campus-ride/client/errors/classify-error';
+import { NotFoundScreen } from '@campus-ride/client/navigation/not-found-screen';
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
+import { idParamsSchema } from '@campus-ride/domain/api/endpoint';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
 import type { Payment } from '@campus-ride/domain/payments/schemas';
@@ -21,9 +24,13 @@ import { describePaymentStatus } from './describe-payment-status';
 import { refreshMoneyQueries, usePaymentQuery } from './queries';
 
 export function CheckoutScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { data: params } = idParamsSchema.safeParse(useLocalSearchParams());
+  return params ? <LivePayment paymentId={params.id} /> : <NotFoundScreen />;
+}
+
+function LivePayment({ paymentId }: { paymentId: string }): ReactElement {
   const queryClient = useQueryClient();
-  const paymentQuery = usePaymentQuery(id);
+  const paymentQuery = usePaymentQuery(paymentId);
   const payment = paymentQuery.data;
   const hasSucceeded = payment?.status === 'succeeded';
 
@@ -32,6 +39,8 @@ export function CheckoutScreen(): ReactElement {
     playHaptic('success');
     void refreshMoneyQueries(queryClient);
   }, [hasSucceeded, queryClient]);
+
+  if (hasErrorCode(paymentQuery.error, 'NOT_FOUND')) return <NotFoundScreen />;
 
   return (
     <Screen navigation="close" footer={payment && <CheckoutActions payment={payment} />}>

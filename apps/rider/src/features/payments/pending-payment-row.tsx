@@ -26,7 +26,7 @@ export function PendingPaymentRow({ payment }: { payment: Payment }): ReactEleme
         </Text>
       }
       accessibilityLabel={`${title}, ${SUBTITLE}, ${amount}`}
-      onPress={() => router.push(`/checkout/${payment.id}`)}
+      onPress={() => router.navigate(`/checkout/${payment.id}`)}
     />
   );
 }

@@ -54,12 +54,10 @@ export function useOpenPaymentPageMutation(): UseMutationResult<void, Error, Pay
 
 export function useCreatePaymentMutation(): UseMutationResult<Payment, Error, CheckoutItem> {
   const api = useApi();
-  const queryClient = useQueryClient();
   const returnTarget = Platform.OS === 'web' ? 'web' : 'native';
 
   return useMutation({
     // A payment charges nothing until its page is submitted, so a retry can use a new id.
     mutationFn: (item) => api.request(createPaymentEndpoint, { body: { ...item, id: randomUUID(), returnTarget } }),
-    onSuccess: (payment) => queryClient.setQueryData(['payments', 'detail', payment.id], payment),
   });
 }

@@ -1,6 +1,7 @@
 import { useApi } from '@campus-ride/client/api/use-api';
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { refreshQueries } from '@campus-ride/client/query/refresh-queries';
+import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
 import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import {
@@ -18,8 +19,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { sendIdempotentRequest } from '../idempotency/send-idempotent-request';
 
 // Each of these holds a pin's label or its distance.
 const DEPENDENT_RESOURCES = ['distances', 'savedTrips', 'routines'];
@@ -59,12 +59,14 @@ function usePinMutation<Result, Variables>(
   });
 }
 
-/** Takes the label. The id is fixed while the caller is mounted, so a retry after a lost response saves one pin. */
 export function useCreatePinMutation({ lat, lng }: Coordinates): UseMutationResult<Pin, Error, string> {
-  const api = useApi();
+  const { api, localStore } = useAppRuntime();
   const campusId = useCampus().id;
-  const [id] = useState(randomUUID);
-  return usePinMutation((label: string) => api.request(createPinEndpoint, { body: { id, campusId, label, lat, lng } }));
+  return usePinMutation((label: string) =>
+    sendIdempotentRequest(localStore, ['createPin', label, lat, lng], (id) =>
+      api.request(createPinEndpoint, { body: { id, campusId, label, lat, lng } }),
+    ),
+  );
 }
 
 export function useRenamePinMutation(id: string): UseMutationResult<Pin, Error, string> {

@@ -1,10 +1,9 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
-import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
 import { formatPublicPinName } from '@campus-ride/domain/pins/pin-location';
 import type { Pin } from '@campus-ride/domain/pins/schemas';
 import { IconButton } from '@campus-ride/ui/components/icon-button';
 import { ListRow } from '@campus-ride/ui/components/list-row';
-import { ConfirmDialog } from '@campus-ride/ui/layout/confirm-dialog';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -70,13 +69,12 @@ function DeletePinDialog({ pin, onClose }: PinDialogProps): ReactElement {
   const deleteMutation = useDeletePinMutation(pin.id);
 
   return (
-    <ConfirmDialog
+    <MutationDialog
       title={`Delete “${pin.label}”?`}
       message="Saved trips and routines that use this pin will keep working."
       confirmLabel="Delete pin"
       cancelLabel="Keep pin"
-      isLoading={deleteMutation.isPending}
-      error={deleteMutation.error && getErrorMessage(deleteMutation.error)}
+      mutation={deleteMutation}
       onConfirm={() => deleteMutation.mutate(undefined, { onSuccess: onClose })}
       onCancel={onClose}
     />

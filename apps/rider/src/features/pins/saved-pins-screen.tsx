@@ -3,7 +3,7 @@ import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import type { Pin } from '@campus-ride/domain/pins/schemas';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { EmptyState } from '@campus-ride/ui/components/empty-state';
-import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
@@ -12,19 +12,17 @@ import { View } from 'react-native';
 import { usePinsQuery } from './queries';
 import { SavedPinRow } from './saved-pin-row';
 
-const SKELETON = (
-  <SkeletonGroup accessibilityLabel="Loading pins">
-    <SkeletonRows rowCount={3} />
-  </SkeletonGroup>
-);
-
 export function SavedPinsScreen(): ReactElement {
   const pinsQuery = usePinsQuery();
 
   return (
     <Screen title="Saved pins" navigation="back" onRefresh={pinsQuery.refetch}>
       <ConnectionBanner />
-      {pinsQuery.data ? <PinList pins={pinsQuery.data} /> : <QueryFallback query={pinsQuery} skeleton={SKELETON} />}
+      {pinsQuery.data ? (
+        <PinList pins={pinsQuery.data} />
+      ) : (
+        <QueryFallback query={pinsQuery} skeleton={<ListSkeleton accessibilityLabel="Loading pins" rowCount={3} />} />
+      )}
     </Screen>
   );
 }
@@ -36,7 +34,7 @@ function PinList({ pins }: { pins: Pin[] }): ReactElement {
         illustration="pin"
         title="No saved pins"
         message="Going somewhere without a stop? Drop a pin and add a label to keep it."
-        action={{ label: 'Drop pin', onPress: () => router.push('/pin') }}
+        action={{ label: 'Drop pin', onPress: () => router.navigate('/pin') }}
       />
     );
   }

@@ -1,4 +1,6 @@
 import { listSavedTripsEndpoint } from '@campus-ride/domain/saved-trips/endpoints';
+import { runInTransaction } from '@campus-ride/server/database/run-in-transaction';
+import { refundBooking } from '@campus-ride/server/features/earnings/refund-booking';
 import {
   completeTestRide,
   createTestBooking,
@@ -44,6 +46,15 @@ describe('payment', () => {
 
     expect(screen.getByText('Pay Kwame in cash')).toBeOnTheScreen();
     expect(screen.getByText(/wallet was too low/)).toBeOnTheScreen();
+  });
+
+  test('says that a ride was refunded', async () => {
+    const { id } = await completeTestRide(app, await createTestBooking(app, rider));
+    await runInTransaction(app.context, (transaction) => refundBooking(transaction, id));
+
+    await renderRiderApp(app, { user: rider, path: `/bookings/${id}` });
+
+    expect(await screen.findByText('This ride was refunded to your wallet.')).toBeOnTheScreen();
   });
 
   test('shows which seats a pass covered', async () => {

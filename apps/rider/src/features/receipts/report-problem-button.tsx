@@ -7,7 +7,7 @@ export function ReportProblemButton({ bookingId }: { bookingId: string }): React
     <Button
       label="Report a problem"
       variant="text"
-      onPress={() => router.push({ pathname: '/bookings/[id]/report', params: { id: bookingId } })}
+      onPress={() => router.navigate({ pathname: '/bookings/[id]/report', params: { id: bookingId } })}
     />
   );
 }

@@ -2,6 +2,8 @@ import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { DiscardChangesGuard } from '@campus-ride/client/forms/discard-changes-guard';
 import type { TextFieldDefinition } from '@campus-ride/client/forms/text-fields';
 import { useTextForm } from '@campus-ride/client/forms/use-text-form';
+import { NotFoundScreen } from '@campus-ride/client/navigation/not-found-screen';
+import { idParamsSchema } from '@campus-ride/domain/api/endpoint';
 import {
   MAX_PROBLEM_DESCRIPTION_LENGTH,
   problemCategorySchema,
@@ -17,7 +19,6 @@ import { TextField } from '@campus-ride/ui/components/text-field';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { spacing } from '@campus-ride/ui/theme/tokens';
-import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -38,14 +39,17 @@ const DESCRIPTION_FIELD: TextFieldDefinition = {
 };
 
 export function ReportProblemScreen(): ReactElement {
-  const { id: bookingId } = useLocalSearchParams<{ id: string }>();
-  const [reportId] = useState(randomUUID);
+  const { data: params } = idParamsSchema.safeParse(useLocalSearchParams());
+  return params ? <ReportProblemForm bookingId={params.id} /> : <NotFoundScreen />;
+}
+
+function ReportProblemForm({ bookingId }: { bookingId: string }): ReactElement {
   const [category, setCategory] = useState<ProblemCategory>('lostItem');
   const { inputProps, isDirty, submitForm } = useTextForm(DESCRIPTION_FIELD);
   const reportMutation = useReportProblemMutation(bookingId);
 
   function sendReport(): void {
-    submitForm((description) => reportMutation.mutate({ id: reportId, category, description }));
+    submitForm((description) => reportMutation.mutate({ category, description }));
   }
 
   if (reportMutation.isSuccess) return <ReportSentScreen />;

@@ -1,25 +1,28 @@
-import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import type { Booking, CancellationReason } from '@campus-ride/domain/bookings/schemas';
-import { Button } from '@campus-ride/ui/components/button';
 import { Card } from '@campus-ride/ui/components/card';
 import { DetailRow } from '@campus-ride/ui/components/detail-row';
 import { Divider } from '@campus-ride/ui/components/divider';
 import { EmptyState } from '@campus-ride/ui/components/empty-state';
 import { RouteSummary } from '@campus-ride/ui/components/route-summary';
-import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { Screen } from '@campus-ride/ui/layout/screen';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { formatRideOptions } from '../bookings/format-booking';
 import { ReportProblemButton } from '../receipts/report-problem-button';
-import { useCreateTripParams } from '../trip-plan/use-create-trip-params';
+import { RebookingActions } from './rebooking-actions';
+
+interface OutcomeText {
+  title: string;
+  message: string;
+}
 
 const NO_DRIVER_TEXT = {
   title: 'No drivers nearby — try again or book ahead',
   message: 'Cars often free up within a few minutes.',
 };
 
-const CANCELLATION_TEXTS: Record<CancellationReason, { title: string; message: string }> = {
+const ORGANISER_CANCELLED_TEXT = { title: 'Group ride cancelled', message: 'The organiser cancelled it for everyone.' };
+
+const CANCELLATION_TEXTS: Record<CancellationReason, OutcomeText> = {
   rider: { title: 'Ride cancelled', message: 'Cancelling before pickup is always free.' },
   noShow: { title: 'Pickup missed', message: 'The driver waited at the stop, then had to leave.' },
   breakdown: { title: 'Trip ended early', message: 'The car couldn’t finish the trip, so the ride is free.' },
@@ -30,13 +33,17 @@ const CANCELLATION_TEXTS: Record<CancellationReason, { title: string; message: s
   operator: { title: 'Ride ended', message: 'The campus operator ended this ride.' },
 };
 
+function describeOutcome({ cancellationReason, viewerRole }: Booking): OutcomeText {
+  if (cancellationReason === null) return NO_DRIVER_TEXT;
+  if (cancellationReason === 'rider' && viewerRole === 'member') return ORGANISER_CANCELLED_TEXT;
+  return CANCELLATION_TEXTS[cancellationReason];
+}
+
 /** A booking that ended without a completed trip. */
 export function NoRideScreen({ booking }: { booking: Booking }): ReactElement {
-  const text = booking.cancellationReason ? CANCELLATION_TEXTS[booking.cancellationReason] : NO_DRIVER_TEXT;
-
   return (
     <Screen navigation="close" footer={<RebookingActions booking={booking} />}>
-      <EmptyState illustration={booking.status === 'noDriver' ? 'noDriver' : 'error'} {...text} />
+      <EmptyState illustration={booking.status === 'noDriver' ? 'noDriver' : 'error'} {...describeOutcome(booking)} />
       <Card>
         <RouteSummary pickupName={booking.pickup.name} dropOffName={booking.dropOff.name} />
         <Divider />
@@ -44,33 +51,5 @@ export function NoRideScreen({ booking }: { booking: Booking }): ReactElement {
       </Card>
       <ReportProblemButton bookingId={booking.id} />
     </Screen>
-  );
-}
-
-function RebookingActions({ booking }: { booking: Booking }): ReactElement {
-  const campus = useCampus();
-  const createTripParams = useCreateTripParams();
-
-  function openTripOptions(params: { when?: 'later' } = {}): void {
-    router.replace({
-      pathname: '/options',
-      params: { ...createTripParams(booking), ...params, previousBookingId: booking.id },
-    });
-  }
-
-  if (booking.campusId !== campus.id) return <Button label="Done" onPress={navigateBack} />;
-  if (booking.status === 'noDriver') {
-    return (
-      <>
-        <Button label="Book ahead" variant="secondary" onPress={() => openTripOptions({ when: 'later' })} />
-        <Button label="Try again" onPress={openTripOptions} />
-      </>
-    );
-  }
-  return (
-    <>
-      <Button label="Book again" variant="secondary" onPress={openTripOptions} />
-      <Button label="Done" onPress={navigateBack} />
-    </>
   );
 }

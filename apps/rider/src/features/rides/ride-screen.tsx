@@ -1,3 +1,4 @@
+import { CampusProvider } from '@campus-ride/client/campuses/campus-provider';
 import { RiderSosButton } from '@campus-ride/client/sos/rider-sos-button';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { ButtonRow } from '@campus-ride/ui/components/button-row';
@@ -22,7 +23,12 @@ export function RideScreen({ booking }: { booking: Booking }): ReactElement {
 
   return (
     <MapSheetLayout
-      renderMap={(padding) => <RideMap booking={booking} padding={padding} />}
+      renderMap={(padding) => (
+        // The rider may have changed campus since booking.
+        <CampusProvider campusId={booking.campusId}>
+          <RideMap booking={booking} padding={padding} />
+        </CampusProvider>
+      )}
       topLeft={<IconButton variant="floating" icon={ChevronDown} accessibilityLabel="Back" onPress={navigateBack} />}
       topRight={<RideSosButton booking={booking} />}
       expansionKey={getBookingPhase(booking)}

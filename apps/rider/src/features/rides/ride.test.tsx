@@ -1,8 +1,8 @@
 import { confirmCashReceivedEndpoint } from '@campus-ride/domain/bookings/driver-endpoints';
 import { cancelAssignmentEndpoint } from '@campus-ride/domain/dispatch/endpoints';
-import { HOUR_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
-import { dropOffTestRider, fetchBooking, getTestStop } from '@campus-ride/test-support/bookings';
+import { createTestBooking, dropOffTestRider, fetchBooking, getTestStop } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import {
   acceptTestOffer,
@@ -18,8 +18,9 @@ import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-ap
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { findBookButton, openTripOptions } from '@campus-ride/test-support/native/trip-options-screen';
 import { createMatchedRide, createPooledRide, createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
+import { createRideOnTrip, fetchPageHtml, shareTestRide } from '@campus-ride/test-support/safety';
 import type { TestUser } from '@campus-ride/test-support/users';
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import * as rideScreenModule from './ride-screen';
 
@@ -117,6 +118,21 @@ describe('matching', () => {
   });
 });
 
+describe('a scheduled ride whose rider is on an earlier trip', () => {
+  test.each([
+    [25, 'We’ll look for a driver as soon as your current ride ends.'],
+    [40, 'Your earlier ride hadn’t ended by the pickup time.'],
+  ])('after %i minutes says "%s"', async (elapsedMinutes, expectedText) => {
+    const { rider } = await createRideOnTrip(app);
+    const { id } = await createTestBooking(app, rider, { leadTimeMs: 30 * MINUTE_MS });
+    await advanceClock(app, elapsedMinutes * MINUTE_MS);
+
+    await openRide({ rider, path: `/bookings/${id}` });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
 describe('active ride', () => {
   test('shows how many stops come before the rider’s', async () => {
     const ride = await createPooledRide(app);
@@ -162,6 +178,45 @@ describe('active ride', () => {
     await openRide({ rider, path });
 
     expect(await findHeadline('We can’t find that page')).toBeOnTheScreen();
+  });
+});
+
+describe('Share ride', () => {
+  const RIDE_DETAILS = 'I’m taking a Campus Ride. Driver: Kwame, White Toyota Vitz, AS 4821-24.';
+
+  async function shareRide() {
+    const ride = await createMatchedRide(app);
+    const device = await openRide(ride);
+    await pressButton('Share ride');
+    return { device, link: await shareTestRide(ride.rider, ride.booking) };
+  }
+
+  test('opens the share sheet with the tracking link', async () => {
+    const { device, link } = await shareRide();
+
+    await waitFor(() =>
+      expect(device.shareSheet.shareText).toHaveBeenCalledWith(`${RIDE_DETAILS} Follow the ride: ${link}`),
+    );
+  });
+
+  test('shares the details of the car when offline', async () => {
+    const device = await openRide(await createMatchedRide(app));
+    await screen.findByRole('button', { name: 'Share ride' });
+    await act(() => device.network.setMode('offline'));
+
+    await pressButton('Share ride');
+
+    await waitFor(() => expect(device.shareSheet.shareText).toHaveBeenCalledWith(RIDE_DETAILS));
+  });
+
+  test('revokes the link on Stop sharing', async () => {
+    const { link } = await shareRide();
+
+    await pressButton('Sharing live');
+    await pressButton('Stop sharing');
+
+    await screen.findByText('Sharing stopped. The link no longer works.');
+    expect(await fetchPageHtml(link)).toContain('This link has expired');
   });
 });
 

@@ -1,6 +1,5 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
-import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { EmptyState } from '@campus-ride/ui/components/empty-state';
 import { SegmentedControl } from '@campus-ride/ui/components/segmented-control';
 import { Screen } from '@campus-ride/ui/layout/screen';
@@ -9,6 +8,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BookingList } from '../bookings/booking-list';
+import { formatLowestFare } from '../bookings/format-booking';
 import { formatLeadTime } from '../bookings/format-lead-time';
 import { NewRoutineChip, RoutineList } from '../routines/routine-list';
 import { BOOK_AHEAD_HREF } from '../trip-plan/trip-params';
@@ -35,8 +35,7 @@ export function RidesScreen(): ReactElement {
 }
 
 function UpcomingBookings(): ReactElement {
-  const { fareTable, advanceDiscountMinutes } = useCampus();
-  const farePesewas = Math.min(fareTable.short.discountedPesewas, fareTable.short.sharedSoloPesewas);
+  const campus = useCampus();
 
   return (
     <BookingList
@@ -45,8 +44,8 @@ function UpcomingBookings(): ReactElement {
         <EmptyState
           illustration="ride"
           title="Nothing booked yet"
-          message={`Book ${formatLeadTime(advanceDiscountMinutes)} ahead and a short shared ride costs ${formatCedis(farePesewas)}.`}
-          action={{ label: 'Book ahead', onPress: () => router.push(BOOK_AHEAD_HREF) }}
+          message={`Book ${formatLeadTime(campus.advanceDiscountMinutes)} ahead and a short shared ride costs ${formatLowestFare(campus)}.`}
+          action={{ label: 'Book ahead', onPress: () => router.navigate(BOOK_AHEAD_HREF) }}
         />
       }
     />
@@ -62,7 +61,7 @@ function PastBookings(): ReactElement {
           illustration="history"
           title="No rides yet"
           message="Your trips and their receipts will be kept here."
-          action={{ label: 'Book a ride', onPress: () => router.push('/plan') }}
+          action={{ label: 'Book a ride', onPress: () => router.navigate('/plan') }}
         />
       }
     />

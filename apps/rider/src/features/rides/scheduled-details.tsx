@@ -9,17 +9,27 @@ import { Banner } from '@campus-ride/ui/components/banner';
 import { Headline } from '@campus-ride/ui/components/headline';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactElement } from 'react';
+import { findActiveBooking } from '../bookings/booking-phase';
+import { useBookingsQuery } from '../bookings/queries';
 import { TripSummary } from './trip-summary';
 
 export function ScheduledDetails({ booking }: { booking: Booking }): ReactElement {
   const now = useServerTime(MINUTE_MS);
+  const { data: upcomingBookings = [] } = useBookingsQuery('upcoming');
   const pickupTimeMs = Date.parse(booking.scheduledFor ?? booking.createdAt);
+  const dispatchTimeMs = pickupTimeMs - DISPATCH_LEAD_TIME_MS;
+  const isWaitingForEarlierRide =
+    booking.guest === null && now.getTime() >= dispatchTimeMs && findActiveBooking(upcomingBookings) !== undefined;
 
   return (
     <>
       <Headline
         title={formatDayAndTime(pickupTimeMs, now)}
-        subtitle={describeDispatch(booking, pickupTimeMs - DISPATCH_LEAD_TIME_MS, now)}
+        subtitle={
+          isWaitingForEarlierRide
+            ? 'We’ll look for a driver as soon as your current ride ends.'
+            : describeDispatch(booking, dispatchTimeMs)
+        }
       />
       <Banner
         tone="primary"
@@ -32,10 +42,7 @@ export function ScheduledDetails({ booking }: { booking: Booking }): ReactElemen
   );
 }
 
-function describeDispatch({ guest }: Booking, dispatchTimeMs: number, now: Date): string {
-  const isWaitingForEarlierRide = guest === null && now.getTime() > dispatchTimeMs + MINUTE_MS;
-  if (isWaitingForEarlierRide) return 'We’ll look for a driver as soon as your current ride ends.';
-
+function describeDispatch({ guest }: Booking, dispatchTimeMs: number): string {
   const followUp = guest ? `text ${getFirstName(guest.name)} the details` : 'let you know';
   return `We’ll look for a driver at ${formatTime(dispatchTimeMs)} and ${followUp}.`;
 }

@@ -1,6 +1,5 @@
-import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
 import { IconButton } from '@campus-ride/ui/components/icon-button';
-import { ConfirmDialog } from '@campus-ride/ui/layout/confirm-dialog';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useDeleteRoutineMutation } from './queries';
@@ -12,27 +11,26 @@ export function DeleteRoutineButton({
   routineId: string;
   onDeleted: () => void;
 }): ReactElement {
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const deleteMutation = useDeleteRoutineMutation(routineId);
 
   function handleDeleted(): void {
-    setIsDialogOpen(false);
+    setIsConfirming(false);
     onDeleted();
   }
 
   return (
     <>
-      <IconButton icon={Trash} accessibilityLabel="Delete this routine" onPress={() => setIsDialogOpen(true)} />
-      {isDialogOpen && (
-        <ConfirmDialog
+      <IconButton icon={Trash} accessibilityLabel="Delete this routine" onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <MutationDialog
           title="Delete this routine?"
           message="Its next ride is cancelled for free, unless we’re already finding a driver."
           confirmLabel="Delete routine"
           cancelLabel="Keep routine"
-          isLoading={deleteMutation.isPending}
-          error={deleteMutation.error && getErrorMessage(deleteMutation.error)}
+          mutation={deleteMutation}
           onConfirm={() => deleteMutation.mutate(undefined, { onSuccess: handleDeleted })}
-          onCancel={() => setIsDialogOpen(false)}
+          onCancel={() => setIsConfirming(false)}
         />
       )}
     </>

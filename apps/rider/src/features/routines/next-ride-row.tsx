@@ -1,8 +1,7 @@
-import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
 import { Chip } from '@campus-ride/ui/components/chip';
 import { ListRow } from '@campus-ride/ui/components/list-row';
-import { ConfirmDialog } from '@campus-ride/ui/layout/confirm-dialog';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactElement } from 'react';
 import { useSkipRoutineRideMutation } from './queries';
@@ -18,11 +17,6 @@ export function NextRideRow({ routineId, nextRideAt, now }: NextRideRowProps): R
   const [skippedRideAt, setSkippedRideAt] = useState<string | null>(null);
   const skipMutation = useSkipRoutineRideMutation(routineId);
 
-  function closeDialog(): void {
-    setSkippedRideAt(null);
-    skipMutation.reset();
-  }
-
   return (
     <>
       <ListRow
@@ -35,15 +29,14 @@ export function NextRideRow({ routineId, nextRideAt, now }: NextRideRowProps): R
         }
       />
       {skippedRideAt !== null && (
-        <ConfirmDialog
+        <MutationDialog
           title="Skip the next ride?"
           message={`${formatDayAndTime(skippedRideAt, now)} will be skipped for free. The routine carries on after that.`}
           confirmLabel="Skip ride"
           cancelLabel="Keep ride"
-          isLoading={skipMutation.isPending}
-          error={skipMutation.error && getErrorMessage(skipMutation.error)}
-          onConfirm={() => skipMutation.mutate(skippedRideAt, { onSuccess: closeDialog })}
-          onCancel={closeDialog}
+          mutation={skipMutation}
+          onConfirm={() => skipMutation.mutate(skippedRideAt, { onSuccess: () => setSkippedRideAt(null) })}
+          onCancel={() => setSkippedRideAt(null)}
         />
       )}
     </>

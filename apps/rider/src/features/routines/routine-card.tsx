@@ -22,7 +22,8 @@ import { WeekdaySummary } from './weekdays';
 function describeNextRide({ status, nextRideAt }: Routine, now: Date): string {
   if (status === 'paused') return 'Paused';
   if (nextRideAt === null) return 'Ended';
-  return `Next ride ${formatDay(nextRideAt, now).replace(/^(Today|Tomorrow)$/, (day) => day.toLowerCase())}`;
+  const day = formatDay(nextRideAt, now);
+  return `Next ride ${day === 'Today' || day === 'Tomorrow' ? day.toLowerCase() : day}`;
 }
 
 interface RoutineCardProps {
@@ -63,9 +64,9 @@ export function RoutineCard({ routine, now }: RoutineCardProps): ReactElement {
 
 function RoutineSummary({ routine, now }: RoutineCardProps): ReactElement {
   const { pickup, dropOff, farePesewas } = routine;
-  const isRunning = routine.nextRideAt !== null;
+  const hasNextRide = routine.nextRideAt !== null;
   const [clockTime, meridiem] = formatTime(parseRoutineTime(routine.time)).split(' ');
-  const timeColor = isRunning ? 'text' : 'textSecondary';
+  const timeColor = hasNextRide ? 'text' : 'textSecondary';
   const summary = `${describeNextRide(routine, now)} · ${formatRideOptions(routine)}`;
 
   return (
@@ -81,7 +82,7 @@ function RoutineSummary({ routine, now }: RoutineCardProps): ReactElement {
           {summary}
         </Text>
       </View>
-      <WeekdaySummary weekdays={routine.weekdays} isActive={isRunning} />
+      <WeekdaySummary weekdays={routine.weekdays} isActive={hasNextRide} />
       <Divider />
       <RouteSummary
         pickupName={pickup.name}

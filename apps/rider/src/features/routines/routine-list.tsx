@@ -14,13 +14,6 @@ import { useRoutinesQuery } from './queries';
 import { RoutineCard } from './routine-card';
 import { NEW_ROUTINE_ID, openRoutineEditor } from './routine-routes';
 
-const SKELETON = (
-  <SkeletonGroup accessibilityLabel="Loading routines">
-    <Skeleton height={228} borderRadius={radius.card} />
-    <Skeleton height={228} borderRadius={radius.card} />
-  </SkeletonGroup>
-);
-
 export function NewRoutineChip(): ReactElement {
   return <Chip icon={Plus} label="New routine" onPress={() => openRoutineEditor(NEW_ROUTINE_ID)} />;
 }
@@ -34,7 +27,7 @@ export function RoutineList(): ReactElement {
       {routinesQuery.data ? (
         <RoutineCards routines={routinesQuery.data} />
       ) : (
-        <QueryFallback query={routinesQuery} skeleton={SKELETON} />
+        <QueryFallback query={routinesQuery} skeleton={<RoutinesSkeleton />} />
       )}
     </ScrollView>
   );
@@ -54,6 +47,15 @@ function RoutineCards({ routines }: { routines: Routine[] }): ReactElement | Rea
     );
   }
   return routines.map((routine) => <RoutineCard key={routine.id} routine={routine} now={now} />);
+}
+
+function RoutinesSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup accessibilityLabel="Loading routines">
+      <Skeleton height={228} borderRadius={radius.card} />
+      <Skeleton height={228} borderRadius={radius.card} />
+    </SkeletonGroup>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -3,5 +3,5 @@ import { router } from 'expo-router';
 export const NEW_ROUTINE_ID = 'new';
 
 export function openRoutineEditor(id: string): void {
-  router.push({ pathname: '/routines/[id]', params: { id } });
+  router.navigate({ pathname: '/routines/[id]', params: { id } });
 }

@@ -8,7 +8,7 @@ import { spacing } from '@campus-ride/ui/theme/tokens';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { parseRoutineTime, toRoutineTime } from './routine-time';
+import { parseRoutineTime, formatRoutineTime } from './routine-time';
 import type { RoutineDraft } from './use-routine-draft';
 import { WeekdayPicker } from './weekdays';
 
@@ -24,7 +24,7 @@ export function RoutineScheduleFields({ draft, now }: { draft: RoutineDraft; now
         label="Pickup time"
         mode="time"
         value={parseRoutineTime(settings.time)}
-        onChange={(date) => updateSettings({ time: toRoutineTime(date) })}
+        onChange={(date) => updateSettings({ time: formatRoutineTime(date) })}
       />
       <WeekdayPicker weekdays={settings.weekdays} onChange={(weekdays) => updateSettings({ weekdays })} />
       <View style={styles.row}>

@@ -1,19 +1,13 @@
 import { NotFoundScreen } from '@campus-ride/client/navigation/not-found-screen';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import type { Routine } from '@campus-ride/domain/routines/schemas';
-import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useRoutinesQuery } from './queries';
 import { RoutineEditor } from './routine-editor';
 import { NEW_ROUTINE_ID } from './routine-routes';
-
-const SKELETON = (
-  <SkeletonGroup accessibilityLabel="Loading routine">
-    <SkeletonRows rowCount={4} />
-  </SkeletonGroup>
-);
 
 export function RoutineScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -32,7 +26,10 @@ function SavedRoutineEditor({ routineId }: { routineId: string }): ReactElement 
   if (routinesQuery.isSuccess && !routinesQuery.isFetching) return <NotFoundScreen />;
   return (
     <Screen title="Edit routine" navigation="back">
-      <QueryFallback query={routinesQuery} skeleton={SKELETON} />
+      <QueryFallback
+        query={routinesQuery}
+        skeleton={<ListSkeleton accessibilityLabel="Loading routine" rowCount={4} />}
+      />
     </Screen>
   );
 }

@@ -5,6 +5,6 @@ export function parseRoutineTime(time: string): Date {
   return new Date(`2000-01-01T${time}:00Z`);
 }
 
-export function toRoutineTime(date: Date): string {
+export function formatRoutineTime(date: Date): string {
   return toCampusTime(date).format('HH:mm');
 }

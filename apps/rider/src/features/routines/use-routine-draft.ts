@@ -37,7 +37,7 @@ export function useRoutineDraft(routine: Routine | null): RoutineDraft {
 
   function openStopChooser(): void {
     const locationParams = trip && { pickup: createLocationKey(trip.pickup), dropOff: createLocationKey(trip.dropOff) };
-    router.push({
+    router.navigate({
       pathname: '/plan',
       params: { routineId: routine?.id ?? NEW_ROUTINE_ID, ...locationParams } satisfies TripParams,
     });

@@ -8,15 +8,13 @@ import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Chip } from '@campus-ride/ui/components/chip';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { getBookingHref } from '../bookings/booking-routes';
+import { openBooking } from '../bookings/booking-routes';
 import { PAYMENT_METHOD_NAMES } from '../bookings/format-booking';
-import { useCreateBookingMutation } from '../bookings/queries';
+import { useCreateBookingMutation } from '../bookings/use-create-booking-mutation';
 import { priceTrip, type TripPrice } from '../payment-choice/price-trip';
 import { STORED_PAYMENT_CHOICE } from '../payment-choice/stored-payment-choice';
 import { usePaymentSources } from '../payment-choice/use-payment-sources';
-import { useSavedTripsQuery } from './queries';
 import { SavedTripRow } from './saved-trip-row';
 import { useOpenSavedTrip } from './use-open-saved-trip';
 
@@ -33,19 +31,13 @@ export function BookableTripRow({ trip, hasDivider }: { trip: SavedTrip; hasDivi
   const isOnline = useIsOnline();
   const openTrip = useOpenSavedTrip(trip);
   const createMutation = useCreateBookingMutation();
-  const { refetch: refetchTariffs } = useSavedTripsQuery();
 
   function bookTrip({ choice, fare }: TripPrice): void {
     const { campusId, pickup, dropOff, seatCount, isShared } = trip;
+    playHaptic('impact');
     createMutation.mutate(
       { campusId, pickup, dropOff, seatCount, isShared, ...choice, expectedFarePesewas: fare.farePesewas },
-      {
-        onSuccess: (booking) => {
-          playHaptic('success');
-          router.push(getBookingHref(booking.id));
-        },
-        onError: () => void refetchTariffs(),
-      },
+      { onSuccess: (booking) => openBooking(booking.id) },
     );
   }
 

@@ -2,7 +2,7 @@ import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import type { SavedTrip } from '@campus-ride/domain/saved-trips/schemas';
 import { EmptyState } from '@campus-ride/ui/components/empty-state';
-import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
 import { Text } from '@campus-ride/ui/components/text';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { router } from 'expo-router';
@@ -14,12 +14,6 @@ import { SavedTripRow } from './saved-trip-row';
 
 const SAVE_HINT = 'Tap “Save this trip” on a receipt, then rebook it from Home in one tap.';
 
-const SKELETON = (
-  <SkeletonGroup accessibilityLabel="Loading saved trips">
-    <SkeletonRows rowCount={3} />
-  </SkeletonGroup>
-);
-
 export function SavedTripsScreen(): ReactElement {
   const tripsQuery = useSavedTripsQuery();
 
@@ -29,7 +23,10 @@ export function SavedTripsScreen(): ReactElement {
       {tripsQuery.data ? (
         <TripList trips={tripsQuery.data} />
       ) : (
-        <QueryFallback query={tripsQuery} skeleton={SKELETON} />
+        <QueryFallback
+          query={tripsQuery}
+          skeleton={<ListSkeleton accessibilityLabel="Loading saved trips" rowCount={3} />}
+        />
       )}
     </Screen>
   );
@@ -42,7 +39,7 @@ function TripList({ trips }: { trips: SavedTrip[] }): ReactElement {
         illustration="savedTrip"
         title="No saved trips"
         message={SAVE_HINT}
-        action={{ label: 'Book a ride', onPress: () => router.push('/plan') }}
+        action={{ label: 'Book a ride', onPress: () => router.navigate('/plan') }}
       />
     );
   }

@@ -5,5 +5,5 @@ import { useCreateTripParams } from '../trip-plan/use-create-trip-params';
 /** Returns a function that opens Trip options, where the rider can change the trip before booking it. */
 export function useOpenSavedTrip(trip: SavedTrip): () => void {
   const createTripParams = useCreateTripParams();
-  return () => router.push({ pathname: '/options', params: createTripParams(trip) });
+  return () => router.navigate({ pathname: '/options', params: createTripParams(trip) });
 }

@@ -14,7 +14,7 @@ const SINGLE_TYPO_OPTIONS: object = { intraMode: SINGLE_ERROR_MODE, intraSlice: 
 const wordPrefixMatcher = new uFuzzy(WORD_PREFIX_OPTIONS);
 const singleTypoMatcher = new uFuzzy(SINGLE_TYPO_OPTIONS);
 
-export interface NameMatch<Item> {
+interface NameMatch<Item> {
   item: Item;
   /** Alternating start and end indexes of the matched parts of the name. */
   ranges: number[];

@@ -77,7 +77,7 @@ function ChooserHeader({ params, arePinsEnabled }: { params: TripParams; arePins
         hasChevron={arePinsEnabled}
         hasDivider
         isDisabled={!arePinsEnabled}
-        onPress={() => router.push({ pathname: '/pin', params })}
+        onPress={() => router.navigate({ pathname: '/pin', params })}
       />
     </View>
   );

@@ -25,14 +25,14 @@ interface ShareLink {
   url: string | null;
 }
 
-function getShareLinkQueryKey(bookingId: string): QueryKey {
+function getShareLinkKey(bookingId: string): QueryKey {
   return ['shareLinks', bookingId];
 }
 
 export function useShareLinkQuery(bookingId: string): UseQueryResult<ShareLink> {
   const api = useApi();
   return useQuery({
-    queryKey: getShareLinkQueryKey(bookingId),
+    queryKey: getShareLinkKey(bookingId),
     queryFn: () => api.request(getShareLinkEndpoint, { params: { id: bookingId } }),
     meta: { isPersisted: false },
   });
@@ -40,7 +40,7 @@ export function useShareLinkQuery(bookingId: string): UseQueryResult<ShareLink> 
 
 /** Without a connection, resolves to the link that was created earlier, or to null. */
 async function createShareLink({ api, queryClient }: AppRuntime, bookingId: string): Promise<string | null> {
-  const queryKey = getShareLinkQueryKey(bookingId);
+  const queryKey = getShareLinkKey(bookingId);
   try {
     const link = await api.request(
       createShareLinkEndpoint,
@@ -71,6 +71,6 @@ export function useStopSharingMutation(bookingId: string): UseMutationResult<unk
   const { api, queryClient } = useAppRuntime();
   return useMutation({
     mutationFn: () => api.request(revokeShareLinkEndpoint, { params: { id: bookingId } }),
-    onSuccess: () => queryClient.setQueryData(getShareLinkQueryKey(bookingId), { url: null }),
+    onSuccess: () => queryClient.setQueryData(getShareLinkKey(bookingId), { url: null }),
   });
 }

@@ -1,4 +1,4 @@
-import { hasErrorCode } from '@campus-ride/client/errors/classify-error';
+import { hasErrorCode, isTransientError } from '@campus-ride/client/errors/classify-error';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
@@ -9,11 +9,11 @@ import { Button } from '@campus-ride/ui/components/button';
 import { OfflineBanner } from '@campus-ride/ui/components/offline-banner';
 import { Text } from '@campus-ride/ui/components/text';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
-import { hashKey, type UseMutationResult } from '@tanstack/react-query';
+import { hashKey } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { getBookingHref } from '../bookings/booking-routes';
-import type { NewBooking } from '../bookings/queries';
+import { openBooking } from '../bookings/booking-routes';
+import { useCreateBookingMutation, type NewBooking } from '../bookings/use-create-booking-mutation';
 import type { TripPrice } from '../payment-choice/price-trip';
 import { BookingWindowBanner } from './booking-window-banner';
 import { priceDraft, type BookingDraft } from './use-booking-draft';
@@ -21,29 +21,28 @@ import { priceDraft, type BookingDraft } from './use-booking-draft';
 // The footer is pinned, so a larger note would take its height from the options.
 const MAX_NOTE_FONT_SCALE = 1.3;
 
-interface BookingFooterProps {
-  draft: BookingDraft;
-  tariff: Tariff;
-  bookingMutation: UseMutationResult<Booking, Error, NewBooking>;
-}
-
-export function BookingFooter({ draft, tariff, bookingMutation }: BookingFooterProps): ReactElement {
+export function BookingFooter({ draft, tariff }: { draft: BookingDraft; tariff: Tariff }): ReactElement {
+  const bookingMutation = useCreateBookingMutation();
   const isOnline = useIsOnline();
   const [submittedChoicesHash, setSubmittedChoicesHash] = useState<string>();
   const price = priceDraft(tariff, draft);
   const amountDue = formatCedis(price.amountDuePesewas);
   const isBlocked = !isOnline || draft.windowError !== null;
   const isErrorShown = bookingMutation.isError && !isBlocked && submittedChoicesHash === hashChoices(draft);
+  // After a success, the screen still receives taps while it closes.
+  const isSubmitting = bookingMutation.isPending || bookingMutation.isSuccess;
+  // After a lost response, the available balance may be low because this booking exists already.
+  const isTopUpOffered = price.isTopUpRequired && !isSubmitting && !isTransientError(bookingMutation.error);
 
   function bookTrip(): void {
     playHaptic('impact');
     setSubmittedChoicesHash(hashChoices(draft));
-    bookingMutation.mutate(buildNewBooking(draft, price), { onSuccess: openBooking });
+    bookingMutation.mutate(buildNewBooking(draft, price), { onSuccess: openNewBooking });
   }
 
   function openTopUp(): void {
     bookingMutation.reset();
-    router.push({ pathname: '/top-up', params: { shortfallPesewas: price.shortfallPesewas } });
+    router.navigate({ pathname: '/top-up', params: { shortfallPesewas: price.shortfallPesewas } });
   }
 
   return (
@@ -52,10 +51,10 @@ export function BookingFooter({ draft, tariff, bookingMutation }: BookingFooterP
       {draft.windowError && <BookingWindowBanner error={draft.windowError} />}
       {isErrorShown && <BookingErrorBanner error={bookingMutation.error} request={bookingMutation.variables} />}
       <Button
-        label={price.isTopUpRequired ? `Top up to book · ${amountDue}` : `Book · ${amountDue}`}
+        label={isTopUpOffered ? `Top up to book · ${amountDue}` : `Book · ${amountDue}`}
         isDisabled={isBlocked}
-        isLoading={bookingMutation.isPending}
-        onPress={price.isTopUpRequired ? openTopUp : bookTrip}
+        isLoading={isSubmitting}
+        onPress={isTopUpOffered ? openTopUp : bookTrip}
       />
       {!isBlocked && !isErrorShown && (
         <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={MAX_NOTE_FONT_SCALE}>
@@ -89,9 +88,9 @@ function buildNewBooking(draft: BookingDraft, { fare, choice }: TripPrice): NewB
 }
 
 /** Closes the stop chooser and this screen first, so that going back from the booking returns to the tabs. */
-function openBooking(booking: Booking): void {
+function openNewBooking(booking: Booking): void {
   router.dismissTo('/');
-  router.push(getBookingHref(booking.id));
+  openBooking(booking.id);
 }
 
 function BookingErrorBanner({ error, request }: { error: Error; request: NewBooking }): ReactElement {

@@ -28,12 +28,12 @@ export function PassengerChip({ draft }: { draft: BookingDraft }): ReactElement 
   }
 
   function selectGuest(guest: Guest | null): void {
-    draft.updateOptions({ guest, invitees: [], seatCount: isGroup ? 1 : draft.seatCount });
+    draft.updateOptions({ guest, invitees: [] });
     closeSheet();
   }
 
   function setInvitees(invitees: Invitee[]): void {
-    draft.updateOptions({ invitees, guest: null, seatCount: invitees.length + 1 });
+    draft.updateOptions({ invitees, guest: null });
   }
 
   return (

@@ -2,6 +2,7 @@ import type { Quote } from '@campus-ride/domain/bookings/trip-schemas';
 import type { PickupEstimate } from '@campus-ride/domain/dispatch/schemas';
 import { formatDistance } from '@campus-ride/domain/fares/format-distance';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { formatCount } from '@campus-ride/domain/text/format-count';
 import { Card } from '@campus-ride/ui/components/card';
 import { Chip } from '@campus-ride/ui/components/chip';
 import { Divider } from '@campus-ride/ui/components/divider';
@@ -13,7 +14,6 @@ import { spacing } from '@campus-ride/ui/theme/tokens';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatSeatCount } from '../bookings/format-booking';
 import { SeatStepper } from '../bookings/seat-stepper';
 import { METHOD_DESCRIPTIONS } from '../payment-choice/describe-payment-method';
 import { PaymentRow } from '../payment-choice/payment-row';
@@ -69,7 +69,7 @@ export function TripOptionsForm({ draft, quote, estimate, isBookingAhead }: Trip
 }
 
 function SeatControl({ draft }: { draft: BookingDraft }): ReactElement {
-  if (draft.invitees.length > 0) return <Chip icon={UsersRound} label={formatSeatCount(draft.seatCount)} />;
+  if (draft.invitees.length > 0) return <Chip icon={UsersRound} label={formatCount(draft.seatCount, 'seat')} />;
   return <SeatStepper seatCount={draft.seatCount} onChange={(seatCount) => draft.updateOptions({ seatCount })} />;
 }
 

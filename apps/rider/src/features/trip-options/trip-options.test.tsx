@@ -1,10 +1,10 @@
-import { listUpcomingBookingsEndpoint } from '@campus-ride/domain/bookings/endpoints';
-import { MINUTE_MS } from '@campus-ride/domain/time/durations';
-import { createTestBooking } from '@campus-ride/test-support/bookings';
+import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
+import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { createTestBooking, fetchUpcomingBookings } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
-import { enterText, pressButton } from '@campus-ride/test-support/native/interactions';
+import { enterText, pressButton, waitForSocket } from '@campus-ride/test-support/native/interactions';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import {
   dialPickupTime,
@@ -25,10 +25,6 @@ beforeEach(async () => {
   app = await startTestApp();
   rider = await createTestRider(app);
 });
-
-async function fetchUpcomingBookings() {
-  return (await rider.api.request(listUpcomingBookingsEndpoint, { querystring: {} })).items;
-}
 
 async function enterGuest(name: string, phone: string) {
   await pressButton('For me');
@@ -108,7 +104,7 @@ describe('payment', () => {
     await pressButton('Book · GH₵4');
     await screen.findByRole('button', { name: 'Cancel request' });
 
-    expect(await fetchUpcomingBookings()).toMatchObject([
+    expect(await fetchUpcomingBookings(rider)).toMatchObject([
       { charge: { paymentMethod: 'pass', remainderMethod: 'wallet', amountDuePesewas: 400 } },
     ]);
   });
@@ -124,23 +120,7 @@ describe('booking', () => {
 
     expect(await screen.findByText('The fare changed to GH₵9')).toBeOnTheScreen();
     expect(await findBookButton('GH₵9')).toBeEnabled();
-    expect(await fetchUpcomingBookings()).toEqual([]);
-  });
-
-  test('creates one booking when Book is retried after a lost response', async () => {
-    const { device } = await openTripOptions(app, { rider });
-    // The server allows several guest bookings at once, so only the reused id prevents a second one.
-    await enterGuest('Esi Boateng', '024 555 0199');
-    await pressButton('Confirm passenger');
-    await screen.findByRole('button', { name: 'For Esi' });
-    device.network.dropNextResponse('POST /api/bookings');
-    await pressButton('Book · GH₵8');
-    await screen.findByText(/couldn’t reach Campus Ride/);
-
-    await pressButton('Book · GH₵8');
-    await screen.findByRole('button', { name: 'Cancel request' });
-
-    expect(await fetchUpcomingBookings()).toHaveLength(1);
+    expect(await fetchUpcomingBookings(rider)).toEqual([]);
   });
 
   test('clears a refusal when the options change', async () => {
@@ -195,7 +175,66 @@ describe('booking', () => {
     await pressButton('Book · GH₵8');
     await screen.findByRole('heading', { name: 'Tomorrow, 12:30 am' });
 
-    expect(await fetchUpcomingBookings()).toMatchObject([{ scheduledFor: '2027-01-18T00:30:00.000Z' }]);
+    expect(await fetchUpcomingBookings(rider)).toMatchObject([{ scheduledFor: '2027-01-18T00:30:00.000Z' }]);
+  });
+});
+
+describe('after a lost response', () => {
+  // The server allows several guest bookings at once, so only the reused id prevents a second one.
+  async function bookForGuest() {
+    await enterGuest('Esi Boateng', '024 555 0199');
+    await pressButton('Confirm passenger');
+    await screen.findByRole('button', { name: 'For Esi' });
+    await pressButton('Book · GH₵8');
+  }
+
+  async function bookWithLostResponse() {
+    const { device } = await openTripOptions(app, { rider });
+    device.network.dropNextResponse('POST /api/bookings');
+    await bookForGuest();
+    await screen.findByText(/couldn’t reach Campus Ride/);
+    return device;
+  }
+
+  test('a retry after a restart creates no second booking', async () => {
+    const device = await bookWithLostResponse();
+    await openTripOptions(app, { rider, device });
+
+    await bookForGuest();
+
+    await screen.findByRole('button', { name: 'Cancel request' });
+    expect(await fetchUpcomingBookings(rider)).toHaveLength(1);
+  });
+
+  test('a retry with other options says that the first attempt was booked', async () => {
+    await bookWithLostResponse();
+    await pressButton('Add a seat');
+
+    await pressButton('Book · GH₵12');
+
+    expect(await screen.findByText('Your earlier try went through. This is that booking.')).toBeOnTheScreen();
+  });
+
+  test('a retry needs no top-up when the first attempt holds the balance', async () => {
+    await creditTestWallet(app, rider, 1000);
+    const { device } = await openTripOptions(app, { rider });
+    await waitForSocket(device, '/user');
+    await selectPaymentMethod('Wallet');
+    device.network.dropNextResponse('POST /api/bookings');
+
+    await pressButton('Book · GH₵7');
+
+    await screen.findByText(/Other bookings use your balance/);
+    expect(await findBookButton('GH₵7')).toBeOnTheScreen();
+  });
+
+  test('a retry creates a new booking once the first has ended', async () => {
+    await bookWithLostResponse();
+    await advanceClock(app, 90 * SECOND_MS);
+
+    await pressButton('Book · GH₵8');
+
+    expect(await screen.findByRole('heading', { name: 'Finding Esi’s ride' })).toBeOnTheScreen();
   });
 });
 

@@ -22,11 +22,11 @@ export interface DraftTrip {
   seatCount: number;
   isShared: boolean;
   guest: Guest | null;
+  invitees: Invitee[];
 }
 
 interface TripOptions extends DraftTrip {
   scheduledFor: Date | null;
-  invitees: Invitee[];
 }
 
 /** The rider's choices, the values derived from them, and the functions that change them. */
@@ -42,15 +42,16 @@ export interface BookingDraft extends TripOptions {
 
 export function useBookingDraft(trip: DraftTrip): BookingDraft {
   const { id: campusId } = useCampus();
-  const [options, setOptions] = useState<TripOptions>({ ...trip, scheduledFor: null, invitees: [] });
+  const [options, setOptions] = useState<TripOptions>({ ...trip, scheduledFor: null });
   const [paymentChoice, setPaymentChoice] = useStoredValue(STORED_PAYMENT_CHOICE);
-  const { scheduledFor, guest } = options;
+  const { scheduledFor, guest, invitees } = options;
   // A scheduled pickup can lose its discount, or leave the booking window, while the screen is open.
   const now = useServerTime(scheduledFor ? SECOND_MS : MINUTE_MS);
   const paymentSources = usePaymentSources({ campusId, pickupAt: scheduledFor ?? now, isForGuest: guest !== null });
 
   return {
     ...options,
+    seatCount: invitees.length > 0 ? invitees.length + 1 : options.seatCount,
     campusId,
     now,
     windowError: scheduledFor && findBookingWindowError(scheduledFor, now),

@@ -15,6 +15,8 @@ export const tripParamsSchema = z.object({
   field: waypointKindSchema.optional().catch(undefined),
   /** When set, the chosen trip returns to this routine's editor instead of opening Trip options. */
   routineId: z.string().optional().catch(undefined),
+  /** When set, Trip options starts with this booking's guest or invitees. */
+  previousBookingId: z.string().optional().catch(undefined),
 });
 export type TripParams = z.infer<typeof tripParamsSchema>;
 

@@ -8,7 +8,7 @@ import { calculateDistanceMeters, type Coordinates } from '@campus-ride/domain/g
 // A rider just outside a gate can still walk to a stop.
 const MAX_OFF_CAMPUS_DISTANCE_METERS = 500;
 
-export type CampusPosition = { position: Coordinates; nearestStop: Stop } | { position: null; nearestStop: null };
+type CampusPosition = { position: Coordinates; nearestStop: Stop } | { position: null; nearestStop: null };
 
 /** The device's position and its nearest stop. Both are null when the position is unknown or far from the campus. */
 export function useCampusPosition(): CampusPosition {

@@ -10,7 +10,7 @@ interface PlannedTrip {
   seatCount: number;
   isShared: boolean;
   /** The rider asked to choose a pickup time. */
-  isLater: boolean;
+  isBookingAhead: boolean;
   /** Pass these on to keep the trip across screens. */
   params: TripParams;
 }
@@ -25,7 +25,7 @@ export function usePlannedTrip(): PlannedTrip {
     dropOff: findLocation(params.dropOff),
     seatCount: params.seats ?? 1,
     isShared: params.rideType !== 'ownCar',
-    isLater: params.when === 'later',
+    isBookingAhead: params.when === 'later',
     params,
   };
 }

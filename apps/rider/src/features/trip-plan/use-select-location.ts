@@ -28,7 +28,7 @@ export function useSelectLocation(
     } else if (routineId) {
       router.dismissTo({ pathname: '/routines/[id]', params: { ...tripParams, id: routineId } });
     } else {
-      router.push({ pathname: '/options', params: tripParams });
+      router.navigate({ pathname: '/options', params: tripParams });
     }
   };
 }

@@ -47,7 +47,13 @@ export function BalanceCard(): ReactElement {
           >
             {balanceText}
           </Text>
-          <Button variant="accent" size="compact" icon={Plus} label="Top up" onPress={() => router.push('/top-up')} />
+          <Button
+            variant="accent"
+            size="compact"
+            icon={Plus}
+            label="Top up"
+            onPress={() => router.navigate('/top-up')}
+          />
         </View>
         <Text variant="caption" color="onBrandSurfaceSecondary">
           Pay by wallet and save on shared rides

@@ -4,14 +4,14 @@ import { MOBILE_MONEY_NAMES } from '@campus-ride/domain/wallet/mobile-money-netw
 import type { WalletTransaction } from '@campus-ride/domain/wallet/schemas';
 import { ListRow } from '@campus-ride/ui/components/list-row';
 import { Text } from '@campus-ride/ui/components/text';
-import { router } from 'expo-router';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
+import { openBooking } from '../bookings/booking-routes';
 
-const ICON_BY_TYPE = { topUp: ArrowDownLeft, fare: CarFront, passPurchase: Ticket, refund: Undo2 };
+const TRANSACTION_ICONS = { topUp: ArrowDownLeft, fare: CarFront, passPurchase: Ticket, refund: Undo2 };
 
 interface TransactionRowProps {
   transaction: WalletTransaction;
@@ -27,7 +27,7 @@ export function TransactionRow({ transaction, now, hasDivider }: TransactionRowP
   return (
     <ListRow
       hasDivider={hasDivider}
-      icon={ICON_BY_TYPE[type]}
+      icon={TRANSACTION_ICONS[type]}
       iconTone={isCredit ? 'primary' : 'neutral'}
       title={description}
       subtitle={subtitle}
@@ -37,7 +37,7 @@ export function TransactionRow({ transaction, now, hasDivider }: TransactionRowP
         </Text>
       }
       accessibilityLabel={`${description}, ${subtitle}, ${amount}`}
-      onPress={bookingId ? (): void => router.push(`/bookings/${bookingId}`) : undefined}
+      onPress={bookingId ? (): void => openBooking(bookingId) : undefined}
     />
   );
 }

@@ -3,8 +3,8 @@ import { PagedList } from '@campus-ride/client/query/paged-list';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { EmptyState } from '@campus-ride/ui/components/empty-state';
+import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
 import { SectionHeader } from '@campus-ride/ui/components/section-header';
-import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import { useQueryClient } from '@tanstack/react-query';
@@ -44,11 +44,7 @@ export function WalletScreen(): ReactElement {
         query={transactionsQuery}
         header={header}
         renderItem={(item) => <TransactionRow transaction={item} now={now} hasDivider={item !== lastTransaction} />}
-        skeleton={
-          <SkeletonGroup accessibilityLabel="Loading activity">
-            <SkeletonRows rowCount={3} />
-          </SkeletonGroup>
-        }
+        skeleton={<ListSkeleton accessibilityLabel="Loading activity" rowCount={3} />}
         emptyState={
           pendingPayments.length > 0 ? (
             <View />

@@ -1,4 +1,5 @@
 import { pressButton } from '@campus-ride/test-support/native/interactions';
+import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import {
   dialPickupTime,
@@ -6,6 +7,8 @@ import {
   openTripOptions,
   selectPaymentMethod,
 } from '@campus-ride/test-support/native/trip-options-screen';
+import { createDeviceAt, dragMapTo } from '@campus-ride/test-support/native/trip-plan-screens';
+import { SAMPLE_POSITIONS } from '@campus-ride/test-support/sample-positions';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';
 import { screen } from '@testing-library/react-native';
@@ -67,4 +70,16 @@ test('acceptance 5: a pickup 20 minutes ahead disables Book with an error', asyn
 
   expect(await findBookButton('GH₵8')).toBeDisabled();
   expect(screen.getByText('Choose a time at least 30 minutes from now.')).toBeOnTheScreen();
+});
+
+test('acceptance 6: a pin dragged outside the campus cannot be confirmed', async () => {
+  const app = await startTestApp();
+  await renderRiderApp(app, { user: await createTestRider(app), path: '/plan', device: createDeviceAt() });
+  await pressButton(/^Drop pin/);
+  await screen.findByRole('button', { name: 'Confirm pin', disabled: false });
+
+  await dragMapTo(SAMPLE_POSITIONS.outsideMainGate);
+
+  expect(await screen.findByText('Pins must be on campus')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Confirm pin' })).toBeDisabled();
 });
