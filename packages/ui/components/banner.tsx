@@ -55,7 +55,7 @@ export function Banner({
 
   if (onPress) {
     return (
-      <Touchable accessibilityLabel={fullText} onPress={() => onPress()} style={style}>
+      <Touchable accessibilityLabel={fullText} onPress={onPress} style={style}>
         {content}
         <Icon icon={ChevronRight} color={foreground} />
       </Touchable>

@@ -72,7 +72,7 @@ export function Button({
         accessibilityHint={disabledReason ?? undefined}
         aria-busy={isLoading}
         disabled={isUnavailable || isLoading}
-        onPress={() => onPress()}
+        onPress={onPress}
         style={[
           styles.button,
           variant === 'accent' && styles.pill,

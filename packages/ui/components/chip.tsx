@@ -16,6 +16,9 @@ const VARIANT_COLORS = {
   selected: { background: 'primary', foreground: 'onPrimary' },
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
+// Two floating chips must fit side by side above the map.
+const FLOATING_LABEL_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+
 interface ChipProps {
   label: string;
   /** Omit for a chip that only displays a value. */
@@ -52,7 +55,13 @@ export function Chip({
     <>
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && <Icon icon={icon} color={color} size={size.smallIcon} />}
-      <Text variant="captionStrong" color={color} numberOfLines={variant === 'floating' ? 1 : 2} style={styles.label}>
+      <Text
+        variant="captionStrong"
+        color={color}
+        numberOfLines={2}
+        {...(variant === 'floating' && FLOATING_LABEL_PROPS)}
+        style={styles.label}
+      >
         {label}
       </Text>
       {hasChevron && <Icon icon={ChevronDown} color={color} size={size.smallIcon} />}
@@ -67,7 +76,7 @@ export function Chip({
       aria-checked={isSelected}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={style}
     >
       {content}

@@ -29,7 +29,7 @@ export function CodeInput({
   isDisabled = false,
 }: CodeInputProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
-  const activeIndex = isFocused ? Math.min(value.length, length - 1) : null;
+  const activeIndex = isFocused && !isDisabled ? Math.min(value.length, length - 1) : null;
 
   function handleChangeText(text: string): void {
     const code = parseCode(text, value, length);

@@ -1,10 +1,11 @@
-import { formatTime, toCampusTime } from '@campus-ride/domain/time/campus-time';
+import { toCampusTime } from '@campus-ride/domain/time/campus-time';
 import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useTheme } from '../theme/use-theme';
 import { Chip } from './chip';
 import type { DateTimePickerProps } from './date-time-picker-props';
+import { formatPickerValue } from './format-picker-value';
 
 const CAMPUS_TIME_ZONE = 'Africa/Accra';
 
@@ -27,8 +28,7 @@ export function DateTimePicker({ label, onChange, ...valueProps }: DateTimePicke
     );
   }
 
-  const { mode, value } = valueProps;
-  const valueText = mode === 'date' ? toCampusTime(value).format('ddd D MMM') : formatTime(value);
+  const valueText = formatPickerValue(valueProps);
   return (
     <Chip
       label={valueText}

@@ -1,10 +1,14 @@
 import { toCampusTime } from '@campus-ride/domain/time/campus-time';
-import type { CSSProperties, ReactElement } from 'react';
-import { radius, size, spacing } from '../theme/tokens';
+import { useState, type CSSProperties, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, spacing } from '../theme/tokens';
 import { typography } from '../theme/typography';
 import { useTheme } from '../theme/use-theme';
+import { Chip } from './chip';
 import type { DateTimePickerProps } from './date-time-picker-props';
+import { formatPickerValue } from './format-picker-value';
 
+/** The browser's input is transparent until focused, because its own format may put the month before the day. */
 export function DateTimePicker({
   label,
   mode,
@@ -13,7 +17,8 @@ export function DateTimePicker({
   minimumDate,
   maximumDate,
 }: DateTimePickerProps): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
 
   function handleChange(inputValue: string): void {
     const inputValues = { ...formatInputValues(value), [mode]: inputValue };
@@ -23,21 +28,29 @@ export function DateTimePicker({
   }
 
   return (
-    <input
-      type={mode}
-      aria-label={label}
-      required
-      value={formatInputValues(value)[mode]}
-      min={minimumDate && formatInputValues(minimumDate).date}
-      max={maximumDate && formatInputValues(maximumDate).date}
-      onChange={(event) => handleChange(event.target.value)}
-      style={{
-        ...inputStyle,
-        color: colors.text,
-        backgroundColor: colors.surfaceMuted,
-        colorScheme: isDark ? 'dark' : 'light',
-      }}
-    />
+    <View style={styles.container}>
+      <View aria-hidden>
+        <Chip label={formatPickerValue({ mode, value })} hasChevron />
+      </View>
+      <input
+        type={mode}
+        aria-label={label}
+        required
+        value={formatInputValues(value)[mode]}
+        min={minimumDate && formatInputValues(minimumDate).date}
+        max={maximumDate && formatInputValues(maximumDate).date}
+        onChange={(event) => handleChange(event.target.value)}
+        onClick={mode === 'date' ? (event): void => event.currentTarget.showPicker() : undefined}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={{
+          ...inputStyle,
+          opacity: isFocused ? 1 : 0,
+          color: colors.text,
+          backgroundColor: colors.surfaceMuted,
+        }}
+      />
+    </View>
   );
 }
 
@@ -46,8 +59,15 @@ function formatInputValues(value: Date): Record<DateTimePickerProps['mode'], str
   return { date: campusTime.format('YYYY-MM-DD'), time: campusTime.format('HH:mm') };
 }
 
+const styles = StyleSheet.create({
+  container: { minWidth: 164 },
+});
+
 const inputStyle: CSSProperties = {
-  minHeight: size.minTouchTarget,
+  position: 'absolute',
+  boxSizing: 'border-box',
+  width: '100%',
+  height: '100%',
   paddingBlock: 0,
   paddingInline: spacing.lg,
   border: 0,

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { spacing } from '../theme/tokens';
 import type { TextVariant } from '../theme/typography';
 import { Text } from './text';
+
+// If the label would be narrower than this, multiplied by the font scale, the value wraps to its own line.
+const MIN_LABEL_WIDTH = 76;
 
 interface TextAppearance {
   variant?: TextVariant;
@@ -26,13 +29,14 @@ interface DetailRowProps {
 
 export function DetailRow({ label, value, variant = 'regular' }: DetailRowProps): ReactElement {
   const appearance = VARIANT_APPEARANCES[variant];
+  const minWidth = MIN_LABEL_WIDTH * useWindowDimensions().fontScale;
 
   return (
     <View accessible role="group" aria-label={`${label}, ${value}`} style={styles.row}>
-      <Text {...appearance.label} style={styles.label}>
+      <Text {...appearance.label} style={[styles.label, { minWidth }]}>
         {label}
       </Text>
-      <Text {...appearance.value} align="right" style={styles.value}>
+      <Text {...appearance.value} style={styles.value}>
         {value}
       </Text>
     </View>
@@ -40,7 +44,7 @@ export function DetailRow({ label, value, variant = 'regular' }: DetailRowProps)
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   label: { flex: 1 },
-  value: { maxWidth: '60%' },
+  value: { flexShrink: 1 },
 });

@@ -33,7 +33,7 @@ export function IconButton({
     <Touchable
       accessibilityLabel={accessibilityLabel}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.button,
         variant === 'filled' && { backgroundColor: colors.surfaceMuted },

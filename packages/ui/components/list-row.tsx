@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsTextLarge } from '../layout/use-is-text-large';
 import type { ColorName } from '../theme/colors';
-import { size, spacing } from '../theme/tokens';
+import { radius, size, spacing } from '../theme/tokens';
 import type { Tone } from '../theme/tones';
 import { Divider } from './divider';
 import { Icon } from './icon';
@@ -17,9 +17,9 @@ interface ListRowProps {
   title: string;
   /** Rendered instead of `title`, for example with a search match highlighted. */
   titleContent?: ReactNode;
-  titleColor?: ColorName;
   subtitle?: string | null;
   subtitleColor?: ColorName;
+  /** Omitted at a large font scale, where the text needs the width. */
   icon?: LucideIcon;
   iconTone?: Tone;
   /** Rendered instead of the icon circle. */
@@ -37,6 +37,7 @@ interface ListRowProps {
 
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, icon, leading, hasDivider, isSelected, isDisabled, onPress, accessibilityLabel } = props;
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View>
@@ -46,7 +47,7 @@ export function ListRow(props: ListRowProps): ReactElement {
           accessibilityLabel={accessibilityLabel ?? [title, subtitle].filter(Boolean).join(', ')}
           aria-checked={isSelected}
           disabled={isDisabled}
-          onPress={() => onPress()}
+          onPress={onPress}
           style={styles.row}
         >
           <ListRowContent {...props} />
@@ -56,7 +57,7 @@ export function ListRow(props: ListRowProps): ReactElement {
           <ListRowContent {...props} />
         </View>
       )}
-      {hasDivider && <Divider isInset={Boolean(icon ?? leading)} />}
+      {hasDivider && <Divider isInset={!isTextLarge && Boolean(icon ?? leading)} />}
     </View>
   );
 }
@@ -64,7 +65,6 @@ export function ListRow(props: ListRowProps): ReactElement {
 function ListRowContent({
   title,
   titleContent = title,
-  titleColor = 'text',
   subtitle,
   subtitleColor = 'textSecondary',
   icon,
@@ -79,13 +79,9 @@ function ListRowContent({
 
   return (
     <>
-      {leading ?? (icon && <IconCircle icon={icon} tone={iconTone} />)}
+      {leading ?? (icon && !isTextLarge && <IconCircle icon={icon} tone={iconTone} />)}
       <View style={styles.text}>
-        <Text
-          variant="label"
-          color={isDisabled ? 'textSecondary' : titleColor}
-          numberOfLines={isTextLarge ? undefined : 2}
-        >
+        <Text variant="label" color={isDisabled ? 'textSecondary' : 'text'} numberOfLines={isTextLarge ? undefined : 2}>
           {titleContent}
         </Text>
         {subtitle ? (
@@ -109,6 +105,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: size.minTouchTarget,
     paddingVertical: 10,
+    borderRadius: radius.badge,
   },
   text: { flex: 1 },
   stackedTrailing: { alignItems: 'flex-start', marginTop: spacing.xs },

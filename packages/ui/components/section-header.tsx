@@ -24,7 +24,7 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps): Re
       {action && (
         <Touchable
           accessibilityLabel={action.accessibilityLabel ?? action.label}
-          onPress={() => action.onPress()}
+          onPress={action.onPress}
           style={styles.action}
         >
           <Text variant="label" color="primary" align="right">

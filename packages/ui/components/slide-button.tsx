@@ -5,6 +5,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { playHaptic } from '../feedback/haptics';
+import { useIsNarrowLayout } from '../layout/use-is-narrow-layout';
 import { durationMs, radius, size, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { Icon } from './icon';
@@ -29,6 +30,7 @@ export function SlideButton({
   isLoading = false,
 }: SlideButtonProps): ReactElement {
   const { colors } = useTheme();
+  const labelVariant = useIsNarrowLayout() ? 'subheading' : 'heading';
   const [trackWidth, setTrackWidth] = useState(0);
 
   function confirmAction(): void {
@@ -53,7 +55,7 @@ export function SlideButton({
       onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}
       style={[styles.track, { backgroundColor: colors.primary }]}
     >
-      <Text variant="subheading" color="onPrimary" align="center">
+      <Text variant={labelVariant} color="onPrimary" align="center">
         {label}
       </Text>
       <Thumb maxTravel={Math.max(0, trackWidth - size.driverButton)} isLoading={isLoading} onConfirm={confirmAction} />

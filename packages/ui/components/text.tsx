@@ -12,7 +12,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.2, ti
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: 'left' | 'center' | 'right';
+  align?: 'center' | 'right';
 }
 
 export function Text({ variant = 'body', color = 'text', align, style, ...textProps }: TextProps): ReactElement {
@@ -21,6 +21,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...textPr
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      lineBreakStrategyIOS="standard"
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -1,18 +1,44 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type KeyDownEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'accessibilityLabel'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'accessibilityLabel' | 'onPress'> {
   accessibilityLabel: string;
+  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The base of every control: it requires an accessible name and shows the pressed state. */
-export function Touchable({ accessibilityLabel, style, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({
+  accessibilityLabel,
+  role = 'button',
+  onPress,
+  style,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  // React Native Web handles the Space key only for the button role, but ARIA requires it for radios and switches too.
+  const needsSpaceHandler = Platform.OS === 'web' && role !== 'button' && !pressableProps.disabled;
+
+  function handleKeyDown(event: KeyDownEvent): void {
+    if (event.nativeEvent.key !== ' ') return;
+    event.preventDefault();
+    if (!event.nativeEvent.repeat) onPress?.();
+  }
+
   return (
     <Pressable
-      role="button"
+      role={role}
       aria-label={accessibilityLabel}
+      onPress={() => onPress?.()}
+      onKeyDown={needsSpaceHandler ? handleKeyDown : undefined}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...pressableProps}
     />

@@ -3,9 +3,9 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../theme/use-theme';
 import { artworkColors } from './artwork-colors';
 import { CarArtwork } from './car-artwork';
-import { Cloud, MapPin, PalmTree } from './scenery';
+import { Cloud, CrossBadge, MapPin, PalmTree } from './scenery';
 
-const { white, black, gold, red, green, deepGreen, mint, grey, lightGrey, outline } = artworkColors;
+const { white, black, gold, green, deepGreen, mint, grey, lightGrey, outline } = artworkColors;
 
 export function RoutineScene(): ReactElement {
   return (
@@ -126,8 +126,7 @@ export function OfflineScene(): ReactElement {
         />
       </G>
       <Circle cx={120} cy={51} r={8} fill={gold} />
-      <Circle cx={164} cy={94} r={15} fill={red} />
-      <Path d="M159 89l10 10M169 89l-10 10" stroke={white} strokeWidth={3} strokeLinecap="round" />
+      <CrossBadge transform="translate(164 109)" />
     </>
   );
 }

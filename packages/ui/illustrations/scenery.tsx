@@ -56,3 +56,12 @@ export function MapPin({ transform }: SceneryProps): ReactElement {
     </G>
   );
 }
+
+export function CrossBadge({ transform }: SceneryProps): ReactElement {
+  return (
+    <G transform={transform}>
+      <Circle cy={-15} r={15} fill={artworkColors.red} />
+      <Path d="M-5-20l10 10M5-20l-10 10" stroke={artworkColors.white} strokeWidth={3} strokeLinecap="round" />
+    </G>
+  );
+}

@@ -13,6 +13,7 @@ import {
   WalletScene,
 } from './object-scenes';
 import {
+  CancelledScene,
   ErrorScene,
   HistoryScene,
   NoDriverScene,
@@ -38,6 +39,7 @@ const SCENES = {
   safety: SafetyScene,
   earnings: EarningsScene,
   noDriver: NoDriverScene,
+  cancelled: CancelledScene,
   offline: OfflineScene,
   error: ErrorScene,
   notFound: NotFoundScene,
@@ -45,18 +47,13 @@ const SCENES = {
 
 export type IllustrationName = keyof typeof SCENES;
 
-interface StateIllustrationProps {
-  name: IllustrationName;
-  width?: number;
-}
-
-export function StateIllustration({ name, width = SCENE_WIDTH }: StateIllustrationProps): ReactElement {
+export function StateIllustration({ name }: { name: IllustrationName }): ReactElement {
   const { colors } = useTheme();
   const Scene = SCENES[name];
 
   return (
     <View aria-hidden>
-      <Svg width={width} height={(width * SCENE_HEIGHT) / SCENE_WIDTH} viewBox={`0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}`}>
+      <Svg width={SCENE_WIDTH} height={SCENE_HEIGHT} viewBox={`0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}`}>
         <Path d="M0 122a120 120 0 0 1 240 0z" fill={colors.primarySoft} />
         <Scene />
       </Svg>

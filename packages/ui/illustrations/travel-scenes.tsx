@@ -3,7 +3,7 @@ import { Circle, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../theme/use-theme';
 import { artworkColors } from './artwork-colors';
 import { CarArtwork } from './car-artwork';
-import { Cloud, MapPin, PalmTree, StopSign } from './scenery';
+import { Cloud, CrossBadge, MapPin, PalmTree, StopSign } from './scenery';
 
 const { white, gold, green, mint, grey, outline, terracotta } = artworkColors;
 
@@ -13,6 +13,16 @@ export function RideScene(): ReactElement {
       <Circle cx={181} cy={38} r={16} fill={gold} />
       <StopSign transform="translate(29 122)" />
       <CarArtwork transform="translate(52 46) scale(1.34)" />
+    </>
+  );
+}
+
+export function CancelledScene(): ReactElement {
+  return (
+    <>
+      <StopSign transform="translate(29 122)" />
+      <CarArtwork transform="translate(52 46) scale(1.34)" />
+      <CrossBadge transform="translate(182 56)" />
     </>
   );
 }

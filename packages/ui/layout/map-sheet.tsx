@@ -10,6 +10,7 @@ import { useIsTextLarge } from './use-is-text-large';
 const HANDLE_HEIGHT = 24;
 const COLLAPSED_HEIGHT = 84;
 const MIN_VISIBLE_MAP_HEIGHT = 88;
+const MAP_ATTRIBUTION_HEIGHT = 26;
 
 // Dynamic sizing appends the content's height as the second snap point.
 const SNAP_POINTS = [COLLAPSED_HEIGHT];
@@ -41,7 +42,7 @@ export function MapSheet({
   const [isCollapsed, setIsCollapsed] = useState(false);
   const sheetRef = useRef<BottomSheet>(null);
 
-  const minMapHeight = useIsTextLarge() ? spacing.md : MIN_VISIBLE_MAP_HEIGHT;
+  const minMapHeight = useIsTextLarge() ? MAP_ATTRIBUTION_HEIGHT : MIN_VISIBLE_MAP_HEIGHT;
   const maxHeight = Math.max(containerHeight - topClearance - minMapHeight, 2 * COLLAPSED_HEIGHT);
   const fullHeight = contentHeight + HANDLE_HEIGHT;
   const sheetHeight = isCollapsed ? COLLAPSED_HEIGHT : Math.min(fullHeight, maxHeight);
@@ -78,7 +79,7 @@ export function MapSheet({
           <BottomSheetScrollView
             // Content without a control must still be scrollable by keyboard.
             tabIndex={isOverflowing ? 0 : undefined}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, !footer && styles.contentWithoutFooter]}
             onContentSizeChange={(_width: number, height: number) => setContentHeight(height)}
           >
             {children}
@@ -116,4 +117,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: screenPadding,
     paddingBottom: spacing.sm,
   },
+  contentWithoutFooter: { paddingBottom: spacing.md },
 });

@@ -30,17 +30,12 @@ export function ModalHost({ accessibilityLabel, onClose, children }: ModalHostPr
       aria-label={accessibilityLabel}
       onRequestClose={onClose}
     >
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={onClose}
-        style={[StyleSheet.absoluteFill, styles.backdrop, { backgroundColor: colors.backdrop }]}
-      />
       <KeyboardAvoidingView
         behavior="padding"
-        pointerEvents="box-none"
-        style={[styles.container, isWide && styles.centredContainer]}
+        tabIndex={-1}
+        style={[styles.container, isWide && styles.centeredContainer, { backgroundColor: colors.backdrop }]}
       >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <IsHostedContext value>{children}</IsHostedContext>
       </KeyboardAvoidingView>
     </Modal>
@@ -48,8 +43,7 @@ export function ModalHost({ accessibilityLabel, onClose, children }: ModalHostPr
 }
 
 const styles = StyleSheet.create({
-  // A browser focuses the backdrop when the modal opens.
-  backdrop: { outlineStyle: 'solid', outlineWidth: 0 },
-  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  centredContainer: { justifyContent: 'center' },
+  // A browser focuses the container when the modal opens, so a repeated Enter cannot press a destructive button.
+  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', outlineStyle: 'solid', outlineWidth: 0 },
+  centeredContainer: { justifyContent: 'center' },
 });

@@ -35,7 +35,8 @@ export function ModalSheet({
   const insets = useWindowInsets();
   const isWide = useIsWideLayout();
   const { isOverflowing, scrollViewProps } = useScrollOverflow();
-  const surfaceStyle = { backgroundColor: colors.background, borderColor: colors.border };
+  // The hairline separates the sheet from the backdrop in the dark scheme.
+  const surfaceStyle = { backgroundColor: colors.background, boxShadow: `0 0 0 1px ${colors.border}` };
 
   return (
     <ModalHost accessibilityLabel={title} onClose={onClose}>
@@ -56,7 +57,7 @@ export function ModalSheet({
         <ScrollView
           {...scrollViewProps}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, !footer && styles.lastContent]}
+          contentContainerStyle={[styles.content, !footer && styles.contentWithoutFooter]}
         >
           {message ? <Text color="textSecondary">{message}</Text> : null}
           {children}
@@ -75,7 +76,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  dialog: { maxWidth: 440, marginVertical: spacing.xxl, borderWidth: 1, borderRadius: radius.sheet },
+  dialog: { maxWidth: 440, marginVertical: spacing.xxl, borderRadius: radius.sheet },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -85,5 +86,5 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, paddingVertical: spacing.md },
   content: { gap: spacing.lg, paddingHorizontal: screenPadding, paddingBottom: spacing.md },
-  lastContent: { paddingBottom: spacing.xl },
+  contentWithoutFooter: { paddingBottom: spacing.xl },
 });

@@ -55,8 +55,10 @@ const styles = StyleSheet.create({
   largeTitleBar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
+    gap: spacing.sm,
     minHeight: size.minTouchTarget,
     marginTop: spacing.lg,
     marginBottom: spacing.xs,

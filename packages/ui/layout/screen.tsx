@@ -6,11 +6,12 @@ import { useTheme } from '../theme/use-theme';
 import { Footer } from './footer';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard-views';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { useIsWideLayout } from './use-is-wide-layout';
 import { usePullToRefresh } from './use-pull-to-refresh';
 import { useScrollOverflow } from './use-scroll-overflow';
 
 interface ScreenProps extends ScreenHeaderProps {
-  /** Pinned to the bottom, above the home indicator and the keyboard. */
+  /** Pinned to the bottom, above the home indicator and the keyboard. When wide, it follows the content. */
   footer?: ReactNode;
   /** Set to false when `children` is a virtualised list, which scrolls and pads itself. */
   isScrollable?: boolean;
@@ -30,6 +31,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const { isOverflowing, scrollViewProps } = useScrollOverflow();
+  const isFooterInline = useIsWideLayout() && Boolean(footer);
   const refreshProps = usePullToRefresh(onRefresh);
   const backgroundStyle = { backgroundColor: colors.background };
   const safeAreaStyle = {
@@ -51,7 +53,7 @@ export function Screen({
           bottomOffset={footerHeight + spacing.section}
           keyboardShouldPersistTaps="handled"
           refreshControl={hasRefreshControl ? <RefreshControl {...refreshProps} /> : undefined}
-          style={styles.fill}
+          style={isFooterInline ? styles.fitContent : styles.fill}
           contentContainerStyle={[styles.column, styles.content]}
         >
           {children}
@@ -72,6 +74,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  fitContent: { flexGrow: 0 },
   column: { width: '100%', maxWidth: size.contentColumn, alignSelf: 'center' },
   content: {
     flexGrow: 1,

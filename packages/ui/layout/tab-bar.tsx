@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../components/icon';
 import { Text } from '../components/text';
 import { Touchable } from '../components/touchable';
+import { BrandMark } from '../illustrations/brand-mark';
 import { radius, size, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 
@@ -28,7 +29,7 @@ export function TabBar({ state, emitter, navigateToTab, insets, tabs, isRail }: 
   const selectedRouteKey = state.routes[state.index]?.key;
   const surfaceStyle = { backgroundColor: colors.background, borderColor: colors.border };
   const layoutStyle = isRail
-    ? [styles.rail, { paddingTop: insets.top + spacing.lg, paddingLeft: insets.left + spacing.sm }]
+    ? [styles.rail, { paddingTop: insets.top + spacing.xxl, paddingLeft: insets.left + spacing.sm }]
     : [styles.bar, { paddingBottom: insets.bottom }];
 
   function selectTab(routeKey: string): void {
@@ -37,8 +38,9 @@ export function TabBar({ state, emitter, navigateToTab, insets, tabs, isRail }: 
   }
 
   return (
-    <View role="navigation" style={isRail && styles.railContainer}>
-      <View role="tablist" style={[layoutStyle, surfaceStyle]}>
+    <View role="navigation" style={[layoutStyle, surfaceStyle]}>
+      {isRail && <BrandMark />}
+      <View role="tablist" style={isRail ? styles.railTabs : styles.barTabs}>
         {state.routes.map((route) => {
           const tab = tabs.find(({ name }) => name === route.name);
           if (!tab) return null;
@@ -90,9 +92,10 @@ function Tab({ tab, isRail, isSelected, onPress }: TabProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderTopWidth: 1 },
-  railContainer: { flexDirection: 'row' },
-  rail: { gap: spacing.sm, paddingRight: spacing.sm, borderRightWidth: 1 },
+  bar: { borderTopWidth: 1 },
+  barTabs: { flexDirection: 'row' },
+  rail: { alignItems: 'center', gap: spacing.xl, paddingRight: spacing.sm, borderRightWidth: 1 },
+  railTabs: { gap: spacing.sm },
   tab: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
   barTab: { flex: 1, minHeight: size.button },
   railTab: { width: 76, minHeight: 68, borderRadius: radius.control },

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastProvider } from '../components/toast';
 import { darkColors, lightColors, type Colors } from '../theme/colors';
+import { DocumentStyles } from '../theme/document-styles';
 import { useTheme } from '../theme/use-theme';
 import { KeyboardProvider } from './keyboard-views';
 import { WindowInsetsContext } from './window-insets';
@@ -23,6 +24,7 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
       <ThemeProvider value={isDark ? darkNavigationTheme : lightNavigationTheme}>
         <KeyboardProvider>
           <StatusBar style="auto" />
+          <DocumentStyles />
           <WindowInsetsContext value={insets}>
             <ToastProvider>{children}</ToastProvider>
           </WindowInsetsContext>

@@ -15,7 +15,7 @@ export function MapAttribution(): ReactElement {
       maxFontSizeMultiplier={1.2}
       style={[styles.text, { backgroundColor: colors.mapLand }]}
     >
-      © OpenStreetMap contributors
+      © OpenStreetMap
     </Text>
   );
 }

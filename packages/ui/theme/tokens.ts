@@ -14,6 +14,7 @@ export const size = {
   iconCircle: 42,
   sidePanel: 400,
   contentColumn: 560,
+  narrowBreakpoint: 350,
   wideBreakpoint: 900,
 } as const;
 

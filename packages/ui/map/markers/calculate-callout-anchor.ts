@@ -3,8 +3,8 @@ import type { ScreenPoint } from '../camera/projection';
 const MIN_ANCHOR_X = 0.1;
 const SAMPLE_SPACING = 10;
 
-// A typical callout, and the distances of its near and far edges from its marker.
-const CALLOUT_BOX = { width: 150, nearOffset: 16, farOffset: 54 };
+/** A typical callout, and the distances of its near and far edges from its marker. */
+export const CALLOUT_BOX = { width: 150, nearOffset: 16, farOffset: 54 };
 
 function samplePath(path: readonly ScreenPoint[]): ScreenPoint[] {
   return path.flatMap((start, index) => {

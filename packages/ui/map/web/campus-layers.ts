@@ -85,7 +85,7 @@ function createLabelLayers(colors: Colors): SymbolLayerSpecification[] {
         'text-anchor': 'top',
         'text-offset': [0, 1],
         'text-max-width': 9,
-        'text-padding': 20,
+        'text-padding': 16,
       },
       paint,
     },

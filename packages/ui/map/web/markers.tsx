@@ -7,13 +7,19 @@ import { CarImage } from '../markers/car-image';
 import { MARKER_Z_INDEXES } from '../markers/marker-z-indexes';
 import { PulseRings } from '../markers/pulse-rings';
 import type { CarMarkerProps, ViewMarkerProps } from '../platform-map-props';
+import { CalloutObstacle } from './label-obstacles';
 import { useMarker } from './use-marker';
 
 export function ViewMarker({ position, anchor, zIndex, children }: ViewMarkerProps): ReactElement {
   const marker = useMarker(position, zIndex);
   const translate = anchor && `${(0.5 - anchor.x) * 100}% ${(0.5 - anchor.y) * 100}%`;
 
-  return createPortal(<div style={{ translate }}>{children}</div>, marker.getElement());
+  return (
+    <>
+      {createPortal(<div style={{ translate }}>{children}</div>, marker.getElement())}
+      {anchor && <CalloutObstacle position={position} anchor={anchor} />}
+    </>
+  );
 }
 
 export function CarMarker({

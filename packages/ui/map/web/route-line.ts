@@ -4,10 +4,14 @@ import { useTheme } from '../../theme/use-theme';
 import { ROUTE_WIDTH } from '../map-metrics';
 import type { RouteLineProps } from '../platform-map-props';
 import { toLineString } from './campus-sources';
+import { addLabelObstacles } from './label-obstacles';
 import { useMap } from './map-context';
 
 // In line widths. With round caps, a dash of no length is a dot.
 const DOT_PATTERN = [0, 2];
+
+const OBSTACLE_SIZE = { width: 1, height: 1 };
+const OBSTACLE_LAYOUT = { 'symbol-placement': 'line', 'symbol-spacing': 12 } as const;
 
 export function RouteLine({ path, isDotted }: RouteLineProps): null {
   const map = useMap();
@@ -23,7 +27,11 @@ export function RouteLine({ path, isDotted }: RouteLineProps): null {
       layout: { 'line-cap': 'round', 'line-join': 'round' },
       paint: { 'line-width': ROUTE_WIDTH },
     });
-    return (): void => void map.removeLayer(id).removeSource(id);
+    const removeObstacles = addLabelObstacles(map, id, OBSTACLE_SIZE, OBSTACLE_LAYOUT);
+    return (): void => {
+      removeObstacles();
+      map.removeLayer(id).removeSource(id);
+    };
   }, [map, id]);
 
   useLayoutEffect(() => {

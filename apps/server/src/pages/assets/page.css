@@ -45,7 +45,7 @@
 }
 
 :focus-visible {
-  outline: 2px solid var(--primary);
+  outline: 2px solid var(--text);
   outline-offset: 2px;
 }
 
@@ -61,6 +61,7 @@ body {
     sans-serif;
   letter-spacing: -0.006em;
   overflow-wrap: anywhere;
+  text-wrap-style: pretty;
 }
 
 .kente {
@@ -188,6 +189,25 @@ strong {
   border-radius: 50%;
 }
 
+main > .status-icon {
+  margin-top: 24px;
+}
+
+.empty-state {
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  gap: 8px;
+  max-width: 320px;
+  margin: auto;
+  padding-block: 48px 96px;
+  text-align: center;
+}
+
+.empty-state .status-icon {
+  margin-bottom: 12px;
+}
+
 .banner {
   display: flex;
   gap: 12px;
@@ -241,6 +261,7 @@ strong {
   background: var(--primary);
   color: var(--on-primary);
   font: inherit;
+  font-size: 1.0625rem;
   font-weight: 600;
   text-decoration: none;
   cursor: pointer;
@@ -264,6 +285,7 @@ strong {
   min-height: 48px;
   background: none;
   color: var(--text-secondary);
+  font-size: 1rem;
 }
 
 @media (min-width: 600px) {

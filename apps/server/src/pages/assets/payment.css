@@ -37,8 +37,9 @@ legend {
 }
 
 .field:focus {
-  border-color: var(--primary);
+  border-color: var(--text);
   outline: 0;
+  background: var(--background);
 }
 
 .field[aria-invalid] {

@@ -54,8 +54,9 @@ body {
 .pinned {
   position: sticky;
   bottom: 0;
-  margin-bottom: -20px;
-  padding-block: 12px max(20px, env(safe-area-inset-bottom));
+  margin: auto -20px -20px;
+  padding: 12px 20px max(20px, env(safe-area-inset-bottom));
+  border-top: 1px solid var(--border);
   background: var(--background);
 }
 

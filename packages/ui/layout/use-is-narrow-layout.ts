@@ -1,0 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+import { size } from '../theme/tokens';
+
+/** True on a small phone, or when the system's text size leaves as little room for text as one has. */
+export function useIsNarrowLayout(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < size.narrowBreakpoint;
+}
