@@ -6,8 +6,9 @@ import { Badge } from '@campus-ride/ui/components/badge';
 import { ListRow } from '@campus-ride/ui/components/list-row';
 import { SectionHeader } from '@campus-ride/ui/components/section-header';
 import { Text } from '@campus-ride/ui/components/text';
+import { spacing } from '@campus-ride/ui/theme/tokens';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 const STATUS_LABELS: Record<InviteStatus, string> = {
   pending: 'Invited',
@@ -27,7 +28,7 @@ interface GroupMembersProps {
 
 export function GroupMembers({ group, paymentLabel }: GroupMembersProps): ReactElement {
   return (
-    <View>
+    <View style={styles.section}>
       <SectionHeader title="Who’s riding" detail={`${formatCedis(group.farePesewas)} in total`} />
       <MemberRow {...group.organiser} statusLabel="Organiser" paymentLabel={paymentLabel} hasDivider />
       {group.members.map((member, index) => (
@@ -81,3 +82,7 @@ function MemberRow({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  section: { marginTop: spacing.sm },
+});

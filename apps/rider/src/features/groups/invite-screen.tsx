@@ -43,7 +43,7 @@ function LiveInvite({ inviteId }: { inviteId: string }): ReactElement {
   return (
     <Screen title="Group invite" navigation="back">
       <EmptyState
-        illustration="ride"
+        illustration="cancelled"
         title={CLOSED_INVITE_TITLES[invite.status]}
         message={`You weren’t charged for the ride to ${invite.dropOff.name}.`}
         action={{ label: 'Book your own ride', onPress: () => router.replace('/plan') }}

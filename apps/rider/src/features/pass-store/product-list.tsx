@@ -9,6 +9,7 @@ import { Headline } from '@campus-ride/ui/components/headline';
 import { ListRow } from '@campus-ride/ui/components/list-row';
 import { SectionHeader } from '@campus-ride/ui/components/section-header';
 import { Text } from '@campus-ride/ui/components/text';
+import { useIsNarrowLayout } from '@campus-ride/ui/layout/use-is-narrow-layout';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -64,6 +65,7 @@ interface ProductCardProps {
 }
 
 function ProductCard({ product, farePesewas, onPress }: ProductCardProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   const name = formatPassName(product);
   const unitPrice = formatUnitPrice(product);
   const price = formatCedis(product.pricePesewas);
@@ -73,7 +75,8 @@ function ProductCard({ product, farePesewas, onPress }: ProductCardProps): React
   return (
     <Card style={styles.card}>
       <ListRow
-        icon={PASS_ICONS[product.kind]}
+        icon={isNarrow ? undefined : PASS_ICONS[product.kind]}
+        iconTone="warning"
         title={name}
         subtitle={unitPrice}
         trailing={

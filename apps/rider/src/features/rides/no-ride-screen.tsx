@@ -43,7 +43,10 @@ function describeOutcome({ cancellationReason, viewerRole }: Booking): OutcomeTe
 export function NoRideScreen({ booking }: { booking: Booking }): ReactElement {
   return (
     <Screen navigation="close" footer={<RebookingActions booking={booking} />}>
-      <EmptyState illustration={booking.status === 'noDriver' ? 'noDriver' : 'error'} {...describeOutcome(booking)} />
+      <EmptyState
+        illustration={booking.status === 'noDriver' ? 'noDriver' : 'cancelled'}
+        {...describeOutcome(booking)}
+      />
       <Card>
         <RouteSummary pickupName={booking.pickup.name} dropOffName={booking.dropOff.name} />
         <Divider />

@@ -13,6 +13,8 @@ const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Satur
   isoWeekday: index + 1,
 }));
 
+const MIN_TOUCH_TARGET_WIDTH = 44;
+
 const CIRCLE_COLORS = {
   checked: { background: 'primary', foreground: 'onPrimary' },
   unchecked: toneColors.neutral,
@@ -29,7 +31,7 @@ export function WeekdaySummary({ weekdays, isActive }: { weekdays: number[]; isA
         <WeekdayCircle
           key={day.name}
           name={day.name}
-          diameter={34}
+          diameter={32}
           {...(includedDays.includes(day) ? includedColors : CIRCLE_COLORS.omitted)}
         />
       ))}
@@ -62,7 +64,7 @@ export function WeekdayPicker({
             onPress={() => toggleWeekday(isoWeekday)}
             style={styles.touchTarget}
           >
-            <WeekdayCircle name={name} diameter={37} {...CIRCLE_COLORS[isChecked ? 'checked' : 'unchecked']} />
+            <WeekdayCircle name={name} diameter={40} {...CIRCLE_COLORS[isChecked ? 'checked' : 'unchecked']} />
           </Touchable>
         );
       })}
@@ -91,8 +93,8 @@ function WeekdayCircle({ name, diameter, background, foreground }: WeekdayCircle
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-between' },
-  // Aligns the outer circles, which are narrower than their touch targets, with the page's margins.
-  picker: { marginHorizontal: -4 },
+  // At 320 wide, the seven touch targets extend into the page's margins.
+  picker: { alignSelf: 'center', width: '102%', minWidth: WEEKDAYS.length * MIN_TOUCH_TARGET_WIDTH },
   touchTarget: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: size.minTouchTarget },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
 });

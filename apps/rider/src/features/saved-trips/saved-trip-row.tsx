@@ -1,14 +1,14 @@
 import type { SavedTrip } from '@campus-ride/domain/saved-trips/schemas';
 import { Divider } from '@campus-ride/ui/components/divider';
 import { ListRow } from '@campus-ride/ui/components/list-row';
+import { useIsNarrowLayout } from '@campus-ride/ui/layout/use-is-narrow-layout';
+import { useIsTextLarge } from '@campus-ride/ui/layout/use-is-text-large';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatRideOptions, formatRideType } from '../bookings/format-booking';
 import { useOpenSavedTrip } from './use-open-saved-trip';
-
-const MIN_WIDTH_FOR_ICON = 360;
 
 interface SavedTripRowProps {
   trip: SavedTrip;
@@ -19,23 +19,24 @@ interface SavedTripRowProps {
 
 export function SavedTripRow({ trip, action, hasDivider }: SavedTripRowProps): ReactElement {
   const openTrip = useOpenSavedTrip(trip);
-  const { width } = useWindowDimensions();
+  const hasIcon = !useIsNarrowLayout();
+  const isStacked = useIsTextLarge();
   const options = trip.seatCount > 1 ? formatRideOptions(trip) : formatRideType(trip.isShared);
 
   return (
     <View>
-      <View style={styles.row}>
-        <View style={styles.summary}>
+      <View style={!isStacked && styles.row}>
+        <View style={!isStacked && styles.summary}>
           <ListRow
-            icon={width >= MIN_WIDTH_FOR_ICON ? Star : undefined}
+            icon={hasIcon ? Star : undefined}
             title={trip.dropOff.name}
             subtitle={`From ${trip.pickup.name} · ${options}`}
             onPress={openTrip}
           />
         </View>
-        <View style={styles.action}>{action}</View>
+        <View style={isStacked ? styles.stackedAction : styles.action}>{action}</View>
       </View>
-      {hasDivider && <Divider isInset={width >= MIN_WIDTH_FOR_ICON} />}
+      {hasDivider && <Divider isInset={hasIcon} />}
     </View>
   );
 }
@@ -44,4 +45,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summary: { flex: 1 },
   action: { maxWidth: '45%' },
+  stackedAction: { marginBottom: spacing.md },
 });

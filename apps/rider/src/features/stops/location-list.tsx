@@ -2,12 +2,13 @@ import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
 import { Text } from '@campus-ride/ui/components/text';
 import { KeyboardAvoidingView } from '@campus-ride/ui/layout/keyboard-views';
 import { screenPadding, spacing } from '@campus-ride/ui/theme/tokens';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 import type { LocationOption } from './location-options';
 import { LocationRow } from './location-row';
 import type { LocationItem } from './use-location-items';
+
+const INITIAL_ROW_COUNT = 14;
 
 interface LocationListProps {
   items: LocationItem[];
@@ -19,6 +20,7 @@ interface LocationListProps {
   scrollKey: string;
 }
 
+/** Not a FlashList, which throws when a row's layout event arrives after a search has removed the row. */
 export function LocationList({
   items,
   header,
@@ -27,10 +29,10 @@ export function LocationList({
   onSelect,
   scrollKey,
 }: LocationListProps): ReactElement {
-  const listRef = useRef<FlashListRef<LocationItem>>(null);
+  const listRef = useRef<FlatList<LocationItem>>(null);
 
   useEffect(() => {
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollKey]);
 
   function renderItem({ item, index }: ListRenderItemInfo<LocationItem>): ReactElement {
@@ -54,14 +56,13 @@ export function LocationList({
 
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.container}>
-      <FlashList
+      <FlatList
         ref={listRef}
         data={items}
         keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
+        initialNumToRender={INITIAL_ROW_COUNT}
         renderItem={renderItem}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}

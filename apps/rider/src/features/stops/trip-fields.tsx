@@ -4,6 +4,7 @@ import { IconButton } from '@campus-ride/ui/components/icon-button';
 import { Text } from '@campus-ride/ui/components/text';
 import { Touchable } from '@campus-ride/ui/components/touchable';
 import { WaypointSymbol } from '@campus-ride/ui/components/waypoint-symbol';
+import { useIsTextLarge } from '@campus-ride/ui/layout/use-is-text-large';
 import { radius, screenPadding, size, spacing } from '@campus-ride/ui/theme/tokens';
 import { typography } from '@campus-ride/ui/theme/typography';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
@@ -108,6 +109,7 @@ function InactiveField({
 }: FieldProps & { detail: string | null; onPress: () => void }): ReactElement {
   const { label, placeholder } = FIELD_TEXTS[field];
   const text = location?.name ?? placeholder;
+  const isTextLarge = useIsTextLarge();
 
   return (
     <Touchable
@@ -123,7 +125,7 @@ function InactiveField({
       >
         {text}
       </Text>
-      {detail ? (
+      {detail && !isTextLarge ? (
         <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.detail}>
           {detail}
         </Text>

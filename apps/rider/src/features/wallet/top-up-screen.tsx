@@ -83,7 +83,6 @@ export function TopUpScreen(): ReactElement {
           <Chip
             key={preset}
             label={formatCedis(preset)}
-            selectionRole="radio"
             isSelected={preset === amountPesewas}
             onPress={() => inputProps.onChangeText?.(formatAmountInput(preset))}
           />
