@@ -8,6 +8,8 @@ export interface JobDefinition<Payload extends object> {
   /** Wakes a worker by NOTIFY instead of at its next poll. NOTIFY serialises commits, so few jobs should set it. */
   isUrgent?: boolean;
   retryOptions?: Pick<QueueOptions, 'retryLimit' | 'retryDelay' | 'retryBackoff'>;
+  /** Receives the payload after the last attempt has failed or timed out. */
+  deadLetterJob?: JobDefinition<Payload>;
 }
 
 export function defineJob<Payload extends object>(job: JobDefinition<Payload>): JobDefinition<Payload> {

@@ -2,12 +2,7 @@ import { z } from 'zod';
 import type { AppContext } from '../context.ts';
 import type { JobDefinition } from './job-definition.ts';
 
-interface JobAttempt {
-  /** True when the queue will not retry the job if the handler throws. */
-  isLastAttempt: boolean;
-}
-
-type JobHandler<Payload> = (context: AppContext, payload: Payload, attempt: JobAttempt) => Promise<void>;
+type JobHandler<Payload> = (context: AppContext, payload: Payload) => Promise<void>;
 
 export interface JobWorker {
   job: JobDefinition<object>;
@@ -25,7 +20,7 @@ export function defineWorker<Payload extends object>(
   return {
     job,
     cron: null,
-    handleJob: (context, payload, attempt) => handleJob(context, job.payloadSchema.parse(payload), attempt),
+    handleJob: (context, payload) => handleJob(context, job.payloadSchema.parse(payload)),
   };
 }
 

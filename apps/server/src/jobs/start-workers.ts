@@ -9,11 +9,13 @@ const BATCH_SIZE = 10;
 const POLLING_INTERVAL_SECONDS = 1;
 const SCHEDULED_POLLING_INTERVAL_SECONDS = 10;
 
+/** In `workers`, a dead-letter job must precede the jobs that name it. */
 export async function createQueues(jobQueue: PgBoss, workers: JobWorker[]): Promise<void> {
   const existingNames = new Set((await jobQueue.getQueues()).map((queue) => queue.name));
   for (const { job } of workers.filter((worker) => !existingNames.has(worker.job.name))) {
     await jobQueue.createQueue(job.name, {
       notify: job.isUrgent ?? false,
+      deadLetter: job.deadLetterJob?.name,
       expireInSeconds: JOB_TIMEOUT_SECONDS,
       deleteAfterSeconds: COMPLETED_JOB_RETENTION_SECONDS,
       ...(job.retryOptions ?? DEFAULT_RETRY_OPTIONS),
@@ -23,7 +25,7 @@ export async function createQueues(jobQueue: PgBoss, workers: JobWorker[]): Prom
 
 async function runJob(context: AppContext, worker: JobWorker, job: JobWithMetadata<unknown>): Promise<JobResult> {
   try {
-    await worker.handleJob(context, job.data, { isLastAttempt: job.retryCount >= job.retryLimit });
+    await worker.handleJob(context, job.data);
     return { id: job.id, status: 'completed' };
   } catch (error) {
     context.logger.error({ err: error, jobName: job.name, jobId: job.id, retryCount: job.retryCount }, 'job failed');

@@ -1,10 +1,15 @@
 import { deleteAccountEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { HOUR_MS } from '@campus-ride/domain/time/durations';
 import { runDueJobs } from '@campus-ride/test-support/advance-clock';
-import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
+import {
+  completeTestRide,
+  createTestBooking,
+  createTestPinLocation,
+  fetchBooking,
+} from '@campus-ride/test-support/bookings';
 import { listTables } from '@campus-ride/test-support/database-snapshot';
 import { acceptTestOffer, createTestDriver } from '@campus-ride/test-support/drivers';
-import { createTestGroup } from '@campus-ride/test-support/groups';
+import { createTestGroup, acceptTestInvite } from '@campus-ride/test-support/groups';
 import { completePaymentPage, createTestTopUp, submitPaymentDetails } from '@campus-ride/test-support/payments';
 import { saveTestPin } from '@campus-ride/test-support/pins';
 import { saveTestRoutine } from '@campus-ride/test-support/routines';
@@ -17,9 +22,7 @@ import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
-import { createTestPinLocation, fetchBooking } from '../../../../../test/support/bookings.ts';
 import type { TestApp } from '../../../../../test/support/create-test-app.ts';
-import { acceptTestInvite } from '../../../../../test/support/groups.ts';
 import { reportTestSos } from '../../../../../test/support/safety.ts';
 import type { TestUser } from '../../../../../test/support/users.ts';
 import type { Database } from '../../database/schema.ts';

@@ -6,9 +6,12 @@ const RETRY_LIMIT = 3;
 
 const payloadSchema = z.object({ messageId: idSchema });
 
+export const markSmsFailedJob = defineJob({ name: 'mark-sms-failed', payloadSchema, isUrgent: true });
+
 export const sendSmsJob = defineJob({
   name: 'send-sms',
   payloadSchema,
+  deadLetterJob: markSmsFailedJob,
   retryOptions: { retryLimit: RETRY_LIMIT, retryDelay: 15 },
 });
 
@@ -17,5 +20,6 @@ export const sendSosSmsJob = defineJob({
   name: 'send-sos-sms',
   payloadSchema,
   isUrgent: true,
+  deadLetterJob: markSmsFailedJob,
   retryOptions: { retryLimit: RETRY_LIMIT, retryDelay: 3 },
 });

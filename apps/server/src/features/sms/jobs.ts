@@ -1,7 +1,8 @@
 import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '../../context.ts';
 import { defineScheduledWorker, defineWorker, HOURLY_CRON, type JobWorker } from '../../jobs/job-worker.ts';
-import { sendSmsJob, sendSosSmsJob } from './job-definitions.ts';
+import { markSmsFailedJob, sendSmsJob, sendSosSmsJob } from './job-definitions.ts';
+import { recordDeliveryReport } from './record-delivery-report.ts';
 import { sendQueuedSms } from './send-queued-sms.ts';
 
 const MESSAGE_RETENTION_MS = 30 * DAY_MS;
@@ -16,6 +17,9 @@ async function deleteExpiredMessages({ database, clock }: AppContext): Promise<v
 }
 
 export const smsWorkers: JobWorker[] = [
+  defineWorker(markSmsFailedJob, (context, { messageId }) =>
+    recordDeliveryReport(context, { messageId, status: 'failed' }),
+  ),
   defineWorker(sendSosSmsJob, sendQueuedSms),
   defineWorker(sendSmsJob, sendQueuedSms),
   defineScheduledWorker('delete-expired-sms-messages', HOURLY_CRON, deleteExpiredMessages),

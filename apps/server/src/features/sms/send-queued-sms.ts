@@ -1,11 +1,7 @@
 import type { AppContext } from '../../context.ts';
 import { recordDeliveryReport } from './record-delivery-report.ts';
 
-export async function sendQueuedSms(
-  context: AppContext,
-  { messageId }: { messageId: string },
-  { isLastAttempt }: { isLastAttempt: boolean },
-): Promise<void> {
+export async function sendQueuedSms(context: AppContext, { messageId }: { messageId: string }): Promise<void> {
   const message = await context.database
     .selectFrom('smsMessages')
     .select(['recipient', 'text', 'purpose'])
@@ -15,11 +11,6 @@ export async function sendQueuedSms(
   if (!message?.text) return;
 
   const isUrgent = message.purpose === 'sos';
-  try {
-    await context.smsSender.send({ id: messageId, to: message.recipient, text: message.text, isUrgent });
-  } catch (error) {
-    if (isLastAttempt) await recordDeliveryReport(context, { messageId, status: 'failed' });
-    throw error;
-  }
+  await context.smsSender.send({ id: messageId, to: message.recipient, text: message.text, isUrgent });
   await recordDeliveryReport(context, { messageId, status: 'sent' });
 }

@@ -7,6 +7,7 @@ import { createTestRider } from '@campus-ride/test-support/users';
 import { describe, expect, vi } from 'vitest';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { enqueueSms, type SmsRequest } from './enqueue-sms.ts';
+import { sendSmsJob } from './job-definitions.ts';
 import { recordDeliveryReport } from './record-delivery-report.ts';
 import { sendQueuedSms } from './send-queued-sms.ts';
 import { sendVerificationSms } from './send-verification-sms.ts';
@@ -27,6 +28,14 @@ function listStoredMessages(app: TestApp) {
 
 function getStoredMessage(app: TestApp) {
   return app.context.database.selectFrom('smsMessages').selectAll().executeTakeFirstOrThrow();
+}
+
+/** Takes the job without completing it, and advances the clock past its timeout and its retry delay. */
+async function abandonSendAttempt({ context, jobClock }: TestApp) {
+  await context.jobQueue.fetch(sendSmsJob.name);
+  await jobClock.setTime(jobClock.now() + MINUTE_MS);
+  await context.jobQueue.supervise(sendSmsJob.name);
+  await jobClock.setTime(jobClock.now() + MINUTE_MS);
 }
 
 async function sendCodes(app: TestApp, accountKey: string, codeCount: number) {
@@ -54,7 +63,7 @@ describe('sending', () => {
     await enqueueMessages(app);
     await runDueJobs(app);
 
-    await sendQueuedSms(app.context, { messageId: (await getStoredMessage(app)).id }, { isLastAttempt: false });
+    await sendQueuedSms(app.context, { messageId: (await getStoredMessage(app)).id });
 
     expect(app.smsSender.messages).toHaveLength(1);
   });
@@ -78,6 +87,16 @@ describe('sending', () => {
 
     expect(app.smsSender.refusedMessages).toHaveLength(4);
     expect(await getStoredMessage(app)).toMatchObject({ status: 'failed' });
+  });
+
+  test('marks a message failed when its process is killed during every attempt', async ({ app }) => {
+    await app.context.jobQueue.offWork(sendSmsJob.name, { wait: true });
+    await enqueueMessages(app);
+
+    for (let index = 0; index < 4; index += 1) await abandonSendAttempt(app);
+    await runDueJobs(app);
+
+    expect(await getStoredMessage(app)).toMatchObject({ status: 'failed', text: null });
   });
 
   test('sends an SOS ahead of messages that were queued earlier', async ({ app }) => {
