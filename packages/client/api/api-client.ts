@@ -4,9 +4,9 @@ import { sendRequest, type HttpRequest, type HttpTransport } from '@campus-ride/
 import { SERVER_TIME_HEADER } from '@campus-ride/domain/api/server-time';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { NetworkService } from '../device/device-services';
-import type { Session } from '../session/session';
-import type { ServerClock } from '../time/server-clock';
 import { NetworkError } from './network-error';
+import type { ServerClock } from './server-clock';
+import type { Session } from './session';
 
 const DEFAULT_TIMEOUT_MS = 15 * SECOND_MS;
 const UNAUTHORIZED_STATUS = 401;

@@ -4,7 +4,7 @@ import type { CallClientMessage } from '@campus-ride/domain/calls/socket-message
 import type { UserServerMessage } from '@campus-ride/domain/user-socket/socket-messages';
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand/vanilla';
-import { isRequestError } from '../errors/classify-error';
+import { reportUnexpectedError } from '../errors/report-unexpected-error';
 import type { AppRuntime } from '../runtime/app-runtime';
 import { CallSession } from './call-session';
 import { createCallState, type CallState } from './call-state';
@@ -38,6 +38,7 @@ export class CallManager {
 
   handleMessage(message: UserServerMessage): void {
     if (message.type === 'callIncoming') this.#receiveCall(message.call);
+    else if (message.type === 'heartbeat') this.store.getState().session?.sendKeepAlive();
     else if ('callId' in message) this.store.getState().session?.handleMessage(message);
   }
 
@@ -48,7 +49,7 @@ export class CallManager {
       if (call) this.#receiveCall(call);
     } catch (error) {
       // After a failed request the caller sees "No answer", as for any unreachable callee.
-      if (!isRequestError(error)) this.#runtime.services.errorReporter.reportError(error);
+      reportUnexpectedError(this.#runtime.services.errorReporter, error);
     }
   }
 

@@ -33,6 +33,11 @@ export function CallScreen({
   const { colors } = useTheme();
   const { call, phase } = state;
   const statusText = useCallStatusText(state);
+  const ringStyle = [
+    StyleSheet.absoluteFill,
+    styles.ring,
+    { borderColor: colors.primary, outlineColor: colors.primarySoft },
+  ];
   const status = (
     <Text
       variant="subheading"
@@ -52,9 +57,7 @@ export function CallScreen({
       </View>
       <View style={styles.peer}>
         <View style={styles.avatar}>
-          {phase !== 'active' && (
-            <Pulse style={[StyleSheet.absoluteFill, styles.ring, { borderColor: colors.primary }]} />
-          )}
+          {phase === 'active' ? <View style={ringStyle} /> : <Pulse style={ringStyle} />}
           <Avatar name={call.peerName} size="extraLarge" />
         </View>
         <Text role="heading" variant="title" align="center">
@@ -106,8 +109,8 @@ function CallControls({ session, state }: CallControlsProps): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
   peer: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
-  avatar: { marginBottom: spacing.md, padding: spacing.md },
-  ring: { borderWidth: 2, borderRadius: radius.pill },
+  avatar: { marginVertical: spacing.xxxl, padding: spacing.sm },
+  ring: { borderWidth: 3, borderRadius: radius.pill, outlineStyle: 'solid', outlineWidth: spacing.lg },
   status: { marginTop: spacing.md, fontVariant: ['tabular-nums'] },
   controls: {
     flexDirection: 'row',

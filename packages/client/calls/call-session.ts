@@ -2,8 +2,9 @@ import { answerCallEndpoint, endCallEndpoint, startCallEndpoint } from '@campus-
 import type { CallEndReason, IceConfiguration } from '@campus-ride/domain/calls/schemas';
 import type { CallClientMessage, CallServerMessage } from '@campus-ride/domain/calls/socket-messages';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { CallAudio, CallConnection } from '../device/call-media-types';
-import { hasErrorCode, isRequestError } from '../errors/classify-error';
+import type { CallAudio, CallConnection } from '../device-types/call-media-types';
+import { hasErrorCode } from '../errors/classify-error';
+import { reportUnexpectedError } from '../errors/report-unexpected-error';
 import type { AppRuntime } from '../runtime/app-runtime';
 import { getOutcome, type CallOutcome, type CallState } from './call-state';
 
@@ -67,7 +68,7 @@ export class CallSession {
         if (!this.#isKnownToServer) return;
         await this.#runtime.api.request(endCallEndpoint, { params: { id: this.id }, body: { reason } });
       })
-      .catch((error: unknown) => this.#reportUnexpectedError(error));
+      .catch((error: unknown) => reportUnexpectedError(this.#runtime.services.errorReporter, error));
   }
 
   setMuted(isMuted: boolean): void {
@@ -80,8 +81,9 @@ export class CallSession {
     this.#updateState({ isSpeakerOn });
   }
 
+  /** Called on each socket heartbeat, because Android stops JavaScript timers while the screen is locked. */
   sendKeepAlive(): void {
-    this.#sendMessage({ type: 'callKeepAlive', callId: this.id });
+    if (this.store.getState().phase === 'active') this.#sendMessage({ type: 'callKeepAlive', callId: this.id });
   }
 
   handleMessage(message: Exclude<CallServerMessage, { type: 'callIncoming' }>): void {
@@ -131,7 +133,7 @@ export class CallSession {
       .then(() => (this.hasEnded() ? undefined : step()))
       .catch((error: unknown) => {
         if (this.hasEnded()) return;
-        this.#reportUnexpectedError(error);
+        reportUnexpectedError(this.#runtime.services.errorReporter, error);
         this.#updateState({ error });
         // CALL_NOT_RINGING can mean that another of the user's devices answered, and that call must continue.
         if (hasErrorCode(error, 'CALL_NOT_RINGING')) this.#closeSession('failed');
@@ -149,9 +151,5 @@ export class CallSession {
     this.#audio?.close();
     this.#audio = null;
     this.#connection = null;
-  }
-
-  #reportUnexpectedError(error: unknown): void {
-    if (!isRequestError(error)) this.#runtime.services.errorReporter.reportError(error);
   }
 }

@@ -1,6 +1,6 @@
 import { RING_TIMEOUT_MS, type Call, type CallEndReason } from '@campus-ride/domain/calls/schemas';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
-import type { CallTone } from '../device/call-media-types';
+import type { CallTone } from '../device-types/call-media-types';
 
 export type CallPhase = 'dialing' | 'ringing' | 'incoming' | 'connecting' | 'active' | 'reconnecting' | 'ended';
 

@@ -1,10 +1,9 @@
-import { CALL_KEEP_ALIVE_INTERVAL_MS } from '@campus-ride/domain/calls/schemas';
 import { useEffect } from 'react';
 import { useDeviceServices } from '../device/use-device-services';
 import type { CallSession } from './call-session';
 import { PHASE_EFFECTS, type CallPhase } from './call-state';
 
-/** Runs the tone, the timeout and the keep-alive messages of `phase`. */
+/** Runs the tone and the timeout of `phase`. */
 export function usePhaseEffects(session: CallSession, phase: CallPhase): void {
   const { callMedia } = useDeviceServices();
   const { tone, timeout } = PHASE_EFFECTS[phase];
@@ -16,10 +15,4 @@ export function usePhaseEffects(session: CallSession, phase: CallPhase): void {
     const timeoutId = setTimeout(() => session.endCall(timeout.reason), timeout.durationMs);
     return (): void => clearTimeout(timeoutId);
   }, [session, timeout]);
-
-  useEffect(() => {
-    if (phase !== 'active') return undefined;
-    const intervalId = setInterval(() => session.sendKeepAlive(), CALL_KEEP_ALIVE_INTERVAL_MS);
-    return (): void => clearInterval(intervalId);
-  }, [session, phase]);
 }

@@ -2,7 +2,8 @@ import { RING_TIMEOUT_MS } from '@campus-ride/domain/calls/schemas';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import InCallManager from 'react-native-incall-manager';
 import { MediaStream as NativeMediaStream, registerGlobals } from 'react-native-webrtc';
-import type { CallAudio, CallMediaService, CallTone } from './call-media-types';
+import type { CallAudio, CallMediaService, CallTone } from '../device-types/call-media-types';
+import type { AppName } from './device-services';
 import { openWebRtcAudio } from './webrtc-audio';
 
 const RING_SECONDS = RING_TIMEOUT_MS / SECOND_MS;
@@ -10,16 +11,9 @@ const RING_SECONDS = RING_TIMEOUT_MS / SECOND_MS;
 // InCallManager plays a pattern once, so it spans the whole ring.
 const VIBRATION_PATTERN_MS = Array.from({ length: RING_SECONDS }, () => SECOND_MS);
 
-function closeAudio(microphoneStream: unknown): void {
-  // Stopping its tracks does not free a stream's native resources.
-  if (microphoneStream instanceof NativeMediaStream) microphoneStream.release();
-  InCallManager.stop();
-}
-
-async function openAudio(): Promise<CallAudio | null> {
-  const audio = await openWebRtcAudio({ close: closeAudio });
-  if (audio) InCallManager.start({ media: 'audio' });
-  return audio;
+/** `InCallManager.stop` asynchronously clears the flag with which expo-keep-awake keeps the screen on. */
+function restoreKeepAwake(): void {
+  setTimeout(() => InCallManager.setKeepScreenOn(true), SECOND_MS);
 }
 
 function playTone(tone: CallTone): () => void {
@@ -31,7 +25,21 @@ function playTone(tone: CallTone): () => void {
   return () => InCallManager.stopRingtone();
 }
 
-export function createCallMediaService(): CallMediaService {
+export function createCallMediaService(appName: AppName): CallMediaService {
+  function closeAudio(microphoneStream: unknown): void {
+    // Stopping its tracks does not free a stream's native resources.
+    if (microphoneStream instanceof NativeMediaStream) microphoneStream.release();
+    InCallManager.stop();
+    // A driver has calls only while on duty, when the screen must stay on.
+    if (appName === 'driver') restoreKeepAwake();
+  }
+
+  async function openAudio(): Promise<CallAudio | null> {
+    const audio = await openWebRtcAudio({ close: closeAudio });
+    if (audio) InCallManager.start({ media: 'audio' });
+    return audio;
+  }
+
   registerGlobals();
   return { openAudio, playTone, setSpeakerOn: (isSpeakerOn) => InCallManager.setForceSpeakerphoneOn(isSpeakerOn) };
 }

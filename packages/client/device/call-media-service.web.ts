@@ -1,4 +1,4 @@
-import type { CallAudio, CallMediaService, CallTone } from './call-media-types';
+import type { CallAudio, CallMediaService, CallTone } from '../device-types/call-media-types';
 import { openWebRtcAudio } from './webrtc-audio';
 
 const TONE_FREQUENCIES_HZ: Record<CallTone, number> = { ringtone: 880, ringback: 425 };

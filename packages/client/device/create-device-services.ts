@@ -26,7 +26,7 @@ export function createDeviceServices({ appName, sentryDsn, contacts = null }: De
     location: createLocationService(),
     smsComposer: createSmsComposer(),
     shareSheet: createShareSheet(),
-    callMedia: createCallMediaService(),
+    callMedia: createCallMediaService(appName),
     contacts,
     notifications: createNotificationService(appName),
   };

@@ -13,6 +13,9 @@ export function createKeyValueCache(namespace: string, directory?: string): KeyV
     if (!database) {
       database = open({ name: `${namespace}-cache.sqlite`, ...(directory && { location: directory }) });
       database.executeSync('PRAGMA secure_delete = ON');
+      // Writes block the JavaScript thread, and by default each one would wait for the disk.
+      database.executeSync('PRAGMA journal_mode = WAL');
+      database.executeSync('PRAGMA synchronous = NORMAL');
       database.executeSync('CREATE TABLE IF NOT EXISTS entries (key TEXT PRIMARY KEY, value TEXT NOT NULL)');
     }
     return database;
@@ -31,6 +34,8 @@ export function createKeyValueCache(namespace: string, directory?: string): KeyV
     },
     clear(): void {
       getDatabase().executeSync('DELETE FROM entries');
+      // The write-ahead log still holds the deleted values.
+      getDatabase().executeSync('PRAGMA wal_checkpoint(TRUNCATE)');
     },
   };
 }

@@ -1,25 +1,37 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import * as Location from 'expo-location';
-import type { LocationService } from './device-services';
+import type { LocationService, PermissionStatus } from './device-services';
 
 const WATCH_OPTIONS = { accuracy: Location.Accuracy.High, distanceInterval: 10, mayShowUserSettingsDialog: false };
 
-function toCoordinates({ coords }: Location.LocationObject): Coordinates {
+function convertToCoordinates({ coords }: Location.LocationObject): Coordinates {
   return { lat: coords.latitude, lng: coords.longitude };
 }
 
 export function createLocationService(): LocationService {
+  let wasPromptRefused = false;
+
   return {
-    getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
-    requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+    async getPermission(): Promise<PermissionStatus> {
+      const { granted, canAskAgain, status } = await Location.getForegroundPermissionsAsync();
+      // Android reports an expired "Only this time" as denied, so only a refusal since launch counts.
+      return !granted && canAskAgain && !wasPromptRefused ? 'undetermined' : status;
+    },
+    async requestPermission(): Promise<PermissionStatus> {
+      // Set first, because closing the prompt returns the app to the foreground, which reads the permission again.
+      wasPromptRefused = true;
+      const { granted, status } = await Location.requestForegroundPermissionsAsync();
+      wasPromptRefused = !granted;
+      return status;
+    },
     async getLastKnownPosition(maxAgeMs): Promise<Coordinates | null> {
       const { granted } = await Location.getForegroundPermissionsAsync();
       const location = granted ? await Location.getLastKnownPositionAsync({ maxAge: maxAgeMs }) : null;
-      return location && toCoordinates(location);
+      return location && convertToCoordinates(location);
     },
     async watchPosition(listener) {
       const subscription = await Location.watchPositionAsync(WATCH_OPTIONS, (location) =>
-        listener(toCoordinates(location)),
+        listener(convertToCoordinates(location)),
       );
       return () => subscription.remove();
     },

@@ -4,7 +4,7 @@ import type { LocationService, PermissionStatus, Unsubscribe } from './device-se
 // The timeout starts once the user has answered the permission prompt.
 const CACHED_POSITION_TIMEOUT_MS = 500;
 
-function toCoordinates({ coords }: GeolocationPosition): Coordinates {
+function convertToCoordinates({ coords }: GeolocationPosition): Coordinates {
   return { lat: coords.latitude, lng: coords.longitude };
 }
 
@@ -33,12 +33,16 @@ export function createLocationService(): LocationService {
     async getLastKnownPosition(maxAgeMs): Promise<Coordinates | null> {
       if ((await getPermission()) !== 'granted') return null;
       const result = await readCachedPosition(maxAgeMs);
-      return 'coords' in result ? toCoordinates(result) : null;
+      return 'coords' in result ? convertToCoordinates(result) : null;
     },
     watchPosition(listener): Promise<Unsubscribe> {
-      const watchId = navigator.geolocation.watchPosition((position) => listener(toCoordinates(position)), null, {
-        enableHighAccuracy: true,
-      });
+      const watchId = navigator.geolocation.watchPosition(
+        (position) => listener(convertToCoordinates(position)),
+        null,
+        {
+          enableHighAccuracy: true,
+        },
+      );
       return Promise.resolve(() => navigator.geolocation.clearWatch(watchId));
     },
   };

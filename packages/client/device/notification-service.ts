@@ -26,7 +26,10 @@ async function createAndroidChannels(appName: AppName): Promise<void> {
 }
 
 // Android 13 reports `denied` before it has ever asked.
-function toPermissionStatus({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): PermissionStatus {
+function convertToPermissionStatus({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PermissionStatus {
   if (granted) return 'granted';
   return canAskAgain ? 'undetermined' : 'denied';
 }
@@ -34,7 +37,7 @@ function toPermissionStatus({ granted, canAskAgain }: Notifications.Notification
 function setForegroundPushVisible(isPushVisible: boolean): void {
   Notifications.setNotificationHandler({
     handleNotification({ request: { trigger } }) {
-      const isPush = trigger !== null && 'type' in trigger && trigger.type === 'push';
+      const isPush = trigger && 'type' in trigger && trigger.type === 'push';
       const isVisible = isPushVisible || !isPush;
       return Promise.resolve({
         shouldShowBanner: isVisible,
@@ -52,9 +55,9 @@ export function createNotificationService(appName: AppName): NotificationService
     async getPermission(): Promise<PermissionStatus> {
       // Android shows no permission prompt, and no notification, until a channel exists.
       await createAndroidChannels(appName);
-      return toPermissionStatus(await Notifications.getPermissionsAsync());
+      return convertToPermissionStatus(await Notifications.getPermissionsAsync());
     },
-    requestPermission: async () => toPermissionStatus(await Notifications.requestPermissionsAsync()),
+    requestPermission: async () => convertToPermissionStatus(await Notifications.requestPermissionsAsync()),
     async getPushToken(): Promise<string | null> {
       const projectId = easConfigSchema.safeParse(Constants.expoConfig?.extra).data?.eas.projectId;
       return projectId ? (await Notifications.getExpoPushTokenAsync({ projectId })).data : null;

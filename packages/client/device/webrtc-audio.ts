@@ -1,4 +1,4 @@
-import type { CallAudio, CallConnection, ConnectionListeners } from './call-media-types';
+import type { CallAudio, CallConnection, ConnectionListeners } from '../device-types/call-media-types';
 
 interface PlatformAudio {
   playStream?: (remoteStream: MediaStream) => void;

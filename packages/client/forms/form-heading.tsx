@@ -29,6 +29,6 @@ export function FormHeading({ icon, title, children }: FormHeadingProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.xs, paddingVertical: spacing.md },
-  icon: { marginTop: spacing.xxl, marginBottom: spacing.md },
+  heading: { gap: spacing.sm, paddingBottom: spacing.sm },
+  icon: { marginTop: spacing.section, marginBottom: spacing.md },
 });

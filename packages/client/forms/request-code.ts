@@ -2,8 +2,8 @@ import { timestampSchema } from '@campus-ride/domain/api/endpoint';
 import type { CodeSent } from '@campus-ride/domain/auth/schemas';
 import { addMilliseconds, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { z } from 'zod';
+import type { ServerClock } from '../api/server-clock';
 import { hasErrorCode } from '../errors/classify-error';
-import type { ServerClock } from '../time/server-clock';
 
 export const sentCodeSchema = z.object({ recipient: z.string(), resendAt: timestampSchema });
 export type SentCode = z.infer<typeof sentCodeSchema>;

@@ -18,7 +18,7 @@ export function NotificationsLinkRow({ appName }: { appName: AppName }): ReactEl
       trailing={hasUnread && <Badge label="New" tone="primary" />}
       hasChevron
       hasDivider
-      onPress={() => router.push('/account/notifications')}
+      onPress={() => router.navigate('/account/notifications')}
     />
   );
 }

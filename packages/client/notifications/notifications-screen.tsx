@@ -1,7 +1,7 @@
 import type { Notification } from '@campus-ride/domain/notifications/schemas';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { EmptyState } from '@campus-ride/ui/components/empty-state';
-import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { screenPadding, spacing } from '@campus-ride/ui/theme/tokens';
 import { router } from 'expo-router';
@@ -29,7 +29,7 @@ export function NotificationsScreen({ appName }: { appName: AppName }): ReactEle
       <PagedList
         query={notificationsQuery}
         renderItem={(notification) => <NotificationRow notification={notification} now={now} />}
-        skeleton={<NotificationsSkeleton />}
+        skeleton={<ListSkeleton accessibilityLabel="Loading notifications" rowCount={5} />}
         emptyState={<NoNotifications />}
       />
     </Screen>
@@ -53,14 +53,6 @@ function NoNotifications(): ReactElement {
       message="Updates about your rides will show here."
       action={{ label: 'Go home', onPress: () => router.dismissTo('/') }}
     />
-  );
-}
-
-function NotificationsSkeleton(): ReactElement {
-  return (
-    <SkeletonGroup accessibilityLabel="Loading notifications">
-      <SkeletonRows rowCount={5} />
-    </SkeletonGroup>
   );
 }
 

@@ -1,19 +1,18 @@
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import type { ErrorReporter } from '../device/device-services';
-import { isRequestError, isTransientError } from '../errors/classify-error';
+import { isTransientError } from '../errors/classify-error';
+import { reportUnexpectedError } from '../errors/report-unexpected-error';
 
 const DEFAULT_STALE_TIME_MS = 30 * SECOND_MS;
 const MAX_RETRY_COUNT = 1;
 
 export function createQueryClient(errorReporter: ErrorReporter): QueryClient {
-  function reportUnexpectedError(error: Error): void {
-    if (!isRequestError(error)) errorReporter.reportError(error);
-  }
+  const cacheOptions = { onError: (error: Error): void => reportUnexpectedError(errorReporter, error) };
 
   return new QueryClient({
-    queryCache: new QueryCache({ onError: reportUnexpectedError }),
-    mutationCache: new MutationCache({ onError: reportUnexpectedError }),
+    queryCache: new QueryCache(cacheOptions),
+    mutationCache: new MutationCache(cacheOptions),
     defaultOptions: {
       queries: {
         staleTime: DEFAULT_STALE_TIME_MS,

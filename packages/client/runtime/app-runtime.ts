@@ -2,12 +2,12 @@ import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-q
 import Constants from 'expo-constants';
 import { AppState } from 'react-native';
 import { createApiClient, type ApiClient } from '../api/api-client';
+import { createServerClock, type ServerClock } from '../api/server-clock';
+import { createSession, type Session } from '../api/session';
 import type { DeviceServices, Unsubscribe } from '../device/device-services';
 import { createQueryClient } from '../query/create-query-client';
 import { persistQueries } from '../query/persist-queries';
-import { createSession, type Session } from '../session/session';
 import { LocalStore } from '../storage/local-store';
-import { createServerClock, type ServerClock } from '../time/server-clock';
 
 /** The objects that live as long as the app's process. They also work outside React, as in a background task. */
 export interface AppRuntime {

@@ -1,4 +1,4 @@
-import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -7,15 +7,9 @@ import { SignOutButton } from '../session/sign-out-button';
 
 /** Shown while a query that every screen depends on has no data, which is only before it is first cached. */
 export function StartupScreen({ query }: { query: UseQueryResult }): ReactElement {
-  const skeleton = (
-    <SkeletonGroup accessibilityLabel="Loading">
-      <SkeletonRows rowCount={4} />
-    </SkeletonGroup>
-  );
-
   return (
     <Screen title="Campus Ride" footer={query.isFetching ? null : <SignOutButton />}>
-      <QueryFallback query={query} skeleton={skeleton} />
+      <QueryFallback query={query} skeleton={<ListSkeleton accessibilityLabel="Loading" rowCount={4} />} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { Button } from '@campus-ride/ui/components/button';
 import { ListRow } from '@campus-ride/ui/components/list-row';
 import { Text } from '@campus-ride/ui/components/text';
+import { BrandMark } from '@campus-ride/ui/illustrations/brand-mark';
 import { WelcomeIllustration } from '@campus-ride/ui/illustrations/welcome-illustration';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { spacing } from '@campus-ride/ui/theme/tokens';
@@ -24,17 +25,18 @@ export function WelcomeScreen({ appName, headline, benefits }: WelcomeContent): 
 
   return (
     <Screen footer={<Button label="Continue with email" onPress={() => router.push(getStepPath('email'))} />}>
+      <View style={styles.brand}>
+        <BrandMark />
+        <Text variant="subheading" style={styles.appName}>
+          {appName}
+        </Text>
+      </View>
       <View style={[styles.illustration, { maxWidth }]}>
         <WelcomeIllustration />
       </View>
-      <View style={styles.heading}>
-        <Text variant="label" color="primary">
-          {appName}
-        </Text>
-        <Text role="heading" variant="title">
-          {headline}
-        </Text>
-      </View>
+      <Text role="heading" variant="title">
+        {headline}
+      </Text>
       <View>
         {benefits.map((benefit) => (
           <ListRow key={benefit.title} iconTone="primary" {...benefit} />
@@ -45,6 +47,7 @@ export function WelcomeScreen({ appName, headline, benefits }: WelcomeContent): 
 }
 
 const styles = StyleSheet.create({
+  brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: spacing.sm },
+  appName: { flex: 1 },
   illustration: { flexGrow: 1, width: '100%', alignSelf: 'center', justifyContent: 'center' },
-  heading: { gap: spacing.xs },
 });

@@ -6,6 +6,7 @@ import type { SosDetails, SosReport } from '@campus-ride/domain/sos/schemas';
 import { composeSafeText, composeSosText, describePosition } from '@campus-ride/domain/sos/sos-texts';
 import { convertToGsm7 } from '@campus-ride/domain/text/convert-to-gsm7';
 import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
+import { waitForModalDismissal } from '@campus-ride/ui/layout/wait-for-modal-dismissal';
 import { randomUUID } from 'expo-crypto';
 import type { DeviceServices } from '../device/device-services';
 import type { AppRuntime } from '../runtime/app-runtime';
@@ -103,5 +104,8 @@ export async function markAlertSafe(context: SosContext, alert: StoredAlert): Pr
     syncStatus: 'pending',
   });
   if (await syncAlert(context.runtime, alert.id, REPLY_TIMEOUT_MS)) return;
+
+  // Offline, the sync fails while the confirmation dialog is still closing.
+  await waitForModalDismissal();
   await openComposer(context, composeSafeText(context.senderName));
 }

@@ -1,8 +1,7 @@
 import { Button } from '@campus-ride/ui/components/button';
-import { ConfirmDialog } from '@campus-ride/ui/layout/confirm-dialog';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { useState, type ReactElement } from 'react';
-import { getErrorMessage } from '../errors/get-error-message';
+import { MutationDialog } from '../forms/mutation-dialog';
 import { useUpdateProfileMutation } from '../profile/queries';
 import { useProfile } from '../profile/use-profile';
 
@@ -16,13 +15,12 @@ export function RemoveContactButton(): ReactElement | null {
     <>
       <Button label="Remove contact" variant="dangerText" onPress={() => setIsConfirming(true)} />
       {isConfirming && (
-        <ConfirmDialog
+        <MutationDialog
           title={`Remove ${trustedContact.name}?`}
           message="SOS will be off until you add another trusted contact."
           confirmLabel="Remove"
           cancelLabel="Keep contact"
-          isLoading={updateMutation.isPending}
-          error={updateMutation.error && getErrorMessage(updateMutation.error)}
+          mutation={updateMutation}
           onConfirm={() => updateMutation.mutate({ trustedContact: null }, { onSuccess: navigateBack })}
           onCancel={() => setIsConfirming(false)}
         />

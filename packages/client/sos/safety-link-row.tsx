@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useProfile } from '../profile/use-profile';
+import { SAFETY_PATH } from './sos-routes';
 
 export function SafetyLinkRow(): ReactElement {
   const { trustedContact } = useProfile();
@@ -15,7 +16,7 @@ export function SafetyLinkRow(): ReactElement {
       iconTone={trustedContact ? 'primary' : 'warning'}
       title="Safety"
       subtitle={trustedContact ? `SOS texts ${trustedContact.name}` : 'Add a trusted contact for SOS'}
-      onPress={() => router.push('/safety')}
+      onPress={() => router.navigate(SAFETY_PATH)}
     />
   );
 }

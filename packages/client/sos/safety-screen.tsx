@@ -19,7 +19,7 @@ import { SosHistory } from './sos-history';
 import { TRUSTED_CONTACT_PATH } from './sos-routes';
 
 function openContactForm(): void {
-  router.push(TRUSTED_CONTACT_PATH);
+  router.navigate(TRUSTED_CONTACT_PATH);
 }
 
 export function SafetyScreen(): ReactElement {

@@ -5,8 +5,8 @@ import { Badge } from '@campus-ride/ui/components/badge';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Button } from '@campus-ride/ui/components/button';
 import { ListRow } from '@campus-ride/ui/components/list-row';
+import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
 import { SectionHeader } from '@campus-ride/ui/components/section-header';
-import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
@@ -37,11 +37,6 @@ export function SosHistory(): ReactElement {
     ...unloggedAlerts.map(buildStoredAlertView),
     ...events.map((event) => buildEventView(event, storedAlerts, now)),
   ];
-  const skeleton = (
-    <SkeletonGroup accessibilityLabel="Loading your SOS history">
-      <SkeletonRows rowCount={2} />
-    </SkeletonGroup>
-  );
 
   return (
     <View>
@@ -49,7 +44,12 @@ export function SosHistory(): ReactElement {
       {views.map((view, index) => (
         <HistoryRow key={view.alert.id} view={view} now={now} hasDivider={index < views.length - 1} />
       ))}
-      {!historyQuery.data && <QueryFallback query={historyQuery} skeleton={skeleton} />}
+      {!historyQuery.data && (
+        <QueryFallback
+          query={historyQuery}
+          skeleton={<ListSkeleton accessibilityLabel="Loading your SOS history" rowCount={2} />}
+        />
+      )}
       {historyQuery.data && views.length === 0 && (
         <ListRow icon={ShieldCheck} iconTone="primary" title="No alerts" subtitle="Any SOS you send will show here" />
       )}

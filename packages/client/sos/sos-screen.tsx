@@ -1,4 +1,4 @@
-import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -33,14 +33,12 @@ function AlertLoader({ alertId }: { alertId: string }): ReactElement {
   if (eventQuery.data) return <AlertScreen view={buildEventView(eventQuery.data, storedAlerts, now)} now={now} />;
   if (storedAlert) return <AlertScreen view={buildStoredAlertView(storedAlert)} now={now} />;
 
-  const skeleton = (
-    <SkeletonGroup accessibilityLabel="Loading the alert">
-      <SkeletonRows rowCount={3} />
-    </SkeletonGroup>
-  );
   return (
     <Screen title="SOS" navigation="close" footer={<CallEmergencyButton />}>
-      <QueryFallback query={eventQuery} skeleton={skeleton} />
+      <QueryFallback
+        query={eventQuery}
+        skeleton={<ListSkeleton accessibilityLabel="Loading the alert" rowCount={3} />}
+      />
     </Screen>
   );
 }

@@ -43,15 +43,26 @@ async function submitContact(phone: string) {
 }
 
 describe('SOS button', () => {
-  test('explains the hold after a short tap instead of sending', async () => {
-    const { device } = await renderTrip();
+  async function tapSosButton() {
     const button = await screen.findByRole('button', { name: 'SOS' });
-
     await fireEvent(button, 'pressIn');
     await fireEvent(button, 'pressOut');
-    await advanceAppTime(1500);
+  }
+
+  test('explains the hold after a short tap', async () => {
+    await renderTrip();
+
+    await tapSosButton();
 
     expect(screen.getByText('Press and hold for one second to send an SOS')).toBeOnTheScreen();
+  });
+
+  test('stores no alert after a short tap', async () => {
+    const { device } = await renderTrip();
+
+    await tapSosButton();
+    await advanceAppTime(1500);
+
     expect(device.cache.readAll().sosAlerts).toBeUndefined();
   });
 

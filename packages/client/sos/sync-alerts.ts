@@ -1,6 +1,6 @@
 import { reportSosEndpoint } from '@campus-ride/domain/sos/endpoints';
 import type { SosEvent } from '@campus-ride/domain/sos/schemas';
-import { isRequestError } from '../errors/classify-error';
+import { reportUnexpectedError } from '../errors/report-unexpected-error';
 import type { AppRuntime } from '../runtime/app-runtime';
 import { cacheSosEvent } from './queries';
 import { findAlert, saveAlert, STORED_ALERTS, type StoredAlert } from './stored-alerts';
@@ -10,7 +10,7 @@ async function sendReport(runtime: AppRuntime, alert: StoredAlert, timeoutMs?: n
   try {
     return await runtime.api.request(reportSosEndpoint, input, { timeoutMs });
   } catch (error) {
-    if (!isRequestError(error)) runtime.services.errorReporter.reportError(error);
+    reportUnexpectedError(runtime.services.errorReporter, error);
     return null;
   }
 }

@@ -1,4 +1,3 @@
-import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { trustedContactSchema, type TrustedContact } from '@campus-ride/domain/profile/schemas';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Button } from '@campus-ride/ui/components/button';
@@ -12,7 +11,7 @@ import { Controller, useForm, type UseFormReturn } from 'react-hook-form';
 import { getErrorMessage } from '../errors/get-error-message';
 import { DiscardChangesGuard } from '../forms/discard-changes-guard';
 import { FormHeading } from '../forms/form-heading';
-import { NAME_FIELD, PHONE_FIELD } from '../forms/text-fields';
+import { formatPhoneFieldValue, NAME_FIELD, PHONE_FIELD } from '../forms/text-fields';
 import { useUpdateProfileMutation } from '../profile/queries';
 import { useProfile } from '../profile/use-profile';
 import { RemoveContactButton } from './remove-contact-button';
@@ -22,7 +21,7 @@ export function TrustedContactScreen(): ReactElement {
   const updateMutation = useUpdateProfileMutation();
   const showToast = useToast();
   const form = useForm({
-    defaultValues: { name: trustedContact?.name ?? '', phone: formatFieldPhone(trustedContact?.phone ?? '') },
+    defaultValues: { name: trustedContact?.name ?? '', phone: formatPhoneFieldValue(trustedContact?.phone ?? '') },
     resolver: zodResolver(trustedContactSchema),
   });
 
@@ -105,11 +104,6 @@ function ContactFields({
       />
     </>
   );
-}
-
-/** The field's prefix is +233, which replaces the leading zero. */
-function formatFieldPhone(phone: string): string {
-  return formatPhoneNumber(phone).replace(/^0/, '');
 }
 
 function getPhoneErrorMessage(errorType: string): string {

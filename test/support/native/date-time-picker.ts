@@ -11,7 +11,7 @@ function resolveLocalDateTime(localDateTime: string, timeZone: string) {
 }
 
 /**
- * Dials `localDateTime`, such as `2027-01-11T12:45`, on the platform's picker. Like the native picker, it uses
+ * Selects `localDateTime`, such as `2027-01-11T12:45`, on the platform's picker. Like the native picker, it uses
  * `deviceTimeZone` unless the app passes `timeZoneName`.
  */
 export async function pickDateTime(label: string, localDateTime: string, deviceTimeZone = 'UTC') {

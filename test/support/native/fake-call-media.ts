@@ -4,7 +4,7 @@ import type {
   CallMediaService,
   CallTone,
   ConnectionListeners,
-} from '@campus-ride/client/device/call-media-types';
+} from '@campus-ride/client/device-types/call-media-types';
 
 /** Its connection is established as soon as an offer and an answer have been exchanged. */
 export class FakeCallMedia implements CallMediaService {

@@ -40,6 +40,30 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual<object>('@react-native-community/netinfo/jest/netinfo-mock.js'),
+);
+
+jest.mock('expo-location', () => ({
+  ...jest.requireActual<object>('expo-location'),
+  getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+}));
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6, MAX: 7 },
+  getPermissionsAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+jest.mock('react-native-incall-manager', () => ({ start: jest.fn(), stop: jest.fn(), setKeepScreenOn: jest.fn() }));
+
+jest.mock('react-native-webrtc', () => {
+  const mediaDevices = { getUserMedia: jest.fn() };
+  return { mediaDevices, MediaStream: jest.fn(), registerGlobals: () => Object.assign(navigator, { mediaDevices }) };
+});
+
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn(() => Promise.resolve({ type: 'dismiss' })) }));
 
 jest.mock('react-native-maps', () => {

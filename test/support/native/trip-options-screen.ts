@@ -29,7 +29,7 @@ export async function selectPaymentMethod(method: 'Wallet' | 'Cash' | 'Pass') {
   await selectRadio(new RegExp(`^${method}`));
 }
 
-/** Opens the book-ahead sheet and dials `localDateTime`, without confirming it. */
+/** Opens the book-ahead sheet and selects `localDateTime`, without confirming it. */
 export async function dialPickupTime(localDateTime: string, deviceTimeZone?: string) {
   await pressButton(/^Pickup time:/);
   await pickDateTime('Time', localDateTime, deviceTimeZone);

@@ -1,0 +1,6 @@
+import type { ErrorReporter } from '../device/device-services';
+import { isRequestError } from './classify-error';
+
+export function reportUnexpectedError(errorReporter: ErrorReporter, error: unknown): void {
+  if (!isRequestError(error)) errorReporter.reportError(error);
+}
