@@ -22,7 +22,7 @@ const DEFAULT_PROPS: CampusMapProps = {
 };
 
 function listDrawnLines() {
-  return screen.container.queryAll(({ props }) => 'coordinates' in props).map(({ props }) => props);
+  return screen.container.queryAll(({ props }) => 'coordinates' in props);
 }
 
 test.each<[string, Partial<CampusMapProps>, string]>([
@@ -43,19 +43,23 @@ test.each<[string, Partial<CampusMapProps>, string]>([
 test('draws the route of a car from the car onwards', async () => {
   await render(<CampusMap {...DEFAULT_PROPS} cars={[{ ...CAR, lng: -0.3525, route: { polyline: POLYLINE } }]} />);
 
-  expect(listDrawnLines()).toHaveProperty('0.coordinates.0.longitude', expect.closeTo(-0.3525, 5));
+  expect(listDrawnLines()).toHaveProperty('0.props.coordinates.0.longitude', expect.closeTo(-0.3525, 5));
 });
 
 test('draws a dotted route with a dash pattern', async () => {
   await render(<CampusMap {...DEFAULT_PROPS} routes={[{ polyline: POLYLINE, isDotted: true }]} />);
 
-  expect(listDrawnLines()).toHaveProperty('0.lineDashPattern.length', 2);
+  expect(listDrawnLines()).toHaveProperty('0.props.lineDashPattern.length', 2);
 });
 
-test('offers to recentre after a drag', async () => {
+test.each([
+  ['a drag', 'panDrag', 1],
+  ['a double tap', 'doublePress', 1],
+  ['a pinch', 'touchStart', 2],
+])('offers to recentre after %s', async (_description, eventName, touchCount) => {
   await render(<CampusMap {...DEFAULT_PROPS} />);
 
-  await fireEvent(screen.getByTestId('map-view'), 'panDrag');
+  await fireEvent(screen.getByTestId('map-view'), eventName, { nativeEvent: { touches: { length: touchCount } } });
 
   expect(screen.getByRole('button', { name: 'Recentre the map' })).toBeOnTheScreen();
 });
@@ -67,4 +71,13 @@ test('resumes following when cameraKey changes', async () => {
   await screen.rerender(<CampusMap {...DEFAULT_PROPS} cameraKey="onTrip" />);
 
   expect(screen.queryByRole('button', { name: 'Recentre the map' })).not.toBeOnTheScreen();
+});
+
+test('replaces its lines when Android restores the map', async () => {
+  await render(<CampusMap {...DEFAULT_PROPS} routes={[{ polyline: POLYLINE }]} />);
+  const [firstLine] = listDrawnLines();
+
+  await fireEvent(screen.getByTestId('map-view'), 'mapReady');
+
+  expect(listDrawnLines().map((line) => line === firstLine)).toEqual([false]);
 });

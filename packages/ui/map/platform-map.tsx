@@ -1,5 +1,5 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Fragment, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, type GestureResponderEvent } from 'react-native';
 import MapView, { type Details, type MapViewProps, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import { durationMs } from '../theme/tokens';
@@ -8,7 +8,7 @@ import { calculateZoom } from './camera/projection';
 import { MapOverlays } from './markers/map-overlays';
 import { CampusShapes } from './native/campus-shapes';
 import { CarMarker } from './native/car-marker';
-import { toRegion } from './native/lat-lng';
+import { convertToRegion } from './native/lat-lng';
 import { RoadRevisionContext, RouteLine } from './native/route-line';
 import { SearchPulse } from './native/search-pulse';
 import { selectLabelledStops } from './native/select-labelled-stops';
@@ -43,14 +43,29 @@ export function PlatformMap(props: PlatformMapProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
-  const [initialRegion] = useState(() => toRegion(camera, visibleSize));
+  const [restoreCount, setRestoreCount] = useState(0);
+  const [initialRegion] = useState(() => convertToRegion(camera, visibleSize));
   const [zoom, setZoom] = useState(roundZoom(camera.zoom));
   const googleMapStyle = useMemo(() => createGoogleMapStyle(colors), [colors]);
 
   useEffect(() => {
     if (!isReady || !isFollowing) return;
-    mapRef.current?.animateToRegion(toRegion(camera, { width, height }), isMotionReduced ? 0 : durationMs.camera);
-  }, [isReady, isFollowing, camera, width, height, isMotionReduced]);
+    mapRef.current?.animateToRegion(
+      convertToRegion(camera, { width, height }),
+      isMotionReduced ? 0 : durationMs.camera,
+    );
+  }, [isReady, restoreCount, isFollowing, camera, width, height, isMotionReduced]);
+
+  // When a screen is uncovered, Android recreates its map with the camera that it saved and each shape's first props.
+  function handleMapReady(): void {
+    if (isReady) setRestoreCount(restoreCount + 1);
+    setIsReady(true);
+  }
+
+  // Apple Maps never sets `isGesture`, so a pinch is recognised by its second finger.
+  function handleTouchStart({ nativeEvent }: GestureResponderEvent): void {
+    if (nativeEvent.touches.length > 1) onGesture();
+  }
 
   function handleMoveStart(_region: Region, { isGesture }: Details): void {
     if (isGesture) onGesture();
@@ -79,18 +94,22 @@ export function PlatformMap(props: PlatformMapProps): ReactElement {
         mapPadding={padding}
         customMapStyle={googleMapStyle}
         userInterfaceStyle={isDark ? 'dark' : 'light'}
-        onMapReady={() => setIsReady(true)}
+        onMapReady={handleMapReady}
         onPanDrag={onGesture}
+        onDoublePress={onGesture}
+        onTouchStart={handleTouchStart}
         onRegionChangeStart={handleMoveStart}
         onRegionChangeComplete={handleMoveEnd}
       >
-        {mapData && (
-          <CampusShapes boundary={campus.boundary} mapData={mapData} zoom={zoom} isMasked={pin !== undefined} />
-        )}
-        {selectLabelledStops(campus.stops, waypoints, zoom).map((stop) => (
-          <StopLabel key={stop.id} stop={stop} />
-        ))}
-        <MapOverlays {...props} primitives={PRIMITIVES} />
+        <Fragment key={restoreCount}>
+          {mapData && (
+            <CampusShapes boundary={campus.boundary} mapData={mapData} zoom={zoom} isMasked={pin !== undefined} />
+          )}
+          {selectLabelledStops(campus.stops, waypoints, zoom).map((stop) => (
+            <StopLabel key={stop.id} stop={stop} />
+          ))}
+          <MapOverlays {...props} primitives={PRIMITIVES} />
+        </Fragment>
       </MapView>
     </RoadRevisionContext>
   );

@@ -1,11 +1,11 @@
 import type { Boundary, CampusMapData } from '@campus-ride/domain/campuses/schemas';
 import { decodePolyline } from '@campus-ride/domain/geometry/polyline';
-import { memo, useMemo, type ReactElement } from 'react';
+import { Fragment, memo, useMemo, type ReactElement } from 'react';
 import { Polygon, Polyline, type LatLng } from 'react-native-maps';
 import { useTheme } from '../../theme/use-theme';
 import { createBoundaryMask, getMaskColor } from '../boundary-mask';
 import { BOUNDARY_WIDTH, calculateRoadWidth } from '../map-metrics';
-import { toLatLng } from './lat-lng';
+import { convertToLatLng } from './lat-lng';
 import { applyOpacity, scaleDashPattern, SHAPE_Z_INDEXES } from './shape-styles';
 
 // Translucent, so that the buildings in the platform's tiles show through.
@@ -15,11 +15,11 @@ const LAND_OPACITY = 0.5;
 const MIN_SERVICE_ROAD_ZOOM = 15.5;
 
 function decodePath(polyline: string): LatLng[] {
-  return decodePolyline(polyline).map(toLatLng);
+  return decodePolyline(polyline).map(convertToLatLng);
 }
 
-function toPolygons({ coordinates }: Boundary): LatLng[][][] {
-  return coordinates.map((rings) => rings.map((ring) => ring.map(([lng, lat]) => toLatLng({ lat, lng }))));
+function convertToPolygons({ coordinates }: Boundary): LatLng[][][] {
+  return coordinates.map((rings) => rings.map((ring) => ring.map(([lng, lat]) => convertToLatLng({ lat, lng }))));
 }
 
 function renderPolygons(polygons: LatLng[][][], fillColor: string, zIndex: number): ReactElement[] {
@@ -45,7 +45,7 @@ const CampusAreas = memo(function CampusAreas({
 
   return (
     <>
-      {renderPolygons(toPolygons(boundary), applyOpacity(colors.mapLand, LAND_OPACITY), SHAPE_Z_INDEXES.land)}
+      {renderPolygons(convertToPolygons(boundary), applyOpacity(colors.mapLand, LAND_OPACITY), SHAPE_Z_INDEXES.land)}
       {renderPolygons(parks, colors.mapPark, SHAPE_Z_INDEXES.park)}
       {renderPolygons(water, colors.mapWater, SHAPE_Z_INDEXES.water)}
     </>
@@ -85,8 +85,13 @@ export const CampusShapes = memo(function CampusShapes({
           zIndex={SHAPE_Z_INDEXES.road}
         />
       ))}
-      {isMasked && renderPolygons(toPolygons(createBoundaryMask(boundary)), getMaskColor(isDark), SHAPE_Z_INDEXES.mask)}
-      {toPolygons(boundary)
+      {isMasked && (
+        // Apple Maps stacks redrawn roads on top, so the mask is added again at each zoom.
+        <Fragment key={zoom}>
+          {renderPolygons(convertToPolygons(createBoundaryMask(boundary)), getMaskColor(isDark), SHAPE_Z_INDEXES.mask)}
+        </Fragment>
+      )}
+      {convertToPolygons(boundary)
         .flat()
         .map((ring, index) => (
           <Polyline

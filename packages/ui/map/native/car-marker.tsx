@@ -6,7 +6,7 @@ import { CarImage } from '../markers/car-image';
 import { MARKER_Z_INDEXES } from '../markers/marker-z-indexes';
 import type { CarMarkerProps } from '../platform-map-props';
 import carImageSource from './car-marker.png';
-import { toLatLng } from './lat-lng';
+import { convertToLatLng } from './lat-lng';
 import { CENTER_ANCHOR } from './view-marker';
 
 const AnimatedMarker = Animated.createAnimatedComponent(Marker);
@@ -27,7 +27,7 @@ export function CarMarker({
     <AnimatedMarker
       testID="car-marker"
       accessibilityLabel="Car"
-      coordinate={toLatLng(initialPosition)}
+      coordinate={convertToLatLng(initialPosition)}
       animatedProps={animatedProps}
       image={isGoogleMaps ? carImageSource : undefined}
       anchor={CENTER_ANCHOR}

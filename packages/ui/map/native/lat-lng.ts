@@ -2,15 +2,15 @@ import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import type { LatLng, Region } from 'react-native-maps';
 import { calculateDegreesPerPixel, type Camera, type Size } from '../camera/projection';
 
-export function toLatLng({ lat, lng }: Coordinates): LatLng {
+export function convertToLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
 }
 
 /** Both platforms fit a region to the area inside `mapPadding`. */
-export function toRegion(camera: Camera, visibleSize: Size): Region {
+export function convertToRegion(camera: Camera, visibleSize: Size): Region {
   const degreesPerPixel = calculateDegreesPerPixel(camera);
   return {
-    ...toLatLng(camera.center),
+    ...convertToLatLng(camera.center),
     latitudeDelta: degreesPerPixel.lat * visibleSize.height,
     longitudeDelta: degreesPerPixel.lng * visibleSize.width,
   };

@@ -3,7 +3,7 @@ import { Polyline } from 'react-native-maps';
 import { useTheme } from '../../theme/use-theme';
 import { ROUTE_WIDTH } from '../map-metrics';
 import type { RouteLineProps } from '../platform-map-props';
-import { toLatLng } from './lat-lng';
+import { convertToLatLng } from './lat-lng';
 import { scaleDashPattern, SHAPE_Z_INDEXES } from './shape-styles';
 
 /** Changes whenever the roads are redrawn. Apple Maps then stacks them on top, so each route must be added again. */
@@ -17,7 +17,7 @@ export function RouteLine({ path, isDotted }: RouteLineProps): ReactElement {
     <Polyline
       // Android keeps a dash pattern after the prop is removed.
       key={[roadRevision, isDotted].join()}
-      coordinates={path.map(toLatLng)}
+      coordinates={path.map(convertToLatLng)}
       strokeColor={isDotted ? colors.text : colors.mapRoute}
       strokeWidth={ROUTE_WIDTH}
       lineCap="round"

@@ -7,7 +7,7 @@ import { useTheme } from '../../theme/use-theme';
 import { MARKER_Z_INDEXES } from '../markers/marker-z-indexes';
 import { PulseRings } from '../markers/pulse-rings';
 import { MAX_PULSE_OPACITY, PULSE_PHASES, usePulseProgress } from '../markers/use-pulse-progress';
-import { toLatLng } from './lat-lng';
+import { convertToLatLng } from './lat-lng';
 import { applyOpacity, SHAPE_Z_INDEXES } from './shape-styles';
 import { ViewMarker } from './view-marker';
 
@@ -40,7 +40,7 @@ function PulseCircle({ position, phase }: { position: Coordinates; phase: number
 
   return (
     <AnimatedCircle
-      center={toLatLng(position)}
+      center={convertToLatLng(position)}
       radius={MAX_RADIUS_METERS * phase}
       animatedProps={animatedProps}
       fillColor={applyOpacity(colors.primary, MAX_PULSE_OPACITY / PULSE_PHASES.length)}

@@ -4,7 +4,7 @@ import { Marker, type MapMarker } from 'react-native-maps';
 import { useTheme } from '../../theme/use-theme';
 import type { Size } from '../camera/projection';
 import type { ViewMarkerProps } from '../platform-map-props';
-import { toLatLng } from './lat-lng';
+import { convertToLatLng } from './lat-lng';
 
 export const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
@@ -21,7 +21,7 @@ export function ViewMarker({
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
 
   // With `tracksViewChanges`, Android redraws the marker continuously (react-native-maps issue 5402).
-  // Instead, a new key remounts the view, and its layout event redraws the marker once.
+  // Instead, a new key remounts the marker, and its layout event redraws it once.
   function handleLayout(event: LayoutChangeEvent): void {
     setSize(event.nativeEvent.layout);
     markerRef.current?.redraw();
@@ -29,14 +29,16 @@ export function ViewMarker({
 
   return (
     <Marker
+      // Apple Maps never shrinks a marker, so shorter content would be off its anchor.
+      key={[contentKey, isDark].join()}
       ref={markerRef}
-      coordinate={toLatLng(position)}
+      coordinate={convertToLatLng(position)}
       anchor={anchor}
       centerOffset={{ x: (0.5 - anchor.x) * size.width, y: (0.5 - anchor.y) * size.height }}
       zIndex={zIndex}
       tracksViewChanges={false}
     >
-      <View key={[contentKey, isDark].join()} aria-hidden collapsable={false} onLayout={handleLayout}>
+      <View aria-hidden collapsable={false} onLayout={handleLayout}>
         {children}
       </View>
     </Marker>
