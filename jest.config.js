@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 
 const require = createRequire(import.meta.url);
 
@@ -50,5 +51,7 @@ export default {
   projects: [createProject('ios'), createProject('android')],
   globalSetup: '<rootDir>/test/support/native/global-setup.mjs',
   globalTeardown: '<rootDir>/test/support/native/global-teardown.mjs',
+  // Each worker holds 12 database connections.
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 120_000,
 };

@@ -2,6 +2,9 @@ import { configure } from '@testing-library/react-native';
 
 const TIMER_RESOLUTION_MS = 5;
 
+// React's development build captures a stack for each element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(() => {
