@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { z } from 'zod';
+import { buildAppConfig } from './build-app-config.ts';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
@@ -122,5 +123,35 @@ describe.each([
     expect(config.manifestJson).toContain(
       '"android:name":"com.google.android.geo.API_KEY","android:value":"test-maps-key"',
     );
+  });
+});
+
+describe('on an EAS build machine', () => {
+  const app = {
+    name: 'Test',
+    slug: 'test',
+    scheme: 'test',
+    identifier: 'app.test',
+    iconBackgroundColor: '#000000',
+    microphonePermissionText: 'Microphone',
+    locationOptions: { locationWhenInUsePermission: 'Location' },
+    extraPlugins: [],
+  };
+
+  test.each([undefined, 'http://rides.example'])('refuses a production build with the API URL %s', (apiUrl) => {
+    const environment = { EAS_BUILD_PROFILE: 'production', EXPO_PUBLIC_API_URL: apiUrl };
+
+    expect(() => buildAppConfig(app, environment)).toThrow('EXPO_PUBLIC_API_URL must be an https URL');
+  });
+
+  test.each([
+    ['production', 'https://rides.example'],
+    ['development', undefined],
+  ])('accepts a %s build with the API URL %s', (profile, apiUrl) => {
+    expect(() => buildAppConfig(app, { EAS_BUILD_PROFILE: profile, EXPO_PUBLIC_API_URL: apiUrl })).not.toThrow();
+  });
+
+  test('embeds the project id that push tokens need', () => {
+    expect(buildAppConfig(app, { EAS_BUILD_PROJECT_ID: 'project-id' }).extra?.eas).toEqual({ projectId: 'project-id' });
   });
 });

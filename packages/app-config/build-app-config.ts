@@ -67,7 +67,15 @@ function listPlugins(app: AppDefinition, environment: Environment): Plugins {
   ];
 }
 
+/** Without the URL, a release build crashes at launch. Both platforms block plain HTTP in one. */
+function assertReleaseApiUrl({ EAS_BUILD_PROFILE: profile, EXPO_PUBLIC_API_URL: apiUrl = '' }: Environment): void {
+  if (profile === undefined || profile === 'development' || apiUrl.trim().startsWith('https://')) return;
+  throw new Error(`EXPO_PUBLIC_API_URL must be an https URL for the ${profile} profile, received "${apiUrl}"`);
+}
+
 export function buildAppConfig(app: AppDefinition, environment: Environment): ExpoConfig {
+  assertReleaseApiUrl(environment);
+
   return {
     name: app.name,
     slug: app.slug,
@@ -105,7 +113,8 @@ export function buildAppConfig(app: AppDefinition, environment: Environment): Ex
     experiments: { baseUrl: app.webBaseUrl },
     plugins: listPlugins(app, environment),
     extra: {
-      eas: { projectId: environment.EAS_PROJECT_ID },
+      // The developer's shell sets the first variable, and EAS sets the second on its build machines.
+      eas: { projectId: environment.EAS_PROJECT_ID ?? environment.EAS_BUILD_PROJECT_ID },
       // react-native-maps crashes on Android when it mounts without a key.
       hasGoogleMapsApiKey: Boolean(environment.GOOGLE_MAPS_API_KEY),
     },
