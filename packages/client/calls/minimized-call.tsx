@@ -2,7 +2,7 @@ import { Icon } from '@campus-ride/ui/components/icon';
 import { Text } from '@campus-ride/ui/components/text';
 import { Touchable } from '@campus-ride/ui/components/touchable';
 import { useWindowInsets } from '@campus-ride/ui/layout/window-insets';
-import { radius, shadow, size, spacing } from '@campus-ride/ui/theme/tokens';
+import { maxCompactFontScale, radius, shadow, size, spacing } from '@campus-ride/ui/theme/tokens';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
@@ -24,7 +24,12 @@ export function MinimizedCall({ state, onPress }: { state: CallState; onPress: (
         style={[styles.button, { backgroundColor: colors.primary }]}
       >
         <Icon icon={Phone} color="onPrimary" size={size.smallIcon} />
-        <Text variant="captionStrong" color="onPrimary" style={styles.status}>
+        <Text
+          variant="captionStrong"
+          color="onPrimary"
+          maxFontSizeMultiplier={maxCompactFontScale}
+          style={styles.status}
+        >
           {statusText}
         </Text>
       </Touchable>

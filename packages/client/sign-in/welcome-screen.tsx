@@ -3,7 +3,9 @@ import { ListRow } from '@campus-ride/ui/components/list-row';
 import { Text } from '@campus-ride/ui/components/text';
 import { BrandMark } from '@campus-ride/ui/illustrations/brand-mark';
 import { WelcomeIllustration } from '@campus-ride/ui/illustrations/welcome-illustration';
+import { HeroLayout } from '@campus-ride/ui/layout/hero-layout';
 import { Screen } from '@campus-ride/ui/layout/screen';
+import { useIsWideLayout } from '@campus-ride/ui/layout/use-is-wide-layout';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
@@ -11,7 +13,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getStepPath } from './sign-in-progress';
 
-// Leaves room for the text on a short or a wide screen.
+// Leaves room for the text on a short screen.
 const ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT = 0.42;
 
 export interface WelcomeContent {
@@ -22,8 +24,9 @@ export interface WelcomeContent {
 
 export function WelcomeScreen({ appName, headline, benefits }: WelcomeContent): ReactElement {
   const maxWidth = useWindowDimensions().height * ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT;
+  const isWide = useIsWideLayout();
 
-  return (
+  const screen = (
     <Screen footer={<Button label="Continue with email" onPress={() => router.push(getStepPath('email'))} />}>
       <View style={styles.brand}>
         <BrandMark />
@@ -31,9 +34,11 @@ export function WelcomeScreen({ appName, headline, benefits }: WelcomeContent): 
           {appName}
         </Text>
       </View>
-      <View style={[styles.illustration, { maxWidth }]}>
-        <WelcomeIllustration />
-      </View>
+      {!isWide && (
+        <View style={[styles.illustration, { maxWidth }]}>
+          <WelcomeIllustration />
+        </View>
+      )}
       <Text role="heading" variant="title">
         {headline}
       </Text>
@@ -44,6 +49,7 @@ export function WelcomeScreen({ appName, headline, benefits }: WelcomeContent): 
       </View>
     </Screen>
   );
+  return isWide ? <HeroLayout illustration={<WelcomeIllustration />}>{screen}</HeroLayout> : screen;
 }
 
 const styles = StyleSheet.create({

@@ -5,7 +5,7 @@ import { Text } from '@campus-ride/ui/components/text';
 import { useToast } from '@campus-ride/ui/components/toast';
 import { Touchable } from '@campus-ride/ui/components/touchable';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
-import { radius, shadow, size, spacing } from '@campus-ride/ui/theme/tokens';
+import { maxCompactFontScale, radius, shadow, size, spacing } from '@campus-ride/ui/theme/tokens';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
@@ -67,7 +67,7 @@ export function SosButton({ subject }: { subject: SosSubject }): ReactElement {
       <ProgressRing progress={progress} diameter={RING_DIAMETER} strokeWidth={3} color="danger">
         <Icon icon={ShieldAlert} color="danger" size={size.smallIcon} />
       </ProgressRing>
-      <Text variant="label" color="danger" selectable={false}>
+      <Text variant="label" color="danger" selectable={false} maxFontSizeMultiplier={maxCompactFontScale}>
         SOS
       </Text>
     </Touchable>
