@@ -7,10 +7,17 @@ import {
   createTestBooking,
   dropOffTestRider,
   getTestStop,
+  type TestBookingOptions,
 } from '@campus-ride/test-support/bookings';
+import { addDriverRatings } from '@campus-ride/test-support/browser/add-driver-ratings';
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
-import { openDriverApp, setBrowserPosition, SMALL_VIEWPORT } from '@campus-ride/test-support/browser/open-app';
+import {
+  openDriverApp,
+  setBrowserPosition,
+  SMALL_VIEWPORT,
+  WIDE_VIEWPORT,
+} from '@campus-ride/test-support/browser/open-app';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import {
   acceptTestOffer,
@@ -23,6 +30,14 @@ import {
 import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';
 import { expect, type Page } from '@playwright/test';
+
+const DAILY_TRIPS: TestBookingOptions[] = [
+  { seatCount: 2 },
+  { dropOff: 'Great Hall', paymentMethod: 'wallet' },
+  { dropOff: 'Livestock Farm' },
+  { dropOff: 'Central Market', isShared: false, paymentMethod: 'wallet' },
+  { dropOff: 'Engineering' },
+];
 
 async function getRoadPosition(app: TestApp, stopName: string) {
   const router = await app.context.routerProvider.getRouter(app.context.database, { id: app.campusId, version: 1 });
@@ -55,11 +70,11 @@ async function arrangeWait(app: TestApp, waitMs: number) {
 }
 
 async function arrangePooledRide(app: TestApp) {
-  const driver = await createDriverAt(app, 'Nkabom Hostel');
+  const driver = await createDriverAt(app, 'Harmattan Hall');
   const kofi = await createTestRider(app, { name: 'Kofi Boateng' });
   await creditTestWallet(app, kofi, 2000);
   const booking = await createTestBooking(app, kofi, {
-    pickup: 'Nkabom Hostel',
+    pickup: 'Harmattan Hall',
     dropOff: 'Great Hall',
     paymentMethod: 'wallet',
   });
@@ -113,7 +128,7 @@ test('driver-relocate', async ({ app, page }) => {
 });
 
 test('driver-offer', async ({ app, page }) => {
-  const { driver } = await arrangeOffer(app, 'Sankofa Hall');
+  const { driver } = await arrangeOffer(app, 'Ɔdɔ Hostel');
   await advanceClock(app, 4 * SECOND_MS);
   await page.clock.setFixedTime(app.context.clock.now());
 
@@ -121,16 +136,17 @@ test('driver-offer', async ({ app, page }) => {
   await captureScreen(page, 'driver-offer');
 });
 
-test('driver-waypoints', async ({ app, page }) => {
-  await openDriveScreen(page, await arrangePooledRide(app), 'Slide when you arrive');
-  await captureScreen(page, 'driver-waypoints');
-});
-
-test('small-driver-waypoints', async ({ app, page }) => {
-  await page.setViewportSize(SMALL_VIEWPORT);
-  await openDriveScreen(page, await arrangePooledRide(app), 'Slide when you arrive');
-  await captureScreen(page, 'small-driver-waypoints');
-});
+for (const { id, viewport } of [
+  { id: 'driver-waypoints' },
+  { id: 'wide-driver-waypoints', viewport: WIDE_VIEWPORT },
+  { id: 'small-driver-waypoints', viewport: SMALL_VIEWPORT },
+]) {
+  test(id, async ({ app, page }) => {
+    if (viewport) await page.setViewportSize(viewport);
+    await openDriveScreen(page, await arrangePooledRide(app), 'Slide when you arrive');
+    await captureScreen(page, id);
+  });
+}
 
 test('driver-problem', async ({ app, page }) => {
   await openDriveScreen(page, await arrangePooledRide(app), 'Slide when you arrive');
@@ -194,12 +210,11 @@ test('driver-earnings', async ({ app, page }) => {
   const driver = await createTestDriver(app);
   const rider = await createTestRider(app);
   await creditTestWallet(app, rider, 20_000);
-  for (const [dayIndex, tripCount] of [2, 3, 2, 4, 3].entries()) {
+  for (const [dayIndex, tripCount] of [3, 4, 2, 5, 4].entries()) {
     if (dayIndex > 0) await advanceClock(app, DAY_MS);
-    for (let tripIndex = 0; tripIndex < tripCount; tripIndex++) {
-      const options =
-        tripIndex % 2 === 0 ? { seatCount: 2 } : ({ dropOff: 'Great Hall', paymentMethod: 'wallet' } as const);
-      await completeTestRide(app, await createTestBooking(app, rider, options), driver);
+    for (const trip of DAILY_TRIPS.slice(0, tripCount)) {
+      await completeTestRide(app, await createTestBooking(app, rider, trip), driver);
+      await advanceClock(app, 17 * MINUTE_MS);
     }
   }
 
@@ -216,7 +231,9 @@ test('driver-earnings-empty', async ({ app, page }) => {
 });
 
 test('driver-account', async ({ app, page }) => {
-  await openDriverApp(page, await createTestDriver(app, { isOnDuty: false, email: 'kwame@example.com' }), '/account');
+  const driver = await createTestDriver(app, { isOnDuty: false, email: 'kwame@example.com', phone: '+233244018265' });
+  await addDriverRatings(app, driver);
+  await openDriverApp(page, driver, '/account');
   await expect(page.getByText('Kwame Mensah')).toBeVisible();
   await captureScreen(page, 'driver-account');
 });

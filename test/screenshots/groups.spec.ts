@@ -21,6 +21,7 @@ test('group-invite-friends', async ({ app, page }) => {
 
 // A browser has no access to contacts. A phone that denies access shows a banner above the same field.
 test('group-contacts-denied', async ({ app, page }) => {
+  await createTestDriver(app);
   await inviteFriends(app, page, await createTestRider(app), []);
   await captureScreen(page, 'group-contacts-denied');
 });

@@ -18,7 +18,7 @@ import { creditTestWallet } from '@campus-ride/test-support/wallet';
 import { expect, type Page } from '@playwright/test';
 
 const CAR_POSES = [
-  { lat: 7.41901, lng: -0.36364, headingDegrees: 69 },
+  { lat: 7.41846, lng: -0.36508, headingDegrees: 69 },
   { lat: 7.41806, lng: -0.35959, headingDegrees: 350 },
   { lat: 7.42078, lng: -0.36214, headingDegrees: 169 },
   { lat: 7.41539, lng: -0.36266, headingDegrees: 249 },

@@ -2,21 +2,31 @@ import { cancelAssignmentEndpoint } from '@campus-ride/domain/dispatch/endpoints
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { cancelTestBooking, getTestStop } from '@campus-ride/test-support/bookings';
+import { addDriverRatings } from '@campus-ride/test-support/browser/add-driver-ratings';
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
 import { openRiderApp, SMALL_VIEWPORT, WIDE_VIEWPORT } from '@campus-ride/test-support/browser/open-app';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import {
+  acceptTestOffer,
   arriveAtTestPickup,
   createTestDriver,
   pickUpTestRider,
   reportTestPosition,
+  startTestTrip,
 } from '@campus-ride/test-support/drivers';
 import { createMatchedRide, createPooledRide, createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
 import type { TestUser } from '@campus-ride/test-support/users';
 import { expect, type Page } from '@playwright/test';
 
-async function openRide(page: Page, { rider, path }: { rider: TestUser; path: string }, headline: string) {
+interface RideFixture {
+  rider: TestUser;
+  driver?: TestUser;
+  path: string;
+}
+
+async function openRide(app: TestApp, page: Page, { rider, driver, path }: RideFixture, headline: string) {
+  if (driver) await addDriverRatings(app, driver);
   await openRiderApp(page, rider, path);
   await expect(page.getByRole('heading', { name: headline })).toBeVisible();
 }
@@ -31,19 +41,24 @@ async function createArrivedRide(app: TestApp) {
 
 test('matching', async ({ app, page }) => {
   await createTestDriver(app, { position: await getTestStop(app, 'Nkabom Hostel') });
-  await openRide(page, await createRequestedRide(app), 'Finding your ride');
+  await openRide(app, page, await createRequestedRide(app), 'Finding your ride');
   await captureScreen(page, 'matching');
 });
 
 test('no-driver', async ({ app, page }) => {
   const ride = await createRequestedRide(app);
   await advanceClock(app, 90 * SECOND_MS);
-  await openRide(page, ride, 'No drivers nearby');
+  await openRide(app, page, ride, 'No drivers nearby');
   await captureScreen(page, 'no-driver');
 });
 
 test('ride-shared', async ({ app, page }) => {
-  await openRide(page, await createPooledRide(app), 'Kwame arrives in');
+  const driver = await createTestDriver(app, { position: await getTestStop(app, 'Graduate Village') });
+  const otherRide = await createRequestedRide(app, { pickup: 'Graduate Village', dropOff: 'Freedom Hall' });
+  await startTestTrip(app, driver, otherRide.booking);
+  const ride = await createRequestedRide(app);
+  await acceptTestOffer(app, driver);
+  await openRide(app, page, { ...ride, driver }, 'Kwame arrives in');
   await captureScreen(page, 'ride-shared');
 });
 
@@ -54,20 +69,20 @@ for (const { id, viewport } of [
 ]) {
   test(id, async ({ app, page }) => {
     if (viewport) await page.setViewportSize(viewport);
-    await openRide(page, await createMatchedRide(app), 'Kwame arrives in');
+    await openRide(app, page, await createMatchedRide(app), 'Kwame arrives in');
     await captureScreen(page, id);
   });
 }
 
 test('ride-arrived', async ({ app, page }) => {
-  await openRide(page, await createArrivedRide(app), 'Kwame has arrived');
+  await openRide(app, page, await createArrivedRide(app), 'Kwame has arrived');
   await captureScreen(page, 'ride-arrived');
 });
 
 test('ride-on-trip', async ({ app, page }) => {
   const ride = await createArrivedRide(app);
   await pickUpTestRider(ride.driver, ride.booking);
-  await openRide(page, ride, 'Arriving around');
+  await openRide(app, page, ride, 'Arriving around');
   await captureScreen(page, 'ride-on-trip');
 });
 
@@ -75,7 +90,7 @@ test('ride-stale', async ({ app, page }) => {
   const ride = await createArrivedRide(app);
   await pickUpTestRider(ride.driver, ride.booking);
   await advanceClock(app, 35 * SECOND_MS);
-  await openRide(page, ride, 'Arriving around');
+  await openRide(app, page, ride, 'Arriving around');
   await expect(page.getByText(/^Last seen/)).toBeVisible();
   await expect(page.locator('[data-map-status="idle"]:visible')).toBeVisible();
   await page.context().setOffline(true);
@@ -86,12 +101,12 @@ test('ride-stale', async ({ app, page }) => {
 test('ride-rematching', async ({ app, page }) => {
   const ride = await createMatchedRide(app);
   await ride.driver.api.request(cancelAssignmentEndpoint, { params: { id: ride.booking.id } });
-  await openRide(page, ride, 'Finding another driver');
+  await openRide(app, page, ride, 'Finding another driver');
   await captureScreen(page, 'ride-rematching');
 });
 
 test('ride-cancel-confirm', async ({ app, page }) => {
-  await openRide(page, await createMatchedRide(app), 'Kwame arrives in');
+  await openRide(app, page, await createMatchedRide(app), 'Kwame arrives in');
   await page.getByRole('button', { name: 'Cancel ride' }).click();
   await expect(page.getByRole('dialog', { name: 'Cancel this ride?' })).toBeVisible();
   await captureScreen(page, 'ride-cancel-confirm');
@@ -100,6 +115,6 @@ test('ride-cancel-confirm', async ({ app, page }) => {
 test('ride-cancelled', async ({ app, page }) => {
   const ride = await createMatchedRide(app);
   await cancelTestBooking(ride.rider, ride.booking);
-  await openRide(page, ride, 'Ride cancelled');
+  await openRide(app, page, ride, 'Ride cancelled');
   await captureScreen(page, 'ride-cancelled');
 });

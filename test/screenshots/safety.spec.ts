@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { addDriverRatings } from '@campus-ride/test-support/browser/add-driver-ratings';
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
 import {
@@ -22,7 +23,8 @@ import { createTestRider } from '@campus-ride/test-support/users';
 import { expect, type Page } from '@playwright/test';
 
 async function openTrip(app: TestApp, page: Page) {
-  const { rider, path } = await createRideOnTrip(app);
+  const { rider, driver, path } = await createRideOnTrip(app);
+  await addDriverRatings(app, driver);
   await openRiderApp(page, rider, path);
   await page.getByText(/^Arriving around/).waitFor();
 }

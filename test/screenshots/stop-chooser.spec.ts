@@ -14,7 +14,7 @@ async function openStopChooser(app: TestApp, page: Page) {
   await completeTestRide(app, await createTestBooking(app, rider));
   await setBrowserPosition(page, SAMPLE_POSITIONS.nearUnityHall);
   await openRiderApp(page, rider, '/plan');
-  await expect(page.getByRole('button', { name: 'Main Library, Library Road, 2.1 km' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Main Library, Library Road, 2.1 km' }).first()).toBeVisible();
 }
 
 async function openPinMode(app: TestApp, page: Page, position = SAMPLE_POSITIONS.nearGreatHall) {

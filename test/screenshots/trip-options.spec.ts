@@ -83,6 +83,7 @@ test('options-pass', async ({ app, page }) => {
 test('options-schedule', async ({ app, page }) => {
   await openTripOptions(app, page);
   await enterPickupTime(page, '13:30');
+  await page.getByLabel('Time', { exact: true }).blur();
   await expect(page.getByRole('dialog').getByText(/At this time/)).toBeVisible();
   await captureScreen(page, 'options-schedule');
 });

@@ -19,6 +19,8 @@ async function listAccessibilityViolations(page: Page) {
 
 /** Writes `screenshots/<id>.<scheme>.png` in both colour schemes, and fails on any axe violation. */
 export async function captureScreen(page: Page, id: string) {
+  // The pointer of an earlier click would leave a control in its hover state.
+  await page.mouse.move(0, 0);
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     await waitUntilRendered(page);
