@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ColorName } from '../theme/colors';
-import { radius, shadow, size, spacing } from '../theme/tokens';
+import { maxCompactFontScale, radius, shadow, size, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -16,8 +16,7 @@ const VARIANT_COLORS = {
   selected: { background: 'primary', foreground: 'onPrimary' },
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
-// Two floating chips must fit side by side above the map.
-const FLOATING_LABEL_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+const FLOATING_LABEL_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: maxCompactFontScale };
 
 interface ChipProps {
   label: string;
@@ -28,9 +27,8 @@ interface ChipProps {
   /** `elevated` is for use on a muted surface, and `floating` over the map. */
   variant?: 'muted' | 'elevated' | 'floating';
   hasChevron?: boolean;
-  /** When defined, the chip is announced with `selectionRole` and this state. */
+  /** When defined, the chip is a radio button. */
   isSelected?: boolean;
-  selectionRole?: 'radio' | 'checkbox';
   isDisabled?: boolean;
   isLoading?: boolean;
 }
@@ -43,7 +41,6 @@ export function Chip({
   variant = 'muted',
   hasChevron = false,
   isSelected,
-  selectionRole = 'radio',
   isDisabled = false,
   isLoading = false,
 }: ChipProps): ReactElement {
@@ -71,7 +68,7 @@ export function Chip({
   if (!onPress) return <View style={style}>{content}</View>;
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : selectionRole}
+      role={isSelected === undefined ? 'button' : 'radio'}
       accessibilityLabel={accessibilityLabel}
       aria-checked={isSelected}
       aria-busy={isLoading}

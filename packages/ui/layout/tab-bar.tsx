@@ -6,11 +6,8 @@ import { Icon } from '../components/icon';
 import { Text } from '../components/text';
 import { Touchable } from '../components/touchable';
 import { BrandMark } from '../illustrations/brand-mark';
-import { radius, size, spacing } from '../theme/tokens';
+import { maxCompactFontScale, radius, size, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
-
-// Four labels must fit side by side at 320 wide.
-const MAX_LABEL_FONT_SCALE = 1.4;
 
 export interface TabDefinition {
   /** The name of the route file. */
@@ -84,7 +81,7 @@ function Tab({ tab, isRail, isSelected, onPress }: TabProps): ReactElement {
       ]}
     >
       <Icon icon={tab.icon} color={color} size={size.largeIcon} />
-      <Text variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+      <Text variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={maxCompactFontScale}>
         {tab.label}
       </Text>
     </Touchable>

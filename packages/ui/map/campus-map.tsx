@@ -12,11 +12,15 @@ import { MapAttribution } from './map-attribution';
 import { PlatformMap } from './platform-map';
 
 const MIN_VISIBLE_LENGTH = 48;
+const MIN_UNPADDED_HEIGHT = 8;
 
 /** Fills its parent. Screens use `ConnectedMap`, which loads the data and handles failure. */
 export function CampusMap(props: CampusMapProps): ReactElement {
-  const { padding, pin, onError } = props;
+  const { pin, onError } = props;
   const [size, setSize] = useState<Size>(useWindowDimensions());
+  // Google Maps throws when it fits a region into no area, as it would in a split-screen window.
+  const maxBottomPadding = Math.max(size.height - props.padding.top - MIN_UNPADDED_HEIGHT, 0);
+  const padding = { ...props.padding, bottom: Math.min(props.padding.bottom, maxBottomPadding) };
   const visibleSize = {
     width: Math.max(size.width - padding.left - padding.right, MIN_VISIBLE_LENGTH),
     height: Math.max(size.height - padding.top - padding.bottom, MIN_VISIBLE_LENGTH),
@@ -33,6 +37,7 @@ export function CampusMap(props: CampusMapProps): ReactElement {
       <ErrorBoundary fallback={null} onError={onError}>
         <PlatformMap
           {...props}
+          padding={padding}
           camera={camera}
           isFollowing={isFollowing}
           visibleSize={visibleSize}

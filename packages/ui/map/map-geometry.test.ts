@@ -6,7 +6,7 @@ import { fitCamera } from './camera/fit-camera';
 import { projectPosition } from './camera/projection';
 import { calculateCalloutAnchor } from './markers/calculate-callout-anchor';
 import { listWalkingRoutes } from './markers/list-walking-routes';
-import { planCarMotion } from './markers/plan-car-motion';
+import { calculateRouteHeading, planCarMotion } from './markers/plan-car-motion';
 import { selectLabelledStops } from './native/select-labelled-stops';
 
 // A road that runs 110 m east from START to CORNER, then 110 m north to END.
@@ -27,6 +27,12 @@ describe('fitCamera', () => {
     const camera = fitCamera([START, NORTH], { width: 320, height: 100 }, 15);
 
     expect(projectPosition(camera, NORTH).y).toBeCloseTo(-34);
+  });
+
+  test('leaves a proportional margin in a large area', () => {
+    const camera = fitCamera([START, NORTH], { width: 1000, height: 1000 }, 15);
+
+    expect(projectPosition(camera, NORTH).y).toBeCloseTo(-370);
   });
 
   test('uses singlePointZoom for one point', () => {
@@ -62,6 +68,16 @@ describe('planCarMotion', () => {
     const keyframes = planCarMotion(from, { ...from, lat: 7.41997 }, []);
 
     expect(keyframes.filter(({ headingDegrees }) => headingDegrees !== 90)).toEqual([]);
+  });
+});
+
+describe('calculateRouteHeading', () => {
+  test.each([
+    ['follows the route for a car on it', START, 90],
+    ['keeps the reported heading off the route', { lat: 7.43, lng: -0.36 }, 200],
+    ['keeps the reported heading at the end of the route', END, 200],
+  ])('%s', (_description, position, expected) => {
+    expect(calculateRouteHeading({ ...position, headingDegrees: 200 }, [START, CORNER, END])).toBeCloseTo(expected);
   });
 });
 

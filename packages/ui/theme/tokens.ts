@@ -18,6 +18,9 @@ export const size = {
   wideBreakpoint: 900,
 } as const;
 
+/** For labels that share one row and cannot wrap: the tabs, and the controls above the map. */
+export const maxCompactFontScale = 1.4;
+
 export const durationMs = { press: 100, transition: 240, camera: 600 } as const;
 
 /** Values for the `boxShadow` style. */

@@ -6,6 +6,7 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { MapCar } from '../campus-map-props';
 import type { MapPrimitives, RouteLineProps } from '../platform-map-props';
+import { calculateRouteHeading } from './plan-car-motion';
 import { useCarMotion, type CarMotion } from './use-car-motion';
 
 const STALE_OPACITY = 0.6;
@@ -21,7 +22,7 @@ interface MovingCarProps {
 export function MovingCar({ car, primitives }: MovingCarProps): ReactElement {
   const polyline = car.route?.polyline ?? '';
   const path = useMemo(() => decodePolyline(polyline), [polyline]);
-  const motion = useCarMotion(car, path);
+  const motion = useCarMotion({ ...car, headingDegrees: calculateRouteHeading(car, path) }, path);
   const [initialPosition] = useState<Coordinates>(car);
 
   return (

@@ -46,6 +46,14 @@ function unwrapHeading(currentDegrees: number, targetDegrees: number): number {
   return targetDegrees + 360 * Math.round((currentDegrees - targetDegrees) / 360);
 }
 
+/** The direction of `routePath` at a car that is on it, since a stationary phone reports no reliable heading. */
+export function calculateRouteHeading(pose: CarPose, routePath: readonly Coordinates[]): number {
+  const { remainingPath, isOffRoute } = getRouteProgress(routePath, pose);
+  const [start = pose, ...vertices] = remainingPath;
+  const nextVertex = vertices.find((vertex) => calculateDistanceMeters(start, vertex) >= MIN_TURNING_DISTANCE_METERS);
+  return nextVertex && !isOffRoute ? calculateBearingDegrees(start, nextVertex) : pose.headingDegrees;
+}
+
 /** Equally spaced poses that take a car from `from` to `to`, along `routePath` where both are on it. */
 export function planCarMotion(from: CarPose, to: CarPose, routePath: readonly Coordinates[]): CarPose[] {
   const vertices = [...listPassedVertices(routePath, from, to), to];

@@ -96,16 +96,6 @@ main {
   font-weight: 700;
 }
 
-.brand-mark {
-  display: grid;
-  place-items: center;
-  width: 32px;
-  height: 32px;
-  border-radius: 10px;
-  background: var(--accent);
-  color: var(--on-accent);
-}
-
 main {
   display: flex;
   flex: 1;
