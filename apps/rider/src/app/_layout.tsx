@@ -1,3 +1,4 @@
+import '@campus-ride/client/runtime/disable-zod-jit';
 import { resolveApiUrl } from '@campus-ride/client/api/resolve-api-url';
 import { createDeviceServices } from '@campus-ride/client/device/create-device-services';
 import { RootNavigator } from '@campus-ride/client/navigation/root-navigator';

@@ -2,6 +2,7 @@ import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { Button } from '@campus-ride/ui/components/button';
 import { useToast } from '@campus-ride/ui/components/toast';
+import { waitForModalDismissal } from '@campus-ride/ui/layout/wait-for-modal-dismissal';
 import Radio from 'lucide-react-native/icons/radio';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
@@ -24,6 +25,12 @@ export function ShareRideButton({ booking }: { booking: Booking }): ReactElement
     });
   }
 
+  // If the ride ended while iOS showed its share sheet above ours, ours could never be dismissed.
+  function shareAgain(): void {
+    setIsSheetOpen(false);
+    void waitForModalDismissal().then(shareRide);
+  }
+
   return (
     <>
       <Button
@@ -34,7 +41,9 @@ export function ShareRideButton({ booking }: { booking: Booking }): ReactElement
         isLoading={shareMutation.isPending}
         onPress={isSharing ? (): void => setIsSheetOpen(true) : shareRide}
       />
-      {isSheetOpen && <SharingSheet booking={booking} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <SharingSheet booking={booking} onShareAgain={shareAgain} onClose={() => setIsSheetOpen(false)} />
+      )}
     </>
   );
 }

@@ -6,13 +6,17 @@ import { useToast } from '@campus-ride/ui/components/toast';
 import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { useShareRideMutation, useStopSharingMutation } from './queries';
+import { useStopSharingMutation } from './queries';
 
-export function SharingSheet({ booking, onClose }: { booking: Booking; onClose: () => void }): ReactElement {
-  const shareMutation = useShareRideMutation(booking);
+interface SharingSheetProps {
+  booking: Booking;
+  onShareAgain: () => void;
+  onClose: () => void;
+}
+
+export function SharingSheet({ booking, onShareAgain, onClose }: SharingSheetProps): ReactElement {
   const stopMutation = useStopSharingMutation(booking.id);
   const showToast = useToast();
-  const error = stopMutation.error ?? shareMutation.error;
 
   function stopSharing(): void {
     stopMutation.mutate(undefined, {
@@ -25,12 +29,7 @@ export function SharingSheet({ booking, onClose }: { booking: Booking; onClose: 
 
   const footer = (
     <>
-      <Button
-        label="Share again"
-        icon={Share}
-        isLoading={shareMutation.isPending}
-        onPress={() => shareMutation.mutate()}
-      />
+      <Button label="Share again" icon={Share} onPress={onShareAgain} />
       <Button label="Stop sharing" variant="dangerText" isLoading={stopMutation.isPending} onPress={stopSharing} />
     </>
   );
@@ -41,8 +40,7 @@ export function SharingSheet({ booking, onClose }: { booking: Booking; onClose: 
       footer={footer}
       onClose={onClose}
     >
-      {shareMutation.data?.result === 'copied' && <Banner tone="primary" title="Link copied" />}
-      {error && <Banner tone="danger" title={getErrorMessage(error)} />}
+      {stopMutation.error && <Banner tone="danger" title={getErrorMessage(stopMutation.error)} />}
     </ModalSheet>
   );
 }

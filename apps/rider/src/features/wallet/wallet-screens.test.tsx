@@ -14,13 +14,14 @@ import {
 } from '@campus-ride/test-support/payments';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { creditTestWallet, fetchBalance, fetchPasses, grantTestPass } from '@campus-ride/test-support/wallet';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 let app: TestApp;
 let rider: TestUser;
 
 beforeEach(async () => {
+  jest.mocked(openAuthSessionAsync).mockClear();
   app = await startTestApp();
   rider = await createTestRider(app);
 });
@@ -31,6 +32,7 @@ function openScreen(path: string) {
 
 async function getOpenedPageUrl() {
   await screen.findByText('Finish your payment');
+  await waitFor(() => expect(openAuthSessionAsync).toHaveBeenCalled());
   const pageUrl = jest.mocked(openAuthSessionAsync).mock.lastCall?.[0];
   if (!pageUrl) throw new Error('the in-app browser was not opened');
   return pageUrl;
