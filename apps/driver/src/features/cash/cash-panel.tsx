@@ -43,7 +43,7 @@ export function CashActions({ collection }: { collection: CashCollection }): Rea
   return (
     <>
       <Button
-        variant="text"
+        variant="secondary"
         label="Not paid yet"
         isDisabled={isSending}
         onPress={() => setPostponed(bookingId, true)}

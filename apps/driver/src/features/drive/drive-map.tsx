@@ -29,7 +29,7 @@ export function DriveMap({ padding, offer }: Pick<MapContentProps, 'padding'> & 
   const carRoute = currentLeg ? { polyline: currentLeg.polyline, isDotted: offer !== null } : undefined;
   const waypoints = targets.map(({ kind, location: { lat, lng, name } }, index): MapWaypoint => {
     if (index === 0) return { kind, lat, lng, name, etaLabel: progress && formatEta(progress.etaSeconds) };
-    return { kind, lat, lng, sequenceNumber: offer ? undefined : index + 1 };
+    return offer ? { kind, lat, lng, name } : { kind, lat, lng, sequenceNumber: index + 1 };
   });
 
   // The camera fits an offer's whole trip by default. While driving it fits only the way to the next waypoint.

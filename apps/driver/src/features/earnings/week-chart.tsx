@@ -1,5 +1,5 @@
 import type { Earnings } from '@campus-ride/domain/earnings/schemas';
-import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { formatCedis, PESEWAS_PER_CEDI } from '@campus-ride/domain/money/format-cedis';
 import { toCampusTime } from '@campus-ride/domain/time/campus-time';
 import { Text } from '@campus-ride/ui/components/text';
 import { radius, spacing } from '@campus-ride/ui/theme/tokens';
@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { calculateTotalPesewas } from './summarize-period';
 
-const MAX_BAR_HEIGHT = 136;
+const MAX_BAR_HEIGHT = 120;
 const MIN_BAR_HEIGHT = 4;
 
 export function WeekChart({ earnings: { days, today } }: { earnings: Earnings }): ReactElement {
@@ -22,6 +22,7 @@ export function WeekChart({ earnings: { days, today } }: { earnings: Earnings })
         const weekday = toCampusTime(day.date).format('dddd');
         const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * totalPesewas) / maxPesewas);
         const isToday = day.date === today;
+        const color = isToday ? 'text' : 'textSecondary';
         return (
           <View
             key={day.date}
@@ -30,12 +31,13 @@ export function WeekChart({ earnings: { days, today } }: { earnings: Earnings })
             aria-label={`${weekday}, ${formatCedis(totalPesewas)}`}
             style={styles.column}
           >
+            {totalPesewas > 0 && (
+              <Text variant="badge" color={color} align="center" allowFontScaling={false}>
+                {Math.round(totalPesewas / PESEWAS_PER_CEDI)}
+              </Text>
+            )}
             <View style={[styles.bar, { height, backgroundColor: colors.primary }, !isToday && styles.mutedBar]} />
-            <Text
-              variant={isToday ? 'captionStrong' : 'caption'}
-              color={isToday ? 'text' : 'textSecondary'}
-              align="center"
-            >
+            <Text variant={isToday ? 'captionStrong' : 'caption'} color={color} align="center">
               {weekday.charAt(0)}
             </Text>
           </View>
@@ -47,7 +49,7 @@ export function WeekChart({ earnings: { days, today } }: { earnings: Earnings })
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
-  column: { flex: 1, gap: spacing.sm },
+  column: { flex: 1, gap: 6 },
   bar: { borderRadius: radius.badge },
   mutedBar: { opacity: 0.25 },
 });

@@ -31,7 +31,9 @@ export function AccountScreen(): ReactElement {
       <View style={styles.summary}>
         <Avatar name={name} tone="primary" size="large" />
         <View style={styles.summaryText}>
-          <Text variant="heading">{name}</Text>
+          <Text variant="heading" numberOfLines={2}>
+            {name}
+          </Text>
           <Text variant="caption" color="textSecondary">
             {averageRating === null ? 'No ratings yet' : `Rated ${averageRating.toFixed(1)} out of 5`}
           </Text>

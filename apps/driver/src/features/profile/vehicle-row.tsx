@@ -3,6 +3,7 @@ import { formatCount } from '@campus-ride/domain/text/format-count';
 import { ListRow } from '@campus-ride/ui/components/list-row';
 import { NumberPlate } from '@campus-ride/ui/components/number-plate';
 import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
+import { useIsNarrowLayout } from '@campus-ride/ui/layout/use-is-narrow-layout';
 import type { ReactElement } from 'react';
 import { useDriverState } from '../driver-state/use-driver-state';
 
@@ -10,10 +11,11 @@ const CAR_WIDTH = 64;
 
 export function VehicleRow(): ReactElement {
   const { vehicle } = useDriverState();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <ListRow
-      leading={<CarIllustration width={CAR_WIDTH} />}
+      leading={isNarrow ? undefined : <CarIllustration width={CAR_WIDTH} />}
       title={formatVehicle(vehicle)}
       subtitle={formatCount(vehicle.seatCapacity, 'seat')}
       trailing={<NumberPlate plate={vehicle.plate} />}

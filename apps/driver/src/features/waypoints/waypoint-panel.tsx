@@ -10,6 +10,7 @@ import { ListRow } from '@campus-ride/ui/components/list-row';
 import { Text } from '@campus-ride/ui/components/text';
 import { ToneCircle } from '@campus-ride/ui/components/tone-circle';
 import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
+import { useIsTextLarge } from '@campus-ride/ui/layout/use-is-text-large';
 import { size, spacing } from '@campus-ride/ui/theme/tokens';
 import Phone from 'lucide-react-native/icons/phone';
 import { Fragment, type ReactElement } from 'react';
@@ -19,18 +20,22 @@ import { NavigateButton } from '../position/navigate-button';
 import { WaitTimer } from './wait-timer';
 import { formatWaypointAction, getWaypointKey } from './waypoint-labels';
 
+// A longer stop name takes more than two lines at the title size.
+const MAX_TITLE_LENGTH = 22;
+
 export function WaypointPanel({ waypoint }: { waypoint: DriverWaypoint }): ReactElement {
   const { location, kind, seatCount, scheduledFor, arrivedAt } = waypoint;
   const action = formatWaypointAction(waypoint);
+  const summaryStyle = [styles.summary, useIsTextLarge() && styles.fullWidth];
 
   return (
     <>
       <View style={styles.header}>
-        <LiveRegion announcement={`${action} at ${location.name}`} style={styles.summary}>
+        <LiveRegion announcement={`${action} at ${location.name}`} style={summaryStyle}>
           <Text variant="label" color="primary">
             {action} · {formatCount(seatCount, 'seat')}
           </Text>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={location.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
             {location.name}
           </Text>
           {kind === 'dropOff' && <PaymentBadge waypoint={waypoint} />}
@@ -92,6 +97,7 @@ function LaterWaypointList(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  fullWidth: { minWidth: '100%' },
   summary: { flex: 1, alignItems: 'flex-start', gap: 2 },
 });
