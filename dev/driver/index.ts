@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import '@campus-ride/client/runtime/disable-zod-jit';
 import { resolveApiUrl } from '@campus-ride/client/api/resolve-api-url';
 import { createDeviceServices } from '@campus-ride/client/device/create-device-services';
 import { createAppRuntime } from '@campus-ride/client/runtime/app-runtime';

@@ -49,12 +49,12 @@ export function createSimulatedLocationTracker(runtime: AppRuntime): LocationTra
     setListener(nextListener): void {
       listener = nextListener;
     },
-    startUpdates(): Promise<void> {
+    startUpdates(): Promise<boolean> {
       intervalId ??= setInterval(
         () => void driveCar().catch(runtime.services.errorReporter.reportError),
         READING_INTERVAL_MS,
       );
-      return Promise.resolve();
+      return Promise.resolve(true);
     },
     stopUpdates(): Promise<void> {
       clearInterval(intervalId);

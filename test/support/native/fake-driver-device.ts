@@ -9,6 +9,7 @@ import { createFakeDevice, type FakeDevice } from './fake-device';
 
 class FakeLocationTracker implements LocationTracker {
   isStarted = false;
+  isLocationOn = true;
   #listener: ReadingListener | undefined;
 
   /** Resolves once the app has handled the reading, including any report to the server. */
@@ -23,8 +24,8 @@ class FakeLocationTracker implements LocationTracker {
   }
 
   startUpdates() {
-    this.isStarted = true;
-    return Promise.resolve();
+    this.isStarted = this.isLocationOn;
+    return Promise.resolve(this.isStarted);
   }
 
   stopUpdates() {

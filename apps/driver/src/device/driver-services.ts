@@ -1,10 +1,10 @@
-import type { GpsFix } from '@campus-ride/domain/drivers/schemas';
-import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import { MOVING_REPORT_INTERVAL_MS, type GpsFix } from '@campus-ride/domain/drivers/schemas';
 
-export const READING_INTERVAL_MS = 2 * SECOND_MS;
+/** Must divide the report interval, because a report is sent only when a reading arrives. */
+export const READING_INTERVAL_MS = MOVING_REPORT_INTERVAL_MS / 2;
 
 export interface GpsReading extends Omit<GpsFix, 'recordedAt'> {
-  /** By the device's clock. */
+  /** Comparable only with other readings: Android may take it from the satellites, not from the device's clock. */
   timestampMs: number;
 }
 
@@ -17,8 +17,8 @@ export type ReadingListener = (readings: GpsReading[]) => Promise<void>;
 export interface LocationTracker {
   /** Must be called while the entry point loads: the system can launch the app only to deliver readings. */
   setListener(listener: ReadingListener): void;
-  /** Starting and stopping are idempotent. */
-  startUpdates(): Promise<void>;
+  /** Resolves to false if location is turned off for the whole device. Starting and stopping are idempotent. */
+  startUpdates(): Promise<boolean>;
   stopUpdates(): Promise<void>;
 }
 

@@ -30,7 +30,12 @@ export function createLocationTracker(): LocationTracker {
         if (data?.locations) await listener(data.locations.map(createGpsReading));
       });
     },
-    startUpdates: () => Location.startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS),
+    async startUpdates(): Promise<boolean> {
+      // With location turned off, Android registers the task without an error and never requests updates.
+      if (!(await Location.hasServicesEnabledAsync())) return false;
+      await Location.startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS);
+      return true;
+    },
     async stopUpdates(): Promise<void> {
       if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) await Location.stopLocationUpdatesAsync(TASK_NAME);
     },

@@ -15,7 +15,7 @@ export function createLocationTracker(): LocationTracker {
     setListener(nextListener): void {
       listener = nextListener;
     },
-    startUpdates(): Promise<void> {
+    startUpdates(): Promise<boolean> {
       subscription ??= {
         watchId: navigator.geolocation.watchPosition(
           (position) => deliverReading(createGpsReading(position)),
@@ -25,7 +25,7 @@ export function createLocationTracker(): LocationTracker {
         // A browser reports only changes, so the position of a stationary car is repeated.
         intervalId: window.setInterval(() => deliverReading(latestReading), READING_INTERVAL_MS),
       };
-      return Promise.resolve();
+      return Promise.resolve(true);
     },
     stopUpdates(): Promise<void> {
       if (subscription) {

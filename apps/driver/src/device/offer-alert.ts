@@ -10,7 +10,9 @@ export function createOfferAlert(errorReporter: ErrorReporter): OfferAlert {
   let player: AudioPlayer | undefined;
 
   // An offer can arrive during a call. Changing or deactivating the audio session then would cut the call's audio.
-  setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }).catch(errorReporter.reportError);
+  setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'mixWithOthers' }).catch(
+    errorReporter.reportError,
+  );
 
   return {
     startAlert(): void {

@@ -1,10 +1,12 @@
-import { hasErrorCode, isRequestError, isTransientError } from '@campus-ride/client/errors/classify-error';
+import { hasErrorCode, isTransientError } from '@campus-ride/client/errors/classify-error';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import { reportUnexpectedError } from '@campus-ride/client/errors/report-unexpected-error';
 import type { AppRuntime } from '@campus-ride/client/runtime/app-runtime';
 import { confirmCashReceivedEndpoint, dropOffRiderEndpoint } from '@campus-ride/domain/bookings/driver-endpoints';
 import type { DriverState } from '@campus-ride/domain/dispatch/driver-state';
-import { arriveAtPickupEndpoint } from '@campus-ride/domain/dispatch/endpoints';
+import { arriveAtPickupEndpoint, setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import { describeCashMismatch } from './describe-cash-mismatch';
 import { cacheDriverState, refetchDriverState } from './driver-state-cache';
 import { QUEUED_ACTIONS, type DriverAction, type QueuedActions } from './queued-actions';
 
@@ -15,7 +17,7 @@ function isSameAction(first: DriverAction, second: DriverAction): boolean {
   return JSON.stringify(first) === JSON.stringify(second);
 }
 
-/** Stores the actions that need no signal, and sends them in order. The server ignores a repeat. */
+/** Stores the actions that work offline, and sends them in order. The server ignores a repeat. */
 export class ActionQueue {
   readonly #runtime: AppRuntime;
   #activeFlush: Promise<boolean> | null = null;
@@ -45,7 +47,9 @@ export class ActionQueue {
     if (!action) return true;
 
     try {
-      cacheDriverState(this.#runtime, await this.#sendAction(action));
+      const state = await this.#sendAction(action);
+      cacheDriverState(this.#runtime, state);
+      if (action.type === 'dropOff') this.#recordCashMismatch(action.bookingId, state);
     } catch (error) {
       if (isTransientError(error) || hasErrorCode(error, 'RATE_LIMITED')) {
         this.#updateQueue({ isDeferred: true });
@@ -60,8 +64,10 @@ export class ActionQueue {
 
   #sendAction(action: DriverAction): Promise<DriverState> {
     const { api } = this.#runtime;
-    const params = { id: action.bookingId };
     const options = this.#readQueue().isDeferred ? {} : { timeoutMs: FIRST_ATTEMPT_TIMEOUT_MS };
+    if (action.type === 'endDuty') return api.request(setDutyEndpoint, { body: { isOnDuty: false } }, options);
+
+    const params = { id: action.bookingId };
     switch (action.type) {
       case 'arrive':
         return api.request(arriveAtPickupEndpoint, { params }, options);
@@ -76,8 +82,13 @@ export class ActionQueue {
     }
   }
 
+  #recordCashMismatch(bookingId: string, settledState: DriverState): void {
+    const refusalMessage = describeCashMismatch(bookingId, this.#readQueue().actions, settledState);
+    if (refusalMessage !== null) this.#updateQueue({ refusalMessage });
+  }
+
   #recordRefusal(error: unknown): void {
-    if (!isRequestError(error)) this.#runtime.services.errorReporter.reportError(error);
+    reportUnexpectedError(this.#runtime.services.errorReporter, error);
     const isReassigned = hasErrorCode(error, 'NOT_FOUND');
     this.#updateQueue({
       refusalMessage: isReassigned ? 'That ride is no longer assigned to you.' : getErrorMessage(error),

@@ -1,14 +1,15 @@
 import type { AppRuntime } from '@campus-ride/client/runtime/app-runtime';
 import { createContext, use } from 'react';
-import type { DriverServices, OfferAlert } from '../device/driver-services';
+import type { DriverServices } from '../device/driver-services';
 import { ActionQueue } from './action-queue';
+import { OfferMonitor } from './offer-monitor';
 import { PositionReporter } from './position-reporter';
 
 /** The driver app's addition to `AppRuntime`. It also works outside React, in the background location task. */
 interface DriverRuntime {
   actionQueue: ActionQueue;
   positionReporter: PositionReporter;
-  offerAlert: OfferAlert;
+  offerMonitor: OfferMonitor;
 }
 
 export function createDriverRuntime(
@@ -16,7 +17,11 @@ export function createDriverRuntime(
   { locationTracker, offerAlert }: DriverServices,
 ): DriverRuntime {
   const actionQueue = new ActionQueue(appRuntime);
-  return { actionQueue, positionReporter: new PositionReporter(appRuntime, locationTracker, actionQueue), offerAlert };
+  const positionReporter = new PositionReporter(appRuntime, locationTracker, actionQueue);
+  const offerMonitor = new OfferMonitor(appRuntime, offerAlert);
+  // Android suspends timers in the background, so each reading also checks whether the offer has expired.
+  positionReporter.store.subscribe(() => offerMonitor.updateAlert());
+  return { actionQueue, positionReporter, offerMonitor };
 }
 
 export const DriverRuntimeContext = createContext<DriverRuntime | null>(null);

@@ -1,3 +1,4 @@
+import { reportUnexpectedError } from '@campus-ride/client/errors/report-unexpected-error';
 import type { AppRuntime } from '@campus-ride/client/runtime/app-runtime';
 import type { DriverState } from '@campus-ride/domain/dispatch/driver-state';
 import { getDriverStateEndpoint } from '@campus-ride/domain/dispatch/endpoints';
@@ -8,11 +9,15 @@ export function getCachedDriverState({ queryClient }: AppRuntime): DriverState |
   return queryClient.getQueryData<DriverState>(DRIVER_STATE_QUERY_KEY);
 }
 
-/** Responses and socket messages arrive in any order, and a response can arrive after sign-out. */
+/** A response can arrive after sign-out. */
+function replaceDriverState({ session, queryClient }: AppRuntime, state: DriverState): void {
+  if (session.getToken() !== null) queryClient.setQueryData(DRIVER_STATE_QUERY_KEY, state);
+}
+
+/** Responses and socket messages arrive in any order. */
 export function cacheDriverState(runtime: AppRuntime, state: DriverState): void {
   const isOutdated = state.version < (getCachedDriverState(runtime)?.version ?? 0);
-  if (!isOutdated && runtime.session.getToken() !== null)
-    runtime.queryClient.setQueryData(DRIVER_STATE_QUERY_KEY, state);
+  if (!isOutdated) replaceDriverState(runtime, state);
 }
 
 /** The server's state wins, even with a lower version after a database restore, unless a newer one arrived meanwhile. */
@@ -29,6 +34,12 @@ export function refetchDriverState({ queryClient }: AppRuntime): void {
   void queryClient.invalidateQueries({ queryKey: DRIVER_STATE_QUERY_KEY }, { cancelRefetch: false });
 }
 
-export function reconcileStateVersion(runtime: AppRuntime, serverVersion: number): void {
-  if (serverVersion !== getCachedDriverState(runtime)?.version) refetchDriverState(runtime);
+/** Bypasses the query, which does not refetch without a mounted screen and pauses its retries in the background. */
+export async function reconcileStateVersion(runtime: AppRuntime, serverVersion: number): Promise<void> {
+  if (serverVersion === getCachedDriverState(runtime)?.version) return;
+  try {
+    replaceDriverState(runtime, await fetchDriverState(runtime));
+  } catch (error) {
+    reportUnexpectedError(runtime.services.errorReporter, error);
+  }
 }

@@ -23,6 +23,10 @@ test('rejects an inaccurate reading after an accurate one', () => {
   expect(isUsableReading(createReading(2000, 300), createReading(1000), NOW_MS)).toBe(false);
 });
 
+test('accepts an inaccurate reading once the accurate one is a minute old', () => {
+  expect(isUsableReading(createReading(61_000, 300), createReading(1000), 61_000)).toBe(true);
+});
+
 test('accepts an inaccurate reading while there is no accurate one', () => {
   expect(isUsableReading(createReading(2000, 300), createReading(1000, 200), NOW_MS)).toBe(true);
 });

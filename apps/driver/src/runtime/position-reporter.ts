@@ -1,4 +1,5 @@
-import { hasErrorCode, isRequestError } from '@campus-ride/client/errors/classify-error';
+import { hasErrorCode } from '@campus-ride/client/errors/classify-error';
+import { reportUnexpectedError } from '@campus-ride/client/errors/report-unexpected-error';
 import type { AppRuntime } from '@campus-ride/client/runtime/app-runtime';
 import { reportPositionEndpoint } from '@campus-ride/domain/drivers/endpoints';
 import { MOVING_REPORT_INTERVAL_MS, STATIONARY_REPORT_INTERVAL_MS } from '@campus-ride/domain/drivers/schemas';
@@ -18,10 +19,10 @@ interface PositionState {
   reading: GpsReading | null;
   /** When the last usable reading arrived, or updates started. Null while stopped. */
   updatedAtMs: number | null;
-  hasStartFailed: boolean;
+  startFailure: 'locationOff' | 'error' | null;
 }
 
-const STOPPED_STATE: PositionState = { reading: null, updatedAtMs: null, hasStartFailed: false };
+const STOPPED_STATE: PositionState = { reading: null, updatedAtMs: null, startFailure: null };
 
 /** Sends the car's position while the driver is on duty. It needs no mounted screen. */
 export class PositionReporter {
@@ -40,11 +41,12 @@ export class PositionReporter {
   }
 
   async startReporting(): Promise<void> {
-    this.store.setState({ updatedAtMs: Date.now(), hasStartFailed: false });
+    this.store.setState({ updatedAtMs: Date.now() });
     try {
-      await this.#tracker.startUpdates();
+      const isStarted = await this.#tracker.startUpdates();
+      this.store.setState({ startFailure: isStarted ? null : 'locationOff' });
     } catch (error) {
-      this.store.setState({ hasStartFailed: true });
+      this.store.setState({ startFailure: 'error' });
       this.#runtime.services.errorReporter.reportError(error);
     }
   }
@@ -61,10 +63,10 @@ export class PositionReporter {
     if (isOffDuty) return this.stopReporting();
 
     readings.forEach((reading) => this.#storeReading(reading));
-    const { reading } = this.store.getState();
-    if (!reading || !this.#isReportDue(reading)) return;
+    const { reading, updatedAtMs } = this.store.getState();
+    if (!reading || updatedAtMs === null || !this.#isReportDue(reading)) return;
     this.#lastReport = { reading, sentAtMs: Date.now() };
-    await this.#sendReport(reading).catch((error: unknown) => this.#handleReportError(error));
+    await this.#sendReport(reading, updatedAtMs).catch((error: unknown) => this.#handleReportError(error));
   }
 
   #storeReading(reading: GpsReading): void {
@@ -72,7 +74,7 @@ export class PositionReporter {
     if (!isUsableReading(reading, currentReading, Date.now())) return;
 
     const headingDegrees = reading.headingDegrees ?? currentReading?.headingDegrees ?? null;
-    this.store.setState({ reading: { ...reading, headingDegrees }, updatedAtMs: Date.now(), hasStartFailed: false });
+    this.store.setState({ reading: { ...reading, headingDegrees }, updatedAtMs: Date.now(), startFailure: null });
   }
 
   #isReportDue(reading: GpsReading): boolean {
@@ -84,21 +86,21 @@ export class PositionReporter {
     return elapsedMs + READING_INTERVAL_MS > STATIONARY_REPORT_INTERVAL_MS;
   }
 
-  async #sendReport({ timestampMs, ...position }: GpsReading): Promise<void> {
+  async #sendReport({ lat, lng, headingDegrees, accuracyMeters }: GpsReading, receivedAtMs: number): Promise<void> {
     const { api, serverClock } = this.#runtime;
-    const recordedAt = addMilliseconds(serverClock.now(), timestampMs - Date.now()).toISOString();
-    const result = await api.request(reportPositionEndpoint, { body: { fixes: [{ ...position, recordedAt }] } });
+    const recordedAt = addMilliseconds(serverClock.now(), receivedAtMs - Date.now()).toISOString();
+    const fix = { lat, lng, headingDegrees, accuracyMeters, recordedAt };
+    const result = await api.request(reportPositionEndpoint, { body: { fixes: [fix] } });
 
     const isCurrentResult = result.stateVersion >= (getCachedDriverState(this.#runtime)?.version ?? 0);
     if (!result.isOnDuty && isCurrentResult) await this.stopReporting();
-    reconcileStateVersion(this.#runtime, result.stateVersion);
-    // With the screen locked, a successful report is the only sign that the signal has returned.
-    await this.#actionQueue.flushActions();
+    // In the background, a successful report may be the only indication of a new offer or a restored connection.
+    await Promise.all([reconcileStateVersion(this.#runtime, result.stateVersion), this.#actionQueue.flushActions()]);
   }
 
   /** A failed report is not retried, since the next one replaces it. */
   async #handleReportError(error: unknown): Promise<void> {
-    if (!isRequestError(error)) this.#runtime.services.errorReporter.reportError(error);
+    reportUnexpectedError(this.#runtime.services.errorReporter, error);
     if (!hasErrorCode(error, 'DRIVER_NOT_REGISTERED')) return;
     await this.stopReporting();
     refetchDriverState(this.#runtime);

@@ -5,6 +5,7 @@ const driverActionSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('arrive'), bookingId: z.string(), arrivedAt: z.string() }),
   z.object({ type: z.literal('dropOff'), bookingId: z.string() }),
   z.object({ type: z.literal('confirmCash'), bookingId: z.string(), amountPesewas: z.int() }),
+  z.object({ type: z.literal('endDuty') }),
 ]);
 export type DriverAction = z.infer<typeof driverActionSchema>;
 

@@ -90,7 +90,7 @@ describe('an offer', () => {
     await waitFor(() => expect(device.offerAlert.isPlaying).toBe(false));
   });
 
-  test('closes after 15 s without a signal', async () => {
+  test('closes after 15 s offline', async () => {
     const { device } = await renderBooking('offered');
     device.network.setMode('offline');
 
@@ -135,7 +135,7 @@ describe('a pickup', () => {
     await device.locationTracker.emitReading(await getTestStop(app, 'Main Library'));
     device.network.requests.length = 0;
 
-    await advanceAppTime(4000);
+    await advanceAppTime(5000);
 
     await waitFor(() => expect(device.network.requests).toContain('GET /api/driver/state'));
   });
@@ -260,8 +260,8 @@ describe('a drop-off', () => {
   });
 });
 
-describe('without a signal', () => {
-  test('sends a stored arrival when the signal returns', async () => {
+describe('offline', () => {
+  test('sends a stored arrival when the connection returns', async () => {
     const { device, waitForBooking } = await renderBooking('accepted');
     device.network.setMode('offline');
     await confirmSlider('Slide when you arrive at Unity Hall');
@@ -314,6 +314,18 @@ describe('without a signal', () => {
     await confirmSlider('Slide to drop off Ama');
 
     expect(await screen.findByRole('button', { name: 'Received GH₵14' })).toBeOnTheScreen();
+  });
+
+  test('tells the driver to return cash when the wallet paid after all', async () => {
+    const { app, device, rider } = await renderBooking('onTrip', { paymentMethod: 'wallet', isShared: false });
+    device.network.setMode('offline');
+    await confirmSlider('Slide to drop off Ama');
+    await pressButton('Received GH₵14');
+    await creditTestWallet(app, rider, 1000);
+
+    device.network.setMode('online');
+
+    expect(await screen.findByText(/^GH₵14 of the cash you took was no longer due/)).toBeOnTheScreen();
   });
 
   test('sends a stored drop-off from the background location task', async () => {

@@ -43,5 +43,7 @@ export function applyAction(state: DriverState, action: DriverAction): DriverSta
       return applyDropOff(state, action.bookingId);
     case 'confirmCash':
       return applyCashConfirmation(state, action.bookingId, action.amountPesewas);
+    case 'endDuty':
+      return { ...state, isOnDuty: false, waitingSuggestion: null };
   }
 }

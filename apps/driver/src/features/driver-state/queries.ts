@@ -18,7 +18,7 @@ export function useDriverStateQuery(refetchInterval: number | false = false): Us
   return useQuery({ queryKey: DRIVER_STATE_QUERY_KEY, queryFn: () => fetchDriverState(runtime), refetchInterval });
 }
 
-/** A request that needs the server's answer. Queued actions go first, so that it cannot overtake a drop-off. */
+/** A request that needs the server's response. Queued actions are sent first, to keep the order of actions. */
 export function useDriverMutation<Variables = void>(
   sendRequest: (api: ApiClient, variables: Variables) => Promise<DriverState>,
   onError?: (error: Error) => void,

@@ -19,7 +19,9 @@ export function useDriverStateSync(): void {
 
   useUserMessages((message) => {
     if (message.type === 'driverState') cacheDriverState(runtime, message.state);
-    if (message.type === 'heartbeat' && message.version !== null) reconcileStateVersion(runtime, message.version);
+    if (message.type === 'heartbeat' && message.version !== null) {
+      void reconcileStateVersion(runtime, message.version);
+    }
   });
 
   useEffect(() => {

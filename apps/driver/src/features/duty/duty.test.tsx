@@ -30,6 +30,12 @@ async function renderOnDutyDriver() {
   return { app, driver, device, unityHall: await getTestStop(app, 'Unity Hall') };
 }
 
+async function endDuty() {
+  await pressButton('Go off duty');
+  await pressButton('Yes, go off duty');
+  await screen.findByText('You’re off duty');
+}
+
 describe('duty', () => {
   test('tells an unregistered account to contact the operator', async () => {
     const app = await startTestApp();
@@ -88,9 +94,50 @@ describe('duty', () => {
   test('stops location updates on going off duty', async () => {
     const { device } = await renderOnDutyDriver();
 
-    await pressButton('Go off duty');
+    await endDuty();
 
     await waitFor(() => expect(device.locationTracker.isStarted).toBe(false));
+  });
+
+  test('stops location updates on going off duty offline', async () => {
+    const { device } = await renderOnDutyDriver();
+    device.network.setMode('offline');
+
+    await endDuty();
+
+    await waitFor(() => expect(device.locationTracker.isStarted).toBe(false));
+  });
+
+  test('ends the duty on the server when the connection returns', async () => {
+    const { device, driver } = await renderOnDutyDriver();
+    device.network.setMode('offline');
+    await endDuty();
+
+    device.network.setMode('online');
+
+    await waitFor(async () => expect(await getTestDriverState(driver)).toMatchObject({ isOnDuty: false }));
+  });
+
+  test('starts location updates once the device’s location is turned on', async () => {
+    const { device } = await renderOffDutyDriver();
+    device.locationTracker.isLocationOn = false;
+    await pressButton('Go on duty');
+    await screen.findByText('Turn on your phone’s location');
+
+    device.locationTracker.isLocationOn = true;
+    await advanceAppTime(3000);
+
+    expect(device.locationTracker.isStarted).toBe(true);
+  });
+
+  test('warns on duty when notifications are denied', async () => {
+    const device = createFakeDevice();
+    device.notifications.permission = 'denied';
+    await renderOffDutyDriver(device);
+
+    await pressButton('Go on duty');
+
+    expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
   });
 
   test('warns after 30 s without a GPS reading', async () => {
@@ -122,7 +169,7 @@ describe('position reports with no screen mounted', () => {
 
   test.each([
     { movement: 'moving', elapsedMs: 2000, expectedCount: 1 },
-    { movement: 'moving', elapsedMs: 4000, expectedCount: 2 },
+    { movement: 'moving', elapsedMs: 5000, expectedCount: 2 },
     { movement: 'stationary', elapsedMs: 8000, expectedCount: 1 },
     { movement: 'stationary', elapsedMs: 14_000, expectedCount: 2 },
   ])(
@@ -136,6 +183,43 @@ describe('position reports with no screen mounted', () => {
       expect(countReports()).toBe(expectedCount);
     },
   );
+
+  test('moves the car when the device’s clock is ahead of the readings’ timestamps', async () => {
+    const { app, driver, tracker } = await startBackgroundReports();
+    const timestampMs = Date.now() + 5000;
+    jest.setSystemTime(Date.now() + DAY_MS);
+    await tracker.emitReading(driver.position, { timestampMs });
+    await advanceClock(app, 5000);
+    jest.advanceTimersByTime(5000);
+
+    await tracker.emitReading({ lat: 7.41, lng: -0.36 }, { timestampMs: timestampMs + 5000 });
+
+    expect((await getTestDriverState(driver)).position).toMatchObject({ lat: 7.41, lng: -0.36 });
+  });
+
+  async function receiveBackgroundOffer() {
+    const context = await startBackgroundReports();
+    await createTestBooking(context.app, await createTestRider(context.app));
+    jest.advanceTimersByTime(14_000);
+    await context.tracker.emitReading(context.unityHall);
+    return context;
+  }
+
+  test('starts the alert for a new offer', async () => {
+    const { device } = await receiveBackgroundOffer();
+
+    expect(device.offerAlert.isPlaying).toBe(true);
+  });
+
+  test('stops the alert of an expired offer while timers are suspended', async () => {
+    const { device, tracker, unityHall } = await receiveBackgroundOffer();
+    device.network.setMode('offline');
+    jest.setSystemTime(Date.now() + 17_000);
+
+    await tracker.emitReading(unityHall);
+
+    expect(device.offerAlert.isPlaying).toBe(false);
+  });
 
   test('stops when the server says that the driver is off duty', async () => {
     const { driver, tracker, unityHall } = await startBackgroundReports();

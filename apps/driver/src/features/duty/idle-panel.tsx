@@ -1,14 +1,15 @@
-import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import { NotificationPermissionBanner } from '@campus-ride/client/notifications/notification-permission-banner';
 import { Button } from '@campus-ride/ui/components/button';
-import { FieldError } from '@campus-ride/ui/components/field-error';
 import { Headline } from '@campus-ride/ui/components/headline';
 import { ListRow } from '@campus-ride/ui/components/list-row';
 import { ProgressSegments } from '@campus-ride/ui/components/progress-segments';
+import { ConfirmDialog } from '@campus-ride/ui/layout/confirm-dialog';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import type { ReactElement } from 'react';
-import { useDriverState } from '../driver-state/use-driver-state';
+import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { useDriverRuntime } from '../../runtime/driver-runtime';
+import { useDriverState, useIsSendingAction } from '../driver-state/use-driver-state';
 import { NavigateButton } from '../position/navigate-button';
-import { useSetDutyMutation } from './queries';
 
 export function IdlePanel(): ReactElement {
   const { waitingSuggestion } = useDriverState();
@@ -17,6 +18,7 @@ export function IdlePanel(): ReactElement {
     <>
       <Headline variant="title" title="Looking for rides" subtitle="You’ll hear a chime when one comes in." />
       <ProgressSegments accessibilityLabel="On duty" segmentCount={1} filledCount={1} isPending />
+      {Platform.OS !== 'web' && <NotificationPermissionBanner />}
       {waitingSuggestion && (
         <ListRow
           icon={TrendingUp}
@@ -30,19 +32,36 @@ export function IdlePanel(): ReactElement {
   );
 }
 
+/** Requires confirmation, because a double or late tap on the previous step's button lands on this one. */
 export function EndDutyButton(): ReactElement {
-  const dutyMutation = useSetDutyMutation();
+  const { actionQueue } = useDriverRuntime();
+  const isSending = useIsSendingAction();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function endDuty(): void {
+    setIsConfirming(false);
+    actionQueue.enqueueAction({ type: 'endDuty' });
+  }
 
   return (
     <>
-      {dutyMutation.error && <FieldError message={getErrorMessage(dutyMutation.error)} />}
       <Button
         size="driver"
         variant="secondary"
         label="Go off duty"
-        isLoading={dutyMutation.isPending}
-        onPress={() => dutyMutation.mutate({ isOnDuty: false })}
+        isLoading={isSending}
+        onPress={() => setIsConfirming(true)}
       />
+      {isConfirming && (
+        <ConfirmDialog
+          title="Go off duty?"
+          message="You’ll stop getting rides and sharing your location."
+          confirmLabel="Yes, go off duty"
+          cancelLabel="Stay on duty"
+          onConfirm={endDuty}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }

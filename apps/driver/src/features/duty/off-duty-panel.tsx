@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useLocationAccess } from '../position/use-location-access';
 import { VehicleRow } from '../profile/vehicle-row';
-import { useSetDutyMutation } from './queries';
+import { useStartDutyMutation } from './queries';
 
 const LOCATION_DENIED_TEXT = Platform.select({
   web: { instruction: 'Allow location for this site in your browser.', buttonLabel: 'Try again' },
@@ -43,7 +43,7 @@ export function OffDutyPanel(): ReactElement {
 
 export function StartDutyButton(): ReactElement {
   const { status, requestAccess } = useLocationAccess();
-  const dutyMutation = useSetDutyMutation();
+  const dutyMutation = useStartDutyMutation();
 
   return (
     <>
@@ -52,7 +52,7 @@ export function StartDutyButton(): ReactElement {
         size="driver"
         label={status === 'denied' ? LOCATION_DENIED_TEXT.buttonLabel : 'Go on duty'}
         isLoading={dutyMutation.isPending}
-        onPress={() => requestAccess(() => dutyMutation.mutate({ isOnDuty: true }))}
+        onPress={() => requestAccess(() => dutyMutation.mutate())}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { useDriverMutation, type DriverMutation } from '../driver-state/queries';
 
-export function useSetDutyMutation(): DriverMutation<{ isOnDuty: boolean }> {
-  return useDriverMutation((api, body) => api.request(setDutyEndpoint, { body }));
+export function useStartDutyMutation(): DriverMutation {
+  return useDriverMutation((api) => api.request(setDutyEndpoint, { body: { isOnDuty: true } }));
 }

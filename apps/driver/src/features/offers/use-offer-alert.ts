@@ -2,9 +2,9 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useDriverRuntime } from '../../runtime/driver-runtime';
 
-/** Sounds the alert and opens the Drive tab for each offer. An offer never interrupts an SOS. */
+/** Opens the Drive tab for each offer. During an SOS, an offer neither opens it nor plays the alert. */
 export function useOfferAlert(offerId: string | null): void {
-  const { offerAlert } = useDriverRuntime();
+  const { offerMonitor } = useDriverRuntime();
   const pathname = usePathname();
   const isSosOpen = pathname === '/sos';
 
@@ -13,9 +13,11 @@ export function useOfferAlert(offerId: string | null): void {
   });
 
   useEffect(() => {
-    if (offerId === null || isSosOpen) return undefined;
-    openDriveTab();
-    offerAlert.startAlert();
-    return (): void => offerAlert.stopAlert();
-  }, [offerAlert, offerId, isSosOpen]);
+    if (offerId !== null && !isSosOpen) openDriveTab();
+  }, [offerId, isSosOpen]);
+
+  useEffect(() => {
+    offerMonitor.setMuted(isSosOpen);
+    return (): void => offerMonitor.setMuted(false);
+  }, [offerMonitor, isSosOpen]);
 }

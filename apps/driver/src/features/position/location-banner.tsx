@@ -7,9 +7,9 @@ import { useDriverRuntime } from '../../runtime/driver-runtime';
 import { useLocationAccess } from './use-location-access';
 
 const READING_TIMEOUT_MS = 30 * SECOND_MS;
+const NO_LOCATION_MESSAGE = 'Without it you get no rides, and riders can’t see you.';
 
-function useIsGpsUnavailable(): boolean {
-  const { updatedAtMs, hasStartFailed } = useStore(useDriverRuntime().positionReporter.store);
+function useHasReadingTimedOut(updatedAtMs: number | null): boolean {
   const [timedOutUpdateMs, setTimedOutUpdateMs] = useState<number | null>(null);
 
   useEffect(() => {
@@ -17,13 +17,14 @@ function useIsGpsUnavailable(): boolean {
     return (): void => clearTimeout(timeoutId);
   }, [updatedAtMs]);
 
-  return hasStartFailed || (updatedAtMs !== null && updatedAtMs === timedOutUpdateMs);
+  return updatedAtMs !== null && updatedAtMs === timedOutUpdateMs;
 }
 
 /** Warns an on-duty driver whose position is not being reported. */
 export function LocationBanner(): ReactElement | null {
   const { status, requestAccess } = useLocationAccess();
-  const isGpsUnavailable = useIsGpsUnavailable();
+  const { updatedAtMs, startFailure } = useStore(useDriverRuntime().positionReporter.store);
+  const hasReadingTimedOut = useHasReadingTimedOut(updatedAtMs);
 
   if (status === 'denied' || status === 'undetermined') {
     return (
@@ -31,12 +32,17 @@ export function LocationBanner(): ReactElement | null {
         tone="danger"
         icon={LocateOff}
         title="Allow location"
-        message="Without it you get no rides, and riders can’t see you."
+        message={NO_LOCATION_MESSAGE}
         onPress={requestAccess}
       />
     );
   }
-  if (!isGpsUnavailable) return null;
+  if (startFailure === 'locationOff') {
+    return (
+      <Banner tone="danger" icon={LocateOff} title="Turn on your phone’s location" message={NO_LOCATION_MESSAGE} />
+    );
+  }
+  if (startFailure === null && !hasReadingTimedOut) return null;
   return (
     <Banner tone="warning" icon={LocateOff} title="No GPS signal" message="Check that precise location is turned on." />
   );

@@ -1,6 +1,5 @@
-import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
 import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
-import { ConfirmDialog } from '@campus-ride/ui/layout/confirm-dialog';
 import type { ReactElement } from 'react';
 import { useReportProblemMutation, type RideProblem } from './queries';
 
@@ -43,10 +42,9 @@ export function ProblemDialog({ problem, waypoint, onClose }: ProblemDialogProps
   const problemMutation = useReportProblemMutation(waypoint.bookingId);
 
   return (
-    <ConfirmDialog
+    <MutationDialog
       {...getDialogText(problem, waypoint.passengerName)}
-      isLoading={problemMutation.isPending}
-      error={problemMutation.error && getErrorMessage(problemMutation.error)}
+      mutation={problemMutation}
       onConfirm={() => problemMutation.mutate(problem, { onSuccess: onClose })}
       onCancel={onClose}
     />
