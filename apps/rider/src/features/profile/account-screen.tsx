@@ -42,11 +42,11 @@ export function AccountScreen(): ReactElement {
         <SaveDataRow />
       </View>
       <SignOutButton variant="secondary" />
-      <Button label="Delete account" variant="dangerText" onPress={() => router.push('/account/delete')} />
+      <Button label="Delete account" variant="dangerText" onPress={() => router.navigate('/account/delete')} />
     </Screen>
   );
 }
 
 function LinkRow({ href, ...rowProps }: ComponentProps<typeof ListRow> & { href: string }): ReactElement {
-  return <ListRow hasChevron hasDivider onPress={() => router.push(href)} {...rowProps} />;
+  return <ListRow hasChevron hasDivider onPress={() => router.navigate(href)} {...rowProps} />;
 }

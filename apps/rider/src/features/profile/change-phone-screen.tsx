@@ -22,7 +22,7 @@ export function ChangePhoneScreen(): ReactElement {
       field={PHONE_FIELD}
       submitLabel="Text me a code"
       mutation={sendCodeMutation}
-      onSubmit={(phone) => sendCodeMutation.mutate(phone, { onSuccess: () => router.push('/account/phone-code') })}
+      onSubmit={(phone) => sendCodeMutation.mutate(phone, { onSuccess: () => router.navigate('/account/phone-code') })}
       onBack={navigateBack}
       confirmsDiscard
     />

@@ -26,7 +26,7 @@ export function ProfileSummary(): ReactElement {
         icon={Pencil}
         variant="filled"
         accessibilityLabel="Edit name"
-        onPress={() => router.push('/account/name')}
+        onPress={() => router.navigate('/account/name')}
       />
     </View>
   );
