@@ -40,7 +40,7 @@ export class SimulatedDriver {
     this.applyState(await api.request(setDutyEndpoint, { body: { isOnDuty, fix: car.getFix(clock.now()) } }));
   }
 
-  /** Drives for `elapsedMs`, reports the position and performs the next action that is due. */
+  /** Drives for `elapsedMs`, reports the position and performs the actions that are due. */
   async runStep(elapsedMs: number): Promise<void> {
     const { api, car, clock } = this.#options;
     if (!this.#state?.isOnDuty) return;
@@ -49,8 +49,8 @@ export class SimulatedDriver {
     const { stateVersion } = await api.request(reportPositionEndpoint, { body: { fixes: [car.getFix(clock.now())] } });
     if (stateVersion > this.#state.version) this.applyState(await api.request(getDriverStateEndpoint, {}));
 
-    const nextState = await this.#performNextAction(this.#state);
-    if (nextState) this.applyState(nextState);
+    let nextState = await this.#performNextAction(this.#state);
+    while (nextState) nextState = await this.#performNextAction(this.applyState(nextState));
   }
 
   /** Keeps and returns the newer of `state` and the current state. */

@@ -4,7 +4,7 @@ import { coordinatesSchema } from '../geometry/coordinates.ts';
 import { SECOND_MS } from '../time/durations.ts';
 
 /** Each report reaches the car's riders, so this interval sets most of a ride's data usage. */
-export const MOVING_REPORT_INTERVAL_MS = 4 * SECOND_MS;
+export const MOVING_REPORT_INTERVAL_MS = 5 * SECOND_MS;
 export const STATIONARY_REPORT_INTERVAL_MS = 15 * SECOND_MS;
 export const MAX_FIXES_PER_REPORT = 20;
 

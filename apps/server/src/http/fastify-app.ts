@@ -8,6 +8,7 @@ import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { AppContext } from '../context.ts';
 import { handleError, handleInvalidUrl, handleUnknownRoute } from './handle-error.ts';
+import { RequestLogController } from './request-log-controller.ts';
 
 const MAX_BODY_BYTES = 32 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 7 * 1024;
@@ -19,6 +20,7 @@ export async function createFastifyApp({ config, clock, logger }: AppContext): P
   const loggerInstance: FastifyBaseLogger = logger;
   const app = fastify({
     loggerInstance,
+    logController: new RequestLogController(),
     genReqId: () => randomUUID(),
     frameworkErrors: handleInvalidUrl,
     bodyLimit: MAX_BODY_BYTES,

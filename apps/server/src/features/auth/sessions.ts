@@ -1,14 +1,12 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
-import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { AppContext } from '../../context.ts';
+import { createBatchedQuery } from '../../database/batch-query.ts';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import { defineTopic } from '../../realtime/topic.ts';
 import { signToken, verifyToken } from './tokens.ts';
-
-const MAX_BATCH_SIZE = 500;
 
 export interface AuthenticatedUser {
   id: string;
@@ -38,12 +36,10 @@ export async function createSession({ database, config, clock }: AppContext, use
   return signToken(config.secret, { sub: userId, sid: session.id });
 }
 
-const loaderByDatabase = new WeakMap<Database, DataLoader<string, AuthenticatedUser | undefined>>();
-
-async function listSessionUsers(
+async function loadSessionUsers(
   database: Database,
   sessionIds: readonly string[],
-): Promise<(AuthenticatedUser | undefined)[]> {
+): Promise<Map<string, AuthenticatedUser>> {
   const users = await database
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
@@ -62,23 +58,11 @@ async function listSessionUsers(
     .where('users.deletedAt', 'is', null)
     .execute();
 
-  const userBySessionId = new Map(users.map((user) => [user.sessionId, user]));
-  return sessionIds.map((sessionId) => userBySessionId.get(sessionId));
+  return new Map(users.map((user) => [user.sessionId, user]));
 }
 
 /** Requests of one event-loop iteration share a query. Nothing is cached, so a revocation applies to the next request. */
-function findSessionUser(database: Database, sessionId: string): Promise<AuthenticatedUser | undefined> {
-  let loader = loaderByDatabase.get(database);
-  if (!loader) {
-    loader = new DataLoader((sessionIds) => listSessionUsers(database, sessionIds), {
-      cache: false,
-      maxBatchSize: MAX_BATCH_SIZE,
-      batchScheduleFn: setImmediate,
-    });
-    loaderByDatabase.set(database, loader);
-  }
-  return loader.load(sessionId);
-}
+const findSessionUser = createBatchedQuery(loadSessionUsers, setImmediate);
 
 export async function authenticateSession(
   { database, config }: AppContext,

@@ -1,6 +1,6 @@
-import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { findNearestStop } from '@campus-ride/domain/campuses/find-nearest-stop';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { RideRow } from '../../database/tables/rides.ts';

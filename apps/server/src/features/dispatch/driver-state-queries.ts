@@ -7,6 +7,7 @@ import { sql, type NotNull } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { calculateExpectedCashDue } from '../bookings/cash-due.ts';
+import type { DriverRow } from '../drivers/queries.ts';
 
 const CANCELLATION_DISPLAY_MS = 3 * MINUTE_MS;
 
@@ -29,6 +30,20 @@ export interface DriverBooking extends Pick<
 > {
   passengerName: string;
   cashDuePesewas: number;
+}
+
+export interface DriverWithCampus extends DriverRow {
+  campusVersion: number;
+}
+
+export function getDriverWithCampus(database: Database, driverId: string): Promise<DriverWithCampus> {
+  return database
+    .selectFrom('drivers')
+    .innerJoin('campuses', 'campuses.id', 'drivers.campusId')
+    .selectAll('drivers')
+    .select('campuses.version as campusVersion')
+    .where('userId', '=', driverId)
+    .executeTakeFirstOrThrow();
 }
 
 export function getStop(database: Database, stopId: string): Promise<Stop> {

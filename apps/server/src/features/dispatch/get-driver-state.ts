@@ -4,12 +4,16 @@ import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import type { CoreContext } from '../../context.ts';
 import { listUncollectedCash } from '../bookings/cash-due.ts';
 import { findDriverPosition, toCarPosition } from '../drivers/position-queries.ts';
-import { getDriver, type DriverRow } from '../drivers/queries.ts';
 import { listDriverWaypoints } from '../rides/queries.ts';
 import { countOccupiedSeats } from '../rides/ride-plan.ts';
-import { getStop, listRiderCancellations, loadDriverBookings } from './driver-state-queries.ts';
+import {
+  getDriverWithCampus,
+  getStop,
+  listRiderCancellations,
+  loadDriverBookings,
+  type DriverWithCampus,
+} from './driver-state-queries.ts';
 import { buildOffer, buildRouteLeg, buildWaitingSuggestion, buildWaypoint } from './driver-state-views.ts';
-import { loadPlanningContext } from './fleet.ts';
 import { findOpenOffer } from './offers.ts';
 
 type Itinerary = Pick<DriverState, 'offer' | 'waypoints' | 'occupiedSeatCount' | 'waitingSuggestion'>;
@@ -18,7 +22,7 @@ const EMPTY_ITINERARY: Itinerary = { offer: null, waypoints: [], occupiedSeatCou
 
 async function getItinerary(
   context: CoreContext,
-  driver: DriverRow,
+  driver: DriverWithCampus,
   position: Coordinates | undefined,
 ): Promise<Itinerary> {
   const { database } = context;
@@ -26,7 +30,10 @@ async function getItinerary(
   const waypoints = await listDriverWaypoints(database, driver.userId);
   if (!offer && waypoints.length === 0 && !driver.suggestedStopId) return EMPTY_ITINERARY;
 
-  const { router } = await loadPlanningContext({ ...context, now: context.clock.now() }, driver.campusId);
+  const router = await context.routerProvider.getRouter(database, {
+    id: driver.campusId,
+    version: driver.campusVersion,
+  });
   const bookingIds = (offer ? [...waypoints, offer] : waypoints).map(({ bookingId }) => bookingId);
   const bookingById = await loadDriverBookings(database, bookingIds);
   const offeredBooking = offer && bookingById.get(offer.bookingId);
@@ -48,7 +55,7 @@ async function getItinerary(
 export async function getDriverState(context: CoreContext, driverId: string): Promise<DriverState> {
   const { database, clock } = context;
   // The version is read first. A concurrent change can then make the rest newer than it, but never older.
-  const driver = await getDriver(database, driverId);
+  const driver = await getDriverWithCampus(database, driverId);
   const position = await findDriverPosition(database, driverId);
   const [itinerary, cashCollections, riderCancellations] = await Promise.all([
     getItinerary(context, driver, position),

@@ -46,7 +46,7 @@ async function createOffers(
   campusId: string,
   bookings: BookingRow[],
 ): Promise<number> {
-  const { database, now } = transaction;
+  const { database } = transaction;
   const planning = await loadPlanningContext(transaction, campusId);
   const vehicles = await listVehicles(database, planning);
   const bookingIds = bookings.map((booking) => booking.id);

@@ -1,5 +1,5 @@
-import { addMilliseconds, calculateSecondsUntil, SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import { addMilliseconds, calculateSecondsUntil, SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { Router } from '../routing/router.ts';
 import type { StoredWaypoint } from './queries.ts';
 import { MAX_PICKUP_WAIT_SECONDS, type PlannedWaypoint } from './ride-plan.ts';

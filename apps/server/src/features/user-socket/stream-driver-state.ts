@@ -2,7 +2,7 @@ import type { UserServerMessage } from '@campus-ride/domain/user-socket/socket-m
 import type { AppContext } from '../../context.ts';
 import type { SocketConnection } from '../../realtime/socket-connection.ts';
 import { getDriverState } from '../dispatch/get-driver-state.ts';
-import { getDriver } from '../drivers/queries.ts';
+import { findStateVersion } from '../drivers/find-state-version.ts';
 import { driverChangedTopic } from '../drivers/topics.ts';
 
 export async function streamDriverState(
@@ -22,5 +22,5 @@ export async function streamDriverState(
     if (version > sentVersion) await sendState();
   });
   await sendState();
-  connection.startHeartbeat(async () => (await getDriver(context.database, driverId)).stateVersion);
+  connection.startHeartbeat(async () => (await findStateVersion(context.database, driverId)) ?? null);
 }
