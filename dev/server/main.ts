@@ -11,7 +11,6 @@ import { DRIVER_PORT, listNetworkAddresses, OUTBOX_PORT, RIDER_PORT, SERVER_PORT
 import { ensureDevelopmentDatabase } from '../postgres-server.ts';
 import { createFakeAdapters } from './create-fake-adapters.ts';
 import { seedDemoAccounts } from './demo/seed-demo-accounts.ts';
-import { getPickupCode } from './get-pickup-code.ts';
 import { startOutbox } from './outbox.ts';
 import { printInstructions } from './print-instructions.ts';
 import { startSimulatedDrivers } from './simulated-drivers/start-simulated-drivers.ts';
@@ -48,6 +47,5 @@ await startSimulatedDrivers({
   context,
   campusId,
   serverUrl: `http://127.0.0.1:${SERVER_PORT}`,
-  getPickupCode: (bookingId) => getPickupCode(context.database, bookingId),
 });
 printInstructions(campus.name, publicHost);

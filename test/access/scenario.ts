@@ -4,15 +4,15 @@ import { buildTestBookingRequest, completeTestRide, createTestBooking } from '@c
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createDatabaseSnapshot } from '@campus-ride/test-support/database-snapshot';
 import { acceptTestOffer, createTestDriver, createTestFix, getTestOffer } from '@campus-ride/test-support/drivers';
-import { createTestGroup, attachInviteId } from '@campus-ride/test-support/groups';
+import { attachInviteId, createTestGroup } from '@campus-ride/test-support/groups';
 import { createTestTopUp, submitPaymentDetails } from '@campus-ride/test-support/payments';
 import { saveTestPin } from '@campus-ride/test-support/pins';
 import { saveTestRoutine } from '@campus-ride/test-support/routines';
+import { buildTestSosReport, reportTestSos, shareTestRide, startTestCall } from '@campus-ride/test-support/safety';
 import { saveTestTrip } from '@campus-ride/test-support/saved-trips';
 import { test as serverTest } from '@campus-ride/test-support/server-test';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { buildTestPassPurchase, creditTestWallet } from '@campus-ride/test-support/wallet';
-import { buildTestSosReport, reportTestSos, shareTestRide, startTestCall } from '../support/safety.ts';
 
 const PRIVATE_RESOURCE_NAMES = [
   'owner',

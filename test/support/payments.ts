@@ -4,6 +4,7 @@ import type { Payment, ReturnTarget } from '@campus-ride/domain/payments/schemas
 import { FAKE_APPROVAL_DELAY_MS } from '../../dev/server/fakes/fake-payment-gateway.ts';
 import { advanceClock } from './advance-clock.ts';
 import type { TestApp } from './create-test-app.ts';
+import { fetchPageHtml } from './safety.ts';
 import type { TestUser } from './users.ts';
 
 export { FAKE_PAYER_PHONES, FAKE_PAYMENT_CODE } from '../../dev/server/fakes/fake-payment-gateway.ts';
@@ -16,10 +17,6 @@ export function createTestTopUp(rider: TestUser, amountPesewas: number, returnTa
 
 export function fetchPayment(rider: TestUser, { id }: Payment) {
   return rider.api.request(getPaymentEndpoint, { params: { id } });
-}
-
-export async function fetchPaymentPage(pageUrl: string) {
-  return (await fetch(pageUrl)).text();
 }
 
 async function submitForm(url: string, fields: Record<string, string>) {
@@ -46,7 +43,7 @@ export function advanceToChargeOutcome(app: TestApp) {
 export async function completePaymentPage(app: TestApp, pageUrl: string, fields: { phone?: string } = {}) {
   await submitPaymentDetails(pageUrl, fields);
   await advanceToChargeOutcome(app);
-  return fetchPaymentPage(pageUrl);
+  return fetchPageHtml(pageUrl);
 }
 
 export function getLastChargeReference(app: TestApp) {

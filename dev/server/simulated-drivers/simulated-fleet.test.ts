@@ -1,6 +1,5 @@
 import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
-import { getBooking } from '@campus-ride/server/features/bookings/queries';
 import { listOnlineDrivers } from '@campus-ride/server/features/drivers/position-queries';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { fetchBooking } from '@campus-ride/test-support/bookings';
@@ -18,7 +17,6 @@ async function startFleet(app: TestApp) {
     context: app.context,
     serverUrl: app.url,
     campusId: app.campusId,
-    getPickupCode: async (bookingId) => (await getBooking(app.context.database, bookingId)).pickupCode,
   });
   await fleet.runStep(0);
   return fleet;

@@ -2,6 +2,7 @@ import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '@campus-ride/server/context';
 import { findUserByEmail } from '@campus-ride/server/features/auth/queries';
 import { createSession } from '@campus-ride/server/features/auth/sessions';
+import { getBooking } from '@campus-ride/server/features/bookings/queries';
 import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
 import { findDriverPosition, listOnlineDrivers } from '@campus-ride/server/features/drivers/position-queries';
 import { registerDriver } from '@campus-ride/server/features/drivers/register-driver';
@@ -25,7 +26,6 @@ export interface SimulatedFleetOptions {
   context: AppContext;
   serverUrl: string;
   campusId: string;
-  getPickupCode: GetPickupCode;
 }
 
 export interface SimulatedFleet {
@@ -39,10 +39,13 @@ function createSignInDetails(campusId: string, index: number): { email: string; 
 }
 
 async function createDrivers(options: SimulatedFleetOptions): Promise<Map<string, SimulatedDriver>> {
-  const { context, serverUrl, campusId, getPickupCode } = options;
+  const { context, serverUrl, campusId } = options;
   const { database, clock } = context;
   const campus = await getCampus(database, campusId);
   const router = await context.routerProvider.getRouter(database, campus);
+
+  // A simulated driver cannot ask the rider for the code, and the driver API never returns it.
+  const getPickupCode: GetPickupCode = async (bookingId) => (await getBooking(database, bookingId)).pickupCode;
 
   const driverById = new Map<string, SimulatedDriver>();
   for (const [index, profile] of DRIVER_PROFILES.entries()) {

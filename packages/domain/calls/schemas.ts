@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { idSchema } from '../api/endpoint.ts';
+import { HEARTBEAT_INTERVAL_MS } from '../realtime/socket-protocol.ts';
 import { SECOND_MS } from '../time/durations.ts';
 
 export const RING_TIMEOUT_MS = 30 * SECOND_MS;
-export const CALL_KEEP_ALIVE_INTERVAL_MS = 10 * SECOND_MS;
-export const CALL_KEEP_ALIVE_TIMEOUT_MS = 4 * CALL_KEEP_ALIVE_INTERVAL_MS;
+/** A participant responds to each socket heartbeat with a keep-alive message. */
+export const CALL_KEEP_ALIVE_TIMEOUT_MS = 4 * HEARTBEAT_INTERVAL_MS;
 
 /** The subset of `RTCConfiguration` that the server decides. */
 export const iceConfigurationSchema = z.object({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/endpoint.ts';
 import { gpsFixSchema } from '../drivers/schemas.ts';
+import { seatCountSchema } from '../fares/schemas.ts';
 import { coordinatesSchema } from '../geometry/coordinates.ts';
 
 export const PICKUP_CODE_LENGTH = 4;
@@ -18,7 +19,7 @@ export const pickupEstimateRequestSchema = z.object({
   campusId: idSchema,
   pickup: coordinatesSchema,
   dropOff: coordinatesSchema,
-  seatCount: z.int32().min(1).max(4),
+  seatCount: seatCountSchema,
 });
 export type PickupEstimateRequest = z.infer<typeof pickupEstimateRequestSchema>;
 

@@ -1,10 +1,10 @@
 import { createTestBooking, fetchBooking } from '@campus-ride/test-support/bookings';
 import { getTestDriverState } from '@campus-ride/test-support/drivers';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
+import { createRideOnTrip } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { expect } from 'vitest';
-import { createRideOnTrip } from '../../../../test/support/safety.ts';
 
 test('booking list prints a booking in progress', async ({ app }) => {
   const { booking } = await createRideOnTrip(app);

@@ -1,4 +1,5 @@
 import { emailSchema } from '@campus-ride/domain/auth/schemas';
+import { formatVehicle } from '@campus-ride/domain/drivers/format-vehicle';
 import { calculateAverageRating } from '@campus-ride/domain/drivers/rating';
 import { formatPhoneNumber, phoneSchema } from '@campus-ride/domain/phone/phone-number';
 import { createTextSchema, nameSchema } from '@campus-ride/domain/text/text-schema';
@@ -6,12 +7,14 @@ import type { Command } from 'commander';
 import { z } from 'zod';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
+import type { DriverRow } from '../database/tables/drivers.ts';
 import { findUserByEmail } from '../features/auth/queries.ts';
 import { getCampusBySlug } from '../features/campuses/get-campus.ts';
-import { isActiveDriver, listDrivers, type DriverRow } from '../features/drivers/queries.ts';
+import { isActiveDriver, listDrivers } from '../features/drivers/queries.ts';
 import { registerDriver } from '../features/drivers/register-driver.ts';
 import { suspendDriver } from '../features/drivers/suspend-driver.ts';
 import { formatTable } from './format-table.ts';
+import { parseEmailArgument } from './parse-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
 const MAX_VEHICLE_TEXT_LENGTH = 40;
@@ -22,9 +25,9 @@ const addOptionsSchema = z.object({
   email: emailSchema,
   phone: phoneSchema,
   vehicle: createTextSchema(MAX_VEHICLE_TEXT_LENGTH),
-  colour: createTextSchema(MAX_VEHICLE_TEXT_LENGTH),
+  color: createTextSchema(MAX_VEHICLE_TEXT_LENGTH),
   plate: createTextSchema(MAX_PLATE_LENGTH).toUpperCase(),
-  campus: z.string().trim().toLowerCase(),
+  campus: z.string(),
 });
 
 async function addDriver(context: CoreContext, options: unknown): Promise<void> {
@@ -33,7 +36,7 @@ async function addDriver(context: CoreContext, options: unknown): Promise<void> 
     throw new Error(result.error.issues.map((issue) => `--${issue.path.join('.')}: ${issue.message}`).join('\n'));
   }
 
-  const { name, email, phone, vehicle, colour, plate } = result.data;
+  const { name, email, phone, vehicle, color, plate } = result.data;
   const campus = await getCampusBySlug(context.database, result.data.campus);
   await registerDriver(context, {
     name,
@@ -42,7 +45,7 @@ async function addDriver(context: CoreContext, options: unknown): Promise<void> 
     plate,
     campusId: campus.id,
     vehicleModel: vehicle,
-    vehicleColor: colour,
+    vehicleColor: color,
   });
   console.log(`Registered ${name} at ${campus.name}. They sign in with ${email} and ${formatPhoneNumber(phone)}.`);
 }
@@ -60,7 +63,7 @@ async function printDrivers({ database }: CoreContext, campusSlug: string | unde
     driver.email,
     driver.phone && formatPhoneNumber(driver.phone),
     driver.campusSlug,
-    `${driver.vehicleColor} ${driver.vehicleModel}`,
+    formatVehicle({ color: driver.vehicleColor, model: driver.vehicleModel }),
     driver.plate,
     calculateAverageRating(driver),
     formatStatus(driver),
@@ -69,7 +72,7 @@ async function printDrivers({ database }: CoreContext, campusSlug: string | unde
 }
 
 async function suspendDriverByEmail(context: CoreContext, email: string): Promise<void> {
-  const user = await findUserByEmail(context.database, email.trim().toLowerCase());
+  const user = await findUserByEmail(context.database, email);
   if (!user || !(await isActiveDriver(context.database, user.id))) {
     throw new Error(`no active driver has the email ${email}; "driver list" shows every driver`);
   }
@@ -86,7 +89,7 @@ export function addDriverCommands(group: Command, runWithContext: RunWithContext
     .requiredOption('--email <email>', 'sign-in email')
     .requiredOption('--phone <phone>', 'sign-in mobile number')
     .requiredOption('--vehicle <model>', 'for example "Toyota Vitz"')
-    .requiredOption('--color, --colour <colour>', 'for example "White"')
+    .requiredOption('--colour, --color <colour>', 'for example "White"')
     .requiredOption('--plate <plate>', 'for example "AS 4821-24"')
     .requiredOption('--campus <slug>', 'the slug in campus.json')
     .action((options: unknown) => runWithContext((context) => addDriver(context, options)));
@@ -98,7 +101,8 @@ export function addDriverCommands(group: Command, runWithContext: RunWithContext
     .action((options: { campus?: string }) => runWithContext((context) => printDrivers(context, options.campus)));
 
   group
-    .command('suspend <email>')
+    .command('suspend')
+    .argument('<email>', 'sign-in email', parseEmailArgument)
     .description('sign a driver out, stop their offers and match their waiting riders again')
     .action((email: string) => runWithContext((context) => suspendDriverByEmail(context, email)));
 }

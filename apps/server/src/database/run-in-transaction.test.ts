@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { test } from '@campus-ride/test-support/server-test';
 import { expect } from 'vitest';
 import { z } from 'zod';
-import type { TestApp } from '../../../../test/support/create-test-app.ts';
 import { sendFallbackSmsJob } from '../features/notifications/job-definitions.ts';
 import { defineTopic } from '../realtime/topic.ts';
 import { runInTransaction } from './run-in-transaction.ts';

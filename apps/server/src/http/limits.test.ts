@@ -1,11 +1,11 @@
 import { promisify } from 'node:util';
 import { listNotificationsEndpoint } from '@campus-ride/domain/notifications/endpoints';
 import { getProfileEndpoint, updateProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { test } from '@campus-ride/test-support/server-test';
 import { openTestSocket, openUserSocket } from '@campus-ride/test-support/sockets';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { expect } from 'vitest';
-import type { TestApp } from '../../../../test/support/create-test-app.ts';
 
 async function createRiderAtRequestLimit(app: TestApp) {
   app.context.config.maxUserRequestsPerMinute = 1;

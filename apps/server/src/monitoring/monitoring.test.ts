@@ -1,6 +1,7 @@
 import { getProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { createTestDriver, reportTestPosition } from '@campus-ride/test-support/drivers';
-import { createTestTopUp, fetchPaymentPage } from '@campus-ride/test-support/payments';
+import { createTestTopUp } from '@campus-ride/test-support/payments';
+import { fetchPageHtml } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
 import { signInThroughApi } from '@campus-ride/test-support/sign-in';
 import { createTestRider } from '@campus-ride/test-support/users';
@@ -29,7 +30,7 @@ async function buildAppWithoutDatabase(app) {
   return fastify;
 }
 
-test('/ready succeeds while the database answers', async ({ app }) => {
+test('/ready succeeds while the database is reachable', async ({ app }) => {
   expect((await app.fastify.inject('/ready')).statusCode).toBe(200);
 });
 
@@ -64,7 +65,7 @@ test('log entries carry the request id that the response reports', async ({ appF
   expect(entries).toContainEqual(expect.objectContaining({ reqId: response.headers['x-request-id'] }));
 });
 
-test('requests with codes, phones and positions log only their route', async ({ appFactory }) => {
+test('requests with personal data log only their route', async ({ appFactory }) => {
   const { app, entries } = await createLoggingApp(appFactory);
   const driver = await createTestDriver(app);
 
@@ -81,7 +82,7 @@ test("a page's secret address is not logged", async ({ appFactory }) => {
   const { app, entries } = await createLoggingApp(appFactory);
   const { pageUrl } = await createTestTopUp(await createTestRider(app), 2000);
 
-  await fetchPaymentPage(pageUrl);
+  await fetchPageHtml(pageUrl);
 
   expect(JSON.stringify(entries)).not.toContain(new URL(pageUrl).pathname);
 });

@@ -1,4 +1,4 @@
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 
 export interface DriversTable {
   userId: string;
@@ -17,8 +17,10 @@ export interface DriversTable {
   createdAt: Date;
 }
 
+export type DriverRow = Selectable<DriversTable>;
+
 /** Only the latest position of each driver is stored. */
-export interface DriverPositionsTable {
+interface DriverPositionsTable {
   driverId: string;
   markerId: Generated<string>;
   lat: number;
@@ -30,6 +32,8 @@ export interface DriverPositionsTable {
   /** When the server last received a report, whether or not the report moved the car. */
   reportedAt: Date;
 }
+
+export type DriverPositionRow = Selectable<DriverPositionsTable>;
 
 export interface DriverTables {
   drivers: DriversTable;

@@ -1,6 +1,7 @@
 import { sendPhoneCodeEndpoint, verifyPhoneCodeEndpoint } from '@campus-ride/domain/auth/endpoints';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { test } from '@campus-ride/test-support/server-test';
 import {
   completeEmailStep,
@@ -13,7 +14,6 @@ import { createTestIdentity, createTestRider } from '@campus-ride/test-support/u
 import { createIncorrectCode } from '@campus-ride/test-support/verification-codes';
 import { createDecoder } from 'fast-jwt';
 import { expect } from 'vitest';
-import type { TestApp } from '../../../../../test/support/create-test-app.ts';
 
 const IDENTITY = { email: 'ama@example.edu.gh', phone: '+233241234567' };
 

@@ -2,12 +2,12 @@ import { sendEmailCodeEndpoint } from '@campus-ride/domain/auth/endpoints';
 import { getProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { test } from '@campus-ride/test-support/server-test';
 import { requestEmailCode, submitEmailCode } from '@campus-ride/test-support/sign-in';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { createIncorrectCode } from '@campus-ride/test-support/verification-codes';
 import { expect } from 'vitest';
-import type { TestApp } from '../../../../../test/support/create-test-app.ts';
 
 const EMAIL = 'ama@example.edu.gh';
 

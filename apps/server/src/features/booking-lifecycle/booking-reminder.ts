@@ -6,7 +6,7 @@ import type { BookingRow } from '../../database/tables/bookings.ts';
 import { defineJob } from '../../jobs/job-definition.ts';
 import { getPickupTime } from '../bookings/booking-times.ts';
 import { bookingJobPayloadSchema } from '../bookings/job-definitions.ts';
-import { notifyPayers } from '../rides/notify-riders.ts';
+import { notifyPayers } from '../bookings/notify-payers.ts';
 
 const REMINDER_LEAD_TIME_MS = 20 * MINUTE_MS;
 

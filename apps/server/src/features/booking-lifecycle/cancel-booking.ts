@@ -35,7 +35,7 @@ export async function cancelLockedBooking(
   event: { type: 'cancel' | 'abort'; reason: CancellationReason },
 ): Promise<void> {
   const booking = await transitionBooking(transaction, lockedBooking, event);
-  await releaseBooking(transaction, booking.id);
+  await releaseBooking(transaction, booking);
 
   const notification = buildCancellationNotification(booking, event.reason);
   if (booking.isGroup) await cancelPendingInvites(transaction, booking.id, notification);

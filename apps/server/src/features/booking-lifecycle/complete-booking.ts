@@ -56,5 +56,5 @@ export async function completeLockedBooking(transaction: TransactionContext, loc
   }
   await consumePasses(transaction, booking.id);
   if (booking.isGroup) await markInvitesPaid(transaction.database, booking.id);
-  await releaseBooking(transaction, booking.id);
+  await releaseBooking(transaction, booking);
 }

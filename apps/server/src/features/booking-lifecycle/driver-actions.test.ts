@@ -23,10 +23,10 @@ import {
 } from '@campus-ride/test-support/drivers';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { test } from '@campus-ride/test-support/server-test';
+import { openUserSocket } from '@campus-ride/test-support/sockets';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet, fetchBalance, grantTestPass } from '@campus-ride/test-support/wallet';
 import { describe, expect } from 'vitest';
-import { openUserSocket } from '../../../../../test/support/sockets.ts';
 
 const BALANCE_PESEWAS = 1000;
 const OWN_CAR_BY_WALLET = { isShared: false, paymentMethod: 'wallet' } as const;

@@ -71,5 +71,5 @@ export async function openBooking(transaction: TransactionContext, newBooking: N
   await scheduleReminder(transaction, booking);
 
   if (booking.isGroup) await createGroup(transaction, booking, newBooking);
-  else await requestDispatch(transaction, booking.id);
+  else await requestDispatch(transaction, booking);
 }

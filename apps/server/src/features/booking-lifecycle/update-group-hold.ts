@@ -1,7 +1,6 @@
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { updateBooking } from '../bookings/update-booking.ts';
-import { releaseBooking } from '../dispatch/release-booking.ts';
 import { requestDispatch } from '../dispatch/request-dispatch.ts';
 import { publishGroupChange } from '../groups/publish-group-change.ts';
 import { getGroup, hasOpenRequote, listPendingInvites } from '../groups/queries.ts';
@@ -13,10 +12,7 @@ export async function updateGroupHold(transaction: TransactionContext, lockedBoo
   const pendingInvites = await listPendingInvites(transaction.database, bookingId);
   const isAwaitingGroup = pendingInvites.length > 0 || hasOpenRequote(lockedBooking, group);
 
-  await updateBooking(transaction, bookingId, { isAwaitingGroup });
+  const booking = await updateBooking(transaction, bookingId, { isAwaitingGroup });
   await publishGroupChange(transaction, bookingId);
-  if (isAwaitingGroup === lockedBooking.isAwaitingGroup) return;
-
-  if (isAwaitingGroup) await releaseBooking(transaction, bookingId);
-  else await requestDispatch(transaction, bookingId);
+  if (lockedBooking.isAwaitingGroup && !isAwaitingGroup) await requestDispatch(transaction, booking);
 }

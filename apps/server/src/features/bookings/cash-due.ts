@@ -3,6 +3,7 @@ import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import { getWalletBalance } from '../wallet/queries.ts';
+import { passengerNameSelection } from './queries.ts';
 
 /**
  * The cash that each booking would owe if it were settled now, including wallet charges that would fall back. Bookings
@@ -37,7 +38,7 @@ export async function listUncollectedCash(database: Database, driverId: string):
     .innerJoin('users', 'users.id', 'bookings.riderId')
     .select([
       'bookings.id as bookingId',
-      sql<string>`coalesce(bookings.guest_name, users.name, 'Rider')`.as('passengerName'),
+      passengerNameSelection,
       sql<number>`sum(amount_due_pesewas)::integer`.as('cashDuePesewas'),
       sql<boolean>`bool_or(is_cash_fallback)`.as('isCashFallback'),
     ])

@@ -4,7 +4,11 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import { listBookingViews } from './booking-view.ts';
 
-async function loadPage(database: Database, userId: string, idPage: Page<{ id: string }>): Promise<Page<Booking>> {
+async function getBookingPage(
+  database: Database,
+  userId: string,
+  idPage: Page<{ id: string }>,
+): Promise<Page<Booking>> {
   const bookingIds = idPage.items.map((item) => item.id);
   return { items: await listBookingViews(database, userId, bookingIds), nextCursor: idPage.nextCursor };
 }
@@ -28,7 +32,7 @@ export async function listUpcomingBookings(
     .orderBy('id')
     .limit(limit + 1)
     .execute();
-  return loadPage(database, userId, buildPage(rows, limit));
+  return getBookingPage(database, userId, buildPage(rows, limit));
 }
 
 export async function listPastBookings(
@@ -47,5 +51,5 @@ export async function listPastBookings(
     .orderBy('bookingId', 'desc')
     .limit(limit + 1)
     .execute();
-  return loadPage(database, userId, buildPage(rows, limit));
+  return getBookingPage(database, userId, buildPage(rows, limit));
 }

@@ -1,4 +1,5 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
+import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import type { BookingChargeRow, BookingRow } from '../../database/tables/bookings.ts';
 
@@ -7,6 +8,11 @@ export interface BookingAccess {
   bookingId: string;
   userId: string;
 }
+
+/** For a query that joins `users` on the booking's `riderId`. */
+export const passengerNameSelection = sql<string>`coalesce(bookings.guest_name, users.name, 'Rider')`.as(
+  'passengerName',
+);
 
 /** Also used for another user's booking, so that the response does not reveal that it exists. */
 export function createBookingNotFoundError(bookingId: string): ApiError {

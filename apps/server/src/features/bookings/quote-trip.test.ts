@@ -5,9 +5,9 @@ import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { FakeRouter, installRouter } from '@campus-ride/test-support/fake-router';
 import { test } from '@campus-ride/test-support/server-test';
+import { disableRouter } from '@campus-ride/test-support/trip-options';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { expect } from 'vitest';
-import { disableRouter } from '../../../../../test/support/trip-options.ts';
 
 async function fetchQuote(app: TestApp, options?: TestTripOptions) {
   const rider = await createTestRider(app);

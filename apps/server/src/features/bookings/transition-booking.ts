@@ -5,7 +5,7 @@ import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
-import { findDriverPosition, toCarPosition } from '../drivers/position-queries.ts';
+import { buildCarPosition, findDriverPosition } from '../drivers/position-queries.ts';
 import { voidCharges } from './charges.ts';
 import { endBookingCallsJob, sendGuestSmsJob } from './job-definitions.ts';
 import { updateBooking, type BookingChanges } from './update-booking.ts';
@@ -40,7 +40,7 @@ async function findEndPosition(database: Database, { status, driverId }: Booking
   if (status !== 'onTrip' || driverId === null) return null;
 
   const position = await findDriverPosition(database, driverId);
-  return position ? JSON.stringify(toCarPosition(position)) : null;
+  return position ? JSON.stringify(buildCarPosition(position)) : null;
 }
 
 /** `booking` is the row after the event. */

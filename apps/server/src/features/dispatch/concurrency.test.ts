@@ -39,10 +39,7 @@ test('gives a booking one driver when two drivers accept it at once', async ({ a
   expect(states.map((state) => state.waypoints.length)).toEqual([0, 2]);
 });
 
-test('leaves a cancelled booking and a free driver when an acceptance races a cancellation', async ({
-  app,
-  secondServer,
-}) => {
+test('completes a cancellation that races an acceptance', async ({ app, secondServer }) => {
   const driver = await createTestDriver(app);
   const rider = await signInTestUser({ ...app, ...secondServer }, await createTestRider(app));
 

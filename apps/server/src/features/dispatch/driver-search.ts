@@ -57,7 +57,6 @@ export async function continueSearch(transaction: TransactionContext, bookingId:
   if (offer) await offerWaitingBookings(transaction, booking.campusId);
 }
 
-export async function warnUnmatchedRider(transaction: TransactionContext, bookingId: string): Promise<void> {
-  const booking = await lockCampusAndBooking(transaction.database, bookingId);
-  if (booking.status === 'requested') await notifyStillSearching(transaction, booking);
+export async function warnUnmatchedRider(transaction: TransactionContext, lockedBooking: BookingRow): Promise<void> {
+  if (lockedBooking.status === 'requested') await notifyStillSearching(transaction, lockedBooking);
 }

@@ -3,17 +3,16 @@ import type { Stop } from '@campus-ride/domain/campuses/schemas';
 import type { RiderCancellation } from '@campus-ride/domain/dispatch/driver-state';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
-import { sql, type NotNull } from 'kysely';
+import type { NotNull } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
+import type { DriverRow } from '../../database/tables/drivers.ts';
 import { calculateExpectedCashDue } from '../bookings/cash-due.ts';
-import type { DriverRow } from '../drivers/queries.ts';
+import { passengerNameSelection } from '../bookings/queries.ts';
 
 const CANCELLATION_DISPLAY_MS = 3 * MINUTE_MS;
 
 export const DRIVER_CANCELLATION_REASONS: CancellationReason[] = ['noShow', 'breakdown'];
-
-const passengerNameSelection = sql<string>`coalesce(bookings.guest_name, users.name, 'Rider')`.as('passengerName');
 
 /** The parts of a booking that its driver may see. */
 export interface DriverBooking extends Pick<
@@ -50,7 +49,7 @@ export function getStop(database: Database, stopId: string): Promise<Stop> {
   return database.selectFrom('stops').selectAll().where('id', '=', stopId).executeTakeFirstOrThrow();
 }
 
-export async function loadDriverBookings(
+export async function getDriverBookingMap(
   database: Database,
   bookingIds: string[],
 ): Promise<Map<string, DriverBooking>> {

@@ -12,7 +12,7 @@ const MIN_RELOCATION_METERS = 50;
 
 type NamedLocation = DriverWaypoint['location'];
 
-function toNamedLocation({ name, lat, lng }: NamedLocation): NamedLocation {
+function buildNamedLocation({ name, lat, lng }: NamedLocation): NamedLocation {
   return { name, lat, lng };
 }
 
@@ -41,8 +41,8 @@ export function buildOffer(
     farePesewas: booking.farePesewas,
     cashDuePesewas: booking.cashDuePesewas,
     scheduledFor: booking.scheduledFor?.toISOString() ?? null,
-    pickup: toNamedLocation(booking.pickup),
-    dropOff: toNamedLocation(booking.dropOff),
+    pickup: buildNamedLocation(booking.pickup),
+    dropOff: buildNamedLocation(booking.dropOff),
     tripDistanceMeters: booking.distanceMeters,
     pickupLeg: buildRouteLeg(router, carPosition, booking.pickup),
     tripLeg: buildRouteLeg(router, booking.pickup, booking.dropOff),
@@ -54,7 +54,7 @@ export function buildWaypoint(waypoint: StoredWaypoint, booking: DriverBooking, 
   return {
     bookingId: booking.id,
     kind: waypoint.kind,
-    location: toNamedLocation(waypoint.location),
+    location: buildNamedLocation(waypoint.location),
     passengerName: booking.passengerName,
     isGuest: booking.guestName !== null,
     seatCount: booking.seatCount,
@@ -74,5 +74,5 @@ export function buildWaitingSuggestion(
 ): WaitingSuggestion | null {
   const leg = buildRouteLeg(router, carPosition, stop);
   if (leg && leg.distanceMeters < MIN_RELOCATION_METERS) return null;
-  return { stopId: stop.id, location: toNamedLocation(stop), leg };
+  return { stopId: stop.id, location: buildNamedLocation(stop), leg };
 }

@@ -18,7 +18,7 @@ async function fetchEstimate(app: TestApp) {
 test.for([
   { option: 'ownCar', latestArrivalAt: '2027-01-11T09:47:30.000Z' },
   { option: 'shared', latestArrivalAt: '2027-01-11T09:55:30.000Z' },
-] as const)('estimates the pickup time and arrival window of $option', async ({ option, latestArrivalAt }, { app }) => {
+] as const)('estimates the times of $option', async ({ option, latestArrivalAt }, { app }) => {
   installRouter(app, new FakeRouter(180));
   await createTestDriver(app);
 

@@ -4,7 +4,7 @@ import { addMilliseconds, SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
 import { WAYPOINT_DURATION_SECONDS } from '../rides/ride-plan.ts';
 import type { Vehicle } from './assignment.ts';
-import { createRideRequest, listVehicles, loadPlanningContext, type PlanningContext } from './fleet.ts';
+import { createRideRequest, getPlanningContext, listVehicles, type PlanningContext } from './fleet.ts';
 import { rankAssignments } from './rank-assignments.ts';
 
 function estimateTrip(
@@ -29,7 +29,7 @@ function estimateTrip(
 
 /** Ranks the fleet as dispatch would, without making an offer. */
 export async function estimatePickup(context: CoreContext, trip: PickupEstimateRequest): Promise<PickupEstimate> {
-  const planning = await loadPlanningContext({ ...context, now: context.clock.now() }, trip.campusId);
+  const planning = await getPlanningContext({ ...context, now: context.clock.now() }, trip.campusId);
   const vehicles = await listVehicles(context.database, planning);
   return {
     shared: estimateTrip(planning, vehicles, { ...trip, isShared: trip.seatCount < MAX_SEAT_COUNT }),

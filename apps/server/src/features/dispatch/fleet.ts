@@ -28,7 +28,7 @@ interface LocatedDriver extends Coordinates {
   seatCapacity: number;
 }
 
-export async function loadPlanningContext(
+export async function getPlanningContext(
   { database, routerProvider, now }: { database: Database; routerProvider: RouterProvider; now: Date },
   campusId: string,
 ): Promise<PlanningContext> {

@@ -3,14 +3,14 @@ import { calculateAverageRating } from '@campus-ride/domain/drivers/rating';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import type { CoreContext } from '../../context.ts';
 import { listUncollectedCash } from '../bookings/cash-due.ts';
-import { findDriverPosition, toCarPosition } from '../drivers/position-queries.ts';
+import { buildCarPosition, findDriverPosition } from '../drivers/position-queries.ts';
 import { listDriverWaypoints } from '../rides/queries.ts';
 import { countOccupiedSeats } from '../rides/ride-plan.ts';
 import {
+  getDriverBookingMap,
   getDriverWithCampus,
   getStop,
   listRiderCancellations,
-  loadDriverBookings,
   type DriverWithCampus,
 } from './driver-state-queries.ts';
 import { buildOffer, buildRouteLeg, buildWaitingSuggestion, buildWaypoint } from './driver-state-views.ts';
@@ -35,7 +35,7 @@ async function getItinerary(
     version: driver.campusVersion,
   });
   const bookingIds = (offer ? [...waypoints, offer] : waypoints).map(({ bookingId }) => bookingId);
-  const bookingById = await loadDriverBookings(database, bookingIds);
+  const bookingById = await getDriverBookingMap(database, bookingIds);
   const offeredBooking = offer && bookingById.get(offer.bookingId);
   const suggestedStop =
     waypoints.length === 0 && driver.suggestedStopId && (await getStop(database, driver.suggestedStopId));
@@ -74,7 +74,7 @@ export async function getDriverState(context: CoreContext, driverId: string): Pr
       seatCapacity: driver.seatCapacity,
     },
     averageRating: calculateAverageRating(driver),
-    position: position ? toCarPosition(position) : null,
+    position: position ? buildCarPosition(position) : null,
     ...itinerary,
     cashCollections,
     riderCancellations,

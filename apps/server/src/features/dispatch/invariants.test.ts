@@ -16,7 +16,7 @@ import { test } from '@campus-ride/test-support/server-test';
 import * as fc from 'fast-check';
 import { expect } from 'vitest';
 import type { Router } from '../routing/router.ts';
-import { loadPlanningContext } from './fleet.ts';
+import { getPlanningContext } from './fleet.ts';
 import { getDriverState } from './get-driver-state.ts';
 
 const MAX_DETOUR_SECONDS = 480;
@@ -51,7 +51,7 @@ interface Scenario {
   delaySecondsByBookingId: Map<string, number>;
 }
 
-function getSeconds(router: Router, from: Coordinates | null, to: Coordinates) {
+function getRouteSeconds(router: Router, from: Coordinates | null, to: Coordinates) {
   return (from && router.route(from, to)?.durationSeconds) ?? NaN;
 }
 
@@ -59,7 +59,7 @@ function calculateArrivalTimes(router: Router, { position, waypoints }: DriverSt
   const times = { pickup: new Map<string, number>(), dropOff: new Map<string, number>() };
   let seconds = 0;
   for (const [index, { kind, bookingId, location }] of waypoints.entries()) {
-    seconds += getSeconds(router, waypoints[index - 1]?.location ?? position, location);
+    seconds += getRouteSeconds(router, waypoints[index - 1]?.location ?? position, location);
     times[kind].set(bookingId, seconds);
     seconds += 30;
   }
@@ -69,7 +69,7 @@ function calculateArrivalTimes(router: Router, { position, waypoints }: DriverSt
 function recordDelays({ router, delaySecondsByBookingId }: Scenario, before: DriverState, after: DriverState) {
   const previousTimes = calculateArrivalTimes(router, before);
   const times = calculateArrivalTimes(router, after);
-  const directSeconds = before.offer ? getSeconds(router, before.offer.pickup, before.offer.dropOff) : NaN;
+  const directSeconds = before.offer ? getRouteSeconds(router, before.offer.pickup, before.offer.dropOff) : NaN;
 
   for (const [bookingId, seconds] of times.dropOff) {
     const undelayedSeconds =
@@ -152,7 +152,7 @@ async function expectValidPlan({ context }: TestApp, driverId: string) {
 
 /** Returns the largest delay of any booking. */
 async function runActions(app: TestApp, actions: Action[]) {
-  const { router } = await loadPlanningContext({ ...app.context, now: app.context.clock.now() }, app.campusId);
+  const { router } = await getPlanningContext({ ...app.context, now: app.context.clock.now() }, app.campusId);
   const drivers = [
     await createTestDriver(app),
     await createTestDriver(app, { position: await getTestStop(app, 'West Gate') }),
@@ -167,24 +167,20 @@ async function runActions(app: TestApp, actions: Action[]) {
   return Math.max(0, ...scenario.delaySecondsByBookingId.values());
 }
 
-test(
-  'keeps the seat, order and detour rules under random requests, cancellations and driver actions',
-  { timeout: 120_000 },
-  async ({ appFactory }) => {
-    const largestDelaysSeconds: number[] = [];
-    const property = fc.asyncProperty(
-      fc.array(actionArbitrary, { minLength: ACTION_COUNT, maxLength: ACTION_COUNT }),
-      async (actions) => {
-        const app = await appFactory.createApp();
-        const largestDelaySeconds = await runActions(app, actions).finally(app.close);
-        expect(largestDelaySeconds).toBeLessThanOrEqual(MAX_DETOUR_SECONDS);
-        largestDelaysSeconds.push(largestDelaySeconds);
-      },
-    );
+test('keeps every plan valid under a random sequence of actions', { timeout: 120_000 }, async ({ appFactory }) => {
+  const largestDelaysSeconds: number[] = [];
+  const property = fc.asyncProperty(
+    fc.array(actionArbitrary, { minLength: ACTION_COUNT, maxLength: ACTION_COUNT }),
+    async (actions) => {
+      const app = await appFactory.createApp();
+      const largestDelaySeconds = await runActions(app, actions).finally(app.close);
+      expect(largestDelaySeconds).toBeLessThanOrEqual(MAX_DETOUR_SECONDS);
+      largestDelaysSeconds.push(largestDelaySeconds);
+    },
+  );
 
-    await fc.assert(property, { seed: 2027, numRuns: 4, endOnFailure: true });
+  await fc.assert(property, { seed: 2027, numRuns: 4, endOnFailure: true });
 
-    // The runs prove nothing about the limit unless some booking comes close to it.
-    expect(Math.max(...largestDelaysSeconds)).toBeGreaterThan(400);
-  },
-);
+  // The runs prove nothing about the limit unless some booking comes close to it.
+  expect(Math.max(...largestDelaysSeconds)).toBeGreaterThan(400);
+});

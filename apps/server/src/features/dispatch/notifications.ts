@@ -1,12 +1,12 @@
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
+import { notifyPayers } from '../bookings/notify-payers.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 import { enqueuePush } from '../notifications/send-push.ts';
-import { notifyPayers } from '../rides/notify-riders.ts';
 import { DRIVER_CANCELLATION_REASONS } from './driver-state-queries.ts';
 
-export async function pushOffer(
+export async function enqueueOfferPush(
   transaction: TransactionContext,
   booking: BookingRow,
   offer: { driverId: string; expiresAt: Date },

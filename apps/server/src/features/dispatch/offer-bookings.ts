@@ -4,10 +4,10 @@ import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { listPayerIds } from '../bookings/queries.ts';
 import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
-import { chooseDriver } from './choose-driver.ts';
-import { createRideRequest, listVehicles, loadPlanningContext } from './fleet.ts';
+import { createRideRequest, getPlanningContext, listVehicles } from './fleet.ts';
 import { continueSearchJob } from './job-definitions.ts';
-import { pushOffer } from './notifications.ts';
+import { enqueueOfferPush } from './notifications.ts';
+import { selectDriver } from './select-driver.ts';
 
 // Cars move, so a booking with no feasible car is ranked again at this interval.
 const RETRY_INTERVAL_MS = 5 * SECOND_MS;
@@ -37,7 +37,7 @@ async function createOffer(transaction: TransactionContext, booking: BookingRow,
   const expiresAt = await scheduleNextAttempt(transaction, booking, OFFER_TIMEOUT_MS);
   await transaction.database.insertInto('offers').values({ bookingId: booking.id, driverId, expiresAt }).execute();
   await markDriverChanged(transaction, driverId);
-  await pushOffer(transaction, booking, { driverId, expiresAt });
+  await enqueueOfferPush(transaction, booking, { driverId, expiresAt });
 }
 
 /** Offers each booking in turn to its best driver who has no open offer. Returns the number of offers made. */
@@ -47,7 +47,7 @@ async function createOffers(
   bookings: BookingRow[],
 ): Promise<number> {
   const { database } = transaction;
-  const planning = await loadPlanningContext(transaction, campusId);
+  const planning = await getPlanningContext(transaction, campusId);
   const vehicles = await listVehicles(database, planning);
   const bookingIds = bookings.map((booking) => booking.id);
   const offers = await database
@@ -65,7 +65,7 @@ async function createOffers(
       ({ driverId }) => !offeredDriverIds.has(driverId) && !payerIds.includes(driverId),
     );
     const previousOffers = offers.filter((offer) => offer.bookingId === booking.id);
-    const driverId = chooseDriver(planning, createRideRequest(planning, booking), availableVehicles, previousOffers);
+    const driverId = selectDriver(planning, createRideRequest(planning, booking), availableVehicles, previousOffers);
     if (!driverId) continue;
 
     await createOffer(transaction, booking, driverId);

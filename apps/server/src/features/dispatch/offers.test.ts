@@ -41,7 +41,7 @@ test('offers a booking to the nearest idle driver only', async ({ app }) => {
   expect(await listOfferedBookingIds(nearDriver, farDriver)).toEqual([booking.id, null]);
 });
 
-test('shows the trip, fare and expiry in the offer', async ({ app }) => {
+test('describes the booking in the offer', async ({ app }) => {
   const driver = await createTestDriver(app);
 
   await requestTestRide(app, { seatCount: 2 });

@@ -35,7 +35,7 @@ function calculateCostSeconds(insertion: Assignment): number {
 }
 
 /** On equal cost the later indexes win, so that riders at one stop board in booking order. */
-function chooseCheaperInsertion(earlier: Assignment, later: Assignment): Assignment {
+function selectCheaperInsertion(earlier: Assignment, later: Assignment): Assignment {
   return calculateCostSeconds(later) <= calculateCostSeconds(earlier) ? later : earlier;
 }
 
@@ -59,7 +59,7 @@ export function rankAssignments(
     .filter((vehicle) => vehicle.waypoints.length > 0)
     .map((vehicle) => listFeasibleInsertions(request, vehicle, router, limits).filter(isPooledOrSooner))
     .filter((vehicleInsertions) => vehicleInsertions.length > 0)
-    .map((vehicleInsertions) => vehicleInsertions.reduce(chooseCheaperInsertion))
+    .map((vehicleInsertions) => vehicleInsertions.reduce(selectCheaperInsertion))
     .sort((first, second) => calculateCostSeconds(first) - calculateCostSeconds(second));
 
   return [...insertions, ...idleAssignments];

@@ -3,7 +3,7 @@ import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { lockCampusAndBooking } from '../bookings/lock-booking.ts';
 import { transitionBooking } from '../bookings/transition-booking.ts';
-import { removeWaypoints } from '../rides/remove-waypoints.ts';
+import { removeWaypoints } from '../rides/save-waypoints.ts';
 import { SEARCH_TIMEOUT_MS, startSearch } from './driver-search.ts';
 import { notifyRematching } from './notifications.ts';
 

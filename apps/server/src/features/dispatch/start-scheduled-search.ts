@@ -4,9 +4,9 @@ import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { getPickupTime } from '../bookings/booking-times.ts';
 import { buildCancellationNotification } from '../bookings/cancellation-notification.ts';
+import { notifyPayers } from '../bookings/notify-payers.ts';
 import { listOpenBookings, listPayerIds } from '../bookings/queries.ts';
 import { transitionBooking } from '../bookings/transition-booking.ts';
-import { notifyPayers } from '../rides/notify-riders.ts';
 import { SEARCH_TIMEOUT_MS, startSearch } from './driver-search.ts';
 import { dispatchScheduledBookingJob } from './job-definitions.ts';
 

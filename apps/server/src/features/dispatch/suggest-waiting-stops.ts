@@ -5,10 +5,10 @@ import { getCampus } from '../campuses/get-campus.ts';
 import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
 import { listOnlineDrivers } from '../drivers/position-queries.ts';
 import { chooseWaitingStops, RECENT_PICKUP_COUNT, type WaitingStop } from './choose-waiting-stops.ts';
-import { listVehicles, loadPlanningContext } from './fleet.ts';
+import { getPlanningContext, listVehicles } from './fleet.ts';
 
-async function chooseCampusWaitingStops(context: CoreContext, campusId: string): Promise<Map<string, WaitingStop>> {
-  const planning = await loadPlanningContext({ ...context, now: context.clock.now() }, campusId);
+async function selectCampusWaitingStops(context: CoreContext, campusId: string): Promise<Map<string, WaitingStop>> {
+  const planning = await getPlanningContext({ ...context, now: context.clock.now() }, campusId);
   const { router } = planning;
   const campus = await getCampus(context.database, campusId);
   const vehicles = await listVehicles(context.database, planning);
@@ -38,7 +38,7 @@ export async function suggestWaitingStops(context: CoreContext): Promise<void> {
     .execute();
 
   for (const { campusId } of campuses) {
-    const stopByDriverId = await chooseCampusWaitingStops(context, campusId);
+    const stopByDriverId = await selectCampusWaitingStops(context, campusId);
     await runInTransaction(context, async (transaction) => {
       await lockCampus(transaction.database, campusId);
       for (const driver of await listOnlineDrivers(transaction.database, campusId, transaction.now)) {

@@ -1,5 +1,5 @@
 import type { NearbyCar } from '@campus-ride/domain/drivers/schemas';
-import { calculateDistanceMeters } from '@campus-ride/domain/geometry/coordinates';
+import { sortByDistance } from '@campus-ride/domain/geometry/sort-by-distance';
 import type { CoreContext } from '../../context.ts';
 import { getCampus } from '../campuses/get-campus.ts';
 import { listOnlineDrivers } from './position-queries.ts';
@@ -15,14 +15,11 @@ export async function listNearbyCars(
   const stop = campus.stops.find(({ id }) => id === stopId);
   const drivers = await listOnlineDrivers(context.database, campusId, context.clock.now());
 
-  return drivers
-    .map((driver) => ({ driver, distanceMeters: stop ? calculateDistanceMeters(stop, driver) : 0 }))
-    .sort((first, second) => first.distanceMeters - second.distanceMeters)
-    .slice(0, MAX_CAR_COUNT)
-    .map(({ driver: { markerId, lat, lng, headingDegrees } }) => ({
-      markerId,
-      lat,
-      lng,
-      headingDegrees: headingDegrees ?? 0,
-    }));
+  const sortedDrivers = stop ? sortByDistance(drivers, stop) : drivers;
+  return sortedDrivers.slice(0, MAX_CAR_COUNT).map(({ markerId, lat, lng, headingDegrees }) => ({
+    markerId,
+    lat,
+    lng,
+    headingDegrees: headingDegrees ?? 0,
+  }));
 }

@@ -1,7 +1,11 @@
 import type { Updateable } from 'kysely';
+import { z } from 'zod';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { DriversTable } from '../../database/tables/drivers.ts';
-import { driverChangedTopic } from './topics.ts';
+import { defineTopic } from '../../realtime/topic.ts';
+
+/** The event id is a driver id. */
+export const driverChangedTopic = defineTopic('driverChanged', z.object({ version: z.int() }));
 
 /** Raises the version of the driver's state, applies `changes`, and has their sockets send the new state. */
 export async function markDriverChanged(

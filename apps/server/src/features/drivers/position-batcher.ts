@@ -1,12 +1,15 @@
-import type { PositionReportResult } from '@campus-ride/domain/drivers/schemas';
+import { carPositionSchema, type PositionReportResult } from '@campus-ride/domain/drivers/schemas';
 import DataLoader from 'dataloader';
 import type { CoreContext } from '../../context.ts';
-import { toCarPosition } from './position-queries.ts';
+import { defineTopic } from '../../realtime/topic.ts';
+import { buildCarPosition } from './position-queries.ts';
 import { savePositions, type PositionReport } from './save-positions.ts';
-import { driverPositionTopic } from './topics.ts';
 
 const BATCH_WINDOW_MS = 50;
 const MAX_BATCH_SIZE = 500;
+
+/** The event id is a driver id. */
+export const driverPositionTopic = defineTopic('driverPosition', carPositionSchema);
 
 async function processReports(
   context: CoreContext,
@@ -26,7 +29,7 @@ async function processReports(
   const positions = await savePositions(context.database, onDutyReports, context.clock.now());
   await Promise.all(
     positions.map((position) =>
-      context.eventBus.publish(driverPositionTopic, position.driverId, toCarPosition(position)),
+      context.eventBus.publish(driverPositionTopic, position.driverId, buildCarPosition(position)),
     ),
   );
 

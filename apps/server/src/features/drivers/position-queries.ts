@@ -1,14 +1,11 @@
 import type { CarPosition } from '@campus-ride/domain/drivers/schemas';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
-import type { Selectable } from 'kysely';
 import type { Database } from '../../database/schema.ts';
-import type { DriverPositionsTable } from '../../database/tables/drivers.ts';
+import type { DriverPositionRow } from '../../database/tables/drivers.ts';
 
 // A stationary driver reports every 15 s, so this allows three lost reports.
 const MAX_REPORT_AGE_MS = MINUTE_MS;
-
-export type DriverPositionRow = Selectable<DriverPositionsTable>;
 
 export interface OnlineDriver extends Coordinates {
   driverId: string;
@@ -18,7 +15,7 @@ export interface OnlineDriver extends Coordinates {
   headingDegrees: number | null;
 }
 
-export function toCarPosition({ lat, lng, headingDegrees, reportedAt }: DriverPositionRow): CarPosition {
+export function buildCarPosition({ lat, lng, headingDegrees, reportedAt }: DriverPositionRow): CarPosition {
   return { lat, lng, headingDegrees: headingDegrees ?? 0, reportedAt: reportedAt.toISOString() };
 }
 

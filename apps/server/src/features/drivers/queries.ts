@@ -1,9 +1,6 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
-import type { Selectable } from 'kysely';
 import type { Database } from '../../database/schema.ts';
-import type { DriversTable } from '../../database/tables/drivers.ts';
-
-export type DriverRow = Selectable<DriversTable>;
+import type { DriverRow } from '../../database/tables/drivers.ts';
 
 interface RatingChange {
   starCount: number;

@@ -2,7 +2,7 @@ import { isAccurateFix } from '@campus-ride/domain/drivers/is-accurate-fix';
 import type { GpsFix } from '@campus-ride/domain/drivers/schemas';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/schema.ts';
-import type { DriverPositionRow } from './position-queries.ts';
+import type { DriverPositionRow } from '../../database/tables/drivers.ts';
 
 // About 1 m. Further digits are GPS noise that every rider would download.
 const COORDINATE_DECIMAL_COUNT = 5;
@@ -27,14 +27,14 @@ function createPosition(driverId: string, fix: GpsFix, now: Date): NewPosition {
   };
 }
 
-function choosePreferredPosition(first: NewPosition, second: NewPosition): NewPosition {
+function selectPreferredPosition(first: NewPosition, second: NewPosition): NewPosition {
   if (first.isAccurate !== second.isAccurate) return first.isAccurate ? first : second;
   return first.recordedAt > second.recordedAt ? first : second;
 }
 
 /**
  * Keeps the stored value if the new fix is older or less accurate. A less accurate fix is used once the stored one is a
- * minute old, since the car would otherwise stay frozen for as long as the signal is poor.
+ * minute old, since the position would otherwise not change for as long as the signal is poor.
  */
 function mergeColumn<Value>(column: keyof NewPosition): RawBuilder<Value> {
   const newValue = sql.ref(`excluded.${column}`);
@@ -60,7 +60,7 @@ export async function savePositions(
 
   const candidates = reports.flatMap(({ driverId, fixes }) => fixes.map((fix) => createPosition(driverId, fix, now)));
   const positions = [...Map.groupBy(candidates, (position) => position.driverId).values()]
-    .map((driverPositions) => driverPositions.reduce(choosePreferredPosition))
+    .map((driverPositions) => driverPositions.reduce(selectPreferredPosition))
     // Every process locks the rows in the same order, so concurrent batches cannot deadlock.
     .sort((first, second) => (first.driverId < second.driverId ? -1 : 1));
 

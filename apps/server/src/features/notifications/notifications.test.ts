@@ -6,12 +6,11 @@ import {
 } from '@campus-ride/domain/notifications/endpoints';
 import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { test } from '@campus-ride/test-support/server-test';
 import { openUserSocket } from '@campus-ride/test-support/sockets';
-import { createTestRider } from '@campus-ride/test-support/users';
+import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { describe, expect } from 'vitest';
-import type { TestApp } from '../../../../../test/support/create-test-app.ts';
-import type { TestUser } from '../../../../../test/support/users.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { notifyUser } from './notify-user.ts';
 import { listPushTokenIds } from './push-tokens.ts';

@@ -6,11 +6,11 @@ import {
   createTestTopUp,
   FAKE_PAYER_PHONES,
   FAKE_PAYMENT_CODE,
-  fetchPaymentPage,
   getLastChargeReference,
   submitPaymentCode,
   submitPaymentDetails,
 } from '@campus-ride/test-support/payments';
+import { fetchPageHtml } from '@campus-ride/test-support/safety';
 import { test as serverTest } from '@campus-ride/test-support/server-test';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { fetchBalance } from '@campus-ride/test-support/wallet';
@@ -22,7 +22,7 @@ const test = serverTest.extend<{ rider: TestUser; pageUrl: string }>({
 });
 
 test('shows the amount on the pay button', async ({ pageUrl }) => {
-  expect(await fetchPaymentPage(pageUrl)).toContain('Pay GH₵20.50</button>');
+  expect(await fetchPageHtml(pageUrl)).toContain('Pay GH₵20.50</button>');
 });
 
 test('asks for approval on the phone after submission', async ({ pageUrl }) => {
@@ -41,14 +41,14 @@ test('fills in the number that paid last time', async ({ app, rider, pageUrl }) 
 
   const nextPayment = await createTestTopUp(rider, 2000);
 
-  expect(await fetchPaymentPage(nextPayment.pageUrl)).toContain('value="055 123 4987"');
+  expect(await fetchPageHtml(nextPayment.pageUrl)).toContain('value="055 123 4987"');
 });
 
 test('does not credit from the page address alone', async ({ app, rider, pageUrl }) => {
   await submitPaymentDetails(pageUrl, { phone: FAKE_PAYER_PHONES.unanswered });
   await advanceToChargeOutcome(app);
 
-  await fetchPaymentPage(`${pageUrl}?status=success&reference=${getLastChargeReference(app)}`);
+  await fetchPageHtml(`${pageUrl}?status=success&reference=${getLastChargeReference(app)}`);
   await submitPaymentCode(pageUrl, FAKE_PAYMENT_CODE);
 
   expect(await fetchBalance(rider)).toBe(0);
@@ -79,7 +79,7 @@ test('shows the decline reason as text', async ({ app, pageUrl }) => {
   app.paymentGateway.setOutcome(getLastChargeReference(app), { status: 'declined', message: '<b>Limit reached</b>' });
   await advanceToChargeOutcome(app);
 
-  expect(await fetchPaymentPage(pageUrl)).toContain('&lt;b&gt;Limit reached&lt;/b&gt;');
+  expect(await fetchPageHtml(pageUrl)).toContain('&lt;b&gt;Limit reached&lt;/b&gt;');
 });
 
 test('accepts another number after a decline', async ({ app, rider, pageUrl }) => {
@@ -125,13 +125,13 @@ test('declines after five incorrect codes', async ({ pageUrl }) => {
 
   for (let count = 0; count < 5; count += 1) await submitPaymentCode(pageUrl, '000000');
 
-  expect(await fetchPaymentPage(pageUrl)).toContain('The code was wrong too many times.');
+  expect(await fetchPageHtml(pageUrl)).toContain('The code was wrong too many times.');
 });
 
 test('links back to the native app regardless of the query string', async ({ rider }) => {
   const { id, pageUrl } = await createTestTopUp(rider, 2000, 'native');
 
-  const html = await fetchPaymentPage(`${pageUrl}?returnUrl=https://example.com`);
+  const html = await fetchPageHtml(`${pageUrl}?returnUrl=https://example.com`);
 
   expect(html.match(/(?<=<a [^>]*href=")[^"]+/g)).toEqual([`campusride://checkout/${id}`]);
 });
@@ -139,7 +139,7 @@ test('links back to the native app regardless of the query string', async ({ rid
 test('links back to the web app for a payment made there', async ({ app, rider }) => {
   const { id, pageUrl } = await createTestTopUp(rider, 2000, 'web');
 
-  expect(await fetchPaymentPage(pageUrl)).toContain(`href="${app.url}/checkout/${id}"`);
+  expect(await fetchPageHtml(pageUrl)).toContain(`href="${app.url}/checkout/${id}"`);
 });
 
 test.for(['AAAAAAAAAAAAAAAAAAAAAA', 'a%00b'])('responds 404 to the unknown token %s', async (token, { app }) => {

@@ -7,24 +7,23 @@ import {
   createTestPinLocation,
   fetchBooking,
 } from '@campus-ride/test-support/bookings';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { listTables } from '@campus-ride/test-support/database-snapshot';
 import { acceptTestOffer, createTestDriver } from '@campus-ride/test-support/drivers';
-import { createTestGroup, acceptTestInvite } from '@campus-ride/test-support/groups';
+import { acceptTestInvite, createTestGroup } from '@campus-ride/test-support/groups';
 import { completePaymentPage, createTestTopUp, submitPaymentDetails } from '@campus-ride/test-support/payments';
 import { saveTestPin } from '@campus-ride/test-support/pins';
 import { saveTestRoutine } from '@campus-ride/test-support/routines';
+import { reportTestSos } from '@campus-ride/test-support/safety';
 import { SAMPLE_POSITIONS } from '@campus-ride/test-support/sample-positions';
 import { saveTestTrip } from '@campus-ride/test-support/saved-trips';
 import { test } from '@campus-ride/test-support/server-test';
 import { signInThroughApi } from '@campus-ride/test-support/sign-in';
 import { openUserSocket } from '@campus-ride/test-support/sockets';
-import { createTestRider } from '@campus-ride/test-support/users';
+import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
-import type { TestApp } from '../../../../../test/support/create-test-app.ts';
-import { reportTestSos } from '../../../../../test/support/safety.ts';
-import type { TestUser } from '../../../../../test/support/users.ts';
 import type { Database } from '../../database/schema.ts';
 import { getBooking } from '../bookings/queries.ts';
 

@@ -5,13 +5,12 @@ import {
   sendPhoneChangeCodeEndpoint,
   updateProfileEndpoint,
 } from '@campus-ride/domain/profile/endpoints';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
-import { createTestRider } from '@campus-ride/test-support/users';
+import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { createIncorrectCode, getLastSmsCode } from '@campus-ride/test-support/verification-codes';
 import { expect } from 'vitest';
-import type { TestApp } from '../../../../../test/support/create-test-app.ts';
-import { TRUSTED_CONTACT } from '../../../../../test/support/safety.ts';
-import type { TestUser } from '../../../../../test/support/users.ts';
 
 const NEW_PHONE = '+233207654321';
 

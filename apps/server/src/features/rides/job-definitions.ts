@@ -1,8 +1,9 @@
+import { idSchema } from '@campus-ride/domain/api/endpoint';
 import { z } from 'zod';
 import { defineJob } from '../../jobs/job-definition.ts';
 
 /** Enqueues itself again for as long as the ride is active. */
 export const checkPositionTimeoutsJob = defineJob({
   name: 'check-position-timeouts',
-  payloadSchema: z.object({ rideId: z.uuid() }),
+  payloadSchema: z.object({ rideId: idSchema }),
 });

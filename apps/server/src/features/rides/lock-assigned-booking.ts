@@ -12,3 +12,9 @@ export async function lockAssignedBooking(
   if (booking.driverId !== driverId) throw new ApiError('NOT_FOUND', `driver ${driverId} has no booking ${bookingId}`);
   return booking;
 }
+
+export function assertNoEarlierWaypoint(booking: BookingRow): void {
+  if (booking.status === 'matched') {
+    throw new ApiError('WAYPOINT_NOT_NEXT', `the pickup of booking ${booking.id} is not the next waypoint`);
+  }
+}

@@ -1,30 +1,16 @@
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
-import { listPayerIds } from '../bookings/queries.ts';
-import { notifyUser, type NotificationContent } from '../notifications/notify-user.ts';
-
-export async function notifyPayers(
-  transaction: TransactionContext,
-  bookingId: string,
-  content: Omit<NotificationContent, 'target'>,
-): Promise<void> {
-  for (const payerId of await listPayerIds(transaction.database, bookingId)) {
-    await notifyUser(transaction, payerId, { ...content, target: { type: 'booking', id: bookingId } });
-  }
-}
+import { notifyPayers } from '../bookings/notify-payers.ts';
+import { findBookingCar } from './find-booking-car.ts';
 
 async function describeDriver(
   { database }: TransactionContext,
   booking: BookingRow,
 ): Promise<{ name: string; car: string }> {
-  const { name, vehicleColor, vehicleModel, plate } = await database
-    .selectFrom('rides')
-    .innerJoin('users', 'users.id', 'rides.driverId')
-    .select(['name', 'vehicleColor', 'vehicleModel', 'plate'])
-    .where('rides.id', '=', booking.rideId)
-    .executeTakeFirstOrThrow();
-  return { name: name ? getFirstName(name) : 'Your driver', car: `${vehicleColor} ${vehicleModel}, ${plate}` };
+  const car = await findBookingCar(database, booking);
+  if (!car) throw new Error(`booking ${booking.id} has no rideId`);
+  return { name: getFirstName(car.driverName), car: `${car.vehicle}, ${car.plate}` };
 }
 
 export async function notifyDriverAssigned(transaction: TransactionContext, booking: BookingRow): Promise<void> {

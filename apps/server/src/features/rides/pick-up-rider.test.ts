@@ -11,11 +11,11 @@ import { expect } from 'vitest';
 async function createPickup(app: TestApp) {
   const driver = await createTestDriver(app);
   const { rider, booking } = await matchTestRide(app, driver, { seatCount: 2 });
-  const enterWrongCode = () =>
+  const enterIncorrectCode = () =>
     pickUpTestRider(driver, { id: booking.id, pickupCode: booking.pickupCode === '0000' ? '1111' : '0000' });
-  const enterWrongCodes = (attemptCount: number) =>
-    Promise.allSettled(Array.from({ length: attemptCount }, enterWrongCode));
-  return { driver, rider, booking, enterWrongCode, enterWrongCodes };
+  const enterIncorrectCodes = (attemptCount: number) =>
+    Promise.allSettled(Array.from({ length: attemptCount }, enterIncorrectCode));
+  return { driver, rider, booking, enterIncorrectCode, enterIncorrectCodes };
 }
 
 test('starts the wait timer on arrival', async ({ app }) => {
@@ -89,22 +89,22 @@ test('returns the same state for a replayed pickup', async ({ app }) => {
   expect(await pickUpTestRider(driver, booking)).toEqual(state);
 });
 
-test('refuses a wrong pickup code', async ({ app }) => {
-  const { enterWrongCode } = await createPickup(app);
+test('refuses an incorrect pickup code', async ({ app }) => {
+  const { enterIncorrectCode } = await createPickup(app);
 
-  await expect(enterWrongCode()).rejects.toMatchObject({ code: 'PICKUP_CODE_INCORRECT' });
+  await expect(enterIncorrectCode()).rejects.toMatchObject({ code: 'PICKUP_CODE_INCORRECT' });
 });
 
 test('accepts the pickup code on the fifth attempt', async ({ app }) => {
-  const { driver, booking, enterWrongCodes } = await createPickup(app);
-  await enterWrongCodes(4);
+  const { driver, booking, enterIncorrectCodes } = await createPickup(app);
+  await enterIncorrectCodes(4);
 
   expect(await pickUpTestRider(driver, booking)).toMatchObject({ occupiedSeatCount: 2 });
 });
 
-test('refuses even the right pickup code on the sixth attempt in a minute', async ({ app }) => {
-  const { driver, booking, enterWrongCodes } = await createPickup(app);
-  await enterWrongCodes(5);
+test('refuses even the correct pickup code on the sixth attempt in a minute', async ({ app }) => {
+  const { driver, booking, enterIncorrectCodes } = await createPickup(app);
+  await enterIncorrectCodes(5);
 
   await expect(pickUpTestRider(driver, booking)).rejects.toMatchObject({
     code: 'PICKUP_CODE_LOCKED',
@@ -112,9 +112,9 @@ test('refuses even the right pickup code on the sixth attempt in a minute', asyn
   });
 });
 
-test('accepts the pickup code a minute after five wrong attempts', async ({ app }) => {
-  const { driver, booking, enterWrongCodes } = await createPickup(app);
-  await enterWrongCodes(5);
+test('accepts the pickup code a minute after five incorrect attempts', async ({ app }) => {
+  const { driver, booking, enterIncorrectCodes } = await createPickup(app);
+  await enterIncorrectCodes(5);
 
   await advanceClock(app, MINUTE_MS);
 

@@ -4,10 +4,10 @@ import type { CoreContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { consumeRateLimit, type RateLimit } from '../../rate-limits/consume-rate-limit.ts';
 import { transitionBooking } from '../bookings/transition-booking.ts';
-import { lockAssignedBooking } from './lock-assigned-booking.ts';
-import { removeWaypoints } from './remove-waypoints.ts';
+import { assertNoEarlierWaypoint, lockAssignedBooking } from './lock-assigned-booking.ts';
+import { removeWaypoints } from './save-waypoints.ts';
 
-const PICKUP_CODE_LIMIT: RateLimit = { name: 'pickupCode', maxCount: 5, windowMs: MINUTE_MS };
+const PICKUP_CODE_RATE_LIMIT: RateLimit = { name: 'pickup-codes', maxCount: 5, windowMs: MINUTE_MS };
 
 interface PickupAttempt {
   driverId: string;
@@ -22,20 +22,18 @@ export async function pickUpRider(
   const isAboard = await runInTransaction(context, async (transaction) => {
     const booking = await lockAssignedBooking(transaction, driverId, bookingId);
     if (booking.pickedUpAt) return true;
-    if (booking.status === 'matched') {
-      throw new ApiError('WAYPOINT_NOT_NEXT', `the pickup of booking ${bookingId} is not the next waypoint`);
-    }
+    assertNoEarlierWaypoint(booking);
 
     const { isAllowed, retryAfterSeconds } = await consumeRateLimit(
       transaction.database,
-      PICKUP_CODE_LIMIT,
+      PICKUP_CODE_RATE_LIMIT,
       bookingId,
       transaction.now,
     );
     if (!isAllowed) {
       throw new ApiError(
         'PICKUP_CODE_LOCKED',
-        `booking ${bookingId} allows ${PICKUP_CODE_LIMIT.maxCount} pickupCode attempts a minute`,
+        `booking ${bookingId} allows ${PICKUP_CODE_RATE_LIMIT.maxCount} pickupCode attempts a minute`,
         { retryAfterSeconds },
       );
     }

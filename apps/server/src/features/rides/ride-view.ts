@@ -5,7 +5,7 @@ import { encodePolyline } from '@campus-ride/domain/geometry/polyline';
 import type { RideView } from '@campus-ride/domain/rides/schemas';
 import type { CoreContext } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
-import { toCarPosition } from '../drivers/position-queries.ts';
+import { buildCarPosition } from '../drivers/position-queries.ts';
 import type { Router } from '../routing/router.ts';
 import { planWaypoint } from './plan-waypoint.ts';
 import { listDriverWaypoints, type StoredWaypoint } from './queries.ts';
@@ -74,7 +74,7 @@ export async function findRideViewSource(
     bookingId,
     driverId: ride.driverId,
     version: ride.version,
-    position: toCarPosition(ride),
+    position: buildCarPosition(ride),
     isSharing: isSharingCar(waypoints, bookingId),
     precedingWaypoints: waypoints.slice(0, waypoints.indexOf(target)),
     target,

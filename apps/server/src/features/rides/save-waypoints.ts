@@ -1,10 +1,15 @@
+import { z } from 'zod';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import { defineTopic } from '../../realtime/topic.ts';
 import { lockCampusAndBooking } from '../bookings/lock-booking.ts';
 import { transitionBooking } from '../bookings/transition-booking.ts';
 import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
 import { notifyDriverArriving } from './notify-riders.ts';
+import { listDriverWaypoints, type StoredWaypoint } from './queries.ts';
 import type { PlannedWaypoint } from './ride-plan.ts';
-import { rideChangedTopic } from './topics.ts';
+
+/** The event id is a ride id. */
+export const rideChangedTopic = defineTopic('rideChanged', z.null());
 
 type NewWaypoint = Pick<PlannedWaypoint, 'bookingId' | 'kind' | 'addedDelaySeconds'>;
 
@@ -61,4 +66,18 @@ export async function saveWaypoints(
     .executeTakeFirstOrThrow();
   transaction.publishAfterCommit(rideChangedTopic, rideId, null);
   await markDriverChanged(transaction, driverId, { suggestedStopId: null });
+}
+
+/** Removes the driver's waypoints that match `isRemoved`, if there are any. The caller holds the campus lock. */
+export async function removeWaypoints(
+  transaction: TransactionContext,
+  driverId: string,
+  isRemoved: (waypoint: StoredWaypoint) => boolean,
+): Promise<void> {
+  const waypoints = await listDriverWaypoints(transaction.database, driverId);
+  const removedWaypoint = waypoints.find(isRemoved);
+  if (!removedWaypoint) return;
+
+  const remainingWaypoints = waypoints.filter((waypoint) => !isRemoved(waypoint));
+  await saveWaypoints(transaction, removedWaypoint.rideId, remainingWaypoints);
 }

@@ -1,10 +1,10 @@
-import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { addMilliseconds, SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { DriverRow } from '../../database/tables/drivers.ts';
 import type { RideRow } from '../../database/tables/rides.ts';
-import type { DriverRow } from '../drivers/queries.ts';
 import { checkPositionTimeoutsJob } from './job-definitions.ts';
 
-const FIRST_TIMEOUT_CHECK_DELAY_MS = MINUTE_MS / 2;
+const FIRST_TIMEOUT_CHECK_DELAY_MS = 30 * SECOND_MS;
 
 export async function startRide(transaction: TransactionContext, driver: DriverRow): Promise<RideRow> {
   const { userId, campusId, vehicleModel, vehicleColor, plate } = driver;

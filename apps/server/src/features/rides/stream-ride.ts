@@ -5,7 +5,7 @@ import { getRouteProgress } from '@campus-ride/domain/rides/route-progress';
 import type { RideMessage, RidePositionMessage } from '@campus-ride/domain/rides/schemas';
 import type { CoreContext } from '../../context.ts';
 import type { SocketConnection } from '../../realtime/socket-connection.ts';
-import { driverPositionTopic } from '../drivers/topics.ts';
+import { driverPositionTopic } from '../drivers/position-batcher.ts';
 import {
   buildRideView,
   calculateEtaSeconds,
@@ -14,7 +14,7 @@ import {
   getViewerBookingId,
   type RideViewer,
 } from './ride-view.ts';
-import { rideChangedTopic } from './topics.ts';
+import { rideChangedTopic } from './save-waypoints.ts';
 
 /** Sends a snapshot now and on each change. Position messages are calculated from the last snapshot, with no query. */
 export async function streamRide(
@@ -24,6 +24,7 @@ export async function streamRide(
 ): Promise<void> {
   const { rideId } = viewer;
   const bookingId = await getViewerBookingId(context.database, viewer);
+  // The connection runs this handler only after `streamRide` has returned, so `source` is initialised.
   connection.subscribe(rideChangedTopic, rideId, async () => {
     source = await getRideViewSource(context, rideId, bookingId);
     sendSnapshot();

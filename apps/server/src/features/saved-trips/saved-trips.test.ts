@@ -3,10 +3,10 @@ import { deleteSavedTripEndpoint, listSavedTripsEndpoint } from '@campus-ride/do
 import { createTestPinLocation } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { saveTestTrip } from '@campus-ride/test-support/saved-trips';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { expect } from 'vitest';
-import { saveTestTrip } from '../../../../../test/support/saved-trips.ts';
 import { getCampus } from '../campuses/get-campus.ts';
 
 function fetchSavedTrips(app: TestApp, rider: TestUser) {

@@ -5,8 +5,8 @@ import type { Database } from '../../database/schema.ts';
 import type { UserRow } from '../../database/tables/auth.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { getDriver } from '../drivers/queries.ts';
+import { findBookingCar } from '../rides/find-booking-car.ts';
 import { listDriverWaypoints } from '../rides/queries.ts';
-import { findBookingCar } from '../tracking/find-booking-car.ts';
 import { findRiderBooking } from './find-rider-booking.ts';
 
 interface RideDetails extends Pick<SosDetails, 'car' | 'trip'> {

@@ -2,14 +2,14 @@ import { selectNewerPosition } from '@campus-ride/domain/sos/alert-rules';
 import type { SosPosition } from '@campus-ride/domain/sos/schemas';
 import type { Database } from '../../database/schema.ts';
 import type { SosEventRow } from '../../database/tables/sos.ts';
-import { findDriverPosition, toCarPosition } from '../drivers/position-queries.ts';
+import { buildCarPosition, findDriverPosition } from '../drivers/position-queries.ts';
 import { findRiderBooking } from './find-rider-booking.ts';
 
 type PositionSource = Pick<SosEventRow, 'actorType' | 'actorId' | 'bookingId' | 'position' | 'markedSafeAt'>;
 
 async function findCurrentCarPosition(database: Database, driverId: string): Promise<SosPosition | null> {
   const driverPosition = await findDriverPosition(database, driverId);
-  return driverPosition ? toCarPosition(driverPosition) : null;
+  return driverPosition ? buildCarPosition(driverPosition) : null;
 }
 
 /** A rider's car counts only while the rider is in it, so the link never follows the driver after the drop-off. */

@@ -9,7 +9,7 @@ import type { CoreContext } from '../../context.ts';
 import type { SosEventRow } from '../../database/tables/sos.ts';
 import { getUser } from '../auth/queries.ts';
 import { getCampus } from '../campuses/get-campus.ts';
-import { findBookingCar } from '../tracking/find-booking-car.ts';
+import { findBookingCar } from '../rides/find-booking-car.ts';
 import { buildMapView, type MapView } from '../tracking/map-view.ts';
 import type { RideDetailsView } from '../tracking/tracking-page.ts';
 import { findRiderBooking } from './find-rider-booking.ts';

@@ -2,7 +2,7 @@ import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { formatDayAndTime, formatTime } from '@campus-ride/domain/time/campus-time';
 import { formatEta } from '@campus-ride/domain/time/format-eta';
 import type { BookingRow } from '../../database/tables/bookings.ts';
-import type { CarDetails } from './find-booking-car.ts';
+import type { CarDetails } from '../rides/find-booking-car.ts';
 
 interface ProgressInput {
   booking: BookingRow;

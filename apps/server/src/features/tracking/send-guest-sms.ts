@@ -9,8 +9,8 @@ import { getUser } from '../auth/queries.ts';
 import { calculateExpectedCashDue } from '../bookings/cash-due.ts';
 import { getBooking } from '../bookings/queries.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
+import { findBookingCar } from '../rides/find-booking-car.ts';
 import { enqueueSms } from '../sms/enqueue-sms.ts';
-import { findBookingCar } from './find-booking-car.ts';
 import { buildTrackingUrl, upsertLink } from './tracking-links.ts';
 
 interface GuestText {

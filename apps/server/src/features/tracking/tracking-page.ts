@@ -9,9 +9,9 @@ import type { BookingRow } from '../../database/tables/bookings.ts';
 import { getUser } from '../auth/queries.ts';
 import { getBooking, listPayerIds } from '../bookings/queries.ts';
 import { getCampus } from '../campuses/get-campus.ts';
+import { findBookingCar, type CarDetails } from '../rides/find-booking-car.ts';
 import { buildRideView, findRideViewSource } from '../rides/ride-view.ts';
 import { describeProgress, type RideProgress } from './describe-progress.ts';
-import { findBookingCar, type CarDetails } from './find-booking-car.ts';
 import { buildMapView, type MapMarker, type MapView } from './map-view.ts';
 import { LINK_LIFETIME_AFTER_RIDE_MS } from './tracking-links.ts';
 

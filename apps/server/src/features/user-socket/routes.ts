@@ -6,15 +6,15 @@ import type { App } from '../../http/fastify-app.ts';
 import type { SocketConnection } from '../../realtime/socket-connection.ts';
 import { userMessageTopic } from '../../realtime/user-messages.ts';
 import { registerSocketRoute } from '../auth/register-socket-route.ts';
+import type { AuthenticatedUser } from '../auth/sessions.ts';
 import { handleCallMessage } from '../calls/handle-call-message.ts';
-import { isActiveDriver } from '../drivers/queries.ts';
 import { cancelFallbackSms } from '../notifications/fallback-sms.ts';
 import { streamDriverState } from './stream-driver-state.ts';
 
 async function serveUserSocket(
   context: AppContext,
   connection: SocketConnection<UserServerMessage>,
-  userId: string,
+  { id: userId, isActiveDriver }: AuthenticatedUser,
 ): Promise<void> {
   connection.subscribe(userMessageTopic, userId, async (message) => {
     if (message.type === 'notification') await cancelFallbackSms(context.database, message.notification);
@@ -23,7 +23,7 @@ async function serveUserSocket(
   connection.onMessage(callClientMessageSchema, (message) => handleCallMessage(context, userId, message));
   connection.send({ type: 'heartbeat', version: null });
 
-  if (await isActiveDriver(context.database, userId)) await streamDriverState(context, connection, userId);
+  if (isActiveDriver) await streamDriverState(context, connection, userId);
   else connection.startHeartbeat(() => null);
 }
 
@@ -31,6 +31,6 @@ export function registerUserSocketRoutes(app: App, context: AppContext): void {
   registerSocketRoute(app, context, {
     url: USER_SOCKET_PATH,
     paramsSchema: z.object({}),
-    handler: (connection: SocketConnection<UserServerMessage>, user) => serveUserSocket(context, connection, user.id),
+    handler: (connection: SocketConnection<UserServerMessage>, user) => serveUserSocket(context, connection, user),
   });
 }

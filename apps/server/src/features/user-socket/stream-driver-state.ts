@@ -3,7 +3,7 @@ import type { AppContext } from '../../context.ts';
 import type { SocketConnection } from '../../realtime/socket-connection.ts';
 import { getDriverState } from '../dispatch/get-driver-state.ts';
 import { findStateVersion } from '../drivers/find-state-version.ts';
-import { driverChangedTopic } from '../drivers/topics.ts';
+import { driverChangedTopic } from '../drivers/mark-driver-changed.ts';
 
 export async function streamDriverState(
   context: AppContext,

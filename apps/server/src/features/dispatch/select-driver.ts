@@ -14,7 +14,7 @@ function canRepeatOffer({ status, expiresAt }: OfferRow, now: Date): boolean {
  * Returns the best driver who has not been offered the booking. When there is none, a driver whose offer lapsed gets
  * it again after a delay. A driver who declined it, or accepted and then lost it, never does.
  */
-export function chooseDriver(
+export function selectDriver(
   { campus, router, now }: PlanningContext,
   request: RideRequest,
   vehicles: Vehicle[],
