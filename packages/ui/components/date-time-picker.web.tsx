@@ -28,7 +28,7 @@ export function DateTimePicker({
   }
 
   return (
-    <View style={styles.container}>
+    <View style={styles[mode]}>
       <View aria-hidden>
         <Chip label={formatPickerValue({ mode, value })} hasChevron />
       </View>
@@ -60,7 +60,8 @@ function formatInputValues(value: Date): Record<DateTimePickerProps['mode'], str
 }
 
 const styles = StyleSheet.create({
-  container: { minWidth: 164 },
+  date: { minWidth: 164 },
+  time: { minWidth: 144 },
 });
 
 const inputStyle: CSSProperties = {

@@ -93,7 +93,7 @@ function WeekdayCircle({ name, diameter, background, foreground }: WeekdayCircle
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-between' },
-  // At 320 wide, the seven touch targets extend into the page's margins.
+  // The touch targets are wider than their circles, so the row extends into the page's margins.
   picker: { alignSelf: 'center', width: '102%', minWidth: WEEKDAYS.length * MIN_TOUCH_TARGET_WIDTH },
   touchTarget: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: size.minTouchTarget },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
