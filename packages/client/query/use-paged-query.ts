@@ -9,6 +9,7 @@ function listItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
+  refetchInterval: number | false = false,
 ): UseInfiniteQueryResult<Item[]> {
   // The first cursor is null because the stored copy of the query is JSON, which has no undefined.
   return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | null>({
@@ -17,6 +18,7 @@ export function usePagedQuery<Item>(
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: listItems,
+    refetchInterval,
   });
 }
 

@@ -3,7 +3,9 @@ import { refreshQueries } from '@campus-ride/client/query/refresh-queries';
 import { usePagedQuery } from '@campus-ride/client/query/use-paged-query';
 import { getPollingInterval } from '@campus-ride/client/realtime/get-polling-interval';
 import { useSocket } from '@campus-ride/client/realtime/use-socket';
+import { useUserSocket } from '@campus-ride/client/realtime/user-socket';
 import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
+import type { Page } from '@campus-ride/domain/api/pagination';
 import {
   cancelBookingEndpoint,
   getBookingEndpoint,
@@ -46,10 +48,13 @@ export function useQuoteQuery(request: QuoteRequest): UseQueryResult<Quote> {
   });
 }
 
+/** The upcoming list polls while the `/user` socket is down. */
 export function useBookingsQuery(list: keyof typeof LIST_ENDPOINTS): UseInfiniteQueryResult<Booking[]> {
   const api = useApi();
   const queryClient = useQueryClient();
-  return usePagedQuery([...BOOKING_LISTS_KEY, list], async (cursor) => {
+  const { isLive } = useUserSocket();
+
+  async function fetchPage(cursor: string | undefined): Promise<Page<Booking>> {
     const page = await api.request(LIST_ENDPOINTS[list], { querystring: { cursor } });
     // A booking that was opened earlier must not reopen in an older status than its row shows.
     for (const booking of page.items) {
@@ -57,7 +62,9 @@ export function useBookingsQuery(list: keyof typeof LIST_ENDPOINTS): UseInfinite
       if (cachedBooking && cachedBooking.version < booking.version) cacheBooking(queryClient, booking);
     }
     return page;
-  });
+  }
+
+  return usePagedQuery([...BOOKING_LISTS_KEY, list], fetchPage, list === 'upcoming' && getPollingInterval(isLive));
 }
 
 /** Stays current through `/booking/{id}`, and by polling while that socket is down. */
@@ -80,7 +87,7 @@ export function useLiveBookingQuery(bookingId: string): UseQueryResult<Booking> 
     queryKey,
     queryFn: async () => {
       const booking = await api.request(getBookingEndpoint, { params: { id: bookingId } });
-      // The lists do not poll, so they are behind if `/user` is down too.
+      // If `/user` is down too, the lists have missed this change.
       const listedVersion = findListedBooking(queryClient, bookingId)?.version ?? booking.version;
       if (listedVersion < booking.version) void refreshQueries(queryClient, BOOKING_LISTS_KEY);
       return selectNewestBooking(queryClient, booking);

@@ -282,6 +282,18 @@ describe('a bad network', () => {
     expect(await findHeadline('Kwame has arrived')).toBeOnTheScreen();
   });
 
+  test('polls for Home’s ride card after the socket dies silently', async () => {
+    const { driver, booking } = await openRideWithSilentSockets();
+    await pressButton('Back');
+    await screen.findByText('Where to?');
+    await advanceAppTime(MINUTE_MS);
+
+    await arriveAtTestPickup(driver, booking);
+    await advanceAppTime(10 * SECOND_MS);
+
+    expect(await screen.findByText('Kwame has arrived')).toBeOnTheScreen();
+  });
+
   test('polls for the position after the socket dies silently', async () => {
     const { driver } = await openRideWithSilentSockets();
 
