@@ -40,7 +40,7 @@ async function performNextAction(simulation: Simulation, api: HttpClient, state:
   if (!waypoint) return null;
 
   const params = { id: waypoint.bookingId };
-  if (waypoint.kind === 'dropOff') return api.request(dropOffRiderEndpoint, { params });
+  if (waypoint.kind === 'dropOff') return api.request(dropOffRiderEndpoint, { params, body: {} });
   if (!waypoint.arrivedAt) return api.request(arriveAtPickupEndpoint, { params });
 
   // The rider has no code while they are still retrying the booking request.

@@ -108,7 +108,7 @@ export function cancelTestBooking(rider: TestUser, { id }: Pick<Booking, 'id'>) 
 }
 
 export function dropOffTestRider(driver: TestUser, { id }: Pick<Booking, 'id'>) {
-  return driver.api.request(dropOffRiderEndpoint, { params: { id } });
+  return driver.api.request(dropOffRiderEndpoint, { params: { id }, body: {} });
 }
 
 /**

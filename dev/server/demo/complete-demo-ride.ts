@@ -51,6 +51,6 @@ export async function completeDemoRide({ rider, driver, clock }: DemoClients, tr
   await driver.request(arriveAtPickupEndpoint, { params: { id } });
   await driver.request(pickUpRiderEndpoint, { params: { id }, body: { pickupCode } });
   await clock.setTime(clock.now() + quote.durationSeconds * SECOND_MS);
-  await driver.request(dropOffRiderEndpoint, { params: { id } });
+  await driver.request(dropOffRiderEndpoint, { params: { id }, body: {} });
   await driver.request(setDutyEndpoint, { body: { isOnDuty: false } });
 }

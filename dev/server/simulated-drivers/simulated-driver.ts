@@ -80,7 +80,7 @@ export class SimulatedDriver {
   async #serveWaypoint({ bookingId, kind, arrivedAt, scheduledFor }: DriverWaypoint): Promise<DriverState | null> {
     const { api, clock, getPickupCode, boardingDurationMs } = this.#options;
     const params = { id: bookingId };
-    if (kind === 'dropOff') return api.request(dropOffRiderEndpoint, { params });
+    if (kind === 'dropOff') return api.request(dropOffRiderEndpoint, { params, body: {} });
     if (!arrivedAt) return api.request(arriveAtPickupEndpoint, { params });
 
     const boardingTimeMs = Math.max(Date.parse(arrivedAt) + boardingDurationMs, Date.parse(scheduledFor ?? arrivedAt));

@@ -10,9 +10,15 @@ const driverAction = {
   schema: { params: idParamsSchema, response: { 200: driverStateSchema } },
 } as const;
 
+/**
+ * `cashReceivedPesewas` is the cash that the driver confirmed while the drop-off was queued. The wallet charges that it
+ * covers settle as cash, whatever the balance is by now. The confirmation still follows as its own request.
+ */
 export const dropOffRiderEndpoint = {
   ...driverAction,
   url: '/api/driver/bookings/:id/drop-off',
+  // Fastify validates an absent body as null.
+  schema: { ...driverAction.schema, body: z.object({ cashReceivedPesewas: pesewasSchema.optional() }).nullish() },
 } as const satisfies Endpoint;
 
 /**

@@ -1,3 +1,4 @@
+import { NetworkError } from '@campus-ride/client/api/network-error';
 import { hasErrorCode, isTransientError } from '@campus-ride/client/errors/classify-error';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { reportUnexpectedError } from '@campus-ride/client/errors/report-unexpected-error';
@@ -8,7 +9,7 @@ import { arriveAtPickupEndpoint, setDutyEndpoint } from '@campus-ride/domain/dis
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { describeCashMismatch } from './describe-cash-mismatch';
 import { cacheDriverState, refetchDriverState } from './driver-state-cache';
-import { QUEUED_ACTIONS, type DriverAction, type QueuedActions } from './queued-actions';
+import { findConfirmedCash, QUEUED_ACTIONS, type DriverAction, type QueuedActions } from './queued-actions';
 
 /** The driver waits for the first attempt. Retries have the API client's longer default. */
 const FIRST_ATTEMPT_TIMEOUT_MS = 4 * SECOND_MS;
@@ -17,7 +18,18 @@ function isSameAction(first: DriverAction, second: DriverAction): boolean {
   return JSON.stringify(first) === JSON.stringify(second);
 }
 
-/** Stores the actions that work offline, and sends them in order. The server ignores a repeat. */
+/** Actions with the same key are sent strictly in order. */
+function getOrderingKey(action: DriverAction): string {
+  return action.type === 'endDuty' ? action.type : action.bookingId;
+}
+
+/** The server refuses an arrival or the end of duty while an earlier drop-off is missing, and accepts it afterwards. */
+function isRetryableError(error: unknown, hasEarlierFailure: boolean): boolean {
+  const isOutOfOrder = hasErrorCode(error, 'WAYPOINT_NOT_NEXT') || hasErrorCode(error, 'DRIVER_HAS_ACTIVE_RIDE');
+  return isTransientError(error) || hasErrorCode(error, 'RATE_LIMITED') || (hasEarlierFailure && isOutOfOrder);
+}
+
+/** Stores the actions that work offline, and sends them oldest first. The server ignores a repeat. */
 export class ActionQueue {
   readonly #runtime: AppRuntime;
   #activeFlush: Promise<boolean> | null = null;
@@ -31,19 +43,29 @@ export class ActionQueue {
     void this.flushActions();
   }
 
-  /** Resolves to true if no action is left to send. */
+  /** Resolves to false if the server did not respond. An action that gets a server error stays queued. */
   flushActions(): Promise<boolean> {
     if (this.#readQueue().actions.length === 0) return Promise.resolve(true);
     this.#activeFlush ??= this.#sendQueuedActions().finally(() => (this.#activeFlush = null));
     return this.#activeFlush;
   }
 
+  hasQueuedDropOff(): boolean {
+    return this.#readQueue().actions.some((action) => action.type === 'dropOff');
+  }
+
+  cancelEndDuty(): void {
+    this.#removeAction({ type: 'endDuty' });
+  }
+
   dismissRefusal(): void {
     this.#updateQueue({ refusalMessage: null });
   }
 
-  async #sendQueuedActions(): Promise<boolean> {
-    const [action] = this.#readQueue().actions;
+  /** `failedActions` got an error response in this flush. They stay queued for the next one. */
+  async #sendQueuedActions(failedActions: DriverAction[] = []): Promise<boolean> {
+    const blockedKeys = failedActions.map(getOrderingKey);
+    const action = this.#readQueue().actions.find((candidate) => !blockedKeys.includes(getOrderingKey(candidate)));
     if (!action) return true;
 
     try {
@@ -51,15 +73,19 @@ export class ActionQueue {
       cacheDriverState(this.#runtime, state);
       if (action.type === 'dropOff') this.#recordCashMismatch(action.bookingId, state);
     } catch (error) {
-      if (isTransientError(error) || hasErrorCode(error, 'RATE_LIMITED')) {
-        this.#updateQueue({ isDeferred: true });
+      if (error instanceof NetworkError) {
+        this.#updateQueue({ isDeferred: true, hasServerError: false });
         return false;
+      }
+      if (isRetryableError(error, failedActions.length > 0)) {
+        this.#updateQueue({ isDeferred: true, hasServerError: true });
+        return this.#sendQueuedActions([...failedActions, action]);
       }
       this.#recordRefusal(error);
     }
 
     this.#removeAction(action);
-    return this.#sendQueuedActions();
+    return this.#sendQueuedActions(failedActions);
   }
 
   #sendAction(action: DriverAction): Promise<DriverState> {
@@ -71,8 +97,10 @@ export class ActionQueue {
     switch (action.type) {
       case 'arrive':
         return api.request(arriveAtPickupEndpoint, { params }, options);
-      case 'dropOff':
-        return api.request(dropOffRiderEndpoint, { params }, options);
+      case 'dropOff': {
+        const cashReceivedPesewas = findConfirmedCash(this.#readQueue().actions, action.bookingId);
+        return api.request(dropOffRiderEndpoint, { params, body: { cashReceivedPesewas } }, options);
+      }
       case 'confirmCash':
         return api.request(
           confirmCashReceivedEndpoint,
@@ -96,10 +124,9 @@ export class ActionQueue {
     refetchDriverState(this.#runtime);
   }
 
-  #removeAction(sentAction: DriverAction): void {
-    const { actions, isDeferred } = this.#readQueue();
-    const remainingActions = actions.filter((action) => !isSameAction(action, sentAction));
-    this.#updateQueue({ actions: remainingActions, isDeferred: isDeferred && remainingActions.length > 0 });
+  #removeAction(removedAction: DriverAction): void {
+    const actions = this.#readQueue().actions.filter((action) => !isSameAction(action, removedAction));
+    this.#updateQueue(actions.length > 0 ? { actions } : { actions, isDeferred: false, hasServerError: false });
   }
 
   #readQueue(): QueuedActions {

@@ -1,21 +1,21 @@
 import type { DriverState } from '@campus-ride/domain/dispatch/driver-state';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import type { DriverAction } from './queued-actions';
+import { findConfirmedCash, type DriverAction } from './queued-actions';
 
 /**
- * Offline, the driver collects the expected amount, but a wallet's balance can change before the server settles the
- * drop-off. Returns a message for the driver if a queued confirmation differs from the cash due in `settledState`.
+ * Returns a message for the driver if a queued confirmation differs from the cash due in `settledState`. More is due if
+ * a wallet's balance fell meanwhile. Less is due if the booking was settled earlier, as when a response was lost.
  */
 export function describeCashMismatch(
   bookingId: string,
   actions: DriverAction[],
   settledState: DriverState,
 ): string | null {
-  const confirmation = actions
-    .filter((action) => action.type === 'confirmCash')
-    .find((action) => action.bookingId === bookingId);
+  const confirmedPesewas = findConfirmedCash(actions, bookingId);
+  if (confirmedPesewas === undefined) return null;
+
   const collection = settledState.cashCollections.find((candidate) => candidate.bookingId === bookingId);
-  const excessPesewas = confirmation ? confirmation.amountPesewas - (collection?.cashDuePesewas ?? 0) : 0;
+  const excessPesewas = confirmedPesewas - (collection?.cashDuePesewas ?? 0);
 
   if (excessPesewas === 0) return null;
   return excessPesewas > 0

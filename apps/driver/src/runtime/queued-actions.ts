@@ -9,11 +9,18 @@ const driverActionSchema = z.discriminatedUnion('type', [
 ]);
 export type DriverAction = z.infer<typeof driverActionSchema>;
 
+export function findConfirmedCash(actions: DriverAction[], bookingId: string): number | undefined {
+  const confirmations = actions.filter((action) => action.type === 'confirmCash');
+  return confirmations.filter((action) => action.bookingId === bookingId).at(-1)?.amountPesewas;
+}
+
 const queuedActionsSchema = z.object({
   /** Oldest first. */
   actions: z.array(driverActionSchema),
   /** True once a send has failed. The screens then show the actions as done, and no longer wait for the server. */
   isDeferred: z.boolean(),
+  /** True if the last failed send got an error response, and false if it got no response. */
+  hasServerError: z.boolean().default(false),
   /** Tells the driver about the last action that the server refused. */
   refusalMessage: z.string().nullable(),
 });
@@ -22,5 +29,5 @@ export type QueuedActions = z.infer<typeof queuedActionsSchema>;
 export const QUEUED_ACTIONS: StoredValue<QueuedActions> = {
   key: 'queuedActions',
   schema: queuedActionsSchema,
-  defaultValue: { actions: [], isDeferred: false, refusalMessage: null },
+  defaultValue: { actions: [], isDeferred: false, hasServerError: false, refusalMessage: null },
 };

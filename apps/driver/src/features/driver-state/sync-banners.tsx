@@ -3,6 +3,7 @@ import { useStoredValue } from '@campus-ride/client/storage/use-stored-value';
 import { formatCount } from '@campus-ride/domain/text/format-count';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { IconButton } from '@campus-ride/ui/components/icon-button';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -17,13 +18,22 @@ function formatOfflineMessage(queuedActionCount: number, hasWaypoints: boolean):
 
 export function SyncBanners(): ReactElement {
   const { actionQueue } = useDriverRuntime();
-  const [{ actions, isDeferred, refusalMessage }] = useStoredValue(QUEUED_ACTIONS);
+  const [{ actions, isDeferred, hasServerError, refusalMessage }] = useStoredValue(QUEUED_ACTIONS);
   const isOnline = useIsOnline();
+  const hasNoSignal = !isOnline || (isDeferred && !hasServerError);
   const offlineMessage = formatOfflineMessage(actions.length, useDriverState().waypoints.length > 0);
 
   return (
     <>
-      {(isDeferred || !isOnline) && <Banner tone="warning" icon={WifiOff} title="No signal" message={offlineMessage} />}
+      {hasNoSignal && <Banner tone="warning" icon={WifiOff} title="No signal" message={offlineMessage} />}
+      {hasServerError && !hasNoSignal && (
+        <Banner
+          tone="warning"
+          icon={CloudAlert}
+          title="A problem on our side"
+          message={`${formatCount(actions.length, 'update')} saved. We’ll keep trying. If this lasts, text the operator.`}
+        />
+      )}
       {refusalMessage !== null && (
         <Banner
           tone="danger"

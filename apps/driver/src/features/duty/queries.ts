@@ -1,6 +1,12 @@
 import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
+import { useDriverRuntime } from '../../runtime/driver-runtime';
 import { useDriverMutation, type DriverMutation } from '../driver-state/queries';
 
 export function useStartDutyMutation(): DriverMutation {
-  return useDriverMutation((api) => api.request(setDutyEndpoint, { body: { isOnDuty: true } }));
+  const { actionQueue } = useDriverRuntime();
+  return useDriverMutation((api) => {
+    // An `endDuty` action that is still queued after a server error would end the new duty period.
+    actionQueue.cancelEndDuty();
+    return api.request(setDutyEndpoint, { body: { isOnDuty: true } });
+  });
 }

@@ -1,5 +1,7 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
 import { reportBreakdownEndpoint, reportNoShowEndpoint } from '@campus-ride/domain/bookings/driver-endpoints';
 import { cancelAssignmentEndpoint, pickUpRiderEndpoint } from '@campus-ride/domain/dispatch/endpoints';
+import { useDriverRuntime } from '../../runtime/driver-runtime';
 import { useDriverMutation, type DriverMutation } from '../driver-state/queries';
 
 const PROBLEM_ENDPOINTS = {
@@ -17,5 +19,11 @@ export function usePickUpMutation(bookingId: string): DriverMutation<string> {
 }
 
 export function useReportProblemMutation(bookingId: string): DriverMutation<RideProblem> {
-  return useDriverMutation((api, problem) => api.request(PROBLEM_ENDPOINTS[problem], { params: { id: bookingId } }));
+  const { actionQueue } = useDriverRuntime();
+  return useDriverMutation((api, problem) => {
+    if (problem === 'breakdown' && actionQueue.hasQueuedDropOff()) {
+      throw new ApiError('SERVICE_UNAVAILABLE', 'a breakdown report would void the fare of a queued drop-off');
+    }
+    return api.request(PROBLEM_ENDPOINTS[problem], { params: { id: bookingId } });
+  });
 }

@@ -10,6 +10,7 @@ import { markInvitesPaid } from '../groups/queries.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 import { consumePasses } from '../passes/pass-reservations.ts';
 import { settleCharge } from '../wallet/settle-charge.ts';
+import { allocateReceivedCash } from './allocate-received-cash.ts';
 
 async function notifyCashFallback(transaction: TransactionContext, charge: BookingChargeRow): Promise<void> {
   await notifyUser(transaction, charge.userId, {
@@ -24,6 +25,7 @@ async function closeCharge(
   transaction: TransactionContext,
   booking: BookingRow,
   charge: BookingChargeRow,
+  isPaidInCash: boolean,
 ): Promise<void> {
   const { driverId } = booking;
   if (driverId === null) throw new Error(`completed booking ${booking.id} has no driverId`);
@@ -31,6 +33,7 @@ async function closeCharge(
   const { dropOff } = charge.userId === booking.riderId ? buildOwnerLocations(booking) : booking;
   const { walletPaidPesewas, cashDuePesewas, balancePesewas } = await settleCharge(transaction, {
     ...charge,
+    remainderMethod: isPaidInCash ? 'cash' : charge.remainderMethod,
     driverId,
     destinationName: dropOff.name,
   });
@@ -45,14 +48,20 @@ async function closeCharge(
     walletBalanceAfterPesewas: walletPaidPesewas > 0 ? balancePesewas : null,
     closedAt: transaction.now,
   });
-  if (isCashFallback) await notifyCashFallback(transaction, charge);
+  if (isCashFallback && !isPaidInCash) await notifyCashFallback(transaction, charge);
 }
 
 /** Completes the trip and settles every payer's charge. */
-export async function completeLockedBooking(transaction: TransactionContext, lockedBooking: BookingRow): Promise<void> {
+export async function completeLockedBooking(
+  transaction: TransactionContext,
+  lockedBooking: BookingRow,
+  cashReceivedPesewas = 0,
+): Promise<void> {
   const booking = await transitionBooking(transaction, lockedBooking, { type: 'complete' });
-  for (const charge of await listCharges(transaction.database, booking.id)) {
-    await closeCharge(transaction, booking, charge);
+  const charges = await listCharges(transaction.database, booking.id);
+  const chargesPaidInCash = await allocateReceivedCash(transaction.database, booking, charges, cashReceivedPesewas);
+  for (const charge of charges) {
+    await closeCharge(transaction, booking, charge, chargesPaidInCash.includes(charge));
   }
   await consumePasses(transaction, booking.id);
   if (booking.isGroup) await markInvitesPaid(transaction.database, booking.id);

@@ -1,5 +1,6 @@
 import {
   confirmCashReceivedEndpoint,
+  dropOffRiderEndpoint,
   reportBreakdownEndpoint,
   reportNoShowEndpoint,
 } from '@campus-ride/domain/bookings/driver-endpoints';
@@ -20,7 +21,9 @@ import {
   getTestDriverState,
   pickUpTestRider,
   startTestDuty,
+  startTestTrip,
 } from '@campus-ride/test-support/drivers';
+import { acceptTestInvite, createTestGroup } from '@campus-ride/test-support/groups';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { test } from '@campus-ride/test-support/server-test';
 import { openUserSocket } from '@campus-ride/test-support/sockets';
@@ -157,6 +160,49 @@ describe('wallet balance below the fare', () => {
     await dropOffTestRider(driver, booking);
 
     expect(await fetchNotifications(rider, 'cashFallback')).toMatchObject([{ title: 'Pay the driver GH₵14 in cash' }]);
+  });
+});
+
+describe('drop-off with cash already received', () => {
+  async function dropOffAfterTopUp(app: TestApp, cashReceivedPesewas: number) {
+    const { rider, driver, params } = await createTrip(app, OWN_CAR_BY_WALLET);
+    await creditTestWallet(app, rider, 1000);
+    await driver.api.request(dropOffRiderEndpoint, { params, body: { cashReceivedPesewas } });
+    return rider;
+  }
+
+  test('does not debit a wallet that was topped up since', async ({ app }) => {
+    const rider = await dropOffAfterTopUp(app, 1400);
+
+    expect(await fetchBalance(rider)).toBe(2000);
+  });
+
+  test('does not ask the rider for the cash again', async ({ app }) => {
+    const rider = await dropOffAfterTopUp(app, 1400);
+
+    expect(await fetchNotifications(rider, 'cashFallback')).toEqual([]);
+  });
+
+  test('debits the wallet when the cash is below the charge', async ({ app }) => {
+    const rider = await dropOffAfterTopUp(app, 1399);
+
+    expect(await fetchBalance(rider)).toBe(600);
+  });
+
+  test('debits only the group member whose balance was sufficient at pickup', async ({ app }) => {
+    const driver = await createTestDriver(app);
+    const { booking, esi, yaw } = await createTestGroup(app, await createTestRider(app));
+    await creditTestWallet(app, yaw, 1000);
+    await acceptTestInvite(esi, 'wallet');
+    await acceptTestInvite(yaw, 'wallet');
+    await startTestTrip(app, driver, booking);
+    await advanceClock(app, MINUTE_MS);
+    await creditTestWallet(app, esi, 2000);
+
+    // Each share is 400, and the organiser pays in cash.
+    await driver.api.request(dropOffRiderEndpoint, { params: { id: booking.id }, body: { cashReceivedPesewas: 800 } });
+
+    expect({ esi: await fetchBalance(esi), yaw: await fetchBalance(yaw) }).toEqual({ esi: 2000, yaw: 600 });
   });
 });
 

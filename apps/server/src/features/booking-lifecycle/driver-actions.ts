@@ -19,9 +19,10 @@ export async function dropOffRider(
   transaction: TransactionContext,
   driverId: string,
   bookingId: string,
+  cashReceivedPesewas?: number,
 ): Promise<void> {
   const booking = await lockAssignedBooking(transaction, driverId, bookingId);
-  if (booking.endedAt === null) await completeLockedBooking(transaction, booking);
+  if (booking.endedAt === null) await completeLockedBooking(transaction, booking, cashReceivedPesewas);
 }
 
 export async function confirmCashReceived(

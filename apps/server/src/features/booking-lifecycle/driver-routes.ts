@@ -20,7 +20,13 @@ export function registerDriverActionRoutes(app: App, context: AppContext): void 
     return getDriverState(context, user.id);
   }
 
-  app.route({ ...dropOffRiderEndpoint, handler: (request) => runDriverAction(request, dropOffRider) });
+  app.route({
+    ...dropOffRiderEndpoint,
+    handler: (request) =>
+      runDriverAction(request, (transaction, driverId, bookingId) =>
+        dropOffRider(transaction, driverId, bookingId, request.body?.cashReceivedPesewas),
+      ),
+  });
   app.route({
     ...confirmCashReceivedEndpoint,
     handler: (request) =>
