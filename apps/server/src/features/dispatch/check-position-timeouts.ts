@@ -6,6 +6,7 @@ import { checkPositionTimeoutsJob } from '../rides/job-definitions.ts';
 import { listDriverWaypoints, type StoredWaypoint } from '../rides/queries.ts';
 import { countOccupiedSeats } from '../rides/ride-plan.ts';
 import { alertOperator, OPERATOR_ALERT_TIMEOUT_MS } from './alert-operator.ts';
+import { notifyDriverOfPositionTimeout } from './notifications.ts';
 import { rematchBookings } from './rematch-bookings.ts';
 
 const APPROACHING_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -43,6 +44,7 @@ export async function checkPositionTimeouts(transaction: TransactionContext, rid
     ride.driverId,
     timedOutPickups.map((pickup) => pickup.bookingId),
   );
+  for (const pickup of timedOutPickups) await notifyDriverOfPositionTimeout(transaction, pickup);
 
   const isOperatorAlerted = ride.operatorAlertedAt !== null && ride.operatorAlertedAt > reportedAt;
   if (reportAgeMs >= OPERATOR_ALERT_TIMEOUT_MS && countOccupiedSeats(waypoints) > 0 && !isOperatorAlerted) {

@@ -4,6 +4,7 @@ import type { BookingRow } from '../../database/tables/bookings.ts';
 import { notifyPayers } from '../bookings/notify-payers.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 import { enqueuePush } from '../notifications/send-push.ts';
+import type { StoredWaypoint } from '../rides/queries.ts';
 import { DRIVER_CANCELLATION_REASONS } from './driver-state-queries.ts';
 
 export async function enqueueOfferPush(
@@ -29,6 +30,18 @@ export async function notifyDriverOfCancellation(transaction: TransactionContext
     kind: 'bookingCancelled',
     title: 'Ride cancelled',
     body: `${booking.pickup.name} to ${booking.dropOff.name} is off your route.`,
+    target: { type: 'drive' },
+  });
+}
+
+export async function notifyDriverOfPositionTimeout(
+  transaction: TransactionContext,
+  pickup: StoredWaypoint,
+): Promise<void> {
+  await notifyUser(transaction, pickup.driverId, {
+    kind: 'bookingCancelled',
+    title: `Skip the pickup at ${pickup.location.name}`,
+    body: 'Your location stopped reaching us, so we’re finding the rider another driver. Check your signal and GPS.',
     target: { type: 'drive' },
   });
 }

@@ -158,3 +158,13 @@ test('never ends a trip because positions have stopped', async ({ app }) => {
 
   expect(await fetchBooking(rider, booking)).toMatchObject({ status: 'onTrip', charge: { status: 'pending' } });
 });
+
+test('notifies a driver whose pickup is reassigned after 2 minutes without a position', async ({ app }) => {
+  const { driver } = await createAssignment(app);
+
+  await advanceClock(app, 2 * MINUTE_MS);
+
+  expect(await fetchNotifications(driver, 'bookingCancelled')).toMatchObject([
+    { title: 'Skip the pickup at Unity Hall', target: { type: 'drive' } },
+  ]);
+});
