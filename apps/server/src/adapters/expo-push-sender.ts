@@ -1,5 +1,5 @@
 import { Expo, type ExpoClientOptions, type ExpoPushErrorReceipt } from 'expo-server-sdk';
-import type { PushSender } from '../features/notifications/push-sender.ts';
+import type { PushReceiptStatus, PushSender, PushTicket } from '../features/notifications/push-sender.ts';
 
 /** Expo's own message quotes the push token, so only the error code is reported. */
 function assertDeviceNotRegistered({ details }: ExpoPushErrorReceipt): void {
@@ -11,7 +11,7 @@ export function createExpoPushSender(options: Partial<ExpoClientOptions>): PushS
   const expo = new Expo(options);
 
   return {
-    async send({ token, title, body, target, channel, ttlSeconds }) {
+    async send({ token, title, body, target, channel, ttlSeconds }): Promise<PushTicket> {
       const [ticket] = await expo.sendPushNotificationsAsync([
         {
           to: token,
@@ -31,7 +31,7 @@ export function createExpoPushSender(options: Partial<ExpoClientOptions>): PushS
       return { status: 'deviceNotRegistered' };
     },
 
-    async getReceiptStatus(receiptId) {
+    async getReceiptStatus(receiptId): Promise<PushReceiptStatus> {
       const receipt = (await expo.getPushNotificationReceiptsAsync([receiptId]))[receiptId];
       if (!receipt) return 'pending';
       if (receipt.status === 'ok') return 'delivered';

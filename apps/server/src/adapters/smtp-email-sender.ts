@@ -21,7 +21,7 @@ export function createSmtpEmailSender({ url, from }: { url: string; from: string
   });
 
   return {
-    async send({ to, subject, text }) {
+    async send({ to, subject, text }): Promise<void> {
       await transport.sendMail({ from, to: { name: '', address: to }, subject, text }).catch(throwRedactedError);
     },
   };

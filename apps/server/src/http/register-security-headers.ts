@@ -22,8 +22,9 @@ export async function registerSecurityHeaders(app: App, config: AppConfig): Prom
   });
 
   // These headers have no effect on JSON, and would be most of the bytes of a typical API response.
-  app.addHook('onRequest', async (request, reply) => {
+  app.addHook('onRequest', (request, reply, done) => {
     if (request.routeOptions.url?.startsWith('/api/')) reply.header('x-content-type-options', 'nosniff');
-    else await reply.helmet();
+    else reply.helmet();
+    done();
   });
 }

@@ -33,7 +33,7 @@ function createBatchSender(channel: NotifyChannel): (message: string) => Promise
 export async function connectEventBus(databaseUrl: string, logger: Logger): Promise<EventBus> {
   const emitter = new EventEmitter().setMaxListeners(0);
   const channel = new NotifyChannel(databaseUrl, logger, {
-    onMessage(message) {
+    onMessage(message): void {
       const separatorIndex = message.indexOf(' ');
       try {
         emitter.emit(message.slice(0, separatorIndex), message.slice(separatorIndex + 1));
@@ -41,7 +41,9 @@ export async function connectEventBus(databaseUrl: string, logger: Logger): Prom
         logger.error({ err: error }, 'event listener failed');
       }
     },
-    onReconnect: () => emitter.emit(RECONNECT_EVENT),
+    onReconnect(): void {
+      emitter.emit(RECONNECT_EVENT);
+    },
   });
   await channel.connect();
   const sendMessage = createBatchSender(channel);
@@ -52,7 +54,7 @@ export async function connectEventBus(databaseUrl: string, logger: Logger): Prom
   }
 
   return {
-    async publish(topic, id, payload) {
+    async publish(topic, id, payload): Promise<void> {
       const message = `${topic.name}:${id} ${JSON.stringify(payload)}`;
       const byteCount = Buffer.byteLength(message);
       if (byteCount > MAX_NOTIFY_BYTES) {

@@ -6,7 +6,7 @@ import {
   type HeartbeatMessage,
 } from '@campus-ride/domain/realtime/socket-protocol';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
-import type { WebSocket } from 'ws';
+import type { WebSocket } from '@fastify/websocket';
 import type { z } from 'zod';
 import type { CoreContext } from '../context.ts';
 import type { Topic } from './topic.ts';
