@@ -16,9 +16,7 @@ const TRANSFORMED_PACKAGES = [
   '@expo',
   '@gorhom',
   '@hookform',
-  '@op-engineering',
   '@sentry',
-  '@shopify/flash-list',
   'lucide-react-native',
   'robust-predicates',
   'standard-navigation',
@@ -37,8 +35,8 @@ function createProject(platform) {
     setupFiles: ['<rootDir>/test/support/native/mock-native-modules.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/support/native/configure-tests.ts'],
     resolver: 'react-native-reanimated/jest/resolver',
-    // op-sqlite's own Node build runs real SQL.
-    moduleNameMapper: { '^@op-engineering/op-sqlite$': require.resolve('@op-engineering/op-sqlite') },
+    // The es6 build has no CommonJS entry point.
+    moduleNameMapper: { '^libphonenumber-js/core/es6$': 'libphonenumber-js/core' },
     transform: {
       [NODE_MODULE_PATTERN]: '<rootDir>/test/support/native/node-module-transformer.cjs',
       '\\.mjs$': preset.transform[BABEL_PATTERN],

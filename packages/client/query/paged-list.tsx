@@ -1,10 +1,9 @@
 import { Banner } from '@campus-ride/ui/components/banner';
 import { usePullToRefresh } from '@campus-ride/ui/layout/use-pull-to-refresh';
 import { screenPadding, spacing } from '@campus-ride/ui/theme/tokens';
-import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../errors/get-error-message';
 import { QueryFallback } from './query-fallback';
 import { loadNextPage } from './use-paged-query';
@@ -43,15 +42,13 @@ export function PagedList<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
+    <FlatList
       {...refreshProps}
       testID="paged-list"
       data={query.data}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
       onEndReached={() => loadNextPage(query)}
-      // The default keeps the first visible item in position, which would hide a new first item.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <>

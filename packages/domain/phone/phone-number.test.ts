@@ -1,4 +1,6 @@
+import libraryMetadata from 'libphonenumber-js/mobile/metadata';
 import { expect, test } from 'vitest';
+import ghanaMetadata from './ghana-metadata.json' with { type: 'json' };
 import { formatPhoneNumber, parsePhoneNumber } from './phone-number.ts';
 
 test.for([
@@ -24,4 +26,11 @@ test.for([
 
 test('formats E.164 in the national form', () => {
   expect(formatPhoneNumber('+233241234567')).toBe('024 123 4567');
+});
+
+test("the bundled metadata equals the installed library's entry for Ghana", () => {
+  expect(ghanaMetadata).toMatchObject({
+    version: libraryMetadata.version,
+    countries: { GH: libraryMetadata.countries.GH },
+  });
 });

@@ -19,7 +19,14 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
 }));
 
-jest.requireActual('@shopify/flash-list/jestSetup');
+// Runs real SQL. op-sqlite's own Node build needs better-sqlite3, for which `npm ci` invokes node-gyp.
+jest.mock('@op-engineering/op-sqlite', () => ({
+  open: ({ name, location }: { name: string; location: string }) => {
+    const { DatabaseSync } = jest.requireActual<typeof import('node:sqlite')>('node:sqlite');
+    const database = new DatabaseSync(`${location}/${name}`);
+    return { executeSync: (sql: string, values: string[] = []) => ({ rows: database.prepare(sql).all(...values) }) };
+  },
+}));
 
 jest.mock('@react-native-community/datetimepicker', () => {
   const { Platform } = jest.requireActual<typeof import('react-native')>('react-native');

@@ -20,7 +20,6 @@ interface LocationListProps {
   scrollKey: string;
 }
 
-/** Not a FlashList, which throws when a row's layout event arrives after a search has removed the row. */
 export function LocationList({
   items,
   header,
