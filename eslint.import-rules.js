@@ -1,7 +1,8 @@
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
 
-/** Lowest first. A server feature imports only from lower layers. */
+// In each list of layers, the lowest is first. A feature imports only from lower layers, so features form no cycle.
+
 const SERVER_LAYERS = [
   ['routing', 'wallet', 'sms'],
   ['auth', 'campuses', 'notifications'],
@@ -12,6 +13,24 @@ const SERVER_LAYERS = [
   ['booking-lifecycle', 'sos'],
   ['routines'],
   ['profile', 'user-socket'],
+];
+
+const RIDER_LAYERS = [
+  ['auth', 'campuses', 'drivers', 'idempotency', 'off-campus', 'passes', 'payments', 'tracking', 'trip-plan'],
+  ['bookings', 'pins'],
+  ['calls', 'stops', 'wallet'],
+  ['pass-store', 'payment-choice', 'profile'],
+  ['groups', 'routines', 'saved-trips'],
+  ['home', 'receipts', 'trip-options'],
+  ['navigation', 'rides'],
+];
+
+const DRIVER_LAYERS = [
+  ['auth', 'driver-state', 'earnings'],
+  ['cash', 'position', 'profile'],
+  ['duty', 'offers', 'waypoints'],
+  ['drive'],
+  ['navigation'],
 ];
 
 const ALLOWED_WORKSPACE_IMPORTS = {
@@ -76,7 +95,14 @@ export const importRules = [
     rules: {
       'import-x/no-restricted-paths': [
         'error',
-        { zones: [...createWorkspaceZones(), ...createLayerZones('apps/server/src/features', SERVER_LAYERS)] },
+        {
+          zones: [
+            ...createWorkspaceZones(),
+            ...createLayerZones('apps/server/src/features', SERVER_LAYERS),
+            ...createLayerZones('apps/rider/src/features', RIDER_LAYERS),
+            ...createLayerZones('apps/driver/src/features', DRIVER_LAYERS),
+          ],
+        },
       ],
     },
   },

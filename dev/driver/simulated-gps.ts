@@ -1,4 +1,4 @@
-import type { LocationService, PermissionStatus, Unsubscribe } from '@campus-ride/client/device/device-services';
+import type { LocationService, PermissionStatus, Unsubscribe } from '@campus-ride/client/device-types/device-services';
 import type { AppRuntime } from '@campus-ride/client/runtime/app-runtime';
 import { getCampusEndpoint } from '@campus-ride/domain/campuses/endpoints';
 import { findNearestStop } from '@campus-ride/domain/campuses/find-nearest-stop';

@@ -5,7 +5,7 @@ import { holdSosButton } from '@campus-ride/test-support/native/hold-sos-button'
 import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
-import { createRideOnTrip, fetchSosEvents, listTextsTo, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
+import { createRideOnTrip, fetchSosEvents, listSmsTexts, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
@@ -144,7 +144,7 @@ test('a sync whose response was lost texts the contact once', async () => {
   await advanceAppTime(8000);
 
   await screen.findByText('Alert logged');
-  expect(await listTextsTo(app, TRUSTED_CONTACT.phone)).toHaveLength(1);
+  expect(await listSmsTexts(app, TRUSTED_CONTACT.phone)).toHaveLength(1);
 });
 
 test('"I’m safe" opens the composer offline', async () => {

@@ -2,7 +2,7 @@ import { pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import {
-  dialPickupTime,
+  enterPickupTime,
   findBookButton,
   openTripOptions,
   selectPaymentMethod,
@@ -43,7 +43,7 @@ test('acceptance 2: four seats are quoted at 14', async () => {
 test('acceptance 3: one shared seat for 5 km, 3 hours ahead, is quoted at 13', async () => {
   await openTripOptions(await startTestApp(), { dropOff: 'Livestock Farm' });
 
-  await dialPickupTime('2027-01-11T12:41');
+  await enterPickupTime('2027-01-11T12:41');
   await pressButton('Set pickup time');
 
   expect(await findBookButton('GH₵13')).toBeEnabled();
@@ -65,7 +65,7 @@ test('acceptance 4: switching from cash to wallet changes the quote from 8 to 7'
 test('acceptance 5: a pickup 20 minutes ahead disables Book with an error', async () => {
   await openTripOptions(await startTestApp());
 
-  await dialPickupTime('2027-01-11T10:01');
+  await enterPickupTime('2027-01-11T10:01');
   await pressButton('Close');
 
   expect(await findBookButton('GH₵8')).toBeDisabled();

@@ -4,7 +4,7 @@ import { lookUpInviteeEndpoint } from '@campus-ride/domain/groups/endpoints';
 import { createTestBooking, getTestStop } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { createTestDriver, getTestDriverState } from '@campus-ride/test-support/drivers';
+import { createTestDriver, fetchTestDriverState } from '@campus-ride/test-support/drivers';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { grantTestPass } from '@campus-ride/test-support/wallet';
@@ -46,7 +46,7 @@ test('a driver is offered no booking of another campus', async ({ app }) => {
 
   await createTestBooking(app, rider, { campusId });
 
-  expect((await getTestDriverState(driver)).offer).toBeNull();
+  expect((await fetchTestDriverState(driver)).offer).toBeNull();
 });
 
 test('a car of another campus is not nearby', async ({ app }) => {

@@ -3,7 +3,7 @@ import { runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { buildTestBookingRequest, completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createDatabaseSnapshot } from '@campus-ride/test-support/database-snapshot';
-import { acceptTestOffer, createTestDriver, createTestFix, getTestOffer } from '@campus-ride/test-support/drivers';
+import { acceptTestOffer, createTestDriver, createTestFix, fetchTestOffer } from '@campus-ride/test-support/drivers';
 import { attachInviteId, createTestGroup } from '@campus-ride/test-support/groups';
 import { createTestTopUp, submitPaymentDetails } from '@campus-ride/test-support/payments';
 import { saveTestPin } from '@campus-ride/test-support/pins';
@@ -44,7 +44,7 @@ async function createRides(app: TestApp, owner: TestUser) {
     .where('driverId', '=', driver.id)
     .executeTakeFirstOrThrow();
   await createTestBooking(app, await createTestRider(app));
-  return { pastBooking, groupBooking, invite, driver, booking, ride, offer: await getTestOffer(driver) };
+  return { pastBooking, groupBooking, invite, driver, booking, ride, offer: await fetchTestOffer(driver) };
 }
 
 async function createSafetyRecords(app: TestApp, owner: TestUser, driver: TestUser, bookingId: string) {

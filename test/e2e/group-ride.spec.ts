@@ -2,7 +2,7 @@ import { completeTestRide } from '@campus-ride/test-support/bookings';
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { inviteFriends } from '@campus-ride/test-support/browser/invite-friends';
 import { openRiderApp } from '@campus-ride/test-support/browser/open-app';
-import { createTestDriver, getTestOffer } from '@campus-ride/test-support/drivers';
+import { createTestDriver, fetchTestOffer } from '@campus-ride/test-support/drivers';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';
 import { expect, type Page } from '@playwright/test';
@@ -35,7 +35,7 @@ test('takes a three-person group with one decline to its receipts', async ({ app
 
   await page.getByRole('button', { name: 'Confirm GH₵6' }).click();
   await expect(page.getByRole('heading', { name: 'Finding your ride' })).toBeVisible();
-  await completeTestRide(app, { id: (await getTestOffer(driver)).bookingId }, driver);
+  await completeTestRide(app, { id: (await fetchTestOffer(driver)).bookingId }, driver);
 
   await expect(page.getByText('Pay Kwame in cash')).toBeVisible();
   await expect(esiPage.getByText('Paid from wallet · GH₵14 left')).toBeVisible();

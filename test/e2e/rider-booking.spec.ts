@@ -9,7 +9,7 @@ import {
   acceptTestOffer,
   arriveAtTestPickup,
   createTestDriver,
-  getTestOffer,
+  fetchTestOffer,
   pickUpTestRider,
   type TestDriver,
 } from '@campus-ride/test-support/drivers';
@@ -27,7 +27,7 @@ async function bookTripFromHome(page: Page) {
 
 async function acceptBooking(app: TestApp, page: Page, driver: TestDriver) {
   await page.getByRole('button', { name: 'Cancel request' }).waitFor();
-  const { bookingId } = await getTestOffer(driver);
+  const { bookingId } = await fetchTestOffer(driver);
   await acceptTestOffer(app, driver);
   return bookingId;
 }

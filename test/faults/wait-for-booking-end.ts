@@ -3,7 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 import { isFinalStatus } from '@campus-ride/domain/bookings/booking-machine';
 import { getBookingEndpoint } from '@campus-ride/domain/bookings/endpoints';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
-import { bookingSocketMessageSchema } from '@campus-ride/domain/bookings/socket-messages';
+import { bookingServerMessageSchema } from '@campus-ride/domain/bookings/socket-messages';
 import { WebSocket } from 'ws';
 import type { Simulation } from './simulation.ts';
 
@@ -24,7 +24,7 @@ async function followSocket({ network, signal }: Simulation, sessionToken: strin
   socket.on('close', () => messages.emit('close'));
 
   for await (const [data] of on(messages, 'message', { signal, close: ['close'] })) {
-    const message = bookingSocketMessageSchema.parse(JSON.parse(String(data)));
+    const message = bookingServerMessageSchema.parse(JSON.parse(String(data)));
     if (message.type === 'snapshot') {
       booking = message.booking;
     } else if ((message.version ?? 0) > booking.version) {

@@ -14,7 +14,7 @@ import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
 import {
   createRideOnTrip,
-  deliverQueuedTexts,
+  deliverQueuedSms,
   reportTestSos,
   shareTestRide,
   TRUSTED_CONTACT,
@@ -32,7 +32,7 @@ async function openTrip(app: TestApp, page: Page) {
 async function sendDeliveredSos(app: TestApp, page: Page) {
   await holdSosButton(page);
   await page.getByText('Alert logged').waitFor();
-  await deliverQueuedTexts(app);
+  await deliverQueuedSms(app);
   await expect(page.getByText('Text delivered')).toBeVisible();
 }
 
@@ -48,7 +48,7 @@ test('safety', async ({ app, page }) => {
   await reportTestSos(app, rider, { wasComposerOpened: true, isMarkedSafe: true });
   await advanceClock(app, 3 * DAY_MS);
   await reportTestSos(app, rider);
-  await deliverQueuedTexts(app);
+  await deliverQueuedSms(app);
   await openRiderApp(page, rider, '/safety');
 
   await expect(page.getByText('Text delivered')).toBeVisible();

@@ -4,7 +4,7 @@ import { captureScreen } from '@campus-ride/test-support/browser/capture-screen'
 import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
 import {
   createRideOnTrip,
-  getTextedLink,
+  getSmsLink,
   reportTestSos,
   shareTestRide,
   TRUSTED_CONTACT,
@@ -32,7 +32,7 @@ test('tracking-page-arrived', async ({ app, page }) => {
 test('tracking-page-sos', async ({ app, page }) => {
   const { rider, booking } = await createRideOnTrip(app);
   await reportTestSos(app, rider, { bookingId: booking.id });
-  await page.goto(await getTextedLink(app, TRUSTED_CONTACT.phone));
+  await page.goto(await getSmsLink(app, TRUSTED_CONTACT.phone));
 
   await expect(page.getByRole('heading', { name: 'Ama sent an SOS' })).toBeVisible();
   await captureScreen(page, 'tracking-page-sos');

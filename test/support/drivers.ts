@@ -75,12 +75,12 @@ export function reportTestPosition(app: TestApp, driver: TestDriver, position = 
   return driver.api.request(reportPositionEndpoint, { body: { fixes: [createTestFix(app, position)] } });
 }
 
-export function getTestDriverState(driver: TestUser) {
+export function fetchTestDriverState(driver: TestUser) {
   return driver.api.request(getDriverStateEndpoint, {});
 }
 
-export async function getTestOffer(driver: TestUser) {
-  const { offer } = await getTestDriverState(driver);
+export async function fetchTestOffer(driver: TestUser) {
+  const { offer } = await fetchTestDriverState(driver);
   if (!offer) throw new Error(`driver ${driver.id} has no open offer`);
   return offer;
 }
@@ -88,7 +88,7 @@ export async function getTestOffer(driver: TestUser) {
 export async function acceptTestOffer(app: TestApp, driver: TestDriver) {
   // A driver gets no offers once the clock has advanced a minute past their last report.
   await startTestDuty(app, driver);
-  const offer = await getTestOffer(driver);
+  const offer = await fetchTestOffer(driver);
   return driver.api.request(acceptOfferEndpoint, { params: { id: offer.id } });
 }
 

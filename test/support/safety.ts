@@ -51,18 +51,18 @@ export async function fetchSosEvents(user: TestUser) {
 }
 
 /** Sends the queued messages first. */
-export async function listTextsTo(app: TestApp, phone: string) {
+export async function listSmsTexts(app: TestApp, phone: string) {
   await runDueJobs(app);
   return app.smsSender.messages.filter((message) => message.to === phone).map((message) => message.text);
 }
 
-export async function getTextedLink(app: TestApp, phone: string) {
-  const [link] = (await listTextsTo(app, phone)).join('\n').match(/http\S+\/t\/\S+/) ?? [];
+export async function getSmsLink(app: TestApp, phone: string) {
+  const [link] = (await listSmsTexts(app, phone)).join('\n').match(/http\S+\/t\/\S+/) ?? [];
   if (!link) throw new Error(`no text to ${phone} contains a tracking link`);
   return link;
 }
 
-export async function deliverQueuedTexts(app: TestApp) {
+export async function deliverQueuedSms(app: TestApp) {
   await runDueJobs(app);
   for (const { id } of app.smsSender.messages)
     await recordDeliveryReport(app.context, { messageId: id, status: 'delivered' });

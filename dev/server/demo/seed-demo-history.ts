@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Campus } from '@campus-ride/domain/campuses/schemas';
 import { createStopLocation } from '@campus-ride/domain/campuses/trip-location';
 import { saveTripEndpoint } from '@campus-ride/domain/saved-trips/endpoints';
-import { toCampusTime } from '@campus-ride/domain/time/campus-time';
+import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import { DAY_MS } from '@campus-ride/domain/time/durations';
 import { buildApp } from '@campus-ride/server/app';
 import type { AppContext } from '@campus-ride/server/context';
@@ -52,7 +52,7 @@ export async function seedDemoHistory(
   { campus, riderId, driverId }: DemoParticipants,
 ): Promise<void> {
   const clock = new TestClock(
-    toCampusTime(context.clock.now()).subtract(HISTORY_DAY_COUNT, 'day').hour(FIRST_RIDE_HOUR).toDate(),
+    convertToCampusTime(context.clock.now()).subtract(HISTORY_DAY_COUNT, 'day').hour(FIRST_RIDE_HOUR).toDate(),
   );
   const pastContext: AppContext = { ...context, clock: { now: () => new Date(clock.now()) } };
   await using app = await buildApp(pastContext);

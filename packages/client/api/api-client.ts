@@ -3,7 +3,7 @@ import type { Endpoint, EndpointInput, EndpointResponse } from '@campus-ride/dom
 import { sendRequest, type HttpRequest, type HttpTransport } from '@campus-ride/domain/api/send-request';
 import { SERVER_TIME_HEADER } from '@campus-ride/domain/api/server-time';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
-import type { NetworkService } from '../device/device-services';
+import type { NetworkService } from '../device-types/device-services';
 import { NetworkError } from './network-error';
 import type { ServerClock } from './server-clock';
 import type { Session } from './session';

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { z } from 'zod';
-import type { Unsubscribe } from '../device/device-services';
+import type { Unsubscribe } from '../device-types/device-services';
 import type { LocalStore, StoredValue } from '../storage/local-store';
 
 // Smaller differences are network latency, and applying them would make countdowns jitter.

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { DeviceServices, Unsubscribe } from '../device/device-services';
+import type { DeviceServices, Unsubscribe } from '../device-types/device-services';
 
 export interface Session {
   getToken: () => string | null;

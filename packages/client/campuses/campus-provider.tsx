@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StartupScreen } from '../runtime/startup-screen';
+import { StartupScreen } from '../session/startup-screen';
 import { useCampusQuery } from './queries';
 import { CampusContext } from './use-campus';
 

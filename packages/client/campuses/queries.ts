@@ -12,10 +12,10 @@ import {
 } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 import type { ApiClient } from '../api/api-client';
-import { useApi } from '../api/use-api';
 import { PROFILE_QUERY_KEY } from '../profile/queries';
+import { useApi } from '../runtime/use-api';
+import { useStoredValue } from '../runtime/use-stored-value';
 import { SAVE_DATA_SETTING } from '../settings/save-data-setting';
-import { useStoredValue } from '../storage/use-stored-value';
 
 // On a phone, the platform's tiles already show buildings.
 const BUILDINGS_OPTION = Platform.OS === 'web' ? 'include' : 'omit';

@@ -3,7 +3,7 @@ import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import InCallManager from 'react-native-incall-manager';
 import { MediaStream as NativeMediaStream, registerGlobals } from 'react-native-webrtc';
 import type { CallAudio, CallMediaService, CallTone } from '../device-types/call-media-types';
-import type { AppName } from './device-services';
+import type { AppName } from '../device-types/device-services';
 import { openWebRtcAudio } from './webrtc-audio';
 
 const RING_SECONDS = RING_TIMEOUT_MS / SECOND_MS;

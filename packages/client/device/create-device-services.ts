@@ -1,5 +1,5 @@
+import type { AppName, ContactsService, DeviceServices } from '../device-types/device-services';
 import { createCallMediaService } from './call-media-service';
-import type { AppName, ContactsService, DeviceServices } from './device-services';
 import { createErrorReporter } from './error-reporter';
 import { createKeyValueCache } from './key-value-cache';
 import { createLocationService } from './location-service';

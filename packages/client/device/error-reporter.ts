@@ -1,4 +1,4 @@
-import type { ErrorReporter } from './device-services';
+import type { ErrorReporter } from '../device-types/device-services';
 
 /** Reports to Sentry when `sentryDsn` is set, and to the console otherwise. */
 export function createErrorReporter(sentryDsn: string | undefined): ErrorReporter {

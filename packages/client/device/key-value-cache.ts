@@ -1,6 +1,6 @@
 import { open, type DB } from '@op-engineering/op-sqlite';
 import { z } from 'zod';
-import type { KeyValueCache } from './device-services';
+import type { KeyValueCache } from '../device-types/device-services';
 
 const rowsSchema = z.array(z.object({ key: z.string(), value: z.string() }));
 

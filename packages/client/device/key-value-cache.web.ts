@@ -1,4 +1,4 @@
-import type { KeyValueCache } from './device-services';
+import type { KeyValueCache } from '../device-types/device-services';
 
 export function createKeyValueCache(namespace: string): KeyValueCache {
   const keyPrefix = `${namespace}.cache.`;

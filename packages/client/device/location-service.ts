@@ -1,6 +1,6 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import * as Location from 'expo-location';
-import type { LocationService, PermissionStatus } from './device-services';
+import type { LocationService, PermissionStatus } from '../device-types/device-services';
 
 const WATCH_OPTIONS = { accuracy: Location.Accuracy.High, distanceInterval: 10, mayShowUserSettingsDialog: false };
 

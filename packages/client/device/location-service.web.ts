@@ -1,5 +1,5 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
-import type { LocationService, PermissionStatus, Unsubscribe } from './device-services';
+import type { LocationService, PermissionStatus, Unsubscribe } from '../device-types/device-services';
 
 // The timeout starts once the user has answered the permission prompt.
 const CACHED_POSITION_TIMEOUT_MS = 500;

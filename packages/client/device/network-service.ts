@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
-import type { NetworkService, Unsubscribe } from './device-services';
+import type { NetworkService, Unsubscribe } from '../device-types/device-services';
 
 function watchConnectivity(listener: (isOnline: boolean) => void): Unsubscribe {
   const unsubscribeFromNetInfo = NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));

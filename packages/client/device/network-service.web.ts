@@ -1,4 +1,4 @@
-import type { NetworkService } from './device-services';
+import type { NetworkService } from '../device-types/device-services';
 
 export function createNetworkService(): NetworkService {
   return {

@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { z } from 'zod';
-import type { AppName, NotificationService, PermissionStatus } from './device-services';
+import type { AppName, NotificationService, PermissionStatus } from '../device-types/device-services';
 
 const { HIGH, MAX } = Notifications.AndroidImportance;
 

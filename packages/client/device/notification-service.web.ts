@@ -1,4 +1,4 @@
-import type { NotificationService, PermissionStatus } from './device-services';
+import type { NotificationService, PermissionStatus } from '../device-types/device-services';
 
 function getPermissionStatus(): PermissionStatus {
   // Android browsers define Notification, but its constructor throws outside a service worker.

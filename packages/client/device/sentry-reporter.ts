@@ -1,6 +1,6 @@
 import * as Sentry from '@sentry/react-native';
+import type { ErrorReporter } from '../device-types/device-services';
 import { scrubErrorEvent } from '../errors/scrub-error-event';
-import type { ErrorReporter } from './device-services';
 
 export function createSentryReporter(dsn: string): ErrorReporter {
   Sentry.init({

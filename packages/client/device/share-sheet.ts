@@ -1,5 +1,5 @@
 import { Share } from 'react-native';
-import type { ShareResult, ShareSheet } from './device-services';
+import type { ShareResult, ShareSheet } from '../device-types/device-services';
 
 async function shareText(text: string): Promise<ShareResult> {
   const { action } = await Share.share({ message: text });

@@ -1,4 +1,4 @@
-import type { ShareResult, ShareSheet } from './device-services';
+import type { ShareResult, ShareSheet } from '../device-types/device-services';
 
 async function copyText(text: string): Promise<ShareResult> {
   await navigator.clipboard.writeText(text);

@@ -1,5 +1,5 @@
 import * as SMS from 'expo-sms';
-import type { SmsComposer } from './device-services';
+import type { SmsComposer } from '../device-types/device-services';
 
 export function createSmsComposer(): SmsComposer {
   return {

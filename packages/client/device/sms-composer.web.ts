@@ -1,4 +1,4 @@
-import type { SmsComposer } from './device-services';
+import type { SmsComposer } from '../device-types/device-services';
 
 export function createSmsComposer(): SmsComposer {
   return {

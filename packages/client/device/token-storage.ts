@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import type { TokenStorage } from './device-services';
+import type { TokenStorage } from '../device-types/device-services';
 
 // The driver's background location task reads the token while the device is locked.
 const STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };

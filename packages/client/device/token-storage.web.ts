@@ -1,4 +1,4 @@
-import type { TokenStorage } from './device-services';
+import type { TokenStorage } from '../device-types/device-services';
 
 export function createTokenStorage(namespace: string): TokenStorage {
   const tokenKey = `${namespace}.sessionToken`;

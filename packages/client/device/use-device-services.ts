@@ -1,5 +1,5 @@
+import type { DeviceServices } from '../device-types/device-services';
 import { useAppRuntime } from '../runtime/app-runtime-context';
-import type { DeviceServices } from './device-services';
 
 export function useDeviceServices(): DeviceServices {
   return useAppRuntime().services;

@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import type { PermissionStatus } from './device-services';
+import type { PermissionStatus } from '../device-types/device-services';
 import { useDeviceServices } from './use-device-services';
 
 interface Permission {

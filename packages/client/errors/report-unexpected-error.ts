@@ -1,4 +1,4 @@
-import type { ErrorReporter } from '../device/device-services';
+import type { ErrorReporter } from '../device-types/device-services';
 import { isRequestError } from './classify-error';
 
 export function reportUnexpectedError(errorReporter: ErrorReporter, error: unknown): void {

@@ -1,4 +1,4 @@
-import { VERIFICATION_CODE_LENGTH } from '@campus-ride/domain/auth/schemas';
+import { VERIFICATION_CODE_LENGTH } from '@campus-ride/domain/credentials/schemas';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Button } from '@campus-ride/ui/components/button';
 import { Chip } from '@campus-ride/ui/components/chip';

@@ -1,5 +1,5 @@
 import { timestampSchema } from '@campus-ride/domain/api/endpoint';
-import type { CodeSent } from '@campus-ride/domain/auth/schemas';
+import type { CodeSent } from '@campus-ride/domain/credentials/schemas';
 import { addMilliseconds, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { z } from 'zod';
 import type { ServerClock } from '../api/server-clock';

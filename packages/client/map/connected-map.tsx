@@ -6,8 +6,8 @@ import { useState, type ReactElement } from 'react';
 import { useCampusMapQuery } from '../campuses/queries';
 import { useCampus } from '../campuses/use-campus';
 import { useDeviceServices } from '../device/use-device-services';
+import { useStoredValue } from '../runtime/use-stored-value';
 import { SAVE_DATA_SETTING } from '../settings/save-data-setting';
-import { useStoredValue } from '../storage/use-stored-value';
 
 /** The map of the user's campus, or its text fallback when the map is unconfigured, turned off or has failed. */
 export function ConnectedMap(props: MapContentProps): ReactElement {

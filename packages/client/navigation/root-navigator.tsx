@@ -3,9 +3,9 @@ import { useAppFonts } from '@campus-ride/ui/theme/use-app-fonts';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
+import { useStoredValue } from '../runtime/use-stored-value';
 import { useSessionToken } from '../session/use-session-token';
 import { getCurrentStep, SIGN_IN_PROGRESS } from '../sign-in/sign-in-progress';
-import { useStoredValue } from '../storage/use-stored-value';
 
 // Expo requires this call at module scope. In a component it can come after the splash screen has hidden.
 void SplashScreen.preventAutoHideAsync();

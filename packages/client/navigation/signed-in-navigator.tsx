@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CallProvider } from '../calls/call-provider';
-import type { AppName } from '../device/device-services';
+import type { AppName } from '../device-types/device-services';
 import { useNotificationDelivery } from '../notifications/use-notification-delivery';
 import { useSosSync } from '../sos/use-sos-sync';
 

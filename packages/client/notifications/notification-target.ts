@@ -1,6 +1,6 @@
 import type { NotificationTarget } from '@campus-ride/domain/notifications/schemas';
 import { router } from 'expo-router';
-import type { AppName } from '../device/device-services';
+import type { AppName } from '../device-types/device-services';
 
 /** One account can use both apps, and each app's socket receives all of that account's notifications. */
 export function isTargetForApp(target: NotificationTarget, appName: AppName): boolean {

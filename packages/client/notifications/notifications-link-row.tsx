@@ -3,7 +3,7 @@ import { ListRow } from '@campus-ride/ui/components/list-row';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
-import type { AppName } from '../device/device-services';
+import type { AppName } from '../device-types/device-services';
 import { useNotificationsQuery } from './queries';
 
 /** Opens the route `account/notifications`. */

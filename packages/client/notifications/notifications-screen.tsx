@@ -7,7 +7,7 @@ import { screenPadding, spacing } from '@campus-ride/ui/theme/tokens';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { AppName } from '../device/device-services';
+import type { AppName } from '../device-types/device-services';
 import { ConnectionBanner } from '../query/connection-banner';
 import { PagedList } from '../query/paged-list';
 import { useServerTime } from '../time/use-server-time';

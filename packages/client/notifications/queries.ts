@@ -13,11 +13,11 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useApi } from '../api/use-api';
-import type { AppName } from '../device/device-services';
 import { useDeviceServices } from '../device/use-device-services';
 import { usePermission } from '../device/use-permission';
+import type { AppName } from '../device-types/device-services';
 import { usePagedQuery } from '../query/use-paged-query';
+import { useApi } from '../runtime/use-api';
 import { isTargetForApp } from './notification-target';
 
 export const NOTIFICATIONS_QUERY_KEY = ['notifications'];

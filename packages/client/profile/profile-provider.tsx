@@ -1,6 +1,6 @@
 import type { Profile } from '@campus-ride/domain/profile/schemas';
 import type { ReactElement, ReactNode } from 'react';
-import { StartupScreen } from '../runtime/startup-screen';
+import { StartupScreen } from '../session/startup-screen';
 import { NameScreen } from './name-screen';
 import { useProfileQuery } from './queries';
 import { ProfileContext, type NamedProfile } from './use-profile';

@@ -7,7 +7,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useApi } from '../api/use-api';
+import { useApi } from '../runtime/use-api';
 
 export const PROFILE_QUERY_KEY = ['profile'];
 

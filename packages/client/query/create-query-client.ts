@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
-import type { ErrorReporter } from '../device/device-services';
+import type { ErrorReporter } from '../device-types/device-services';
 import { isTransientError } from '../errors/classify-error';
 import { reportUnexpectedError } from '../errors/report-unexpected-error';
 

@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import type { Unsubscribe } from '../device/device-services';
+import type { Unsubscribe } from '../device-types/device-services';
 
 function watchOnlineStatus(listener: () => void): Unsubscribe {
   return onlineManager.subscribe(listener);

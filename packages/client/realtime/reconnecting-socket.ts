@@ -1,6 +1,6 @@
 import { HEARTBEAT_INTERVAL_MS, SOCKET_CLOSE_CODES } from '@campus-ride/domain/realtime/socket-protocol';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
-import type { SocketConnection } from '../device/device-services';
+import type { SocketConnection } from '../device-types/device-services';
 
 const HEARTBEAT_TIMEOUT_MS = 1.5 * HEARTBEAT_INTERVAL_MS;
 const MIN_RECONNECT_DELAY_MS = SECOND_MS;

@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { z } from 'zod';
-import type { SocketConnection } from '../device/device-services';
+import type { SocketConnection } from '../device-types/device-services';
 import { useIsOnline } from '../query/use-is-online';
 import { useAppRuntime } from '../runtime/app-runtime-context';
 import { useSessionToken } from '../session/use-session-token';

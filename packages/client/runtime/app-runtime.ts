@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { createApiClient, type ApiClient } from '../api/api-client';
 import { createServerClock, type ServerClock } from '../api/server-clock';
 import { createSession, type Session } from '../api/session';
-import type { DeviceServices, Unsubscribe } from '../device/device-services';
+import type { DeviceServices, Unsubscribe } from '../device-types/device-services';
 import { createQueryClient } from '../query/create-query-client';
 import { persistQueries } from '../query/persist-queries';
 import { LocalStore } from '../storage/local-store';

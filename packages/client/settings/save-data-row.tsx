@@ -2,7 +2,7 @@ import { ListRow } from '@campus-ride/ui/components/list-row';
 import { Switch } from '@campus-ride/ui/components/switch';
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
-import { useStoredValue } from '../storage/use-stored-value';
+import { useStoredValue } from '../runtime/use-stored-value';
 import { SAVE_DATA_SETTING } from './save-data-setting';
 
 export function SaveDataRow(): ReactElement {

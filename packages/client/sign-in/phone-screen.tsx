@@ -1,4 +1,4 @@
-import type { EmailVerification } from '@campus-ride/domain/auth/schemas';
+import type { EmailVerification } from '@campus-ride/domain/credentials/schemas';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormHeading } from '../forms/form-heading';

@@ -8,7 +8,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { requestCode } from '../forms/request-code';
 import { PROFILE_QUERY_KEY } from '../profile/queries';
 import { useAppRuntime } from '../runtime/app-runtime-context';
-import { useStoredValue } from '../storage/use-stored-value';
+import { useStoredValue } from '../runtime/use-stored-value';
 import { SIGN_IN_PROGRESS } from './sign-in-progress';
 import { useRestartIfExpired } from './use-restart-if-expired';
 

@@ -1,4 +1,4 @@
-import { emailVerificationSchema } from '@campus-ride/domain/auth/schemas';
+import { emailVerificationSchema } from '@campus-ride/domain/credentials/schemas';
 import { z } from 'zod';
 import { sentCodeSchema } from '../forms/request-code';
 import type { StoredValue } from '../storage/local-store';

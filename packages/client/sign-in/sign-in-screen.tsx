@@ -1,6 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useStoredValue } from '../storage/use-stored-value';
+import { useStoredValue } from '../runtime/use-stored-value';
 import { EmailCodeScreen } from './email-code-screen';
 import { EmailScreen } from './email-screen';
 import { PhoneCodeScreen } from './phone-code-screen';

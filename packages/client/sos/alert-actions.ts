@@ -8,7 +8,7 @@ import { convertToGsm7 } from '@campus-ride/domain/text/convert-to-gsm7';
 import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { waitForModalDismissal } from '@campus-ride/ui/layout/wait-for-modal-dismissal';
 import { randomUUID } from 'expo-crypto';
-import type { DeviceServices } from '../device/device-services';
+import type { DeviceServices } from '../device-types/device-services';
 import type { AppRuntime } from '../runtime/app-runtime';
 import { findAlert, saveAlert, STORED_ALERTS, updateReport, type StoredAlert } from './stored-alerts';
 import { syncAlert } from './sync-alerts';

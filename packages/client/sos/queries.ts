@@ -9,9 +9,9 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useApi } from '../api/use-api';
 import { refreshQueries } from '../query/refresh-queries';
 import { usePagedQuery } from '../query/use-paged-query';
+import { useApi } from '../runtime/use-api';
 
 // The /user socket reports each delivery report at once. Polling covers a socket that is down.
 const STATUS_POLLING_INTERVAL_MS = 5 * SECOND_MS;

@@ -14,7 +14,7 @@ import { View } from 'react-native';
 import { getErrorMessage } from '../errors/get-error-message';
 import { QueryFallback } from '../query/query-fallback';
 import { loadNextPage } from '../query/use-paged-query';
-import { useStoredValue } from '../storage/use-stored-value';
+import { useStoredValue } from '../runtime/use-stored-value';
 import { useServerTime } from '../time/use-server-time';
 import { buildEventView, buildStoredAlertView, type AlertView } from './alert-view';
 import { STATUS_DESCRIPTIONS } from './describe-alert';

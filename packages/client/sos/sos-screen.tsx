@@ -4,7 +4,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useProfile } from '../profile/use-profile';
 import { QueryFallback } from '../query/query-fallback';
-import { useStoredValue } from '../storage/use-stored-value';
+import { useStoredValue } from '../runtime/use-stored-value';
 import { useServerTime } from '../time/use-server-time';
 import { AlertScreen } from './alert-screen';
 import { buildEventView, buildStoredAlertView } from './alert-view';

@@ -8,9 +8,9 @@ import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
 import {
   createRideOnTrip,
-  deliverQueuedTexts,
+  deliverQueuedSms,
   fetchSosEvents,
-  listTextsTo,
+  listSmsTexts,
   reportTestSos,
   TRUSTED_CONTACT,
 } from '@campus-ride/test-support/safety';
@@ -112,7 +112,7 @@ describe('SOS screen', () => {
     const { app } = await renderTrip();
     await raiseSos();
 
-    await deliverQueuedTexts(app);
+    await deliverQueuedSms(app);
 
     expect(await screen.findByText('Text delivered')).toBeOnTheScreen();
   });
@@ -159,7 +159,7 @@ describe('SOS screen', () => {
     await pressButton('I’m safe');
     await pressButton('Yes, I’m safe');
 
-    await waitFor(async () => expect((await listTextsTo(app, TRUSTED_CONTACT.phone))[1]).toContain("I'm safe"));
+    await waitFor(async () => expect((await listSmsTexts(app, TRUSTED_CONTACT.phone))[1]).toContain("I'm safe"));
   });
 });
 
@@ -197,7 +197,7 @@ describe('Safety screen', () => {
   test('opens an alert that another device raised', async () => {
     const { app, rider } = await renderSafety({ trustedContact: TRUSTED_CONTACT });
     await reportTestSos(app, rider);
-    await deliverQueuedTexts(app);
+    await deliverQueuedSms(app);
 
     await pressButton('Today, 9:41 am, Text delivered, Active');
 

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { usePermission } from '../device/use-permission';
 import { useIsOnline } from '../query/use-is-online';
 import { useAppRuntime } from '../runtime/app-runtime-context';
-import { useStoredValue } from '../storage/use-stored-value';
+import { useStoredValue } from '../runtime/use-stored-value';
 import { STORED_ALERTS, updateReport } from './stored-alerts';
 import { syncPendingAlerts } from './sync-alerts';
 

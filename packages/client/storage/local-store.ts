@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import type { DeviceServices, KeyValueCache, Unsubscribe } from '../device/device-services';
+import type { DeviceServices, KeyValueCache, Unsubscribe } from '../device-types/device-services';
 import { parseJson } from './parse-json';
 
 /** Describes a JSON value that survives restarts and is erased at sign-out. */

@@ -1,7 +1,7 @@
 import type { Instant } from '@campus-ride/domain/time/campus-time';
 import { calculateSecondsUntil } from '@campus-ride/domain/time/durations';
 import { useSyncExternalStore } from 'react';
-import type { Unsubscribe } from '../device/device-services';
+import type { Unsubscribe } from '../device-types/device-services';
 import { useAppRuntime } from '../runtime/app-runtime-context';
 
 const TICK_INTERVAL_MS = 250;

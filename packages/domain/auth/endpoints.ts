@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { emptyResponseSchema, type Endpoint } from '../api/endpoint.ts';
-import { phoneSchema } from '../phone/phone-number.ts';
-import { profileSchema } from '../profile/schemas.ts';
 import {
   codeSentSchema,
   emailSchema,
   emailVerificationSchema,
   tokenSchema,
   verificationCodeSchema,
-} from './schemas.ts';
+} from '../credentials/schemas.ts';
+import { phoneSchema } from '../phone/phone-number.ts';
+import { profileSchema } from '../profile/schemas.ts';
 
 /** CODE_LOCKED, CODE_RESEND_TOO_SOON and RATE_LIMITED carry `details.retryAfterSeconds`. */
 export const sendEmailCodeEndpoint = {

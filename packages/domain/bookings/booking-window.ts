@@ -1,4 +1,4 @@
-import { toCampusTime, type Instant } from '../time/campus-time.ts';
+import { convertToCampusTime, type Instant } from '../time/campus-time.ts';
 import { DAY_MS, MINUTE_MS } from '../time/durations.ts';
 
 export const MIN_LEAD_TIME_MS = 30 * MINUTE_MS;
@@ -11,7 +11,7 @@ export type BookingWindowError = 'PICKUP_TOO_SOON' | 'PICKUP_TOO_FAR_AHEAD';
 
 /** Returns 0 when `scheduledFor` is null, which is a ride now. `now` must come from the server's clock. */
 export function calculateLeadTimeMs(scheduledFor: Instant | null, now: Instant): number {
-  return scheduledFor === null ? 0 : toCampusTime(scheduledFor).diff(toCampusTime(now));
+  return scheduledFor === null ? 0 : convertToCampusTime(scheduledFor).diff(convertToCampusTime(now));
 }
 
 export function findBookingWindowError(scheduledFor: Instant, now: Instant): BookingWindowError | null {

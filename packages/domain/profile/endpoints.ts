@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { emptyResponseSchema, type Endpoint } from '../api/endpoint.ts';
-import { codeSentSchema, verificationCodeSchema } from '../auth/schemas.ts';
+import { codeSentSchema, verificationCodeSchema } from '../credentials/schemas.ts';
 import { phoneSchema } from '../phone/phone-number.ts';
 import { accountDeletionRequestSchema, profileSchema, profileUpdateSchema } from './schemas.ts';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { tokenSchema } from '../auth/schemas.ts';
+import { tokenSchema } from '../credentials/schemas.ts';
 import { SECOND_MS } from '../time/durations.ts';
 
 export const HEARTBEAT_INTERVAL_MS = 10 * SECOND_MS;

@@ -25,7 +25,7 @@ function projectOntoSegment(position: Coordinates, start: Coordinates, end: Coor
   return interpolateCoordinates(start, end, Math.min(1, Math.max(0, fraction)));
 }
 
-export function getRouteProgress(path: readonly Coordinates[], position: Coordinates): RouteProgress {
+export function calculateRouteProgress(path: readonly Coordinates[], position: Coordinates): RouteProgress {
   let nearest: { point: Coordinates; endIndex: number } | undefined;
   let nearestDistanceMeters = Infinity;
 

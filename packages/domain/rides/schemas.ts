@@ -37,9 +37,9 @@ const ridePositionMessageSchema = z.object({
 export type RidePositionMessage = z.infer<typeof ridePositionMessageSchema>;
 
 /** Sent on `/ride/{id}`. The socket closes with `notFound` once the booking has left the ride. */
-export const rideMessageSchema = z.discriminatedUnion('type', [
+export const rideServerMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('snapshot'), ride: rideViewSchema }),
   ridePositionMessageSchema,
   heartbeatMessageSchema,
 ]);
-export type RideMessage = z.infer<typeof rideMessageSchema>;
+export type RideServerMessage = z.infer<typeof rideServerMessageSchema>;

@@ -1,9 +1,9 @@
-import { toCampusTime } from '../time/campus-time.ts';
+import { convertToCampusTime } from '../time/campus-time.ts';
 import { DAYS_PER_WEEK, type RoutineSchedule } from './schemas.ts';
 
 /** Formats the campus date of `rideAt` as `YYYY-MM-DD`. */
 export function formatOccurrenceDate(rideAt: Date): string {
-  return toCampusTime(rideAt).format('YYYY-MM-DD');
+  return convertToCampusTime(rideAt).format('YYYY-MM-DD');
 }
 
 /** Lists the pickup times of `schedule` from `range.from` to `range.to`, both inclusive, in order. */
@@ -11,7 +11,11 @@ export function listOccurrences(schedule: RoutineSchedule, range: { from: Date; 
   const occurrences: Date[] = [];
   const firstDate = formatOccurrenceDate(range.from);
 
-  for (let day = toCampusTime(`${firstDate}T${schedule.time}Z`); !day.isAfter(range.to); day = day.add(1, 'day')) {
+  for (
+    let day = convertToCampusTime(`${firstDate}T${schedule.time}Z`);
+    !day.isAfter(range.to);
+    day = day.add(1, 'day')
+  ) {
     const rideAt = day.toDate();
     if (schedule.endDate !== null && formatOccurrenceDate(rideAt) > schedule.endDate) break;
 

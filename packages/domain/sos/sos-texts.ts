@@ -1,7 +1,7 @@
 import { findNearestStop } from '../campuses/find-nearest-stop.ts';
 import type { Stop } from '../campuses/schemas.ts';
 import { calculateDistanceMeters, type Coordinates } from '../geometry/coordinates.ts';
-import { toCampusTime, type Instant } from '../time/campus-time.ts';
+import { convertToCampusTime, type Instant } from '../time/campus-time.ts';
 import { EMERGENCY_NUMBER, type SosDetails } from './schemas.ts';
 
 // A farther stop would direct a responder to the wrong location.
@@ -29,7 +29,7 @@ export function buildMapUrl({ lat, lng }: Coordinates): string {
 export function composeSosText({ senderName, triggeredAt, position, details, trackingUrl }: SosTextInput): string {
   const { locationName, car, trip } = details;
   const lines = [
-    `SOS from ${senderName} on Campus Ride, ${toCampusTime(triggeredAt).format('D MMM h:mm a')}.`,
+    `SOS from ${senderName} on Campus Ride, ${convertToCampusTime(triggeredAt).format('D MMM h:mm a')}.`,
     locationName && `${locationName}.`,
     car && `Car: ${car.vehicle}, ${car.plate}, driver ${car.driverName}.`,
     trip && `Trip: ${trip.pickupName} to ${trip.dropOffName}.`,

@@ -13,19 +13,19 @@ const RELATIVE_DAY_NAMES = new Map([
 ]);
 
 /** Africa/Accra is UTC all year, so the device's time zone is never consulted. */
-export function toCampusTime(instant: Instant): Dayjs {
+export function convertToCampusTime(instant: Instant): Dayjs {
   return dayjs.utc(instant);
 }
 
 /** For example `7:30 am`. */
 export function formatTime(instant: Instant): string {
-  return toCampusTime(instant).format('h:mm a');
+  return convertToCampusTime(instant).format('h:mm a');
 }
 
 /** For example `Today` or `Mon 4 Jan`. */
 export function formatDay(instant: Instant, now: Instant): string {
-  const day = toCampusTime(instant).startOf('day');
-  const today = toCampusTime(now).startOf('day');
+  const day = convertToCampusTime(instant).startOf('day');
+  const today = convertToCampusTime(now).startOf('day');
   const dateFormat = day.isSame(today, 'year') ? 'ddd D MMM' : 'D MMM YYYY';
   return RELATIVE_DAY_NAMES.get(day.diff(today, 'day')) ?? day.format(dateFormat);
 }

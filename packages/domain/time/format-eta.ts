@@ -1,4 +1,4 @@
-import { toCampusTime, type Instant } from './campus-time.ts';
+import { convertToCampusTime, type Instant } from './campus-time.ts';
 
 const SECONDS_PER_MINUTE = 60;
 
@@ -9,5 +9,5 @@ export function formatEta(etaSeconds: number): string {
 
 /** For example `9:54`. An arrival is minutes away, so it needs no am or pm. */
 export function formatArrivalTime(instant: Instant): string {
-  return toCampusTime(instant).format('h:mm');
+  return convertToCampusTime(instant).format('h:mm');
 }

@@ -1,4 +1,4 @@
-import { toCampusTime } from '@campus-ride/domain/time/campus-time';
+import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -14,7 +14,8 @@ export function DateTimePicker({ label, onChange, ...valueProps }: DateTimePicke
   const pickerProps = {
     ...valueProps,
     timeZoneName: CAMPUS_TIME_ZONE,
-    onValueChange: (_event: unknown, date: Date): void => onChange(toCampusTime(date).startOf('minute').toDate()),
+    onValueChange: (_event: unknown, date: Date): void =>
+      onChange(convertToCampusTime(date).startOf('minute').toDate()),
   };
 
   if (Platform.OS === 'ios') {

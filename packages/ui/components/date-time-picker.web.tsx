@@ -1,4 +1,4 @@
-import { toCampusTime } from '@campus-ride/domain/time/campus-time';
+import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import { useState, type CSSProperties, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../theme/tokens';
@@ -55,7 +55,7 @@ export function DateTimePicker({
 }
 
 function formatInputValues(value: Date): Record<DateTimePickerProps['mode'], string> {
-  const campusTime = toCampusTime(value);
+  const campusTime = convertToCampusTime(value);
   return { date: campusTime.format('YYYY-MM-DD'), time: campusTime.format('HH:mm') };
 }
 

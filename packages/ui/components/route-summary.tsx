@@ -1,8 +1,8 @@
 import type { WaypointKind } from '@campus-ride/domain/rides/schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsTextLarge } from '../layout/use-is-text-large';
 import { spacing } from '../theme/tokens';
+import { useIsTextLarge } from '../theme/use-is-text-large';
 import { useTheme } from '../theme/use-theme';
 import { Text } from './text';
 import { WaypointSymbol } from './waypoint-symbol';

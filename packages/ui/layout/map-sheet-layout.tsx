@@ -2,10 +2,10 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 import { size, spacing } from '../theme/tokens';
+import { useIsWideLayout } from '../theme/use-is-wide-layout';
 import { useTheme } from '../theme/use-theme';
 import { MapSheet } from './map-sheet';
 import { SidePanel } from './side-panel';
-import { useIsWideLayout } from './use-is-wide-layout';
 
 const ESTIMATED_SHEET_HEIGHT = 320;
 

@@ -3,9 +3,9 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type Re
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, screenPadding, shadow, spacing } from '../theme/tokens';
+import { useIsTextLarge } from '../theme/use-is-text-large';
 import { useTheme } from '../theme/use-theme';
 import { Footer } from './footer';
-import { useIsTextLarge } from './use-is-text-large';
 
 const HANDLE_HEIGHT = 24;
 const COLLAPSED_HEIGHT = 84;

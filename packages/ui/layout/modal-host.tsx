@@ -1,8 +1,8 @@
 import { createContext, use, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
+import { useIsWideLayout } from '../theme/use-is-wide-layout';
 import { useTheme } from '../theme/use-theme';
 import { KeyboardAvoidingView } from './keyboard-views';
-import { useIsWideLayout } from './use-is-wide-layout';
 
 const IsHostedContext = createContext(false);
 

@@ -5,10 +5,10 @@ import { EnterTransition } from '../components/enter-transition';
 import { IconButton } from '../components/icon-button';
 import { Text } from '../components/text';
 import { radius, screenPadding, size, spacing } from '../theme/tokens';
+import { useIsWideLayout } from '../theme/use-is-wide-layout';
 import { useTheme } from '../theme/use-theme';
 import { Footer } from './footer';
 import { ModalHost } from './modal-host';
-import { useIsWideLayout } from './use-is-wide-layout';
 import { useScrollOverflow } from './use-scroll-overflow';
 import { useWindowInsets } from './window-insets';
 

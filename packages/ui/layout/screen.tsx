@@ -2,11 +2,11 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { screenPadding, size, spacing } from '../theme/tokens';
+import { useIsWideLayout } from '../theme/use-is-wide-layout';
 import { useTheme } from '../theme/use-theme';
 import { Footer } from './footer';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard-views';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
-import { useIsWideLayout } from './use-is-wide-layout';
 import { usePullToRefresh } from './use-pull-to-refresh';
 import { useScrollOverflow } from './use-scroll-overflow';
 

@@ -1,8 +1,8 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useMemo, type ReactElement } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWideLayout } from '../theme/use-is-wide-layout';
 import { TabBar, type TabDefinition } from './tab-bar';
-import { useIsWideLayout } from './use-is-wide-layout';
 
 interface TabNavigatorProps {
   tabs: readonly TabDefinition[];

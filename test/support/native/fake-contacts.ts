@@ -1,4 +1,4 @@
-import type { ContactsService, PermissionStatus } from '@campus-ride/client/device/device-services';
+import type { ContactsService, PermissionStatus } from '@campus-ride/client/device-types/device-services';
 
 export class FakeContacts implements ContactsService {
   permission: PermissionStatus = 'granted';

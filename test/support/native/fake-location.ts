@@ -1,4 +1,4 @@
-import type { LocationService, PermissionStatus } from '@campus-ride/client/device/device-services';
+import type { LocationService, PermissionStatus } from '@campus-ride/client/device-types/device-services';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 
 export class FakeLocation implements LocationService {

@@ -1,4 +1,4 @@
-import type { NetworkService, SocketConnection } from '@campus-ride/client/device/device-services';
+import type { NetworkService, SocketConnection } from '@campus-ride/client/device-types/device-services';
 
 declare const nodeGlobals: Pick<typeof globalThis, 'fetch' | 'WebSocket'>;
 

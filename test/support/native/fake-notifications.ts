@@ -1,4 +1,4 @@
-import type { NotificationService, PermissionStatus } from '@campus-ride/client/device/device-services';
+import type { NotificationService, PermissionStatus } from '@campus-ride/client/device-types/device-services';
 import type { Notification, NotificationTarget } from '@campus-ride/domain/notifications/schemas';
 
 export class FakeNotifications implements NotificationService {

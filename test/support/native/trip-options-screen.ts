@@ -30,7 +30,7 @@ export async function selectPaymentMethod(method: 'Wallet' | 'Cash' | 'Pass') {
 }
 
 /** Opens the book-ahead sheet and selects `localDateTime`, without confirming it. */
-export async function dialPickupTime(localDateTime: string, deviceTimeZone?: string) {
+export async function enterPickupTime(localDateTime: string, deviceTimeZone?: string) {
   await pressButton(/^Pickup time:/);
   await pickDateTime('Time', localDateTime, deviceTimeZone);
 }

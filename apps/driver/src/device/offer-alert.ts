@@ -1,4 +1,4 @@
-import type { ErrorReporter } from '@campus-ride/client/device/device-services';
+import type { ErrorReporter } from '@campus-ride/client/device-types/device-services';
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import { Vibration } from 'react-native';
 import offerChime from '../../assets/offer-chime.wav';

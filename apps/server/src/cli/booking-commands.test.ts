@@ -1,5 +1,5 @@
 import { createTestBooking, fetchBooking } from '@campus-ride/test-support/bookings';
-import { getTestDriverState } from '@campus-ride/test-support/drivers';
+import { fetchTestDriverState } from '@campus-ride/test-support/drivers';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
 import { createRideOnTrip } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
@@ -28,7 +28,7 @@ test('booking end frees the driver', async ({ app }) => {
 
   await runOperatorCommand(app, ['booking', 'end', booking.id]);
 
-  expect((await getTestDriverState(driver)).waypoints).toEqual([]);
+  expect((await fetchTestDriverState(driver)).waypoints).toEqual([]);
 });
 
 test('booking end --complete settles the fare', async ({ app }) => {

@@ -1,7 +1,7 @@
 import { runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { fetchBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { createTestDriver, getTestDriverState } from '@campus-ride/test-support/drivers';
+import { createTestDriver, fetchTestDriverState } from '@campus-ride/test-support/drivers';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
 import { matchTestRide } from '@campus-ride/test-support/pooling';
 import { test } from '@campus-ride/test-support/server-test';
@@ -41,7 +41,7 @@ test('lets an existing account drive once it is added', async ({ app }) => {
 
   await addDriver(app);
 
-  expect(await getTestDriverState(user)).toMatchObject({ vehicle: { plate: 'GR 1937-25' } });
+  expect(await fetchTestDriverState(user)).toMatchObject({ vehicle: { plate: 'GR 1937-25' } });
 });
 
 test('names the option that is invalid', async ({ app }) => {
@@ -65,7 +65,7 @@ test('revokes the session of a suspended driver', async ({ app }) => {
 
   await runOperatorCommand(app, ['driver', 'suspend', driver.email]);
 
-  await expect(getTestDriverState(driver)).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
+  await expect(fetchTestDriverState(driver)).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
 });
 
 test('refuses the driver API to a suspended driver who signs in again', async ({ app }) => {
@@ -73,7 +73,7 @@ test('refuses the driver API to a suspended driver who signs in again', async ({
 
   await runOperatorCommand(app, ['driver', 'suspend', driver.email]);
 
-  await expect(getTestDriverState(await signInTestUser(app, driver))).rejects.toMatchObject({
+  await expect(fetchTestDriverState(await signInTestUser(app, driver))).rejects.toMatchObject({
     code: 'DRIVER_NOT_REGISTERED',
   });
 });

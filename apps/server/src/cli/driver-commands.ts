@@ -1,4 +1,4 @@
-import { emailSchema } from '@campus-ride/domain/auth/schemas';
+import { emailSchema } from '@campus-ride/domain/credentials/schemas';
 import { formatVehicle } from '@campus-ride/domain/drivers/format-vehicle';
 import { calculateAverageRating } from '@campus-ride/domain/drivers/rating';
 import { formatPhoneNumber, phoneSchema } from '@campus-ride/domain/phone/phone-number';

@@ -1,5 +1,5 @@
 import { idSchema } from '@campus-ride/domain/api/endpoint';
-import { emailSchema } from '@campus-ride/domain/auth/schemas';
+import { emailSchema } from '@campus-ride/domain/credentials/schemas';
 import { parsePhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { InvalidArgumentError } from 'commander';
 import { z } from 'zod';

@@ -1,5 +1,5 @@
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import { formatDayAndTime, toCampusTime } from '@campus-ride/domain/time/campus-time';
+import { formatDayAndTime, convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import type { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { listDayReports } from '../features/bookings/day-report.ts';
@@ -12,7 +12,7 @@ import type { RunWithContext } from './run-with-context.ts';
 const DEFAULT_PROBLEM_REPORT_DAY_COUNT = 7;
 
 async function printDayReport({ database, clock }: CoreContext, date: Date | undefined): Promise<void> {
-  const day = toCampusTime(date ?? clock.now()).startOf('day');
+  const day = convertToCampusTime(date ?? clock.now()).startOf('day');
   const rows = (await listDayReports(database, day.toDate())).map((report) => [
     report.campusSlug,
     report.completedCount,
@@ -32,7 +32,7 @@ async function printDayReport({ database, clock }: CoreContext, date: Date | und
 
 async function printProblemReports({ database, clock }: CoreContext, since: Date | undefined): Promise<void> {
   const now = clock.now();
-  const defaultSince = toCampusTime(now).subtract(DEFAULT_PROBLEM_REPORT_DAY_COUNT, 'day').toDate();
+  const defaultSince = convertToCampusTime(now).subtract(DEFAULT_PROBLEM_REPORT_DAY_COUNT, 'day').toDate();
   const rows = (await listProblemReports(database, since ?? defaultSince)).map((report) => [
     formatDayAndTime(report.createdAt, now),
     report.category,

@@ -1,4 +1,4 @@
-import { formatDayAndTime, toCampusTime } from '@campus-ride/domain/time/campus-time';
+import { formatDayAndTime, convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import type { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { listSosLog } from '../features/sos/queries.ts';
@@ -24,7 +24,10 @@ const HEADERS = [
 
 async function printSosLog(context: CoreContext, since: Date | undefined): Promise<void> {
   const now = context.clock.now();
-  const entries = await listSosLog(context, since ?? toCampusTime(now).subtract(DEFAULT_DAY_COUNT, 'day').toDate());
+  const entries = await listSosLog(
+    context,
+    since ?? convertToCampusTime(now).subtract(DEFAULT_DAY_COUNT, 'day').toDate(),
+  );
   const rows = entries.map((entry) => [
     formatDayAndTime(entry.triggeredAt, now),
     entry.campusSlug,

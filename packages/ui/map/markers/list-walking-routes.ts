@@ -2,14 +2,14 @@ import { MAX_ROAD_DISTANCE_METERS } from '@campus-ride/domain/campuses/trip-loca
 import { calculateDistanceMeters, type Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { decodePolyline, encodePolyline } from '@campus-ride/domain/geometry/polyline';
 import { sortByDistance } from '@campus-ride/domain/geometry/sort-by-distance';
-import { getRouteProgress } from '@campus-ride/domain/rides/route-progress';
+import { calculateRouteProgress } from '@campus-ride/domain/rides/route-progress';
 import type { MapContentProps, MapRoute } from '../campus-map-props';
 
 // A shorter gap is hidden under the waypoint's marker.
 const MIN_GAP_METERS = 25;
 
 function findNearestRoutePoint(paths: readonly Coordinates[][], position: Coordinates): Coordinates | undefined {
-  const candidates = paths.flatMap((path) => getRouteProgress(path, position).remainingPath.slice(0, 1));
+  const candidates = paths.flatMap((path) => calculateRouteProgress(path, position).remainingPath.slice(0, 1));
   return sortByDistance(candidates, position)[0];
 }
 

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { decodePolyline } from '@campus-ride/domain/geometry/polyline';
-import { getRouteProgress } from '@campus-ride/domain/rides/route-progress';
+import { calculateRouteProgress } from '@campus-ride/domain/rides/route-progress';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -43,7 +43,7 @@ type RemainingRouteProps = MovingCarProps & RouteLineProps & { motion: CarMotion
 
 function RemainingRoute({ car, motion: { lat, lng }, path, isDotted, primitives }: RemainingRouteProps): ReactElement {
   const [drawnPosition, setDrawnPosition] = useState<Coordinates>(car);
-  const remainingPath = useMemo(() => getRouteProgress(path, drawnPosition).remainingPath, [path, drawnPosition]);
+  const remainingPath = useMemo(() => calculateRouteProgress(path, drawnPosition).remainingPath, [path, drawnPosition]);
 
   useAnimatedReaction(
     () => `${Math.round(lat.get() / TRIM_STEP_DEGREES)},${Math.round(lng.get() / TRIM_STEP_DEGREES)}`,

@@ -3,7 +3,7 @@ import {
   calculateDistanceMeters,
   type Coordinates,
 } from '@campus-ride/domain/geometry/coordinates';
-import { getRouteProgress, interpolateCoordinates } from '@campus-ride/domain/rides/route-progress';
+import { calculateRouteProgress, interpolateCoordinates } from '@campus-ride/domain/rides/route-progress';
 
 const KEYFRAME_COUNT = 12;
 
@@ -16,8 +16,8 @@ export interface CarPose extends Coordinates {
 
 /** The vertices of `routePath` that lie between `from` and `to`, or none if either is off the route. */
 function listPassedVertices(routePath: readonly Coordinates[], from: Coordinates, to: Coordinates): Coordinates[] {
-  const start = getRouteProgress(routePath, from);
-  const end = getRouteProgress(routePath, to);
+  const start = calculateRouteProgress(routePath, from);
+  const end = calculateRouteProgress(routePath, to);
   if (start.isOffRoute || end.isOffRoute) return [];
 
   const passedCount = Math.max(0, start.remainingPath.length - end.remainingPath.length);
@@ -48,7 +48,7 @@ function unwrapHeading(currentDegrees: number, targetDegrees: number): number {
 
 /** The direction of `routePath` at a car that is on it, since a stationary phone reports no reliable heading. */
 export function calculateRouteHeading(pose: CarPose, routePath: readonly Coordinates[]): number {
-  const { remainingPath, isOffRoute } = getRouteProgress(routePath, pose);
+  const { remainingPath, isOffRoute } = calculateRouteProgress(routePath, pose);
   const [start = pose, ...vertices] = remainingPath;
   const nextVertex = vertices.find((vertex) => calculateDistanceMeters(start, vertex) >= MIN_TURNING_DISTANCE_METERS);
   return nextVertex && !isOffRoute ? calculateBearingDegrees(start, nextVertex) : pose.headingDegrees;

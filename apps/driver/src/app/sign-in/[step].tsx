@@ -1,2 +1,2 @@
-export { ErrorScreen as ErrorBoundary } from '@campus-ride/client/errors/error-screen';
+export { ErrorScreen as ErrorBoundary } from '@campus-ride/client/navigation/error-screen';
 export { DriverSignInScreen as default } from '../../features/auth/driver-sign-in-screen';

@@ -1,5 +1,5 @@
+import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import type { StoredValue } from '@campus-ride/client/storage/local-store';
-import { useStoredValue } from '@campus-ride/client/storage/use-stored-value';
 import type { CashCollection } from '@campus-ride/domain/dispatch/driver-state';
 import { z } from 'zod';
 import { useDriverState } from '../driver-state/use-driver-state';

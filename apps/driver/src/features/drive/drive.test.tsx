@@ -15,7 +15,7 @@ import {
   acceptTestOffer,
   arriveAtTestPickup,
   createTestDriver,
-  getTestDriverState,
+  fetchTestDriverState,
   startTestTrip,
 } from '@campus-ride/test-support/drivers';
 import { advanceAppTime, enterText, pressButton, waitForSocket } from '@campus-ride/test-support/native/interactions';
@@ -222,7 +222,7 @@ describe('a drop-off', () => {
     await pressButton('Received GH₵8');
 
     await screen.findByText('Looking for rides');
-    expect(await getTestDriverState(driver)).toMatchObject({ waypoints: [], cashCollections: [] });
+    expect(await fetchTestDriverState(driver)).toMatchObject({ waypoints: [], cashCollections: [] });
   });
 
   test('lets the driver return to cash that was not paid yet', async () => {

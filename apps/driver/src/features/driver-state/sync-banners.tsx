@@ -1,5 +1,5 @@
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
-import { useStoredValue } from '@campus-ride/client/storage/use-stored-value';
+import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import { formatCount } from '@campus-ride/domain/text/format-count';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { IconButton } from '@campus-ride/ui/components/icon-button';

@@ -1,4 +1,4 @@
-import { useStoredValue } from '@campus-ride/client/storage/use-stored-value';
+import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import type { DriverState } from '@campus-ride/domain/dispatch/driver-state';
 import { createContext, use, useMemo } from 'react';
 import { QUEUED_ACTIONS } from '../../runtime/queued-actions';

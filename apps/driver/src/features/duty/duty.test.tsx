@@ -3,7 +3,7 @@ import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { DAY_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { completeTestRide, createTestBooking, getTestStop } from '@campus-ride/test-support/bookings';
-import { createTestDriver, getTestDriverState } from '@campus-ride/test-support/drivers';
+import { createTestDriver, fetchTestDriverState } from '@campus-ride/test-support/drivers';
 import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
 import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
@@ -77,7 +77,7 @@ describe('duty', () => {
     await pressButton('Go on duty');
 
     await screen.findByText('Turn on location to drive');
-    expect(await getTestDriverState(driver)).toMatchObject({ isOnDuty: false });
+    expect(await fetchTestDriverState(driver)).toMatchObject({ isOnDuty: false });
   });
 
   test('opens the system settings when location is denied', async () => {
@@ -115,7 +115,7 @@ describe('duty', () => {
 
     device.network.setMode('online');
 
-    await waitFor(async () => expect(await getTestDriverState(driver)).toMatchObject({ isOnDuty: false }));
+    await waitFor(async () => expect(await fetchTestDriverState(driver)).toMatchObject({ isOnDuty: false }));
   });
 
   test('starts location updates once the device’s location is turned on', async () => {
@@ -164,7 +164,7 @@ describe('position reports with no screen mounted', () => {
   test('sends a reading to the server', async () => {
     const { driver } = await startBackgroundReports();
 
-    expect((await getTestDriverState(driver)).position).toMatchObject(UNITY_HALL_POSITION);
+    expect((await fetchTestDriverState(driver)).position).toMatchObject(UNITY_HALL_POSITION);
   });
 
   test.each([
@@ -194,7 +194,7 @@ describe('position reports with no screen mounted', () => {
 
     await tracker.emitReading({ lat: 7.41, lng: -0.36 }, { timestampMs: timestampMs + 5000 });
 
-    expect((await getTestDriverState(driver)).position).toMatchObject({ lat: 7.41, lng: -0.36 });
+    expect((await fetchTestDriverState(driver)).position).toMatchObject({ lat: 7.41, lng: -0.36 });
   });
 
   async function receiveBackgroundOffer() {

@@ -1,5 +1,5 @@
-import { useApi } from '@campus-ride/client/api/use-api';
 import { usePagedQuery } from '@campus-ride/client/query/use-paged-query';
+import { useApi } from '@campus-ride/client/runtime/use-api';
 import { getEarningsEndpoint, listEarningsTripsEndpoint } from '@campus-ride/domain/earnings/endpoints';
 import type { Earnings, EarningsPeriod, EarningsTrip } from '@campus-ride/domain/earnings/schemas';
 import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';

@@ -1,6 +1,6 @@
 import type { Earnings, EarningsDay, EarningsPeriod } from '@campus-ride/domain/earnings/schemas';
 import { sumEarnings } from '@campus-ride/domain/earnings/sum-earnings';
-import { toCampusTime } from '@campus-ride/domain/time/campus-time';
+import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 
 interface PeriodSummary extends Omit<EarningsDay, 'date'> {
   /** For example `Mon 11 Jan`, `11–17 Jan` or `28 Dec – 3 Jan`. */
@@ -9,8 +9,8 @@ interface PeriodSummary extends Omit<EarningsDay, 'date'> {
 }
 
 function formatDateRange(firstDate: string, lastDate: string): string {
-  const first = toCampusTime(firstDate);
-  const last = toCampusTime(lastDate);
+  const first = convertToCampusTime(firstDate);
+  const last = convertToCampusTime(lastDate);
   if (first.isSame(last, 'day')) return first.format('ddd D MMM');
   if (first.isSame(last, 'month')) return `${first.format('D')}–${last.format('D MMM')}`;
   return `${first.format('D MMM')} – ${last.format('D MMM')}`;

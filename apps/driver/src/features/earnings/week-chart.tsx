@@ -1,6 +1,6 @@
 import type { Earnings } from '@campus-ride/domain/earnings/schemas';
 import { formatCedis, PESEWAS_PER_CEDI } from '@campus-ride/domain/money/format-cedis';
-import { toCampusTime } from '@campus-ride/domain/time/campus-time';
+import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import { Text } from '@campus-ride/ui/components/text';
 import { radius, spacing } from '@campus-ride/ui/theme/tokens';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
@@ -19,7 +19,7 @@ export function WeekChart({ earnings: { days, today } }: { earnings: Earnings })
     <View style={styles.chart}>
       {days.map((day) => {
         const totalPesewas = calculateTotalPesewas(day);
-        const weekday = toCampusTime(day.date).format('dddd');
+        const weekday = convertToCampusTime(day.date).format('dddd');
         const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * totalPesewas) / maxPesewas);
         const isToday = day.date === today;
         const color = isToday ? 'text' : 'textSecondary';

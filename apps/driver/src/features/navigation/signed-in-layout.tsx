@@ -3,7 +3,7 @@ import { hasErrorCode } from '@campus-ride/client/errors/classify-error';
 import { SignedInNavigator } from '@campus-ride/client/navigation/signed-in-navigator';
 import { ProfileProvider } from '@campus-ride/client/profile/profile-provider';
 import { UserSocketProvider } from '@campus-ride/client/realtime/user-socket';
-import { StartupScreen } from '@campus-ride/client/runtime/startup-screen';
+import { StartupScreen } from '@campus-ride/client/session/startup-screen';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { NotRegisteredScreen } from '../auth/not-registered-screen';

@@ -4,7 +4,7 @@ import { MOVING_REPORT_INTERVAL_MS } from '@campus-ride/domain/drivers/schemas';
 import { calculatePathLengthMeters } from '@campus-ride/domain/geometry/calculate-path-length';
 import { calculateDistanceMeters, type Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { decodePolyline } from '@campus-ride/domain/geometry/polyline';
-import { getRouteProgress } from '@campus-ride/domain/rides/route-progress';
+import { calculateRouteProgress } from '@campus-ride/domain/rides/route-progress';
 import { useEffect } from 'react';
 import { refetchDriverState } from '../../runtime/driver-state-cache';
 import { useDriverState } from '../driver-state/use-driver-state';
@@ -20,7 +20,7 @@ interface LegProgress {
 }
 
 function measureProgress(leg: RouteLeg, carPosition: Coordinates): LegProgress {
-  const { remainingPath, isOffRoute } = getRouteProgress(decodePolyline(leg.polyline), carPosition);
+  const { remainingPath, isOffRoute } = calculateRouteProgress(decodePolyline(leg.polyline), carPosition);
   const remainingFraction = calculatePathLengthMeters(remainingPath) / Math.max(1, leg.distanceMeters);
   return { remainingPath, etaSeconds: leg.durationSeconds * remainingFraction, isOffRoute };
 }

@@ -3,7 +3,7 @@ import { formatCount } from '@campus-ride/domain/text/format-count';
 import { ListRow } from '@campus-ride/ui/components/list-row';
 import { NumberPlate } from '@campus-ride/ui/components/number-plate';
 import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
-import { useIsNarrowLayout } from '@campus-ride/ui/layout/use-is-narrow-layout';
+import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
 import type { ReactElement } from 'react';
 import { useDriverState } from '../driver-state/use-driver-state';
 

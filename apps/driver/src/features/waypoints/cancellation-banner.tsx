@@ -1,5 +1,5 @@
+import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import type { StoredValue } from '@campus-ride/client/storage/local-store';
-import { useStoredValue } from '@campus-ride/client/storage/use-stored-value';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { IconButton } from '@campus-ride/ui/components/icon-button';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';

@@ -1,5 +1,5 @@
 import { Chip } from '@campus-ride/ui/components/chip';
-import { useIsNarrowLayout } from '@campus-ride/ui/layout/use-is-narrow-layout';
+import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useDriverState } from '../driver-state/use-driver-state';

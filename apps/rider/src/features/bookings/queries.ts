@@ -1,10 +1,10 @@
-import { useApi } from '@campus-ride/client/api/use-api';
 import { refreshQueries } from '@campus-ride/client/query/refresh-queries';
 import { usePagedQuery } from '@campus-ride/client/query/use-paged-query';
 import { getPollingInterval } from '@campus-ride/client/realtime/get-polling-interval';
 import { useSocket } from '@campus-ride/client/realtime/use-socket';
 import { useUserSocket } from '@campus-ride/client/realtime/user-socket';
 import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
+import { useApi } from '@campus-ride/client/runtime/use-api';
 import type { Page } from '@campus-ride/domain/api/pagination';
 import {
   cancelBookingEndpoint,
@@ -16,7 +16,7 @@ import {
   reportProblemEndpoint,
 } from '@campus-ride/domain/bookings/endpoints';
 import type { Booking, ProblemReport } from '@campus-ride/domain/bookings/schemas';
-import { bookingSocketMessageSchema } from '@campus-ride/domain/bookings/socket-messages';
+import { bookingServerMessageSchema } from '@campus-ride/domain/bookings/socket-messages';
 import type { Quote, QuoteRequest } from '@campus-ride/domain/bookings/trip-schemas';
 import {
   useMutation,
@@ -75,7 +75,7 @@ export function useLiveBookingQuery(bookingId: string): UseQueryResult<Booking> 
 
   const { isLive } = useSocket({
     path: `/booking/${bookingId}`,
-    messageSchema: bookingSocketMessageSchema,
+    messageSchema: bookingServerMessageSchema,
     onMessage: (message) => {
       if (message.type === 'snapshot') cacheBooking(queryClient, message.booking);
       else if (message.version !== findCachedBooking(queryClient, bookingId)?.version)

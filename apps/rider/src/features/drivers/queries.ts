@@ -1,8 +1,8 @@
-import { useApi } from '@campus-ride/client/api/use-api';
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
+import { useApi } from '@campus-ride/client/runtime/use-api';
+import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import { SAVE_DATA_SETTING } from '@campus-ride/client/settings/save-data-setting';
-import { useStoredValue } from '@campus-ride/client/storage/use-stored-value';
 import { findNearestStop } from '@campus-ride/domain/campuses/find-nearest-stop';
 import { estimatePickupEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import type { PickupEstimate, PickupEstimateRequest } from '@campus-ride/domain/dispatch/schemas';

@@ -1,5 +1,5 @@
-import type { ContactsService } from '@campus-ride/client/device/device-services';
 import { useDeviceServices } from '@campus-ride/client/device/use-device-services';
+import type { ContactsService } from '@campus-ride/client/device-types/device-services';
 import { formatPhoneNumber, parsePhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Button } from '@campus-ride/ui/components/button';

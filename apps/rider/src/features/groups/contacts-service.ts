@@ -1,4 +1,4 @@
-import type { ContactsService } from '@campus-ride/client/device/device-services';
+import type { ContactsService } from '@campus-ride/client/device-types/device-services';
 import { Contact, requestPermissionsAsync } from 'expo-contacts';
 
 export function createContactsService(): ContactsService | null {

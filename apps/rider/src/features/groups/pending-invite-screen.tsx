@@ -1,7 +1,7 @@
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
-import { useStoredValue } from '@campus-ride/client/storage/use-stored-value';
+import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
-import { getDueMethod } from '@campus-ride/domain/fares/get-due-method';
+import { getRemainderMethod } from '@campus-ride/domain/fares/get-remainder-method';
 import type { GroupInvite } from '@campus-ride/domain/groups/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
@@ -34,7 +34,9 @@ export function PendingInviteScreen({ invite }: { invite: GroupInvite }): ReactE
   const choice = resolvePaymentChoice(storedChoice, sources);
   const amountDuePesewas = calculateAmountDue(invite, choice);
   const isWalletLow =
-    getDueMethod(choice) === 'wallet' && sources.balancePesewas !== null && sources.balancePesewas < amountDuePesewas;
+    getRemainderMethod(choice) === 'wallet' &&
+    sources.balancePesewas !== null &&
+    sources.balancePesewas < amountDuePesewas;
 
   return (
     <Screen

@@ -1,7 +1,7 @@
-import { useApi } from '@campus-ride/client/api/use-api';
 import { refreshQueries } from '@campus-ride/client/query/refresh-queries';
 import { getPollingInterval } from '@campus-ride/client/realtime/get-polling-interval';
 import { useUserSocket } from '@campus-ride/client/realtime/user-socket';
+import { useApi } from '@campus-ride/client/runtime/use-api';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import type { PaymentChoice } from '@campus-ride/domain/fares/schemas';
 import {

@@ -5,7 +5,7 @@ import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Chip } from '@campus-ride/ui/components/chip';
 import { MapSheetLayout } from '@campus-ride/ui/layout/map-sheet-layout';
-import { useIsWideLayout } from '@campus-ride/ui/layout/use-is-wide-layout';
+import { useIsWideLayout } from '@campus-ride/ui/theme/use-is-wide-layout';
 import { router } from 'expo-router';
 import CarFront from 'lucide-react-native/icons/car-front';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';

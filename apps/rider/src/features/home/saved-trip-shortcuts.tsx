@@ -1,8 +1,8 @@
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Button } from '@campus-ride/ui/components/button';
 import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
-import { useIsWideLayout } from '@campus-ride/ui/layout/use-is-wide-layout';
 import { spacing } from '@campus-ride/ui/theme/tokens';
+import { useIsWideLayout } from '@campus-ride/ui/theme/use-is-wide-layout';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BookableTripRow } from '../saved-trips/bookable-trip-row';

@@ -1,6 +1,6 @@
-import { useApi } from '@campus-ride/client/api/use-api';
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
+import { useApi } from '@campus-ride/client/runtime/use-api';
 import { listPassProductsEndpoint, purchasePassEndpoint } from '@campus-ride/domain/passes/endpoints';
 import type { PassProduct, PassPurchase } from '@campus-ride/domain/passes/schemas';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';

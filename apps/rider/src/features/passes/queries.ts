@@ -1,4 +1,4 @@
-import { useApi } from '@campus-ride/client/api/use-api';
+import { useApi } from '@campus-ride/client/runtime/use-api';
 import { listPassesEndpoint } from '@campus-ride/domain/passes/endpoints';
 import type { Pass } from '@campus-ride/domain/passes/schemas';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';

@@ -1,6 +1,6 @@
 import { calculateFare, type Fare, type FareOptions } from '@campus-ride/domain/fares/calculate-fare';
 import { calculatePassCover } from '@campus-ride/domain/fares/calculate-pass-cover';
-import { getDueMethod } from '@campus-ride/domain/fares/get-due-method';
+import { getRemainderMethod } from '@campus-ride/domain/fares/get-remainder-method';
 import { calculateGroupShares } from '@campus-ride/domain/fares/group-shares';
 import type { PaymentChoice, Tariff } from '@campus-ride/domain/fares/schemas';
 import type { Pass } from '@campus-ride/domain/passes/schemas';
@@ -32,7 +32,7 @@ interface PricingOptions extends Omit<FareOptions, 'paymentMethod'> {
 
 /** Falls back to `remainderMethod` when the choice is a pass and none is usable. */
 export function resolvePaymentChoice(choice: PaymentChoice, { pass }: PaymentSources): PaymentChoice {
-  return pass ? choice : { ...choice, paymentMethod: getDueMethod(choice) };
+  return pass ? choice : { ...choice, paymentMethod: getRemainderMethod(choice) };
 }
 
 export function calculateAmountDue(
@@ -55,7 +55,7 @@ export function priceTrip(
   const sharePesewas = calculateGroupShares(fare.farePesewas, payerCount).organiserSharePesewas;
   const amountDuePesewas = calculateAmountDue({ tariff, sharePesewas }, choice);
 
-  const walletDuePesewas = getDueMethod(choice) === 'wallet' ? amountDuePesewas : 0;
+  const walletDuePesewas = getRemainderMethod(choice) === 'wallet' ? amountDuePesewas : 0;
   const usableBalancePesewas = fare.discountKind === 'wallet' ? sources.availablePesewas : sources.balancePesewas;
   const shortfallPesewas = usableBalancePesewas === null ? 0 : Math.max(0, walletDuePesewas - usableBalancePesewas);
   const isTopUpRequired = shortfallPesewas > 0 && fare.discountKind === 'wallet';

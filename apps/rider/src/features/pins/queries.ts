@@ -1,7 +1,7 @@
-import { useApi } from '@campus-ride/client/api/use-api';
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { refreshQueries } from '@campus-ride/client/query/refresh-queries';
 import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
+import { useApi } from '@campus-ride/client/runtime/use-api';
 import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import {

@@ -1,6 +1,6 @@
 import { CodeFormScreen } from '@campus-ride/client/forms/code-form-screen';
 import type { SentCode } from '@campus-ride/client/forms/request-code';
-import { useStoredValue } from '@campus-ride/client/storage/use-stored-value';
+import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { useToast } from '@campus-ride/ui/components/toast';
 import { Redirect, router } from 'expo-router';

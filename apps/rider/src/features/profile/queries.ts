@@ -1,7 +1,7 @@
 import { requestCode } from '@campus-ride/client/forms/request-code';
 import { PROFILE_QUERY_KEY } from '@campus-ride/client/profile/queries';
 import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
-import { useStoredValue } from '@campus-ride/client/storage/use-stored-value';
+import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import {
   changePhoneEndpoint,
   deleteAccountEndpoint,

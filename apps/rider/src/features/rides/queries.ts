@@ -1,10 +1,10 @@
-import { useApi } from '@campus-ride/client/api/use-api';
 import { getPollingInterval } from '@campus-ride/client/realtime/get-polling-interval';
 import { useSocket } from '@campus-ride/client/realtime/use-socket';
+import { useApi } from '@campus-ride/client/runtime/use-api';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { applyPositionMessage } from '@campus-ride/domain/rides/apply-position-message';
 import { getRideEndpoint } from '@campus-ride/domain/rides/endpoints';
-import { rideMessageSchema, type RideMessage, type RideView } from '@campus-ride/domain/rides/schemas';
+import { rideServerMessageSchema, type RideServerMessage, type RideView } from '@campus-ride/domain/rides/schemas';
 import { skipToken, useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
 
 function useRideQueryOptions({
@@ -36,7 +36,7 @@ export function useRideSubscription(booking: Booking): void {
   const queryOptions = useRideQueryOptions(booking);
   const { queryKey } = queryOptions;
 
-  function handleMessage(message: RideMessage): void {
+  function handleMessage(message: RideServerMessage): void {
     const cachedRide = queryClient.getQueryData<RideView>(queryKey);
     switch (message.type) {
       case 'snapshot':
@@ -54,7 +54,7 @@ export function useRideSubscription(booking: Booking): void {
 
   const { isLive } = useSocket({
     path: booking.rideId && `/ride/${booking.rideId}?bookingId=${booking.id}`,
-    messageSchema: rideMessageSchema,
+    messageSchema: rideServerMessageSchema,
     onMessage: handleMessage,
   });
   useQuery({ ...queryOptions, refetchInterval: getPollingInterval(isLive), notifyOnChangeProps: [] });

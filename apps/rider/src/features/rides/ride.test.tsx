@@ -8,7 +8,7 @@ import {
   acceptTestOffer,
   arriveAtTestPickup,
   createTestDriver,
-  getTestOffer,
+  fetchTestOffer,
   pickUpTestRider,
   reportTestPosition,
   type TestDriver,
@@ -50,7 +50,7 @@ test('takes a rider from Book to the receipt', async () => {
 
   await pressButton('Book · GH₵8');
   await findHeadline('Finding your ride');
-  const { bookingId: id } = await getTestOffer(driver);
+  const { bookingId: id } = await fetchTestOffer(driver);
   await acceptTestOffer(app, driver);
   await findHeadline('Kwame arrives in 2 min');
   await arriveAtTestPickup(driver, { id });

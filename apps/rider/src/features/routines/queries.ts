@@ -1,5 +1,5 @@
-import { useApi } from '@campus-ride/client/api/use-api';
 import { refreshQueries } from '@campus-ride/client/query/refresh-queries';
+import { useApi } from '@campus-ride/client/runtime/use-api';
 import {
   deleteRoutineEndpoint,
   listRoutinesEndpoint,

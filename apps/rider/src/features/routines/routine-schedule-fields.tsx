@@ -1,5 +1,5 @@
 import { formatOccurrenceDate } from '@campus-ride/domain/routines/list-occurrences';
-import { toCampusTime } from '@campus-ride/domain/time/campus-time';
+import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import { DateTimeField } from '@campus-ride/ui/components/date-time-field';
 import { Icon } from '@campus-ride/ui/components/icon';
 import { Switch } from '@campus-ride/ui/components/switch';
@@ -16,7 +16,7 @@ const DEFAULT_DURATION_WEEKS = 12;
 
 export function RoutineScheduleFields({ draft, now }: { draft: RoutineDraft; now: Date }): ReactElement {
   const { settings, updateSettings } = draft;
-  const defaultEndDate = formatOccurrenceDate(toCampusTime(now).add(DEFAULT_DURATION_WEEKS, 'week').toDate());
+  const defaultEndDate = formatOccurrenceDate(convertToCampusTime(now).add(DEFAULT_DURATION_WEEKS, 'week').toDate());
 
   return (
     <View style={styles.fields}>
@@ -42,7 +42,7 @@ export function RoutineScheduleFields({ draft, now }: { draft: RoutineDraft; now
         <DateTimeField
           label="Last day"
           mode="date"
-          value={toCampusTime(settings.endDate).toDate()}
+          value={convertToCampusTime(settings.endDate).toDate()}
           minimumDate={now}
           onChange={(date) => updateSettings({ endDate: formatOccurrenceDate(date) })}
         />

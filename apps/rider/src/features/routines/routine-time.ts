@@ -1,4 +1,4 @@
-import { toCampusTime } from '@campus-ride/domain/time/campus-time';
+import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 
 /** Converts a routine's `HH:mm` to an instant, on an arbitrary date, for pickers and formatting. */
 export function parseRoutineTime(time: string): Date {
@@ -6,5 +6,5 @@ export function parseRoutineTime(time: string): Date {
 }
 
 export function formatRoutineTime(date: Date): string {
-  return toCampusTime(date).format('HH:mm');
+  return convertToCampusTime(date).format('HH:mm');
 }

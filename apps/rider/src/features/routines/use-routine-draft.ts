@@ -1,5 +1,5 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
-import { useStoredValue } from '@campus-ride/client/storage/use-stored-value';
+import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import type { Routine, RoutineRequest } from '@campus-ride/domain/routines/schemas';
 import { router } from 'expo-router';
 import { useState } from 'react';

@@ -1,6 +1,6 @@
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
-import { useStoredValue } from '@campus-ride/client/storage/use-stored-value';
+import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { SavedTrip } from '@campus-ride/domain/saved-trips/schemas';

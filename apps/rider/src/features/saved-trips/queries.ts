@@ -1,6 +1,6 @@
-import { useApi } from '@campus-ride/client/api/use-api';
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { refreshQueries } from '@campus-ride/client/query/refresh-queries';
+import { useApi } from '@campus-ride/client/runtime/use-api';
 import type { TripRequest } from '@campus-ride/domain/bookings/trip-schemas';
 import {
   deleteSavedTripEndpoint,

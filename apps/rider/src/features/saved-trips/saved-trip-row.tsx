@@ -1,9 +1,9 @@
 import type { SavedTrip } from '@campus-ride/domain/saved-trips/schemas';
 import { Divider } from '@campus-ride/ui/components/divider';
 import { ListRow } from '@campus-ride/ui/components/list-row';
-import { useIsNarrowLayout } from '@campus-ride/ui/layout/use-is-narrow-layout';
-import { useIsTextLarge } from '@campus-ride/ui/layout/use-is-text-large';
 import { spacing } from '@campus-ride/ui/theme/tokens';
+import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
+import { useIsTextLarge } from '@campus-ride/ui/theme/use-is-text-large';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

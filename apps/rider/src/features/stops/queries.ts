@@ -1,5 +1,5 @@
-import { useApi } from '@campus-ride/client/api/use-api';
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import { useApi } from '@campus-ride/client/runtime/use-api';
 import { locationReferenceSchema, type TripLocation } from '@campus-ride/domain/campuses/trip-location';
 import { listDistancesEndpoint, type DistancesById } from '@campus-ride/domain/pins/distance-endpoints';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';

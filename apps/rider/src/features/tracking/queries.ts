@@ -1,8 +1,8 @@
-import { useApi } from '@campus-ride/client/api/use-api';
-import type { ShareResult } from '@campus-ride/client/device/device-services';
+import type { ShareResult } from '@campus-ride/client/device-types/device-services';
 import { isTransientError } from '@campus-ride/client/errors/classify-error';
 import type { AppRuntime } from '@campus-ride/client/runtime/app-runtime';
 import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
+import { useApi } from '@campus-ride/client/runtime/use-api';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import {

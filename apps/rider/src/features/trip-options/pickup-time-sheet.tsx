@@ -1,7 +1,7 @@
 import { MAX_LEAD_TIME_MS, MIN_LEAD_TIME_MS } from '@campus-ride/domain/bookings/booking-window';
 import type { Tariff } from '@campus-ride/domain/fares/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import { formatDayAndTime, toCampusTime } from '@campus-ride/domain/time/campus-time';
+import { formatDayAndTime, convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Button } from '@campus-ride/ui/components/button';
@@ -52,8 +52,8 @@ export function PickupTimeSheet({ draft, tariff, onClose }: PickupTimeSheetProps
         label="Date"
         mode="date"
         value={value}
-        minimumDate={toCampusTime(now).startOf('day').toDate()}
-        maximumDate={toCampusTime(now).add(MAX_LEAD_TIME_MS, 'ms').endOf('day').toDate()}
+        minimumDate={convertToCampusTime(now).startOf('day').toDate()}
+        maximumDate={convertToCampusTime(now).add(MAX_LEAD_TIME_MS, 'ms').endOf('day').toDate()}
         onChange={setPickupTime}
       />
       <DateTimeField label="Time" mode="time" value={value} onChange={setPickupTime} />

@@ -7,7 +7,7 @@ import { createTestDriver } from '@campus-ride/test-support/drivers';
 import { enterText, pressButton, waitForSocket } from '@campus-ride/test-support/native/interactions';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import {
-  dialPickupTime,
+  enterPickupTime,
   findBookButton,
   openTripOptions,
   selectPaymentMethod,
@@ -126,12 +126,12 @@ describe('booking', () => {
   test('clears a refusal when the options change', async () => {
     await createTestBooking(app, rider, { scheduledFor: '2027-01-11T12:00:00.000Z' });
     await openTripOptions(app, { rider });
-    await dialPickupTime('2027-01-11T12:05');
+    await enterPickupTime('2027-01-11T12:05');
     await pressButton('Set pickup time');
     await pressButton('Book · GH₵7');
     await screen.findByText(/another pickup within 15 minutes/);
 
-    await dialPickupTime('2027-01-11T13:00');
+    await enterPickupTime('2027-01-11T13:00');
 
     expect(screen.queryByText(/another pickup within 15 minutes/)).not.toBeOnTheScreen();
   });
@@ -170,7 +170,7 @@ describe('booking', () => {
     jest.setSystemTime(serverTimeMs - 40 * MINUTE_MS);
     await openTripOptions(app, { rider });
 
-    await dialPickupTime('2027-01-18T00:30', 'America/Los_Angeles');
+    await enterPickupTime('2027-01-18T00:30', 'America/Los_Angeles');
     await pressButton('Set pickup time');
     await pressButton('Book · GH₵8');
     await screen.findByRole('heading', { name: 'Tomorrow, 12:30 am' });

@@ -1,5 +1,5 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
-import { useStoredValue } from '@campus-ride/client/storage/use-stored-value';
+import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
 import {
   calculateLeadTimeMs,

@@ -1,7 +1,7 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
+import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import type { StoredValue } from '@campus-ride/client/storage/local-store';
-import { useStoredValue } from '@campus-ride/client/storage/use-stored-value';
 import { createStopLocation, tripLocationSchema, type TripLocation } from '@campus-ride/domain/campuses/trip-location';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';

@@ -1,5 +1,5 @@
-import { useApi } from '@campus-ride/client/api/use-api';
 import { usePagedQuery } from '@campus-ride/client/query/use-paged-query';
+import { useApi } from '@campus-ride/client/runtime/use-api';
 import { getWalletEndpoint, listWalletTransactionsEndpoint } from '@campus-ride/domain/wallet/endpoints';
 import type { Wallet, WalletTransaction } from '@campus-ride/domain/wallet/schemas';
 import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';

@@ -1,5 +1,5 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
-import { VERIFICATION_CODE_LENGTH, type CodeSent } from '@campus-ride/domain/auth/schemas';
+import { VERIFICATION_CODE_LENGTH, type CodeSent } from '@campus-ride/domain/credentials/schemas';
 import { addMilliseconds, calculateSecondsUntil, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';

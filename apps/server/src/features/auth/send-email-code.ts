@@ -1,5 +1,5 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
-import type { CodeSent } from '@campus-ride/domain/auth/schemas';
+import type { CodeSent } from '@campus-ride/domain/credentials/schemas';
 import { HOUR_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '../../context.ts';
 import { enforceRateLimit, type RateLimit } from '../../rate-limits/consume-rate-limit.ts';

@@ -1,4 +1,4 @@
-import type { CodeSent } from '@campus-ride/domain/auth/schemas';
+import type { CodeSent } from '@campus-ride/domain/credentials/schemas';
 import type { AppContext } from '../../context.ts';
 import { sendVerificationSms } from '../sms/send-verification-sms.ts';
 import { formatCodeMessage, sendCode } from './send-code.ts';

@@ -1,5 +1,5 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
-import type { CodeSent, EmailVerification } from '@campus-ride/domain/auth/schemas';
+import type { CodeSent, EmailVerification } from '@campus-ride/domain/credentials/schemas';
 import type { Profile } from '@campus-ride/domain/profile/schemas';
 import type { AppContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';

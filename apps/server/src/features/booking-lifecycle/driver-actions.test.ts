@@ -18,7 +18,7 @@ import {
   acceptTestOffer,
   arriveAtTestPickup,
   createTestDriver,
-  getTestDriverState,
+  fetchTestDriverState,
   pickUpTestRider,
   startTestDuty,
   startTestTrip,
@@ -123,7 +123,7 @@ describe('wallet balance below the fare', () => {
   test('sends the driver the expected cash at pickup', async ({ app }) => {
     const { driver } = await createTrip(app, OWN_CAR_BY_WALLET);
 
-    expect((await getTestDriverState(driver)).waypoints).toMatchObject([{ cashDuePesewas: 1400 }]);
+    expect((await fetchTestDriverState(driver)).waypoints).toMatchObject([{ cashDuePesewas: 1400 }]);
   });
 
   test('has the driver collect the whole fare', async ({ app }) => {

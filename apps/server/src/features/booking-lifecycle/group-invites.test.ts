@@ -9,7 +9,7 @@ import {
   createTestPinLocation,
   fetchBooking,
 } from '@campus-ride/test-support/bookings';
-import { acceptTestOffer, createTestDriver, getTestDriverState } from '@campus-ride/test-support/drivers';
+import { acceptTestOffer, createTestDriver, fetchTestDriverState } from '@campus-ride/test-support/drivers';
 import { acceptTestInvite, createTestGroup, declineTestInvite, fetchGroup } from '@campus-ride/test-support/groups';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { test } from '@campus-ride/test-support/server-test';
@@ -118,7 +118,7 @@ describe('dispatch', () => {
 
     await acceptTestInvite(esi);
 
-    expect((await getTestDriverState(driver)).offer).toBeNull();
+    expect((await fetchTestDriverState(driver)).offer).toBeNull();
   });
 
   test('starts when every invite is accepted', async ({ app }) => {
@@ -127,7 +127,7 @@ describe('dispatch', () => {
 
     await Promise.all([acceptTestInvite(esi), acceptTestInvite(yaw)]);
 
-    expect((await getTestDriverState(driver)).offer).toMatchObject({ seatCount: 3, cashDuePesewas: 1200 });
+    expect((await fetchTestDriverState(driver)).offer).toMatchObject({ seatCount: 3, cashDuePesewas: 1200 });
   });
 });
 

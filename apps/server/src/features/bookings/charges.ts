@@ -1,5 +1,5 @@
 import { calculatePassCover } from '@campus-ride/domain/fares/calculate-pass-cover';
-import { getDueMethod } from '@campus-ride/domain/fares/get-due-method';
+import { getRemainderMethod } from '@campus-ride/domain/fares/get-remainder-method';
 import type { PaymentChoice, PaymentMethod } from '@campus-ride/domain/fares/schemas';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingChargeRow, BookingRow } from '../../database/tables/bookings.ts';
@@ -43,7 +43,7 @@ export async function addCharge(
       bookingId,
       userId,
       paymentMethod,
-      remainderMethod: getDueMethod(charge),
+      remainderMethod: getRemainderMethod(charge),
       ...calculateChargeAmounts(booking, paymentMethod, charge.sharePesewas),
     })
     .execute();

@@ -7,7 +7,7 @@ import {
   rateBookingEndpoint,
   reportProblemEndpoint,
 } from '@campus-ride/domain/bookings/endpoints';
-import type { BookingSocketMessage } from '@campus-ride/domain/bookings/socket-messages';
+import type { BookingServerMessage } from '@campus-ride/domain/bookings/socket-messages';
 import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
 import { SocketConnection } from '../../realtime/socket-connection.ts';
@@ -56,7 +56,7 @@ export function registerBookingRoutes(app: App, context: AppContext): void {
   registerSocketRoute(app, context, {
     url: '/booking/:id',
     paramsSchema: idParamsSchema,
-    handler: (connection: SocketConnection<BookingSocketMessage>, user, params) =>
+    handler: (connection: SocketConnection<BookingServerMessage>, user, params) =>
       streamBooking(database, connection, { bookingId: params.id, userId: user.id }),
   });
 }

@@ -1,4 +1,4 @@
-import type { BookingSocketMessage } from '@campus-ride/domain/bookings/socket-messages';
+import type { BookingServerMessage } from '@campus-ride/domain/bookings/socket-messages';
 import type { Database } from '../../database/schema.ts';
 import type { SocketConnection } from '../../realtime/socket-connection.ts';
 import { getBookingView } from './booking-view.ts';
@@ -8,7 +8,7 @@ import { bookingChangedTopic } from './update-booking.ts';
 /** Each read checks access again, so the socket of a member who withdraws closes. */
 export async function streamBooking(
   database: Database,
-  connection: SocketConnection<BookingSocketMessage>,
+  connection: SocketConnection<BookingServerMessage>,
   access: BookingAccess,
 ): Promise<void> {
   let sentVersion = 0;

@@ -2,7 +2,12 @@ import { acceptOfferEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { cancelTestBooking, createTestBooking, fetchBooking } from '@campus-ride/test-support/bookings';
-import { acceptTestOffer, createTestDriver, getTestDriverState, getTestOffer } from '@campus-ride/test-support/drivers';
+import {
+  acceptTestOffer,
+  createTestDriver,
+  fetchTestDriverState,
+  fetchTestOffer,
+} from '@campus-ride/test-support/drivers';
 import { matchTestRide, requestTestRide } from '@campus-ride/test-support/pooling';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider, signInTestUser, type TestUser } from '@campus-ride/test-support/users';
@@ -18,24 +23,24 @@ test('assigns a booking once when one offer is accepted on two servers', async (
   const driver = await createTestDriver(app);
   const secondSession = await signInTestUser({ ...app, ...secondServer }, driver);
   await requestTestRide(app);
-  const offer = await getTestOffer(driver);
+  const offer = await fetchTestOffer(driver);
 
   await Promise.all([acceptOffer(driver, offer), acceptOffer(secondSession, offer)]);
 
-  expect((await getTestDriverState(driver)).waypoints).toMatchObject([{ kind: 'pickup' }, { kind: 'dropOff' }]);
+  expect((await fetchTestDriverState(driver)).waypoints).toMatchObject([{ kind: 'pickup' }, { kind: 'dropOff' }]);
 });
 
 test('gives a booking one driver when two drivers accept it at once', async ({ app, secondServer }) => {
   const firstDriver = await createTestDriver(app);
   await requestTestRide(app);
-  const firstOffer = await getTestOffer(firstDriver);
+  const firstOffer = await fetchTestOffer(firstDriver);
   const secondDriver = await signInTestUser({ ...app, ...secondServer }, await createTestDriver(app));
   await advanceClock(app, 15 * SECOND_MS);
-  const secondOffer = await getTestOffer(secondDriver);
+  const secondOffer = await fetchTestOffer(secondDriver);
 
   await Promise.allSettled([acceptOffer(firstDriver, firstOffer), acceptOffer(secondDriver, secondOffer)]);
 
-  const states = await Promise.all([firstDriver, secondDriver].map(getTestDriverState));
+  const states = await Promise.all([firstDriver, secondDriver].map(fetchTestDriverState));
   expect(states.map((state) => state.waypoints.length)).toEqual([0, 2]);
 });
 
@@ -45,12 +50,12 @@ test('completes a cancellation that races an acceptance', async ({ app, secondSe
 
   for (let raceIndex = 0; raceIndex < RACE_COUNT; raceIndex += 1) {
     const booking = await createTestBooking(app, rider, { isShared: false });
-    const offer = await getTestOffer(driver);
+    const offer = await fetchTestOffer(driver);
 
     await Promise.allSettled([acceptOffer(driver, offer), cancelTestBooking(rider, booking)]);
 
     expect(await fetchBooking(rider, booking)).toMatchObject({ status: 'cancelled' });
-    expect(await getTestDriverState(driver)).toMatchObject({ offer: null, waypoints: [] });
+    expect(await fetchTestDriverState(driver)).toMatchObject({ offer: null, waypoints: [] });
   }
 });
 

@@ -1,5 +1,5 @@
 import { createTestBooking } from '@campus-ride/test-support/bookings';
-import { createTestDriver, getTestDriverState } from '@campus-ride/test-support/drivers';
+import { createTestDriver, fetchTestDriverState } from '@campus-ride/test-support/drivers';
 import { acceptTestInvite, attachInviteId } from '@campus-ride/test-support/groups';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
@@ -10,7 +10,7 @@ test('does not offer a driver their own booking', async ({ app }) => {
 
   await createTestBooking(app, driver);
 
-  expect((await getTestDriverState(driver)).offer).toBeNull();
+  expect((await fetchTestDriverState(driver)).offer).toBeNull();
 });
 
 test('does not offer a driver a group that they are a member of', async ({ app }) => {
@@ -19,5 +19,5 @@ test('does not offer a driver a group that they are a member of', async ({ app }
 
   await acceptTestInvite(await attachInviteId(app, driver));
 
-  expect((await getTestDriverState(driver)).offer).toBeNull();
+  expect((await fetchTestDriverState(driver)).offer).toBeNull();
 });

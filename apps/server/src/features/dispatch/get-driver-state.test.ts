@@ -12,7 +12,7 @@ import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import {
   acceptTestOffer,
   createTestDriver,
-  getTestDriverState,
+  fetchTestDriverState,
   pickUpTestRider,
   reportTestPosition,
 } from '@campus-ride/test-support/drivers';
@@ -36,7 +36,7 @@ test('shows a driver neither the phone, the pin label nor the pickup code of a r
   const rider = await createTestRider(app, { phone: '+233241234567' });
   const booking = await createTestBooking(app, rider, { pickup: await createTestPinLocation(app, rider, 'My room') });
 
-  const states = [await getTestDriverState(driver), await acceptTestOffer(app, driver)];
+  const states = [await fetchTestDriverState(driver), await acceptTestOffer(app, driver)];
 
   expect(JSON.stringify(states)).not.toMatch(new RegExp(`241234567|My room|"${booking.pickupCode}"`));
 });
@@ -46,7 +46,7 @@ test('names the guest as the passenger of a guest booking', async ({ app }) => {
 
   await matchTestRide(app, driver, { guest: { name: 'Kofi Asante', phone: '+233201234567' } });
 
-  expect((await getTestDriverState(driver)).waypoints[0]).toMatchObject({ passengerName: 'Kofi', isGuest: true });
+  expect((await fetchTestDriverState(driver)).waypoints[0]).toMatchObject({ passengerName: 'Kofi', isGuest: true });
 });
 
 test('lists the cash to confirm after a drop-off', async ({ app }) => {
@@ -71,7 +71,7 @@ test.for([
     await cancelTestBooking(rider, booking);
     await advanceClock(app, elapsedMinutes * MINUTE_MS);
 
-    expect((await getTestDriverState(driver)).riderCancellations).toMatchObject(expected);
+    expect((await fetchTestDriverState(driver)).riderCancellations).toMatchObject(expected);
   },
 );
 
@@ -98,7 +98,7 @@ test('refuses to take a driver with waypoints off duty', async ({ app }) => {
 test('suggests the stop of recent pickups to an idle driver', async ({ app }) => {
   const driver = await createDriverWithSuggestion(app);
 
-  expect(await getTestDriverState(driver)).toMatchObject({ waitingSuggestion: { location: { name: 'Unity Hall' } } });
+  expect(await fetchTestDriverState(driver)).toMatchObject({ waitingSuggestion: { location: { name: 'Unity Hall' } } });
 });
 
 test('removes the suggestion when the driver reaches the stop', async ({ app }) => {
@@ -106,7 +106,7 @@ test('removes the suggestion when the driver reaches the stop', async ({ app }) 
 
   await reportTestPosition(app, driver, await getTestStop(app, 'Unity Hall'));
 
-  expect(await getTestDriverState(driver)).toMatchObject({ waitingSuggestion: null });
+  expect(await fetchTestDriverState(driver)).toMatchObject({ waitingSuggestion: null });
 });
 
 test('removes the suggestion when the driver accepts a booking', async ({ app }) => {
@@ -114,5 +114,5 @@ test('removes the suggestion when the driver accepts a booking', async ({ app })
 
   await matchTestRide(app, driver);
 
-  expect(await getTestDriverState(driver)).toMatchObject({ waitingSuggestion: null });
+  expect(await fetchTestDriverState(driver)).toMatchObject({ waitingSuggestion: null });
 });

@@ -7,8 +7,8 @@ import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import {
   acceptTestOffer,
   createTestDriver,
-  getTestDriverState,
-  getTestOffer,
+  fetchTestDriverState,
+  fetchTestOffer,
   pickUpTestRider,
   type TestDriver,
 } from '@campus-ride/test-support/drivers';
@@ -25,12 +25,12 @@ async function createTwoDrivers(app: TestApp) {
 }
 
 async function listOfferedBookingIds(...drivers: TestDriver[]) {
-  const states = await Promise.all(drivers.map(getTestDriverState));
+  const states = await Promise.all(drivers.map(fetchTestDriverState));
   return states.map((state) => state.offer?.bookingId ?? null);
 }
 
 async function declineTestOffer(driver: TestDriver) {
-  return driver.api.request(declineOfferEndpoint, { params: { id: (await getTestOffer(driver)).id } });
+  return driver.api.request(declineOfferEndpoint, { params: { id: (await fetchTestOffer(driver)).id } });
 }
 
 test('offers a booking to the nearest idle driver only', async ({ app }) => {
@@ -46,7 +46,7 @@ test('describes the booking in the offer', async ({ app }) => {
 
   await requestTestRide(app, { seatCount: 2 });
 
-  expect(await getTestOffer(driver)).toMatchObject({
+  expect(await fetchTestOffer(driver)).toMatchObject({
     pickup: { name: 'Unity Hall' },
     dropOff: { name: 'Main Library' },
     isShared: true,
@@ -244,7 +244,7 @@ test.for([
 test('returns the same state for a replayed acceptance', async ({ app }) => {
   const driver = await createTestDriver(app);
   await requestTestRide(app);
-  const { id } = await getTestOffer(driver);
+  const { id } = await fetchTestOffer(driver);
   const state = await acceptTestOffer(app, driver);
 
   expect(await driver.api.request(acceptOfferEndpoint, { params: { id } })).toEqual(state);
@@ -253,7 +253,7 @@ test('returns the same state for a replayed acceptance', async ({ app }) => {
 test('refuses an acceptance after 15 s, even before the expiry job has run', async ({ app }) => {
   const driver = await createTestDriver(app);
   await requestTestRide(app);
-  const { id } = await getTestOffer(driver);
+  const { id } = await fetchTestOffer(driver);
 
   await app.jobClock.setTime(app.jobClock.now() + 15 * SECOND_MS);
 
@@ -265,7 +265,7 @@ test('refuses an acceptance after 15 s, even before the expiry job has run', asy
 test('hides an offer from another driver', async ({ app }) => {
   const { nearDriver, farDriver } = await createTwoDrivers(app);
   await requestTestRide(app);
-  const { id } = await getTestOffer(nearDriver);
+  const { id } = await fetchTestOffer(nearDriver);
 
   await expect(farDriver.api.request(acceptOfferEndpoint, { params: { id } })).rejects.toMatchObject({
     code: 'NOT_FOUND',

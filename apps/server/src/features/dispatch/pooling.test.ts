@@ -3,7 +3,7 @@ import { cancelTestBooking, fetchBooking, getTestStop } from '@campus-ride/test-
 import {
   acceptTestOffer,
   createTestDriver,
-  getTestDriverState,
+  fetchTestDriverState,
   pickUpTestRider,
   reportTestPosition,
 } from '@campus-ride/test-support/drivers';
@@ -32,7 +32,7 @@ test('orders the waypoints of a rider who is inserted into a moving car', async 
 
   await matchTestRide(app, driver, { pickup: 'Great Hall', dropOff: 'Livestock Farm' });
 
-  expect((await getTestDriverState(driver)).waypoints).toMatchObject([
+  expect((await fetchTestDriverState(driver)).waypoints).toMatchObject([
     { kind: 'pickup', location: { name: 'Great Hall' } },
     { kind: 'dropOff', location: { name: 'Main Library' } },
     { kind: 'dropOff', location: { name: 'Livestock Farm' } },
@@ -47,7 +47,7 @@ test.for([{ isShared: false }, { seatCount: 4 }])(
 
     await requestTestRide(app);
 
-    expect(await getTestDriverState(driver)).toMatchObject({ offer: null });
+    expect(await fetchTestDriverState(driver)).toMatchObject({ offer: null });
   },
 );
 

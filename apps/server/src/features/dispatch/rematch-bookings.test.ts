@@ -7,7 +7,7 @@ import {
   acceptTestOffer,
   arriveAtTestPickup,
   createTestDriver,
-  getTestDriverState,
+  fetchTestDriverState,
   pickUpTestRider,
   reportTestPosition,
 } from '@campus-ride/test-support/drivers';
@@ -33,7 +33,7 @@ test('keeps the driver of an accepted booking when a nearer driver goes on duty'
   const nearerDriver = await createTestDriver(app, { position: await getTestStop(app, 'Unity Hall') });
   await advanceClock(app, 20 * SECOND_MS);
 
-  expect(await getTestDriverState(nearerDriver)).toMatchObject({ offer: null });
+  expect(await fetchTestDriverState(nearerDriver)).toMatchObject({ offer: null });
 });
 
 test('matches a booking again at the same fare when its driver cancels', async ({ app }) => {

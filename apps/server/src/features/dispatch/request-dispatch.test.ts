@@ -5,7 +5,7 @@ import { cancelTestBooking, fetchBooking } from '@campus-ride/test-support/booki
 import {
   acceptTestOffer,
   createTestDriver,
-  getTestDriverState,
+  fetchTestDriverState,
   pickUpTestRider,
 } from '@campus-ride/test-support/drivers';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
@@ -21,7 +21,7 @@ test('offers a booking 13 days ahead to no driver', async ({ app }) => {
   await requestTestRide(app, { leadTimeMs: 13 * DAY_MS });
   await advanceClock(app, 10 * SECOND_MS);
 
-  expect(await getTestDriverState(driver)).toMatchObject({ offer: null });
+  expect(await fetchTestDriverState(driver)).toMatchObject({ offer: null });
 });
 
 test('refuses the pickup of a booking 13 days ahead', async ({ app }) => {
@@ -38,7 +38,7 @@ test('makes the first offer exactly 10 minutes before a scheduled pickup', async
 
   await advanceClock(app, SECOND_MS);
 
-  expect(await getTestDriverState(driver)).toMatchObject({
+  expect(await fetchTestDriverState(driver)).toMatchObject({
     offer: { scheduledFor: '2027-01-11T10:11:00.000Z', expiresAt: '2027-01-11T10:01:15.000Z' },
   });
 });

@@ -4,8 +4,8 @@ import { lockCampus } from '../bookings/lock-booking.ts';
 import { getCampus } from '../campuses/get-campus.ts';
 import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
 import { listOnlineDrivers } from '../drivers/position-queries.ts';
-import { chooseWaitingStops, RECENT_PICKUP_COUNT, type WaitingStop } from './choose-waiting-stops.ts';
 import { getPlanningContext, listVehicles } from './fleet.ts';
+import { selectWaitingStops, RECENT_PICKUP_COUNT, type WaitingStop } from './select-waiting-stops.ts';
 
 async function selectCampusWaitingStops(context: CoreContext, campusId: string): Promise<Map<string, WaitingStop>> {
   const planning = await getPlanningContext({ ...context, now: context.clock.now() }, campusId);
@@ -26,7 +26,7 @@ async function selectCampusWaitingStops(context: CoreContext, campusId: string):
     stops: campus.stops.map((stop) => ({ id: stop.id, position: router.snapToRoad(stop) })),
     recentPickups: recentBookings.map((booking) => router.snapToRoad(booking.pickup)),
   };
-  return chooseWaitingStops(input, router);
+  return selectWaitingStops(input, router);
 }
 
 export async function suggestWaitingStops(context: CoreContext): Promise<void> {

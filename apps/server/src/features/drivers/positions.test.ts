@@ -8,7 +8,7 @@ import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import {
   createTestDriver,
   createTestFix,
-  getTestDriverState,
+  fetchTestDriverState,
   reportTestPosition,
   startTestDuty,
   type TestDriver,
@@ -26,7 +26,7 @@ const END = { lat: 7.417, lng: -0.363 };
 /** Returns the driver's position after the report. */
 async function reportFixes(driver: TestDriver, fixes: GpsFix[]) {
   await driver.api.request(reportPositionEndpoint, { body: { fixes } });
-  return (await getTestDriverState(driver)).position;
+  return (await fetchTestDriverState(driver)).position;
 }
 
 async function fetchNearbyCars(app: TestApp, stopId?: string) {
@@ -120,7 +120,7 @@ test('deletes a position after a day', async ({ app }) => {
 
   await advanceClock(app, DAY_MS + SECOND_MS);
 
-  expect(await getTestDriverState(driver)).toMatchObject({ position: null });
+  expect(await fetchTestDriverState(driver)).toMatchObject({ position: null });
 });
 
 test('lists a nearby car with no driver identity', async ({ app }) => {

@@ -1,7 +1,7 @@
 import { buildPage, type Page, type PageQuery } from '@campus-ride/domain/api/pagination';
 import type { Earnings, EarningsPeriod, EarningsTrip } from '@campus-ride/domain/earnings/schemas';
 import { DAYS_PER_WEEK } from '@campus-ride/domain/routines/schemas';
-import { toCampusTime } from '@campus-ride/domain/time/campus-time';
+import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import type { Dayjs } from 'dayjs';
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
@@ -10,7 +10,7 @@ const DATE_FORMAT = 'YYYY-MM-DD';
 
 /** A week starts on Monday. */
 function getPeriodStart(period: EarningsPeriod, now: Date): Dayjs {
-  const today = toCampusTime(now).startOf('day');
+  const today = convertToCampusTime(now).startOf('day');
   const daysSinceMonday = (today.day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
   return period === 'today' ? today : today.subtract(daysSinceMonday, 'day');
 }
@@ -34,7 +34,7 @@ export async function getEarnings(database: Database, driverId: string, now: Dat
     const date = weekStart.add(dayIndex, 'day').format(DATE_FORMAT);
     return daysWithTrips.find((day) => day.date === date) ?? { date, tripCount: 0, cashPesewas: 0, cashlessPesewas: 0 };
   });
-  return { today: toCampusTime(now).format(DATE_FORMAT), days };
+  return { today: convertToCampusTime(now).format(DATE_FORMAT), days };
 }
 
 export async function listEarningsTrips(

@@ -1,4 +1,4 @@
-import type { CodeSent } from '@campus-ride/domain/auth/schemas';
+import type { CodeSent } from '@campus-ride/domain/credentials/schemas';
 import type { Profile } from '@campus-ride/domain/profile/schemas';
 import type { AppContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@campus-ride/domain/time/durations';
 import { buildTestBookingRequest, dropOffTestRider } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { getTestDriverState } from '@campus-ride/test-support/drivers';
+import { fetchTestDriverState } from '@campus-ride/test-support/drivers';
 import { acceptTestInvite, createTestGroup, fetchGroup } from '@campus-ride/test-support/groups';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
 import { createMatchedRide, createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
@@ -31,7 +31,7 @@ test('frees a driver who is driving to the pickup', async ({ app }) => {
 
   await suspendTestUser(app, rider);
 
-  expect((await getTestDriverState(driver)).waypoints).toEqual([]);
+  expect((await fetchTestDriverState(driver)).waypoints).toEqual([]);
 });
 
 test('lets a trip in progress complete', async ({ app }) => {

@@ -1,8 +1,8 @@
 import type { CarPosition } from '@campus-ride/domain/drivers/schemas';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { decodePolyline, encodePolyline } from '@campus-ride/domain/geometry/polyline';
-import { getRouteProgress } from '@campus-ride/domain/rides/route-progress';
-import type { RideMessage, RidePositionMessage } from '@campus-ride/domain/rides/schemas';
+import { calculateRouteProgress } from '@campus-ride/domain/rides/route-progress';
+import type { RideServerMessage, RidePositionMessage } from '@campus-ride/domain/rides/schemas';
 import type { CoreContext } from '../../context.ts';
 import type { SocketConnection } from '../../realtime/socket-connection.ts';
 import { driverPositionTopic } from '../drivers/position-batcher.ts';
@@ -19,7 +19,7 @@ import { rideChangedTopic } from './save-waypoints.ts';
 /** Sends a snapshot now and on each change. Position messages are calculated from the last snapshot, with no query. */
 export async function streamRide(
   context: CoreContext,
-  connection: SocketConnection<RideMessage>,
+  connection: SocketConnection<RideServerMessage>,
   viewer: RideViewer,
 ): Promise<void> {
   const { rideId } = viewer;
@@ -45,7 +45,7 @@ export async function streamRide(
       position,
       etaSeconds: calculateEtaSeconds(source, context.clock.now()),
     };
-    if (getRouteProgress(sentPath, source.router.snapToRoad(position)).isOffRoute) {
+    if (calculateRouteProgress(sentPath, source.router.snapToRoad(position)).isOffRoute) {
       sentPath = calculateVisiblePath(source);
       message.routePolyline = encodePolyline(sentPath);
     }

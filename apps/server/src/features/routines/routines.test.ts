@@ -15,7 +15,12 @@ import {
 } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { acceptTestOffer, arriveAtTestPickup, createTestDriver, getTestOffer } from '@campus-ride/test-support/drivers';
+import {
+  acceptTestOffer,
+  arriveAtTestPickup,
+  createTestDriver,
+  fetchTestOffer,
+} from '@campus-ride/test-support/drivers';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { saveTestRoutine, setTestRoutineStatus } from '@campus-ride/test-support/routines';
 import { test } from '@campus-ride/test-support/server-test';
@@ -264,7 +269,7 @@ describe('no-shows', () => {
     await advanceClockTo(app, `${date}T06:00Z`);
     await advanceClockTo(app, `${date}T07:20Z`);
     const driver = await createTestDriver(app);
-    const booking = { id: (await getTestOffer(driver)).bookingId };
+    const booking = { id: (await fetchTestOffer(driver)).bookingId };
     if (outcome === 'completed') return completeTestRide(app, booking, driver);
 
     await acceptTestOffer(app, driver);

@@ -4,7 +4,7 @@ import { findBookingWindowError } from '@campus-ride/domain/bookings/booking-win
 import { isSameTrip } from '@campus-ride/domain/bookings/is-same-trip';
 import { listOccurrences } from '@campus-ride/domain/routines/list-occurrences';
 import { MAX_ROUTINE_COUNT, type RoutineRequest } from '@campus-ride/domain/routines/schemas';
-import { toCampusTime } from '@campus-ride/domain/time/campus-time';
+import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import { addMilliseconds, WEEK_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { RoutineRow } from '../../database/tables/routines.ts';
@@ -32,7 +32,7 @@ function isUnchanged(routine: RoutineRow, request: RoutineRequest): boolean {
 }
 
 function findOccurrenceOnDate(request: RoutineRequest, instant: Date): Date | undefined {
-  const day = toCampusTime(instant);
+  const day = convertToCampusTime(instant);
   return listOccurrences(request, { from: day.startOf('day').toDate(), to: day.endOf('day').toDate() })[0];
 }
 

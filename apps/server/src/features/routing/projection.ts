@@ -15,7 +15,7 @@ export function createProjection(edges: RoadEdge[]): Projection {
   return { metersPerDegreeLng: ruler.kx, metersPerDegreeLat: ruler.ky };
 }
 
-export function measureDistanceMeters(projection: Projection, from: Coordinates, to: Coordinates): number {
+export function calculateProjectedDistanceMeters(projection: Projection, from: Coordinates, to: Coordinates): number {
   const eastMeters = (to.lng - from.lng) * projection.metersPerDegreeLng;
   const northMeters = (to.lat - from.lat) * projection.metersPerDegreeLat;
   return Math.sqrt(eastMeters * eastMeters + northMeters * northMeters);

@@ -1,5 +1,5 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
-import { createProjection, measureDistanceMeters, type Projection } from './projection.ts';
+import { createProjection, calculateProjectedDistanceMeters, type Projection } from './projection.ts';
 import { ARCS_PER_EDGE, getArcIndex, type ArcDirection, type RoadEdge, type RoadNetwork } from './road-network.ts';
 
 const KMH_PER_METER_PER_SECOND = 3.6;
@@ -42,7 +42,7 @@ function createArc(projection: Projection, edge: RoadEdge, edgeIndex: number, di
   const points = direction === 'forward' ? edge.points : edge.points.toReversed();
   let lengthMeters = 0;
   const pointOffsetsMeters = points.map((point, pointIndex) => {
-    lengthMeters += measureDistanceMeters(projection, points[pointIndex - 1] ?? point, point);
+    lengthMeters += calculateProjectedDistanceMeters(projection, points[pointIndex - 1] ?? point, point);
     return lengthMeters;
   });
 

@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { listTextsTo } from '@campus-ride/test-support/safety';
+import { listSmsTexts } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { describe, expect, vi } from 'vitest';
@@ -48,7 +48,7 @@ describe('sending', () => {
   test('converts the text to GSM-7', async ({ app }) => {
     await enqueueMessages(app, { text: 'Pay Ɛsi GH₵7' });
 
-    expect(await listTextsTo(app, RECIPIENT)).toEqual(['Pay Esi GHS 7']);
+    expect(await listSmsTexts(app, RECIPIENT)).toEqual(['Pay Esi GHS 7']);
   });
 
   test('erases the text once the gateway has accepted it', async ({ app }) => {
@@ -75,7 +75,7 @@ describe('sending', () => {
 
     await advanceClock(app, MINUTE_MS);
 
-    expect(await listTextsTo(app, RECIPIENT)).toEqual(['Hello']);
+    expect(await listSmsTexts(app, RECIPIENT)).toEqual(['Hello']);
   });
 
   test('marks a message failed after four refused attempts', async ({ app }) => {
@@ -161,7 +161,7 @@ describe('caps', () => {
 
     await enqueueMessages(app, { accountId: rider.id, text: 'SOS', purpose: 'sos' });
 
-    expect(await listTextsTo(app, RECIPIENT)).toContain('SOS');
+    expect(await listSmsTexts(app, RECIPIENT)).toContain('SOS');
   });
 });
 

@@ -18,7 +18,7 @@ import {
 import {
   createRideOnTrip,
   fetchPageHtml,
-  getTextedLink,
+  getSmsLink,
   OPERATOR_PHONE,
   reportTestSos,
   TRUSTED_CONTACT,
@@ -30,7 +30,7 @@ import { expect } from 'vitest';
 async function raiseSosOnTrip(app: TestApp, actorType: 'rider' | 'driver' = 'rider') {
   const ride = await createRideOnTrip(app);
   const event = await reportTestSos(app, ride[actorType], { actorType, bookingId: ride.booking.id });
-  return { ...ride, event, link: await getTextedLink(app, TRUSTED_CONTACT.phone) };
+  return { ...ride, event, link: await getSmsLink(app, TRUSTED_CONTACT.phone) };
 }
 
 async function driveToStop(app: TestApp, driver: TestDriver, stopName: string) {
@@ -88,7 +88,7 @@ test('does not show the car of a group that the rider has left', async ({ app })
 
   await startTestTrip(app, await createTestDriver(app), booking);
 
-  const html = await fetchPageHtml(await getTextedLink(app, OPERATOR_PHONE));
+  const html = await fetchPageHtml(await getSmsLink(app, OPERATOR_PHONE));
   expect(html).toContain('No location yet');
   expect(html).not.toContain('AS 4821-24');
 });

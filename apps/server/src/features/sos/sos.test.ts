@@ -8,9 +8,9 @@ import { runOperatorCommand } from '@campus-ride/test-support/operator';
 import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
 import {
   createRideOnTrip,
-  deliverQueuedTexts,
+  deliverQueuedSms,
   fetchSosEvents,
-  listTextsTo,
+  listSmsTexts,
   OPERATOR_PHONE,
   reportTestSos,
   TRUSTED_CONTACT,
@@ -33,7 +33,7 @@ describe('raising an alert', () => {
 
     await reportTestSos(app, rider, { bookingId: booking.id, position: UNITY_HALL_POSITION });
 
-    const [text] = await listTextsTo(app, TRUSTED_CONTACT.phone);
+    const [text] = await listSmsTexts(app, TRUSTED_CONTACT.phone);
     expect(text?.split('\n')).toEqual([
       'SOS from Ama Owusu on Campus Ride, 11 Jan 9:41 am.',
       expect.stringMatching(/^Near Unity Hall/),
@@ -48,7 +48,7 @@ describe('raising an alert', () => {
   test('texts the operator the number of the rider', async ({ app, rider }) => {
     await reportTestSos(app, rider);
 
-    expect(await listTextsTo(app, OPERATOR_PHONE)).toEqual([
+    expect(await listSmsTexts(app, OPERATOR_PHONE)).toEqual([
       expect.stringContaining('SOS from Ama Owusu (rider, 024 123 4567)'),
     ]);
   });
@@ -56,7 +56,7 @@ describe('raising an alert', () => {
   test('texts the operator when the rider has no contact', async ({ app }) => {
     await reportTestSos(app, await createTestRider(app));
 
-    expect(await listTextsTo(app, OPERATOR_PHONE)).toHaveLength(1);
+    expect(await listSmsTexts(app, OPERATOR_PHONE)).toHaveLength(1);
   });
 
   test('uses the position of the car during a trip when the device has none', async ({ app }) => {
@@ -107,7 +107,7 @@ describe('raising an alert', () => {
 
     await reportTestSos(app, rider, { bookingId: booking.id });
 
-    expect(await listTextsTo(app, TRUSTED_CONTACT.phone)).toEqual([
+    expect(await listSmsTexts(app, TRUSTED_CONTACT.phone)).toEqual([
       expect.stringContaining('Trip: Pin near Unity Hall to Main Library.'),
     ]);
   });
@@ -142,7 +142,7 @@ describe('repeats', () => {
 
     await Promise.all([reportTestSos(app, rider, { id }), reportTestSos(app, rider, { id })]);
 
-    expect(await listTextsTo(app, TRUSTED_CONTACT.phone)).toHaveLength(1);
+    expect(await listSmsTexts(app, TRUSTED_CONTACT.phone)).toHaveLength(1);
   });
 
   test.for([
@@ -186,7 +186,7 @@ describe('SMS status', () => {
   test('is delivered after the delivery report', async ({ app, rider }) => {
     await reportTestSos(app, rider);
 
-    await deliverQueuedTexts(app);
+    await deliverQueuedSms(app);
 
     expect(await fetchSosEvents(rider)).toMatchObject([{ contactSms: { contactName: 'Mum', status: 'delivered' } }]);
   });
@@ -195,7 +195,7 @@ describe('SMS status', () => {
     await reportTestSos(app, rider);
     const socket = await openUserSocket(app, rider);
 
-    await deliverQueuedTexts(app);
+    await deliverQueuedSms(app);
 
     expect(await socket.waitForMessage('changed')).toEqual({ type: 'changed', resource: 'sos' });
   });
@@ -229,7 +229,7 @@ describe('marking safe', () => {
     await reportTestSos(app, rider, { id, isMarkedSafe: true });
     await reportTestSos(app, rider, { id, isMarkedSafe: true });
 
-    const texts = await listTextsTo(app, TRUSTED_CONTACT.phone);
+    const texts = await listSmsTexts(app, TRUSTED_CONTACT.phone);
     expect(texts.filter((text) => !text.startsWith('SOS'))).toEqual([
       'Ama Owusu says "I\'m safe" and has ended their Campus Ride SOS.',
     ]);
@@ -246,7 +246,7 @@ describe('marking safe', () => {
   test('sends the contact no SOS text for an alert that syncs after it ended', async ({ app, rider }) => {
     await reportTestSos(app, rider, { wasComposerOpened: true, isMarkedSafe: true });
 
-    expect(await listTextsTo(app, TRUSTED_CONTACT.phone)).toEqual([expect.stringContaining("I'm safe")]);
+    expect(await listSmsTexts(app, TRUSTED_CONTACT.phone)).toEqual([expect.stringContaining("I'm safe")]);
   });
 });
 
@@ -271,7 +271,7 @@ describe('log', () => {
   test('is printed by sos list', async ({ app }) => {
     const { rider, booking } = await createRideOnTrip(app);
     await reportTestSos(app, rider, { bookingId: booking.id });
-    await deliverQueuedTexts(app);
+    await deliverQueuedSms(app);
 
     const output = await runOperatorCommand(app, ['sos', 'list']);
 

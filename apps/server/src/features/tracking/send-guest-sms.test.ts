@@ -6,7 +6,7 @@ import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { acceptTestOffer, createTestDriver } from '@campus-ride/test-support/drivers';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
-import { fetchPageHtml, getTextedLink, listTextsTo } from '@campus-ride/test-support/safety';
+import { fetchPageHtml, getSmsLink, listSmsTexts } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';
@@ -27,7 +27,7 @@ async function runBookAndCancelLoop(app: TestApp, iterationCount: number) {
 test('is complete without its link', async ({ app }) => {
   const { booking } = await createMatchedRide(app, { guest, pickup: 'Ɔdɔ Hostel' });
 
-  const [text] = await listTextsTo(app, guest.phone);
+  const [text] = await listSmsTexts(app, guest.phone);
 
   expect(text?.split('\n')).toEqual([
     'Ama Owusu booked you a Campus Ride from Odo Hostel to Main Library.',
@@ -41,7 +41,7 @@ test('is complete without its link', async ({ app }) => {
 test('links to a page that needs no account', async ({ app }) => {
   await createMatchedRide(app, { guest });
 
-  expect(await fetchPageHtml(await getTextedLink(app, guest.phone))).toContain('Kofi’s ride');
+  expect(await fetchPageHtml(await getSmsLink(app, guest.phone))).toContain('Kofi’s ride');
 });
 
 test('asks for no cash when the wallet pays', async ({ app }) => {
@@ -51,7 +51,7 @@ test('asks for no cash when the wallet pays', async ({ app }) => {
 
   await acceptTestOffer(app, await createTestDriver(app));
 
-  expect(await listTextsTo(app, guest.phone)).toEqual([expect.stringContaining('Nothing to pay.')]);
+  expect(await listSmsTexts(app, guest.phone)).toEqual([expect.stringContaining('Nothing to pay.')]);
 });
 
 test('is not repeated when its job runs again', async ({ app }) => {
@@ -60,7 +60,7 @@ test('is not repeated when its job runs again', async ({ app }) => {
 
   await sendGuestSms(app.context, { bookingId: booking.id });
 
-  expect(await listTextsTo(app, guest.phone)).toHaveLength(1);
+  expect(await listSmsTexts(app, guest.phone)).toHaveLength(1);
 });
 
 test('names the new driver after a rematch', async ({ app }) => {
@@ -70,7 +70,7 @@ test('names the new driver after a rematch', async ({ app }) => {
 
   await acceptTestOffer(app, await createTestDriver(app, { name: 'Abena Darko', plate: 'GT 1000-25' }));
 
-  expect((await listTextsTo(app, guest.phone))[1]).toContain('New driver: Abena, White Toyota Vitz, GT 1000-25.');
+  expect((await listSmsTexts(app, guest.phone))[1]).toContain('New driver: Abena, White Toyota Vitz, GT 1000-25.');
 });
 
 test('reports a cancellation', async ({ app }) => {
@@ -79,7 +79,7 @@ test('reports a cancellation', async ({ app }) => {
 
   await cancelTestBooking(rider, booking);
 
-  expect((await listTextsTo(app, guest.phone))[1]).toBe(
+  expect((await listSmsTexts(app, guest.phone))[1]).toBe(
     'Campus Ride: the ride Ama Owusu booked for you from Unity Hall to Main Library was cancelled. Nothing to pay.',
   );
 });
@@ -89,13 +89,13 @@ test('reports that no driver was found', async ({ app }) => {
 
   await advanceClock(app, 90 * SECOND_MS);
 
-  expect(await listTextsTo(app, guest.phone)).toEqual([expect.stringContaining('found no driver')]);
+  expect(await listSmsTexts(app, guest.phone)).toEqual([expect.stringContaining('found no driver')]);
 });
 
 test('stops a book-and-cancel loop at 12 texts', async ({ app }) => {
   await runBookAndCancelLoop(app, 13);
 
-  expect(await listTextsTo(app, guest.phone)).toHaveLength(12);
+  expect(await listSmsTexts(app, guest.phone)).toHaveLength(12);
 });
 
 test('tells the booker when a cap drops the text', async ({ app }) => {

@@ -1,12 +1,12 @@
 import { createLinePosition, createLineVehicle, lineRouter } from '@campus-ride/test-support/ride-plans';
 import { expect, test } from 'vitest';
-import { chooseWaitingStops } from './choose-waiting-stops.ts';
+import { selectWaitingStops } from './select-waiting-stops.ts';
 
 const STOPS = [0, 500, 1000].map((seconds) => ({ id: `stop-${seconds}`, position: createLinePosition(seconds) }));
 
 function chooseStopIds(carPositions: number[], pickupPositions: number[]) {
   const idleCars = carPositions.map((seconds, index) => createLineVehicle(String(index), seconds));
-  const stopByDriverId = chooseWaitingStops(
+  const stopByDriverId = selectWaitingStops(
     { idleCars, stops: STOPS, recentPickups: pickupPositions.map(createLinePosition) },
     lineRouter,
   );

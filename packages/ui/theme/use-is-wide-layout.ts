@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { size } from '../theme/tokens';
+import { size } from './tokens';
 
 export function useIsWideLayout(): boolean {
   return useWindowDimensions().width >= size.wideBreakpoint;

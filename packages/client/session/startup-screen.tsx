@@ -3,7 +3,7 @@ import { Screen } from '@campus-ride/ui/layout/screen';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { QueryFallback } from '../query/query-fallback';
-import { SignOutButton } from '../session/sign-out-button';
+import { SignOutButton } from './sign-out-button';
 
 /** Shown while a query that every screen depends on has no data, which is only before it is first cached. */
 export function StartupScreen({ query }: { query: UseQueryResult }): ReactElement {

@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useAppRuntime } from '../runtime/app-runtime-context';
-import { decodeStoredValue, type StoredValue } from './local-store';
+import { decodeStoredValue, type StoredValue } from '../storage/local-store';
+import { useAppRuntime } from './app-runtime-context';
 
 /** Like `useState`, but shared by every caller and persisted. `storedValue` must be a module constant. */
 export function useStoredValue<Value>(storedValue: StoredValue<Value>): [Value, (value: Value) => void] {

@@ -45,7 +45,7 @@ function sumExpectedSeconds(coverages: Coverage[], pickupSeconds: number[]): num
  * Sends each idle car in turn to the stop that most reduces the fleet's expected travel time to the recent pickups,
  * less the cost of driving there. Returns the stop by driver id, omitting cars that should stay where they are.
  */
-export function chooseWaitingStops(input: WaitingStopInput, router: Router): Map<string, WaitingStop> {
+export function selectWaitingStops(input: WaitingStopInput, router: Router): Map<string, WaitingStop> {
   const listPickupSeconds = (origin: RoadPosition): number[] =>
     input.recentPickups.map((pickup) => router.getDurationSeconds(origin, pickup));
   const candidates = input.stops.map((stop) => ({ stop, pickupSeconds: listPickupSeconds(stop.position) }));

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import type { Notification } from '@campus-ride/domain/notifications/schemas';
-import type { CallMediaService } from '../device-types/call-media-types';
+import type { CallMediaService } from './call-media-types';
 
 export type AppName = 'rider' | 'driver';
 

@@ -1,6 +1,6 @@
 import type { PaymentChoice, RemainderMethod } from './schemas.ts';
 
 /** The method that pays whatever no pass covers. */
-export function getDueMethod({ paymentMethod, remainderMethod }: PaymentChoice): RemainderMethod {
+export function getRemainderMethod({ paymentMethod, remainderMethod }: PaymentChoice): RemainderMethod {
   return paymentMethod === 'pass' ? remainderMethod : paymentMethod;
 }

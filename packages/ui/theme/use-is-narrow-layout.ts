@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { size } from '../theme/tokens';
+import { size } from './tokens';
 
 /** True on a small phone, or when the system's text size leaves as little room for text as one has. */
 export function useIsNarrowLayout(): boolean {
