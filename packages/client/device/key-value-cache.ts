@@ -4,14 +4,13 @@ import type { KeyValueCache } from '../device-types/device-services';
 
 const rowsSchema = z.array(z.object({ key: z.string(), value: z.string() }));
 
-/** `directory` defaults to the platform's database directory. */
-export function createKeyValueCache(namespace: string, directory?: string): KeyValueCache {
+export function createKeyValueCache(namespace: string): KeyValueCache {
   let database: DB | undefined;
 
   // Opened on first use, so that a failure reaches the caller's error handling instead of the entry point.
   function getDatabase(): DB {
     if (!database) {
-      database = open({ name: `${namespace}-cache.sqlite`, ...(directory && { location: directory }) });
+      database = open({ name: `${namespace}-cache.sqlite` });
       database.executeSync('PRAGMA secure_delete = ON');
       // Writes block the JavaScript thread, and by default each one would wait for the disk.
       database.executeSync('PRAGMA journal_mode = WAL');

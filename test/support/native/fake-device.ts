@@ -43,7 +43,7 @@ export type FakeDevice = ReturnType<typeof createFakeDevice>;
 export function createFakeDevice() {
   return {
     tokenStorage: new FakeTokenStorage(),
-    cache: createKeyValueCache('test', ':memory:'),
+    cache: createKeyValueCache('test'),
     network: new FakeNetwork(),
     location: new FakeLocation(),
     smsComposer: new FakeSmsComposer(),

@@ -21,9 +21,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 
 // Runs real SQL. op-sqlite's own Node build needs better-sqlite3, for which `npm ci` invokes node-gyp.
 jest.mock('@op-engineering/op-sqlite', () => ({
-  open: ({ name, location }: { name: string; location: string }) => {
+  open: () => {
     const { DatabaseSync } = jest.requireActual<typeof import('node:sqlite')>('node:sqlite');
-    const database = new DatabaseSync(`${location}/${name}`);
+    const database = new DatabaseSync(':memory:');
     return { executeSync: (sql: string, values: string[] = []) => ({ rows: database.prepare(sql).all(...values) }) };
   },
 }));

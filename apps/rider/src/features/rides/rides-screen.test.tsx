@@ -52,7 +52,11 @@ test('loads the next page at the end of the list', async () => {
   await renderRiderApp(app, { user: rider, path: '/rides?tab=past' });
   await screen.findByRole('button', { name: 'Main Library, Today, 5:41 am, Cancelled' });
 
-  await fireEvent.scroll(screen.getByTestId('paged-list'), {
+  const list = screen.getByTestId('paged-list');
+  await fireEvent(list, 'layout', { nativeEvent: { layout: { width: 400, height: 900 } } });
+  await fireEvent(list, 'contentSizeChange', 400, 2000);
+
+  await fireEvent.scroll(list, {
     nativeEvent: {
       contentOffset: { x: 0, y: 1300 },
       contentSize: { width: 400, height: 2000 },
