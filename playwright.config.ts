@@ -1,5 +1,5 @@
+import { loadEnvironmentFile } from '@campus-ride/server/load-environment-file';
 import { defineConfig } from '@playwright/test';
-import { loadEnvironmentFile } from './dev/load-environment-file.ts';
 import { findChromium } from './dev/prerequisites/find-chromium.ts';
 
 loadEnvironmentFile();

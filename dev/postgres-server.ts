@@ -1,5 +1,5 @@
+import { loadEnvironmentFile } from '@campus-ride/server/load-environment-file';
 import { Client, escapeIdentifier } from 'pg';
-import { loadEnvironmentFile } from './load-environment-file.ts';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/campus_ride_dev';
 

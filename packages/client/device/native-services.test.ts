@@ -104,7 +104,7 @@ describe('cache files', () => {
     ['hold a written value', false, true],
     ['hold no value after clear', true, false],
   ])('%s', (_description, isCleared, expected) => {
-    const cache = createKeyValueCache('rider', directory);
+    const cache = createKeyValueCache(path.join(directory, 'rider'));
     cache.write('trustedContact', '+233201234567');
 
     if (isCleared) cache.clear();

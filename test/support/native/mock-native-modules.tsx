@@ -21,9 +21,10 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 
 // Runs real SQL. op-sqlite's own Node build needs better-sqlite3, for which `npm ci` invokes node-gyp.
 jest.mock('@op-engineering/op-sqlite', () => ({
-  open: () => {
+  open: ({ name }: { name: string }) => {
+    const { isAbsolute } = jest.requireActual<typeof import('node:path')>('node:path');
     const { DatabaseSync } = jest.requireActual<typeof import('node:sqlite')>('node:sqlite');
-    const database = new DatabaseSync(':memory:');
+    const database = new DatabaseSync(isAbsolute(name) ? name : ':memory:');
     return { executeSync: (sql: string, values: string[] = []) => ({ rows: database.prepare(sql).all(...values) }) };
   },
 }));

@@ -4,12 +4,14 @@ import { closeCoreContext, openCoreContext } from '../core-context.ts';
 import { createLogger } from '../create-logger.ts';
 import { checkDatabaseConnection } from '../database/check-database-connection.ts';
 import { createQueues } from '../jobs/start-workers.ts';
+import { loadEnvironmentFile } from '../load-environment-file.ts';
 import { WORKERS } from '../workers.ts';
 import { buildProgram } from './build-program.ts';
 
 const POOL_SIZE = 2;
 
 async function runWithContext<Result>(operation: (context: CoreContext) => Promise<Result>): Promise<Result> {
+  loadEnvironmentFile();
   const databaseUrl = process.env.DATABASE_URL;
   if (!databaseUrl)
     throw new Error('DATABASE_URL is not set. Set it in the environment, or copy .env.example to .env.');

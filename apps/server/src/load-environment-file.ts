@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 
-const ENVIRONMENT_FILE_URL = new URL('../.env', import.meta.url);
+const ENVIRONMENT_FILE_URL = new URL('../../../.env', import.meta.url);
 
 /** Variables that are already set keep their values. */
 export function loadEnvironmentFile(): void {
