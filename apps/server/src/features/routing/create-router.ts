@@ -2,10 +2,10 @@ import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { LRUCache } from 'lru-cache';
 import { listPathPoints } from './list-path-points.ts';
 import { calculatePathMeters, calculatePathSeconds, findNearestOrigin } from './measure-path.ts';
-import { buildRoadGraph, type ArcPosition } from './road-graph.ts';
+import { buildRoadGraph, type ArcPosition, type RoadGraph } from './road-graph.ts';
 import type { RoadNetwork } from './road-network.ts';
 import type { RoadPosition, Route, Router } from './router.ts';
-import { createSegmentIndex, type EdgePoint } from './segment-index.ts';
+import { createSegmentIndex, type EdgePoint, type SegmentIndex } from './segment-index.ts';
 import { buildShortestPathTree, getTreeByteLength, type ShortestPathTree } from './shortest-path-tree.ts';
 
 const MAX_TREE_CACHE_BYTES = 64 * 1024 * 1024;
@@ -32,10 +32,7 @@ function calculateCacheKey({ arcPositions }: RoadPosition): number {
   return position ? position.arc.index + position.offsetMeters / (position.arc.lengthMeters + 1) : -1;
 }
 
-/** `network` must have at least one edge. */
-export function createRouter(network: RoadNetwork): Router {
-  const graph = buildRoadGraph(network);
-  const segmentIndex = createSegmentIndex(graph.projection, graph.edges);
+export function createGraphRouter(graph: RoadGraph, segmentIndex: SegmentIndex): Router {
   const treeCache = new LRUCache<number, ShortestPathTree>({
     maxSize: MAX_TREE_CACHE_BYTES,
     sizeCalculation: getTreeByteLength,
@@ -81,4 +78,10 @@ export function createRouter(network: RoadNetwork): Router {
   }
 
   return { route: calculateRoute, snapToRoad, getDurationSeconds };
+}
+
+/** `network` must have at least one edge. */
+export function createRouter(network: RoadNetwork): Router {
+  const graph = buildRoadGraph(network);
+  return createGraphRouter(graph, createSegmentIndex(graph.projection, graph.edges));
 }

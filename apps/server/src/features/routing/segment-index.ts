@@ -25,7 +25,7 @@ export interface EdgePoint extends Coordinates {
   distanceMeters: number;
 }
 
-interface SegmentIndex {
+export interface SegmentIndex {
   findNearestPoint(point: Coordinates): EdgePoint;
 }
 
