@@ -1,0 +1,205 @@
+import { SERVER_TIME_HEADER } from '@campus-ride/domain/api/server-time';
+import { cancelAssignmentEndpoint } from '@campus-ride/domain/dispatch/endpoints';
+import {
+  createTestBooking,
+  dropOffTestRider,
+  fetchBooking,
+  type TestBookingOptions,
+} from '@campus-ride/test-support/bookings';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { renderBooking } from '@campus-ride/test-support/native/drive-screen';
+import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
+import { confirmSlider, renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
+import { createTestRider } from '@campus-ride/test-support/users';
+import { creditTestWallet, fetchBalance } from '@campus-ride/test-support/wallet';
+import { cleanup, screen, waitFor } from '@testing-library/react-native';
+
+describe('offline', () => {
+  test('sends a stored arrival when the connection returns', async () => {
+    const { device, waitForBooking } = await renderBooking('accepted');
+    device.network.setMode('offline');
+    await confirmSlider('Slide when you arrive at Unity Hall');
+    await screen.findByRole('button', { name: 'Enter pickup code' });
+
+    device.network.setMode('online');
+
+    await waitForBooking({ arrivedAt: '2027-01-11T09:41:00.000Z' });
+  });
+
+  test('shows the expected cash after 4 s on a connection that does not respond', async () => {
+    const { device } = await renderBooking('onTrip');
+    device.network.setMode('unresponsive');
+
+    await confirmSlider('Slide to drop off Ama');
+    await advanceAppTime(4000);
+
+    expect(await screen.findByRole('button', { name: 'Received GH₵8' })).toBeOnTheScreen();
+  });
+
+  test('sends stored actions in order after a restart', async () => {
+    const { app, device, waitForBooking } = await renderBooking('onTrip');
+    device.network.setMode('offline');
+    await confirmSlider('Slide to drop off Ama');
+    await pressButton('Received GH₵8');
+    await renderDriverApp(app, { device });
+    await screen.findByText(/^2 updates saved/);
+
+    device.network.setMode('online');
+
+    await waitForBooking({ status: 'completed', charge: { status: 'paid' } });
+  });
+
+  test('charges once when the response to a drop-off is lost', async () => {
+    const { device, rider, booking } = await renderBooking('onTrip', { paymentMethod: 'wallet' });
+    device.network.dropNextResponse(`POST /api/driver/bookings/${booking.id}/drop-off`);
+    await confirmSlider('Slide to drop off Ama');
+    await screen.findByText('No signal');
+
+    await advanceAppTime(5000);
+
+    await waitFor(() => expect(screen.queryByText('No signal')).toBeNull());
+    expect(await fetchBalance(rider)).toBe(300);
+  });
+
+  test('asks for cash when the wallet was too low at pickup', async () => {
+    const { device } = await renderBooking('onTrip', { paymentMethod: 'wallet', isShared: false });
+    device.network.setMode('offline');
+
+    await confirmSlider('Slide to drop off Ama');
+
+    expect(await screen.findByRole('button', { name: 'Received GH₵14' })).toBeOnTheScreen();
+  });
+
+  test('does not debit a wallet that was topped up after the driver took cash', async () => {
+    const { app, device, rider, waitForBooking } = await renderBooking('onTrip', {
+      paymentMethod: 'wallet',
+      isShared: false,
+    });
+    device.network.setMode('offline');
+    await confirmSlider('Slide to drop off Ama');
+    await pressButton('Received GH₵14');
+    await creditTestWallet(app, rider, 1000);
+
+    device.network.setMode('online');
+
+    await waitForBooking({ charge: { status: 'paid' } });
+    expect(await fetchBalance(rider)).toBe(2000);
+  });
+
+  test('tells the driver to return cash that was taken after the server debited the wallet', async () => {
+    const { app, device, driver, rider, booking } = await renderBooking('onTrip', {
+      paymentMethod: 'wallet',
+      isShared: false,
+    });
+    device.network.setMode('offline');
+    await creditTestWallet(app, rider, 1000);
+    await dropOffTestRider(driver, booking);
+    await confirmSlider('Slide to drop off Ama');
+    await pressButton('Received GH₵14');
+
+    device.network.setMode('online');
+
+    expect(await screen.findByText(/^GH₵14 of the cash you took was no longer due/)).toBeOnTheScreen();
+  });
+
+  test('sends a stored drop-off from the background location task', async () => {
+    const { device, driver, rider, booking } = await renderBooking('onTrip');
+    device.network.setMode('offline');
+    await confirmSlider('Slide to drop off Ama');
+    await screen.findByRole('button', { name: 'Received GH₵8' });
+    await cleanup();
+    device.network.setMode('online');
+
+    await device.locationTracker.emitReading(driver.position);
+
+    expect(await fetchBooking(rider, booking)).toMatchObject({ status: 'completed' });
+  });
+
+  test('explains a stored action that the server refuses', async () => {
+    const { device, driver, booking } = await renderBooking('accepted');
+    device.network.setMode('offline');
+    await confirmSlider('Slide when you arrive at Unity Hall');
+    await driver.api.request(cancelAssignmentEndpoint, { params: { id: booking.id } });
+
+    device.network.setMode('online');
+
+    expect(await screen.findByText('That ride is no longer assigned to you.')).toBeOnTheScreen();
+  });
+});
+
+describe('a drop-off that gets a server error', () => {
+  /** Ama's drop-off gets status 500 until `fetchSpy` is restored. Her cash confirmation is queued behind it. */
+  async function renderFailingDropOff() {
+    const context = await renderBooking('onTrip');
+    const { network } = context.device;
+    const fetchFromServer = network.fetch.bind(network);
+    const body = JSON.stringify({ code: 'INTERNAL_ERROR', message: 'injected failure', details: {} });
+    const headers = { [SERVER_TIME_HEADER]: String(context.app.context.clock.now().getTime()) };
+    const fetchSpy = jest
+      .spyOn(network, 'fetch')
+      .mockImplementation((url, options) =>
+        url.endsWith('/drop-off')
+          ? Promise.resolve(new Response(body, { status: 500, headers }))
+          : fetchFromServer(url, options),
+      );
+    await confirmSlider('Slide to drop off Ama');
+    await pressButton('Received GH₵8');
+    return { ...context, fetchSpy };
+  }
+
+  async function arriveForNextBooking(app: TestApp, bookingOptions: TestBookingOptions) {
+    const rider = await createTestRider(app, { name: 'Kofi Boateng' });
+    const booking = await createTestBooking(app, rider, bookingOptions);
+    await pressButton('Accept');
+    await confirmSlider('Slide when you arrive at Unity Hall');
+    return { rider, booking };
+  }
+
+  test('names the server as the cause', async () => {
+    await renderFailingDropOff();
+
+    expect(await screen.findByText('A problem on our side')).toBeOnTheScreen();
+    expect(screen.queryByText('No signal')).toBeNull();
+  });
+
+  test('does not block the actions of another booking', async () => {
+    const { app } = await renderFailingDropOff();
+
+    const { rider, booking } = await arriveForNextBooking(app, { isShared: true });
+
+    await waitFor(async () => expect((await fetchBooking(rider, booking)).arrivedAt).toBe('2027-01-11T09:41:00.000Z'));
+  });
+
+  test('is sent with its cash confirmation when the server recovers', async () => {
+    const { fetchSpy, waitForBooking } = await renderFailingDropOff();
+
+    fetchSpy.mockRestore();
+    await advanceAppTime(5000);
+
+    await waitForBooking({ status: 'completed', charge: { status: 'paid' } });
+  });
+
+  test('keeps a later action that the server refuses until the drop-off succeeds', async () => {
+    const { app, device, fetchSpy } = await renderFailingDropOff();
+    const { rider, booking } = await arriveForNextBooking(app, { isShared: false });
+    await waitFor(() => expect(device.network.requests).toContain(`POST /api/driver/bookings/${booking.id}/arrive`));
+    await waitFor(() => expect(device.network.pendingRequestCount).toBe(0));
+
+    fetchSpy.mockRestore();
+    await advanceAppTime(5000);
+
+    await waitFor(async () => expect((await fetchBooking(rider, booking)).arrivedAt).toBe('2027-01-11T09:41:00.000Z'));
+  });
+
+  test('blocks a breakdown report, which would void its fare', async () => {
+    const { app, waitForBooking } = await renderFailingDropOff();
+    await arriveForNextBooking(app, { isShared: true });
+
+    await pressButton('Problem with this trip');
+    await pressButton(/My car has broken down/);
+    await pressButton('Yes, end trip');
+
+    await screen.findByText('Campus Ride is unavailable right now. Try again in a moment.');
+    await waitForBooking({ status: 'onTrip' });
+  });
+});

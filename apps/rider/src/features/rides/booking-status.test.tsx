@@ -1,0 +1,157 @@
+import { confirmCashReceivedEndpoint } from '@campus-ride/domain/bookings/driver-endpoints';
+import { cancelAssignmentEndpoint } from '@campus-ride/domain/dispatch/endpoints';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
+import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { createTestBooking, dropOffTestRider, fetchBooking } from '@campus-ride/test-support/bookings';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import {
+  acceptTestOffer,
+  arriveAtTestPickup,
+  createTestDriver,
+  fetchTestOffer,
+  pickUpTestRider,
+} from '@campus-ride/test-support/drivers';
+import { pressButton } from '@campus-ride/test-support/native/interactions';
+import { findHeadline, openRide } from '@campus-ride/test-support/native/ride-screen';
+import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
+import { findBookButton, openTripOptions } from '@campus-ride/test-support/native/trip-options-screen';
+import { createMatchedRide, createPooledRide, createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
+import { createRideOnTrip } from '@campus-ride/test-support/safety';
+import { screen } from '@testing-library/react-native';
+
+let app: TestApp;
+
+beforeEach(async () => {
+  app = await startTestApp();
+});
+
+test('takes a rider from Book to the receipt', async () => {
+  const driver = await createTestDriver(app);
+  await openTripOptions(app);
+
+  await pressButton('Book · GH₵8');
+  await findHeadline('Finding your ride');
+  const { bookingId: id } = await fetchTestOffer(driver);
+  await acceptTestOffer(app, driver);
+  await findHeadline('Kwame arrives in 2 min');
+  await arriveAtTestPickup(driver, { id });
+  await findHeadline('Kwame has arrived');
+  await pickUpTestRider(driver, { id, pickupCode: String(screen.getByText(/^\d{4}$/).props.children) });
+  await findHeadline(/^Arriving around/);
+  await dropOffTestRider(driver, { id });
+  await screen.findByText('Pay Kwame in cash');
+  await driver.api.request(confirmCashReceivedEndpoint, { params: { id }, body: { amountPesewas: 800 } });
+
+  expect(await screen.findByText('Paid in cash')).toBeOnTheScreen();
+});
+
+describe('matching', () => {
+  test('says that no driver is nearby after 90 seconds', async () => {
+    await openRide(app, await createRequestedRide(app));
+    await findHeadline('Finding your ride');
+
+    await advanceClock(app, 90 * SECOND_MS);
+
+    expect(await findHeadline('No drivers nearby — try again or book ahead')).toBeOnTheScreen();
+  });
+
+  test('tries again with the same options', async () => {
+    const ride = await createRequestedRide(app, {
+      seatCount: 2,
+      guest: { name: 'Esi Boateng', phone: '+233245550199' },
+    });
+    await advanceClock(app, 90 * SECOND_MS);
+    await openRide(app, ride);
+
+    await pressButton('Try again');
+
+    expect(await findBookButton('GH₵12')).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'For Esi' })).toBeOnTheScreen();
+  });
+
+  test('says that others may join a shared booking in its own car', async () => {
+    await openRide(app, await createMatchedRide(app));
+
+    expect(await screen.findByText('Meet at Unity Hall · Your own car')).toBeOnTheScreen();
+    expect(screen.getByText(/Others may join/)).toBeOnTheScreen();
+  });
+
+  test('says when the rider is pooled', async () => {
+    await openRide(app, await createPooledRide(app));
+
+    expect(await screen.findByText('Meet at Unity Hall · Sharing with another rider')).toBeOnTheScreen();
+  });
+
+  test('looks for another driver when the first cancels', async () => {
+    const ride = await createMatchedRide(app);
+    await openRide(app, ride);
+    await findHeadline('Kwame arrives in 2 min');
+
+    await ride.driver.api.request(cancelAssignmentEndpoint, { params: { id: ride.booking.id } });
+
+    expect(await findHeadline('Finding another driver')).toBeOnTheScreen();
+  });
+
+  test('says when the search for a scheduled ride starts', async () => {
+    await openRide(app, await createRequestedRide(app, { leadTimeMs: 3 * HOUR_MS }));
+
+    expect(await screen.findByText('We’ll look for a driver at 12:31 pm and let you know.')).toBeOnTheScreen();
+  });
+});
+
+describe('a scheduled ride whose rider is on an earlier trip', () => {
+  test.each([
+    [25, 'We’ll look for a driver as soon as your current ride ends.'],
+    [40, 'Your earlier ride hadn’t ended by the pickup time.'],
+  ])('after %i minutes says "%s"', async (elapsedMinutes, expectedText) => {
+    const { rider } = await createRideOnTrip(app);
+    const { id } = await createTestBooking(app, rider, { leadTimeMs: 30 * MINUTE_MS });
+    await advanceClock(app, elapsedMinutes * MINUTE_MS);
+
+    await openRide(app, { rider, path: `/bookings/${id}` });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('cancellation', () => {
+  test('cancels after confirmation', async () => {
+    await openRide(app, await createMatchedRide(app));
+
+    await pressButton('Cancel ride');
+    await pressButton('Yes, cancel');
+
+    expect(await findHeadline('Ride cancelled')).toBeOnTheScreen();
+  });
+
+  test('keeps the booking when the confirmation is dismissed', async () => {
+    const ride = await createMatchedRide(app);
+    await openRide(app, ride);
+
+    await pressButton('Cancel ride');
+    await pressButton('Keep ride');
+
+    expect(await fetchBooking(ride.rider, ride.booking)).toMatchObject({ status: 'driverArriving' });
+  });
+
+  test('shows a cancellation that did not reach the server', async () => {
+    const device = await openRide(app, await createMatchedRide(app));
+    await pressButton('Cancel ride');
+
+    device.network.setMode('offline');
+    await pressButton('Yes, cancel');
+
+    expect(await screen.findByText(/couldn’t reach Campus Ride/)).toBeOnTheScreen();
+  });
+
+  test('hides Cancel after pickup', async () => {
+    const ride = await createMatchedRide(app);
+    await arriveAtTestPickup(ride.driver, ride.booking);
+    await pickUpTestRider(ride.driver, ride.booking);
+
+    await openRide(app, ride);
+    await findHeadline(/^Arriving around/);
+
+    expect(screen.queryByRole('button', { name: /^Cancel/ })).not.toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,97 @@
+import { registerPushTokenEndpoint } from '@campus-ride/domain/notifications/endpoints';
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
+import { dropOffTestRider } from '@campus-ride/test-support/bookings';
+import { createTestDriver, fetchTestOffer, pickUpTestRider } from '@campus-ride/test-support/drivers';
+import { createTwoDrivers, listOfferedBookingIds } from '@campus-ride/test-support/offers';
+import { matchTestRide, requestTestRide } from '@campus-ride/test-support/pooling';
+import { test } from '@campus-ride/test-support/server-test';
+import { openTestSocket } from '@campus-ride/test-support/sockets';
+import { expect } from 'vitest';
+
+test('offers a booking to the nearest idle driver only', async ({ app }) => {
+  const { nearDriver, farDriver } = await createTwoDrivers(app);
+
+  const { booking } = await requestTestRide(app);
+
+  expect(await listOfferedBookingIds(nearDriver, farDriver)).toEqual([booking.id, null]);
+});
+
+test('describes the booking in the offer', async ({ app }) => {
+  const driver = await createTestDriver(app);
+
+  await requestTestRide(app, { seatCount: 2 });
+
+  expect(await fetchTestOffer(driver)).toMatchObject({
+    pickup: { name: 'Unity Hall' },
+    dropOff: { name: 'Main Library' },
+    isShared: true,
+    seatCount: 2,
+    farePesewas: 1200,
+    cashDuePesewas: 1200,
+    expiresAt: '2027-01-11T09:41:15.000Z',
+  });
+});
+
+test('sends the offer on a /user socket of another server', async ({ app, secondServer }) => {
+  const driver = await createTestDriver(app);
+  const socket = await openTestSocket(secondServer, '/user', driver.sessionToken);
+  const firstMessage = await socket.waitForMessage('driverState');
+
+  const { booking } = await requestTestRide(app);
+
+  expect(await socket.waitForMessage('driverState', (message) => message !== firstMessage)).toMatchObject({
+    state: { offer: { bookingId: booking.id } },
+  });
+});
+
+test('pushes the offer to the driver app', async ({ app }) => {
+  const driver = await createTestDriver(app);
+  await driver.api.request(registerPushTokenEndpoint, { body: { app: 'driver', token: 'ExpoPushToken[driver]' } });
+
+  await requestTestRide(app);
+  await runDueJobs(app);
+
+  expect(app.pushSender.messages).toMatchObject([
+    { title: 'New ride · GH₵8', body: 'Unity Hall to Main Library', ttlSeconds: 15 },
+  ]);
+});
+
+test('gives a driver one open offer at a time', async ({ app }) => {
+  const { nearDriver, farDriver } = await createTwoDrivers(app);
+
+  const first = await requestTestRide(app);
+  const second = await requestTestRide(app);
+
+  expect(await listOfferedBookingIds(nearDriver, farDriver)).toEqual([first.booking.id, second.booking.id]);
+});
+
+test('makes no offer to a driver whose last position is over a minute old', async ({ app }) => {
+  const driver = await createTestDriver(app);
+  await advanceClock(app, 61 * SECOND_MS);
+
+  await requestTestRide(app);
+
+  expect(await listOfferedBookingIds(driver)).toEqual([null]);
+});
+
+test('makes no offer to a driver who is far from the campus', async ({ app }) => {
+  const driver = await createTestDriver(app, { position: { lat: 7.39, lng: -0.39 } });
+
+  await requestTestRide(app);
+
+  expect(await listOfferedBookingIds(driver)).toEqual([null]);
+});
+
+test('offers a freed car to the booking that has waited longest', async ({ app }) => {
+  const driver = await createTestDriver(app);
+  const current = await matchTestRide(app, driver, { isShared: false });
+  await pickUpTestRider(driver, current.booking);
+  const earlier = await requestTestRide(app);
+  await advanceClock(app, SECOND_MS);
+  await requestTestRide(app);
+
+  const { offer } = await dropOffTestRider(driver, current.booking);
+
+  expect(offer?.bookingId).toBe(earlier.booking.id);
+});

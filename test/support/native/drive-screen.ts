@@ -1,0 +1,36 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createTestBooking, fetchBooking, type TestBookingOptions } from '../bookings.ts';
+import { acceptTestOffer, arriveAtTestPickup, createTestDriver, startTestTrip } from '../drivers.ts';
+import { createTestRider } from '../users.ts';
+import { creditTestWallet } from '../wallet.ts';
+import { waitForSocket } from './interactions';
+import { renderDriverApp } from './render-driver-app';
+import { startTestApp } from './start-test-app';
+
+type Stage = 'offered' | 'accepted' | 'arrived' | 'onTrip';
+
+/** Ama, who has GH₵10 in her wallet, books Unity Hall to Main Library. */
+export async function arrangeBooking(stage: Stage, bookingOptions?: TestBookingOptions) {
+  const app = await startTestApp();
+  const driver = await createTestDriver(app);
+  const rider = await createTestRider(app);
+  await creditTestWallet(app, rider, 1000);
+  const booking = await createTestBooking(app, rider, bookingOptions);
+
+  if (stage === 'accepted' || stage === 'arrived') await acceptTestOffer(app, driver);
+  if (stage === 'arrived') await arriveAtTestPickup(driver, booking);
+  if (stage === 'onTrip') await startTestTrip(app, driver, booking);
+
+  async function waitForBooking(expected: object) {
+    await waitFor(async () => expect(await fetchBooking(rider, booking)).toMatchObject(expected));
+  }
+  return { app, driver, rider, booking, waitForBooking };
+}
+
+export async function renderBooking(...parameters: Parameters<typeof arrangeBooking>) {
+  const context = await arrangeBooking(...parameters);
+  const device = await renderDriverApp(context.app, { user: context.driver });
+  await screen.findByTestId('map-view');
+  await waitForSocket(device, '/user');
+  return { ...context, device };
+}
