@@ -22,14 +22,8 @@ const page = await browser.newPage();
 
 for (const app of APPS) {
   const markSvg = await readFile(new URL(`${app.name}-mark.svg`, import.meta.url), 'utf8');
-  for (const {
-    fileName,
-    sizePixels,
-    markPercent,
-    color = app.color,
-    background = app.background,
-    borderRadius = '0',
-  } of ICONS) {
+  for (const { fileName, sizePixels, markPercent, ...style } of ICONS) {
+    const { color = app.color, background = app.background, borderRadius = '0' } = style;
     await page.setViewportSize({ width: sizePixels, height: sizePixels });
     await page.setContent(`
       <div style="position: fixed; inset: 0; padding: ${(100 - markPercent) / 2}%; border-radius: ${borderRadius};

@@ -19,13 +19,13 @@ let result: ScenarioResult;
 beforeAll(async () => {
   result = await runFaultScenario({ rideCount, seed, timeoutMs: SCENARIO_TIMEOUT_MS });
   console.table({
-    bookings: result.acknowledged.bookingIds.length,
-    completedRides: result.stored.completedBookingIds.length,
-    payments: result.acknowledged.paymentIds.length,
-    gatewayCharges: result.chargedPesewasByReference.size,
-    sosAlerts: result.acknowledged.sosEventIds.length,
-    failedTexts: result.stored.failedSmsIds.length,
-    requests: result.requestCount,
+    bookingCount: result.acknowledged.bookingIds.length,
+    completedRideCount: result.stored.completedBookingIds.length,
+    paymentCount: result.acknowledged.paymentIds.length,
+    gatewayChargeCount: result.chargedPesewasByReference.size,
+    sosEventCount: result.acknowledged.sosEventIds.length,
+    failedSmsCount: result.stored.failedSmsIds.length,
+    requestCount: result.requestCount,
     ...result.faultCounts,
   });
 }, SCENARIO_TIMEOUT_MS + MINUTE_MS);
@@ -42,7 +42,7 @@ test('every booking ended once', () => {
   expect(result.stored.endedBookingIds).toEqual(result.acknowledged.bookingIds);
 });
 
-test('no booking or ride is stuck', () => {
+test('no booking or ride remains open', () => {
   expect(result.unfinished).toMatchObject({ openBookingIds: [], openRideIds: [] });
 });
 
@@ -66,11 +66,11 @@ test('every acknowledged SOS exists once', () => {
   expect(result.stored.sosEventIds).toEqual(result.acknowledged.sosEventIds);
 });
 
-test('every SOS has two texts, for the contact and the operator', () => {
+test('every SOS has two SMS messages, for the contact and the operator', () => {
   expect(result.stored.sosSmsIds).toHaveLength(2 * result.acknowledged.sosEventIds.length);
 });
 
-test('no text is left in the queue', () => {
+test('no SMS message remains queued', () => {
   expect(result.unfinished.queuedSmsIds).toEqual([]);
 });
 

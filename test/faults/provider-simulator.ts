@@ -21,7 +21,7 @@ export async function startProviderSimulator() {
 
   server.post('/charge', ({ body }) => {
     const { reference, amount } = chargeSchema.parse(body);
-    // During an outage, every second charge takes the money although its response is lost.
+    // During an outage, every second charge succeeds although its response is lost.
     chargeRequestCount += 1;
     if (Date.now() >= downUntilMs.payments || chargeRequestCount % 2 === 0)
       chargedPesewasByReference.set(reference, amount);

@@ -15,7 +15,7 @@ import { createSession } from '@campus-ride/server/features/auth/sessions';
 import { registerDriver } from '@campus-ride/server/features/drivers/register-driver';
 import { createTestIdentity } from '@campus-ride/test-support/users';
 import type { HttpClient } from '../../dev/server/http-client.ts';
-import { allowRefusal, type Simulation } from './simulation.ts';
+import { catchExpectedError, type Simulation } from './simulation.ts';
 
 const IDLE_INTERVAL_MS = 500;
 const VEHICLE = { vehicleModel: 'Toyota Vitz', vehicleColor: 'White', plate: 'AS 4821-24' };
@@ -58,7 +58,7 @@ export async function runDriver(simulation: Simulation, startPosition: Coordinat
 
   for (;;) {
     position = state.waypoints[0]?.location ?? position;
-    const nextState = await allowRefusal(performNextAction(simulation, api, state), STALE_STATE_CODES);
+    const nextState = await catchExpectedError(performNextAction(simulation, api, state), STALE_STATE_CODES);
     if (!nextState) await setTimeout(IDLE_INTERVAL_MS, null, { signal });
     state = nextState ?? state;
 

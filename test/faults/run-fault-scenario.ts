@@ -64,7 +64,7 @@ export async function runFaultScenario({ rideCount, seed, timeoutMs }: ScenarioO
   const { url: databaseUrl } = resources.adopt(await cloneTemplateDatabase(), (database) => database.drop());
   const providers = resources.use(await startProviderSimulator());
   const context = resources.adopt(await openServerContext(databaseUrl, providers.url), closeCoreContext);
-  // Otherwise this process, which suffers no fault, would supervise the servers' jobs.
+  // Otherwise this process, which receives no injected fault, would supervise the servers' jobs.
   await context.jobQueue.stop();
 
   const servers = ['server-1', 'server-2'].map((name) =>
@@ -90,13 +90,13 @@ export async function runFaultScenario({ rideCount, seed, timeoutMs }: ScenarioO
     sosEventIds: [],
   };
 
-  // A driver never resolves, so these races only propagate a driver's failure.
-  const drivers = Promise.all(
+  // `runDriver` never resolves, so these races only propagate a driver's failure.
+  const driverRuns = Promise.all(
     Array.from({ length: DRIVER_COUNT }, () => runDriver(simulation, random.drawItem(stops))),
   );
-  await Promise.race([drivers, runRiders(simulation, injector, random, rideCount)]);
+  await Promise.race([driverRuns, runRiders(simulation, injector, random, rideCount)]);
   const recovery = waitForRecovery(database, providers);
-  await Promise.race([drivers, recovery]);
+  await Promise.race([driverRuns, recovery]);
 
   return {
     acknowledged: {

@@ -1,7 +1,8 @@
 import { randomInt, randomLcg } from 'd3-random';
+import { chooseRandomItem, type RandomSource } from '../../bench/choose-random-item.ts';
 
 export class SeededRandom {
-  readonly #source: () => number;
+  readonly #source: RandomSource;
 
   constructor(seed: number) {
     this.#source = randomLcg(seed);
@@ -22,8 +23,6 @@ export class SeededRandom {
   }
 
   drawItem<Item>(items: readonly Item[]): Item {
-    const item = items[this.drawInteger(0, items.length)];
-    if (item === undefined) throw new Error('items must not be empty');
-    return item;
+    return chooseRandomItem(items, this.#source);
   }
 }

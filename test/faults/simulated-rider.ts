@@ -15,7 +15,7 @@ import { signPaystackWebhook } from '@campus-ride/test-support/paystack-server';
 import { createTestIdentity, createTestRider } from '@campus-ride/test-support/users';
 import type { HttpClient } from '../../dev/server/http-client.ts';
 import type { SeededRandom } from './seeded-random.ts';
-import { allowRefusal, type Simulation } from './simulation.ts';
+import { catchExpectedError, type Simulation } from './simulation.ts';
 import { waitForBookingEnd } from './wait-for-booking-end.ts';
 
 const MAX_CANCELLATION_DELAY_MS = 1000;
@@ -57,7 +57,7 @@ export class SimulatedRider {
     if (this.#random.drawBoolean(PROBABILITIES.sos)) await this.#sendSos(booking);
     if (this.#random.drawBoolean(PROBABILITIES.cancellation)) {
       await setTimeout(this.#random.drawInteger(0, MAX_CANCELLATION_DELAY_MS));
-      await allowRefusal(this.#api.request(cancelBookingEndpoint, { params }), ['BOOKING_STATUS_CONFLICT']);
+      await catchExpectedError(this.#api.request(cancelBookingEndpoint, { params }), ['BOOKING_STATUS_CONFLICT']);
     }
     await waitForBookingEnd(this.#simulation, this.#sessionToken, booking);
   }
@@ -102,12 +102,12 @@ export class SimulatedRider {
     paymentIds.push(payment.id);
     if (!this.#random.drawBoolean(PROBABILITIES.webhook)) return;
 
-    const data = await context.database
+    const attempt = await context.database
       .selectFrom('paymentAttempts')
       .select('reference')
       .where('paymentId', '=', payment.id)
       .executeTakeFirstOrThrow();
-    const body = JSON.stringify({ event: 'charge.success', data });
+    const body = JSON.stringify({ event: 'charge.success', data: attempt });
     await network.sendRequest('/api/payments/webhook', { method: 'POST', headers: signPaystackWebhook(body), body });
   }
 
@@ -116,7 +116,9 @@ export class SimulatedRider {
     if (!product) throw new Error('the campus sells no pass product');
 
     const body = { id: randomUUID(), productId: product.id, expectedPricePesewas: product.pricePesewas };
-    const response = await allowRefusal(this.#api.request(purchasePassEndpoint, { body }), ['INSUFFICIENT_BALANCE']);
+    const response = await catchExpectedError(this.#api.request(purchasePassEndpoint, { body }), [
+      'INSUFFICIENT_BALANCE',
+    ]);
     this.#hasBundle ||= response !== null;
   }
 

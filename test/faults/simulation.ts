@@ -19,7 +19,7 @@ export interface Simulation {
 }
 
 /** Resolves to null if the server refuses `request` with one of `expectedCodes`. */
-export async function allowRefusal<Result>(request: Promise<Result>, expectedCodes: ErrorCode[]) {
+export async function catchExpectedError<Result>(request: Promise<Result>, expectedCodes: ErrorCode[]) {
   try {
     return await request;
   } catch (error) {
