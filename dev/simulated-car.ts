@@ -37,6 +37,13 @@ export class SimulatedCar {
     this.#path = target?.leg ? decodePolyline(target.leg.polyline) : [];
   }
 
+  /** Gives a car that has not moved yet the overall direction of the road that it stands on. */
+  alignWithPath(path: readonly Coordinates[]): void {
+    const start = path.at(0);
+    const end = path.at(-1);
+    if (start && end) this.#headingDegrees = calculateBearingDegrees(start, end);
+  }
+
   drive(elapsedMs: number): void {
     this.#path = advanceAlongPath(this.#path, (this.#metersPerSecond * elapsedMs) / SECOND_MS);
     const [position = this.#position, nextPoint] = this.#path;

@@ -3,6 +3,7 @@ import type { AppConfig } from '@campus-ride/server/context';
 import { openCoreContext } from '@campus-ride/server/core-context';
 import { createLogger } from '@campus-ride/server/create-logger';
 import { exitOnError } from '@campus-ride/server/exit-on-error';
+import { getBooking } from '@campus-ride/server/features/bookings/queries';
 import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
 import { importCampus } from '@campus-ride/server/features/campuses/import-campus';
 import { MAX_USER_REQUESTS_PER_MINUTE } from '@campus-ride/server/http/register-request-rate-limit';
@@ -46,6 +47,7 @@ await seedDemoAccounts(context, campus);
 await startSimulatedDrivers({
   context,
   campusId,
+  getPickupCode: async (bookingId) => (await getBooking(context.database, bookingId)).pickupCode,
   serverUrl: `http://127.0.0.1:${SERVER_PORT}`,
 });
 printInstructions(campus.name, publicHost);

@@ -1,6 +1,7 @@
 import { getCampusEndpoint } from '@campus-ride/domain/campuses/endpoints';
 import { listNearbyCarsEndpoint } from '@campus-ride/domain/drivers/endpoints';
 import { lookUpInviteeEndpoint } from '@campus-ride/domain/groups/endpoints';
+import { listPassProductsEndpoint } from '@campus-ride/domain/passes/endpoints';
 import { createTestBooking, getTestStop } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
@@ -56,6 +57,12 @@ test('a car of another campus is not nearby', async ({ app }) => {
   expect(await rider.api.request(listNearbyCarsEndpoint, { params: { id: campusId }, querystring: {} })).toEqual({
     cars: [],
   });
+});
+
+test('a campus sells only its own pass products', async ({ app }) => {
+  const { rider } = await createSecondCampus(app);
+
+  expect((await rider.api.request(listPassProductsEndpoint, {})).products).toHaveLength(4);
 });
 
 test('a pass of another campus covers no ride', async ({ app }) => {

@@ -1,5 +1,6 @@
 import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import { getBooking } from '@campus-ride/server/features/bookings/queries';
 import { listOnlineDrivers } from '@campus-ride/server/features/drivers/position-queries';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { fetchBooking } from '@campus-ride/test-support/bookings';
@@ -16,6 +17,7 @@ async function startFleet(app: TestApp) {
   const fleet = await createSimulatedFleet({
     context: app.context,
     serverUrl: app.url,
+    getPickupCode: async (bookingId) => (await getBooking(app.context.database, bookingId)).pickupCode,
     campusId: app.campusId,
   });
   await fleet.runStep(0);

@@ -2,7 +2,6 @@ import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '@campus-ride/server/context';
 import { findUserByEmail } from '@campus-ride/server/features/auth/queries';
 import { createSession } from '@campus-ride/server/features/auth/sessions';
-import { getBooking } from '@campus-ride/server/features/bookings/queries';
 import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
 import { findDriverPosition, listOnlineDrivers } from '@campus-ride/server/features/drivers/position-queries';
 import { registerDriver } from '@campus-ride/server/features/drivers/register-driver';
@@ -26,6 +25,8 @@ export interface SimulatedFleetOptions {
   context: AppContext;
   serverUrl: string;
   campusId: string;
+  /** A simulated driver cannot ask the rider for the code, and the driver API never returns it. */
+  getPickupCode: GetPickupCode;
 }
 
 export interface SimulatedFleet {
@@ -39,13 +40,10 @@ function createSignInDetails(campusId: string, index: number): { email: string; 
 }
 
 async function createDrivers(options: SimulatedFleetOptions): Promise<Map<string, SimulatedDriver>> {
-  const { context, serverUrl, campusId } = options;
+  const { context, serverUrl, campusId, getPickupCode } = options;
   const { database, clock } = context;
   const campus = await getCampus(database, campusId);
   const router = await context.routerProvider.getRouter(database, campus);
-
-  // A simulated driver cannot ask the rider for the code, and the driver API never returns it.
-  const getPickupCode: GetPickupCode = async (bookingId) => (await getBooking(database, bookingId)).pickupCode;
 
   const driverById = new Map<string, SimulatedDriver>();
   for (const [index, profile] of DRIVER_PROFILES.entries()) {
@@ -56,6 +54,7 @@ async function createDrivers(options: SimulatedFleetOptions): Promise<Map<string
     const driverId = (await findUserByEmail(database, details.email))?.id ?? (await registerDriver(context, details));
     const api = createHttpClient(serverUrl, await createSession(context, driverId));
     const car = new SimulatedCar((await findDriverPosition(database, driverId)) ?? router.snapToRoad(stop));
+    car.alignWithPath(router.snapToRoad(car.getFix(clock.now())).arcPositions[0]?.arc.points ?? []);
     driverById.set(
       driverId,
       new SimulatedDriver({ api, car, clock, getPickupCode, boardingDurationMs: BOARDING_DURATION_MS }),

@@ -286,6 +286,23 @@ describe('account', () => {
     expect(await screen.findByText('White Toyota Vitz')).toBeOnTheScreen();
   });
 
+  test('shows an empty state before the first notification', async () => {
+    const app = await startTestApp();
+
+    await renderDriverApp(app, { user: await createTestDriver(app), path: '/account/notifications' });
+
+    expect(await screen.findByText('Nothing new')).toBeOnTheScreen();
+  });
+
+  test('opens the trusted contact for editing', async () => {
+    const app = await startTestApp();
+    const driver = await createTestDriver(app, { trustedContact: { name: 'Mum', phone: '+233209998887' } });
+
+    await renderDriverApp(app, { user: driver, path: '/account/trusted-contact' });
+
+    expect(await screen.findByDisplayValue('Mum')).toBeOnTheScreen();
+  });
+
   test('does not offer sign-out on duty', async () => {
     const app = await startTestApp();
 

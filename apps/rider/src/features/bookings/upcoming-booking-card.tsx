@@ -52,8 +52,7 @@ export function UpcomingBookingCard({ booking, now }: { booking: Booking; now: D
         <Divider />
         <RouteSummary pickupName={pickup.name} dropOffName={dropOff.name} dropOffDetail={amountDue} />
       </Touchable>
-      {/* The list recycles this card, so the key stops an open dialog from passing to another booking. */}
-      <CancelBookingButton key={booking.id} booking={booking} label="Cancel ride" variant="secondary" size="compact" />
+      <CancelBookingButton booking={booking} label="Cancel ride" variant="secondary" size="compact" />
     </Card>
   );
 }

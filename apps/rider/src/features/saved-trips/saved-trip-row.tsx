@@ -30,7 +30,7 @@ export function SavedTripRow({ trip, action, hasDivider }: SavedTripRowProps): R
           <ListRow
             icon={hasIcon ? Star : undefined}
             title={trip.dropOff.name}
-            subtitle={`From ${trip.pickup.name} · ${options}`}
+            subtitle={`From ${trip.pickup.name}\u00a0· ${options}`}
             onPress={openTrip}
           />
         </View>
