@@ -1,33 +1,33 @@
 import type { TextField } from '@campus-ride/ui/components/text-field';
-import { zodResolver } from '@hookform/resolvers/zod';
-import type { ComponentProps } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { useState, type ComponentProps } from 'react';
 import type { TextFieldDefinition } from './text-fields';
 
-interface TextForm {
+export interface TextForm {
   inputProps: ComponentProps<typeof TextField>;
+  /** The text as the field's schema normalised it, or null while it is invalid. */
+  parsedValue: string | null;
   isDirty: boolean;
-  /** Calls `onValid` with the value as the field's schema normalised it, or shows the field's error. */
-  submitForm: (onValid: (value: string) => void) => void;
+  /** Calls `onValid` with `parsedValue`, or shows the field's error. */
+  submitForm: (onValid?: (value: string) => void) => void;
 }
 
-/** A form with one text field. */
+/** A form with one text field. Its error shows only after the first submission. */
 export function useTextForm({ schema, invalidMessage, inputProps }: TextFieldDefinition, initialValue = ''): TextForm {
-  const { control, handleSubmit } = useForm({
-    defaultValues: { value: initialValue },
-    resolver: zodResolver(z.object({ value: schema })),
-  });
-  const { field, fieldState } = useController({ control, name: 'value' });
+  const [mountValue] = useState(initialValue);
+  const [value, setValue] = useState(mountValue);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const parsedValue = schema.safeParse(value).data ?? null;
+  const error = wasSubmitted && parsedValue === null ? invalidMessage : null;
+
+  function submitForm(onValid?: (value: string) => void): void {
+    setWasSubmitted(true);
+    if (parsedValue !== null) onValid?.(parsedValue);
+  }
 
   return {
-    inputProps: {
-      ...inputProps,
-      value: field.value,
-      onChangeText: field.onChange,
-      error: fieldState.invalid ? invalidMessage : null,
-    },
-    isDirty: fieldState.isDirty,
-    submitForm: (onValid) => void handleSubmit(({ value }) => onValid(value))(),
+    inputProps: { ...inputProps, value, onChangeText: setValue, error },
+    parsedValue,
+    isDirty: value !== mountValue,
+    submitForm,
   };
 }

@@ -19,7 +19,7 @@ export const MAX_PROBLEM_DESCRIPTION_LENGTH = 1000;
 
 const bookingStatusSchema = z.enum(BOOKING_STATUSES);
 
-export const guestSchema = z.object({ name: nameSchema, phone: phoneSchema });
+const guestSchema = z.object({ name: nameSchema, phone: phoneSchema });
 export type Guest = z.infer<typeof guestSchema>;
 
 export const bookingRequestSchema = z

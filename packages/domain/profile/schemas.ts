@@ -3,7 +3,7 @@ import { idSchema } from '../api/endpoint.ts';
 import { phoneSchema } from '../phone/phone-number.ts';
 import { nameSchema } from '../text/text-schema.ts';
 
-export const trustedContactSchema = z.object({ name: nameSchema, phone: phoneSchema });
+const trustedContactSchema = z.object({ name: nameSchema, phone: phoneSchema });
 export type TrustedContact = z.infer<typeof trustedContactSchema>;
 
 /** `name` and `campusId` are null until the first run has asked for them. */

@@ -1,19 +1,19 @@
+import { ContactFields } from '@campus-ride/client/forms/contact-fields';
+import type { ContactForm } from '@campus-ride/client/forms/use-contact-form';
 import type { Guest } from '@campus-ride/domain/bookings/schemas';
 import { Button } from '@campus-ride/ui/components/button';
 import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
 import type { ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
-import { GuestField } from './guest-field';
 
 interface GuestSheetProps {
-  form: UseFormReturn<Guest>;
+  form: ContactForm;
   onConfirm: (guest: Guest) => void;
   onClose: () => void;
 }
 
 export function GuestSheet({ form, onConfirm, onClose }: GuestSheetProps): ReactElement {
   function submitForm(): void {
-    void form.handleSubmit(onConfirm)();
+    form.submitForm(onConfirm);
   }
 
   return (
@@ -23,8 +23,13 @@ export function GuestSheet({ form, onConfirm, onClose }: GuestSheetProps): React
       onClose={onClose}
       footer={<Button label="Confirm passenger" onPress={submitForm} />}
     >
-      <GuestField form={form} name="name" onSubmit={() => form.setFocus('phone')} />
-      <GuestField form={form} name="phone" onSubmit={submitForm} />
+      <ContactFields
+        form={form}
+        nameLabel="Their name"
+        phoneLabel="Their mobile number"
+        autoFocus
+        onSubmit={submitForm}
+      />
     </ModalSheet>
   );
 }

@@ -1,13 +1,12 @@
-import { guestSchema, type Guest } from '@campus-ride/domain/bookings/schemas';
+import { useContactForm } from '@campus-ride/client/forms/use-contact-form';
+import type { Guest } from '@campus-ride/domain/bookings/schemas';
 import type { Invitee } from '@campus-ride/domain/groups/schemas';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { Chip } from '@campus-ride/ui/components/chip';
 import { ModalHost } from '@campus-ride/ui/layout/modal-host';
-import { zodResolver } from '@hookform/resolvers/zod';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { formatFirstNames } from '../groups/format-first-names';
 import { InviteFriendsSheet } from '../groups/invite-friends-sheet';
 import { GuestSheet } from './guest-sheet';
@@ -17,10 +16,7 @@ import type { BookingDraft } from './use-booking-draft';
 export function PassengerChip({ draft }: { draft: BookingDraft }): ReactElement {
   const [openSheet, setOpenSheet] = useState<'kind' | 'guest' | 'group' | null>(null);
   // Held outside the sheet, so that closing the sheet loses no typed text.
-  const guestForm = useForm({
-    defaultValues: draft.guest ?? { name: '', phone: '' },
-    resolver: zodResolver(guestSchema),
-  });
+  const guestForm = useContactForm(draft.guest);
   const isGroup = draft.invitees.length > 0;
 
   function closeSheet(): void {
