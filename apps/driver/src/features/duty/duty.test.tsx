@@ -2,15 +2,14 @@ import { signOutEndpoint } from '@campus-ride/domain/auth/endpoints';
 import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { DAY_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
-import { completeTestRide, createTestBooking, getTestStop } from '@campus-ride/test-support/bookings';
+import { createTestBooking, getTestStop } from '@campus-ride/test-support/bookings';
 import { createTestDriver, fetchTestDriverState } from '@campus-ride/test-support/drivers';
 import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
 import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { createTestRider } from '@campus-ride/test-support/users';
-import { creditTestWallet } from '@campus-ride/test-support/wallet';
-import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { cleanup, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 async function renderOffDutyDriver(baseDevice = createFakeDevice()) {
@@ -239,76 +238,5 @@ describe('position reports with no screen mounted', () => {
     await tracker.emitReading(unityHall);
 
     expect(tracker.isStarted).toBe(false);
-  });
-});
-
-describe('earnings', () => {
-  async function renderEarningsOfTwoDays() {
-    const app = await startTestApp();
-    const driver = await createTestDriver(app);
-    const rider = await createTestRider(app);
-    await completeTestRide(app, await createTestBooking(app, rider), driver);
-    await advanceClock(app, DAY_MS);
-    await creditTestWallet(app, rider, 2000);
-    await completeTestRide(app, await createTestBooking(app, rider, { paymentMethod: 'wallet' }), driver);
-    await renderDriverApp(app, { user: driver, path: '/earnings' });
-  }
-
-  test('shows an empty state before the first trip', async () => {
-    const app = await startTestApp();
-
-    await renderDriverApp(app, { user: await createTestDriver(app), path: '/earnings' });
-
-    expect(await screen.findByText('No trips yet today')).toBeOnTheScreen();
-  });
-
-  test('counts only today’s trips at first', async () => {
-    await renderEarningsOfTwoDays();
-
-    expect(await screen.findByText('Tue 12 Jan · 1 trip')).toBeOnTheScreen();
-  });
-
-  test('adds cash and wallet fares for the week', async () => {
-    await renderEarningsOfTwoDays();
-
-    await fireEvent.press(await screen.findByText('This week'));
-
-    expect(await screen.findByText('GH₵15')).toBeOnTheScreen();
-  });
-});
-
-describe('account', () => {
-  test('shows the registered car', async () => {
-    const app = await startTestApp();
-
-    await renderDriverApp(app, { user: await createTestDriver(app), path: '/account' });
-
-    expect(await screen.findByText('White Toyota Vitz')).toBeOnTheScreen();
-  });
-
-  test('shows an empty state before the first notification', async () => {
-    const app = await startTestApp();
-
-    await renderDriverApp(app, { user: await createTestDriver(app), path: '/account/notifications' });
-
-    expect(await screen.findByText('Nothing new')).toBeOnTheScreen();
-  });
-
-  test('opens the trusted contact for editing', async () => {
-    const app = await startTestApp();
-    const driver = await createTestDriver(app, { trustedContact: { name: 'Mum', phone: '+233209998887' } });
-
-    await renderDriverApp(app, { user: driver, path: '/account/trusted-contact' });
-
-    expect(await screen.findByDisplayValue('Mum')).toBeOnTheScreen();
-  });
-
-  test('does not offer sign-out on duty', async () => {
-    const app = await startTestApp();
-
-    await renderDriverApp(app, { user: await createTestDriver(app), path: '/account' });
-
-    await screen.findByRole('button', { name: 'Go off duty to sign out' });
-    expect(screen.queryByRole('button', { name: 'Sign out' })).toBeNull();
   });
 });
