@@ -8,6 +8,7 @@ import { expect, type Locator } from '@playwright/test';
 const MAX_TAB_COUNT = 20;
 
 async function focusWithTabKey(control: Locator) {
+  await expect(control).toBeEnabled();
   for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount++) {
     if (await control.evaluate((element) => element === document.activeElement)) break;
     await control.page().keyboard.press('Tab');
@@ -27,6 +28,7 @@ test('a rider books with the keyboard alone', async ({ app, page }) => {
 
   await activateWithKey(page.getByRole('button', { name: 'Where to?' }), 'Enter');
   await expect(page.getByRole('textbox', { name: 'Destination' })).toBeFocused();
+  await page.getByRole('button', { name: /^Pickup: Unity Hall/ }).waitFor();
   await page.keyboard.type('main lib');
   await page.keyboard.press('Enter');
   await activateWithKey(page.getByRole('radio', { name: /^Own car/ }), 'Space');

@@ -29,8 +29,11 @@ export function StopChooserScreen(): ReactElement {
     router.setParams(nextParams);
   }
 
-  function selectBestMatch(): void {
-    if (items[0]?.type === 'option') selectLocation(items[0].option.location);
+  /** Selects the best match, or for an empty query the location that the field shows as its placeholder. */
+  function submitSearch(): void {
+    const bestMatch = items[0]?.type === 'option' ? items[0].option.location : null;
+    const location = query.trim() ? bestMatch : locations[params.field];
+    if (location) selectLocation(location);
   }
 
   return (
@@ -41,7 +44,7 @@ export function StopChooserScreen(): ReactElement {
         pickupDetail={position && locations.pickup && formatWalkTime(position, locations.pickup)}
         query={query}
         onQueryChange={setQuery}
-        onSubmit={selectBestMatch}
+        onSubmit={submitSearch}
         onActivate={(field) => updateParams({ field })}
       />
       <LocationList

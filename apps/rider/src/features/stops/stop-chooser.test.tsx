@@ -61,6 +61,16 @@ describe('the default pickup', () => {
     expect(await screen.findByPlaceholderText('Where from?')).toBeOnTheScreen();
   });
 
+  test('can be submitted when the position arrives after the destination was chosen', async () => {
+    const { device } = await openStopChooser(createFakeDevice());
+    await chooseLocation('Destination', 'Main Library');
+    await act(() => device.location.setPosition(SAMPLE_POSITIONS.nearUnityHall));
+
+    await fireEvent(await screen.findByPlaceholderText('Unity Hall'), 'submitEditing');
+
+    expect(await screen.findByText('2.1 km · Short trip')).toBeOnTheScreen();
+  });
+
   test('can be replaced by another stop', async () => {
     await openStopChooser();
     await fireEvent.press(await findDefaultPickup());
