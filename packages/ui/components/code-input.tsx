@@ -107,5 +107,7 @@ const styles = StyleSheet.create({
     opacity: 0.02,
     color: 'transparent',
     fontSize: typography.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
 });

@@ -28,7 +28,7 @@ export function DateTimePicker({
   }
 
   return (
-    <View style={styles[mode]}>
+    <View style={styles.picker}>
       <View aria-hidden>
         <Chip label={formatPickerValue({ mode, value })} hasChevron />
       </View>
@@ -60,8 +60,7 @@ function formatInputValues(value: Date): Record<DateTimePickerProps['mode'], str
 }
 
 const styles = StyleSheet.create({
-  date: { minWidth: 164 },
-  time: { minWidth: 144 },
+  picker: { minWidth: 164 },
 });
 
 const inputStyle: CSSProperties = {

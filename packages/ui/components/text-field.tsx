@@ -35,7 +35,13 @@ export function TextField({
   return (
     <View style={styles.field}>
       <Text variant="captionStrong">{label}</Text>
-      <View style={[styles.box, getFieldColors(colors, { isFocused, hasError: Boolean(error) })]}>
+      <View
+        style={[
+          styles.box,
+          isLarge && styles.largeBox,
+          getFieldColors(colors, { isFocused, hasError: Boolean(error) }),
+        ]}
+      >
         {prefix ? <Text variant={isLarge ? 'title' : 'label'}>{prefix}</Text> : null}
         <TextInput
           aria-label={label}
@@ -81,6 +87,7 @@ const styles = StyleSheet.create({
     borderWidth: BORDER_WIDTH,
     borderRadius: radius.control,
   },
+  largeBox: { gap: 0 },
   // lineHeight is omitted because it misaligns a single-line TextInput on iOS. The box draws the focus ring.
   input: {
     flex: 1,

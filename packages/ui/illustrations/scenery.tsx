@@ -36,12 +36,12 @@ export function PalmTree({ transform }: SceneryProps): ReactElement {
 }
 
 export function Cloud({ transform }: SceneryProps): ReactElement {
-  const { colors } = useTheme();
+  const { isDark } = useTheme();
   return (
     <Path
       transform={transform}
       d="M-16 0a7 7 0 0 1 0-14 11 11 0 0 1 21-4 9 9 0 0 1 10 4 7 7 0 0 1 1 14z"
-      fill={colors.surfaceElevated}
+      fill={isDark ? artworkColors.mint : artworkColors.white}
     />
   );
 }

@@ -41,7 +41,7 @@ export interface MapPin {
 export interface MapContentProps {
   /** The part of the map that the sheet and the top controls cover. */
   padding: EdgeInsets;
-  /** Defaults to the waypoints, the routes and each car that has a route; without those, to the whole campus. */
+  /** Defaults to the waypoints, the routes and each car that has a route; without those, to the central stops. */
   cameraPoints?: readonly Coordinates[];
   /** The camera stops following `cameraPoints` when the user moves the map, and resumes when this key changes. */
   cameraKey?: string | number;

@@ -1,4 +1,7 @@
+import type { Stop } from '@campus-ride/domain/campuses/schemas';
+import { calculateCentroid } from '@campus-ride/domain/geometry/calculate-centroid';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import { sortByDistance } from '@campus-ride/domain/geometry/sort-by-distance';
 import { useMemo, useState } from 'react';
 import type { CampusMapProps } from '../campus-map-props';
 import { listRoutePaths } from '../list-route-paths';
@@ -17,10 +20,15 @@ interface MapCamera {
   resumeFollowing: () => void;
 }
 
+/** The inner half of the stops. Fitting an outlying stop would shrink the rest of the campus to a few streets. */
+function selectCentralStops(stops: readonly Stop[]): Stop[] {
+  return sortByDistance(stops, calculateCentroid(stops)).slice(0, Math.ceil(stops.length / 2));
+}
+
 function selectCameraPoints(props: CampusMapProps): readonly Coordinates[] {
   const { cameraPoints, waypoints = [], campus } = props;
   const points = cameraPoints ?? [...waypoints, ...listRoutePaths(props).flat()];
-  return points.length > 0 ? points : campus.stops;
+  return points.length > 0 ? points : selectCentralStops(campus.stops);
 }
 
 export function useMapCamera(props: CampusMapProps, visibleSize: Size): MapCamera {
