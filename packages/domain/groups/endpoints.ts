@@ -17,7 +17,7 @@ export const getGroupEndpoint = {
   schema: { params: idParamsSchema, response: { 200: groupSchema } },
 } as const satisfies Endpoint;
 
-/** The organiser stops waiting: unanswered seats are dropped and the fare is re-quoted. */
+/** The organiser stops waiting: the seats of unanswered invites and late members are dropped, and the fare is re-quoted. */
 export const closeGroupInvitesEndpoint = {
   method: 'POST',
   url: '/api/bookings/:id/group/close-invites',

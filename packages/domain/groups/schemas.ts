@@ -7,16 +7,32 @@ import { tariffSchema } from '../fares/schemas.ts';
 export const inviteeSchema = z.object({ id: idSchema, name: z.string() });
 export type Invitee = z.infer<typeof inviteeSchema>;
 
-/** `expired` was unanswered at the deadline. `cancelled` means that the booking ended without a ride. */
-const inviteStatusSchema = z.enum(['pending', 'accepted', 'declined', 'withdrawn', 'expired', 'cancelled', 'paid']);
+const inviteStatusSchema = z.enum([
+  'pending',
+  'accepted',
+  'declined',
+  'withdrawn',
+  /** Unanswered at the deadline. */
+  'expired',
+  /** The member was still on an earlier ride when the group stopped waiting. */
+  'missed',
+  /** The booking ended while the invite was unanswered. */
+  'cancelled',
+  'paid',
+]);
 export type InviteStatus = z.infer<typeof inviteStatusSchema>;
 
-const groupMemberSchema = z.object({
+const groupRiderSchema = z.object({
+  name: z.string(),
+  isViewer: z.boolean(),
+  /** Dispatch is waiting for this rider's earlier ride to end. */
+  isLate: z.boolean(),
+});
+
+const groupMemberSchema = groupRiderSchema.extend({
   inviteId: idSchema,
   /** Null unless the viewer is the organiser, who needs it to invite the member again. */
   inviteeId: idSchema.nullable(),
-  name: z.string(),
-  isViewer: z.boolean(),
   status: inviteStatusSchema,
   /** Null once the member's seat is dropped. */
   sharePesewas: z.int().nullable(),
@@ -25,7 +41,7 @@ const groupMemberSchema = z.object({
 export const groupSchema = z.object({
   bookingId: idSchema,
   farePesewas: z.int(),
-  organiser: z.object({ name: z.string(), isViewer: z.boolean(), sharePesewas: z.int() }),
+  organiser: groupRiderSchema.extend({ sharePesewas: z.int() }),
   members: z.array(groupMemberSchema),
   inviteDeadlineAt: timestampSchema,
   /** Set while a dropped seat awaits the organiser's confirmation. At `deadlineAt` the booking is cancelled. */

@@ -17,6 +17,7 @@ const STATUS_LABELS: Record<InviteStatus, string> = {
   declined: 'Declined',
   withdrawn: 'Left',
   expired: 'No answer',
+  missed: 'Missed',
   cancelled: 'Cancelled',
 };
 

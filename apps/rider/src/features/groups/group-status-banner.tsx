@@ -16,10 +16,35 @@ function describeRequote({ members }: Group, previousSharePesewas: number): stri
   return `It was ${formatCedis(previousSharePesewas)}. ${formatFirstNames(droppedMembers)} can’t make it, so ${split}.`;
 }
 
+/** Returns null when the group is waiting for no one. */
+function describeWait({ organiser, members, requote }: Group): { title: string; message: string } | null {
+  if (requote) {
+    return {
+      title: `Waiting for ${getFirstName(organiser.name)} to confirm`,
+      message: 'A seat was dropped, so the shares have changed.',
+    };
+  }
+
+  const pendingMembers = members.filter((member) => member.status === 'pending');
+  if (pendingMembers.length > 0) {
+    return {
+      title: `Waiting for ${formatFirstNames(pendingMembers)}`,
+      message: 'If a friend doesn’t accept, their seat is dropped and the fare is split again.',
+    };
+  }
+
+  const lateRiders = [organiser, ...members].filter((rider) => rider.isLate);
+  if (lateRiders.length === 0) return null;
+  return {
+    title: `Waiting for ${formatFirstNames(lateRiders.map((rider) => (rider.isViewer ? { name: 'you' } : rider)))}`,
+    message: organiser.isLate
+      ? 'An earlier ride hasn’t ended. We’ll look for a driver as soon as it does.'
+      : 'An earlier ride hasn’t ended. We’ll wait until the pickup time, then drop the seat.',
+  };
+}
+
 export function GroupStatusBanner({ group }: { group: Group }): ReactElement {
   const { organiser, requote } = group;
-  const pendingMembers = group.members.filter((member) => member.status === 'pending');
-
   if (requote && organiser.isViewer) {
     return (
       <Banner
@@ -29,24 +54,9 @@ export function GroupStatusBanner({ group }: { group: Group }): ReactElement {
       />
     );
   }
-  if (requote) {
-    return (
-      <Banner
-        icon={Hourglass}
-        title={`Waiting for ${getFirstName(organiser.name)} to confirm`}
-        message="A seat was dropped, so the shares have changed."
-      />
-    );
-  }
-  if (pendingMembers.length > 0) {
-    return (
-      <Banner
-        icon={Hourglass}
-        title={`Waiting for ${formatFirstNames(pendingMembers)}`}
-        message="If a friend doesn’t accept, their seat is dropped and the fare is split again."
-      />
-    );
-  }
+
+  const waitText = describeWait(group);
+  if (waitText) return <Banner icon={Hourglass} {...waitText} />;
   return (
     <Banner
       tone="primary"

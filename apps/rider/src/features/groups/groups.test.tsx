@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/duration
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { cancelTestBooking, createTestBooking, type TestBookingOptions } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { createTestDriver, startTestTrip } from '@campus-ride/test-support/drivers';
 import { acceptTestInvite, createTestGroup, declineTestInvite, fetchGroup } from '@campus-ride/test-support/groups';
 import { enterText, pressButton, waitForSocket } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
@@ -233,6 +234,34 @@ describe('invitee', () => {
 
     await screen.findByText('You left the group');
     expect((await fetchGroup(organiser, booking)).members[0]?.status).toBe('withdrawn');
+  });
+});
+
+describe('group whose member is on an earlier trip', () => {
+  async function arrangeLateMember() {
+    const group = await arrangeGroup({ leadTimeMs: 30 * MINUTE_MS });
+    await Promise.all([acceptTestInvite(group.esi), acceptTestInvite(group.yaw)]);
+    await startTestTrip(app, await createTestDriver(app), await createTestBooking(app, group.esi));
+    await advanceClock(app, 20 * MINUTE_MS);
+    return group;
+  }
+
+  test('tells the late member that it is waiting for them', async () => {
+    const { esi, path } = await arrangeLateMember();
+
+    await renderRiderApp(app, { user: esi, path });
+
+    expect(await screen.findByText('Waiting for you')).toBeOnTheScreen();
+  });
+
+  test('lets the organiser go without the late member', async () => {
+    const { organiser, path } = await arrangeLateMember();
+    await renderRiderApp(app, { user: organiser, path });
+
+    await pressButton('Go without Esi');
+    await pressButton('Stop waiting');
+
+    expect(await screen.findByText('Your share is now GH₵6')).toBeOnTheScreen();
   });
 });
 

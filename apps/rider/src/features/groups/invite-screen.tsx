@@ -16,6 +16,7 @@ const CLOSED_INVITE_TITLES = {
   declined: 'You declined this invite',
   withdrawn: 'You left this group',
   expired: 'This invite has expired',
+  missed: 'Your group couldn’t wait',
   cancelled: 'This ride was cancelled',
 };
 

@@ -17,7 +17,7 @@ interface OrganiserActionsProps {
 }
 
 export function OrganiserActions({ booking, group }: OrganiserActionsProps): ReactElement {
-  const pendingMembers = group.members.filter((member) => member.status === 'pending');
+  const awaitedMembers = group.members.filter((member) => member.status === 'pending' || member.isLate);
 
   return (
     <>
@@ -27,10 +27,10 @@ export function OrganiserActions({ booking, group }: OrganiserActionsProps): Rea
           <ConfirmRequoteButton booking={booking} />
         </>
       )}
-      {!group.requote && pendingMembers.length > 0 && (
+      {!group.requote && awaitedMembers.length > 0 && (
         <>
-          <DeadlineNote action="Friends can answer" deadlineAt={group.inviteDeadlineAt} />
-          <CloseInvitesButton bookingId={booking.id} pendingNames={formatFirstNames(pendingMembers)} />
+          {booking.isAwaitingGroup && <DeadlineNote action="Friends can answer" deadlineAt={group.inviteDeadlineAt} />}
+          <CloseInvitesButton bookingId={booking.id} awaitedNames={formatFirstNames(awaitedMembers)} />
         </>
       )}
       <CancelBookingButton booking={booking} label="Cancel for free" variant="text" />
@@ -54,16 +54,16 @@ function ConfirmRequoteButton({ booking }: { booking: Booking }): ReactElement {
   );
 }
 
-function CloseInvitesButton({ bookingId, pendingNames }: { bookingId: string; pendingNames: string }): ReactElement {
+function CloseInvitesButton({ bookingId, awaitedNames }: { bookingId: string; awaitedNames: string }): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const closeMutation = useCloseInvitesMutation(bookingId);
 
   return (
     <>
-      <Button variant="secondary" label={`Go without ${pendingNames}`} onPress={() => setIsConfirming(true)} />
+      <Button variant="secondary" label={`Go without ${awaitedNames}`} onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <MutationDialog
-          title={`Go without ${pendingNames}?`}
+          title={`Go without ${awaitedNames}?`}
           message="We’ll stop waiting, and show you your new share to confirm."
           confirmLabel="Stop waiting"
           cancelLabel="Keep waiting"

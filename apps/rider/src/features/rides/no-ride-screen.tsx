@@ -20,8 +20,6 @@ const NO_DRIVER_TEXT = {
   message: 'Cars often free up within a few minutes.',
 };
 
-const ORGANISER_CANCELLED_TEXT = { title: 'Group ride cancelled', message: 'The organiser cancelled it for everyone.' };
-
 const CANCELLATION_TEXTS: Record<CancellationReason, OutcomeText> = {
   rider: { title: 'Ride cancelled', message: 'Cancelling before pickup is always free.' },
   noShow: { title: 'Pickup missed', message: 'The driver waited at the stop, then had to leave.' },
@@ -33,10 +31,15 @@ const CANCELLATION_TEXTS: Record<CancellationReason, OutcomeText> = {
   operator: { title: 'Ride ended', message: 'The campus operator ended this ride.' },
 };
 
+const MEMBER_CANCELLATION_TEXTS: Record<CancellationReason, OutcomeText> = {
+  ...CANCELLATION_TEXTS,
+  rider: { title: 'Group ride cancelled', message: 'The organiser cancelled it for everyone.' },
+  earlierRide: { title: 'Group ride cancelled', message: 'Someone’s earlier ride hadn’t ended by the pickup time.' },
+};
+
 function describeOutcome({ cancellationReason, viewerRole }: Booking): OutcomeText {
   if (cancellationReason === null) return NO_DRIVER_TEXT;
-  if (cancellationReason === 'rider' && viewerRole === 'member') return ORGANISER_CANCELLED_TEXT;
-  return CANCELLATION_TEXTS[cancellationReason];
+  return (viewerRole === 'member' ? MEMBER_CANCELLATION_TEXTS : CANCELLATION_TEXTS)[cancellationReason];
 }
 
 /** A booking that ended without a completed trip. */

@@ -28,6 +28,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       routine_id uuid,
       is_group boolean not null default false,
       is_awaiting_group boolean not null default false,
+      late_rider_ids uuid[] not null default '{}',
       driver_id uuid references users,
       ride_id uuid,
       match_kind text check (match_kind in ('pooled', 'ownCar')),
@@ -36,6 +37,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz not null,
       scheduled_for timestamptz,
       reminded_at timestamptz,
+      warned_at timestamptz,
       search_started_at timestamptz,
       search_deadline_at timestamptz,
       arrived_at timestamptz,
@@ -66,6 +68,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create table booking_charges (
       booking_id uuid not null references bookings,
       user_id uuid not null references users,
+      charge_id uuid not null default gen_random_uuid(),
       status text not null default 'pending' check (status in ('pending', 'cashDue', 'paid', 'void')),
       payment_method text not null check (payment_method in ('wallet', 'cash', 'pass')),
       remainder_method text not null check (remainder_method in ('wallet', 'cash')),

@@ -39,6 +39,8 @@ export interface BookingsTable {
   routineId: string | null;
   isGroup: Generated<boolean>;
   isAwaitingGroup: Generated<boolean>;
+  /** The riders whose earlier ride is postponing this booking's dispatch. */
+  lateRiderIds: Generated<string[]>;
   driverId: string | null;
   rideId: string | null;
   matchKind: MatchKind | null;
@@ -47,6 +49,8 @@ export interface BookingsTable {
   createdAt: Date;
   scheduledFor: Date | null;
   remindedAt: Date | null;
+  /** When the riders were warned that a scheduled pickup has no driver yet. */
+  warnedAt: Date | null;
   searchStartedAt: Date | null;
   searchDeadlineAt: Date | null;
   arrivedAt: Date | null;
@@ -71,6 +75,8 @@ interface BookingEventsTable {
 interface BookingChargesTable {
   bookingId: string;
   userId: string;
+  /** Identifies the charge to the driver, who must not receive `userId`. */
+  chargeId: Generated<string>;
   status: Generated<ChargeStatus>;
   paymentMethod: PaymentMethod;
   remainderMethod: RemainderMethod;

@@ -5,10 +5,11 @@ export interface BookingGroupRow {
   bookingId: string;
   /** The organiser's choice. The booking's `isShared` is false for four seats whatever was chosen. */
   isSharingRequested: boolean;
-  /** What the organiser last agreed to. A re-quote is open while it differs from the booking's `seatCount`. */
-  confirmedSeatCount: number;
+  /** The share that the organiser last agreed to. */
   confirmedSharePesewas: number;
   inviteDeadlineAt: Date;
+  /** Set when a seat is dropped, and cleared when the organiser confirms the re-quote. */
+  requoteDeadlineAt: Date | null;
 }
 
 interface GroupInvitesTable {

@@ -24,7 +24,11 @@ export async function assertNoOverlap(
   const openBookings = await listOpenBookings(transaction.database, userId);
   const ownBookings = openBookings.filter((booking) => booking.guestPhone === null);
 
-  if (scheduledFor === null && ownBookings.some(isInProgress)) {
+  // An undispatched booking whose pickup time has passed can start its search at any time.
+  const hasDueBooking = ownBookings.some(
+    (booking) => isInProgress(booking) || getPickupTime(booking) <= transaction.now,
+  );
+  if (scheduledFor === null && hasDueBooking) {
     throw new ApiError('RIDE_IN_PROGRESS', `user ${userId} already has a booking in progress`);
   }
 

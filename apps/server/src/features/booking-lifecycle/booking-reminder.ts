@@ -7,6 +7,7 @@ import { defineJob } from '../../jobs/job-definition.ts';
 import { getPickupTime } from '../bookings/booking-times.ts';
 import { bookingJobPayloadSchema } from '../bookings/job-definitions.ts';
 import { notifyPayers } from '../bookings/notify-payers.ts';
+import { notifyRequote } from '../groups/notify-requote.ts';
 
 const REMINDER_LEAD_TIME_MS = 20 * MINUTE_MS;
 
@@ -41,5 +42,6 @@ export function sendBookingReminder(context: CoreContext, bookingId: string): Pr
       title: `${subject} is at ${formatTime(getPickupTime(booking))}`,
       body: `Pickup is at ${booking.pickup.name}, going to ${booking.dropOff.name}.`,
     });
+    if (booking.isAwaitingGroup) await notifyRequote(transaction, booking);
   });
 }

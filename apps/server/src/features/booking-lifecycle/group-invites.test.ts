@@ -51,6 +51,16 @@ describe('invite', () => {
     ).rejects.toMatchObject({ code: 'INVITEE_NOT_FOUND' });
   });
 
+  test("is refused for an organiser's 11th group of an hour", async ({ app }) => {
+    const organiser = await createTestRider(app);
+    const options = { seatCount: 2, inviteeIds: [(await createTestRider(app)).id] };
+    for (let groupCount = 0; groupCount < 10; groupCount += 1) {
+      await cancelTestBooking(organiser, await createTestBooking(app, organiser, options));
+    }
+
+    await expect(createTestBooking(app, organiser, options)).rejects.toMatchObject({ code: 'RATE_LIMITED' });
+  });
+
   test('notifies the invitee', async ({ app }) => {
     const { esi } = await createTestGroup(app, await createTestRider(app));
 

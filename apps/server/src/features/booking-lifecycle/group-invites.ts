@@ -7,6 +7,7 @@ import type { GroupInviteRow } from '../../database/tables/groups.ts';
 import { lockUser } from '../auth/queries.ts';
 import { addCharge } from '../bookings/charges.ts';
 import { lockCampusAndBooking } from '../bookings/lock-booking.ts';
+import { dropLateMembers } from '../groups/drop-late-members.ts';
 import { dropSeats } from '../groups/drop-seats.ts';
 import { getGroup, getInvite, listPendingInvites, updateInvites, type InviteKey } from '../groups/queries.ts';
 import { assertNoOverlap } from './booking-limits.ts';
@@ -50,13 +51,17 @@ export async function declineInvite(transaction: TransactionContext, inviteKey: 
     throw new ApiError('GROUP_ALREADY_DISPATCHED', `dispatch of booking ${booking.id} has started`);
   }
 
-  const status = invite.status === 'pending' ? 'declined' : 'withdrawn';
-  await updateGroupHold(transaction, await dropSeats(transaction, booking, [invite], status));
+  await dropSeats(transaction, booking, [invite], invite.status === 'pending' ? 'declined' : 'withdrawn');
 }
 
-/** Drops the seat of each unanswered invite. */
-export async function closeGroupInvites(transaction: TransactionContext, lockedBooking: BookingRow): Promise<void> {
+export async function expireGroupInvites(transaction: TransactionContext, lockedBooking: BookingRow): Promise<void> {
   const pendingInvites = await listPendingInvites(transaction.database, lockedBooking.id);
-  if (pendingInvites.length === 0) return;
-  await updateGroupHold(transaction, await dropSeats(transaction, lockedBooking, pendingInvites, 'expired'));
+  await dropSeats(transaction, lockedBooking, pendingInvites, 'expired');
+}
+
+/** Drops the members that the organiser is waiting for. Members are late only once every invite is answered. */
+export function closeGroupInvites(transaction: TransactionContext, lockedBooking: BookingRow): Promise<void> {
+  return lockedBooking.isAwaitingGroup
+    ? expireGroupInvites(transaction, lockedBooking)
+    : dropLateMembers(transaction, lockedBooking);
 }

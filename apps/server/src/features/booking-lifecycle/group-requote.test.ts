@@ -1,6 +1,6 @@
 import { closeGroupInvitesEndpoint } from '@campus-ride/domain/groups/endpoints';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
-import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { fetchBooking, type TestBookingOptions } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
@@ -153,6 +153,27 @@ describe("the organiser's confirmation", () => {
       endedAt: '2027-01-11T09:49:00.000Z',
       charge: { status: 'void' },
     });
+  });
+
+  test('is requested again 20 minutes before a scheduled pickup', async ({ app }) => {
+    const { organiser, yaw } = await createPendingGroup(app, { leadTimeMs: HOUR_MS });
+    await declineTestInvite(yaw);
+
+    await advanceClock(app, 40 * MINUTE_MS);
+
+    expect(await fetchNotifications(organiser, 'requote')).toMatchObject([
+      { createdAt: '2027-01-11T10:21:00.000Z' },
+      { createdAt: '2027-01-11T09:41:00.000Z' },
+    ]);
+  });
+
+  test('has its 5 minutes when an outage delayed the expiry of the invites', async ({ app }) => {
+    const { organiser, booking } = await createPendingGroup(app);
+
+    await app.jobClock.setTime(app.jobClock.now() + 8 * MINUTE_MS);
+    await runDueJobs(app);
+
+    expect((await fetchGroup(organiser, booking)).requote).toMatchObject({ deadlineAt: '2027-01-11T09:54:00.000Z' });
   });
 
   test('notifies every rider when it times out', async ({ app }) => {

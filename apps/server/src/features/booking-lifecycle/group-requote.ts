@@ -2,7 +2,7 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import { calculateGroupShares } from '@campus-ride/domain/fares/group-shares';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
-import { getGroup, hasOpenRequote } from '../groups/queries.ts';
+import { getGroup } from '../groups/queries.ts';
 import { cancelLockedBooking } from './cancel-booking.ts';
 import { updateGroupHold } from './update-group-hold.ts';
 
@@ -14,7 +14,7 @@ export async function confirmGroupRequote(
   const { id: bookingId, status, farePesewas, seatCount } = lockedBooking;
   const group = await getGroup(transaction.database, bookingId);
   if (status === 'cancelled') throw new ApiError('BOOKING_STATUS_CONFLICT', `booking ${bookingId} is cancelled`);
-  if (!hasOpenRequote(lockedBooking, group)) return;
+  if (group.requoteDeadlineAt === null) return;
 
   const sharePesewas = calculateGroupShares(farePesewas, seatCount).organiserSharePesewas;
   if (sharePesewas !== expectedSharePesewas) {
@@ -25,14 +25,18 @@ export async function confirmGroupRequote(
 
   await transaction.database
     .updateTable('bookingGroups')
-    .set({ confirmedSeatCount: seatCount, confirmedSharePesewas: sharePesewas })
+    .set({ confirmedSharePesewas: sharePesewas, requoteDeadlineAt: null })
     .where('bookingId', '=', bookingId)
     .execute();
   await updateGroupHold(transaction, lockedBooking);
 }
 
-export async function expireGroupRequote(transaction: TransactionContext, lockedBooking: BookingRow): Promise<void> {
-  const group = await getGroup(transaction.database, lockedBooking.id);
-  if (!hasOpenRequote(lockedBooking, group)) return;
+export async function expireGroupRequote(
+  transaction: TransactionContext,
+  lockedBooking: BookingRow,
+  { seatCount }: { seatCount: number },
+): Promise<void> {
+  const { requoteDeadlineAt } = await getGroup(transaction.database, lockedBooking.id);
+  if (lockedBooking.endedAt !== null || requoteDeadlineAt === null || lockedBooking.seatCount !== seatCount) return;
   await cancelLockedBooking(transaction, lockedBooking, { type: 'cancel', reason: 'groupUnconfirmed' });
 }

@@ -2,11 +2,11 @@ import { defineWorker, type JobWorker } from '../../jobs/job-worker.ts';
 import { defineBookingWorker } from '../bookings/define-booking-worker.ts';
 import { expireGroupInvitesJob, expireGroupRequoteJob } from '../groups/job-definitions.ts';
 import { sendBookingReminder, sendBookingReminderJob } from './booking-reminder.ts';
-import { closeGroupInvites } from './group-invites.ts';
+import { expireGroupInvites } from './group-invites.ts';
 import { expireGroupRequote } from './group-requote.ts';
 
 export const bookingLifecycleWorkers: JobWorker[] = [
   defineWorker(sendBookingReminderJob, (context, { bookingId }) => sendBookingReminder(context, bookingId)),
-  defineBookingWorker(expireGroupInvitesJob, closeGroupInvites),
+  defineBookingWorker(expireGroupInvitesJob, expireGroupInvites),
   defineBookingWorker(expireGroupRequoteJob, expireGroupRequote),
 ];

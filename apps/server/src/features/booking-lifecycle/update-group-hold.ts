@@ -3,16 +3,16 @@ import type { BookingRow } from '../../database/tables/bookings.ts';
 import { updateBooking } from '../bookings/update-booking.ts';
 import { requestDispatch } from '../dispatch/request-dispatch.ts';
 import { publishGroupChange } from '../groups/publish-group-change.ts';
-import { getGroup, hasOpenRequote, listPendingInvites } from '../groups/queries.ts';
+import { getGroup, listPendingInvites } from '../groups/queries.ts';
 
-/** Call after each change to a group. Dispatch is held while an invite is unanswered or a re-quote is unconfirmed. */
+/** Call after an acceptance or a confirmation. Requests dispatch once no invite or re-quote awaits an answer. */
 export async function updateGroupHold(transaction: TransactionContext, lockedBooking: BookingRow): Promise<void> {
   const bookingId = lockedBooking.id;
   const group = await getGroup(transaction.database, bookingId);
   const pendingInvites = await listPendingInvites(transaction.database, bookingId);
-  const isAwaitingGroup = pendingInvites.length > 0 || hasOpenRequote(lockedBooking, group);
+  const isAwaitingGroup = pendingInvites.length > 0 || group.requoteDeadlineAt !== null;
 
   const booking = await updateBooking(transaction, bookingId, { isAwaitingGroup });
   await publishGroupChange(transaction, bookingId);
-  if (lockedBooking.isAwaitingGroup && !isAwaitingGroup) await requestDispatch(transaction, booking);
+  if (!isAwaitingGroup) await requestDispatch(transaction, booking);
 }

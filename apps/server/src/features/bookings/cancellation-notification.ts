@@ -9,7 +9,7 @@ const EXPLANATION_BY_REASON: Record<CancellationReason, string> = {
   noShow: 'The driver couldn’t find anyone at the pickup.',
   breakdown: 'The driver had to end the trip early.',
   groupUnconfirmed: 'The new fare wasn’t confirmed in time.',
-  earlierRide: 'Your earlier ride hadn’t ended.',
+  earlierRide: 'An earlier ride hadn’t ended in time.',
   operator: 'Campus Ride support ended it.',
 };
 

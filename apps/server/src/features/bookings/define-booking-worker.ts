@@ -5,13 +5,13 @@ import { defineWorker, type JobWorker } from '../../jobs/job-worker.ts';
 import { lockCampusAndBooking } from './lock-booking.ts';
 
 /** Runs `handleJob` in a transaction that holds the locks of the job's booking. */
-export function defineBookingWorker(
-  job: JobDefinition<{ bookingId: string }>,
-  handleJob: (transaction: TransactionContext, lockedBooking: BookingRow) => Promise<void>,
+export function defineBookingWorker<Payload extends { bookingId: string }>(
+  job: JobDefinition<Payload>,
+  handleJob: (transaction: TransactionContext, lockedBooking: BookingRow, payload: Payload) => Promise<void>,
 ): JobWorker {
-  return defineWorker(job, (context, { bookingId }) =>
+  return defineWorker(job, (context, payload) =>
     runInTransaction(context, async (transaction) => {
-      await handleJob(transaction, await lockCampusAndBooking(transaction.database, bookingId));
+      await handleJob(transaction, await lockCampusAndBooking(transaction.database, payload.bookingId), payload);
     }),
   );
 }

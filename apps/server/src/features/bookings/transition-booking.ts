@@ -25,7 +25,7 @@ function buildChanges(booking: BookingRow, event: BookingEvent, now: Date): Book
       return { pickedUpAt: now };
     case 'cancel':
     case 'abort':
-      return { endedAt: now, cancellationReason: event.reason, isAwaitingGroup: false };
+      return { endedAt: now, cancellationReason: event.reason, isAwaitingGroup: false, lateRiderIds: [] };
     case 'complete':
     case 'expireSearch':
       return { endedAt: now };

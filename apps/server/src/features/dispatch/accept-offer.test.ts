@@ -22,6 +22,16 @@ test.for([
   expect(await fetchNotifications(rider, kind)).toMatchObject([{ title }]);
 });
 
+test("does not ask a guest's booker to meet the driver", async ({ app }) => {
+  const guest = { name: 'Akos Darko', phone: '0245550101' };
+
+  const { rider } = await matchTestRide(app, await createTestDriver(app), { guest });
+
+  expect(await fetchNotifications(rider, 'driverArriving')).toMatchObject([
+    { body: 'Picking up Akos at Unity Hall. White Toyota Vitz, AS 4821-24.' },
+  ]);
+});
+
 test('returns the same state for a replayed acceptance', async ({ app }) => {
   const driver = await createTestDriver(app);
   await requestTestRide(app);

@@ -27,9 +27,13 @@ function calculateNextCheckDelayMs(reportAgeMs: number): number {
 /** When a driver stops reporting positions, waiting riders are matched again. A trip in progress is only reported. */
 export async function checkPositionTimeouts(transaction: TransactionContext, rideId: string): Promise<void> {
   const { database, now } = transaction;
-  const ride = await database.selectFrom('rides').selectAll().where('id', '=', rideId).executeTakeFirstOrThrow();
-  if (ride.endedAt) return;
-  await lockCampus(database, ride.campusId);
+  const rideQuery = database.selectFrom('rides').selectAll().where('id', '=', rideId).where('endedAt', 'is', null);
+  const unlockedRide = await rideQuery.executeTakeFirst();
+  if (!unlockedRide) return;
+
+  await lockCampus(database, unlockedRide.campusId);
+  const ride = await rideQuery.executeTakeFirst();
+  if (!ride) return;
 
   const position = await findDriverPosition(database, ride.driverId);
   const reportedAt = position?.reportedAt ?? ride.startedAt;

@@ -1,6 +1,7 @@
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
+import { getPickupTime } from '../bookings/booking-times.ts';
 import { lockCampusAndBooking } from '../bookings/lock-booking.ts';
 import { transitionBooking } from '../bookings/transition-booking.ts';
 import { updateBooking } from '../bookings/update-booking.ts';
@@ -16,36 +17,48 @@ export async function stopSearch({ database }: TransactionContext, bookingId: st
   await database.deleteFrom('driverSearches').where('bookingId', '=', bookingId).execute();
 }
 
+/** The search runs until the booked pickup time, and for at least `SEARCH_TIMEOUT_MS`. */
+export async function startSearch(transaction: TransactionContext, lockedBooking: BookingRow): Promise<void> {
+  const { now } = transaction;
+  const bookingId = lockedBooking.id;
+  const pickupAt = getPickupTime(lockedBooking);
+
+  const warningAt = addMilliseconds(pickupAt, -WARNING_LEAD_TIME_MS);
+  if (warningAt >= now) await transaction.enqueueJob(warnUnmatchedRiderJob, { bookingId }, { startAfter: warningAt });
+
+  const searchDeadlineAt = new Date(Math.max(pickupAt.getTime(), now.getTime() + SEARCH_TIMEOUT_MS));
+  const booking = await updateBooking(transaction, bookingId, { searchStartedAt: now, searchDeadlineAt });
+  await offerBooking(transaction, booking);
+}
+
+export async function expireSearch(transaction: TransactionContext, lockedBooking: BookingRow): Promise<void> {
+  await stopSearch(transaction, lockedBooking.id);
+  await transitionBooking(transaction, lockedBooking, { type: 'expireSearch' });
+  await notifyNoDriver(transaction, lockedBooking);
+}
+
 /** Offers a booking that has no open offer to the next driver, or ends it as `noDriver` at its deadline. */
-export async function resumeSearch(transaction: TransactionContext, booking: BookingRow): Promise<void> {
-  if (booking.searchDeadlineAt && transaction.now < booking.searchDeadlineAt) {
-    await offerBooking(transaction, booking);
-    return;
-  }
-
-  await stopSearch(transaction, booking.id);
-  await transitionBooking(transaction, booking, { type: 'expireSearch' });
-  await notifyNoDriver(transaction, booking);
+export function resumeSearch(transaction: TransactionContext, lockedBooking: BookingRow): Promise<void> {
+  const { searchDeadlineAt } = lockedBooking;
+  if (searchDeadlineAt && transaction.now < searchDeadlineAt) return offerBooking(transaction, lockedBooking);
+  return expireSearch(transaction, lockedBooking);
 }
 
-export async function startSearch(transaction: TransactionContext, booking: BookingRow, deadline: Date): Promise<void> {
-  const warningAt = booking.scheduledFor && addMilliseconds(booking.scheduledFor, -WARNING_LEAD_TIME_MS);
-  if (warningAt && warningAt >= transaction.now && booking.rematchCount === 0) {
-    await transaction.enqueueJob(warnUnmatchedRiderJob, { bookingId: booking.id }, { startAfter: warningAt });
-  }
-
-  const searchTimes = { searchStartedAt: transaction.now, searchDeadlineAt: deadline };
-  await resumeSearch(transaction, await updateBooking(transaction, booking.id, searchTimes));
-}
-
-/** Runs when an offer expires, a retry is due or the deadline passes. */
-export async function continueSearch(transaction: TransactionContext, bookingId: string): Promise<void> {
-  const { database, now } = transaction;
+/**
+ * Runs when an offer expires, a retry is due or the deadline passes, and does nothing if a later attempt has replaced
+ * `attemptAt`. The database's clock starts the job, so `transaction.now` can still be before `attemptAt`.
+ */
+export async function continueSearch(
+  transaction: TransactionContext,
+  bookingId: string,
+  attemptAt: Date,
+): Promise<void> {
+  const { database } = transaction;
   const dueSearchQuery = database
     .selectFrom('driverSearches')
     .select('bookingId')
     .where('bookingId', '=', bookingId)
-    .where('nextAttemptAt', '<=', now);
+    .where('nextAttemptAt', '<=', attemptAt);
   // Most offers are accepted before their job runs. Checking first spares those jobs the campus lock.
   if (!(await dueSearchQuery.executeTakeFirst())) return;
   const booking = await lockCampusAndBooking(database, bookingId);
@@ -58,5 +71,9 @@ export async function continueSearch(transaction: TransactionContext, bookingId:
 }
 
 export async function warnUnmatchedRider(transaction: TransactionContext, lockedBooking: BookingRow): Promise<void> {
-  if (lockedBooking.status === 'requested') await notifyStillSearching(transaction, lockedBooking);
+  const { id, status, warnedAt } = lockedBooking;
+  if (status !== 'requested' || warnedAt !== null || transaction.now >= getPickupTime(lockedBooking)) return;
+
+  await updateBooking(transaction, id, { warnedAt: transaction.now });
+  await notifyStillSearching(transaction, lockedBooking);
 }

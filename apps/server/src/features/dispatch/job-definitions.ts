@@ -1,12 +1,16 @@
+import { z } from 'zod';
 import { defineJob } from '../../jobs/job-definition.ts';
 import { bookingJobPayloadSchema } from '../bookings/job-definitions.ts';
 
-export const dispatchScheduledBookingJob = defineJob({
-  name: 'dispatch-scheduled-booking',
+export const startScheduledSearchJob = defineJob({
+  name: 'start-scheduled-search',
   payloadSchema: bookingJobPayloadSchema,
 });
 
-export const continueSearchJob = defineJob({ name: 'continue-driver-search', payloadSchema: bookingJobPayloadSchema });
+export const continueSearchJob = defineJob({
+  name: 'continue-driver-search',
+  payloadSchema: bookingJobPayloadSchema.extend({ attemptAt: z.coerce.date() }),
+});
 
 export const warnUnmatchedRiderJob = defineJob({
   name: 'warn-unmatched-rider',

@@ -14,8 +14,8 @@ import { checkPositionTimeoutsJob } from '../rides/job-definitions.ts';
 import { checkPositionTimeouts } from './check-position-timeouts.ts';
 import { endDriverDuty } from './driver-duty.ts';
 import { continueSearch, warnUnmatchedRider } from './driver-search.ts';
-import { continueSearchJob, dispatchScheduledBookingJob, warnUnmatchedRiderJob } from './job-definitions.ts';
-import { requestDispatch } from './request-dispatch.ts';
+import { continueSearchJob, startScheduledSearchJob, warnUnmatchedRiderJob } from './job-definitions.ts';
+import { handleScheduledSearchJob } from './start-scheduled-search.ts';
 import { suggestWaitingStops } from './suggest-waiting-stops.ts';
 
 const RETENTION_MS = DAY_MS;
@@ -34,9 +34,9 @@ async function deleteExpiredRecords({ database, clock }: CoreContext): Promise<v
 }
 
 export const dispatchWorkers: JobWorker[] = [
-  defineBookingWorker(dispatchScheduledBookingJob, requestDispatch),
-  defineWorker(continueSearchJob, (context, { bookingId }) =>
-    runInTransaction(context, (transaction) => continueSearch(transaction, bookingId)),
+  defineBookingWorker(startScheduledSearchJob, handleScheduledSearchJob),
+  defineWorker(continueSearchJob, (context, { bookingId, attemptAt }) =>
+    runInTransaction(context, (transaction) => continueSearch(transaction, bookingId, attemptAt)),
   ),
   defineBookingWorker(warnUnmatchedRiderJob, warnUnmatchedRider),
   defineWorker(checkPositionTimeoutsJob, (context, { rideId }) =>

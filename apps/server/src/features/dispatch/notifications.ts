@@ -1,7 +1,10 @@
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { formatTime } from '@campus-ride/domain/time/campus-time';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
+import { getPickupTime } from '../bookings/booking-times.ts';
 import { notifyPayers } from '../bookings/notify-payers.ts';
+import { listPayerIds } from '../bookings/queries.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 import { enqueuePush } from '../notifications/send-push.ts';
 import type { StoredWaypoint } from '../rides/queries.ts';
@@ -54,11 +57,23 @@ export async function notifyRematching(transaction: TransactionContext, booking:
   });
 }
 
+export async function notifyDispatchPostponed(transaction: TransactionContext, booking: BookingRow): Promise<void> {
+  for (const payerId of await listPayerIds(transaction.database, booking.id)) {
+    const subject = booking.lateRiderIds.includes(payerId) ? 'You’re' : 'A friend is';
+    await notifyUser(transaction, payerId, {
+      kind: 'noDriverWarning',
+      title: `Your ${formatTime(getPickupTime(booking))} ride is on hold`,
+      body: `${subject} still on an earlier ride. We’ll look for a driver as soon as it ends.`,
+      target: { type: 'booking', id: booking.id },
+    });
+  }
+}
+
 export async function notifyStillSearching(transaction: TransactionContext, booking: BookingRow): Promise<void> {
   await notifyPayers(transaction, booking.id, {
     kind: 'noDriverWarning',
     title: 'No driver yet',
-    body: `Your pickup at ${booking.pickup.name} is in 5 minutes. We’ll keep looking until then.`,
+    body: `Your pickup at ${booking.pickup.name} is at ${formatTime(getPickupTime(booking))}. We’ll keep looking until then.`,
   });
 }
 

@@ -29,7 +29,11 @@ async function scheduleNextAttempt(
     .values({ bookingId, campusId, nextAttemptAt })
     .onConflict((conflict) => conflict.column('bookingId').doUpdateSet({ nextAttemptAt }))
     .execute();
-  await transaction.enqueueJob(continueSearchJob, { bookingId }, { startAfter: nextAttemptAt });
+  await transaction.enqueueJob(
+    continueSearchJob,
+    { bookingId, attemptAt: nextAttemptAt },
+    { startAfter: nextAttemptAt },
+  );
   return nextAttemptAt;
 }
 

@@ -31,6 +31,16 @@ test('passes an offer to the next driver at 15 s', async ({ app }) => {
   expect(await listOfferedBookingIds(nearDriver, farDriver)).toEqual([null, booking.id]);
 });
 
+test("passes an offer on when the server's clock is behind the database's", async ({ app }) => {
+  app.context.clock = { now: () => new Date(app.jobClock.now() - 50) };
+  const { nearDriver, farDriver } = await createTwoDrivers(app);
+  const { booking } = await requestTestRide(app);
+
+  await advanceClock(app, 16 * SECOND_MS);
+
+  expect(await listOfferedBookingIds(nearDriver, farDriver)).toEqual([null, booking.id]);
+});
+
 test('passes a declined offer to the next driver at once', async ({ app }) => {
   const { nearDriver, farDriver } = await createTwoDrivers(app);
   const { booking } = await requestTestRide(app);

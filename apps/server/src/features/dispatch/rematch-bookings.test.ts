@@ -1,6 +1,6 @@
 import { cancelAssignmentEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
-import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { fetchBooking, getTestStop } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import {
@@ -15,6 +15,8 @@ import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { matchTestRide } from '@campus-ride/test-support/pooling';
 import { test } from '@campus-ride/test-support/server-test';
 import { expect } from 'vitest';
+import { runInTransaction } from '../../database/run-in-transaction.ts';
+import { checkPositionTimeouts } from './check-position-timeouts.ts';
 
 async function createAssignment(app: TestApp) {
   const driver = await createTestDriver(app);
@@ -149,6 +151,22 @@ test.for([
     expect(listOperatorAlerts(app)).toHaveLength(alertCount);
   },
 );
+
+test('alerts the operator once when two servers run the check concurrently', async ({ app, secondServer }) => {
+  const { driver, booking } = await createAssignment(app);
+  await pickUpTestRider(driver, booking);
+  const ride = await app.context.database.selectFrom('rides').select('id').executeTakeFirstOrThrow();
+  await app.jobClock.setTime(app.jobClock.now() + 10 * MINUTE_MS);
+
+  await Promise.all(
+    [app, secondServer].map(({ context }) =>
+      runInTransaction(context, (transaction) => checkPositionTimeouts(transaction, ride.id)),
+    ),
+  );
+  await runDueJobs(app);
+
+  expect(listOperatorAlerts(app)).toHaveLength(1);
+});
 
 test('never ends a trip because positions have stopped', async ({ app }) => {
   const { driver, rider, booking } = await createAssignment(app);

@@ -1,10 +1,9 @@
-import { addMilliseconds } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { lockCampusAndBooking } from '../bookings/lock-booking.ts';
 import { transitionBooking } from '../bookings/transition-booking.ts';
 import { removeWaypoints } from '../rides/save-waypoints.ts';
-import { SEARCH_TIMEOUT_MS, startSearch } from './driver-search.ts';
+import { startSearch } from './driver-search.ts';
 import { notifyRematching } from './notifications.ts';
 
 /** Takes waiting bookings from their driver and starts a new search for each. The fares do not change. */
@@ -22,10 +21,8 @@ export async function rematchBookings(
   }
   await removeWaypoints(transaction, driverId, (waypoint) => bookingIds.includes(waypoint.bookingId));
 
-  const timeoutAt = addMilliseconds(transaction.now, SEARCH_TIMEOUT_MS);
   for (const booking of bookings) {
-    const deadline = booking.scheduledFor && booking.scheduledFor > timeoutAt ? booking.scheduledFor : timeoutAt;
     await notifyRematching(transaction, booking);
-    await startSearch(transaction, booking, deadline);
+    await startSearch(transaction, booking);
   }
 }

@@ -1,6 +1,6 @@
 import { cancelAssignmentEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
-import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { cancelTestBooking, fetchBooking } from '@campus-ride/test-support/bookings';
 import {
   acceptTestOffer,
@@ -12,6 +12,7 @@ import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { requestTestRide } from '@campus-ride/test-support/pooling';
 import { test } from '@campus-ride/test-support/server-test';
 import { expect } from 'vitest';
+import { warnUnmatchedRiderJob } from './job-definitions.ts';
 
 const SCHEDULED_OPTIONS = { leadTimeMs: 30 * MINUTE_MS };
 
@@ -58,6 +59,16 @@ test('warns the rider 5 minutes before pickup when there is no driver', async ({
   await advanceClock(app, 25 * MINUTE_MS);
 
   expect(await fetchNotifications(rider, 'noDriverWarning')).toMatchObject([{ createdAt: '2027-01-11T10:06:00.000Z' }]);
+});
+
+test('warns the rider once when the job runs twice', async ({ app }) => {
+  const { rider, booking } = await requestTestRide(app, SCHEDULED_OPTIONS);
+  await advanceClock(app, 25 * MINUTE_MS);
+
+  await app.context.jobQueue.send(warnUnmatchedRiderJob.name, { bookingId: booking.id });
+  await runDueJobs(app);
+
+  expect(await fetchNotifications(rider, 'noDriverWarning')).toHaveLength(1);
 });
 
 test('does not warn a rider who has a driver', async ({ app }) => {

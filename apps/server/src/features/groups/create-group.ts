@@ -59,7 +59,6 @@ export async function createGroup(
     .values({
       bookingId,
       isSharingRequested: isShared,
-      confirmedSeatCount: seatCount,
       confirmedSharePesewas: organiserSharePesewas,
       inviteDeadlineAt,
     })

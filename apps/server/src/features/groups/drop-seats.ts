@@ -1,7 +1,6 @@
 import { calculateLeadTimeMs } from '@campus-ride/domain/bookings/booking-window';
 import type { Fare } from '@campus-ride/domain/fares/calculate-fare';
 import { calculateGroupShares, calculateRequotedFare } from '@campus-ride/domain/fares/group-shares';
-import { formatDeadline } from '@campus-ride/domain/groups/format-deadline';
 import { holdsSeat } from '@campus-ride/domain/groups/holds-seat';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
@@ -17,6 +16,8 @@ import { getAvailableBalance } from '../wallet/available-balance.ts';
 import { lockWallet } from '../wallet/queries.ts';
 import { calculateRequoteDeadline } from './group-deadlines.ts';
 import { expireGroupRequoteJob } from './job-definitions.ts';
+import { notifyRequote } from './notify-requote.ts';
+import { publishGroupChange } from './publish-group-change.ts';
 import { getGroup, listInvites, updateInvites } from './queries.ts';
 
 /** As at booking time, the organiser earns the wallet discount only with the balance to pay it. */
@@ -77,37 +78,44 @@ async function redistributeShares(transaction: TransactionContext, booking: Book
 async function requestConfirmation(
   transaction: TransactionContext,
   booking: BookingRow,
-  deadlineAt: Date,
+  requoteDeadlineAt: Date,
 ): Promise<void> {
-  const { organiserSharePesewas } = calculateGroupShares(booking.farePesewas, booking.seatCount);
-  await transaction.enqueueJob(expireGroupRequoteJob, { bookingId: booking.id }, { startAfter: deadlineAt });
-  await notifyUser(transaction, booking.riderId, {
-    kind: 'requote',
-    title: `Your share is now ${formatCedis(organiserSharePesewas)}`,
-    body: `A friend can’t make the ride to ${booking.dropOff.name}. To keep it, confirm by ${formatDeadline(deadlineAt, transaction.now)}.`,
-    target: { type: 'booking', id: booking.id },
-  });
+  const { id: bookingId, seatCount } = booking;
+  await transaction.database
+    .updateTable('bookingGroups')
+    .set({ requoteDeadlineAt })
+    .where('bookingId', '=', bookingId)
+    .execute();
+  await transaction.enqueueJob(expireGroupRequoteJob, { bookingId, seatCount }, { startAfter: requoteDeadlineAt });
+  await notifyRequote(transaction, booking);
 }
 
-/** Removes the seats of `droppedInvites`, re-quotes the fare and asks the organiser to confirm it. */
+/** Removes the seats of `droppedInvites`, re-quotes the fare, and holds dispatch until the organiser confirms it. */
 export async function dropSeats(
   transaction: TransactionContext,
   lockedBooking: BookingRow,
   droppedInvites: GroupInviteRow[],
-  status: 'declined' | 'withdrawn' | 'expired',
-): Promise<BookingRow> {
-  const { database } = transaction;
-  await updateInvites(database, droppedInvites, { status });
-  for (const { bookingId, inviteeId } of droppedInvites)
-    await removeCharge(transaction, { bookingId, userId: inviteeId });
+  status: 'declined' | 'withdrawn' | 'expired' | 'missed',
+): Promise<void> {
+  if (droppedInvites.length === 0) return;
 
-  const group = await getGroup(database, lockedBooking.id);
+  const { database, now } = transaction;
+  const bookingId = lockedBooking.id;
+  await updateInvites(database, droppedInvites, { status });
+  for (const { inviteeId } of droppedInvites) await removeCharge(transaction, { bookingId, userId: inviteeId });
+
+  const group = await getGroup(database, bookingId);
   const seatCount = lockedBooking.seatCount - droppedInvites.length;
   const fare = await requoteFare(database, lockedBooking, group, seatCount);
-  const booking = await updateBooking(transaction, lockedBooking.id, { ...fare, seatCount });
+  const booking = await updateBooking(transaction, bookingId, {
+    ...fare,
+    seatCount,
+    isAwaitingGroup: true,
+    lateRiderIds: [],
+  });
   if (fare.discountKind === 'wallet') publishResourceChange(transaction, booking.riderId, 'wallet');
 
   await redistributeShares(transaction, booking);
-  await requestConfirmation(transaction, booking, calculateRequoteDeadline(group));
-  return booking;
+  await requestConfirmation(transaction, booking, calculateRequoteDeadline(group, now));
+  await publishGroupChange(transaction, bookingId);
 }

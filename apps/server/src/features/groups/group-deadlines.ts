@@ -11,6 +11,7 @@ export function calculateInviteDeadline({ scheduledFor, createdAt }: BookingRow)
   return addMilliseconds(scheduledFor, -DISPATCH_LEAD_TIME_MS);
 }
 
-export function calculateRequoteDeadline(group: BookingGroupRow): Date {
-  return addMilliseconds(group.inviteDeadlineAt, REQUOTE_TIMEOUT_MS);
+/** A seat that is dropped after the invite deadline still gives the organiser the full timeout. */
+export function calculateRequoteDeadline({ inviteDeadlineAt }: BookingGroupRow, now: Date): Date {
+  return addMilliseconds(inviteDeadlineAt > now ? inviteDeadlineAt : now, REQUOTE_TIMEOUT_MS);
 }

@@ -8,8 +8,7 @@ import { getUser } from '../auth/queries.ts';
 import { buildMemberLocations } from '../bookings/location-views.ts';
 import { getBooking, getPayerBooking, type BookingAccess } from '../bookings/queries.ts';
 import { formatMemberName } from './format-member-name.ts';
-import { calculateRequoteDeadline } from './group-deadlines.ts';
-import { getGroup, getInvite, hasOpenRequote, listInvites, listReceivedInvites, type InviteKey } from './queries.ts';
+import { getGroup, getInvite, listInvites, listReceivedInvites, type InviteKey } from './queries.ts';
 
 const MAX_LISTED_INVITE_COUNT = 10;
 
@@ -28,6 +27,7 @@ async function buildGroupView(
     organiser: {
       name: formatMemberName(organiser.name),
       isViewer: organiser.id === viewerId,
+      isLate: booking.lateRiderIds.includes(organiser.id),
       sharePesewas: calculateGroupShares(booking.farePesewas, booking.seatCount).organiserSharePesewas,
     },
     members: invites.map((invite) => ({
@@ -35,13 +35,15 @@ async function buildGroupView(
       inviteeId: organiser.id === viewerId ? invite.inviteeId : null,
       name: formatMemberName(invite.inviteeName),
       isViewer: invite.inviteeId === viewerId,
+      isLate: booking.lateRiderIds.includes(invite.inviteeId),
       status: invite.status,
       sharePesewas: holdsSeat(invite) ? invite.sharePesewas : null,
     })),
     inviteDeadlineAt: group.inviteDeadlineAt.toISOString(),
-    requote: hasOpenRequote(booking, group)
-      ? { previousSharePesewas: group.confirmedSharePesewas, deadlineAt: calculateRequoteDeadline(group).toISOString() }
-      : null,
+    requote:
+      booking.endedAt === null && group.requoteDeadlineAt !== null
+        ? { previousSharePesewas: group.confirmedSharePesewas, deadlineAt: group.requoteDeadlineAt.toISOString() }
+        : null,
   };
 }
 

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { defineJob } from '../../jobs/job-definition.ts';
 import { bookingJobPayloadSchema } from '../bookings/job-definitions.ts';
 
@@ -6,7 +7,8 @@ export const expireGroupInvitesJob = defineJob({
   payloadSchema: bookingJobPayloadSchema,
 });
 
+/** `seatCount` identifies the re-quote, because each one has fewer seats than the previous one. */
 export const expireGroupRequoteJob = defineJob({
   name: 'expire-group-requote',
-  payloadSchema: bookingJobPayloadSchema,
+  payloadSchema: bookingJobPayloadSchema.extend({ seatCount: z.int() }),
 });

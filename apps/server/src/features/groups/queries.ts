@@ -1,7 +1,6 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { InviteStatus } from '@campus-ride/domain/groups/schemas';
 import type { Database } from '../../database/schema.ts';
-import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { BookingGroupRow, GroupInviteRow } from '../../database/tables/groups.ts';
 
 export interface InviteKey {
@@ -15,10 +14,6 @@ export function getGroup(database: Database, bookingId: string): Promise<Booking
     .selectAll()
     .where('bookingId', '=', bookingId)
     .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', `booking ${bookingId} has no group`));
-}
-
-export function hasOpenRequote(booking: BookingRow, group: BookingGroupRow): boolean {
-  return booking.endedAt === null && booking.seatCount !== group.confirmedSeatCount;
 }
 
 export function getInvite(database: Database, { inviteId, inviteeId }: InviteKey): Promise<GroupInviteRow> {

@@ -25,10 +25,11 @@ export async function notifyDriverAssigned(transaction: TransactionContext, book
 
 export async function notifyDriverArriving(transaction: TransactionContext, booking: BookingRow): Promise<void> {
   const { name, car } = await describeDriver(transaction, booking);
+  const action = booking.guestName ? `Picking up ${getFirstName(booking.guestName)}` : 'Meet';
   await notifyPayers(transaction, booking.id, {
     kind: 'driverArriving',
     title: `${name} is on the way`,
-    body: `Meet at ${booking.pickup.name}. ${car}.`,
+    body: `${action} at ${booking.pickup.name}. ${car}.`,
   });
 }
 
