@@ -70,3 +70,43 @@ test('ignores a way that an editor marked as deleted', async () => {
 
   await expect(output).rejects.toThrow('map.osm: the map has no road that is open to cars');
 });
+
+test('keeps the tags of a way that Overpass repeats without them', async () => {
+  const map = MAP_XML.replace('</osm>', '<way id="1"><nd ref="1"/><nd ref="2"/></way></osm>');
+
+  expect(await calculateRoutes('map.osm', map)).toBe('1113');
+});
+
+test('keeps the barrier of a node that Overpass repeats without its tags', async () => {
+  const map = `<osm>
+    <node id="3" lat="0" lon="0.009"><tag k="barrier" v="bollard"/></node>
+    <way id="1"><nd ref="1"/><nd ref="3"/><nd ref="2"/><tag k="highway" v="residential"/></way>
+    <node id="1" lat="0" lon="0"/><node id="2" lat="0" lon="0.01"/><node id="3" lat="0" lon="0.009"/>
+  </osm>`;
+
+  expect(await calculateRoutes('map.osm', map)).toBe('1002');
+});
+
+test('reads the coordinates that Overpass writes inside a way', async () => {
+  const map = `<osm><way id="1">
+    <nd ref="1" lat="0" lon="0"/><nd ref="2" lat="0" lon="0.01"/><tag k="highway" v="residential"/>
+  </way></osm>`;
+
+  expect(await calculateRoutes('map.osm', map)).toBe('1113');
+});
+
+test('rejects the partial result of an Overpass query that timed out', async () => {
+  const map = MAP_XML.replace('</osm>', '<remark> runtime error: Query timed out in "print" </remark></osm>');
+
+  await expect(calculateRoutes('map.osm', map)).rejects.toThrow(/the map is truncated.*Query timed out/);
+});
+
+test('reads the negative ids of elements that an editor has not uploaded', async () => {
+  expect(await calculateRoutes('map.osm', MAP_XML.replace(/(id|ref)="/g, '$1="-'))).toBe('1113');
+});
+
+test('rejects a PBF map over 20 MB before parsing it', async () => {
+  await expect(calculateRoutes('map.osm.pbf', Buffer.alloc(20_000_001))).rejects.toThrow(
+    'map.osm.pbf: the map is 21 MB, and the limit for PBF is 20 MB',
+  );
+});

@@ -39,6 +39,12 @@ export function createOsmData(): OsmData {
   return { nodes: new Map(), ways: new Map(), relations: [] };
 }
 
+/** Overpass's `out skel` repeats elements without their tags. Such a copy must not replace the tagged one. */
+function storeElement<Element extends OsmNode | OsmWay>(elementById: Map<number, Element>, element: Element): void {
+  const isUntaggedCopy = elementById.has(element.id) && Object.keys(element.tags).length === 0;
+  if (!isUntaggedCopy) elementById.set(element.id, element);
+}
+
 export function addOsmElement(osmData: OsmData, rawElement: unknown): void {
   const { data: element, error } = elementSchema.safeParse(rawElement);
   if (error) {
@@ -46,8 +52,8 @@ export function addOsmElement(osmData: OsmData, rawElement: unknown): void {
     throw new Error(`invalid ${fieldNames} in element ${JSON.stringify(rawElement)}`);
   }
 
-  if (element.type === 'node') osmData.nodes.set(element.id, element);
-  else if (element.type === 'way') osmData.ways.set(element.id, element);
+  if (element.type === 'node') storeElement(osmData.nodes, element);
+  else if (element.type === 'way') storeElement(osmData.ways, element);
   else osmData.relations.push(element);
 }
 
