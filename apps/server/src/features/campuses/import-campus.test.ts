@@ -51,6 +51,14 @@ test('keeps the id of a stop that was renamed', async ({ app }) => {
   expect(await getStopRow(app, 'Harmony Hall')).toMatchObject({ id, isActive: true });
 });
 
+test('keeps the id of a renamed stop whose coordinates a spreadsheet rounded', async ({ app }) => {
+  const { id } = await getStopRow(app, 'Unity Hall');
+
+  await importEditedFile(app, 'stops.csv', 'Unity Hall,7.413945,-0.366614', 'Harmony Hall,7.41395,-0.36661');
+
+  expect(await getStopRow(app, 'Harmony Hall')).toMatchObject({ id });
+});
+
 test('deactivates a stop that is no longer listed', async ({ app }) => {
   await importEditedFile(app, 'stops.csv', /^Unity Hall.*$/m, '');
 

@@ -1,5 +1,9 @@
+import { calculateDistanceMeters } from '@campus-ride/domain/geometry/coordinates';
 import type { Database } from '../../database/schema.ts';
 import type { ImportedStop } from './directory/read-campus-directory.ts';
+
+// A spreadsheet saves only the digits that it displays.
+const RENAME_TOLERANCE_METERS = 1;
 
 /** A new name at the coordinates of a name that was removed is a rename. The stop keeps its id, so routines survive. */
 async function applyRenames(database: Database, campusId: string, stops: ImportedStop[]): Promise<void> {
@@ -9,7 +13,10 @@ async function applyRenames(database: Database, campusId: string, stops: Importe
   const removedStops = storedStops.filter((stop) => stop.isActive && !importedNameKeys.has(stop.nameKey));
 
   for (const { id, lat, lng } of removedStops) {
-    const renamedStop = stops.find((stop) => !storedNameKeys.has(stop.nameKey) && stop.lat === lat && stop.lng === lng);
+    const renamedStop = stops.find(
+      (stop) =>
+        !storedNameKeys.has(stop.nameKey) && calculateDistanceMeters(stop, { lat, lng }) <= RENAME_TOLERANCE_METERS,
+    );
     if (!renamedStop) continue;
     await database.updateTable('stops').set({ nameKey: renamedStop.nameKey }).where('id', '=', id).execute();
     storedNameKeys.add(renamedStop.nameKey);

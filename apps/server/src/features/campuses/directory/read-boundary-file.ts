@@ -2,11 +2,12 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Boundary } from '@campus-ride/domain/campuses/schemas';
 import { coordinatesSchema } from '@campus-ride/domain/geometry/coordinates';
 import { z } from 'zod';
+import { InputFileError } from '../../../input-files/input-file.ts';
 import { readJsonFile } from '../../../input-files/read-json-file.ts';
 
 // A third number is an altitude.
 const positionSchema = z
-  .tuple([coordinatesSchema.shape.lng, coordinatesSchema.shape.lat], z.number())
+  .tuple([z.number(), z.number()], z.number())
   .transform(([lng, lat]): [number, number] => [lng, lat]);
 
 const ringSchema = z
@@ -21,6 +22,8 @@ const geometrySchema = z.discriminatedUnion(
   [
     z.object({ type: z.literal('Polygon'), coordinates: ringsSchema }),
     z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(ringsSchema).min(1) }),
+    // A map editor saves its markers and lines in the same file.
+    z.object({ type: z.enum(['Point', 'MultiPoint', 'LineString', 'MultiLineString']) }),
   ],
   'must be Polygon or MultiPolygon',
 );
@@ -47,9 +50,22 @@ function listPolygons(geoJson: z.infer<typeof geoJsonSchema>): Boundary['coordin
       return geoJson.coordinates;
     case 'Polygon':
       return [geoJson.coordinates];
+    default:
+      return [];
   }
 }
 
+function describePolygonsProblem(polygons: Boundary['coordinates']): string | null {
+  if (polygons.length === 0) return 'the file has no Polygon or MultiPolygon';
+
+  const invalidPosition = polygons.flat(2).find(([lng, lat]) => !coordinatesSchema.safeParse({ lat, lng }).success);
+  if (!invalidPosition) return null;
+  return `position [${invalidPosition.join(', ')}] is not in degrees; export the boundary in WGS 84 (EPSG:4326)`;
+}
+
 export async function readBoundaryFile(filePath: string): Promise<Boundary> {
-  return { type: 'MultiPolygon', coordinates: listPolygons(await readJsonFile(filePath, geoJsonSchema)) };
+  const polygons = listPolygons(await readJsonFile(filePath, geoJsonSchema));
+  const message = describePolygonsProblem(polygons);
+  if (message) throw new InputFileError([{ filePath, message }]);
+  return { type: 'MultiPolygon', coordinates: polygons };
 }

@@ -142,10 +142,33 @@ describe('boundary.geojson', () => {
     expect(await readBoundary(geoJson)).toEqual({ type: 'MultiPolygon', coordinates: [[RING]] });
   });
 
+  test('ignores a marker beside the polygon', async () => {
+    const features = [{ type: 'Point', coordinates: RING[0] }, POLYGON].map((geometry) => ({
+      type: 'Feature',
+      geometry,
+    }));
+
+    expect(await readBoundary({ type: 'FeatureCollection', features })).toMatchObject({ coordinates: [[RING]] });
+  });
+
+  test('rejects projected coordinates with one line', async () => {
+    const boundary = readBoundary({ type: 'Polygon', coordinates: [RING.map(([x, y]) => [x * 100_000, y * 100_000])] });
+
+    await expect(boundary).rejects.toThrow(
+      /^.*boundary\.geojson: position \[-1000, 0\] is not in degrees.*EPSG:4326\)$/,
+    );
+  });
+
+  test('rejects a boundary that the map does not cover', async () => {
+    const boundary = readBoundary({ type: 'Polygon', coordinates: [RING.map(([lng, lat]) => [lng, lat + 5])] });
+
+    await expect(boundary).rejects.toThrow('boundary.geojson: the map has no road inside this boundary');
+  });
+
   test('rejects a line', async () => {
     const boundary = readBoundary({ type: 'Feature', geometry: { type: 'LineString', coordinates: RING } });
 
-    await expect(boundary).rejects.toThrow('boundary.geojson: geometry.type: must be Polygon or MultiPolygon');
+    await expect(boundary).rejects.toThrow('boundary.geojson: the file has no Polygon or MultiPolygon');
   });
 
   test('rejects swapped coordinates', async () => {
@@ -164,6 +187,12 @@ describe('campus.json', () => {
     await expect(readCampusDirectory(directory)).rejects.toThrow(
       'campus.json: offCampus.seatPricePesewas: must be a whole number of pesewas',
     );
+  });
+
+  test('rejects a price that is written in cedis', async () => {
+    const directory = await createCampusDirectoryWithSettings({ offCampus: { seatPricePesewas: 18, minSeatCount: 3 } });
+
+    await expect(readCampusDirectory(directory)).rejects.toThrow('seatPricePesewas: must be at least 100 pesewas');
   });
 
   test('reads a file with a byte-order mark', async () => {
@@ -213,4 +242,10 @@ test('reports the problems of all files at once', async () => {
   await expect(readCampusDirectory(directory)).rejects.toThrow(
     /campus\.json: .*\n.*map\.osm: .*\n.*stops\.csv, row 2: /,
   );
+});
+
+test('rejects the path of a file', async () => {
+  const filePath = path.join(await createDirectory(), 'campus.json');
+
+  await expect(readCampusDirectory(filePath)).rejects.toThrow(/^.*campus\.json: no directory exists at this path$/);
 });

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { isOnCampus } from '@campus-ride/domain/campuses/is-on-campus';
 import type { Boundary, Stop } from '@campus-ride/domain/campuses/schemas';
@@ -37,10 +37,12 @@ async function readCampusMapFile(directory: string): Promise<MapFile> {
   throw new InputFileError([{ filePath: directory, message }]);
 }
 
-function hasSwappedCoordinates(boundary: Boundary, roadNetwork: RoadNetwork): boolean {
+function describeCoverageProblem(boundary: Boundary, roadNetwork: RoadNetwork): string | null {
   const roadPoints = roadNetwork.edges.flatMap((edge) => edge.points);
-  if (roadPoints.some((point) => isOnCampus(boundary, point))) return false;
-  return roadPoints.some(({ lat, lng }) => isOnCampus(boundary, { lat: lng, lng: lat }));
+  if (roadPoints.some((point) => isOnCampus(boundary, point))) return null;
+  return roadPoints.some(({ lat, lng }) => isOnCampus(boundary, { lat: lng, lng: lat }))
+    ? 'latitude and longitude are swapped; a GeoJSON position is [longitude, latitude]'
+    : 'the map has no road inside this boundary; check that both cover the same area';
 }
 
 async function collectProblems<Value>(problems: FileProblem[], pendingRead: Promise<Value>): Promise<Value | null> {
@@ -55,8 +57,9 @@ async function collectProblems<Value>(problems: FileProblem[], pendingRead: Prom
 
 /** Throws one `InputFileError` that lists the problems of all the files. */
 export async function readCampusDirectory(directory: string): Promise<CampusDirectory> {
-  if (!existsSync(directory))
-    throw new InputFileError([{ filePath: directory, message: 'the directory does not exist' }]);
+  if (!existsSync(directory) || !statSync(directory).isDirectory()) {
+    throw new InputFileError([{ filePath: path.resolve(directory), message: 'no directory exists at this path' }]);
+  }
 
   const boundaryPath = path.join(directory, 'boundary.geojson');
   const stopsPath = path.join(directory, 'stops.csv');
@@ -66,9 +69,13 @@ export async function readCampusDirectory(directory: string): Promise<CampusDire
   const mapFile = await collectProblems(problems, readCampusMapFile(directory));
   const stopsTable = (await collectProblems(problems, readStopsFile(stopsPath))) ?? { rows: [], problems: [] };
 
-  if (boundary && mapFile && hasSwappedCoordinates(boundary, mapFile.roadNetwork)) {
-    const message = 'latitude and longitude are swapped; a GeoJSON position is [longitude, latitude]';
-    throw new InputFileError([...problems, { filePath: boundaryPath, message }, ...stopsTable.problems]);
+  const coverageProblem = boundary && mapFile && describeCoverageProblem(boundary, mapFile.roadNetwork);
+  if (coverageProblem) {
+    throw new InputFileError([
+      ...problems,
+      { filePath: boundaryPath, message: coverageProblem },
+      ...stopsTable.problems,
+    ]);
   }
 
   const router = mapFile && createRouter(mapFile.roadNetwork);

@@ -5,10 +5,15 @@ import { z } from 'zod';
 import { readJsonFile } from '../../../input-files/read-json-file.ts';
 
 const MAX_CAMPUS_NAME_LENGTH = 100;
+// A lower price was probably written in cedis.
+const MIN_PRICE_PESEWAS = 100;
 const MAX_PRICE_PESEWAS = 1_000_000;
 
 const slugSchema = z.string().regex(/^[a-z0-9][a-z0-9_-]{0,59}$/, 'must be 1-60 lower-case letters, digits or hyphens');
-const priceSchema = z.int('must be a whole number of pesewas').positive().max(MAX_PRICE_PESEWAS);
+const priceSchema = z
+  .int('must be a whole number of pesewas')
+  .min(MIN_PRICE_PESEWAS, `must be at least ${MIN_PRICE_PESEWAS} pesewas; write 8 cedis as 800`)
+  .max(MAX_PRICE_PESEWAS);
 
 const bandFaresSchema = z
   .object({ sharedSolo: priceSchema, sharedParty2to3: priceSchema, ownCar: priceSchema, discounted: priceSchema })
