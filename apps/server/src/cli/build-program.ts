@@ -23,7 +23,10 @@ export function buildProgram(runWithContext: RunWithContext): Command {
 
   addBookingCommands(program.command('booking').description('end and refund bookings'), runWithContext);
 
-  addUserCommands(program.command('user').description('suspend accounts and reset phones'), runWithContext);
+  addUserCommands(
+    program.command('user').description('suspend accounts and reset their sign-in details'),
+    runWithContext,
+  );
   addLedgerCommands(program.command('ledger').description('audit the ledger'), runWithContext);
   addRefundCommands(program.command('refund').description('list and settle refunds due'), runWithContext);
   addReportCommands(program.command('report').description('print daily figures and problem reports'), runWithContext);

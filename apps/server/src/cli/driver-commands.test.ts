@@ -48,10 +48,17 @@ test('names the option that is invalid', async ({ app }) => {
   await expect(addDriver(app, { phone: '12345' })).rejects.toThrow('--phone: phone must be a Ghanaian mobile number');
 });
 
-test('refuses a phone number that belongs to another account', async ({ app }) => {
-  await createTestRider(app, { phone: SIGN_IN_DETAILS.phone });
+test('names the account that already has the phone number', async ({ app }) => {
+  await addDriver(app, { email: 'yaw@exmaple.com' });
 
-  await expect(addDriver(app)).rejects.toMatchObject({ code: 'PHONE_IN_USE' });
+  await expect(addDriver(app)).rejects.toThrow('belongs to the account of yaw@exmaple.com');
+});
+
+test('refuses to add a driver whose account is suspended', async ({ app }) => {
+  await addDriver(app);
+  await runOperatorCommand(app, ['user', 'suspend', SIGN_IN_DETAILS.email]);
+
+  await expect(addDriver(app)).rejects.toThrow('the account of yaw@example.com is suspended');
 });
 
 test('refuses to change the details of a driver who is on duty', async ({ app }) => {
@@ -97,8 +104,10 @@ test('lifts a suspension when the driver is added again', async ({ app }) => {
   expect(await runOperatorCommand(app, ['driver', 'list'])).toContain('off duty');
 });
 
-test('refuses to suspend an email that has no driver', async ({ app }) => {
-  await expect(runOperatorCommand(app, ['driver', 'suspend', 'nobody@example.com'])).rejects.toThrow(
-    'no active driver has the email nobody@example.com',
+test('refuses to suspend an account that is not a driver', async ({ app }) => {
+  await createTestRider(app, SIGN_IN_DETAILS);
+
+  await expect(runOperatorCommand(app, ['driver', 'suspend', 'yaw@example.com'])).rejects.toThrow(
+    'is not an active driver',
   );
 });

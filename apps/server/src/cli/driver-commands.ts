@@ -8,13 +8,13 @@ import { z } from 'zod';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
 import type { DriverRow } from '../database/tables/drivers.ts';
-import { findUserByEmail } from '../features/auth/queries.ts';
 import { getCampusBySlug } from '../features/campuses/get-campus.ts';
 import { isActiveDriver, listDrivers } from '../features/drivers/queries.ts';
 import { registerDriver } from '../features/drivers/register-driver.ts';
 import { suspendDriver } from '../features/drivers/suspend-driver.ts';
 import { formatTable } from './format-table.ts';
-import { parseEmailArgument } from './parse-arguments.ts';
+import { getAccount } from './get-account.ts';
+import { parseAccountArgument } from './parse-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
 const MAX_VEHICLE_TEXT_LENGTH = 40;
@@ -71,14 +71,14 @@ async function printDrivers({ database }: CoreContext, campusSlug: string | unde
   console.log(formatTable(['Name', 'Email', 'Phone', 'Campus', 'Vehicle', 'Plate', 'Rating', 'Status'], rows));
 }
 
-async function suspendDriverByEmail(context: CoreContext, email: string): Promise<void> {
-  const user = await findUserByEmail(context.database, email);
-  if (!user || !(await isActiveDriver(context.database, user.id))) {
-    throw new Error(`no active driver has the email ${email}; "driver list" shows every driver`);
+async function suspendDriverAccount(context: CoreContext, emailOrPhone: string): Promise<void> {
+  const { id, label } = await getAccount(context.database, emailOrPhone);
+  if (!(await isActiveDriver(context.database, id))) {
+    throw new Error(`${label} is not an active driver; "driver list" shows every driver`);
   }
 
-  await runInTransaction(context, (transaction) => suspendDriver(transaction, user.id));
-  console.log(`Suspended ${email}. "driver add" with the same details lifts the suspension.`);
+  await runInTransaction(context, (transaction) => suspendDriver(transaction, id));
+  console.log(`Suspended ${label}. "driver add" with the same details lifts the suspension.`);
 }
 
 export function addDriverCommands(group: Command, runWithContext: RunWithContext): void {
@@ -102,7 +102,7 @@ export function addDriverCommands(group: Command, runWithContext: RunWithContext
 
   group
     .command('suspend')
-    .argument('<email>', 'sign-in email', parseEmailArgument)
+    .argument('<account>', 'sign-in email or mobile number', parseAccountArgument)
     .description('sign a driver out, stop their offers and match their waiting riders again')
-    .action((email: string) => runWithContext((context) => suspendDriverByEmail(context, email)));
+    .action((account: string) => runWithContext((context) => suspendDriverAccount(context, account)));
 }

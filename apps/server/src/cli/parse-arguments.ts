@@ -28,3 +28,10 @@ export function parsePhoneArgument(text: string): string {
   if (!phone) throw new InvalidArgumentError('Expected a Ghanaian mobile number.');
   return phone;
 }
+
+/** Returns a normalised email address or an E.164 phone number. */
+export function parseAccountArgument(text: string): string {
+  const emailOrPhone = emailSchema.safeParse(text).data ?? parsePhoneNumber(text);
+  if (!emailOrPhone) throw new InvalidArgumentError('Expected an email address or a Ghanaian mobile number.');
+  return emailOrPhone;
+}

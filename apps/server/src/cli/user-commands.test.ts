@@ -26,7 +26,21 @@ test('user suspend refuses a new sign-in', async ({ app }) => {
 test('user suspend names an unknown email', async ({ app }) => {
   const result = runOperatorCommand(app, ['user', 'suspend', 'unknown@example.edu.gh']);
 
-  await expect(result).rejects.toThrow('no account has the email unknown@example.edu.gh');
+  await expect(result).rejects.toThrow('no account signs in with unknown@example.edu.gh');
+});
+
+test('user suspend finds an account by the phone number that reports print', async ({ app }) => {
+  await createTestRider(app, { email: 'ama@example.edu.gh', phone: '+233241234567' });
+
+  const output = await runOperatorCommand(app, ['user', 'suspend', '024 123 4567']);
+
+  expect(output).toContain('Suspended Ama Owusu (ama@example.edu.gh)');
+});
+
+test('user reinstate refuses an account that is not suspended', async ({ app }) => {
+  const rider = await createTestRider(app);
+
+  await expect(runOperatorCommand(app, ['user', 'reinstate', rider.email])).rejects.toThrow('is not suspended');
 });
 
 test('user reinstate allows sign-in again', async ({ app }) => {
@@ -53,4 +67,21 @@ test('user reset-phone signs the lost phone out', async ({ app }) => {
   await runOperatorCommand(app, ['user', 'reset-phone', rider.email, '020 765 4321']);
 
   await expect(rider.api.request(getProfileEndpoint, {})).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
+});
+
+test('user reset-email lets the account sign in with the new address', async ({ app }) => {
+  const rider = await createTestRider(app);
+
+  await runOperatorCommand(app, ['user', 'reset-email', rider.phone, 'Ama@Example.edu.gh']);
+
+  const { profile } = await signInThroughApi(app, { email: 'ama@example.edu.gh', phone: rider.phone });
+  expect(profile.id).toBe(rider.id);
+});
+
+test("user reset-email refuses another account's address", async ({ app }) => {
+  const [rider, otherRider] = await Promise.all([createTestRider(app), createTestRider(app)]);
+
+  const result = runOperatorCommand(app, ['user', 'reset-email', rider.email, otherRider.email]);
+
+  await expect(result).rejects.toThrow('already has an account');
 });

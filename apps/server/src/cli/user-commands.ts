@@ -1,48 +1,65 @@
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import type { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
-import { runInTransaction, type TransactionContext } from '../database/run-in-transaction.ts';
-import { findUserByEmail } from '../features/auth/queries.ts';
+import { runInTransaction } from '../database/run-in-transaction.ts';
+import { resetEmail } from '../features/profile/reset-email.ts';
 import { resetPhone } from '../features/profile/reset-phone.ts';
 import { reinstateUser, suspendUser } from '../features/profile/suspend-user.ts';
-import { parseEmailArgument, parsePhoneArgument } from './parse-arguments.ts';
+import { getAccount } from './get-account.ts';
+import { parseAccountArgument, parseEmailArgument, parsePhoneArgument } from './parse-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
-type UserOperation = (transaction: TransactionContext, userId: string) => Promise<void>;
+async function suspendAccount(context: CoreContext, emailOrPhone: string): Promise<void> {
+  const { id, label } = await getAccount(context.database, emailOrPhone);
+  await runInTransaction(context, (transaction) => suspendUser(transaction, id));
+  console.log(`Suspended ${label}. "user reinstate" lifts the suspension.`);
+}
 
-async function updateUser(context: CoreContext, email: string, operation: UserOperation): Promise<void> {
-  const user = await findUserByEmail(context.database, email);
-  if (!user) throw new Error(`no account has the email ${email}`);
-  await runInTransaction(context, (transaction) => operation(transaction, user.id));
+async function reinstateAccount(context: CoreContext, emailOrPhone: string): Promise<void> {
+  const { id, label, suspendedAt } = await getAccount(context.database, emailOrPhone);
+  if (!suspendedAt)
+    throw new Error(`the account of ${label} is not suspended; "driver add" lifts a driver's suspension`);
+
+  await runInTransaction(context, (transaction) => reinstateUser(transaction, id));
+  console.log(`Reinstated ${label}.`);
+}
+
+async function resetAccountPhone(context: CoreContext, emailOrPhone: string, newPhone: string): Promise<void> {
+  const { id, label } = await getAccount(context.database, emailOrPhone);
+  await runInTransaction(context, (transaction) => resetPhone(transaction, id, newPhone));
+  console.log(`${label} is signed out everywhere, and now signs in with ${formatPhoneNumber(newPhone)}.`);
+}
+
+async function resetAccountEmail(context: CoreContext, emailOrPhone: string, newEmail: string): Promise<void> {
+  const { id, label } = await getAccount(context.database, emailOrPhone);
+  await runInTransaction(context, (transaction) => resetEmail(transaction, id, newEmail));
+  console.log(`${label} is signed out everywhere, and now signs in with ${newEmail}.`);
+}
+
+function addAccountCommand(group: Command, name: string): Command {
+  return group.command(name).argument('<account>', 'sign-in email or mobile number', parseAccountArgument);
 }
 
 export function addUserCommands(group: Command, runWithContext: RunWithContext): void {
-  group
-    .command('suspend')
-    .argument('<email>', 'sign-in email', parseEmailArgument)
+  addAccountCommand(group, 'suspend')
     .description('sign an account out everywhere, cancel its rides before pickup and refuse its sign-in')
-    .action(async (email: string) => {
-      await runWithContext((context) => updateUser(context, email, suspendUser));
-      console.log(`Suspended ${email}. "user reinstate" lifts the suspension.`);
-    });
+    .action((account: string) => runWithContext((context) => suspendAccount(context, account)));
 
-  group
-    .command('reinstate')
-    .argument('<email>', 'sign-in email', parseEmailArgument)
+  addAccountCommand(group, 'reinstate')
     .description('let a suspended account sign in again')
-    .action(async (email: string) => {
-      await runWithContext((context) => updateUser(context, email, reinstateUser));
-      console.log(`Reinstated ${email}.`);
-    });
+    .action((account: string) => runWithContext((context) => reinstateAccount(context, account)));
 
-  group
-    .command('reset-phone')
-    .argument('<email>', 'sign-in email', parseEmailArgument)
+  addAccountCommand(group, 'reset-phone')
     .argument('<phone>', 'the new mobile number', parsePhoneArgument)
     .description('replace the number of a user who lost their SIM')
-    .action(async (email: string, phone: string) => {
-      const operation: UserOperation = (transaction, userId) => resetPhone(transaction, userId, phone);
-      await runWithContext((context) => updateUser(context, email, operation));
-      console.log(`${email} is signed out everywhere, and now signs in with ${formatPhoneNumber(phone)}.`);
-    });
+    .action((account: string, phone: string) =>
+      runWithContext((context) => resetAccountPhone(context, account, phone)),
+    );
+
+  addAccountCommand(group, 'reset-email')
+    .argument('<email>', 'the new email address', parseEmailArgument)
+    .description('replace an email address that is mistyped or no longer works')
+    .action((account: string, email: string) =>
+      runWithContext((context) => resetAccountEmail(context, account, email)),
+    );
 }

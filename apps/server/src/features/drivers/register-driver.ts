@@ -1,6 +1,7 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
+import type { Database } from '../../database/schema.ts';
 import { findUserByEmail, findUserByPhone } from '../auth/queries.ts';
 import { markDriverChanged } from './mark-driver-changed.ts';
 
@@ -14,16 +15,25 @@ export interface DriverRegistration {
   plate: string;
 }
 
-async function saveAccount({ database, now }: TransactionContext, registration: DriverRegistration): Promise<string> {
-  const { name, email, phone, campusId } = registration;
-  const emailOwner = await findUserByEmail(database, email);
-  if (emailOwner && emailOwner.phone !== phone) {
-    throw new ApiError('PHONE_MISMATCH', `the account of ${email} has a different phone number`);
-  }
-  if (!emailOwner && (await findUserByPhone(database, phone))) {
-    throw new ApiError('PHONE_IN_USE', `the phone number belongs to an account other than ${email}`);
+async function assertSignInPossible(database: Database, { email, phone }: DriverRegistration): Promise<void> {
+  const phoneOwnerEmail = (await findUserByPhone(database, phone))?.email;
+  if (phoneOwnerEmail && phoneOwnerEmail !== email) {
+    const message = `the phone number belongs to the account of ${phoneOwnerEmail}; "user reset-email" corrects its email`;
+    throw new ApiError('PHONE_IN_USE', message);
   }
 
+  const emailOwner = await findUserByEmail(database, email);
+  if (emailOwner && emailOwner.phone !== phone) {
+    const message = `the account of ${email} has a different phone number; "user reset-phone" corrects it`;
+    throw new ApiError('PHONE_MISMATCH', message);
+  }
+  if (emailOwner?.suspendedAt) {
+    throw new ApiError('ACCOUNT_SUSPENDED', `the account of ${email} is suspended; run "user reinstate" first`);
+  }
+}
+
+async function saveAccount({ database, now }: TransactionContext, registration: DriverRegistration): Promise<string> {
+  const { name, email, phone, campusId } = registration;
   const user = await database
     .insertInto('users')
     .values({ name, email, phone, campusId, createdAt: now })
@@ -39,6 +49,7 @@ async function saveAccount({ database, now }: TransactionContext, registration: 
  */
 export function registerDriver(context: CoreContext, registration: DriverRegistration): Promise<string> {
   return runInTransaction(context, async (transaction) => {
+    await assertSignInPossible(transaction.database, registration);
     const userId = await saveAccount(transaction, registration);
     const { campusId, vehicleModel, vehicleColor, plate } = registration;
     const details = { campusId, vehicleModel, vehicleColor, plate, suspendedAt: null };

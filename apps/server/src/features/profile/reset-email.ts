@@ -1,0 +1,12 @@
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import { findUserByEmail } from '../auth/queries.ts';
+import { revokeAllSessions } from '../auth/sessions.ts';
+
+/** Revokes every session. The next sign-in verifies the new address. */
+export async function resetEmail(transaction: TransactionContext, userId: string, email: string): Promise<void> {
+  const { database } = transaction;
+  if (await findUserByEmail(database, email)) throw new Error(`email ${email} already has an account`);
+
+  await database.updateTable('users').set({ email, isEmailVerified: false }).where('id', '=', userId).execute();
+  await revokeAllSessions(transaction, userId);
+}
