@@ -8,6 +8,8 @@ import type { SosEventRow } from '../../database/tables/sos.ts';
 interface SosLogEntry extends SosEventRow, Pick<SosEvent, 'contactSms'> {
   actorName: string | null;
   actorPhone: string | null;
+  bookerName: string | null;
+  bookerPhone: string | null;
   campusSlug: string;
 }
 
@@ -75,8 +77,11 @@ export async function listSosLog(context: CoreContext, since: Date): Promise<Sos
     .selectFrom('sosEvents')
     .innerJoin('users', 'users.id', 'sosEvents.actorId')
     .innerJoin('campuses', 'campuses.id', 'sosEvents.campusId')
+    .leftJoin('bookings', 'bookings.id', 'sosEvents.bookingId')
+    .leftJoin('users as booker', 'booker.id', 'bookings.riderId')
     .selectAll('sosEvents')
     .select(['users.name as actorName', 'users.phone as actorPhone', 'campuses.slug as campusSlug'])
+    .select(['booker.name as bookerName', 'booker.phone as bookerPhone'])
     .where('triggeredAt', '>=', since)
     .orderBy('triggeredAt', 'desc')
     .execute();

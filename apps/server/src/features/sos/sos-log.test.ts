@@ -81,4 +81,11 @@ describe('log', () => {
 
     expect(output).toMatch(/Today, 9:41 am.+rider.+Ama Owusu.+AS 4821-24.+Mum, 024 400 0111.+delivered/);
   });
+
+  test("names the passenger of a driver's alert", async ({ app }) => {
+    const { driver } = await createRideOnTrip(app);
+    await reportTestSos(app, driver, { actorType: 'driver' });
+
+    expect(await runOperatorCommand(app, ['sos', 'list'])).toMatch(/Kwame Mensah.+Ama Owusu, 055/);
+  });
 });

@@ -1,7 +1,7 @@
 import { deleteAccountEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
-import { dropOffTestRider, getTestStop } from '@campus-ride/test-support/bookings';
+import { createTestBooking, dropOffTestRider, getTestStop } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import {
   createTestDriver,
@@ -53,6 +53,28 @@ test('still shows the plate an hour after the drop-off', async ({ app }) => {
   await advanceClock(app, HOUR_MS);
 
   expect(await fetchPageHtml(link)).toContain('AS 4821-24');
+});
+
+test('still shows the plate after the driver deletes their account', async ({ app }) => {
+  const { driver, booking, link } = await raiseSosOnTrip(app);
+  await dropOffTestRider(driver, booking);
+
+  await driver.api.request(deleteAccountEndpoint, { body: { expectedBalancePesewas: 0 } });
+
+  expect(await fetchPageHtml(link)).toContain('AS 4821-24');
+});
+
+test('still shows the plate of a deleted driver who was matched after the alert', async ({ app }) => {
+  const rider = await createTestRider(app);
+  const booking = await createTestBooking(app, rider);
+  await reportTestSos(app, rider, { bookingId: booking.id });
+  const driver = await createTestDriver(app);
+  await startTestTrip(app, driver, booking);
+  await dropOffTestRider(driver, booking);
+
+  await driver.api.request(deleteAccountEndpoint, { body: { expectedBalancePesewas: 0 } });
+
+  expect(await fetchPageHtml(await getSmsLink(app, OPERATOR_PHONE))).toContain('AS 4821-24');
 });
 
 test('still shows the position of the drop-off an hour after the driver left it', async ({ app }) => {

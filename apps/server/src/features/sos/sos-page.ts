@@ -9,9 +9,9 @@ import type { CoreContext } from '../../context.ts';
 import type { SosEventRow } from '../../database/tables/sos.ts';
 import { getUser } from '../auth/queries.ts';
 import { getCampus } from '../campuses/get-campus.ts';
-import { findBookingCar } from '../rides/find-booking-car.ts';
 import { buildMapView, type MapView } from '../tracking/map-view.ts';
 import type { RideDetailsView } from '../tracking/tracking-page.ts';
+import { findEventCar } from './find-event-car.ts';
 import { findRiderBooking } from './find-rider-booking.ts';
 import { findLastKnownPosition } from './last-known-position.ts';
 
@@ -31,8 +31,7 @@ async function getSosPage({ database, clock }: CoreContext, event: SosEventRow):
   const campus = await getCampus(database, event.campusId);
   const position = await findLastKnownPosition(database, event);
   const booking = await findRiderBooking(database, event);
-  // A booking can get its driver after the alert.
-  const car = (booking && (await findBookingCar(database, booking))) ?? event.details.car;
+  const car = await findEventCar(database, event);
 
   return {
     actorName: getFirstName(actor.name ?? 'Someone'),
