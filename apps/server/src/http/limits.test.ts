@@ -62,13 +62,13 @@ test('closes a socket that sends a message over 7 KB', async ({ app }) => {
   expect(await socket.closeCode).toBe(1009);
 });
 
-test("closes a user's thirteenth socket", async ({ app }) => {
+test("closes a user's oldest socket when a thirteenth opens", async ({ app }) => {
   const rider = await createTestRider(app);
+  const oldestSocket = await openUserSocket(app, rider);
+
   await Promise.all(Array.from({ length: 12 }, () => openUserSocket(app, rider)));
 
-  const socket = await openTestSocket(app, '/user', rider.sessionToken);
-
-  expect(await socket.closeCode).toBe(4429);
+  expect(await oldestSocket.closeCode).toBe(4429);
 });
 
 test('releases the connection of a socket whose path parameter is too long', async ({ app }) => {

@@ -18,7 +18,6 @@ const CLOSE_CODE_BY_ERROR_CODE: Partial<Record<ErrorCode, number>> = {
   INVALID_REQUEST: SOCKET_CLOSE_CODES.invalidMessage,
   UNAUTHENTICATED: SOCKET_CLOSE_CODES.unauthenticated,
   NOT_FOUND: SOCKET_CLOSE_CODES.notFound,
-  RATE_LIMITED: SOCKET_CLOSE_CODES.limitExceeded,
 };
 
 type Task = () => Promise<void> | void;
@@ -61,6 +60,12 @@ export class SocketConnection<ServerMessage> {
   send(message: ServerMessage | HeartbeatMessage): void {
     if (this.#socket.bufferedAmount > MAX_BUFFERED_BYTES) this.#socket.terminate();
     else this.#socket.send(JSON.stringify(message));
+  }
+
+  /** Call after `send`. A write to a half-open socket also succeeds, so `task` runs only when a ping is answered. */
+  confirmDelivery(task: Task): void {
+    this.#socket.once('pong', () => this.#enqueueTask(task));
+    this.#socket.ping();
   }
 
   close(code: number): void {

@@ -13,7 +13,7 @@ const MAX_SOCKETS_PER_USER = 12;
 
 declare module 'fastify' {
   interface FastifyInstance {
-    socketsByUserId: Map<string, Set<object>>;
+    socketsByUserId: Map<string, Set<Pick<SocketConnection<unknown>, 'close'>>>;
   }
 }
 
@@ -25,16 +25,19 @@ interface SocketRoute<Params, ServerMessage> {
   handler: (connection: SocketConnection<ServerMessage>, user: AuthenticatedUser, params: Params) => Promise<void>;
 }
 
+/** The oldest socket is closed, because a phone that changes network leaves half-open ones until TCP times out. */
 function enforceSocketLimit<Message>(app: App, connection: SocketConnection<Message>, userId: string): void {
   const sockets = app.socketsByUserId.get(userId) ?? new Set();
-  if (sockets.size >= MAX_SOCKETS_PER_USER) {
-    throw new ApiError('RATE_LIMITED', `user ${userId} already has ${sockets.size} open sockets`);
+  const [oldestSocket] = sockets;
+  if (oldestSocket && sockets.size >= MAX_SOCKETS_PER_USER) {
+    sockets.delete(oldestSocket);
+    oldestSocket.close(SOCKET_CLOSE_CODES.limitExceeded);
   }
 
   app.socketsByUserId.set(userId, sockets.add(connection));
   connection.onClose(() => {
-    sockets.delete(connection);
-    if (sockets.size === 0) app.socketsByUserId.delete(userId);
+    const wasCounted = sockets.delete(connection);
+    if (wasCounted && sockets.size === 0) app.socketsByUserId.delete(userId);
   });
 }
 

@@ -10,7 +10,7 @@ import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { test } from '@campus-ride/test-support/server-test';
 import { openUserSocket } from '@campus-ride/test-support/sockets';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { notifyUser } from './notify-user.ts';
 import { listPushTokenIds } from './push-tokens.ts';
@@ -22,6 +22,11 @@ function sendNotification(app: TestApp, rider: TestUser, overrides = {}) {
   return runInTransaction(app.context, (transaction) =>
     notifyUser(transaction, rider.id, { ...CONTENT, ...overrides }),
   );
+}
+
+async function waitForSocketDelivery(app: TestApp) {
+  const query = app.context.database.selectFrom('notifications').select('isDelivered');
+  await expect.poll(() => query.execute()).toEqual([{ isDelivered: true }]);
 }
 
 function fetchNotificationPage(rider: TestUser, querystring = {}) {
@@ -163,14 +168,26 @@ describe('SMS fallback', () => {
     expect(app.smsSender.messages).toEqual([]);
   });
 
-  test('skips a rider with an open socket', async ({ app }) => {
+  test('skips a notification that a socket delivered', async ({ app }) => {
     const rider = await createTestRider(app);
-    const socket = await openUserSocket(app, rider);
+    await openUserSocket(app, rider);
 
     await sendNotification(app, rider);
-    await socket.waitForMessage('notification');
+    await waitForSocketDelivery(app);
     await advanceClock(app, 5 * SECOND_MS);
 
     expect(app.smsSender.messages).toEqual([]);
+  });
+
+  test('texts a rider whose socket is open but unresponsive', async ({ app }) => {
+    const rider = await createTestRider(app);
+    const { socket, waitForMessage } = await openUserSocket(app, rider);
+    vi.spyOn(socket, 'pong').mockReturnValue();
+
+    await sendNotification(app, rider);
+    await waitForMessage('notification');
+    await advanceClock(app, 5 * SECOND_MS);
+
+    expect(app.smsSender.messages).toMatchObject([{ to: rider.phone }]);
   });
 });

@@ -16,9 +16,11 @@ async function serveUserSocket(
   connection: SocketConnection<UserServerMessage>,
   { id: userId, isActiveDriver }: AuthenticatedUser,
 ): Promise<void> {
-  connection.subscribe(userMessageTopic, userId, async (message) => {
-    if (message.type === 'notification') await cancelFallbackSms(context.database, message.notification);
+  connection.subscribe(userMessageTopic, userId, (message) => {
     connection.send(message);
+    if (message.type === 'notification') {
+      connection.confirmDelivery(() => cancelFallbackSms(context.database, message.notification));
+    }
   });
   connection.onMessage(callClientMessageSchema, (message) => handleCallMessage(context, userId, message));
   connection.send({ type: 'heartbeat', version: null });
