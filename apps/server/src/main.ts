@@ -63,13 +63,11 @@ await exitOnError(assertWebAppsAreBuilt);
 await exitOnError(() => checkDatabaseConnection(settings.DATABASE_URL));
 
 const logger = createLogger(settings.LOG_LEVEL);
-const coreContext = await openCoreContext({
-  databaseUrl: settings.DATABASE_URL,
-  poolSize: settings.DATABASE_POOL_SIZE,
-  logger,
-});
+const coreContext = await exitOnError(() =>
+  openCoreContext({ databaseUrl: settings.DATABASE_URL, poolSize: settings.DATABASE_POOL_SIZE, logger }),
+);
 const context = { ...coreContext, ...createAdapters(settings, coreContext.clock), config: createConfig(settings) };
-const server = await startServer(context, { host: settings.HOST, port: settings.PORT });
+const server = await exitOnError(() => startServer(context, { host: settings.HOST, port: settings.PORT }));
 
 closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ signal, err }) => {
   if (err) logger.error({ err }, 'shutting down after an uncaught error');

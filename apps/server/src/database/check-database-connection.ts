@@ -3,20 +3,25 @@ import { Client, DatabaseError } from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
 const MIN_MAJOR_VERSION = 15;
-const AUTHORIZATION_SQLSTATE_CLASS = '28';
+const INVALID_PASSWORD_SQLSTATE = '28P01';
 const URL_FORMAT = 'postgres://user:password@host:5432/database';
 
 function describeConnectionError(error: unknown, client: Client): string {
-  const server = `PostgreSQL at ${client.host}:${client.port}`;
-  const isPasswordMissing = error instanceof Error && error.message.startsWith('SASL');
-  const isLoginRejected = error instanceof DatabaseError && error.code?.startsWith(AUTHORIZATION_SQLSTATE_CLASS);
+  // Node tries each address of a host name, such as both of localhost's.
+  if (error instanceof AggregateError) return describeConnectionError(error.errors[0], client);
 
-  if (isPasswordMissing || isLoginRejected) {
+  const server = `PostgreSQL at ${client.host}:${client.port}`;
+  const reason = error instanceof Error ? error.message : String(error);
+  const isPasswordMissing = reason.startsWith('SASL');
+  const isPasswordWrong = error instanceof DatabaseError && error.code === INVALID_PASSWORD_SQLSTATE;
+
+  if (isPasswordMissing || isPasswordWrong) {
     return `${server} rejected the password of user "${client.user ?? ''}". Correct DATABASE_URL in .env: ${URL_FORMAT}.`;
   }
-  if (error instanceof DatabaseError)
-    return `${server} refused the connection: ${error.message}. Check DATABASE_URL in .env.`;
-  return `${server} is unreachable. Start it, or set DATABASE_URL in .env to its address: ${URL_FORMAT}.`;
+  if (error instanceof DatabaseError) {
+    return `${server} refused the connection (${reason}). Correct DATABASE_URL in .env: ${URL_FORMAT}.`;
+  }
+  return `${server} is unreachable (${reason}). Start it, or set DATABASE_URL in .env to its address: ${URL_FORMAT}.`;
 }
 
 /** Throws an error whose message names the cause and its correction. */

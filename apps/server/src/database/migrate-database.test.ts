@@ -5,6 +5,8 @@ import { closeCoreContext, openCoreContext } from '../core-context.ts';
 import { createLogger } from '../create-logger.ts';
 import { createQueues } from '../jobs/start-workers.ts';
 import { WORKERS } from '../workers.ts';
+import { connectDatabase } from './connect-database.ts';
+import { migrateDatabase } from './migrate-database.ts';
 
 async function openContextWithQueues(databaseUrl: string) {
   const context = await openCoreContext({ databaseUrl, poolSize: 1, logger: createLogger('error') });
@@ -21,4 +23,10 @@ test('three servers that start at once on an empty database apply each migration
 
   const appliedMigrations = await context.database.selectFrom('kyselyMigration').select('name').execute();
   expect(appliedMigrations).toHaveLength(readdirSync(new URL('migrations', import.meta.url)).length);
+});
+
+test('a failed migration names its cause', async () => {
+  await using database = connectDatabase('postgres://127.0.0.1:1/rides', 1, createLogger('silent'));
+
+  await expect(migrateDatabase(database)).rejects.toThrow('database migration failed: connect ECONNREFUSED');
 });

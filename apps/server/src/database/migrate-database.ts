@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { inspect } from 'node:util';
 import type { Kysely } from 'kysely';
 import { FileMigrationProvider, Migrator } from 'kysely/migration';
 import type { Tables } from './schema.ts';
@@ -17,5 +18,7 @@ const provider = new FileMigrationProvider({
 export async function migrateDatabase(database: Kysely<Tables>): Promise<void> {
   const migrator = new Migrator({ db: database.withoutPlugins(), provider });
   const { error } = await migrator.migrateToLatest();
-  if (error) throw new Error('database migration failed', { cause: error });
+  if (!error) return;
+  const reason = error instanceof Error ? error.message : inspect(error);
+  throw new Error(`database migration failed: ${reason}`, { cause: error });
 }

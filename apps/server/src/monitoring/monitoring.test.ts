@@ -5,7 +5,7 @@ import { fetchPageHtml } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
 import { signInThroughApi } from '@campus-ride/test-support/sign-in';
 import { createTestRider } from '@campus-ride/test-support/users';
-import { expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 import { buildApp } from '../app.ts';
 import { createLogger } from '../create-logger.ts';
 import { connectDatabase } from '../database/connect-database.ts';
@@ -30,6 +30,10 @@ async function buildAppWithoutDatabase(app) {
   return fastify;
 }
 
+function fetchMetrics(app) {
+  return app.fastify.inject({ url: '/metrics', headers: { authorization: 'Bearer test-metrics-token' } });
+}
+
 test('/ready succeeds while the database is reachable', async ({ app }) => {
   expect((await app.fastify.inject('/ready')).statusCode).toBe(200);
 });
@@ -47,14 +51,19 @@ test('/metrics counts requests by route', async ({ app }) => {
   const rider = await createTestRider(app);
   await rider.api.request(getProfileEndpoint, {});
 
-  const response = await app.fastify.inject({
-    url: '/metrics',
-    headers: { authorization: 'Bearer test-metrics-token' },
-  });
+  const response = await fetchMetrics(app);
 
   expect(response.body).toContain(
     'http_request_duration_seconds_count{method="GET",route="/api/profile",status="200"} 1',
   );
+});
+
+test('/metrics succeeds while the job counts cannot be read', async ({ app }) => {
+  vi.spyOn(app.context.jobQueue, 'getQueues').mockRejectedValueOnce(new Error('connection refused'));
+
+  const response = await fetchMetrics(app);
+
+  expect(response.statusCode).toBe(200);
 });
 
 test('log entries carry the request id that the response reports', async ({ appFactory }) => {

@@ -1,6 +1,7 @@
 import { hash, timingSafeEqual } from 'node:crypto';
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import type { QueueResult } from 'pg-boss';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import type { AppContext } from '../context.ts';
 import type { App } from '../http/fastify-app.ts';
@@ -12,6 +13,16 @@ collectDefaultMetrics({ register: processRegistry });
 
 function isSameToken(actual: string, expected: string): boolean {
   return timingSafeEqual(hash('sha256', actual, 'buffer'), hash('sha256', expected, 'buffer'));
+}
+
+/** Returns no queues during a database outage, so that the process's other metrics are still served. */
+async function listQueues({ jobQueue, logger }: AppContext): Promise<QueueResult[]> {
+  try {
+    return await jobQueue.getQueues();
+  } catch (error) {
+    logger.warn({ err: error }, 'job counts could not be read');
+    return [];
+  }
 }
 
 function addGauges(registry: Registry, app: App, context: AppContext): void {
@@ -29,7 +40,8 @@ function addGauges(registry: Registry, app: App, context: AppContext): void {
     labelNames: ['queue', 'state'],
     registers: [registry],
     async collect(): Promise<void> {
-      for (const queue of await context.jobQueue.getQueues()) {
+      this.reset();
+      for (const queue of await listQueues(context)) {
         this.set({ queue: queue.name, state: 'ready' }, queue.readyCount);
         this.set({ queue: queue.name, state: 'failed' }, queue.failedCount);
       }
