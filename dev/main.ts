@@ -1,10 +1,12 @@
 import { checkDatabaseConnection } from '@campus-ride/server/database/check-database-connection';
 import { exitOnError } from '@campus-ride/server/exit-on-error';
 import { concurrently } from 'concurrently';
-import { DRIVER_PORT, RIDER_PORT, SERVER_PORT } from './addresses.ts';
+import { DRIVER_PORT, OUTBOX_PORT, RIDER_PORT, SERVER_PORT } from './addresses.ts';
 import { getMaintenanceDatabaseUrl } from './postgres-server.ts';
+import { assertPortsFree } from './prerequisites/assert-ports-free.ts';
 
 await exitOnError(() => checkDatabaseConnection(getMaintenanceDatabaseUrl()));
+await exitOnError(() => assertPortsFree([SERVER_PORT, OUTBOX_PORT, RIDER_PORT, DRIVER_PORT]));
 
 // On a phone, the apps replace `localhost` with the host that served the bundle.
 const appEnvironment = { EXPO_PUBLIC_API_URL: `http://localhost:${SERVER_PORT}`, EXPO_OFFLINE: '1' };

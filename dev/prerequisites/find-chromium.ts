@@ -1,19 +1,22 @@
-import { existsSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import which from 'which';
 
+function findExecutable(nameOrPath: string): string | null {
+  return which.sync(nameOrPath, { nothrow: true });
+}
+
 export function findChromium(): string {
   const configuredPath = process.env.CHROMIUM_PATH;
-  if (configuredPath && !existsSync(configuredPath)) {
-    throw new Error(`CHROMIUM_PATH is "${configuredPath}", which does not exist. Correct it or unset it.`);
-  }
+  const executablePath = configuredPath
+    ? findExecutable(configuredPath)
+    : (findExecutable('chromium') ?? findExecutable(chromium.executablePath()));
+  if (executablePath) return executablePath;
 
-  const executablePath = configuredPath || which.sync('chromium', { nothrow: true }) || chromium.executablePath();
-  if (!existsSync(executablePath)) {
-    throw new Error(
-      'Chromium was not found. Put "chromium" on PATH, set CHROMIUM_PATH in .env to Chromium or Chrome, ' +
-        'or run "npx playwright install chromium".',
-    );
+  if (configuredPath) {
+    throw new Error(`CHROMIUM_PATH is "${configuredPath}", which is not an executable file. Correct it or unset it.`);
   }
-  return executablePath;
+  throw new Error(
+    'Chromium was not found. Put "chromium" on PATH, set CHROMIUM_PATH in .env to Chromium or Chrome, ' +
+      'or run "npx playwright install chromium".',
+  );
 }

@@ -4,6 +4,7 @@ import { createServer } from 'node:net';
 import path from 'node:path';
 import { checkDatabaseConnection } from '@campus-ride/server/database/check-database-connection';
 import { expect, onTestFinished, test } from 'vitest';
+import { assertPortsFree } from './assert-ports-free.ts';
 
 function runScript(fileName, { environment = {}, nodeArguments = [] }) {
   const scriptPath = path.join(import.meta.dirname, fileName);
@@ -13,14 +14,19 @@ function runScript(fileName, { environment = {}, nodeArguments = [] }) {
   });
 }
 
-/** The developer's PostgreSQL may trust every local connection, so this listener sends its invalid_password reply. */
-async function startPasswordRejectingServer() {
-  const fields = Buffer.from('SFATAL\0C28P01\0Mpassword authentication failed\0\0');
-  const errorResponse = Buffer.concat([Buffer.from('E'), Buffer.from([0, 0, 0, fields.length + 4]), fields]);
-  const server = createServer((socket) => socket.once('data', () => socket.end(errorResponse))).listen(0, '127.0.0.1');
+/** Returns the port. */
+async function startListener(handleConnection) {
+  const server = createServer(handleConnection).listen(0, '127.0.0.1');
   onTestFinished(() => server.close());
   await once(server, 'listening');
   return server.address().port;
+}
+
+/** The developer's PostgreSQL may trust every local connection, so this listener sends its error response. */
+function startLoginRejectingServer(sqlState, message) {
+  const fields = Buffer.from(`SFATAL\0C${sqlState}\0M${message}\0\0`);
+  const errorResponse = Buffer.concat([Buffer.from('E'), Buffer.from([0, 0, 0, fields.length + 4]), fields]);
+  return startListener((socket) => socket.once('data', () => socket.end(errorResponse)));
 }
 
 test('an older Node is told which version to install', () => {
@@ -44,11 +50,27 @@ test('an unreachable database gives one line that names its address', () => {
 });
 
 test('a wrong password names the rejected user', async () => {
-  const port = await startPasswordRejectingServer();
+  const port = await startLoginRejectingServer('28P01', 'password authentication failed');
 
   const result = checkDatabaseConnection(`postgres://ama:wrong@127.0.0.1:${port}/rides`);
 
   await expect(result).rejects.toThrow('rejected the password of user "ama". Correct DATABASE_URL');
+});
+
+test('a missing role is not reported as a wrong password', async () => {
+  const port = await startLoginRejectingServer('28000', 'role "postgres" does not exist');
+
+  const result = checkDatabaseConnection(`postgres://postgres:postgres@127.0.0.1:${port}/rides`);
+
+  await expect(result).rejects.toThrow('role "postgres" does not exist');
+});
+
+test('a failed TLS negotiation is named as the cause', async () => {
+  const port = await startListener((socket) => socket.once('data', () => socket.end('N')));
+
+  const result = checkDatabaseConnection(`postgres://ama@127.0.0.1:${port}/rides?sslmode=verify-full`);
+
+  await expect(result).rejects.toThrow('does not support SSL');
 });
 
 test('a malformed DATABASE_URL is shown the expected form', async () => {
@@ -61,4 +83,16 @@ test('a missing Chromium gives one line that says how to provide it', () => {
   const result = runScript('main.ts', { environment });
 
   expect(result).toMatchObject({ status: 1, stderr: expect.stringMatching(/^Chromium was not found.*\n$/) });
+});
+
+test('a CHROMIUM_PATH that names a directory, such as a macOS app bundle, is refused', () => {
+  const result = runScript('main.ts', { environment: { CHROMIUM_PATH: import.meta.dirname } });
+
+  expect(result).toMatchObject({ status: 1, stderr: expect.stringContaining('is not an executable file') });
+});
+
+test('a port that is in use is named', async () => {
+  const port = await startListener();
+
+  await expect(assertPortsFree([port])).rejects.toThrow(`Port ${port} is in use`);
 });

@@ -43,11 +43,11 @@ const campusId = await exitOnError(() => importCampus(context.database, campusDi
 const campus = await getCampus(context.database, campusId);
 
 await exitOnError(() => startServer(context, { host: '0.0.0.0', port: SERVER_PORT }));
-await seedDemoAccounts(context, campus);
+const demoAccounts = await exitOnError(() => seedDemoAccounts(context, campus));
 await startSimulatedDrivers({
   context,
   campusId,
   getPickupCode: async (bookingId) => (await getBooking(context.database, bookingId)).pickupCode,
   serverUrl: `http://127.0.0.1:${SERVER_PORT}`,
 });
-printInstructions(campus.name, publicHost);
+printInstructions(campus.name, publicHost, demoAccounts);

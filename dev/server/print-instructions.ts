@@ -1,13 +1,13 @@
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { DRIVER_PORT, OUTBOX_PORT, RIDER_PORT } from '../addresses.ts';
-import { DEMO_DRIVER, DEMO_FRIEND, DEMO_RIDER } from './demo/seed-demo-accounts.ts';
+import type { DemoAccounts } from './demo/seed-demo-accounts.ts';
 import { FAKE_PAYER_PHONES } from './fakes/fake-payment-gateway.ts';
 
 function formatAccount({ email, phone }: { email: string; phone: string }): string {
   return `${email}, ${formatPhoneNumber(phone)}`;
 }
 
-export function printInstructions(campusName: string, publicHost: string): void {
+export function printInstructions(campusName: string, publicHost: string, accounts: DemoAccounts): void {
   const { declined, delayed } = FAKE_PAYER_PHONES;
   console.log(`
 Campus Ride is running on ${campusName}.
@@ -16,9 +16,9 @@ Campus Ride is running on ${campusName}.
   Driver app     http://localhost:${DRIVER_PORT}   (phone: http://${publicHost}:${DRIVER_PORT})
   Sign-in codes  printed here, and at http://localhost:${OUTBOX_PORT}
 
-  Demo rider     ${formatAccount(DEMO_RIDER)}
-  Demo friend    ${formatAccount(DEMO_FRIEND)}
-  Demo driver    ${formatAccount(DEMO_DRIVER)}
+  Demo rider     ${formatAccount(accounts.rider)}
+  Demo friend    ${formatAccount(accounts.friend)}
+  Demo driver    ${formatAccount(accounts.driver)}
   Mobile money   ${formatPhoneNumber(declined)} declines, ${formatPhoneNumber(delayed)} is delayed, the rider's own approves
 `);
 }

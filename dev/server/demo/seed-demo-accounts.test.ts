@@ -1,0 +1,29 @@
+import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
+import { importTestCampus } from '@campus-ride/test-support/campus-variants';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { test } from '@campus-ride/test-support/server-test';
+import { createTestRider } from '@campus-ride/test-support/users';
+import { expect } from 'vitest';
+import { seedDemoAccounts } from './seed-demo-accounts.ts';
+
+async function seedAccounts(app: TestApp) {
+  return seedDemoAccounts(app.context, await getCampus(app.context.database, app.campusId));
+}
+
+test('returns the current phone of a demo driver who changed it', async ({ app }) => {
+  await createTestRider(app, { email: 'kojo@example.edu.gh', phone: '+233207654321' });
+
+  expect(await seedAccounts(app)).toMatchObject({ driver: { phone: '+233207654321' } });
+});
+
+test("uses the account that has taken the demo rider's phone", async ({ app }) => {
+  await createTestRider(app, { email: 'developer@example.com', phone: '+233241234567' });
+
+  expect(await seedAccounts(app)).toMatchObject({ rider: { email: 'developer@example.com' } });
+});
+
+test('says how to make a campus live', async ({ app }) => {
+  await importTestCampus(app, { isLive: false });
+
+  await expect(seedAccounts(app)).rejects.toThrow('Set "live" to true in its campus.json');
+});
