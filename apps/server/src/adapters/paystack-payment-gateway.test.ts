@@ -132,7 +132,7 @@ describe('verifyCharge', () => {
     ['success', { status: 'succeeded', amountPesewas: 2050, currency: 'GHS' }],
     ['failed', { status: 'declined', message: 'Reason' }],
     ['reversed', { status: 'declined', message: 'Reason' }],
-    ['abandoned', { status: 'declined', message: 'Reason' }],
+    ['abandoned', { status: 'incomplete' }],
     ['ongoing', { status: 'pending' }],
     ['pending', { status: 'pending' }],
     ['processing', { status: 'pending' }],

@@ -14,7 +14,7 @@ import {
 import { PaystackClient, type PaystackOptions, type PaystackResponse } from './paystack-client.ts';
 
 const PROVIDER_BY_NETWORK: Record<MobileMoneyNetwork, string> = { mtn: 'mtn', telecel: 'vod', at: 'atl' };
-const DECLINED_STATUSES = new Set(['failed', 'reversed', 'abandoned']);
+const DECLINED_STATUSES = new Set(['failed', 'reversed']);
 const RATE_LIMITED_MESSAGE = 'Mobile money is busy right now. Try again in a minute.';
 
 const webhookSchema = z.object({
@@ -83,6 +83,7 @@ async function verifyCharge(client: PaystackClient, reference: string): Promise<
   if (DECLINED_STATUSES.has(data.status)) {
     return { status: 'declined', message: data.message ?? data.gateway_response ?? null };
   }
+  if (data.status === 'abandoned') return { status: 'incomplete' };
   if (data.status !== 'success') return { status: 'pending' };
   if (data.amount === undefined || data.currency === undefined) throw createResponseError('verify', response);
   return { status: 'succeeded', amountPesewas: data.amount, currency: data.currency };

@@ -143,6 +143,16 @@ test('a charge that never reached the gateway is declined after two minutes', as
   expect(await fetchPayment(rider, payment)).toMatchObject({ status: 'declined' });
 });
 
+test('an incomplete charge is declined after five minutes', async ({ app }) => {
+  const { rider, payment } = await startTopUp(app);
+  await reportOutcome(app, { status: 'incomplete' });
+
+  await advanceClock(app, 4 * MINUTE_MS);
+  expect(await fetchPayment(rider, payment)).toMatchObject({ status: 'pending' });
+  await advanceClock(app, MINUTE_MS);
+  expect(await fetchPayment(rider, payment)).toMatchObject({ status: 'declined' });
+});
+
 test('a payment pending for 24 hours expires', async ({ app }) => {
   const { rider, payment } = await startTopUp(app, FAKE_PAYER_PHONES.unanswered);
 

@@ -5,13 +5,17 @@ import type { PaymentAttemptRow } from '../../database/tables/payments.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { callGateway } from './call-gateway.ts';
 import { creditPayment } from './credit-payment.ts';
-import { CURRENCY } from './payment-gateway.ts';
+import { CURRENCY, type ChargeVerification } from './payment-gateway.ts';
 import { findAttempt, getPayment } from './queries.ts';
 import { saveChargeProgress } from './save-charge-progress.ts';
 
-// A charge request that timed out can still be in transit to the gateway.
-const CHARGE_ARRIVAL_TIMEOUT_MS = 2 * MINUTE_MS;
-const NOT_CHARGED_MESSAGE = 'We couldn’t reach your mobile money network.';
+/** A decline lets the payer start a second charge, so these statuses become one only after `timeoutMs`. */
+const DELAYED_DECLINES = {
+  // A charge request that timed out can still be in transit to the gateway.
+  notFound: { timeoutMs: 2 * MINUTE_MS, message: 'We couldn’t reach your mobile money network.' },
+  // The prompt on the payer's phone lasts 3 minutes, and a code step can precede it.
+  incomplete: { timeoutMs: 5 * MINUTE_MS, message: 'The payment wasn’t approved in time.' },
+};
 
 async function applySuccess(
   context: AppContext,
@@ -37,20 +41,33 @@ async function applySuccess(
   });
 }
 
+async function applyVerification(
+  context: AppContext,
+  attempt: PaymentAttemptRow,
+  verification: ChargeVerification,
+): Promise<void> {
+  const { reference, createdAt } = attempt;
+  if (verification.status === 'pending') return;
+  if (verification.status === 'succeeded') return applySuccess(context, attempt, verification);
+  if (verification.status === 'declined') return saveChargeProgress(context, reference, verification);
+
+  const { timeoutMs, message } = DELAYED_DECLINES[verification.status];
+  if (context.clock.now() >= addMilliseconds(createdAt, timeoutMs)) {
+    await saveChargeProgress(context, reference, { status: 'declined', message });
+  }
+}
+
 /**
  * Verifies a charge with the gateway, compares its amount and currency, and credits it once. The webhook, polling and
- * reconciliation all call this function, and supply nothing but the reference.
+ * reconciliation all call this function, and supply nothing but the reference. Returns false if the gateway failed.
  */
-export async function confirmPayment(context: AppContext, reference: string): Promise<void> {
+export async function confirmPayment(context: AppContext, reference: string): Promise<boolean> {
   const attempt = await findAttempt(context.database, reference);
-  if (!attempt || attempt.status === 'succeeded') return;
+  if (!attempt || attempt.status === 'succeeded') return true;
 
   const verification = await callGateway(context, (gateway) => gateway.verifyCharge(reference));
-  if (verification?.status === 'succeeded') return applySuccess(context, attempt, verification);
-  if (verification?.status === 'declined') return saveChargeProgress(context, reference, verification);
+  if (!verification) return false;
 
-  const isOverdue = context.clock.now() >= addMilliseconds(attempt.createdAt, CHARGE_ARRIVAL_TIMEOUT_MS);
-  if (verification?.status === 'notFound' && isOverdue) {
-    await saveChargeProgress(context, reference, { status: 'declined', message: NOT_CHARGED_MESSAGE });
-  }
+  await applyVerification(context, attempt, verification);
+  return true;
 }

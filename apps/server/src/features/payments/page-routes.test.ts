@@ -128,6 +128,14 @@ test('declines after five incorrect codes', async ({ pageUrl }) => {
   expect(await fetchPageHtml(pageUrl)).toContain('The code was wrong too many times.');
 });
 
+test('does not decline when the gateway fails to respond to the fifth code', async ({ app, pageUrl }) => {
+  await submitPaymentDetails(pageUrl, { network: 'telecel' });
+  for (let count = 0; count < 4; count += 1) await submitPaymentCode(pageUrl, '000000');
+  app.paymentGateway.isAvailable = false;
+
+  expect(await submitPaymentCode(pageUrl, FAKE_PAYMENT_CODE)).toContain('We couldn’t check the code.');
+});
+
 test('links back to the native app regardless of the query string', async ({ rider }) => {
   const { id, pageUrl } = await createTestTopUp(rider, 2000, 'native');
 

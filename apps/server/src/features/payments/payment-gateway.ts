@@ -23,6 +23,8 @@ export type ChargeVerification =
   | { status: 'succeeded'; amountPesewas: number; currency: string }
   | { status: 'declined'; message: string | null }
   | { status: 'pending' }
+  /** The payer has not completed the charge, and the gateway does not say whether they still can. */
+  | { status: 'incomplete' }
   | { status: 'notFound' };
 
 export interface WebhookRequest {

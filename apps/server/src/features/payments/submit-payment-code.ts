@@ -1,9 +1,10 @@
 import type { AppContext } from '../../context.ts';
 import { callGateway } from './call-gateway.ts';
+import type { ChargeProgress } from './payment-gateway.ts';
 import { saveChargeProgress } from './save-charge-progress.ts';
 
 const MAX_CODE_SUBMISSION_COUNT = 5;
-const TOO_MANY_CODES_MESSAGE = 'The code was wrong too many times.';
+const CODE_LIMIT_DECLINE: ChargeProgress = { status: 'declined', message: 'The code was wrong too many times.' };
 
 /** Returns `rejected` if the payer should enter the code again, and `unknown` if the gateway gave no response. */
 export async function submitPaymentCode(
@@ -19,14 +20,13 @@ export async function submitPaymentCode(
     .executeTakeFirstOrThrow();
   const remainingCount = MAX_CODE_SUBMISSION_COUNT - attempt.codeSubmissionCount;
 
-  const progress =
-    remainingCount >= 0 ? await callGateway(context, (gateway) => gateway.submitCode(reference, code)) : null;
-  if (progress && progress.status !== 'codeRejected') {
-    await saveChargeProgress(context, reference, progress);
-    return 'processed';
-  }
-  if (remainingCount > 0) return progress ? 'rejected' : 'unknown';
+  const result =
+    remainingCount >= 0
+      ? await callGateway(context, (gateway) => gateway.submitCode(reference, code))
+      : CODE_LIMIT_DECLINE;
+  if (!result) return 'unknown';
+  if (result.status === 'codeRejected' && remainingCount > 0) return 'rejected';
 
-  await saveChargeProgress(context, reference, { status: 'declined', message: TOO_MANY_CODES_MESSAGE });
+  await saveChargeProgress(context, reference, result.status === 'codeRejected' ? CODE_LIMIT_DECLINE : result);
   return 'processed';
 }

@@ -1,6 +1,7 @@
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import {
   createTestTopUp,
+  fetchPayment,
   getLastChargeReference,
   sendTestWebhook,
   submitPaymentDetails,
@@ -19,7 +20,8 @@ import { createPaystackPaymentGateway } from '../../adapters/paystack-payment-ga
 /** Starts a top-up, then installs the real adapter, whose verification returns `verifiedStatus`. */
 async function startPaystackTopUp(app: TestApp, verifiedStatus: string) {
   const rider = await createTestRider(app);
-  await submitPaymentDetails((await createTestTopUp(rider, 2000)).pageUrl);
+  const payment = await createTestTopUp(rider, 2000);
+  await submitPaymentDetails(payment.pageUrl);
 
   const server = await startScriptedPaystackServer([
     { body: { status: true, data: { status: verifiedStatus, amount: 2000, currency: 'GHS' } } },
@@ -32,7 +34,7 @@ async function startPaystackTopUp(app: TestApp, verifiedStatus: string) {
   });
 
   const rawBody = `{ "event" : "charge.success",\n "data": { "reference": "${getLastChargeReference(app)}", "name": "Akɔ\\/" } }`;
-  return { rider, rawBody };
+  return { rider, payment, rawBody };
 }
 
 function postWebhook(app: TestApp, body: string, headers: Record<string, string>) {
@@ -66,6 +68,24 @@ test('does not credit a signed success that verification contradicts', async ({ 
   await postWebhook(app, rawBody, signPaystackWebhook(rawBody));
 
   expect(await fetchBalance(rider)).toBe(0);
+});
+
+test('keeps a new charge pending while Paystack reports it as abandoned', async ({ app }) => {
+  const { rider, payment, rawBody } = await startPaystackTopUp(app, 'abandoned');
+
+  await postWebhook(app, rawBody, signPaystackWebhook(rawBody));
+
+  expect(await fetchPayment(rider, payment)).toMatchObject({ status: 'pending' });
+});
+
+test('responds 503 to a webhook that it cannot verify, so that the gateway retries', async ({ app }) => {
+  app.context.logger.level = 'silent';
+  await submitPaymentDetails((await createTestTopUp(await createTestRider(app), 2000)).pageUrl);
+  app.paymentGateway.isAvailable = false;
+
+  const response = await sendTestWebhook(app, getLastChargeReference(app));
+
+  expect(response.status).toBe(503);
 });
 
 test('acknowledges a webhook for a charge that another system created', async ({ app }) => {

@@ -15,9 +15,11 @@ export function registerWebhookRoute(scope: FastifyInstance, context: AppContext
     if (event.type === 'invalidSignature') throw new ApiError('UNAUTHENTICATED', 'webhook signature is invalid');
 
     // The gateway account can also hold charges that this server did not create.
-    if (event.type === 'charge' && idSchema.safeParse(event.reference).success) {
-      await confirmPayment(context, event.reference);
-    }
+    if (event.type === 'ignored' || !idSchema.safeParse(event.reference).success) return {};
+
+    // An error status makes the gateway repeat the webhook, which can arrive after reconciliation has stopped.
+    const isVerified = await confirmPayment(context, event.reference);
+    if (!isVerified) throw new ApiError('SERVICE_UNAVAILABLE', `verification of charge ${event.reference} failed`);
     return {};
   });
 }
