@@ -16,6 +16,9 @@ test.each([
   ['ghs 20', 2000],
   ['₵20', 2000],
   [' 20 cedis ', 2000],
+  ['20gh', 2000],
+  ['20 GHC', 2000],
+  ['20 GH₵', 2000],
 ])('parses %j as %i pesewas', (text, expected) => {
   expect(parseCedis(text)).toBe(expected);
 });

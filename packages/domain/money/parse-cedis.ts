@@ -1,6 +1,6 @@
 import { PESEWAS_PER_CEDI } from './format-cedis.ts';
 
-const CURRENCY_PATTERN = /^(?:GH[₵¢SC]|[₵¢])|(?:GHS|cedis?)$/gi;
+const CURRENCY_PATTERN = /^(?:GH[₵¢SC]?|[₵¢])|(?:GH[₵¢SC]?|[₵¢]|cedis?)$/gi;
 // A keypad in a comma-decimal locale types `20,50`. A comma before three digits separates thousands.
 const AMOUNT_PATTERN = /^(?<cedis>\d{1,3}(?:[, ]\d{3}){1,3}|\d{1,12})(?:[.,](?<fraction>\d{0,2}))?$/;
 
