@@ -136,7 +136,7 @@ export const ROUTE_TABLE: RouteRow[] = [
   ['POST /api/driver/bookings/:id/no-show', 'assignedDriver', buildBookingInput],
   ['POST /api/driver/bookings/:id/breakdown', 'assignedDriver', buildBookingInput],
   ['POST /api/driver/bookings/:id/drop-off', 'assignedDriver', buildBookingInput],
-  ['POST /api/driver/bookings/:id/cash-received', 'assignedDriver', ({ booking }) => ({ id: booking.id, body: { amountPesewas: 800 } })],
+  ['POST /api/driver/bookings/:id/cash-received', 'assignedDriver', ({ booking }) => ({ id: booking.id, body: { cashChargeIds: [randomUUID()] } })],
 ];
 
 export const SOCKET_TABLE: RouteRow[] = [

@@ -2,6 +2,7 @@ import { authWorkers } from './features/auth/jobs.ts';
 import { bookingLifecycleWorkers } from './features/booking-lifecycle/jobs.ts';
 import { callWorkers } from './features/calls/jobs.ts';
 import { dispatchWorkers } from './features/dispatch/jobs.ts';
+import { driverWorkers } from './features/drivers/jobs.ts';
 import { notificationWorkers } from './features/notifications/jobs.ts';
 import { paymentWorkers } from './features/payments/jobs.ts';
 import { routineWorkers } from './features/routines/jobs.ts';
@@ -16,6 +17,7 @@ export const WORKERS: JobWorker[] = [
   ...bookingLifecycleWorkers,
   ...callWorkers,
   ...dispatchWorkers,
+  ...driverWorkers,
   ...notificationWorkers,
   ...paymentWorkers,
   ...routineWorkers,

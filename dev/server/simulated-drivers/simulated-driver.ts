@@ -71,7 +71,7 @@ export class SimulatedDriver {
     if (cashCollection) {
       return api.request(confirmCashReceivedEndpoint, {
         params: { id: cashCollection.bookingId },
-        body: { amountPesewas: cashCollection.cashDuePesewas },
+        body: { cashChargeIds: cashCollection.cashChargeIds },
       });
     }
     return waypoint && car.hasArrived ? this.#serveWaypoint(waypoint) : null;

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { idParamsSchema, type Endpoint } from '../api/endpoint.ts';
-import { driverStateSchema } from '../dispatch/driver-state.ts';
-import { pesewasSchema } from '../fares/schemas.ts';
+import { cashChargeIdsSchema, driverStateSchema } from '../dispatch/driver-state.ts';
 
 // Each action names its booking and is idempotent, so an offline queue can replay it at any later time.
 const driverAction = {
@@ -11,24 +10,24 @@ const driverAction = {
 } as const;
 
 /**
- * `cashReceivedPesewas` is the cash that the driver confirmed while the drop-off was queued. The wallet charges that it
- * covers settle as cash, whatever the balance is by now. The confirmation still follows as its own request.
+ * `cashChargeIds` are the charges whose cash the driver confirmed while the drop-off was queued. They settle as paid in
+ * cash, so their payers are neither debited nor asked for the cash again.
  */
 export const dropOffRiderEndpoint = {
   ...driverAction,
   url: '/api/driver/bookings/:id/drop-off',
   // Fastify validates an absent body as null.
-  schema: { ...driverAction.schema, body: z.object({ cashReceivedPesewas: pesewasSchema.optional() }).nullish() },
+  schema: { ...driverAction.schema, body: z.object({ cashChargeIds: cashChargeIdsSchema.optional() }).nullish() },
 } as const satisfies Endpoint;
 
 /**
- * `amountPesewas` is the amount that the driver was shown. If a wallet fell back to cash while the driver had no signal,
- * more is due, and the collection stays open.
+ * Records each of `cashChargeIds` as paid in cash, and reverses any wallet debit for it. Other charges stay due.
+ * BOOKING_STATUS_CONFLICT unless the booking is completed.
  */
 export const confirmCashReceivedEndpoint = {
   ...driverAction,
   url: '/api/driver/bookings/:id/cash-received',
-  schema: { ...driverAction.schema, body: z.object({ amountPesewas: pesewasSchema }) },
+  schema: { ...driverAction.schema, body: z.object({ cashChargeIds: cashChargeIdsSchema }) },
 } as const satisfies Endpoint;
 
 /** NO_SHOW_TOO_EARLY before the waypoint's `noShowAllowedAt`. */

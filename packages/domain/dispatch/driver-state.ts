@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/endpoint.ts';
 import { carPositionSchema, vehicleSchema } from '../drivers/schemas.ts';
+import { MAX_SEAT_COUNT } from '../fares/schemas.ts';
 import { coordinatesSchema } from '../geometry/coordinates.ts';
 import { waypointKindSchema } from '../rides/schemas.ts';
 import { SECOND_MS } from '../time/durations.ts';
@@ -34,6 +35,9 @@ const offerSchema = z.object({
 });
 export type Offer = z.infer<typeof offerSchema>;
 
+/** The charges, one per payer, that sum to `cashDuePesewas`. A cash confirmation names them. */
+export const cashChargeIdsSchema = z.array(idSchema).max(MAX_SEAT_COUNT);
+
 const driverWaypointSchema = z.object({
   bookingId: idSchema,
   kind: waypointKindSchema,
@@ -44,6 +48,7 @@ const driverWaypointSchema = z.object({
   seatCount: z.int(),
   /** The cash expected at drop-off, so that it is known without signal. 0 when wallets and passes cover the fare. */
   cashDuePesewas: z.int(),
+  cashChargeIds: cashChargeIdsSchema,
   scheduledFor: timestampSchema.nullable(),
   /** `arrivedAt` and `noShowAllowedAt` are set on a pickup once the driver has arrived. */
   arrivedAt: timestampSchema.nullable(),
@@ -53,10 +58,11 @@ const driverWaypointSchema = z.object({
 });
 export type DriverWaypoint = z.infer<typeof driverWaypointSchema>;
 
-const cashCollectionSchema = z.object({
+export const cashCollectionSchema = z.object({
   bookingId: idSchema,
   passengerName: z.string(),
   cashDuePesewas: z.int(),
+  cashChargeIds: cashChargeIdsSchema,
   /** True when a wallet balance was too low at drop-off. */
   isCashFallback: z.boolean(),
 });

@@ -7,9 +7,8 @@ import { confirmCashReceivedEndpoint, dropOffRiderEndpoint } from '@campus-ride/
 import type { DriverState } from '@campus-ride/domain/dispatch/driver-state';
 import { arriveAtPickupEndpoint, setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
-import { describeCashMismatch } from './describe-cash-mismatch';
 import { cacheDriverState, refetchDriverState } from './driver-state-cache';
-import { findConfirmedCash, QUEUED_ACTIONS, type DriverAction, type QueuedActions } from './queued-actions';
+import { listConfirmedChargeIds, QUEUED_ACTIONS, type DriverAction, type QueuedActions } from './queued-actions';
 
 /** The driver waits for the first attempt. Retries have the API client's longer default. */
 const FIRST_ATTEMPT_TIMEOUT_MS = 4 * SECOND_MS;
@@ -27,6 +26,14 @@ function getOrderingKey(action: DriverAction): string {
 function isRetryableError(error: unknown, hasEarlierFailure: boolean): boolean {
   const isOutOfOrder = hasErrorCode(error, 'WAYPOINT_NOT_NEXT') || hasErrorCode(error, 'DRIVER_HAS_ACTIVE_RIDE');
   return isTransientError(error) || hasErrorCode(error, 'RATE_LIMITED') || (hasEarlierFailure && isOutOfOrder);
+}
+
+function describeRefusal(action: DriverAction, error: unknown): string {
+  if (hasErrorCode(error, 'NOT_FOUND')) return 'That ride is no longer assigned to you.';
+  if (action.type === 'confirmCash' && hasErrorCode(error, 'BOOKING_STATUS_CONFLICT')) {
+    return 'That ride was cancelled, so the cash you took isn’t recorded. Text the operator.';
+  }
+  return getErrorMessage(error);
 }
 
 /** Stores the actions that work offline, and sends them oldest first. The server ignores a repeat. */
@@ -69,9 +76,7 @@ export class ActionQueue {
     if (!action) return true;
 
     try {
-      const state = await this.#sendAction(action);
-      cacheDriverState(this.#runtime, state);
-      if (action.type === 'dropOff') this.#recordCashMismatch(action.bookingId, state);
+      cacheDriverState(this.#runtime, await this.#sendAction(action));
     } catch (error) {
       if (error instanceof NetworkError) {
         this.#updateQueue({ isDeferred: true, hasServerError: false });
@@ -81,7 +86,7 @@ export class ActionQueue {
         this.#updateQueue({ isDeferred: true, hasServerError: true });
         return this.#sendQueuedActions([...failedActions, action]);
       }
-      this.#recordRefusal(error);
+      this.#recordRefusal(action, error);
     }
 
     this.#removeAction(action);
@@ -98,29 +103,21 @@ export class ActionQueue {
       case 'arrive':
         return api.request(arriveAtPickupEndpoint, { params }, options);
       case 'dropOff': {
-        const cashReceivedPesewas = findConfirmedCash(this.#readQueue().actions, action.bookingId);
-        return api.request(dropOffRiderEndpoint, { params, body: { cashReceivedPesewas } }, options);
+        const cashChargeIds = listConfirmedChargeIds(this.#readQueue().actions, action.bookingId);
+        return api.request(dropOffRiderEndpoint, { params, body: { cashChargeIds } }, options);
       }
       case 'confirmCash':
         return api.request(
           confirmCashReceivedEndpoint,
-          { params, body: { amountPesewas: action.amountPesewas } },
+          { params, body: { cashChargeIds: action.cashChargeIds } },
           options,
         );
     }
   }
 
-  #recordCashMismatch(bookingId: string, settledState: DriverState): void {
-    const refusalMessage = describeCashMismatch(bookingId, this.#readQueue().actions, settledState);
-    if (refusalMessage !== null) this.#updateQueue({ refusalMessage });
-  }
-
-  #recordRefusal(error: unknown): void {
+  #recordRefusal(action: DriverAction, error: unknown): void {
     reportUnexpectedError(this.#runtime.services.errorReporter, error);
-    const isReassigned = hasErrorCode(error, 'NOT_FOUND');
-    this.#updateQueue({
-      refusalMessage: isReassigned ? 'That ride is no longer assigned to you.' : getErrorMessage(error),
-    });
+    this.#updateQueue({ refusalMessage: describeRefusal(action, error) });
     refetchDriverState(this.#runtime);
   }
 

@@ -4,14 +4,16 @@ import { z } from 'zod';
 const driverActionSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('arrive'), bookingId: z.string(), arrivedAt: z.string() }),
   z.object({ type: z.literal('dropOff'), bookingId: z.string() }),
-  z.object({ type: z.literal('confirmCash'), bookingId: z.string(), amountPesewas: z.int() }),
+  z.object({ type: z.literal('confirmCash'), bookingId: z.string(), cashChargeIds: z.array(z.string()) }),
   z.object({ type: z.literal('endDuty') }),
 ]);
 export type DriverAction = z.infer<typeof driverActionSchema>;
 
-export function findConfirmedCash(actions: DriverAction[], bookingId: string): number | undefined {
-  const confirmations = actions.filter((action) => action.type === 'confirmCash');
-  return confirmations.filter((action) => action.bookingId === bookingId).at(-1)?.amountPesewas;
+export function listConfirmedChargeIds(actions: DriverAction[], bookingId: string): string[] {
+  const chargeIds = actions.flatMap((action) =>
+    action.type === 'confirmCash' && action.bookingId === bookingId ? action.cashChargeIds : [],
+  );
+  return [...new Set(chargeIds)];
 }
 
 const queuedActionsSchema = z.object({

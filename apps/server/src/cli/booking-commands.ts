@@ -4,6 +4,7 @@ import type { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
 import { endBooking } from '../features/booking-lifecycle/end-booking.ts';
+import { confirmCashDue } from '../features/booking-lifecycle/record-cash-payment.ts';
 import { getPickupTime } from '../features/bookings/booking-times.ts';
 import { listDispatchedBookings } from '../features/bookings/operator-queries.ts';
 import { refundBooking } from '../features/earnings/refund-booking.ts';
@@ -24,6 +25,25 @@ async function printDispatchedBookings({ database, clock }: CoreContext): Promis
   console.log(formatTable(['Booking', 'Status', 'Booked for', 'Trip', 'Rider', 'Driver'], rows));
 }
 
+async function runRefund(context: CoreContext, bookingId: string): Promise<void> {
+  const { refunds, unconfirmedPayerIds } = await runInTransaction(context, (transaction) =>
+    refundBooking(transaction, bookingId),
+  );
+
+  for (const { userId, amountPesewas, isBundleRideRestored } of refunds) {
+    const bundleText = isBundleRideRestored ? ' and one bundle ride' : '';
+    console.log(`Refunded ${formatCedis(amountPesewas)}${bundleText} to user ${userId}.`);
+  }
+  for (const userId of unconfirmedPayerIds) {
+    console.log(
+      `Skipped user ${userId}, whose cash is unconfirmed. If they paid, run "booking confirm-cash" and retry.`,
+    );
+  }
+  if (refunds.length === 0 && unconfirmedPayerIds.length === 0) {
+    console.log('Nothing to refund: a pass covered the fare, or the account is deleted.');
+  }
+}
+
 export function addBookingCommands(group: Command, runWithContext: RunWithContext): void {
   group
     .command('list')
@@ -42,19 +62,19 @@ export function addBookingCommands(group: Command, runWithContext: RunWithContex
     });
 
   group
+    .command('confirm-cash')
+    .description("record that a booking's cash was paid, when its driver cannot confirm it")
+    .argument('<id>', 'booking id', parseIdArgument)
+    .action(async (bookingId: string) => {
+      const amountPesewas = await runWithContext((context) =>
+        runInTransaction(context, (transaction) => confirmCashDue(transaction, bookingId)),
+      );
+      console.log(`Recorded ${formatCedis(amountPesewas)} in cash for booking ${bookingId}.`);
+    });
+
+  group
     .command('refund')
     .description("refund a completed booking to its payers' wallets, once")
     .argument('<id>', 'booking id', parseIdArgument)
-    .action(async (bookingId: string) => {
-      const refunds = await runWithContext((context) =>
-        runInTransaction(context, (transaction) => refundBooking(transaction, bookingId)),
-      );
-
-      if (refunds.length === 0) console.log('Nothing to refund: a pass covered the fare, or the account is deleted.');
-      for (const { userId, amountPesewas, isBundleRideRestored } of refunds) {
-        console.log(
-          `Refunded ${formatCedis(amountPesewas)}${isBundleRideRestored ? ' and one bundle ride' : ''} to user ${userId}.`,
-        );
-      }
-    });
+    .action((bookingId: string) => runWithContext((context) => runRefund(context, bookingId)));
 }

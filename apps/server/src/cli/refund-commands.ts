@@ -2,6 +2,7 @@ import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
+import { listUnpaidDeletedDrivers } from '../features/earnings/deleted-drivers.ts';
 import { listRefundsDue, markRefundPaid } from '../features/wallet/refunds-due.ts';
 import { formatTable } from './format-table.ts';
 import { parseIdArgument } from './parse-arguments.ts';
@@ -19,11 +20,25 @@ async function printRefundsDue({ database }: CoreContext): Promise<void> {
   console.log(rows.length === 0 ? 'No refunds are due.' : formatTable(headers, rows));
 }
 
+async function printUnpaidDrivers({ database }: CoreContext): Promise<void> {
+  const drivers = await listUnpaidDeletedDrivers(database);
+  if (drivers.length === 0) return;
+
+  const rows = drivers.map((driver) => [driver.driverId, driver.lastPostedAt.toISOString(), driver.payoutPhone]);
+  console.log('Pay these deleted drivers up to their last statement entry, then run "driver mark-paid":');
+  console.log(formatTable(['Driver id', 'Last statement entry', 'Payout number'], rows));
+}
+
 export function addRefundCommands(group: Command, runWithContext: RunWithContext): void {
   group
     .command('list')
     .description('list the money owed to users who deleted their account')
-    .action(() => runWithContext(printRefundsDue));
+    .action(() =>
+      runWithContext(async (context) => {
+        await printRefundsDue(context);
+        await printUnpaidDrivers(context);
+      }),
+    );
 
   group
     .command('mark-paid')

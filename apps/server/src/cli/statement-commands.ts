@@ -4,32 +4,42 @@ import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
 import type { Command } from 'commander';
 import { stringify } from 'csv-stringify/sync';
 import { buildDriverStatement, type StatementRow } from '../features/earnings/build-driver-statement.ts';
-import { parseDateArgument } from './parse-arguments.ts';
+import { markDeletedDriverPaid } from '../features/earnings/deleted-drivers.ts';
+import { parseDateArgument, parseIdArgument } from './parse-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
-function formatDecimalCedis(amountPesewas: number): string {
-  return (amountPesewas / PESEWAS_PER_CEDI).toFixed(2);
+function formatFlags({ deletedAt, frequentPassRiders }: StatementRow): string {
+  const flags = frequentPassRiders.map((rider) => `${rider.passRideCount} pass rides with rider ${rider.userId}`);
+  if (deletedAt) flags.push('account deleted');
+  return flags.join('; ');
 }
 
-const CELL_FORMATTERS: Record<string, (row: StatementRow) => string | number | null> = {
+/** A number is an amount in pesewas. */
+const CELL_GETTERS: Record<string, (row: StatementRow) => string | number | null> = {
   campus: (row) => row.campusSlug,
   driver_id: (row) => row.driverId,
   name: (row) => row.name,
   phone: (row) => row.phone && formatPhoneNumber(row.phone),
-  trips: (row) => row.tripCount,
-  fares_ghs: (row) => formatDecimalCedis(row.cashPesewas + row.walletPesewas + row.passPesewas),
-  cash_collected_ghs: (row) => formatDecimalCedis(row.cashPesewas),
-  wallet_fares_ghs: (row) => formatDecimalCedis(row.walletPesewas),
-  pass_fares_ghs: (row) => formatDecimalCedis(row.passPesewas),
-  owed_ghs: (row) => formatDecimalCedis(row.walletPesewas + row.passPesewas),
-  flag: (row) =>
-    row.frequentPassRiders.map((rider) => `${rider.passRideCount} pass rides with rider ${rider.userId}`).join('; '),
+  trips: (row) => String(row.tripCount),
+  fares_ghs: (row) => row.cashPesewas + row.walletPesewas + row.passPesewas,
+  cash_collected_ghs: (row) => row.cashPesewas - row.unconfirmedCashPesewas,
+  cash_unconfirmed_ghs: (row) => row.unconfirmedCashPesewas,
+  wallet_fares_ghs: (row) => row.walletPesewas,
+  pass_fares_ghs: (row) => row.passPesewas,
+  owed_ghs: (row) => row.walletPesewas + row.passPesewas,
+  flag: formatFlags,
 };
 
 function formatStatement(rows: StatementRow[]): string {
-  const records = rows.map((row) => Object.values(CELL_FORMATTERS).map((formatCell) => formatCell(row)));
-  // Excel needs the byte order mark to read a name with ɛ or ɔ as UTF-8.
-  return stringify([Object.keys(CELL_FORMATTERS), ...records], { bom: true, eof: false, escape_formulas: true });
+  const records = rows.map((row) => Object.values(CELL_GETTERS).map((getCell) => getCell(row)));
+  return stringify([Object.keys(CELL_GETTERS), ...records], {
+    // Excel needs the byte order mark to read a name with ɛ or ɔ as UTF-8.
+    bom: true,
+    eof: false,
+    // Escapes a string that starts with a minus sign, but not a negative number.
+    escape_formulas: true,
+    cast: { number: (amountPesewas) => (amountPesewas / PESEWAS_PER_CEDI).toFixed(2) },
+  });
 }
 
 export function addStatementCommands(group: Command, runWithContext: RunWithContext): void {
@@ -44,5 +54,14 @@ export function addStatementCommands(group: Command, runWithContext: RunWithCont
         buildDriverStatement(database, from, addMilliseconds(to, DAY_MS)),
       );
       console.log(formatStatement(rows));
+    });
+
+  group
+    .command('mark-paid')
+    .description("record that a deleted driver's last statement was paid, and erase their payout number")
+    .argument('<id>', 'driver id, as "refund list" shows it', parseIdArgument)
+    .action(async (driverId: string) => {
+      await runWithContext(({ database }) => markDeletedDriverPaid(database, driverId));
+      console.log(`Marked driver ${driverId} as paid.`);
     });
 }

@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDriverRuntime } from '../../runtime/driver-runtime';
 import { useIsSendingAction } from '../driver-state/use-driver-state';
 import { formatCashInstruction } from './format-cash-instruction';
+import { useStoreUnansweredCollection } from './unanswered-collection';
 import { useCashCollections } from './use-cash-collections';
 
 export function CashPanel({ collection }: { collection: CashCollection }): ReactElement {
@@ -38,21 +39,27 @@ export function CashActions({ collection }: { collection: CashCollection }): Rea
   const { actionQueue } = useDriverRuntime();
   const isSending = useIsSendingAction();
   const { setPostponed } = useCashCollections();
-  const { bookingId, cashDuePesewas } = collection;
+  const clearUnansweredCollection = useStoreUnansweredCollection(collection);
+  const { bookingId, cashDuePesewas, cashChargeIds } = collection;
+
+  function postponeCollection(): void {
+    setPostponed(bookingId, true);
+    clearUnansweredCollection();
+  }
+
+  function confirmCollection(): void {
+    actionQueue.enqueueAction({ type: 'confirmCash', bookingId, cashChargeIds });
+    clearUnansweredCollection();
+  }
 
   return (
     <>
-      <Button
-        variant="secondary"
-        label="Not paid yet"
-        isDisabled={isSending}
-        onPress={() => setPostponed(bookingId, true)}
-      />
+      <Button variant="secondary" label="Not paid yet" isDisabled={isSending} onPress={postponeCollection} />
       <Button
         size="driver"
         label={`Received ${formatCedis(cashDuePesewas)}`}
         isLoading={isSending}
-        onPress={() => actionQueue.enqueueAction({ type: 'confirmCash', bookingId, amountPesewas: cashDuePesewas })}
+        onPress={confirmCollection}
       />
     </>
   );

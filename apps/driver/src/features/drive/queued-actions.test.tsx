@@ -86,20 +86,37 @@ describe('offline', () => {
     expect(await fetchBalance(rider)).toBe(2000);
   });
 
-  test('tells the driver to return cash that was taken after the server debited the wallet', async () => {
-    const { app, device, driver, rider, booking } = await renderBooking('onTrip', {
-      paymentMethod: 'wallet',
-      isShared: false,
-    });
-    device.network.setMode('offline');
-    await creditTestWallet(app, rider, 1000);
-    await dropOffTestRider(driver, booking);
+  /** The server has debited a wallet of GH₵20, while the app asks for the fare of GH₵14 in cash. */
+  async function renderOutdatedCashPrompt() {
+    const context = await renderBooking('onTrip', { paymentMethod: 'wallet', isShared: false });
+    context.device.network.setMode('offline');
     await confirmSlider('Slide to drop off Ama');
+    await screen.findByRole('button', { name: 'Received GH₵14' });
+    await creditTestWallet(context.app, context.rider, 1000);
+    await dropOffTestRider(context.driver, context.booking);
+    return context;
+  }
+
+  test('reverses the debit of a fare that the driver took in cash', async () => {
+    const { device, rider, waitForBooking } = await renderOutdatedCashPrompt();
     await pressButton('Received GH₵14');
 
     device.network.setMode('online');
 
-    expect(await screen.findByText(/^GH₵14 of the cash you took was no longer due/)).toBeOnTheScreen();
+    await waitForBooking({ charge: { paymentMethod: 'cash' } });
+    expect(await fetchBalance(rider)).toBe(2000);
+    expect(screen.queryByText(/^Did you take/)).toBeNull();
+  });
+
+  test('lets the driver confirm cash that the returning signal withdrew', async () => {
+    const { device, rider, waitForBooking } = await renderOutdatedCashPrompt();
+    device.network.setMode('online');
+
+    await pressButton(/^Did you take GH₵14 from Ama\?/);
+    await pressButton('Yes, I took it');
+
+    await waitForBooking({ charge: { paymentMethod: 'cash' } });
+    expect(await fetchBalance(rider)).toBe(2000);
   });
 
   test('sends a stored drop-off from the background location task', async () => {

@@ -16,9 +16,9 @@ function applyDropOff(state: DriverState, bookingId: string): DriverState {
   const dropOff = state.waypoints.find((waypoint) => waypoint.bookingId === bookingId && waypoint.kind === 'dropOff');
   if (!dropOff) return state;
 
-  const { passengerName, cashDuePesewas, seatCount } = dropOff;
+  const { passengerName, cashDuePesewas, cashChargeIds, seatCount } = dropOff;
   const newCollections =
-    cashDuePesewas > 0 ? [{ bookingId, passengerName, cashDuePesewas, isCashFallback: false }] : [];
+    cashDuePesewas > 0 ? [{ bookingId, passengerName, cashDuePesewas, cashChargeIds, isCashFallback: false }] : [];
   return {
     ...state,
     waypoints: state.waypoints.filter((waypoint) => waypoint !== dropOff),
@@ -27,9 +27,9 @@ function applyDropOff(state: DriverState, bookingId: string): DriverState {
   };
 }
 
-function applyCashConfirmation(state: DriverState, bookingId: string, amountPesewas: number): DriverState {
-  const cashCollections = state.cashCollections.filter(
-    (collection) => collection.bookingId !== bookingId || collection.cashDuePesewas > amountPesewas,
+function applyCashConfirmation(state: DriverState, confirmedChargeIds: string[]): DriverState {
+  const cashCollections = state.cashCollections.filter(({ cashChargeIds }) =>
+    cashChargeIds.some((chargeId) => !confirmedChargeIds.includes(chargeId)),
   );
   return { ...state, cashCollections };
 }
@@ -42,7 +42,7 @@ export function applyAction(state: DriverState, action: DriverAction): DriverSta
     case 'dropOff':
       return applyDropOff(state, action.bookingId);
     case 'confirmCash':
-      return applyCashConfirmation(state, action.bookingId, action.amountPesewas);
+      return applyCashConfirmation(state, action.cashChargeIds);
     case 'endDuty':
       return { ...state, isOnDuty: false, waitingSuggestion: null };
   }

@@ -49,7 +49,8 @@ describe('payment', () => {
   });
 
   test('says that a ride was refunded', async () => {
-    const { id } = await completeTestRide(app, await createTestBooking(app, rider));
+    await creditTestWallet(app, rider, 1000);
+    const { id } = await completeTestRide(app, await createTestBooking(app, rider, { paymentMethod: 'wallet' }));
     await runInTransaction(app.context, (transaction) => refundBooking(transaction, id));
 
     await renderRiderApp(app, { user: rider, path: `/bookings/${id}` });

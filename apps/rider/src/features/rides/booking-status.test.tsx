@@ -1,8 +1,8 @@
-import { confirmCashReceivedEndpoint } from '@campus-ride/domain/bookings/driver-endpoints';
 import { cancelAssignmentEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { createTestBooking, dropOffTestRider, fetchBooking } from '@campus-ride/test-support/bookings';
+import { confirmTestCash, fetchShownCash } from '@campus-ride/test-support/cash';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import {
   acceptTestOffer,
@@ -40,7 +40,7 @@ test('takes a rider from Book to the receipt', async () => {
   await findHeadline(/^Arriving around/);
   await dropOffTestRider(driver, { id });
   await screen.findByText('Pay Kwame in cash');
-  await driver.api.request(confirmCashReceivedEndpoint, { params: { id }, body: { amountPesewas: 800 } });
+  await confirmTestCash(driver, await fetchShownCash(driver));
 
   expect(await screen.findByText('Paid in cash')).toBeOnTheScreen();
 });

@@ -10,7 +10,9 @@ const createTables = sql`
 
   create table ledger_transactions (
     id uuid primary key default gen_random_uuid(),
-    type text not null check (type in ('payment', 'fare', 'passPurchase', 'refund', 'walletClosure', 'payout')),
+    type text not null check (type in (
+      'payment', 'fare', 'debitReversal', 'passPurchase', 'refund', 'walletClosure', 'payout'
+    )),
     user_id uuid not null references wallets,
     cause_id uuid not null,
     created_at timestamptz not null,
@@ -48,8 +50,7 @@ const createTables = sql`
     payout_phone text,
     gateway_reference uuid,
     created_at timestamptz not null,
-    paid_at timestamptz,
-    check (paid_at is not null or payout_phone is not null or gateway_reference is not null)
+    paid_at timestamptz
   );
   create index on refunds_due (created_at) where paid_at is null;
 `;

@@ -15,6 +15,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       on_duty_since timestamptz,
       suggested_stop_id uuid references stops,
       suspended_at timestamptz,
+      payout_phone text,
       created_at timestamptz not null,
       check (suspended_at is null or on_duty_since is null)
     );

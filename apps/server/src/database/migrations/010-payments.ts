@@ -35,9 +35,11 @@ const createTables = sql`
 const createSettledChargesView = sql`
   create view settled_charges as
   select bookings.id as booking_id, bookings.campus_id, bookings.driver_id, ledger_transactions.user_id,
-    bookings.ended_at as completed_at, bookings.drop_off ->> 'name' as destination_name, amounts.*
+    bookings.ended_at as completed_at, bookings.drop_off ->> 'name' as destination_name,
+    ledger_transactions.type, ledger_transactions.created_at as posted_at, amounts.*
   from bookings
-  join ledger_transactions on ledger_transactions.cause_id = bookings.id and ledger_transactions.type = 'fare'
+  join ledger_transactions on ledger_transactions.cause_id = bookings.id
+    and ledger_transactions.type in ('fare', 'debitReversal')
   cross join lateral (
     select
       coalesce(-sum(amount_pesewas) filter (where account = 'driverCash'), 0)::integer as cash_pesewas,

@@ -14,6 +14,8 @@ export interface DriversTable {
   /** Where the driver is advised to wait while idle. */
   suggestedStopId: string | null;
   suspendedAt: Date | null;
+  /** Set from account deletion until the operator has paid the driver's last statement. */
+  payoutPhone: string | null;
   createdAt: Date;
 }
 

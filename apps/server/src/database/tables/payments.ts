@@ -37,7 +37,10 @@ interface PaymentAttemptsTable {
 
 export type PaymentAttemptRow = Selectable<PaymentAttemptsTable>;
 
-/** A view of the ledger: how each payer's part of a completed booking was paid. */
+/**
+ * A view of the ledger: how each payer's part of a completed booking was paid. A `debitReversal` is a second row, which
+ * moves the amount from `walletPesewas` to `cashPesewas`.
+ */
 interface SettledChargesView {
   bookingId: string;
   campusId: string;
@@ -45,6 +48,8 @@ interface SettledChargesView {
   userId: string;
   completedAt: Date;
   destinationName: string;
+  type: 'fare' | 'debitReversal';
+  postedAt: Date;
   cashPesewas: number;
   walletPesewas: number;
   passPesewas: number;

@@ -2,7 +2,8 @@ import type { MobileMoneyNetwork } from '@campus-ride/domain/wallet/mobile-money
 import type { WalletTransaction } from '@campus-ride/domain/wallet/schemas';
 import type { Generated, GeneratedAlways } from 'kysely';
 
-export type LedgerTransactionType = 'payment' | 'fare' | 'passPurchase' | 'refund' | 'walletClosure' | 'payout';
+export type LedgerTransactionType =
+  'payment' | 'fare' | 'debitReversal' | 'passPurchase' | 'refund' | 'walletClosure' | 'payout';
 
 /** The operator owes a driver the sum of `driverEarnings` (whole fares) and `driverCash` (cash collected, negative). */
 export type LedgerAccount =
@@ -50,7 +51,7 @@ interface RefundsDueTable {
   userId: string;
   amountPesewas: number;
   payoutPhone: string | null;
-  /** The charge to refund, when a payment succeeded after account deletion. */
+  /** The gateway charge to refund, for money that became due after account deletion. */
   gatewayReference: string | null;
   createdAt: Date;
   paidAt: Date | null;

@@ -10,7 +10,16 @@ import { markInvitesPaid } from '../groups/queries.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 import { consumePasses } from '../passes/pass-reservations.ts';
 import { settleCharge } from '../wallet/settle-charge.ts';
-import { allocateReceivedCash } from './allocate-received-cash.ts';
+
+/** The changes that turn a wallet charge into a cash charge. */
+export function buildCashFallback({ paymentMethod }: BookingChargeRow): Partial<BookingChargeRow> {
+  return {
+    paymentMethod: paymentMethod === 'pass' ? 'pass' : 'cash',
+    remainderMethod: 'cash',
+    isCashFallback: true,
+    walletBalanceAfterPesewas: null,
+  };
+}
 
 async function notifyCashFallback(transaction: TransactionContext, charge: BookingChargeRow): Promise<void> {
   await notifyUser(transaction, charge.userId, {
@@ -39,29 +48,25 @@ async function closeCharge(
   });
 
   const isCashFallback = charge.remainderMethod === 'wallet' && cashDuePesewas > 0;
-  const remainderMethod = isCashFallback ? 'cash' : charge.remainderMethod;
+  const isCashDue = cashDuePesewas > 0 && !isPaidInCash;
   await updateCharge(transaction, charge, {
-    status: cashDuePesewas > 0 ? 'cashDue' : 'paid',
-    paymentMethod: charge.paymentMethod === 'pass' ? 'pass' : remainderMethod,
-    remainderMethod,
-    isCashFallback,
+    status: isCashDue ? 'cashDue' : 'paid',
     walletBalanceAfterPesewas: walletPaidPesewas > 0 ? balancePesewas : null,
     closedAt: transaction.now,
+    ...(isCashFallback && buildCashFallback(charge)),
   });
-  if (isCashFallback && !isPaidInCash) await notifyCashFallback(transaction, charge);
+  if (isCashFallback && isCashDue) await notifyCashFallback(transaction, charge);
 }
 
-/** Completes the trip and settles every payer's charge. */
+/** Completes the trip and settles every payer's charge. The driver already has the cash for `cashChargeIds`. */
 export async function completeLockedBooking(
   transaction: TransactionContext,
   lockedBooking: BookingRow,
-  cashReceivedPesewas = 0,
+  cashChargeIds: string[] = [],
 ): Promise<void> {
   const booking = await transitionBooking(transaction, lockedBooking, { type: 'complete' });
-  const charges = await listCharges(transaction.database, booking.id);
-  const chargesPaidInCash = await allocateReceivedCash(transaction.database, booking, charges, cashReceivedPesewas);
-  for (const charge of charges) {
-    await closeCharge(transaction, booking, charge, chargesPaidInCash.includes(charge));
+  for (const charge of await listCharges(transaction.database, booking.id)) {
+    await closeCharge(transaction, booking, charge, cashChargeIds.includes(charge.chargeId));
   }
   await consumePasses(transaction, booking.id);
   if (booking.isGroup) await markInvitesPaid(transaction.database, booking.id);

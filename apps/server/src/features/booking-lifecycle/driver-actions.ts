@@ -1,17 +1,13 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import { calculateNoShowAllowedAt } from '@campus-ride/domain/bookings/no-show';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
-import { updateCharge } from '../bookings/charges.ts';
 import { lockCampusAndBooking } from '../bookings/lock-booking.ts';
-import { listCharges } from '../bookings/queries.ts';
-import { markBookingChanged } from '../bookings/update-booking.ts';
 import { endDriverDuty } from '../dispatch/driver-duty.ts';
-import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
-import { markInvitesPaid } from '../groups/queries.ts';
 import { lockAssignedBooking } from '../rides/lock-assigned-booking.ts';
 import { cancelLockedBooking } from './cancel-booking.ts';
 import { completeLockedBooking } from './complete-booking.ts';
 import { checkRoutineNoShowsJob } from './job-definitions.ts';
+import { recordCashPayment } from './record-cash-payment.ts';
 
 // An action can be a late replay from the driver's offline queue, so each does nothing once its effect is obsolete.
 
@@ -19,32 +15,19 @@ export async function dropOffRider(
   transaction: TransactionContext,
   driverId: string,
   bookingId: string,
-  cashReceivedPesewas?: number,
+  cashChargeIds?: string[],
 ): Promise<void> {
   const booking = await lockAssignedBooking(transaction, driverId, bookingId);
-  if (booking.endedAt === null) await completeLockedBooking(transaction, booking, cashReceivedPesewas);
+  if (booking.endedAt === null) await completeLockedBooking(transaction, booking, cashChargeIds);
 }
 
 export async function confirmCashReceived(
   transaction: TransactionContext,
   driverId: string,
   bookingId: string,
-  amountPesewas: number,
+  cashChargeIds: string[],
 ): Promise<void> {
-  const { database } = transaction;
-  const booking = await lockAssignedBooking(transaction, driverId, bookingId);
-  if (booking.endedAt === null) {
-    throw new ApiError('BOOKING_STATUS_CONFLICT', `booking ${booking.id} has no cash due in status ${booking.status}`);
-  }
-
-  const dueCharges = (await listCharges(database, booking.id)).filter((charge) => charge.status === 'cashDue');
-  const cashDuePesewas = dueCharges.reduce((sum, charge) => sum + charge.amountDuePesewas, 0);
-  if (dueCharges.length === 0 || amountPesewas < cashDuePesewas) return;
-
-  for (const charge of dueCharges) await updateCharge(transaction, charge, { status: 'paid' });
-  if (booking.isGroup) await markInvitesPaid(database, booking.id);
-  await markBookingChanged(transaction, booking.id);
-  await markDriverChanged(transaction, driverId);
+  await recordCashPayment(transaction, await lockAssignedBooking(transaction, driverId, bookingId), cashChargeIds);
 }
 
 export async function reportNoShow(

@@ -24,14 +24,14 @@ export function registerDriverActionRoutes(app: App, context: AppContext): void 
     ...dropOffRiderEndpoint,
     handler: (request) =>
       runDriverAction(request, (transaction, driverId, bookingId) =>
-        dropOffRider(transaction, driverId, bookingId, request.body?.cashReceivedPesewas),
+        dropOffRider(transaction, driverId, bookingId, request.body?.cashChargeIds),
       ),
   });
   app.route({
     ...confirmCashReceivedEndpoint,
     handler: (request) =>
       runDriverAction(request, (transaction, driverId, bookingId) =>
-        confirmCashReceived(transaction, driverId, bookingId, request.body.amountPesewas),
+        confirmCashReceived(transaction, driverId, bookingId, request.body.cashChargeIds),
       ),
   });
   app.route({ ...reportNoShowEndpoint, handler: (request) => runDriverAction(request, reportNoShow) });

@@ -7,7 +7,7 @@ import type { NotNull } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { DriverRow } from '../../database/tables/drivers.ts';
-import { calculateExpectedCashDue } from '../bookings/cash-due.ts';
+import { listExpectedCashCharges, sumCashDue, type CashDue } from '../bookings/cash-due.ts';
 import { passengerNameSelection } from '../bookings/queries.ts';
 
 const CANCELLATION_DISPLAY_MS = 3 * MINUTE_MS;
@@ -15,20 +15,22 @@ const CANCELLATION_DISPLAY_MS = 3 * MINUTE_MS;
 export const DRIVER_CANCELLATION_REASONS: CancellationReason[] = ['noShow', 'breakdown'];
 
 /** The parts of a booking that its driver may see. */
-export interface DriverBooking extends Pick<
-  BookingRow,
-  | 'id'
-  | 'pickup'
-  | 'dropOff'
-  | 'seatCount'
-  | 'isShared'
-  | 'farePesewas'
-  | 'distanceMeters'
-  | 'scheduledFor'
-  | 'guestName'
-> {
+export interface DriverBooking
+  extends
+    Pick<
+      BookingRow,
+      | 'id'
+      | 'pickup'
+      | 'dropOff'
+      | 'seatCount'
+      | 'isShared'
+      | 'farePesewas'
+      | 'distanceMeters'
+      | 'scheduledFor'
+      | 'guestName'
+    >,
+    CashDue {
   passengerName: string;
-  cashDuePesewas: number;
 }
 
 export interface DriverWithCampus extends DriverRow {
@@ -55,7 +57,7 @@ export async function getDriverBookingMap(
 ): Promise<Map<string, DriverBooking>> {
   if (bookingIds.length === 0) return new Map();
 
-  const cashDueByBookingId = await calculateExpectedCashDue(database, bookingIds);
+  const cashCharges = await listExpectedCashCharges(database, bookingIds);
   const rows = await database
     .selectFrom('bookings')
     .innerJoin('users', 'users.id', 'bookings.riderId')
@@ -67,7 +69,7 @@ export async function getDriverBookingMap(
   return new Map(
     rows.map((row) => [
       row.id,
-      { ...row, passengerName: getFirstName(row.passengerName), cashDuePesewas: cashDueByBookingId.get(row.id) ?? 0 },
+      { ...row, ...sumCashDue(cashCharges, row.id), passengerName: getFirstName(row.passengerName) },
     ]),
   );
 }

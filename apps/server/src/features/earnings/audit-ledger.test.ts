@@ -33,6 +33,11 @@ test.for([
     expectedMessage: 'has fare 900, but 800 was settled',
   },
   {
+    fault: 'a wallet charge without its debit',
+    statement: `update booking_charges set remainder_method = 'wallet', pass_cover_pesewas = 0`,
+    expectedMessage: 'but 0 was debited',
+  },
+  {
     fault: 'a credit without a successful charge',
     statement: `update payment_attempts set status = 'declined'`,
     expectedMessage: 'but 2000 was credited',

@@ -31,6 +31,15 @@ const AUDIT_QUERIES = [
     where coalesce(total, 0) <> case when status = 'completed' then fare_pesewas else 0 end`,
 
   sql<{ message: string }>`
+    select format('user %s pays %s by %s for booking %s, but %s was debited', user_id, amount_due_pesewas,
+      remainder_method, booking_id, total) as message
+    from booking_charges
+    join (
+      select booking_id, user_id, sum(wallet_pesewas) as total from settled_charges group by booking_id, user_id
+    ) as debits using (booking_id, user_id)
+    where total <> case when remainder_method = 'wallet' then amount_due_pesewas else 0 end`,
+
+  sql<{ message: string }>`
     select format('%s charge %s has amount %s, but %s was credited', status, reference, amount_pesewas,
       coalesce(total, 0)) as message
     from payment_attempts

@@ -8,10 +8,14 @@ const MAX_PAIR_PASS_RIDES_PER_WEEK = 10;
 interface DriverTotals {
   driverId: string;
   name: string | null;
+  /** The payout number once the account is deleted. */
   phone: string | null;
+  deletedAt: Date | null;
   campusSlug: string;
   tripCount: number;
+  /** Includes `unconfirmedCashPesewas`. */
   cashPesewas: number;
+  unconfirmedCashPesewas: number;
   walletPesewas: number;
   passPesewas: number;
 }
@@ -20,28 +24,41 @@ export interface StatementRow extends DriverTotals {
   frequentPassRiders: { userId: string; passRideCount: number }[];
 }
 
-/** Returns one row per driver and campus for the trips completed in [startsAt, endsAt). */
+/**
+ * Returns one row per driver and campus for the ledger transactions posted in [startsAt, endsAt). A debit reversal
+ * counts when it is posted, not with its trip, so it never changes the amount owed for a period that has ended.
+ */
 export async function buildDriverStatement(database: Database, startsAt: Date, endsAt: Date): Promise<StatementRow[]> {
   const charges = database
     .selectFrom('settledCharges')
-    .where('completedAt', '>=', startsAt)
-    .where('completedAt', '<', endsAt);
+    .where('postedAt', '>=', startsAt)
+    .where('postedAt', '<', endsAt);
   const weekCount = Math.ceil((endsAt.getTime() - startsAt.getTime()) / WEEK_MS);
 
   const totals = await charges
     .innerJoin('users', 'users.id', 'driverId')
+    .innerJoin('drivers', 'drivers.userId', 'driverId')
     .innerJoin('campuses', 'campuses.id', 'settledCharges.campusId')
+    .innerJoin('bookingCharges', (join) =>
+      join
+        .onRef('bookingCharges.bookingId', '=', 'settledCharges.bookingId')
+        .onRef('bookingCharges.userId', '=', 'settledCharges.userId'),
+    )
     .select([
       'driverId',
       'users.name',
-      'users.phone',
+      sql<string | null>`coalesce(users.phone, payout_phone)`.as('phone'),
+      'users.deletedAt',
       'campuses.slug as campusSlug',
-      sql<number>`count(distinct booking_id)::integer`.as('tripCount'),
+      sql<number>`(count(distinct settled_charges.booking_id) filter (where type = 'fare'))::integer`.as('tripCount'),
       sql<number>`sum(cash_pesewas)::integer`.as('cashPesewas'),
+      sql<number>`coalesce(sum(cash_pesewas) filter (where status = 'cashDue'), 0)::integer`.as(
+        'unconfirmedCashPesewas',
+      ),
       sql<number>`sum(wallet_pesewas)::integer`.as('walletPesewas'),
       sql<number>`sum(pass_pesewas)::integer`.as('passPesewas'),
     ])
-    .groupBy(['driverId', 'users.id', 'campuses.id'])
+    .groupBy(['driverId', 'users.id', 'drivers.userId', 'campuses.id'])
     .orderBy('campuses.slug')
     .orderBy('users.name')
     .execute();

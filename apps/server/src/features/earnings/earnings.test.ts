@@ -1,7 +1,9 @@
 import { getEarningsEndpoint, listEarningsTripsEndpoint } from '@campus-ride/domain/earnings/endpoints';
+import { deleteAccountEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { DAY_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { completeTestRide, createTestBooking, type TestBookingOptions } from '@campus-ride/test-support/bookings';
+import { confirmTestCash, createDebitedCashTrip, fetchShownCash } from '@campus-ride/test-support/cash';
 import { createTestDriver, type TestDriver } from '@campus-ride/test-support/drivers';
 import { acceptTestInvite, createTestGroup } from '@campus-ride/test-support/groups';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
@@ -10,6 +12,7 @@ import { createTestRider, type TestUser } from '@campus-ride/test-support/users'
 import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
 import { parse } from 'csv-parse/sync';
 import { describe, expect } from 'vitest';
+import { getDriver } from '../drivers/queries.ts';
 
 interface Fixtures {
   /** Has a wallet balance and an unlimited pass. */
@@ -35,6 +38,12 @@ const test = serverTest.extend<Fixtures>({
       return parse(csv, { bom: true, columns: true });
     }),
 });
+
+function deleteDriverAccount(driver: TestDriver) {
+  return driver.api.request(deleteAccountEndpoint, {
+    body: { expectedBalancePesewas: 0, payoutPhone: '+233270001112' },
+  });
+}
 
 describe('earnings', () => {
   test('separate cash from cashless fares', async ({ driver, completeRide }) => {
@@ -92,11 +101,43 @@ describe('earnings', () => {
 });
 
 describe('driver export-statement', () => {
-  test('deducts the cash collected from the amount owed', async ({ completeRide, exportStatement }) => {
+  test('owes the driver the wallet and pass fares', async ({ completeRide, exportStatement }) => {
     for (const paymentMethod of ['cash', 'wallet', 'pass'] as const) await completeRide({ paymentMethod });
 
     expect(await exportStatement('2027-01-11', '2027-01-11')).toMatchObject([
-      { name: 'Kwame Mensah', trips: '3', fares_ghs: '23.00', cash_collected_ghs: '8.00', owed_ghs: '15.00', flag: '' },
+      { name: 'Kwame Mensah', trips: '3', fares_ghs: '23.00', owed_ghs: '15.00', flag: '' },
+    ]);
+  });
+
+  test('separates collected cash from unconfirmed cash', async ({ driver, completeRide, exportStatement }) => {
+    await completeRide();
+    await confirmTestCash(driver, await fetchShownCash(driver));
+    await completeRide({ isShared: false });
+
+    expect(await exportStatement('2027-01-11', '2027-01-11')).toMatchObject([
+      { cash_collected_ghs: '8.00', cash_unconfirmed_ghs: '14.00' },
+    ]);
+  });
+
+  test('deducts a debit reversal in the period of its posting', async ({ app, exportStatement }) => {
+    const { driver, shownCash } = await createDebitedCashTrip(app);
+    await advanceClock(app, DAY_MS);
+
+    await confirmTestCash(driver, shownCash);
+
+    expect(await exportStatement('2027-01-11', '2027-01-11')).toMatchObject([{ trips: '1', owed_ghs: '14.00' }]);
+    expect(await exportStatement('2027-01-12', '2027-01-12')).toMatchObject([
+      { trips: '0', cash_collected_ghs: '14.00', owed_ghs: '-14.00' },
+    ]);
+  });
+
+  test('prints the payout number of a deleted driver', async ({ driver, completeRide, exportStatement }) => {
+    await completeRide({ paymentMethod: 'wallet' });
+
+    await deleteDriverAccount(driver);
+
+    expect(await exportStatement('2027-01-11', '2027-01-11')).toMatchObject([
+      { name: '', phone: '027 000 1112', owed_ghs: '7.00', flag: 'account deleted' },
     ]);
   });
 
@@ -127,5 +168,30 @@ describe('driver export-statement', () => {
 
   test('rejects a reversed date range', async ({ exportStatement }) => {
     await expect(exportStatement('2027-01-12', '2027-01-11')).rejects.toThrow('--from must not be later than --to');
+  });
+});
+
+describe("a deleted driver's payout number", () => {
+  test('appears in refund list', async ({ app, driver, completeRide }) => {
+    await completeRide({ paymentMethod: 'wallet' });
+
+    await deleteDriverAccount(driver);
+
+    expect(await runOperatorCommand(app, ['refund', 'list'])).toContain('+233270001112');
+  });
+
+  test('is erased by driver mark-paid', async ({ app, driver, completeRide }) => {
+    await completeRide({ paymentMethod: 'wallet' });
+    await deleteDriverAccount(driver);
+
+    await runOperatorCommand(app, ['driver', 'mark-paid', driver.id]);
+
+    expect(await getDriver(app.context.database, driver.id)).toMatchObject({ payoutPhone: null });
+  });
+
+  test('is not stored for a driver without trips', async ({ app, driver }) => {
+    await deleteDriverAccount(driver);
+
+    expect(await getDriver(app.context.database, driver.id)).toMatchObject({ payoutPhone: null });
   });
 });

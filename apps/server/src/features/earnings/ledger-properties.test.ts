@@ -58,6 +58,7 @@ class RiderModel {
 
     const paidPesewas = paymentMethod === 'pass' ? OWN_CAR_FARE_WITH_PASS_PESEWAS : OWN_CAR_FARE_PESEWAS;
     if (paymentMethod !== 'cash' && this.balancePesewas >= paidPesewas) this.balancePesewas -= paidPesewas;
+    else await runOperatorCommand(this.#app, ['booking', 'confirm-cash', booking.id]);
     this.ridesLeft -= bundleRideCount;
     this.#refundableRides.push({ id: booking.id, paidPesewas, bundleRideCount });
   }

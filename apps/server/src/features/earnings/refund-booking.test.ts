@@ -11,6 +11,10 @@ function runRefundCommand(app: TestApp, booking: { id: string }) {
   return runOperatorCommand(app, ['booking', 'refund', booking.id]);
 }
 
+function runConfirmCashCommand(app: TestApp, booking: { id: string }) {
+  return runOperatorCommand(app, ['booking', 'confirm-cash', booking.id]);
+}
+
 test('returns a wallet fare to the wallet', async ({ app }) => {
   const rider = await createTestRider(app);
   await creditTestWallet(app, rider, 2000);
@@ -24,6 +28,7 @@ test('returns a wallet fare to the wallet', async ({ app }) => {
 test('refunds a booking once', async ({ app }) => {
   const rider = await createTestRider(app);
   const booking = await completeTestRide(app, await createTestBooking(app, rider));
+  await runConfirmCashCommand(app, booking);
   await runRefundCommand(app, booking);
 
   await expect(runRefundCommand(app, booking)).rejects.toThrow('is already refunded');
@@ -47,10 +52,35 @@ test('refunds each member of a group their own share', async ({ app }) => {
   await acceptTestInvite(esi);
   await acceptTestInvite(yaw);
   await completeTestRide(app, booking);
+  await runConfirmCashCommand(app, booking);
 
   await runRefundCommand(app, booking);
 
   expect(await Promise.all([organiser, esi, yaw].map(fetchBalance))).toEqual([400, 400, 400]);
+});
+
+test('does not refund cash that is unconfirmed', async ({ app }) => {
+  const rider = await createTestRider(app);
+  const booking = await completeTestRide(app, await createTestBooking(app, rider));
+
+  await runRefundCommand(app, booking);
+
+  expect(await fetchBalance(rider)).toBe(0);
+});
+
+test('refunds only the skipped members when it is repeated after their cash is confirmed', async ({ app }) => {
+  const organiser = await createTestRider(app);
+  await creditTestWallet(app, organiser, 1000);
+  const { booking, esi, yaw } = await createTestGroup(app, organiser, { paymentMethod: 'wallet' });
+  await acceptTestInvite(esi);
+  await acceptTestInvite(yaw);
+  await completeTestRide(app, booking);
+  await runRefundCommand(app, booking);
+  await runConfirmCashCommand(app, booking);
+
+  await runRefundCommand(app, booking);
+
+  expect(await Promise.all([organiser, esi, yaw].map(fetchBalance))).toEqual([1000, 400, 400]);
 });
 
 test('refuses a booking that was not charged', async ({ app }) => {

@@ -59,19 +59,27 @@ async function refundCharge(
   return refund;
 }
 
-/** Credits each payer's wallet with what they paid by wallet or cash, once. The driver keeps the earnings. */
-export async function refundBooking(transaction: TransactionContext, bookingId: string): Promise<Refund[]> {
+/**
+ * Credits each payer's wallet with what they paid by wallet or cash, once. The driver keeps the earnings. Cash that the
+ * driver has not confirmed may be unpaid, so its payers are only listed, and a later call can refund them.
+ */
+export async function refundBooking(
+  transaction: TransactionContext,
+  bookingId: string,
+): Promise<{ refunds: Refund[]; unconfirmedPayerIds: string[] }> {
   const booking = await lockCampusAndBooking(transaction.database, bookingId);
   if (booking.status !== 'completed') {
     throw new ApiError('BOOKING_STATUS_CONFLICT', `booking ${bookingId} is ${booking.status}, so nothing was charged`);
   }
 
-  const charges = await listCharges(transaction.database, bookingId);
-  if (charges.some((charge) => charge.refundedAt)) {
-    throw new ApiError('BOOKING_STATUS_CONFLICT', `booking ${bookingId} is already refunded`);
-  }
+  const charges = (await listCharges(transaction.database, bookingId)).filter(({ refundedAt }) => refundedAt === null);
+  if (charges.length === 0) throw new ApiError('BOOKING_STATUS_CONFLICT', `booking ${bookingId} is already refunded`);
 
-  const refunds = await Array.fromAsync(charges, (charge) => refundCharge(transaction, booking, charge));
+  const paidCharges = charges.filter(({ status }) => status === 'paid');
+  const refunds = await Array.fromAsync(paidCharges, (charge) => refundCharge(transaction, booking, charge));
   await markBookingChanged(transaction, bookingId);
-  return refunds.filter((refund) => refund !== null);
+  return {
+    refunds: refunds.filter((refund) => refund !== null),
+    unconfirmedPayerIds: charges.filter(({ status }) => status === 'cashDue').map(({ userId }) => userId),
+  };
 }

@@ -9,6 +9,7 @@ import { notifyUser } from '../notifications/notify-user.ts';
 import { grantPass } from '../passes/grant-pass.ts';
 import { postLedgerTransaction } from '../wallet/post-ledger-transaction.ts';
 import { lockWallet } from '../wallet/queries.ts';
+import { recordRefundDue } from '../wallet/refunds-due.ts';
 import { getPayment } from './queries.ts';
 
 // By then the payer has probably left the payment page.
@@ -46,19 +47,14 @@ async function sellPass(transaction: TransactionContext, charge: ReceivedCharge,
   await grantPass(transaction, userId, product);
 }
 
-async function recordRefundDue(transaction: TransactionContext, charge: ReceivedCharge): Promise<void> {
+function recordChargeAsRefundDue(transaction: TransactionContext, charge: ReceivedCharge): Promise<void> {
   const { reference, userId, amountPesewas } = charge;
-  const id = await postLedgerTransaction(transaction, {
+  return recordRefundDue(transaction, {
     cause: { type: 'payment', causeId: reference, userId },
-    entries: [
-      { account: 'gateway', amountPesewas: -amountPesewas },
-      { account: 'refundsDue', amountPesewas },
-    ],
+    source: { account: 'gateway' },
+    amountPesewas,
+    gatewayReference: reference,
   });
-  await transaction.database
-    .insertInto('refundsDue')
-    .values({ id, userId, amountPesewas, gatewayReference: reference, createdAt: transaction.now })
-    .execute();
 }
 
 /** Applies a verified charge once, even if the payment has expired or the attempt was reported as declined. */
@@ -79,7 +75,7 @@ export async function creditPayment(
     .returning('createdAt')
     .executeTakeFirst();
   if (!attempt) return;
-  if (wallet.closedAt) return recordRefundDue(transaction, charge);
+  if (wallet.closedAt) return recordChargeAsRefundDue(transaction, charge);
 
   // If two attempts of one payment succeed, the first buys the pass and the second goes to the wallet.
   const product = payment.status === 'succeeded' ? null : payment.passProduct;

@@ -8,6 +8,7 @@ import { cancelFutureBookings } from '../booking-lifecycle/cancel-future-booking
 import { eraseBookings } from '../bookings/erase-user-data.ts';
 import { eraseCalls } from '../calls/erase-user-data.ts';
 import { eraseDriver } from '../drivers/erase-user-data.ts';
+import { saveDriverPayoutPhone } from '../earnings/deleted-drivers.ts';
 import { eraseInviteNotifications } from '../groups/erase-user-data.ts';
 import { eraseNotifications } from '../notifications/erase-user-data.ts';
 import { erasePaymentPhones } from '../payments/erase-user-data.ts';
@@ -58,6 +59,7 @@ export function deleteAccount(context: CoreContext, userId: string, request: Acc
     if (await hasPendingPayment(database, userId, now))
       throw new ApiError('ACCOUNT_HAS_PENDING_PAYMENT', `user ${userId} has a pending payment`);
 
+    await saveDriverPayoutPhone(database, userId, payoutPhone);
     for (const eraseData of ERASE_OPERATIONS) await eraseData(transaction, userId);
   });
 }

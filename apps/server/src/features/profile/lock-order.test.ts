@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { expect, vi } from 'vitest';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
+import { confirmCashDue } from '../booking-lifecycle/record-cash-payment.ts';
 import { lockCampusAndBooking } from '../bookings/lock-booking.ts';
 import { refundBooking } from '../earnings/refund-booking.ts';
 import { deleteAccount } from './delete-account.ts';
@@ -19,6 +20,7 @@ async function hasBlockedQuery(database: Database) {
 test('account deletion waits for a concurrent refund without a deadlock', async ({ app }) => {
   const { rider, booking } = await createRequestedRide(app);
   await completeTestRide(app, booking);
+  await runInTransaction(app.context, (transaction) => confirmCashDue(transaction, booking.id));
 
   const { deletionResults } = await runInTransaction(app.context, async (transaction) => {
     await lockCampusAndBooking(transaction.database, booking.id);

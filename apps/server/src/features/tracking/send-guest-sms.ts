@@ -6,7 +6,7 @@ import { runInTransaction } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { getUser } from '../auth/queries.ts';
-import { calculateExpectedCashDue } from '../bookings/cash-due.ts';
+import { listExpectedCashCharges, sumCashDue } from '../bookings/cash-due.ts';
 import { getBooking } from '../bookings/queries.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 import { findBookingCar } from '../rides/find-booking-car.ts';
@@ -37,7 +37,7 @@ async function composeGuestText(
   const car = await findBookingCar(database, booking);
   if (!car || booking.status === 'completed') return null;
 
-  const cashDuePesewas = (await calculateExpectedCashDue(database, [booking.id])).get(booking.id) ?? 0;
+  const { cashDuePesewas } = sumCashDue(await listExpectedCashCharges(database, [booking.id]), booking.id);
   const pickupTime = booking.scheduledFor ? ` at ${formatTime(booking.scheduledFor)}` : '';
   const driverLabel = booking.rematchCount > 0 ? 'New driver' : 'Driver';
   const lines = [

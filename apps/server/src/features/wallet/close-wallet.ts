@@ -1,7 +1,7 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
-import { postLedgerTransaction } from './post-ledger-transaction.ts';
 import { lockWallet } from './queries.ts';
+import { recordRefundDue } from './refunds-due.ts';
 
 interface WalletClosure {
   userId: string;
@@ -21,17 +21,12 @@ export async function closeWallet(transaction: TransactionContext, closure: Wall
   }
 
   if (balancePesewas > 0) {
-    const id = await postLedgerTransaction(transaction, {
+    await recordRefundDue(transaction, {
       cause: { type: 'walletClosure', causeId: userId, userId },
-      entries: [
-        { account: 'wallet', ownerId: userId, amountPesewas: -balancePesewas },
-        { account: 'refundsDue', amountPesewas: balancePesewas },
-      ],
+      source: { account: 'wallet', ownerId: userId },
+      amountPesewas: balancePesewas,
+      payoutPhone,
     });
-    await database
-      .insertInto('refundsDue')
-      .values({ id, userId, amountPesewas: balancePesewas, payoutPhone, createdAt: now })
-      .execute();
   }
   await database.updateTable('wallets').set({ closedAt: now }).where('userId', '=', userId).execute();
 }

@@ -4,6 +4,7 @@ import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import type { LedgerAccount, LedgerTransactionType } from '../../database/tables/wallet.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
+import { refreshExpectedCash } from './refresh-expected-cash.ts';
 
 /** The ledger accepts one transaction per cause. */
 export interface LedgerCause {
@@ -12,7 +13,7 @@ export interface LedgerCause {
   userId: string;
 }
 
-interface LedgerEntry {
+export interface LedgerEntry {
   account: LedgerAccount;
   ownerId?: string;
   amountPesewas: number;
@@ -65,6 +66,7 @@ export async function postLedgerTransaction(
       .set((builder) => ({ balancePesewas: builder('balancePesewas', '+', walletEntry.amountPesewas) }))
       .where('userId', '=', cause.userId)
       .execute();
+    await refreshExpectedCash(transaction, cause.userId);
   }
 
   if (activity && activity.amountPesewas !== 0) {

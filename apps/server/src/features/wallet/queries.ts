@@ -11,18 +11,6 @@ export async function getWalletBalance(database: Database, userId: string): Prom
   return wallet?.balancePesewas ?? 0;
 }
 
-export async function sumWalletChangesAfter(database: Database, userId: string, time: Date): Promise<number> {
-  const rows = await database
-    .selectFrom('walletTransactions')
-    .innerJoin('ledgerEntries', 'ledgerEntries.transactionId', 'walletTransactions.id')
-    .select('ledgerEntries.amountPesewas')
-    .where('account', '=', 'wallet')
-    .where('userId', '=', userId)
-    .where('createdAt', '>', time)
-    .execute();
-  return rows.reduce((sum, row) => sum + row.amountPesewas, 0);
-}
-
 /** Creates the wallet if needed. The row lock serialises all changes to the user's balance, passes and payments. */
 export function lockWallet(
   database: DatabaseTransaction,

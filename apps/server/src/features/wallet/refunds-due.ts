@@ -1,7 +1,7 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
-import { postLedgerTransaction } from './post-ledger-transaction.ts';
+import { postLedgerTransaction, type LedgerCause, type LedgerEntry } from './post-ledger-transaction.ts';
 
 interface RefundDue {
   id: string;
@@ -9,6 +9,32 @@ interface RefundDue {
   payoutPhone: string | null;
   gatewayReference: string | null;
   createdAt: Date;
+}
+
+interface NewRefundDue extends Partial<Pick<RefundDue, 'payoutPhone' | 'gatewayReference'>> {
+  cause: LedgerCause;
+  /** The account that the money comes from. */
+  source: Omit<LedgerEntry, 'amountPesewas'>;
+  amountPesewas: number;
+}
+
+/** Records money that belongs to a user whose wallet is closed. */
+export async function recordRefundDue(
+  transaction: TransactionContext,
+  { cause, source, ...refund }: NewRefundDue,
+): Promise<void> {
+  const { amountPesewas } = refund;
+  const id = await postLedgerTransaction(transaction, {
+    cause,
+    entries: [
+      { ...source, amountPesewas: -amountPesewas },
+      { account: 'refundsDue', amountPesewas },
+    ],
+  });
+  await transaction.database
+    .insertInto('refundsDue')
+    .values({ ...refund, id, userId: cause.userId, createdAt: transaction.now })
+    .execute();
 }
 
 export function listRefundsDue(database: Database): Promise<RefundDue[]> {

@@ -1,0 +1,53 @@
+import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { Banner } from '@campus-ride/ui/components/banner';
+import { Button } from '@campus-ride/ui/components/button';
+import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
+import Banknote from 'lucide-react-native/icons/banknote';
+import { useState, type ReactElement } from 'react';
+import { useDriverRuntime } from '../../runtime/driver-runtime';
+import { useDriverState } from '../driver-state/use-driver-state';
+import { UNANSWERED_COLLECTION } from './unanswered-collection';
+
+/** The signal can return, and show that a wallet paid, after the driver took the cash but before they confirmed it. */
+export function WithdrawnCashBanner(): ReactElement | null {
+  const { actionQueue } = useDriverRuntime();
+  const dueChargeIds = useDriverState().cashCollections.flatMap(({ cashChargeIds }) => cashChargeIds);
+  const [collection, setCollection] = useStoredValue(UNANSWERED_COLLECTION);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  if (!collection || collection.cashChargeIds.every((chargeId) => dueChargeIds.includes(chargeId))) return null;
+
+  const { bookingId, cashChargeIds, cashDuePesewas, passengerName } = collection;
+  const title = `Did you take ${formatCedis(cashDuePesewas)} from ${passengerName}?`;
+
+  function submitAnswer(isReceived: boolean): void {
+    if (isReceived) actionQueue.enqueueAction({ type: 'confirmCash', bookingId, cashChargeIds });
+    setIsDialogOpen(false);
+    setCollection(null);
+  }
+
+  return (
+    <>
+      <Banner
+        tone="warning"
+        icon={Banknote}
+        title={title}
+        message="A wallet paid while you had no signal."
+        onPress={() => setIsDialogOpen(true)}
+      />
+      {isDialogOpen && (
+        <ModalSheet
+          title={title}
+          message="If you did, keep the cash. We’ll return what the wallet paid."
+          footer={
+            <>
+              <Button label="Yes, I took it" onPress={() => submitAnswer(true)} />
+              <Button variant="secondary" label="No, I didn’t" onPress={() => submitAnswer(false)} />
+            </>
+          }
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}
