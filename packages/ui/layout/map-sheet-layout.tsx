@@ -4,7 +4,7 @@ import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-conte
 import { size, spacing } from '../theme/tokens';
 import { useIsWideLayout } from '../theme/use-is-wide-layout';
 import { useTheme } from '../theme/use-theme';
-import { MapSheet } from './map-sheet';
+import { PlatformSheet } from './platform-sheet';
 import { SidePanel } from './side-panel';
 
 const ESTIMATED_SHEET_HEIGHT = 320;
@@ -50,9 +50,9 @@ export function MapSheetLayout({
       {isWide ? (
         <SidePanel footer={footer}>{children}</SidePanel>
       ) : (
-        <MapSheet topClearance={top} footer={footer} expansionKey={expansionKey} onHeightChange={setSheetHeight}>
+        <PlatformSheet topClearance={top} footer={footer} expansionKey={expansionKey} onHeightChange={setSheetHeight}>
           {children}
-        </MapSheet>
+        </PlatformSheet>
       )}
     </View>
   );

@@ -2,12 +2,12 @@ import { DarkTheme, DefaultTheme, ThemeProvider, type Theme } from 'expo-router'
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastProvider } from '../components/toast';
 import { darkColors, lightColors, type Colors } from '../theme/colors';
 import { DocumentStyles } from '../theme/document-styles';
 import { useTheme } from '../theme/use-theme';
+import { GestureRootView } from './gesture-root-view';
 import { KeyboardProvider } from './keyboard-views';
 import { WindowInsetsContext } from './window-insets';
 
@@ -20,7 +20,7 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
   const insets = useSafeAreaInsets();
 
   return (
-    <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.background }]}>
+    <GestureRootView style={[styles.root, { backgroundColor: colors.background }]}>
       <ThemeProvider value={isDark ? darkNavigationTheme : lightNavigationTheme}>
         <KeyboardProvider>
           <StatusBar style="auto" />
@@ -30,7 +30,7 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
           </WindowInsetsContext>
         </KeyboardProvider>
       </ThemeProvider>
-    </GestureHandlerRootView>
+    </GestureRootView>
   );
 }
 

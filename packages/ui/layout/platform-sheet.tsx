@@ -1,0 +1,1 @@
+export { MapSheet as PlatformSheet } from './map-sheet';
