@@ -6,7 +6,7 @@ import { buildRoadGraph, type ArcPosition, type RoadGraph } from './road-graph.t
 import type { RoadNetwork } from './road-network.ts';
 import type { RoadPosition, Route, Router } from './router.ts';
 import { createSegmentIndex, type EdgePoint, type SegmentIndex } from './segment-index.ts';
-import { buildShortestPathTree, getTreeByteLength, type ShortestPathTree } from './shortest-path-tree.ts';
+import { ShortestPathTree } from './shortest-path-tree.ts';
 
 const MAX_TREE_CACHE_BYTES = 64 * 1024 * 1024;
 /** A point farther than this from every road is outside the map. */
@@ -35,7 +35,7 @@ function calculateCacheKey({ arcPositions }: RoadPosition): number {
 export function createGraphRouter(graph: RoadGraph, segmentIndex: SegmentIndex): Router {
   const treeCache = new LRUCache<number, ShortestPathTree>({
     maxSize: MAX_TREE_CACHE_BYTES,
-    sizeCalculation: getTreeByteLength,
+    sizeCalculation: (tree): number => tree.byteLength,
   });
 
   function getTree(destination: RoadPosition): ShortestPathTree {
@@ -43,7 +43,7 @@ export function createGraphRouter(graph: RoadGraph, segmentIndex: SegmentIndex):
     const cachedTree = treeCache.get(cacheKey);
     if (cachedTree) return cachedTree;
 
-    const tree = buildShortestPathTree(graph, destination.arcPositions);
+    const tree = new ShortestPathTree(graph.arcTable, destination.arcPositions);
     treeCache.set(cacheKey, tree);
     return tree;
   }

@@ -19,7 +19,7 @@ export function listPathPoints(graph: RoadGraph, tree: ShortestPathTree, origin:
     }
     if (destination) break;
 
-    arc = graph.arcs[tree.nextArcIndexes[arc.index] ?? -1];
+    arc = graph.arcs[tree.getNextArcIndex(arc.index)];
     startOffsetMeters = 0;
   }
   return pathPoints;

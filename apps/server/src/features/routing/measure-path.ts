@@ -9,14 +9,14 @@ export function findDestinationAhead(tree: ShortestPathTree, origin: ArcPosition
 export function calculatePathMeters(tree: ShortestPathTree, origin: ArcPosition): number {
   const destination = findDestinationAhead(tree, origin);
   if (destination) return destination.offsetMeters - origin.offsetMeters;
-  return origin.arc.lengthMeters - origin.offsetMeters + (tree.distancesMeters[origin.arc.index] ?? Infinity);
+  return origin.arc.lengthMeters - origin.offsetMeters + tree.getDistanceMeters(origin.arc.index);
 }
 
 export function calculatePathSeconds(tree: ShortestPathTree, origin: ArcPosition): number {
   const { arc, offsetMeters } = origin;
   const destination = findDestinationAhead(tree, origin);
   if (destination) return (destination.offsetMeters - offsetMeters) * arc.secondsPerMeter;
-  return (arc.lengthMeters - offsetMeters) * arc.secondsPerMeter + (tree.durationsSeconds[arc.index] ?? Infinity);
+  return (arc.lengthMeters - offsetMeters) * arc.secondsPerMeter + tree.getDurationSeconds(arc.index);
 }
 
 /** Chooses the direction in which to start. Returns null if no direction reaches the destination. */

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import { buildArcTable, type ArcTable } from './arc-table.ts';
 import { createProjection, calculateProjectedDistanceMeters, type Projection } from './projection.ts';
 import { ARCS_PER_EDGE, getArcIndex, type ArcDirection, type RoadEdge, type RoadNetwork } from './road-network.ts';
 
@@ -13,8 +14,6 @@ export interface Arc {
   points: Coordinates[];
   /** The distance of each point from the start of the arc. */
   pointOffsetsMeters: number[];
-  /** The arcs from which a car may turn into this one. */
-  predecessors: Arc[];
 }
 
 export interface ArcPosition {
@@ -36,6 +35,7 @@ export interface RoadGraph {
   edges: GraphEdge[];
   /** By arc index. The backward arc of a one-way edge is null. */
   arcs: (Arc | null)[];
+  arcTable: ArcTable;
 }
 
 function createArc(projection: Projection, edge: RoadEdge, edgeIndex: number, direction: ArcDirection): Arc {
@@ -52,7 +52,6 @@ function createArc(projection: Projection, edge: RoadEdge, edgeIndex: number, di
     secondsPerMeter: KMH_PER_METER_PER_SECOND / edge.speedKmh,
     points,
     pointOffsetsMeters,
-    predecessors: [],
   };
 }
 
@@ -87,9 +86,5 @@ export function buildRoadGraph(network: RoadNetwork): RoadGraph {
     };
   });
 
-  for (const [fromArcIndex, toArcIndex] of network.turns) {
-    const fromArc = arcs[fromArcIndex];
-    if (fromArc) arcs[toArcIndex]?.predecessors.push(fromArc);
-  }
-  return { projection, edges, arcs };
+  return { projection, edges, arcs, arcTable: buildArcTable(arcs, network.turns) };
 }
