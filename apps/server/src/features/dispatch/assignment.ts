@@ -15,27 +15,16 @@ export interface Vehicle {
   waypoints: readonly PlannedWaypoint[];
 }
 
-/** The indexes that the request's waypoints have in the resulting plan. */
-export interface InsertionIndexes {
+export interface Assignment {
+  vehicle: Vehicle;
+  /** The indexes that the request's waypoints have in the resulting plan. */
   pickupIndex: number;
   dropOffIndex: number;
-}
-
-export interface Assignment extends InsertionIndexes {
-  vehicle: Vehicle;
   pickupSeconds: number;
   dropOffSeconds: number;
   addedDrivingSeconds: number;
   /** Summed over all bookings. The request's own delay is its wait plus its detour. */
   addedDelaySeconds: number;
-}
-
-export function insertRequest(
-  waypoints: readonly PlannedWaypoint[],
-  request: RideRequest,
-  { pickupIndex, dropOffIndex }: InsertionIndexes,
-): PlannedWaypoint[] {
-  return waypoints.toSpliced(pickupIndex, 0, request.pickup).toSpliced(dropOffIndex, 0, request.dropOff);
 }
 
 /** Returns the vehicle's new plan, with the assignment's delay added to each waypoint. */
@@ -46,7 +35,9 @@ export function applyAssignment(assignment: Assignment, request: RideRequest, ro
     .toSpliced(pickupIndex, 0, pickupSeconds)
     .toSpliced(dropOffIndex, 0, pickupSeconds + WAYPOINT_DURATION_SECONDS + directSeconds);
 
-  const waypoints = insertRequest(vehicle.waypoints, request, assignment);
+  const waypoints = vehicle.waypoints
+    .toSpliced(pickupIndex, 0, request.pickup)
+    .toSpliced(dropOffIndex, 0, request.dropOff);
   const schedule = calculateSchedule(router, vehicle.position, waypoints);
   return waypoints.map((waypoint, index) => {
     const delaySeconds = Math.max(0, (schedule[index] ?? 0) - (undelayedSchedule[index] ?? 0));

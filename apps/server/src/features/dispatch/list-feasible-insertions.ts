@@ -1,6 +1,11 @@
-import { calculateSchedule, countOccupiedSeats, getSeatChange, WAYPOINT_DURATION_SECONDS } from '../rides/ride-plan.ts';
-import type { Router } from '../routing/router.ts';
-import { insertRequest, type Assignment, type InsertionIndexes, type RideRequest, type Vehicle } from './assignment.ts';
+import {
+  countOccupiedSeats,
+  getSeatChange,
+  WAYPOINT_DURATION_SECONDS,
+  type PlannedWaypoint,
+} from '../rides/ride-plan.ts';
+import type { RoadPosition, Router } from '../routing/router.ts';
+import type { Assignment, RideRequest, Vehicle } from './assignment.ts';
 
 export interface InsertionLimits {
   maxDetourSeconds: number;
@@ -8,79 +13,133 @@ export interface InsertionLimits {
   maxPickupSeconds: number;
 }
 
+/** The car's state at one waypoint of a plan. Candidate plans share the visits that they have in common. */
+interface Visit {
+  position: RoadPosition;
+  arrivalSeconds: number;
+  /** Later than `arrivalSeconds` when the car waits for a scheduled pickup. */
+  startSeconds: number;
+  departureSeconds: number;
+  occupiedSeatCount: number;
+  totalDrivingSeconds: number;
+  /** The delay that the insertion adds to the drop-offs up to this waypoint. */
+  totalDelaySeconds: number;
+}
+
+/** The drive to one waypoint of the plan without the request. */
+interface CurrentLeg {
+  waypoint: PlannedWaypoint;
+  durationSeconds: number;
+  start: Visit;
+  end: Visit;
+}
+
 interface InsertionSearch {
   request: RideRequest;
   vehicle: Vehicle;
   router: Router;
   limits: InsertionLimits;
-  currentSchedule: number[];
-  currentDrivingSeconds: number;
-  occupiedSeatCount: number;
-  directSeconds: number;
+  currentLegs: CurrentLeg[];
 }
 
-/** Drives the resulting plan from start to end, and returns null at the first leg that breaks a limit. */
-function evaluateInsertion(search: InsertionSearch, indexes: InsertionIndexes): Assignment | null {
-  const { request, vehicle, router, limits } = search;
-  const { pickupIndex, dropOffIndex } = indexes;
-  let position = vehicle.position;
-  let occupiedSeatCount = search.occupiedSeatCount;
-  let departureSeconds = 0;
-  let currentIndex = 0;
-  let pickupSeconds = 0;
-  let dropOffSeconds = 0;
-  let drivingSeconds = 0;
-  let addedDelaySeconds = 0;
+function createInitialVisit({ position, waypoints }: Vehicle): Visit {
+  return {
+    position,
+    arrivalSeconds: 0,
+    startSeconds: 0,
+    departureSeconds: 0,
+    occupiedSeatCount: countOccupiedSeats(waypoints),
+    totalDrivingSeconds: 0,
+    totalDelaySeconds: 0,
+  };
+}
 
-  for (const waypoint of insertRequest(vehicle.waypoints, request, indexes)) {
-    occupiedSeatCount += getSeatChange(waypoint);
-    if (occupiedSeatCount > vehicle.seatCapacity) return null;
+function visitWaypoint(previous: Visit, waypoint: PlannedWaypoint, legSeconds: number): Visit {
+  const arrivalSeconds = previous.departureSeconds + legSeconds;
+  const startSeconds = Math.max(arrivalSeconds, waypoint.earliestSeconds);
+  return {
+    position: waypoint.position,
+    arrivalSeconds,
+    startSeconds,
+    departureSeconds: startSeconds + WAYPOINT_DURATION_SECONDS,
+    occupiedSeatCount: previous.occupiedSeatCount + getSeatChange(waypoint),
+    totalDrivingSeconds: previous.totalDrivingSeconds + legSeconds,
+    totalDelaySeconds: previous.totalDelaySeconds,
+  };
+}
 
-    const legSeconds = router.getDurationSeconds(position, waypoint.position);
-    if (legSeconds === Infinity) return null;
-    const startSeconds = Math.max(departureSeconds + legSeconds, waypoint.earliestSeconds);
+/** An unreachable waypoint has a `delaySeconds` of Infinity or NaN, which fails the comparison. */
+function isWithinLimits({ vehicle, limits }: InsertionSearch, visit: Visit, delaySeconds: number): boolean {
+  return visit.occupiedSeatCount <= vehicle.seatCapacity && delaySeconds <= limits.maxDetourSeconds;
+}
 
-    let delaySeconds = 0;
-    if (waypoint === request.pickup) {
-      pickupSeconds = startSeconds;
-      addedDelaySeconds += startSeconds - waypoint.earliestSeconds;
-    } else if (waypoint === request.dropOff) {
-      dropOffSeconds = startSeconds;
-      delaySeconds = startSeconds - pickupSeconds - WAYPOINT_DURATION_SECONDS - search.directSeconds;
-    } else {
-      delaySeconds = startSeconds - (search.currentSchedule[currentIndex] ?? 0);
-      currentIndex += 1;
-      if (delaySeconds > 0 && startSeconds > waypoint.latestSeconds) return null;
+/** Returns null if the insertion makes `waypoint` break a limit. */
+function visitCurrentWaypoint(search: InsertionSearch, previous: Visit, leg: CurrentLeg): Visit | null {
+  const { waypoint } = leg;
+  const isLegUnchanged = previous.position === leg.start.position;
+  const legSeconds = isLegUnchanged
+    ? leg.durationSeconds
+    : search.router.getDurationSeconds(previous.position, waypoint.position);
+  const visit = visitWaypoint(previous, waypoint, legSeconds);
+
+  const delaySeconds = visit.startSeconds - leg.end.startSeconds;
+  if (delaySeconds > 0 && visit.startSeconds > waypoint.latestSeconds) return null;
+  if (!isWithinLimits(search, visit, waypoint.addedDelaySeconds + delaySeconds)) return null;
+
+  if (waypoint.kind === 'dropOff') visit.totalDelaySeconds += delaySeconds;
+  return visit;
+}
+
+/** Returns the plan's last visit, or null if a waypoint from `firstLegIndex` on breaks a limit. */
+function visitRemainingWaypoints(search: InsertionSearch, previous: Visit, firstLegIndex: number): Visit | null {
+  const leg = search.currentLegs.at(firstLegIndex);
+  if (!leg) return previous;
+
+  const visit = visitCurrentWaypoint(search, previous, leg);
+  return visit && visitRemainingWaypoints(search, visit, firstLegIndex + 1);
+}
+
+/** Tries the drop-off directly after `pickup`, and then after each later waypoint until one breaks a limit. */
+function listDropOffInsertions(search: InsertionSearch, pickup: Visit, pickupIndex: number): Assignment[] {
+  const { request, vehicle, router, currentLegs } = search;
+  const directSeconds = router.getDurationSeconds(pickup.position, request.dropOff.position);
+  const currentDrivingSeconds = currentLegs.at(-1)?.end.totalDrivingSeconds ?? 0;
+  const waitSeconds = pickup.startSeconds - request.pickup.earliestSeconds;
+
+  const insertions: Assignment[] = [];
+  let previous: Visit | null = pickup;
+  for (let legIndex = pickupIndex; previous; legIndex += 1) {
+    const legSeconds =
+      previous === pickup ? directSeconds : router.getDurationSeconds(previous.position, request.dropOff.position);
+    const dropOff = visitWaypoint(previous, request.dropOff, legSeconds);
+    const detourSeconds = dropOff.startSeconds - pickup.departureSeconds - directSeconds;
+    const end = isWithinLimits(search, dropOff, detourSeconds) && visitRemainingWaypoints(search, dropOff, legIndex);
+    if (end) {
+      insertions.push({
+        vehicle,
+        pickupIndex,
+        dropOffIndex: legIndex + 1,
+        pickupSeconds: pickup.startSeconds,
+        dropOffSeconds: dropOff.startSeconds,
+        addedDrivingSeconds: end.totalDrivingSeconds - currentDrivingSeconds,
+        addedDelaySeconds: waitSeconds + detourSeconds + end.totalDelaySeconds,
+      });
     }
-    if (waypoint.addedDelaySeconds + delaySeconds > limits.maxDetourSeconds) return null;
 
-    if (waypoint.kind === 'dropOff') addedDelaySeconds += delaySeconds;
-    drivingSeconds += legSeconds;
-    departureSeconds = startSeconds + WAYPOINT_DURATION_SECONDS;
-    position = waypoint.position;
+    const leg = currentLegs.at(legIndex);
+    previous = leg ? visitCurrentWaypoint(search, previous, leg) : null;
   }
-
-  const addedDrivingSeconds = drivingSeconds - search.currentDrivingSeconds;
-  return { vehicle, pickupIndex, dropOffIndex, pickupSeconds, dropOffSeconds, addedDrivingSeconds, addedDelaySeconds };
+  return insertions;
 }
 
-function calculateDrivingSeconds(router: Router, { position, waypoints }: Vehicle): number {
-  return waypoints.reduce(
-    (seconds, waypoint, index) =>
-      seconds + router.getDurationSeconds(waypoints[index - 1]?.position ?? position, waypoint.position),
-    0,
-  );
-}
-
-function canReachPickup(search: InsertionSearch, pickupIndex: number): boolean {
-  const { request, vehicle, router, limits, currentSchedule } = search;
-  if (pickupIndex === 0) {
-    return router.getDurationSeconds(vehicle.position, request.pickup.position) <= limits.maxPickupSeconds;
-  }
-
-  const origin = vehicle.waypoints[pickupIndex - 1]?.position ?? vehicle.position;
-  const departureSeconds = (currentSchedule[pickupIndex - 1] ?? 0) + WAYPOINT_DURATION_SECONDS;
-  return departureSeconds + router.getDurationSeconds(origin, request.pickup.position) <= limits.maxPickupSeconds;
+function listCurrentLegs(router: Router, initialVisit: Visit, waypoints: readonly PlannedWaypoint[]): CurrentLeg[] {
+  let end = initialVisit;
+  return waypoints.map((waypoint) => {
+    const start = end;
+    const durationSeconds = router.getDurationSeconds(start.position, waypoint.position);
+    end = visitWaypoint(start, waypoint, durationSeconds);
+    return { waypoint, durationSeconds, start, end };
+  });
 }
 
 export function canPool(request: RideRequest, vehicle: Vehicle): boolean {
@@ -101,27 +160,19 @@ export function listFeasibleInsertions(
   router: Router,
   limits: InsertionLimits,
 ): Assignment[] {
-  const { waypoints } = vehicle;
-  const search: InsertionSearch = {
-    request,
-    vehicle,
-    router,
-    limits,
-    currentSchedule: calculateSchedule(router, vehicle.position, waypoints),
-    currentDrivingSeconds: calculateDrivingSeconds(router, vehicle),
-    occupiedSeatCount: countOccupiedSeats(waypoints),
-    directSeconds: router.getDurationSeconds(request.pickup.position, request.dropOff.position),
-  };
-  const firstPickupIndex = getFirstPickupIndex(request, vehicle);
+  const initialVisit = createInitialVisit(vehicle);
+  const currentLegs = listCurrentLegs(router, initialVisit, vehicle.waypoints);
+  const search = { request, vehicle, router, limits, currentLegs };
+  const lastVisit = currentLegs.at(-1)?.end ?? initialVisit;
 
   const insertions: Assignment[] = [];
-  for (let pickupIndex = firstPickupIndex; pickupIndex <= waypoints.length; pickupIndex += 1) {
-    if (!canReachPickup(search, pickupIndex)) continue;
+  for (let pickupIndex = getFirstPickupIndex(request, vehicle); pickupIndex <= currentLegs.length; pickupIndex += 1) {
+    const previous = currentLegs.at(pickupIndex)?.start ?? lastVisit;
+    const legSeconds = router.getDurationSeconds(previous.position, request.pickup.position);
+    const pickup = visitWaypoint(previous, request.pickup, legSeconds);
+    if (pickup.arrivalSeconds > limits.maxPickupSeconds || pickup.occupiedSeatCount > vehicle.seatCapacity) continue;
 
-    for (let dropOffIndex = pickupIndex + 1; dropOffIndex <= waypoints.length + 1; dropOffIndex += 1) {
-      const insertion = evaluateInsertion(search, { pickupIndex, dropOffIndex });
-      if (insertion) insertions.push(insertion);
-    }
+    insertions.push(...listDropOffInsertions(search, pickup, pickupIndex));
   }
   return insertions;
 }
