@@ -1,3 +1,5 @@
+import { SERVER_TIME_HEADER } from '@campus-ride/domain/api/server-time';
+import { signOutEndpoint } from '@campus-ride/domain/auth/endpoints';
 import { getCampusEndpoint, getCampusMapEndpoint } from '@campus-ride/domain/campuses/endpoints';
 import { getProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { HOUR_MS } from '@campus-ride/domain/time/durations';
@@ -66,4 +68,18 @@ test('ignores the server time of a cacheable response', async () => {
   await api.request(getCampusMapEndpoint, { params, querystring: { version } });
 
   expect(serverClock.now().toISOString()).toMatch(/^2027-01-11T09:41/);
+});
+
+test('does not set the clock back by the delay of a slow response', async () => {
+  const device = createFakeDevice();
+  const { api, serverClock } = createAppRuntime({ apiUrl: 'http://localhost', services: device });
+  jest.setSystemTime(new Date('2027-01-11T09:41:00Z'));
+  const headers = { [SERVER_TIME_HEADER]: String(Date.now()) };
+  jest.spyOn(device.network, 'fetch').mockResolvedValue(new Response('{}', { headers }));
+  const request = api.request(signOutEndpoint, {});
+
+  jest.setSystemTime(new Date('2027-01-11T09:43:00Z'));
+  await request;
+
+  expect(serverClock.now().toISOString()).toMatch(/^2027-01-11T09:43/);
 });

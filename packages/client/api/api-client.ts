@@ -41,12 +41,13 @@ function isCacheable(response: Response): boolean {
 export function createApiClient({ apiUrl, network, session, serverClock }: ApiClientDependencies): ApiClient {
   async function fetchJson(request: HttpRequest, signal: AbortSignal): ReturnType<HttpTransport> {
     const token = session.getToken();
+    const sentAtMs = Date.now();
     const response = await network.fetch(apiUrl + request.path, { ...buildFetchOptions(request, token), signal });
 
     // A proxy's error page or a Wi-Fi login page is not the API's response, and must not end the session.
     const serverTime = response.headers.get(SERVER_TIME_HEADER);
     if (serverTime === null) throw new Error(`response with status ${response.status} has no ${SERVER_TIME_HEADER}`);
-    if (!isCacheable(response)) serverClock.synchronize(Number(serverTime));
+    if (!isCacheable(response)) serverClock.synchronize(Number(serverTime), Date.now() - sentAtMs);
 
     const body: unknown = await response.json();
     const isCurrentSession = token !== null && token === session.getToken();

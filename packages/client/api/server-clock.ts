@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Unsubscribe } from '../device-types/device-services';
 import type { LocalStore, StoredValue } from '../storage/local-store';
 
-// Smaller differences are network latency, and applying them would make countdowns jitter.
+// Applying a smaller correction would make countdowns jitter.
 const OFFSET_TOLERANCE_MS = SECOND_MS;
 
 /** The server's time minus the device's time. */
@@ -11,18 +11,20 @@ const CLOCK_OFFSET_MS: StoredValue<number> = { key: 'clockOffsetMs', schema: z.n
 
 export interface ServerClock {
   now(): Date;
-  synchronize(serverTimeMs: number): void;
+  /** The server read `serverTimeMs` from its clock at some moment during the last `roundTripMs`. */
+  synchronize(serverTimeMs: number, roundTripMs?: number): void;
   watchOffset(listener: () => void): Unsubscribe;
 }
 
 export function createServerClock(localStore: LocalStore): ServerClock {
   return {
     now: () => new Date(Date.now() + localStore.read(CLOCK_OFFSET_MS)),
-    synchronize(serverTimeMs): void {
-      const offsetMs = serverTimeMs - Date.now();
-      if (Math.abs(offsetMs - localStore.read(CLOCK_OFFSET_MS)) > OFFSET_TOLERANCE_MS) {
-        localStore.write(CLOCK_OFFSET_MS, offsetMs);
-      }
+    synchronize(serverTimeMs, roundTripMs = 0): void {
+      const measuredOffsetMs = serverTimeMs - Date.now();
+      const storedOffsetMs = localStore.read(CLOCK_OFFSET_MS);
+      const isBehind = storedOffsetMs < measuredOffsetMs - OFFSET_TOLERANCE_MS;
+      const isAhead = storedOffsetMs > measuredOffsetMs + roundTripMs + OFFSET_TOLERANCE_MS;
+      if (isBehind || isAhead) localStore.write(CLOCK_OFFSET_MS, measuredOffsetMs);
     },
     watchOffset: (listener) => localStore.watch(CLOCK_OFFSET_MS, listener),
   };
