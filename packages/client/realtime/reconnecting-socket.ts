@@ -26,14 +26,17 @@ export class ReconnectingSocket {
   #status: 'connecting' | 'live' | 'waiting' | 'closed' = 'waiting';
   #connection: SocketConnection | undefined;
   #timeoutId: ReturnType<typeof setTimeout> | undefined;
+  #timerDeadlineMs = 0;
   #failureCount = 0;
 
   constructor(options: ReconnectingSocketOptions) {
     this.#options = options;
   }
 
-  /** Skips any remaining backoff delay. Does nothing while a connection exists, or after `close`. */
+  /** Skips any remaining backoff delay. Does nothing while a connection is within its timeout, or after `close`. */
   connect(): void {
+    // Timers stop while the phone sleeps, so on resuming, the timeout can be overdue without having fired.
+    if (this.#connection && Date.now() > this.#timerDeadlineMs) this.#disconnect('waiting');
     if (this.#status !== 'waiting') return;
 
     const connection = this.#options.openConnection();
@@ -101,5 +104,6 @@ export class ReconnectingSocket {
   #restartTimer(callback: () => void, delayMs: number): void {
     clearTimeout(this.#timeoutId);
     this.#timeoutId = setTimeout(callback, delayMs);
+    this.#timerDeadlineMs = Date.now() + delayMs;
   }
 }

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { signOutEndpoint } from '@campus-ride/domain/auth/endpoints';
 import { updateProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { HOUR_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
@@ -90,6 +91,18 @@ describe('a socket that died silently', () => {
     expect(await screen.findByText('Ama Mensah')).toBeVisible();
   });
 
+  test('is replaced on returning to the foreground although timers were suspended', async () => {
+    const device = await openAccount();
+    device.network.silenceOpenSockets();
+    await setAppState('background');
+    jest.setSystemTime(Date.now() + 60 * SECOND_MS);
+    const openSocket = jest.spyOn(device.network, 'openSocket');
+
+    await setAppState('active');
+
+    expect(openSocket).toHaveBeenCalledWith(expect.stringMatching(/\/user$/));
+  });
+
   test('does not prevent a refetch on returning to the foreground', async () => {
     const device = await openAccount();
     device.network.areSocketsSilent = true;
@@ -124,7 +137,7 @@ describe('a revoked session', () => {
 
 test('books a ride when the cache fails to open', async () => {
   // SQLite cannot open a database whose directory is a file.
-  const device = { ...createFakeDevice(), cache: createKeyValueCache('rider', 'package.json') };
+  const device = { ...createFakeDevice(), cache: createKeyValueCache(path.resolve('package.json/rider')) };
   device.errorReporter.reportError.mockReturnValue();
   await renderRiderApp(app, { user: rider, device, path: await buildOptionsPath(app) });
 
