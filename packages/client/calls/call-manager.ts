@@ -42,11 +42,13 @@ export class CallManager {
     else if ('callId' in message) this.store.getState().session?.handleMessage(message);
   }
 
-  /** Finds a call that started ringing while the socket was closed, as when its push notification opens the app. */
+  /** Applies a ring that started or stopped while the socket was closed, as when a call's push opens the app. */
   async checkIncomingCall(): Promise<void> {
+    const { session } = this.store.getState();
     try {
       const { call } = await this.#runtime.api.request(getIncomingCallEndpoint, {});
       if (call) this.#receiveCall(call);
+      else if (session?.store.getState().phase === 'incoming') session.endCall('noAnswer');
     } catch (error) {
       // After a failed request the caller sees "No answer", as for any unreachable callee.
       reportUnexpectedError(this.#runtime.services.errorReporter, error);
@@ -55,9 +57,9 @@ export class CallManager {
 
   #receiveCall(call: Call): void {
     const { session } = this.store.getState();
-    // When both participants dial at once, the server accepts one call and refuses the other.
-    if (session?.store.getState().phase === 'dialing') session.hangUp();
-    if (session && (session.id === call.id || !session.hasEnded())) return;
+    if (session?.id === call.id) return;
+    // The server rings only a user with no open call, so it has refused or ended any other call on this device.
+    session?.hangUp();
     this.#openSession(createCallState(call, 'incoming'));
   }
 

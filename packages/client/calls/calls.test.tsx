@@ -201,19 +201,53 @@ describe('an active call', () => {
   });
 });
 
-test('an active call answers a socket heartbeat with a keep-alive message', async () => {
-  const app = await startTestApp();
-  const { rider, booking } = await createMatchedRide(app);
-  const device = createFakeDevice();
-  device.tokenStorage.writeToken(rider.sessionToken);
-  const manager = new CallManager(createAppRuntime({ apiUrl: app.url, services: device }));
-  const sendMessage = jest.fn();
-  manager.setMessageSender(sendMessage);
-  manager.startCall({ bookingId: booking.id, peerName: 'Kwame', peerRole: 'driver' });
-  await waitFor(() => expect(manager.store.getState().session?.store.getState().phase).toBe('ringing'));
-  device.callMedia.setConnectionState('connected');
+describe('CallManager', () => {
+  /** No socket is open, so the manager receives only the messages that the test passes to it. */
+  async function createRiderCallManager() {
+    const app = await startTestApp();
+    const ride = await createMatchedRide(app);
+    const device = createFakeDevice();
+    device.tokenStorage.writeToken(ride.rider.sessionToken);
+    const manager = new CallManager(createAppRuntime({ apiUrl: app.url, services: device }));
+    const getCallState = () => manager.store.getState().session?.store.getState();
+    return { ...ride, device, manager, getCallState };
+  }
 
-  manager.handleMessage({ type: 'heartbeat', version: null });
+  async function missEndOfIncomingCall() {
+    const context = await createRiderCallManager();
+    const call = await startTestCall(context.driver, context.booking);
+    await context.manager.checkIncomingCall();
+    await endTestCall(context.driver, call, 'hungUp');
+    return context;
+  }
 
-  expect(sendMessage.mock.calls).toMatchObject([[{ type: 'callKeepAlive' }]]);
+  test('answers a socket heartbeat with a keep-alive message during a call', async () => {
+    const { booking, device, manager, getCallState } = await createRiderCallManager();
+    const sendMessage = jest.fn();
+    manager.setMessageSender(sendMessage);
+    manager.startCall({ bookingId: booking.id, peerName: 'Kwame', peerRole: 'driver' });
+    await waitFor(() => expect(getCallState()?.phase).toBe('ringing'));
+    device.callMedia.setConnectionState('connected');
+
+    manager.handleMessage({ type: 'heartbeat', version: null });
+
+    expect(sendMessage.mock.calls).toMatchObject([[{ type: 'callKeepAlive' }]]);
+  });
+
+  test('stops ringing for a call that ended while the socket was down', async () => {
+    const { manager, getCallState } = await missEndOfIncomingCall();
+
+    await manager.checkIncomingCall();
+
+    expect(getCallState()).toMatchObject({ phase: 'ended', outcome: 'missed' });
+  });
+
+  test('rings for a new call although it missed the end of the previous one', async () => {
+    const { driver, booking, manager, getCallState } = await missEndOfIncomingCall();
+    const call = await startTestCall(driver, booking);
+
+    manager.handleMessage({ type: 'callIncoming', call });
+
+    expect(getCallState()).toMatchObject({ phase: 'incoming', call: { id: call.id } });
+  });
 });
