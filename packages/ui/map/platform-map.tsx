@@ -49,11 +49,13 @@ export function PlatformMap(props: PlatformMapProps): ReactElement {
   const googleMapStyle = useMemo(() => createGoogleMapStyle(colors), [colors]);
 
   useEffect(() => {
-    if (!isReady || !isFollowing) return;
-    mapRef.current?.animateToRegion(
-      convertToRegion(camera, { width, height }),
-      isMotionReduced ? 0 : durationMs.camera,
+    if (!isReady || !isFollowing) return undefined;
+    const region = convertToRegion(camera, { width, height });
+    // Within a frame, Android runs view commands before it applies props, and a new `mapPadding` cancels the animation.
+    const frameId = requestAnimationFrame(() =>
+      mapRef.current?.animateToRegion(region, isMotionReduced ? 0 : durationMs.camera),
     );
+    return (): void => cancelAnimationFrame(frameId);
   }, [isReady, restoreCount, isFollowing, camera, width, height, isMotionReduced]);
 
   // When a screen is uncovered, Android recreates its map with the camera that it saved and each shape's first props.
