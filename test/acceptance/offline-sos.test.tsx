@@ -1,13 +1,16 @@
+import { createAppRuntime } from '@campus-ride/client/runtime/app-runtime';
+import { raiseAlert } from '@campus-ride/client/sos/alert-actions';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { createTestBooking, createTestPinLocation } from '@campus-ride/test-support/bookings';
 import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
 import { holdSosButton } from '@campus-ride/test-support/native/hold-sos-button';
-import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
+import { advanceAppTime, pressButton, setAppState } from '@campus-ride/test-support/native/interactions';
+import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { createRideOnTrip, fetchSosEvents, listSmsTexts, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
 import { createTestRider } from '@campus-ride/test-support/users';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
 
 const EXPECTED_MESSAGE = {
   phone: '+233244000111',
@@ -164,4 +167,69 @@ test('a device that cannot send SMS says that nobody was texted', async () => {
   await holdSosButton();
 
   expect(await screen.findByText('We can’t reach Mum yet')).toBeOnTheScreen();
+});
+
+describe('a sync that fails in the background', () => {
+  async function failSyncInBackground() {
+    const { device } = await renderTrip();
+    await act(() => device.network.setMode('offline'));
+    await setAppState('background');
+    await holdSosButton();
+    await screen.findByText('We can’t reach Mum yet');
+    return device;
+  }
+
+  test('does not open the composer over another app', async () => {
+    const device = await failSyncInBackground();
+
+    expect(device.smsComposer.messages).toEqual([]);
+  });
+
+  test('opens the composer on returning to the foreground', async () => {
+    const device = await failSyncInBackground();
+
+    await setAppState('active');
+
+    await waitFor(() => expect(device.smsComposer.messages).toEqual([EXPECTED_MESSAGE]));
+  });
+});
+
+test('the composer opens when the server has revoked the session', async () => {
+  const app = await startTestApp();
+  const device = createFakeDevice();
+  device.tokenStorage.writeToken('revoked-token');
+  const runtime = createAppRuntime({ apiUrl: app.url, services: device });
+
+  raiseAlert(
+    { runtime, senderName: 'Ama Owusu', contact: TRUSTED_CONTACT, stops: [] },
+    { actorType: 'rider', bookingId: null, position: null, car: null, trip: null },
+  );
+
+  await waitFor(() => expect(device.smsComposer.messages[0]?.text).toContain('SOS from Ama Owusu'));
+});
+
+test('sign-out is refused while an alert is unsent', async () => {
+  const { app, device } = await raiseSosOffline();
+  await renderRiderApp(app, { path: '/account', device });
+
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+
+  expect(await screen.findByText(/^Some updates haven’t been sent yet/)).toBeOnTheScreen();
+});
+
+test('a driver’s alert syncs after a position report with no screen mounted', async () => {
+  const app = await startTestApp();
+  const { driver } = await createRideOnTrip(app);
+  const device = await renderDriverApp(app, { user: driver });
+  await screen.findByRole('button', { name: 'SOS' });
+  await act(() => device.network.setMode('offline'));
+  await holdSosButton();
+  await screen.findByText('Opened in Messages');
+  await cleanup();
+  device.network.setMode('online');
+
+  await device.locationTracker.emitReading(driver.position);
+
+  expect(await fetchSosEvents(driver)).toHaveLength(1);
 });

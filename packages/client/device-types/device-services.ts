@@ -31,6 +31,7 @@ export interface NetworkService {
   watchConnectivity(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
+/** Positions that are too inaccurate to identify a stop are discarded. */
 export interface LocationService {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
@@ -51,6 +52,8 @@ export interface NotificationService {
   getPushToken(): Promise<string | null>;
   unregisterPush(): Promise<void>;
   showNotification(notification: Notification): Promise<void>;
+  /** Removes the displayed notifications, and forgets any press that has not been handled. */
+  dismissNotifications(): Promise<void>;
   /** Whether a push that arrives while the app is in the foreground is displayed. */
   setForegroundPushVisible(isVisible: boolean): void;
   /** Calls `listener` with the unvalidated target of each pressed notification, including one that launched the app. */

@@ -5,13 +5,13 @@ import type { KeyValueCache } from '../device-types/device-services';
 const rowsSchema = z.array(z.object({ key: z.string(), value: z.string() }));
 
 export function createKeyValueCache(namespace: string): KeyValueCache {
+  const name = `${namespace}-cache.sqlite`;
   let database: DB | undefined;
 
   // Opened on first use, so that a failure reaches the caller's error handling instead of the entry point.
   function getDatabase(): DB {
     if (!database) {
-      database = open({ name: `${namespace}-cache.sqlite` });
-      database.executeSync('PRAGMA secure_delete = ON');
+      database = open({ name });
       // Writes block the JavaScript thread, and by default each one would wait for the disk.
       database.executeSync('PRAGMA journal_mode = WAL');
       database.executeSync('PRAGMA synchronous = NORMAL');
@@ -31,10 +31,11 @@ export function createKeyValueCache(namespace: string): KeyValueCache {
     delete(key): void {
       getDatabase().executeSync('DELETE FROM entries WHERE key = ?', [key]);
     },
+    // Unlike a DELETE statement, deleting the files also works on a full disk and on a corrupt database.
     clear(): void {
-      getDatabase().executeSync('DELETE FROM entries');
-      // The write-ahead log still holds the deleted values.
-      getDatabase().executeSync('PRAGMA wal_checkpoint(TRUNCATE)');
+      const discardedDatabase = database ?? open({ name });
+      database = undefined;
+      discardedDatabase.delete();
     },
   };
 }

@@ -1,12 +1,9 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import * as Location from 'expo-location';
 import type { LocationService, PermissionStatus } from '../device-types/device-services';
+import { convertToCoordinates } from './convert-to-coordinates';
 
 const WATCH_OPTIONS = { accuracy: Location.Accuracy.High, distanceInterval: 10, mayShowUserSettingsDialog: false };
-
-function convertToCoordinates({ coords }: Location.LocationObject): Coordinates {
-  return { lat: coords.latitude, lng: coords.longitude };
-}
 
 export function createLocationService(): LocationService {
   let wasPromptRefused = false;
@@ -30,9 +27,10 @@ export function createLocationService(): LocationService {
       return location && convertToCoordinates(location);
     },
     async watchPosition(listener) {
-      const subscription = await Location.watchPositionAsync(WATCH_OPTIONS, (location) =>
-        listener(convertToCoordinates(location)),
-      );
+      const subscription = await Location.watchPositionAsync(WATCH_OPTIONS, (location) => {
+        const coordinates = convertToCoordinates(location);
+        if (coordinates) listener(coordinates);
+      });
       return () => subscription.remove();
     },
   };

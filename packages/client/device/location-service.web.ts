@@ -1,12 +1,9 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import type { LocationService, PermissionStatus, Unsubscribe } from '../device-types/device-services';
+import { convertToCoordinates } from './convert-to-coordinates';
 
 // The timeout starts once the user has answered the permission prompt.
 const CACHED_POSITION_TIMEOUT_MS = 500;
-
-function convertToCoordinates({ coords }: GeolocationPosition): Coordinates {
-  return { lat: coords.latitude, lng: coords.longitude };
-}
 
 function readCachedPosition(maxAgeMs = Infinity): Promise<GeolocationPosition | GeolocationPositionError> {
   const options = { maximumAge: maxAgeMs, timeout: CACHED_POSITION_TIMEOUT_MS };
@@ -36,13 +33,12 @@ export function createLocationService(): LocationService {
       return 'coords' in result ? convertToCoordinates(result) : null;
     },
     watchPosition(listener): Promise<Unsubscribe> {
-      const watchId = navigator.geolocation.watchPosition(
-        (position) => listener(convertToCoordinates(position)),
-        null,
-        {
-          enableHighAccuracy: true,
-        },
-      );
+      function handlePosition(position: GeolocationPosition): void {
+        const coordinates = convertToCoordinates(position);
+        if (coordinates) listener(coordinates);
+      }
+
+      const watchId = navigator.geolocation.watchPosition(handlePosition, null, { enableHighAccuracy: true });
       return Promise.resolve(() => navigator.geolocation.clearWatch(watchId));
     },
   };

@@ -1,12 +1,16 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
 import { setAppState } from '@campus-ride/test-support/native/interactions';
 import NetInfo from '@react-native-community/netinfo';
+import { focusManager } from '@tanstack/react-query';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
+import { AppState } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices } from 'react-native-webrtc';
+import { createAppRuntime } from '../runtime/app-runtime';
 import { createCallMediaService } from './call-media-service';
 import { createKeyValueCache } from './key-value-cache';
 import { createLocationService } from './location-service';
@@ -14,6 +18,12 @@ import { createNetworkService } from './network-service';
 import { createNotificationService } from './notification-service';
 
 const DENIED_PERMISSION = { status: Location.PermissionStatus.DENIED, granted: false, expires: 'never' } as const;
+const GRANTED_PERMISSION = {
+  status: Location.PermissionStatus.GRANTED,
+  granted: true,
+  canAskAgain: true,
+  expires: 'never',
+} as const;
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -42,6 +52,33 @@ describe('location permission', () => {
     await location.requestPermission();
 
     expect(await location.getPermission()).toBe('denied');
+  });
+});
+
+describe.each([
+  { accuracyMeters: 30, expectedPosition: { lat: 7.42, lng: -0.36 }, expectedCallCount: 1 },
+  { accuracyMeters: 2000, expectedPosition: null, expectedCallCount: 0 },
+])('a fix with an accuracy of $accuracyMeters m', ({ accuracyMeters, expectedPosition, expectedCallCount }) => {
+  const coords = { latitude: 7.42, longitude: -0.36, accuracy: accuracyMeters };
+  const fix = {
+    timestamp: 0,
+    coords: { ...coords, altitude: null, altitudeAccuracy: null, heading: null, speed: null },
+  };
+
+  test(`gives the last known position ${JSON.stringify(expectedPosition)}`, async () => {
+    jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(GRANTED_PERMISSION);
+    jest.mocked(Location.getLastKnownPositionAsync).mockResolvedValue(fix);
+
+    expect(await createLocationService().getLastKnownPosition()).toEqual(expectedPosition);
+  });
+
+  test(`reaches a position listener ${expectedCallCount} times`, async () => {
+    const listener = jest.fn();
+    await createLocationService().watchPosition(listener);
+
+    jest.mocked(Location.watchPositionAsync).mock.lastCall?.[1](fix);
+
+    expect(listener).toHaveBeenCalledTimes(expectedCallCount);
   });
 });
 
@@ -95,6 +132,18 @@ test('reads the connection again on returning to the foreground', async () => {
   expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
+test('is focused after Android has recreated its activity in the foreground', async () => {
+  const { queryClient } = createAppRuntime({ apiUrl: 'http://localhost', services: createFakeDevice() });
+  queryClient.mount();
+  await setAppState('background');
+  queryClient.unmount();
+  AppState.currentState = 'active';
+
+  queryClient.mount();
+
+  expect(focusManager.isFocused()).toBe(true);
+});
+
 describe('cache files', () => {
   const directory = mkdtempSync(path.join(tmpdir(), 'campus-ride-cache-'));
 
@@ -111,5 +160,14 @@ describe('cache files', () => {
 
     const files = readdirSync(directory).map((fileName) => readFileSync(path.join(directory, fileName)));
     expect(files.some((file) => file.includes('+233201234567'))).toBe(expected);
+  });
+
+  test('are cleared even if SQLite cannot write to them', () => {
+    writeFileSync(path.join(directory, 'corrupt-cache.sqlite'), 'This file is not a database.');
+    const cache = createKeyValueCache(path.join(directory, 'corrupt'));
+
+    cache.clear();
+
+    expect(cache.readAll()).toEqual({});
   });
 });

@@ -1,4 +1,5 @@
 import type { NotificationChannel } from '@campus-ride/domain/notifications/schemas';
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -7,14 +8,26 @@ import type { AppName, NotificationService, PermissionStatus } from '../device-t
 
 const { HIGH, MAX } = Notifications.AndroidImportance;
 
+// A push is all that rings while the app is closed, so it vibrates for ten seconds.
+const CALL_VIBRATION_PATTERN_MS = [0, ...Array.from({ length: 10 }, () => SECOND_MS)];
+
+// Android keeps the importance, sound and vibration that a channel had when it was first created.
 const ANDROID_CHANNELS: {
   id: NotificationChannel;
   apps: AppName[];
   options: Notifications.NotificationChannelInput;
 }[] = [
-  { id: 'updates', apps: ['rider', 'driver'], options: { name: 'Ride updates', importance: HIGH } },
-  { id: 'calls', apps: ['rider', 'driver'], options: { name: 'Calls', importance: MAX } },
-  { id: 'offers', apps: ['driver'], options: { name: 'Ride offers', importance: MAX } },
+  {
+    id: 'updates',
+    apps: ['rider', 'driver'],
+    options: { name: 'Ride updates', importance: HIGH, enableVibrate: true },
+  },
+  {
+    id: 'calls',
+    apps: ['rider', 'driver'],
+    options: { name: 'Calls', importance: MAX, vibrationPattern: CALL_VIBRATION_PATTERN_MS },
+  },
+  { id: 'offers', apps: ['driver'], options: { name: 'Ride offers', importance: MAX, enableVibrate: true } },
 ];
 
 const easConfigSchema = z.object({ eas: z.object({ projectId: z.string() }) });
@@ -70,6 +83,10 @@ export function createNotificationService(appName: AppName): NotificationService
         content: { title, body, data: target, sound: true },
         trigger,
       });
+    },
+    async dismissNotifications(): Promise<void> {
+      Notifications.clearLastNotificationResponse();
+      await Notifications.dismissAllNotificationsAsync();
     },
     watchPresses(listener) {
       function handleResponse(response: Notifications.NotificationResponse): void {

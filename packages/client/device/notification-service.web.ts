@@ -8,6 +8,7 @@ function getPermissionStatus(): PermissionStatus {
 
 export function createNotificationService(): NotificationService {
   const pressListeners = new Set<(target: unknown) => void>();
+  const shownNotifications: Notification[] = [];
 
   return {
     getPermission: () => Promise.resolve(getPermissionStatus()),
@@ -21,11 +22,16 @@ export function createNotificationService(): NotificationService {
     showNotification({ id, title, body, target }): Promise<void> {
       // Tabs that show the same `tag` produce one notification.
       const notification = new Notification(title, { body, tag: id });
+      shownNotifications.push(notification);
       notification.addEventListener('click', () => {
         window.focus();
         notification.close();
         pressListeners.forEach((listener) => listener(target));
       });
+      return Promise.resolve();
+    },
+    dismissNotifications(): Promise<void> {
+      for (const notification of shownNotifications.splice(0)) notification.close();
       return Promise.resolve();
     },
     watchPresses(listener) {

@@ -4,8 +4,10 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { useStoredValue } from '../runtime/use-stored-value';
+import { usePushUnregistration } from '../session/use-push-unregistration';
 import { useSessionToken } from '../session/use-session-token';
 import { getCurrentStep, SIGN_IN_PROGRESS } from '../sign-in/sign-in-progress';
+import { useSosSync } from '../sos/use-sos-sync';
 
 // Expo requires this call at module scope. In a component it can come after the splash screen has hidden.
 void SplashScreen.preventAutoHideAsync();
@@ -23,6 +25,7 @@ export function RootNavigator(): ReactElement | null {
   if (!areFontsReady) return null;
   return (
     <UiProvider>
+      <BackgroundSync />
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected
           guard={isSignedIn}
@@ -36,4 +39,11 @@ export function RootNavigator(): ReactElement | null {
       </Stack>
     </UiProvider>
   );
+}
+
+/** Runs whichever screen is open, even a loading or error screen. As a component, it does not re-render the stack. */
+function BackgroundSync(): null {
+  useSosSync();
+  usePushUnregistration();
+  return null;
 }

@@ -3,12 +3,10 @@ import type { ReactElement } from 'react';
 import { CallProvider } from '../calls/call-provider';
 import type { AppName } from '../device-types/device-services';
 import { useNotificationDelivery } from '../notifications/use-notification-delivery';
-import { useSosSync } from '../sos/use-sos-sync';
 
 /** Notifications are handled here because a pressed one can open its screen only once this stack is mounted. */
 export function SignedInNavigator({ appName }: { appName: AppName }): ReactElement {
   useNotificationDelivery(appName);
-  useSosSync();
 
   return (
     <CallProvider>

@@ -153,6 +153,37 @@ describe('delivery', () => {
   });
 });
 
+describe('sign-out', () => {
+  async function signOut() {
+    await pressButton('Sign out');
+    await pressButton('Yes, sign out');
+    await screen.findByRole('button', { name: 'Continue with email' });
+  }
+
+  test('removes the notifications that the phone still shows', async () => {
+    await openApp('/account');
+    await notifyRider();
+    await waitFor(() => expect(device.notifications.shownNotifications).toHaveLength(1));
+
+    await signOut();
+
+    expect(device.notifications.shownNotifications).toEqual([]);
+  });
+
+  test('unregisters the push token when the connection returns', async () => {
+    device.notifications.pushToken = PUSH_TOKEN;
+    await openApp('/account');
+    await act(() => device.network.setMode('offline'));
+    jest.spyOn(device.notifications, 'unregisterPush').mockRejectedValueOnce(new Error('Firebase is unreachable'));
+    device.errorReporter.reportError.mockReturnValue();
+    await signOut();
+
+    await act(() => device.network.setMode('online'));
+
+    await waitFor(() => expect(device.notifications.pushToken).toBeNull());
+  });
+});
+
 describe('permission', () => {
   beforeEach(() => {
     device.notifications.permission = 'undetermined';
@@ -190,5 +221,16 @@ describe('press', () => {
     await renderRiderApp(app, { user: rider, device });
 
     expect(await screen.findByRole('button', { name: /^Cancel/ })).toBeVisible();
+  });
+
+  test('opens its target in place of the active ride when it launches the app', async () => {
+    await createTestBooking(app, rider);
+    await renderRiderApp(app, { user: rider, device });
+    await screen.findByRole('button', { name: /^Cancel/ });
+    device.notifications.launchTarget = { type: 'wallet' };
+
+    await renderRiderApp(app, { device });
+
+    expect(await screen.findByRole('tab', { name: 'Wallet', selected: true })).toBeVisible();
   });
 });

@@ -1,13 +1,16 @@
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 import Constants from 'expo-constants';
-import { AppState } from 'react-native';
 import { createApiClient, type ApiClient } from '../api/api-client';
 import { createServerClock, type ServerClock } from '../api/server-clock';
 import { createSession, type Session } from '../api/session';
-import type { DeviceServices, Unsubscribe } from '../device-types/device-services';
+import type { DeviceServices } from '../device-types/device-services';
 import { createQueryClient } from '../query/create-query-client';
 import { persistQueries } from '../query/persist-queries';
 import { LocalStore } from '../storage/local-store';
+import { watchAppFocus } from './app-focus';
+
+/** Sends a feature's stored updates, and resolves to whether the server now has them all. */
+type FlushOutbox = () => Promise<boolean>;
 
 /** The objects that live as long as the app's process. They also work outside React, as in a background task. */
 export interface AppRuntime {
@@ -18,11 +21,8 @@ export interface AppRuntime {
   session: Session;
   serverClock: ServerClock;
   api: ApiClient;
-}
-
-function watchAppFocus(listener: (isFocused: boolean) => void): Unsubscribe {
-  const subscription = AppState.addEventListener('change', (state) => listener(state !== 'background'));
-  return () => subscription.remove();
+  /** Sign-out erases stored updates, so it flushes each of these first. */
+  outboxes: Set<FlushOutbox>;
 }
 
 export function createAppRuntime({ apiUrl, services }: Pick<AppRuntime, 'apiUrl' | 'services'>): AppRuntime {
@@ -39,9 +39,10 @@ export function createAppRuntime({ apiUrl, services }: Pick<AppRuntime, 'apiUrl'
     queryClient.clear();
     localStore.clear();
     serverClock.synchronize(serverTime.getTime());
+    services.notifications.dismissNotifications().catch(services.errorReporter.reportError);
   }
 
   const session = createSession(services, eraseUserData);
   const api = createApiClient({ apiUrl, network: services.network, session, serverClock });
-  return { apiUrl, services, localStore, queryClient, session, serverClock, api };
+  return { apiUrl, services, localStore, queryClient, session, serverClock, api, outboxes: new Set() };
 }

@@ -1,17 +1,25 @@
 import { signOutEndpoint } from '@campus-ride/domain/auth/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { NetworkError } from '../api/network-error';
+import type { AppRuntime } from '../runtime/app-runtime';
 import { useAppRuntime } from '../runtime/app-runtime-context';
+import { HAS_STALE_PUSH_TOKEN } from './use-push-unregistration';
 
 const SIGN_OUT_TIMEOUT_MS = 5 * SECOND_MS;
 
-/** The device is signed out even when the server cannot be reached. */
-export function useSignOutMutation(): UseMutationResult<unknown, Error, void> {
-  const { api, session, services } = useAppRuntime();
-  return useMutation({
-    mutationFn: () => api.request(signOutEndpoint, {}, { timeoutMs: SIGN_OUT_TIMEOUT_MS }),
-    // The server still holds the push token, and would send this user's notifications to the signed-out device.
-    onError: () => void services.notifications.unregisterPush().catch(services.errorReporter.reportError),
-    onSettled: () => session.end(),
-  });
+async function signOut({ api, session, localStore, outboxes }: AppRuntime): Promise<void> {
+  for (const flushOutbox of outboxes) {
+    if (!(await flushOutbox())) throw new NetworkError('stored updates could not be sent before sign-out');
+  }
+
+  const [revocation] = await Promise.allSettled([api.request(signOutEndpoint, {}, { timeoutMs: SIGN_OUT_TIMEOUT_MS })]);
+  session.end();
+  if (revocation.status === 'rejected') localStore.write(HAS_STALE_PUSH_TOKEN, true);
+}
+
+/** Fails only if an SOS alert or a driver's action would be lost. Otherwise it also works offline. */
+export function useSignOutMutation(): UseMutationResult<void, Error, void> {
+  const runtime = useAppRuntime();
+  return useMutation({ mutationFn: () => signOut(runtime) });
 }

@@ -9,6 +9,7 @@ import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { waitForModalDismissal } from '@campus-ride/ui/layout/wait-for-modal-dismissal';
 import { randomUUID } from 'expo-crypto';
 import type { DeviceServices } from '../device-types/device-services';
+import { waitForForeground } from '../runtime/app-focus';
 import type { AppRuntime } from '../runtime/app-runtime';
 import { findAlert, saveAlert, STORED_ALERTS, updateReport, type StoredAlert } from './stored-alerts';
 import { syncAlert } from './sync-alerts';
@@ -46,33 +47,48 @@ async function openComposer({ runtime, contact }: SosContext, text: string): Pro
   }
 }
 
+function composeAlertText({ senderName, stops }: SosContext, alert: StoredAlert): string {
+  const { triggeredAt, position } = alert.report;
+  const details = { ...alert.details, locationName: position && describePosition(stops, position) };
+  return composeSosText({ senderName, triggeredAt, position, details, trackingUrl: null });
+}
+
 /** Resolves to whether the composer opened. */
 export async function openAlertComposer(context: SosContext, alert: StoredAlert): Promise<boolean> {
   const { localStore } = context.runtime;
-  const { triggeredAt, position, wasComposerOpened } = alert.report;
-  const details = { ...alert.details, locationName: position && describePosition(context.stops, position) };
-  const text = composeSosText({ senderName: context.senderName, triggeredAt, position, details, trackingUrl: null });
+  const { wasComposerOpened } = alert.report;
 
   // The composer's promise settles only when the user returns, and the system may end the app before that.
   saveAlert(localStore, alert);
   updateReport(localStore, alert.id, { wasComposerOpened: true });
-  const hasOpened = await openComposer(context, text);
+  const hasOpened = await openComposer(context, composeAlertText(context, alert));
   if (!hasOpened) updateReport(localStore, alert.id, { wasComposerOpened });
   return hasOpened;
 }
 
-async function deliverAlert(context: SosContext, alertId: string): Promise<void> {
+async function fallBackToComposer(context: SosContext, unsentAlert: StoredAlert): Promise<void> {
+  // From the background, Android would refuse to open the composer, or open it over an emergency call.
+  await waitForForeground();
+
+  const alert = findAlert(context.runtime.localStore, unsentAlert.id);
+  // The stored alert is erased if the server has revoked the session.
+  if (!alert) await openComposer(context, composeAlertText(context, unsentAlert));
+  else if (alert.eventId === null && !alert.report.isMarkedSafe) await openAlertComposer(context, alert);
+}
+
+async function deliverAlert(context: SosContext, raisedAlert: StoredAlert): Promise<void> {
   const { localStore, serverClock, services } = context.runtime;
   const replyDeadlineMs = Date.now() + REPLY_TIMEOUT_MS;
 
   const coordinates = await readCachedPosition(services);
   if (coordinates) {
-    updateReport(localStore, alertId, { position: { ...coordinates, reportedAt: serverClock.now().toISOString() } });
+    const position = { ...coordinates, reportedAt: serverClock.now().toISOString() };
+    updateReport(localStore, raisedAlert.id, { position });
   }
-  if (await syncAlert(context.runtime, alertId, replyDeadlineMs - Date.now())) return;
 
-  const alert = findAlert(localStore, alertId);
-  if (alert && !alert.report.isMarkedSafe) await openAlertComposer(context, alert);
+  const alert = findAlert(localStore, raisedAlert.id) ?? raisedAlert;
+  const isSynced = await syncAlert(context.runtime, alert.id, replyDeadlineMs - Date.now());
+  if (!isSynced) await fallBackToComposer(context, alert);
 }
 
 function storeNewAlert({ localStore, serverClock }: AppRuntime, { car, trip, ...subject }: SosSubject): StoredAlert {
@@ -93,7 +109,7 @@ export function raiseAlert(context: SosContext, subject: SosSubject): string {
   const repeatedAlert = localStore.read(STORED_ALERTS).find(({ report }) => isRepeatPress(report, serverClock.now()));
   const alert = repeatedAlert ?? storeNewAlert(context.runtime, subject);
 
-  void deliverAlert(context, alert.id);
+  void deliverAlert(context, alert);
   return alert.id;
 }
 
@@ -107,5 +123,6 @@ export async function markAlertSafe(context: SosContext, alert: StoredAlert): Pr
 
   // Offline, the sync fails while the confirmation dialog is still closing.
   await waitForModalDismissal();
+  await waitForForeground();
   await openComposer(context, composeSafeText(context.senderName));
 }

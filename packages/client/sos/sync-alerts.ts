@@ -37,8 +37,9 @@ export async function syncAlert(runtime: AppRuntime, alertId: string, timeoutMs?
   return true;
 }
 
-export function syncPendingAlerts(runtime: AppRuntime): void {
-  for (const alert of runtime.localStore.read(STORED_ALERTS)) {
-    if (alert.syncStatus !== 'synced') void syncAlert(runtime, alert.id);
-  }
+/** Resolves to whether the server accepted them all. Never rejects. */
+export async function syncPendingAlerts(runtime: AppRuntime): Promise<boolean> {
+  const pendingAlerts = runtime.localStore.read(STORED_ALERTS).filter((alert) => alert.syncStatus !== 'synced');
+  const results = await Promise.all(pendingAlerts.map((alert) => syncAlert(runtime, alert.id)));
+  return results.every((isAccepted) => isAccepted);
 }

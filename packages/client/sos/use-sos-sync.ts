@@ -20,12 +20,18 @@ export function useSosSync(): void {
   usePositionReports(alerts.find((alert) => isAlertOpen(alert.report, runtime.serverClock.now()))?.id);
 
   useEffect(() => {
-    if (isOnline) syncPendingAlerts(runtime);
+    const flushAlerts = (): Promise<boolean> => syncPendingAlerts(runtime);
+    runtime.outboxes.add(flushAlerts);
+    return (): void => void runtime.outboxes.delete(flushAlerts);
+  }, [runtime]);
+
+  useEffect(() => {
+    if (isOnline) void syncPendingAlerts(runtime);
   }, [isOnline, runtime]);
 
   useEffect(() => {
     if (!hasUnsyncedAlert) return undefined;
-    const intervalId = setInterval(() => syncPendingAlerts(runtime), SYNC_INTERVAL_MS);
+    const intervalId = setInterval(() => void syncPendingAlerts(runtime), SYNC_INTERVAL_MS);
     return (): void => clearInterval(intervalId);
   }, [hasUnsyncedAlert, runtime]);
 }

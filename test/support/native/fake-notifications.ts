@@ -37,6 +37,12 @@ export class FakeNotifications implements NotificationService {
     return Promise.resolve();
   }
 
+  dismissNotifications() {
+    this.shownNotifications.length = 0;
+    this.launchTarget = null;
+    return Promise.resolve();
+  }
+
   setForegroundPushVisible(isVisible: boolean) {
     this.isForegroundPushVisible = isVisible;
   }

@@ -2,6 +2,9 @@ import 'react-native-gesture-handler/jestSetup';
 import type { Ref } from 'react';
 import type { MapViewProps, Region } from 'react-native-maps';
 
+// React Native sets this at launch. Without it, expo-router runs its layout effects late, as it would on a server.
+Object.assign(navigator, { product: 'ReactNative' });
+
 jest.mock('react-native-worklets', () => jest.requireActual<object>('react-native-worklets/src/mock'));
 
 jest.mock('react-native-reanimated', () => ({
@@ -22,10 +25,17 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 // Runs real SQL. op-sqlite's own Node build needs better-sqlite3, for which `npm ci` invokes node-gyp.
 jest.mock('@op-engineering/op-sqlite', () => ({
   open: ({ name }: { name: string }) => {
+    const { rmSync } = jest.requireActual<typeof import('node:fs')>('node:fs');
     const { isAbsolute } = jest.requireActual<typeof import('node:path')>('node:path');
     const { DatabaseSync } = jest.requireActual<typeof import('node:sqlite')>('node:sqlite');
     const database = new DatabaseSync(isAbsolute(name) ? name : ':memory:');
-    return { executeSync: (sql: string, values: string[] = []) => ({ rows: database.prepare(sql).all(...values) }) };
+    return {
+      executeSync: (sql: string, values: string[] = []) => ({ rows: database.prepare(sql).all(...values) }),
+      delete() {
+        database.close();
+        if (isAbsolute(name)) for (const suffix of ['', '-wal', '-shm']) rmSync(name + suffix, { force: true });
+      },
+    };
   },
 }));
 
@@ -56,6 +66,8 @@ jest.mock('expo-location', () => ({
   ...jest.requireActual<object>('expo-location'),
   getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
+  watchPositionAsync: jest.fn(),
 }));
 
 jest.mock('expo-notifications', () => ({

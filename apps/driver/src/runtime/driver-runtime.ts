@@ -4,6 +4,7 @@ import type { DriverServices } from '../device/driver-services';
 import { ActionQueue } from './action-queue';
 import { OfferMonitor } from './offer-monitor';
 import { PositionReporter } from './position-reporter';
+import { QUEUED_ACTIONS } from './queued-actions';
 
 /** The driver app's addition to `AppRuntime`. It also works outside React, in the background location task. */
 interface DriverRuntime {
@@ -21,6 +22,10 @@ export function createDriverRuntime(
   const offerMonitor = new OfferMonitor(appRuntime, offerAlert);
   // Android suspends timers in the background, so each reading also checks whether the offer has expired.
   positionReporter.store.subscribe(() => offerMonitor.updateAlert());
+  appRuntime.outboxes.add(async () => {
+    await actionQueue.flushActions();
+    return appRuntime.localStore.read(QUEUED_ACTIONS).actions.length === 0;
+  });
   return { actionQueue, positionReporter, offerMonitor };
 }
 

@@ -1,6 +1,7 @@
 import { hasErrorCode } from '@campus-ride/client/errors/classify-error';
 import { reportUnexpectedError } from '@campus-ride/client/errors/report-unexpected-error';
 import type { AppRuntime } from '@campus-ride/client/runtime/app-runtime';
+import { syncPendingAlerts } from '@campus-ride/client/sos/sync-alerts';
 import { reportPositionEndpoint } from '@campus-ride/domain/drivers/endpoints';
 import { MOVING_REPORT_INTERVAL_MS, STATIONARY_REPORT_INTERVAL_MS } from '@campus-ride/domain/drivers/schemas';
 import { calculateDistanceMeters } from '@campus-ride/domain/geometry/coordinates';
@@ -95,7 +96,11 @@ export class PositionReporter {
     const isCurrentResult = result.stateVersion >= (getCachedDriverState(this.#runtime)?.version ?? 0);
     if (!result.isOnDuty && isCurrentResult) await this.stopReporting();
     // In the background, a successful report may be the only indication of a new offer or a restored connection.
-    await Promise.all([reconcileStateVersion(this.#runtime, result.stateVersion), this.#actionQueue.flushActions()]);
+    await Promise.all([
+      reconcileStateVersion(this.#runtime, result.stateVersion),
+      this.#actionQueue.flushActions(),
+      syncPendingAlerts(this.#runtime),
+    ]);
   }
 
   /** A failed report is not retried, since the next one replaces it. */

@@ -1,7 +1,8 @@
 import { createTestDriver } from '@campus-ride/test-support/drivers';
+import { pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 test('shows the registered car', async () => {
   const app = await startTestApp();
@@ -35,4 +36,19 @@ test('does not offer sign-out on duty', async () => {
 
   await screen.findByRole('button', { name: 'Go off duty to sign out' });
   expect(screen.queryByRole('button', { name: 'Sign out' })).toBeNull();
+});
+
+test('refuses to sign out while a stored action is unsent', async () => {
+  const app = await startTestApp();
+  const device = await renderDriverApp(app, { user: await createTestDriver(app) });
+  await pressButton('Go off duty');
+  await act(() => device.network.setMode('offline'));
+  await pressButton('Yes, go off duty');
+  await screen.findByText('You’re off duty');
+  await renderDriverApp(app, { device, path: '/account' });
+
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+
+  expect(await screen.findByText(/^Some updates haven’t been sent yet/)).toBeOnTheScreen();
 });

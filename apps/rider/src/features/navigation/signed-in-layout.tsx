@@ -12,8 +12,9 @@ export function SignedInLayout(): ReactElement {
     <UserSocketProvider>
       <ProfileProvider>
         <SelectedCampusProvider>
-          <SignedInNavigator appName="rider" />
+          {/* It navigates first, so that a notification that launched the app decides the final screen. */}
           <ActiveRideRestorer />
+          <SignedInNavigator appName="rider" />
         </SelectedCampusProvider>
       </ProfileProvider>
     </UserSocketProvider>
