@@ -26,6 +26,8 @@ const PRIMARY_COLOR = '#0B6B43';
 const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.CAMERA',
   'android.permission.READ_EXTERNAL_STORAGE',
+  // With it, expo-task-manager writes each location job to disk and replays the old readings after a restart.
+  'android.permission.RECEIVE_BOOT_COMPLETED',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.USE_BIOMETRIC',
   'android.permission.USE_FINGERPRINT',
@@ -47,6 +49,13 @@ function listPlugins(app: AppDefinition, environment: Environment): Plugins {
     // App Store validation requires this text because the WebRTC framework links the camera API.
     cameraPermission: 'Calls are voice only. This app never turns on your camera.',
   };
+  const notificationOptions = {
+    icon: './assets/notification-icon.png',
+    color: PRIMARY_COLOR,
+    defaultChannel: 'updates',
+    // The plugin copies sounds into both native projects, where react-native-incall-manager finds this one by name.
+    sounds: ['../../packages/app-config/incallmanager_ringback.mp3'],
+  };
   // The plugin uploads source maps, and fails the build without SENTRY_ORG, SENTRY_PROJECT and this token.
   const sentryPlugins = environment.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : [];
 
@@ -54,7 +63,7 @@ function listPlugins(app: AppDefinition, environment: Environment): Plugins {
     // A route in a separate chunk could not open offline on the web, and SOS must.
     ['expo-router', { sitemap: false, asyncRoutes: false }],
     ['expo-location', { ...UNUSED_LOCATION_PERMISSIONS, ...app.locationOptions }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY_COLOR, defaultChannel: 'updates' }],
+    ['expo-notifications', notificationOptions],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

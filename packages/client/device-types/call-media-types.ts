@@ -26,6 +26,7 @@ export interface CallAudio {
 export interface CallMediaService {
   /** Prompts for the microphone if necessary. Resolves to null if it is denied. */
   openAudio(): Promise<CallAudio | null>;
+  isAudioOpen(): boolean;
   /** Returns the function that stops the tone. */
   playTone(tone: CallTone): () => void;
   /** Null where the app cannot choose the audio output. */

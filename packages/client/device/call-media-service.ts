@@ -18,7 +18,8 @@ function restoreKeepAwake(): void {
 
 function playTone(tone: CallTone): () => void {
   if (tone === 'ringback') {
-    InCallManager.startRingback('_DTMF_');
+    // Plays incallmanager_ringback.mp3. The library's default on iOS is a system ringtone.
+    InCallManager.startRingback('_BUNDLE_');
     return () => InCallManager.stopRingback();
   }
   InCallManager.startRingtone('_DEFAULT_', VIBRATION_PATTERN_MS, 'default', RING_SECONDS);
@@ -26,7 +27,10 @@ function playTone(tone: CallTone): () => void {
 }
 
 export function createCallMediaService(appName: AppName): CallMediaService {
+  let isAudioOpen = false;
+
   function closeAudio(microphoneStream: unknown): void {
+    isAudioOpen = false;
     // Stopping its tracks does not free a stream's native resources.
     if (microphoneStream instanceof NativeMediaStream) microphoneStream.release();
     InCallManager.stop();
@@ -36,10 +40,16 @@ export function createCallMediaService(appName: AppName): CallMediaService {
 
   async function openAudio(): Promise<CallAudio | null> {
     const audio = await openWebRtcAudio({ close: closeAudio });
-    if (audio) InCallManager.start({ media: 'audio' });
+    isAudioOpen = audio !== null;
+    if (isAudioOpen) InCallManager.start({ media: 'audio' });
     return audio;
   }
 
   registerGlobals();
-  return { openAudio, playTone, setSpeakerOn: (isSpeakerOn) => InCallManager.setForceSpeakerphoneOn(isSpeakerOn) };
+  return {
+    openAudio,
+    isAudioOpen: () => isAudioOpen,
+    playTone,
+    setSpeakerOn: (isSpeakerOn) => InCallManager.setForceSpeakerphoneOn(isSpeakerOn),
+  };
 }

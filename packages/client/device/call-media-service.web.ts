@@ -6,11 +6,7 @@ const TONE_GAIN = 0.1;
 const TONE_DURATION_SECONDS = 1;
 const TONE_PERIOD_MS = 3000;
 
-function openAudio(): Promise<CallAudio | null> {
-  const audioElement = new Audio();
-  // Browsers allow autoplay while the page captures the microphone.
-  audioElement.autoplay = true;
-
+function openAudio(audioElement: HTMLAudioElement): Promise<CallAudio | null> {
   return openWebRtcAudio({
     playStream(remoteStream) {
       audioElement.srcObject = remoteStream;
@@ -44,5 +40,14 @@ function playTone(tone: CallTone): () => void {
 }
 
 export function createCallMediaService(): CallMediaService {
-  return { openAudio, playTone, setSpeakerOn: null };
+  const audioElement = new Audio();
+  // Browsers allow autoplay while the page captures the microphone.
+  audioElement.autoplay = true;
+
+  return {
+    openAudio: () => openAudio(audioElement),
+    isAudioOpen: () => audioElement.srcObject !== null,
+    playTone,
+    setSpeakerOn: null,
+  };
 }

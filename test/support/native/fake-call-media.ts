@@ -25,6 +25,10 @@ export class FakeCallMedia implements CallMediaService {
     return Promise.resolve(this.isMicrophoneAllowed ? audio : null);
   }
 
+  isAudioOpen() {
+    return this.isMicrophoneOpen;
+  }
+
   playTone(tone: CallTone) {
     this.tone = tone;
     return () => void (this.tone = null);

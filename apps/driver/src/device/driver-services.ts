@@ -22,7 +22,7 @@ export interface LocationTracker {
   stopUpdates(): Promise<void>;
 }
 
-/** Sound and vibration, which repeat until stopped. */
+/** Sound and vibration, which last until stopped, or as long as an offer at most. */
 export interface OfferAlert {
   startAlert(): void;
   stopAlert(): void;

@@ -9,7 +9,7 @@ import { createDriverRuntime, DriverRuntimeContext } from './driver-runtime';
 
 /** An entry point calls this as it loads, so that the background location task is defined before React mounts. */
 export function startApp(appRuntime: AppRuntime, locationTracker: LocationTracker): void {
-  const offerAlert = createOfferAlert(appRuntime.services.errorReporter);
+  const offerAlert = createOfferAlert(appRuntime.services);
   const driverRuntime = createDriverRuntime(appRuntime, { locationTracker, offerAlert });
   const routeContext = require.context('../app');
 

@@ -4,7 +4,6 @@ import { SignedInNavigator } from '@campus-ride/client/navigation/signed-in-navi
 import { ProfileProvider } from '@campus-ride/client/profile/profile-provider';
 import { UserSocketProvider } from '@campus-ride/client/realtime/user-socket';
 import { StartupScreen } from '@campus-ride/client/session/startup-screen';
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { NotRegisteredScreen } from '../auth/not-registered-screen';
 import { useDriveStep } from '../drive/use-drive-step';
@@ -13,6 +12,7 @@ import { DriverStateContext, useDriverState } from '../driver-state/use-driver-s
 import { useDriverStateSync } from '../driver-state/use-driver-state-sync';
 import { useOfferAlert } from '../offers/use-offer-alert';
 import { usePositionReporting } from '../position/use-position-reporting';
+import { ScreenWakeLock } from './screen-wake-lock';
 
 export function SignedInLayout(): ReactElement {
   const stateQuery = useDriverStateQuery();
@@ -47,9 +47,4 @@ function DriverNavigator(): ReactElement {
       {isOnDuty && <ScreenWakeLock />}
     </>
   );
-}
-
-function ScreenWakeLock(): null {
-  useKeepAwake('onDuty', { suppressDeactivateWarnings: true });
-  return null;
 }
