@@ -29,7 +29,6 @@ export async function openTestAppFactory() {
 
   async function createApp(options: TestServerOptions = {}) {
     await restoreSnapshot();
-    await jobClock.setTime(TEST_START_TIME);
     const fakes = {
       emailSender: new FakeEmailSender(),
       smsSender: new FakeSmsSender(),
@@ -43,6 +42,8 @@ export async function openTestAppFactory() {
       { ...coreContext, ...fakes, logger, routerProvider: createRouterProvider() },
       options,
     );
+    // This also waits for each worker's first fetch, which could otherwise take a job that the test enqueues.
+    await jobClock.setTime(TEST_START_TIME);
     return {
       ...fakes,
       ...server,

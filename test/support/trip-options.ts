@@ -11,6 +11,7 @@ export async function buildOptionsPath(app: TestApp, { pickup = 'Unity Hall', dr
 /** Returns a function that makes the router available again. */
 export function disableRouter(app: TestApp) {
   const { routerProvider } = app.context;
+  app.context.logger.level = 'silent';
   app.context.routerProvider = { getRouter: () => Promise.reject(new Error('router is unavailable')) };
   return () => {
     app.context.routerProvider = routerProvider;

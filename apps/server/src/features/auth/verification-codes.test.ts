@@ -25,7 +25,8 @@ test('stores a code only as an HMAC', async ({ app }) => {
 
   const row = await app.context.database.selectFrom('verificationCodes').selectAll().executeTakeFirstOrThrow();
 
-  expect(JSON.stringify(row)).not.toContain(code);
+  // Without word boundaries, the six digits could match part of a hexadecimal value.
+  expect(JSON.stringify(row)).not.toMatch(new RegExp(`\\b${code}\\b`));
 });
 
 test.for([EMAIL, 'unregistered@example.edu.gh'])(

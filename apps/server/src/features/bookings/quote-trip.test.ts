@@ -54,7 +54,6 @@ test('refuses a campus that is not live', async ({ app }) => {
 });
 
 test('reports a router failure as ROUTER_UNAVAILABLE', async ({ app }) => {
-  app.context.logger.level = 'silent';
   disableRouter(app);
 
   await expect(fetchQuote(app)).rejects.toMatchObject({ code: 'ROUTER_UNAVAILABLE' });

@@ -167,7 +167,7 @@ async function runActions(app: TestApp, actions: Action[]) {
   return Math.max(0, ...scenario.delaySecondsByBookingId.values());
 }
 
-test('keeps every plan valid under a random sequence of actions', { timeout: 120_000 }, async ({ appFactory }) => {
+test('keeps every plan valid under a random sequence of actions', async ({ appFactory }) => {
   const largestDelaysSeconds: number[] = [];
   const property = fc.asyncProperty(
     fc.array(actionArbitrary, { minLength: ACTION_COUNT, maxLength: ACTION_COUNT }),
