@@ -7,7 +7,9 @@ import { getBooking } from '@campus-ride/server/features/bookings/queries';
 import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
 import { importCampus } from '@campus-ride/server/features/campuses/import-campus';
 import { MAX_USER_REQUESTS_PER_MINUTE } from '@campus-ride/server/http/register-request-rate-limit';
+import { createQueues } from '@campus-ride/server/jobs/start-workers';
 import { startServer } from '@campus-ride/server/start-server';
+import { WORKERS } from '@campus-ride/server/workers';
 import { DRIVER_PORT, listNetworkAddresses, OUTBOX_PORT, RIDER_PORT, SERVER_PORT } from '../addresses.ts';
 import { ensureDevelopmentDatabase } from '../postgres-server.ts';
 import { createFakeAdapters } from './create-fake-adapters.ts';
@@ -42,8 +44,10 @@ const campusDirectory = process.env.CAMPUS_DIRECTORY || SAMPLE_CAMPUS_DIRECTORY;
 const campusId = await exitOnError(() => importCampus(context.database, campusDirectory));
 const campus = await getCampus(context.database, campusId);
 
-await exitOnError(() => startServer(context, { host: '0.0.0.0', port: SERVER_PORT }));
+await createQueues(context.jobQueue, WORKERS);
 const demoAccounts = await exitOnError(() => seedDemoAccounts(context, campus));
+
+await exitOnError(() => startServer(context, { host: '0.0.0.0', port: SERVER_PORT }));
 await startSimulatedDrivers({
   context,
   campusId,

@@ -1,14 +1,24 @@
 import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
+import { stopWorkers } from '@campus-ride/server/jobs/start-workers';
+import { WORKERS } from '@campus-ride/server/workers';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { test } from '@campus-ride/test-support/server-test';
-import { createTestRider } from '@campus-ride/test-support/users';
+import { createTestRider, signInTestUser } from '@campus-ride/test-support/users';
+import { fetchBalance } from '@campus-ride/test-support/wallet';
 import { expect } from 'vitest';
 import { seedDemoAccounts } from './seed-demo-accounts.ts';
 
 async function seedAccounts(app: TestApp) {
+  await stopWorkers(app.context.jobQueue, WORKERS);
   return seedDemoAccounts(app.context, await getCampus(app.context.database, app.campusId));
 }
+
+test('gives a new demo rider a top-up less two wallet fares', async ({ app }) => {
+  const { rider } = await seedAccounts(app);
+
+  expect(await fetchBalance(await signInTestUser(app, rider))).toBe(3600);
+});
 
 test('returns the current phone of a demo driver who changed it', async ({ app }) => {
   await createTestRider(app, { email: 'kojo@example.edu.gh', phone: '+233207654321' });

@@ -44,7 +44,10 @@ async function saveDriver(context: AppContext, campusId: string): Promise<Profil
   return account;
 }
 
-/** Moves existing demo accounts to `campus`. Only a new rider account is given a history. */
+/**
+ * Moves existing demo accounts to `campus`. Only a new rider account is given a history. Call this before the job
+ * workers start: the history's deadlines are in the past, so a worker would time its rides out.
+ */
 export async function seedDemoAccounts(context: AppContext, campus: Campus): Promise<DemoAccounts> {
   if (!campus.isLive) throw new Error(`${campus.name} accepts no bookings. Set "live" to true in its campus.json.`);
 
