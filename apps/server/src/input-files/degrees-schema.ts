@@ -8,7 +8,11 @@ const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(E[+-]?\d+)?$/;
 /** Parses `-0.19`, `−0,19` or `0.19° W`. Returns NaN for other text. */
 function parseDegrees(text: string, positiveHemisphere: string, negativeHemisphere: string): number {
   // Degrees stay below 1,000, so a comma is never a thousands separator.
-  let decimalText = text.toUpperCase().replace(/[\s°]/g, '').replace(/[−–]/, '-').replace(',', '.');
+  let decimalText = text
+    .toUpperCase()
+    .replace(/[\s\p{Cf}°]/gu, '')
+    .replace(/[−–]/, '-')
+    .replace(',', '.');
   if (decimalText.endsWith(positiveHemisphere)) decimalText = `+${decimalText.slice(0, -1)}`;
   if (decimalText.endsWith(negativeHemisphere)) decimalText = `-${decimalText.slice(0, -1)}`;
   return DECIMAL_PATTERN.test(decimalText) ? Number(decimalText) : NaN;

@@ -5,6 +5,9 @@ import type { FileProblem } from '../../../input-files/input-file.ts';
 import type { Router } from '../../routing/router.ts';
 import type { StopRow } from './read-stops-file.ts';
 
+// The third decimal place of a degree is about 110 m.
+const MAX_ROUNDED_DECIMAL_COUNT = 3;
+
 /** A part is null if its file is invalid. The checks that need it are then skipped. */
 interface CampusGeometry {
   boundary: Boundary | null;
@@ -31,9 +34,22 @@ function describeDuplicateName(stop: StopRow, stops: StopRow[]): string | null {
   return firstStop === stop ? null : `duplicate stop name "${stop.name}", first used in row ${firstStop.rowNumber}`;
 }
 
+/** A spreadsheet saves only the digits that it displays. Two names for one precise position are allowed. */
+function describeRoundedPosition(stop: StopRow, stops: StopRow[]): string | null {
+  const isRounded = [stop.lat, stop.lng].every(
+    (degrees) => Number(degrees.toFixed(MAX_ROUNDED_DECIMAL_COUNT)) === degrees,
+  );
+  const firstStop = stops.find(({ lat, lng }) => lat === stop.lat && lng === stop.lng) ?? stop;
+  if (!isRounded || firstStop === stop) return null;
+  return `stop "${stop.name}" is rounded to the same position as row ${firstStop.rowNumber}; save 6 decimal places`;
+}
+
 export function findStopProblems(filePath: string, stops: StopRow[], geometry: CampusGeometry): FileProblem[] {
   return stops.flatMap((stop) =>
-    [describeDuplicateName(stop, stops), describePositionProblem(stop, geometry)]
+    [
+      describeDuplicateName(stop, stops),
+      describeRoundedPosition(stop, stops) ?? describePositionProblem(stop, geometry),
+    ]
       .filter((message) => message !== null)
       .map((message) => ({ filePath, rowNumber: stop.rowNumber, message })),
   );

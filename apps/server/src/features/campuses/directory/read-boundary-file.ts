@@ -28,16 +28,17 @@ const geometrySchema = z.discriminatedUnion(
   'must be Polygon or MultiPolygon',
 );
 
-const featureSchema = z.object({ type: z.literal('Feature'), geometry: geometrySchema });
+const featureSchema = z.object({ type: z.literal('Feature'), geometry: geometrySchema.nullable() });
 
 const geoJsonSchema = z.discriminatedUnion(
   'type',
   [
     geometrySchema,
     featureSchema,
+    z.object({ type: z.literal('GeometryCollection'), geometries: z.array(geometrySchema) }),
     z.object({ type: z.literal('FeatureCollection'), features: z.array(featureSchema).min(1) }),
   ],
-  'must be Polygon, MultiPolygon, Feature or FeatureCollection',
+  'must be Polygon, MultiPolygon, GeometryCollection, Feature or FeatureCollection',
 );
 
 function listPolygons(geoJson: z.infer<typeof geoJsonSchema>): Boundary['coordinates'] {
@@ -45,7 +46,9 @@ function listPolygons(geoJson: z.infer<typeof geoJsonSchema>): Boundary['coordin
     case 'FeatureCollection':
       return geoJson.features.flatMap(listPolygons);
     case 'Feature':
-      return listPolygons(geoJson.geometry);
+      return geoJson.geometry ? listPolygons(geoJson.geometry) : [];
+    case 'GeometryCollection':
+      return geoJson.geometries.flatMap(listPolygons);
     case 'MultiPolygon':
       return geoJson.coordinates;
     case 'Polygon':

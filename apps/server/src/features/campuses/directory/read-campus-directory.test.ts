@@ -72,6 +72,7 @@ describe('stops.csv', () => {
     ['empty rows', '\nname,lat,lng\n,,\nCafé,0.001,-0.005\n\n,,\n'],
     ['spaces around cells', 'name , lat , lng\n Café , 0.001 , -0.005 '],
     ['hemisphere letters', 'name,lat,lng\nCafé,0.001° N,0.005° W'],
+    ['an invisible mark pasted from a web page', 'name,lat,lng\nCafé,\u200E0.001,-0.005'],
     ['a typographic minus sign', 'name,lat,lng\nCafé,0.001,−0.005'],
   ])('reads a file with %s', async (_description, content) => {
     expect(await readStops(content)).toMatchObject([{ name: 'Café', lat: 0.001, lng: -0.005 }]);
@@ -102,6 +103,7 @@ describe('stops.csv', () => {
       'stop "Gate" (lat -0.005, lng 0.001) has latitude and longitude swapped',
     ],
     ['a duplicate name', 'CAFE,0.001,-0.004', 'duplicate stop name "CAFE", first used in row 3'],
+    ['rounded coordinates', 'Gate,0.001,-0.005', 'stop "Gate" is rounded to the same position as row 3'],
     ['an empty name', ',0.001,-0.004', 'name: is empty'],
     ['an empty coordinate', 'Gate,0.001,', 'lng: must be decimal degrees from -180 to 180, received ""'],
   ])('names the row of %s', async (_description, row, expectedCause) => {
@@ -137,13 +139,17 @@ describe('boundary.geojson', () => {
   test.each([
     { type: 'Feature', geometry: POLYGON },
     { type: 'FeatureCollection', features: [{ type: 'Feature', geometry: POLYGON }] },
+    { type: 'GeometryCollection', geometries: [POLYGON] },
     { type: 'MultiPolygon', coordinates: [[RING]] },
   ])('reads a $type', async (geoJson) => {
     expect(await readBoundary(geoJson)).toEqual({ type: 'MultiPolygon', coordinates: [[RING]] });
   });
 
-  test('ignores a marker beside the polygon', async () => {
-    const features = [{ type: 'Point', coordinates: RING[0] }, POLYGON].map((geometry) => ({
+  test.each([
+    ['a marker', { type: 'Point', coordinates: RING[0] }],
+    ['a feature without geometry', null],
+  ])('ignores %s beside the polygon', async (_description, otherGeometry) => {
+    const features = [otherGeometry, POLYGON].map((geometry) => ({
       type: 'Feature',
       geometry,
     }));
