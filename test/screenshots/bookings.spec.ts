@@ -39,10 +39,17 @@ test('bookings-upcoming', async ({ app, page }) => {
 
 test('bookings-past', async ({ app, page }) => {
   const rider = await createTestRider(app);
-  for (const dropOff of ['Botanic Garden', 'Livestock Farm', 'Sports Field', 'Central Market', 'Main Library']) {
+  for (const dropOff of [
+    'Botanic Garden',
+    'Engineering',
+    'Livestock Farm',
+    'Sports Field',
+    'Central Market',
+    'Main Library',
+  ]) {
     const booking = await createTestBooking(app, rider, { dropOff });
     await (dropOff === 'Sports Field' ? cancelTestBooking(rider, booking) : completeTestRide(app, booking));
-    await advanceClock(app, 692 * MINUTE_MS);
+    await advanceClock(app, 1532 * MINUTE_MS);
   }
   await openRiderApp(page, rider, '/rides?tab=past');
   await expect(page.getByRole('button', { name: /^Botanic Garden/ })).toBeVisible();

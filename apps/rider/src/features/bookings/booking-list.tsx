@@ -29,7 +29,7 @@ export function BookingList({ list, emptyState }: BookingListProps): ReactElemen
   return (
     <PagedList
       query={query}
-      renderItem={(booking) => <Item booking={booking} now={now} />}
+      renderItem={(booking) => <Item booking={booking} now={now} isFirst={booking === query.data?.[0]} />}
       skeleton={<LoadingState />}
       emptyState={emptyState}
     />

@@ -14,11 +14,15 @@ interface CancelBookingButtonProps {
   size?: 'compact' | 'regular';
 }
 
+export function canCancelBooking({ viewerRole, status }: Booking): boolean {
+  return viewerRole === 'booker' && canTransition(status, 'cancel');
+}
+
 /** Renders nothing unless the viewer may cancel `booking`. */
 export function CancelBookingButton({ booking, ...buttonProps }: CancelBookingButtonProps): ReactElement | null {
   const [isConfirming, setIsConfirming] = useState(false);
 
-  if (booking.viewerRole !== 'booker' || !canTransition(booking.status, 'cancel')) return null;
+  if (!canCancelBooking(booking)) return null;
   return (
     <>
       <Button {...buttonProps} onPress={() => setIsConfirming(true)} />

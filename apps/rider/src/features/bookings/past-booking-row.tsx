@@ -1,30 +1,84 @@
+import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
-import { Badge } from '@campus-ride/ui/components/badge';
+import { Card } from '@campus-ride/ui/components/card';
+import { Chip } from '@campus-ride/ui/components/chip';
+import { IconButton } from '@campus-ride/ui/components/icon-button';
 import { ListRow } from '@campus-ride/ui/components/list-row';
-import { Text } from '@campus-ride/ui/components/text';
-import CarFront from 'lucide-react-native/icons/car-front';
-import X from 'lucide-react-native/icons/x';
+import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
+import { radius, spacing } from '@campus-ride/ui/theme/tokens';
+import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
+import { router } from 'expo-router';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCreateTripParams } from '../trip-plan/use-create-trip-params';
+import { BookingCard, type BookingListItemProps } from './booking-card';
 import { openBooking } from './booking-routes';
-import { formatPhase } from './format-booking';
+import { formatPhase, PAYMENT_METHOD_NAMES } from './format-booking';
 
-export function PastBookingRow({ booking, now }: { booking: Booking; now: Date }): ReactElement {
+const CAR_WIDTH = 52;
+
+export function PastBookingRow({ booking, now, isFirst }: BookingListItemProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
+  const { dropOff, charge } = booking;
   const isCompleted = booking.status === 'completed';
   const endTime = formatDayAndTime(booking.endedAt ?? booking.createdAt, now);
-  const outcome = isCompleted ? formatCedis(booking.charge.amountDuePesewas) : formatPhase(booking);
+  const payment = `${formatCedis(charge.amountDuePesewas)} · ${PAYMENT_METHOD_NAMES[charge.paymentMethod]}`;
+  const outcome = isCompleted ? payment : formatPhase(booking);
 
+  const row = (
+    <View style={styles.row}>
+      <View style={styles.summary}>
+        <ListRow
+          leading={!isFirst && !isNarrow && <CarThumbnail isFaded={!isCompleted} />}
+          title={dropOff.name}
+          subtitle={`${endTime}\n${outcome}`}
+          accessibilityLabel={`${dropOff.name}, ${endTime}, ${outcome}`}
+          onPress={() => openBooking(booking.id)}
+        />
+      </View>
+      <RebookButton booking={booking} />
+    </View>
+  );
+
+  if (!isFirst) return row;
   return (
-    <ListRow
-      icon={isCompleted ? CarFront : X}
-      iconTone={isCompleted ? 'primary' : 'neutral'}
-      title={booking.dropOff.name}
-      subtitle={endTime}
-      trailing={isCompleted ? <Text variant="label">{outcome}</Text> : <Badge label={outcome} />}
-      accessibilityLabel={`${booking.dropOff.name}, ${endTime}, ${outcome}`}
-      hasDivider
-      onPress={() => openBooking(booking.id)}
-    />
+    <BookingCard booking={booking} hasMap>
+      {row}
+    </BookingCard>
   );
 }
+
+function CarThumbnail({ isFaded }: { isFaded: boolean }): ReactElement {
+  return (
+    <Card variant="filled" style={styles.thumbnail}>
+      <View style={isFaded && styles.faded}>
+        <CarIllustration width={CAR_WIDTH} />
+      </View>
+    </Card>
+  );
+}
+
+/** Renders nothing unless `booking` was the rider's own trip on their current campus. */
+function RebookButton({ booking }: { booking: Booking }): ReactElement | null {
+  const campus = useCampus();
+  const isNarrow = useIsNarrowLayout();
+  const createTripParams = useCreateTripParams();
+  const buttonProps = {
+    icon: RotateCw,
+    accessibilityLabel: `Rebook the trip to ${booking.dropOff.name}`,
+    onPress: (): void => router.navigate({ pathname: '/options', params: createTripParams(booking) }),
+  };
+
+  if (booking.campusId !== campus.id || booking.guest || booking.isGroup) return null;
+  return isNarrow ? <IconButton {...buttonProps} variant="filled" /> : <Chip {...buttonProps} label="Rebook" />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  summary: { flex: 1 },
+  thumbnail: { justifyContent: 'center', height: 64, padding: 6, borderRadius: radius.control },
+  faded: { opacity: 0.35 },
+});

@@ -38,9 +38,28 @@ test('opens the receipt of a past ride', async () => {
   await renderRiderApp(app, { user: rider, path: '/rides' });
 
   await fireEvent.press(await screen.findByRole('tab', { name: 'Past' }));
-  await pressButton('Main Library, Today, 9:41 am, GH₵8');
+  await pressButton('Main Library, Today, 9:41 am, GH₵8 · Cash');
 
   expect(await screen.findByLabelText('Total, GH₵8')).toBeOnTheScreen();
+});
+
+test('opens Trip options with the options of a past ride', async () => {
+  await completeTestRide(app, await createTestBooking(app, rider, { isShared: false }));
+  await renderRiderApp(app, { user: rider, path: '/rides?tab=past' });
+
+  await pressButton('Rebook the trip to Main Library');
+
+  expect(await screen.findByRole('button', { name: 'Book · GH₵14' })).toBeOnTheScreen();
+});
+
+test('does not offer to rebook a guest’s ride', async () => {
+  const guest = { name: 'Esi Boateng', phone: '+233245550199' };
+  await cancelTestBooking(rider, await createTestBooking(app, rider, { guest }));
+
+  await renderRiderApp(app, { user: rider, path: '/rides?tab=past' });
+
+  await screen.findByRole('button', { name: /^Main Library/ });
+  expect(screen.queryByRole('button', { name: /^Rebook/ })).toBeNull();
 });
 
 test('loads the next page at the end of the list', async () => {

@@ -1,0 +1,40 @@
+import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import { Card } from '@campus-ride/ui/components/card';
+import { spacing } from '@campus-ride/ui/theme/tokens';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { MapPreview } from '../campuses/map-preview';
+import { openBooking } from './booking-routes';
+
+const MAP_HEIGHT = 156;
+
+export interface BookingListItemProps {
+  booking: Booking;
+  now: Date;
+  isFirst: boolean;
+}
+
+interface BookingCardProps {
+  booking: Booking;
+  hasMap: boolean;
+  /** Must hold a control that opens `booking`, because screen readers skip the map. */
+  children: ReactNode;
+}
+
+export function BookingCard({ booking, hasMap, children }: BookingCardProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      {hasMap && (
+        <Pressable aria-hidden tabIndex={-1} onPress={() => openBooking(booking.id)}>
+          <MapPreview height={MAP_HEIGHT} routePolyline={booking.routePolyline} />
+        </Pressable>
+      )}
+      <View style={styles.content}>{children}</View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, marginBottom: spacing.md, padding: 0, overflow: 'hidden' },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

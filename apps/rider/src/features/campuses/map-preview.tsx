@@ -1,0 +1,97 @@
+import { useCampusMapQuery } from '@campus-ride/client/campuses/queries';
+import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import { decodePolyline } from '@campus-ride/domain/geometry/polyline';
+import { MapPin } from '@campus-ride/ui/illustrations/scenery';
+import { fitCamera } from '@campus-ride/ui/map/camera/fit-camera';
+import { projectPosition, type Camera } from '@campus-ride/ui/map/camera/projection';
+import { MapAttribution } from '@campus-ride/ui/map/map-attribution';
+import { size } from '@campus-ride/ui/theme/tokens';
+import { useTheme } from '@campus-ride/ui/theme/use-theme';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+
+// The drawing is as wide as the widest card and is cropped, so its content must fit the narrowest card.
+const DRAWING_WIDTH = size.contentColumn;
+const FITTED_WIDTH = 280;
+const SINGLE_PIN_ZOOM = 15;
+const PIN_HEIGHT = 28;
+const ROAD_WIDTHS = { service: 1, minor: 2, major: 4 };
+
+interface MapPreviewProps {
+  height: number;
+  routePolyline?: string;
+  pins?: readonly Coordinates[];
+}
+
+/** A static drawing, since a native map view is too costly for a list. It requires a route or at least one pin. */
+export function MapPreview({ height, routePolyline = '', pins = [] }: MapPreviewProps): ReactElement {
+  const { colors } = useTheme();
+  const route = decodePolyline(routePolyline);
+  const fittedSize = { width: FITTED_WIDTH, height: pins.length > 0 ? height - PIN_HEIGHT : height };
+  const camera = fitCamera([...route, ...pins], fittedSize, SINGLE_PIN_ZOOM);
+  const viewBox = `${-DRAWING_WIDTH / 2} ${-height / 2} ${DRAWING_WIDTH} ${height}`;
+
+  return (
+    <View aria-hidden style={{ backgroundColor: colors.mapLand }}>
+      <Svg width="100%" height={height} viewBox={viewBox} preserveAspectRatio="xMidYMid slice">
+        <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+          <CampusShapes {...camera.center} zoom={camera.zoom} />
+          <RouteShape camera={camera} route={route} />
+          {pins.map((pin, index) => (
+            <MapPin key={index} transform={`translate(${formatPoint(camera, pin)}) scale(0.4)`} />
+          ))}
+        </G>
+      </Svg>
+      <MapAttribution />
+    </View>
+  );
+}
+
+function formatPoint(camera: Camera, position: Coordinates): string {
+  const { x, y } = projectPosition(camera, position);
+  return `${x.toFixed(1)} ${y.toFixed(1)}`;
+}
+
+function formatPathData(camera: Camera, path: readonly Coordinates[]): string {
+  return `M${path.map((position) => formatPoint(camera, position)).join('L')}`;
+}
+
+/** Memoised on the camera's numbers, because it decodes every road of the campus. */
+const CampusShapes = memo(function CampusShapes({ zoom, ...center }: Coordinates & { zoom: number }) {
+  const { colors } = useTheme();
+  const mapData = useCampusMapQuery(useCampus()).data;
+
+  function formatPolylines(polylines: string[]): string {
+    return polylines.map((polyline) => formatPathData({ center, zoom }, decodePolyline(polyline))).join('');
+  }
+
+  if (!mapData) return null;
+  return (
+    <>
+      <Path d={formatPolylines(mapData.parks)} fill={colors.mapPark} />
+      <Path d={formatPolylines(mapData.water)} fill={colors.mapWater} />
+      <Path d={formatPolylines(mapData.buildings)} fill={colors.mapBuilding} />
+      {Object.entries(ROAD_WIDTHS).map(([kind, width]) => {
+        const polylines = mapData.roads.filter((road) => road.kind === kind).map((road) => road.polyline);
+        return <Path key={kind} d={formatPolylines(polylines)} stroke={colors.mapRoad} strokeWidth={width} />;
+      })}
+    </>
+  );
+});
+
+function RouteShape({ camera, route }: { camera: Camera; route: Coordinates[] }): ReactElement | null {
+  const { colors } = useTheme();
+  const [start] = route;
+  const end = route.at(-1);
+
+  if (!start || !end) return null;
+  return (
+    <G strokeWidth={3.5} fill={colors.background}>
+      <Path d={formatPathData(camera, route)} fill="none" stroke={colors.mapRoute} />
+      <Circle transform={`translate(${formatPoint(camera, start)})`} r={5} stroke={colors.primary} />
+      <Path d={`M${formatPoint(camera, end)}m-4.5-4.5h9v9h-9z`} stroke={colors.text} />
+    </G>
+  );
+}
