@@ -10,6 +10,9 @@ const MIN_RIDES_BETWEEN_FAULTS = 5;
 const MAX_RIDES_BETWEEN_FAULTS = 20;
 const OUTAGE_DURATION_MS = 3 * SECOND_MS;
 
+/** A run of this length injects every kind: only a kill can postpone a fault, and it is the last kind. */
+export const MIN_RIDE_COUNT = FAULT_KINDS.length * MAX_RIDES_BETWEEN_FAULTS;
+
 interface FaultTargets {
   servers: ServerProcess[];
   providers: ProviderSimulator;
@@ -53,7 +56,7 @@ export class FaultInjector {
     await sql`
       select pg_terminate_backend(pid)
       from pg_stat_activity
-      where datname = current_database() and application_name = ${server.name}
+      where datname = current_database() and application_name = ${server.applicationName}
     `.execute(this.#targets.database);
   }
 }

@@ -1,26 +1,34 @@
-import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { beforeAll, expect, test } from 'vitest';
 import { z } from 'zod';
+import { MIN_RIDE_COUNT } from './fault-injector.ts';
 import { runFaultScenario, type ScenarioResult } from './run-fault-scenario.ts';
 
 const { FAULT_RIDE_COUNT: rideCount, FAULT_SEED: seed } = z
   .object({
-    FAULT_RIDE_COUNT: z.coerce.number().int().min(100).max(20_000).default(150),
+    FAULT_RIDE_COUNT: z.coerce.number().int().min(MIN_RIDE_COUNT).max(20_000).default(150),
     FAULT_SEED: z.coerce.number().int().positive().default(1),
   })
   .parse(process.env);
 
-const SCENARIO_TIMEOUT_MS = 5 * MINUTE_MS + rideCount * SECOND_MS;
-const LOST_CONNECTION_PATTERN =
-  /terminating connection|Connection terminated|not queryable|ECONNRESET|EPIPE|fetch failed/;
+const EXPECTED_ERROR_PATTERNS = [
+  // A terminated database connection.
+  /terminating connection|Connection terminated|connection ended|socket has been ended|not queryable|ECONNRESET|EPIPE/,
+  // An SMS or payment outage.
+  /fetch failed|verification of charge \S+ failed/,
+  // An overloaded machine can exceed the timeout of a database connection, a LISTEN heartbeat or an SMS request.
+  /\btimeout\b|\btimed out\b/,
+];
 
 let result: ScenarioResult;
 
+// The scenario has no total time limit. It fails when it stops making progress.
 beforeAll(async () => {
-  result = await runFaultScenario({ rideCount, seed, timeoutMs: SCENARIO_TIMEOUT_MS });
+  result = await runFaultScenario({ rideCount, seed });
   console.table({
     bookingCount: result.acknowledged.bookingIds.length,
     completedRideCount: result.stored.completedBookingIds.length,
+    groupBookingCount: result.stored.groupBookingIds.length,
+    guestBookingCount: result.stored.guestBookingIds.length,
     paymentCount: result.acknowledged.paymentIds.length,
     gatewayChargeCount: result.chargedPesewasByReference.size,
     sosEventCount: result.acknowledged.sosEventIds.length,
@@ -28,7 +36,7 @@ beforeAll(async () => {
     requestCount: result.requestCount,
     ...result.faultCounts,
   });
-}, SCENARIO_TIMEOUT_MS + MINUTE_MS);
+}, Infinity);
 
 test('every kind of fault was injected', () => {
   expect(Object.values(result.faultCounts)).not.toContain(0);
@@ -46,8 +54,32 @@ test('no booking or ride remains open', () => {
   expect(result.unfinished).toMatchObject({ openBookingIds: [], openRideIds: [] });
 });
 
-test('at least 80% of bookings completed, given that riders cancel about 10%', () => {
-  expect(result.stored.completedBookingIds.length / rideCount).toBeGreaterThanOrEqual(0.8);
+test('the cancelled bookings are those that riders cancelled', () => {
+  expect(result.stored.cancelledBookingIds).toEqual(result.acknowledged.cancelledBookingIds);
+});
+
+test('every ride that its rider did not cancel was completed', () => {
+  expect(result.stored.completedBookingIds).toHaveLength(rideCount - result.acknowledged.cancelledBookingIds.length);
+});
+
+test('no booking became noDriver before its 90-second search ended', () => {
+  expect(result.stored.prematurelyExpiredBookingIds).toEqual([]);
+});
+
+test('the charged members are those who accepted an invite', () => {
+  expect(result.stored.chargedMemberIds).toEqual(result.acknowledged.memberIds);
+});
+
+test("every group's fare is split over its seats", () => {
+  expect(result.stored.inconsistentGroupIds).toEqual([]);
+});
+
+test('no guest has more than one SMS for each match or ending', () => {
+  expect(result.stored.excessGuestSmsBookingIds).toEqual([]);
+});
+
+test('every guest whose booking ended without a ride was notified', () => {
+  expect(result.unfinished.unnotifiedGuestBookingIds).toEqual([]);
 });
 
 test('every acknowledged payment was attempted once', () => {
@@ -78,6 +110,14 @@ test('no server exited unless it was killed', () => {
   expect(result.crashCounts).toEqual([0, 0]);
 });
 
-test('the servers logged no error other than a lost connection', () => {
-  expect(result.errorMessages.filter((message) => !LOST_CONNECTION_PATTERN.test(message))).toEqual([]);
+test('no transaction remains open', () => {
+  expect(result.unfinished.idleTransactionProcessIds).toEqual([]);
+});
+
+test('the servers logged no error other than a lost connection or a timeout', () => {
+  const unexpectedMessages = result.errorMessages.filter(
+    (message) => !EXPECTED_ERROR_PATTERNS.some((pattern) => pattern.test(message)),
+  );
+
+  expect(unexpectedMessages).toEqual([]);
 });

@@ -6,7 +6,6 @@ import type { ServerProcess } from './server-process.ts';
 
 const RESPONSE_LOSS_PROBABILITY = 0.05;
 const RETRY_DELAY_MS = 200;
-const MAX_ATTEMPT_COUNT = 600;
 
 /** Sends each attempt to a random process, drops some responses, and retries as the apps do. */
 export class LossyNetwork {
@@ -33,27 +32,29 @@ export class LossyNetwork {
     return { request: (endpoint, input) => sendRequest(transport, endpoint, input) };
   }
 
-  async sendRequest(path: string, options: RequestInit) {
-    for (let attemptNumber = 1; ; attemptNumber += 1) {
+  sendRequest(path: string, options: RequestInit) {
+    return this.retryOnRandomServer((serverUrl) => this.#sendAttempt(serverUrl, path, options));
+  }
+
+  /** Repeats `operation` until it resolves. Once the signal is aborted, rejects with its last error. */
+  async retryOnRandomServer<Result>(operation: (serverUrl: string) => Promise<Result>) {
+    for (;;) {
       try {
-        return await this.#sendAttempt(path, options);
+        return await operation(this.#selectServerUrl());
       } catch (error) {
-        if (attemptNumber === MAX_ATTEMPT_COUNT) throw error;
-        await setTimeout(RETRY_DELAY_MS, null, { signal: this.#signal });
+        if (this.#signal.aborted) throw error;
+        await setTimeout(RETRY_DELAY_MS);
       }
     }
   }
 
-  /** Returns null while no process is listening. */
-  selectServerUrl() {
+  #selectServerUrl() {
     const serverUrls = this.#servers.flatMap(({ url }) => url ?? []);
-    return serverUrls.length > 0 ? this.#random.drawItem(serverUrls) : null;
+    if (serverUrls.length === 0) throw new Error('no server process is listening');
+    return this.#random.drawItem(serverUrls);
   }
 
-  async #sendAttempt(path: string, options: RequestInit) {
-    const serverUrl = this.selectServerUrl();
-    if (!serverUrl) throw new Error('no server process is listening');
-
+  async #sendAttempt(serverUrl: string, path: string, options: RequestInit) {
     this.requestCount += 1;
     const response = await fetch(serverUrl + path, { ...options, redirect: 'manual' });
     const text = await response.text();

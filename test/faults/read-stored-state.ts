@@ -16,6 +16,12 @@ export async function readUnfinishedWork(database: Database, chargedReferences: 
       select unnest(${chargedReferences}::uuid[]) as id
       except select cause_id from ledger_transactions where type = 'payment'`,
     ),
+    unnotifiedGuestBookingIds: await listIds(
+      database,
+      sql`
+      select id from bookings where guest_phone is not null and status in ('cancelled', 'noDriver')
+      except select booking_id from tracking_links where last_sms_key = 'ended'`,
+    ),
     queuedSmsIds: await listIds(database, sql`select id from sms_messages where status = 'queued'`),
     openBookingIds: await listIds(
       database,
@@ -27,6 +33,12 @@ export async function readUnfinishedWork(database: Database, chargedReferences: 
       union select booking_id from driver_searches`,
     ),
     openRideIds: await listIds(database, sql`select id from rides where ended_at is null`),
+    idleTransactionProcessIds: await listIds(
+      database,
+      sql`
+      select pid::text as id from pg_stat_activity
+      where datname = current_database() and state like 'idle in transaction%'`,
+    ),
   };
 }
 
@@ -45,7 +57,41 @@ export async function readStoredState(database: Database) {
       sql`select booking_id as id from booking_events where status in ('completed', 'cancelled', 'noDriver')`,
     ),
     completedBookingIds: await listIds(database, sql`select id from bookings where status = 'completed'`),
-    attemptedPaymentIds: await listIds(database, sql`select payment_id as id from payment_attempts`),
+    cancelledBookingIds: await listIds(database, sql`select id from bookings where status = 'cancelled'`),
+    prematurelyExpiredBookingIds: await listIds(
+      database,
+      sql`select id from bookings where status = 'noDriver' and ended_at < search_started_at + interval '90 seconds'`,
+    ),
+    groupBookingIds: await listIds(database, sql`select id from bookings where is_group`),
+    chargedMemberIds: await listIds(
+      database,
+      sql`select user_id as id from booking_charges join bookings on bookings.id = booking_id where user_id <> rider_id`,
+    ),
+    inconsistentGroupIds: await listIds(
+      database,
+      sql`
+      select id from bookings join booking_charges on booking_id = id
+      where is_group
+      group by id
+      having count(*) <> seat_count or sum(share_pesewas) <> fare_pesewas`,
+    ),
+    guestBookingIds: await listIds(database, sql`select id from bookings where guest_phone is not null`),
+    excessGuestSmsBookingIds: await listIds(
+      database,
+      sql`
+      select id from bookings
+      where (select count(*) from sms_messages where recipient = guest_phone) > (
+        select count(*) from booking_events where booking_id = bookings.id and type in ('match', 'cancel', 'expireSearch')
+      )`,
+    ),
+    // A repeated form submission starts a new attempt if reconciliation has declined the previous one.
+    attemptedPaymentIds: await listIds(
+      database,
+      sql`
+      select payment_id as id from payment_attempts as attempt
+      where status <> 'declined'
+        or attempt_number = (select max(attempt_number) from payment_attempts where payment_id = attempt.payment_id)`,
+    ),
     sosEventIds: await listIds(database, sql`select id from sos_events`),
     sosSmsIds: await listIds(database, sql`select id from sms_messages where purpose = 'sos'`),
     failedSmsIds: await listIds(database, sql`select id from sms_messages where status = 'failed'`),

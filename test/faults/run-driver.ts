@@ -20,32 +20,38 @@ import { catchExpectedError, type Simulation } from './simulation.ts';
 const IDLE_INTERVAL_MS = 500;
 const VEHICLE = { vehicleModel: 'Toyota Vitz', vehicleColor: 'White', plate: 'AS 4821-24' };
 
-// A rider can cancel, or an offer can expire, after the driver fetched the state.
-const STALE_STATE_CODES: ErrorCode[] = ['OFFER_UNAVAILABLE', 'BOOKING_STATUS_CONFLICT', 'WAYPOINT_NOT_NEXT'];
+// After the driver fetched the state, the rider can cancel, or a gap in positions can cause a rematch.
+const STALE_PICKUP_CODES: ErrorCode[] = ['BOOKING_STATUS_CONFLICT', 'NOT_FOUND'];
 
 function createFix({ lat, lng }: Coordinates) {
   return { lat, lng, headingDegrees: null, accuracyMeters: 5, recordedAt: new Date().toISOString() };
 }
 
+/** Resolves to the driver's new state, or to null if no action was performed. */
 async function performNextAction(simulation: Simulation, api: HttpClient, state: DriverState) {
   const [collection] = state.cashCollections;
   const [waypoint] = state.waypoints;
-  if (state.offer) return api.request(acceptOfferEndpoint, { params: { id: state.offer.id } });
+  if (state.offer) {
+    const acceptance = api.request(acceptOfferEndpoint, { params: { id: state.offer.id } });
+    return catchExpectedError(acceptance, ['OFFER_UNAVAILABLE']);
+  }
   if (collection) {
     return api.request(confirmCashReceivedEndpoint, {
       params: { id: collection.bookingId },
-      body: { amountPesewas: collection.cashDuePesewas },
+      body: { cashChargeIds: collection.cashChargeIds },
     });
   }
   if (!waypoint) return null;
 
   const params = { id: waypoint.bookingId };
   if (waypoint.kind === 'dropOff') return api.request(dropOffRiderEndpoint, { params, body: {} });
-  if (!waypoint.arrivedAt) return api.request(arriveAtPickupEndpoint, { params });
+  if (!waypoint.arrivedAt)
+    return catchExpectedError(api.request(arriveAtPickupEndpoint, { params }), STALE_PICKUP_CODES);
 
-  // The rider has no code while they are still retrying the booking request.
+  // The passenger has no code until the booking's response, or a guest's SMS, arrives.
   const pickupCode = simulation.pickupCodeByBookingId.get(waypoint.bookingId);
-  return pickupCode ? api.request(pickUpRiderEndpoint, { params, body: { pickupCode } }) : null;
+  if (!pickupCode) return null;
+  return catchExpectedError(api.request(pickUpRiderEndpoint, { params, body: { pickupCode } }), STALE_PICKUP_CODES);
 }
 
 /** Serves every offer, with no driving time between waypoints, until the simulation is aborted. */
@@ -58,7 +64,7 @@ export async function runDriver(simulation: Simulation, startPosition: Coordinat
 
   for (;;) {
     position = state.waypoints[0]?.location ?? position;
-    const nextState = await catchExpectedError(performNextAction(simulation, api, state), STALE_STATE_CODES);
+    const nextState = await performNextAction(simulation, api, state);
     if (!nextState) await setTimeout(IDLE_INTERVAL_MS, null, { signal });
     state = nextState ?? state;
 

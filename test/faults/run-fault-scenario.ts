@@ -2,6 +2,7 @@ import { setMaxListeners } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { closeCoreContext } from '@campus-ride/server/core-context';
+import { createLogger } from '@campus-ride/server/create-logger';
 import type { Database } from '@campus-ride/server/database/schema';
 import { getCampusBySlug } from '@campus-ride/server/features/campuses/get-campus';
 import { cloneTemplateDatabase } from '@campus-ride/test-support/test-database';
@@ -14,65 +15,75 @@ import { SeededRandom } from './seeded-random.ts';
 import { openServerContext } from './server-context.ts';
 import { ServerProcess } from './server-process.ts';
 import { SimulatedRider } from './simulated-rider.ts';
-import type { Simulation } from './simulation.ts';
+import { createSimulatedUser, type Simulation } from './simulation.ts';
 
+const SERVER_COUNT = 2;
 const CONCURRENT_RIDER_COUNT = 16;
 const DRIVER_COUNT = 10;
 const RIDES_PER_RIDER = 5;
 
-// Covers the retry of a killed process's jobs, and several runs of payment reconciliation.
-const RECOVERY_TIMEOUT_MS = 4 * MINUTE_MS;
-
-interface ScenarioOptions {
-  rideCount: number;
-  seed: number;
-  /** The scenario rejects if it takes longer, which is how a booking that never ends is detected. */
-  timeoutMs: number;
-}
+// Restarts at each sign of progress, so a slow machine does not reach it. It covers the retry of a killed process's
+// jobs, and several runs of payment reconciliation.
+const PROGRESS_TIMEOUT_MS = 5 * MINUTE_MS;
 
 async function runRiders(simulation: Simulation, injector: FaultInjector, random: SeededRandom, rideCount: number) {
   let unassignedRideCount = rideCount;
+  const timeout = Promise.withResolvers<never>();
+  using progressTimer = globalThis.setTimeout(
+    () => timeout.reject(new Error(`no ride ended in ${PROGRESS_TIMEOUT_MS} ms`)),
+    PROGRESS_TIMEOUT_MS,
+  );
 
   async function runRidersInSequence() {
     while (unassignedRideCount > 0) {
       const riderRideCount = Math.min(RIDES_PER_RIDER, unassignedRideCount);
       unassignedRideCount -= riderRideCount;
-      const rider = await SimulatedRider.createRider(simulation, random.createChild());
+      const rider = new SimulatedRider(simulation, random.createChild(), await createSimulatedUser(simulation));
       for (let rideIndex = 0; rideIndex < riderRideCount; rideIndex += 1) {
         await rider.takeRide();
+        progressTimer.refresh();
         await injector.handleRideEnd();
       }
     }
   }
-  await Promise.all(Array.from({ length: CONCURRENT_RIDER_COUNT }, runRidersInSequence));
+  await Promise.race([
+    timeout.promise,
+    Promise.all(Array.from({ length: CONCURRENT_RIDER_COUNT }, runRidersInSequence)),
+  ]);
 }
 
-/** Returns the work that is still unfinished when the servers have recovered or the timeout has passed. */
+/** Returns the work that is still unfinished when the servers have recovered or have stopped making progress. */
 async function waitForRecovery(database: Database, providers: ProviderSimulator) {
-  const deadlineMs = Date.now() + RECOVERY_TIMEOUT_MS;
+  let minItemCount = Infinity;
+  let deadlineMs = Infinity;
   for (;;) {
     const work = await readUnfinishedWork(database, [...providers.chargedPesewasByReference.keys()]);
-    if (Object.values(work).flat().length === 0 || Date.now() > deadlineMs) return work;
+    const itemCount = Object.values(work).flat().length;
+    if (itemCount < minItemCount) {
+      minItemCount = itemCount;
+      deadlineMs = Date.now() + PROGRESS_TIMEOUT_MS;
+    }
+    if (itemCount === 0 || Date.now() > deadlineMs) return work;
     await setTimeout(SECOND_MS);
   }
 }
 
 export type ScenarioResult = Awaited<ReturnType<typeof runFaultScenario>>;
 
-export async function runFaultScenario({ rideCount, seed, timeoutMs }: ScenarioOptions) {
+export async function runFaultScenario({ rideCount, seed }: { rideCount: number; seed: number }) {
   await using resources = new AsyncDisposableStack();
   const { url: databaseUrl } = resources.adopt(await cloneTemplateDatabase(), (database) => database.drop());
   const providers = resources.use(await startProviderSimulator());
-  const context = resources.adopt(await openServerContext(databaseUrl, providers.url), closeCoreContext);
+  const context = await openServerContext(databaseUrl, providers.url, createLogger('error'));
+  resources.adopt(context, closeCoreContext);
   // Otherwise this process, which receives no injected fault, would supervise the servers' jobs.
   await context.jobQueue.stop();
 
-  const servers = ['server-1', 'server-2'].map((name) =>
-    resources.use(new ServerProcess(name, databaseUrl, providers.url)),
+  const servers = Array.from({ length: SERVER_COUNT }, () =>
+    resources.use(new ServerProcess(databaseUrl, providers.url)),
   );
-  const controller = resources.adopt(new AbortController(), (adopted) => adopted.abort());
-  const signal = AbortSignal.any([controller.signal, AbortSignal.timeout(timeoutMs)]);
-  setMaxListeners(CONCURRENT_RIDER_COUNT + DRIVER_COUNT, signal);
+  const { signal } = resources.adopt(new AbortController(), (controller) => controller.abort());
+  setMaxListeners(Infinity, signal);
 
   const { database } = context;
   const random = new SeededRandom(seed);
@@ -86,8 +97,7 @@ export async function runFaultScenario({ rideCount, seed, timeoutMs }: ScenarioO
     stops,
     signal,
     pickupCodeByBookingId: new Map(),
-    paymentIds: [],
-    sosEventIds: [],
+    acknowledged: { bookingIds: [], cancelledBookingIds: [], memberIds: [], paymentIds: [], sosEventIds: [] },
   };
 
   // `runDriver` never resolves, so these races only propagate a driver's failure.
@@ -97,13 +107,10 @@ export async function runFaultScenario({ rideCount, seed, timeoutMs }: ScenarioO
   await Promise.race([driverRuns, runRiders(simulation, injector, random, rideCount)]);
   const recovery = waitForRecovery(database, providers);
   await Promise.race([driverRuns, recovery]);
+  for (const ids of Object.values(simulation.acknowledged)) ids.sort();
 
   return {
-    acknowledged: {
-      bookingIds: [...simulation.pickupCodeByBookingId.keys()].sort(),
-      paymentIds: simulation.paymentIds.toSorted(),
-      sosEventIds: simulation.sosEventIds.toSorted(),
-    },
+    acknowledged: simulation.acknowledged,
     stored: await readStoredState(database),
     unfinished: await recovery,
     chargedPesewasByReference: providers.chargedPesewasByReference,

@@ -1,30 +1,43 @@
 import { fork, type ChildProcess } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 import { z } from 'zod';
 
 const ENTRY_POINT = path.join(import.meta.dirname, 'server-main.ts');
 const MAX_CRASH_COUNT = 10;
 
-const logLineSchema = z.object({ msg: z.string(), err: z.object({ message: z.string().optional() }).optional() });
+const messageSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('listening'), url: z.url() }),
+  z.object({ type: z.literal('log'), line: z.string() }),
+]);
+
+const errorSchema = z.object({ message: z.string().optional() });
+const logLineSchema = z.object({
+  msg: z.string(),
+  err: errorSchema.extend({ cause: errorSchema.optional() }).optional(),
+});
+
+function formatLogLine(line: string) {
+  const { msg, err } = logLineSchema.parse(JSON.parse(line));
+  return [msg, err?.message, err?.cause?.message].filter(Boolean).join(': ');
+}
 
 /** A server in a child process, restarted after each exit as a service manager would. */
 export class ServerProcess {
-  /** The `application_name` of the process's database connections. */
-  readonly name: string;
   readonly errorMessages = new Set<string>();
+  /** The `application_name` of the current child's database connections. Each restart gets a new one. */
+  applicationName = '';
   /** Null while the process is down, so that no request goes to a port that it no longer owns. */
   url: string | null = null;
   crashCount = 0;
-  readonly #arguments: string[];
+  readonly #databaseUrl: URL;
+  readonly #providerUrl: string;
   #child: ChildProcess;
   #isStopped = false;
 
-  constructor(name: string, databaseUrl: string, providerUrl: string) {
-    const namedDatabaseUrl = new URL(databaseUrl);
-    namedDatabaseUrl.searchParams.set('application_name', name);
-    this.name = name;
-    this.#arguments = [namedDatabaseUrl.href, providerUrl];
+  constructor(databaseUrl: string, providerUrl: string) {
+    this.#databaseUrl = new URL(databaseUrl);
+    this.#providerUrl = providerUrl;
     this.#child = this.#startChild();
   }
 
@@ -39,19 +52,20 @@ export class ServerProcess {
   }
 
   #startChild() {
-    const child = fork(ENTRY_POINT, this.#arguments, { execArgv: [], stdio: ['ignore', 'pipe', 'inherit', 'ipc'] });
-    if (child.stdout) createInterface(child.stdout).on('line', (line) => this.#recordError(line));
-    child.once('message', (url) => (this.url = z.url().parse(url)));
-    child.once('exit', () => {
+    this.applicationName = randomUUID();
+    this.#databaseUrl.searchParams.set('application_name', this.applicationName);
+
+    const child = fork(ENTRY_POINT, [this.#databaseUrl.href, this.#providerUrl], { execArgv: [] });
+    child.on('message', (data) => {
+      const message = messageSchema.parse(data);
+      if (message.type === 'listening') this.url = message.url;
+      else this.errorMessages.add(formatLogLine(message.line));
+    });
+    child.once('exit', (_code, signal) => {
       this.url = null;
-      if (!child.killed) this.crashCount += 1;
+      if (!child.killed || signal !== 'SIGKILL') this.crashCount += 1;
       if (!this.#isStopped && this.crashCount < MAX_CRASH_COUNT) this.#child = this.#startChild();
     });
     return child;
-  }
-
-  #recordError(line: string) {
-    const { msg, err } = logLineSchema.parse(JSON.parse(line));
-    this.errorMessages.add(err?.message ?? msg);
   }
 }

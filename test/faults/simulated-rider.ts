@@ -9,116 +9,105 @@ import type { Booking, BookingRequest } from '@campus-ride/domain/bookings/schem
 import { createStopLocation } from '@campus-ride/domain/campuses/trip-location';
 import { calculateFare } from '@campus-ride/domain/fares/calculate-fare';
 import { listPassProductsEndpoint, purchasePassEndpoint } from '@campus-ride/domain/passes/endpoints';
-import { createPaymentEndpoint } from '@campus-ride/domain/payments/endpoints';
 import { reportSosEndpoint } from '@campus-ride/domain/sos/endpoints';
-import { signPaystackWebhook } from '@campus-ride/test-support/paystack-server';
-import { createTestIdentity, createTestRider } from '@campus-ride/test-support/users';
-import type { HttpClient } from '../../dev/server/http-client.ts';
+import { createTestIdentity, type TestUser } from '@campus-ride/test-support/users';
 import type { SeededRandom } from './seeded-random.ts';
+import { assembleGroup, createInvitees } from './simulated-group.ts';
 import { catchExpectedError, type Simulation } from './simulation.ts';
+import { topUpWallet } from './top-up-wallet.ts';
 import { waitForBookingEnd } from './wait-for-booking-end.ts';
+import { waitForGuestSms } from './wait-for-guest-sms.ts';
 
 const MAX_CANCELLATION_DELAY_MS = 1000;
-const PROBABILITIES = { topUp: 0.4, webhook: 0.7, passPurchase: 0.3, shared: 0.7, cancellation: 0.1, sos: 0.15 };
+const PROBABILITIES = { topUp: 0.4, passPurchase: 0.3, shared: 0.7, cancellation: 0.1, sos: 0.15 };
+const WEIGHTED_BOOKING_KINDS = ['solo', 'solo', 'solo', 'group', 'guest'] as const;
 
 export class SimulatedRider {
   readonly #simulation: Simulation;
   readonly #random: SeededRandom;
-  readonly #sessionToken: string;
-  readonly #api: HttpClient;
+  readonly #user: TestUser;
   #hasBundle = false;
   #hasSentSos = false;
 
-  private constructor(simulation: Simulation, random: SeededRandom, sessionToken: string) {
+  constructor(simulation: Simulation, random: SeededRandom, user: TestUser) {
     this.#simulation = simulation;
     this.#random = random;
-    this.#sessionToken = sessionToken;
-    this.#api = simulation.network.createApiClient(sessionToken);
+    this.#user = user;
   }
 
-  static async createRider(simulation: Simulation, random: SeededRandom) {
-    const trustedContact = { name: 'Mum', phone: createTestIdentity().phone };
-    const rider = await createTestRider(
-      { ...simulation, url: simulation.context.config.publicUrl },
-      { trustedContact },
-    );
-    return new SimulatedRider(simulation, random, rider.sessionToken);
-  }
-
-  /** Resolves when the booking has ended. */
+  /** Resolves when a booking is completed or cancelled. */
   async takeRide() {
-    if (this.#random.drawBoolean(PROBABILITIES.topUp)) await this.#topUpWallet();
+    if (this.#random.drawBoolean(PROBABILITIES.topUp)) await topUpWallet(this.#simulation, this.#user, this.#random);
     if (this.#random.drawBoolean(PROBABILITIES.passPurchase)) await this.#purchaseBundle();
 
-    const booking = await this.#createBooking();
-    const params = { id: booking.id };
-    this.#simulation.pickupCodeByBookingId.set(booking.id, booking.pickupCode);
-
-    if (this.#random.drawBoolean(PROBABILITIES.sos)) await this.#sendSos(booking);
-    if (this.#random.drawBoolean(PROBABILITIES.cancellation)) {
-      await setTimeout(this.#random.drawInteger(0, MAX_CANCELLATION_DELAY_MS));
-      await catchExpectedError(this.#api.request(cancelBookingEndpoint, { params }), ['BOOKING_STATUS_CONFLICT']);
-    }
-    await waitForBookingEnd(this.#simulation, this.#sessionToken, booking);
+    // On a slow machine, a search can reach its deadline before a driver accepts.
+    let booking: Booking;
+    do {
+      booking = await this.#followBooking(await this.#requestRide());
+    } while (booking.status === 'noDriver');
   }
 
-  async #createBooking() {
+  /** Resolves when dispatch has started and the passenger has the pickup code. */
+  async #requestRide() {
+    const kind = this.#random.drawItem(WEIGHTED_BOOKING_KINDS);
+    const guest = kind === 'guest' ? { name: 'Akos', phone: createTestIdentity().phone } : null;
+    const invitees = kind === 'group' ? await createInvitees(this.#simulation, this.#random) : [];
+
+    const booking = await this.#createBooking({ guest, inviteeIds: invitees.map(({ id }) => id) });
+    this.#simulation.acknowledged.bookingIds.push(booking.id);
+
+    if (booking.isGroup) await assembleGroup(this.#simulation, this.#user, invitees, booking.id);
+    if (guest) await waitForGuestSms(this.#simulation, guest.phone);
+    this.#simulation.pickupCodeByBookingId.set(booking.id, booking.pickupCode);
+    return booking;
+  }
+
+  async #followBooking(booking: Booking) {
+    if (!booking.guest && this.#random.drawBoolean(PROBABILITIES.sos)) await this.#sendSos(booking);
+    if (this.#random.drawBoolean(PROBABILITIES.cancellation)) await this.#cancelBooking(booking);
+    return waitForBookingEnd(this.#simulation, this.#user.sessionToken, booking.id);
+  }
+
+  async #createBooking({ guest, inviteeIds }: Pick<BookingRequest, 'guest' | 'inviteeIds'>) {
     const { campusId, stops } = this.#simulation;
     const pickupStop = this.#random.drawItem(stops);
-    const paymentMethod = this.#random.drawItem(['wallet', this.#hasBundle ? 'pass' : 'cash'] as const);
+    const paymentMethod = this.#random.drawItem(['wallet', this.#hasBundle && !guest ? 'pass' : 'cash'] as const);
+    // Two seats earn no wallet discount, so a low balance can book, and falls back to cash.
+    const minSeatCount = paymentMethod === 'wallet' ? 2 : 1;
     const request: Omit<BookingRequest, 'expectedFarePesewas'> = {
       id: randomUUID(),
       campusId,
       pickup: createStopLocation(pickupStop),
       dropOff: createStopLocation(this.#random.drawItem(stops.filter((stop) => stop !== pickupStop))),
-      // Two seats earn no wallet discount, so a low balance can book, and falls back to cash.
-      seatCount: paymentMethod === 'wallet' ? 2 : 1,
+      seatCount: Math.max(minSeatCount, inviteeIds.length + 1),
       isShared: this.#random.drawBoolean(PROBABILITIES.shared),
       paymentMethod,
       remainderMethod: 'wallet',
       scheduledFor: null,
-      guest: null,
-      inviteeIds: [],
+      guest,
+      inviteeIds,
     };
 
-    const { tariff } = await this.#api.request(quoteTripEndpoint, { body: request });
+    const { tariff } = await this.#user.api.request(quoteTripEndpoint, { body: request });
     const { farePesewas } = calculateFare(tariff, { ...request, leadTimeMs: 0 });
-    return this.#api.request(createBookingEndpoint, { body: { ...request, expectedFarePesewas: farePesewas } });
+    return this.#user.api.request(createBookingEndpoint, { body: { ...request, expectedFarePesewas: farePesewas } });
   }
 
-  /** The rider never polls the payment, so without a webhook only reconciliation can credit it. */
-  async #topUpWallet() {
-    const { network, context, paymentIds } = this.#simulation;
-    const payment = await this.#api.request(createPaymentEndpoint, {
-      body: {
-        id: randomUUID(),
-        purpose: 'topUp',
-        amountPesewas: this.#random.drawInteger(1000, 9000),
-        returnTarget: 'native',
-      },
-    });
-    const form = new URLSearchParams({ network: 'mtn', phone: '0241234567' });
-    await network.sendRequest(new URL(payment.pageUrl).pathname, { method: 'POST', body: form });
-    paymentIds.push(payment.id);
-    if (!this.#random.drawBoolean(PROBABILITIES.webhook)) return;
-
-    const attempt = await context.database
-      .selectFrom('paymentAttempts')
-      .select('reference')
-      .where('paymentId', '=', payment.id)
-      .executeTakeFirstOrThrow();
-    const body = JSON.stringify({ event: 'charge.success', data: attempt });
-    await network.sendRequest('/api/payments/webhook', { method: 'POST', headers: signPaystackWebhook(body), body });
+  /** The server refuses the cancellation if the pickup precedes it. */
+  async #cancelBooking({ id }: Booking) {
+    await setTimeout(this.#random.drawInteger(0, MAX_CANCELLATION_DELAY_MS));
+    const cancellation = this.#user.api.request(cancelBookingEndpoint, { params: { id } });
+    const booking = await catchExpectedError(cancellation, ['BOOKING_STATUS_CONFLICT']);
+    if (booking?.status === 'cancelled') this.#simulation.acknowledged.cancelledBookingIds.push(id);
   }
 
   async #purchaseBundle() {
-    const [product] = (await this.#api.request(listPassProductsEndpoint, {})).products;
+    const { api } = this.#user;
+    const [product] = (await api.request(listPassProductsEndpoint, {})).products;
     if (!product) throw new Error('the campus sells no pass product');
 
     const body = { id: randomUUID(), productId: product.id, expectedPricePesewas: product.pricePesewas };
-    const response = await catchExpectedError(this.#api.request(purchasePassEndpoint, { body }), [
-      'INSUFFICIENT_BALANCE',
-    ]);
+    const response = await catchExpectedError(api.request(purchasePassEndpoint, { body }), ['INSUFFICIENT_BALANCE']);
     this.#hasBundle ||= response !== null;
   }
 
@@ -129,10 +118,10 @@ export class SimulatedRider {
 
     const triggeredAt = new Date().toISOString();
     const position = { ...pickup, reportedAt: triggeredAt };
-    const event = await this.#api.request(reportSosEndpoint, {
+    const event = await this.#user.api.request(reportSosEndpoint, {
       params: { id: randomUUID() },
       body: { actorType: 'rider', bookingId, position, triggeredAt, wasComposerOpened: false, isMarkedSafe: false },
     });
-    this.#simulation.sosEventIds.push(event.id);
+    this.#simulation.acknowledged.sosEventIds.push(event.id);
   }
 }
