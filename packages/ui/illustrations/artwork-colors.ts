@@ -13,4 +13,6 @@ export const artworkColors = {
   grey: '#7A847E',
   terracotta: '#D0653B',
   cream: '#FFF8E6',
+  paleBlue: '#B5D9E0',
+  brown: '#6B4028',
 } as const;

@@ -1,38 +1,86 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from '../components/text';
+import { BrandMark } from '../illustrations/brand-mark';
 import { KenteStrip } from '../illustrations/kente-strip';
-import { size, spacing } from '../theme/tokens';
+import { WelcomeIllustration } from '../illustrations/welcome-illustration';
+import { maxCompactFontScale, screenPadding, size, spacing } from '../theme/tokens';
+import { useIsWideLayout } from '../theme/use-is-wide-layout';
 import { useTheme } from '../theme/use-theme';
+import { Footer } from './footer';
+import { useScrollOverflow } from './use-scroll-overflow';
 
 interface HeroLayoutProps {
-  illustration: ReactNode;
+  appName: string;
+  footer: ReactNode;
   children: ReactNode;
 }
 
-/** For a wide window: a screen on the left, and an illustration on the brand's colour on the right. */
-export function HeroLayout({ illustration, children }: HeroLayoutProps): ReactElement {
+/** The brand's illustration fills the space above the content, or beside it in a wide window. */
+export function HeroLayout({ appName, footer, children }: HeroLayoutProps): ReactElement {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  const isFocused = useIsFocused();
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
 
   return (
-    <View style={[styles.root, { backgroundColor: colors.background }]}>
-      <View style={styles.screen}>{children}</View>
-      <View style={[styles.hero, { backgroundColor: colors.brandSurface }]}>
-        <View style={styles.illustration}>{illustration}</View>
-        <KenteStrip />
+    <View role="main" style={[styles.fill, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}>
+      {isFocused && <StatusBar style="light" />}
+      <View style={{ height: insets.top, backgroundColor: colors.brandSurface }} />
+      <View style={styles.columns}>
+        {isWide && (
+          <View style={styles.fill}>
+            <Hero appName={appName} />
+          </View>
+        )}
+        <View style={isWide ? styles.sideColumn : styles.fill}>
+          <ScrollView {...scrollViewProps} style={isWide && styles.fitContent} contentContainerStyle={styles.grow}>
+            {!isWide && <Hero appName={appName} />}
+            <View style={styles.content}>{children}</View>
+          </ScrollView>
+          <Footer hasDivider={isOverflowing}>{footer}</Footer>
+        </View>
       </View>
     </View>
   );
 }
 
+function Hero({ appName }: { appName: string }): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <View style={[styles.grow, { backgroundColor: colors.brandSurface }]}>
+      <View style={styles.brand}>
+        <BrandMark />
+        <Text variant="heading" color="onBrandSurface" maxFontSizeMultiplier={maxCompactFontScale} style={styles.fill}>
+          {appName}
+        </Text>
+      </View>
+      <View style={styles.illustration}>
+        <WelcomeIllustration />
+      </View>
+      <KenteStrip />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  root: { flex: 1, flexDirection: 'row' },
-  screen: {
-    alignSelf: 'center',
-    width: size.sidePanel,
-    height: 440,
-    maxHeight: '100%',
-    marginHorizontal: spacing.section,
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  fitContent: { flexGrow: 0 },
+  columns: { flex: 1, flexDirection: 'row' },
+  sideColumn: { justifyContent: 'center', width: size.sidePanel, marginHorizontal: spacing.section },
+  content: { gap: spacing.sm, paddingHorizontal: screenPadding, paddingTop: spacing.xxl, paddingBottom: spacing.sm },
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: screenPadding,
+    paddingTop: spacing.lg,
   },
-  hero: { flex: 1 },
-  illustration: { flex: 1, alignSelf: 'center', justifyContent: 'center', width: '80%', maxWidth: size.contentColumn },
+  illustration: { flexGrow: 1, minHeight: 140 },
 });
