@@ -37,7 +37,7 @@ export function Banner({
   const style = [styles.banner, { backgroundColor: colors[background] }];
   const content = (
     <>
-      {icon && <Icon icon={icon} color={foreground} />}
+      {icon && !isTextLarge && <Icon icon={icon} color={foreground} />}
       <View style={styles.text}>
         <Text variant={message ? 'label' : 'captionStrong'} color={foreground}>
           {title}
@@ -49,7 +49,7 @@ export function Banner({
         ) : null}
         {isTextLarge && trailing}
       </View>
-      {!isTextLarge && trailing}
+      {trailing && !isTextLarge ? <View style={styles.trailing}>{trailing}</View> : null}
     </>
   );
 
@@ -80,4 +80,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   text: { flex: 1, gap: 2 },
+  // A control's touch target overlaps the banner's padding.
+  trailing: { marginVertical: -spacing.sm, marginRight: -spacing.xs },
 });

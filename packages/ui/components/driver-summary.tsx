@@ -3,6 +3,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../theme/tokens';
+import { useIsNarrowLayout } from '../theme/use-is-narrow-layout';
 import { Avatar } from './avatar';
 import { Icon } from './icon';
 import { NumberPlate } from './number-plate';
@@ -20,10 +21,11 @@ interface DriverSummaryProps {
 
 export function DriverSummary({ name, rating, vehicle, plate }: DriverSummaryProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <View style={styles.row}>
-      <Avatar name={name} size="medium" />
+      {!isNarrow && <Avatar name={name} size="medium" />}
       <View style={[styles.text, { minWidth: MIN_TEXT_WIDTH * fontScale }]}>
         <View style={styles.nameRow}>
           <Text variant="label" numberOfLines={1} style={styles.name}>

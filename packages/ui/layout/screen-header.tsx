@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: screenPadding,
   },
   title: { flexShrink: 1 },
-  action: { minWidth: size.minTouchTarget },
+  action: { flexShrink: 1, minWidth: size.minTouchTarget },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { screenPadding, shadow, size, spacing } from '../theme/tokens';
+import { radius, screenPadding, shadow, size, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { Footer } from './footer';
 
@@ -10,18 +10,15 @@ interface SidePanelProps {
   children: ReactNode;
 }
 
+/** Floats over the map, and is only as high as its content. */
 export function SidePanel({ footer, children }: SidePanelProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const marginStyle = { marginTop: insets.top + spacing.md, marginBottom: insets.bottom + spacing.md };
 
   return (
-    <View
-      style={[
-        styles.panel,
-        { backgroundColor: colors.background, paddingTop: insets.top, paddingBottom: insets.bottom },
-      ]}
-    >
-      <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
+    <View style={[styles.panel, marginStyle, { backgroundColor: colors.background }]}>
+      <ScrollView contentContainerStyle={[styles.content, Boolean(footer) && styles.contentWithFooter]}>
         {children}
       </ScrollView>
       {footer ? <Footer>{footer}</Footer> : null}
@@ -30,7 +27,14 @@ export function SidePanel({ footer, children }: SidePanelProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, width: size.sidePanel, boxShadow: shadow.sheet },
-  scrollView: { flexGrow: 0 },
-  content: { gap: spacing.lg, paddingHorizontal: screenPadding, paddingTop: spacing.xxl, paddingBottom: spacing.lg },
+  panel: {
+    flexShrink: 1,
+    width: size.sidePanel - spacing.md,
+    marginLeft: spacing.md,
+    borderRadius: radius.sheet,
+    overflow: 'hidden',
+    boxShadow: shadow.floating,
+  },
+  content: { gap: spacing.lg, padding: screenPadding },
+  contentWithFooter: { paddingBottom: spacing.sm },
 });

@@ -4,6 +4,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { IconButton } from '../components/icon-button';
 import { spacing } from '../theme/tokens';
+import { useTheme } from '../theme/use-theme';
 import type { Size } from './camera/projection';
 import { useMapCamera } from './camera/use-map-camera';
 import type { CampusMapProps } from './campus-map-props';
@@ -44,6 +45,7 @@ export function CampusMap(props: CampusMapProps): ReactElement {
           onGesture={stopFollowing}
         />
       </ErrorBoundary>
+      <TopScrim height={padding.top} />
       <View style={[styles.visibleArea, padding]}>
         <MapAttribution />
         {pin && <CenterPin isValid={pin.isValid} isMoving={pin.isMoving} />}
@@ -62,8 +64,15 @@ export function CampusMap(props: CampusMapProps): ReactElement {
   );
 }
 
+/** Fades the map's labels under the status bar and the top controls. */
+function TopScrim({ height }: { height: number }): ReactElement {
+  const { mapLand } = useTheme().colors;
+  return <View style={[styles.scrim, { height, backgroundImage: `linear-gradient(${mapLand}E6, ${mapLand}00)` }]} />;
+}
+
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  scrim: { pointerEvents: 'none' },
   visibleArea: { position: 'absolute', pointerEvents: 'box-none' },
   recenterButton: { position: 'absolute', right: spacing.lg, bottom: spacing.xxl },
 });

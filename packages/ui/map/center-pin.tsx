@@ -38,7 +38,7 @@ export function CenterPin({ isValid, isMoving }: Pick<MapPin, 'isValid' | 'isMov
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  shadow: { width: 14, height: 6, borderRadius: '50%' },
+  shadow: { width: 6, height: 6, borderRadius: radius.pill },
   pin: { position: 'absolute', bottom: '50%', alignItems: 'center' },
   head: {
     width: HEAD_DIAMETER,

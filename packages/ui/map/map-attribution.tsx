@@ -24,10 +24,10 @@ const styles = StyleSheet.create({
   text: {
     position: 'absolute',
     right: spacing.lg,
-    bottom: spacing.xs,
+    bottom: 1,
     paddingHorizontal: spacing.xs,
     borderRadius: spacing.xs,
-    fontSize: 10,
-    lineHeight: 14,
+    fontSize: 9,
+    lineHeight: 12,
   },
 });

@@ -16,6 +16,7 @@ export const size = {
   contentColumn: 560,
   narrowBreakpoint: 350,
   wideBreakpoint: 900,
+  shortBreakpoint: 760,
 } as const;
 
 /** For labels that share one row and cannot wrap: the tabs, and the controls above the map. */
@@ -23,9 +24,12 @@ export const maxCompactFontScale = 1.4;
 
 export const durationMs = { press: 100, transition: 240, camera: 600 } as const;
 
+// A shadow is invisible on the dark map, so a faint white ring marks the edge there.
+const EDGE_RING = '0 0 0 1px rgba(255, 255, 255, 0.1)';
+
 /** Values for the `boxShadow` style. */
 export const shadow = {
   raised: '0 1px 3px rgba(0, 0, 0, 0.16)',
-  floating: '0 2px 10px rgba(0, 0, 0, 0.16)',
-  sheet: '0 -4px 24px rgba(0, 0, 0, 0.12)',
+  floating: `${EDGE_RING}, 0 2px 10px rgba(0, 0, 0, 0.16)`,
+  sheet: `${EDGE_RING}, 0 -4px 24px rgba(0, 0, 0, 0.12)`,
 } as const;

@@ -22,7 +22,7 @@ export function Callout({ text, prefix, isWarning }: CalloutProps): ReactElement
     <View style={styles.container}>
       <View style={[styles.callout, { backgroundColor: isWarning ? colors.warningSoft : colors.surfaceElevated }]}>
         {prefix ? (
-          <View style={{ backgroundColor: colors.primary }}>
+          <View style={[styles.prefix, { backgroundColor: colors.primary }]}>
             <CalloutText text={prefix} color="onPrimary" />
           </View>
         ) : null}
@@ -37,7 +37,7 @@ function CalloutText({ text, color }: { text: string; color: ColorName }): React
     <Text
       variant="captionStrong"
       color={color}
-      numberOfLines={1}
+      numberOfLines={2}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={styles.text}
     >
@@ -47,7 +47,15 @@ function CalloutText({ text, color }: { text: string; color: ColorName }): React
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.md, paddingVertical: 18 },
-  callout: { flexDirection: 'row', borderRadius: 10, overflow: 'hidden', boxShadow: shadow.floating },
-  text: { maxWidth: 190, paddingHorizontal: 10, paddingVertical: 6, fontSize: 13 },
+  container: { paddingHorizontal: spacing.md, paddingVertical: 14 },
+  callout: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 30,
+    borderRadius: 10,
+    overflow: 'hidden',
+    boxShadow: shadow.floating,
+  },
+  prefix: { alignSelf: 'stretch', justifyContent: 'center' },
+  text: { maxWidth: 170, paddingHorizontal: 10, paddingVertical: spacing.xs, fontSize: 13, lineHeight: 15 },
 });

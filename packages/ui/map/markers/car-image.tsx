@@ -18,6 +18,6 @@ export function CarImage({ headingDegrees }: { headingDegrees: SharedValue<numbe
 }
 
 const styles = StyleSheet.create({
-  container: { width: 48, height: 48, alignItems: 'center', justifyContent: 'center' },
-  image: { width: 24, height: 42 },
+  container: { width: 56, height: 56, alignItems: 'center', justifyContent: 'center' },
+  image: { width: 30, height: 50 },
 });

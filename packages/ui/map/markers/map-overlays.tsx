@@ -27,7 +27,8 @@ export function MapOverlays(props: PlatformMapProps & { primitives: MapPrimitive
     pulsePosition,
   } = props;
   const { ViewMarker, SearchPulse } = primitives;
-  const obstaclePaths = [...waypoints.map((waypoint) => [waypoint]), ...listRoutePaths(props)].map((path) =>
+  const markerPositions = userPosition ? [...waypoints, userPosition] : waypoints;
+  const obstaclePaths = [...markerPositions.map((position) => [position]), ...listRoutePaths(props)].map((path) =>
     path.map((point) => projectPosition(camera, point)),
   );
 

@@ -39,16 +39,23 @@ export function MovingCar({ car, primitives }: MovingCarProps): ReactElement {
   );
 }
 
+function formatGridCell(lat: number, lng: number): string {
+  'worklet';
+  return `${Math.round(lat / TRIM_STEP_DEGREES)},${Math.round(lng / TRIM_STEP_DEGREES)}`;
+}
+
 type RemainingRouteProps = MovingCarProps & RouteLineProps & { motion: CarMotion };
 
 function RemainingRoute({ car, motion: { lat, lng }, path, isDotted, primitives }: RemainingRouteProps): ReactElement {
   const [drawnPosition, setDrawnPosition] = useState<Coordinates>(car);
   const remainingPath = useMemo(() => calculateRouteProgress(path, drawnPosition).remainingPath, [path, drawnPosition]);
+  const drawnGridCell = formatGridCell(drawnPosition.lat, drawnPosition.lng);
 
   useAnimatedReaction(
-    () => `${Math.round(lat.get() / TRIM_STEP_DEGREES)},${Math.round(lng.get() / TRIM_STEP_DEGREES)}`,
+    () => formatGridCell(lat.get(), lng.get()),
     (gridCell, previousGridCell) => {
-      const hasMoved = previousGridCell !== null && gridCell !== previousGridCell;
+      // The car can move before the first reaction, which has no `previousGridCell`.
+      const hasMoved = gridCell !== (previousGridCell ?? drawnGridCell);
       if (hasMoved) scheduleOnRN(setDrawnPosition, { lat: lat.get(), lng: lng.get() });
     },
   );

@@ -9,8 +9,25 @@ export const ZOOM_RANGE = { minZoom: 9, maxZoom: 18 };
 const ROAD_CASING_WIDTH = 1.5;
 const MIN_ROAD_LABEL_ZOOM = 15.2;
 
+// Below this zoom, the driveways of a real campus obscure its streets.
+const MIN_SERVICE_ROAD_ZOOM = 14;
+
 function createFillLayer(source: string, color: string): LayerSpecification {
   return { id: source, source, type: 'fill', paint: { 'fill-color': color } };
+}
+
+/** Drawn under the buildings and offset downwards, which gives them height as the map zooms in. */
+function createBuildingShadowLayer(): LayerSpecification {
+  return {
+    id: 'building-shadows',
+    source: 'buildings',
+    type: 'fill',
+    minzoom: 14,
+    paint: {
+      'fill-opacity': 0.14,
+      'fill-translate': ['interpolate', ['linear'], ['zoom'], 14, ['literal', [0, 0.5]], 18, ['literal', [1.5, 3.5]]],
+    },
+  };
 }
 
 function createRoadLayer(id: string, color: string, extraWidth: number): LayerSpecification {
@@ -27,6 +44,7 @@ function createRoadLayer(id: string, color: string, extraWidth: number): LayerSp
     id,
     source: 'roads',
     type: 'line',
+    filter: ['any', ['!=', ['get', 'kind'], 'service'], ['>=', ['zoom'], MIN_SERVICE_ROAD_ZOOM]],
     layout: { 'line-cap': 'round', 'line-join': 'round' },
     paint: {
       'line-color': color,
@@ -79,6 +97,9 @@ function createLabelLayers(colors: Colors): SymbolLayerSpecification[] {
       minzoom: MIN_STOP_LABEL_ZOOM,
       type: 'symbol',
       layout: {
+        'icon-image': ['get', 'category'],
+        'icon-padding': 12,
+        'icon-size': ['interpolate', ['linear'], ['zoom'], 13, 0.7, 15, 1],
         'text-field': ['get', 'name'],
         'text-font': [fontFamilies.semiBold],
         'text-size': 11,
@@ -100,6 +121,7 @@ export function createCampusLayers(
   return [
     createFillLayer('parks', colors.mapPark),
     createFillLayer('water', colors.mapWater),
+    createBuildingShadowLayer(),
     createFillLayer('buildings', colors.mapBuilding),
     createRoadLayer('road-casings', colors.mapRoadCasing, ROAD_CASING_WIDTH),
     createRoadLayer('roads', colors.mapRoad, 0),

@@ -5,6 +5,7 @@ import type { CampusMapProps } from '../campus-map-props';
 import { createCampusLayers } from './campus-layers';
 import { createCampusSources } from './campus-sources';
 import { useMap } from './map-context';
+import { addStopImages } from './stop-images';
 import { ROUTE_SEPARATOR_LAYER_ID } from './use-maplibre';
 
 type CampusShapesProps = Pick<CampusMapProps, 'campus' | 'waypoints'> & { mapData: CampusMapData; isMasked: boolean };
@@ -16,13 +17,15 @@ export function CampusShapes({ campus, mapData, waypoints = [], isMasked }: Camp
   const layers = useMemo(() => createCampusLayers(theme, isMasked), [theme, isMasked]);
 
   useLayoutEffect(() => {
+    const removeStopImages = addStopImages(map, theme.colors.background);
     for (const [id, source] of Object.entries(sources)) map.addSource(id, source);
     for (const layer of layers) map.addLayer(layer, ROUTE_SEPARATOR_LAYER_ID);
     return (): void => {
       for (const { id } of layers) map.removeLayer(id);
       for (const id of Object.keys(sources)) map.removeSource(id);
+      removeStopImages();
     };
-  }, [map, sources, layers]);
+  }, [map, theme, sources, layers]);
 
   // A stop with a callout needs no label. MapLibre ignores a filter that equals the current one.
   useLayoutEffect(() => {

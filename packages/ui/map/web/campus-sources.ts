@@ -22,8 +22,8 @@ function createRoadFeature({ kind, name, polyline }: MapRoad): Feature {
   return createFeature(toLineString(decodePolyline(polyline)), { kind, name });
 }
 
-function createStopFeature({ name, lat, lng }: Stop): Feature {
-  return createFeature({ type: 'Point', coordinates: [lng, lat] }, { name });
+function createStopFeature({ name, category, lat, lng }: Stop): Feature {
+  return createFeature({ type: 'Point', coordinates: [lng, lat] }, { name, category });
 }
 
 function createSource(features: Feature[]): GeoJSONSourceSpecification {

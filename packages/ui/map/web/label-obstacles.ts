@@ -1,9 +1,14 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
-import type { Map as MapLibreMap, SymbolLayerSpecification } from 'maplibre-gl';
+import { decodePolyline, encodePolyline } from '@campus-ride/domain/geometry/polyline';
+import type { GeoJSONSource, Map as MapLibreMap, SymbolLayerSpecification } from 'maplibre-gl';
 import { useId, useLayoutEffect } from 'react';
 import type { ScreenPoint, Size } from '../camera/projection';
 import { CALLOUT_BOX } from '../markers/calculate-callout-anchor';
+import { toLineString } from './campus-sources';
 import { useMap } from './map-context';
+
+// Smaller than a marker, because each label adds its own padding.
+const MARKER_OBSTACLE_SIZE = { width: 12, height: 12 };
 
 /**
  * MapLibre hides a label that collides with a symbol, but ignores lines and DOM markers. This adds transparent symbols
@@ -44,6 +49,30 @@ export function CalloutObstacle({ position, anchor }: { position: Coordinates; a
       map.removeSource(id);
     };
   }, [map, id, lat, lng, width, height, offsetX, offsetY]);
+
+  return null;
+}
+
+/** Hides the labels that a marker at one of `positions` would partly cover. */
+export function MarkerObstacles({ positions }: { positions: readonly Coordinates[] }): null {
+  const map = useMap();
+  const id = useId();
+  // A string, so that the source is updated only when a position changes.
+  const encodedPositions = encodePolyline(positions);
+
+  useLayoutEffect(() => {
+    map.addSource(id, { type: 'geojson', data: { type: 'FeatureCollection', features: [] } });
+    const removeObstacles = addLabelObstacles(map, id, MARKER_OBSTACLE_SIZE, {});
+    return (): void => {
+      removeObstacles();
+      map.removeSource(id);
+    };
+  }, [map, id]);
+
+  useLayoutEffect(() => {
+    const { coordinates } = toLineString(decodePolyline(encodedPositions));
+    void map.getSource<GeoJSONSource>(id)?.setData({ type: 'MultiPoint', coordinates });
+  }, [map, id, encodedPositions]);
 
   return null;
 }

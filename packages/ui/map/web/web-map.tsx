@@ -4,6 +4,7 @@ import { useTheme } from '../../theme/use-theme';
 import { MapOverlays } from '../markers/map-overlays';
 import type { MapPrimitives, PlatformMapProps } from '../platform-map-props';
 import { CampusShapes } from './campus-shapes';
+import { MarkerObstacles } from './label-obstacles';
 import { MapContext } from './map-context';
 import { CarMarker, SearchPulse, ViewMarker } from './markers';
 import { RouteLine } from './route-line';
@@ -17,7 +18,7 @@ const CONTAINER_STYLE: CSSProperties = { position: 'absolute', inset: 0, isolati
 
 /** MapLibre, drawing only the imported campus, so the web apps need no tile service. */
 export function WebMap(props: PlatformMapProps): ReactElement {
-  const { campus, mapData, camera, isFollowing, waypoints, pin } = props;
+  const { campus, mapData, camera, isFollowing, waypoints, cars = [], userPosition, pin } = props;
   const { top, right, bottom, left } = props.padding;
   const { colors } = useTheme();
   const containerRef = useRef<HTMLDivElement>(null);
@@ -47,6 +48,7 @@ export function WebMap(props: PlatformMapProps): ReactElement {
         <MapContext value={map}>
           {mapData && <CampusShapes campus={campus} mapData={mapData} waypoints={waypoints} isMasked={hasPin} />}
           <MapOverlays {...props} primitives={PRIMITIVES} />
+          <MarkerObstacles positions={userPosition && !hasPin ? [...cars, userPosition] : cars} />
         </MapContext>
       )}
     </>
