@@ -1,3 +1,4 @@
+import { getTestStop } from '@campus-ride/test-support/bookings';
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
 import { openRiderApp, SMALL_VIEWPORT, WIDE_VIEWPORT } from '@campus-ride/test-support/browser/open-app';
@@ -13,7 +14,7 @@ async function openTripOptions(app: TestApp, page: Page, { dropOff = 'Main Libra
   const rider = await createTestRider(app);
   await creditTestWallet(app, rider, balancePesewas);
   await grantTestPass(app, rider, { rideCount: 10 });
-  await createTestDriver(app);
+  await createTestDriver(app, { position: await getTestStop(app, 'School of Arts') });
   await openRiderApp(page, rider, await buildOptionsPath(app, { dropOff }));
   await expect(page.getByRole('radio', { name: /^Shared.*Arrive/ })).toBeVisible();
 }

@@ -6,14 +6,16 @@ import type { CampusSummary } from '@campus-ride/domain/campuses/schemas';
 import { formatCount } from '@campus-ride/domain/text/format-count';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Button } from '@campus-ride/ui/components/button';
+import { Card } from '@campus-ride/ui/components/card';
 import { EmptyState } from '@campus-ride/ui/components/empty-state';
 import { ListRow } from '@campus-ride/ui/components/list-row';
 import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
 import { Screen } from '@campus-ride/ui/layout/screen';
+import { spacing } from '@campus-ride/ui/theme/tokens';
 import type { UseQueryResult } from '@tanstack/react-query';
 import School from 'lucide-react-native/icons/school';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 interface CampusFormScreenProps {
   heading: ReactNode;
@@ -81,18 +83,24 @@ function CampusList({ query, selectedId, onSelect }: CampusListProps): ReactElem
   }
 
   return (
-    <View role="radiogroup" aria-label="Campus">
-      {query.data.map(({ id, name, stopCount }, index) => (
-        <ListRow
-          key={id}
-          icon={School}
-          title={name}
-          subtitle={formatCount(stopCount, 'stop')}
-          isSelected={id === selectedId}
-          hasDivider={index < query.data.length - 1}
-          onPress={() => onSelect(id)}
-        />
+    <View role="radiogroup" aria-label="Campus" style={styles.list}>
+      {query.data.map(({ id, name, stopCount }) => (
+        <Card key={id} style={styles.card}>
+          <ListRow
+            icon={School}
+            iconTone={id === selectedId ? 'primary' : 'neutral'}
+            title={name}
+            subtitle={formatCount(stopCount, 'stop')}
+            isSelected={id === selectedId}
+            onPress={() => onSelect(id)}
+          />
+        </Card>
       ))}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm },
+  card: { paddingVertical: spacing.xs },
+});

@@ -5,6 +5,7 @@ import { Touchable } from '@campus-ride/ui/components/touchable';
 import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
 import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
 import { radius, spacing } from '@campus-ride/ui/theme/tokens';
+import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
@@ -19,6 +20,7 @@ function formatSubtitle({ status, driver, pickup, dropOff }: Booking): string {
 
 export function ActiveRideCard({ booking }: { booking: Booking }): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowLayout();
   const title = formatPhase(booking);
   const subtitle = formatSubtitle(booking);
 
@@ -28,12 +30,12 @@ export function ActiveRideCard({ booking }: { booking: Booking }): ReactElement 
       onPress={() => openBooking(booking.id)}
       style={[styles.card, { backgroundColor: colors.brandSurface }]}
     >
-      <CarIllustration width={64} />
+      {!isNarrow && <CarIllustration width={64} />}
       <LiveRegion announcement={title} style={styles.text}>
         <Text variant="subheading" color="onBrandSurface">
           {title}
         </Text>
-        <Text variant="caption" color="onBrandSurfaceSecondary">
+        <Text variant="caption" color="onBrandSurfaceSecondary" numberOfLines={1}>
           {subtitle}
         </Text>
       </LiveRegion>

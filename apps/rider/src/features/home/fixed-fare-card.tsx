@@ -2,12 +2,14 @@ import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { Card } from '@campus-ride/ui/components/card';
 import { Text } from '@campus-ride/ui/components/text';
 import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
+import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatLowestFare } from '../bookings/format-booking';
 
 export function FixedFareCard(): ReactElement {
   const campus = useCampus();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <Card style={styles.card}>
@@ -17,7 +19,7 @@ export function FixedFareCard(): ReactElement {
           See the exact fare before you book. No surge, rain or shine.
         </Text>
       </View>
-      <CarIllustration width={92} passengerCount={2} />
+      {!isNarrow && <CarIllustration width={96} passengerCount={3} />}
     </Card>
   );
 }

@@ -32,7 +32,9 @@ export function HomeScreen(): ReactElement {
 
   return (
     <MapSheetLayout
-      renderMap={(padding) => <HomeMap padding={padding} onCarCountChange={setCarCount} />}
+      renderMap={(padding) => (
+        <HomeMap padding={padding} activeBooking={activeBooking} onCarCountChange={setCarCount} />
+      )}
       topLeft={<CampusChip />}
       topRight={activeBooking ? <RiderSosButton booking={activeBooking} /> : <WalletChip />}
     >

@@ -3,6 +3,7 @@ import { Icon } from '@campus-ride/ui/components/icon';
 import { Text } from '@campus-ride/ui/components/text';
 import { Touchable } from '@campus-ride/ui/components/touchable';
 import { radius, spacing } from '@campus-ride/ui/theme/tokens';
+import { useIsTextLarge } from '@campus-ride/ui/theme/use-is-text-large';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
@@ -13,18 +14,24 @@ import { BOOK_AHEAD_HREF } from '../trip-plan/trip-params';
 
 export function WhereToField(): ReactElement {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View style={[styles.field, { backgroundColor: colors.surfaceMuted }]}>
       <View role="heading" style={styles.fill}>
         <Touchable accessibilityLabel="Where to?" onPress={() => router.navigate('/plan')} style={styles.search}>
-          <Icon icon={Search} size={22} strokeWidth={2.25} />
+          {!isTextLarge && <Icon icon={Search} size={22} strokeWidth={2.25} />}
           <Text variant="heading" style={styles.fill}>
             Where to?
           </Text>
         </Touchable>
       </View>
-      <Chip icon={Clock} label="Later" variant="elevated" onPress={() => router.navigate(BOOK_AHEAD_HREF)} />
+      <Chip
+        icon={isTextLarge ? undefined : Clock}
+        label="Later"
+        variant="elevated"
+        onPress={() => router.navigate(BOOK_AHEAD_HREF)}
+      />
     </View>
   );
 }

@@ -11,11 +11,13 @@ import { Text } from '@campus-ride/ui/components/text';
 import { Touchable } from '@campus-ride/ui/components/touchable';
 import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
 import { radius, size, spacing } from '@campus-ride/ui/theme/tokens';
+import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import type { UseQueryResult } from '@tanstack/react-query';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 interface PinStatusProps {
   position: Coordinates;
@@ -37,22 +39,28 @@ export function PinStatus({ position, isPinOnCampus, pinQuery, onAddLabel }: Pin
   return <PinName name={formatPublicPinName(stops, position)} onAddLabel={onAddLabel} />;
 }
 
-/** One line high, like the banners, so that the sheet does not resize while the rider moves the pin. */
+/** Always has room for two lines, so that the sheet does not resize while the rider moves the pin. */
 function PinName({ name, onAddLabel }: { name: string; onAddLabel: () => void }): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowLayout();
+  const minHeight = size.minTouchTarget * useWindowDimensions().fontScale;
 
   return (
-    <View style={[styles.row, { backgroundColor: colors.surfaceMuted }]}>
+    <View style={[styles.row, { minHeight, backgroundColor: colors.surfaceMuted }]}>
       <Icon icon={MapPin} />
       <LiveRegion announcement={name} style={styles.name}>
-        <Text variant="captionStrong" numberOfLines={1}>
+        <Text variant="captionStrong" numberOfLines={2}>
           {name}
         </Text>
       </LiveRegion>
       <Touchable accessibilityLabel="Add label" onPress={onAddLabel} style={styles.action}>
-        <Text variant="captionStrong" color="primary">
-          Add label
-        </Text>
+        {isNarrow ? (
+          <Icon icon={Pencil} color="primary" />
+        ) : (
+          <Text variant="captionStrong" color="primary">
+            Add label
+          </Text>
+        )}
       </Touchable>
     </View>
   );

@@ -45,7 +45,11 @@ function describeOutcome({ cancellationReason, viewerRole }: Booking): OutcomeTe
 /** A booking that ended without a completed trip. */
 export function NoRideScreen({ booking }: { booking: Booking }): ReactElement {
   return (
-    <Screen navigation="close" footer={<RebookingActions booking={booking} />}>
+    <Screen
+      navigation="close"
+      headerAction={<ReportProblemButton bookingId={booking.id} />}
+      footer={<RebookingActions booking={booking} />}
+    >
       <EmptyState
         illustration={booking.status === 'noDriver' ? 'noDriver' : 'cancelled'}
         {...describeOutcome(booking)}
@@ -55,7 +59,6 @@ export function NoRideScreen({ booking }: { booking: Booking }): ReactElement {
         <Divider />
         <DetailRow variant="muted" label={formatRideOptions(booking)} value="No charge" />
       </Card>
-      <ReportProblemButton bookingId={booking.id} />
     </Screen>
   );
 }

@@ -5,8 +5,10 @@ import { ButtonRow } from '@campus-ride/ui/components/button-row';
 import { IconButton } from '@campus-ride/ui/components/icon-button';
 import { MapSheetLayout } from '@campus-ride/ui/layout/map-sheet-layout';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
+import { spacing } from '@campus-ride/ui/theme/tokens';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { getBookingPhase } from '../bookings/booking-phase';
 import { CancelBookingButton } from '../bookings/cancel-booking-button';
 import { CallDriverButton } from '../calls/call-driver-button';
@@ -32,9 +34,9 @@ export function RideScreen({ booking }: { booking: Booking }): ReactElement {
       topLeft={<IconButton variant="floating" icon={ChevronDown} accessibilityLabel="Back" onPress={navigateBack} />}
       topRight={<RideSosButton booking={booking} />}
       expansionKey={getBookingPhase(booking)}
-      footer={<RideActions booking={booking} />}
     >
       <RideDetails booking={booking} />
+      <RideActions booking={booking} />
     </MapSheetLayout>
   );
 }
@@ -52,9 +54,10 @@ function RideDetails({ booking }: { booking: Booking }): ReactElement {
   return <MatchingDetails booking={booking} />;
 }
 
+/** These scroll with the details. In a pinned footer they would cover the plate and the pickup code on a small phone. */
 function RideActions({ booking }: { booking: Booking }): ReactElement {
   return (
-    <>
+    <View style={styles.actions}>
       {booking.driver && (
         <ButtonRow>
           <CallDriverButton booking={booking} />
@@ -66,6 +69,10 @@ function RideActions({ booking }: { booking: Booking }): ReactElement {
         label={getBookingPhase(booking) === 'matching' ? 'Cancel request' : 'Cancel ride'}
         variant={booking.driver ? 'text' : 'secondary'}
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.sm, paddingVertical: spacing.xs },
+});

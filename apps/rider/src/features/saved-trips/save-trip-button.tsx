@@ -1,8 +1,9 @@
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { isSameTrip } from '@campus-ride/domain/bookings/is-same-trip';
 import type { TripRequest } from '@campus-ride/domain/bookings/trip-schemas';
-import { Banner } from '@campus-ride/ui/components/banner';
 import { Button } from '@campus-ride/ui/components/button';
+import { useToast } from '@campus-ride/ui/components/toast';
+import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
 import Check from 'lucide-react-native/icons/check';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
@@ -11,19 +12,19 @@ import { useSavedTripsQuery, useSaveTripMutation } from './queries';
 export function SaveTripButton({ trip }: { trip: TripRequest }): ReactElement {
   const { data: savedTrips = [] } = useSavedTripsQuery();
   const saveMutation = useSaveTripMutation();
+  const showToast = useToast();
   const isSaved = saveMutation.isSuccess || savedTrips.some((savedTrip) => isSameTrip(savedTrip, trip));
+  const isNarrow = useIsNarrowLayout();
+  const icon = isSaved ? Check : Star;
 
   return (
-    <>
-      {saveMutation.error && <Banner tone="danger" title={getErrorMessage(saveMutation.error)} />}
-      <Button
-        label={isSaved ? 'Trip saved' : 'Save this trip'}
-        icon={isSaved ? Check : Star}
-        variant="secondary"
-        isDisabled={isSaved}
-        isLoading={saveMutation.isPending}
-        onPress={() => saveMutation.mutate(trip)}
-      />
-    </>
+    <Button
+      label={isSaved ? 'Trip saved' : 'Save this trip'}
+      icon={isNarrow ? undefined : icon}
+      variant="secondary"
+      isDisabled={isSaved}
+      isLoading={saveMutation.isPending}
+      onPress={() => saveMutation.mutate(trip, { onError: (error) => showToast(getErrorMessage(error)) })}
+    />
   );
 }

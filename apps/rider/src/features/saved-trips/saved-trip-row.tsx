@@ -19,7 +19,7 @@ interface SavedTripRowProps {
 
 export function SavedTripRow({ trip, action, hasDivider }: SavedTripRowProps): ReactElement {
   const openTrip = useOpenSavedTrip(trip);
-  const hasIcon = !useIsNarrowLayout();
+  const isNarrow = useIsNarrowLayout();
   const isStacked = useIsTextLarge();
   const options = trip.seatCount > 1 ? formatRideOptions(trip) : formatRideType(trip.isShared);
 
@@ -28,15 +28,15 @@ export function SavedTripRow({ trip, action, hasDivider }: SavedTripRowProps): R
       <View style={!isStacked && styles.row}>
         <View style={!isStacked && styles.summary}>
           <ListRow
-            icon={hasIcon ? Star : undefined}
+            icon={isNarrow ? undefined : Star}
             title={trip.dropOff.name}
-            subtitle={`From ${trip.pickup.name}\u00a0· ${options}`}
+            subtitle={[`From ${trip.pickup.name}`, options].join(isNarrow ? '\n' : '\u00a0· ')}
             onPress={openTrip}
           />
         </View>
         <View style={isStacked ? styles.stackedAction : styles.action}>{action}</View>
       </View>
-      {hasDivider && <Divider isInset={hasIcon} />}
+      {hasDivider && <Divider isInset={!isNarrow} />}
     </View>
   );
 }

@@ -3,17 +3,14 @@ import { createStopLocation, type TripLocation } from '@campus-ride/domain/campu
 import { createPinLocation } from '@campus-ride/domain/pins/pin-location';
 import type { Pin } from '@campus-ride/domain/pins/schemas';
 import type { LucideIcon } from 'lucide-react-native';
-import BedDouble from 'lucide-react-native/icons/bed-double';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Lock from 'lucide-react-native/icons/lock';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Signpost from 'lucide-react-native/icons/signpost';
+import { selectStopIcon } from './select-stop-icon';
 
-const CATEGORY_STYLES: Record<StopCategory, { icon: LucideIcon; description: string }> = {
-  residence: { icon: BedDouble, description: 'Residence' },
-  academic: { icon: BookOpen, description: 'Academic building' },
-  service: { icon: Signpost, description: 'Campus stop' },
-  other: { icon: MapPin, description: 'Campus stop' },
+const CATEGORY_DESCRIPTIONS: Record<StopCategory, string> = {
+  residence: 'Residence',
+  academic: 'Academic building',
+  service: 'Campus stop',
+  other: 'Campus stop',
 };
 
 export interface LocationOption {
@@ -26,12 +23,11 @@ export interface LocationOption {
 }
 
 export function createStopOption(stop: Stop): LocationOption {
-  const { icon, description } = CATEGORY_STYLES[stop.category];
   return {
     id: stop.id,
     name: stop.name,
-    description: stop.roadName ?? description,
-    icon,
+    description: stop.roadName ?? CATEGORY_DESCRIPTIONS[stop.category],
+    icon: selectStopIcon(stop),
     location: createStopLocation(stop),
   };
 }

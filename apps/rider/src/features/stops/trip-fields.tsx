@@ -1,12 +1,13 @@
 import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
 import type { WaypointKind } from '@campus-ride/domain/rides/schemas';
+import { getFieldColors } from '@campus-ride/ui/components/field-colors';
 import { IconButton } from '@campus-ride/ui/components/icon-button';
 import { Text } from '@campus-ride/ui/components/text';
 import { Touchable } from '@campus-ride/ui/components/touchable';
 import { WaypointSymbol } from '@campus-ride/ui/components/waypoint-symbol';
 import { radius, screenPadding, size, spacing } from '@campus-ride/ui/theme/tokens';
 import { typography } from '@campus-ride/ui/theme/typography';
-import { useIsTextLarge } from '@campus-ride/ui/theme/use-is-text-large';
+import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
@@ -53,7 +54,7 @@ export function TripFields({
   }
 
   return (
-    <View style={[styles.box, { borderColor: colors.text }]}>
+    <View style={[styles.box, { backgroundColor: colors.surfaceMuted }]}>
       <View style={styles.symbols}>
         <WaypointSymbol kind="pickup" />
         <View style={[styles.connector, { backgroundColor: colors.borderStrong }]} />
@@ -72,7 +73,7 @@ function SearchField({ field, location, query, onQueryChange, onSubmit }: FieldP
   const { label, placeholder } = FIELD_TEXTS[field];
 
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, getFieldColors(colors, { isFocused: true, hasError: false })]}>
       <TextInput
         aria-label={label}
         placeholder={location?.name ?? placeholder}
@@ -109,7 +110,7 @@ function InactiveField({
 }: FieldProps & { detail: string | null; onPress: () => void }): ReactElement {
   const { label, placeholder } = FIELD_TEXTS[field];
   const text = location?.name ?? placeholder;
-  const isTextLarge = useIsTextLarge();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <Touchable
@@ -120,12 +121,12 @@ function InactiveField({
       <Text
         variant={location ? 'label' : 'body'}
         color={location ? 'text' : 'textSecondary'}
-        numberOfLines={1}
+        numberOfLines={isNarrow ? 1 : 2}
         style={styles.fill}
       >
         {text}
       </Text>
-      {detail && !isTextLarge ? (
+      {detail && !isNarrow ? (
         <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.detail}>
           {detail}
         </Text>
@@ -140,18 +141,25 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     marginHorizontal: screenPadding,
     marginBottom: spacing.sm,
+    padding: spacing.xs,
     paddingLeft: spacing.lg,
-    paddingVertical: 2,
-    borderWidth: 2,
     borderRadius: radius.card,
   },
-  symbols: { alignItems: 'center', gap: spacing.xs, paddingVertical: 18 },
+  symbols: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xl },
   connector: { flex: 1, width: 2, opacity: 0.45 },
   fill: { flex: 1 },
-  field: { flexDirection: 'row', alignItems: 'center', minHeight: size.minTouchTarget },
-  inactiveField: { gap: spacing.sm, paddingRight: spacing.lg },
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 52,
+    paddingLeft: spacing.md,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: radius.control,
+  },
+  inactiveField: { gap: spacing.sm, paddingRight: spacing.md, paddingVertical: spacing.xs },
   detail: { maxWidth: '45%' },
-  // The box's border is the focus ring.
+  // The field's border is the focus ring.
   input: {
     flex: 1,
     minWidth: 0,

@@ -9,6 +9,7 @@ import { Button } from '@campus-ride/ui/components/button';
 import { OfflineBanner } from '@campus-ride/ui/components/offline-banner';
 import { Text } from '@campus-ride/ui/components/text';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
+import { useIsShortLayout } from '@campus-ride/ui/theme/use-is-short-layout';
 import { hashKey } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -18,12 +19,10 @@ import type { TripPrice } from '../payment-choice/price-trip';
 import { BookingWindowBanner } from './booking-window-banner';
 import { priceDraft, type BookingDraft } from './use-booking-draft';
 
-// The footer is pinned, so a larger note would take its height from the options.
-const MAX_NOTE_FONT_SCALE = 1.3;
-
 export function BookingFooter({ draft, tariff }: { draft: BookingDraft; tariff: Tariff }): ReactElement {
   const bookingMutation = useCreateBookingMutation();
   const isOnline = useIsOnline();
+  const isShort = useIsShortLayout();
   const [submittedChoicesHash, setSubmittedChoicesHash] = useState<string>();
   const price = priceDraft(tariff, draft);
   const amountDue = formatCedis(price.amountDuePesewas);
@@ -33,6 +32,9 @@ export function BookingFooter({ draft, tariff }: { draft: BookingDraft; tariff: 
   const isSubmitting = bookingMutation.isPending || bookingMutation.isSuccess;
   // After a lost response, the available balance may be low because this booking exists already.
   const isTopUpOffered = price.isTopUpRequired && !isSubmitting && !isTransientError(bookingMutation.error);
+  const isGroup = draft.invitees.length > 0;
+  // A short screen needs the note's height for the options, but a group's share must be explained.
+  const isNoteShown = (isGroup || !isShort) && !isBlocked && !isErrorShown;
 
   function bookTrip(): void {
     playHaptic('impact');
@@ -56,10 +58,10 @@ export function BookingFooter({ draft, tariff }: { draft: BookingDraft; tariff: 
         isLoading={isSubmitting}
         onPress={isTopUpOffered ? openTopUp : bookTrip}
       />
-      {!isBlocked && !isErrorShown && (
-        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={MAX_NOTE_FONT_SCALE}>
-          {draft.invitees.length > 0 ? `Your share of ${formatCedis(price.fare.farePesewas)}` : 'Fixed fare'}. Free to
-          cancel before pickup.
+      {isNoteShown && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {isGroup ? `Your share of ${formatCedis(price.fare.farePesewas)}` : 'Fixed fare'}. Free to cancel before
+          pickup.
         </Text>
       )}
     </>

@@ -39,7 +39,7 @@ export function PickupTimeSheet({ draft, tariff, onClose }: PickupTimeSheetProps
   return (
     <ModalSheet
       title="Book ahead"
-      message={`Pickup: ${formatDayAndTime(value, now)}, Ghana time`}
+      message={`${formatDayAndTime(value, now)} · Ghana time`}
       onClose={onClose}
       footer={
         <>

@@ -4,6 +4,7 @@ import { Text } from '@campus-ride/ui/components/text';
 import { Touchable } from '@campus-ride/ui/components/touchable';
 import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
 import { radius, spacing } from '@campus-ride/ui/theme/tokens';
+import { useIsShortLayout } from '@campus-ride/ui/theme/use-is-short-layout';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -31,6 +32,7 @@ export function RideTypeOption({
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const carWidth = selectCarWidth(width / fontScale);
+  const isShort = useIsShortLayout();
   const title = formatRideType(isShared);
 
   return (
@@ -42,7 +44,11 @@ export function RideTypeOption({
       aria-checked={isSelected}
       disabled={price === null}
       onPress={onSelect}
-      style={[styles.option, isSelected && { borderColor: colors.primary, backgroundColor: colors.primarySoft }]}
+      style={[
+        styles.option,
+        isShort && styles.shortOption,
+        isSelected && { borderColor: colors.primary, backgroundColor: colors.primarySoft },
+      ]}
     >
       {carWidth > 0 && (
         <View style={price === null && styles.unavailableCar}>
@@ -97,6 +103,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: radius.card,
   },
+  shortOption: { minHeight: 58, paddingVertical: spacing.xs },
   unavailableCar: { opacity: 0.4 },
   text: { flex: 1, paddingLeft: spacing.xs },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },

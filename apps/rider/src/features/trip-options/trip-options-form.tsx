@@ -8,8 +8,10 @@ import { Chip } from '@campus-ride/ui/components/chip';
 import { Divider } from '@campus-ride/ui/components/divider';
 import { RouteSummary } from '@campus-ride/ui/components/route-summary';
 import { SectionHeader } from '@campus-ride/ui/components/section-header';
+import { Text } from '@campus-ride/ui/components/text';
 import type { ColorName } from '@campus-ride/ui/theme/colors';
 import { spacing } from '@campus-ride/ui/theme/tokens';
+import { useIsShortLayout } from '@campus-ride/ui/theme/use-is-short-layout';
 import { useIsWideLayout } from '@campus-ride/ui/theme/use-is-wide-layout';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
@@ -35,13 +37,17 @@ export function TripOptionsForm({ draft, quote, estimate, isBookingAhead }: Trip
   const { tariff, distanceMeters } = quote;
   const price = priceDraft(tariff, draft);
   const isWide = useIsWideLayout();
+  const isShort = useIsShortLayout();
 
   return (
     <>
-      <SectionHeader
-        title="Choose a ride"
-        detail={`${formatDistance(distanceMeters, tariff.shortMaxMeters)} · ${BAND_NAMES[tariff.band]}`}
-      />
+      <View>
+        <SectionHeader
+          title="Choose a ride"
+          detail={`${formatDistance(distanceMeters, tariff.shortMaxMeters)} · ${BAND_NAMES[tariff.band]}`}
+        />
+        {isShort && <TripCaption draft={draft} />}
+      </View>
       {isWide && (
         <Card variant="filled">
           <RouteSummary pickupName={draft.pickup.name} dropOffName={draft.dropOff.name} />
@@ -49,7 +55,7 @@ export function TripOptionsForm({ draft, quote, estimate, isBookingAhead }: Trip
       )}
       <View style={styles.sections}>
         <RideTypePicker draft={draft} tariff={tariff} estimate={estimate} />
-        <Divider />
+        {!isShort && <Divider />}
         <View style={styles.chips}>
           <SeatControl draft={draft} />
           <PickupTimeChip draft={draft} tariff={tariff} isInitiallyOpen={isBookingAhead} />
@@ -65,6 +71,15 @@ export function TripOptionsForm({ draft, quote, estimate, isBookingAhead }: Trip
         />
       </View>
     </>
+  );
+}
+
+/** Names the stops on a short screen, where the map has no room for their callouts. */
+function TripCaption({ draft }: { draft: BookingDraft }): ReactElement {
+  return (
+    <Text variant="caption" color="textSecondary">
+      {draft.pickup.name} to {draft.dropOff.name}
+    </Text>
   );
 }
 
