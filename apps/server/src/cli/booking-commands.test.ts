@@ -31,18 +31,18 @@ test('booking end frees the driver', async ({ app }) => {
   expect((await fetchTestDriverState(driver)).waypoints).toEqual([]);
 });
 
-test('booking end --complete settles the fare', async ({ app }) => {
+test('booking complete settles the fare', async ({ app }) => {
   const { rider, booking } = await createRideOnTrip(app);
 
-  await runOperatorCommand(app, ['booking', 'end', booking.id, '--complete']);
+  await runOperatorCommand(app, ['booking', 'complete', booking.id]);
 
   expect(await fetchBooking(rider, booking)).toMatchObject({ status: 'completed', charge: { status: 'cashDue' } });
 });
 
-test('booking end --complete refuses a rider who never boarded', async ({ app }) => {
+test('booking complete refuses a rider who never boarded', async ({ app }) => {
   const booking = await createTestBooking(app, await createTestRider(app));
 
-  await expect(runOperatorCommand(app, ['booking', 'end', booking.id, '--complete'])).rejects.toThrow(
+  await expect(runOperatorCommand(app, ['booking', 'complete', booking.id])).rejects.toThrow(
     'cannot complete in status requested',
   );
 });

@@ -25,7 +25,16 @@ async function printDispatchedBookings({ database, clock }: CoreContext): Promis
   console.log(formatTable(['Booking', 'Status', 'Booked for', 'Trip', 'Rider', 'Driver'], rows));
 }
 
-async function runRefund(context: CoreContext, bookingId: string): Promise<void> {
+async function runEndCommand(
+  context: CoreContext,
+  bookingId: string,
+  status: 'completed' | 'cancelled',
+): Promise<void> {
+  await endBooking(context, bookingId, status);
+  console.log(`Booking ${bookingId} is ${status}.`);
+}
+
+async function runRefundCommand(context: CoreContext, bookingId: string): Promise<void> {
   const { refunds, unconfirmedPayerIds } = await runInTransaction(context, (transaction) =>
     refundBooking(transaction, bookingId),
   );
@@ -54,12 +63,13 @@ export function addBookingCommands(group: Command, runWithContext: RunWithContex
     .command('end')
     .description('cancel a stuck booking at no charge, and free its driver')
     .argument('<id>', 'as "booking list" shows it', parseIdArgument)
-    .option('--complete', 'complete the trip and charge its fare instead; the rider must be aboard')
-    .action(async (bookingId: string, options: { complete?: true }) => {
-      const status = options.complete ? 'completed' : 'cancelled';
-      await runWithContext((context) => endBooking(context, bookingId, status));
-      console.log(`Booking ${bookingId} is ${status}.`);
-    });
+    .action((bookingId: string) => runWithContext((context) => runEndCommand(context, bookingId, 'cancelled')));
+
+  group
+    .command('complete')
+    .description('complete a stuck trip and charge its fare; the rider must be aboard')
+    .argument('<id>', 'as "booking list" shows it', parseIdArgument)
+    .action((bookingId: string) => runWithContext((context) => runEndCommand(context, bookingId, 'completed')));
 
   group
     .command('confirm-cash')
@@ -76,5 +86,5 @@ export function addBookingCommands(group: Command, runWithContext: RunWithContex
     .command('refund')
     .description("refund a completed booking to its payers' wallets, once")
     .argument('<id>', 'booking id', parseIdArgument)
-    .action((bookingId: string) => runWithContext((context) => runRefund(context, bookingId)));
+    .action((bookingId: string) => runWithContext((context) => runRefundCommand(context, bookingId)));
 }
