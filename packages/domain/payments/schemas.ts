@@ -34,6 +34,8 @@ export const paymentSchema = z.object({
   /** Null for a top-up. */
   passTerms: passTermsSchema.nullable(),
   declineReason: z.string().nullable(),
+  /** True while the payment page accepts a network and number. False after a decline that cannot be retried. */
+  canStartAttempt: z.boolean(),
   pageUrl: z.string(),
   /** The app's address that the payment page links back to. */
   returnUrl: z.string(),

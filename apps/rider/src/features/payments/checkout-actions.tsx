@@ -9,9 +9,9 @@ import { useOpenPaymentPageMutation } from './queries';
 export function CheckoutActions({ payment }: { payment: Payment }): ReactElement {
   const openPageMutation = useOpenPaymentPageMutation();
   const openPage = (): void => openPageMutation.mutate(payment);
-  const { status } = payment;
+  const { status, canStartAttempt } = payment;
 
-  if (status === 'succeeded' || status === 'expired') return <Button label="Done" onPress={navigateBack} />;
+  if (status !== 'pending' && !canStartAttempt) return <Button label="Done" onPress={navigateBack} />;
 
   return (
     <>

@@ -91,7 +91,7 @@ describe('Top-up', () => {
   test('puts a chosen preset on the button', async () => {
     await openScreen('/top-up');
 
-    await fireEvent.press(await screen.findByRole('radio', { name: 'GH₵50' }));
+    await fireEvent.press(await screen.findByRole('radio', { name: /^GH₵50/ }));
 
     expect(await screen.findByRole('button', { name: 'Top up GH₵50' })).toBeOnTheScreen();
   });
@@ -130,6 +130,18 @@ describe('Top-up', () => {
     await openScreen(`/checkout/${payment.id}`);
 
     expect(await screen.findByText('There isn’t enough money in this mobile money account.')).toBeOnTheScreen();
+  });
+
+  test('offers no retry after the last allowed attempt', async () => {
+    const payment = await createTestTopUp(rider, 2000);
+    for (let count = 0; count < 5; count += 1) {
+      await completePaymentPage(app, payment.pageUrl, { phone: FAKE_PAYER_PHONES.declined });
+    }
+
+    await openScreen(`/checkout/${payment.id}`);
+
+    await screen.findByText('Payment declined');
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
   });
 
   test('settles a pending payment by asking the server for its status', async () => {

@@ -1,6 +1,7 @@
 import type { Payment } from '@campus-ride/domain/payments/schemas';
 import type { AppConfig } from '../../context.ts';
 import type { PaymentState } from './queries.ts';
+import { canStartAttempt } from './start-payment-attempt.ts';
 
 const NATIVE_URL_PREFIX = 'campusride://';
 const DEFAULT_DECLINE_REASON = 'Your mobile money network declined the payment.';
@@ -25,6 +26,7 @@ export function buildPaymentView(config: AppConfig, payment: PaymentState): Paym
     amountPesewas: payment.amountPesewas,
     passTerms: payment.passProduct,
     declineReason: getDeclineReason(payment),
+    canStartAttempt: canStartAttempt(payment),
     pageUrl: `${config.publicUrl}${buildPagePath(payment)}`,
     returnUrl: buildReturnUrl(config, payment),
   };
