@@ -7,7 +7,7 @@ import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-ap
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { getLastSmsCode } from '@campus-ride/test-support/verification-codes';
-import { creditTestWallet } from '@campus-ride/test-support/wallet';
+import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 let app: TestApp;
@@ -158,6 +158,15 @@ describe('account deletion', () => {
     await pressButton('Delete account');
 
     expect(await screen.findByText('You have GH₵13.50 in your wallet')).toBeVisible();
+  });
+
+  test('shows the unused passes first', async () => {
+    await grantTestPass(app, rider, { rideCount: 3 });
+    await grantTestPass(app, rider, { dayCount: 7 });
+
+    await renderRiderApp(app, { user: rider, path: '/account/delete' });
+
+    expect(await screen.findByText('You’ll lose 3 bundle rides and your 7-day pass')).toBeVisible();
   });
 
   test('returns to the welcome screen', async () => {

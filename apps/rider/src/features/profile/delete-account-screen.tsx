@@ -20,19 +20,33 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { usePassesQuery } from '../passes/queries';
 import { useWalletQuery } from '../wallet/queries';
+import { formatPassLoss } from './format-pass-loss';
 import { useDeleteAccountMutation } from './queries';
 
 const CONSEQUENCES = [
   { icon: CalendarX, title: 'Future rides are cancelled', subtitle: 'Your routines stop too.' },
   { icon: Ticket, title: 'Passes and bundles end', subtitle: 'Unused rides aren’t refunded.' },
   { icon: Eraser, title: 'Your details are erased', subtitle: 'Name, email, phone, contacts and places.' },
-  { icon: ReceiptText, title: 'Payment records are kept', subtitle: 'They no longer carry your name.' },
+  {
+    icon: ReceiptText,
+    title: 'Payment records are kept',
+    subtitle: 'They no longer carry your name. If you drove for us, we keep your number until you’re paid.',
+  },
 ];
 
 export function DeleteAccountScreen(): ReactElement {
   const walletQuery = useWalletQuery();
-  if (walletQuery.data) return <DeleteAccountForm balancePesewas={walletQuery.data.balancePesewas} />;
+  const passesQuery = usePassesQuery();
+  if (walletQuery.data && passesQuery.data) {
+    return (
+      <DeleteAccountForm
+        balancePesewas={walletQuery.data.balancePesewas}
+        passLossText={formatPassLoss(passesQuery.data)}
+      />
+    );
+  }
 
   const skeleton = (
     <SkeletonGroup accessibilityLabel="Loading your balance">
@@ -42,7 +56,7 @@ export function DeleteAccountScreen(): ReactElement {
   return (
     <Screen navigation="back">
       <DeleteAccountHeading />
-      <QueryFallback query={walletQuery} skeleton={skeleton} />
+      <QueryFallback query={walletQuery.data ? passesQuery : walletQuery} skeleton={skeleton} />
     </Screen>
   );
 }
@@ -51,7 +65,12 @@ function DeleteAccountHeading(): ReactElement {
   return <FormHeading title="Delete your account">This can’t be undone.</FormHeading>;
 }
 
-function DeleteAccountForm({ balancePesewas }: { balancePesewas: number }): ReactElement {
+interface DeleteAccountFormProps {
+  balancePesewas: number;
+  passLossText: string | null;
+}
+
+function DeleteAccountForm({ balancePesewas, passLossText }: DeleteAccountFormProps): ReactElement {
   const [payoutPhone, setPayoutPhone] = useState<string | null>(null);
   const payoutForm = useTextForm(PHONE_FIELD, formatPhoneFieldValue(useProfile().phone));
   const footer = (
@@ -72,6 +91,9 @@ function DeleteAccountForm({ balancePesewas }: { balancePesewas: number }): Reac
           <TextField {...payoutForm.inputProps} label="Send the refund to" />
         </>
       )}
+      {passLossText !== null && (
+        <Banner tone="warning" icon={Ticket} title={passLossText} message="Use what’s left first, if you can." />
+      )}
       <View>
         {CONSEQUENCES.map((consequence) => (
           <ListRow key={consequence.title} {...consequence} />
@@ -80,6 +102,7 @@ function DeleteAccountForm({ balancePesewas }: { balancePesewas: number }): Reac
       {payoutPhone !== null && (
         <DeleteAccountDialog
           balancePesewas={balancePesewas}
+          passLossText={passLossText}
           payoutPhone={payoutPhone}
           onCancel={() => setPayoutPhone(null)}
         />
@@ -88,20 +111,25 @@ function DeleteAccountForm({ balancePesewas }: { balancePesewas: number }): Reac
   );
 }
 
-interface DeleteAccountDialogProps {
-  balancePesewas: number;
+interface DeleteAccountDialogProps extends DeleteAccountFormProps {
   payoutPhone: string;
   onCancel: () => void;
 }
 
-function DeleteAccountDialog({ balancePesewas, payoutPhone, onCancel }: DeleteAccountDialogProps): ReactElement {
+function DeleteAccountDialog({
+  balancePesewas,
+  passLossText,
+  payoutPhone,
+  onCancel,
+}: DeleteAccountDialogProps): ReactElement {
   const deleteMutation = useDeleteAccountMutation();
   const refundMessage = `We’ll send ${formatCedis(balancePesewas)} to ${formatPhoneNumber(payoutPhone)}.`;
+  const walletMessage = balancePesewas > 0 ? refundMessage : 'Your wallet is empty, so there’s nothing to refund.';
 
   return (
     <ConfirmDialog
       title="Delete your account for good?"
-      message={balancePesewas > 0 ? refundMessage : 'Your wallet is empty, so there’s nothing to refund.'}
+      message={passLossText === null ? walletMessage : `${passLossText}. ${walletMessage}`}
       confirmLabel="Yes, delete it"
       cancelLabel="Keep my account"
       isLoading={deleteMutation.isPending}
