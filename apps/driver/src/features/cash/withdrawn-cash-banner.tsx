@@ -32,13 +32,13 @@ export function WithdrawnCashBanner(): ReactElement | null {
         tone="warning"
         icon={Banknote}
         title={title}
-        message="A wallet paid while you had no signal."
+        message="The cash due changed while you had no signal."
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (
         <ModalSheet
           title={title}
-          message="If you did, keep the cash. We’ll return what the wallet paid."
+          message="If you did, keep the cash. If a wallet paid too, we’ll pay it back."
           footer={
             <>
               <Button label="Yes, I took it" onPress={() => submitAnswer(true)} />
