@@ -62,7 +62,7 @@ describe('list', () => {
     await notifyRider();
 
     expect(
-      await screen.findByRole('button', { name: 'Refund received, new. GH₵7 is back in your wallet. Today, 9:41 am' }),
+      await screen.findByRole('button', { name: 'New. Refund received. GH₵7 is back in your wallet. Today, 9:41 am' }),
     ).toBeVisible();
   });
 
