@@ -48,6 +48,12 @@ describe('payment', () => {
     expect(screen.getByText(/wallet was too low/)).toBeOnTheScreen();
   });
 
+  test('identifies the car', async () => {
+    await openReceipt();
+
+    expect(screen.getByText('White Toyota Vitz · AS 4821-24')).toBeOnTheScreen();
+  });
+
   test('says that a ride was refunded', async () => {
     await creditTestWallet(app, rider, 1000);
     const { id } = await completeTestRide(app, await createTestBooking(app, rider, { paymentMethod: 'wallet' }));

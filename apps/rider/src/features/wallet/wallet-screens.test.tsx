@@ -88,6 +88,16 @@ describe('Top-up', () => {
     expect(await screen.findByText('GH₵20.50 was added to your wallet.')).toBeOnTheScreen();
   });
 
+  test('shows the new balance after a payment', async () => {
+    await creditTestWallet(app, rider, 1300);
+    const payment = await createTestTopUp(rider, 2000);
+    await completePaymentPage(app, payment.pageUrl);
+
+    await openScreen(`/checkout/${payment.id}`);
+
+    expect(await screen.findByLabelText('Your balance, GH₵33')).toBeOnTheScreen();
+  });
+
   test('puts a chosen preset on the button', async () => {
     await openScreen('/top-up');
 
