@@ -1,9 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { createTestBooking, fetchBooking, type TestBookingOptions } from '../bookings.ts';
 import { acceptTestOffer, arriveAtTestPickup, createTestDriver, startTestTrip } from '../drivers.ts';
 import { createTestRider } from '../users.ts';
 import { creditTestWallet } from '../wallet.ts';
-import { waitForSocket } from './interactions';
 import { renderDriverApp } from './render-driver-app';
 import { startTestApp } from './start-test-app';
 
@@ -30,7 +29,5 @@ export async function arrangeBooking(stage: Stage, bookingOptions?: TestBookingO
 export async function renderBooking(...parameters: Parameters<typeof arrangeBooking>) {
   const context = await arrangeBooking(...parameters);
   const device = await renderDriverApp(context.app, { user: context.driver });
-  await screen.findByTestId('map-view');
-  await waitForSocket(device, '/user');
   return { ...context, device };
 }

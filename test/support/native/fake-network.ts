@@ -1,4 +1,5 @@
 import type { NetworkService, SocketConnection } from '@campus-ride/client/device-types/device-services';
+import { trackRoundTrip } from './app-activity';
 
 declare const nodeGlobals: Pick<typeof globalThis, 'fetch' | 'WebSocket'>;
 
@@ -11,12 +12,28 @@ function rejectOnAbort(signal: AbortSignal | null | undefined) {
   );
 }
 
+async function fetchWholeResponse(url: string, options: RequestInit) {
+  const response = await nodeGlobals.fetch(url, options);
+  await response.clone().arrayBuffer();
+  return response;
+}
+
+/** The server's first message follows the app's token, which the app sends only if it receives the `open` event. */
+function waitForHandshake(socket: WebSocket, isDelivering: () => boolean) {
+  return new Promise((resolve) => {
+    socket.addEventListener('open', (event) => isDelivering() || resolve(event));
+    for (const eventName of ['message', 'error', 'close']) socket.addEventListener(eventName, resolve);
+  });
+}
+
 /** Carries the app's requests and sockets to the real test server, and injects faults. */
 export class FakeNetwork implements NetworkService {
   /** Every request that the app started, such as `GET /api/profile`. */
   readonly requests: string[] = [];
   /** The path of each socket that received a message, once per connection. */
   readonly liveSocketPaths: string[] = [];
+  /** Requests, such as `GET /api/profile`, that fail before they reach the server. */
+  readonly failingRequests = new Set<string>();
   /** While true, sockets deliver no message and no close event. */
   areSocketsSilent = false;
   pendingRequestCount = 0;
@@ -53,9 +70,10 @@ export class FakeNetwork implements NetworkService {
     const request = `${options.method} ${new URL(url).pathname}`;
     this.requests.push(request);
     if (this.#mode === 'offline') throw new TypeError('network is offline');
+    if (this.failingRequests.has(request)) throw new TypeError(`${request} is in failingRequests`);
     if (this.#mode === 'unresponsive') return rejectOnAbort(options.signal);
 
-    const response = await nodeGlobals.fetch(url, options);
+    const response = await trackRoundTrip(fetchWholeResponse(url, options));
     if (this.#requestsWithDroppedResponse.delete(request)) throw new TypeError('response was dropped');
     return response;
   }
@@ -78,6 +96,7 @@ export class FakeNetwork implements NetworkService {
     socket.addEventListener('message', (event) => isDelivering() && connection.onmessage?.call(socket, event));
     socket.addEventListener('message', recordLiveSocket, { once: true });
     socket.addEventListener('close', (event) => isDelivering() && connection.onclose?.call(socket, event));
+    void trackRoundTrip(waitForHandshake(socket, isDelivering));
     return connection;
   }
 

@@ -1,19 +1,35 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
+import { waitUntilAppIdle } from './app-activity';
 import type { FakeDevice } from './fake-device';
 
-/** Waits until the button exists and is enabled. */
-export async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+// Shorter than any request timeout of the apps.
+const TIME_STEP_MS = 1000;
+
+/** Presses the control once it is enabled, and waits for the requests and renders that the press causes. */
+export async function pressControl(role: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab', name: string | RegExp) {
+  await waitUntilAppIdle();
+  await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await waitUntilAppIdle();
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
 }
 
 export async function enterText(label: string | RegExp, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
+  await waitUntilAppIdle();
 }
 
-/** Moves the device's clock and timers. `advanceClock` moves the server's. */
+/** Moves the device's clock and timers, and completes each request that they start. `advanceClock` moves the server's. */
 export async function advanceAppTime(durationMs: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  await waitUntilAppIdle();
+  const endTimeMs = Date.now() + durationMs;
+  while (Date.now() < endTimeMs) {
+    await act(() => jest.advanceTimersByTimeAsync(Math.min(TIME_STEP_MS, endTimeMs - Date.now())));
+    await waitUntilAppIdle();
+  }
 }
 
 export async function setAppState(state: AppStateStatus) {
@@ -29,6 +45,5 @@ export async function setAppState(state: AppStateStatus) {
 export async function waitForSocket(device: FakeDevice, path: string, connectionCount = 1) {
   const countConnections = () => device.network.liveSocketPaths.filter((livePath) => livePath === path).length;
   await waitFor(() => expect(countConnections()).toBeGreaterThanOrEqual(connectionCount));
-  await advanceAppTime(0);
-  await waitFor(() => expect(device.network.pendingRequestCount).toBe(0));
+  await waitUntilAppIdle();
 }

@@ -1,12 +1,12 @@
 import { RootNavigator } from '@campus-ride/client/navigation/root-navigator';
 import { AppProviders } from '@campus-ride/client/runtime/app-providers';
 import { createAppRuntime } from '@campus-ride/client/runtime/app-runtime';
-import { focusManager } from '@tanstack/react-query';
 import { cleanup, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
-import { Fragment, type ComponentType, type ReactNode } from 'react';
+import { Fragment, Profiler, type ComponentType, type ReactNode } from 'react';
 import type { TestApp } from '../create-test-app.ts';
+import { recordAppActivity, waitUntilAppIdle } from './app-activity';
 import { createFakeDevice, type FakeDevice } from './fake-device';
 
 export interface RenderAppOptions {
@@ -22,14 +22,14 @@ interface AppDefinition {
   Providers?: ComponentType<{ children: ReactNode }>;
 }
 
-/** Renders an app's real routes, with the root layout's device services replaced by fakes. */
+/** Renders an app's real routes, with the root layout's device services replaced by fakes, until it is idle. */
 export async function renderApp(
   { routeDirectory, Providers = Fragment }: AppDefinition,
   app: Pick<TestApp, 'url'>,
   { user, path = '/', device = createFakeDevice() }: RenderAppOptions = {},
 ) {
   await cleanup();
-  focusManager.setFocused(true);
+  await waitUntilAppIdle();
   if (user) device.tokenStorage.writeToken(user.sessionToken);
   const runtime = createAppRuntime({ apiUrl: app.url, services: device });
   const routeContext = getMockContext({ appDir: routeDirectory, overrides: { _layout: RootNavigator } });
@@ -38,9 +38,12 @@ export async function renderApp(
   await render(
     <AppProviders runtime={runtime}>
       <Providers>
-        <ExpoRoot context={routeContext} location={path} />
+        <Profiler id="app" onRender={recordAppActivity}>
+          <ExpoRoot context={routeContext} location={path} />
+        </Profiler>
       </Providers>
     </AppProviders>,
   );
+  await waitUntilAppIdle();
   return device;
 }

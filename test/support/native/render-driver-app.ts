@@ -3,6 +3,7 @@ import { createDriverRuntime, DriverRuntimeContext } from '@campus-ride/driver/s
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createElement, useState, type ReactNode } from 'react';
 import type { TestApp } from '../create-test-app';
+import { waitUntilAppIdle } from './app-activity';
 import { createFakeDriverDevice } from './fake-driver-device';
 import { renderApp, type RenderAppOptions } from './render-app';
 
@@ -23,4 +24,5 @@ export async function renderDriverApp(app: TestApp, options: RenderAppOptions = 
 /** Confirms a slide control through its screen-reader action. */
 export async function confirmSlider(name: string) {
   await fireEvent(await screen.findByRole('button', { name, busy: false }), 'accessibilityAction');
+  await waitUntilAppIdle();
 }

@@ -1,12 +1,14 @@
 import { cleanup } from '@testing-library/react-native';
 import { openTestAppFactory, type TestApp, type TestAppFactory } from '../create-test-app.ts';
 import type { TestServerOptions } from '../start-test-server.ts';
+import { waitUntilAppIdle } from './app-activity';
 
 let factory: TestAppFactory | undefined;
 let runningApp: TestApp | undefined;
 
 afterEach(async () => {
   await cleanup();
+  await waitUntilAppIdle();
   await runningApp?.close();
   runningApp = undefined;
 });

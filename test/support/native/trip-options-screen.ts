@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { TestApp } from '../create-test-app.ts';
 import { buildOptionsPath } from '../trip-options.ts';
 import { createTestRider, type TestUser } from '../users.ts';
 import { pickDateTime } from './date-time-picker';
 import type { FakeDevice } from './fake-device';
-import { pressButton } from './interactions';
+import { enterText, pressButton, pressControl } from './interactions';
 import { renderRiderApp } from './render-rider-app';
 
 export async function openTripOptions(
@@ -20,8 +20,8 @@ export async function openTripOptions(
   return { rider, device };
 }
 
-export async function selectRadio(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('radio', { name, disabled: false }));
+export function selectRadio(name: string | RegExp) {
+  return pressControl('radio', name);
 }
 
 export async function selectPaymentMethod(method: 'Wallet' | 'Cash' | 'Pass') {
@@ -33,6 +33,14 @@ export async function selectPaymentMethod(method: 'Wallet' | 'Cash' | 'Pass') {
 export async function enterPickupTime(localDateTime: string, deviceTimeZone?: string) {
   await pressButton(/^Pickup time:/);
   await pickDateTime('Time', localDateTime, deviceTimeZone);
+}
+
+/** Opens the guest sheet and fills it in, without confirming it. */
+export async function enterGuest(name: string, phone: string) {
+  await pressButton('For me');
+  await selectRadio(/^For someone else/);
+  await enterText('Their name', name);
+  await enterText('Their mobile number', phone);
 }
 
 export function findBookButton(amount: string) {

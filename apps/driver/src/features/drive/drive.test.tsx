@@ -8,7 +8,7 @@ import {
 } from '@campus-ride/test-support/bookings';
 import { createTestDriver, fetchTestDriverState } from '@campus-ride/test-support/drivers';
 import { arrangeBooking, renderBooking } from '@campus-ride/test-support/native/drive-screen';
-import { advanceAppTime, enterText, pressButton, waitForSocket } from '@campus-ride/test-support/native/interactions';
+import { advanceAppTime, enterText, pressButton } from '@campus-ride/test-support/native/interactions';
 import { confirmSlider, renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { createTestRider } from '@campus-ride/test-support/users';
@@ -30,7 +30,7 @@ describe('an offer', () => {
 
   test.each(['/earnings', '/safety'])('opens the Drive tab from %s', async (path) => {
     const app = await startTestApp();
-    await waitForSocket(await renderDriverApp(app, { user: await createTestDriver(app), path }), '/user');
+    await renderDriverApp(app, { user: await createTestDriver(app), path });
 
     await createTestBooking(app, await createTestRider(app));
 
@@ -112,7 +112,7 @@ describe('a pickup', () => {
     expect(await screen.findByText(/^Waiting 0:0\d$/)).toBeOnTheScreen();
   });
 
-  test('starts the trip with the right code', async () => {
+  test('starts the trip with the correct code', async () => {
     const { booking } = await renderBooking('arrived');
 
     await pressButton('Enter pickup code');
@@ -121,7 +121,7 @@ describe('a pickup', () => {
     expect(await screen.findByText('1 of 4 seats')).toBeOnTheScreen();
   });
 
-  test('explains a wrong code', async () => {
+  test('explains an incorrect code', async () => {
     const { booking } = await renderBooking('arrived');
 
     await pressButton('Enter pickup code');
@@ -130,7 +130,7 @@ describe('a pickup', () => {
     expect(await screen.findByText('That code isn’t right. Ask the rider to read it again.')).toBeOnTheScreen();
   });
 
-  test('offers no no-show in the first three minutes', async () => {
+  test('hides the no-show button for the first three minutes', async () => {
     await renderBooking('arrived');
 
     expect(screen.queryByRole('button', { name: 'Report a no-show' })).toBeNull();

@@ -4,6 +4,7 @@ import { DAY_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { createTestBooking, getTestStop } from '@campus-ride/test-support/bookings';
 import { createTestDriver, fetchTestDriverState } from '@campus-ride/test-support/drivers';
+import { pauseAppClock } from '@campus-ride/test-support/native/app-clock';
 import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
 import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
@@ -152,6 +153,7 @@ describe('position reports with no screen mounted', () => {
   async function startBackgroundReports() {
     const context = await renderOnDutyDriver();
     await cleanup();
+    pauseAppClock();
     await context.device.locationTracker.emitReading(context.unityHall);
     const countReports = () =>
       context.device.network.requests.filter((request) => request === 'POST /api/driver/positions').length;
@@ -172,7 +174,7 @@ describe('position reports with no screen mounted', () => {
     { movement: 'stationary', elapsedMs: 8000, expectedCount: 1 },
     { movement: 'stationary', elapsedMs: 14_000, expectedCount: 2 },
   ])(
-    'has sent $expectedCount for a $movement car after $elapsedMs ms',
+    'has sent $expectedCount reports for a $movement car after $elapsedMs ms',
     async ({ movement, elapsedMs, expectedCount }) => {
       const { driver, tracker, unityHall, countReports } = await startBackgroundReports();
       jest.advanceTimersByTime(elapsedMs);

@@ -43,6 +43,14 @@ describe('without a ride', () => {
     expect(screen.queryByText('No drivers nearby')).not.toBeOnTheScreen();
   });
 
+  test('shows the walking time to the nearest stop', async () => {
+    const { openApp } = await setUpRider();
+
+    await openApp();
+
+    expect(await screen.findByText('1 min walk', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
   test('shows the wallet balance', async () => {
     const { app, rider, openApp } = await setUpRider();
     await creditTestWallet(app, rider, 2000);
@@ -177,12 +185,11 @@ describe('without a map', () => {
   });
 
   test('a failed download can be retried', async () => {
-    const { app, openApp } = await setUpRider();
-    const { schema } = app.context.database;
-    await schema.alterTable('campus_maps').renameTo('unavailable_maps').execute();
+    const { app, device, openApp } = await setUpRider();
+    device.network.failingRequests.add(`GET /api/campuses/${app.campusId}/map`);
     await openApp();
     await screen.findByText('The map didn’t load');
-    await schema.alterTable('unavailable_maps').renameTo('campus_maps').execute();
+    device.network.failingRequests.clear();
 
     await pressButton('Reload map');
 

@@ -1,13 +1,13 @@
 import { listRoutinesEndpoint } from '@campus-ride/domain/routines/endpoints';
 import type { RoutineStatus } from '@campus-ride/domain/routines/schemas';
 import { pickDateTime } from '@campus-ride/test-support/native/date-time-picker';
-import { pressButton } from '@campus-ride/test-support/native/interactions';
+import { pressButton, pressControl } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { chooseLocation } from '@campus-ride/test-support/native/trip-plan-screens';
 import { saveTestRoutine, setTestRoutineStatus } from '@campus-ride/test-support/routines';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import type * as Crypto from 'expo-crypto';
 
 const ROUTINE_ID = '6f1f2d3c-8a4b-4c5d-9e6f-7a8b9c0d1e2f';
@@ -27,10 +27,6 @@ async function openEditor() {
   return context;
 }
 
-async function toggleControl(role: 'checkbox' | 'switch', name: string) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function chooseNewTrip() {
   await pressButton('Choose stops');
   await chooseLocation('Destination', 'Engineering');
@@ -47,7 +43,7 @@ describe('a new routine', () => {
   test('keeps the days that were chosen before the stops', async () => {
     const { rider } = await openRoutines(null);
     await pressButton('Create a routine');
-    await toggleControl('checkbox', 'Friday');
+    await pressControl('checkbox', 'Friday');
 
     await chooseNewTrip();
 
@@ -73,7 +69,7 @@ describe('the list', () => {
   test('pauses a routine', async () => {
     await openRoutines();
 
-    await toggleControl('switch', '7:30 am routine to Main Library');
+    await pressControl('switch', '7:30 am routine to Main Library');
 
     expect(await screen.findByText('Paused · Shared · 1 seat')).toBeOnTheScreen();
   });
@@ -81,7 +77,7 @@ describe('the list', () => {
   test('resumes a routine', async () => {
     await openRoutines('paused');
 
-    await toggleControl('switch', '7:30 am routine to Main Library');
+    await pressControl('switch', '7:30 am routine to Main Library');
 
     expect(await screen.findByText('Next ride tomorrow · Shared · 1 seat')).toBeOnTheScreen();
   });
@@ -91,7 +87,7 @@ describe('the editor', () => {
   test('saves the time in campus time', async () => {
     const { rider } = await openEditor();
 
-    await pickDateTime('Pickup time', new Date('2000-01-01T17:15:00Z'));
+    await pickDateTime('Pickup time', '2027-01-11T17:15', 'America/Los_Angeles');
 
     expect(await saveRoutine(rider)).toMatchObject([{ time: '17:15' }]);
   });
@@ -99,8 +95,8 @@ describe('the editor', () => {
   test('saves an end date', async () => {
     const { rider } = await openEditor();
 
-    await toggleControl('switch', 'Set an end date');
-    await pickDateTime('Last day', new Date('2027-03-31T00:00:00Z'));
+    await pressControl('switch', 'Set an end date');
+    await pickDateTime('Last day', '2027-03-31T00:00');
 
     expect(await saveRoutine(rider)).toMatchObject([{ endDate: '2027-03-31' }]);
   });
@@ -127,7 +123,7 @@ describe('the editor', () => {
   test('cannot save without a day', async () => {
     await openEditor();
 
-    for (const day of ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday']) await toggleControl('checkbox', day);
+    for (const day of ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday']) await pressControl('checkbox', day);
 
     expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Save/ })).toBeDisabled();
@@ -143,7 +139,7 @@ describe('the editor', () => {
 
   test('asks before discarding changes', async () => {
     await openEditor();
-    await toggleControl('checkbox', 'Sunday');
+    await pressControl('checkbox', 'Sunday');
 
     await pressButton('Back');
 

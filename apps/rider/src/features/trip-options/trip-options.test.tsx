@@ -1,10 +1,9 @@
-import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
-import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { createTestBooking, fetchUpcomingBookings } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
-import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
-import { enterText, pressButton, waitForSocket } from '@campus-ride/test-support/native/interactions';
+import { pressButton } from '@campus-ride/test-support/native/interactions';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import {
   enterPickupTime,
@@ -26,12 +25,11 @@ beforeEach(async () => {
   rider = await createTestRider(app);
 });
 
-async function enterGuest(name: string, phone: string) {
-  await pressButton('For me');
-  await selectRadio(/^For someone else/);
-  await enterText('Their name', name);
-  await enterText('Their mobile number', phone);
-}
+test('names both stops on a short screen', async () => {
+  await openTripOptions(app, { rider });
+
+  expect(await screen.findByText('Unity Hall to Main Library')).toBeOnTheScreen();
+});
 
 describe('ride types', () => {
   test('shows the arrival window of a shared ride', async () => {
@@ -176,99 +174,5 @@ describe('booking', () => {
     await screen.findByRole('heading', { name: 'Tomorrow, 12:30 am' });
 
     expect(await fetchUpcomingBookings(rider)).toMatchObject([{ scheduledFor: '2027-01-18T00:30:00.000Z' }]);
-  });
-});
-
-describe('after a lost response', () => {
-  // The server allows several guest bookings at once, so only the reused id prevents a second one.
-  async function bookForGuest() {
-    await enterGuest('Esi Boateng', '024 555 0199');
-    await pressButton('Confirm passenger');
-    await screen.findByRole('button', { name: 'For Esi' });
-    await pressButton('Book · GH₵8');
-  }
-
-  async function bookWithLostResponse() {
-    const { device } = await openTripOptions(app, { rider });
-    device.network.dropNextResponse('POST /api/bookings');
-    await bookForGuest();
-    await screen.findByText(/couldn’t reach Campus Ride/);
-    return device;
-  }
-
-  test('a retry after a restart creates no second booking', async () => {
-    const device = await bookWithLostResponse();
-    await openTripOptions(app, { rider, device });
-
-    await bookForGuest();
-
-    await screen.findByRole('button', { name: 'Cancel request' });
-    expect(await fetchUpcomingBookings(rider)).toHaveLength(1);
-  });
-
-  test('a retry with other options says that the first attempt was booked', async () => {
-    await bookWithLostResponse();
-    await pressButton('Add a seat');
-
-    await pressButton('Book · GH₵12');
-
-    expect(await screen.findByText('Your earlier try went through. This is that booking.')).toBeOnTheScreen();
-  });
-
-  test('a retry needs no top-up when the first attempt holds the balance', async () => {
-    await creditTestWallet(app, rider, 1000);
-    const { device } = await openTripOptions(app, { rider });
-    await waitForSocket(device, '/user');
-    await selectPaymentMethod('Wallet');
-    device.network.dropNextResponse('POST /api/bookings');
-
-    await pressButton('Book · GH₵7');
-
-    await screen.findByText(/Other bookings use your balance/);
-    expect(await findBookButton('GH₵7')).toBeOnTheScreen();
-  });
-
-  test('a retry creates a new booking once the first has ended', async () => {
-    await bookWithLostResponse();
-    await advanceClock(app, 90 * SECOND_MS);
-
-    await pressButton('Book · GH₵8');
-
-    expect(await screen.findByRole('heading', { name: 'Finding Esi’s ride' })).toBeOnTheScreen();
-  });
-});
-
-describe('for someone else', () => {
-  test('shows an error beside an invalid number', async () => {
-    await openTripOptions(app, { rider });
-
-    await enterGuest('Esi Boateng', '12345');
-    await pressButton('Confirm passenger');
-
-    expect(await screen.findByText(/Enter a Ghanaian mobile number/)).toBeOnTheScreen();
-  });
-
-  test('keeps typed text when the sheet is closed', async () => {
-    await openTripOptions(app, { rider });
-    await enterGuest('Esi Boateng', '024');
-
-    await pressButton('Close');
-    await pressButton('For me');
-    await selectRadio(/^For someone else/);
-
-    expect(await screen.findByLabelText('Their name')).toHaveDisplayValue('Esi Boateng');
-  });
-
-  test('does not apply a pass to a guest', async () => {
-    await grantTestPass(app, rider, { rideCount: 3 });
-    await openTripOptions(app, { rider });
-    await selectPaymentMethod('Pass');
-    await pressButton('Done');
-    await findBookButton('GH₵0');
-
-    await enterGuest('Esi Boateng', '024 555 0199');
-    await pressButton('Confirm passenger');
-
-    expect(await findBookButton('GH₵8')).toBeEnabled();
   });
 });
