@@ -13,7 +13,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       id uuid primary key default gen_random_uuid(),
       booking_id uuid not null references bookings,
       driver_id uuid not null references drivers,
-      status text not null default 'open' check (status in ('open', 'accepted', 'declined', 'expired', 'withdrawn')),
+      status text not null default 'open'
+        check (status in ('open', 'accepted', 'declined', 'expired', 'withdrawn', 'cancelled')),
       expires_at timestamptz not null
     );
     create unique index offers_open_by_driver on offers (driver_id) where status = 'open';

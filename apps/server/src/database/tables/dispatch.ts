@@ -4,7 +4,7 @@ import type { Generated, Selectable } from 'kysely';
 interface DriverSearchesTable {
   bookingId: string;
   campusId: string;
-  /** A job that runs before this time has been superseded by a later one. */
+  /** A job whose `attemptAt` is before this time has been superseded by a later one. */
   nextAttemptAt: Date;
 }
 
@@ -12,7 +12,8 @@ interface OffersTable {
   id: Generated<string>;
   bookingId: string;
   driverId: string;
-  status: Generated<'open' | 'accepted' | 'declined' | 'expired' | 'withdrawn'>;
+  /** The server withdraws an open offer, and the driver cancels an accepted one. */
+  status: Generated<'open' | 'accepted' | 'declined' | 'expired' | 'withdrawn' | 'cancelled'>;
   expiresAt: Date;
 }
 export type OfferRow = Selectable<OffersTable>;

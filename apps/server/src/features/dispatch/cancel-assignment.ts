@@ -6,17 +6,18 @@ import { offerWaitingBookings } from './offer-bookings.ts';
 import { rematchBookings } from './rematch-bookings.ts';
 
 export async function cancelAssignment(context: CoreContext, driverId: string, bookingId: string): Promise<void> {
-  const acceptedOffer = await context.database
-    .selectFrom('offers')
-    .select('id')
-    .where('bookingId', '=', bookingId)
-    .where('driverId', '=', driverId)
-    .where('status', '=', 'accepted')
-    .executeTakeFirst();
-  if (!acceptedOffer) throw new ApiError('NOT_FOUND', `driver ${driverId} has not accepted booking ${bookingId}`);
-
   await runInTransaction(context, async (transaction) => {
     const booking = await lockCampusAndBooking(transaction.database, bookingId);
+    await transaction.database
+      .updateTable('offers')
+      .set({ status: 'cancelled' })
+      .where((builder) => builder.and({ bookingId, driverId }))
+      .where('status', 'in', ['accepted', 'cancelled'])
+      .returning('id')
+      .executeTakeFirstOrThrow(
+        () => new ApiError('NOT_FOUND', `driver ${driverId} has not accepted booking ${bookingId}`),
+      );
+
     const isAlreadyReleased = booking.driverId !== driverId || booking.status === 'cancelled';
     if (isAlreadyReleased) return;
 

@@ -186,3 +186,22 @@ test('notifies a driver whose pickup is reassigned after 2 minutes without a pos
     { title: 'Skip the pickup at Unity Hall', target: { type: 'drive' } },
   ]);
 });
+
+test('offers a booking again to its only driver once their positions resume', async ({ app }) => {
+  const { driver, booking } = await createAssignment(app);
+  await advanceClock(app, 2 * MINUTE_MS);
+
+  await reportTestPosition(app, driver);
+  await advanceClock(app, 5 * SECOND_MS);
+
+  expect(await fetchTestDriverState(driver)).toMatchObject({ offer: { bookingId: booking.id } });
+});
+
+test('never offers a booking again to the driver who cancelled it', async ({ app }) => {
+  const { driver, cancelAsDriver } = await createAssignment(app);
+  await cancelAsDriver();
+
+  await advanceClock(app, 50 * SECOND_MS);
+
+  expect(await fetchTestDriverState(driver)).toMatchObject({ offer: null });
+});

@@ -7,12 +7,12 @@ import { rankAssignments } from './rank-assignments.ts';
 const REPEAT_OFFER_DELAY_MS = 30 * SECOND_MS;
 
 function canRepeatOffer({ status, expiresAt }: OfferRow, now: Date): boolean {
-  return (status === 'expired' || status === 'withdrawn') && addMilliseconds(expiresAt, REPEAT_OFFER_DELAY_MS) <= now;
+  return status !== 'declined' && status !== 'cancelled' && addMilliseconds(expiresAt, REPEAT_OFFER_DELAY_MS) <= now;
 }
 
 /**
- * Returns the best driver who has not been offered the booking. When there is none, a driver whose offer lapsed gets
- * it again after a delay. A driver who declined it, or accepted and then lost it, never does.
+ * Returns the best driver who has not been offered the booking. When there is none, a driver who missed its offer, or
+ * lost it through a gap in positions, gets it again after a delay. A driver who declined or cancelled it never does.
  */
 export function selectDriver(
   { campus, router, now }: PlanningContext,
