@@ -6,9 +6,11 @@ import {
   skipRoutineRideEndpoint,
 } from '@campus-ride/domain/routines/endpoints';
 import type { Routine } from '@campus-ride/domain/routines/schemas';
+import { DAY_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import type { App } from '../../http/fastify-app.ts';
+import { enforceRateLimit, type RateLimit } from '../../rate-limits/consume-rate-limit.ts';
 import { deleteRoutine } from './delete-routine.ts';
 import { lockRoutine, type RoutineKey } from './queries.ts';
 import { setRoutineStatus } from './routine-status.ts';
@@ -16,12 +18,16 @@ import { getRoutineView, listRoutineViews } from './routine-view.ts';
 import { saveRoutine } from './save-routine.ts';
 import { skipRoutineRide } from './skip-routine-ride.ts';
 
+// Each change can cancel a booking and create another, which the limit on new bookings does not count.
+const CHANGE_RATE_LIMIT: RateLimit = { name: 'routine-changes', maxCount: 300, windowMs: DAY_MS };
+
 export function registerRoutineRoutes(app: App, context: AppContext): void {
   async function changeRoutine(
     request: { user: { id: string }; params: { id: string } },
     operation: (transaction: TransactionContext, routineKey: RoutineKey) => Promise<void>,
   ): Promise<Routine> {
     const routineKey = { routineId: request.params.id, riderId: request.user.id };
+    await enforceRateLimit(context.database, CHANGE_RATE_LIMIT, request.user.id, context.clock.now());
     await runInTransaction(context, (transaction) => operation(transaction, routineKey));
     return getRoutineView(context, routineKey);
   }

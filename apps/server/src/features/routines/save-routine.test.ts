@@ -55,3 +55,20 @@ test('notifies the rider when the first ride is too soon for the advance discoun
     { body: 'Unity Hall to Main Library. It’s too soon for the book-ahead price, so this ride is GH₵8.' },
   ]);
 });
+
+test('refuses a 21st routine', async ({ app }) => {
+  const rider = await createTestRider(app);
+  await Promise.all(Array.from({ length: 20 }, () => saveTestRoutine(app, rider, { weekdays: [5] })));
+
+  await expect(saveTestRoutine(app, rider)).rejects.toMatchObject({ code: 'ROUTINE_LIMIT_REACHED' });
+});
+
+test("refuses an account's 301st routine change of a day", async ({ app }) => {
+  const rider = await createTestRider(app);
+  const routine = await saveTestRoutine(app, rider);
+  await app.context.database.updateTable('rateLimitCounters').set({ useCount: 300 }).execute();
+
+  await expect(saveTestRoutine(app, rider, { ...routine, seatCount: 2 })).rejects.toMatchObject({
+    code: 'RATE_LIMITED',
+  });
+});
