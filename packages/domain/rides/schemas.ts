@@ -27,9 +27,25 @@ export const rideViewSchema = z.object({
 });
 export type RideView = z.infer<typeof rideViewSchema>;
 
+/** Position messages are the largest part of a rider's data usage, so the position is sent as an array. */
+export const compactPositionCodec = z.codec(z.tuple([z.number(), z.number(), z.int(), z.int()]), carPositionSchema, {
+  encode: ({ lat, lng, headingDegrees, reportedAt }): [number, number, number, number] => [
+    lat,
+    lng,
+    headingDegrees,
+    Date.parse(reportedAt),
+  ],
+  decode: ([lat, lng, headingDegrees, reportedAtMs]) => ({
+    lat,
+    lng,
+    headingDegrees,
+    reportedAt: new Date(reportedAtMs).toISOString(),
+  }),
+});
+
 const ridePositionMessageSchema = z.object({
   type: z.literal('position'),
-  position: carPositionSchema,
+  position: compactPositionCodec,
   etaSeconds: z.int().nullable(),
   /** Present only when the car has left the previous route. */
   routePolyline: z.string().optional(),
@@ -43,3 +59,4 @@ export const rideServerMessageSchema = z.discriminatedUnion('type', [
   heartbeatMessageSchema,
 ]);
 export type RideServerMessage = z.infer<typeof rideServerMessageSchema>;
+export type EncodedRideServerMessage = z.input<typeof rideServerMessageSchema>;

@@ -1,6 +1,6 @@
 import { idParamsSchema } from '@campus-ride/domain/api/endpoint';
 import { getRideEndpoint } from '@campus-ride/domain/rides/endpoints';
-import { rideQuerySchema, type RideServerMessage } from '@campus-ride/domain/rides/schemas';
+import { rideQuerySchema, type EncodedRideServerMessage } from '@campus-ride/domain/rides/schemas';
 import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
 import type { SocketConnection } from '../../realtime/socket-connection.ts';
@@ -21,7 +21,7 @@ export function registerRideRoutes(app: App, context: AppContext): void {
   registerSocketRoute(app, context, {
     url: '/ride/:id',
     paramsSchema: idParamsSchema.extend(rideQuerySchema.shape),
-    handler: (connection: SocketConnection<RideServerMessage>, user, { id, bookingId }) =>
+    handler: (connection: SocketConnection<EncodedRideServerMessage>, user, { id, bookingId }) =>
       streamRide(context, connection, { userId: user.id, rideId: id, bookingId }),
   });
 }

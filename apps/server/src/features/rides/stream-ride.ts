@@ -2,8 +2,9 @@ import type { CarPosition } from '@campus-ride/domain/drivers/schemas';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { decodePolyline, encodePolyline } from '@campus-ride/domain/geometry/polyline';
 import { calculateRouteProgress } from '@campus-ride/domain/rides/route-progress';
-import type { RideServerMessage, RidePositionMessage } from '@campus-ride/domain/rides/schemas';
+import { compactPositionCodec, type EncodedRideServerMessage } from '@campus-ride/domain/rides/schemas';
 import type { CoreContext } from '../../context.ts';
+import { createVersionQuery } from '../../realtime/create-version-query.ts';
 import type { SocketConnection } from '../../realtime/socket-connection.ts';
 import { driverPositionTopic } from '../drivers/position-batcher.ts';
 import {
@@ -16,10 +17,14 @@ import {
 } from './ride-view.ts';
 import { rideChangedTopic } from './save-waypoints.ts';
 
+const findRideVersion = createVersionQuery((database, rideIds) =>
+  database.selectFrom('rides').select(['id', 'version']).where('id', 'in', rideIds).execute(),
+);
+
 /** Sends a snapshot now and on each change. Position messages are calculated from the last snapshot, with no query. */
 export async function streamRide(
   context: CoreContext,
-  connection: SocketConnection<RideServerMessage>,
+  connection: SocketConnection<EncodedRideServerMessage>,
   viewer: RideViewer,
 ): Promise<void> {
   const { rideId } = viewer;
@@ -40,26 +45,17 @@ export async function streamRide(
 
   function sendPosition(position: CarPosition): void {
     source = { ...source, position };
-    const message: RidePositionMessage = {
+    const { isOffRoute } = calculateRouteProgress(sentPath, source.router.snapToRoad(position));
+    if (isOffRoute) sentPath = calculateVisiblePath(source);
+    connection.send({
       type: 'position',
-      position,
+      position: compactPositionCodec.encode(position),
       etaSeconds: calculateEtaSeconds(source, context.clock.now()),
-    };
-    if (calculateRouteProgress(sentPath, source.router.snapToRoad(position)).isOffRoute) {
-      sentPath = calculateVisiblePath(source);
-      message.routePolyline = encodePolyline(sentPath);
-    }
-    connection.send(message);
+      routePolyline: isOffRoute ? encodePolyline(sentPath) : undefined,
+    });
   }
 
   sendSnapshot();
   connection.subscribe(driverPositionTopic, source.driverId, sendPosition);
-  connection.startHeartbeat(async () => {
-    const ride = await context.database
-      .selectFrom('rides')
-      .select('version')
-      .where('id', '=', rideId)
-      .executeTakeFirstOrThrow();
-    return ride.version;
-  });
+  connection.startHeartbeat(async () => (await findRideVersion(context.database, rideId)) ?? null);
 }
