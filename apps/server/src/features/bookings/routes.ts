@@ -27,8 +27,7 @@ export function registerBookingRoutes(app: App, context: AppContext): void {
   app.route({
     ...quoteTripEndpoint,
     handler: async ({ user, body }) => {
-      const campusVersion = body.campusId === user.campusId ? user.campusVersion : null;
-      const campus = await campusCache.getCampus(body.campusId, campusVersion);
+      const campus = await campusCache.getCampus(body.campusId, user);
       return quoteTrip(context, { campus, userId: user.id }, body);
     },
   });

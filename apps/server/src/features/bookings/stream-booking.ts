@@ -1,11 +1,16 @@
 import type { BookingServerMessage } from '@campus-ride/domain/bookings/socket-messages';
 import type { Database } from '../../database/schema.ts';
+import { createVersionQuery } from '../../realtime/create-version-query.ts';
 import type { SocketConnection } from '../../realtime/socket-connection.ts';
 import { getBookingView } from './booking-view.ts';
 import { getPayerBooking, type BookingAccess } from './queries.ts';
 import { bookingChangedTopic } from './update-booking.ts';
 
-/** Each read checks access again, so the socket of a member who withdraws closes. */
+const findBookingVersion = createVersionQuery((database, bookingIds) =>
+  database.selectFrom('bookings').select(['id', 'version']).where('id', 'in', bookingIds).execute(),
+);
+
+/** Access is checked again for each new version, so the socket of a member who withdraws closes. */
 export async function streamBooking(
   database: Database,
   connection: SocketConnection<BookingServerMessage>,
@@ -23,5 +28,8 @@ export async function streamBooking(
     if (version > sentVersion) await sendSnapshot();
   });
   await sendSnapshot();
-  connection.startHeartbeat(async () => (await getPayerBooking(database, access)).version);
+  connection.startHeartbeat(async () => {
+    const isUnchanged = (await findBookingVersion(database, access.bookingId)) === sentVersion;
+    return isUnchanged ? sentVersion : (await getPayerBooking(database, access)).version;
+  });
 }

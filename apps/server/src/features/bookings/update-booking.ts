@@ -1,10 +1,9 @@
-import type { Updateable } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import { z } from 'zod';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow, BookingsTable } from '../../database/tables/bookings.ts';
 import { defineTopic } from '../../realtime/topic.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
-import { listPayerIds } from './queries.ts';
 
 /** The event id is a booking id. */
 export const bookingChangedTopic = defineTopic('bookingChanged', z.object({ version: z.int() }));
@@ -17,17 +16,16 @@ export async function updateBooking(
   bookingId: string,
   changes: BookingChanges,
 ): Promise<BookingRow> {
-  const booking = await transaction.database
+  const { payerIds, ...booking } = await transaction.database
     .updateTable('bookings')
     .set((builder) => ({ ...changes, version: builder('version', '+', 1) }))
     .where('id', '=', bookingId)
     .returningAll()
+    .returning(sql<string[]>`array(select user_id from booking_charges where booking_id = bookings.id)`.as('payerIds'))
     .executeTakeFirstOrThrow();
 
   transaction.publishAfterCommit(bookingChangedTopic, bookingId, { version: booking.version });
-  for (const payerId of await listPayerIds(transaction.database, bookingId)) {
-    publishResourceChange(transaction, payerId, 'bookings');
-  }
+  for (const payerId of payerIds) publishResourceChange(transaction, payerId, 'bookings');
   return booking;
 }
 

@@ -1,14 +1,17 @@
 import type { CancellationReason } from '@campus-ride/domain/bookings/schemas';
 import type { Stop } from '@campus-ride/domain/campuses/schemas';
 import type { RiderCancellation } from '@campus-ride/domain/dispatch/driver-state';
+import type { CarPosition } from '@campus-ride/domain/drivers/schemas';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import type { NotNull } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
+import type { OfferRow } from '../../database/tables/dispatch.ts';
 import type { DriverRow } from '../../database/tables/drivers.ts';
 import { listExpectedCashCharges, sumCashDue, type CashDue } from '../bookings/cash-due.ts';
 import { passengerNameSelection } from '../bookings/queries.ts';
+import { buildCarPosition } from '../drivers/position-queries.ts';
 
 const CANCELLATION_DISPLAY_MS = 3 * MINUTE_MS;
 
@@ -33,18 +36,33 @@ export interface DriverBooking
   passengerName: string;
 }
 
-export interface DriverWithCampus extends DriverRow {
+export type OpenOffer = Pick<OfferRow, 'id' | 'bookingId' | 'expiresAt'>;
+
+export interface DriverDetails extends DriverRow {
   campusVersion: number;
+  position: CarPosition | undefined;
+  offer: OpenOffer | undefined;
 }
 
-export function getDriverWithCampus(database: Database, driverId: string): Promise<DriverWithCampus> {
-  return database
+export async function getDriverDetails(database: Database, driverId: string): Promise<DriverDetails> {
+  const { lat, lng, headingDegrees, reportedAt, offerId, bookingId, expiresAt, ...driver } = await database
     .selectFrom('drivers')
     .innerJoin('campuses', 'campuses.id', 'drivers.campusId')
+    .leftJoin('driverPositions', 'driverPositions.driverId', 'drivers.userId')
+    .leftJoin('offers', (join) => join.onRef('offers.driverId', '=', 'drivers.userId').on('offers.status', '=', 'open'))
     .selectAll('drivers')
-    .select('campuses.version as campusVersion')
+    .select(['campuses.version as campusVersion', 'lat', 'lng', 'headingDegrees', 'reportedAt'])
+    .select(['offers.id as offerId', 'bookingId', 'expiresAt'])
     .where('userId', '=', driverId)
     .executeTakeFirstOrThrow();
+
+  const hasPosition = lat !== null && lng !== null && reportedAt !== null;
+  const hasOffer = offerId !== null && bookingId !== null && expiresAt !== null;
+  return {
+    ...driver,
+    position: hasPosition ? buildCarPosition({ lat, lng, headingDegrees, reportedAt }) : undefined,
+    offer: hasOffer ? { id: offerId, bookingId, expiresAt } : undefined,
+  };
 }
 
 export function getStop(database: Database, stopId: string): Promise<Stop> {

@@ -3,10 +3,9 @@ import type { Stop } from '@campus-ride/domain/campuses/schemas';
 import type { DriverWaypoint, Offer, RouteLeg, WaitingSuggestion } from '@campus-ride/domain/dispatch/driver-state';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { encodePolyline } from '@campus-ride/domain/geometry/polyline';
-import type { OfferRow } from '../../database/tables/dispatch.ts';
 import type { StoredWaypoint } from '../rides/queries.ts';
 import type { Router } from '../routing/router.ts';
-import type { DriverBooking } from './driver-state-queries.ts';
+import type { DriverBooking, OpenOffer } from './driver-state-queries.ts';
 
 const MIN_RELOCATION_METERS = 50;
 
@@ -29,7 +28,7 @@ export function buildRouteLeg(router: Router, from: Coordinates | undefined, to:
 export function buildOffer(
   router: Router,
   carPosition: Coordinates | undefined,
-  offer: OfferRow,
+  offer: OpenOffer,
   booking: DriverBooking,
 ): Offer {
   return {

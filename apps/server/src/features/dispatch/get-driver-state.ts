@@ -1,32 +1,25 @@
 import type { DriverState } from '@campus-ride/domain/dispatch/driver-state';
 import { calculateAverageRating } from '@campus-ride/domain/drivers/rating';
-import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import type { CoreContext } from '../../context.ts';
 import { listUncollectedCash } from '../bookings/cash-due.ts';
-import { buildCarPosition, findDriverPosition } from '../drivers/position-queries.ts';
 import { listDriverWaypoints } from '../rides/queries.ts';
 import { countOccupiedSeats } from '../rides/ride-plan.ts';
 import {
   getDriverBookingMap,
-  getDriverWithCampus,
+  getDriverDetails,
   getStop,
   listRiderCancellations,
-  type DriverWithCampus,
+  type DriverDetails,
 } from './driver-state-queries.ts';
 import { buildOffer, buildRouteLeg, buildWaitingSuggestion, buildWaypoint } from './driver-state-views.ts';
-import { findOpenOffer } from './offers.ts';
 
 type Itinerary = Pick<DriverState, 'offer' | 'waypoints' | 'occupiedSeatCount' | 'waitingSuggestion'>;
 
 const EMPTY_ITINERARY: Itinerary = { offer: null, waypoints: [], occupiedSeatCount: 0, waitingSuggestion: null };
 
-async function getItinerary(
-  context: CoreContext,
-  driver: DriverWithCampus,
-  position: Coordinates | undefined,
-): Promise<Itinerary> {
+async function getItinerary(context: CoreContext, driver: DriverDetails): Promise<Itinerary> {
   const { database } = context;
-  const offer = await findOpenOffer(database, 'driverId', driver.userId);
+  const { offer, position } = driver;
   const waypoints = await listDriverWaypoints(database, driver.userId);
   if (!offer && waypoints.length === 0 && !driver.suggestedStopId) return EMPTY_ITINERARY;
 
@@ -55,10 +48,9 @@ async function getItinerary(
 export async function getDriverState(context: CoreContext, driverId: string): Promise<DriverState> {
   const { database, clock } = context;
   // The version is read first. A concurrent change can then make the rest newer than it, but never older.
-  const driver = await getDriverWithCampus(database, driverId);
-  const position = await findDriverPosition(database, driverId);
+  const driver = await getDriverDetails(database, driverId);
   const [itinerary, cashCollections, riderCancellations] = await Promise.all([
-    getItinerary(context, driver, position),
+    getItinerary(context, driver),
     listUncollectedCash(database, driverId),
     listRiderCancellations(database, driverId, clock.now()),
   ]);
@@ -74,7 +66,7 @@ export async function getDriverState(context: CoreContext, driverId: string): Pr
       seatCapacity: driver.seatCapacity,
     },
     averageRating: calculateAverageRating(driver),
-    position: position ? buildCarPosition(position) : null,
+    position: driver.position ?? null,
     ...itinerary,
     cashCollections,
     riderCancellations,

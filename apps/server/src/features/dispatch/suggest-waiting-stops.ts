@@ -1,9 +1,9 @@
+import { sql } from 'kysely';
 import type { CoreContext } from '../../context.ts';
-import { runInTransaction } from '../../database/run-in-transaction.ts';
+import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import { lockCampus } from '../bookings/lock-booking.ts';
 import { getCampus } from '../campuses/get-campus.ts';
-import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
-import { listOnlineDrivers } from '../drivers/position-queries.ts';
+import { markDriversChanged } from '../drivers/mark-driver-changed.ts';
 import { getPlanningContext, listVehicles } from './fleet.ts';
 import { selectWaitingStops, RECENT_PICKUP_COUNT, type WaitingStop } from './select-waiting-stops.ts';
 
@@ -29,6 +29,20 @@ async function selectCampusWaitingStops(context: CoreContext, campusId: string):
   return selectWaitingStops(input, router);
 }
 
+/** Uses one statement, so that a large fleet does not hold the campus lock for long. */
+async function saveSuggestions(
+  transaction: TransactionContext,
+  campusId: string,
+  stopByDriverId: Map<string, WaitingStop>,
+): Promise<void> {
+  const stopIdByDriverId = Object.fromEntries([...stopByDriverId].map(([driverId, stop]) => [driverId, stop.id]));
+  const suggestedStopId = sql<string | null>`(${JSON.stringify(stopIdByDriverId)}::jsonb ->> user_id::text)::uuid`;
+  const hasChanged = sql<boolean>`campus_id = ${campusId} and suggested_stop_id is distinct from ${suggestedStopId}`;
+
+  await lockCampus(transaction.database, campusId);
+  await markDriversChanged(transaction, hasChanged, { suggestedStopId });
+}
+
 export async function suggestWaitingStops(context: CoreContext): Promise<void> {
   const campuses = await context.database
     .selectFrom('drivers')
@@ -39,13 +53,6 @@ export async function suggestWaitingStops(context: CoreContext): Promise<void> {
 
   for (const { campusId } of campuses) {
     const stopByDriverId = await selectCampusWaitingStops(context, campusId);
-    await runInTransaction(context, async (transaction) => {
-      await lockCampus(transaction.database, campusId);
-      for (const driver of await listOnlineDrivers(transaction.database, campusId, transaction.now)) {
-        const suggestedStopId = stopByDriverId.get(driver.driverId)?.id ?? null;
-        if (suggestedStopId !== driver.suggestedStopId)
-          await markDriverChanged(transaction, driver.driverId, { suggestedStopId });
-      }
-    });
+    await runInTransaction(context, (transaction) => saveSuggestions(transaction, campusId, stopByDriverId));
   }
 }

@@ -1,18 +1,9 @@
-import { createBatchedQuery } from '../../database/batch-query.ts';
-import type { Database } from '../../database/schema.ts';
+import { createVersionQuery } from '../../realtime/create-version-query.ts';
 
-const BATCH_WINDOW_MS = 100;
-
-async function loadStateVersions(database: Database, driverIds: readonly string[]): Promise<Map<string, number>> {
-  const drivers = await database
+export const findStateVersion = createVersionQuery((database, driverIds) =>
+  database
     .selectFrom('drivers')
-    .select(['userId', 'stateVersion'])
+    .select(['userId as id', 'stateVersion as version'])
     .where('userId', 'in', driverIds)
-    .execute();
-  return new Map(drivers.map((driver) => [driver.userId, driver.stateVersion]));
-}
-
-/** Batched, because every driver's socket reads the version for each heartbeat. */
-export const findStateVersion = createBatchedQuery(loadStateVersions, (runBatch) =>
-  setTimeout(runBatch, BATCH_WINDOW_MS),
+    .execute(),
 );

@@ -1,23 +1,33 @@
-import type { Updateable } from 'kysely';
+import { sql, type Expression, type UpdateObject } from 'kysely';
 import { z } from 'zod';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
-import type { DriversTable } from '../../database/tables/drivers.ts';
+import type { Tables } from '../../database/schema.ts';
 import { defineTopic } from '../../realtime/topic.ts';
 
 /** The event id is a driver id. */
 export const driverChangedTopic = defineTopic('driverChanged', z.object({ version: z.int() }));
 
-/** Raises the version of the driver's state, applies `changes`, and has their sockets send the new state. */
-export async function markDriverChanged(
+/** Raises the state version of each driver who matches `condition`, applies `changes`, and publishes the change. */
+export async function markDriversChanged(
   transaction: TransactionContext,
-  driverId: string,
-  changes: Updateable<DriversTable> = {},
+  condition: Expression<boolean>,
+  changes: UpdateObject<Tables, 'drivers'>,
 ): Promise<void> {
-  const { stateVersion } = await transaction.database
+  const drivers = await transaction.database
     .updateTable('drivers')
     .set((builder) => ({ ...changes, stateVersion: builder('stateVersion', '+', 1) }))
-    .where('userId', '=', driverId)
-    .returning('stateVersion')
-    .executeTakeFirstOrThrow();
-  transaction.publishAfterCommit(driverChangedTopic, driverId, { version: stateVersion });
+    .where(condition)
+    .returning(['userId', 'stateVersion'])
+    .execute();
+  for (const { userId, stateVersion } of drivers) {
+    transaction.publishAfterCommit(driverChangedTopic, userId, { version: stateVersion });
+  }
+}
+
+export function markDriverChanged(
+  transaction: TransactionContext,
+  driverId: string,
+  changes: UpdateObject<Tables, 'drivers'> = {},
+): Promise<void> {
+  return markDriversChanged(transaction, sql`user_id = ${driverId}`, changes);
 }

@@ -15,7 +15,12 @@ export interface OnlineDriver extends Coordinates {
   headingDegrees: number | null;
 }
 
-export function buildCarPosition({ lat, lng, headingDegrees, reportedAt }: DriverPositionRow): CarPosition {
+export function buildCarPosition({
+  lat,
+  lng,
+  headingDegrees,
+  reportedAt,
+}: Pick<DriverPositionRow, keyof CarPosition>): CarPosition {
   return { lat, lng, headingDegrees: headingDegrees ?? 0, reportedAt: reportedAt.toISOString() };
 }
 

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { defineTopic } from '../../realtime/topic.ts';
-import { lockCampusAndBooking } from '../bookings/lock-booking.ts';
 import { transitionBooking } from '../bookings/transition-booking.ts';
 import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
 import { notifyDriverArriving } from './notify-riders.ts';
@@ -21,16 +20,16 @@ async function updatePickupStatuses(
 ): Promise<void> {
   const waitingBookings = await transaction.database
     .selectFrom('bookings')
-    .select(['id', 'status'])
+    .selectAll()
     .where('rideId', '=', rideId)
     .where('status', 'in', ['matched', 'driverArriving'])
+    .forNoKeyUpdate()
     .execute();
 
-  for (const { id, status } of waitingBookings) {
-    const isNext = id === nextWaypoint.bookingId;
-    if (isNext === (status === 'driverArriving')) continue;
+  for (const lockedBooking of waitingBookings) {
+    const isNext = lockedBooking.id === nextWaypoint.bookingId;
+    if (isNext === (lockedBooking.status === 'driverArriving')) continue;
 
-    const lockedBooking = await lockCampusAndBooking(transaction.database, id);
     const booking = await transitionBooking(transaction, lockedBooking, { type: isNext ? 'approach' : 'defer' });
     if (isNext) await notifyDriverArriving(transaction, booking);
   }
