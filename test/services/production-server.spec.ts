@@ -21,13 +21,14 @@ function waitForServerUrl(serverProcess: ChildProcess) {
 const test = baseTest.extend({
   server: async ({}, provideFixture) => {
     const database = await createTestDatabase();
+    const environment = { ...PRODUCTION_SETTINGS, DATABASE_URL: database.url };
     const serverProcess = spawn(process.execPath, [ENTRY_POINT], {
-      env: { ...PRODUCTION_SETTINGS, DATABASE_URL: database.url },
+      env: environment,
       stdio: ['ignore', 'pipe', 'inherit'],
     });
     const exitCode = once(serverProcess, 'exit').then(([code]) => code);
 
-    await provideFixture({ serverProcess, exitCode, url: await waitForServerUrl(serverProcess) });
+    await provideFixture({ serverProcess, environment, exitCode, url: await waitForServerUrl(serverProcess) });
     serverProcess.kill('SIGKILL');
     await exitCode;
     await database.drop();
@@ -54,6 +55,14 @@ test('the production server exits cleanly on SIGTERM', async ({ server }) => {
   server.serverProcess.kill('SIGTERM');
 
   expect(await server.exitCode).toBe(0);
+});
+
+test('the production server reports a port in use on one line', async ({ server }) => {
+  const environment = { ...server.environment, PORT: new URL(server.url).port };
+
+  const result = spawnSync(process.execPath, [ENTRY_POINT], { env: environment, encoding: 'utf8' });
+
+  expect(result).toMatchObject({ status: 1, stderr: expect.stringMatching(/^listen EADDRINUSE.*\n$/) });
 });
 
 test('the production server lists its missing settings instead of starting', () => {
