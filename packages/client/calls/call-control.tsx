@@ -1,9 +1,8 @@
 import { Icon } from '@campus-ride/ui/components/icon';
 import { Text } from '@campus-ride/ui/components/text';
 import { Touchable } from '@campus-ride/ui/components/touchable';
-import type { ColorName } from '@campus-ride/ui/theme/colors';
-import { radius, spacing } from '@campus-ride/ui/theme/tokens';
-import { useTheme } from '@campus-ride/ui/theme/use-theme';
+import { artworkColors } from '@campus-ride/ui/illustrations/artwork-colors';
+import { maxCompactFontScale, radius, spacing } from '@campus-ride/ui/theme/tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,26 +10,17 @@ import { StyleSheet, View } from 'react-native';
 const DIAMETER = 72;
 const ICON_SIZE = 28;
 
-const VARIANT_COLORS = {
-  neutral: { background: 'surfaceMuted', foreground: 'text' },
-  checked: { background: 'text', foreground: 'background' },
-  primary: { background: 'primary', foreground: 'onPrimary' },
-  danger: { background: 'danger', foreground: 'onDanger' },
-} satisfies Record<string, { background: ColorName; foreground: ColorName }>;
-
 interface CallControlProps {
   label: string;
   icon: LucideIcon;
-  variant?: 'neutral' | 'primary' | 'danger';
+  /** `hangUp` rotates `icon`, so that a handset faces down. */
+  variant?: 'neutral' | 'answer' | 'hangUp';
   /** When defined, the control is a switch. */
   isChecked?: boolean;
   onPress: () => void;
 }
 
 export function CallControl({ label, icon, variant = 'neutral', isChecked, onPress }: CallControlProps): ReactElement {
-  const { colors } = useTheme();
-  const { background, foreground } = VARIANT_COLORS[isChecked ? 'checked' : variant];
-
   return (
     <Touchable
       role={isChecked === undefined ? 'button' : 'switch'}
@@ -39,10 +29,15 @@ export function CallControl({ label, icon, variant = 'neutral', isChecked, onPre
       onPress={onPress}
       style={styles.control}
     >
-      <View style={[styles.circle, { backgroundColor: colors[background] }]}>
-        <Icon icon={icon} color={foreground} size={ICON_SIZE} />
+      <View style={[styles.circle, styles[isChecked ? 'checked' : variant]]}>
+        <Icon
+          icon={icon}
+          color={isChecked ? 'brandSurface' : 'onBrandSurface'}
+          size={ICON_SIZE}
+          isFilled={variant !== 'neutral'}
+        />
       </View>
-      <Text variant="captionStrong" align="center">
+      <Text variant="captionStrong" color="onBrandSurface" align="center" maxFontSizeMultiplier={maxCompactFontScale}>
         {label}
       </Text>
     </Touchable>
@@ -50,7 +45,7 @@ export function CallControl({ label, icon, variant = 'neutral', isChecked, onPre
 }
 
 const styles = StyleSheet.create({
-  control: { alignItems: 'center', gap: spacing.sm },
+  control: { flex: 1, alignItems: 'center', gap: spacing.sm },
   circle: {
     width: DIAMETER,
     height: DIAMETER,
@@ -58,4 +53,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
+  neutral: { backgroundColor: 'rgba(255, 255, 255, 0.16)' },
+  checked: { backgroundColor: artworkColors.white },
+  answer: { backgroundColor: artworkColors.green },
+  hangUp: { backgroundColor: artworkColors.red, transform: [{ rotate: '135deg' }] },
 });

@@ -2,7 +2,7 @@ import { useWindowInsets } from '@campus-ride/ui/layout/window-insets';
 import { screenPadding, size, spacing } from '@campus-ride/ui/theme/tokens';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Modal, Platform, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, Modal, Platform, ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 interface CallWindowProps {
@@ -22,13 +22,16 @@ export function CallWindow({ title, onRequestClose, children }: CallWindowProps)
     <ScrollView
       alwaysBounceVertical={false}
       onAccessibilityEscape={onRequestClose}
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.brandSurface }]}
       contentContainerStyle={[
         styles.content,
         { paddingTop: insets.top + spacing.sm, paddingBottom: insets.bottom + spacing.xl },
       ]}
     >
-      {children}
+      <StatusBar barStyle="light-content" />
+      <View tabIndex={-1} style={styles.focusTarget}>
+        {children}
+      </View>
     </ScrollView>
   );
 
@@ -53,7 +56,8 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: size.sidePanel,
-    gap: spacing.sm,
     paddingHorizontal: screenPadding,
   },
+  // A browser focuses this view when the modal opens, so that no control shows a focus ring.
+  focusTarget: { flexGrow: 1, gap: spacing.sm, outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -1,19 +1,23 @@
 import type { Call } from '@campus-ride/domain/calls/schemas';
-import { Button } from '@campus-ride/ui/components/button';
-import { IconCircle } from '@campus-ride/ui/components/icon-circle';
+import { Icon } from '@campus-ride/ui/components/icon';
 import { Text } from '@campus-ride/ui/components/text';
 import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Phone from 'lucide-react-native/icons/phone';
 import PhoneMissed from 'lucide-react-native/icons/phone-missed';
+import Settings from 'lucide-react-native/icons/settings';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { Linking, Platform, StyleSheet } from 'react-native';
 import { getErrorMessage } from '../errors/get-error-message';
+import { CallControl } from './call-control';
+import { CallLayout } from './call-layout';
 import type { CallOutcome } from './call-state';
 import { useStartCall } from './use-start-call';
 
 const HAS_SYSTEM_SETTINGS = Platform.OS !== 'web';
+const ICON_SIZE = 44;
 
 interface EndedCallScreenProps {
   call: Call;
@@ -33,24 +37,31 @@ export function EndedCallScreen(props: EndedCallScreenProps): ReactElement {
     void Linking.openSettings();
   }
 
-  return (
+  const controls = (
     <>
+      <CallControl label="Close" icon={X} onPress={onClose} />
+      {isMicrophoneDenied && HAS_SYSTEM_SETTINGS ? (
+        <CallControl label="Open Settings" icon={Settings} onPress={openSettings} />
+      ) : (
+        <CallControl label={`Call ${call.peerName}`} icon={Phone} variant="answer" onPress={() => startCall(call)} />
+      )}
+    </>
+  );
+
+  return (
+    <CallLayout
+      symbol={<Icon icon={isMicrophoneDenied ? MicOff : PhoneMissed} color="onAccent" size={ICON_SIZE} />}
+      controls={controls}
+    >
       <LiveRegion role="alert" announcement={`${title}. ${message}`} style={styles.summary}>
-        <IconCircle icon={isMicrophoneDenied ? MicOff : PhoneMissed} tone="warning" size="large" />
-        <Text role="heading" variant="title" align="center" style={styles.title}>
+        <Text role="heading" variant="title" color="onBrandSurface" align="center">
           {title}
         </Text>
-        <Text color="textSecondary" align="center">
+        <Text color="onBrandSurfaceSecondary" align="center">
           {message}
         </Text>
       </LiveRegion>
-      {isMicrophoneDenied && HAS_SYSTEM_SETTINGS ? (
-        <Button label="Open Settings" onPress={openSettings} />
-      ) : (
-        <Button label={`Call ${call.peerName}`} icon={Phone} onPress={() => startCall(call)} />
-      )}
-      <Button label="Close" variant="secondary" onPress={onClose} />
-    </>
+    </CallLayout>
   );
 }
 
@@ -79,12 +90,5 @@ function describeOutcome({ call, outcome, error }: EndedCallScreenProps): { titl
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.xxl,
-  },
-  title: { marginTop: spacing.md },
+  summary: { gap: spacing.sm, maxWidth: 300 },
 });

@@ -10,14 +10,16 @@ import { StyleSheet, View } from 'react-native';
 import type { CallState } from './call-state';
 import { useCallStatusText } from './use-call-status-text';
 
-/** Sits between the map's two corner buttons, so that SOS stays reachable. */
+// Below the map's controls, so that SOS stays reachable.
+const TOP_OFFSET = spacing.md + size.minTouchTarget + spacing.sm;
+
 export function MinimizedCall({ state, onPress }: { state: CallState; onPress: () => void }): ReactElement {
   const { colors } = useTheme();
   const insets = useWindowInsets();
   const statusText = useCallStatusText(state);
 
   return (
-    <View role="region" aria-label="Call" style={[styles.container, { top: insets.top + spacing.md }]}>
+    <View role="region" aria-label="Call" style={[styles.container, { top: insets.top + TOP_OFFSET }]}>
       <Touchable
         accessibilityLabel={`Return to the call with ${state.call.peerName}, ${statusText}`}
         onPress={onPress}
@@ -38,7 +40,7 @@ export function MinimizedCall({ state, onPress }: { state: CallState; onPress: (
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', alignSelf: 'center' },
+  container: { position: 'absolute', right: spacing.lg },
   button: {
     flexDirection: 'row',
     alignItems: 'center',
