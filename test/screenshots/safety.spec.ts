@@ -57,7 +57,7 @@ test('safety', async ({ app, page }) => {
 
 test('trusted-contact', async ({ app, page }) => {
   await openRiderApp(page, await createTestRider(app, { trustedContact: TRUSTED_CONTACT }), '/safety');
-  await page.getByRole('button', { name: /^Mum/ }).click();
+  await page.getByRole('button', { name: 'Change trusted contact' }).click();
 
   await expect(page.getByRole('button', { name: 'Remove contact' })).toBeVisible();
   await captureScreen(page, 'trusted-contact');

@@ -7,6 +7,7 @@ import { IconCircle } from '@campus-ride/ui/components/icon-circle';
 import { useToast } from '@campus-ride/ui/components/toast';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { Screen } from '@campus-ride/ui/layout/screen';
+import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -48,6 +49,7 @@ export function AlertScreen({ view, now }: { view: AlertView; now: Date }): Reac
             label="Messages"
             accessibilityLabel="Open Messages"
             icon={MessageSquare}
+            variant="secondary"
             onPress={() => void openComposer()}
           />
         ) : (
@@ -63,14 +65,17 @@ export function AlertScreen({ view, now }: { view: AlertView; now: Date }): Reac
       navigation="close"
       footer={isOpen ? openAlertFooter : <Button label="Done" onPress={navigateBack} />}
     >
-      <IconCircle
-        icon={isMarkedSafe ? ShieldCheck : ShieldAlert}
-        tone={isMarkedSafe ? 'primary' : 'danger'}
-        size="large"
-      />
+      <AlertIcon isMarkedSafe={isMarkedSafe} />
       <Headline variant="title" {...headline} />
       <AlertTimeline view={view} />
       <AlertDetailsCard alert={alert} isOpen={isOpen} />
     </Screen>
   );
+}
+
+/** Omitted on a small phone, where it would push the location out of view. */
+function AlertIcon({ isMarkedSafe }: { isMarkedSafe: boolean }): ReactElement | null {
+  if (useIsNarrowLayout()) return null;
+  if (isMarkedSafe) return <IconCircle icon={ShieldCheck} tone="primary" size="large" />;
+  return <IconCircle icon={ShieldAlert} tone="danger" size="large" />;
 }

@@ -3,13 +3,14 @@ import { Icon } from '@campus-ride/ui/components/icon';
 import { ProgressRing } from '@campus-ride/ui/components/progress-ring';
 import { Text } from '@campus-ride/ui/components/text';
 import { useToast } from '@campus-ride/ui/components/toast';
+import { ToneCircle } from '@campus-ride/ui/components/tone-circle';
 import { Touchable } from '@campus-ride/ui/components/touchable';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
 import { maxCompactFontScale, radius, shadow, size, spacing } from '@campus-ride/ui/theme/tokens';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 import { raiseAlert, type SosSubject } from './alert-actions';
 import { openSosScreen } from './sos-routes';
@@ -64,9 +65,12 @@ export function SosButton({ subject }: { subject: SosSubject }): ReactElement {
       {...(sosContext.contact ? { onPressIn: startHold, onPressOut: releaseHold } : { onPress: sendSos })}
       style={[styles.button, { backgroundColor: colors.surfaceElevated }]}
     >
-      <ProgressRing progress={progress} diameter={RING_DIAMETER} strokeWidth={3} color="danger">
-        <Icon icon={ShieldAlert} color="danger" size={size.smallIcon} />
-      </ProgressRing>
+      <ToneCircle tone="danger" diameter={RING_DIAMETER}>
+        <Icon icon={ShieldAlert} color="danger" />
+        <View style={[StyleSheet.absoluteFill, { opacity: isHolding ? 1 : 0 }]}>
+          <ProgressRing progress={progress} diameter={RING_DIAMETER} strokeWidth={3} color="danger" />
+        </View>
+      </ToneCircle>
       <Text variant="label" color="danger" selectable={false} maxFontSizeMultiplier={maxCompactFontScale}>
         SOS
       </Text>
@@ -78,7 +82,7 @@ const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: spacing.sm,
     minHeight: size.minTouchTarget,
     paddingLeft: (size.minTouchTarget - RING_DIAMETER) / 2,
     paddingRight: spacing.lg,

@@ -169,7 +169,7 @@ describe('Safety screen', () => {
 
     await submitContact('+233 020 111 2222');
 
-    expect(await screen.findByRole('button', { name: 'Auntie Efua, 020 111 2222' })).toBeOnTheScreen();
+    expect(await screen.findByText('Auntie Efua · 020 111 2222')).toBeOnTheScreen();
   });
 
   test.each([
@@ -185,7 +185,7 @@ describe('Safety screen', () => {
 
   test('removes the contact after a confirmation', async () => {
     const { rider } = await renderSafety({ trustedContact: TRUSTED_CONTACT });
-    await pressButton(/^Mum/);
+    await pressButton('Change trusted contact');
 
     await pressButton('Remove contact');
     await pressButton('Remove');
