@@ -1,5 +1,5 @@
 import { createPaymentEndpoint } from '@campus-ride/domain/payments/endpoints';
-import { DAY_MS } from '@campus-ride/domain/time/durations';
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import { test } from '@campus-ride/test-support/browser/browser-test';
@@ -23,14 +23,19 @@ async function openWalletWithActivity(app: TestApp, page: Page) {
     body: { ...purchase, purpose: 'pass', returnTarget: 'web' },
   });
   await completePaymentPage(app, payment.pageUrl);
-  await completeTestRide(app, await createTestBooking(app, rider, { paymentMethod: 'pass' }));
-  await creditTestWallet(app, rider, 2000);
-  await advanceClock(app, DAY_MS);
-  await completeTestRide(app, await createTestBooking(app, rider, { paymentMethod: 'wallet' }));
-  await submitPaymentDetails((await createTestTopUp(rider, 5000)).pageUrl);
+  for (let rideCount = 0; rideCount < 3; rideCount++) {
+    await completeTestRide(app, await createTestBooking(app, rider, { paymentMethod: 'pass' }));
+  }
+  await advanceClock(app, 509 * MINUTE_MS);
+  await creditTestWallet(app, rider, 5000);
+  for (const dropOff of ['Central Market', 'Main Library']) {
+    await advanceClock(app, 1187 * MINUTE_MS);
+    await completeTestRide(app, await createTestBooking(app, rider, { dropOff, paymentMethod: 'wallet' }));
+  }
+  await submitPaymentDetails((await createTestTopUp(rider, 2000)).pageUrl);
 
   await openRiderApp(page, rider, '/wallet');
-  for (const text of ['GH₵13', '9 rides left', 'Top-up pending', '+GH₵20']) await page.getByText(text).waitFor();
+  for (const text of ['GH₵36', '7 rides left', 'Top-up pending', '+GH₵50']) await page.getByText(text).waitFor();
 }
 
 async function openWithBalance(app: TestApp, page: Page, path: string) {
@@ -78,10 +83,12 @@ for (const { id, phone, heading } of [
 ]) {
   test(id, async ({ app, page }) => {
     const rider = await createTestRider(app);
+    await creditTestWallet(app, rider, 1300);
     const payment = await createTestTopUp(rider, 5000, 'web');
     await completePaymentPage(app, payment.pageUrl, { phone });
     await openRiderApp(page, rider, payment.returnUrl);
     await page.getByRole('heading', { name: heading }).waitFor();
+    await page.getByText('Your balance').waitFor();
     await captureScreen(page, id);
   });
 }

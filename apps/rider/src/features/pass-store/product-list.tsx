@@ -11,9 +11,10 @@ import { SectionHeader } from '@campus-ride/ui/components/section-header';
 import { Text } from '@campus-ride/ui/components/text';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
+import { useIsTextLarge } from '@campus-ride/ui/theme/use-is-text-large';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PASS_ICONS } from '../passes/pass-icons';
+import { ProductTicket } from './product-ticket';
 
 const SECTIONS = [
   { kind: 'bundle', title: 'Ride bundles', detail: 'Never expire' },
@@ -34,7 +35,7 @@ export function ProductList({ products, onSelect }: ProductListProps): ReactElem
       <Headline
         variant="title"
         title="Ride more, pay less"
-        subtitle="Each covers your own shared seat, on short and long trips. You pay only for extra seats or your own car."
+        subtitle="Covers your shared seat on any trip. Extra seats or your own car cost the difference."
       />
       {sections.map(({ kind, title, detail }) => (
         <View key={kind} style={styles.section}>
@@ -66,6 +67,7 @@ interface ProductCardProps {
 
 function ProductCard({ product, farePesewas, onPress }: ProductCardProps): ReactElement {
   const isNarrow = useIsNarrowLayout();
+  const isTextLarge = useIsTextLarge();
   const name = formatPassName(product);
   const unitPrice = formatUnitPrice(product);
   const price = formatCedis(product.pricePesewas);
@@ -75,12 +77,11 @@ function ProductCard({ product, farePesewas, onPress }: ProductCardProps): React
   return (
     <Card style={styles.card}>
       <ListRow
-        icon={isNarrow ? undefined : PASS_ICONS[product.kind]}
-        iconTone="warning"
+        leading={!isNarrow && <ProductTicket kind={product.kind} />}
         title={name}
         subtitle={unitPrice}
         trailing={
-          <View style={styles.price}>
+          <View style={[styles.price, isTextLarge && styles.stackedPrice]}>
             <Text variant="subheading">{price}</Text>
             {saving ? <Badge tone="primary" label={saving} /> : null}
           </View>
@@ -100,6 +101,7 @@ function formatUnitPrice(product: PassProduct): string {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md, marginTop: spacing.sm },
-  card: { paddingVertical: spacing.xs },
+  card: { paddingVertical: 2, paddingLeft: spacing.md },
   price: { alignItems: 'flex-end', gap: spacing.xs },
+  stackedPrice: { alignItems: 'flex-start' },
 });

@@ -1,24 +1,22 @@
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { BrandCard } from '@campus-ride/ui/components/brand-card';
 import { Button } from '@campus-ride/ui/components/button';
 import { Skeleton, SkeletonGroup } from '@campus-ride/ui/components/skeleton';
 import { Text } from '@campus-ride/ui/components/text';
-import { KenteStrip } from '@campus-ride/ui/illustrations/kente-strip';
 import { radius, spacing } from '@campus-ride/ui/theme/tokens';
-import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useWalletQuery } from './queries';
 
-const CARD_HEIGHT = 146;
+const CARD_HEIGHT = 154;
 
 // The display size fits beside the button only within these limits.
 const MAX_DISPLAY_TEXT_LENGTH = 6;
 const MIN_DISPLAY_WINDOW_WIDTH = 375;
 
 export function BalanceCard(): ReactElement {
-  const { colors } = useTheme();
   const { data: wallet, isLoading } = useWalletQuery();
   const { width } = useWindowDimensions();
   const balanceText = wallet ? formatCedis(wallet.balancePesewas) : 'Unavailable';
@@ -33,7 +31,7 @@ export function BalanceCard(): ReactElement {
   }
 
   return (
-    <View style={[styles.card, { backgroundColor: colors.brandSurface }]}>
+    <BrandCard>
       <View style={styles.content}>
         <Text variant="caption" color="onBrandSurfaceSecondary">
           Balance
@@ -59,19 +57,18 @@ export function BalanceCard(): ReactElement {
           Pay by wallet and save on shared rides
         </Text>
       </View>
-      <KenteStrip />
-    </View>
+    </BrandCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden', borderRadius: radius.card },
-  content: { gap: spacing.xs, padding: spacing.xl },
+  content: { gap: spacing.xs },
   balanceRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
+    marginBottom: spacing.xs,
   },
 });

@@ -7,21 +7,18 @@ import { parseCedis } from '@campus-ride/domain/money/parse-cedis';
 import { MAX_TOP_UP_PESEWAS, MIN_TOP_UP_PESEWAS, topUpAmountSchema } from '@campus-ride/domain/payments/schemas';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Button } from '@campus-ride/ui/components/button';
-import { Chip } from '@campus-ride/ui/components/chip';
 import { Headline } from '@campus-ride/ui/components/headline';
 import { ListRow } from '@campus-ride/ui/components/list-row';
 import { TextField } from '@campus-ride/ui/components/text-field';
 import { Screen } from '@campus-ride/ui/layout/screen';
-import { spacing } from '@campus-ride/ui/theme/tokens';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { MOBILE_MONEY_OPTION } from '../payments/mobile-money-option';
 import { useCheckout } from '../payments/use-checkout';
+import { AmountPresets, PRESET_AMOUNTS_PESEWAS } from './amount-presets';
 import { useWalletQuery } from './queries';
 
-const PRESET_AMOUNTS_PESEWAS = [1000, 2000, 5000];
 const DEFAULT_AMOUNT_PESEWAS = 2000;
 const RANGE_TEXT = `${formatCedis(MIN_TOP_UP_PESEWAS)} to ${formatCedis(MAX_TOP_UP_PESEWAS)}`;
 
@@ -78,16 +75,10 @@ export function TopUpScreen(): ReactElement {
         subtitle={wallet && `Your balance is ${formatCedis(wallet.balancePesewas)}.`}
       />
       <TextField {...inputProps} onSubmitEditing={handleSubmit} />
-      <View role="radiogroup" aria-label="Common amounts" style={styles.presets}>
-        {PRESET_AMOUNTS_PESEWAS.map((preset) => (
-          <Chip
-            key={preset}
-            label={formatCedis(preset)}
-            isSelected={preset === amountPesewas}
-            onPress={() => inputProps.onChangeText?.(formatAmountInput(preset))}
-          />
-        ))}
-      </View>
+      <AmountPresets
+        selectedPesewas={amountPesewas}
+        onSelect={(preset) => inputProps.onChangeText?.(formatAmountInput(preset))}
+      />
       <ListRow {...MOBILE_MONEY_OPTION} />
     </Screen>
   );
@@ -100,7 +91,3 @@ function parseTopUpAmount(text: string): number | undefined {
 function formatAmountInput(amountPesewas: number): string {
   return String(amountPesewas / PESEWAS_PER_CEDI);
 }
-
-const styles = StyleSheet.create({
-  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

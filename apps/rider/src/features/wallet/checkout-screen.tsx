@@ -1,0 +1,55 @@
+import { hasErrorCode } from '@campus-ride/client/errors/classify-error';
+import { NotFoundScreen } from '@campus-ride/client/navigation/not-found-screen';
+import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
+import { QueryFallback } from '@campus-ride/client/query/query-fallback';
+import { idParamsSchema } from '@campus-ride/domain/api/endpoint';
+import { Skeleton, SkeletonGroup } from '@campus-ride/ui/components/skeleton';
+import { playHaptic } from '@campus-ride/ui/feedback/haptics';
+import { Screen } from '@campus-ride/ui/layout/screen';
+import { radius } from '@campus-ride/ui/theme/tokens';
+import { useQueryClient } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { CheckoutActions } from '../payments/checkout-actions';
+import { refreshMoneyQueries, usePaymentQuery } from '../payments/queries';
+import { PaymentStatus } from './payment-status';
+
+export function CheckoutScreen(): ReactElement {
+  const { data: params } = idParamsSchema.safeParse(useLocalSearchParams());
+  return params ? <LivePayment paymentId={params.id} /> : <NotFoundScreen />;
+}
+
+function LivePayment({ paymentId }: { paymentId: string }): ReactElement {
+  const queryClient = useQueryClient();
+  const paymentQuery = usePaymentQuery(paymentId);
+  const payment = paymentQuery.data;
+  const hasSucceeded = payment?.status === 'succeeded';
+
+  useEffect(() => {
+    if (!hasSucceeded) return;
+    playHaptic('success');
+    void refreshMoneyQueries(queryClient);
+  }, [hasSucceeded, queryClient]);
+
+  if (hasErrorCode(paymentQuery.error, 'NOT_FOUND')) return <NotFoundScreen />;
+
+  return (
+    <Screen navigation="close" footer={payment && <CheckoutActions payment={payment} />}>
+      <ConnectionBanner message="You’re offline. This will update when you reconnect." />
+      {payment ? (
+        <PaymentStatus payment={payment} />
+      ) : (
+        <QueryFallback query={paymentQuery} skeleton={<PaymentSkeleton />} />
+      )}
+    </Screen>
+  );
+}
+
+function PaymentSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup accessibilityLabel="Loading your payment">
+      <Skeleton height={180} borderRadius={radius.card} />
+      <Skeleton height={200} borderRadius={radius.card} />
+    </SkeletonGroup>
+  );
+}
