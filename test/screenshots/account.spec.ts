@@ -1,9 +1,12 @@
+import { markNotificationsReadEndpoint } from '@campus-ride/domain/notifications/endpoints';
 import { HOUR_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
 import { openRiderApp, SMALL_VIEWPORT } from '@campus-ride/test-support/browser/open-app';
+import { fetchNotifications } from '@campus-ride/test-support/notifications';
+import { saveTestRoutine } from '@campus-ride/test-support/routines';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';
 import { expect } from '@playwright/test';
@@ -35,9 +38,13 @@ test('small-profile', async ({ app, page }) => {
 test('notifications', async ({ app, page }) => {
   const rider = await createTestRider(app);
   await completeTestRide(app, await createTestBooking(app, rider, { isShared: false, paymentMethod: 'wallet' }));
+  for (const { id } of await fetchNotifications(rider, 'cashFallback')) {
+    await rider.api.request(markNotificationsReadEndpoint, { body: { newestId: id } });
+  }
   await advanceClock(app, HOUR_MS);
   await createTestBooking(app, rider);
   await advanceClock(app, HOUR_MS);
+  await saveTestRoutine(app, rider, { dropOff: 'Engineering' });
   await openRiderApp(page, rider, '/account');
   await page.getByRole('button', { name: 'Notifications, new' }).click();
   await expect(page.getByText(/Today, 9:41 am/).first()).toBeVisible();

@@ -1,12 +1,12 @@
 import type { Notification, NotificationKind } from '@campus-ride/domain/notifications/schemas';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
-import { Badge } from '@campus-ride/ui/components/badge';
-import { Divider } from '@campus-ride/ui/components/divider';
 import { IconCircle } from '@campus-ride/ui/components/icon-circle';
 import { Text } from '@campus-ride/ui/components/text';
 import { Touchable } from '@campus-ride/ui/components/touchable';
-import { spacing } from '@campus-ride/ui/theme/tokens';
+import { radius, spacing } from '@campus-ride/ui/theme/tokens';
 import type { Tone } from '@campus-ride/ui/theme/tones';
+import { useIsTextLarge } from '@campus-ride/ui/theme/use-is-text-large';
+import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CarFront from 'lucide-react-native/icons/car-front';
@@ -43,34 +43,31 @@ const KIND_SYMBOLS: Record<NotificationKind, { icon: LucideIcon; tone: Tone }> =
 
 export function NotificationRow({ notification, now }: { notification: Notification; now: Date }): ReactElement {
   const { kind, title, body, target, isRead, createdAt } = notification;
+  const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const time = formatDayAndTime(createdAt, now);
-  const accessibilityLabel = `${title}${isRead ? '' : ', new'}. ${body} ${time}`;
+  const accessibilityLabel = `${isRead ? '' : 'New. '}${title}. ${body} ${time}`;
 
   return (
-    <>
-      <Touchable accessibilityLabel={accessibilityLabel} onPress={() => openTarget(target)} style={styles.row}>
-        <IconCircle {...KIND_SYMBOLS[kind]} />
-        <View style={styles.text}>
-          <View style={styles.titleRow}>
-            <Text variant="label" style={styles.title}>
-              {title}
-            </Text>
-            {!isRead && <Badge label="New" tone="primary" />}
-          </View>
-          <Text variant="caption">{body}</Text>
-          <Text variant="caption" color="textSecondary">
-            {time}
-          </Text>
-        </View>
-      </Touchable>
-      <Divider isInset />
-    </>
+    <Touchable accessibilityLabel={accessibilityLabel} onPress={() => openTarget(target)} style={styles.row}>
+      {!isTextLarge && <IconCircle {...KIND_SYMBOLS[kind]} />}
+      <View style={styles.text}>
+        <Text variant="label">{title}</Text>
+        <Text variant="caption" color="textSecondary">
+          {body}
+        </Text>
+        <Text variant="badge" color={isRead ? 'textSecondary' : 'primary'} style={styles.time}>
+          {time}
+        </Text>
+      </View>
+      <View style={[styles.unreadDot, !isRead && { backgroundColor: colors.primary }]} />
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, paddingVertical: spacing.md },
   text: { flex: 1, gap: 2 },
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  title: { flex: 1 },
+  time: { marginTop: 2 },
+  unreadDot: { width: 10, height: 10, marginTop: 6, borderRadius: radius.pill },
 });

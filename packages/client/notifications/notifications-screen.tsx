@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { EmptyState } from '@campus-ride/ui/components/empty-state';
 import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
 import { Screen } from '@campus-ride/ui/layout/screen';
-import { screenPadding, spacing } from '@campus-ride/ui/theme/tokens';
+import { spacing } from '@campus-ride/ui/theme/tokens';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,12 +22,14 @@ export function NotificationsScreen({ appName }: { appName: AppName }): ReactEle
 
   return (
     <Screen title="Notifications" navigation="back" isScrollable={false}>
-      <View style={styles.banners}>
-        <ConnectionBanner />
-        <NotificationPermissionBanner />
-      </View>
       <PagedList
         query={notificationsQuery}
+        header={
+          <View style={styles.banners}>
+            <ConnectionBanner />
+            <NotificationPermissionBanner />
+          </View>
+        }
         renderItem={(notification) => <NotificationRow notification={notification} now={now} />}
         skeleton={<ListSkeleton accessibilityLabel="Loading notifications" rowCount={5} />}
         emptyState={<NoNotifications />}
@@ -36,7 +38,7 @@ export function NotificationsScreen({ appName }: { appName: AppName }): ReactEle
   );
 }
 
-/** The "New" badges stay until the user leaves the screen. */
+/** The unread indicators stay until the user leaves the screen. */
 function useMarkReadOnUnmount(newestNotification: Notification | undefined): void {
   const markReadMutation = useMarkNotificationsReadMutation();
   const markRead = useEffectEvent(() => {
@@ -57,5 +59,5 @@ function NoNotifications(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  banners: { gap: spacing.sm, paddingHorizontal: screenPadding },
+  banners: { gap: spacing.sm, marginBottom: spacing.sm },
 });

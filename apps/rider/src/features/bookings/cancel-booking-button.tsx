@@ -11,7 +11,6 @@ interface CancelBookingButtonProps {
   booking: Booking;
   label: string;
   variant: 'secondary' | 'text';
-  size?: 'compact' | 'regular';
 }
 
 export function canCancelBooking({ viewerRole, status }: Booking): boolean {

@@ -8,6 +8,7 @@ import { RouteSummary } from '@campus-ride/ui/components/route-summary';
 import { Text } from '@campus-ride/ui/components/text';
 import { Touchable } from '@campus-ride/ui/components/touchable';
 import { spacing } from '@campus-ride/ui/theme/tokens';
+import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BookingCard, type BookingListItemProps } from './booking-card';
@@ -18,12 +19,13 @@ import { formatPhase, formatRideOptions, PAYMENT_METHOD_NAMES } from './format-b
 
 export function UpcomingBookingCard({ booking, now, isFirst }: BookingListItemProps): ReactElement {
   const { pickup, dropOff, charge, scheduledFor } = booking;
+  const titleVariant = useIsNarrowLayout() ? 'subheading' : 'heading';
   const pickupTime = scheduledFor ? formatDayAndTime(scheduledFor, now) : 'Now';
   const amountDue = formatCedis(charge.amountDuePesewas);
   const badgeLabel = getBadgeLabel(booking);
   const phaseText = getBookingPhase(booking) === 'scheduled' ? null : formatPhase(booking);
   const optionsText = `${formatRideOptions(booking)} · ${PAYMENT_METHOD_NAMES[charge.paymentMethod]}`;
-  const accessibilityLabel = [pickupTime, phaseText, optionsText, badgeLabel, amountDue, pickup.name, dropOff.name]
+  const accessibilityLabel = [pickupTime, amountDue, phaseText, optionsText, badgeLabel, pickup.name, dropOff.name]
     .filter(Boolean)
     .join(', ');
 
@@ -31,21 +33,21 @@ export function UpcomingBookingCard({ booking, now, isFirst }: BookingListItemPr
     <BookingCard booking={booking} hasMap={isFirst}>
       <Touchable accessibilityLabel={accessibilityLabel} onPress={() => openBooking(booking.id)} style={styles.summary}>
         <View style={styles.header}>
-          <View style={styles.headerText}>
-            <Text variant="heading">{pickupTime}</Text>
-            {phaseText !== null && (
-              <Text variant="captionStrong" color="primary">
-                {phaseText}
-              </Text>
-            )}
-            <View style={styles.options}>
-              <Text variant="caption" color="textSecondary">
-                {optionsText}
-              </Text>
-              {badgeLabel ? <Badge label={badgeLabel} tone="primary" /> : null}
-            </View>
+          <View style={[styles.row, styles.titleRow]}>
+            <Text variant={titleVariant}>{pickupTime}</Text>
+            <Text variant={titleVariant}>{amountDue}</Text>
           </View>
-          <Text variant="heading">{amountDue}</Text>
+          {phaseText !== null && (
+            <Text variant="captionStrong" color="primary">
+              {phaseText}
+            </Text>
+          )}
+          <View style={styles.row}>
+            <Text variant="caption" color="textSecondary">
+              {optionsText}
+            </Text>
+            {badgeLabel ? <Badge label={badgeLabel} tone="primary" /> : null}
+          </View>
         </View>
         <RouteSummary pickupName={pickup.name} dropOffName={dropOff.name} />
       </Touchable>
@@ -63,7 +65,7 @@ function getBadgeLabel({ guest, isGroup, routineId }: Booking): string | null {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md, paddingVertical: spacing.md },
-  header: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  headerText: { flex: 1, minWidth: '60%', gap: 2 },
-  options: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  header: { gap: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  titleRow: { justifyContent: 'space-between' },
 });

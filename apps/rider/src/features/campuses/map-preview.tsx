@@ -17,7 +17,7 @@ const DRAWING_WIDTH = size.contentColumn;
 const FITTED_WIDTH = 280;
 const SINGLE_PIN_ZOOM = 15;
 const PIN_HEIGHT = 28;
-const ROAD_WIDTHS = { service: 1, minor: 2, major: 4 };
+const ROAD_WIDTHS = { service: 0.6, minor: 1.6, major: 3 };
 
 interface MapPreviewProps {
   height: number;

@@ -1,16 +1,20 @@
+import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import type { Pin } from '@campus-ride/domain/pins/schemas';
-import { Banner } from '@campus-ride/ui/components/banner';
+import { Card } from '@campus-ride/ui/components/card';
 import { EmptyState } from '@campus-ride/ui/components/empty-state';
 import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
+import { Text } from '@campus-ride/ui/components/text';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { router } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { MapPreview } from '../campuses/map-preview';
 import { usePinsQuery } from './queries';
 import { SavedPinRow } from './saved-pin-row';
+
+const MAP_HEIGHT = 200;
 
 export function SavedPinsScreen(): ReactElement {
   const pinsQuery = usePinsQuery();
@@ -28,6 +32,9 @@ export function SavedPinsScreen(): ReactElement {
 }
 
 function PinList({ pins }: { pins: Pin[] }): ReactElement {
+  const campus = useCampus();
+  const campusPins = pins.filter((pin) => pin.campusId === campus.id);
+
   if (pins.length === 0) {
     return (
       <EmptyState
@@ -40,12 +47,23 @@ function PinList({ pins }: { pins: Pin[] }): ReactElement {
   }
   return (
     <>
-      <Banner icon={Lock} title="Only you can see your saved pins." />
+      {campusPins.length > 0 && (
+        <Card style={styles.map}>
+          <MapPreview height={MAP_HEIGHT} pins={campusPins} />
+        </Card>
+      )}
       <View>
         {pins.map((pin, index) => (
           <SavedPinRow key={pin.id} pin={pin} hasDivider={index < pins.length - 1} />
         ))}
       </View>
+      <Text variant="caption" color="textSecondary">
+        Only you can see your saved pins. To add one, choose “Drop pin” when you plan a ride.
+      </Text>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  map: { padding: 0, overflow: 'hidden' },
+});

@@ -12,13 +12,11 @@ import { SectionHeader } from '@campus-ride/ui/components/section-header';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { router } from 'expo-router';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Signpost from 'lucide-react-native/icons/signpost';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import Star from 'lucide-react-native/icons/star';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProfileSummary } from './profile-summary';
+import { ShortcutTiles } from './shortcut-tiles';
 
 export function AccountScreen(): ReactElement {
   const { phone } = useProfile();
@@ -28,15 +26,11 @@ export function AccountScreen(): ReactElement {
     <Screen title="Account">
       <ConnectionBanner />
       <ProfileSummary />
-      <View>
-        <SafetyLinkRow />
-        <NotificationsLinkRow appName="rider" />
-        <LinkRow href="/account/saved-trips" icon={Star} title="Saved trips" />
-        <LinkRow href="/account/saved-pins" icon={MapPin} title="Saved pins" />
-        <LinkRow href="/account/off-campus" icon={Signpost} title="Off-campus pickups" hasDivider={false} />
-      </View>
+      <ShortcutTiles />
       <View>
         <SectionHeader title="Settings" />
+        <SafetyLinkRow />
+        <NotificationsLinkRow appName="rider" />
         <LinkRow href="/account/campus" icon={GraduationCap} title="Campus" subtitle={campus.name} />
         <LinkRow href="/account/phone" icon={Smartphone} title="Phone" subtitle={formatPhoneNumber(phone)} />
         <SaveDataRow />

@@ -3,6 +3,7 @@ import { Avatar } from '@campus-ride/ui/components/avatar';
 import { IconButton } from '@campus-ride/ui/components/icon-button';
 import { Text } from '@campus-ride/ui/components/text';
 import { spacing } from '@campus-ride/ui/theme/tokens';
+import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
@@ -10,15 +11,14 @@ import { StyleSheet, View } from 'react-native';
 
 export function ProfileSummary(): ReactElement {
   const { name, email } = useProfile();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <View style={styles.summary}>
-      <Avatar name={name} tone="primary" size="large" />
+      {!isNarrow && <Avatar name={name} tone="primary" size="large" />}
       <View style={styles.text}>
-        <Text variant="heading" numberOfLines={2}>
-          {name}
-        </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+        <Text variant="heading">{name}</Text>
+        <Text variant="caption" color="textSecondary">
           {email}
         </Text>
       </View>

@@ -1,8 +1,7 @@
 import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
+import { Banner } from '@campus-ride/ui/components/banner';
 import { Chip } from '@campus-ride/ui/components/chip';
-import { ListRow } from '@campus-ride/ui/components/list-row';
-import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactElement } from 'react';
 import { useSkipRoutineRideMutation } from './queries';
 
@@ -19,13 +18,17 @@ export function NextRideRow({ routineId, nextRideAt, now }: NextRideRowProps): R
 
   return (
     <>
-      <ListRow
-        icon={Repeat}
-        iconTone="primary"
+      <Banner
+        tone="primary"
         title={formatDayAndTime(nextRideAt, now)}
-        subtitle="Next ride"
+        message="Next ride"
         trailing={
-          <Chip label="Skip" accessibilityLabel="Skip the next ride" onPress={() => setSkippedRideAt(nextRideAt)} />
+          <Chip
+            variant="elevated"
+            label="Skip"
+            accessibilityLabel="Skip the next ride"
+            onPress={() => setSkippedRideAt(nextRideAt)}
+          />
         }
       />
       {skippedRideAt !== null && (

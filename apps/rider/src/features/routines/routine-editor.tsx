@@ -4,7 +4,6 @@ import { useServerTime } from '@campus-ride/client/time/use-server-time';
 import type { Routine } from '@campus-ride/domain/routines/schemas';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { Button } from '@campus-ride/ui/components/button';
-import { Divider } from '@campus-ride/ui/components/divider';
 import { useToast } from '@campus-ride/ui/components/toast';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { Screen } from '@campus-ride/ui/layout/screen';
@@ -63,7 +62,6 @@ export function RoutineEditor({ routine }: { routine: Routine | null }): ReactEl
       {routine?.nextRideAt ? <NextRideRow routineId={routineId} nextRideAt={routine.nextRideAt} now={now} /> : null}
       <RoutineTripField trip={draft.trip} onPress={draft.openStopChooser} />
       <RoutineScheduleFields draft={draft} now={now} />
-      <Divider />
       <RoutineRideFields draft={draft} sources={sources} />
       <DiscardChangesGuard hasChanges={draft.hasChanges && !isFinished} />
     </Screen>

@@ -1,5 +1,6 @@
 import { MAX_SEAT_COUNT } from '@campus-ride/domain/fares/schemas';
 import { Chip } from '@campus-ride/ui/components/chip';
+import { SectionHeader } from '@campus-ride/ui/components/section-header';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +18,7 @@ export function RoutineRideFields({ draft, sources }: { draft: RoutineDraft; sou
 
   return (
     <View style={styles.fields}>
+      <SectionHeader title="Ride" />
       <View style={styles.options}>
         <View role="radiogroup" aria-label="Ride type" style={styles.rideTypes}>
           {[true, false].map((isShared) => (
@@ -43,7 +45,7 @@ export function RoutineRideFields({ draft, sources }: { draft: RoutineDraft; sou
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.sm },
+  fields: { gap: spacing.sm, marginTop: spacing.xs },
   options: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
   rideTypes: { flexDirection: 'row', gap: spacing.sm },
 });

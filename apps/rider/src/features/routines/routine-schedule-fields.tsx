@@ -2,10 +2,11 @@ import { formatOccurrenceDate } from '@campus-ride/domain/routines/list-occurren
 import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import { DateTimeField } from '@campus-ride/ui/components/date-time-field';
 import { Icon } from '@campus-ride/ui/components/icon';
+import { SectionHeader } from '@campus-ride/ui/components/section-header';
 import { Switch } from '@campus-ride/ui/components/switch';
 import { Text } from '@campus-ride/ui/components/text';
 import { spacing } from '@campus-ride/ui/theme/tokens';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { parseRoutineTime, formatRoutineTime } from './routine-time';
@@ -20,6 +21,7 @@ export function RoutineScheduleFields({ draft, now }: { draft: RoutineDraft; now
 
   return (
     <View style={styles.fields}>
+      <SectionHeader title="Schedule" />
       <DateTimeField
         label="Pickup time"
         mode="time"
@@ -28,7 +30,7 @@ export function RoutineScheduleFields({ draft, now }: { draft: RoutineDraft; now
       />
       <WeekdayPicker weekdays={settings.weekdays} onChange={(weekdays) => updateSettings({ weekdays })} />
       <View style={styles.row}>
-        <Icon icon={CalendarOff} />
+        <Icon icon={Flag} />
         <Text variant="label" style={styles.label}>
           Set an end date
         </Text>
@@ -52,7 +54,7 @@ export function RoutineScheduleFields({ draft, now }: { draft: RoutineDraft; now
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.sm },
+  fields: { gap: spacing.sm, marginTop: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { flex: 1 },
 });

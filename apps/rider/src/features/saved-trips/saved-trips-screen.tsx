@@ -1,13 +1,15 @@
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import type { SavedTrip } from '@campus-ride/domain/saved-trips/schemas';
+import { Card } from '@campus-ride/ui/components/card';
 import { EmptyState } from '@campus-ride/ui/components/empty-state';
 import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
 import { Text } from '@campus-ride/ui/components/text';
+import { StateIllustration } from '@campus-ride/ui/illustrations/state-illustration';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DeleteTripButton } from './delete-trip-button';
 import { useSavedTripsQuery } from './queries';
 import { SavedTripRow } from './saved-trip-row';
@@ -55,9 +57,16 @@ function TripList({ trips }: { trips: SavedTrip[] }): ReactElement {
           />
         ))}
       </View>
-      <Text variant="caption" color="textSecondary">
-        {SAVE_HINT}
-      </Text>
+      <Card style={styles.hint}>
+        <StateIllustration name="savedTrip" />
+        <Text variant="caption" color="textSecondary" align="center">
+          {SAVE_HINT}
+        </Text>
+      </Card>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { alignItems: 'center' },
+});
