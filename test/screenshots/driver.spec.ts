@@ -70,16 +70,16 @@ async function arrangeWait(app: TestApp, waitMs: number) {
 }
 
 async function arrangePooledRide(app: TestApp) {
-  const driver = await createDriverAt(app, 'Harmattan Hall');
+  const driver = await createDriverAt(app, 'Sankofa Hall');
   const kofi = await createTestRider(app, { name: 'Kofi Boateng' });
   await creditTestWallet(app, kofi, 2000);
   const booking = await createTestBooking(app, kofi, {
-    pickup: 'Harmattan Hall',
-    dropOff: 'Great Hall',
+    pickup: 'Sankofa Hall',
+    dropOff: 'Senate House',
     paymentMethod: 'wallet',
   });
   await startTestTrip(app, driver, booking);
-  await createTestBooking(app, await createTestRider(app), { seatCount: 2 });
+  await createTestBooking(app, await createTestRider(app), { pickup: 'Great Hall', seatCount: 2 });
   await acceptTestOffer(app, driver);
   return driver;
 }
@@ -91,7 +91,7 @@ test('driver-welcome', async ({ page }) => {
 });
 
 test('driver-not-registered', async ({ app, page }) => {
-  await openDriverApp(page, await createTestRider(app, { email: 'kwame@example.com' }));
+  await openDriverApp(page, await createTestRider(app, { email: 'kwame@example.com', phone: '+233244018265' }));
   await expect(page.getByText('kwame@example.com')).toBeVisible();
   await captureScreen(page, 'driver-not-registered');
 });

@@ -3,6 +3,7 @@ import { MapSheetLayout } from '@campus-ride/ui/layout/map-sheet-layout';
 import type { ReactElement } from 'react';
 import { CashActions, CashPanel } from '../cash/cash-panel';
 import { PostponedCashBanners } from '../cash/postponed-cash-banners';
+import { WithdrawnCashBanner } from '../cash/withdrawn-cash-banner';
 import { SyncBanners } from '../driver-state/sync-banners';
 import { useDriverState } from '../driver-state/use-driver-state';
 import { EndDutyButton, IdlePanel } from '../duty/idle-panel';
@@ -65,10 +66,12 @@ export function DriveScreen(): ReactElement {
       topLeft={topLeft}
       topRight={<DriverSosButton state={state} />}
       footer={footer}
+      expansionKey={step.kind === 'offer' ? step.offer.id : step.kind}
     >
       <SyncBanners />
       {state.isOnDuty && <LocationBanner />}
       <CancellationBanner />
+      {step.kind !== 'offer' && <WithdrawnCashBanner />}
       {panel}
       {step.kind !== 'offer' && <PostponedCashBanners />}
     </MapSheetLayout>

@@ -1,32 +1,49 @@
 import { NotificationPermissionBanner } from '@campus-ride/client/notifications/notification-permission-banner';
 import { Button } from '@campus-ride/ui/components/button';
+import { Divider } from '@campus-ride/ui/components/divider';
 import { Headline } from '@campus-ride/ui/components/headline';
+import { IconCircle } from '@campus-ride/ui/components/icon-circle';
 import { ListRow } from '@campus-ride/ui/components/list-row';
-import { ProgressSegments } from '@campus-ride/ui/components/progress-segments';
+import { Pulse } from '@campus-ride/ui/components/pulse';
 import { ConfirmDialog } from '@campus-ride/ui/layout/confirm-dialog';
+import { spacing } from '@campus-ride/ui/theme/tokens';
+import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
+import Radar from 'lucide-react-native/icons/radar';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useDriverRuntime } from '../../runtime/driver-runtime';
 import { useDriverState, useIsSendingAction } from '../driver-state/use-driver-state';
 import { NavigateButton } from '../position/navigate-button';
 
 export function IdlePanel(): ReactElement {
   const { waitingSuggestion } = useDriverState();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <>
-      <Headline variant="title" title="Looking for rides" subtitle="You’ll hear a chime when one comes in." />
-      <ProgressSegments accessibilityLabel="On duty" segmentCount={1} filledCount={1} isPending />
+      <View style={styles.header}>
+        <View style={styles.headline}>
+          <Headline variant="title" title="Looking for rides" subtitle="You’re on duty. Listen for the chime." />
+        </View>
+        {!isNarrow && (
+          <Pulse>
+            <IconCircle icon={Radar} tone="primary" size="large" />
+          </Pulse>
+        )}
+      </View>
       {Platform.OS !== 'web' && <NotificationPermissionBanner />}
       {waitingSuggestion && (
-        <ListRow
-          icon={TrendingUp}
-          iconTone="primary"
-          title={`Wait at ${waitingSuggestion.location.name}`}
-          subtitle="More rides start near there"
-          trailing={<NavigateButton destination={waitingSuggestion.location} />}
-        />
+        <View>
+          <Divider />
+          <ListRow
+            icon={TrendingUp}
+            iconTone="primary"
+            title={`Wait at ${waitingSuggestion.location.name}`}
+            subtitle="More rides start near there"
+            trailing={<NavigateButton destination={waitingSuggestion.location} />}
+          />
+        </View>
       )}
     </>
   );
@@ -65,3 +82,8 @@ export function EndDutyButton(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  headline: { flex: 1 },
+});

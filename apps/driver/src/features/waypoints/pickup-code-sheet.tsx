@@ -3,6 +3,7 @@ import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
 import { PICKUP_CODE_LENGTH } from '@campus-ride/domain/dispatch/schemas';
 import { Button } from '@campus-ride/ui/components/button';
 import { CodeInput } from '@campus-ride/ui/components/code-input';
+import { playHaptic } from '@campus-ride/ui/feedback/haptics';
 import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
 import { useState, type ReactElement } from 'react';
 import { usePickUpMutation } from './queries';
@@ -23,6 +24,10 @@ export function PickupCodeSheet({
     pickUpMutation.reset();
   }
 
+  function submitCode(completeCode: string): void {
+    pickUpMutation.mutate(completeCode, { onError: () => playHaptic('error') });
+  }
+
   return (
     <ModalSheet
       title={`Ask ${waypoint.passengerName} for the code`}
@@ -34,7 +39,7 @@ export function PickupCodeSheet({
           label="Start trip"
           disabledReason={code.length < PICKUP_CODE_LENGTH ? `Enter all ${PICKUP_CODE_LENGTH} digits` : undefined}
           isLoading={pickUpMutation.isPending}
-          onPress={() => pickUpMutation.mutate(code)}
+          onPress={() => submitCode(code)}
         />
       }
     >
@@ -43,7 +48,7 @@ export function PickupCodeSheet({
         length={PICKUP_CODE_LENGTH}
         value={code}
         onChange={handleChange}
-        onComplete={(completeCode) => pickUpMutation.mutate(completeCode)}
+        onComplete={submitCode}
         error={pickUpMutation.error && getErrorMessage(pickUpMutation.error)}
       />
     </ModalSheet>

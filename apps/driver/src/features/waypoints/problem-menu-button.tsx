@@ -1,6 +1,7 @@
 import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
 import { IconButton } from '@campus-ride/ui/components/icon-button';
 import { ListRow } from '@campus-ride/ui/components/list-row';
+import { ModalHost } from '@campus-ride/ui/layout/modal-host';
 import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -10,9 +11,11 @@ import { View } from 'react-native';
 import { ProblemDialog } from './problem-dialog';
 import type { RideProblem } from './queries';
 
+const MENU_TITLE = 'What’s the problem?';
+
 export function ProblemMenuButton({ waypoint }: { waypoint: DriverWaypoint }): ReactElement {
-  const [openDialog, setOpenDialog] = useState<'menu' | RideProblem | null>(null);
-  const closeDialog = (): void => setOpenDialog(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const closeMenu = (): void => setIsOpen(false);
 
   return (
     <>
@@ -20,34 +23,42 @@ export function ProblemMenuButton({ waypoint }: { waypoint: DriverWaypoint }): R
         icon={Ellipsis}
         variant="floating"
         accessibilityLabel="Problem with this trip"
-        onPress={() => setOpenDialog('menu')}
+        onPress={() => setIsOpen(true)}
       />
-      {openDialog === 'menu' && (
-        <ModalSheet title="What’s the problem?" onClose={closeDialog}>
-          <View>
-            {waypoint.kind === 'pickup' && (
-              <ListRow
-                hasChevron
-                hasDivider
-                icon={UserX}
-                title={`I can’t pick up ${waypoint.passengerName}`}
-                subtitle="Pass the ride to another driver"
-                onPress={() => setOpenDialog('cancelPickup')}
-              />
-            )}
-            <ListRow
-              hasChevron
-              icon={Wrench}
-              title="My car has broken down"
-              subtitle="End the trip early, at no charge"
-              onPress={() => setOpenDialog('breakdown')}
-            />
-          </View>
-        </ModalSheet>
-      )}
-      {openDialog !== null && openDialog !== 'menu' && (
-        <ProblemDialog problem={openDialog} waypoint={waypoint} onClose={closeDialog} />
+      {isOpen && (
+        <ModalHost accessibilityLabel={MENU_TITLE} onClose={closeMenu}>
+          <ProblemMenu waypoint={waypoint} onClose={closeMenu} />
+        </ModalHost>
       )}
     </>
+  );
+}
+
+function ProblemMenu({ waypoint, onClose }: { waypoint: DriverWaypoint; onClose: () => void }): ReactElement {
+  const [problem, setProblem] = useState<RideProblem | null>(null);
+
+  if (problem !== null) return <ProblemDialog problem={problem} waypoint={waypoint} onClose={onClose} />;
+  return (
+    <ModalSheet title={MENU_TITLE} onClose={onClose}>
+      <View>
+        {waypoint.kind === 'pickup' && (
+          <ListRow
+            hasChevron
+            hasDivider
+            icon={UserX}
+            title={`I can’t pick up ${waypoint.passengerName}`}
+            subtitle="Pass the ride to another driver"
+            onPress={() => setProblem('cancelPickup')}
+          />
+        )}
+        <ListRow
+          hasChevron
+          icon={Wrench}
+          title="My car has broken down"
+          subtitle="End the trip early, at no charge"
+          onPress={() => setProblem('breakdown')}
+        />
+      </View>
+    </ModalSheet>
   );
 }

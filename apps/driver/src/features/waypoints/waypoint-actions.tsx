@@ -48,7 +48,7 @@ function PickupActions({ waypoint }: { waypoint: DriverWaypoint }): ReactElement
   return (
     <>
       {canReportNoShow && (
-        <Button variant="dangerText" label="Report a no-show" onPress={() => setOpenDialog('noShow')} />
+        <Button variant="secondary" label="Report a no-show" onPress={() => setOpenDialog('noShow')} />
       )}
       <Button size="driver" label="Enter pickup code" onPress={() => setOpenDialog('pickupCode')} />
       {openDialog === 'pickupCode' && <PickupCodeSheet waypoint={waypoint} onClose={closeDialog} />}

@@ -1,4 +1,5 @@
 import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 
 export function getWaypointKey({ bookingId, kind }: DriverWaypoint): string {
   return `${bookingId}:${kind}`;
@@ -7,4 +8,8 @@ export function getWaypointKey({ bookingId, kind }: DriverWaypoint): string {
 /** For example `Pick up Ama`. */
 export function formatWaypointAction({ kind, passengerName }: DriverWaypoint): string {
   return `${kind === 'pickup' ? 'Pick up' : 'Drop off'} ${passengerName}`;
+}
+
+export function formatPaymentInstruction({ cashDuePesewas }: DriverWaypoint): string {
+  return cashDuePesewas === 0 ? 'Paid in app' : `Collect ${formatCedis(cashDuePesewas)}`;
 }

@@ -1,52 +1,68 @@
 import { useStartCall } from '@campus-ride/client/calls/use-start-call';
 import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
-import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatCount } from '@campus-ride/domain/text/format-count';
 import { formatTime } from '@campus-ride/domain/time/campus-time';
 import { Badge } from '@campus-ride/ui/components/badge';
+import { Banner } from '@campus-ride/ui/components/banner';
 import { Divider } from '@campus-ride/ui/components/divider';
 import { IconButton } from '@campus-ride/ui/components/icon-button';
 import { ListRow } from '@campus-ride/ui/components/list-row';
 import { Text } from '@campus-ride/ui/components/text';
 import { ToneCircle } from '@campus-ride/ui/components/tone-circle';
 import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
-import { size, spacing } from '@campus-ride/ui/theme/tokens';
+import { maxCompactFontScale, size, spacing } from '@campus-ride/ui/theme/tokens';
 import { useIsTextLarge } from '@campus-ride/ui/theme/use-is-text-large';
+import Banknote from 'lucide-react-native/icons/banknote';
 import Phone from 'lucide-react-native/icons/phone';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDriverState } from '../driver-state/use-driver-state';
 import { NavigateButton } from '../position/navigate-button';
 import { WaitTimer } from './wait-timer';
-import { formatWaypointAction, getWaypointKey } from './waypoint-labels';
+import { formatPaymentInstruction, formatWaypointAction, getWaypointKey } from './waypoint-labels';
 
-// A longer stop name takes more than two lines at the title size.
-const MAX_TITLE_LENGTH = 22;
+// A longer stop name needs the full width of its row.
+const MAX_SHORT_NAME_LENGTH = 22;
 
 export function WaypointPanel({ waypoint }: { waypoint: DriverWaypoint }): ReactElement {
-  const { location, kind, seatCount, scheduledFor, arrivedAt } = waypoint;
-  const action = formatWaypointAction(waypoint);
-  const summaryStyle = [styles.summary, useIsTextLarge() && styles.fullWidth];
+  const { kind, arrivedAt, noShowAllowedAt } = waypoint;
 
   return (
     <>
+      <WaypointHeader waypoint={waypoint} />
+      {arrivedAt !== null && <WaitTimer arrivedAt={arrivedAt} noShowAllowedAt={noShowAllowedAt} />}
+      {kind === 'dropOff' && <PaymentBanner waypoint={waypoint} />}
+      <LaterWaypointList />
+    </>
+  );
+}
+
+function WaypointHeader({ waypoint }: { waypoint: DriverWaypoint }): ReactElement {
+  const { location, kind, seatCount, scheduledFor } = waypoint;
+  const action = formatWaypointAction(waypoint);
+  const isStacked = useIsTextLarge() || location.name.length > MAX_SHORT_NAME_LENGTH;
+  const title = (
+    <Text role="heading" variant={isStacked ? 'heading' : 'title'}>
+      {location.name}
+    </Text>
+  );
+
+  return (
+    <LiveRegion announcement={`${action} at ${location.name}`}>
       <View style={styles.header}>
-        <LiveRegion announcement={`${action} at ${location.name}`} style={summaryStyle}>
-          <Text variant="label" color="primary">
+        <View style={styles.summary}>
+          <Text variant="label" color="primary" maxFontSizeMultiplier={maxCompactFontScale}>
             {action} · {formatCount(seatCount, 'seat')}
           </Text>
-          <Text role="heading" variant={location.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
-            {location.name}
-          </Text>
-          {kind === 'dropOff' && <PaymentBadge waypoint={waypoint} />}
+          {!isStacked && title}
           {kind === 'pickup' && scheduledFor !== null && <Badge label={`Booked for ${formatTime(scheduledFor)}`} />}
-        </LiveRegion>
+        </View>
         <CallButton waypoint={waypoint} />
         <NavigateButton destination={location} />
       </View>
-      {arrivedAt !== null && <WaitTimer arrivedAt={arrivedAt} noShowAllowedAt={waypoint.noShowAllowedAt} />}
-      <LaterWaypointList />
-    </>
+      {isStacked && title}
+    </LiveRegion>
   );
 }
 
@@ -66,9 +82,13 @@ function CallButton({ waypoint: { bookingId, passengerName, isGuest } }: { waypo
   );
 }
 
-function PaymentBadge({ waypoint: { cashDuePesewas } }: { waypoint: DriverWaypoint }): ReactElement {
-  if (cashDuePesewas === 0) return <Badge tone="primary" label="Paid in app" />;
-  return <Badge tone="warning" label={`Collect ${formatCedis(cashDuePesewas)}`} />;
+function PaymentBanner({ waypoint }: { waypoint: DriverWaypoint }): ReactElement {
+  const title = formatPaymentInstruction(waypoint);
+
+  if (waypoint.cashDuePesewas === 0) {
+    return <Banner tone="primary" icon={Wallet} title={title} message="Nothing to collect" />;
+  }
+  return <Banner icon={Banknote} title={title} message={`${waypoint.passengerName} pays in cash`} />;
 }
 
 function LaterWaypointList(): ReactElement | null {
@@ -80,24 +100,38 @@ function LaterWaypointList(): ReactElement | null {
       {laterWaypoints.map((waypoint, index) => (
         <Fragment key={getWaypointKey(waypoint)}>
           <Divider isInset={index > 0} />
-          <ListRow
-            title={waypoint.location.name}
-            subtitle={formatWaypointAction(waypoint)}
-            leading={
-              <ToneCircle tone="neutral" diameter={size.iconCircle}>
-                <Text variant="captionStrong">{index + 2}</Text>
-              </ToneCircle>
-            }
-            trailing={waypoint.kind === 'dropOff' && <PaymentBadge waypoint={waypoint} />}
-          />
+          <LaterWaypointRow waypoint={waypoint} sequenceNumber={index + 2} />
         </Fragment>
       ))}
     </View>
   );
 }
 
+interface LaterWaypointRowProps {
+  waypoint: DriverWaypoint;
+  sequenceNumber: number;
+}
+
+function LaterWaypointRow({ waypoint, sequenceNumber }: LaterWaypointRowProps): ReactElement {
+  const { kind, location, cashDuePesewas } = waypoint;
+  const payment = kind === 'dropOff' ? formatPaymentInstruction(waypoint) : null;
+  const hasBadge = payment !== null && location.name.length <= MAX_SHORT_NAME_LENGTH;
+
+  return (
+    <ListRow
+      title={location.name}
+      subtitle={[formatWaypointAction(waypoint), !hasBadge && payment].filter(Boolean).join(' · ')}
+      leading={
+        <ToneCircle tone="neutral" diameter={size.iconCircle}>
+          <Text variant="captionStrong">{sequenceNumber}</Text>
+        </ToneCircle>
+      }
+      trailing={hasBadge && <Badge tone={cashDuePesewas === 0 ? 'primary' : 'warning'} label={payment} />}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  fullWidth: { minWidth: '100%' },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summary: { flex: 1, alignItems: 'flex-start', gap: 2 },
 });
