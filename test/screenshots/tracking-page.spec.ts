@@ -1,6 +1,10 @@
+import { reportPositionEndpoint } from '@campus-ride/domain/drivers/endpoints';
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { dropOffTestRider } from '@campus-ride/test-support/bookings';
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
+import { createTestFix } from '@campus-ride/test-support/drivers';
 import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
 import {
   createRideOnTrip,
@@ -12,7 +16,10 @@ import {
 import { expect } from '@playwright/test';
 
 test('tracking-page', async ({ app, page }) => {
-  const { rider, booking } = await createMatchedRide(app);
+  const { rider, driver, booking } = await createMatchedRide(app);
+  await advanceClock(app, SECOND_MS);
+  const fixAlongRoad = createTestFix(app, driver.position, { headingDegrees: 235 });
+  await driver.api.request(reportPositionEndpoint, { body: { fixes: [fixAlongRoad] } });
   await page.goto(await shareTestRide(rider, booking));
 
   await expect(page.getByRole('heading', { name: /Kwame arrives in/ })).toBeVisible();

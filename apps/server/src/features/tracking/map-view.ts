@@ -69,12 +69,12 @@ function areOverlapping(first: MapLabel, second: MapLabel): boolean {
   return horizontalGap < LABEL_CLEARANCE_PIXELS && Math.abs(first.y - second.y) < LABEL_CLEARANCE_PIXELS;
 }
 
-/** Keeps each label that is clear of the markers and of the labels before it. */
-function selectLabels(candidates: MapLabel[], markerPoints: Point[]): MapLabel[] {
-  const markerAreas = markerPoints.map((point) => ({ ...point, text: '' }));
+/** Keeps each label that is clear of `obstacles` and of the labels before it. */
+function selectLabels(candidates: MapLabel[], obstacles: Point[]): MapLabel[] {
+  const obstacleAreas = obstacles.map((point) => ({ ...point, text: '' }));
   const labels: MapLabel[] = [];
   for (const candidate of candidates.filter(isInsideView)) {
-    if (![...markerAreas, ...labels].some((other) => areOverlapping(candidate, other))) labels.push(candidate);
+    if (![...obstacleAreas, ...labels].some((other) => areOverlapping(candidate, other))) labels.push(candidate);
   }
   return labels;
 }
@@ -83,6 +83,7 @@ function selectLabels(candidates: MapLabel[], markerPoints: Point[]): MapLabel[]
 export function buildMapView(campus: Campus, markers: MapMarker[], route: Coordinates[] = []): MapView {
   const camera = fitCamera([...markers, ...route].map(projectCoordinates));
   const positionedMarkers = markers.map((marker) => ({ ...marker, ...convertToViewPoint(camera, marker) }));
+  const routePoints = route.map((position) => convertToViewPoint(camera, position));
   const stopLabels = campus.stops.map((stop) => ({ text: stop.name, ...convertToViewPoint(camera, stop) }));
 
   return {
@@ -91,6 +92,6 @@ export function buildMapView(campus: Campus, markers: MapMarker[], route: Coordi
     camera,
     routePathData: formatPathData(route),
     markers: positionedMarkers,
-    labels: selectLabels(stopLabels, positionedMarkers),
+    labels: selectLabels(stopLabels, [...positionedMarkers, ...routePoints]),
   };
 }

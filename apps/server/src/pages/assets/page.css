@@ -105,15 +105,9 @@ main {
 }
 
 h1 {
-  font-size: 1.75rem;
+  font-size: min(1.75rem, 11vw);
   line-height: 1.21;
   letter-spacing: -0.025em;
-}
-
-h2 {
-  font-size: 1.3125rem;
-  line-height: 1.24;
-  letter-spacing: -0.02em;
 }
 
 strong {
@@ -122,7 +116,8 @@ strong {
 }
 
 .display {
-  font-size: 2.75rem;
+  font-size: min(2.75rem, 13vw);
+  font-weight: 700;
   line-height: 1.09;
   letter-spacing: -0.032em;
 }
@@ -154,12 +149,6 @@ strong {
   gap: 12px;
 }
 
-.card {
-  padding: 16px;
-  border: 1px solid var(--border);
-  border-radius: 18px;
-}
-
 .icon {
   display: inline-flex;
   flex: none;
@@ -179,22 +168,22 @@ strong {
   border-radius: 50%;
 }
 
-main > .status-icon {
-  margin-top: 24px;
-}
-
-.empty-state {
+.status {
   display: flex;
   flex-direction: column;
   align-items: center;
   gap: 8px;
-  max-width: 320px;
-  margin: auto;
-  padding-block: 48px 96px;
+  margin-top: auto;
+  padding-block: 24px 8px;
   text-align: center;
 }
 
-.empty-state .status-icon {
+.status:only-child {
+  margin-bottom: auto;
+  padding-bottom: 96px;
+}
+
+.status .status-icon {
   margin-bottom: 12px;
 }
 

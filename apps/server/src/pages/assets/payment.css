@@ -120,6 +120,19 @@ legend {
   background: #1f4aa8;
 }
 
+.summary {
+  padding: 20px;
+  border-radius: 18px;
+  background: var(--surface-muted);
+}
+
+.summary .row {
+  flex-wrap: wrap;
+  margin-top: 16px;
+  padding-top: 16px;
+  border-top: 1px solid var(--border);
+}
+
 @media (prefers-reduced-motion: no-preference) {
   .waiting {
     animation: pulse 1.6s ease-out infinite;

@@ -10,29 +10,61 @@
 }
 
 :root {
-  --map-land: #eef0ea;
-  --map-park: #d5e9ce;
-  --map-water: #bfddf0;
+  --map-land: #eaede5;
+  --map-park: #c8e5be;
+  --map-water: #add5f0;
   --map-road: #ffffff;
-  --map-road-casing: #d9dcd3;
-  --map-label: #626c66;
+  --map-road-casing: #d0d5c9;
+  --map-label: #56615a;
   --map-route: #111814;
 }
 
 @media (prefers-color-scheme: dark) {
   :root {
-    --map-land: #1a201d;
-    --map-park: #1b2c21;
-    --map-water: #16303f;
+    --map-land: #1c2320;
+    --map-park: #1b3525;
+    --map-water: #173a4f;
     --map-road: #39433e;
     --map-road-casing: #161b18;
-    --map-label: #939e98;
+    --map-label: #a3aea8;
     --map-route: #3dd68c;
   }
 }
 
 body {
   font-family: 'Inter Subset', system-ui, sans-serif;
+}
+
+.sheet {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+}
+
+.sheet:has(.status) {
+  margin-block: auto;
+  padding-bottom: 64px;
+}
+
+main:has(.map) {
+  flex: 1;
+  gap: 0;
+  padding: 0;
+}
+
+.map + .sheet {
+  position: relative;
+  margin-top: -28px;
+  padding: 24px 20px 20px;
+  border-radius: 28px 28px 0 0;
+  background: var(--background);
+  box-shadow: 0 -12px 24px -8px rgb(0 0 0 / 12%);
+}
+
+.ride-details {
+  padding: 16px;
+  border: 1px solid var(--border);
+  border-radius: 18px;
 }
 
 .status-icon,
@@ -77,10 +109,12 @@ body {
   background: var(--primary);
 }
 
+.location,
 .driver {
   flex-wrap: wrap;
 }
 
+.location-text,
 .driver-text {
   flex: 1 1 5.5rem;
 }
@@ -91,6 +125,7 @@ body {
   width: 44px;
   height: 44px;
   border-radius: 50%;
+  font-size: 16px;
   font-weight: 700;
 }
 
@@ -148,13 +183,24 @@ body {
 
 .map {
   position: relative;
+  flex: 1;
+  min-height: min(80vw, 400px);
   overflow: hidden;
-  border-radius: 18px;
   background: var(--map-land);
 }
 
+.map:has(.sos) {
+  min-height: 30dvh;
+}
+
+/* The view box frames the route, and the campus drawing overflows it to fill the figure. */
 .map svg {
-  display: block;
+  position: absolute;
+  top: calc(50% - 14px);
+  left: 50%;
+  width: min(100%, 600px);
+  overflow: visible;
+  transform: translate(-50%, -50%);
   fill: none;
   stroke-linecap: round;
   stroke-linejoin: round;
@@ -163,12 +209,12 @@ body {
 .map figcaption {
   position: absolute;
   right: 0;
-  bottom: 0;
-  padding: 2px 12px 3px 8px;
-  border-top-left-radius: 8px;
+  top: 0;
+  padding: 2px 8px;
+  border-bottom-left-radius: 8px;
   background: var(--map-land);
   color: var(--map-label);
-  font-size: 0.625rem;
+  font-size: 10px;
 }
 
 .map text {
@@ -191,15 +237,15 @@ body {
 }
 
 .service {
-  --road-width: 2px;
+  --road-width: clamp(0.5px, var(--scale) * 6px, 3px);
 }
 
 .minor {
-  --road-width: 4px;
+  --road-width: clamp(1.5px, var(--scale) * 12px, 6px);
 }
 
 .major {
-  --road-width: 7px;
+  --road-width: clamp(3px, var(--scale) * 22px, 10px);
 }
 
 .road {
@@ -209,7 +255,7 @@ body {
 
 .road-casing {
   stroke: var(--map-road-casing);
-  stroke-width: calc(var(--road-width) + 1.5px);
+  stroke-width: calc(var(--road-width) + min(1.5px, var(--scale) * 4px));
 }
 
 .route {
@@ -238,6 +284,26 @@ body {
 .sos-halo {
   fill: var(--danger);
   opacity: 0.2;
+}
+
+@media (min-width: 900px) {
+  body:has(.map) > * {
+    max-width: none;
+  }
+
+  main:has(.map) {
+    flex-direction: row-reverse;
+  }
+
+  .map {
+    border-top-left-radius: 28px;
+  }
+
+  .map + .sheet {
+    width: 400px;
+    margin-top: 0;
+    box-shadow: none;
+  }
 }
 
 @media (prefers-reduced-motion: no-preference) {
