@@ -36,6 +36,7 @@ export function GroupMembers({ group, paymentLabel }: GroupMembersProps): ReactE
         <MemberRow
           key={member.inviteId}
           {...member}
+          isPending={member.status === 'pending'}
           statusLabel={STATUS_LABELS[member.status]}
           paymentLabel={paymentLabel}
           hasDivider={index < group.members.length - 1}
@@ -48,6 +49,7 @@ export function GroupMembers({ group, paymentLabel }: GroupMembersProps): ReactE
 interface MemberRowProps {
   name: string;
   isViewer: boolean;
+  isPending?: boolean;
   sharePesewas: number | null;
   statusLabel: string;
   paymentLabel: string | undefined;
@@ -57,6 +59,7 @@ interface MemberRowProps {
 function MemberRow({
   name,
   isViewer,
+  isPending,
   sharePesewas,
   statusLabel,
   paymentLabel,
@@ -78,7 +81,7 @@ function MemberRow({
     <ListRow
       {...rowProps}
       subtitle={isViewer && paymentLabel ? `${statusLabel} · ${paymentLabel}` : statusLabel}
-      leading={<Avatar name={name} tone={isViewer ? 'primary' : 'warning'} />}
+      leading={<Avatar name={name} tone={isPending ? 'warning' : 'primary'} />}
       trailing={<Text variant="label">{formatCedis(sharePesewas)}</Text>}
     />
   );

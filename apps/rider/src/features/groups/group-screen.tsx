@@ -4,7 +4,6 @@ import type { Group } from '@campus-ride/domain/groups/schemas';
 import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { PAYMENT_METHOD_NAMES } from '../bookings/format-booking';
 import { DeclineInviteButton } from './decline-invite-button';
 import { GroupMembers } from './group-members';
@@ -20,14 +19,9 @@ export function GroupScreen({ booking }: { booking: Booking }): ReactElement {
 
   return (
     <Screen title="Group ride" navigation="back" footer={group && <GroupActions booking={booking} group={group} />}>
-      <GroupTrip trip={booking} />
+      <GroupTrip trip={booking} banner={group && <GroupStatusBanner group={group} />} />
       {group ? (
-        <>
-          <GroupMembers group={group} paymentLabel={PAYMENT_METHOD_NAMES[booking.charge.paymentMethod]} />
-          <View style={styles.status}>
-            <GroupStatusBanner group={group} />
-          </View>
-        </>
+        <GroupMembers group={group} paymentLabel={PAYMENT_METHOD_NAMES[booking.charge.paymentMethod]} />
       ) : (
         <QueryFallback
           query={groupQuery}
@@ -44,7 +38,3 @@ function GroupActions({ booking, group }: { booking: Booking; group: Group }): R
   if (ownMembership) return <DeclineInviteButton inviteId={ownMembership.inviteId} action="withdraw" />;
   return <OrganiserActions booking={booking} group={group} />;
 }
-
-const styles = StyleSheet.create({
-  status: { marginTop: 'auto' },
-});

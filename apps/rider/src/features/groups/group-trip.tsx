@@ -3,17 +3,19 @@ import { useServerTime } from '@campus-ride/client/time/use-server-time';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
-import { Card } from '@campus-ride/ui/components/card';
 import { Headline } from '@campus-ride/ui/components/headline';
 import { RouteSummary } from '@campus-ride/ui/components/route-summary';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { RouteCard } from '../bookings/route-card';
 
 interface GroupTripProps {
-  trip: Pick<Booking, 'pickup' | 'dropOff' | 'scheduledFor'>;
+  trip: Pick<Booking, 'pickup' | 'dropOff' | 'scheduledFor'> & { routePolyline?: string };
   subtitle?: string;
+  /** Precedes the route, so that it is visible without scrolling on a small phone. */
+  banner: ReactNode;
 }
 
-export function GroupTrip({ trip, subtitle }: GroupTripProps): ReactElement {
+export function GroupTrip({ trip, subtitle, banner }: GroupTripProps): ReactElement {
   const now = useServerTime(MINUTE_MS);
 
   return (
@@ -24,9 +26,10 @@ export function GroupTrip({ trip, subtitle }: GroupTripProps): ReactElement {
         title={trip.scheduledFor ? formatDayAndTime(trip.scheduledFor, now) : 'Leaving now'}
         subtitle={subtitle}
       />
-      <Card>
+      {banner}
+      <RouteCard routePolyline={trip.routePolyline} mapHeight={100}>
         <RouteSummary pickupName={trip.pickup.name} dropOffName={trip.dropOff.name} />
-      </Card>
+      </RouteCard>
     </>
   );
 }

@@ -58,11 +58,13 @@ export function PendingInviteScreen({ invite }: { invite: GroupInvite }): ReactE
       <GroupTrip
         trip={invite}
         subtitle={`${getFirstName(invite.group.organiser.name)} invited you to ride together.`}
-      />
-      <Banner
-        tone="primary"
-        title={`Your share is ${formatCedis(invite.sharePesewas)}`}
-        message={describeMaxShare(invite)}
+        banner={
+          <Banner
+            tone="primary"
+            title={`Your share is ${formatCedis(invite.sharePesewas)}`}
+            message={describeMaxShare(invite)}
+          />
+        }
       />
       <PaymentRow
         choice={choice}

@@ -1,11 +1,13 @@
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import { formatVehicle } from '@campus-ride/domain/drivers/format-vehicle';
+import { Card } from '@campus-ride/ui/components/card';
 import { FieldError } from '@campus-ride/ui/components/field-error';
 import { StarRating } from '@campus-ride/ui/components/star-rating';
 import { Text } from '@campus-ride/ui/components/text';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatDriverName } from '../bookings/format-booking';
 import { useRateBookingMutation } from '../bookings/queries';
 
@@ -15,10 +17,15 @@ export function DriverRating({ booking }: { booking: Booking }): ReactElement {
   const question = `How was ${booking.guest ? 'the' : 'your'} ride with ${driverName}?`;
 
   return (
-    <View style={styles.container}>
+    <Card variant="filled" style={styles.card}>
       <Text variant="label" align="center">
         {booking.starCount === null ? question : `Thanks for rating ${driverName}`}
       </Text>
+      {booking.driver && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {formatVehicle(booking.driver.vehicle)} · {booking.driver.vehicle.plate}
+        </Text>
+      )}
       <StarRating
         value={rateMutation.isPending ? rateMutation.variables : booking.starCount}
         onChange={rateMutation.mutate}
@@ -26,10 +33,10 @@ export function DriverRating({ booking }: { booking: Booking }): ReactElement {
       {rateMutation.error && (
         <FieldError message={`Your rating wasn’t saved. ${getErrorMessage(rateMutation.error)}`} />
       )}
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.xs, marginTop: spacing.sm },
+  card: { gap: 2, paddingBottom: spacing.sm },
 });

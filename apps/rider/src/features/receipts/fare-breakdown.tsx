@@ -3,12 +3,12 @@ import { formatDistance } from '@campus-ride/domain/fares/format-distance';
 import type { DiscountKind } from '@campus-ride/domain/fares/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatTime } from '@campus-ride/domain/time/campus-time';
-import { Card } from '@campus-ride/ui/components/card';
 import { DetailRow } from '@campus-ride/ui/components/detail-row';
 import { Divider } from '@campus-ride/ui/components/divider';
 import { RouteSummary } from '@campus-ride/ui/components/route-summary';
 import type { ReactElement } from 'react';
 import { formatRideOptions } from '../bookings/format-booking';
+import { RouteCard } from '../bookings/route-card';
 
 const DISCOUNT_NAMES: Record<DiscountKind, string> = { wallet: 'Wallet discount', advance: 'Book-ahead discount' };
 
@@ -18,7 +18,7 @@ export function FareBreakdown({ booking }: { booking: Booking }): ReactElement {
   const otherSharesPesewas = farePesewas - charge.sharePesewas;
 
   return (
-    <Card>
+    <RouteCard routePolyline={booking.routePolyline} mapHeight={140}>
       <RouteSummary
         pickupName={booking.pickup.name}
         pickupDetail={pickedUpAt && formatTime(pickedUpAt)}
@@ -47,7 +47,7 @@ export function FareBreakdown({ booking }: { booking: Booking }): ReactElement {
         label={otherSharesPesewas > 0 ? 'Your share' : 'Total'}
         value={formatCedis(charge.amountDuePesewas)}
       />
-    </Card>
+    </RouteCard>
   );
 }
 

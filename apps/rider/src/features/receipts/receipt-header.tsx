@@ -60,5 +60,5 @@ function describePayment(booking: Booking): string {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
+  header: { alignItems: 'center', gap: spacing.md, marginTop: -spacing.sm, marginBottom: spacing.sm },
 });

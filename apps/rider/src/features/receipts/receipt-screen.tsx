@@ -1,6 +1,7 @@
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Button } from '@campus-ride/ui/components/button';
+import { ButtonRow } from '@campus-ride/ui/components/button-row';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -18,11 +19,12 @@ export function ReceiptScreen({ booking }: { booking: Booking }): ReactElement {
   return (
     <Screen
       navigation="close"
+      headerAction={<ReportProblemButton bookingId={booking.id} />}
       footer={
-        <>
+        <ButtonRow>
           <SaveTripButton trip={booking} />
           <Button label="Done" onPress={navigateBack} />
-        </>
+        </ButtonRow>
       }
     >
       <ReceiptHeader booking={booking} />
@@ -30,13 +32,12 @@ export function ReceiptScreen({ booking }: { booking: Booking }): ReactElement {
         <Banner
           tone="warning"
           icon={Wallet}
-          title="Your wallet was too low, so this ride is cash. Your wallet wasn’t charged."
+          title="Your wallet was too low, so this ride is cash. None of it comes from your wallet."
         />
       )}
       {isRefunded && <Banner tone="primary" icon={Undo2} title="This ride was refunded to your wallet." />}
-      <FareBreakdown booking={booking} />
       <DriverRating booking={booking} />
-      <ReportProblemButton bookingId={booking.id} />
+      <FareBreakdown booking={booking} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { Button } from '@campus-ride/ui/components/button';
+import { spacing } from '@campus-ride/ui/theme/tokens';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -7,6 +8,7 @@ export function ReportProblemButton({ bookingId }: { bookingId: string }): React
     <Button
       label="Report a problem"
       variant="text"
+      style={{ marginRight: spacing.xs }}
       onPress={() => router.navigate({ pathname: '/bookings/[id]/report', params: { id: bookingId } })}
     />
   );

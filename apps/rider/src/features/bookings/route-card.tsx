@@ -1,0 +1,34 @@
+import { Card } from '@campus-ride/ui/components/card';
+import { spacing } from '@campus-ride/ui/theme/tokens';
+import { useIsShortLayout } from '@campus-ride/ui/theme/use-is-short-layout';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MapPreview } from '../campuses/map-preview';
+
+interface RouteCardProps {
+  routePolyline: string | undefined;
+  mapHeight: number;
+  children: ReactNode;
+}
+
+/** A card that is headed by a map of the route, unless the screen is short. */
+export function RouteCard({ routePolyline, mapHeight, children }: RouteCardProps): ReactElement {
+  const isShort = useIsShortLayout();
+
+  return (
+    <Card style={styles.card}>
+      {routePolyline !== undefined && !isShort && (
+        <View style={styles.map}>
+          <MapPreview height={mapHeight} routePolyline={routePolyline} />
+        </View>
+      )}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { overflow: 'hidden' },
+  // Offsets the card's padding.
+  map: { marginHorizontal: -spacing.lg, marginTop: -spacing.lg },
+});
