@@ -9,7 +9,6 @@ const SIZE_METRICS = {
   regular: { diameter: sizeTokens.iconCircle, textVariant: 'captionStrong' },
   medium: { diameter: 50, textVariant: 'subheading' },
   large: { diameter: 64, textVariant: 'heading' },
-  extraLarge: { diameter: 112, textVariant: 'display' },
 } as const;
 
 interface AvatarProps {

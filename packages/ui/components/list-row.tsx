@@ -81,7 +81,7 @@ function ListRowContent({
     <>
       {leading ?? (icon && !isTextLarge && <IconCircle icon={icon} tone={iconTone} />)}
       <View style={styles.text}>
-        <Text variant="label" color={isDisabled ? 'textSecondary' : 'text'} numberOfLines={isTextLarge ? undefined : 2}>
+        <Text variant="label" color={isDisabled ? 'textSecondary' : 'text'}>
           {titleContent}
         </Text>
         {subtitle ? (

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { radius, shadow, size, spacing } from '../theme/tokens';
+import { maxCompactFontScale, radius, shadow, size, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-// Below this width, multiplied by the font scale, segments wrap.
-const MIN_SEGMENT_WIDTH = 88;
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -20,7 +17,8 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
-  const minWidth = MIN_SEGMENT_WIDTH * useWindowDimensions().fontScale;
+  // Enlarged labels fit in one row only if each segment's width follows its label.
+  const flexBasis = useWindowDimensions().fontScale > 1 ? 'auto' : 0;
   const selectedStyle = { backgroundColor: colors.surfaceElevated, boxShadow: shadow.raised };
 
   return (
@@ -34,10 +32,14 @@ export function SegmentedControl<Value extends string>({
             accessibilityLabel={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.touchTarget, { minWidth }]}
+            style={[styles.touchTarget, { flexBasis }]}
           >
             <View style={[styles.segment, isSelected && selectedStyle]}>
-              <Text variant="captionStrong" color={isSelected ? 'text' : 'textSecondary'}>
+              <Text
+                variant="captionStrong"
+                color={isSelected ? 'text' : 'textSecondary'}
+                maxFontSizeMultiplier={maxCompactFontScale}
+              >
                 {option.label}
               </Text>
             </View>
@@ -50,7 +52,7 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control },
-  touchTarget: { flex: 1, minHeight: size.minTouchTarget, padding: spacing.xs },
+  touchTarget: { flexGrow: 1, minHeight: size.minTouchTarget, padding: spacing.xs },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

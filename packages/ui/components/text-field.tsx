@@ -1,6 +1,6 @@
 import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { radius, size, spacing } from '../theme/tokens';
+import { maxCompactFontScale, radius, size, spacing } from '../theme/tokens';
 import { typography } from '../theme/typography';
 import { useTheme } from '../theme/use-theme';
 import { getFieldColors } from './field-colors';
@@ -46,7 +46,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={isLarge ? maxCompactFontScale : 2}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
           {...inputProps}
