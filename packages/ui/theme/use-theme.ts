@@ -1,5 +1,5 @@
-import { useColorScheme } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
+import { useColorScheme } from './use-color-scheme';
 
 interface Theme {
   colors: Colors;
