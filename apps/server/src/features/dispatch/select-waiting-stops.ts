@@ -1,74 +1,136 @@
 import type { RoadPosition, Router } from '../routing/router.ts';
 
-export const RECENT_PICKUP_COUNT = 60;
+export const RECENT_PICKUP_COUNT = 300;
+/** Shares are calculated over at least this many pickups, so that a short history moves few cars. */
+const MIN_PICKUP_COUNT = 60;
 
-// Both weights are tuned with `npm run bench -- dispatch`.
-const RELOCATION_WEIGHT = 0.5;
-/** The nearest car is often taken by an earlier request, so the second nearest counts too. */
-const SECOND_CAR_WEIGHT = 0.4;
+// The weights are tuned on the scenario of `npm run bench -- dispatch`.
+/** For a pickup's nearest car, its second nearest, and so on. Earlier requests often take the nearest cars. */
+const CAR_RANK_WEIGHTS = [0.7, 0.21, 0.07, 0.02];
+/** The cost of one second of driving to a stop, in seconds of mean pickup time. */
+const RELOCATION_WEIGHT = 0.006;
+
 /** The travel time that stands for a missing car. */
 const NO_CAR_SECONDS = 2000;
+/** A car that is nearer than this to its stop is already there. */
+const MIN_RELOCATION_SECONDS = 5;
+const SWAP_PASS_COUNT = 2;
 
 export interface WaitingStop {
   id: string;
   position: RoadPosition;
 }
 
+interface IdleCar {
+  driverId: string;
+  position: RoadPosition;
+}
+
 interface WaitingStopInput {
-  idleCars: readonly { driverId: string; position: RoadPosition }[];
+  idleCars: readonly IdleCar[];
   stops: readonly WaitingStop[];
   recentPickups: readonly RoadPosition[];
 }
 
-/** The travel times of the two cars nearest to one pickup. */
-interface Coverage {
-  nearestSeconds: number;
-  secondNearestSeconds: number;
+interface Relocation {
+  car: IdleCar;
+  stop: WaitingStop;
 }
 
-function addCar({ nearestSeconds, secondNearestSeconds }: Coverage, seconds = Infinity): Coverage {
-  return {
-    nearestSeconds: Math.min(nearestSeconds, seconds),
-    secondNearestSeconds: Math.min(secondNearestSeconds, Math.max(nearestSeconds, seconds)),
-  };
+/** The recent pickups at one position. */
+interface DemandPoint {
+  position: RoadPosition;
+  pickupShare: number;
+  /** The travel time of each idle car, in ascending order. */
+  carSeconds: number[];
 }
 
-/** The expected travel time to all pickups when a car with `pickupSeconds` joins `coverages`. */
-function sumExpectedSeconds(coverages: Coverage[], pickupSeconds: number[]): number {
-  return coverages.reduce((sum, coverage, index) => {
-    const { nearestSeconds, secondNearestSeconds } = addCar(coverage, pickupSeconds[index]);
-    return sum + (1 - SECOND_CAR_WEIGHT) * nearestSeconds + SECOND_CAR_WEIGHT * secondNearestSeconds;
-  }, 0);
+function listDemandPoints({ idleCars, recentPickups }: WaitingStopInput, router: Router): DemandPoint[] {
+  const pointByCoordinates = new Map<string, DemandPoint>();
+  for (const position of recentPickups) {
+    const coordinates = `${position.lat},${position.lng}`;
+    const point = pointByCoordinates.get(coordinates) ?? {
+      position,
+      pickupShare: 0,
+      carSeconds: idleCars
+        .map((car) => router.getDurationSeconds(car.position, position))
+        .sort((first, second) => first - second),
+    };
+    point.pickupShare += 1 / Math.max(recentPickups.length, MIN_PICKUP_COUNT);
+    pointByCoordinates.set(coordinates, point);
+  }
+  return [...pointByCoordinates.values()];
 }
 
-/**
- * Sends each idle car in turn to the stop that most reduces the fleet's expected travel time to the recent pickups,
- * less the cost of driving there. Returns the stop by driver id, omitting cars that should stay where they are.
- */
-export function selectWaitingStops(input: WaitingStopInput, router: Router): Map<string, WaitingStop> {
-  const listPickupSeconds = (origin: RoadPosition): number[] =>
-    input.recentPickups.map((pickup) => router.getDurationSeconds(origin, pickup));
-  const candidates = input.stops.map((stop) => ({ stop, pickupSeconds: listPickupSeconds(stop.position) }));
-  const cars = input.idleCars.map((car) => ({ ...car, pickupSeconds: listPickupSeconds(car.position) }));
-  const emptyCoverage: Coverage = { nearestSeconds: NO_CAR_SECONDS, secondNearestSeconds: NO_CAR_SECONDS };
+function removeCar({ carSeconds }: DemandPoint, seconds: number): void {
+  carSeconds.splice(carSeconds.indexOf(seconds), 1);
+}
 
-  const stopByDriverId = new Map<string, WaitingStop>();
-  for (const car of cars) {
-    const otherCars = cars.filter((otherCar) => otherCar !== car);
-    const coverages = input.recentPickups.map((_, index) =>
-      otherCars.reduce((coverage, otherCar) => addCar(coverage, otherCar.pickupSeconds[index]), emptyCoverage),
-    );
+function addCar({ carSeconds }: DemandPoint, seconds: number): void {
+  carSeconds.splice(carSeconds.findLastIndex((otherSeconds) => otherSeconds <= seconds) + 1, 0, seconds);
+}
 
-    let bestCostSeconds = sumExpectedSeconds(coverages, car.pickupSeconds);
-    for (const { stop, pickupSeconds } of candidates) {
+/** The part of the mean pickup time that is due to `point`, with one more car at `addedCarSeconds` from it. */
+function calculatePickupSeconds(point: DemandPoint, addedCarSeconds: number): number {
+  let expectedSeconds = 0;
+  let nearerCarSeconds = 0;
+  for (let rank = 0; rank < CAR_RANK_WEIGHTS.length; rank += 1) {
+    const otherCarSeconds = point.carSeconds[rank] ?? NO_CAR_SECONDS;
+    // The added car takes this rank if its time is between those of the other two.
+    const rankSeconds = Math.min(Math.max(addedCarSeconds, nearerCarSeconds), otherCarSeconds, NO_CAR_SECONDS);
+    expectedSeconds += (CAR_RANK_WEIGHTS[rank] ?? 0) * rankSeconds;
+    nearerCarSeconds = otherCarSeconds;
+  }
+  return point.pickupShare * expectedSeconds;
+}
+
+/** Gives each car in turn the stop with the least sum of mean pickup time and relocation cost. */
+function assignStops(input: WaitingStopInput, router: Router): Relocation[] {
+  const points = listDemandPoints(input, router);
+  const candidates = input.stops.map((stop) => ({
+    stop,
+    legs: points.map((point) => ({ point, seconds: router.getDurationSeconds(stop.position, point.position) })),
+  }));
+
+  return input.idleCars.map((car) => {
+    for (const point of points) removeCar(point, router.getDurationSeconds(car.position, point.position));
+
+    const costs = candidates.map(({ stop, legs }) => {
+      const pickupSeconds = legs.reduce((sum, { point, seconds }) => sum + calculatePickupSeconds(point, seconds), 0);
       const relocationSeconds = router.getDurationSeconds(car.position, stop.position);
-      const costSeconds = sumExpectedSeconds(coverages, pickupSeconds) + RELOCATION_WEIGHT * relocationSeconds;
-      if (costSeconds >= bestCostSeconds) continue;
+      return { stop, seconds: pickupSeconds + RELOCATION_WEIGHT * relocationSeconds };
+    });
+    const { stop } = costs.reduce((best, cost) => (cost.seconds < best.seconds ? cost : best));
 
-      bestCostSeconds = costSeconds;
-      car.pickupSeconds = pickupSeconds;
-      stopByDriverId.set(car.driverId, stop);
+    for (const point of points) addCar(point, router.getDurationSeconds(stop.position, point.position));
+    return { car, stop };
+  });
+}
+
+/** Several short drives fill the same stops sooner than one long drive, so swaps minimise the squared durations. */
+function swapStops(relocations: Relocation[], router: Router): void {
+  const calculateCost = (car: IdleCar, stop: WaitingStop): number =>
+    router.getDurationSeconds(car.position, stop.position) ** 2;
+
+  for (const [index, first] of relocations.entries()) {
+    for (const second of relocations.slice(index + 1)) {
+      const currentCost = calculateCost(first.car, first.stop) + calculateCost(second.car, second.stop);
+      const swappedCost = calculateCost(first.car, second.stop) + calculateCost(second.car, first.stop);
+      if (swappedCost < currentCost) [first.stop, second.stop] = [second.stop, first.stop];
     }
   }
-  return stopByDriverId;
+}
+
+/** Spreads the idle cars over the recent pickups. Returns the stop by driver id, omitting cars that are at theirs. */
+export function selectWaitingStops(input: WaitingStopInput, router: Router): Map<string, WaitingStop> {
+  if (input.recentPickups.length === 0) return new Map();
+
+  const relocations = assignStops(input, router);
+  for (let passIndex = 0; passIndex < SWAP_PASS_COUNT; passIndex += 1) swapStops(relocations, router);
+
+  return new Map(
+    relocations
+      .filter(({ car, stop }) => router.getDurationSeconds(car.position, stop.position) >= MIN_RELOCATION_SECONDS)
+      .map(({ car, stop }) => [car.driverId, stop]),
+  );
 }
