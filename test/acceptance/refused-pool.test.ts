@@ -1,10 +1,10 @@
+import { fetchBooking, getTestStop } from '@campus-ride/test-support/bookings';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { acceptTestOffer, createTestDriver, pickUpTestRider } from '@campus-ride/test-support/drivers';
+import { FakeRouter, installRouter } from '@campus-ride/test-support/fake-router';
+import { matchTestRide, requestTestRide } from '@campus-ride/test-support/pooling';
+import { test } from '@campus-ride/test-support/server-test';
 import { expect } from 'vitest';
-import { fetchBooking, getTestStop } from '../support/bookings.ts';
-import type { TestApp } from '../support/create-test-app.ts';
-import { acceptTestOffer, createTestDriver, pickUpTestRider } from '../support/drivers.ts';
-import { FakeRouter, installRouter } from '../support/fake-router.ts';
-import { matchTestRide, requestTestRide } from '../support/pooling.ts';
-import { test } from '../support/server-test.ts';
 
 const DIRECT_SECONDS = 600;
 const LEG_SECONDS = 300;

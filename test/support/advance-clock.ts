@@ -10,7 +10,7 @@ async function findNextJob(app: TestApp, endTimeMs: number) {
     select name, ceil(extract(epoch from start_after) * 1000)::float8 as due_time_ms
     from pgboss.job
     where state <= 'active' and name = any(${QUEUE_NAMES}) and start_after <= ${new Date(endTimeMs)}
-    order by start_after
+    order by start_after, name
     limit 1
   `.execute(app.context.database);
   return rows[0];

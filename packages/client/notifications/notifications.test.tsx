@@ -5,7 +5,7 @@ import { runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { createTestBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createFakeDevice, type FakeDevice } from '@campus-ride/test-support/native/fake-device';
-import { advanceAppTime, pressButton, setAppState, waitForSocket } from '@campus-ride/test-support/native/interactions';
+import { advanceAppTime, pressButton, setAppState } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
@@ -25,7 +25,6 @@ beforeEach(async () => {
 
 async function openApp(path = '/account/notifications') {
   await renderRiderApp(app, { user: rider, device, path });
-  await waitForSocket(device, '/user');
   await screen.findByText('Notifications');
 }
 

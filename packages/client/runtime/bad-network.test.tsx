@@ -5,7 +5,7 @@ import { HOUR_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { createTestBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
-import { advanceAppTime, pressButton, setAppState, waitForSocket } from '@campus-ride/test-support/native/interactions';
+import { advanceAppTime, pressButton, setAppState } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { buildOptionsPath } from '@campus-ride/test-support/trip-options';
@@ -24,7 +24,6 @@ beforeEach(async () => {
 async function openAccount() {
   const device = await renderRiderApp(app, { user: rider, path: '/account' });
   await screen.findByText('Ama Owusu');
-  await waitForSocket(device, '/user');
   return device;
 }
 
@@ -87,7 +86,6 @@ describe('a socket that died silently', () => {
 
     await advanceAppTime(16 * SECOND_MS);
 
-    await waitForSocket(device, '/user', 2);
     expect(await screen.findByText('Ama Mensah')).toBeVisible();
   });
 

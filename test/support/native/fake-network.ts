@@ -30,13 +30,10 @@ function waitForHandshake(socket: WebSocket, isDelivering: () => boolean) {
 export class FakeNetwork implements NetworkService {
   /** Every request that the app started, such as `GET /api/profile`. */
   readonly requests: string[] = [];
-  /** The path of each socket that received a message, once per connection. */
-  readonly liveSocketPaths: string[] = [];
   /** Requests, such as `GET /api/profile`, that fail before they reach the server. */
   readonly failingRequests = new Set<string>();
   /** While true, sockets deliver no message and no close event. */
   areSocketsSilent = false;
-  pendingRequestCount = 0;
   #mode: NetworkMode = 'online';
   #socketGeneration = 0;
   readonly #connectivityListeners = new Set<(isOnline: boolean) => void>();
@@ -58,15 +55,6 @@ export class FakeNetwork implements NetworkService {
   }
 
   async fetch(url: string, options: RequestInit) {
-    this.pendingRequestCount += 1;
-    try {
-      return await this.#sendRequest(url, options);
-    } finally {
-      this.pendingRequestCount -= 1;
-    }
-  }
-
-  async #sendRequest(url: string, options: RequestInit) {
     const request = `${options.method} ${new URL(url).pathname}`;
     this.requests.push(request);
     if (this.#mode === 'offline') throw new TypeError('network is offline');
@@ -90,11 +78,9 @@ export class FakeNetwork implements NetworkService {
     const generation = this.#socketGeneration;
     const isDelivering = () =>
       this.#mode === 'online' && !this.areSocketsSilent && generation === this.#socketGeneration;
-    const recordLiveSocket = () => isDelivering() && this.liveSocketPaths.push(new URL(url).pathname);
 
     socket.addEventListener('open', (event) => isDelivering() && connection.onopen?.call(socket, event));
     socket.addEventListener('message', (event) => isDelivering() && connection.onmessage?.call(socket, event));
-    socket.addEventListener('message', recordLiveSocket, { once: true });
     socket.addEventListener('close', (event) => isDelivering() && connection.onclose?.call(socket, event));
     void trackRoundTrip(waitForHandshake(socket, isDelivering));
     return connection;

@@ -1,7 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 import { waitUntilAppIdle } from './app-activity';
-import type { FakeDevice } from './fake-device';
 
 // Shorter than any request timeout of the apps.
 const TIME_STEP_MS = 1000;
@@ -39,11 +38,4 @@ export async function setAppState(state: AppStateStatus) {
     return result?.type === 'return' && jest.mocked(result.value).remove.mock.calls.length === 0;
   });
   await act(() => activeCalls.forEach(([, listener]) => listener(state)));
-}
-
-/** Waits until `connectionCount` sockets on `path`, such as `/user`, have gone live, and the refetches have finished. */
-export async function waitForSocket(device: FakeDevice, path: string, connectionCount = 1) {
-  const countConnections = () => device.network.liveSocketPaths.filter((livePath) => livePath === path).length;
-  await waitFor(() => expect(countConnections()).toBeGreaterThanOrEqual(connectionCount));
-  await waitUntilAppIdle();
 }

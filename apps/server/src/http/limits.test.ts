@@ -55,6 +55,7 @@ test('serves another user at the same IP address', async ({ app }) => {
 });
 
 test('closes a socket that sends a message over 7 KB', async ({ app }) => {
+  app.context.logger.level = 'silent';
   const socket = await openUserSocket(app, await createTestRider(app));
 
   socket.sendMessage('a'.repeat(7 * 1024));

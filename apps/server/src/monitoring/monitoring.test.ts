@@ -20,7 +20,8 @@ async function createLoggingApp(appFactory) {
 }
 
 async function buildAppWithoutDatabase(app) {
-  const logger = createLogger('silent');
+  // The health routes set their own log level, so the output is discarded instead.
+  const logger = createLogger('silent', { write: () => undefined });
   const fastify = await buildApp({
     ...app.context,
     logger,

@@ -186,6 +186,15 @@ describe('a drop-off', () => {
     expect(await fetchTestDriverState(driver)).toMatchObject({ waypoints: [], cashCollections: [] });
   });
 
+  test.each([
+    ['cash', 'Collect GH₵8'],
+    ['wallet', 'Paid in app'],
+  ] as const)('says what to collect before the drop-off of a %s ride', async (paymentMethod, expectedText) => {
+    await renderBooking('onTrip', { paymentMethod });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   test('lets the driver return to cash that was not paid yet', async () => {
     await renderBooking('onTrip');
     await confirmSlider('Slide to drop off Ama');

@@ -52,3 +52,19 @@ test('refuses to sign out while a stored action is unsent', async () => {
 
   expect(await screen.findByText(/^Some updates haven’t been sent yet/)).toBeOnTheScreen();
 });
+
+test('says that SOS is off without a trusted contact', async () => {
+  const app = await startTestApp();
+
+  await renderDriverApp(app, { user: await createTestDriver(app), path: '/safety' });
+
+  expect(await screen.findByText('SOS is off')).toBeOnTheScreen();
+});
+
+test('shows the not-found screen for an unknown link', async () => {
+  const app = await startTestApp();
+
+  await renderDriverApp(app, { user: await createTestDriver(app), path: '/no-such-page' });
+
+  expect(await screen.findByText('We can’t find that page')).toBeOnTheScreen();
+});

@@ -2,7 +2,7 @@ import { getProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { createTestBooking } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { enterText, pressButton } from '@campus-ride/test-support/native/interactions';
+import { enterText, pressButton, pressControl } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
@@ -84,7 +84,7 @@ describe('profile', () => {
     await openAccount();
     await pressButton(/^Campus/);
 
-    await fireEvent.press(await screen.findByRole('radio', { name: /^North Campus/ }));
+    await pressControl('radio', /^North Campus/);
     await pressButton('Save campus');
 
     expect(await screen.findByRole('button', { name: 'Campus, North Campus' })).toBeVisible();

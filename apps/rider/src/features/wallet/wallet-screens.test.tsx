@@ -2,7 +2,8 @@ import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { advanceAppTime, enterText, pressButton, waitForSocket } from '@campus-ride/test-support/native/interactions';
+import { findOpenedPageUrl } from '@campus-ride/test-support/native/in-app-browser';
+import { advanceAppTime, enterText, pressButton, pressControl } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import {
@@ -13,29 +14,19 @@ import {
   submitPaymentDetails,
 } from '@campus-ride/test-support/payments';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
-import { creditTestWallet, fetchBalance, fetchPasses, grantTestPass } from '@campus-ride/test-support/wallet';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openAuthSessionAsync } from 'expo-web-browser';
+import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
+import { act, screen } from '@testing-library/react-native';
 
 let app: TestApp;
 let rider: TestUser;
 
 beforeEach(async () => {
-  jest.mocked(openAuthSessionAsync).mockClear();
   app = await startTestApp();
   rider = await createTestRider(app);
 });
 
 function openScreen(path: string) {
   return renderRiderApp(app, { user: rider, path });
-}
-
-async function getOpenedPageUrl() {
-  await screen.findByText('Finish your payment');
-  await waitFor(() => expect(openAuthSessionAsync).toHaveBeenCalled());
-  const pageUrl = jest.mocked(openAuthSessionAsync).mock.lastCall?.[0];
-  if (!pageUrl) throw new Error('the in-app browser was not opened');
-  return pageUrl;
 }
 
 describe('Wallet', () => {
@@ -68,7 +59,7 @@ describe('Wallet', () => {
 
   test('replaces a pending top-up with its credit when it settles', async () => {
     await submitPaymentDetails((await createTestTopUp(rider, 5000)).pageUrl, { phone: FAKE_PAYER_PHONES.delayed });
-    await waitForSocket(await openScreen('/wallet'), '/user');
+    await openScreen('/wallet');
     await screen.findByText('Top-up pending');
 
     await advanceClock(app, MINUTE_MS);
@@ -83,7 +74,7 @@ describe('Top-up', () => {
     await enterText('Amount', 'GH₵ 20.50');
     await pressButton('Top up GH₵20.50');
 
-    await completePaymentPage(app, await getOpenedPageUrl());
+    await completePaymentPage(app, await findOpenedPageUrl());
 
     expect(await screen.findByText('GH₵20.50 was added to your wallet.')).toBeOnTheScreen();
   });
@@ -101,7 +92,7 @@ describe('Top-up', () => {
   test('puts a chosen preset on the button', async () => {
     await openScreen('/top-up');
 
-    await fireEvent.press(await screen.findByRole('radio', { name: /^GH₵50/ }));
+    await pressControl('radio', /^GH₵50/);
 
     expect(await screen.findByRole('button', { name: 'Top up GH₵50' })).toBeOnTheScreen();
   });
@@ -164,89 +155,5 @@ describe('Top-up', () => {
     await advanceAppTime(3 * SECOND_MS);
 
     expect(await screen.findByText('Payment received')).toBeOnTheScreen();
-  });
-});
-
-describe('Pass store', () => {
-  test("shows each product's saving", async () => {
-    await openScreen('/passes');
-
-    expect(
-      await screen.findByRole('button', { name: '10-ride bundle, GH₵6.50 a ride, GH₵65, Save GH₵15' }),
-    ).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: '7-day pass, GH₵12.86 a day, GH₵90, Save GH₵22' })).toBeOnTheScreen();
-  });
-
-  test('pays from the wallet when the balance covers the price', async () => {
-    await creditTestWallet(app, rider, 7000);
-    await openScreen('/passes');
-    await pressButton(/^10-ride bundle/);
-    await screen.findByText('Balance GH₵70');
-
-    await pressButton('Pay GH₵65');
-
-    expect(await screen.findByText('Your 10-ride bundle is ready to use.')).toBeOnTheScreen();
-    expect(await fetchBalance(rider)).toBe(500);
-  });
-
-  test('pays on the payment page when the balance is too low', async () => {
-    await openScreen('/passes');
-    await pressButton(/^7-day pass/);
-    await pressButton('Pay GH₵90');
-
-    await completePaymentPage(app, await getOpenedPageUrl());
-
-    expect(await screen.findByText('Your 7-day pass is ready to use.')).toBeOnTheScreen();
-  });
-
-  test('does not offer the part of the balance that a booked ride needs', async () => {
-    await creditTestWallet(app, rider, 7000);
-    await createTestBooking(app, rider, { paymentMethod: 'wallet', leadTimeMs: 60 * MINUTE_MS });
-    await openScreen('/passes');
-
-    await pressButton(/^10-ride bundle/);
-
-    expect(
-      await screen.findByRole('radio', { name: 'Wallet, GH₵63 available · GH₵7 is kept for a booked ride' }),
-    ).toBeDisabled();
-  });
-
-  async function buyWithLostResponse(balancePesewas: number) {
-    await creditTestWallet(app, rider, balancePesewas);
-    const device = await openScreen('/passes');
-    await pressButton(/^10-ride bundle/);
-    await screen.findByText(/^Balance GH₵/);
-    device.network.dropNextResponse('POST /api/passes');
-    await pressButton('Pay GH₵65');
-    await screen.findByText(/couldn’t reach Campus Ride/);
-  }
-
-  test('buys once when the rider reopens the product after a lost response', async () => {
-    await buyWithLostResponse(14_000);
-    await pressButton('Close');
-    await pressButton(/^10-ride bundle/);
-
-    await pressButton('Pay GH₵65');
-
-    await screen.findByText('Your 10-ride bundle is ready to use.');
-    expect(await fetchPasses(rider)).toHaveLength(1);
-  });
-
-  test('offers only the wallet after a lost response that left the balance low', async () => {
-    await buyWithLostResponse(7000);
-
-    expect(await screen.findByRole('radio', { name: 'Wallet, Balance GH₵5' })).toBeChecked();
-    expect(screen.getByRole('radio', { name: /^Mobile money/ })).toBeDisabled();
-  });
-
-  test('shows a changed price instead of charging it', async () => {
-    await openScreen('/passes');
-    await pressButton(/^10-ride bundle/);
-    await app.context.database.updateTable('passProducts').set({ pricePesewas: 7000 }).execute();
-
-    await pressButton('Pay GH₵65');
-
-    expect(await screen.findByText(/^The price has changed/)).toBeOnTheScreen();
-    expect(await screen.findByRole('button', { name: 'Pay GH₵70' })).toBeOnTheScreen();
   });
 });

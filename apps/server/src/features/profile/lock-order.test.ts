@@ -2,7 +2,7 @@ import { completeTestRide } from '@campus-ride/test-support/bookings';
 import { createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
 import { test } from '@campus-ride/test-support/server-test';
 import { sql } from 'kysely';
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import { confirmCashDue } from '../booking-lifecycle/record-cash-payment.ts';
@@ -25,7 +25,7 @@ test('account deletion waits for a concurrent refund without a deadlock', async 
   const { deletionResults } = await runInTransaction(app.context, async (transaction) => {
     await lockCampusAndBooking(transaction.database, booking.id);
     const deletionResults = Promise.allSettled([deleteAccount(app.context, rider.id, { expectedBalancePesewas: 0 })]);
-    await vi.waitUntil(() => hasBlockedQuery(app.context.database), { timeout: 10_000 });
+    await expect.poll(() => hasBlockedQuery(app.context.database)).toBe(true);
     await refundBooking(transaction, booking.id);
     return { deletionResults };
   });
