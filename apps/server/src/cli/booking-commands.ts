@@ -39,9 +39,13 @@ async function runRefundCommand(context: CoreContext, bookingId: string): Promis
     refundBooking(transaction, bookingId),
   );
 
-  for (const { userId, amountPesewas, isBundleRideRestored } of refunds) {
+  for (const { userId, amountPesewas, isBundleRideRestored, isWalletClosed } of refunds) {
     const bundleText = isBundleRideRestored ? ' and one bundle ride' : '';
-    console.log(`Refunded ${formatCedis(amountPesewas)}${bundleText} to user ${userId}.`);
+    console.log(
+      isWalletClosed
+        ? `Recorded ${formatCedis(amountPesewas)} as due to deleted user ${userId}. "refund list" shows how to pay it.`
+        : `Refunded ${formatCedis(amountPesewas)}${bundleText} to user ${userId}.`,
+    );
   }
   for (const userId of unconfirmedPayerIds) {
     console.log(
@@ -49,7 +53,7 @@ async function runRefundCommand(context: CoreContext, bookingId: string): Promis
     );
   }
   if (refunds.length === 0 && unconfirmedPayerIds.length === 0) {
-    console.log('Nothing to refund: a pass covered the fare, or the account is deleted.');
+    console.log('Nothing to refund: a pass covered the fare.');
   }
 }
 

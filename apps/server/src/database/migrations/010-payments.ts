@@ -43,7 +43,8 @@ const createSettledChargesView = sql`
   cross join lateral (
     select
       coalesce(-sum(amount_pesewas) filter (where account = 'driverCash'), 0)::integer as cash_pesewas,
-      coalesce(-sum(amount_pesewas) filter (where account = 'wallet'), 0)::integer as wallet_pesewas,
+      -- A reversal credits refundsDue instead of a closed wallet.
+      coalesce(-sum(amount_pesewas) filter (where account in ('wallet', 'refundsDue')), 0)::integer as wallet_pesewas,
       coalesce(-sum(amount_pesewas) filter (where account = 'passSales'), 0)::integer as pass_pesewas
     from ledger_entries
     where transaction_id = ledger_transactions.id

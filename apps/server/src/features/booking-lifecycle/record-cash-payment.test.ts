@@ -46,6 +46,17 @@ describe('a cash confirmation', () => {
     await expect(confirmTestCash(driver, shownCash)).rejects.toMatchObject({ code: 'BOOKING_STATUS_CONFLICT' });
   });
 
+  test('ignores a charge of another booking', async ({ app }) => {
+    const { rider, driver, shownCash } = await createDebitedCashTrip(app);
+    const nextBooking = await createTestBooking(app, await createTestRider(app));
+    await startTestTrip(app, driver, nextBooking);
+    await dropOffTestRider(driver, nextBooking);
+
+    await confirmTestCash(driver, { ...shownCash, bookingId: nextBooking.id });
+
+    expect(await fetchBalance(rider)).toBe(600);
+  });
+
   test('can come from the operator', async ({ app }) => {
     const { rider, driver, booking } = await createTrip(app);
     await dropOffTestRider(driver, booking);

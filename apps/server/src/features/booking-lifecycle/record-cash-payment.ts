@@ -2,6 +2,7 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingChargeRow, BookingRow } from '../../database/tables/bookings.ts';
+import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { sumCashDue } from '../bookings/cash-due.ts';
 import { updateCharge } from '../bookings/charges.ts';
 import { lockCampusAndBooking } from '../bookings/lock-booking.ts';
@@ -10,17 +11,23 @@ import { markBookingChanged } from '../bookings/update-booking.ts';
 import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
 import { markInvitesPaid } from '../groups/queries.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
-import { reverseDebit } from '../wallet/reverse-debit.ts';
+import { refundPayer } from '../wallet/refund-payer.ts';
 import { buildCashFallback } from './complete-booking.ts';
 
-async function replaceDebitWithCash(
+/** Returns the wallet debit of `charge` to its payer, and records that the driver collected the amount in cash. */
+async function reverseDebit(
   transaction: TransactionContext,
   charge: BookingChargeRow,
   driverId: string,
 ): Promise<void> {
-  const isWalletCredited = await reverseDebit(transaction, charge, driverId);
+  const { isWalletClosed } = await refundPayer(transaction, charge, {
+    type: 'debitReversal',
+    source: { account: 'driverCash', ownerId: driverId },
+    description: 'Fare returned: paid in cash',
+  });
   await updateCharge(transaction, charge, buildCashFallback(charge));
-  if (!isWalletCredited) return;
+  publishResourceChange(transaction, driverId, 'earnings');
+  if (isWalletClosed) return;
 
   await notifyUser(transaction, charge.userId, {
     kind: 'walletUpdate',
@@ -47,7 +54,7 @@ export async function recordCashPayment(
 
   const charges = await listCharges(database, bookingId);
   for (const charge of charges.filter(({ chargeId }) => cashChargeIds.includes(chargeId))) {
-    if (charge.remainderMethod === 'wallet') await replaceDebitWithCash(transaction, charge, driverId);
+    if (charge.remainderMethod === 'wallet') await reverseDebit(transaction, charge, driverId);
     await updateCharge(transaction, charge, { status: 'paid' });
   }
   if (lockedBooking.isGroup) await markInvitesPaid(database, bookingId);
@@ -61,7 +68,7 @@ export async function confirmCashDue(transaction: TransactionContext, bookingId:
   const dueCharges = (await listCharges(transaction.database, bookingId)).filter(({ status }) => status === 'cashDue');
   if (dueCharges.length === 0) throw new ApiError('BOOKING_STATUS_CONFLICT', `booking ${bookingId} has no cash due`);
 
-  const { cashChargeIds, cashDuePesewas } = sumCashDue(dueCharges, booking.id);
+  const { cashChargeIds, cashDuePesewas } = sumCashDue(dueCharges, bookingId);
   await recordCashPayment(transaction, booking, cashChargeIds);
   return cashDuePesewas;
 }

@@ -38,6 +38,11 @@ test.for([
     expectedMessage: 'but 0 was debited',
   },
   {
+    fault: 'a refunded charge without its credit',
+    statement: 'update booking_charges set refunded_at = closed_at, pass_cover_pesewas = 0',
+    expectedMessage: 'but 0 was refunded',
+  },
+  {
     fault: 'a credit without a successful charge',
     statement: `update payment_attempts set status = 'declined'`,
     expectedMessage: 'but 2000 was credited',

@@ -40,6 +40,17 @@ const AUDIT_QUERIES = [
     where total <> case when remainder_method = 'wallet' then amount_due_pesewas else 0 end`,
 
   sql<{ message: string }>`
+    select format('user %s has a refund of %s for booking %s, but %s was refunded', user_id,
+      coalesce(amount_due_pesewas, 0), booking_id, coalesce(total, 0)) as message
+    from (select * from booking_charges where refunded_at is not null) as refunded_charges
+    full join (
+      select cause_id as booking_id, user_id, -amount_pesewas as total
+      from ledger_transactions join ledger_entries on transaction_id = id
+      where account = 'refundExpense'
+    ) as refunds using (booking_id, user_id)
+    where coalesce(total, 0) <> coalesce(amount_due_pesewas, 0)`,
+
+  sql<{ message: string }>`
     select format('%s charge %s has amount %s, but %s was credited', status, reference, amount_pesewas,
       coalesce(total, 0)) as message
     from payment_attempts
@@ -66,6 +77,6 @@ const AUDIT_QUERIES = [
 
 /** Returns a message for each violation, with amounts in pesewas. */
 export async function auditLedger(database: Database): Promise<string[]> {
-  const results = await Array.fromAsync(AUDIT_QUERIES, (check) => check.execute(database));
+  const results = await Array.fromAsync(AUDIT_QUERIES, (query) => query.execute(database));
   return results.flatMap(({ rows }) => rows.map((row) => row.message));
 }

@@ -1,11 +1,14 @@
+import { deleteAccountEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { acceptTestInvite, createTestGroup } from '@campus-ride/test-support/groups';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
+import { completePaymentPage, createTestTopUp, getLastChargeReference } from '@campus-ride/test-support/payments';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet, fetchBalance, fetchPasses, grantTestPass } from '@campus-ride/test-support/wallet';
 import { expect } from 'vitest';
+import { listRefundsDue } from '../wallet/refunds-due.ts';
 
 function runRefundCommand(app: TestApp, booking: { id: string }) {
   return runOperatorCommand(app, ['booking', 'refund', booking.id]);
@@ -81,6 +84,22 @@ test('refunds only the skipped members when it is repeated after their cash is c
   await runRefundCommand(app, booking);
 
   expect(await Promise.all([organiser, esi, yaw].map(fetchBalance))).toEqual([1000, 400, 400]);
+});
+
+test("names a deleted account's largest top-up as the charge to refund", async ({ app }) => {
+  const rider = await createTestRider(app);
+  await completePaymentPage(app, (await createTestTopUp(rider, 2000)).pageUrl);
+  const gatewayReference = getLastChargeReference(app);
+  await completePaymentPage(app, (await createTestTopUp(rider, 1000)).pageUrl);
+  const booking = await createTestBooking(app, rider, { isShared: false, paymentMethod: 'wallet' });
+  await completeTestRide(app, booking);
+  await rider.api.request(deleteAccountEndpoint, { body: { expectedBalancePesewas: 1600 } });
+
+  await runRefundCommand(app, booking);
+
+  expect(await listRefundsDue(app.context.database)).toContainEqual(
+    expect.objectContaining({ amountPesewas: 1400, gatewayReference }),
+  );
 });
 
 test('refuses a booking that was not charged', async ({ app }) => {

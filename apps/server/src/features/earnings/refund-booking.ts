@@ -8,13 +8,15 @@ import { listCharges } from '../bookings/queries.ts';
 import { markBookingChanged } from '../bookings/update-booking.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 import { restoreBundleRide } from '../passes/pass-reservations.ts';
-import { postLedgerTransaction } from '../wallet/post-ledger-transaction.ts';
 import { lockWallet } from '../wallet/queries.ts';
+import { refundPayer } from '../wallet/refund-payer.ts';
 
 interface Refund {
   userId: string;
   amountPesewas: number;
   isBundleRideRestored: boolean;
+  /** The account is deleted, so the amount is a refund due. */
+  isWalletClosed: boolean;
 }
 
 function formatRefund({ amountPesewas, isBundleRideRestored }: Refund): string {
@@ -24,7 +26,7 @@ function formatRefund({ amountPesewas, isBundleRideRestored }: Refund): string {
   return sentences.join(' ');
 }
 
-/** Returns null if the payer's account is deleted, or if an unlimited pass covered the whole charge. */
+/** Returns null if a pass covered the whole charge and no bundle ride can be restored. */
 async function refundCharge(
   transaction: TransactionContext,
   booking: BookingRow,
@@ -32,24 +34,22 @@ async function refundCharge(
 ): Promise<Refund | null> {
   const { database, now } = transaction;
   const { bookingId, userId, amountDuePesewas: amountPesewas } = charge;
-  if ((await lockWallet(database, userId)).closedAt) return null;
-
-  const isBundleRideRestored = await restoreBundleRide(transaction, { bookingId, userId });
+  const isWalletClosed = (await lockWallet(database, userId)).closedAt !== null;
+  const isBundleRideRestored = !isWalletClosed && (await restoreBundleRide(transaction, { bookingId, userId }));
   if (amountPesewas === 0 && !isBundleRideRestored) return null;
 
   if (amountPesewas > 0) {
-    await postLedgerTransaction(transaction, {
-      cause: { type: 'refund', causeId: bookingId, userId },
-      entries: [
-        { account: 'refundExpense', amountPesewas: -amountPesewas },
-        { account: 'wallet', ownerId: userId, amountPesewas },
-      ],
-      activity: { type: 'refund', amountPesewas, description: `Refund for ${booking.dropOff.name}`, bookingId },
+    await refundPayer(transaction, charge, {
+      type: 'refund',
+      source: { account: 'refundExpense' },
+      description: `Refund for ${booking.dropOff.name}`,
     });
   }
   await updateCharge(transaction, charge, { refundedAt: now });
 
-  const refund = { userId, amountPesewas, isBundleRideRestored };
+  const refund = { userId, amountPesewas, isBundleRideRestored, isWalletClosed };
+  if (isWalletClosed) return refund;
+
   await notifyUser(transaction, userId, {
     kind: 'walletUpdate',
     title: 'Your ride was refunded',

@@ -1,13 +1,6 @@
-import { idSchema } from '@campus-ride/domain/api/endpoint';
 import type { NotNull } from 'kysely';
-import { z } from 'zod';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
-import { defineJob } from '../../jobs/job-definition.ts';
-
-export const publishDriverStateJob = defineJob({
-  name: 'publish-driver-state',
-  payloadSchema: z.object({ driverId: idSchema }),
-});
+import { publishDriverStateJob } from './job-definitions.ts';
 
 /** The cash that a driver expects depends on the balance of `userId`, so each driver of their wallet rides is updated. */
 export async function refreshExpectedCash(transaction: TransactionContext, userId: string): Promise<void> {
