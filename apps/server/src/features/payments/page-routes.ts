@@ -4,6 +4,7 @@ import formBody from '@fastify/formbody';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { AppContext } from '../../context.ts';
+import { createPageErrorHandler } from '../../http/handle-error.ts';
 import { sendPage } from '../../pages/send-page.ts';
 import { buildPagePath } from './payment-view.ts';
 import { pollPayment } from './poll-payment.ts';
@@ -83,6 +84,7 @@ export async function registerPaymentPageRoutes(scope: FastifyInstance, context:
       method,
       url,
       config: { access: 'public' },
+      errorHandler: createPageErrorHandler('payment-error'),
       handler: async ({ params, body }, reply) => {
         const { data: filter } = pageParamsSchema.safeParse(params);
         const payment = filter && (await findPayment(context.database, filter, context.clock.now()));

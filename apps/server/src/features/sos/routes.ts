@@ -1,6 +1,8 @@
 import { getSosEventEndpoint, listSosEventsEndpoint, reportSosEndpoint } from '@campus-ride/domain/sos/endpoints';
+import { EMERGENCY_NUMBER } from '@campus-ride/domain/sos/schemas';
 import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
+import { createPageErrorHandler } from '../../http/handle-error.ts';
 import { sendPage } from '../../pages/send-page.ts';
 import { linkParamsSchema } from '../tracking/link-token.ts';
 import { getSosEvent, listSosEvents } from './queries.ts';
@@ -21,6 +23,7 @@ export function registerSosRoutes(app: App, context: AppContext): void {
     url: '/t/sos/:token',
     config: { access: 'public' },
     schema: { params: linkParamsSchema },
+    errorHandler: createPageErrorHandler('tracking-sos-error', { emergencyNumber: EMERGENCY_NUMBER }),
     handler: async ({ params }, reply) => {
       const page = await findSosPage(context, params.token);
       return page ? sendPage(reply, 'tracking-sos', page) : sendPage(reply.status(404), 'tracking-expired', {});

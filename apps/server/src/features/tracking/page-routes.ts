@@ -1,6 +1,7 @@
 import { idParamsSchema } from '@campus-ride/domain/api/endpoint';
 import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
+import { createPageErrorHandler } from '../../http/handle-error.ts';
 import { sendPage } from '../../pages/send-page.ts';
 import { getCampusMap } from '../campuses/queries.ts';
 import { renderCampusDrawing } from './campus-drawing.ts';
@@ -16,6 +17,7 @@ export function registerTrackingPageRoutes(app: App, context: AppContext): void 
     url: '/t/:token',
     config: { access: 'public' },
     schema: { params: linkParamsSchema },
+    errorHandler: createPageErrorHandler('tracking-error'),
     handler: async ({ params }, reply) => {
       const page = await findTrackingPage(context, params.token);
       return page ? sendPage(reply, 'tracking', page) : sendPage(reply.status(404), 'tracking-expired', {});
