@@ -3,17 +3,13 @@ import { listPassesEndpoint } from '@campus-ride/domain/passes/endpoints';
 import { getWalletEndpoint, listWalletTransactionsEndpoint } from '@campus-ride/domain/wallet/endpoints';
 import { runInTransaction } from '@campus-ride/server/database/run-in-transaction';
 import { grantPass } from '@campus-ride/server/features/passes/grant-pass';
-import { creditWallet } from '@campus-ride/server/features/payments/credit-payment';
 import { lockWallet } from '@campus-ride/server/features/wallet/queries';
+import { seedTopUp } from '../../dev/server/seed-top-up.ts';
 import type { TestApp } from './create-test-app.ts';
 import type { TestUser } from './users.ts';
 
-/** Posts a top-up to the ledger without the gateway. */
 export function creditTestWallet(app: TestApp, rider: { id: string }, amountPesewas: number) {
-  return runInTransaction(app.context, async (transaction) => {
-    await lockWallet(transaction.database, rider.id);
-    await creditWallet(transaction, { reference: randomUUID(), userId: rider.id, amountPesewas, network: 'mtn' });
-  });
+  return seedTopUp(app.context, rider.id, amountPesewas);
 }
 
 /** `slug` is `bundle-10`, `bundle-30`, `pass-7` or `pass-30`. */

@@ -9,10 +9,9 @@ import type { AppContext } from '@campus-ride/server/context';
 import { runInTransaction } from '@campus-ride/server/database/run-in-transaction';
 import { createSession } from '@campus-ride/server/features/auth/sessions';
 import { eraseNotifications } from '@campus-ride/server/features/notifications/erase-user-data';
-import { creditWallet } from '@campus-ride/server/features/payments/credit-payment';
-import { lockWallet } from '@campus-ride/server/features/wallet/queries';
 import { TestClock } from 'pg-boss';
 import { createHttpClient } from '../http-client.ts';
+import { seedTopUp } from '../seed-top-up.ts';
 import { completeDemoRide, type DemoClients } from './complete-demo-ride.ts';
 
 const TOP_UP_PESEWAS = 5000;
@@ -46,7 +45,7 @@ async function seedTrips(clients: DemoClients, { id: campusId, stops }: Campus):
   }
 }
 
-/** Drives the public API of a temporary server whose clock is in the past, so the history obeys every invariant. */
+/** Calls the public API of a temporary server whose clock is in the past, so the history obeys every invariant. */
 export async function seedDemoHistory(
   context: AppContext,
   { campus, riderId, driverId }: DemoParticipants,
@@ -58,19 +57,11 @@ export async function seedDemoHistory(
   await using app = await buildApp(pastContext);
   const serverUrl = await app.listen({ host: '127.0.0.1', port: 0 });
 
-  await runInTransaction(pastContext, async (transaction) => {
-    await lockWallet(transaction.database, riderId);
-    await creditWallet(transaction, {
-      reference: randomUUID(),
-      userId: riderId,
-      amountPesewas: TOP_UP_PESEWAS,
-      network: 'mtn',
-    });
-  });
+  await seedTopUp(pastContext, riderId, TOP_UP_PESEWAS);
   const rider = createHttpClient(serverUrl, await createSession(context, riderId));
   const driver = createHttpClient(serverUrl, await createSession(context, driverId));
   await seedTrips({ rider, driver, clock }, campus);
 
-  // Otherwise the notifications of those rides would be texted now.
+  // Otherwise the notifications of those rides would be sent by SMS now.
   await runInTransaction(context, (transaction) => eraseNotifications(transaction, riderId));
 }

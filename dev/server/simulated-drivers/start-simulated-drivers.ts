@@ -4,20 +4,13 @@ import { createSimulatedFleet, type SimulatedFleetOptions } from './simulated-fl
 
 const STEP_INTERVAL_MS = SECOND_MS;
 
-/** Call once the server is listening. The returned function stops the drivers after their current step. */
-export async function startSimulatedDrivers(options: SimulatedFleetOptions): Promise<() => Promise<void>> {
+/** Call once the server is listening. The drivers run until the process exits. */
+export async function startSimulatedDrivers(options: SimulatedFleetOptions): Promise<void> {
   const fleet = await createSimulatedFleet(options);
   const logError = (error: unknown): void => options.context.logger.warn({ err: error }, 'simulated fleet step failed');
-  let isRunning = true;
 
-  async function runSteps(): Promise<void> {
-    while (isRunning)
-      await Promise.all([fleet.runStep(STEP_INTERVAL_MS).catch(logError), setTimeout(STEP_INTERVAL_MS)]);
+  async function runSteps(): Promise<never> {
+    for (;;) await Promise.all([fleet.runStep(STEP_INTERVAL_MS).catch(logError), setTimeout(STEP_INTERVAL_MS)]);
   }
-
-  const completion = runSteps();
-  return () => {
-    isRunning = false;
-    return completion;
-  };
+  void runSteps();
 }

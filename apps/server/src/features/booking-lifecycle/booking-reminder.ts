@@ -3,18 +3,12 @@ import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
-import { defineJob } from '../../jobs/job-definition.ts';
 import { getPickupTime } from '../bookings/booking-times.ts';
-import { bookingJobPayloadSchema } from '../bookings/job-definitions.ts';
 import { notifyPayers } from '../bookings/notify-payers.ts';
 import { notifyRequote } from '../groups/notify-requote.ts';
+import { sendBookingReminderJob } from './job-definitions.ts';
 
 const REMINDER_LEAD_TIME_MS = 20 * MINUTE_MS;
-
-export const sendBookingReminderJob = defineJob({
-  name: 'send-booking-reminder',
-  payloadSchema: bookingJobPayloadSchema,
-});
 
 export async function scheduleReminder(transaction: TransactionContext, booking: BookingRow): Promise<void> {
   if (booking.scheduledFor === null) return;

@@ -1,6 +1,12 @@
 import { idSchema } from '@campus-ride/domain/api/endpoint';
 import { z } from 'zod';
 import { defineJob } from '../../jobs/job-definition.ts';
+import { bookingJobPayloadSchema } from '../bookings/job-definitions.ts';
+
+export const sendBookingReminderJob = defineJob({
+  name: 'send-booking-reminder',
+  payloadSchema: bookingJobPayloadSchema,
+});
 
 export const routineJobPayloadSchema = z.object({ routineId: idSchema, riderId: idSchema });
 

@@ -3,6 +3,7 @@ import type { Campus, FareTable, Stop } from '@campus-ride/domain/campuses/schem
 import { sql, type RawBuilder } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/schema.ts';
+import { createCampusNotFoundError } from './queries.ts';
 
 // jsonObjectFrom and jsonArrayFrom would return snake_case keys, since nested keys are not converted.
 function buildJsonObject(columnNames: string[]): RawBuilder<unknown> {
@@ -44,8 +45,7 @@ export async function getCampus(database: Database, campusId: string): Promise<C
       activeStopsSubquery.as('stops'),
     ])
     .where('id', '=', campusId)
-    .executeTakeFirst();
-  if (!row) throw new ApiError('NOT_FOUND', `campus ${campusId} does not exist`);
+    .executeTakeFirstOrThrow(() => createCampusNotFoundError(campusId));
 
   const { offCampusSeatPricePesewas, offCampusMinSeatCount, ...campus } = row;
   return {

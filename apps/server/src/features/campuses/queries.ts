@@ -3,6 +3,10 @@ import type { CampusMapData, CampusSummary } from '@campus-ride/domain/campuses/
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 
+export function createCampusNotFoundError(campusId: string): ApiError {
+  return new ApiError('NOT_FOUND', `campus ${campusId} does not exist`);
+}
+
 export function listLiveCampuses(database: Database): Promise<CampusSummary[]> {
   return database
     .selectFrom('campuses')
@@ -26,7 +30,6 @@ export async function getCampusMap(
     .select(['version', 'roads', 'parks', 'water'])
     .$if(hasBuildings, (query) => query.select('buildings'))
     .where('campusId', '=', campusId)
-    .executeTakeFirst();
-  if (!map) throw new ApiError('NOT_FOUND', `campus ${campusId} does not exist`);
+    .executeTakeFirstOrThrow(() => createCampusNotFoundError(campusId));
   return { ...map, buildings: map.buildings ?? [] };
 }

@@ -1,8 +1,8 @@
-import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { Campus } from '@campus-ride/domain/campuses/schemas';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
+import { createCampusNotFoundError } from '../campuses/queries.ts';
 import { listOnlineDrivers } from '../drivers/position-queries.ts';
 import { planWaypoint } from '../rides/plan-waypoint.ts';
 import { listCampusWaypoints, type StoredWaypoint } from '../rides/queries.ts';
@@ -36,8 +36,7 @@ export async function getPlanningContext(
     .selectFrom('campuses')
     .select(['id', 'version', 'maxDetourSeconds'])
     .where('id', '=', campusId)
-    .executeTakeFirst();
-  if (!campus) throw new ApiError('NOT_FOUND', `campus ${campusId} does not exist`);
+    .executeTakeFirstOrThrow(() => createCampusNotFoundError(campusId));
   return { campus, router: await routerProvider.getRouter(database, campus), now };
 }
 

@@ -1,57 +1,20 @@
-import { calculateLeadTimeMs } from '@campus-ride/domain/bookings/booking-window';
-import type { Fare } from '@campus-ride/domain/fares/calculate-fare';
-import { calculateGroupShares, calculateRequotedFare } from '@campus-ride/domain/fares/group-shares';
+import { calculateGroupShares } from '@campus-ride/domain/fares/group-shares';
 import { holdsSeat } from '@campus-ride/domain/groups/holds-seat';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
-import type { DatabaseTransaction } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
-import type { BookingGroupRow, GroupInviteRow } from '../../database/tables/groups.ts';
+import type { GroupInviteRow } from '../../database/tables/groups.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { calculateChargeAmounts, removeCharge, updateCharge } from '../bookings/charges.ts';
 import { listCharges } from '../bookings/queries.ts';
 import { updateBooking } from '../bookings/update-booking.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
-import { getAvailableBalance } from '../wallet/available-balance.ts';
-import { lockWallet } from '../wallet/queries.ts';
 import { calculateRequoteDeadline } from './group-deadlines.ts';
 import { expireGroupRequoteJob } from './job-definitions.ts';
 import { notifyRequote } from './notify-requote.ts';
 import { publishGroupChange } from './publish-group-change.ts';
 import { getGroup, listInvites, updateInvites } from './queries.ts';
-
-/** As at booking time, the organiser earns the wallet discount only with the balance to pay it. */
-async function canFundWalletDiscount(
-  database: DatabaseTransaction,
-  { id, riderId, tariff }: BookingRow,
-): Promise<boolean> {
-  const charges = await listCharges(database, id);
-  if (!charges.some((charge) => charge.userId === riderId && charge.paymentMethod === 'wallet')) return false;
-
-  await lockWallet(database, riderId);
-  return (await getAvailableBalance(database, riderId)) >= tariff.discountedPesewas;
-}
-
-async function requoteFare(
-  database: DatabaseTransaction,
-  booking: BookingRow,
-  group: BookingGroupRow,
-  seatCount: number,
-): Promise<Fare> {
-  const { tariff, isShared, baseFarePesewas, farePesewas, discountKind } = booking;
-  const hasWalletDiscount = seatCount === 1 && (await canFundWalletDiscount(database, booking));
-
-  return calculateRequotedFare(
-    tariff,
-    { isShared, baseFarePesewas, farePesewas, discountKind },
-    {
-      seatCount,
-      isShared: group.isSharingRequested,
-      paymentMethod: hasWalletDiscount ? 'wallet' : 'cash',
-      leadTimeMs: calculateLeadTimeMs(booking.scheduledFor, booking.createdAt),
-    },
-  );
-}
+import { requoteFare } from './requote-fare.ts';
 
 async function redistributeShares(transaction: TransactionContext, booking: BookingRow): Promise<void> {
   const { database } = transaction;
