@@ -27,7 +27,7 @@ export class SimulatedCar {
     return this.#path.length <= 1;
   }
 
-  /** Heads for the next waypoint, or for the suggested stop when there is none. */
+  /** Sets the destination to the next waypoint, or to the suggested stop when there is none. */
   followRoute(state: Pick<DriverState, 'waypoints' | 'waitingSuggestion'>): void {
     const target = state.waypoints[0] ?? state.waitingSuggestion;
     const destination = target?.leg ? target.location : undefined;

@@ -86,7 +86,7 @@ const chargeSchema = z.object({
   sharePesewas: z.int(),
   passCoverPesewas: z.int(),
   amountDuePesewas: z.int(),
-  /** The wallet balance was too low at drop-off, so the method changed from wallet to cash. */
+  /** The method changed from wallet to cash: the balance was too low at drop-off, or in the driver's last state. */
   isCashFallback: z.boolean(),
   /** Set once the wallet is debited. */
   walletBalanceAfterPesewas: z.int().nullable(),

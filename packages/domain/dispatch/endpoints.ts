@@ -59,7 +59,7 @@ export const pickUpRiderEndpoint = {
   },
 } as const satisfies Endpoint;
 
-/** The driver gives up an accepted booking before pickup, and it is matched again. */
+/** The driver cancels an assignment before pickup, and its booking is matched again. */
 export const cancelAssignmentEndpoint = {
   method: 'POST',
   url: '/api/driver/bookings/:id/cancel',

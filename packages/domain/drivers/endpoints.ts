@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idParamsSchema, idSchema, type Endpoint } from '../api/endpoint.ts';
 import { gpsFixSchema, MAX_FIXES_PER_REPORT, nearbyCarSchema, positionReportResultSchema } from './schemas.ts';
 
-/** `fixes` may be in any order. An inaccurate or outdated fix counts as a report but does not move the car. */
+/** `fixes` may be in any order. A fix counts as a report even if a newer or more accurate position is kept. */
 export const reportPositionEndpoint = {
   method: 'POST',
   url: '/api/driver/positions',

@@ -29,7 +29,7 @@ export type GpsFix = z.infer<typeof gpsFixSchema>;
 export const positionReportResultSchema = z.object({
   /** False means that the report was discarded and the device must stop location updates. */
   isOnDuty: z.boolean(),
-  /** The stored version of the driver's state. A client that is behind refetches. */
+  /** The stored version of the driver's state. A client with a lower version refetches. */
   stateVersion: z.int(),
 });
 export type PositionReportResult = z.infer<typeof positionReportResultSchema>;

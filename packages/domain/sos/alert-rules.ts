@@ -11,7 +11,7 @@ const DELIVERY_TIMEOUT_MS = MINUTE_MS;
 
 type AlertTiming = Pick<SosReport, 'triggeredAt' | 'isMarkedSafe'>;
 
-/** A text becomes `unconfirmed` when it has made no progress for `DELIVERY_TIMEOUT_MS`. */
+/** An SMS becomes `unconfirmed` when it has made no progress for `DELIVERY_TIMEOUT_MS`. */
 export function applyDeliveryTimeout(status: SosSmsStatus, updatedAt: Date, now: Date): SosSmsStatus {
   const isPending = status === 'queued' || status === 'sent';
   return isPending && now.getTime() - updatedAt.getTime() >= DELIVERY_TIMEOUT_MS ? 'unconfirmed' : status;

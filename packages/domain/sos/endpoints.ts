@@ -3,7 +3,7 @@ import { createPageSchema, pageQuerySchema } from '../api/pagination.ts';
 import { sosEventSchema, sosReportSchema } from './schemas.ts';
 
 /**
- * The first report of an id logs the alert and sends its texts. A later report adds a newer position,
+ * The first report of an id logs the alert and sends its SMS messages. A later report adds a newer position,
  * `wasComposerOpened` or `isMarkedSafe`. A repeat press returns the earlier event, which has another id.
  */
 export const reportSosEndpoint = {

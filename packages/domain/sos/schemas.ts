@@ -35,14 +35,14 @@ export const sosDetailsSchema = z.object({
 });
 export type SosDetails = z.infer<typeof sosDetailsSchema>;
 
-/** `sent` means that the gateway accepted the text. */
+/** `sent` means that the gateway accepted the SMS. */
 const sosSmsStatusSchema = z.enum(['queued', 'sent', 'unconfirmed', 'delivered', 'failed']);
 export type SosSmsStatus = z.infer<typeof sosSmsStatusSchema>;
 
 export const sosEventSchema = sosReportSchema.extend({
   id: idSchema,
   details: sosDetailsSchema,
-  /** The server's text to the trusted contact, or null if it sent none. */
+  /** The server's SMS to the trusted contact, or null if it sent none. */
   contactSms: z.object({ contactName: z.string(), status: sosSmsStatusSchema, updatedAt: timestampSchema }).nullable(),
 });
 export type SosEvent = z.infer<typeof sosEventSchema>;

@@ -3,8 +3,9 @@ import type { PushReceiptStatus, PushSender, PushTicket } from '../features/noti
 
 /** Expo's own message quotes the push token, so only the error code is reported. */
 function assertDeviceNotRegistered({ details }: ExpoPushErrorReceipt): void {
-  if (details?.error !== 'DeviceNotRegistered')
+  if (details?.error !== 'DeviceNotRegistered') {
     throw new Error(`Expo rejected the push: ${details?.error ?? 'no error code'}`);
+  }
 }
 
 export function createExpoPushSender(options: Partial<ExpoClientOptions>): PushSender {

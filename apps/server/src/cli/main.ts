@@ -13,8 +13,9 @@ const POOL_SIZE = 2;
 async function runWithContext<Result>(operation: (context: CoreContext) => Promise<Result>): Promise<Result> {
   loadEnvironmentFile();
   const databaseUrl = process.env.DATABASE_URL;
-  if (!databaseUrl)
+  if (!databaseUrl) {
     throw new Error('DATABASE_URL is not set. Set it in the environment, or copy .env.example to .env.');
+  }
   await checkDatabaseConnection(databaseUrl);
 
   const context = await openCoreContext({

@@ -17,8 +17,9 @@ async function suspendAccount(context: CoreContext, emailOrPhone: string): Promi
 
 async function reinstateAccount(context: CoreContext, emailOrPhone: string): Promise<void> {
   const { id, label, suspendedAt } = await getAccount(context.database, emailOrPhone);
-  if (!suspendedAt)
+  if (!suspendedAt) {
     throw new Error(`the account of ${label} is not suspended; "driver add" lifts a driver's suspension`);
+  }
 
   await runInTransaction(context, (transaction) => reinstateUser(transaction, id));
   console.log(`Reinstated ${label}.`);

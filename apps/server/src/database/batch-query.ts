@@ -4,7 +4,7 @@ import type { Database } from './schema.ts';
 const MAX_BATCH_SIZE = 500;
 
 /**
- * Returns a look-up of one id. The calls that are made before `scheduleBatch` runs its callback share one
+ * Returns a loader of one id. The calls that are made before `scheduleBatch` runs its callback share one
  * `loadValues` query. Nothing is cached.
  */
 export function createBatchedQuery<Value>(

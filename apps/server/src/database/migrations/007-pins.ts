@@ -11,6 +11,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       lng double precision not null,
       created_at timestamptz not null
     );
-    create index pins_owner_id_index on pins (owner_id);
+    create index pins_by_owner on pins (owner_id);
   `.execute(database);
 }

@@ -12,7 +12,7 @@ interface SosEventsTable {
   details: JSONColumnType<SosDetails>;
   contactName: string | null;
   contactPhone: string | null;
-  /** The SOS text to the trusted contact. Its status is the event's SMS status. */
+  /** The SMS to the trusted contact. */
   contactSmsId: string | null;
   /** Null only after the actor's account is deleted. */
   linkToken: string | null;

@@ -4,7 +4,7 @@ export interface TrackingLinkRow {
   bookingId: string;
   /** The user who shared the ride, or who booked it for the guest. */
   userId: string;
-  /** Identifies the last text to the guest, so that a repeated job sends nothing. */
+  /** Identifies the last SMS to the guest, so that a repeated job sends nothing. */
   lastSmsKey: string | null;
 }
 

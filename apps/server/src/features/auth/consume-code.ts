@@ -43,8 +43,9 @@ export async function consumeCode(context: AppContext, target: VerificationTarge
       .execute();
 
     if (unexpiredCodes.length === 0) return new ApiError('CODE_EXPIRED', 'no unexpired code exists');
-    if (!unexpiredCodes.some(({ codeHmac }) => codeHmac === submittedHmac))
+    if (!unexpiredCodes.some(({ codeHmac }) => codeHmac === submittedHmac)) {
       return recordFailedAttempt(transaction, challenge);
+    }
 
     await transaction.database.deleteFrom('verificationChallenges').where('key', '=', challenge.key).execute();
     return null;

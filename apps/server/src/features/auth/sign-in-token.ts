@@ -16,7 +16,8 @@ export function createSignInToken({ config, clock }: AppContext, email: string):
 
 export function getVerifiedEmail({ config, clock }: AppContext, signInToken: string): string {
   const claims = verifyToken(config.secret, signInToken, signInClaimsSchema);
-  if (!claims || claims.expiresAt <= clock.now())
+  if (!claims || claims.expiresAt <= clock.now()) {
     throw new ApiError('SIGN_IN_EXPIRED', 'signInToken is invalid or expired');
+  }
   return claims.email;
 }

@@ -19,8 +19,9 @@ const BOOKING_RATE_LIMIT: RateLimit = { name: 'bookings', maxCount: 300, windowM
 
 function assertInBookingWindow(scheduledFor: Date, now: Date): void {
   const errorCode = findBookingWindowError(scheduledFor, now);
-  if (errorCode)
+  if (errorCode) {
     throw new ApiError(errorCode, `scheduledFor ${scheduledFor.toISOString()} is outside the booking window`);
+  }
 }
 
 function assertExpectedFare({ farePesewas }: Fare, expectedFarePesewas: number): void {

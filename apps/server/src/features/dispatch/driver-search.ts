@@ -59,7 +59,7 @@ export async function continueSearch(
     .select('bookingId')
     .where('bookingId', '=', bookingId)
     .where('nextAttemptAt', '<=', attemptAt);
-  // Most offers are accepted before their job runs. Checking first spares those jobs the campus lock.
+  // Most offers are accepted before their job runs. Those jobs return here, without taking the campus lock.
   if (!(await dueSearchQuery.executeTakeFirst())) return;
   const booking = await lockCampusAndBooking(database, bookingId);
   if (!(await dueSearchQuery.executeTakeFirst())) return;

@@ -7,7 +7,7 @@ import { enforceRateLimit, type RateLimit } from '../../rate-limits/consume-rate
 import { findUserByPhone } from '../auth/queries.ts';
 import { formatMemberName } from './format-member-name.ts';
 
-const LOOK_UP_RATE_LIMIT: RateLimit = { name: 'invitee-look-ups', maxCount: 30, windowMs: DAY_MS };
+const LOOKUP_RATE_LIMIT: RateLimit = { name: 'invitee-lookups', maxCount: 30, windowMs: DAY_MS };
 
 interface Organiser {
   id: string;
@@ -28,7 +28,7 @@ export async function lookUpInvitee(
   organiser: Organiser,
   phone: string,
 ): Promise<Invitee> {
-  await enforceRateLimit(database, LOOK_UP_RATE_LIMIT, organiser.id, clock.now());
+  await enforceRateLimit(database, LOOKUP_RATE_LIMIT, organiser.id, clock.now());
 
   const user = await findUserByPhone(database, phone);
   assertInvitable(user, organiser);

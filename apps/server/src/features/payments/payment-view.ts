@@ -15,7 +15,7 @@ export function buildReturnUrl(config: AppConfig, { id, returnTarget }: PaymentS
   return `${prefix}checkout/${id}`;
 }
 
-export function getDeclineReason({ status, attempt }: PaymentState): string | null {
+export function findDeclineReason({ status, attempt }: PaymentState): string | null {
   return status === 'declined' ? (attempt?.message ?? DEFAULT_DECLINE_REASON) : null;
 }
 
@@ -25,7 +25,7 @@ export function buildPaymentView(config: AppConfig, payment: PaymentState): Paym
     status: payment.status,
     amountPesewas: payment.amountPesewas,
     passTerms: payment.passProduct,
-    declineReason: getDeclineReason(payment),
+    declineReason: findDeclineReason(payment),
     canStartAttempt: canStartAttempt(payment),
     pageUrl: `${config.publicUrl}${buildPagePath(payment)}`,
     returnUrl: buildReturnUrl(config, payment),

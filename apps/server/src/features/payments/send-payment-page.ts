@@ -6,7 +6,7 @@ import { MOBILE_MONEY_NAMES } from '@campus-ride/domain/wallet/mobile-money-netw
 import type { FastifyReply } from 'fastify';
 import type { AppConfig } from '../../context.ts';
 import { sendPage } from '../../pages/send-page.ts';
-import { buildPagePath, buildReturnUrl, getDeclineReason } from './payment-view.ts';
+import { buildPagePath, buildReturnUrl, findDeclineReason } from './payment-view.ts';
 import type { PaymentState } from './queries.ts';
 import { canStartAttempt } from './start-payment-attempt.ts';
 
@@ -39,7 +39,7 @@ export function sendPaymentPage(
     errors: form.errors ?? {},
     isAwaitingApproval: attempt?.status === 'awaitingApproval',
     instructions: attempt?.message,
-    declineReason: getDeclineReason(payment),
+    declineReason: findDeclineReason(payment),
     pagePath: buildPagePath(payment),
     returnUrl: buildReturnUrl(config, payment),
   });

@@ -45,8 +45,9 @@ export function deleteAccount(context: CoreContext, userId: string, request: Acc
   return runInTransaction(context, async (transaction) => {
     const { database, now } = transaction;
     await lockUser(transaction, userId);
-    if (await findActiveRide(database, userId))
+    if (await findActiveRide(database, userId)) {
       throw new ApiError('ACCOUNT_HAS_ACTIVE_RIDE', `user ${userId} is driving a ride`);
+    }
 
     // These lock bookings, so they precede the wallet's lock.
     await cancelFutureBookings(transaction, userId, 'accountDeleted');
@@ -56,8 +57,9 @@ export function deleteAccount(context: CoreContext, userId: string, request: Acc
     const payoutPhone = request.payoutPhone ?? (await getProfile(database, userId)).phone;
     await closeWallet(transaction, { userId, payoutPhone, expectedBalancePesewas: request.expectedBalancePesewas });
     // The wallet's lock excludes a charge that is starting, so this check follows it.
-    if (await hasPendingPayment(database, userId, now))
+    if (await hasPendingPayment(database, userId, now)) {
       throw new ApiError('ACCOUNT_HAS_PENDING_PAYMENT', `user ${userId} has a pending payment`);
+    }
 
     await saveDriverPayoutPhone(database, userId, payoutPhone);
     for (const eraseData of ERASE_OPERATIONS) await eraseData(transaction, userId);

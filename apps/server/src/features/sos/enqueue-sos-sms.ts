@@ -9,7 +9,7 @@ import { getCampus } from '../campuses/get-campus.ts';
 import { enqueueSms } from '../sms/enqueue-sms.ts';
 
 // No other SMS counts here. This only stops a script that raises and ends alerts in a loop; its alerts are still logged.
-const SOS_SMS_RATE_LIMIT: RateLimit = { name: 'sos-texts', maxCount: 200, windowMs: DAY_MS };
+const SOS_SMS_RATE_LIMIT: RateLimit = { name: 'sos-sms', maxCount: 200, windowMs: DAY_MS };
 
 type TextComposer = (senderName: string) => string;
 
@@ -44,7 +44,7 @@ async function enqueueOperatorSms(
   await enqueueSosSms(transaction, actor.id, operatorSmsNumber, composeText(senderName));
 }
 
-/** The contact gets no SOS text for an alert that was already marked safe when it synced. */
+/** The contact gets no SMS for an alert that was already marked safe when it synced. */
 export async function enqueueAlertSms(
   transaction: TransactionContext,
   actor: UserRow,

@@ -76,7 +76,7 @@ async function applyReport(
   publishResourceChange(transaction, actor.id, 'sos');
 }
 
-/** The event and its queued texts commit together, so the event is written before any text is sent. */
+/** The event and its queued SMS messages commit together, so the event is written before any is sent. */
 export async function reportSos(
   context: AppContext,
   actorId: string,

@@ -13,26 +13,22 @@ import { findBookingCar } from '../rides/find-booking-car.ts';
 import { enqueueSms } from '../sms/enqueue-sms.ts';
 import { buildTrackingUrl, upsertLink } from './tracking-links.ts';
 
-interface GuestText {
-  /** Equal keys mean that the texts report the same change. */
+interface GuestSms {
+  /** Equal keys mean that the messages report the same change. */
   key: string;
   text: string;
 }
 
-function composeEndedText({ status, pickup, dropOff }: BookingRow, bookerName: string): GuestText {
+function composeEndedSms({ status, pickup, dropOff }: BookingRow, bookerName: string): GuestSms {
   const outcome = status === 'noDriver' ? 'found no driver' : 'was cancelled';
   const text = `Campus Ride: the ride ${bookerName} booked for you from ${pickup.name} to ${dropOff.name} ${outcome}. Nothing to pay.`;
   return { key: 'ended', text };
 }
 
 /** Returns null if the booking lost its driver, or was completed, before the job ran. */
-async function composeGuestText(
-  database: Database,
-  booking: BookingRow,
-  trackingUrl: string,
-): Promise<GuestText | null> {
+async function composeGuestSms(database: Database, booking: BookingRow, trackingUrl: string): Promise<GuestSms | null> {
   const bookerName = (await getUser(database, booking.riderId)).name ?? 'Someone';
-  if (booking.status === 'cancelled' || booking.status === 'noDriver') return composeEndedText(booking, bookerName);
+  if (booking.status === 'cancelled' || booking.status === 'noDriver') return composeEndedSms(booking, bookerName);
 
   const car = await findBookingCar(database, booking);
   if (!car || booking.status === 'completed') return null;
@@ -59,18 +55,18 @@ export function sendGuestSms(context: AppContext, { bookingId }: { bookingId: st
     const link = await upsertLink(database, 'guest', { bookingId, userId: riderId });
     // Read under the link's lock, so that a job that waited for it does not report an outdated status.
     const booking = await getBooking(database, bookingId);
-    const guestText = await composeGuestText(database, booking, buildTrackingUrl(context.config, link.token));
-    if (!guestText || guestText.key === link.lastSmsKey) return;
+    const guestSms = await composeGuestSms(database, booking, buildTrackingUrl(context.config, link.token));
+    if (!guestSms || guestSms.key === link.lastSmsKey) return;
 
     await database
       .updateTable('trackingLinks')
-      .set({ lastSmsKey: guestText.key })
+      .set({ lastSmsKey: guestSms.key })
       .where('token', '=', link.token)
       .execute();
     const messageId = await enqueueSms(transaction, {
       accountId: riderId,
       to: guestPhone,
-      text: guestText.text,
+      text: guestSms.text,
       purpose: 'guest',
     });
     if (messageId !== null) return;

@@ -1,7 +1,7 @@
 import type { Boundary, CampusMapData, MapRoad } from '@campus-ride/domain/campuses/schemas';
 import { encodePolyline } from '@campus-ride/domain/geometry/polyline';
 import { listNodeSequences, type OsmData, type OsmNode, type OsmTags } from '../../routing/osm/osm-data.ts';
-import { getRoadKind } from '../../routing/osm/road-tags.ts';
+import { findRoadKind } from '../../routing/osm/road-tags.ts';
 
 /** About 1 km. An export can cover a whole city, and the apps download this map. */
 const MAP_MARGIN_DEGREES = 0.01;
@@ -69,7 +69,7 @@ export function extractCampusMap(osmData: OsmData, boundary: Boundary): MapLayer
   const rings = shapes.filter(({ nodes }) => nodes.length >= 4 && nodes[0] === nodes.at(-1));
   return {
     roads: shapes.flatMap((shape): MapRoad[] => {
-      const kind = getRoadKind(shape.tags);
+      const kind = findRoadKind(shape.tags);
       return kind ? [{ kind, name: shape.tags.name ?? null, polyline: encodeShape(shape) }] : [];
     }),
     parks: rings.filter(({ tags }) => matchesTags(tags, PARK_TAGS)).map(encodeShape),

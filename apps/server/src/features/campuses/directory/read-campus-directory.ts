@@ -8,7 +8,7 @@ import { createRouter } from '../../routing/create-router.ts';
 import { readMapFile, type MapFile } from '../../routing/osm/read-map-file.ts';
 import type { RoadNetwork } from '../../routing/road-network.ts';
 import { extractCampusMap, type MapLayers } from './extract-campus-map.ts';
-import { findStopProblems } from './find-stop-problems.ts';
+import { listStopProblems } from './list-stop-problems.ts';
 import { readBoundaryFile } from './read-boundary-file.ts';
 import { readSettingsFile, type CampusSettings } from './read-settings-file.ts';
 import { readStopsFile } from './read-stops-file.ts';
@@ -79,7 +79,7 @@ export async function readCampusDirectory(directory: string): Promise<CampusDire
   }
 
   const router = mapFile && createRouter(mapFile.roadNetwork);
-  problems.push(...stopsTable.problems, ...findStopProblems(stopsPath, stopsTable.rows, { boundary, router }));
+  problems.push(...stopsTable.problems, ...listStopProblems(stopsPath, stopsTable.rows, { boundary, router }));
   if (!settings || !boundary || !mapFile || problems.length > 0) throw new InputFileError(problems);
 
   const { osmData, roadNetwork } = mapFile;

@@ -1,7 +1,7 @@
 import type { RoadEdge } from '../road-network.ts';
 import { listNodeSequences, type OsmData, type OsmNode, type OsmWay } from './osm-data.ts';
 import {
-  getRoadKind,
+  findRoadKind,
   getTravelDirection,
   isBlockingBarrier,
   isClosedToCars,
@@ -22,7 +22,7 @@ interface Road {
 }
 
 function listRoads(osmData: OsmData, way: OsmWay): Road[] {
-  const roadKind = getRoadKind(way.tags);
+  const roadKind = findRoadKind(way.tags);
   const direction = getTravelDirection(way.tags);
   if (!roadKind || direction === 'none' || isClosedToCars(way.tags)) return [];
 

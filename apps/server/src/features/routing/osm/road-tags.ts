@@ -21,7 +21,7 @@ export const CAR_TRANSPORT_MODES = ['motorcar', 'motor_vehicle', 'vehicle'];
 export const SPEED_KMH_BY_ROAD_KIND: Record<RoadKind, number> = { major: 30, minor: 25, service: 15 };
 
 /** Returns null for a way that is not a road for cars. */
-export function getRoadKind({ highway = '', area }: OsmTags): RoadKind | null {
+export function findRoadKind({ highway = '', area }: OsmTags): RoadKind | null {
   if (area === 'yes') return null;
   if (MAJOR_HIGHWAY_PATTERN.test(highway)) return 'major';
   if (highway === 'residential' || highway === 'unclassified') return 'minor';
@@ -29,19 +29,19 @@ export function getRoadKind({ highway = '', area }: OsmTags): RoadKind | null {
   return null;
 }
 
-function getCarAccess(tags: OsmTags): string | undefined {
+function findCarAccess(tags: OsmTags): string | undefined {
   return CAR_TRANSPORT_MODES.map((mode) => tags[mode]).find(Boolean) ?? tags.access;
 }
 
 /** Campus cars hold permits, so `private`, `permit`, `destination`, `customers` and `delivery` are open. */
 export function isClosedToCars(tags: OsmTags): boolean {
-  const accessValues = getCarAccess(tags)?.split(';');
+  const accessValues = findCarAccess(tags)?.split(';');
   return accessValues?.every((value) => CLOSED_ACCESS_VALUES.has(value.trim())) ?? false;
 }
 
 export function isBlockingBarrier(tags: OsmTags): boolean {
   if (!tags.barrier) return false;
-  return getCarAccess(tags) ? isClosedToCars(tags) : !PASSABLE_BARRIERS.has(tags.barrier);
+  return findCarAccess(tags) ? isClosedToCars(tags) : !PASSABLE_BARRIERS.has(tags.barrier);
 }
 
 /** Relative to the order of the way's nodes. A reversible road has no direction that is always legal. */

@@ -21,8 +21,9 @@ export function parseTurnRestriction(relation: OsmRelation): TurnRestriction | n
   const isUnconditional = /^(no|only)_/.test(value) && !value.endsWith('_on_red');
   const areCarsExempt = tags.except?.split(';').some((mode) => CAR_TRANSPORT_MODES.includes(mode.trim()));
   const [viaNodeId] = listMemberIds(relation, 'node', 'via');
-  if (!tags.type?.startsWith('restriction') || !isUnconditional || areCarsExempt || viaNodeId === undefined)
+  if (!tags.type?.startsWith('restriction') || !isUnconditional || areCarsExempt || viaNodeId === undefined) {
     return null;
+  }
 
   return {
     isMandatory: value.startsWith('only_'),

@@ -44,7 +44,7 @@ function describeRoundedPosition(stop: StopRow, stops: StopRow[]): string | null
   return `stop "${stop.name}" is rounded to the same position as row ${firstStop.rowNumber}; save 6 decimal places`;
 }
 
-export function findStopProblems(filePath: string, stops: StopRow[], geometry: CampusGeometry): FileProblem[] {
+export function listStopProblems(filePath: string, stops: StopRow[], geometry: CampusGeometry): FileProblem[] {
   return stops.flatMap((stop) =>
     [
       describeDuplicateName(stop, stops),
