@@ -49,7 +49,7 @@ function WaypointHeader({ waypoint }: { waypoint: DriverWaypoint }): ReactElemen
   );
 
   return (
-    <LiveRegion announcement={`${action} at ${location.name}`}>
+    <LiveRegion announcement={`${action} at ${location.name}`} style={styles.region}>
       <View style={styles.header}>
         <View style={styles.summary}>
           <Text variant="label" color="primary" maxFontSizeMultiplier={maxCompactFontScale}>
@@ -132,6 +132,7 @@ function LaterWaypointRow({ waypoint, sequenceNumber }: LaterWaypointRowProps): 
 }
 
 const styles = StyleSheet.create({
+  region: { gap: spacing.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summary: { flex: 1, alignItems: 'flex-start', gap: 2 },
 });

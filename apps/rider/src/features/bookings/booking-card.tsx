@@ -1,5 +1,6 @@
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { Card } from '@campus-ride/ui/components/card';
+import { Skeleton } from '@campus-ride/ui/components/skeleton';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -34,7 +35,21 @@ export function BookingCard({ booking, hasMap, children }: BookingCardProps): Re
   );
 }
 
+export function BookingCardSkeleton({ hasMap }: Pick<BookingCardProps, 'hasMap'>): ReactElement {
+  return (
+    <Card style={styles.card}>
+      {hasMap && <Skeleton height={MAP_HEIGHT} borderRadius={0} />}
+      <View style={styles.skeletonText}>
+        <Skeleton width="55%" height={22} />
+        <Skeleton width="40%" height={14} />
+        <Skeleton width="60%" height={16} />
+      </View>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { gap: 0, marginBottom: spacing.md, padding: 0, overflow: 'hidden' },
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  skeletonText: { gap: spacing.md, padding: spacing.lg },
 });

@@ -67,13 +67,16 @@ function RebookButton({ booking }: { booking: Booking }): ReactElement | null {
   const isNarrow = useIsNarrowLayout();
   const createTripParams = useCreateTripParams();
   const buttonProps = {
-    icon: RotateCw,
     accessibilityLabel: `Rebook the trip to ${booking.dropOff.name}`,
     onPress: (): void => router.navigate({ pathname: '/options', params: createTripParams(booking) }),
   };
 
   if (booking.campusId !== campus.id || booking.guest || booking.isGroup) return null;
-  return isNarrow ? <IconButton {...buttonProps} variant="filled" /> : <Chip {...buttonProps} label="Rebook" />;
+  return isNarrow ? (
+    <IconButton {...buttonProps} icon={RotateCw} variant="filled" />
+  ) : (
+    <Chip {...buttonProps} label="Rebook" />
+  );
 }
 
 const styles = StyleSheet.create({
