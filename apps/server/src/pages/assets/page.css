@@ -183,6 +183,10 @@ strong {
   padding-bottom: 96px;
 }
 
+.status p {
+  max-width: 20rem;
+}
+
 .status .status-icon {
   margin-bottom: 12px;
 }

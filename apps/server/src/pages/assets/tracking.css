@@ -198,7 +198,7 @@ main:has(.map) {
   position: absolute;
   top: calc(50% - 14px);
   left: 50%;
-  width: min(100%, 600px);
+  width: min(100%, 500px);
   overflow: visible;
   transform: translate(-50%, -50%);
   fill: none;
