@@ -28,6 +28,7 @@ interface IdleCar {
 
 interface WaitingStopInput {
   idleCars: readonly IdleCar[];
+  /** Never empty. */
   stops: readonly WaitingStop[];
   recentPickups: readonly RoadPosition[];
 }

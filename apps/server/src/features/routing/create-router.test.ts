@@ -87,6 +87,13 @@ test('distinguishes two destinations on one road', () => {
   expect(router.route(createPoint(0, 50), createPoint(90, 0))?.distanceMeters).toBe(140);
 });
 
+test('routes from a far origin after a near one to the same destination', () => {
+  const router = createTestMapRouter(BLOCK_WITH_ONE_WAY_SOUTH_SIDE);
+  router.route(createPoint(0, 50), createPoint(30, 0));
+
+  expect(router.route(createPoint(70, 0), createPoint(30, 0))?.distanceMeters).toBe(360);
+});
+
 test('returns no route to a point far outside the map', () => {
   expect(createTestMapRouter(STRAIGHT_ROAD).route(createPoint(0, 0), createPoint(0, 6000))).toBeNull();
 });
