@@ -84,7 +84,7 @@ export const ROUTE_TABLE: RouteRow[] = [
   ['POST /api/group-invites/:id/accept', 'owner', ({ invite }) => ({ id: invite.id, body: { paymentMethod: 'cash' } })],
   ['POST /api/group-invites/:id/decline', 'owner', ({ invite }) => invite],
   ['GET /api/bookings/:id/group', 'owner', ({ groupBooking }) => ({ id: groupBooking.id })],
-  ['POST /api/bookings/:id/group/close-invites', 'owner', ({ groupBooking }) => ({ id: groupBooking.id })],
+  ['POST /api/bookings/:id/group/drop-awaited-members', 'owner', ({ groupBooking }) => ({ id: groupBooking.id })],
   ['POST /api/bookings/:id/group/confirm', 'owner', ({ groupBooking }) => ({ id: groupBooking.id, body: { expectedSharePesewas: 400 } })],
   ['GET /api/routines', 'anyUser'],
   ['PUT /api/routines/:id', 'creator', ({ routine }) => ({ id: routine.id, body: routine })],

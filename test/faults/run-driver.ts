@@ -45,8 +45,9 @@ async function performNextAction(simulation: Simulation, api: HttpClient, state:
 
   const params = { id: waypoint.bookingId };
   if (waypoint.kind === 'dropOff') return api.request(dropOffRiderEndpoint, { params, body: {} });
-  if (!waypoint.arrivedAt)
+  if (!waypoint.arrivedAt) {
     return catchExpectedError(api.request(arriveAtPickupEndpoint, { params }), STALE_PICKUP_CODES);
+  }
 
   // The passenger has no code until the booking's response, or a guest's SMS, arrives.
   const pickupCode = simulation.pickupCodeByBookingId.get(waypoint.bookingId);

@@ -1,8 +1,8 @@
 import {
   acceptGroupInviteEndpoint,
-  closeGroupInvitesEndpoint,
   confirmGroupRequoteEndpoint,
   declineGroupInviteEndpoint,
+  dropAwaitedMembersEndpoint,
   getGroupEndpoint,
 } from '@campus-ride/domain/groups/endpoints';
 import type { Group } from '@campus-ride/domain/groups/schemas';
@@ -48,7 +48,7 @@ export async function assembleGroup(
   const group = await api.request(getGroupEndpoint, { params });
   await Promise.all(invitees.map((invitee) => answerInvite(simulation, group, invitee)));
 
-  const { organiser, requote } = await api.request(closeGroupInvitesEndpoint, { params });
+  const { organiser, requote } = await api.request(dropAwaitedMembersEndpoint, { params });
   if (!requote) return;
   await api.request(confirmGroupRequoteEndpoint, { params, body: { expectedSharePesewas: organiser.sharePesewas } });
 }

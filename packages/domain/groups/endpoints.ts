@@ -18,9 +18,9 @@ export const getGroupEndpoint = {
 } as const satisfies Endpoint;
 
 /** The organiser stops waiting: the seats of unanswered invites and late members are dropped, and the fare is re-quoted. */
-export const closeGroupInvitesEndpoint = {
+export const dropAwaitedMembersEndpoint = {
   method: 'POST',
-  url: '/api/bookings/:id/group/close-invites',
+  url: '/api/bookings/:id/group/drop-awaited-members',
   schema: { params: idParamsSchema, response: { 200: groupSchema } },
 } as const satisfies Endpoint;
 

@@ -9,7 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { CancelBookingButton } from '../bookings/cancel-booking-button';
 import { DeadlineNote } from './deadline-note';
 import { formatFirstNames } from './format-first-names';
-import { useCloseInvitesMutation, useConfirmRequoteMutation } from './queries';
+import { useConfirmRequoteMutation, useDropAwaitedMembersMutation } from './queries';
 
 interface OrganiserActionsProps {
   booking: Booking;
@@ -30,7 +30,7 @@ export function OrganiserActions({ booking, group }: OrganiserActionsProps): Rea
       {!group.requote && awaitedMembers.length > 0 && (
         <>
           {booking.isAwaitingGroup && <DeadlineNote action="Friends can answer" deadlineAt={group.inviteDeadlineAt} />}
-          <CloseInvitesButton bookingId={booking.id} awaitedNames={formatFirstNames(awaitedMembers)} />
+          <DropAwaitedMembersButton bookingId={booking.id} awaitedNames={formatFirstNames(awaitedMembers)} />
         </>
       )}
       <CancelBookingButton booking={booking} label="Cancel for free" variant="text" />
@@ -54,9 +54,15 @@ function ConfirmRequoteButton({ booking }: { booking: Booking }): ReactElement {
   );
 }
 
-function CloseInvitesButton({ bookingId, awaitedNames }: { bookingId: string; awaitedNames: string }): ReactElement {
+function DropAwaitedMembersButton({
+  bookingId,
+  awaitedNames,
+}: {
+  bookingId: string;
+  awaitedNames: string;
+}): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
-  const closeMutation = useCloseInvitesMutation(bookingId);
+  const dropMutation = useDropAwaitedMembersMutation(bookingId);
 
   return (
     <>
@@ -68,8 +74,8 @@ function CloseInvitesButton({ bookingId, awaitedNames }: { bookingId: string; aw
           confirmLabel="Stop waiting"
           cancelLabel="Keep waiting"
           isDestructive={false}
-          mutation={closeMutation}
-          onConfirm={() => closeMutation.mutate()}
+          mutation={dropMutation}
+          onConfirm={() => dropMutation.mutate()}
           onCancel={() => setIsConfirming(false)}
         />
       )}

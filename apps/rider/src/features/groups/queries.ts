@@ -6,9 +6,9 @@ import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import type { PaymentChoice } from '@campus-ride/domain/fares/schemas';
 import {
   acceptGroupInviteEndpoint,
-  closeGroupInvitesEndpoint,
   confirmGroupRequoteEndpoint,
   declineGroupInviteEndpoint,
+  dropAwaitedMembersEndpoint,
   getGroupEndpoint,
   getGroupInviteEndpoint,
   listGroupInvitesEndpoint,
@@ -74,9 +74,9 @@ function useGroupMutation<Variables>(
   });
 }
 
-export function useCloseInvitesMutation(bookingId: string): UseMutationResult<Group, Error, void> {
+export function useDropAwaitedMembersMutation(bookingId: string): UseMutationResult<Group, Error, void> {
   const api = useApi();
-  return useGroupMutation(bookingId, () => api.request(closeGroupInvitesEndpoint, { params: { id: bookingId } }));
+  return useGroupMutation(bookingId, () => api.request(dropAwaitedMembersEndpoint, { params: { id: bookingId } }));
 }
 
 export function useConfirmRequoteMutation(bookingId: string): UseMutationResult<Group, Error, number> {

@@ -60,7 +60,7 @@ export async function expireGroupInvites(transaction: TransactionContext, locked
 }
 
 /** Drops the members that the organiser is waiting for. Members are late only once every invite is answered. */
-export function closeGroupInvites(transaction: TransactionContext, lockedBooking: BookingRow): Promise<void> {
+export function dropAwaitedMembers(transaction: TransactionContext, lockedBooking: BookingRow): Promise<void> {
   return lockedBooking.isAwaitingGroup
     ? expireGroupInvites(transaction, lockedBooking)
     : dropLateMembers(transaction, lockedBooking);

@@ -1,4 +1,4 @@
-import { closeGroupInvitesEndpoint } from '@campus-ride/domain/groups/endpoints';
+import { dropAwaitedMembersEndpoint } from '@campus-ride/domain/groups/endpoints';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { fetchBooking, type TestBookingOptions } from '@campus-ride/test-support/bookings';
@@ -108,7 +108,7 @@ describe('an unanswered invite', () => {
   test('expires when the organiser stops waiting', async ({ app }) => {
     const { organiser, booking } = await createPendingGroup(app);
 
-    const group = await organiser.api.request(closeGroupInvitesEndpoint, { params: { id: booking.id } });
+    const group = await organiser.api.request(dropAwaitedMembersEndpoint, { params: { id: booking.id } });
 
     expect(group.members).toMatchObject([{ status: 'accepted' }, { status: 'expired' }]);
   });

@@ -1,8 +1,8 @@
 import {
   acceptGroupInviteEndpoint,
-  closeGroupInvitesEndpoint,
   confirmGroupRequoteEndpoint,
   declineGroupInviteEndpoint,
+  dropAwaitedMembersEndpoint,
 } from '@campus-ride/domain/groups/endpoints';
 import type { Group, GroupInvite } from '@campus-ride/domain/groups/schemas';
 import type { AppContext } from '../../context.ts';
@@ -12,7 +12,7 @@ import type { App } from '../../http/fastify-app.ts';
 import { lockOwnBooking } from '../bookings/lock-booking.ts';
 import { getGroupView, getInviteView } from '../groups/group-views.ts';
 import type { InviteKey } from '../groups/queries.ts';
-import { acceptInvite, closeGroupInvites, declineInvite } from './group-invites.ts';
+import { acceptInvite, declineInvite, dropAwaitedMembers } from './group-invites.ts';
 import { confirmGroupRequote } from './group-requote.ts';
 
 interface ResourceRequest {
@@ -44,8 +44,8 @@ async function runInviteeAction(
 
 export function registerGroupActionRoutes(app: App, context: AppContext): void {
   app.route({
-    ...closeGroupInvitesEndpoint,
-    handler: (request) => runOrganiserAction(context, request, closeGroupInvites),
+    ...dropAwaitedMembersEndpoint,
+    handler: (request) => runOrganiserAction(context, request, dropAwaitedMembers),
   });
   app.route({
     ...confirmGroupRequoteEndpoint,

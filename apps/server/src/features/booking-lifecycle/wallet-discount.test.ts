@@ -1,5 +1,5 @@
 import { createBookingEndpoint } from '@campus-ride/domain/bookings/endpoints';
-import { closeGroupInvitesEndpoint } from '@campus-ride/domain/groups/endpoints';
+import { dropAwaitedMembersEndpoint } from '@campus-ride/domain/groups/endpoints';
 import { purchasePassEndpoint } from '@campus-ride/domain/passes/endpoints';
 import { HOUR_MS } from '@campus-ride/domain/time/durations';
 import { getWalletEndpoint } from '@campus-ride/domain/wallet/endpoints';
@@ -78,7 +78,7 @@ test.for([
     const { rider } = await createReservation(app, balancePesewas);
     const { booking } = await createTestGroup(app, rider, { paymentMethod: 'wallet' });
 
-    await rider.api.request(closeGroupInvitesEndpoint, { params: { id: booking.id } });
+    await rider.api.request(dropAwaitedMembersEndpoint, { params: { id: booking.id } });
 
     expect((await fetchBooking(rider, booking)).farePesewas).toBe(expectedFarePesewas);
   },

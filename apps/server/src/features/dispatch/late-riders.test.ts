@@ -1,4 +1,4 @@
-import { closeGroupInvitesEndpoint } from '@campus-ride/domain/groups/endpoints';
+import { dropAwaitedMembersEndpoint } from '@campus-ride/domain/groups/endpoints';
 import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import {
@@ -109,7 +109,7 @@ describe('a group whose member is on an earlier trip', () => {
   test('drops that member when the organiser stops waiting', async ({ app }) => {
     const { organiser, booking } = await createGroupWithLateMember(app);
 
-    const group = await organiser.api.request(closeGroupInvitesEndpoint, { params: { id: booking.id } });
+    const group = await organiser.api.request(dropAwaitedMembersEndpoint, { params: { id: booking.id } });
 
     expect(group.members).toMatchObject([{ status: 'missed', isLate: false }, { status: 'accepted' }]);
   });
@@ -117,7 +117,7 @@ describe('a group whose member is on an earlier trip', () => {
   test('notifies that member when their seat is dropped', async ({ app }) => {
     const { organiser, booking, esi } = await createGroupWithLateMember(app);
 
-    await organiser.api.request(closeGroupInvitesEndpoint, { params: { id: booking.id } });
+    await organiser.api.request(dropAwaitedMembersEndpoint, { params: { id: booking.id } });
 
     expect(await fetchNotifications(esi, 'groupUpdate')).toMatchObject([
       { title: 'Your seat to Main Library was dropped', target: { type: 'groupInvite', id: esi.inviteId } },
@@ -128,7 +128,7 @@ describe('a group whose member is on an earlier trip', () => {
     const { organiser, booking } = await createGroupWithLateMember(app);
     await cancelTestBooking(organiser, booking);
 
-    await organiser.api.request(closeGroupInvitesEndpoint, { params: { id: booking.id } });
+    await organiser.api.request(dropAwaitedMembersEndpoint, { params: { id: booking.id } });
 
     expect((await fetchBooking(organiser, booking)).seatCount).toBe(3);
   });
