@@ -36,7 +36,7 @@ const KIND_SYMBOLS: Record<NotificationKind, { icon: LucideIcon; tone: Tone }> =
   groupInvite: { icon: Users, tone: 'primary' },
   groupUpdate: { icon: Users, tone: 'neutral' },
   requote: { icon: Users, tone: 'warning' },
-  guestNotTexted: { icon: CircleX, tone: 'warning' },
+  guestSmsRefused: { icon: CircleX, tone: 'warning' },
   cashFallback: { icon: Banknote, tone: 'warning' },
   walletUpdate: { icon: Wallet, tone: 'neutral' },
 };

@@ -20,7 +20,7 @@ const notificationKindSchema = z.enum([
   'requote',
   'cashFallback',
   'walletUpdate',
-  'guestNotTexted',
+  'guestSmsRefused',
 ]);
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 

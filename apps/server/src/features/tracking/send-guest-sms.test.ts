@@ -101,5 +101,5 @@ test('stops a book-and-cancel loop at 12 texts', async ({ app }) => {
 test('tells the booker when a cap drops the text', async ({ app }) => {
   const rider = await runBookAndCancelLoop(app, 13);
 
-  expect(await fetchNotifications(rider, 'guestNotTexted')).toMatchObject([{ title: 'We couldn’t text Kofi' }]);
+  expect(await fetchNotifications(rider, 'guestSmsRefused')).toMatchObject([{ title: 'We couldn’t text Kofi' }]);
 });

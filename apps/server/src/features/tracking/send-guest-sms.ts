@@ -72,7 +72,7 @@ export function sendGuestSms(context: AppContext, { bookingId }: { bookingId: st
     if (messageId !== null) return;
 
     await notifyUser(transaction, riderId, {
-      kind: 'guestNotTexted',
+      kind: 'guestSmsRefused',
       title: `We couldn’t text ${getFirstName(guestName)}`,
       body: 'Too many texts have been sent for now. Please pass on the ride’s details yourself.',
       target: { type: 'booking', id: bookingId },
