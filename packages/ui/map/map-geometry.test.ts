@@ -8,6 +8,7 @@ import { calculateCalloutAnchor } from './markers/calculate-callout-anchor';
 import { listWalkingRoutes } from './markers/list-walking-routes';
 import { calculateRouteHeading, planCarMotion } from './markers/plan-car-motion';
 import { selectLabelledStops } from './native/select-labelled-stops';
+import { formatVisibleShapes } from './svg-path-data';
 
 // A road that runs 110 m east from START to CORNER, then 110 m north to END.
 const START = { lat: 7.42, lng: -0.36 };
@@ -41,6 +42,28 @@ describe('fitCamera', () => {
 
   test('limits the zoom for points that are close together', () => {
     expect(fitCamera([START, CORNER], { width: 390, height: 400 }, 15).zoom).toBe(16);
+  });
+});
+
+describe('formatVisibleShapes', () => {
+  const camera = { center: CORNER, zoom: 15 };
+  const visibleSize = { width: 40, height: 40 };
+
+  test('keeps a road that crosses the area with no point inside it', () => {
+    const road = encodePolyline([START, { lat: 7.42, lng: -0.358 }]);
+
+    expect(formatVisibleShapes([road], camera, visibleSize)).toBe('M-46.6 0.0L46.6 0.0');
+  });
+
+  test.each([
+    ['north', { lat: 7.421, lng: -0.359 }],
+    ['south', { lat: 7.419, lng: -0.359 }],
+    ['east', { lat: 7.42, lng: -0.358 }],
+    ['west', { lat: 7.42, lng: -0.36 }],
+  ])('omits a road that lies %s of the area', (_direction, start) => {
+    const road = encodePolyline([start, { lat: start.lat + 0.0001, lng: start.lng + 0.0001 }]);
+
+    expect(formatVisibleShapes([road], camera, visibleSize)).toBe('');
   });
 });
 

@@ -28,11 +28,16 @@ export function calculateZoom(longitudeSpan: number, width: number): number {
   return Math.log2((360 * width) / (WORLD_WIDTH_AT_ZOOM_0 * longitudeSpan));
 }
 
+function calculateOffset(center: Coordinates, position: Coordinates, degreesPerPixel: Coordinates): ScreenPoint {
+  return { x: (position.lng - center.lng) / degreesPerPixel.lng, y: (center.lat - position.lat) / degreesPerPixel.lat };
+}
+
 /** The offset of `position` from the camera's centre, with y increasing downwards. */
 export function projectPosition(camera: Camera, position: Coordinates): ScreenPoint {
+  return calculateOffset(camera.center, position, calculateDegreesPerPixel(camera));
+}
+
+export function projectPath(camera: Camera, path: readonly Coordinates[]): ScreenPoint[] {
   const degreesPerPixel = calculateDegreesPerPixel(camera);
-  return {
-    x: (position.lng - camera.center.lng) / degreesPerPixel.lng,
-    y: (camera.center.lat - position.lat) / degreesPerPixel.lat,
-  };
+  return path.map((position) => calculateOffset(camera.center, position, degreesPerPixel));
 }

@@ -2,7 +2,7 @@ import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { decodePolyline } from '@campus-ride/domain/geometry/polyline';
 import { Fragment, useMemo, type ComponentProps, type ReactElement } from 'react';
 import { hasRoomForCallouts } from '../camera/fit-camera';
-import { projectPosition } from '../camera/projection';
+import { projectPath, projectPosition } from '../camera/projection';
 import type { MapRoute } from '../campus-map-props';
 import { listRoutePaths } from '../list-route-paths';
 import type { MapPrimitives, PlatformMapProps } from '../platform-map-props';
@@ -29,7 +29,7 @@ export function MapOverlays(props: PlatformMapProps & { primitives: MapPrimitive
   const { ViewMarker, SearchPulse } = primitives;
   const markerPositions = userPosition ? [...waypoints, userPosition] : waypoints;
   const obstaclePaths = [...markerPositions.map((position) => [position]), ...listRoutePaths(props)].map((path) =>
-    path.map((point) => projectPosition(camera, point)),
+    projectPath(camera, path),
   );
 
   function renderCallout(position: Coordinates, calloutProps: ComponentProps<typeof Callout>): ReactElement | null {

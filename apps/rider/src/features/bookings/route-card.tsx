@@ -6,18 +6,18 @@ import { StyleSheet, View } from 'react-native';
 import { MapPreview } from '../campuses/map-preview';
 
 interface RouteCardProps {
-  routePolyline: string | undefined;
+  routePolyline?: string;
   mapHeight: number;
   children: ReactNode;
 }
 
 /** A card that is headed by a map of the route, unless the screen is short. */
-export function RouteCard({ routePolyline, mapHeight, children }: RouteCardProps): ReactElement {
+export function RouteCard({ routePolyline = '', mapHeight, children }: RouteCardProps): ReactElement {
   const isShort = useIsShortLayout();
 
   return (
     <Card style={styles.card}>
-      {routePolyline !== undefined && !isShort && (
+      {routePolyline !== '' && !isShort && (
         <View style={styles.map}>
           <MapPreview height={mapHeight} routePolyline={routePolyline} />
         </View>

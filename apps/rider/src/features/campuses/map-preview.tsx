@@ -4,8 +4,9 @@ import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { decodePolyline } from '@campus-ride/domain/geometry/polyline';
 import { MapPin } from '@campus-ride/ui/illustrations/scenery';
 import { fitCamera } from '@campus-ride/ui/map/camera/fit-camera';
-import { projectPosition, type Camera } from '@campus-ride/ui/map/camera/projection';
+import { projectPath, type ScreenPoint } from '@campus-ride/ui/map/camera/projection';
 import { MapAttribution } from '@campus-ride/ui/map/map-attribution';
+import { formatPathData, formatPoint, formatVisibleShapes } from '@campus-ride/ui/map/svg-path-data';
 import { size } from '@campus-ride/ui/theme/tokens';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import { memo, type ReactElement } from 'react';
@@ -25,10 +26,13 @@ interface MapPreviewProps {
   pins?: readonly Coordinates[];
 }
 
-/** A static drawing, since a native map view is too costly for a list. It requires a route or at least one pin. */
-export function MapPreview({ height, routePolyline = '', pins = [] }: MapPreviewProps): ReactElement {
+/** A static drawing, since a native map view is too costly for a list. */
+export function MapPreview({ height, routePolyline = '', pins = [] }: MapPreviewProps): ReactElement | null {
   const { colors } = useTheme();
   const route = decodePolyline(routePolyline);
+  // Deleting an account erases routes. A camera fitted to no points is NaN, on which Android's path parser throws.
+  if (route.length === 0 && pins.length === 0) return null;
+
   const fittedSize = { width: FITTED_WIDTH, height: pins.length > 0 ? height - PIN_HEIGHT : height };
   const camera = fitCamera([...route, ...pins], fittedSize, SINGLE_PIN_ZOOM);
   const viewBox = `${-DRAWING_WIDTH / 2} ${-height / 2} ${DRAWING_WIDTH} ${height}`;
@@ -37,10 +41,10 @@ export function MapPreview({ height, routePolyline = '', pins = [] }: MapPreview
     <View aria-hidden style={{ backgroundColor: colors.mapLand }}>
       <Svg width="100%" height={height} viewBox={viewBox} preserveAspectRatio="xMidYMid slice">
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-          <CampusShapes {...camera.center} zoom={camera.zoom} />
-          <RouteShape camera={camera} route={route} />
-          {pins.map((pin, index) => (
-            <MapPin key={index} transform={`translate(${formatPoint(camera, pin)}) scale(0.4)`} />
+          <CampusShapes {...camera.center} zoom={camera.zoom} height={height} />
+          <RouteShape points={projectPath(camera, route)} />
+          {projectPath(camera, pins).map((point, index) => (
+            <MapPin key={index} transform={`translate(${formatPoint(point)}) scale(0.4)`} />
           ))}
         </G>
       </Svg>
@@ -49,49 +53,45 @@ export function MapPreview({ height, routePolyline = '', pins = [] }: MapPreview
   );
 }
 
-function formatPoint(camera: Camera, position: Coordinates): string {
-  const { x, y } = projectPosition(camera, position);
-  return `${x.toFixed(1)} ${y.toFixed(1)}`;
-}
-
-function formatPathData(camera: Camera, path: readonly Coordinates[]): string {
-  return `M${path.map((position) => formatPoint(camera, position)).join('L')}`;
+interface CampusShapesProps extends Coordinates {
+  zoom: number;
+  height: number;
 }
 
 /** Memoised on the camera's numbers, because it decodes every road of the campus. */
-const CampusShapes = memo(function CampusShapes({ zoom, ...center }: Coordinates & { zoom: number }) {
+const CampusShapes = memo(function CampusShapes({ zoom, height, ...center }: CampusShapesProps) {
   const { colors } = useTheme();
   const mapData = useCampusMapQuery(useCampus()).data;
 
-  function formatPolylines(polylines: string[]): string {
-    return polylines.map((polyline) => formatPathData({ center, zoom }, decodePolyline(polyline))).join('');
+  function formatLayer(polylines: string[]): string {
+    return formatVisibleShapes(polylines, { center, zoom }, { width: DRAWING_WIDTH, height });
   }
 
   if (!mapData) return null;
   return (
     <>
-      <Path d={formatPolylines(mapData.parks)} fill={colors.mapPark} />
-      <Path d={formatPolylines(mapData.water)} fill={colors.mapWater} />
-      <Path d={formatPolylines(mapData.buildings)} fill={colors.mapBuilding} />
+      <Path d={formatLayer(mapData.parks)} fill={colors.mapPark} />
+      <Path d={formatLayer(mapData.water)} fill={colors.mapWater} />
+      <Path d={formatLayer(mapData.buildings)} fill={colors.mapBuilding} />
       {Object.entries(ROAD_WIDTHS).map(([kind, width]) => {
         const polylines = mapData.roads.filter((road) => road.kind === kind).map((road) => road.polyline);
-        return <Path key={kind} d={formatPolylines(polylines)} stroke={colors.mapRoad} strokeWidth={width} />;
+        return <Path key={kind} d={formatLayer(polylines)} stroke={colors.mapRoad} strokeWidth={width} />;
       })}
     </>
   );
 });
 
-function RouteShape({ camera, route }: { camera: Camera; route: Coordinates[] }): ReactElement | null {
+function RouteShape({ points }: { points: ScreenPoint[] }): ReactElement | null {
   const { colors } = useTheme();
-  const [start] = route;
-  const end = route.at(-1);
+  const [start] = points;
+  const end = points.at(-1);
 
   if (!start || !end) return null;
   return (
     <G strokeWidth={3.5} fill={colors.background}>
-      <Path d={formatPathData(camera, route)} fill="none" stroke={colors.mapRoute} />
-      <Circle transform={`translate(${formatPoint(camera, start)})`} r={5} stroke={colors.primary} />
-      <Path d={`M${formatPoint(camera, end)}m-4.5-4.5h9v9h-9z`} stroke={colors.text} />
+      <Path d={formatPathData(points)} fill="none" stroke={colors.mapRoute} />
+      <Circle transform={`translate(${formatPoint(start)})`} r={5} stroke={colors.primary} />
+      <Path d={`M${formatPoint(end)}m-4.5-4.5h9v9h-9z`} stroke={colors.text} />
     </G>
   );
 }

@@ -1,6 +1,13 @@
+import { deleteAccountEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { HOUR_MS } from '@campus-ride/domain/time/durations';
-import { cancelTestBooking, completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
+import {
+  cancelTestBooking,
+  completeTestRide,
+  createTestBooking,
+  createTestPinLocation,
+} from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { acceptTestInvite, createTestGroup } from '@campus-ride/test-support/groups';
 import { pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
@@ -41,6 +48,26 @@ test('opens the receipt of a past ride', async () => {
   await pressButton('Main Library, Today, 9:41 am, GH₵8 · Cash');
 
   expect(await screen.findByLabelText('Total, GH₵8')).toBeOnTheScreen();
+});
+
+test('draws the route of the latest past ride', async () => {
+  await completeTestRide(app, await createTestBooking(app, rider));
+
+  await renderRiderApp(app, { user: rider, path: '/rides?tab=past' });
+
+  expect(screen.getByText('© OpenStreetMap', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('draws no map for a past group ride whose route was erased', async () => {
+  const pickup = await createTestPinLocation(app, rider, 'My hostel');
+  const { esi } = await createTestGroup(app, rider, { pickup, leadTimeMs: 3 * HOUR_MS });
+  await acceptTestInvite(esi);
+  await rider.api.request(deleteAccountEndpoint, { body: { expectedBalancePesewas: 0, payoutPhone: rider.phone } });
+
+  await renderRiderApp(app, { user: esi, path: '/rides?tab=past' });
+
+  expect(screen.getByText('Removed location')).toBeOnTheScreen();
+  expect(screen.queryByText('© OpenStreetMap', { includeHiddenElements: true })).toBeNull();
 });
 
 test('opens Trip options with the options of a past ride', async () => {
