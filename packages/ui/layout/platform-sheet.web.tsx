@@ -1,13 +1,21 @@
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { lazy, Suspense, type ComponentProps, type ReactElement } from 'react';
 import { FixedSheet } from './fixed-sheet';
 
-const LazySheet = lazy(() =>
-  import('./map-sheet').then(
-    ({ MapSheet }) => ({ default: MapSheet }),
-    // The download fails offline, when the sheet's content must still be readable.
-    () => ({ default: FixedSheet }),
-  ),
-);
+const DOWNLOAD_TIMEOUT_MS = 5 * SECOND_MS;
+
+/** Resolves to `FixedSheet` if the download fails or stalls, since the content must be readable on any network. */
+function loadSheet(): Promise<typeof FixedSheet> {
+  return new Promise((resolve) => {
+    setTimeout(() => resolve(FixedSheet), DOWNLOAD_TIMEOUT_MS);
+    import('./map-sheet').then(
+      ({ MapSheet }) => resolve(MapSheet),
+      () => resolve(FixedSheet),
+    );
+  });
+}
+
+const LazySheet = lazy(async () => ({ default: await loadSheet() }));
 
 /** Loads the sheet and its gesture library as a separate chunk, which sign-in and the wide layout do not need. */
 export function PlatformSheet(props: ComponentProps<typeof LazySheet>): ReactElement {
