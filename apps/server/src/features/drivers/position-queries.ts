@@ -10,7 +10,6 @@ const MAX_REPORT_AGE_MS = MINUTE_MS;
 export interface OnlineDriver extends Coordinates {
   driverId: string;
   seatCapacity: number;
-  suggestedStopId: string | null;
   markerId: string;
   headingDegrees: number | null;
 }
@@ -33,7 +32,7 @@ export function listOnlineDrivers(database: Database, campusId: string, now: Dat
   return database
     .selectFrom('drivers')
     .innerJoin('driverPositions', 'driverPositions.driverId', 'drivers.userId')
-    .select(['driverId', 'seatCapacity', 'suggestedStopId', 'markerId', 'lat', 'lng', 'headingDegrees'])
+    .select(['driverId', 'seatCapacity', 'markerId', 'lat', 'lng', 'headingDegrees'])
     .where('campusId', '=', campusId)
     .where('onDutySince', 'is not', null)
     .where('reportedAt', '>=', addMilliseconds(now, -MAX_REPORT_AGE_MS))
