@@ -13,7 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDriverRuntime } from '../../runtime/driver-runtime';
 import { useIsSendingAction } from '../driver-state/use-driver-state';
 import { formatCashInstruction } from './format-cash-instruction';
-import { useStoreUnansweredCollection } from './unanswered-collection';
+import { useStoreUnansweredCollection, useUnansweredCollections } from './unanswered-collections';
 import { useCashCollections } from './use-cash-collections';
 
 export function CashPanel({ collection }: { collection: CashCollection }): ReactElement {
@@ -39,17 +39,18 @@ export function CashActions({ collection }: { collection: CashCollection }): Rea
   const { actionQueue } = useDriverRuntime();
   const isSending = useIsSendingAction();
   const { setPostponed } = useCashCollections();
-  const clearUnansweredCollection = useStoreUnansweredCollection(collection);
+  const { markAnswered } = useUnansweredCollections();
   const { bookingId, cashDuePesewas, cashChargeIds } = collection;
+  useStoreUnansweredCollection(collection);
 
   function postponeCollection(): void {
     setPostponed(bookingId, true);
-    clearUnansweredCollection();
+    markAnswered(bookingId);
   }
 
   function confirmCollection(): void {
     actionQueue.enqueueAction({ type: 'confirmCash', bookingId, cashChargeIds });
-    clearUnansweredCollection();
+    markAnswered(bookingId);
   }
 
   return (

@@ -3,7 +3,7 @@ import { MapSheetLayout } from '@campus-ride/ui/layout/map-sheet-layout';
 import type { ReactElement } from 'react';
 import { CashActions, CashPanel } from '../cash/cash-panel';
 import { PostponedCashBanners } from '../cash/postponed-cash-banners';
-import { WithdrawnCashBanner } from '../cash/withdrawn-cash-banner';
+import { WithdrawnCashBanners } from '../cash/withdrawn-cash-banners';
 import { SyncBanners } from '../driver-state/sync-banners';
 import { useDriverState } from '../driver-state/use-driver-state';
 import { EndDutyButton, IdlePanel } from '../duty/idle-panel';
@@ -71,7 +71,7 @@ export function DriveScreen(): ReactElement {
       <SyncBanners />
       {state.isOnDuty && <LocationBanner />}
       <CancellationBanner />
-      {step.kind !== 'offer' && <WithdrawnCashBanner />}
+      {step.kind !== 'offer' && <WithdrawnCashBanners />}
       {panel}
       {step.kind !== 'offer' && <PostponedCashBanners />}
     </MapSheetLayout>

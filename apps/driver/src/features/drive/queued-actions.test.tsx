@@ -7,8 +7,9 @@ import {
   type TestBookingOptions,
 } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { startTestTrip } from '@campus-ride/test-support/drivers';
 import { renderBooking } from '@campus-ride/test-support/native/drive-screen';
-import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
+import { advanceAppTime, enterText, pressButton } from '@campus-ride/test-support/native/interactions';
 import { confirmSlider, renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet, fetchBalance } from '@campus-ride/test-support/wallet';
@@ -24,6 +25,19 @@ describe('offline', () => {
     device.network.setMode('online');
 
     await waitForBooking({ arrivedAt: '2027-01-11T09:41:00.000Z' });
+  });
+
+  test('keeps the code sheet open while it sends a stored arrival', async () => {
+    const { device, booking } = await renderBooking('accepted');
+    device.network.areSocketsSilent = true;
+    device.network.failingRequests.add(`POST /api/driver/bookings/${booking.id}/arrive`);
+    await confirmSlider('Slide when you arrive at Unity Hall');
+    await pressButton('Enter pickup code');
+    device.network.failingRequests.clear();
+
+    await enterText('Pickup code', booking.pickupCode === '0000' ? '1111' : '0000');
+
+    expect(screen.getByText(/^That code isn’t right/)).toBeOnTheScreen();
   });
 
   test('shows the expected cash after 4 s on a connection that does not respond', async () => {
@@ -117,6 +131,21 @@ describe('offline', () => {
 
     await waitForBooking({ charge: { paymentMethod: 'cash' } });
     expect(await fetchBalance(rider)).toBe(2000);
+  });
+
+  test('keeps the question about withdrawn cash after another cash prompt without signal', async () => {
+    const { app, device, driver } = await renderOutdatedCashPrompt();
+    const nextRider = await createTestRider(app, { name: 'Kofi Boateng' });
+    await startTestTrip(app, driver, await createTestBooking(app, nextRider));
+    device.network.setMode('online');
+    await screen.findByRole('button', { name: 'Slide to drop off Kofi' });
+    await waitFor(() => expect(screen.queryByText('No signal')).toBeNull());
+
+    device.network.setMode('offline');
+    await confirmSlider('Slide to drop off Kofi');
+    await pressButton('Received GH₵8');
+
+    expect(screen.getByText('Did you take GH₵14 from Ama?')).toBeOnTheScreen();
   });
 
   test('sends a stored drop-off from the background location task', async () => {

@@ -6,16 +6,24 @@ import { applyAction } from './apply-action';
 
 export const DriverStateContext = createContext<DriverState | null>(null);
 
-/** The server's state, with the actions that are waiting for a signal applied to it. */
-export function useDriverState(): DriverState {
-  const serverState = use(DriverStateContext);
+/**
+ * Applies the actions that are waiting for a signal to `serverState`. The caller must also hold the query, which
+ * notifies later than the queue does: a sent action would otherwise be undone for one render.
+ */
+export function useOptimisticState(serverState: DriverState | undefined): DriverState | undefined {
   const [{ actions, isDeferred }] = useStoredValue(QUEUED_ACTIONS);
-  if (!serverState) throw new Error('useDriverState must be called inside DriverStateContext');
 
   return useMemo(
-    () => (isDeferred ? actions.reduce(applyAction, serverState) : serverState),
+    () => (serverState && isDeferred ? actions.reduce(applyAction, serverState) : serverState),
     [serverState, actions, isDeferred],
   );
+}
+
+/** Includes the actions that are waiting for a signal. */
+export function useDriverState(): DriverState {
+  const state = use(DriverStateContext);
+  if (!state) throw new Error('useDriverState must be called inside DriverStateContext');
+  return state;
 }
 
 /** True while an action's first attempt is in flight. */

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { NotRegisteredScreen } from '../auth/not-registered-screen';
 import { useDriveStep } from '../drive/use-drive-step';
 import { useDriverStateQuery } from '../driver-state/queries';
-import { DriverStateContext, useDriverState } from '../driver-state/use-driver-state';
+import { DriverStateContext, useDriverState, useOptimisticState } from '../driver-state/use-driver-state';
 import { useDriverStateSync } from '../driver-state/use-driver-state-sync';
 import { useOfferAlert } from '../offers/use-offer-alert';
 import { usePositionReporting } from '../position/use-position-reporting';
@@ -16,16 +16,17 @@ import { ScreenWakeLock } from './screen-wake-lock';
 
 export function SignedInLayout(): ReactElement {
   const stateQuery = useDriverStateQuery();
+  const state = useOptimisticState(stateQuery.data);
 
   if (hasErrorCode(stateQuery.error, 'DRIVER_NOT_REGISTERED')) {
     return <NotRegisteredScreen onRetry={() => void stateQuery.refetch()} />;
   }
-  if (!stateQuery.data) return <StartupScreen query={stateQuery} />;
+  if (!state) return <StartupScreen query={stateQuery} />;
   return (
-    <DriverStateContext value={stateQuery.data}>
+    <DriverStateContext value={state}>
       <UserSocketProvider>
         <ProfileProvider>
-          <CampusProvider campusId={stateQuery.data.campusId}>
+          <CampusProvider campusId={state.campusId}>
             <DriverNavigator />
           </CampusProvider>
         </ProfileProvider>

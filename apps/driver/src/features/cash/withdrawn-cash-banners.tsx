@@ -1,4 +1,5 @@
 import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
+import type { CashCollection } from '@campus-ride/domain/dispatch/driver-state';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Button } from '@campus-ride/ui/components/button';
@@ -7,23 +8,28 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import { useState, type ReactElement } from 'react';
 import { useDriverRuntime } from '../../runtime/driver-runtime';
 import { useDriverState } from '../driver-state/use-driver-state';
-import { UNANSWERED_COLLECTION } from './unanswered-collection';
+import { useUnansweredCollections } from './unanswered-collections';
 
 /** The signal can return, and show that a wallet paid, after the driver took the cash but before they confirmed it. */
-export function WithdrawnCashBanner(): ReactElement | null {
-  const { actionQueue } = useDriverRuntime();
+export function WithdrawnCashBanners(): ReactElement[] {
   const dueChargeIds = useDriverState().cashCollections.flatMap(({ cashChargeIds }) => cashChargeIds);
-  const [collection, setCollection] = useStoredValue(UNANSWERED_COLLECTION);
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
-  if (!collection || collection.cashChargeIds.every((chargeId) => dueChargeIds.includes(chargeId))) return null;
+  const { collections } = useUnansweredCollections();
 
+  return collections
+    .filter(({ cashChargeIds }) => cashChargeIds.some((chargeId) => !dueChargeIds.includes(chargeId)))
+    .map((collection) => <WithdrawnCashBanner key={collection.bookingId} collection={collection} />);
+}
+
+function WithdrawnCashBanner({ collection }: { collection: CashCollection }): ReactElement {
+  const { actionQueue } = useDriverRuntime();
+  const { markAnswered } = useUnansweredCollections();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { bookingId, cashChargeIds, cashDuePesewas, passengerName } = collection;
   const title = `Did you take ${formatCedis(cashDuePesewas)} from ${passengerName}?`;
 
   function submitAnswer(isReceived: boolean): void {
     if (isReceived) actionQueue.enqueueAction({ type: 'confirmCash', bookingId, cashChargeIds });
-    setIsDialogOpen(false);
-    setCollection(null);
+    markAnswered(bookingId);
   }
 
   return (

@@ -1,0 +1,39 @@
+import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
+import type { StoredValue } from '@campus-ride/client/storage/local-store';
+import { cashCollectionSchema, type CashCollection } from '@campus-ride/domain/dispatch/driver-state';
+import { useEffect } from 'react';
+import { z } from 'zod';
+import { QUEUED_ACTIONS } from '../../runtime/queued-actions';
+
+const UNANSWERED_COLLECTIONS: StoredValue<CashCollection[]> = {
+  key: 'unansweredCashCollections',
+  schema: z.array(cashCollectionSchema),
+  defaultValue: [],
+};
+
+interface UnansweredCollections {
+  collections: CashCollection[];
+  markAnswered: (bookingId: string) => void;
+}
+
+/** The cash that the driver was told to collect without signal, until they say whether they received it. */
+export function useUnansweredCollections(): UnansweredCollections {
+  const [collections, setCollections] = useStoredValue(UNANSWERED_COLLECTIONS);
+
+  function markAnswered(bookingId: string): void {
+    setCollections(collections.filter((collection) => collection.bookingId !== bookingId));
+  }
+
+  return { collections, markAnswered };
+}
+
+/** Stores `collection` as unanswered if it is shown without signal. */
+export function useStoreUnansweredCollection(collection: CashCollection): void {
+  const [{ isDeferred }] = useStoredValue(QUEUED_ACTIONS);
+  const [collections, setCollections] = useStoredValue(UNANSWERED_COLLECTIONS);
+
+  useEffect(() => {
+    const isStored = collections.some(({ bookingId }) => bookingId === collection.bookingId);
+    if (isDeferred && !isStored) setCollections([...collections, collection]);
+  }, [isDeferred, collection, collections, setCollections]);
+}
