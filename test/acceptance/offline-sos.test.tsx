@@ -101,6 +101,12 @@ test('the composer text has the position of the device', async () => {
   expect(device.smsComposer.messages[0]?.text).toContain('https://maps.google.com/?q=7.42280,-0.36380');
 });
 
+test('the composer text has the position of the car when the device has none', async () => {
+  const { device } = await raiseSosOffline();
+
+  expect(device.smsComposer.messages[0]?.text).toContain('Near Great Hall');
+});
+
 test('the composer text does not have the label of a pin', async () => {
   const app = await startTestApp();
   const rider = await createTestRider(app, { trustedContact: TRUSTED_CONTACT });

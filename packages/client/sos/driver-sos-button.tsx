@@ -8,5 +8,5 @@ export function DriverSosButton({ state }: { state: Pick<DriverState, 'vehicle' 
   const { name } = useProfile();
   const { vehicle, position } = state;
   const car = { driverName: name, vehicle: formatVehicle(vehicle), plate: vehicle.plate };
-  return <SosButton subject={{ actorType: 'driver', bookingId: null, position, car, trip: null }} />;
+  return <SosButton getSubject={() => ({ actorType: 'driver', bookingId: null, position, car, trip: null })} />;
 }

@@ -11,20 +11,25 @@ import { SosButton } from './sos-button';
 
 interface RiderSosButtonProps {
   booking: Booking;
-  carPosition?: CarPosition;
+  /** A function, so that a position update does not re-render the button. */
+  getCarPosition?: () => CarPosition | null;
 }
 
-export function RiderSosButton({ booking, carPosition }: RiderSosButtonProps): ReactElement {
+export function RiderSosButton({ booking, getCarPosition }: RiderSosButtonProps): ReactElement {
   const { stops } = useCampus();
   const { driver, pickup, dropOff } = booking;
-  const subject: SosSubject = {
-    actorType: 'rider',
-    bookingId: booking.id,
-    position: booking.status === 'onTrip' && carPosition ? carPosition : null,
-    car: driver && { driverName: driver.name, vehicle: formatVehicle(driver.vehicle), plate: driver.vehicle.plate },
-    trip: { pickupName: getPublicName(stops, pickup), dropOffName: getPublicName(stops, dropOff) },
-  };
-  return <SosButton subject={subject} />;
+
+  function getSubject(): SosSubject {
+    return {
+      actorType: 'rider',
+      bookingId: booking.id,
+      position: booking.status === 'onTrip' && getCarPosition ? getCarPosition() : null,
+      car: driver && { driverName: driver.name, vehicle: formatVehicle(driver.vehicle), plate: driver.vehicle.plate },
+      trip: { pickupName: getPublicName(stops, pickup), dropOffName: getPublicName(stops, dropOff) },
+    };
+  }
+
+  return <SosButton getSubject={getSubject} />;
 }
 
 /** The booker's view names a saved pin by its private label. */

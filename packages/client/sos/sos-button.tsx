@@ -25,7 +25,7 @@ const RING_TIMING = { duration: HOLD_DURATION_MS, easing: Easing.linear, reduceM
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate', label: 'Send SOS' }];
 
 /** The hold is timed here because `onLongPress` ignores a held key on the web. */
-export function SosButton({ subject }: { subject: SosSubject }): ReactElement {
+export function SosButton({ getSubject }: { getSubject: () => SosSubject }): ReactElement {
   const { colors } = useTheme();
   const sosContext = useSosContext();
   const showToast = useToast();
@@ -35,7 +35,7 @@ export function SosButton({ subject }: { subject: SosSubject }): ReactElement {
   function sendSos(): void {
     setIsHolding(false);
     playHaptic('warning');
-    openSosScreen(sosContext.contact ? raiseAlert(sosContext, subject) : undefined);
+    openSosScreen(sosContext.contact ? raiseAlert(sosContext, getSubject()) : undefined);
   }
   const completeHold = useEffectEvent(sendSos);
 

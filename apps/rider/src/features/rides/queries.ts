@@ -2,6 +2,7 @@ import { getPollingInterval } from '@campus-ride/client/realtime/get-polling-int
 import { useSocket } from '@campus-ride/client/realtime/use-socket';
 import { useApi } from '@campus-ride/client/runtime/use-api';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import type { CarPosition } from '@campus-ride/domain/drivers/schemas';
 import { applyPositionMessage } from '@campus-ride/domain/rides/apply-position-message';
 import { getRideEndpoint } from '@campus-ride/domain/rides/endpoints';
 import { rideServerMessageSchema, type RideServerMessage, type RideView } from '@campus-ride/domain/rides/schemas';
@@ -28,6 +29,13 @@ export function useRideSelector<Selection>(
   select: (ride: RideView) => Selection,
 ): Selection | undefined {
   return useQuery({ ...useRideQueryOptions(booking), select }).data;
+}
+
+/** Returns a function, for event handlers, that reads the car's last known position. */
+export function useGetCarPosition(booking: Booking): () => CarPosition | null {
+  const queryClient = useQueryClient();
+  const { queryKey } = useRideQueryOptions(booking);
+  return () => queryClient.getQueryData<RideView>(queryKey)?.position ?? null;
 }
 
 /** Keeps the ride current through `/ride/{id}`, or by polling. A position update does not re-render the caller. */

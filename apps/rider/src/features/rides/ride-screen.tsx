@@ -15,7 +15,7 @@ import { CallDriverButton } from '../calls/call-driver-button';
 import { ShareRideButton } from '../tracking/share-ride-button';
 import { ActiveRideDetails } from './active-ride-details';
 import { MatchingDetails } from './matching-details';
-import { useRideSelector, useRideSubscription } from './queries';
+import { useGetCarPosition, useRideSubscription } from './queries';
 import { RideMap } from './ride-map';
 import { ScheduledDetails } from './scheduled-details';
 
@@ -42,10 +42,10 @@ export function RideScreen({ booking }: { booking: Booking }): ReactElement {
 }
 
 function RideSosButton({ booking }: { booking: Booking }): ReactElement | null {
-  const carPosition = useRideSelector(booking, (ride) => ride.position);
+  const getCarPosition = useGetCarPosition(booking);
 
   if (booking.guest || getBookingPhase(booking) === 'scheduled') return null;
-  return <RiderSosButton booking={booking} carPosition={carPosition} />;
+  return <RiderSosButton booking={booking} getCarPosition={getCarPosition} />;
 }
 
 function RideDetails({ booking }: { booking: Booking }): ReactElement {

@@ -1,3 +1,4 @@
+import * as sosButtonModule from '@campus-ride/client/sos/sos-button';
 import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { getTestStop } from '@campus-ride/test-support/bookings';
@@ -53,8 +54,11 @@ describe('active ride', () => {
     expect(announceSpy).toHaveBeenCalledWith('Kwame has arrived');
   });
 
-  test('updates the ETA without re-rendering the screen', async () => {
-    const renderSpy = jest.spyOn(rideScreenModule, 'RideScreen');
+  test.each([
+    ['the screen', () => jest.spyOn(rideScreenModule, 'RideScreen')],
+    ['the SOS button', () => jest.spyOn(sosButtonModule, 'SosButton')],
+  ])('updates the ETA without re-rendering %s', async (_description, createRenderSpy) => {
+    const renderSpy = createRenderSpy();
     const ride = await createMatchedRide(app);
     await openRide(app, ride);
     await findHeadline('Kwame arrives in 2 min');
