@@ -2,6 +2,7 @@ import { Icon } from '@campus-ride/ui/components/icon';
 import { Text } from '@campus-ride/ui/components/text';
 import { Touchable } from '@campus-ride/ui/components/touchable';
 import { artworkColors } from '@campus-ride/ui/illustrations/artwork-colors';
+import { lightColors } from '@campus-ride/ui/theme/colors';
 import { maxCompactFontScale, radius, spacing } from '@campus-ride/ui/theme/tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
@@ -53,7 +54,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  neutral: { backgroundColor: 'rgba(255, 255, 255, 0.16)' },
+  neutral: { backgroundColor: lightColors.brandSurfaceElevated },
   checked: { backgroundColor: artworkColors.white },
   answer: { backgroundColor: artworkColors.green },
   hangUp: { backgroundColor: artworkColors.red, transform: [{ rotate: '135deg' }] },

@@ -3,7 +3,7 @@ import { Icon } from '@campus-ride/ui/components/icon';
 import { IconButton } from '@campus-ride/ui/components/icon-button';
 import { Text } from '@campus-ride/ui/components/text';
 import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
-import { maxCompactFontScale, size, spacing } from '@campus-ride/ui/theme/tokens';
+import { labelGap, maxCompactFontScale, size, spacing } from '@campus-ride/ui/theme/tokens';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lock from 'lucide-react-native/icons/lock';
 import MicOff from 'lucide-react-native/icons/mic-off';
@@ -118,6 +118,6 @@ function CallControls({ session, state }: CallControlsProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', marginHorizontal: -spacing.md, paddingRight: size.minTouchTarget },
-  privacyNote: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  privacyNote: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: labelGap },
   status: { marginTop: spacing.md, fontVariant: ['tabular-nums'] },
 });

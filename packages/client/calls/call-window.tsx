@@ -1,5 +1,5 @@
 import { useWindowInsets } from '@campus-ride/ui/layout/window-insets';
-import { screenPadding, size, spacing } from '@campus-ride/ui/theme/tokens';
+import { noOutline, screenPadding, size, spacing } from '@campus-ride/ui/theme/tokens';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, ScrollView, StatusBar, StyleSheet, View } from 'react-native';
@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: screenPadding,
   },
   // A browser focuses this view when the modal opens, so that no control shows a focus ring.
-  focusTarget: { flexGrow: 1, gap: spacing.sm, outlineStyle: 'solid', outlineWidth: 0 },
+  focusTarget: { flexGrow: 1, gap: spacing.sm, ...noOutline },
 });

@@ -3,6 +3,7 @@ import { Card } from '@campus-ride/ui/components/card';
 import { Divider } from '@campus-ride/ui/components/divider';
 import { DriverSummary } from '@campus-ride/ui/components/driver-summary';
 import { Text } from '@campus-ride/ui/components/text';
+import { spacing } from '@campus-ride/ui/theme/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCampus } from '../campuses/use-campus';
@@ -38,5 +39,5 @@ export function AlertDetailsCard({ alert, isOpen }: { alert: StoredAlert; isOpen
 }
 
 const styles = StyleSheet.create({
-  location: { gap: 2 },
+  location: { gap: spacing.xxs },
 });

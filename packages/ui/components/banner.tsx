@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radius.control,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: spacing.xxs },
   // A control's touch target overlaps the banner's padding.
   trailing: { marginVertical: -spacing.sm, marginRight: -spacing.xs },
 });

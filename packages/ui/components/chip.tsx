@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ColorName } from '../theme/colors';
-import { maxCompactFontScale, radius, shadow, size, spacing } from '../theme/tokens';
+import { labelGap, maxCompactFontScale, radius, shadow, size, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: labelGap,
     minWidth: size.minTouchTarget,
     minHeight: size.minTouchTarget,
     paddingHorizontal: spacing.lg,

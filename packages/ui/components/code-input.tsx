@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
-import { radius, spacing } from '../theme/tokens';
+import { noOutline, radius, spacing } from '../theme/tokens';
 import { typography } from '../theme/typography';
 import { useTheme } from '../theme/use-theme';
 import { getFieldColors } from './field-colors';
@@ -107,7 +107,6 @@ const styles = StyleSheet.create({
     opacity: 0.02,
     color: 'transparent',
     fontSize: typography.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+    ...noOutline,
   },
 });

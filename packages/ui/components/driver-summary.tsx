@@ -2,7 +2,7 @@ import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../theme/tokens';
+import { labelGap, spacing } from '../theme/tokens';
 import { useIsNarrowLayout } from '../theme/use-is-narrow-layout';
 import { Avatar } from './avatar';
 import { Icon } from './icon';
@@ -52,7 +52,7 @@ export function DriverSummary({ name, rating, vehicle, plate }: DriverSummaryPro
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
-  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: labelGap },
   name: { flexShrink: 1 },
   rating: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

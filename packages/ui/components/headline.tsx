@@ -15,7 +15,7 @@ export function Headline({ title, subtitle, variant = 'heading' }: HeadlineProps
   const isPageTitle = variant === 'title';
 
   return (
-    <LiveRegion announcement={title} style={{ gap: isPageTitle ? spacing.sm : 2 }}>
+    <LiveRegion announcement={title} style={{ gap: isPageTitle ? spacing.sm : spacing.xxs }}>
       <Text role="heading" variant={variant}>
         {title}
       </Text>

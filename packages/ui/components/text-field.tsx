@@ -1,6 +1,6 @@
 import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { maxCompactFontScale, radius, size, spacing } from '../theme/tokens';
+import { maxCompactFontScale, maxFontScale, noOutline, radius, size, spacing } from '../theme/tokens';
 import { typography } from '../theme/typography';
 import { useTheme } from '../theme/use-theme';
 import { getFieldColors } from './field-colors';
@@ -46,7 +46,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
-          maxFontSizeMultiplier={isLarge ? maxCompactFontScale : 2}
+          maxFontSizeMultiplier={isLarge ? maxCompactFontScale : maxFontScale}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
           {...inputProps}
@@ -98,8 +98,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.subheading.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+    ...noOutline,
   },
   largeInput: { minHeight: 72, fontFamily: typography.title.fontFamily, fontSize: typography.title.fontSize },
   multilineInput: { minHeight: 2 * size.button, textAlignVertical: 'top' },

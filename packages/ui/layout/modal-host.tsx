@@ -1,5 +1,6 @@
 import { createContext, use, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
+import { noOutline } from '../theme/tokens';
 import { useIsWideLayout } from '../theme/use-is-wide-layout';
 import { useTheme } from '../theme/use-theme';
 import { KeyboardAvoidingView } from './keyboard-views';
@@ -44,6 +45,6 @@ export function ModalHost({ accessibilityLabel, onClose, children }: ModalHostPr
 
 const styles = StyleSheet.create({
   // A browser focuses the container when the modal opens, so a repeated Enter cannot press a destructive button.
-  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', outlineStyle: 'solid', outlineWidth: 0 },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', ...noOutline },
   centeredContainer: { justifyContent: 'center' },
 });

@@ -3,10 +3,6 @@ import type { Boundary } from '@campus-ride/domain/campuses/schemas';
 // Google Maps draws nothing for a polygon that spans the globe, so the mask ends about 500 km from the campus.
 const MASK_EXTENT_DEGREES = 5;
 
-export function getMaskColor(isDark: boolean): string {
-  return `rgba(0, 0, 0, ${isDark ? 0.55 : 0.27})`;
-}
-
 /** The area that is not on campus: the boundary's surroundings and each of its holes. */
 export function createBoundaryMask(boundary: Boundary): Boundary {
   const outerRings = boundary.coordinates.flatMap((rings) => rings.slice(0, 1));

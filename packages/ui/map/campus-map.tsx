@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { IconButton } from '../components/icon-button';
+import { applyOpacity } from '../theme/apply-opacity';
 import { spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import type { Size } from './camera/projection';
@@ -14,6 +15,7 @@ import { PlatformMap } from './platform-map';
 
 const MIN_VISIBLE_LENGTH = 48;
 const MIN_UNPADDED_HEIGHT = 8;
+const SCRIM_OPACITY = 0.9;
 
 /** Fills its parent. Screens use `ConnectedMap`, which loads the data and handles failure. */
 export function CampusMap(props: CampusMapProps): ReactElement {
@@ -67,7 +69,9 @@ export function CampusMap(props: CampusMapProps): ReactElement {
 /** Fades the map's labels under the status bar and the top controls. */
 function TopScrim({ height }: { height: number }): ReactElement {
   const { mapLand } = useTheme().colors;
-  return <View style={[styles.scrim, { height, backgroundImage: `linear-gradient(${mapLand}E6, ${mapLand}00)` }]} />;
+  const backgroundImage = `linear-gradient(${applyOpacity(mapLand, SCRIM_OPACITY)}, ${applyOpacity(mapLand, 0)})`;
+
+  return <View style={[styles.scrim, { height, backgroundImage }]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '../components/text';
-import { spacing } from '../theme/tokens';
+import { maxMapFontScale, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 
 /** The credit that the ODbL requires. The bottom left corner belongs to the platform map's own logo. */
@@ -12,7 +12,7 @@ export function MapAttribution(): ReactElement {
     <Text
       variant="caption"
       color="mapLabel"
-      maxFontSizeMultiplier={1.2}
+      maxFontSizeMultiplier={maxMapFontScale}
       style={[styles.text, { backgroundColor: colors.mapLand }]}
     >
       © OpenStreetMap

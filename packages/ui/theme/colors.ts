@@ -1,14 +1,18 @@
-/** Identical in both colour schemes: gold surfaces and the deep green wallet card. */
-const brandColors = {
+const schemeIndependentColors = {
   accent: '#FFC532',
   onAccent: '#111814',
   brandSurface: '#0A3D28',
+  brandSurfaceElevated: 'rgba(255, 255, 255, 0.16)',
   onBrandSurface: '#FFFFFF',
   onBrandSurfaceSecondary: '#BFE6D0',
+  mapStopResidence: '#9A8BCB',
+  mapStopAcademic: '#6A9DB8',
+  mapStopService: '#D6955B',
+  mapStopOther: '#8A948E',
 };
 
 export const lightColors = {
-  ...brandColors,
+  ...schemeIndependentColors,
   background: '#FFFFFF',
   surfaceMuted: '#F3F4F1',
   surfaceElevated: '#FFFFFF',
@@ -33,6 +37,7 @@ export const lightColors = {
   mapRoad: '#FFFFFF',
   mapRoadCasing: '#D0D5C9',
   mapLabel: '#56615A',
+  mapMask: 'rgba(0, 0, 0, 0.27)',
   mapRoute: '#111814',
   mapUserLocation: '#2B7FFF',
 };
@@ -41,7 +46,7 @@ export type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
 
 export const darkColors: Colors = {
-  ...brandColors,
+  ...schemeIndependentColors,
   background: '#121614',
   surfaceMuted: '#1E2421',
   surfaceElevated: '#2A322E',
@@ -66,6 +71,7 @@ export const darkColors: Colors = {
   mapRoad: '#39433E',
   mapRoadCasing: '#161B18',
   mapLabel: '#A3AEA8',
+  mapMask: 'rgba(0, 0, 0, 0.55)',
   mapRoute: '#3DD68C',
   mapUserLocation: '#2B7FFF',
 };

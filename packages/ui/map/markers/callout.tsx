@@ -2,11 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/text';
 import type { ColorName } from '../../theme/colors';
-import { shadow, spacing } from '../../theme/tokens';
+import { maxMapFontScale, shadow, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/use-theme';
-
-// The sheet repeats each callout's text at the full scale.
-const MAX_FONT_SCALE = 1.2;
 
 interface CalloutProps {
   text: string;
@@ -38,7 +35,7 @@ function CalloutText({ text, color }: { text: string; color: ColorName }): React
       variant="captionStrong"
       color={color}
       numberOfLines={2}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxMapFontScale}
       style={styles.text}
     >
       {text}

@@ -2,11 +2,12 @@ import type { Boundary, CampusMapData } from '@campus-ride/domain/campuses/schem
 import { decodePolyline } from '@campus-ride/domain/geometry/polyline';
 import { Fragment, memo, useMemo, type ReactElement } from 'react';
 import { Polygon, Polyline, type LatLng } from 'react-native-maps';
+import { applyOpacity } from '../../theme/apply-opacity';
 import { useTheme } from '../../theme/use-theme';
-import { createBoundaryMask, getMaskColor } from '../boundary-mask';
+import { createBoundaryMask } from '../boundary-mask';
 import { BOUNDARY_WIDTH, calculateRoadWidth } from '../map-metrics';
 import { convertToLatLng } from './lat-lng';
-import { applyOpacity, scaleDashPattern, SHAPE_Z_INDEXES } from './shape-styles';
+import { scaleDashPattern, SHAPE_Z_INDEXES } from './shape-styles';
 
 // Translucent, so that the buildings in the platform's tiles show through.
 const LAND_OPACITY = 0.5;
@@ -66,7 +67,7 @@ export const CampusShapes = memo(function CampusShapes({
   zoom,
   isMasked,
 }: CampusShapesProps): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const roads = useMemo(
     () => mapData.roads.map(({ kind, polyline }, index) => ({ index, kind, path: decodePath(polyline) })),
     [mapData],
@@ -88,7 +89,7 @@ export const CampusShapes = memo(function CampusShapes({
       {isMasked && (
         // Apple Maps stacks redrawn roads on top, so the mask is added again at each zoom.
         <Fragment key={zoom}>
-          {renderPolygons(convertToPolygons(createBoundaryMask(boundary)), getMaskColor(isDark), SHAPE_Z_INDEXES.mask)}
+          {renderPolygons(convertToPolygons(createBoundaryMask(boundary)), colors.mapMask, SHAPE_Z_INDEXES.mask)}
         </Fragment>
       )}
       {convertToPolygons(boundary)

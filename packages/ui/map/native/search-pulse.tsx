@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Circle } from 'react-native-maps';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import { applyOpacity } from '../../theme/apply-opacity';
 import { useTheme } from '../../theme/use-theme';
 import { MARKER_Z_INDEXES } from '../markers/marker-z-indexes';
 import { PulseRings } from '../markers/pulse-rings';
 import { MAX_PULSE_OPACITY, PULSE_PHASES, usePulseProgress } from '../markers/use-pulse-progress';
 import { convertToLatLng } from './lat-lng';
-import { applyOpacity, SHAPE_Z_INDEXES } from './shape-styles';
+import { SHAPE_Z_INDEXES } from './shape-styles';
 import { ViewMarker } from './view-marker';
 
 const MAX_RADIUS_METERS = 360;

@@ -14,16 +14,6 @@ export const SHAPE_Z_INDEXES = {
   route: 8,
 } as const;
 
-/** `hexColor` must have six digits. */
-export function applyOpacity(hexColor: string, opacity: number): string {
-  return (
-    hexColor +
-    Math.round(opacity * 255)
-      .toString(16)
-      .padStart(2, '0')
-  );
-}
-
 /** Android measures a dash pattern in physical pixels, although it measures the stroke in density-independent ones. */
 export function scaleDashPattern(pattern: number[]): number[] {
   return Platform.OS === 'android' ? pattern.map((length) => length * PixelRatio.get()) : pattern;

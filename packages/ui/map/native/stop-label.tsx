@@ -20,7 +20,7 @@ export const StopLabel = memo(function StopLabel({ stop }: { stop: Stop }): Reac
     <ViewMarker position={stop} anchor={SYMBOL_ANCHOR} zIndex={MARKER_Z_INDEXES.stopLabel} contentKey={name + category}>
       <View style={styles.container}>
         <Svg width={STOP_SYMBOL_SIZE} height={STOP_SYMBOL_SIZE}>
-          <Path d={STOP_DISC_PATH} fill={color} />
+          <Path d={STOP_DISC_PATH} fill={colors[color]} />
           <Path d={glyphPath} fill={colors.background} />
         </Svg>
         <Text

@@ -1,7 +1,6 @@
 import type { ExpressionSpecification, LayerSpecification, SymbolLayerSpecification } from 'maplibre-gl';
 import type { Colors } from '../../theme/colors';
 import { fontFamilies } from '../../theme/typography';
-import { getMaskColor } from '../boundary-mask';
 import { BOUNDARY_WIDTH, calculateRoadWidth, MIN_STOP_LABEL_ZOOM, ROAD_WIDTH_BASE } from '../map-metrics';
 
 export const ZOOM_RANGE = { minZoom: 9, maxZoom: 18 };
@@ -114,10 +113,7 @@ function createLabelLayers(colors: Colors): SymbolLayerSpecification[] {
 }
 
 /** In drawing order. The style has no `glyphs` URL, so labels use the fonts that the page has loaded. */
-export function createCampusLayers(
-  { colors, isDark }: { colors: Colors; isDark: boolean },
-  isMasked: boolean,
-): LayerSpecification[] {
+export function createCampusLayers(colors: Colors, isMasked: boolean): LayerSpecification[] {
   return [
     createFillLayer('parks', colors.mapPark),
     createFillLayer('water', colors.mapWater),
@@ -126,7 +122,7 @@ export function createCampusLayers(
     createRoadLayer('road-casings', colors.mapRoadCasing, ROAD_CASING_WIDTH),
     createRoadLayer('roads', colors.mapRoad, 0),
     ...createLabelLayers(colors),
-    ...(isMasked ? [createFillLayer('mask', getMaskColor(isDark))] : []),
+    ...(isMasked ? [createFillLayer('mask', colors.mapMask)] : []),
     createBoundaryLayer(colors, isMasked),
   ];
 }

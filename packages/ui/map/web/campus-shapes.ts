@@ -12,12 +12,12 @@ type CampusShapesProps = Pick<CampusMapProps, 'campus' | 'waypoints'> & { mapDat
 
 export function CampusShapes({ campus, mapData, waypoints = [], isMasked }: CampusShapesProps): null {
   const map = useMap();
-  const theme = useTheme();
+  const { colors } = useTheme();
   const sources = useMemo(() => createCampusSources(campus, mapData), [campus, mapData]);
-  const layers = useMemo(() => createCampusLayers(theme, isMasked), [theme, isMasked]);
+  const layers = useMemo(() => createCampusLayers(colors, isMasked), [colors, isMasked]);
 
   useLayoutEffect(() => {
-    const removeStopImages = addStopImages(map, theme.colors.background);
+    const removeStopImages = addStopImages(map, colors);
     for (const [id, source] of Object.entries(sources)) map.addSource(id, source);
     for (const layer of layers) map.addLayer(layer, ROUTE_SEPARATOR_LAYER_ID);
     return (): void => {
@@ -25,7 +25,7 @@ export function CampusShapes({ campus, mapData, waypoints = [], isMasked }: Camp
       for (const id of Object.keys(sources)) map.removeSource(id);
       removeStopImages();
     };
-  }, [map, theme, sources, layers]);
+  }, [map, colors, sources, layers]);
 
   // A stop with a callout needs no label. MapLibre ignores a filter that equals the current one.
   useLayoutEffect(() => {

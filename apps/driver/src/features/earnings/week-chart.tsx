@@ -2,7 +2,7 @@ import type { Earnings } from '@campus-ride/domain/earnings/schemas';
 import { formatCedis, PESEWAS_PER_CEDI } from '@campus-ride/domain/money/format-cedis';
 import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import { Text } from '@campus-ride/ui/components/text';
-import { radius, spacing } from '@campus-ride/ui/theme/tokens';
+import { labelGap, radius, spacing } from '@campus-ride/ui/theme/tokens';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -49,7 +49,7 @@ export function WeekChart({ earnings: { days, today } }: { earnings: Earnings })
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
-  column: { flex: 1, gap: 6 },
+  column: { flex: 1, gap: labelGap },
   bar: { borderRadius: radius.badge },
   mutedBar: { opacity: 0.25 },
 });

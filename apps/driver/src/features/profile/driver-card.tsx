@@ -6,7 +6,7 @@ import { Icon } from '@campus-ride/ui/components/icon';
 import { NumberPlate } from '@campus-ride/ui/components/number-plate';
 import { Text } from '@campus-ride/ui/components/text';
 import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
-import { size, spacing } from '@campus-ride/ui/theme/tokens';
+import { labelGap, size, spacing } from '@campus-ride/ui/theme/tokens';
 import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
@@ -54,6 +54,6 @@ export function DriverCard(): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   identity: { flex: 1, gap: spacing.xs },
-  rating: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  rating: { flexDirection: 'row', alignItems: 'center', gap: labelGap },
   vehicle: { flexGrow: 1, flexShrink: 1 },
 });

@@ -134,5 +134,5 @@ function LaterWaypointRow({ waypoint, sequenceNumber }: LaterWaypointRowProps): 
 const styles = StyleSheet.create({
   region: { gap: spacing.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  summary: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  summary: { flex: 1, alignItems: 'flex-start', gap: spacing.xxs },
 });

@@ -65,7 +65,7 @@ function getBadgeLabel({ guest, isGroup, routineId }: Booking): string | null {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md, paddingVertical: spacing.md },
-  header: { gap: 2 },
+  header: { gap: spacing.xxs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   titleRow: { justifyContent: 'space-between' },
 });

@@ -2,6 +2,7 @@ import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { Card } from '@campus-ride/ui/components/card';
 import { Text } from '@campus-ride/ui/components/text';
 import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
+import { spacing } from '@campus-ride/ui/theme/tokens';
 import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -26,5 +27,5 @@ export function FixedFareCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: spacing.xxs },
 });

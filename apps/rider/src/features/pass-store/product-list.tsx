@@ -101,7 +101,7 @@ function formatUnitPrice(product: PassProduct): string {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md, marginTop: spacing.sm },
-  card: { paddingVertical: 2, paddingLeft: spacing.md },
+  card: { paddingVertical: spacing.xxs, paddingLeft: spacing.md },
   price: { alignItems: 'flex-end', gap: spacing.xs },
   stackedPrice: { alignItems: 'flex-start' },
 });

@@ -38,5 +38,5 @@ export function DriverRating({ booking }: { booking: Booking }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, paddingBottom: spacing.sm },
+  card: { gap: spacing.xxs, paddingBottom: spacing.sm },
 });

@@ -19,6 +19,8 @@ import { openRoutineEditor } from './routine-routes';
 import { parseRoutineTime } from './routine-time';
 import { WeekdaySummary } from './weekdays';
 
+const SWITCH_CLEARANCE = 56;
+
 function describeNextRide({ status, nextRideAt }: Routine, now: Date): string {
   if (status === 'paused') return 'Paused';
   if (nextRideAt === null) return 'Ended';
@@ -95,7 +97,7 @@ function RoutineSummary({ routine, now }: RoutineCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  header: { paddingRight: 56 },
+  header: { paddingRight: SWITCH_CLEARANCE },
   // Both controls lie over the card, because screen readers cannot reach content that is nested in a button.
   editButton: { position: 'absolute', inset: 0, borderRadius: radius.card },
   switch: { position: 'absolute', top: spacing.lg, right: spacing.lg },

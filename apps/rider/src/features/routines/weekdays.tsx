@@ -2,7 +2,7 @@ import { Text } from '@campus-ride/ui/components/text';
 import { Touchable } from '@campus-ride/ui/components/touchable';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
 import type { ColorName } from '@campus-ride/ui/theme/colors';
-import { radius, size } from '@campus-ride/ui/theme/tokens';
+import { maxCompactFontScale, radius, size } from '@campus-ride/ui/theme/tokens';
 import { toneColors } from '@campus-ride/ui/theme/tones';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import type { ReactElement } from 'react';
@@ -84,7 +84,7 @@ function WeekdayCircle({ name, diameter, background, foreground }: WeekdayCircle
 
   return (
     <View style={[styles.circle, { width: diameter, height: diameter, backgroundColor: colors[background] }]}>
-      <Text variant="captionStrong" color={foreground} maxFontSizeMultiplier={1.4}>
+      <Text variant="captionStrong" color={foreground} maxFontSizeMultiplier={maxCompactFontScale}>
         {name.charAt(0)}
       </Text>
     </View>

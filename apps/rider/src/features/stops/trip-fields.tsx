@@ -5,7 +5,7 @@ import { IconButton } from '@campus-ride/ui/components/icon-button';
 import { Text } from '@campus-ride/ui/components/text';
 import { Touchable } from '@campus-ride/ui/components/touchable';
 import { WaypointSymbol } from '@campus-ride/ui/components/waypoint-symbol';
-import { radius, screenPadding, size, spacing } from '@campus-ride/ui/theme/tokens';
+import { maxFontScale, noOutline, radius, screenPadding, size, spacing } from '@campus-ride/ui/theme/tokens';
 import { typography } from '@campus-ride/ui/theme/typography';
 import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
@@ -87,7 +87,7 @@ function SearchField({ field, location, query, onQueryChange, onSubmit }: FieldP
         autoComplete="off"
         enterKeyHint="go"
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScale}
         style={[styles.input, { color: colors.text }]}
       />
       {query ? (
@@ -167,7 +167,6 @@ const styles = StyleSheet.create({
     padding: 0,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+    ...noOutline,
   },
 });

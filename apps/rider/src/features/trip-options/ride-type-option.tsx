@@ -3,7 +3,7 @@ import { Badge } from '@campus-ride/ui/components/badge';
 import { Text } from '@campus-ride/ui/components/text';
 import { Touchable } from '@campus-ride/ui/components/touchable';
 import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
-import { radius, spacing } from '@campus-ride/ui/theme/tokens';
+import { labelGap, radius, spacing } from '@campus-ride/ui/theme/tokens';
 import { useIsShortLayout } from '@campus-ride/ui/theme/use-is-short-layout';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import type { ReactElement } from 'react';
@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   shortOption: { minHeight: 58, paddingVertical: spacing.xs },
   unavailableCar: { opacity: 0.4 },
   text: { flex: 1, paddingLeft: spacing.xs },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: labelGap },
   price: { alignItems: 'flex-end' },
   baseFare: { textDecorationLine: 'line-through' },
 });

@@ -11,6 +11,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 export const PRESET_AMOUNTS_PESEWAS = [1000, 2000, 5000, 10_000];
+const BORDER_WIDTH = 2;
 
 interface AmountPresetsProps {
   selectedPesewas: number | undefined;
@@ -61,10 +62,10 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   preset: {
     flex: 1,
-    gap: 2,
-    paddingHorizontal: 14,
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.lg - BORDER_WIDTH,
     paddingVertical: spacing.md,
-    borderWidth: 2,
+    borderWidth: BORDER_WIDTH,
     borderRadius: radius.control,
   },
 });
