@@ -2,6 +2,8 @@ import type { ErrorDetails } from '@campus-ride/domain/api/api-error';
 import type { ErrorCode } from '@campus-ride/domain/api/error-codes';
 import { MAX_ROAD_DISTANCE_METERS } from '@campus-ride/domain/campuses/trip-location';
 import { MAX_PIN_COUNT } from '@campus-ride/domain/pins/schemas';
+import { MAX_ROUTINE_COUNT } from '@campus-ride/domain/routines/schemas';
+import { MAX_SAVED_TRIP_COUNT } from '@campus-ride/domain/saved-trips/schemas';
 import { formatRetryDelay } from './format-retry-delay';
 
 export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorDetails) => string)> = {
@@ -52,8 +54,8 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
   INVITEE_IS_ORGANISER: 'That’s your own number. Add a friend’s.',
   INVITE_CLOSED: 'This invite is no longer open.',
   GROUP_ALREADY_DISPATCHED: 'We’re already getting a car for this group, so you can’t leave it now.',
-  SAVED_TRIP_LIMIT_REACHED: 'You have 20 saved trips. Delete one to save another.',
-  ROUTINE_LIMIT_REACHED: 'You have 20 routines. Delete one to add another.',
+  SAVED_TRIP_LIMIT_REACHED: `You have ${MAX_SAVED_TRIP_COUNT} saved trips. Delete one to save another.`,
+  ROUTINE_LIMIT_REACHED: `You have ${MAX_ROUTINE_COUNT} routines. Delete one to add another.`,
   ROUTINE_HAS_NO_OCCURRENCE: 'This routine has no rides before its end date. Choose a later end date.',
 
   DRIVER_HAS_ACTIVE_RIDE: 'Finish your trips before going off duty.',

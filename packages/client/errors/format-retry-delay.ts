@@ -1,7 +1,5 @@
 import type { ErrorDetails } from '@campus-ride/domain/api/api-error';
-
-const SECONDS_PER_MINUTE = 60;
-const MINUTES_PER_HOUR = 60;
+import { MINUTES_PER_HOUR, SECONDS_PER_MINUTE } from '@campus-ride/domain/time/durations';
 
 /** Completes "Try again in …", rounding up. */
 export function formatRetryDelay({ retryAfterSeconds = 0 }: ErrorDetails): string {

@@ -1,4 +1,4 @@
-const SECONDS_PER_MINUTE = 60;
+import { SECONDS_PER_MINUTE } from '@campus-ride/domain/time/durations';
 
 /** Formats 84 as `1:24`. */
 export function formatCountdown(totalSeconds: number): string {

@@ -1,6 +1,5 @@
 import { convertToCampusTime, type Instant } from './campus-time.ts';
-
-const SECONDS_PER_MINUTE = 60;
+import { SECONDS_PER_MINUTE } from './durations.ts';
 
 /** For example `3 min`. Never below one minute, because only the driver reports an arrival. */
 export function formatEta(etaSeconds: number): string {

@@ -10,14 +10,13 @@ const STAR_COUNTS = [1, 2, 3, 4, 5];
 
 interface StarRatingProps {
   value: number | null;
-  /** Omit for a rating that cannot be changed. */
-  onChange?: (starCount: number) => void;
+  onChange: (starCount: number) => void;
 }
 
 export function StarRating({ value, onChange }: StarRatingProps): ReactElement {
   function selectRating(starCount: number): void {
     playHaptic('selection');
-    onChange?.(starCount);
+    onChange(starCount);
   }
 
   return (
@@ -30,7 +29,6 @@ export function StarRating({ value, onChange }: StarRatingProps): ReactElement {
             role="radio"
             accessibilityLabel={starCount === 1 ? '1 star' : `${starCount} stars`}
             aria-checked={starCount === value}
-            disabled={!onChange}
             onPress={() => selectRating(starCount)}
             style={styles.star}
           >

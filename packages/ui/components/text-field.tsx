@@ -1,4 +1,4 @@
-import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ComponentRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { maxCompactFontScale, maxFontScale, noOutline, radius, size, spacing } from '../theme/tokens';
 import { typography } from '../theme/typography';
@@ -15,20 +15,11 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   hint?: string;
   /** Fixed text before the value, such as a currency symbol. */
   prefix?: string;
-  trailing?: ReactNode;
   isLarge?: boolean;
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
-export function TextField({
-  label,
-  error,
-  hint,
-  prefix,
-  trailing,
-  isLarge,
-  ...inputProps
-}: TextFieldProps): ReactElement {
+export function TextField({ label, error, hint, prefix, isLarge, ...inputProps }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -65,7 +56,6 @@ export function TextField({
             { color: colors.text },
           ]}
         />
-        {trailing}
       </View>
       {error ? <FieldError message={error} /> : null}
       {hint && !error ? (

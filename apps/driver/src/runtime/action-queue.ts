@@ -52,9 +52,13 @@ export class ActionQueue {
 
   /** Resolves to false if the server did not respond. An action that gets a server error stays queued. */
   flushActions(): Promise<boolean> {
-    if (this.#readQueue().actions.length === 0) return Promise.resolve(true);
+    if (this.isEmpty()) return Promise.resolve(true);
     this.#activeFlush ??= this.#sendQueuedActions().finally(() => (this.#activeFlush = null));
     return this.#activeFlush;
+  }
+
+  isEmpty(): boolean {
+    return this.#readQueue().actions.length === 0;
   }
 
   hasQueuedDropOff(): boolean {

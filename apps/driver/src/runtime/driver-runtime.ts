@@ -4,7 +4,6 @@ import type { DriverServices } from '../device/driver-services';
 import { ActionQueue } from './action-queue';
 import { OfferMonitor } from './offer-monitor';
 import { PositionReporter } from './position-reporter';
-import { QUEUED_ACTIONS } from './queued-actions';
 
 /** The driver app's addition to `AppRuntime`. It also works outside React, in the background location task. */
 interface DriverRuntime {
@@ -24,7 +23,7 @@ export function createDriverRuntime(
   positionReporter.store.subscribe(() => offerMonitor.updateAlert());
   appRuntime.outboxes.add(async () => {
     await actionQueue.flushActions();
-    return appRuntime.localStore.read(QUEUED_ACTIONS).actions.length === 0;
+    return actionQueue.isEmpty();
   });
   return { actionQueue, positionReporter, offerMonitor };
 }

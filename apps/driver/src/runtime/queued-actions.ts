@@ -22,7 +22,7 @@ const queuedActionsSchema = z.object({
   /** True once a send has failed. The screens then show the actions as done, and no longer wait for the server. */
   isDeferred: z.boolean(),
   /** True if the last failed send got an error response, and false if it got no response. */
-  hasServerError: z.boolean().default(false),
+  hasServerError: z.boolean(),
   /** Tells the driver about the last action that the server refused. */
   refusalMessage: z.string().nullable(),
 });

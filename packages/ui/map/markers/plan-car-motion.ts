@@ -1,3 +1,4 @@
+import { calculatePathLengthMeters } from '@campus-ride/domain/geometry/calculate-path-length';
 import {
   calculateBearingDegrees,
   calculateDistanceMeters,
@@ -22,10 +23,6 @@ function listPassedVertices(routePath: readonly Coordinates[], from: Coordinates
 
   const passedCount = Math.max(0, start.remainingPath.length - end.remainingPath.length);
   return start.remainingPath.slice(1, 1 + passedCount);
-}
-
-function measurePath(from: Coordinates, vertices: readonly Coordinates[]): number {
-  return vertices.reduce((sum, vertex, index) => sum + calculateDistanceMeters(vertices[index - 1] ?? from, vertex), 0);
 }
 
 function findPointAlong(from: Coordinates, vertices: readonly Coordinates[], distanceMeters: number): Coordinates {
@@ -57,7 +54,7 @@ export function calculateRouteHeading(pose: CarPose, routePath: readonly Coordin
 /** Equally spaced poses that take a car from `from` to `to`, along `routePath` where both are on it. */
 export function planCarMotion(from: CarPose, to: CarPose, routePath: readonly Coordinates[]): CarPose[] {
   const vertices = [...listPassedVertices(routePath, from, to), to];
-  const lengthMeters = measurePath(from, vertices);
+  const lengthMeters = calculatePathLengthMeters([from, ...vertices]);
   const keyframes: CarPose[] = [];
 
   for (let step = 1; step <= KEYFRAME_COUNT; step++) {

@@ -3,6 +3,7 @@ import { PagedList } from '@campus-ride/client/query/paged-list';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import type { EarningsPeriod } from '@campus-ride/domain/earnings/schemas';
 import { EmptyState } from '@campus-ride/ui/components/empty-state';
+import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
 import { SegmentedControl } from '@campus-ride/ui/components/segmented-control';
 import { Skeleton, SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
 import { Screen } from '@campus-ride/ui/layout/screen';
@@ -45,11 +46,7 @@ export function EarningsScreen(): ReactElement {
             <EarningsSummary earnings={earnings} period={period} />
           </View>
         }
-        skeleton={
-          <SkeletonGroup accessibilityLabel="Loading trips">
-            <SkeletonRows rowCount={3} />
-          </SkeletonGroup>
-        }
+        skeleton={<ListSkeleton accessibilityLabel="Loading trips" rowCount={3} />}
         emptyState={<NoTripsState period={period} />}
       />
     </Screen>

@@ -1,8 +1,8 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import type { Offer } from '@campus-ride/domain/dispatch/driver-state';
 import { formatDistance } from '@campus-ride/domain/fares/format-distance';
+import { formatRideOptions } from '@campus-ride/domain/fares/format-ride-options';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import { formatCount } from '@campus-ride/domain/text/format-count';
 import { formatTime } from '@campus-ride/domain/time/campus-time';
 import { formatEta } from '@campus-ride/domain/time/format-eta';
 import { Badge } from '@campus-ride/ui/components/badge';
@@ -39,10 +39,7 @@ export function OfferPanel({ offer }: { offer: Offer }): ReactElement {
       <View style={styles.header}>
         <LiveRegion role="alert" announcement={`New ride, ${fare}, from ${offer.pickup.name}`} style={styles.summary}>
           <View style={styles.badges}>
-            <Badge
-              tone="primary"
-              label={`${offer.isShared ? 'Shared' : 'Own car'} · ${formatCount(offer.seatCount, 'seat')}`}
-            />
+            <Badge tone="primary" label={formatRideOptions(offer)} />
             <Badge tone={offer.cashDuePesewas > 0 ? 'warning' : 'primary'} label={formatPaymentLabel(offer)} />
             {waypoints.length > 0 && <Badge label="Adds to your trip" />}
             {offer.scheduledFor !== null && <Badge label={`Booked for ${formatTime(offer.scheduledFor)}`} />}

@@ -1,8 +1,15 @@
 import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 
+const MAX_SHORT_NAME_LENGTH = 22;
+
 export function getWaypointKey({ bookingId, kind }: DriverWaypoint): string {
   return `${bookingId}:${kind}`;
+}
+
+/** A long name needs the full width of its row. */
+export function hasLongStopName({ location }: DriverWaypoint): boolean {
+  return location.name.length > MAX_SHORT_NAME_LENGTH;
 }
 
 /** For example `Pick up Ama`. */

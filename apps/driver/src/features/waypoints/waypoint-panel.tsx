@@ -4,26 +4,20 @@ import { formatCount } from '@campus-ride/domain/text/format-count';
 import { formatTime } from '@campus-ride/domain/time/campus-time';
 import { Badge } from '@campus-ride/ui/components/badge';
 import { Banner } from '@campus-ride/ui/components/banner';
-import { Divider } from '@campus-ride/ui/components/divider';
 import { IconButton } from '@campus-ride/ui/components/icon-button';
-import { ListRow } from '@campus-ride/ui/components/list-row';
 import { Text } from '@campus-ride/ui/components/text';
-import { ToneCircle } from '@campus-ride/ui/components/tone-circle';
 import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
-import { maxCompactFontScale, size, spacing } from '@campus-ride/ui/theme/tokens';
+import { maxCompactFontScale, spacing } from '@campus-ride/ui/theme/tokens';
 import { useIsTextLarge } from '@campus-ride/ui/theme/use-is-text-large';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Phone from 'lucide-react-native/icons/phone';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { Fragment, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDriverState } from '../driver-state/use-driver-state';
 import { NavigateButton } from '../position/navigate-button';
+import { LaterWaypointList } from './later-waypoint-list';
 import { WaitTimer } from './wait-timer';
-import { formatPaymentInstruction, formatWaypointAction, getWaypointKey } from './waypoint-labels';
-
-// A longer stop name needs the full width of its row.
-const MAX_SHORT_NAME_LENGTH = 22;
+import { formatPaymentInstruction, formatWaypointAction, hasLongStopName } from './waypoint-labels';
 
 export function WaypointPanel({ waypoint }: { waypoint: DriverWaypoint }): ReactElement {
   const { kind, arrivedAt, noShowAllowedAt } = waypoint;
@@ -41,7 +35,7 @@ export function WaypointPanel({ waypoint }: { waypoint: DriverWaypoint }): React
 function WaypointHeader({ waypoint }: { waypoint: DriverWaypoint }): ReactElement {
   const { location, kind, seatCount, scheduledFor } = waypoint;
   const action = formatWaypointAction(waypoint);
-  const isStacked = useIsTextLarge() || location.name.length > MAX_SHORT_NAME_LENGTH;
+  const isStacked = useIsTextLarge() || hasLongStopName(waypoint);
   const title = (
     <Text role="heading" variant={isStacked ? 'heading' : 'title'}>
       {location.name}
@@ -89,46 +83,6 @@ function PaymentBanner({ waypoint }: { waypoint: DriverWaypoint }): ReactElement
     return <Banner tone="primary" icon={Wallet} title={title} message="Nothing to collect" />;
   }
   return <Banner icon={Banknote} title={title} message={`${waypoint.passengerName} pays in cash`} />;
-}
-
-function LaterWaypointList(): ReactElement | null {
-  const laterWaypoints = useDriverState().waypoints.slice(1);
-
-  if (laterWaypoints.length === 0) return null;
-  return (
-    <View>
-      {laterWaypoints.map((waypoint, index) => (
-        <Fragment key={getWaypointKey(waypoint)}>
-          <Divider isInset={index > 0} />
-          <LaterWaypointRow waypoint={waypoint} sequenceNumber={index + 2} />
-        </Fragment>
-      ))}
-    </View>
-  );
-}
-
-interface LaterWaypointRowProps {
-  waypoint: DriverWaypoint;
-  sequenceNumber: number;
-}
-
-function LaterWaypointRow({ waypoint, sequenceNumber }: LaterWaypointRowProps): ReactElement {
-  const { kind, location, cashDuePesewas } = waypoint;
-  const payment = kind === 'dropOff' ? formatPaymentInstruction(waypoint) : null;
-  const hasBadge = payment !== null && location.name.length <= MAX_SHORT_NAME_LENGTH;
-
-  return (
-    <ListRow
-      title={location.name}
-      subtitle={[formatWaypointAction(waypoint), !hasBadge && payment].filter(Boolean).join(' · ')}
-      leading={
-        <ToneCircle tone="neutral" diameter={size.iconCircle}>
-          <Text variant="captionStrong">{sequenceNumber}</Text>
-        </ToneCircle>
-      }
-      trailing={hasBadge && <Badge tone={cashDuePesewas === 0 ? 'primary' : 'warning'} label={payment} />}
-    />
-  );
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,6 @@ import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import type { Campus } from '@campus-ride/domain/campuses/schemas';
 import type { PaymentMethod } from '@campus-ride/domain/fares/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import { formatCount } from '@campus-ride/domain/text/format-count';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { getBookingPhase, type BookingPhase } from './booking-phase';
 
@@ -10,15 +9,6 @@ export const PAYMENT_METHOD_NAMES: Record<PaymentMethod, string> = { wallet: 'Wa
 
 export function formatLowestFare({ fareTable: { short } }: Campus): string {
   return formatCedis(Math.min(short.discountedPesewas, short.sharedSoloPesewas));
-}
-
-export function formatRideType(isShared: boolean): string {
-  return isShared ? 'Shared' : 'Own car';
-}
-
-/** For example `Shared · 2 seats`. */
-export function formatRideOptions({ isShared, seatCount }: Pick<Booking, 'isShared' | 'seatCount'>): string {
-  return `${formatRideType(isShared)} · ${formatCount(seatCount, 'seat')}`;
 }
 
 export function formatDriverName({ driver }: Booking): string {

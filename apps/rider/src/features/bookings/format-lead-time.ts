@@ -1,4 +1,4 @@
-const MINUTES_PER_HOUR = 60;
+import { MINUTES_PER_HOUR } from '@campus-ride/domain/time/durations';
 
 /** Formats 120 as `2 hours` and 90 as `90 minutes`. */
 export function formatLeadTime(minutes: number): string {

@@ -1,4 +1,5 @@
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import { formatRideOptions } from '@campus-ride/domain/fares/format-ride-options';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
@@ -15,7 +16,7 @@ import { BookingCard, type BookingListItemProps } from './booking-card';
 import { getBookingPhase } from './booking-phase';
 import { openBooking } from './booking-routes';
 import { canCancelBooking, CancelBookingButton } from './cancel-booking-button';
-import { formatPhase, formatRideOptions, PAYMENT_METHOD_NAMES } from './format-booking';
+import { formatPhase, PAYMENT_METHOD_NAMES } from './format-booking';
 
 export function UpcomingBookingCard({ booking, now, isFirst }: BookingListItemProps): ReactElement {
   const { pickup, dropOff, charge, scheduledFor } = booking;

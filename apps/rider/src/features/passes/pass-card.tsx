@@ -10,10 +10,12 @@ import { Icon } from '@campus-ride/ui/components/icon';
 import { ProgressSegments } from '@campus-ride/ui/components/progress-segments';
 import { Text } from '@campus-ride/ui/components/text';
 import { spacing } from '@campus-ride/ui/theme/tokens';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PASS_ICONS } from './pass-icons';
 
+const PASS_ICONS = { bundle: Ticket, pass: CalendarDays };
 const MAX_SEGMENT_COUNT = 30;
 
 export function PassCard({ pass, now }: { pass: Pass; now: Date }): ReactElement {

@@ -1,17 +1,14 @@
-import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { FormHeading } from '@campus-ride/client/forms/form-heading';
 import { formatPhoneFieldValue, PHONE_FIELD } from '@campus-ride/client/forms/text-fields';
 import { useTextForm } from '@campus-ride/client/forms/use-text-form';
 import { useProfile } from '@campus-ride/client/profile/use-profile';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Button } from '@campus-ride/ui/components/button';
 import { ListRow } from '@campus-ride/ui/components/list-row';
-import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
 import { TextField } from '@campus-ride/ui/components/text-field';
-import { ConfirmDialog } from '@campus-ride/ui/layout/confirm-dialog';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -22,8 +19,8 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { usePassesQuery } from '../passes/queries';
 import { useWalletQuery } from '../wallet/queries';
+import { DeleteAccountDialog } from './delete-account-dialog';
 import { formatPassLoss } from './format-pass-loss';
-import { useDeleteAccountMutation } from './queries';
 
 const CONSEQUENCES = [
   { icon: CalendarX, title: 'Future rides are cancelled', subtitle: 'Your routines stop too.' },
@@ -48,15 +45,13 @@ export function DeleteAccountScreen(): ReactElement {
     );
   }
 
-  const skeleton = (
-    <SkeletonGroup accessibilityLabel="Loading your balance">
-      <SkeletonRows rowCount={CONSEQUENCES.length} />
-    </SkeletonGroup>
-  );
   return (
     <Screen navigation="back">
       <DeleteAccountHeading />
-      <QueryFallback query={walletQuery.data ? passesQuery : walletQuery} skeleton={skeleton} />
+      <QueryFallback
+        query={walletQuery.data ? passesQuery : walletQuery}
+        skeleton={<ListSkeleton accessibilityLabel="Loading your balance" rowCount={CONSEQUENCES.length} />}
+      />
     </Screen>
   );
 }
@@ -108,34 +103,5 @@ function DeleteAccountForm({ balancePesewas, passLossText }: DeleteAccountFormPr
         />
       )}
     </Screen>
-  );
-}
-
-interface DeleteAccountDialogProps extends DeleteAccountFormProps {
-  payoutPhone: string;
-  onCancel: () => void;
-}
-
-function DeleteAccountDialog({
-  balancePesewas,
-  passLossText,
-  payoutPhone,
-  onCancel,
-}: DeleteAccountDialogProps): ReactElement {
-  const deleteMutation = useDeleteAccountMutation();
-  const refundMessage = `We’ll send ${formatCedis(balancePesewas)} to ${formatPhoneNumber(payoutPhone)}.`;
-  const walletMessage = balancePesewas > 0 ? refundMessage : 'Your wallet is empty, so there’s nothing to refund.';
-
-  return (
-    <ConfirmDialog
-      title="Delete your account for good?"
-      message={passLossText === null ? walletMessage : `${passLossText}. ${walletMessage}`}
-      confirmLabel="Yes, delete it"
-      cancelLabel="Keep my account"
-      isLoading={deleteMutation.isPending}
-      error={deleteMutation.error && getErrorMessage(deleteMutation.error)}
-      onConfirm={() => deleteMutation.mutate({ expectedBalancePesewas: balancePesewas, payoutPhone })}
-      onCancel={onCancel}
-    />
   );
 }

@@ -1,5 +1,6 @@
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { formatDistance } from '@campus-ride/domain/fares/format-distance';
+import { formatRideOptions } from '@campus-ride/domain/fares/format-ride-options';
 import type { DiscountKind } from '@campus-ride/domain/fares/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatTime } from '@campus-ride/domain/time/campus-time';
@@ -7,7 +8,6 @@ import { DetailRow } from '@campus-ride/ui/components/detail-row';
 import { Divider } from '@campus-ride/ui/components/divider';
 import { RouteSummary } from '@campus-ride/ui/components/route-summary';
 import type { ReactElement } from 'react';
-import { formatRideOptions } from '../bookings/format-booking';
 import { RouteCard } from '../bookings/route-card';
 
 const DISCOUNT_NAMES: Record<DiscountKind, string> = { wallet: 'Wallet discount', advance: 'Book-ahead discount' };

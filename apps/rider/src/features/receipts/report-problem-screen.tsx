@@ -10,6 +10,7 @@ import {
   problemReportSchema,
   type ProblemCategory,
 } from '@campus-ride/domain/bookings/schemas';
+import { EMERGENCY_NUMBER } from '@campus-ride/domain/sos/schemas';
 import { Banner } from '@campus-ride/ui/components/banner';
 import { Button } from '@campus-ride/ui/components/button';
 import { Chip } from '@campus-ride/ui/components/chip';
@@ -28,7 +29,7 @@ const CATEGORY_TEXTS: Record<ProblemCategory, { label: string; hint: string }> =
   lostItem: { label: 'Lost item', hint: 'Say what it looks like and where you sat.' },
   fare: { label: 'Fare or payment', hint: 'Say what you paid and what you expected to pay.' },
   driver: { label: 'Driver or car', hint: 'Your report goes to the campus operator, not to the driver.' },
-  safety: { label: 'Safety', hint: 'If you’re in danger now, call 112.' },
+  safety: { label: 'Safety', hint: `If you’re in danger now, call ${EMERGENCY_NUMBER}.` },
   other: { label: 'Something else', hint: 'The more detail you give, the faster we can help.' },
 };
 

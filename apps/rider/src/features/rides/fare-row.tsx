@@ -1,8 +1,9 @@
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import { formatRideOptions } from '@campus-ride/domain/fares/format-ride-options';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { DetailRow } from '@campus-ride/ui/components/detail-row';
 import type { ReactElement } from 'react';
-import { formatRideOptions, PAYMENT_METHOD_NAMES } from '../bookings/format-booking';
+import { PAYMENT_METHOD_NAMES } from '../bookings/format-booking';
 
 export function FareRow({ booking }: { booking: Booking }): ReactElement {
   const { paymentMethod, remainderMethod, amountDuePesewas } = booking.charge;

@@ -1,4 +1,5 @@
 import type { Booking, CancellationReason } from '@campus-ride/domain/bookings/schemas';
+import { formatRideOptions } from '@campus-ride/domain/fares/format-ride-options';
 import { Card } from '@campus-ride/ui/components/card';
 import { DetailRow } from '@campus-ride/ui/components/detail-row';
 import { Divider } from '@campus-ride/ui/components/divider';
@@ -6,7 +7,6 @@ import { EmptyState } from '@campus-ride/ui/components/empty-state';
 import { RouteSummary } from '@campus-ride/ui/components/route-summary';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import type { ReactElement } from 'react';
-import { formatRideOptions } from '../bookings/format-booking';
 import { ReportProblemButton } from '../receipts/report-problem-button';
 import { RebookingActions } from './rebooking-actions';
 

@@ -1,13 +1,7 @@
-import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
+import { useServerTimeSelector } from '@campus-ride/client/time/use-server-time-selector';
 import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
-import { useSyncExternalStore } from 'react';
 
 const STALE_POSITION_AGE_MS = 30 * SECOND_MS;
-
-function watchSeconds(listener: () => void): () => void {
-  const intervalId = setInterval(listener, SECOND_MS);
-  return () => clearInterval(intervalId);
-}
 
 function formatPositionAge(ageMs: number): string | null {
   if (ageMs < STALE_POSITION_AGE_MS) return null;
@@ -17,8 +11,7 @@ function formatPositionAge(ageMs: number): string | null {
 
 /** Null while the position is recent. The caller re-renders only when the label changes. */
 export function useStalePositionLabel(reportedAt: string | undefined): string | null {
-  const { serverClock } = useAppRuntime();
-  return useSyncExternalStore(watchSeconds, () =>
-    reportedAt === undefined ? null : formatPositionAge(serverClock.now().getTime() - Date.parse(reportedAt)),
+  return useServerTimeSelector((now) =>
+    reportedAt === undefined ? null : formatPositionAge(now.getTime() - Date.parse(reportedAt)),
   );
 }

@@ -1,5 +1,6 @@
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
+import { formatRideOptions } from '@campus-ride/domain/fares/format-ride-options';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { Routine } from '@campus-ride/domain/routines/schemas';
 import { formatDay, formatTime } from '@campus-ride/domain/time/campus-time';
@@ -13,7 +14,6 @@ import { radius, spacing } from '@campus-ride/ui/theme/tokens';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { formatRideOptions } from '../bookings/format-booking';
 import { useSetRoutineStatusMutation } from './queries';
 import { openRoutineEditor } from './routine-routes';
 import { parseRoutineTime } from './routine-time';

@@ -1,10 +1,10 @@
+import { formatRideType } from '@campus-ride/domain/fares/format-ride-options';
 import { MAX_SEAT_COUNT } from '@campus-ride/domain/fares/schemas';
 import { Chip } from '@campus-ride/ui/components/chip';
 import { SectionHeader } from '@campus-ride/ui/components/section-header';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatRideType } from '../bookings/format-booking';
 import { SeatStepper } from '../bookings/seat-stepper';
 import { PaymentRow } from '../payment-choice/payment-row';
 import type { PaymentSources } from '../payment-choice/price-trip';

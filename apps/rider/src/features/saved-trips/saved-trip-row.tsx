@@ -1,3 +1,4 @@
+import { formatRideOptions, formatRideType } from '@campus-ride/domain/fares/format-ride-options';
 import type { SavedTrip } from '@campus-ride/domain/saved-trips/schemas';
 import { Divider } from '@campus-ride/ui/components/divider';
 import { ListRow } from '@campus-ride/ui/components/list-row';
@@ -7,7 +8,6 @@ import { useIsTextLarge } from '@campus-ride/ui/theme/use-is-text-large';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatRideOptions, formatRideType } from '../bookings/format-booking';
 import { useOpenSavedTrip } from './use-open-saved-trip';
 
 interface SavedTripRowProps {

@@ -32,9 +32,8 @@ export function BookingFooter({ draft, tariff }: { draft: BookingDraft; tariff: 
   const isSubmitting = bookingMutation.isPending || bookingMutation.isSuccess;
   // After a lost response, the available balance may be low because this booking exists already.
   const isTopUpOffered = price.isTopUpRequired && !isSubmitting && !isTransientError(bookingMutation.error);
-  const isGroup = draft.invitees.length > 0;
   // A short screen needs the note's height for the options, but a group's share must be explained.
-  const isNoteShown = (isGroup || !isShort) && !isBlocked && !isErrorShown;
+  const isNoteShown = (draft.isGroup || !isShort) && !isBlocked && !isErrorShown;
 
   function bookTrip(): void {
     playHaptic('impact');
@@ -60,7 +59,7 @@ export function BookingFooter({ draft, tariff }: { draft: BookingDraft; tariff: 
       />
       {isNoteShown && (
         <Text variant="caption" color="textSecondary" align="center">
-          {isGroup ? `Your share of ${formatCedis(price.fare.farePesewas)}` : 'Fixed fare'}. Free to cancel before
+          {draft.isGroup ? `Your share of ${formatCedis(price.fare.farePesewas)}` : 'Fixed fare'}. Free to cancel before
           pickup.
         </Text>
       )}

@@ -17,7 +17,6 @@ export function PassengerChip({ draft }: { draft: BookingDraft }): ReactElement 
   const [openSheet, setOpenSheet] = useState<'kind' | 'guest' | 'group' | null>(null);
   // Held outside the sheet, so that closing the sheet loses no typed text.
   const guestForm = useContactForm(draft.guest);
-  const isGroup = draft.invitees.length > 0;
 
   function closeSheet(): void {
     setOpenSheet(null);
@@ -36,7 +35,7 @@ export function PassengerChip({ draft }: { draft: BookingDraft }): ReactElement 
     <>
       <Chip
         variant="floating"
-        icon={isGroup ? UsersRound : UserRound}
+        icon={draft.isGroup ? UsersRound : UserRound}
         label={formatPassengers(draft)}
         hasChevron
         onPress={() => setOpenSheet('kind')}
@@ -60,7 +59,7 @@ export function PassengerChip({ draft }: { draft: BookingDraft }): ReactElement 
   );
 }
 
-function formatPassengers({ guest, invitees }: BookingDraft): string {
-  if (invitees.length > 0) return `With ${formatFirstNames(invitees)}`;
+function formatPassengers({ isGroup, guest, invitees }: BookingDraft): string {
+  if (isGroup) return `With ${formatFirstNames(invitees)}`;
   return guest ? `For ${getFirstName(guest.name)}` : 'For me';
 }

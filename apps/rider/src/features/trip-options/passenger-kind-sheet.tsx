@@ -15,7 +15,6 @@ interface PassengerKindSheetProps {
 
 export function PassengerKindSheet({ draft, onSelect, onClose }: PassengerKindSheetProps): ReactElement {
   const isForGuest = draft.guest !== null;
-  const isGroup = draft.invitees.length > 0;
 
   return (
     <ModalSheet title="Who’s riding?" onClose={onClose}>
@@ -24,7 +23,7 @@ export function PassengerKindSheet({ draft, onSelect, onClose }: PassengerKindSh
           icon={UserRound}
           title="For me"
           subtitle="You pay for every seat you book"
-          isSelected={!isForGuest && !isGroup}
+          isSelected={!isForGuest && !draft.isGroup}
           hasDivider
           onPress={() => onSelect('self')}
         />
@@ -32,7 +31,7 @@ export function PassengerKindSheet({ draft, onSelect, onClose }: PassengerKindSh
           icon={UsersRound}
           title="With friends"
           subtitle="Each pays their own share"
-          isSelected={isGroup}
+          isSelected={draft.isGroup}
           hasDivider
           onPress={() => onSelect('group')}
         />

@@ -1,3 +1,4 @@
+import { formatRideType } from '@campus-ride/domain/fares/format-ride-options';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Badge } from '@campus-ride/ui/components/badge';
 import { Text } from '@campus-ride/ui/components/text';
@@ -8,7 +9,6 @@ import { useIsShortLayout } from '@campus-ride/ui/theme/use-is-short-layout';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { formatRideType } from '../bookings/format-booking';
 import type { TripPrice } from '../payment-choice/price-trip';
 
 interface RideTypeOptionProps {

@@ -84,7 +84,7 @@ function TripCaption({ draft }: { draft: BookingDraft }): ReactElement {
 }
 
 function SeatControl({ draft }: { draft: BookingDraft }): ReactElement {
-  if (draft.invitees.length > 0) return <Chip icon={UsersRound} label={formatCount(draft.seatCount, 'seat')} />;
+  if (draft.isGroup) return <Chip icon={UsersRound} label={formatCount(draft.seatCount, 'seat')} />;
   return <SeatStepper seatCount={draft.seatCount} onChange={(seatCount) => draft.updateOptions({ seatCount })} />;
 }
 

@@ -31,6 +31,7 @@ interface TripOptions extends DraftTrip {
 
 /** The rider's choices, the values derived from them, and the functions that change them. */
 export interface BookingDraft extends TripOptions {
+  isGroup: boolean;
   campusId: string;
   now: Date;
   windowError: BookingWindowError | null;
@@ -45,13 +46,15 @@ export function useBookingDraft(trip: DraftTrip): BookingDraft {
   const [options, setOptions] = useState<TripOptions>({ ...trip, scheduledFor: null });
   const [paymentChoice, setPaymentChoice] = useStoredValue(STORED_PAYMENT_CHOICE);
   const { scheduledFor, guest, invitees } = options;
+  const isGroup = invitees.length > 0;
   // A scheduled pickup can lose its discount, or leave the booking window, while the screen is open.
   const now = useServerTime(scheduledFor ? SECOND_MS : MINUTE_MS);
   const paymentSources = usePaymentSources({ campusId, pickupAt: scheduledFor ?? now, isForGuest: guest !== null });
 
   return {
     ...options,
-    seatCount: invitees.length > 0 ? invitees.length + 1 : options.seatCount,
+    seatCount: isGroup ? invitees.length + 1 : options.seatCount,
+    isGroup,
     campusId,
     now,
     windowError: scheduledFor && findBookingWindowError(scheduledFor, now),
@@ -63,12 +66,7 @@ export function useBookingDraft(trip: DraftTrip): BookingDraft {
 }
 
 export function priceDraft(tariff: Tariff, draft: BookingDraft): TripPrice {
-  const { seatCount, isShared, scheduledFor, now } = draft;
-  const options = {
-    seatCount,
-    isShared,
-    isGroup: draft.invitees.length > 0,
-    leadTimeMs: calculateLeadTimeMs(scheduledFor, now),
-  };
+  const { seatCount, isShared, isGroup, scheduledFor, now } = draft;
+  const options = { seatCount, isShared, isGroup, leadTimeMs: calculateLeadTimeMs(scheduledFor, now) };
   return priceTrip(tariff, options, draft.paymentChoice, draft.paymentSources);
 }

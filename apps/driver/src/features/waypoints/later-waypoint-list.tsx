@@ -1,0 +1,51 @@
+import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
+import { Badge } from '@campus-ride/ui/components/badge';
+import { Divider } from '@campus-ride/ui/components/divider';
+import { ListRow } from '@campus-ride/ui/components/list-row';
+import { Text } from '@campus-ride/ui/components/text';
+import { ToneCircle } from '@campus-ride/ui/components/tone-circle';
+import { size } from '@campus-ride/ui/theme/tokens';
+import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useDriverState } from '../driver-state/use-driver-state';
+import { formatPaymentInstruction, formatWaypointAction, getWaypointKey, hasLongStopName } from './waypoint-labels';
+
+export function LaterWaypointList(): ReactElement | null {
+  const laterWaypoints = useDriverState().waypoints.slice(1);
+
+  if (laterWaypoints.length === 0) return null;
+  return (
+    <View>
+      {laterWaypoints.map((waypoint, index) => (
+        <Fragment key={getWaypointKey(waypoint)}>
+          <Divider isInset={index > 0} />
+          <LaterWaypointRow waypoint={waypoint} sequenceNumber={index + 2} />
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+interface LaterWaypointRowProps {
+  waypoint: DriverWaypoint;
+  sequenceNumber: number;
+}
+
+function LaterWaypointRow({ waypoint, sequenceNumber }: LaterWaypointRowProps): ReactElement {
+  const { kind, location, cashDuePesewas } = waypoint;
+  const payment = kind === 'dropOff' ? formatPaymentInstruction(waypoint) : null;
+  const hasBadge = payment !== null && !hasLongStopName(waypoint);
+
+  return (
+    <ListRow
+      title={location.name}
+      subtitle={[formatWaypointAction(waypoint), !hasBadge && payment].filter(Boolean).join(' · ')}
+      leading={
+        <ToneCircle tone="neutral" diameter={size.iconCircle}>
+          <Text variant="captionStrong">{sequenceNumber}</Text>
+        </ToneCircle>
+      }
+      trailing={hasBadge && <Badge tone={cashDuePesewas === 0 ? 'primary' : 'warning'} label={payment} />}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
+import type { ReactElement } from 'react';
+import { useDeleteAccountMutation } from './queries';
+
+interface DeleteAccountDialogProps {
+  balancePesewas: number;
+  passLossText: string | null;
+  payoutPhone: string;
+  onCancel: () => void;
+}
+
+export function DeleteAccountDialog({
+  balancePesewas,
+  passLossText,
+  payoutPhone,
+  onCancel,
+}: DeleteAccountDialogProps): ReactElement {
+  const deleteMutation = useDeleteAccountMutation();
+  const refundMessage = `We’ll send ${formatCedis(balancePesewas)} to ${formatPhoneNumber(payoutPhone)}.`;
+  const walletMessage = balancePesewas > 0 ? refundMessage : 'Your wallet is empty, so there’s nothing to refund.';
+
+  return (
+    <MutationDialog
+      title="Delete your account for good?"
+      message={passLossText === null ? walletMessage : `${passLossText}. ${walletMessage}`}
+      confirmLabel="Yes, delete it"
+      cancelLabel="Keep my account"
+      mutation={deleteMutation}
+      onConfirm={() => deleteMutation.mutate({ expectedBalancePesewas: balancePesewas, payoutPhone })}
+      onCancel={onCancel}
+    />
+  );
+}
