@@ -30,7 +30,7 @@ export function CallScreen({
 }: CallControlsProps & { onMinimize: () => void }): ReactElement {
   const { call, phase } = state;
   const statusText = useCallStatusText(state);
-  const status = (
+  const statusLabel = (
     <Text
       variant="subheading"
       color={phase === 'reconnecting' ? 'accent' : 'onBrandSurface'}
@@ -58,9 +58,9 @@ export function CallScreen({
         </Text>
         <Text color="onBrandSurfaceSecondary">{`Your ${call.peerRole}`}</Text>
         {phase === 'active' ? (
-          status
+          statusLabel
         ) : (
-          <LiveRegion announcement={`${call.peerName}, ${statusText}`}>{status}</LiveRegion>
+          <LiveRegion announcement={`${call.peerName}, ${statusText}`}>{statusLabel}</LiveRegion>
         )}
       </CallLayout>
     </>

@@ -52,7 +52,7 @@ export interface NotificationService {
   getPushToken(): Promise<string | null>;
   unregisterPush(): Promise<void>;
   showNotification(notification: Notification): Promise<void>;
-  /** Removes the displayed notifications, and forgets any press that has not been handled. */
+  /** Removes the displayed notifications, and discards any press that has not been handled. */
   dismissNotifications(): Promise<void>;
   /** Whether a push that arrives while the app is in the foreground is displayed. */
   setForegroundPushVisible(isVisible: boolean): void;

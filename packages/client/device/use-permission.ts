@@ -4,7 +4,7 @@ import type { PermissionStatus } from '../device-types/device-services';
 import { useDeviceServices } from './use-device-services';
 
 interface Permission {
-  /** Undefined until the system has answered. Read again when the app returns from the system settings. */
+  /** Undefined until the first read completes. Read again when the app returns from the system settings. */
   status: PermissionStatus | undefined;
   requestPermission: (onGranted?: () => void) => void;
 }

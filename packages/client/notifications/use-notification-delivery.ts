@@ -22,14 +22,14 @@ export function useNotificationDelivery(appName: AppName): void {
   const isPushRegistered = usePushRegistrationQuery(appName).data === true;
   useNotificationPrompt();
 
-  function shouldDisplay({ target }: Notification): boolean {
+  function shouldDisplayNotification({ target }: Notification): boolean {
     return isPermitted && isTargetForApp(target, appName) && (focusManager.isFocused() || !isPushRegistered);
   }
 
   useUserMessages((message) => {
     if (message.type !== 'notification') return;
     void refreshQueries(queryClient, NOTIFICATIONS_QUERY_KEY);
-    if (shouldDisplay(message.notification))
+    if (shouldDisplayNotification(message.notification))
       notifications.showNotification(message.notification).catch(errorReporter.reportError);
   });
 

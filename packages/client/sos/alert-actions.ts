@@ -14,8 +14,8 @@ import type { AppRuntime } from '../runtime/app-runtime';
 import { findAlert, saveAlert, STORED_ALERTS, updateReport, type StoredAlert } from './stored-alerts';
 import { syncAlert } from './sync-alerts';
 
-// A phone with no data left still reports a connection, so only a reply shows that the server is reachable.
-const REPLY_TIMEOUT_MS = 5 * SECOND_MS;
+// A phone with no data left still reports a connection, so only a response shows that the server is reachable.
+const RESPONSE_TIMEOUT_MS = 5 * SECOND_MS;
 const CACHED_POSITION_TIMEOUT_MS = 300;
 const MAX_POSITION_AGE_MS = 2 * MINUTE_MS;
 
@@ -78,7 +78,7 @@ async function fallBackToComposer(context: SosContext, unsentAlert: StoredAlert)
 
 async function deliverAlert(context: SosContext, raisedAlert: StoredAlert): Promise<void> {
   const { localStore, serverClock, services } = context.runtime;
-  const replyDeadlineMs = Date.now() + REPLY_TIMEOUT_MS;
+  const responseDeadlineMs = Date.now() + RESPONSE_TIMEOUT_MS;
 
   const coordinates = await readCachedPosition(services);
   if (coordinates) {
@@ -87,7 +87,7 @@ async function deliverAlert(context: SosContext, raisedAlert: StoredAlert): Prom
   }
 
   const alert = findAlert(localStore, raisedAlert.id) ?? raisedAlert;
-  const isSynced = await syncAlert(context.runtime, alert.id, replyDeadlineMs - Date.now());
+  const isSynced = await syncAlert(context.runtime, alert.id, responseDeadlineMs - Date.now());
   if (!isSynced) await fallBackToComposer(context, alert);
 }
 
@@ -119,7 +119,7 @@ export async function markAlertSafe(context: SosContext, alert: StoredAlert): Pr
     report: { ...alert.report, isMarkedSafe: true },
     syncStatus: 'pending',
   });
-  if (await syncAlert(context.runtime, alert.id, REPLY_TIMEOUT_MS)) return;
+  if (await syncAlert(context.runtime, alert.id, RESPONSE_TIMEOUT_MS)) return;
 
   // Offline, the sync fails while the confirmation dialog is still closing.
   await waitForModalDismissal();

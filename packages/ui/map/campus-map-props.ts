@@ -10,10 +10,10 @@ export interface MapRoute {
 }
 
 export interface MapCar extends Coordinates {
-  /** A car glides between positions while its `markerId` is unchanged. */
+  /** A car is animated between positions while its `markerId` is unchanged. */
   markerId: string;
   headingDegrees: number;
-  /** The car glides along this route, which is drawn from the car onwards. */
+  /** The car is animated along this route, which is drawn from the car onwards. */
   route?: MapRoute;
   /** Fades the car and labels it, for example "Last seen 45 s ago". */
   staleLabel?: string | null;

@@ -16,7 +16,7 @@ interface MapFallbackProps extends MapContentProps {
   action?: { label: string; onPress: () => void };
 }
 
-/** Takes the map's place, and gives its content as text. */
+/** Replaces the map, and renders its content as text. */
 export function MapFallback({ reason, action, padding, fallback, ...content }: MapFallbackProps): ReactElement {
   const { colors } = useTheme();
 

@@ -15,7 +15,7 @@ export function useCarMotion({ lat, lng, headingDegrees }: CarPose, routePath: r
   const motion = { lat: useSharedValue(lat), lng: useSharedValue(lng), headingDegrees: useSharedValue(headingDegrees) };
   const previousReportMs = useRef<number | null>(null);
 
-  const animateTo = useEffectEvent((target: CarPose, elapsedMs: number) => {
+  const animateToPose = useEffectEvent((target: CarPose, elapsedMs: number) => {
     const current = { lat: motion.lat.get(), lng: motion.lng.get(), headingDegrees: motion.headingDegrees.get() };
     const keyframes = planCarMotion(current, target, routePath);
     const durationMs = Math.min(Math.max(elapsedMs, MIN_DURATION_MS), MAX_DURATION_MS);
@@ -27,7 +27,8 @@ export function useCarMotion({ lat, lng, headingDegrees }: CarPose, routePath: r
 
   useEffect(() => {
     const nowMs = performance.now();
-    if (previousReportMs.current !== null) animateTo({ lat, lng, headingDegrees }, nowMs - previousReportMs.current);
+    if (previousReportMs.current !== null)
+      animateToPose({ lat, lng, headingDegrees }, nowMs - previousReportMs.current);
     previousReportMs.current = nowMs;
   }, [lat, lng, headingDegrees]);
 

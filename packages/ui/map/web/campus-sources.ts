@@ -6,7 +6,7 @@ import type { GeoJSONSourceSpecification } from 'maplibre-gl';
 import { createBoundaryMask } from '../boundary-mask';
 import type { CampusMapProps } from '../campus-map-props';
 
-export function toLineString(path: readonly Coordinates[]): LineString {
+export function convertToLineString(path: readonly Coordinates[]): LineString {
   return { type: 'LineString', coordinates: path.map(({ lat, lng }) => [lng, lat]) };
 }
 
@@ -15,11 +15,11 @@ function createFeature(geometry: Geometry, properties: Feature['properties'] = {
 }
 
 function createAreaFeature(ring: string): Feature {
-  return createFeature({ type: 'Polygon', coordinates: [toLineString(decodePolyline(ring)).coordinates] });
+  return createFeature({ type: 'Polygon', coordinates: [convertToLineString(decodePolyline(ring)).coordinates] });
 }
 
 function createRoadFeature({ kind, name, polyline }: MapRoad): Feature {
-  return createFeature(toLineString(decodePolyline(polyline)), { kind, name });
+  return createFeature(convertToLineString(decodePolyline(polyline)), { kind, name });
 }
 
 function createStopFeature({ name, category, lat, lng }: Stop): Feature {

@@ -4,7 +4,7 @@ import type { GeoJSONSource, Map as MapLibreMap, SymbolLayerSpecification } from
 import { useId, useLayoutEffect } from 'react';
 import type { ScreenPoint, Size } from '../camera/projection';
 import { CALLOUT_BOX } from '../markers/calculate-callout-anchor';
-import { toLineString } from './campus-sources';
+import { convertToLineString } from './campus-sources';
 import { useMap } from './map-context';
 
 // Smaller than a marker, because each label adds its own padding.
@@ -70,7 +70,7 @@ export function MarkerObstacles({ positions }: { positions: readonly Coordinates
   }, [map, id]);
 
   useLayoutEffect(() => {
-    const { coordinates } = toLineString(decodePolyline(encodedPositions));
+    const { coordinates } = convertToLineString(decodePolyline(encodedPositions));
     void map.getSource<GeoJSONSource>(id)?.setData({ type: 'MultiPoint', coordinates });
   }, [map, id, encodedPositions]);
 

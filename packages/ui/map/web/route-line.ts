@@ -3,7 +3,7 @@ import { useId, useLayoutEffect } from 'react';
 import { useTheme } from '../../theme/use-theme';
 import { ROUTE_WIDTH } from '../map-metrics';
 import type { RouteLineProps } from '../platform-map-props';
-import { toLineString } from './campus-sources';
+import { convertToLineString } from './campus-sources';
 import { addLabelObstacles } from './label-obstacles';
 import { useMap } from './map-context';
 
@@ -40,7 +40,7 @@ export function RouteLine({ path, isDotted }: RouteLineProps): null {
   }, [map, id, colors, isDotted]);
 
   useLayoutEffect(() => {
-    void map.getSource<GeoJSONSource>(id)?.setData(toLineString(path));
+    void map.getSource<GeoJSONSource>(id)?.setData(convertToLineString(path));
   }, [map, id, path]);
 
   return null;

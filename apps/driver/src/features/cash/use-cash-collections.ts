@@ -12,7 +12,7 @@ const POSTPONED_BOOKING_IDS: StoredValue<string[]> = {
 
 interface CashCollections {
   dueCollections: CashCollection[];
-  /** Cash that the rider has not paid yet. It stays due on the server, and does not hold up the next waypoint. */
+  /** Cash that the rider has not paid yet. It stays due on the server, and does not block the next waypoint. */
   postponedCollections: CashCollection[];
   setPostponed: (bookingId: string, isPostponed: boolean) => void;
 }

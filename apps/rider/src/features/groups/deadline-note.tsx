@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 
 const MAX_COUNTDOWN_SECONDS = 600;
 
-/** Completes `action` with a countdown, or with a time of day while `deadlineAt` is far off. */
+/** Completes `action` with the time of `deadlineAt`, or with a countdown in the last `MAX_COUNTDOWN_SECONDS`. */
 export function DeadlineNote({ action, deadlineAt }: { action: string; deadlineAt: string }): ReactElement {
   const now = useServerTime();
   const remainingSeconds = calculateSecondsUntil(new Date(deadlineAt), now);

@@ -14,14 +14,14 @@ import { formatPhase } from '../bookings/format-booking';
 export function UpcomingBookingBanner({ booking }: { booking: Booking }): ReactElement {
   const { id, guest, routineId, scheduledFor, searchStartedAt, dropOff } = booking;
   const now = useServerTime(MINUTE_MS);
-  const status = scheduledFor && !searchStartedAt ? formatDayAndTime(scheduledFor, now) : formatPhase(booking);
+  const statusText = scheduledFor && !searchStartedAt ? formatDayAndTime(scheduledFor, now) : formatPhase(booking);
   const ownRideIcon = routineId ? Repeat : CalendarClock;
 
   return (
     <Banner
       tone="primary"
       icon={guest ? User : ownRideIcon}
-      title={`${status} · ${guest ? `For ${getFirstName(guest.name)}` : dropOff.name}`}
+      title={`${statusText} · ${guest ? `For ${getFirstName(guest.name)}` : dropOff.name}`}
       onPress={() => openBooking(id)}
     />
   );
