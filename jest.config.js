@@ -22,8 +22,22 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
+function createBabelTransform(platform) {
+  const [transformerPath, options] = require(`jest-expo/${platform}/jest-preset`).transform[BABEL_PATTERN];
+  return [
+    transformerPath,
+    {
+      ...options,
+      // Reanimated is mocked, so worklets need no compiling.
+      presets: options.presets.map((preset) => [preset, { worklets: false, reanimated: false }]),
+      // As in Metro. Without it, Babel also rewrites the syntax that Hermes supports.
+      caller: { ...options.caller, engine: 'hermes' },
+    },
+  ];
+}
+
 function createProject(platform) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const babelTransform = createBabelTransform(platform);
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
@@ -34,12 +48,15 @@ function createProject(platform) {
     testEnvironment: '<rootDir>/test/support/native/test-environment.cjs',
     setupFiles: ['<rootDir>/test/support/native/mock-native-modules.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/support/native/configure-tests.ts'],
+    clearMocks: true,
+    restoreMocks: true,
     resolver: 'react-native-reanimated/jest/resolver',
     // The es6 build has no CommonJS entry point.
     moduleNameMapper: { '^libphonenumber-js/core/es6$': 'libphonenumber-js/core' },
     transform: {
       [NODE_MODULE_PATTERN]: '<rootDir>/test/support/native/node-module-transformer.cjs',
-      '\\.mjs$': preset.transform[BABEL_PATTERN],
+      [BABEL_PATTERN]: babelTransform,
+      '\\.mjs$': babelTransform,
     },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   };

@@ -25,8 +25,6 @@ const GRANTED_PERMISSION = {
   expires: 'never',
 } as const;
 
-beforeEach(() => jest.clearAllMocks());
-
 describe('location permission', () => {
   function mockDeniedPermission(canAskAgain: boolean) {
     jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue({ ...DENIED_PERMISSION, canAskAgain });

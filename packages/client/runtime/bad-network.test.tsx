@@ -156,8 +156,6 @@ describe('a screen that throws', () => {
     return device;
   }
 
-  afterEach(() => jest.mocked(console.error).mockRestore());
-
   test('is reported', async () => {
     const device = await restartWithCorruptCache();
 

@@ -1,10 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
-beforeEach(() => {
-  jest.mocked(openAuthSessionAsync).mockClear();
-});
-
 export function findOpenedPageUrl() {
   return waitFor(() => {
     const pageUrl = jest.mocked(openAuthSessionAsync).mock.lastCall?.[0];

@@ -106,5 +106,6 @@ jest.mock('react-native-maps', () => {
     useEffect(() => void handleMount(), []);
     return <View testID="map-view" {...{ ...props, onRegionChangeComplete: moveToRegion }} />;
   }
-  return { __esModule: true, default: MapView, Marker: View, Polyline: View, Polygon: View, Circle: View };
+  // A campus has hundreds of shapes, and a host component renders faster than the preset's `View`.
+  return { __esModule: true, default: MapView, Marker: View, Polyline: 'Polyline', Polygon: 'Polygon', Circle: View };
 });

@@ -198,7 +198,7 @@ describe('without a map', () => {
 
   test('only Android needs a Google Maps key to mount the map', async () => {
     const { openApp } = await setUpRider();
-    const replacedConfig = jest.replaceProperty(Constants, 'expoConfig', {
+    jest.replaceProperty(Constants, 'expoConfig', {
       name: 'Campus Ride',
       slug: 'campus-ride',
       scheme: 'campusride',
@@ -206,9 +206,7 @@ describe('without a map', () => {
 
     await openApp();
     await screen.findByText('Where to?');
-    const mapCount = screen.queryAllByTestId('map-view').length;
-    replacedConfig.restore();
 
-    expect(mapCount).toBe(Platform.select({ android: 0, ios: 1 }));
+    expect(screen.queryAllByTestId('map-view')).toHaveLength(Platform.select({ android: 0, ios: 1 }));
   });
 });

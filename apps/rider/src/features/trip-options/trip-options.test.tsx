@@ -12,6 +12,7 @@ import {
   selectPaymentMethod,
   selectRadio,
 } from '@campus-ride/test-support/native/trip-options-screen';
+import { setWindowSize } from '@campus-ride/test-support/native/window-size';
 import { disableRouter } from '@campus-ride/test-support/trip-options';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
@@ -26,6 +27,8 @@ beforeEach(async () => {
 });
 
 test('names both stops on a short screen', async () => {
+  setWindowSize({ width: 320, height: 568 });
+
   await openTripOptions(app, { rider });
 
   expect(await screen.findByText('Unity Hall to Main Library')).toBeOnTheScreen();
