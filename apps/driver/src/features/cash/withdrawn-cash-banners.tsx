@@ -1,4 +1,3 @@
-import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import type { CashCollection } from '@campus-ride/domain/dispatch/driver-state';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Banner } from '@campus-ride/ui/components/banner';
