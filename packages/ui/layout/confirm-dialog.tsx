@@ -41,7 +41,7 @@ export function ConfirmDialog({
             isLoading={isLoading}
             onPress={onConfirm}
           />
-          <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+          <Button label={cancelLabel} variant="secondary" isDisabled={isLoading} onPress={onCancel} />
         </>
       }
     >

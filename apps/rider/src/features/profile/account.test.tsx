@@ -115,6 +115,16 @@ describe('sign-out', () => {
     await expect(rider.api.request(getProfileEndpoint, {})).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
   });
 
+  test('disables the option to stay signed in once it has started', async () => {
+    const device = await openAccount();
+    device.network.setMode('unresponsive');
+
+    await pressButton('Sign out');
+    await pressButton('Yes, sign out');
+
+    expect(screen.getByRole('button', { name: 'Stay signed in' })).toBeDisabled();
+  });
+
   test('leaves no user data in the cache', async () => {
     const device = await openAccount();
 
