@@ -67,7 +67,7 @@ export function NotificationRow({ notification, now }: { notification: Notificat
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, paddingVertical: spacing.md },
-  text: { flex: 1, gap: 2 },
-  time: { marginTop: 2 },
+  text: { flex: 1, gap: spacing.xxs },
+  time: { marginTop: spacing.xxs },
   unreadDot: { width: 10, height: 10, marginTop: 6, borderRadius: radius.pill },
 });
