@@ -22,8 +22,6 @@ const DEFAULT_PROPS: CampusMapProps = {
   },
 };
 
-afterEach(() => jest.restoreAllMocks());
-
 function listDrawnLines() {
   return screen.container.queryAll(({ props }) => 'coordinates' in props);
 }
