@@ -42,8 +42,6 @@ export default defineConfig(
     ignores: TEST_FILES,
     extends: [reactHooks.configs.flat.recommended],
     languageOptions: { parserOptions: { project: 'tsconfig.native.json' } },
-    // Metro resolves assets through require().
-    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|wav|ttf)$'] }] },
   },
   // Vitest and Playwright require a destructuring pattern as a fixture's first parameter.
   { files: TEST_FILES, rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },

@@ -1,6 +1,6 @@
 import type { Generated, Selectable } from 'kysely';
 
-export interface DriversTable {
+interface DriversTable {
   userId: string;
   campusId: string;
   vehicleModel: string;
