@@ -15,7 +15,6 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   '@expo',
   '@gorhom',
-  '@hookform',
   '@sentry',
   'lucide-react-native',
   'robust-predicates',
