@@ -1,5 +1,6 @@
 import { getTestStop } from '@campus-ride/test-support/bookings';
 import { test } from '@campus-ride/test-support/browser/browser-test';
+import { dragSlider } from '@campus-ride/test-support/browser/drag-slider';
 import { openDriverApp, openRiderApp, setBrowserPosition } from '@campus-ride/test-support/browser/open-app';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
@@ -23,17 +24,6 @@ async function openTripOptions(app: TestApp, riderPage: Page, name: string, trip
 async function bookAndAccept(riderPage: Page, driverPage: Page) {
   await riderPage.getByRole('button', { name: 'Book · GH₵8' }).click();
   await driverPage.getByRole('button', { name: 'Accept' }).click();
-}
-
-async function dragSlider(driverPage: Page, name: string) {
-  const slider = driverPage.getByRole('button', { name });
-  await slider.hover({ position: { x: 32, y: 32 } });
-  const box = await slider.boundingBox();
-  if (!box) throw new Error(`slider "${name}" is not visible`);
-
-  await driverPage.mouse.down();
-  await driverPage.mouse.move(box.x + box.width, box.y + box.height / 2, { steps: 10 });
-  await driverPage.mouse.up();
 }
 
 async function pickUpRider(riderPage: Page, driverPage: Page, stopName: string) {

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
+import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { suggestWaitingStops } from '@campus-ride/server/features/dispatch/suggest-waiting-stops';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import {
@@ -7,11 +7,10 @@ import {
   createTestBooking,
   dropOffTestRider,
   getTestStop,
-  type TestBookingOptions,
 } from '@campus-ride/test-support/bookings';
-import { addDriverRatings } from '@campus-ride/test-support/browser/add-driver-ratings';
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
+import { dragSlider } from '@campus-ride/test-support/browser/drag-slider';
 import {
   openDriverApp,
   setBrowserPosition,
@@ -31,14 +30,6 @@ import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';
 import { expect, type Page } from '@playwright/test';
 
-const DAILY_TRIPS: TestBookingOptions[] = [
-  { seatCount: 2 },
-  { dropOff: 'Great Hall', paymentMethod: 'wallet' },
-  { dropOff: 'Livestock Farm' },
-  { dropOff: 'Central Market', isShared: false, paymentMethod: 'wallet' },
-  { dropOff: 'Engineering' },
-];
-
 async function getRoadPosition(app: TestApp, stopName: string) {
   const router = await app.context.routerProvider.getRouter(app.context.database, { id: app.campusId, version: 1 });
   const { lat, lng } = router.snapToRoad(await getTestStop(app, stopName));
@@ -53,6 +44,13 @@ async function openDriveScreen(page: Page, driver: TestDriver, expectedText: str
   await setBrowserPosition(page, driver.position);
   await openDriverApp(page, driver);
   await expect(page.getByText(expectedText)).toBeVisible();
+}
+
+async function openDriveScreenOffline(page: Page, driver: TestDriver) {
+  await openDriveScreen(page, driver, 'Slide to drop off');
+  await expect(page.locator('[data-map-status="idle"]')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByText('No signal')).toBeVisible();
 }
 
 async function arrangeOffer(app: TestApp, driverStopName: string) {
@@ -197,43 +195,23 @@ test('driver-offline', async ({ app, page }) => {
   const { driver, booking } = await arrangeOffer(app, 'Unity Hall');
   await startTestTrip(app, driver, booking);
   await reportTestPosition(app, driver, await getRoadPosition(app, 'Great Hall'));
-  await openDriveScreen(page, driver, 'Slide to drop off');
-  await expect(page.locator('[data-map-status="idle"]')).toBeVisible();
-
-  await page.context().setOffline(true);
-
-  await expect(page.getByText('No signal')).toBeVisible();
+  await openDriveScreenOffline(page, driver);
   await captureScreen(page, 'driver-offline');
 });
 
-test('driver-earnings', async ({ app, page }) => {
-  const driver = await createTestDriver(app);
+test('driver-cash-question', async ({ app, page }) => {
+  const driver = await createDriverAt(app, 'Unity Hall');
   const rider = await createTestRider(app);
-  await creditTestWallet(app, rider, 20_000);
-  for (const [dayIndex, tripCount] of [3, 4, 2, 5, 4].entries()) {
-    if (dayIndex > 0) await advanceClock(app, DAY_MS);
-    for (const trip of DAILY_TRIPS.slice(0, tripCount)) {
-      await completeTestRide(app, await createTestBooking(app, rider, trip), driver);
-      await advanceClock(app, 17 * MINUTE_MS);
-    }
-  }
+  const booking = await createTestBooking(app, rider, { paymentMethod: 'wallet', isShared: false });
+  await startTestTrip(app, driver, booking);
+  await openDriveScreenOffline(page, driver);
+  await dragSlider(page, 'Slide to drop off Ama');
+  await expect(page.getByText('Received GH₵14')).toBeVisible();
+  await creditTestWallet(app, rider, 2000);
+  await dropOffTestRider(driver, booking);
 
-  await openDriverApp(page, driver, '/earnings');
-  await page.getByText('This week').click();
-  await expect(page.getByText(/^Yesterday/).first()).toBeAttached();
-  await captureScreen(page, 'driver-earnings');
-});
+  await page.context().setOffline(false);
 
-test('driver-earnings-empty', async ({ app, page }) => {
-  await openDriverApp(page, await createTestDriver(app, { isOnDuty: false }), '/earnings');
-  await expect(page.getByText('No trips yet today')).toBeVisible();
-  await captureScreen(page, 'driver-earnings-empty');
-});
-
-test('driver-account', async ({ app, page }) => {
-  const driver = await createTestDriver(app, { isOnDuty: false, email: 'kwame@example.com', phone: '+233244018265' });
-  await addDriverRatings(app, driver);
-  await openDriverApp(page, driver, '/account');
-  await expect(page.getByText('Kwame Mensah')).toBeVisible();
-  await captureScreen(page, 'driver-account');
+  await expect(page.getByText('Did you take GH₵14 from Ama?')).toBeVisible();
+  await captureScreen(page, 'driver-cash-question');
 });

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
-import { dropOffTestRider } from '@campus-ride/test-support/bookings';
+import { createTestBooking, dropOffTestRider } from '@campus-ride/test-support/bookings';
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
 import { inviteFriends } from '@campus-ride/test-support/browser/invite-friends';
@@ -56,6 +56,17 @@ test('group-member', async ({ app, page }) => {
   await openRiderApp(page, esi, `/bookings/${booking.id}`);
   await expect(page.getByText('Everyone’s in')).toBeVisible();
   await captureScreen(page, 'group-member');
+});
+
+test('group-late-member', async ({ app, page }) => {
+  const organiser = await createTestRider(app);
+  const { booking, esi, yaw } = await createTestGroup(app, organiser, { leadTimeMs: 34 * MINUTE_MS });
+  await Promise.all([acceptTestInvite(esi), acceptTestInvite(yaw)]);
+  await startTestTrip(app, await createTestDriver(app), await createTestBooking(app, esi));
+  await advanceClock(app, 24 * MINUTE_MS);
+  await openRiderApp(page, organiser, `/bookings/${booking.id}`);
+  await expect(page.getByText('Waiting for Esi')).toBeVisible();
+  await captureScreen(page, 'group-late-member');
 });
 
 test('group-requote', async ({ app, page }) => {

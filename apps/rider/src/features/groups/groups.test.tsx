@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { cancelTestBooking, createTestBooking, type TestBookingOptions } from '@campus-ride/test-support/bookings';
-import { TestApp } from '@campus-ride/test-support/create-test-app';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createTestDriver, startTestTrip } from '@campus-ride/test-support/drivers';
 import { acceptTestInvite, createTestGroup, declineTestInvite, fetchGroup } from '@campus-ride/test-support/groups';
 import { pressButton } from '@campus-ride/test-support/native/interactions';

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { fetchUpcomingBookings } from '@campus-ride/test-support/bookings';
-import { TestApp } from '@campus-ride/test-support/create-test-app';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { pressButton } from '@campus-ride/test-support/native/interactions';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import {

@@ -1,4 +1,4 @@
-import { TestApp } from '@campus-ride/test-support/create-test-app';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { enterText, pressButton } from '@campus-ride/test-support/native/interactions';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import {

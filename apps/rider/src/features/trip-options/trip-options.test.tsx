@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { createTestBooking, fetchUpcomingBookings } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
-import { TestApp } from '@campus-ride/test-support/create-test-app';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
 import { pressButton } from '@campus-ride/test-support/native/interactions';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
