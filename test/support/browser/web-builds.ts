@@ -21,6 +21,5 @@ export default async function buildWebApps() {
     cwd: path.join(APPS_DIRECTORY, name),
     env: { EXPO_OFFLINE: '1' },
   }));
-  // The second build reuses the modules that the first one transformed.
-  await concurrently(commands, { maxProcesses: 1 }).result;
+  await concurrently(commands).result;
 }
