@@ -3,7 +3,7 @@ import type { AppConfig } from '@campus-ride/server/context';
 import { openCoreContext } from '@campus-ride/server/core-context';
 import { createLogger } from '@campus-ride/server/create-logger';
 import { exitOnError } from '@campus-ride/server/exit-on-error';
-import { getBooking } from '@campus-ride/server/features/bookings/queries';
+import { getBooking } from '@campus-ride/server/features/booking-records/queries';
 import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
 import { importCampus } from '@campus-ride/server/features/campuses/import-campus';
 import { MAX_USER_REQUESTS_PER_MINUTE } from '@campus-ride/server/http/register-request-rate-limit';

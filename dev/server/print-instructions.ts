@@ -17,7 +17,7 @@ Campus Ride is running on ${campusName}.
   Sign-in codes  printed here, and at http://localhost:${OUTBOX_PORT}
 
   Demo rider     ${formatAccount(accounts.rider)}
-  Demo friend    ${formatAccount(accounts.friend)}
+  Demo invitee   ${formatAccount(accounts.invitee)}
   Demo driver    ${formatAccount(accounts.driver)}
   Mobile money   ${formatPhoneNumber(declined)} declines, ${formatPhoneNumber(delayed)} is delayed, the rider's own approves
 `);

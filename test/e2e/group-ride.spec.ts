@@ -1,6 +1,6 @@
 import { completeTestRide } from '@campus-ride/test-support/bookings';
+import { addInvitees } from '@campus-ride/test-support/browser/add-invitees';
 import { test } from '@campus-ride/test-support/browser/browser-test';
-import { inviteFriends } from '@campus-ride/test-support/browser/invite-friends';
 import { openRiderApp } from '@campus-ride/test-support/browser/open-app';
 import { createTestDriver, fetchTestOffer } from '@campus-ride/test-support/drivers';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
@@ -19,7 +19,7 @@ test('takes a three-person group with one decline to its receipts', async ({ app
   const driver = await createTestDriver(app);
   await creditTestWallet(app, esi, 2000);
 
-  await inviteFriends(app, page, await createTestRider(app), [esi, yaw]);
+  await addInvitees(app, page, await createTestRider(app), [esi, yaw]);
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: 'Book · GH₵4' }).click();
   await expect(page.getByText('Waiting for Esi and Yaw')).toBeVisible();

@@ -1,5 +1,5 @@
 import type { Database } from '@campus-ride/server/database/schema';
-import { auditLedger } from '@campus-ride/server/features/earnings/audit-ledger';
+import { auditLedger } from '@campus-ride/server/features/ledger/audit-ledger';
 import { sql, type RawBuilder } from 'kysely';
 
 async function listIds(database: Database, query: RawBuilder<{ id: string }>) {

@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
-import { suggestWaitingStops } from '@campus-ride/server/features/dispatch/suggest-waiting-stops';
+import { suggestWaitingStops } from '@campus-ride/server/features/ranking/suggest-waiting-stops';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import {
   cancelTestBooking,

@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { createTestBooking, dropOffTestRider } from '@campus-ride/test-support/bookings';
+import { addInvitees } from '@campus-ride/test-support/browser/add-invitees';
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
-import { inviteFriends } from '@campus-ride/test-support/browser/invite-friends';
 import { openRiderApp } from '@campus-ride/test-support/browser/open-app';
 import { createTestDriver, startTestTrip } from '@campus-ride/test-support/drivers';
 import { acceptTestInvite, createTestGroup, declineTestInvite } from '@campus-ride/test-support/groups';
@@ -14,15 +14,15 @@ import { expect } from '@playwright/test';
 const EVENING_TRIP = { dropOff: 'Central Market', scheduledFor: '2027-01-11T18:00:00Z' };
 
 test('group-invite-friends', async ({ app, page }) => {
-  const friends = await Promise.all(['Esi Boateng', 'Yaw Asante'].map((name) => createTestRider(app, { name })));
-  await inviteFriends(app, page, await createTestRider(app), friends);
+  const invitees = await Promise.all(['Esi Boateng', 'Yaw Asante'].map((name) => createTestRider(app, { name })));
+  await addInvitees(app, page, await createTestRider(app), invitees);
   await captureScreen(page, 'group-invite-friends');
 });
 
 // A browser has no access to contacts. A phone that denies access shows a banner above the same field.
 test('group-contacts-denied', async ({ app, page }) => {
   await createTestDriver(app);
-  await inviteFriends(app, page, await createTestRider(app), []);
+  await addInvitees(app, page, await createTestRider(app), []);
   await captureScreen(page, 'group-contacts-denied');
 });
 

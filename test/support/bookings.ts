@@ -13,8 +13,8 @@ import { createStopLocation, type LocationReference } from '@campus-ride/domain/
 import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { calculateFare } from '@campus-ride/domain/fares/calculate-fare';
 import { addMilliseconds } from '@campus-ride/domain/time/durations';
+import { getBooking } from '@campus-ride/server/features/booking-records/queries';
 import { getBookingView } from '@campus-ride/server/features/bookings/booking-view';
-import { getBooking } from '@campus-ride/server/features/bookings/queries';
 import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
 import type { TestApp } from './create-test-app.ts';
 import { createTestDriver, startTestTrip, type TestDriver } from './drivers.ts';

@@ -10,7 +10,7 @@ import { reportPositionEndpoint } from '@campus-ride/domain/drivers/endpoints';
 import type { GpsFix } from '@campus-ride/domain/drivers/schemas';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
-import { registerDriver } from '@campus-ride/server/features/drivers/register-driver';
+import { registerDriver } from '@campus-ride/server/features/operator/register-driver';
 import type { TestApp } from './create-test-app.ts';
 import { createTestRider, type TestRiderOptions, type TestUser } from './users.ts';
 

@@ -1,4 +1,4 @@
-import type { RideRequest, Vehicle } from '@campus-ride/server/features/dispatch/assignment';
+import type { RideRequest, Vehicle } from '@campus-ride/server/features/ranking/assignment';
 import type { PlannedWaypoint } from '@campus-ride/server/features/rides/ride-plan';
 import type { RoadPosition, Router } from '@campus-ride/server/features/routing/router';
 

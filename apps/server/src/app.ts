@@ -1,11 +1,11 @@
 import compress from '@fastify/compress';
 import type { AppContext } from './context.ts';
 import { registerAuthRoutes } from './features/auth/routes.ts';
-import { registerBookingLifecycleRoutes } from './features/booking-lifecycle/routes.ts';
 import { registerBookingRoutes } from './features/bookings/routes.ts';
 import { registerCallRoutes } from './features/calls/routes.ts';
 import { registerCampusRoutes } from './features/campuses/routes.ts';
-import { registerDispatchRoutes } from './features/dispatch/routes.ts';
+import { registerDriverActionRoutes } from './features/driver-actions/routes.ts';
+import { registerDriverStateRoutes } from './features/driver-state/routes.ts';
 import { registerDriverRoutes } from './features/drivers/routes.ts';
 import { registerEarningsRoutes } from './features/earnings/routes.ts';
 import { registerGroupRoutes } from './features/groups/routes.ts';
@@ -14,6 +14,8 @@ import { registerPassRoutes } from './features/passes/routes.ts';
 import { registerPaymentRoutes } from './features/payments/routes.ts';
 import { registerPinRoutes } from './features/pins/routes.ts';
 import { registerProfileRoutes } from './features/profile/routes.ts';
+import { registerQuoteRoutes } from './features/quotes/routes.ts';
+import { registerRankingRoutes } from './features/ranking/routes.ts';
 import { registerRideRoutes } from './features/rides/routes.ts';
 import { registerRoutineRoutes } from './features/routines/routes.ts';
 import { registerSavedTripRoutes } from './features/saved-trips/routes.ts';
@@ -33,12 +35,12 @@ import { registerWebApp } from './web-apps/register-web-app.ts';
 
 const FEATURE_REGISTRARS: ((app: App, context: AppContext) => Promise<void> | void)[] = [
   registerAuthRoutes,
-  registerBookingLifecycleRoutes,
   registerBookingRoutes,
   registerCallRoutes,
   registerCampusRoutes,
-  registerDispatchRoutes,
+  registerDriverActionRoutes,
   registerDriverRoutes,
+  registerDriverStateRoutes,
   registerEarningsRoutes,
   registerGroupRoutes,
   registerNotificationRoutes,
@@ -46,6 +48,8 @@ const FEATURE_REGISTRARS: ((app: App, context: AppContext) => Promise<void> | vo
   registerPaymentRoutes,
   registerPinRoutes,
   registerProfileRoutes,
+  registerQuoteRoutes,
+  registerRankingRoutes,
   registerRideRoutes,
   registerRoutineRoutes,
   registerSavedTripRoutes,

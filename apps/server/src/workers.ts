@@ -1,10 +1,14 @@
 import { authWorkers } from './features/auth/jobs.ts';
-import { bookingLifecycleWorkers } from './features/booking-lifecycle/jobs.ts';
+import { bookingWorkers } from './features/bookings/jobs.ts';
 import { callWorkers } from './features/calls/jobs.ts';
-import { dispatchWorkers } from './features/dispatch/jobs.ts';
+import { driverActionWorkers } from './features/driver-actions/jobs.ts';
 import { driverWorkers } from './features/drivers/jobs.ts';
+import { groupWorkers } from './features/groups/jobs.ts';
 import { notificationWorkers } from './features/notifications/jobs.ts';
+import { offerWorkers } from './features/offers/jobs.ts';
 import { paymentWorkers } from './features/payments/jobs.ts';
+import { rankingWorkers } from './features/ranking/jobs.ts';
+import { rideMonitoringWorkers } from './features/ride-monitoring/jobs.ts';
 import { routineWorkers } from './features/routines/jobs.ts';
 import { smsWorkers } from './features/sms/jobs.ts';
 import { sosWorkers } from './features/sos/jobs.ts';
@@ -14,12 +18,16 @@ import { rateLimitWorkers } from './rate-limits/jobs.ts';
 
 export const WORKERS: JobWorker[] = [
   ...authWorkers,
-  ...bookingLifecycleWorkers,
+  ...bookingWorkers,
   ...callWorkers,
-  ...dispatchWorkers,
+  ...driverActionWorkers,
   ...driverWorkers,
+  ...groupWorkers,
   ...notificationWorkers,
+  ...offerWorkers,
   ...paymentWorkers,
+  ...rankingWorkers,
+  ...rideMonitoringWorkers,
   ...routineWorkers,
   ...smsWorkers,
   ...sosWorkers,

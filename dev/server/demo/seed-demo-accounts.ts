@@ -3,20 +3,20 @@ import type { Profile } from '@campus-ride/domain/profile/schemas';
 import type { AppContext } from '@campus-ride/server/context';
 import { runInTransaction } from '@campus-ride/server/database/run-in-transaction';
 import { findUserByEmail, findUserByPhone, getProfile } from '@campus-ride/server/features/auth/queries';
-import { endDriverDuty } from '@campus-ride/server/features/dispatch/driver-duty';
+import { endDriverDuty } from '@campus-ride/server/features/driver-actions/driver-duty';
 import { isActiveDriver } from '@campus-ride/server/features/drivers/queries';
-import { registerDriver } from '@campus-ride/server/features/drivers/register-driver';
+import { registerDriver } from '@campus-ride/server/features/operator/register-driver';
 import { seedDemoHistory } from './seed-demo-history.ts';
 
 const DEMO_RIDER = { name: 'Ama Owusu', email: 'ama@example.edu.gh', phone: '+233241234567' };
-const DEMO_FRIEND = { name: 'Esi Boateng', email: 'esi@example.edu.gh', phone: '+233201234567' };
+const DEMO_INVITEE = { name: 'Esi Boateng', email: 'esi@example.edu.gh', phone: '+233201234567' };
 const DEMO_DRIVER = { name: 'Kojo Antwi', email: 'kojo@example.edu.gh', phone: '+233271234567' };
 
 const DEMO_VEHICLE = { vehicleModel: 'Toyota Corolla', vehicleColor: 'Silver', plate: 'GR 2207-25' };
 
 type DemoIdentity = typeof DEMO_RIDER;
 
-export type DemoAccounts = Record<'rider' | 'friend' | 'driver', Profile>;
+export type DemoAccounts = Record<'rider' | 'invitee' | 'driver', Profile>;
 
 /** A developer may have changed the account's phone, or deleted the account and used its phone for another. */
 async function findAccountId({ database }: AppContext, { email, phone }: DemoIdentity): Promise<string | undefined> {
@@ -53,9 +53,9 @@ export async function seedDemoAccounts(context: AppContext, campus: Campus): Pro
 
   const isNewRider = (await findAccountId(context, DEMO_RIDER)) === undefined;
   const rider = await saveAccount(context, DEMO_RIDER, campus.id);
-  const friend = await saveAccount(context, DEMO_FRIEND, campus.id);
+  const invitee = await saveAccount(context, DEMO_INVITEE, campus.id);
   const driver = await saveDriver(context, campus.id);
 
   if (isNewRider) await seedDemoHistory(context, { campus, riderId: rider.id, driverId: driver.id });
-  return { rider, friend, driver };
+  return { rider, invitee, driver };
 }

@@ -1,6 +1,6 @@
 import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
-import { getBooking } from '@campus-ride/server/features/bookings/queries';
+import { getBooking } from '@campus-ride/server/features/booking-records/queries';
 import { listOnlineDrivers } from '@campus-ride/server/features/drivers/position-queries';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { fetchBooking } from '@campus-ride/test-support/bookings';

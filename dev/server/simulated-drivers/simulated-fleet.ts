@@ -4,7 +4,7 @@ import { findUserByEmail } from '@campus-ride/server/features/auth/queries';
 import { createSession } from '@campus-ride/server/features/auth/sessions';
 import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
 import { findDriverPosition, listOnlineDrivers } from '@campus-ride/server/features/drivers/position-queries';
-import { registerDriver } from '@campus-ride/server/features/drivers/register-driver';
+import { registerDriver } from '@campus-ride/server/features/operator/register-driver';
 import { SimulatedCar } from '../../simulated-car.ts';
 import { createHttpClient } from '../http-client.ts';
 import { SimulatedDriver, type GetPickupCode } from './simulated-driver.ts';

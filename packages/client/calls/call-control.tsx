@@ -1,6 +1,6 @@
-import { Icon } from '@campus-ride/ui/components/icon';
-import { Text } from '@campus-ride/ui/components/text';
-import { Touchable } from '@campus-ride/ui/components/touchable';
+import { Touchable } from '@campus-ride/ui/components/buttons/touchable';
+import { Icon } from '@campus-ride/ui/components/symbols/icon';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { artworkColors } from '@campus-ride/ui/illustrations/artwork-colors';
 import { lightColors } from '@campus-ride/ui/theme/colors';
 import { maxCompactFontScale, radius, spacing } from '@campus-ride/ui/theme/tokens';

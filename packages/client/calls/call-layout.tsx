@@ -1,6 +1,6 @@
-import { Pulse } from '@campus-ride/ui/components/pulse';
+import { Pulse } from '@campus-ride/ui/components/states/pulse';
 import { radius, spacing } from '@campus-ride/ui/theme/tokens';
-import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +18,7 @@ interface CallLayoutProps {
 
 export function CallLayout({ symbol, isPulsing = false, controls, children }: CallLayoutProps): ReactElement {
   const { colors } = useTheme();
-  const { diameter, haloWidth } = useIsNarrowLayout() ? NARROW_METRICS : REGULAR_METRICS;
+  const { diameter, haloWidth } = useLayout().isNarrow ? NARROW_METRICS : REGULAR_METRICS;
   const HaloContainer = isPulsing ? Pulse : View;
 
   return (

@@ -1,4 +1,4 @@
-import { useToast } from '@campus-ride/ui/components/toast';
+import { useToast } from '@campus-ride/ui/components/states/toast';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { CallScreen } from './call-screen';

@@ -1,7 +1,7 @@
 import { getInitials } from '@campus-ride/domain/text/get-initials';
-import { Icon } from '@campus-ride/ui/components/icon';
-import { IconButton } from '@campus-ride/ui/components/icon-button';
-import { Text } from '@campus-ride/ui/components/text';
+import { IconButton } from '@campus-ride/ui/components/buttons/icon-button';
+import { Icon } from '@campus-ride/ui/components/symbols/icon';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
 import { labelGap, maxCompactFontScale, size, spacing } from '@campus-ride/ui/theme/tokens';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';

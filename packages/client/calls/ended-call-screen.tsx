@@ -1,6 +1,6 @@
 import type { Call } from '@campus-ride/domain/calls/schemas';
-import { Icon } from '@campus-ride/ui/components/icon';
-import { Text } from '@campus-ride/ui/components/text';
+import { Icon } from '@campus-ride/ui/components/symbols/icon';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import MicOff from 'lucide-react-native/icons/mic-off';

@@ -1,9 +1,9 @@
 import { VERIFICATION_CODE_LENGTH } from '@campus-ride/domain/credentials/schemas';
-import { Banner } from '@campus-ride/ui/components/banner';
-import { Button } from '@campus-ride/ui/components/button';
-import { Chip } from '@campus-ride/ui/components/chip';
-import { CodeInput } from '@campus-ride/ui/components/code-input';
-import { Text } from '@campus-ride/ui/components/text';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { Chip } from '@campus-ride/ui/components/buttons/chip';
+import { CodeInput } from '@campus-ride/ui/components/inputs/code-input';
+import { Banner } from '@campus-ride/ui/components/states/banner';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import Lock from 'lucide-react-native/icons/lock';

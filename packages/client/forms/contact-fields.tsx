@@ -1,4 +1,4 @@
-import { TextField } from '@campus-ride/ui/components/text-field';
+import { TextField } from '@campus-ride/ui/components/inputs/text-field';
 import { useRef, type ComponentRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import type { ContactForm } from './use-contact-form';

@@ -1,5 +1,5 @@
-import { IconCircle } from '@campus-ride/ui/components/icon-circle';
-import { Text } from '@campus-ride/ui/components/text';
+import { IconCircle } from '@campus-ride/ui/components/symbols/icon-circle';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { Chip } from '@campus-ride/ui/components/chip';
+import { Chip } from '@campus-ride/ui/components/buttons/chip';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { formatCountdown } from '../time/format-countdown';

@@ -1,7 +1,7 @@
 import { emailSchema } from '@campus-ride/domain/credentials/schemas';
 import { formatPhoneNumber, phoneSchema } from '@campus-ride/domain/phone/phone-number';
 import { MAX_NAME_LENGTH, nameSchema } from '@campus-ride/domain/text/text-schema';
-import type { TextField } from '@campus-ride/ui/components/text-field';
+import type { TextField } from '@campus-ride/ui/components/inputs/text-field';
 import type { ComponentProps } from 'react';
 import type { z } from 'zod';
 

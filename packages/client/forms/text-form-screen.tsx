@@ -1,6 +1,6 @@
-import { Banner } from '@campus-ride/ui/components/banner';
-import { Button } from '@campus-ride/ui/components/button';
-import { TextField } from '@campus-ride/ui/components/text-field';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { TextField } from '@campus-ride/ui/components/inputs/text-field';
+import { Banner } from '@campus-ride/ui/components/states/banner';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import type { ReactElement, ReactNode } from 'react';
 import { isTransientError } from '../errors/classify-error';

@@ -1,5 +1,5 @@
 import { addMilliseconds, SECOND_MS } from '@campus-ride/domain/time/durations';
-import { useToast } from '@campus-ride/ui/components/toast';
+import { useToast } from '@campus-ride/ui/components/states/toast';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';

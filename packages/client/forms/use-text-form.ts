@@ -1,4 +1,4 @@
-import type { TextField } from '@campus-ride/ui/components/text-field';
+import type { TextField } from '@campus-ride/ui/components/inputs/text-field';
 import { useState, type ComponentProps } from 'react';
 import type { TextFieldDefinition } from './text-fields';
 

@@ -1,5 +1,5 @@
-import { Button } from '@campus-ride/ui/components/button';
-import { ErrorState } from '@campus-ride/ui/components/error-state';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { ErrorState } from '@campus-ride/ui/components/states/error-state';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';

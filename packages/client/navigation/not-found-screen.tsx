@@ -1,4 +1,4 @@
-import { EmptyState } from '@campus-ride/ui/components/empty-state';
+import { EmptyState } from '@campus-ride/ui/components/states/empty-state';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';

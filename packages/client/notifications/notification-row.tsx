@@ -1,11 +1,11 @@
 import type { Notification, NotificationKind } from '@campus-ride/domain/notifications/schemas';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
-import { IconCircle } from '@campus-ride/ui/components/icon-circle';
-import { Text } from '@campus-ride/ui/components/text';
-import { Touchable } from '@campus-ride/ui/components/touchable';
+import { Touchable } from '@campus-ride/ui/components/buttons/touchable';
+import { IconCircle } from '@campus-ride/ui/components/symbols/icon-circle';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { radius, spacing } from '@campus-ride/ui/theme/tokens';
 import type { Tone } from '@campus-ride/ui/theme/tones';
-import { useIsTextLarge } from '@campus-ride/ui/theme/use-is-text-large';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
@@ -44,7 +44,7 @@ const KIND_SYMBOLS: Record<NotificationKind, { icon: LucideIcon; tone: Tone }> =
 export function NotificationRow({ notification, now }: { notification: Notification; now: Date }): ReactElement {
   const { kind, title, body, target, isRead, createdAt } = notification;
   const { colors } = useTheme();
-  const isTextLarge = useIsTextLarge();
+  const { isTextLarge } = useLayout();
   const time = formatDayAndTime(createdAt, now);
   const accessibilityLabel = `${isRead ? '' : 'New. '}${title}. ${body} ${time}`;
 

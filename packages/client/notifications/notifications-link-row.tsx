@@ -1,5 +1,5 @@
-import { Badge } from '@campus-ride/ui/components/badge';
-import { ListRow } from '@campus-ride/ui/components/list-row';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
+import { Badge } from '@campus-ride/ui/components/symbols/badge';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';

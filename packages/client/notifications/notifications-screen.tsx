@@ -1,7 +1,7 @@
 import type { Notification } from '@campus-ride/domain/notifications/schemas';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
-import { EmptyState } from '@campus-ride/ui/components/empty-state';
-import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
+import { EmptyState } from '@campus-ride/ui/components/states/empty-state';
+import { ListSkeleton } from '@campus-ride/ui/components/states/list-skeleton';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import { router } from 'expo-router';

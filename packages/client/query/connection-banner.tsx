@@ -1,4 +1,4 @@
-import { OfflineBanner } from '@campus-ride/ui/components/offline-banner';
+import { OfflineBanner } from '@campus-ride/ui/components/states/offline-banner';
 import type { ReactElement } from 'react';
 import { useIsOnline } from './use-is-online';
 

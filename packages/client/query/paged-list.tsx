@@ -1,4 +1,4 @@
-import { Banner } from '@campus-ride/ui/components/banner';
+import { Banner } from '@campus-ride/ui/components/states/banner';
 import { usePullToRefresh } from '@campus-ride/ui/layout/use-pull-to-refresh';
 import { screenPadding, spacing } from '@campus-ride/ui/theme/tokens';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';

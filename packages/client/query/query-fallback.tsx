@@ -1,5 +1,5 @@
-import { ErrorState } from '@campus-ride/ui/components/error-state';
-import { OfflineState } from '@campus-ride/ui/components/offline-state';
+import { ErrorState } from '@campus-ride/ui/components/states/error-state';
+import { OfflineState } from '@campus-ride/ui/components/states/offline-state';
 import type { ReactElement } from 'react';
 import { getErrorMessage } from '../errors/get-error-message';
 

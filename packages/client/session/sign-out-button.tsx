@@ -1,4 +1,4 @@
-import { Button } from '@campus-ride/ui/components/button';
+import { Button } from '@campus-ride/ui/components/buttons/button';
 import { ConfirmDialog } from '@campus-ride/ui/layout/confirm-dialog';
 import { useState, type ReactElement } from 'react';
 import { useSignOutMutation } from './queries';

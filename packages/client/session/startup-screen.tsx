@@ -1,4 +1,4 @@
-import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
+import { ListSkeleton } from '@campus-ride/ui/components/states/list-skeleton';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';

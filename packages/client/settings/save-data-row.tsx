@@ -1,5 +1,5 @@
-import { ListRow } from '@campus-ride/ui/components/list-row';
-import { Switch } from '@campus-ride/ui/components/switch';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
+import { Switch } from '@campus-ride/ui/components/inputs/switch';
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
 import { useStoredValue } from '../runtime/use-stored-value';

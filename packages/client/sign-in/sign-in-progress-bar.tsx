@@ -1,4 +1,4 @@
-import { ProgressSegments } from '@campus-ride/ui/components/progress-segments';
+import { ProgressSegments } from '@campus-ride/ui/components/states/progress-segments';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

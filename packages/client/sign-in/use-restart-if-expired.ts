@@ -1,4 +1,4 @@
-import { useToast } from '@campus-ride/ui/components/toast';
+import { useToast } from '@campus-ride/ui/components/states/toast';
 import { hasErrorCode } from '../errors/classify-error';
 import { getErrorMessage } from '../errors/get-error-message';
 import { returnToStep } from './return-to-step';

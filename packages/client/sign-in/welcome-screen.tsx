@@ -1,8 +1,8 @@
-import { Button } from '@campus-ride/ui/components/button';
-import { ListRow } from '@campus-ride/ui/components/list-row';
-import { Text } from '@campus-ride/ui/components/text';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { HeroLayout } from '@campus-ride/ui/layout/hero-layout';
-import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
@@ -16,7 +16,7 @@ export interface WelcomeContent {
 }
 
 export function WelcomeScreen({ appName, headline, benefits }: WelcomeContent): ReactElement {
-  const isNarrow = useIsNarrowLayout();
+  const { isNarrow } = useLayout();
 
   return (
     <HeroLayout

@@ -1,8 +1,8 @@
 import { describePosition } from '@campus-ride/domain/sos/sos-texts';
-import { Card } from '@campus-ride/ui/components/card';
-import { Divider } from '@campus-ride/ui/components/divider';
-import { DriverSummary } from '@campus-ride/ui/components/driver-summary';
-import { Text } from '@campus-ride/ui/components/text';
+import { Card } from '@campus-ride/ui/components/containers/card';
+import { Divider } from '@campus-ride/ui/components/containers/divider';
+import { Text } from '@campus-ride/ui/components/text/text';
+import { DriverSummary } from '@campus-ride/ui/components/trips/driver-summary';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,13 +1,13 @@
 import { isAlertOpen } from '@campus-ride/domain/sos/alert-rules';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
-import { Button } from '@campus-ride/ui/components/button';
-import { ButtonRow } from '@campus-ride/ui/components/button-row';
-import { Headline } from '@campus-ride/ui/components/headline';
-import { IconCircle } from '@campus-ride/ui/components/icon-circle';
-import { useToast } from '@campus-ride/ui/components/toast';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { ButtonRow } from '@campus-ride/ui/components/buttons/button-row';
+import { useToast } from '@campus-ride/ui/components/states/toast';
+import { IconCircle } from '@campus-ride/ui/components/symbols/icon-circle';
+import { Headline } from '@campus-ride/ui/components/text/headline';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { Screen } from '@campus-ride/ui/layout/screen';
-import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -75,7 +75,7 @@ export function AlertScreen({ view, now }: { view: AlertView; now: Date }): Reac
 
 /** Omitted on a small phone, where it would push the location out of view. */
 function AlertIcon({ isMarkedSafe }: { isMarkedSafe: boolean }): ReactElement | null {
-  if (useIsNarrowLayout()) return null;
+  if (useLayout().isNarrow) return null;
   if (isMarkedSafe) return <IconCircle icon={ShieldCheck} tone="primary" size="large" />;
   return <IconCircle icon={ShieldAlert} tone="danger" size="large" />;
 }

@@ -1,5 +1,5 @@
 import { formatTime } from '@campus-ride/domain/time/campus-time';
-import { ListRow } from '@campus-ride/ui/components/list-row';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';

@@ -1,6 +1,6 @@
 import { EMERGENCY_NUMBER } from '@campus-ride/domain/sos/schemas';
-import { Button } from '@campus-ride/ui/components/button';
-import { useToast } from '@campus-ride/ui/components/toast';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { useToast } from '@campus-ride/ui/components/states/toast';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';

@@ -1,7 +1,7 @@
 import { EMERGENCY_NUMBER } from '@campus-ride/domain/sos/schemas';
-import { Button } from '@campus-ride/ui/components/button';
-import { Headline } from '@campus-ride/ui/components/headline';
-import { IconCircle } from '@campus-ride/ui/components/icon-circle';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { IconCircle } from '@campus-ride/ui/components/symbols/icon-circle';
+import { Headline } from '@campus-ride/ui/components/text/headline';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { router } from 'expo-router';
 import ShieldOff from 'lucide-react-native/icons/shield-off';

@@ -1,4 +1,4 @@
-import { Button } from '@campus-ride/ui/components/button';
+import { Button } from '@campus-ride/ui/components/buttons/button';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { useState, type ReactElement } from 'react';
 import { MutationDialog } from '../forms/mutation-dialog';

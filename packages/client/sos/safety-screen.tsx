@@ -1,5 +1,5 @@
-import { Button } from '@campus-ride/ui/components/button';
-import { SectionHeader } from '@campus-ride/ui/components/section-header';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { SectionHeader } from '@campus-ride/ui/components/text/section-header';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import { useQueryClient } from '@tanstack/react-query';

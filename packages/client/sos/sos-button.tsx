@@ -1,10 +1,10 @@
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
-import { Icon } from '@campus-ride/ui/components/icon';
-import { ProgressRing } from '@campus-ride/ui/components/progress-ring';
-import { Text } from '@campus-ride/ui/components/text';
-import { useToast } from '@campus-ride/ui/components/toast';
-import { ToneCircle } from '@campus-ride/ui/components/tone-circle';
-import { Touchable } from '@campus-ride/ui/components/touchable';
+import { Touchable } from '@campus-ride/ui/components/buttons/touchable';
+import { ProgressRing } from '@campus-ride/ui/components/states/progress-ring';
+import { useToast } from '@campus-ride/ui/components/states/toast';
+import { Icon } from '@campus-ride/ui/components/symbols/icon';
+import { ToneCircle } from '@campus-ride/ui/components/symbols/tone-circle';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
 import { maxCompactFontScale, radius, shadow, size, spacing } from '@campus-ride/ui/theme/tokens';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';

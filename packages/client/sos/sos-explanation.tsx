@@ -1,4 +1,4 @@
-import { ListRow } from '@campus-ride/ui/components/list-row';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pointer from 'lucide-react-native/icons/pointer';
 import WifiOff from 'lucide-react-native/icons/wifi-off';

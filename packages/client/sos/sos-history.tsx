@@ -1,12 +1,12 @@
 import { isAlertOpen } from '@campus-ride/domain/sos/alert-rules';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
-import { Badge } from '@campus-ride/ui/components/badge';
-import { Banner } from '@campus-ride/ui/components/banner';
-import { Button } from '@campus-ride/ui/components/button';
-import { ListRow } from '@campus-ride/ui/components/list-row';
-import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
-import { SectionHeader } from '@campus-ride/ui/components/section-header';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
+import { Banner } from '@campus-ride/ui/components/states/banner';
+import { ListSkeleton } from '@campus-ride/ui/components/states/list-skeleton';
+import { Badge } from '@campus-ride/ui/components/symbols/badge';
+import { SectionHeader } from '@campus-ride/ui/components/text/section-header';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';

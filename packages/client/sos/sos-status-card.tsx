@@ -1,10 +1,10 @@
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import type { TrustedContact } from '@campus-ride/domain/profile/schemas';
-import { BrandCard } from '@campus-ride/ui/components/brand-card';
-import { Button } from '@campus-ride/ui/components/button';
-import { Card } from '@campus-ride/ui/components/card';
-import { Icon } from '@campus-ride/ui/components/icon';
-import { Text } from '@campus-ride/ui/components/text';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { BrandCard } from '@campus-ride/ui/components/containers/brand-card';
+import { Card } from '@campus-ride/ui/components/containers/card';
+import { Icon } from '@campus-ride/ui/components/symbols/icon';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';

@@ -1,7 +1,7 @@
 import type { TrustedContact } from '@campus-ride/domain/profile/schemas';
-import { Banner } from '@campus-ride/ui/components/banner';
-import { Button } from '@campus-ride/ui/components/button';
-import { useToast } from '@campus-ride/ui/components/toast';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { Banner } from '@campus-ride/ui/components/states/banner';
+import { useToast } from '@campus-ride/ui/components/states/toast';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import type { ReactElement } from 'react';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Banner } from '../components/banner';
-import { Button } from '../components/button';
+import { Button } from '../components/buttons/button';
+import { Banner } from '../components/states/banner';
 import { ModalSheet } from './modal-sheet';
 
 interface ConfirmDialogProps {

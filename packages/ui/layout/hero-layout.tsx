@@ -3,12 +3,12 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Text } from '../components/text';
+import { Text } from '../components/text/text';
 import { BrandMark } from '../illustrations/brand-mark';
 import { KenteStrip } from '../illustrations/kente-strip';
 import { WelcomeIllustration } from '../illustrations/welcome-illustration';
 import { maxCompactFontScale, screenPadding, size, spacing } from '../theme/tokens';
-import { useIsWideLayout } from '../theme/use-is-wide-layout';
+import { useLayout } from '../theme/use-layout';
 import { useTheme } from '../theme/use-theme';
 import { Footer } from './footer';
 import { useScrollOverflow } from './use-scroll-overflow';
@@ -23,7 +23,7 @@ interface HeroLayoutProps {
 export function HeroLayout({ appName, footer, children }: HeroLayoutProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isWide = useIsWideLayout();
+  const { isWide } = useLayout();
   const isFocused = useIsFocused();
   const { isOverflowing, scrollViewProps } = useScrollOverflow();
 

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 import { size, spacing } from '../theme/tokens';
-import { useIsWideLayout } from '../theme/use-is-wide-layout';
+import { useLayout } from '../theme/use-layout';
 import { useTheme } from '../theme/use-theme';
 import { PlatformSheet } from './platform-sheet';
 import { SidePanel } from './side-panel';
@@ -31,7 +31,7 @@ export function MapSheetLayout({
 }: MapSheetLayoutProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isWide = useIsWideLayout();
+  const { isWide } = useLayout();
   const [sheetHeight, setSheetHeight] = useState(ESTIMATED_SHEET_HEIGHT);
 
   const controlsTop = insets.top + spacing.md;

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type Re
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, screenPadding, shadow, spacing } from '../theme/tokens';
-import { useIsTextLarge } from '../theme/use-is-text-large';
+import { useLayout } from '../theme/use-layout';
 import { useTheme } from '../theme/use-theme';
 import { Footer } from './footer';
 
@@ -42,7 +42,7 @@ export function MapSheet({
   const [isCollapsed, setIsCollapsed] = useState(false);
   const sheetRef = useRef<BottomSheet>(null);
 
-  const minMapHeight = useIsTextLarge() ? MAP_ATTRIBUTION_HEIGHT : MIN_VISIBLE_MAP_HEIGHT;
+  const minMapHeight = useLayout().isTextLarge ? MAP_ATTRIBUTION_HEIGHT : MIN_VISIBLE_MAP_HEIGHT;
   const maxHeight = Math.max(containerHeight - topClearance - minMapHeight, 2 * COLLAPSED_HEIGHT);
   const fullHeight = contentHeight + HANDLE_HEIGHT;
   const sheetHeight = isCollapsed ? COLLAPSED_HEIGHT : Math.min(fullHeight, maxHeight);

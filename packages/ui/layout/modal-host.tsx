@@ -1,7 +1,7 @@
 import { createContext, use, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { noOutline } from '../theme/tokens';
-import { useIsWideLayout } from '../theme/use-is-wide-layout';
+import { useLayout } from '../theme/use-layout';
 import { useTheme } from '../theme/use-theme';
 import { KeyboardAvoidingView } from './keyboard-views';
 
@@ -19,7 +19,7 @@ interface ModalHostProps {
  */
 export function ModalHost({ accessibilityLabel, onClose, children }: ModalHostProps): ReactNode {
   const { colors } = useTheme();
-  const isWide = useIsWideLayout();
+  const { isWide } = useLayout();
 
   if (use(IsHostedContext)) return children;
   return (

@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { EnterTransition } from '../components/enter-transition';
-import { IconButton } from '../components/icon-button';
-import { Text } from '../components/text';
+import { IconButton } from '../components/buttons/icon-button';
+import { EnterTransition } from '../components/containers/enter-transition';
+import { Text } from '../components/text/text';
 import { radius, screenPadding, size, spacing } from '../theme/tokens';
-import { useIsWideLayout } from '../theme/use-is-wide-layout';
+import { useLayout } from '../theme/use-layout';
 import { useTheme } from '../theme/use-theme';
 import { Footer } from './footer';
 import { ModalHost } from './modal-host';
@@ -33,7 +33,7 @@ export function ModalSheet({
 }: ModalSheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useWindowInsets();
-  const isWide = useIsWideLayout();
+  const { isWide } = useLayout();
   const { isOverflowing, scrollViewProps } = useScrollOverflow();
   // The hairline separates the sheet from the backdrop in the dark scheme.
   const surfaceStyle = { backgroundColor: colors.background, boxShadow: `0 0 0 1px ${colors.border}` };

@@ -2,8 +2,8 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../components/icon-button';
-import { Text } from '../components/text';
+import { IconButton } from '../components/buttons/icon-button';
+import { Text } from '../components/text/text';
 import { screenPadding, size, spacing } from '../theme/tokens';
 import { navigateBack } from './navigate-back';
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { screenPadding, size, spacing } from '../theme/tokens';
-import { useIsWideLayout } from '../theme/use-is-wide-layout';
+import { useLayout } from '../theme/use-layout';
 import { useTheme } from '../theme/use-theme';
 import { Footer } from './footer';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard-views';
@@ -31,7 +31,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const { isOverflowing, scrollViewProps } = useScrollOverflow();
-  const isFooterInline = useIsWideLayout() && Boolean(footer);
+  const isFooterInline = useLayout().isWide && Boolean(footer);
   const refreshProps = usePullToRefresh(onRefresh);
   const backgroundStyle = { backgroundColor: colors.background };
   const safeAreaStyle = {

@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useMemo, type ReactElement } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsWideLayout } from '../theme/use-is-wide-layout';
+import { useLayout } from '../theme/use-layout';
 import { TabBar, type TabDefinition } from './tab-bar';
 
 interface TabNavigatorProps {
@@ -11,7 +11,7 @@ interface TabNavigatorProps {
 }
 
 export function TabNavigator({ tabs, isBarHidden = false }: TabNavigatorProps): ReactElement {
-  const isRail = useIsWideLayout();
+  const isRail = useLayout().isWide;
   const isBar = !isRail && !isBarHidden;
   const insets = useSafeAreaInsets();
   // The bar or the rail covers one edge of the safe area, so the screens must not pad that edge again.

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ToastProvider } from '../components/toast';
+import { ToastProvider } from '../components/states/toast';
 import { darkColors, lightColors, type Colors } from '../theme/colors';
 import { DocumentStyles } from '../theme/document-styles';
 import { useTheme } from '../theme/use-theme';

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { Icon } from '../components/icon';
+import { Icon } from '../components/symbols/icon';
 import { durationMs, radius, shadow } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import type { MapPin } from './campus-map-props';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from '../components/text';
+import { Text } from '../components/text/text';
 import { maxMapFontScale, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 

@@ -1,12 +1,12 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Badge } from '../components/badge';
-import { Chip } from '../components/chip';
-import { Icon } from '../components/icon';
-import { ListRow } from '../components/list-row';
-import { Text } from '../components/text';
-import { WaypointSymbol } from '../components/waypoint-symbol';
+import { Chip } from '../components/buttons/chip';
+import { ListRow } from '../components/containers/list-row';
+import { Badge } from '../components/symbols/badge';
+import { Icon } from '../components/symbols/icon';
+import { Text } from '../components/text/text';
+import { WaypointSymbol } from '../components/trips/waypoint-symbol';
 import { radius, size, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import type { MapContentProps } from './campus-map-props';

@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
-import { auditLedger } from '../features/earnings/audit-ledger.ts';
+import { auditLedger } from '../features/ledger/audit-ledger.ts';
 import { listMismatchedReferences } from '../features/payments/queries.ts';
 import type { RunWithContext } from './run-with-context.ts';
 

@@ -3,7 +3,7 @@ import type { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
 import { listUnpaidDeletedDrivers } from '../features/earnings/deleted-drivers.ts';
-import { listRefundsDue, markRefundPaid } from '../features/wallet/refunds-due.ts';
+import { listRefundsDue, markRefundPaid } from '../features/refunds/refunds-due.ts';
 import { formatTable } from './format-table.ts';
 import { parseIdArgument } from './parse-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';

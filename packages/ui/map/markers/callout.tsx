@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/text';
+import { Text } from '../../components/text/text';
 import type { ColorName } from '../../theme/colors';
 import { maxMapFontScale, shadow, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/use-theme';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/text';
+import { Text } from '../../components/text/text';
 import { radius } from '../../theme/tokens';
 import { useTheme } from '../../theme/use-theme';
 import type { MapWaypoint } from '../campus-map-props';

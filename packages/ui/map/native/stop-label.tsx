@@ -2,7 +2,7 @@ import type { Stop } from '@campus-ride/domain/campuses/schemas';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Text } from '../../components/text';
+import { Text } from '../../components/text/text';
 import { useTheme } from '../../theme/use-theme';
 import { MARKER_Z_INDEXES } from '../markers/marker-z-indexes';
 import { STOP_DISC_PATH, STOP_SYMBOL_SIZE, STOP_SYMBOLS } from '../stop-symbols';

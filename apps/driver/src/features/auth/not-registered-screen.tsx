@@ -1,10 +1,10 @@
 import { useProfileQuery } from '@campus-ride/client/profile/queries';
 import { SignOutButton } from '@campus-ride/client/session/sign-out-button';
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
-import { Button } from '@campus-ride/ui/components/button';
-import { Card } from '@campus-ride/ui/components/card';
-import { DetailRow } from '@campus-ride/ui/components/detail-row';
-import { EmptyState } from '@campus-ride/ui/components/empty-state';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { Card } from '@campus-ride/ui/components/containers/card';
+import { DetailRow } from '@campus-ride/ui/components/containers/detail-row';
+import { EmptyState } from '@campus-ride/ui/components/states/empty-state';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import type { ReactElement } from 'react';
 

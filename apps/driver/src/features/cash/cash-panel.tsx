@@ -1,9 +1,9 @@
 import type { CashCollection } from '@campus-ride/domain/dispatch/driver-state';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import { Banner } from '@campus-ride/ui/components/banner';
-import { Button } from '@campus-ride/ui/components/button';
-import { IconCircle } from '@campus-ride/ui/components/icon-circle';
-import { Text } from '@campus-ride/ui/components/text';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { Banner } from '@campus-ride/ui/components/states/banner';
+import { IconCircle } from '@campus-ride/ui/components/symbols/icon-circle';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import Banknote from 'lucide-react-native/icons/banknote';

@@ -1,4 +1,4 @@
-import { Banner } from '@campus-ride/ui/components/banner';
+import { Banner } from '@campus-ride/ui/components/states/banner';
 import Banknote from 'lucide-react-native/icons/banknote';
 import type { ReactElement } from 'react';
 import { formatCashInstruction } from './format-cash-instruction';

@@ -1,7 +1,7 @@
 import type { CashCollection } from '@campus-ride/domain/dispatch/driver-state';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import { Banner } from '@campus-ride/ui/components/banner';
-import { Button } from '@campus-ride/ui/components/button';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { Banner } from '@campus-ride/ui/components/states/banner';
 import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
 import Banknote from 'lucide-react-native/icons/banknote';
 import { useState, type ReactElement } from 'react';

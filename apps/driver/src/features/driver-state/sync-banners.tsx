@@ -1,8 +1,8 @@
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import { formatCount } from '@campus-ride/domain/text/format-count';
-import { Banner } from '@campus-ride/ui/components/banner';
-import { IconButton } from '@campus-ride/ui/components/icon-button';
+import { IconButton } from '@campus-ride/ui/components/buttons/icon-button';
+import { Banner } from '@campus-ride/ui/components/states/banner';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';

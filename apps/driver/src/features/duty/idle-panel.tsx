@@ -1,13 +1,13 @@
 import { NotificationPermissionBanner } from '@campus-ride/client/notifications/notification-permission-banner';
-import { Button } from '@campus-ride/ui/components/button';
-import { Divider } from '@campus-ride/ui/components/divider';
-import { Headline } from '@campus-ride/ui/components/headline';
-import { IconCircle } from '@campus-ride/ui/components/icon-circle';
-import { ListRow } from '@campus-ride/ui/components/list-row';
-import { Pulse } from '@campus-ride/ui/components/pulse';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { Divider } from '@campus-ride/ui/components/containers/divider';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
+import { Pulse } from '@campus-ride/ui/components/states/pulse';
+import { IconCircle } from '@campus-ride/ui/components/symbols/icon-circle';
+import { Headline } from '@campus-ride/ui/components/text/headline';
 import { ConfirmDialog } from '@campus-ride/ui/layout/confirm-dialog';
 import { spacing } from '@campus-ride/ui/theme/tokens';
-import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import Radar from 'lucide-react-native/icons/radar';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState, type ReactElement } from 'react';
@@ -18,7 +18,7 @@ import { NavigateButton } from '../position/navigate-button';
 
 export function IdlePanel(): ReactElement {
   const { waitingSuggestion } = useDriverState();
-  const isNarrow = useIsNarrowLayout();
+  const { isNarrow } = useLayout();
 
   return (
     <>

@@ -1,10 +1,10 @@
 import { usePermission } from '@campus-ride/client/device/use-permission';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
-import { Button } from '@campus-ride/ui/components/button';
-import { Divider } from '@campus-ride/ui/components/divider';
-import { FieldError } from '@campus-ride/ui/components/field-error';
-import { Headline } from '@campus-ride/ui/components/headline';
-import { IconCircle } from '@campus-ride/ui/components/icon-circle';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { Divider } from '@campus-ride/ui/components/containers/divider';
+import { FieldError } from '@campus-ride/ui/components/inputs/field-error';
+import { IconCircle } from '@campus-ride/ui/components/symbols/icon-circle';
+import { Headline } from '@campus-ride/ui/components/text/headline';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';

@@ -1,9 +1,9 @@
 import type { Earnings, EarningsPeriod } from '@campus-ride/domain/earnings/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatCount } from '@campus-ride/domain/text/format-count';
-import { Card } from '@campus-ride/ui/components/card';
-import { DetailRow } from '@campus-ride/ui/components/detail-row';
-import { Text } from '@campus-ride/ui/components/text';
+import { Card } from '@campus-ride/ui/components/containers/card';
+import { DetailRow } from '@campus-ride/ui/components/containers/detail-row';
+import { Text } from '@campus-ride/ui/components/text/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { summarizePeriod } from './summarize-period';

@@ -1,5 +1,5 @@
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import { Chip } from '@campus-ride/ui/components/chip';
+import { Chip } from '@campus-ride/ui/components/buttons/chip';
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';

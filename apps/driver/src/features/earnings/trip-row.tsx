@@ -1,8 +1,8 @@
 import type { EarningsTrip } from '@campus-ride/domain/earnings/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
-import { ListRow } from '@campus-ride/ui/components/list-row';
-import { Text } from '@campus-ride/ui/components/text';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
+import { Text } from '@campus-ride/ui/components/text/text';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Wallet from 'lucide-react-native/icons/wallet';

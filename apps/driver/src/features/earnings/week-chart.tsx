@@ -1,7 +1,7 @@
 import type { Earnings } from '@campus-ride/domain/earnings/schemas';
 import { formatCedis, PESEWAS_PER_CEDI } from '@campus-ride/domain/money/format-cedis';
 import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
-import { Text } from '@campus-ride/ui/components/text';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { labelGap, radius, spacing } from '@campus-ride/ui/theme/tokens';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import type { ReactElement } from 'react';

@@ -1,5 +1,5 @@
-import { Button } from '@campus-ride/ui/components/button';
-import { Chip } from '@campus-ride/ui/components/chip';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { Chip } from '@campus-ride/ui/components/buttons/chip';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useOfferResponseMutation } from './queries';

@@ -5,11 +5,11 @@ import { formatRideOptions } from '@campus-ride/domain/fares/format-ride-options
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatTime } from '@campus-ride/domain/time/campus-time';
 import { formatEta } from '@campus-ride/domain/time/format-eta';
-import { Badge } from '@campus-ride/ui/components/badge';
-import { Banner } from '@campus-ride/ui/components/banner';
-import { Divider } from '@campus-ride/ui/components/divider';
-import { RouteSummary } from '@campus-ride/ui/components/route-summary';
-import { Text } from '@campus-ride/ui/components/text';
+import { Divider } from '@campus-ride/ui/components/containers/divider';
+import { Banner } from '@campus-ride/ui/components/states/banner';
+import { Badge } from '@campus-ride/ui/components/symbols/badge';
+import { Text } from '@campus-ride/ui/components/text/text';
+import { RouteSummary } from '@campus-ride/ui/components/trips/route-summary';
 import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import Banknote from 'lucide-react-native/icons/banknote';

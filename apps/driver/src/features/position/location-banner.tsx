@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
-import { Banner } from '@campus-ride/ui/components/banner';
+import { Banner } from '@campus-ride/ui/components/states/banner';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
-import { IconButton } from '@campus-ride/ui/components/icon-button';
-import { useToast } from '@campus-ride/ui/components/toast';
+import { IconButton } from '@campus-ride/ui/components/buttons/icon-button';
+import { useToast } from '@campus-ride/ui/components/states/toast';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';

@@ -1,13 +1,13 @@
 import { useProfile } from '@campus-ride/client/profile/use-profile';
 import { formatVehicle } from '@campus-ride/domain/drivers/format-vehicle';
 import { formatCount } from '@campus-ride/domain/text/format-count';
-import { BrandCard } from '@campus-ride/ui/components/brand-card';
-import { Icon } from '@campus-ride/ui/components/icon';
-import { NumberPlate } from '@campus-ride/ui/components/number-plate';
-import { Text } from '@campus-ride/ui/components/text';
+import { BrandCard } from '@campus-ride/ui/components/containers/brand-card';
+import { Icon } from '@campus-ride/ui/components/symbols/icon';
+import { Text } from '@campus-ride/ui/components/text/text';
+import { NumberPlate } from '@campus-ride/ui/components/trips/number-plate';
 import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
 import { labelGap, size, spacing } from '@campus-ride/ui/theme/tokens';
-import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +18,7 @@ const CAR_WIDTH = 116;
 export function DriverCard(): ReactElement {
   const { name } = useProfile();
   const { averageRating, vehicle } = useDriverState();
-  const isNarrow = useIsNarrowLayout();
+  const { isNarrow } = useLayout();
 
   return (
     <BrandCard>

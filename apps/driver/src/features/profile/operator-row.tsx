@@ -1,8 +1,8 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { useDeviceServices } from '@campus-ride/client/device/use-device-services';
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
-import { ListRow } from '@campus-ride/ui/components/list-row';
-import { useToast } from '@campus-ride/ui/components/toast';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
+import { useToast } from '@campus-ride/ui/components/states/toast';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactElement } from 'react';
 import { useDriverState } from '../driver-state/use-driver-state';

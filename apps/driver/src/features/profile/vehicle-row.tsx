@@ -1,9 +1,9 @@
 import { formatVehicle } from '@campus-ride/domain/drivers/format-vehicle';
 import { formatCount } from '@campus-ride/domain/text/format-count';
-import { ListRow } from '@campus-ride/ui/components/list-row';
-import { NumberPlate } from '@campus-ride/ui/components/number-plate';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
+import { NumberPlate } from '@campus-ride/ui/components/trips/number-plate';
 import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
-import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import type { ReactElement } from 'react';
 import { useDriverState } from '../driver-state/use-driver-state';
 
@@ -11,7 +11,7 @@ const CAR_WIDTH = 64;
 
 export function VehicleRow(): ReactElement {
   const { vehicle } = useDriverState();
-  const isNarrow = useIsNarrowLayout();
+  const { isNarrow } = useLayout();
 
   return (
     <ListRow

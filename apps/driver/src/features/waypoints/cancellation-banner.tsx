@@ -1,7 +1,7 @@
 import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import type { StoredValue } from '@campus-ride/client/storage/local-store';
-import { Banner } from '@campus-ride/ui/components/banner';
-import { IconButton } from '@campus-ride/ui/components/icon-button';
+import { IconButton } from '@campus-ride/ui/components/buttons/icon-button';
+import { Banner } from '@campus-ride/ui/components/states/banner';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
 import UserX from 'lucide-react-native/icons/user-x';
 import X from 'lucide-react-native/icons/x';

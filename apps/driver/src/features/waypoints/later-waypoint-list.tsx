@@ -1,9 +1,9 @@
 import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
-import { Badge } from '@campus-ride/ui/components/badge';
-import { Divider } from '@campus-ride/ui/components/divider';
-import { ListRow } from '@campus-ride/ui/components/list-row';
-import { Text } from '@campus-ride/ui/components/text';
-import { ToneCircle } from '@campus-ride/ui/components/tone-circle';
+import { Divider } from '@campus-ride/ui/components/containers/divider';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
+import { Badge } from '@campus-ride/ui/components/symbols/badge';
+import { ToneCircle } from '@campus-ride/ui/components/symbols/tone-circle';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { size } from '@campus-ride/ui/theme/tokens';
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';

@@ -1,8 +1,8 @@
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
 import { PICKUP_CODE_LENGTH } from '@campus-ride/domain/dispatch/schemas';
-import { Button } from '@campus-ride/ui/components/button';
-import { CodeInput } from '@campus-ride/ui/components/code-input';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { CodeInput } from '@campus-ride/ui/components/inputs/code-input';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
 import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
 import { useState, type ReactElement } from 'react';

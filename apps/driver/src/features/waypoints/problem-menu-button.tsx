@@ -1,6 +1,6 @@
 import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
-import { IconButton } from '@campus-ride/ui/components/icon-button';
-import { ListRow } from '@campus-ride/ui/components/list-row';
+import { IconButton } from '@campus-ride/ui/components/buttons/icon-button';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
 import { ModalHost } from '@campus-ride/ui/layout/modal-host';
 import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';

@@ -1,12 +1,12 @@
-import { Chip } from '@campus-ride/ui/components/chip';
-import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
+import { Chip } from '@campus-ride/ui/components/buttons/chip';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useDriverState } from '../driver-state/use-driver-state';
 
 export function SeatCountChip(): ReactElement {
   const { occupiedSeatCount, vehicle } = useDriverState();
-  const label = useIsNarrowLayout()
+  const label = useLayout().isNarrow
     ? `${occupiedSeatCount}/${vehicle.seatCapacity}`
     : `${occupiedSeatCount} of ${vehicle.seatCapacity} seats`;
 

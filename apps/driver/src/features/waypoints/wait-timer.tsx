@@ -1,7 +1,7 @@
 import { formatCountdown } from '@campus-ride/client/time/format-countdown';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
 import { calculateSecondsUntil, SECOND_MS } from '@campus-ride/domain/time/durations';
-import { Banner } from '@campus-ride/ui/components/banner';
+import { Banner } from '@campus-ride/ui/components/states/banner';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 

@@ -1,8 +1,8 @@
 import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
 import { useSecondsUntil } from '@campus-ride/client/time/use-seconds-until';
 import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
-import { Button } from '@campus-ride/ui/components/button';
-import { SlideButton } from '@campus-ride/ui/components/slide-button';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { SlideButton } from '@campus-ride/ui/components/buttons/slide-button';
 import { useState, type ReactElement } from 'react';
 import { useDriverRuntime } from '../../runtime/driver-runtime';
 import { useIsSendingAction } from '../driver-state/use-driver-state';

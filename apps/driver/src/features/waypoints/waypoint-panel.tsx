@@ -2,13 +2,13 @@ import { useStartCall } from '@campus-ride/client/calls/use-start-call';
 import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
 import { formatCount } from '@campus-ride/domain/text/format-count';
 import { formatTime } from '@campus-ride/domain/time/campus-time';
-import { Badge } from '@campus-ride/ui/components/badge';
-import { Banner } from '@campus-ride/ui/components/banner';
-import { IconButton } from '@campus-ride/ui/components/icon-button';
-import { Text } from '@campus-ride/ui/components/text';
+import { IconButton } from '@campus-ride/ui/components/buttons/icon-button';
+import { Banner } from '@campus-ride/ui/components/states/banner';
+import { Badge } from '@campus-ride/ui/components/symbols/badge';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
 import { maxCompactFontScale, spacing } from '@campus-ride/ui/theme/tokens';
-import { useIsTextLarge } from '@campus-ride/ui/theme/use-is-text-large';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Phone from 'lucide-react-native/icons/phone';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -35,7 +35,7 @@ export function WaypointPanel({ waypoint }: { waypoint: DriverWaypoint }): React
 function WaypointHeader({ waypoint }: { waypoint: DriverWaypoint }): ReactElement {
   const { location, kind, seatCount, scheduledFor } = waypoint;
   const action = formatWaypointAction(waypoint);
-  const isStacked = useIsTextLarge() || hasLongStopName(waypoint);
+  const isStacked = useLayout().isTextLarge || hasLongStopName(waypoint);
   const title = (
     <Text role="heading" variant={isStacked ? 'heading' : 'title'}>
       {location.name}

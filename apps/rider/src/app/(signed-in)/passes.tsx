@@ -1,1 +1,1 @@
-export { PassStoreScreen as default } from '../../features/pass-store/pass-store-screen';
+export { PassStoreScreen as default } from '../../features/passes/pass-store-screen';

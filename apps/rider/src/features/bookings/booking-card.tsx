@@ -1,6 +1,6 @@
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
-import { Card } from '@campus-ride/ui/components/card';
-import { Skeleton } from '@campus-ride/ui/components/skeleton';
+import { Card } from '@campus-ride/ui/components/containers/card';
+import { Skeleton } from '@campus-ride/ui/components/states/skeleton';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';

@@ -1,7 +1,7 @@
 import { PagedList } from '@campus-ride/client/query/paged-list';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
-import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import { SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/states/skeleton';
 import type { ReactElement } from 'react';
 import { BookingCardSkeleton } from './booking-card';
 import { PastBookingRow } from './past-booking-row';

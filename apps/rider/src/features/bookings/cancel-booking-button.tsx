@@ -2,7 +2,7 @@ import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
 import { canTransition } from '@campus-ride/domain/bookings/booking-machine';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
-import { Button } from '@campus-ride/ui/components/button';
+import { Button } from '@campus-ride/ui/components/buttons/button';
 import { useState, type ReactElement } from 'react';
 import { formatPhase } from './format-booking';
 import { useCancelBookingMutation } from './queries';

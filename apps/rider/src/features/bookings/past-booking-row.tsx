@@ -2,13 +2,13 @@ import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
-import { Card } from '@campus-ride/ui/components/card';
-import { Chip } from '@campus-ride/ui/components/chip';
-import { IconButton } from '@campus-ride/ui/components/icon-button';
-import { ListRow } from '@campus-ride/ui/components/list-row';
+import { Chip } from '@campus-ride/ui/components/buttons/chip';
+import { IconButton } from '@campus-ride/ui/components/buttons/icon-button';
+import { Card } from '@campus-ride/ui/components/containers/card';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
 import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
 import { radius, spacing } from '@campus-ride/ui/theme/tokens';
-import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import { router } from 'expo-router';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
@@ -21,7 +21,7 @@ import { formatPhase, PAYMENT_METHOD_NAMES } from './format-booking';
 const CAR_WIDTH = 52;
 
 export function PastBookingRow({ booking, now, isFirst }: BookingListItemProps): ReactElement {
-  const isNarrow = useIsNarrowLayout();
+  const { isNarrow } = useLayout();
   const { dropOff, charge } = booking;
   const isCompleted = booking.status === 'completed';
   const endTime = formatDayAndTime(booking.endedAt ?? booking.createdAt, now);
@@ -64,7 +64,7 @@ function CarThumbnail({ isFaded }: { isFaded: boolean }): ReactElement {
 /** Renders nothing unless `booking` was the rider's own trip on their current campus. */
 function RebookButton({ booking }: { booking: Booking }): ReactElement | null {
   const campus = useCampus();
-  const isNarrow = useIsNarrowLayout();
+  const { isNarrow } = useLayout();
   const createTripParams = useCreateTripParams();
   const buttonProps = {
     accessibilityLabel: `Rebook the trip to ${booking.dropOff.name}`,

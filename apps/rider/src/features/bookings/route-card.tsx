@@ -1,6 +1,6 @@
-import { Card } from '@campus-ride/ui/components/card';
+import { Card } from '@campus-ride/ui/components/containers/card';
 import { spacing } from '@campus-ride/ui/theme/tokens';
-import { useIsShortLayout } from '@campus-ride/ui/theme/use-is-short-layout';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MapPreview } from '../campuses/map-preview';
@@ -13,7 +13,7 @@ interface RouteCardProps {
 
 /** A card that is headed by a map of the route, unless the screen is short. */
 export function RouteCard({ routePolyline = '', mapHeight, children }: RouteCardProps): ReactElement {
-  const isShort = useIsShortLayout();
+  const { isShort } = useLayout();
 
   return (
     <Card style={styles.card}>

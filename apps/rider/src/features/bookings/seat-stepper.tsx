@@ -1,6 +1,6 @@
 import { MAX_SEAT_COUNT } from '@campus-ride/domain/fares/schemas';
 import { formatCount } from '@campus-ride/domain/text/format-count';
-import { Stepper } from '@campus-ride/ui/components/stepper';
+import { Stepper } from '@campus-ride/ui/components/inputs/stepper';
 import type { ReactElement } from 'react';
 
 interface SeatStepperProps {

@@ -3,13 +3,13 @@ import { formatRideOptions } from '@campus-ride/domain/fares/format-ride-options
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
-import { Badge } from '@campus-ride/ui/components/badge';
-import { Divider } from '@campus-ride/ui/components/divider';
-import { RouteSummary } from '@campus-ride/ui/components/route-summary';
-import { Text } from '@campus-ride/ui/components/text';
-import { Touchable } from '@campus-ride/ui/components/touchable';
+import { Touchable } from '@campus-ride/ui/components/buttons/touchable';
+import { Divider } from '@campus-ride/ui/components/containers/divider';
+import { Badge } from '@campus-ride/ui/components/symbols/badge';
+import { Text } from '@campus-ride/ui/components/text/text';
+import { RouteSummary } from '@campus-ride/ui/components/trips/route-summary';
 import { spacing } from '@campus-ride/ui/theme/tokens';
-import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BookingCard, type BookingListItemProps } from './booking-card';
@@ -20,7 +20,7 @@ import { formatPhase, PAYMENT_METHOD_NAMES } from './format-booking';
 
 export function UpcomingBookingCard({ booking, now, isFirst }: BookingListItemProps): ReactElement {
   const { pickup, dropOff, charge, scheduledFor } = booking;
-  const titleVariant = useIsNarrowLayout() ? 'subheading' : 'heading';
+  const titleVariant = useLayout().isNarrow ? 'subheading' : 'heading';
   const pickupTime = scheduledFor ? formatDayAndTime(scheduledFor, now) : 'Now';
   const amountDue = formatCedis(charge.amountDuePesewas);
   const badgeLabel = getBadgeLabel(booking);

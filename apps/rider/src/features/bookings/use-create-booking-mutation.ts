@@ -3,7 +3,7 @@ import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import { createBookingEndpoint } from '@campus-ride/domain/bookings/endpoints';
 import type { Booking, bookingRequestSchema } from '@campus-ride/domain/bookings/schemas';
-import { useToast } from '@campus-ride/ui/components/toast';
+import { useToast } from '@campus-ride/ui/components/states/toast';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { z } from 'zod';
 import { sendIdempotentRequest } from '../idempotency/send-idempotent-request';

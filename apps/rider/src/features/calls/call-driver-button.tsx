@@ -1,7 +1,7 @@
 import { useStartCall } from '@campus-ride/client/calls/use-start-call';
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
-import { Button } from '@campus-ride/ui/components/button';
+import { Button } from '@campus-ride/ui/components/buttons/button';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { formatDriverName } from '../bookings/format-booking';

@@ -1,10 +1,10 @@
 import { useDeviceServices } from '@campus-ride/client/device/use-device-services';
 import type { ContactsService } from '@campus-ride/client/device-types/device-services';
 import { formatPhoneNumber, parsePhoneNumber } from '@campus-ride/domain/phone/phone-number';
-import { Banner } from '@campus-ride/ui/components/banner';
-import { Button } from '@campus-ride/ui/components/button';
-import { ListRow } from '@campus-ride/ui/components/list-row';
-import { Text } from '@campus-ride/ui/components/text';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
+import { Banner } from '@campus-ride/ui/components/states/banner';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { useMutation } from '@tanstack/react-query';
 import BookUser from 'lucide-react-native/icons/book-user';
 import Smartphone from 'lucide-react-native/icons/smartphone';

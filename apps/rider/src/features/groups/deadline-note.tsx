@@ -2,7 +2,7 @@ import { formatCountdown } from '@campus-ride/client/time/format-countdown';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
 import { formatDeadline } from '@campus-ride/domain/groups/format-deadline';
 import { calculateSecondsUntil } from '@campus-ride/domain/time/durations';
-import { Text } from '@campus-ride/ui/components/text';
+import { Text } from '@campus-ride/ui/components/text/text';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 

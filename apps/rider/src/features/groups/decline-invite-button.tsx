@@ -1,6 +1,6 @@
 import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
-import { Button } from '@campus-ride/ui/components/button';
-import { useToast } from '@campus-ride/ui/components/toast';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { useToast } from '@campus-ride/ui/components/states/toast';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { useState, type ReactElement } from 'react';
 import { useDeclineInviteMutation } from './queries';

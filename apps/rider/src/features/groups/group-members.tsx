@@ -1,11 +1,11 @@
 import type { Group, InviteStatus } from '@campus-ride/domain/groups/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
-import { Avatar } from '@campus-ride/ui/components/avatar';
-import { Badge } from '@campus-ride/ui/components/badge';
-import { ListRow } from '@campus-ride/ui/components/list-row';
-import { SectionHeader } from '@campus-ride/ui/components/section-header';
-import { Text } from '@campus-ride/ui/components/text';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
+import { Avatar } from '@campus-ride/ui/components/symbols/avatar';
+import { Badge } from '@campus-ride/ui/components/symbols/badge';
+import { SectionHeader } from '@campus-ride/ui/components/text/section-header';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

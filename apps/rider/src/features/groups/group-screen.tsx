@@ -1,7 +1,7 @@
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import type { Group } from '@campus-ride/domain/groups/schemas';
-import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
+import { ListSkeleton } from '@campus-ride/ui/components/states/list-skeleton';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import type { ReactElement } from 'react';
 import { PAYMENT_METHOD_NAMES } from '../bookings/format-booking';

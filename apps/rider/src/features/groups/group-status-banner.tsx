@@ -1,7 +1,7 @@
 import type { Group } from '@campus-ride/domain/groups/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
-import { Banner } from '@campus-ride/ui/components/banner';
+import { Banner } from '@campus-ride/ui/components/states/banner';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';

@@ -3,8 +3,8 @@ import { useServerTime } from '@campus-ride/client/time/use-server-time';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
-import { Headline } from '@campus-ride/ui/components/headline';
-import { RouteSummary } from '@campus-ride/ui/components/route-summary';
+import { Headline } from '@campus-ride/ui/components/text/headline';
+import { RouteSummary } from '@campus-ride/ui/components/trips/route-summary';
 import type { ReactElement, ReactNode } from 'react';
 import { RouteCard } from '../bookings/route-card';
 

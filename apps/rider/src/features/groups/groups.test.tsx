@@ -25,7 +25,7 @@ async function arrangeGroup(options?: TestBookingOptions) {
 }
 
 describe('organiser', () => {
-  test('sees the re-quote when a friend declines', async () => {
+  test('sees the re-quote when an invitee declines', async () => {
     const { organiser, yaw, path } = await arrangeGroup();
     await renderRiderApp(app, { user: organiser, path });
     await screen.findByText('Waiting for Esi and Yaw');
@@ -49,7 +49,7 @@ describe('organiser', () => {
     expect(screen.getByRole('heading', { name: 'Finding your ride' })).toBeOnTheScreen();
   });
 
-  test('books again with the friends who had not dropped out', async () => {
+  test('books again with the invitees who had not dropped out', async () => {
     const { organiser, booking, esi, yaw, path } = await arrangeGroup();
     await Promise.all([acceptTestInvite(esi), declineTestInvite(yaw)]);
     await cancelTestBooking(organiser, booking);

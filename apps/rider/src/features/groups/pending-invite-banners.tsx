@@ -1,6 +1,6 @@
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
-import { Banner } from '@campus-ride/ui/components/banner';
+import { Banner } from '@campus-ride/ui/components/states/banner';
 import { router } from 'expo-router';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';

@@ -1,11 +1,11 @@
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
-import { Icon } from '@campus-ride/ui/components/icon';
-import { Text } from '@campus-ride/ui/components/text';
-import { Touchable } from '@campus-ride/ui/components/touchable';
+import { Touchable } from '@campus-ride/ui/components/buttons/touchable';
+import { Icon } from '@campus-ride/ui/components/symbols/icon';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
 import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
 import { radius, spacing } from '@campus-ride/ui/theme/tokens';
-import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
@@ -20,7 +20,7 @@ function formatSubtitle({ status, driver, pickup, dropOff }: Booking): string {
 
 export function ActiveRideCard({ booking }: { booking: Booking }): ReactElement {
   const { colors } = useTheme();
-  const isNarrow = useIsNarrowLayout();
+  const { isNarrow } = useLayout();
   const title = formatPhase(booking);
   const subtitle = formatSubtitle(booking);
 

@@ -1,16 +1,16 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
-import { Card } from '@campus-ride/ui/components/card';
-import { Text } from '@campus-ride/ui/components/text';
+import { Card } from '@campus-ride/ui/components/containers/card';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
 import { spacing } from '@campus-ride/ui/theme/tokens';
-import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatLowestFare } from '../bookings/format-booking';
 
 export function FixedFareCard(): ReactElement {
   const campus = useCampus();
-  const isNarrow = useIsNarrowLayout();
+  const { isNarrow } = useLayout();
 
   return (
     <Card style={styles.card}>

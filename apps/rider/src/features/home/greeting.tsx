@@ -1,6 +1,6 @@
 import { useProfile } from '@campus-ride/client/profile/use-profile';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
-import { Text } from '@campus-ride/ui/components/text';
+import { Text } from '@campus-ride/ui/components/text/text';
 import type { ReactElement } from 'react';
 
 export function Greeting(): ReactElement {

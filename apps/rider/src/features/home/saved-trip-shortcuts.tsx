@@ -1,8 +1,8 @@
-import { Banner } from '@campus-ride/ui/components/banner';
-import { Button } from '@campus-ride/ui/components/button';
-import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { Banner } from '@campus-ride/ui/components/states/banner';
+import { ListSkeleton } from '@campus-ride/ui/components/states/list-skeleton';
 import { spacing } from '@campus-ride/ui/theme/tokens';
-import { useIsWideLayout } from '@campus-ride/ui/theme/use-is-wide-layout';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BookableTripRow } from '../saved-trips/bookable-trip-row';
@@ -13,7 +13,7 @@ const COLLAPSED_TRIP_COUNT = 3;
 
 export function SavedTripShortcuts(): ReactElement {
   const { data: trips = [], isLoading, isLoadingError, refetch } = useSavedTripsQuery();
-  const isWide = useIsWideLayout();
+  const { isWide } = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleTrips = isExpanded ? trips : trips.slice(0, COLLAPSED_TRIP_COUNT);
 

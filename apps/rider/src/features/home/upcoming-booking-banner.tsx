@@ -3,7 +3,7 @@ import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
-import { Banner } from '@campus-ride/ui/components/banner';
+import { Banner } from '@campus-ride/ui/components/states/banner';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Repeat from 'lucide-react-native/icons/repeat';
 import User from 'lucide-react-native/icons/user';

@@ -1,9 +1,9 @@
-import { Chip } from '@campus-ride/ui/components/chip';
-import { Icon } from '@campus-ride/ui/components/icon';
-import { Text } from '@campus-ride/ui/components/text';
-import { Touchable } from '@campus-ride/ui/components/touchable';
+import { Chip } from '@campus-ride/ui/components/buttons/chip';
+import { Touchable } from '@campus-ride/ui/components/buttons/touchable';
+import { Icon } from '@campus-ride/ui/components/symbols/icon';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { radius, spacing } from '@campus-ride/ui/theme/tokens';
-import { useIsTextLarge } from '@campus-ride/ui/theme/use-is-text-large';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
@@ -14,7 +14,7 @@ import { BOOK_AHEAD_HREF } from '../trip-plan/trip-params';
 
 export function WhereToField(): ReactElement {
   const { colors } = useTheme();
-  const isTextLarge = useIsTextLarge();
+  const { isTextLarge } = useLayout();
 
   return (
     <View style={[styles.field, { backgroundColor: colors.surfaceMuted }]}>

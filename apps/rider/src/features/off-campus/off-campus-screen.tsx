@@ -3,11 +3,11 @@ import { useDeviceServices } from '@campus-ride/client/device/use-device-service
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { formatCount } from '@campus-ride/domain/text/format-count';
-import { Banner } from '@campus-ride/ui/components/banner';
-import { Button } from '@campus-ride/ui/components/button';
-import { Card } from '@campus-ride/ui/components/card';
-import { ListRow } from '@campus-ride/ui/components/list-row';
-import { Text } from '@campus-ride/ui/components/text';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { Card } from '@campus-ride/ui/components/containers/card';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
+import { Banner } from '@campus-ride/ui/components/states/banner';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { spacing } from '@campus-ride/ui/theme/tokens';

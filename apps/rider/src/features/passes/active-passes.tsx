@@ -1,10 +1,10 @@
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
-import { Banner } from '@campus-ride/ui/components/banner';
-import { Card } from '@campus-ride/ui/components/card';
-import { ListRow } from '@campus-ride/ui/components/list-row';
-import { SectionHeader } from '@campus-ride/ui/components/section-header';
-import { Skeleton, SkeletonGroup } from '@campus-ride/ui/components/skeleton';
+import { Card } from '@campus-ride/ui/components/containers/card';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
+import { Banner } from '@campus-ride/ui/components/states/banner';
+import { Skeleton, SkeletonGroup } from '@campus-ride/ui/components/states/skeleton';
+import { SectionHeader } from '@campus-ride/ui/components/text/section-header';
 import { radius, spacing } from '@campus-ride/ui/theme/tokens';
 import { router } from 'expo-router';
 import Ticket from 'lucide-react-native/icons/ticket';

@@ -1,7 +1,7 @@
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { Payment } from '@campus-ride/domain/payments/schemas';
-import { Banner } from '@campus-ride/ui/components/banner';
-import { Button } from '@campus-ride/ui/components/button';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { Banner } from '@campus-ride/ui/components/states/banner';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import type { ReactElement } from 'react';
 import { useOpenPaymentPageMutation } from './queries';

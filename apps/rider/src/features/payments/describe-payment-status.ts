@@ -1,6 +1,6 @@
 import { formatPaymentSuccess } from '@campus-ride/domain/payments/format-payment-success';
 import type { Payment } from '@campus-ride/domain/payments/schemas';
-import type { IconCircle } from '@campus-ride/ui/components/icon-circle';
+import type { IconCircle } from '@campus-ride/ui/components/symbols/icon-circle';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';

@@ -1,8 +1,8 @@
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
 import type { Payment } from '@campus-ride/domain/payments/schemas';
-import { ListRow } from '@campus-ride/ui/components/list-row';
-import { Text } from '@campus-ride/ui/components/text';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';

@@ -4,14 +4,14 @@ import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { formatPublicPinName } from '@campus-ride/domain/pins/pin-location';
-import { Banner } from '@campus-ride/ui/components/banner';
-import { Icon } from '@campus-ride/ui/components/icon';
-import { OfflineBanner } from '@campus-ride/ui/components/offline-banner';
-import { Text } from '@campus-ride/ui/components/text';
-import { Touchable } from '@campus-ride/ui/components/touchable';
+import { Touchable } from '@campus-ride/ui/components/buttons/touchable';
+import { Banner } from '@campus-ride/ui/components/states/banner';
+import { OfflineBanner } from '@campus-ride/ui/components/states/offline-banner';
+import { Icon } from '@campus-ride/ui/components/symbols/icon';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
 import { radius, size, spacing } from '@campus-ride/ui/theme/tokens';
-import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import type { UseQueryResult } from '@tanstack/react-query';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -42,7 +42,7 @@ export function PinStatus({ position, isPinOnCampus, pinQuery, onAddLabel }: Pin
 /** Always has room for two lines, so that the sheet does not resize while the rider moves the pin. */
 function PinName({ name, onAddLabel }: { name: string; onAddLabel: () => void }): ReactElement {
   const { colors } = useTheme();
-  const isNarrow = useIsNarrowLayout();
+  const { isNarrow } = useLayout();
   const minHeight = size.minTouchTarget * useWindowDimensions().fontScale;
 
   return (

@@ -2,7 +2,7 @@ import { CodeFormScreen } from '@campus-ride/client/forms/code-form-screen';
 import type { SentCode } from '@campus-ride/client/forms/request-code';
 import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
-import { useToast } from '@campus-ride/ui/components/toast';
+import { useToast } from '@campus-ride/ui/components/states/toast';
 import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PENDING_PHONE_CHANGE } from './pending-phone-change';

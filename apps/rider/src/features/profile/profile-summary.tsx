@@ -1,9 +1,9 @@
 import { useProfile } from '@campus-ride/client/profile/use-profile';
-import { Avatar } from '@campus-ride/ui/components/avatar';
-import { IconButton } from '@campus-ride/ui/components/icon-button';
-import { Text } from '@campus-ride/ui/components/text';
+import { IconButton } from '@campus-ride/ui/components/buttons/icon-button';
+import { Avatar } from '@campus-ride/ui/components/symbols/avatar';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { spacing } from '@campus-ride/ui/theme/tokens';
-import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 
 export function ProfileSummary(): ReactElement {
   const { name, email } = useProfile();
-  const isNarrow = useIsNarrowLayout();
+  const { isNarrow } = useLayout();
 
   return (
     <View style={styles.summary}>

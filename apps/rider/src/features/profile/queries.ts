@@ -8,7 +8,7 @@ import {
   sendPhoneChangeCodeEndpoint,
 } from '@campus-ride/domain/profile/endpoints';
 import type { AccountDeletionRequest } from '@campus-ride/domain/profile/schemas';
-import { useToast } from '@campus-ride/ui/components/toast';
+import { useToast } from '@campus-ride/ui/components/states/toast';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { PENDING_PHONE_CHANGE } from './pending-phone-change';
 

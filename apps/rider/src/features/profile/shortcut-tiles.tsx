@@ -1,7 +1,7 @@
-import { Card } from '@campus-ride/ui/components/card';
-import { Icon } from '@campus-ride/ui/components/icon';
-import { Text } from '@campus-ride/ui/components/text';
-import { Touchable } from '@campus-ride/ui/components/touchable';
+import { Touchable } from '@campus-ride/ui/components/buttons/touchable';
+import { Card } from '@campus-ride/ui/components/containers/card';
+import { Icon } from '@campus-ride/ui/components/symbols/icon';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { size, spacing } from '@campus-ride/ui/theme/tokens';
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';

@@ -1,10 +1,10 @@
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { formatVehicle } from '@campus-ride/domain/drivers/format-vehicle';
-import { Card } from '@campus-ride/ui/components/card';
-import { FieldError } from '@campus-ride/ui/components/field-error';
-import { StarRating } from '@campus-ride/ui/components/star-rating';
-import { Text } from '@campus-ride/ui/components/text';
+import { Card } from '@campus-ride/ui/components/containers/card';
+import { FieldError } from '@campus-ride/ui/components/inputs/field-error';
+import { StarRating } from '@campus-ride/ui/components/inputs/star-rating';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';

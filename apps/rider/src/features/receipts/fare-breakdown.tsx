@@ -4,9 +4,9 @@ import { formatRideOptions } from '@campus-ride/domain/fares/format-ride-options
 import type { DiscountKind } from '@campus-ride/domain/fares/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatTime } from '@campus-ride/domain/time/campus-time';
-import { DetailRow } from '@campus-ride/ui/components/detail-row';
-import { Divider } from '@campus-ride/ui/components/divider';
-import { RouteSummary } from '@campus-ride/ui/components/route-summary';
+import { DetailRow } from '@campus-ride/ui/components/containers/detail-row';
+import { Divider } from '@campus-ride/ui/components/containers/divider';
+import { RouteSummary } from '@campus-ride/ui/components/trips/route-summary';
 import type { ReactElement } from 'react';
 import { RouteCard } from '../bookings/route-card';
 

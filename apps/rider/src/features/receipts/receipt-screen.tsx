@@ -1,7 +1,7 @@
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
-import { Banner } from '@campus-ride/ui/components/banner';
-import { Button } from '@campus-ride/ui/components/button';
-import { ButtonRow } from '@campus-ride/ui/components/button-row';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { ButtonRow } from '@campus-ride/ui/components/buttons/button-row';
+import { Banner } from '@campus-ride/ui/components/states/banner';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import Undo2 from 'lucide-react-native/icons/undo-2';

@@ -1,6 +1,6 @@
 import { listSavedTripsEndpoint } from '@campus-ride/domain/saved-trips/endpoints';
 import { runInTransaction } from '@campus-ride/server/database/run-in-transaction';
-import { refundBooking } from '@campus-ride/server/features/earnings/refund-booking';
+import { refundBooking } from '@campus-ride/server/features/refunds/refund-booking';
 import {
   completeTestRide,
   createTestBooking,

@@ -1,4 +1,4 @@
-import { Button } from '@campus-ride/ui/components/button';
+import { Button } from '@campus-ride/ui/components/buttons/button';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';

@@ -11,12 +11,12 @@ import {
   type ProblemCategory,
 } from '@campus-ride/domain/bookings/schemas';
 import { EMERGENCY_NUMBER } from '@campus-ride/domain/sos/schemas';
-import { Banner } from '@campus-ride/ui/components/banner';
-import { Button } from '@campus-ride/ui/components/button';
-import { Chip } from '@campus-ride/ui/components/chip';
-import { EmptyState } from '@campus-ride/ui/components/empty-state';
-import { Headline } from '@campus-ride/ui/components/headline';
-import { TextField } from '@campus-ride/ui/components/text-field';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { Chip } from '@campus-ride/ui/components/buttons/chip';
+import { TextField } from '@campus-ride/ui/components/inputs/text-field';
+import { Banner } from '@campus-ride/ui/components/states/banner';
+import { EmptyState } from '@campus-ride/ui/components/states/empty-state';
+import { Headline } from '@campus-ride/ui/components/text/headline';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { spacing } from '@campus-ride/ui/theme/tokens';

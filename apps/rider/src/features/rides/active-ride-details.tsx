@@ -1,10 +1,10 @@
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import type { Booking, BookingDriver } from '@campus-ride/domain/bookings/schemas';
 import { formatVehicle } from '@campus-ride/domain/drivers/format-vehicle';
-import { Divider } from '@campus-ride/ui/components/divider';
-import { DriverSummary } from '@campus-ride/ui/components/driver-summary';
-import { EnterTransition } from '@campus-ride/ui/components/enter-transition';
-import { useIsWideLayout } from '@campus-ride/ui/theme/use-is-wide-layout';
+import { Divider } from '@campus-ride/ui/components/containers/divider';
+import { EnterTransition } from '@campus-ride/ui/components/containers/enter-transition';
+import { DriverSummary } from '@campus-ride/ui/components/trips/driver-summary';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import type { ReactElement } from 'react';
 import { FareRow } from './fare-row';
 import { PickupCodeBanner } from './pickup-code-banner';
@@ -13,7 +13,7 @@ import { RideProgress } from './ride-progress';
 import { TripSummary } from './trip-summary';
 
 export function ActiveRideDetails({ booking, driver }: { booking: Booking; driver: BookingDriver }): ReactElement {
-  const isWide = useIsWideLayout();
+  const { isWide } = useLayout();
   const isOnTrip = booking.status === 'onTrip';
 
   return (

@@ -3,7 +3,7 @@ import { NotFoundScreen } from '@campus-ride/client/navigation/not-found-screen'
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import { idParamsSchema } from '@campus-ride/domain/api/endpoint';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
-import { Skeleton, SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import { Skeleton, SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/states/skeleton';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';

@@ -1,7 +1,7 @@
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { formatRideOptions } from '@campus-ride/domain/fares/format-ride-options';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import { DetailRow } from '@campus-ride/ui/components/detail-row';
+import { DetailRow } from '@campus-ride/ui/components/containers/detail-row';
 import type { ReactElement } from 'react';
 import { PAYMENT_METHOD_NAMES } from '../bookings/format-booking';
 

@@ -2,7 +2,7 @@ import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { formatTime } from '@campus-ride/domain/time/campus-time';
-import { Headline } from '@campus-ride/ui/components/headline';
+import { Headline } from '@campus-ride/ui/components/text/headline';
 import type { ReactElement } from 'react';
 import { RideProgress } from './ride-progress';
 import { TripSummary } from './trip-summary';

@@ -1,10 +1,10 @@
 import type { Booking, CancellationReason } from '@campus-ride/domain/bookings/schemas';
 import { formatRideOptions } from '@campus-ride/domain/fares/format-ride-options';
-import { Card } from '@campus-ride/ui/components/card';
-import { DetailRow } from '@campus-ride/ui/components/detail-row';
-import { Divider } from '@campus-ride/ui/components/divider';
-import { EmptyState } from '@campus-ride/ui/components/empty-state';
-import { RouteSummary } from '@campus-ride/ui/components/route-summary';
+import { Card } from '@campus-ride/ui/components/containers/card';
+import { DetailRow } from '@campus-ride/ui/components/containers/detail-row';
+import { Divider } from '@campus-ride/ui/components/containers/divider';
+import { EmptyState } from '@campus-ride/ui/components/states/empty-state';
+import { RouteSummary } from '@campus-ride/ui/components/trips/route-summary';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import type { ReactElement } from 'react';
 import { ReportProblemButton } from '../receipts/report-problem-button';

@@ -1,8 +1,8 @@
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
-import { Text } from '@campus-ride/ui/components/text';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { radius, spacing } from '@campus-ride/ui/theme/tokens';
-import { useIsTextLarge } from '@campus-ride/ui/theme/use-is-text-large';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +14,7 @@ const ARRIVED_APPEARANCE = { background: 'primary', foreground: 'onPrimary', cod
 /** Becomes the most prominent part of the sheet once the driver has arrived. */
 export function PickupCodeBanner({ booking }: { booking: Booking }): ReactElement {
   const { colors } = useTheme();
-  const isStacked = useIsTextLarge();
+  const isStacked = useLayout().isTextLarge;
   const { guest, pickupCode, arrivedAt } = booking;
   const { background, foreground, codeVariant } = arrivedAt === null ? EN_ROUTE_APPEARANCE : ARRIVED_APPEARANCE;
   const spokenCode = Array.from(pickupCode).join(' ');

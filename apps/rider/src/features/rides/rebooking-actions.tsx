@@ -1,6 +1,6 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
-import { Button } from '@campus-ride/ui/components/button';
+import { Button } from '@campus-ride/ui/components/buttons/button';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';

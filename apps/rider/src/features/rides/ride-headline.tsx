@@ -1,6 +1,6 @@
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
-import { Headline } from '@campus-ride/ui/components/headline';
-import { Text } from '@campus-ride/ui/components/text';
+import { Headline } from '@campus-ride/ui/components/text/headline';
+import { Text } from '@campus-ride/ui/components/text/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { describeRide } from './describe-ride';

@@ -1,5 +1,5 @@
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
-import { ProgressSegments } from '@campus-ride/ui/components/progress-segments';
+import { ProgressSegments } from '@campus-ride/ui/components/states/progress-segments';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,8 +1,8 @@
 import { CampusProvider } from '@campus-ride/client/campuses/campus-provider';
 import { RiderSosButton } from '@campus-ride/client/sos/rider-sos-button';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
-import { ButtonRow } from '@campus-ride/ui/components/button-row';
-import { IconButton } from '@campus-ride/ui/components/icon-button';
+import { ButtonRow } from '@campus-ride/ui/components/buttons/button-row';
+import { IconButton } from '@campus-ride/ui/components/buttons/icon-button';
 import { MapSheetLayout } from '@campus-ride/ui/layout/map-sheet-layout';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { spacing } from '@campus-ride/ui/theme/tokens';

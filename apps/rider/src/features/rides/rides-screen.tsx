@@ -1,7 +1,7 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
-import { EmptyState } from '@campus-ride/ui/components/empty-state';
-import { SegmentedControl } from '@campus-ride/ui/components/segmented-control';
+import { SegmentedControl } from '@campus-ride/ui/components/inputs/segmented-control';
+import { EmptyState } from '@campus-ride/ui/components/states/empty-state';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { screenPadding, spacing } from '@campus-ride/ui/theme/tokens';
 import { router, useLocalSearchParams } from 'expo-router';

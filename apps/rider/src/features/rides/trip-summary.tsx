@@ -1,6 +1,6 @@
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
-import { Divider } from '@campus-ride/ui/components/divider';
-import { RouteSummary } from '@campus-ride/ui/components/route-summary';
+import { Divider } from '@campus-ride/ui/components/containers/divider';
+import { RouteSummary } from '@campus-ride/ui/components/trips/route-summary';
 import type { ReactElement } from 'react';
 import { FareRow } from './fare-row';
 

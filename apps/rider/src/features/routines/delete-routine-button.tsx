@@ -1,5 +1,5 @@
 import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
-import { IconButton } from '@campus-ride/ui/components/icon-button';
+import { IconButton } from '@campus-ride/ui/components/buttons/icon-button';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useDeleteRoutineMutation } from './queries';

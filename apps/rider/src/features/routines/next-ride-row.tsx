@@ -1,7 +1,7 @@
 import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
-import { Banner } from '@campus-ride/ui/components/banner';
-import { Chip } from '@campus-ride/ui/components/chip';
+import { Chip } from '@campus-ride/ui/components/buttons/chip';
+import { Banner } from '@campus-ride/ui/components/states/banner';
 import { useState, type ReactElement } from 'react';
 import { useSkipRoutineRideMutation } from './queries';
 

@@ -4,12 +4,12 @@ import { formatRideOptions } from '@campus-ride/domain/fares/format-ride-options
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { Routine } from '@campus-ride/domain/routines/schemas';
 import { formatDay, formatTime } from '@campus-ride/domain/time/campus-time';
-import { Banner } from '@campus-ride/ui/components/banner';
-import { Card } from '@campus-ride/ui/components/card';
-import { Divider } from '@campus-ride/ui/components/divider';
-import { RouteSummary } from '@campus-ride/ui/components/route-summary';
-import { Switch } from '@campus-ride/ui/components/switch';
-import { Text } from '@campus-ride/ui/components/text';
+import { Card } from '@campus-ride/ui/components/containers/card';
+import { Divider } from '@campus-ride/ui/components/containers/divider';
+import { Switch } from '@campus-ride/ui/components/inputs/switch';
+import { Banner } from '@campus-ride/ui/components/states/banner';
+import { Text } from '@campus-ride/ui/components/text/text';
+import { RouteSummary } from '@campus-ride/ui/components/trips/route-summary';
 import { radius, spacing } from '@campus-ride/ui/theme/tokens';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import type { ReactElement } from 'react';

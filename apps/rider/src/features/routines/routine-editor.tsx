@@ -3,13 +3,13 @@ import { DiscardChangesGuard } from '@campus-ride/client/forms/discard-changes-g
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
 import type { Routine } from '@campus-ride/domain/routines/schemas';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
-import { Button } from '@campus-ride/ui/components/button';
-import { useToast } from '@campus-ride/ui/components/toast';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { useToast } from '@campus-ride/ui/components/states/toast';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState, type ReactElement } from 'react';
-import { usePaymentSources } from '../payment-choice/use-payment-sources';
+import { usePaymentSources } from '../wallet/use-payment-sources';
 import { DeleteRoutineButton } from './delete-routine-button';
 import { NextRideRow } from './next-ride-row';
 import { RoutineRideFields } from './routine-ride-fields';

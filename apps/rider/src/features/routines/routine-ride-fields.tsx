@@ -1,13 +1,13 @@
 import { formatRideType } from '@campus-ride/domain/fares/format-ride-options';
 import { MAX_SEAT_COUNT } from '@campus-ride/domain/fares/schemas';
-import { Chip } from '@campus-ride/ui/components/chip';
-import { SectionHeader } from '@campus-ride/ui/components/section-header';
+import { Chip } from '@campus-ride/ui/components/buttons/chip';
+import { SectionHeader } from '@campus-ride/ui/components/text/section-header';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SeatStepper } from '../bookings/seat-stepper';
-import { PaymentRow } from '../payment-choice/payment-row';
-import type { PaymentSources } from '../payment-choice/price-trip';
+import { PaymentRow } from '../payments/payment-row';
+import type { PaymentSources } from '../payments/price-trip';
 import type { RoutineDraft } from './use-routine-draft';
 
 export function RoutineRideFields({ draft, sources }: { draft: RoutineDraft; sources: PaymentSources }): ReactElement {

@@ -1,10 +1,10 @@
 import { formatOccurrenceDate } from '@campus-ride/domain/routines/list-occurrences';
 import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
-import { DateTimeField } from '@campus-ride/ui/components/date-time-field';
-import { Icon } from '@campus-ride/ui/components/icon';
-import { SectionHeader } from '@campus-ride/ui/components/section-header';
-import { Switch } from '@campus-ride/ui/components/switch';
-import { Text } from '@campus-ride/ui/components/text';
+import { DateTimeField } from '@campus-ride/ui/components/inputs/date-time-field';
+import { Switch } from '@campus-ride/ui/components/inputs/switch';
+import { Icon } from '@campus-ride/ui/components/symbols/icon';
+import { SectionHeader } from '@campus-ride/ui/components/text/section-header';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';

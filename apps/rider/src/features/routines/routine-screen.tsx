@@ -1,7 +1,7 @@
 import { NotFoundScreen } from '@campus-ride/client/navigation/not-found-screen';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import type { Routine } from '@campus-ride/domain/routines/schemas';
-import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
+import { ListSkeleton } from '@campus-ride/ui/components/states/list-skeleton';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';

@@ -1,7 +1,7 @@
-import { Card } from '@campus-ride/ui/components/card';
-import { Icon } from '@campus-ride/ui/components/icon';
-import { RouteSummary } from '@campus-ride/ui/components/route-summary';
-import { Touchable } from '@campus-ride/ui/components/touchable';
+import { Touchable } from '@campus-ride/ui/components/buttons/touchable';
+import { Card } from '@campus-ride/ui/components/containers/card';
+import { Icon } from '@campus-ride/ui/components/symbols/icon';
+import { RouteSummary } from '@campus-ride/ui/components/trips/route-summary';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

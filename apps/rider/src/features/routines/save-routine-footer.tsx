@@ -2,11 +2,11 @@ import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { ROUTINE_LEAD_TIME_MS } from '@campus-ride/domain/routines/schemas';
-import { Banner } from '@campus-ride/ui/components/banner';
-import { Button } from '@campus-ride/ui/components/button';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { Banner } from '@campus-ride/ui/components/states/banner';
 import type { ReactElement } from 'react';
 import { useQuoteQuery } from '../bookings/queries';
-import { priceTrip, type PaymentSources } from '../payment-choice/price-trip';
+import { priceTrip, type PaymentSources } from '../payments/price-trip';
 import { useSaveRoutineMutation } from './queries';
 import type { RoutineSettings, RoutineTrip } from './use-routine-draft';
 

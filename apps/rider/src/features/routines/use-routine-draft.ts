@@ -3,7 +3,7 @@ import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import type { Routine, RoutineRequest } from '@campus-ride/domain/routines/schemas';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { STORED_PAYMENT_CHOICE } from '../payment-choice/stored-payment-choice';
+import { STORED_PAYMENT_CHOICE } from '../payments/stored-payment-choice';
 import type { TripParams } from '../trip-plan/trip-params';
 import { useLocationKeys } from '../trip-plan/use-location-keys';
 import { usePlannedTrip } from '../trip-plan/use-planned-trip';

@@ -1,5 +1,5 @@
-import { Text } from '@campus-ride/ui/components/text';
-import { Touchable } from '@campus-ride/ui/components/touchable';
+import { Touchable } from '@campus-ride/ui/components/buttons/touchable';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
 import type { ColorName } from '@campus-ride/ui/theme/colors';
 import { maxCompactFontScale, radius, size } from '@campus-ride/ui/theme/tokens';

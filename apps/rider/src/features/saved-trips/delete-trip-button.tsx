@@ -1,6 +1,6 @@
 import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
 import type { SavedTrip } from '@campus-ride/domain/saved-trips/schemas';
-import { IconButton } from '@campus-ride/ui/components/icon-button';
+import { IconButton } from '@campus-ride/ui/components/buttons/icon-button';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useDeleteSavedTripMutation } from './queries';

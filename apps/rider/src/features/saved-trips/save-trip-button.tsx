@@ -1,9 +1,9 @@
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { isSameTrip } from '@campus-ride/domain/bookings/is-same-trip';
 import type { TripRequest } from '@campus-ride/domain/bookings/trip-schemas';
-import { Button } from '@campus-ride/ui/components/button';
-import { useToast } from '@campus-ride/ui/components/toast';
-import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { useToast } from '@campus-ride/ui/components/states/toast';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import Check from 'lucide-react-native/icons/check';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
@@ -14,7 +14,7 @@ export function SaveTripButton({ trip }: { trip: TripRequest }): ReactElement {
   const saveMutation = useSaveTripMutation();
   const showToast = useToast();
   const isSaved = saveMutation.isSuccess || savedTrips.some((savedTrip) => isSameTrip(savedTrip, trip));
-  const isNarrow = useIsNarrowLayout();
+  const { isNarrow } = useLayout();
   const icon = isSaved ? Check : Star;
 
   return (

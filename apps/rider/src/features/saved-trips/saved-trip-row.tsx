@@ -1,10 +1,9 @@
 import { formatRideOptions, formatRideType } from '@campus-ride/domain/fares/format-ride-options';
 import type { SavedTrip } from '@campus-ride/domain/saved-trips/schemas';
-import { Divider } from '@campus-ride/ui/components/divider';
-import { ListRow } from '@campus-ride/ui/components/list-row';
+import { Divider } from '@campus-ride/ui/components/containers/divider';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
 import { spacing } from '@campus-ride/ui/theme/tokens';
-import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
-import { useIsTextLarge } from '@campus-ride/ui/theme/use-is-text-large';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,8 +18,8 @@ interface SavedTripRowProps {
 
 export function SavedTripRow({ trip, action, hasDivider }: SavedTripRowProps): ReactElement {
   const openTrip = useOpenSavedTrip(trip);
-  const isNarrow = useIsNarrowLayout();
-  const isStacked = useIsTextLarge();
+  const { isNarrow } = useLayout();
+  const isStacked = useLayout().isTextLarge;
   const options = trip.seatCount > 1 ? formatRideOptions(trip) : formatRideType(trip.isShared);
 
   return (

@@ -1,10 +1,10 @@
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import type { SavedTrip } from '@campus-ride/domain/saved-trips/schemas';
-import { Card } from '@campus-ride/ui/components/card';
-import { EmptyState } from '@campus-ride/ui/components/empty-state';
-import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
-import { Text } from '@campus-ride/ui/components/text';
+import { Card } from '@campus-ride/ui/components/containers/card';
+import { EmptyState } from '@campus-ride/ui/components/states/empty-state';
+import { ListSkeleton } from '@campus-ride/ui/components/states/list-skeleton';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { StateIllustration } from '@campus-ride/ui/illustrations/state-illustration';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { router } from 'expo-router';

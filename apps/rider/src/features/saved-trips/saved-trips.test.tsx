@@ -8,7 +8,7 @@ import { saveTestTrip } from '@campus-ride/test-support/saved-trips';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';
 import { act, screen } from '@testing-library/react-native';
-import { STORED_PAYMENT_CHOICE } from '../payment-choice/stored-payment-choice';
+import { STORED_PAYMENT_CHOICE } from '../payments/stored-payment-choice';
 
 interface SavedTripOptions extends TestTripOptions {
   path?: string;

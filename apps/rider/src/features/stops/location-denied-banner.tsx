@@ -1,5 +1,5 @@
 import { useDeviceServices } from '@campus-ride/client/device/use-device-services';
-import { Banner } from '@campus-ride/ui/components/banner';
+import { Banner } from '@campus-ride/ui/components/states/banner';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';

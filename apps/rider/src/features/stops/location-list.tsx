@@ -1,5 +1,5 @@
 import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
-import { Text } from '@campus-ride/ui/components/text';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { KeyboardAvoidingView } from '@campus-ride/ui/layout/keyboard-views';
 import { screenPadding, spacing } from '@campus-ride/ui/theme/tokens';
 import { useEffect, useRef, type ReactElement } from 'react';

@@ -1,5 +1,5 @@
-import { ListRow } from '@campus-ride/ui/components/list-row';
-import { Text } from '@campus-ride/ui/components/text';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
+import { Text } from '@campus-ride/ui/components/text/text';
 import type { ReactElement } from 'react';
 import type { LocationOption } from './location-options';
 import { splitName } from './search-names';

@@ -1,6 +1,6 @@
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
-import { EmptyState } from '@campus-ride/ui/components/empty-state';
-import { ListRow } from '@campus-ride/ui/components/list-row';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
+import { EmptyState } from '@campus-ride/ui/components/states/empty-state';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import { router } from 'expo-router';

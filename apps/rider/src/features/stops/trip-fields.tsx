@@ -1,13 +1,13 @@
 import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
 import type { WaypointKind } from '@campus-ride/domain/rides/schemas';
-import { getFieldColors } from '@campus-ride/ui/components/field-colors';
-import { IconButton } from '@campus-ride/ui/components/icon-button';
-import { Text } from '@campus-ride/ui/components/text';
-import { Touchable } from '@campus-ride/ui/components/touchable';
-import { WaypointSymbol } from '@campus-ride/ui/components/waypoint-symbol';
+import { IconButton } from '@campus-ride/ui/components/buttons/icon-button';
+import { Touchable } from '@campus-ride/ui/components/buttons/touchable';
+import { getFieldColors } from '@campus-ride/ui/components/inputs/field-colors';
+import { Text } from '@campus-ride/ui/components/text/text';
+import { WaypointSymbol } from '@campus-ride/ui/components/trips/waypoint-symbol';
 import { maxFontScale, noOutline, radius, screenPadding, size, spacing } from '@campus-ride/ui/theme/tokens';
 import { typography } from '@campus-ride/ui/theme/typography';
-import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
@@ -110,7 +110,7 @@ function InactiveField({
 }: FieldProps & { detail: string | null; onPress: () => void }): ReactElement {
   const { label, placeholder } = FIELD_TEXTS[field];
   const text = location?.name ?? placeholder;
-  const isNarrow = useIsNarrowLayout();
+  const { isNarrow } = useLayout();
 
   return (
     <Touchable

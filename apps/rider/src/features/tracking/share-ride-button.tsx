@@ -1,7 +1,7 @@
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
-import { Button } from '@campus-ride/ui/components/button';
-import { useToast } from '@campus-ride/ui/components/toast';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { useToast } from '@campus-ride/ui/components/states/toast';
 import { waitForModalDismissal } from '@campus-ride/ui/layout/wait-for-modal-dismissal';
 import Radio from 'lucide-react-native/icons/radio';
 import Share from 'lucide-react-native/icons/share';

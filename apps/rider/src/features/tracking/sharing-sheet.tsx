@@ -1,8 +1,8 @@
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
-import { Banner } from '@campus-ride/ui/components/banner';
-import { Button } from '@campus-ride/ui/components/button';
-import { useToast } from '@campus-ride/ui/components/toast';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { Banner } from '@campus-ride/ui/components/states/banner';
+import { useToast } from '@campus-ride/ui/components/states/toast';
 import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';

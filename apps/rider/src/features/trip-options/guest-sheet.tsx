@@ -1,7 +1,7 @@
 import { ContactFields } from '@campus-ride/client/forms/contact-fields';
 import type { ContactForm } from '@campus-ride/client/forms/use-contact-form';
 import type { Guest } from '@campus-ride/domain/bookings/schemas';
-import { Button } from '@campus-ride/ui/components/button';
+import { Button } from '@campus-ride/ui/components/buttons/button';
 import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
 import type { ReactElement } from 'react';
 

@@ -2,13 +2,13 @@ import { useContactForm } from '@campus-ride/client/forms/use-contact-form';
 import type { Guest } from '@campus-ride/domain/bookings/schemas';
 import type { Invitee } from '@campus-ride/domain/groups/schemas';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
-import { Chip } from '@campus-ride/ui/components/chip';
+import { Chip } from '@campus-ride/ui/components/buttons/chip';
 import { ModalHost } from '@campus-ride/ui/layout/modal-host';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
 import { formatFirstNames } from '../groups/format-first-names';
-import { InviteFriendsSheet } from '../groups/invite-friends-sheet';
+import { InviteeSheet } from '../groups/invitee-sheet';
 import { GuestSheet } from './guest-sheet';
 import { PassengerKindSheet } from './passenger-kind-sheet';
 import type { BookingDraft } from './use-booking-draft';
@@ -51,7 +51,7 @@ export function PassengerChip({ draft }: { draft: BookingDraft }): ReactElement 
           )}
           {openSheet === 'guest' && <GuestSheet form={guestForm} onConfirm={selectGuest} onClose={closeSheet} />}
           {openSheet === 'group' && (
-            <InviteFriendsSheet invitees={draft.invitees} onChange={setInvitees} onClose={closeSheet} />
+            <InviteeSheet invitees={draft.invitees} onChange={setInvitees} onClose={closeSheet} />
           )}
         </ModalHost>
       )}

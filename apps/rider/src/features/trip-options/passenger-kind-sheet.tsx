@@ -1,4 +1,4 @@
-import { ListRow } from '@campus-ride/ui/components/list-row';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
 import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import UserRound from 'lucide-react-native/icons/user-round';

@@ -20,7 +20,7 @@ beforeEach(async () => {
   rider = await createTestRider(app);
 });
 
-describe('inviting friends', () => {
+describe('adding invitees', () => {
   async function openInviteSheet() {
     await createTestRider(app, { name: 'Esi Boateng', phone: '+233241234567' });
     const { device } = await openTripOptions(app, { rider });
@@ -29,14 +29,14 @@ describe('inviting friends', () => {
     return device;
   }
 
-  async function addFriend(phoneText: string) {
+  async function addInvitee(phoneText: string) {
     await enterText('Friend’s mobile number', phoneText);
     await pressButton('Add friend');
   }
 
   test("books a group at the organiser's share", async () => {
     await openInviteSheet();
-    await addFriend('024 123 4567');
+    await addInvitee('024 123 4567');
     await pressButton('Done');
 
     await pressButton('Book · GH₵6');
@@ -44,7 +44,7 @@ describe('inviting friends', () => {
     expect(await screen.findByText('Waiting for Esi')).toBeOnTheScreen();
   });
 
-  test('adds a friend from the contact picker', async () => {
+  test('adds an invitee from the contact picker', async () => {
     const device = await openInviteSheet();
     device.contacts.pickedPhoneNumbers = ['+233 (024) 123-4567', '0241234567', '030 221 3456'];
 
@@ -64,13 +64,13 @@ describe('inviting friends', () => {
     expect(device.network.requests.filter((request) => request === 'POST /api/invitees/look-up')).toHaveLength(1);
   });
 
-  test('adds a friend by number when the contacts permission is denied', async () => {
+  test('adds an invitee by number when the contacts permission is denied', async () => {
     const device = await openInviteSheet();
     device.contacts.permission = 'denied';
     await pressButton('Choose from contacts');
     await screen.findByText('Contacts are off');
 
-    await addFriend('0241234567');
+    await addInvitee('0241234567');
 
     expect(await screen.findByText('Esi B.')).toBeOnTheScreen();
   });
@@ -78,25 +78,25 @@ describe('inviting friends', () => {
   test('keeps a number that has no account in the field, with the reason', async () => {
     await openInviteSheet();
 
-    await addFriend('020 987 6543');
+    await addInvitee('020 987 6543');
 
     expect(await screen.findByText('No one on this campus uses Campus Ride with that number.')).toBeOnTheScreen();
     expect(screen.getByDisplayValue('020 987 6543')).toBeOnTheScreen();
   });
 
-  test('refuses the same friend twice', async () => {
+  test('refuses the same invitee twice', async () => {
     await openInviteSheet();
-    await addFriend('0241234567');
+    await addInvitee('0241234567');
     await screen.findByText('Esi B.');
 
-    await addFriend('+233 24 123 4567');
+    await addInvitee('+233 24 123 4567');
 
     expect(await screen.findByText('Esi is already in your group.')).toBeOnTheScreen();
   });
 
-  test('returns to the solo fare when the last friend is removed', async () => {
+  test('returns to the solo fare when the last invitee is removed', async () => {
     await openInviteSheet();
-    await addFriend('0241234567');
+    await addInvitee('0241234567');
 
     await pressButton('Remove Esi B.');
     await pressButton('Close');

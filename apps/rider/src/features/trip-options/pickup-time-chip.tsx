@@ -1,6 +1,6 @@
 import type { Tariff } from '@campus-ride/domain/fares/schemas';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
-import { Chip } from '@campus-ride/ui/components/chip';
+import { Chip } from '@campus-ride/ui/components/buttons/chip';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { PickupTimeSheet } from './pickup-time-sheet';

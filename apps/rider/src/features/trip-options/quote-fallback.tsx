@@ -1,11 +1,11 @@
 import { isTransientError } from '@campus-ride/client/errors/classify-error';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import type { Quote } from '@campus-ride/domain/bookings/trip-schemas';
-import { EmptyState } from '@campus-ride/ui/components/empty-state';
-import { ErrorState } from '@campus-ride/ui/components/error-state';
-import { OfflineState } from '@campus-ride/ui/components/offline-state';
-import { SectionHeader } from '@campus-ride/ui/components/section-header';
-import { Skeleton, SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/skeleton';
+import { EmptyState } from '@campus-ride/ui/components/states/empty-state';
+import { ErrorState } from '@campus-ride/ui/components/states/error-state';
+import { OfflineState } from '@campus-ride/ui/components/states/offline-state';
+import { Skeleton, SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/states/skeleton';
+import { SectionHeader } from '@campus-ride/ui/components/text/section-header';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { radius, size, spacing } from '@campus-ride/ui/theme/tokens';
 import type { UseQueryResult } from '@tanstack/react-query';

@@ -1,15 +1,15 @@
 import { formatRideType } from '@campus-ride/domain/fares/format-ride-options';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import { Badge } from '@campus-ride/ui/components/badge';
-import { Text } from '@campus-ride/ui/components/text';
-import { Touchable } from '@campus-ride/ui/components/touchable';
+import { Touchable } from '@campus-ride/ui/components/buttons/touchable';
+import { Badge } from '@campus-ride/ui/components/symbols/badge';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
 import { labelGap, radius, spacing } from '@campus-ride/ui/theme/tokens';
-import { useIsShortLayout } from '@campus-ride/ui/theme/use-is-short-layout';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { TripPrice } from '../payment-choice/price-trip';
+import type { TripPrice } from '../payments/price-trip';
 
 interface RideTypeOptionProps {
   isShared: boolean;
@@ -32,7 +32,7 @@ export function RideTypeOption({
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const carWidth = selectCarWidth(width / fontScale);
-  const isShort = useIsShortLayout();
+  const { isShort } = useLayout();
   const title = formatRideType(isShared);
 
   return (

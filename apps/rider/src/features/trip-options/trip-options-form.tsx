@@ -3,23 +3,22 @@ import type { PickupEstimate } from '@campus-ride/domain/dispatch/schemas';
 import { formatDistance } from '@campus-ride/domain/fares/format-distance';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatCount } from '@campus-ride/domain/text/format-count';
-import { Card } from '@campus-ride/ui/components/card';
-import { Chip } from '@campus-ride/ui/components/chip';
-import { Divider } from '@campus-ride/ui/components/divider';
-import { RouteSummary } from '@campus-ride/ui/components/route-summary';
-import { SectionHeader } from '@campus-ride/ui/components/section-header';
-import { Text } from '@campus-ride/ui/components/text';
+import { Chip } from '@campus-ride/ui/components/buttons/chip';
+import { Card } from '@campus-ride/ui/components/containers/card';
+import { Divider } from '@campus-ride/ui/components/containers/divider';
+import { SectionHeader } from '@campus-ride/ui/components/text/section-header';
+import { Text } from '@campus-ride/ui/components/text/text';
+import { RouteSummary } from '@campus-ride/ui/components/trips/route-summary';
 import type { ColorName } from '@campus-ride/ui/theme/colors';
 import { spacing } from '@campus-ride/ui/theme/tokens';
-import { useIsShortLayout } from '@campus-ride/ui/theme/use-is-short-layout';
-import { useIsWideLayout } from '@campus-ride/ui/theme/use-is-wide-layout';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SeatStepper } from '../bookings/seat-stepper';
-import { METHOD_DESCRIPTIONS } from '../payment-choice/describe-payment-method';
-import { PaymentRow } from '../payment-choice/payment-row';
-import type { PaymentSources, TripPrice } from '../payment-choice/price-trip';
+import { METHOD_DESCRIPTIONS } from '../payments/describe-payment-method';
+import { PaymentRow } from '../payments/payment-row';
+import type { PaymentSources, TripPrice } from '../payments/price-trip';
 import { PickupTimeChip } from './pickup-time-chip';
 import { RideTypePicker } from './ride-type-picker';
 import { priceDraft, type BookingDraft } from './use-booking-draft';
@@ -36,8 +35,7 @@ interface TripOptionsFormProps {
 export function TripOptionsForm({ draft, quote, estimate, isBookingAhead }: TripOptionsFormProps): ReactElement {
   const { tariff, distanceMeters } = quote;
   const price = priceDraft(tariff, draft);
-  const isWide = useIsWideLayout();
-  const isShort = useIsShortLayout();
+  const { isWide, isShort } = useLayout();
 
   return (
     <>

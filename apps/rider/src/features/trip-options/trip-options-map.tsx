@@ -4,7 +4,7 @@ import type { PickupEstimate } from '@campus-ride/domain/dispatch/schemas';
 import { MAX_SEAT_COUNT } from '@campus-ride/domain/fares/schemas';
 import { formatEta } from '@campus-ride/domain/time/format-eta';
 import type { MapContentProps } from '@campus-ride/ui/map/campus-map-props';
-import { useIsShortLayout } from '@campus-ride/ui/theme/use-is-short-layout';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import type { ReactElement } from 'react';
 import { useNearbyCars } from '../drivers/queries';
 import type { BookingDraft } from './use-booking-draft';
@@ -19,7 +19,7 @@ interface TripOptionsMapProps extends Pick<MapContentProps, 'padding'> {
 export function TripOptionsMap({ draft, quote, estimate, padding }: TripOptionsMapProps): ReactElement {
   const { pickup, dropOff, seatCount, isShared, scheduledFor } = draft;
   // On a short screen the map is so small that one car would cover the route.
-  const isShort = useIsShortLayout();
+  const { isShort } = useLayout();
   const nearbyCars = useNearbyCars(pickup, { isEnabled: scheduledFor === null && !isShort });
   const selectedEstimate = isShared && seatCount < MAX_SEAT_COUNT ? estimate?.shared : estimate?.ownCar;
 

@@ -1,4 +1,4 @@
-import { IconButton } from '@campus-ride/ui/components/icon-button';
+import { IconButton } from '@campus-ride/ui/components/buttons/icon-button';
 import { MapSheetLayout } from '@campus-ride/ui/layout/map-sheet-layout';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { Redirect } from 'expo-router';

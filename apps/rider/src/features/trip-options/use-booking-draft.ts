@@ -12,9 +12,9 @@ import type { PaymentChoice, Tariff } from '@campus-ride/domain/fares/schemas';
 import type { Invitee } from '@campus-ride/domain/groups/schemas';
 import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { useState } from 'react';
-import { priceTrip, type PaymentSources, type TripPrice } from '../payment-choice/price-trip';
-import { STORED_PAYMENT_CHOICE } from '../payment-choice/stored-payment-choice';
-import { usePaymentSources } from '../payment-choice/use-payment-sources';
+import { priceTrip, type PaymentSources, type TripPrice } from '../payments/price-trip';
+import { STORED_PAYMENT_CHOICE } from '../payments/stored-payment-choice';
+import { usePaymentSources } from '../wallet/use-payment-sources';
 
 export interface DraftTrip {
   pickup: TripLocation;

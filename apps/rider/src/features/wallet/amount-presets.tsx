@@ -1,11 +1,11 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatCount } from '@campus-ride/domain/text/format-count';
-import { Text } from '@campus-ride/ui/components/text';
-import { Touchable } from '@campus-ride/ui/components/touchable';
+import { Touchable } from '@campus-ride/ui/components/buttons/touchable';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
 import { radius, spacing } from '@campus-ride/ui/theme/tokens';
-import { useIsTextLarge } from '@campus-ride/ui/theme/use-is-text-large';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -20,7 +20,7 @@ interface AmountPresetsProps {
 
 export function AmountPresets({ selectedPesewas, onSelect }: AmountPresetsProps): ReactElement {
   const { colors } = useTheme();
-  const minWidth = useIsTextLarge() ? '100%' : '47%';
+  const minWidth = useLayout().isTextLarge ? '100%' : '47%';
   const { discountedPesewas } = useCampus().fareTable.short;
   const selectedStyle = { borderColor: colors.primary, backgroundColor: colors.primarySoft };
   const unselectedStyle = { borderColor: colors.surfaceMuted, backgroundColor: colors.surfaceMuted };

@@ -1,14 +1,14 @@
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import { BrandCard } from '@campus-ride/ui/components/brand-card';
-import { Button } from '@campus-ride/ui/components/button';
-import { Skeleton, SkeletonGroup } from '@campus-ride/ui/components/skeleton';
-import { Text } from '@campus-ride/ui/components/text';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { BrandCard } from '@campus-ride/ui/components/containers/brand-card';
+import { Skeleton, SkeletonGroup } from '@campus-ride/ui/components/states/skeleton';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { radius, spacing } from '@campus-ride/ui/theme/tokens';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useWalletQuery } from './queries';
+import { useWalletQuery } from '../payments/wallet-queries';
 
 const CARD_HEIGHT = 154;
 

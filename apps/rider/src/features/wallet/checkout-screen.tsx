@@ -3,7 +3,7 @@ import { NotFoundScreen } from '@campus-ride/client/navigation/not-found-screen'
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import { idParamsSchema } from '@campus-ride/domain/api/endpoint';
-import { Skeleton, SkeletonGroup } from '@campus-ride/ui/components/skeleton';
+import { Skeleton, SkeletonGroup } from '@campus-ride/ui/components/states/skeleton';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { radius } from '@campus-ride/ui/theme/tokens';

@@ -1,21 +1,21 @@
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
 import type { Payment } from '@campus-ride/domain/payments/schemas';
-import { Card } from '@campus-ride/ui/components/card';
-import { DetailRow } from '@campus-ride/ui/components/detail-row';
-import { Divider } from '@campus-ride/ui/components/divider';
-import { EnterTransition } from '@campus-ride/ui/components/enter-transition';
-import { IconCircle } from '@campus-ride/ui/components/icon-circle';
-import { Pulse } from '@campus-ride/ui/components/pulse';
-import { Text } from '@campus-ride/ui/components/text';
+import { Card } from '@campus-ride/ui/components/containers/card';
+import { DetailRow } from '@campus-ride/ui/components/containers/detail-row';
+import { Divider } from '@campus-ride/ui/components/containers/divider';
+import { EnterTransition } from '@campus-ride/ui/components/containers/enter-transition';
+import { Pulse } from '@campus-ride/ui/components/states/pulse';
+import { IconCircle } from '@campus-ride/ui/components/symbols/icon-circle';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
 import { StateIllustration } from '@campus-ride/ui/illustrations/state-illustration';
 import { spacing } from '@campus-ride/ui/theme/tokens';
-import { useIsNarrowLayout } from '@campus-ride/ui/theme/use-is-narrow-layout';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describePaymentStatus } from '../payments/describe-payment-status';
-import { useWalletQuery } from './queries';
+import { useWalletQuery } from '../payments/wallet-queries';
 
 export function PaymentStatus({ payment }: { payment: Payment }): ReactElement {
   const { title, message } = describePaymentStatus(payment);
@@ -40,7 +40,7 @@ export function PaymentStatus({ payment }: { payment: Payment }): ReactElement {
 
 function StatusSymbol({ payment }: { payment: Payment }): ReactElement {
   const { icon, tone } = describePaymentStatus(payment);
-  const hasIllustration = !useIsNarrowLayout() && payment.status === 'succeeded';
+  const hasIllustration = !useLayout().isNarrow && payment.status === 'succeeded';
   const iconCircle = <IconCircle size="large" icon={icon} tone={tone} />;
 
   if (hasIllustration) return <StateIllustration name={payment.passTerms ? 'pass' : 'wallet'} />;

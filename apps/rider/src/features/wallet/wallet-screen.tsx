@@ -2,9 +2,9 @@ import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { PagedList } from '@campus-ride/client/query/paged-list';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
-import { EmptyState } from '@campus-ride/ui/components/empty-state';
-import { ListSkeleton } from '@campus-ride/ui/components/list-skeleton';
-import { SectionHeader } from '@campus-ride/ui/components/section-header';
+import { EmptyState } from '@campus-ride/ui/components/states/empty-state';
+import { ListSkeleton } from '@campus-ride/ui/components/states/list-skeleton';
+import { SectionHeader } from '@campus-ride/ui/components/text/section-header';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import { useQueryClient } from '@tanstack/react-query';
@@ -13,8 +13,8 @@ import { StyleSheet, View } from 'react-native';
 import { ActivePasses } from '../passes/active-passes';
 import { PendingPaymentRow } from '../payments/pending-payment-row';
 import { refreshMoneyQueries, usePendingPaymentsQuery } from '../payments/queries';
+import { useWalletTransactionsQuery } from '../payments/wallet-queries';
 import { BalanceCard } from './balance-card';
-import { useWalletTransactionsQuery } from './queries';
 import { TransactionRow } from './transaction-row';
 
 export function WalletScreen(): ReactElement {

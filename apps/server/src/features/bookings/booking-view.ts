@@ -3,8 +3,8 @@ import { calculateAverageRating } from '@campus-ride/domain/drivers/rating';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
-import { buildMemberLocations, buildOwnerLocations } from './location-views.ts';
-import { createBookingNotFoundError, type BookingAccess } from './queries.ts';
+import { buildMemberLocations, buildOwnerLocations } from '../booking-records/location-views.ts';
+import { createBookingNotFoundError, type BookingAccess } from '../booking-records/queries.ts';
 
 type DriverColumns = BookingDriver['vehicle'] & { name: string | null; ratingSum: number; ratingCount: number };
 

@@ -1,11 +1,17 @@
 import { idSchema } from '@campus-ride/domain/api/endpoint';
 import { z } from 'zod';
 import { defineJob } from '../../jobs/job-definition.ts';
+import { bookingJobPayloadSchema } from '../booking-records/job-definitions.ts';
 
-export const bookingJobPayloadSchema = z.object({ bookingId: idSchema });
+export const sendBookingReminderJob = defineJob({
+  name: 'send-booking-reminder',
+  payloadSchema: bookingJobPayloadSchema,
+});
 
-/** Enqueued when a guest booking gets a driver, and when it ends without a completed ride. */
-export const sendGuestSmsJob = defineJob({ name: 'send-guest-sms', payloadSchema: bookingJobPayloadSchema });
+export const routineJobPayloadSchema = z.object({ routineId: idSchema, riderId: idSchema });
 
-/** Enqueued when a booking loses its driver or ends. */
-export const endBookingCallsJob = defineJob({ name: 'end-booking-calls', payloadSchema: bookingJobPayloadSchema });
+/** Enqueued when a routine's booking ends as a no-show. */
+export const checkRoutineNoShowsJob = defineJob({
+  name: 'check-routine-no-shows',
+  payloadSchema: routineJobPayloadSchema,
+});

@@ -2,11 +2,11 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
+import { lockCampusAndBooking } from '../booking-records/lock-booking.ts';
+import type { BookingAccess } from '../booking-records/queries.ts';
+import { markBookingChanged } from '../booking-records/update-booking.ts';
 import { addDriverRating } from '../drivers/queries.ts';
 import { getBookingView } from './booking-view.ts';
-import { lockCampusAndBooking } from './lock-booking.ts';
-import type { BookingAccess } from './queries.ts';
-import { markBookingChanged } from './update-booking.ts';
 
 export function rateBooking(context: CoreContext, access: BookingAccess, starCount: number): Promise<Booking> {
   return runInTransaction(context, async (transaction) => {

@@ -5,7 +5,7 @@ import type { CoreContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { enforceRateLimit, type RateLimit } from '../../rate-limits/consume-rate-limit.ts';
 import { lockUser } from '../auth/queries.ts';
-import { getPayerBooking, type BookingAccess } from './queries.ts';
+import { getPayerBooking, type BookingAccess } from '../booking-records/queries.ts';
 
 const PROBLEM_REPORT_RATE_LIMIT: RateLimit = { name: 'problem-reports', maxCount: 10, windowMs: DAY_MS };
 

@@ -1,9 +1,10 @@
 import { idParamsSchema } from '@campus-ride/domain/api/endpoint';
 import {
+  cancelBookingEndpoint,
+  createBookingEndpoint,
   getBookingEndpoint,
   listPastBookingsEndpoint,
   listUpcomingBookingsEndpoint,
-  quoteTripEndpoint,
   rateBookingEndpoint,
   reportProblemEndpoint,
 } from '@campus-ride/domain/bookings/endpoints';
@@ -12,24 +13,21 @@ import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
 import { SocketConnection } from '../../realtime/socket-connection.ts';
 import { registerSocketRoute } from '../auth/register-socket-route.ts';
-import { createCampusCache } from '../campuses/campus-cache.ts';
 import { getBookingView } from './booking-view.ts';
+import { cancelBooking } from './cancel-booking.ts';
+import { createBooking } from './create-booking.ts';
 import { listPastBookings, listUpcomingBookings } from './list-bookings.ts';
-import { quoteTrip } from './quote-trip.ts';
 import { rateBooking } from './rate-booking.ts';
 import { reportProblem } from './report-problem.ts';
 import { streamBooking } from './stream-booking.ts';
 
 export function registerBookingRoutes(app: App, context: AppContext): void {
   const { database } = context;
-  const campusCache = createCampusCache(database);
 
+  app.route({ ...createBookingEndpoint, handler: ({ user, body }) => createBooking(context, user.id, body) });
   app.route({
-    ...quoteTripEndpoint,
-    handler: async ({ user, body }) => {
-      const campus = await campusCache.getCampus(body.campusId, user);
-      return quoteTrip(context, { campus, userId: user.id }, body);
-    },
+    ...cancelBookingEndpoint,
+    handler: ({ user, params }) => cancelBooking(context, { bookingId: params.id, userId: user.id }),
   });
   app.route({
     ...listUpcomingBookingsEndpoint,

@@ -2,9 +2,9 @@ import type { BookingServerMessage } from '@campus-ride/domain/bookings/socket-m
 import type { Database } from '../../database/schema.ts';
 import { createVersionQuery } from '../../realtime/create-version-query.ts';
 import type { SocketConnection } from '../../realtime/socket-connection.ts';
+import { getPayerBooking, type BookingAccess } from '../booking-records/queries.ts';
+import { bookingChangedTopic } from '../booking-records/update-booking.ts';
 import { getBookingView } from './booking-view.ts';
-import { getPayerBooking, type BookingAccess } from './queries.ts';
-import { bookingChangedTopic } from './update-booking.ts';
 
 const findBookingVersion = createVersionQuery((database, bookingIds) =>
   database.selectFrom('bookings').select(['id', 'version']).where('id', 'in', bookingIds).execute(),

@@ -2,7 +2,7 @@ import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { defineScheduledWorker, defineWorker, HOURLY_CRON, type JobWorker } from '../../jobs/job-worker.ts';
-import { endBookingCallsJob } from '../bookings/job-definitions.ts';
+import { endBookingCallsJob } from '../booking-records/job-definitions.ts';
 import { endCalls } from './end-call.ts';
 import { endUnansweredCallJob } from './job-definitions.ts';
 

@@ -8,7 +8,7 @@ import type { CallRow } from '../../database/tables/calls.ts';
 import { enforceRateLimit, type RateLimit } from '../../rate-limits/consume-rate-limit.ts';
 import { userMessageTopic } from '../../realtime/user-messages.ts';
 import { lockUser } from '../auth/queries.ts';
-import { getBooking, getPayerBooking } from '../bookings/queries.ts';
+import { getBooking, getPayerBooking } from '../booking-records/queries.ts';
 import { enqueuePush } from '../notifications/send-push.ts';
 import { endCalls } from './end-call.ts';
 import { endUnansweredCallJob } from './job-definitions.ts';

@@ -1,6 +1,6 @@
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { defineWorker, type JobWorker } from '../../jobs/job-worker.ts';
-import { publishDriverStateJob } from '../wallet/job-definitions.ts';
+import { publishDriverStateJob } from './job-definitions.ts';
 import { markDriverChanged } from './mark-driver-changed.ts';
 
 export const driverWorkers: JobWorker[] = [

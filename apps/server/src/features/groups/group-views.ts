@@ -5,10 +5,10 @@ import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { BookingGroupRow, GroupInviteRow } from '../../database/tables/groups.ts';
 import { getUser } from '../auth/queries.ts';
-import { buildMemberLocations } from '../bookings/location-views.ts';
-import { getBooking, getPayerBooking, type BookingAccess } from '../bookings/queries.ts';
-import { formatMemberName } from './format-member-name.ts';
-import { getGroup, getInvite, listInvites, listReceivedInvites, type InviteKey } from './queries.ts';
+import { buildMemberLocations } from '../booking-records/location-views.ts';
+import { getBooking, getPayerBooking, type BookingAccess } from '../booking-records/queries.ts';
+import { formatMemberName } from '../group-records/format-member-name.ts';
+import { getGroup, getInvite, listInvites, listReceivedInvites, type InviteKey } from '../group-records/queries.ts';
 
 const MAX_LISTED_INVITE_COUNT = 10;
 

@@ -6,6 +6,7 @@ import {
 } from '@campus-ride/domain/groups/endpoints';
 import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
+import { registerGroupActionRoutes } from './action-routes.ts';
 import { getGroupView, getInviteView, listInviteViews } from './group-views.ts';
 import { lookUpInvitee } from './look-up-invitee.ts';
 
@@ -22,4 +23,5 @@ export function registerGroupRoutes(app: App, context: AppContext): void {
     ...getGroupInviteEndpoint,
     handler: ({ user, params }) => getInviteView(database, { inviteId: params.id, inviteeId: user.id }),
   });
+  registerGroupActionRoutes(app, context);
 }

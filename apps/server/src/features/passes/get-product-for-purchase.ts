@@ -1,7 +1,7 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { PassProduct, PassPurchase } from '@campus-ride/domain/passes/schemas';
 import type { Database } from '../../database/schema.ts';
-import { listPassProducts } from './queries.ts';
+import { listPassProducts } from '../pass-records/queries.ts';
 
 /** Throws unless the product is on sale at the user's campus for the price that the user was shown. */
 export async function getProductForPurchase(

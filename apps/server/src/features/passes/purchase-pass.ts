@@ -1,11 +1,11 @@
 import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
 import type { PassPurchase } from '@campus-ride/domain/passes/schemas';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import { hasLedgerTransaction, postLedgerTransaction, type LedgerCause } from '../ledger/post-ledger-transaction.ts';
+import { grantPass } from '../pass-records/grant-pass.ts';
 import { assertAvailableBalance } from '../wallet/available-balance.ts';
-import { hasLedgerTransaction, postLedgerTransaction, type LedgerCause } from '../wallet/post-ledger-transaction.ts';
-import { lockWallet } from '../wallet/queries.ts';
+import { lockWallet } from '../wallet-records/queries.ts';
 import { getProductForPurchase } from './get-product-for-purchase.ts';
-import { grantPass } from './grant-pass.ts';
 
 /** Pays from the wallet balance. A replay of `purchase.id` does nothing. */
 export async function purchasePass(

@@ -6,8 +6,8 @@ import {
 import type { AppContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import type { App } from '../../http/fastify-app.ts';
+import { listActivePasses, listPassProducts } from '../pass-records/queries.ts';
 import { purchasePass } from './purchase-pass.ts';
-import { listActivePasses, listPassProducts } from './queries.ts';
 
 export function registerPassRoutes(app: App, context: AppContext): void {
   const { database, clock } = context;

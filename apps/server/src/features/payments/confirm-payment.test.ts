@@ -17,7 +17,7 @@ import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { fetchBalance, fetchWalletTransactions } from '@campus-ride/test-support/wallet';
 import { expect, vi } from 'vitest';
-import { listRefundsDue } from '../wallet/refunds-due.ts';
+import { listRefundsDue } from '../refunds/refunds-due.ts';
 import type { ChargeVerification } from './payment-gateway.ts';
 import { reconcilePayments } from './reconcile-payments.ts';
 

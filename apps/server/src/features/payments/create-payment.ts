@@ -5,7 +5,7 @@ import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { enforceRateLimit, type RateLimit } from '../../rate-limits/consume-rate-limit.ts';
 import { getProductForPurchase } from '../passes/get-product-for-purchase.ts';
-import { lockWallet } from '../wallet/queries.ts';
+import { lockWallet } from '../wallet-records/queries.ts';
 import { findPayment, getPayment, type PaymentState } from './queries.ts';
 
 export const PAYMENT_LIFETIME_MS = DAY_MS;

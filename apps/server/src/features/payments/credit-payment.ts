@@ -5,11 +5,11 @@ import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { MOBILE_MONEY_NAMES, type MobileMoneyNetwork } from '@campus-ride/domain/wallet/mobile-money-network';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
+import { postLedgerTransaction } from '../ledger/post-ledger-transaction.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
-import { grantPass } from '../passes/grant-pass.ts';
-import { postLedgerTransaction } from '../wallet/post-ledger-transaction.ts';
-import { lockWallet } from '../wallet/queries.ts';
-import { recordRefundDue } from '../wallet/refunds-due.ts';
+import { grantPass } from '../pass-records/grant-pass.ts';
+import { recordRefundDue } from '../refunds/refunds-due.ts';
+import { lockWallet } from '../wallet-records/queries.ts';
 import { getPayment } from './queries.ts';
 
 // By then the payer has probably left the payment page.

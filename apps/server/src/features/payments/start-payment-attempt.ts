@@ -4,7 +4,7 @@ import { runInTransaction, type TransactionContext } from '../../database/run-in
 import type { PaymentRow } from '../../database/tables/payments.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { getProfile } from '../auth/queries.ts';
-import { lockWallet } from '../wallet/queries.ts';
+import { lockWallet } from '../wallet-records/queries.ts';
 import { callGateway } from './call-gateway.ts';
 import { PAYMENT_LIFETIME_MS } from './create-payment.ts';
 import type { ChargeRequest } from './payment-gateway.ts';

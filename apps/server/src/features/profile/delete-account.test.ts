@@ -25,7 +25,7 @@ import { creditTestWallet } from '@campus-ride/test-support/wallet';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import type { Database } from '../../database/schema.ts';
-import { getBooking } from '../bookings/queries.ts';
+import { getBooking } from '../booking-records/queries.ts';
 
 function deleteAccount(user: TestUser, expectedBalancePesewas = 0) {
   return user.api.request(deleteAccountEndpoint, { body: { expectedBalancePesewas } });

@@ -4,12 +4,11 @@ import type { CoreContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { eraseIdentity } from '../auth/erase-user-data.ts';
 import { getProfile, lockUser } from '../auth/queries.ts';
-import { cancelFutureBookings } from '../booking-lifecycle/cancel-future-bookings.ts';
-import { eraseBookings } from '../bookings/erase-user-data.ts';
+import { eraseBookings } from '../booking-records/erase-user-data.ts';
 import { eraseCalls } from '../calls/erase-user-data.ts';
 import { eraseDriver } from '../drivers/erase-user-data.ts';
 import { saveDriverPayoutPhone } from '../earnings/deleted-drivers.ts';
-import { eraseInviteNotifications } from '../groups/erase-user-data.ts';
+import { eraseInviteNotifications } from '../group-records/erase-user-data.ts';
 import { eraseNotifications } from '../notifications/erase-user-data.ts';
 import { erasePaymentPhones } from '../payments/erase-user-data.ts';
 import { hasPendingPayment } from '../payments/queries.ts';
@@ -22,7 +21,8 @@ import { eraseSmsMessages } from '../sms/erase-user-data.ts';
 import { eraseSosDetails } from '../sos/erase-user-data.ts';
 import { eraseTrackingLinks } from '../tracking/erase-user-data.ts';
 import { closeWallet } from '../wallet/close-wallet.ts';
-import { eraseWalletActivity } from '../wallet/erase-user-data.ts';
+import { eraseWalletActivity } from '../wallet-records/erase-user-data.ts';
+import { cancelFutureBookings } from './cancel-future-bookings.ts';
 
 /** Highest layer first. */
 const ERASE_OPERATIONS = [

@@ -5,9 +5,9 @@ import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
-import { confirmCashDue } from '../booking-lifecycle/record-cash-payment.ts';
-import { lockCampusAndBooking } from '../bookings/lock-booking.ts';
-import { refundBooking } from '../earnings/refund-booking.ts';
+import { lockCampusAndBooking } from '../booking-records/lock-booking.ts';
+import { confirmCashDue } from '../cash/record-cash-payment.ts';
+import { refundBooking } from '../refunds/refund-booking.ts';
 import { deleteAccount } from './delete-account.ts';
 
 async function hasBlockedQuery(database: Database) {

@@ -3,7 +3,7 @@ import type { CoreContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { getProfile, lockUser } from '../auth/queries.ts';
-import { lockCampuses } from '../bookings/lock-booking.ts';
+import { lockCampuses } from '../booking-records/lock-booking.ts';
 import { getLiveCampus } from '../campuses/get-campus.ts';
 import { listRoutines } from '../routines/queries.ts';
 import { pauseRoutine } from '../routines/routine-status.ts';

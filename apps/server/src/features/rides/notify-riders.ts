@@ -1,7 +1,7 @@
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
-import { notifyPayers } from '../bookings/notify-payers.ts';
+import { notifyPayers } from '../booking-records/notify-payers.ts';
 import { findBookingCar } from './find-booking-car.ts';
 
 async function describeDriver(

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { defineTopic } from '../../realtime/topic.ts';
-import { transitionBooking } from '../bookings/transition-booking.ts';
+import { transitionBooking } from '../booking-records/transition-booking.ts';
 import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
 import { notifyDriverArriving } from './notify-riders.ts';
 import { listDriverWaypoints, type StoredWaypoint } from './queries.ts';

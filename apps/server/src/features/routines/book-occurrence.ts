@@ -8,12 +8,12 @@ import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import type { RoutineRow } from '../../database/tables/routines.ts';
-import { assertNoOverlap } from '../booking-lifecycle/booking-limits.ts';
-import { openBooking } from '../booking-lifecycle/open-booking.ts';
-import { quoteTrip, type QuotedTrip } from '../bookings/quote-trip.ts';
+import { assertNoOverlap } from '../bookings/booking-limits.ts';
+import { openBooking } from '../bookings/open-booking.ts';
 import { getCampus } from '../campuses/get-campus.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
-import { findUsablePass } from '../passes/queries.ts';
+import { findUsablePass } from '../pass-records/queries.ts';
+import { quoteTrip, type QuotedTrip } from '../quotes/quote-trip.ts';
 import { getAvailableBalance } from '../wallet/available-balance.ts';
 import { recordOccurrence } from './queries.ts';
 

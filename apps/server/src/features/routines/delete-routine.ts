@@ -1,7 +1,7 @@
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
-import { lockCampus } from '../bookings/lock-booking.ts';
+import { lockCampus } from '../booking-records/lock-booking.ts';
 import { lockRoutine, type RoutineKey } from './queries.ts';
 import { releaseOccurrences } from './release-occurrences.ts';
 

@@ -4,7 +4,7 @@ import type { RoutineRow } from '../../database/tables/routines.ts';
 import { defineJob } from '../../jobs/job-definition.ts';
 import { defineScheduledWorker, defineWorker, EVERY_MINUTE_CRON, type JobWorker } from '../../jobs/job-worker.ts';
 import { getUser } from '../auth/queries.ts';
-import { checkRoutineNoShowsJob, routineJobPayloadSchema } from '../booking-lifecycle/job-definitions.ts';
+import { checkRoutineNoShowsJob, routineJobPayloadSchema } from '../bookings/job-definitions.ts';
 import { getCampus } from '../campuses/get-campus.ts';
 import { bookDueOccurrences } from './book-due-occurrences.ts';
 import { findRoutine, lockRoutine, type RoutineKey } from './queries.ts';

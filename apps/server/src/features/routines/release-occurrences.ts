@@ -1,8 +1,8 @@
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { RoutineRow } from '../../database/tables/routines.ts';
-import { cancelLockedBooking } from '../booking-lifecycle/cancel-booking.ts';
-import { getPickupTime } from '../bookings/booking-times.ts';
-import { lockCampusAndBooking } from '../bookings/lock-booking.ts';
+import { getPickupTime } from '../booking-records/booking-times.ts';
+import { lockCampusAndBooking } from '../booking-records/lock-booking.ts';
+import { cancelLockedBooking } from '../bookings/cancel-booking.ts';
 import { listUpcomingRoutineBookings } from './queries.ts';
 
 /**

@@ -3,8 +3,8 @@ import { calculateFare } from '@campus-ride/domain/fares/calculate-fare';
 import { ROUTINE_LEAD_TIME_MS, type Routine } from '@campus-ride/domain/routines/schemas';
 import type { CoreContext } from '../../context.ts';
 import type { RoutineRow } from '../../database/tables/routines.ts';
-import { quoteStoredTrip } from '../bookings/quote-stored-trip.ts';
 import { getCampus } from '../campuses/get-campus.ts';
+import { quoteStoredTrip } from '../quotes/quote-stored-trip.ts';
 import { findNextRideTime } from './find-next-ride-time.ts';
 import { getRoutine, listRoutines, type RoutineKey } from './queries.ts';
 

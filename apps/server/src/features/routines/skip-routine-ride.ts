@@ -1,8 +1,8 @@
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { RoutineRow } from '../../database/tables/routines.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
-import { cancelLockedBooking } from '../booking-lifecycle/cancel-booking.ts';
-import { lockCampusAndBooking } from '../bookings/lock-booking.ts';
+import { lockCampusAndBooking } from '../booking-records/lock-booking.ts';
+import { cancelLockedBooking } from '../bookings/cancel-booking.ts';
 import { findNextRideTime } from './find-next-ride-time.ts';
 import { listUpcomingRoutineBookings, recordOccurrence } from './queries.ts';
 

@@ -1,9 +1,9 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { SavedTrip } from '@campus-ride/domain/saved-trips/schemas';
 import type { Database } from '../../database/schema.ts';
-import { quoteStoredTrip } from '../bookings/quote-stored-trip.ts';
-import type { QuoteContext } from '../bookings/quote-trip.ts';
 import { getCampus } from '../campuses/get-campus.ts';
+import { quoteStoredTrip } from '../quotes/quote-stored-trip.ts';
+import type { QuoteContext } from '../quotes/quote-trip.ts';
 
 export async function listSavedTrips(context: QuoteContext, ownerId: string, campusId: string): Promise<SavedTrip[]> {
   const rows = await context.database

@@ -4,9 +4,9 @@ import { MAX_SAVED_TRIP_COUNT, type SavedTrip, type SavedTripRequest } from '@ca
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { lockUser } from '../auth/queries.ts';
-import { buildOwnerLocations } from '../bookings/location-views.ts';
-import { quoteTrip } from '../bookings/quote-trip.ts';
+import { buildOwnerLocations } from '../booking-records/location-views.ts';
 import { getCampus } from '../campuses/get-campus.ts';
+import { quoteTrip } from '../quotes/quote-trip.ts';
 import { listSavedTrips } from './queries.ts';
 
 export function saveTrip(context: CoreContext, ownerId: string, request: SavedTripRequest): Promise<SavedTrip> {

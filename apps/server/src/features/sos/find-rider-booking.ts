@@ -1,7 +1,7 @@
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { SosEventRow } from '../../database/tables/sos.ts';
-import { getBooking, listPayerIds } from '../bookings/queries.ts';
+import { getBooking, listPayerIds } from '../booking-records/queries.ts';
 
 /** Returns null unless the actor is currently a rider of the booking. A group member can withdraw after an alert. */
 export async function findRiderBooking(

@@ -1,7 +1,7 @@
 import { addMilliseconds } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
 import { defineScheduledWorker, defineWorker, HOURLY_CRON, type JobWorker } from '../../jobs/job-worker.ts';
-import { sendGuestSmsJob } from '../bookings/job-definitions.ts';
+import { sendGuestSmsJob } from '../booking-records/job-definitions.ts';
 import { sendGuestSms } from './send-guest-sms.ts';
 import { LINK_LIFETIME_AFTER_RIDE_MS } from './tracking-links.ts';
 

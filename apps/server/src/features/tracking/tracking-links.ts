@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import type { AppConfig, AppContext } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import type { TrackingLinkRow } from '../../database/tables/tracking.ts';
-import { getPayerBooking, type BookingAccess } from '../bookings/queries.ts';
+import { getPayerBooking, type BookingAccess } from '../booking-records/queries.ts';
 import { generateLinkToken } from './link-token.ts';
 
 export const LINK_LIFETIME_AFTER_RIDE_MS = 30 * MINUTE_MS;

@@ -7,7 +7,7 @@ import { addMilliseconds, SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { getUser } from '../auth/queries.ts';
-import { getBooking, listPayerIds } from '../bookings/queries.ts';
+import { getBooking, listPayerIds } from '../booking-records/queries.ts';
 import { getCampus } from '../campuses/get-campus.ts';
 import { findBookingCar, type CarDetails } from '../rides/find-booking-car.ts';
 import { buildRideView, findRideViewSource } from '../rides/ride-view.ts';

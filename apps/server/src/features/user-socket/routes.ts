@@ -8,8 +8,8 @@ import { userMessageTopic } from '../../realtime/user-messages.ts';
 import { registerSocketRoute } from '../auth/register-socket-route.ts';
 import type { AuthenticatedUser } from '../auth/sessions.ts';
 import { handleCallMessage } from '../calls/handle-call-message.ts';
+import { streamDriverState } from '../driver-state/stream-driver-state.ts';
 import { cancelFallbackSms } from '../notifications/fallback-sms.ts';
-import { streamDriverState } from './stream-driver-state.ts';
 
 async function serveUserSocket(
   context: AppContext,

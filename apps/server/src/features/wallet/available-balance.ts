@@ -1,21 +1,14 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { Database, DatabaseTransaction } from '../../database/schema.ts';
-import { getWalletBalance, lockWallet } from './queries.ts';
+import { sumReservedFares } from '../booking-records/open-wallet-charges.ts';
+import { getWalletBalance, lockWallet } from '../wallet-records/queries.ts';
 
 /**
  * The balance less the fares of the open bookings whose discount the wallet earned. If those fares could fund another
  * discount or a pass, the bookings would fall back to cash and keep the discount.
  */
 export async function getAvailableBalance(database: Database, userId: string): Promise<number> {
-  const reservedCharges = await database
-    .selectFrom('bookingCharges')
-    .innerJoin('bookings', 'bookings.id', 'bookingCharges.bookingId')
-    .select('amountDuePesewas')
-    .where('userId', '=', userId)
-    .where('closedAt', 'is', null)
-    .where('discountKind', '=', 'wallet')
-    .execute();
-  const reservedPesewas = reservedCharges.reduce((sum, charge) => sum + charge.amountDuePesewas, 0);
+  const reservedPesewas = await sumReservedFares(database, userId);
   return Math.max(0, (await getWalletBalance(database, userId)) - reservedPesewas);
 }
 

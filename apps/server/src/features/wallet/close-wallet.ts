@@ -1,7 +1,7 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
-import { lockWallet } from './queries.ts';
-import { recordRefundDue } from './refunds-due.ts';
+import { recordRefundDue } from '../refunds/refunds-due.ts';
+import { lockWallet } from '../wallet-records/queries.ts';
 
 interface WalletClosure {
   userId: string;

@@ -1,8 +1,8 @@
 import { getWalletEndpoint, listWalletTransactionsEndpoint } from '@campus-ride/domain/wallet/endpoints';
 import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
+import { getWalletBalance, listWalletTransactions } from '../wallet-records/queries.ts';
 import { getAvailableBalance } from './available-balance.ts';
-import { getWalletBalance, listWalletTransactions } from './queries.ts';
 
 export function registerWalletRoutes(app: App, { database }: AppContext): void {
   app.route({

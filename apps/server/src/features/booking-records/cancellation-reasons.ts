@@ -1,0 +1,3 @@
+import type { CancellationReason } from '@campus-ride/domain/bookings/schemas';
+
+export const DRIVER_CANCELLATION_REASONS: CancellationReason[] = ['noShow', 'breakdown'];

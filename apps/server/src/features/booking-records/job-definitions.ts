@@ -1,0 +1,11 @@
+import { idSchema } from '@campus-ride/domain/api/endpoint';
+import { z } from 'zod';
+import { defineJob } from '../../jobs/job-definition.ts';
+
+export const bookingJobPayloadSchema = z.object({ bookingId: idSchema });
+
+/** Enqueued when a guest booking gets a driver, and when it ends without a completed ride. */
+export const sendGuestSmsJob = defineJob({ name: 'send-guest-sms', payloadSchema: bookingJobPayloadSchema });
+
+/** Enqueued when a booking loses its driver or ends. */
+export const endBookingCallsJob = defineJob({ name: 'end-booking-calls', payloadSchema: bookingJobPayloadSchema });

@@ -1,0 +1,53 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
+import { calculateLeadTimeMs, findBookingWindowError } from '@campus-ride/domain/bookings/booking-window';
+import type { Booking, BookingRequest } from '@campus-ride/domain/bookings/schemas';
+import { calculateFare, type Fare } from '@campus-ride/domain/fares/calculate-fare';
+import { DAY_MS } from '@campus-ride/domain/time/durations';
+import type { CoreContext } from '../../context.ts';
+import { runInTransaction } from '../../database/run-in-transaction.ts';
+import { enforceRateLimit, type RateLimit } from '../../rate-limits/consume-rate-limit.ts';
+import { lockUser } from '../auth/queries.ts';
+import { findBooking } from '../booking-records/queries.ts';
+import { getCampus } from '../campuses/get-campus.ts';
+import { quoteTrip } from '../quotes/quote-trip.ts';
+import { assertBelowGuestLimit, assertCanBook, assertNoOverlap } from './booking-limits.ts';
+import { getBookingView } from './booking-view.ts';
+import { openBooking } from './open-booking.ts';
+
+// Cancellation is free, so nothing else stops a loop that books and cancels.
+const BOOKING_RATE_LIMIT: RateLimit = { name: 'bookings', maxCount: 300, windowMs: DAY_MS };
+
+function assertInBookingWindow(scheduledFor: Date, now: Date): void {
+  const errorCode = findBookingWindowError(scheduledFor, now);
+  if (errorCode) {
+    throw new ApiError(errorCode, `scheduledFor ${scheduledFor.toISOString()} is outside the booking window`);
+  }
+}
+
+function assertExpectedFare({ farePesewas }: Fare, expectedFarePesewas: number): void {
+  if (farePesewas === expectedFarePesewas) return;
+  throw new ApiError('FARE_CHANGED', `farePesewas is ${farePesewas}, expected ${expectedFarePesewas}`, { farePesewas });
+}
+
+export async function createBooking(context: CoreContext, riderId: string, request: BookingRequest): Promise<Booking> {
+  await runInTransaction(context, async (transaction) => {
+    const { database, now } = transaction;
+    assertCanBook(await lockUser(transaction, riderId));
+    const isReplay = (await findBooking(database, request.id))?.riderId === riderId;
+    if (isReplay) return;
+
+    const scheduledFor = request.scheduledFor === null ? null : new Date(request.scheduledFor);
+    if (scheduledFor) assertInBookingWindow(scheduledFor, now);
+    if (request.guest) await assertBelowGuestLimit(transaction, riderId);
+    else await assertNoOverlap(transaction, riderId, scheduledFor);
+
+    const campus = await getCampus(database, request.campusId);
+    const trip = await quoteTrip(transaction, { campus, userId: riderId }, request);
+    const fare = calculateFare(trip.tariff, { ...request, leadTimeMs: calculateLeadTimeMs(scheduledFor, now) });
+    assertExpectedFare(fare, request.expectedFarePesewas);
+
+    await enforceRateLimit(database, BOOKING_RATE_LIMIT, riderId, now);
+    await openBooking(transaction, { ...request, riderId, routineId: null, scheduledFor, trip, fare });
+  });
+  return getBookingView(context.database, { bookingId: request.id, userId: riderId });
+}

@@ -1,0 +1,73 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
+import type { DutyUpdate } from '@campus-ride/domain/dispatch/schemas';
+import type { GpsFix } from '@campus-ride/domain/drivers/schemas';
+import type { CoreContext } from '../../context.ts';
+import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
+import type { DriverRow } from '../../database/tables/drivers.ts';
+import { lockCampus, lockCampusAndBooking } from '../booking-records/lock-booking.ts';
+import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
+import { getDriver } from '../drivers/queries.ts';
+import { savePositions } from '../drivers/save-positions.ts';
+import { resumeSearch } from '../offers/driver-search.ts';
+import { offerWaitingBookings } from '../offers/offer-bookings.ts';
+import { closeOffer, findOpenOffer } from '../offers/offers.ts';
+import { rematchBookings } from '../offers/rematch-bookings.ts';
+import { findActiveRide, listDriverWaypoints } from '../rides/queries.ts';
+
+async function lockDriver({ database }: TransactionContext, driverId: string): Promise<DriverRow> {
+  const { campusId } = await getDriver(database, driverId);
+  await lockCampus(database, campusId);
+  return database
+    .selectFrom('drivers')
+    .selectAll()
+    .where('userId', '=', driverId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+}
+
+async function startDriverDuty(
+  transaction: TransactionContext,
+  driver: DriverRow,
+  fix: GpsFix | undefined,
+): Promise<void> {
+  const { database, now } = transaction;
+  const driverId = driver.userId;
+  if (driver.suspendedAt) throw new ApiError('DRIVER_NOT_REGISTERED', `driver ${driverId} is suspended`);
+
+  if (!driver.onDutySince) {
+    // The previous duty period's position is outdated, and its marker id must not link the two periods.
+    await database.deleteFrom('driverPositions').where('driverId', '=', driverId).execute();
+    await markDriverChanged(transaction, driverId, { onDutySince: now });
+  }
+  if (!fix) return;
+
+  await savePositions(database, [{ driverId, fixes: [fix] }], now);
+  await offerWaitingBookings(transaction, driver.campusId);
+}
+
+/** Takes the driver off duty, and passes their offer and waiting riders to other drivers. Riders aboard stay aboard. */
+export async function endDriverDuty(transaction: TransactionContext, driverId: string): Promise<void> {
+  await lockDriver(transaction, driverId);
+  await markDriverChanged(transaction, driverId, { onDutySince: null, suggestedStopId: null });
+
+  const waypoints = await listDriverWaypoints(transaction.database, driverId);
+  const waitingBookingIds = waypoints.filter(({ kind }) => kind === 'pickup').map(({ bookingId }) => bookingId);
+  await rematchBookings(transaction, driverId, waitingBookingIds);
+
+  const offer = await findOpenOffer(transaction.database, 'driverId', driverId);
+  if (!offer) return;
+  await closeOffer(transaction, offer, 'withdrawn');
+  await resumeSearch(transaction, await lockCampusAndBooking(transaction.database, offer.bookingId));
+}
+
+export async function setDuty(context: CoreContext, driverId: string, { isOnDuty, fix }: DutyUpdate): Promise<void> {
+  await runInTransaction(context, async (transaction) => {
+    const driver = await lockDriver(transaction, driverId);
+    if (isOnDuty) return startDriverDuty(transaction, driver, fix);
+
+    if (await findActiveRide(transaction.database, driverId)) {
+      throw new ApiError('DRIVER_HAS_ACTIVE_RIDE', `driver ${driverId} has waypoints remaining`);
+    }
+    return endDriverDuty(transaction, driverId);
+  });
+}

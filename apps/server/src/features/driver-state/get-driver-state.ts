@@ -1,0 +1,74 @@
+import type { DriverState } from '@campus-ride/domain/dispatch/driver-state';
+import { calculateAverageRating } from '@campus-ride/domain/drivers/rating';
+import type { CoreContext } from '../../context.ts';
+import { listUncollectedCash } from '../booking-records/cash-due.ts';
+import { listDriverWaypoints } from '../rides/queries.ts';
+import { countOccupiedSeats } from '../rides/ride-plan.ts';
+import {
+  getDriverBookingMap,
+  getDriverDetails,
+  getStop,
+  listRiderCancellations,
+  type DriverDetails,
+} from './queries.ts';
+import { buildOffer, buildRouteLeg, buildWaitingSuggestion, buildWaypoint } from './views.ts';
+
+type Itinerary = Pick<DriverState, 'offer' | 'waypoints' | 'occupiedSeatCount' | 'waitingSuggestion'>;
+
+const EMPTY_ITINERARY: Itinerary = { offer: null, waypoints: [], occupiedSeatCount: 0, waitingSuggestion: null };
+
+async function getItinerary(context: CoreContext, driver: DriverDetails): Promise<Itinerary> {
+  const { database } = context;
+  const { offer, position } = driver;
+  const waypoints = await listDriverWaypoints(database, driver.userId);
+  if (!offer && waypoints.length === 0 && !driver.suggestedStopId) return EMPTY_ITINERARY;
+
+  const router = await context.routerProvider.getRouter(database, {
+    id: driver.campusId,
+    version: driver.campusVersion,
+  });
+  const bookingIds = (offer ? [...waypoints, offer] : waypoints).map(({ bookingId }) => bookingId);
+  const bookingById = await getDriverBookingMap(database, bookingIds);
+  const offeredBooking = offer && bookingById.get(offer.bookingId);
+  const suggestedStop =
+    waypoints.length === 0 && driver.suggestedStopId && (await getStop(database, driver.suggestedStopId));
+
+  return {
+    offer: offeredBooking ? buildOffer(router, position, offer, offeredBooking) : null,
+    waypoints: waypoints.flatMap((waypoint, index) => {
+      const booking = bookingById.get(waypoint.bookingId);
+      const leg = buildRouteLeg(router, waypoints[index - 1]?.location ?? position, waypoint.location);
+      return booking ? [buildWaypoint(waypoint, booking, leg)] : [];
+    }),
+    occupiedSeatCount: countOccupiedSeats(waypoints),
+    waitingSuggestion: suggestedStop ? buildWaitingSuggestion(router, position, suggestedStop) : null,
+  };
+}
+
+export async function getDriverState(context: CoreContext, driverId: string): Promise<DriverState> {
+  const { database, clock } = context;
+  // The version is read first. A concurrent change can then make the rest newer than it, but never older.
+  const driver = await getDriverDetails(database, driverId);
+  const [itinerary, cashCollections, riderCancellations] = await Promise.all([
+    getItinerary(context, driver),
+    listUncollectedCash(database, driverId),
+    listRiderCancellations(database, driverId, clock.now()),
+  ]);
+
+  return {
+    version: driver.stateVersion,
+    campusId: driver.campusId,
+    isOnDuty: driver.onDutySince !== null,
+    vehicle: {
+      model: driver.vehicleModel,
+      color: driver.vehicleColor,
+      plate: driver.plate,
+      seatCapacity: driver.seatCapacity,
+    },
+    averageRating: calculateAverageRating(driver),
+    position: driver.position ?? null,
+    ...itinerary,
+    cashCollections,
+    riderCancellations,
+  };
+}

@@ -1,0 +1,115 @@
+import type { Stop } from '@campus-ride/domain/campuses/schemas';
+import type { RiderCancellation } from '@campus-ride/domain/dispatch/driver-state';
+import type { CarPosition } from '@campus-ride/domain/drivers/schemas';
+import { getFirstName } from '@campus-ride/domain/text/get-first-name';
+import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
+import type { NotNull } from 'kysely';
+import type { Database } from '../../database/schema.ts';
+import type { BookingRow } from '../../database/tables/bookings.ts';
+import type { OfferRow } from '../../database/tables/dispatch.ts';
+import type { DriverRow } from '../../database/tables/drivers.ts';
+import { DRIVER_CANCELLATION_REASONS } from '../booking-records/cancellation-reasons.ts';
+import { listExpectedCashCharges, sumCashDue, type CashDue } from '../booking-records/cash-due.ts';
+import { passengerNameSelection } from '../booking-records/queries.ts';
+import { buildCarPosition } from '../drivers/position-queries.ts';
+
+const CANCELLATION_DISPLAY_MS = 3 * MINUTE_MS;
+
+/** The parts of a booking that its driver may see. */
+export interface DriverBooking
+  extends
+    Pick<
+      BookingRow,
+      | 'id'
+      | 'pickup'
+      | 'dropOff'
+      | 'seatCount'
+      | 'isShared'
+      | 'farePesewas'
+      | 'distanceMeters'
+      | 'scheduledFor'
+      | 'guestName'
+    >,
+    CashDue {
+  passengerName: string;
+}
+
+export type OpenOffer = Pick<OfferRow, 'id' | 'bookingId' | 'expiresAt'>;
+
+export interface DriverDetails extends DriverRow {
+  campusVersion: number;
+  position: CarPosition | undefined;
+  offer: OpenOffer | undefined;
+}
+
+export async function getDriverDetails(database: Database, driverId: string): Promise<DriverDetails> {
+  const { lat, lng, headingDegrees, reportedAt, offerId, bookingId, expiresAt, ...driver } = await database
+    .selectFrom('drivers')
+    .innerJoin('campuses', 'campuses.id', 'drivers.campusId')
+    .leftJoin('driverPositions', 'driverPositions.driverId', 'drivers.userId')
+    .leftJoin('offers', (join) => join.onRef('offers.driverId', '=', 'drivers.userId').on('offers.status', '=', 'open'))
+    .selectAll('drivers')
+    .select(['campuses.version as campusVersion', 'lat', 'lng', 'headingDegrees', 'reportedAt'])
+    .select(['offers.id as offerId', 'bookingId', 'expiresAt'])
+    .where('userId', '=', driverId)
+    .executeTakeFirstOrThrow();
+
+  const hasPosition = lat !== null && lng !== null && reportedAt !== null;
+  const hasOffer = offerId !== null && bookingId !== null && expiresAt !== null;
+  return {
+    ...driver,
+    position: hasPosition ? buildCarPosition({ lat, lng, headingDegrees, reportedAt }) : undefined,
+    offer: hasOffer ? { id: offerId, bookingId, expiresAt } : undefined,
+  };
+}
+
+export function getStop(database: Database, stopId: string): Promise<Stop> {
+  return database.selectFrom('stops').selectAll().where('id', '=', stopId).executeTakeFirstOrThrow();
+}
+
+export async function getDriverBookingMap(
+  database: Database,
+  bookingIds: string[],
+): Promise<Map<string, DriverBooking>> {
+  if (bookingIds.length === 0) return new Map();
+
+  const cashCharges = await listExpectedCashCharges(database, bookingIds);
+  const rows = await database
+    .selectFrom('bookings')
+    .innerJoin('users', 'users.id', 'bookings.riderId')
+    .select(['bookings.id', 'pickup', 'dropOff', 'seatCount', 'isShared', 'farePesewas', 'distanceMeters'])
+    .select(['scheduledFor', 'guestName', passengerNameSelection])
+    .where('bookings.id', 'in', bookingIds)
+    .execute();
+
+  return new Map(
+    rows.map((row) => [
+      row.id,
+      { ...row, ...sumCashDue(cashCharges, row.id), passengerName: getFirstName(row.passengerName) },
+    ]),
+  );
+}
+
+export async function listRiderCancellations(
+  database: Database,
+  driverId: string,
+  now: Date,
+): Promise<RiderCancellation[]> {
+  const rows = await database
+    .selectFrom('bookings')
+    .innerJoin('users', 'users.id', 'bookings.riderId')
+    .select(['bookings.id', 'pickup', 'endedAt', passengerNameSelection])
+    .where('driverId', '=', driverId)
+    .where('endedAt', '>', addMilliseconds(now, -CANCELLATION_DISPLAY_MS))
+    .where('cancellationReason', 'not in', DRIVER_CANCELLATION_REASONS)
+    .orderBy('endedAt', 'desc')
+    .$narrowType<{ endedAt: NotNull }>()
+    .execute();
+
+  return rows.map((row) => ({
+    bookingId: row.id,
+    passengerName: getFirstName(row.passengerName),
+    pickupName: row.pickup.name,
+    cancelledAt: row.endedAt.toISOString(),
+  }));
+}

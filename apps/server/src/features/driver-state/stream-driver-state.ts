@@ -1,0 +1,26 @@
+import type { UserServerMessage } from '@campus-ride/domain/user-socket/socket-messages';
+import type { AppContext } from '../../context.ts';
+import type { SocketConnection } from '../../realtime/socket-connection.ts';
+import { driverChangedTopic } from '../drivers/mark-driver-changed.ts';
+import { findStateVersion } from './find-state-version.ts';
+import { getDriverState } from './get-driver-state.ts';
+
+export async function streamDriverState(
+  context: AppContext,
+  connection: SocketConnection<UserServerMessage>,
+  driverId: string,
+): Promise<void> {
+  let sentVersion = 0;
+
+  async function sendState(): Promise<void> {
+    const state = await getDriverState(context, driverId);
+    sentVersion = state.version;
+    connection.send({ type: 'driverState', state });
+  }
+
+  connection.subscribe(driverChangedTopic, driverId, async ({ version }) => {
+    if (version > sentVersion) await sendState();
+  });
+  await sendState();
+  connection.startHeartbeat(async () => (await findStateVersion(context.database, driverId)) ?? null);
+}

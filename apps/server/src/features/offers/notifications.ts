@@ -1,0 +1,86 @@
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { formatTime } from '@campus-ride/domain/time/campus-time';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { BookingRow } from '../../database/tables/bookings.ts';
+import { getPickupTime } from '../booking-records/booking-times.ts';
+import { DRIVER_CANCELLATION_REASONS } from '../booking-records/cancellation-reasons.ts';
+import { notifyPayers } from '../booking-records/notify-payers.ts';
+import { listPayerIds } from '../booking-records/queries.ts';
+import { notifyUser } from '../notifications/notify-user.ts';
+import { enqueuePush } from '../notifications/send-push.ts';
+import type { StoredWaypoint } from '../rides/queries.ts';
+
+export async function enqueueOfferPush(
+  transaction: TransactionContext,
+  booking: BookingRow,
+  offer: { driverId: string; expiresAt: Date },
+): Promise<void> {
+  await enqueuePush(transaction, offer.driverId, {
+    title: `New ride · ${formatCedis(booking.farePesewas)}`,
+    body: `${booking.pickup.name} to ${booking.dropOff.name}`,
+    target: { type: 'drive' },
+    channel: 'offers',
+    expiresAt: offer.expiresAt,
+  });
+}
+
+/** The driver may have a navigation app in front, where only a push reaches them. */
+export async function notifyDriverOfCancellation(transaction: TransactionContext, booking: BookingRow): Promise<void> {
+  const { driverId, cancellationReason } = booking;
+  if (!driverId || !cancellationReason || DRIVER_CANCELLATION_REASONS.includes(cancellationReason)) return;
+
+  await notifyUser(transaction, driverId, {
+    kind: 'bookingCancelled',
+    title: 'Ride cancelled',
+    body: `${booking.pickup.name} to ${booking.dropOff.name} is off your route.`,
+    target: { type: 'drive' },
+  });
+}
+
+export async function notifyDriverOfPositionTimeout(
+  transaction: TransactionContext,
+  pickup: StoredWaypoint,
+): Promise<void> {
+  await notifyUser(transaction, pickup.driverId, {
+    kind: 'bookingCancelled',
+    title: `Skip the pickup at ${pickup.location.name}`,
+    body: 'Your location stopped reaching us, so we’re finding the rider another driver. Check your signal and GPS.',
+    target: { type: 'drive' },
+  });
+}
+
+export async function notifyRematching(transaction: TransactionContext, booking: BookingRow): Promise<void> {
+  await notifyPayers(transaction, booking.id, {
+    kind: 'rematching',
+    title: 'Finding another driver',
+    body: 'Your driver can no longer make it. Your fare stays the same.',
+  });
+}
+
+export async function notifyDispatchPostponed(transaction: TransactionContext, booking: BookingRow): Promise<void> {
+  for (const payerId of await listPayerIds(transaction.database, booking.id)) {
+    const subject = booking.lateRiderIds.includes(payerId) ? 'You’re' : 'A friend is';
+    await notifyUser(transaction, payerId, {
+      kind: 'noDriverWarning',
+      title: `Your ${formatTime(getPickupTime(booking))} ride is on hold`,
+      body: `${subject} still on an earlier ride. We’ll look for a driver as soon as it ends.`,
+      target: { type: 'booking', id: booking.id },
+    });
+  }
+}
+
+export async function notifyStillSearching(transaction: TransactionContext, booking: BookingRow): Promise<void> {
+  await notifyPayers(transaction, booking.id, {
+    kind: 'noDriverWarning',
+    title: 'No driver yet',
+    body: `Your pickup at ${booking.pickup.name} is at ${formatTime(getPickupTime(booking))}. We’ll keep looking until then.`,
+  });
+}
+
+export async function notifyNoDriver(transaction: TransactionContext, booking: BookingRow): Promise<void> {
+  await notifyPayers(transaction, booking.id, {
+    kind: 'noDriver',
+    title: 'No drivers nearby',
+    body: `We couldn’t find a driver to ${booking.dropOff.name}, and nothing was charged. Try again or book ahead.`,
+  });
+}

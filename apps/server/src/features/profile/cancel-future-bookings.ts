@@ -1,0 +1,44 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
+import { canTransition } from '@campus-ride/domain/bookings/booking-machine';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import { lockUser } from '../auth/queries.ts';
+import { isInProgress } from '../booking-records/booking-times.ts';
+import { lockCampusAndBooking, lockCampuses } from '../booking-records/lock-booking.ts';
+import { listOpenBookings } from '../booking-records/queries.ts';
+import { cancelLockedBooking } from '../bookings/cancel-booking.ts';
+import { listReceivedInvites } from '../group-records/queries.ts';
+import { declineInvite } from '../groups/group-invites.ts';
+
+/**
+ * Cancels the user's bookings before pickup and leaves their undispatched groups. For `accountDeleted`, a booking in
+ * progress throws ACCOUNT_HAS_ACTIVE_RIDE instead.
+ */
+export async function cancelFutureBookings(
+  transaction: TransactionContext,
+  userId: string,
+  reason: 'accountDeleted' | 'operator',
+): Promise<void> {
+  const { database } = transaction;
+  await lockUser(transaction, userId);
+  const invites = await listReceivedInvites(database, userId, ['pending', 'accepted']);
+  const campusIds = [...invites, ...(await listOpenBookings(database, userId))].map((row) => row.campusId);
+  await lockCampuses(database, campusIds);
+
+  // Dispatch may have started before the campus locks were granted, so the first read may be stale.
+  const bookings = await listOpenBookings(database, userId);
+  if (reason === 'accountDeleted' && bookings.some(isInProgress)) {
+    throw new ApiError('ACCOUNT_HAS_ACTIVE_RIDE', `user ${userId} has a booking in progress`);
+  }
+
+  for (const invite of invites) {
+    const { searchStartedAt } = await lockCampusAndBooking(database, invite.bookingId);
+    if (searchStartedAt === null) await declineInvite(transaction, { inviteId: invite.id, inviteeId: userId });
+  }
+  for (const { id } of bookings.filter(({ riderId }) => riderId === userId)) {
+    // Cancelling one booking can change the status of another in the same car, so each is read again.
+    const booking = await lockCampusAndBooking(database, id);
+    if (canTransition(booking.status, 'cancel')) {
+      await cancelLockedBooking(transaction, booking, { type: 'cancel', reason });
+    }
+  }
+}

@@ -1,9 +1,0 @@
-import { idSchema } from '@campus-ride/domain/api/endpoint';
-import { z } from 'zod';
-import { defineJob } from '../../jobs/job-definition.ts';
-
-/** Enqueued when the balance of one of the driver's wallet payers changes. */
-export const publishDriverStateJob = defineJob({
-  name: 'publish-driver-state',
-  payloadSchema: z.object({ driverId: idSchema }),
-});
