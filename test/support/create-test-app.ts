@@ -1,4 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Adapters, Clock } from '@campus-ride/server/context';
 import { closeCoreContext } from '@campus-ride/server/core-context';
+import type { Database } from '@campus-ride/server/database/schema';
 import { createRouterProvider } from '@campus-ride/server/features/routing/router-provider';
 import { TestClock } from 'pg-boss';
 import { FakeEmailSender } from '../../dev/server/fakes/fake-email-sender.ts';
@@ -8,7 +11,13 @@ import { FakeSmsSender } from '../../dev/server/fakes/fake-sms-sender.ts';
 import { FakeVoiceRelay } from '../../dev/server/fakes/fake-voice-relay.ts';
 import { createHttpClient } from '../../dev/server/http-client.ts';
 import { createDatabaseSnapshot } from './database-snapshot.ts';
-import { openTestCoreContext, startServerOnContext, type TestServerOptions } from './start-test-server.ts';
+import { createReusableServer, type ReusableServer } from './reusable-server.ts';
+import {
+  openTestCoreContext,
+  startServerOnContext,
+  type TestServer,
+  type TestServerOptions,
+} from './start-test-server.ts';
 import { cloneTemplateDatabase } from './test-database.ts';
 
 /** A Monday. */
@@ -19,29 +28,41 @@ export type TestAppFactory = Awaited<ReturnType<typeof openTestAppFactory>>;
 /** A listening server with the sample campus, fake adapters and a stopped clock. */
 export type TestApp = Awaited<ReturnType<TestAppFactory['createApp']>>;
 
-/** Creates one app at a time on one database, which it restores for each. */
+function createFakes(clock: Clock) {
+  return {
+    emailSender: new FakeEmailSender(),
+    smsSender: new FakeSmsSender(),
+    paymentGateway: new FakePaymentGateway(clock),
+    voiceRelay: new FakeVoiceRelay(),
+    pushSender: new FakePushSender(),
+  };
+}
+
+function listCampusVersions(database: Database) {
+  return database.selectFrom('campuses').select(['id', 'version']).execute();
+}
+
+/** Provides one app at a time on one database, which it restores for each. */
 export async function openTestAppFactory() {
   const database = await cloneTemplateDatabase();
   const jobClock = new TestClock(TEST_START_TIME);
   const coreContext = await openTestCoreContext(database.url, jobClock);
   const restoreSnapshot = await createDatabaseSnapshot(coreContext.database);
-  const campus = await coreContext.database.selectFrom('campuses').select('id').executeTakeFirstOrThrow();
+  const initialCampuses = await listCampusVersions(coreContext.database);
+  let reusableServer: ReusableServer | undefined;
 
-  async function createApp(options: TestServerOptions = {}) {
-    await restoreSnapshot();
-    const fakes = {
-      emailSender: new FakeEmailSender(),
-      smsSender: new FakeSmsSender(),
-      paymentGateway: new FakePaymentGateway(coreContext.clock),
-      voiceRelay: new FakeVoiceRelay(),
-      pushSender: new FakePushSender(),
-    };
+  function startServer(fakes: Adapters, options: TestServerOptions) {
     // A test may set the level of its app's logger, which must not affect later tests.
     const logger = coreContext.logger.child({});
-    const server = await startServerOnContext(
-      { ...coreContext, ...fakes, logger, routerProvider: createRouterProvider() },
-      options,
-    );
+    return startServerOnContext({ ...coreContext, ...fakes, logger, routerProvider: createRouterProvider() }, options);
+  }
+
+  async function closeReusableServer() {
+    await reusableServer?.server.close();
+    reusableServer = undefined;
+  }
+
+  async function buildApp(server: TestServer, fakes: ReturnType<typeof createFakes>) {
     // This also waits for each worker's first fetch, which could otherwise take a job that the test enqueues.
     await jobClock.setTime(TEST_START_TIME);
     return {
@@ -49,16 +70,43 @@ export async function openTestAppFactory() {
       ...server,
       databaseUrl: database.url,
       jobClock,
-      campusId: campus.id,
+      campusId: initialCampuses[0].id,
       api: createHttpClient(server.url),
     };
   }
 
+  /** Starts a new server, for a test that needs its own options or stops the server. */
+  async function createApp(options: TestServerOptions = {}) {
+    await closeReusableServer();
+    await restoreSnapshot();
+    const fakes = createFakes(coreContext.clock);
+    return buildApp(await startServer(fakes, options), fakes);
+  }
+
+  async function releaseReusableServer() {
+    await reusableServer?.disconnectClients();
+    // Setting the time waits for the jobs in progress.
+    await jobClock.setTime(jobClock.now());
+    // The server caches campuses and routers by version, which a restored database would repeat.
+    const campuses = await listCampusVersions(coreContext.database);
+    if (!isDeepStrictEqual(campuses, initialCampuses)) await closeReusableServer();
+  }
+
+  /** Reuses the previous test's server, with new fakes. The app's `close` releases it for the next test. */
+  async function acquireApp() {
+    await restoreSnapshot();
+    const fakes = createFakes(coreContext.clock);
+    reusableServer ??= createReusableServer(await startServer(fakes, {}));
+    reusableServer.resetContext(fakes);
+    return buildApp({ ...reusableServer.server, close: releaseReusableServer }, fakes);
+  }
+
   async function closeFactory() {
+    await closeReusableServer();
     await closeCoreContext(coreContext);
     await database.drop();
   }
-  return { createApp, close: closeFactory };
+  return { createApp, acquireApp, close: closeFactory };
 }
 
 /** The body of a worker-scoped fixture. */

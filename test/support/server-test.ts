@@ -2,11 +2,11 @@ import { test as baseTest } from 'vitest';
 import { provideTestAppFactory, type TestApp, type TestAppFactory } from './create-test-app.ts';
 import { startTestServer, type TestServer } from './start-test-server.ts';
 
-/** Gives each test that names `app` a new server on a restored database. `secondServer` shares that database. */
+/** Gives each test that names `app` the worker's server on a restored database. `secondServer` shares that database. */
 export const test = baseTest.extend<{ appFactory: TestAppFactory; app: TestApp; secondServer: TestServer }>({
   appFactory: [({}, provideFixture) => provideTestAppFactory(provideFixture), { scope: 'worker' }],
   app: async ({ appFactory }, provideFixture) => {
-    const app = await appFactory.createApp();
+    const app = await appFactory.acquireApp();
     await provideFixture(app);
     await app.close();
   },

@@ -1,5 +1,6 @@
 import { configure } from '@testing-library/react-native';
 import { installAppClock } from './app-clock';
+import { closeTestAppFactory, releaseTestApp } from './start-test-app';
 import { setWindowSize } from './window-size';
 
 configure({ asyncUtilTimeout: 30_000 });
@@ -11,4 +12,9 @@ beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
 
-afterAll(() => jest.useRealTimers());
+afterEach(releaseTestApp);
+
+afterAll(async () => {
+  jest.useRealTimers();
+  await closeTestAppFactory();
+});

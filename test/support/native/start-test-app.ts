@@ -6,18 +6,20 @@ import { waitUntilAppIdle } from './app-activity';
 let factory: TestAppFactory | undefined;
 let runningApp: TestApp | undefined;
 
-afterEach(async () => {
+export async function releaseTestApp() {
   await cleanup();
   await waitUntilAppIdle();
   await runningApp?.close();
   runningApp = undefined;
-});
+}
 
-afterAll(() => factory?.close());
+export function closeTestAppFactory() {
+  return factory?.close();
+}
 
-/** Starts a server on a freshly restored database, and closes it when the test ends. Call it once per test. */
+/** Provides a server on a freshly restored database until the test ends. Call it once per test. */
 export async function startTestApp(options?: TestServerOptions) {
   factory ??= await openTestAppFactory();
-  runningApp = await factory.createApp(options);
+  runningApp = await (options ? factory.createApp(options) : factory.acquireApp());
   return runningApp;
 }
