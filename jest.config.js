@@ -1,9 +1,6 @@
-import { createRequire } from 'node:module';
 import { availableParallelism } from 'node:os';
 
-const require = createRequire(import.meta.url);
-
-const BABEL_PATTERN = '\\.[jt]sx?$';
+const FLOW_PARSER = { syntax: 'flow', jsx: true, enums: true, components: true, patternMatching: true };
 
 // Modules that Node loads itself. See test/support/native/node-module-transformer.cjs.
 const NODE_MODULE_PATTERN = '/(apps/server/src/.+|dev/server/.+|test/support/[\\w-]+)\\.ts$';
@@ -21,22 +18,24 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
-function createBabelTransform(platform) {
-  const [transformerPath, options] = require(`jest-expo/${platform}/jest-preset`).transform[BABEL_PATTERN];
-  return [
-    transformerPath,
-    {
-      ...options,
-      // Reanimated is mocked, so worklets need no compiling.
-      presets: options.presets.map((preset) => [preset, { worklets: false, reanimated: false }]),
-      // As in Metro. Without it, Babel also rewrites the syntax that Hermes supports.
-      caller: { ...options.caller, engine: 'hermes' },
+/** SWC compiles the same syntax as the preset's Babel, in a fraction of the time on a cold cache. */
+function createTransform(platform, parser) {
+  const jsc = {
+    parser,
+    target: 'es2022',
+    transform: {
+      react: { runtime: 'automatic' },
+      useDefineForClassFields: false,
+      optimizer: { simplify: false, globals: { envs: { EXPO_OS: JSON.stringify(platform) } } },
     },
+  };
+  return [
+    '@swc/jest',
+    { jsc, swcrc: false, inputSourceMap: false, isModule: 'unknown', module: { type: 'commonjs', lazy: true } },
   ];
 }
 
 function createProject(platform) {
-  const babelTransform = createBabelTransform(platform);
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
@@ -54,8 +53,9 @@ function createProject(platform) {
     moduleNameMapper: { '^libphonenumber-js/core/es6$': 'libphonenumber-js/core' },
     transform: {
       [NODE_MODULE_PATTERN]: '<rootDir>/test/support/native/node-module-transformer.cjs',
-      [BABEL_PATTERN]: babelTransform,
-      '\\.mjs$': babelTransform,
+      '\\.ts$': createTransform(platform, { syntax: 'typescript' }),
+      '\\.tsx$': createTransform(platform, { syntax: 'typescript', tsx: true }),
+      '\\.(m?js|jsx)$': createTransform(platform, FLOW_PARSER),
     },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   };

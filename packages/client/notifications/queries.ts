@@ -13,9 +13,9 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import type { AppName } from '../device-types/device-services';
 import { useDeviceServices } from '../device/use-device-services';
 import { usePermission } from '../device/use-permission';
-import type { AppName } from '../device-types/device-services';
 import { usePagedQuery } from '../query/use-paged-query';
 import { useApi } from '../runtime/use-api';
 import { isTargetForApp } from './notification-target';

@@ -1,8 +1,8 @@
 import { notificationTargetSchema, type Notification } from '@campus-ride/domain/notifications/schemas';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { usePermission } from '../device/use-permission';
 import type { AppName } from '../device-types/device-services';
+import { usePermission } from '../device/use-permission';
 import { refreshQueries } from '../query/refresh-queries';
 import { useUserMessages, useUserSocket } from '../realtime/user-socket';
 import { useAppRuntime } from '../runtime/app-runtime-context';

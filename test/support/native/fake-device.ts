@@ -1,10 +1,10 @@
-import { createKeyValueCache } from '@campus-ride/client/device/key-value-cache';
 import type {
   DeviceServices,
   ShareResult,
   SmsComposer,
   TokenStorage,
 } from '@campus-ride/client/device-types/device-services';
+import { createKeyValueCache } from '@campus-ride/client/device/key-value-cache';
 import { FakeCallMedia } from './fake-call-media';
 import { FakeContacts } from './fake-contacts';
 import { FakeLocation } from './fake-location';

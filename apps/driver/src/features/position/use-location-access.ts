@@ -1,5 +1,5 @@
-import { usePermission } from '@campus-ride/client/device/use-permission';
 import type { PermissionStatus } from '@campus-ride/client/device-types/device-services';
+import { usePermission } from '@campus-ride/client/device/use-permission';
 import { Linking, Platform } from 'react-native';
 
 interface LocationAccess {

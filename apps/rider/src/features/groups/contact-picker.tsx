@@ -1,5 +1,5 @@
-import { useDeviceServices } from '@campus-ride/client/device/use-device-services';
 import type { ContactsService } from '@campus-ride/client/device-types/device-services';
+import { useDeviceServices } from '@campus-ride/client/device/use-device-services';
 import { formatPhoneNumber, parsePhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { ListRow } from '@campus-ride/ui/components/containers/list-row';

@@ -20,7 +20,8 @@ import { Platform } from 'react-native';
 import { openPaymentPage } from './open-payment-page';
 
 export type CheckoutItem =
-  { purpose: 'topUp'; amountPesewas: number } | { purpose: 'pass'; productId: string; expectedPricePesewas: number };
+  | { purpose: 'topUp'; amountPesewas: number }
+  | { purpose: 'pass'; productId: string; expectedPricePesewas: number };
 
 const POLLING_INTERVAL_MS = 3 * SECOND_MS;
 

@@ -3,11 +3,24 @@ import type { WalletTransaction } from '@campus-ride/domain/wallet/schemas';
 import type { Generated, GeneratedAlways } from 'kysely';
 
 export type LedgerTransactionType =
-  'payment' | 'fare' | 'debitReversal' | 'passPurchase' | 'refund' | 'walletClosure' | 'payout';
+  | 'payment'
+  | 'fare'
+  | 'debitReversal'
+  | 'passPurchase'
+  | 'refund'
+  | 'walletClosure'
+  | 'payout';
 
 /** The operator owes a driver the sum of `driverEarnings` (whole fares) and `driverCash` (cash collected, negative). */
 export type LedgerAccount =
-  'wallet' | 'gateway' | 'passSales' | 'driverEarnings' | 'driverCash' | 'refundExpense' | 'refundsDue' | 'payouts';
+  | 'wallet'
+  | 'gateway'
+  | 'passSales'
+  | 'driverEarnings'
+  | 'driverCash'
+  | 'refundExpense'
+  | 'refundsDue'
+  | 'payouts';
 
 interface WalletsTable {
   userId: string;

@@ -11,7 +11,7 @@ const MAX_START_DELAY_MS = 10 * MINUTE_MS;
 
 /** Starts the search of a scheduled booking that is due, or ends the booking if it is too late to start. */
 export async function startScheduledBooking(transaction: TransactionContext, lockedBooking: BookingRow): Promise<void> {
-  const { id, endedAt, isAwaitingGroup, searchStartedAt, lateRiderIds } = lockedBooking;
+  const { endedAt, isAwaitingGroup, searchStartedAt, lateRiderIds } = lockedBooking;
   if (endedAt || isAwaitingGroup || searchStartedAt) return;
 
   const latestStartAt = addMilliseconds(getPickupTime(lockedBooking), MAX_START_DELAY_MS);

@@ -5,8 +5,8 @@ import type { DatabaseTransaction } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { BookingGroupRow } from '../../database/tables/groups.ts';
 import { listCharges } from '../booking-records/queries.ts';
-import { getAvailableBalance } from '../wallet/available-balance.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
+import { getAvailableBalance } from '../wallet/available-balance.ts';
 
 /** As at booking time, the organiser earns the wallet discount only with the balance to pay it. */
 async function canFundWalletDiscount(

@@ -3,8 +3,8 @@ import type { PassPurchase } from '@campus-ride/domain/passes/schemas';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { hasLedgerTransaction, postLedgerTransaction, type LedgerCause } from '../ledger/post-ledger-transaction.ts';
 import { grantPass } from '../pass-records/grant-pass.ts';
-import { assertAvailableBalance } from '../wallet/available-balance.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
+import { assertAvailableBalance } from '../wallet/available-balance.ts';
 import { getProductForPurchase } from './get-product-for-purchase.ts';
 
 /** Pays from the wallet balance. A replay of `purchase.id` does nothing. */

@@ -20,8 +20,8 @@ import { eraseSavedTrips } from '../saved-trips/erase-user-data.ts';
 import { eraseSmsMessages } from '../sms/erase-user-data.ts';
 import { eraseSosDetails } from '../sos/erase-user-data.ts';
 import { eraseTrackingLinks } from '../tracking/erase-user-data.ts';
-import { closeWallet } from '../wallet/close-wallet.ts';
 import { eraseWalletActivity } from '../wallet-records/erase-user-data.ts';
+import { closeWallet } from '../wallet/close-wallet.ts';
 import { cancelFutureBookings } from './cancel-future-bookings.ts';
 
 /** Highest layer first. */

@@ -14,7 +14,7 @@ export class ShortestPathTree {
   readonly #durationsSeconds: Float32Array;
   readonly #nextArcIndexes: Uint32Array;
   /** Arc indexes, by the distance from the start of the arc. */
-  readonly #queue = new FlatQueue<number>();
+  readonly #queue = new FlatQueue();
   /** Every path of at most this length is final. */
   #settledMeters = 0;
 

@@ -41,14 +41,12 @@ async function findReportedEvent(
   if (event) return event;
 
   const triggeredAt = new Date(report.triggeredAt);
-  return (
-    actorEvents
-      .where('markedSafeAt', 'is', null)
-      .where('triggeredAt', '>', addMilliseconds(triggeredAt, -SOS_REPEAT_WINDOW_MS))
-      // An alert that has ended cannot be a repeat of a later one, which it would otherwise mark as safe.
-      .where('triggeredAt', '<=', addMilliseconds(triggeredAt, report.isMarkedSafe ? 0 : SOS_REPEAT_WINDOW_MS))
-      .executeTakeFirst()
-  );
+  return actorEvents
+    .where('markedSafeAt', 'is', null)
+    .where('triggeredAt', '>', addMilliseconds(triggeredAt, -SOS_REPEAT_WINDOW_MS))
+    // An alert that has ended cannot be a repeat of a later one, which it would otherwise mark as safe.
+    .where('triggeredAt', '<=', addMilliseconds(triggeredAt, report.isMarkedSafe ? 0 : SOS_REPEAT_WINDOW_MS))
+    .executeTakeFirst();
 }
 
 async function applyReport(
