@@ -4,6 +4,7 @@ import { callWorkers } from './features/calls/jobs.ts';
 import { driverActionWorkers } from './features/driver-actions/jobs.ts';
 import { driverWorkers } from './features/drivers/jobs.ts';
 import { groupWorkers } from './features/groups/jobs.ts';
+import { incidentWorkers } from './features/incidents/jobs.ts';
 import { notificationWorkers } from './features/notifications/jobs.ts';
 import { offerWorkers } from './features/offers/jobs.ts';
 import { paymentWorkers } from './features/payments/jobs.ts';
@@ -23,6 +24,7 @@ export const WORKERS: JobWorker[] = [
   ...driverActionWorkers,
   ...driverWorkers,
   ...groupWorkers,
+  ...incidentWorkers,
   ...notificationWorkers,
   ...offerWorkers,
   ...paymentWorkers,

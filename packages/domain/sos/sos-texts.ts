@@ -1,6 +1,7 @@
 import { findNearestStop } from '../campuses/find-nearest-stop.ts';
 import type { Stop } from '../campuses/schemas.ts';
 import { calculateDistanceMeters, type Coordinates } from '../geometry/coordinates.ts';
+import { convertToSmsName } from '../text/compose-sms.ts';
 import { convertToCampusTime, type Instant } from '../time/campus-time.ts';
 import { EMERGENCY_NUMBER, type SosDetails } from './schemas.ts';
 
@@ -26,14 +27,26 @@ export function buildMapUrl({ lat, lng }: Coordinates): string {
   return `https://maps.google.com/?q=${lat.toFixed(5)},${lng.toFixed(5)}`;
 }
 
-export function composeSosText({ senderName, triggeredAt, position, details, trackingUrl }: SosTextInput): string {
-  const { locationName, car, trip } = details;
+function describeCar({ vehicle, plate, driverName }: NonNullable<SosDetails['car']>): string {
+  const smsName = convertToSmsName(driverName);
+  return smsName === null ? `${vehicle}, ${plate}` : `${vehicle}, ${plate}, driver ${smsName}`;
+}
+
+/** Omits the details that are unknown. */
+export function listSosDetailLines({ locationName, car, trip }: SosDetails, position: Coordinates | null): string[] {
   const lines = [
-    `SOS from ${senderName} on Campus Ride, ${convertToCampusTime(triggeredAt).format('D MMM h:mm a')}.`,
     locationName && `${locationName}.`,
-    car && `Car: ${car.vehicle}, ${car.plate}, driver ${car.driverName}.`,
+    car && `Car: ${describeCar(car)}.`,
     trip && `Trip: ${trip.pickupName} to ${trip.dropOffName}.`,
     position && `Map: ${buildMapUrl(position)}`,
+  ];
+  return lines.filter((line) => line !== null);
+}
+
+export function composeSosText({ senderName, triggeredAt, position, details, trackingUrl }: SosTextInput): string {
+  const lines = [
+    `SOS from ${senderName} on Campus Ride, ${convertToCampusTime(triggeredAt).format('D MMM h:mm a')}.`,
+    ...listSosDetailLines(details, position),
     trackingUrl && `Follow: ${trackingUrl}`,
     `Can't reach them? Call ${EMERGENCY_NUMBER}.`,
   ];

@@ -6,6 +6,7 @@ import type { CampusTables } from './tables/campuses.ts';
 import type { DispatchTables } from './tables/dispatch.ts';
 import type { DriverTables } from './tables/drivers.ts';
 import type { GroupTables } from './tables/groups.ts';
+import type { IncidentTables } from './tables/incidents.ts';
 import type { NotificationTables } from './tables/notifications.ts';
 import type { PassTables } from './tables/passes.ts';
 import type { PaymentTables } from './tables/payments.ts';
@@ -27,6 +28,7 @@ export interface Tables
     DispatchTables,
     DriverTables,
     GroupTables,
+    IncidentTables,
     NotificationTables,
     PassTables,
     PaymentTables,

@@ -1,16 +1,25 @@
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 
-export interface SmsMessagesTable {
+/** `sos` is for a trusted contact, and `operatorAlert` for staff. */
+export type SmsPurpose = 'notification' | 'guest' | 'operatorAlert' | 'sos';
+export type SmsStatus = 'queued' | 'sent' | 'delivered' | 'failed';
+
+interface SmsMessagesTable {
   id: Generated<string>;
   accountId: string | null;
-  purpose: 'notification' | 'guest' | 'operatorAlert' | 'sos';
+  purpose: SmsPurpose;
   recipient: string;
   /** Erased when the message leaves the queue, since it can hold a pickup code, a link or a position. */
   text: string | null;
-  status: 'queued' | 'sent' | 'delivered' | 'failed';
+  status: SmsStatus;
+  /** Counted for urgent messages only. */
+  failedAttemptCount: Generated<number>;
+  /** Set while this message waits for the gateway to accept that one. */
+  precedingSmsId: string | null;
   createdAt: Date;
   updatedAt: Date;
 }
+export type SmsMessageRow = Selectable<SmsMessagesTable>;
 
 export interface SmsTables {
   smsMessages: SmsMessagesTable;

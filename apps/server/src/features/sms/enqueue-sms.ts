@@ -1,7 +1,7 @@
 import { convertToGsm7 } from '@campus-ride/domain/text/convert-to-gsm7';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
-import type { SmsMessagesTable } from '../../database/tables/sms.ts';
-import { sendSmsJob, sendSosSmsJob } from './job-definitions.ts';
+import type { SmsPurpose } from '../../database/tables/sms.ts';
+import { selectSendJob } from './job-definitions.ts';
 import { consumeSmsCaps } from './sms-caps.ts';
 
 export interface SmsRequest {
@@ -9,13 +9,15 @@ export interface SmsRequest {
   accountId?: string | null;
   to: string;
   text: string;
-  purpose: SmsMessagesTable['purpose'];
+  purpose: SmsPurpose;
+  /** A message queued in the same transaction. This one is sent only after the gateway has accepted that one. */
+  precedingSmsId?: string | null;
 }
 
 /** Returns the id of the queued message, or null if a cap dropped it. */
 export async function enqueueSms(
   transaction: TransactionContext,
-  { accountId = null, to, text, purpose }: SmsRequest,
+  { accountId = null, to, text, purpose, precedingSmsId = null }: SmsRequest,
 ): Promise<string | null> {
   const { database, now } = transaction;
   const { isAllowed } = await consumeSmsCaps(database, { purpose, account: accountId, recipient: to }, now);
@@ -26,6 +28,7 @@ export async function enqueueSms(
     .values({
       accountId,
       purpose,
+      precedingSmsId,
       recipient: to,
       text: convertToGsm7(text),
       status: 'queued',
@@ -34,6 +37,6 @@ export async function enqueueSms(
     })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await transaction.enqueueJob(purpose === 'sos' ? sendSosSmsJob : sendSmsJob, { messageId: message.id });
+  if (precedingSmsId === null) await transaction.enqueueJob(selectSendJob(purpose), { messageId: message.id });
   return message.id;
 }

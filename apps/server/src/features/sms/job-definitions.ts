@@ -1,5 +1,6 @@
 import { idSchema } from '@campus-ride/domain/api/endpoint';
 import { z } from 'zod';
+import type { SmsPurpose } from '../../database/tables/sms.ts';
 import { defineJob } from '../../jobs/job-definition.ts';
 
 const RETRY_LIMIT = 3;
@@ -15,11 +16,20 @@ export const sendSmsJob = defineJob({
   retryOptions: { retryLimit: RETRY_LIMIT, retryDelay: 15 },
 });
 
-/** A separate queue, so that no backlog of other messages delays an SOS. */
-export const sendSosSmsJob = defineJob({
+/**
+ * A separate queue, so that no backlog of other messages delays an SOS. Its handler schedules the retries after a
+ * refusal, so `retryOptions` apply only to an attempt that was interrupted.
+ */
+export const sendUrgentSmsJob = defineJob({
   name: 'send-sos-sms',
   payloadSchema,
   isUrgent: true,
   deadLetterJob: markSmsFailedJob,
   retryOptions: { retryLimit: RETRY_LIMIT, retryDelay: 3 },
 });
+
+export const URGENT_PURPOSES: SmsPurpose[] = ['sos', 'operatorAlert'];
+
+export function selectSendJob(purpose: SmsPurpose): typeof sendSmsJob {
+  return URGENT_PURPOSES.includes(purpose) ? sendUrgentSmsJob : sendSmsJob;
+}

@@ -1,4 +1,5 @@
 import type { AppContext } from '../../context.ts';
+import { URGENT_PURPOSES } from './job-definitions.ts';
 import { recordDeliveryReport } from './record-delivery-report.ts';
 
 export async function sendQueuedSms(context: AppContext, { messageId }: { messageId: string }): Promise<void> {
@@ -10,7 +11,7 @@ export async function sendQueuedSms(context: AppContext, { messageId }: { messag
     .executeTakeFirst();
   if (!message?.text) return;
 
-  const isUrgent = message.purpose === 'sos';
+  const isUrgent = URGENT_PURPOSES.includes(message.purpose);
   await context.smsSender.send({ id: messageId, to: message.recipient, text: message.text, isUrgent });
   await recordDeliveryReport(context, { messageId, status: 'sent' });
 }

@@ -1,10 +1,10 @@
 import { DAY_MS, HOUR_MS } from '@campus-ride/domain/time/durations';
 import type { Database } from '../../database/schema.ts';
-import type { SmsMessagesTable } from '../../database/tables/sms.ts';
+import type { SmsPurpose } from '../../database/tables/sms.ts';
 import { consumeRateLimit } from '../../rate-limits/consume-rate-limit.ts';
 
 interface SmsUsage {
-  purpose: SmsMessagesTable['purpose'] | 'verification';
+  purpose: SmsPurpose | 'verification';
   account: string | null;
   recipient: string;
 }
