@@ -3,12 +3,14 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Tables } from './schema.ts';
+import { createTypeParsers } from './type-parsers.ts';
 
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 
 export function connectDatabase(databaseUrl: string, poolSize: number, logger: Logger): Kysely<Tables> {
   const pool = new Pool({
     connectionString: databaseUrl,
+    types: createTypeParsers(),
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,

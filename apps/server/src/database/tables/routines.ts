@@ -22,7 +22,7 @@ export type RoutineRow = Selectable<RoutinesTable>;
 /** The primary key makes each routine and date book at most once. */
 export interface RoutineOccurrenceRow {
   routineId: string;
-  /** `YYYY-MM-DD`. It is text because pg parses a `date` in the process's time zone. */
+  /** `YYYY-MM-DD`. */
   date: string;
   /** `skipped` by the rider, or `failed` because the booking was refused. */
   outcome: 'booked' | 'skipped' | 'failed';

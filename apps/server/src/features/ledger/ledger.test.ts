@@ -1,3 +1,4 @@
+import { createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
 import { randomUUID } from 'node:crypto';
 import { listWalletTransactionsEndpoint } from '@campus-ride/domain/wallet/endpoints';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
@@ -33,7 +34,11 @@ describe('the database', () => {
 });
 
 describe('settleCharge', () => {
-  function settleWalletCharge(app: TestApp, rider: TestUser, amountDuePesewas: number, bookingId = randomUUID()) {
+  async function createBookingId(app: TestApp) {
+    return (await createRequestedRide(app)).booking.id;
+  }
+
+  function settleWalletCharge(app: TestApp, rider: TestUser, amountDuePesewas: number, bookingId: string) {
     const charge = { bookingId, userId: rider.id, driverId: randomUUID(), amountDuePesewas, passCoverPesewas: 0 };
     return runInTransaction(app.context, (transaction) =>
       settleCharge(transaction, { ...charge, remainderMethod: 'wallet', destinationName: 'Main Library' }),
@@ -41,7 +46,7 @@ describe('settleCharge', () => {
   }
 
   test('debits a balance that equals the charge', async ({ app, rider }) => {
-    expect(await settleWalletCharge(app, rider, 1000)).toEqual({
+    expect(await settleWalletCharge(app, rider, 1000, await createBookingId(app))).toEqual({
       walletPaidPesewas: 1000,
       cashDuePesewas: 0,
       balancePesewas: 0,
@@ -49,7 +54,7 @@ describe('settleCharge', () => {
   });
 
   test('falls back to cash for the whole charge when the balance is one pesewa short', async ({ app, rider }) => {
-    expect(await settleWalletCharge(app, rider, 1001)).toEqual({
+    expect(await settleWalletCharge(app, rider, 1001, await createBookingId(app))).toEqual({
       walletPaidPesewas: 0,
       cashDuePesewas: 1001,
       balancePesewas: 1000,
@@ -57,14 +62,16 @@ describe('settleCharge', () => {
   });
 
   test('refuses to settle a charge twice', async ({ app, rider }) => {
-    const bookingId = randomUUID();
+    const bookingId = await createBookingId(app);
     await settleWalletCharge(app, rider, 400, bookingId);
 
     await expect(settleWalletCharge(app, rider, 400, bookingId)).rejects.toThrow('violates unique constraint');
   });
 
   test('debits one of two concurrent charges when the balance covers one', async ({ app, rider }) => {
-    await Promise.all([settleWalletCharge(app, rider, 700), settleWalletCharge(app, rider, 700)]);
+    const bookingIds = [await createBookingId(app), await createBookingId(app)];
+
+    await Promise.all(bookingIds.map((bookingId) => settleWalletCharge(app, rider, 700, bookingId)));
 
     expect(await fetchBalance(rider)).toBe(300);
   });
