@@ -1,6 +1,6 @@
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { decodeStoredValue, type StoredValue } from '../storage/local-store';
+import type { StoredValue } from '../storage/local-store';
 import { useAppRuntime } from './app-runtime-context';
 
 /** Like `useState`, but shared by every caller and persisted. `storedValue` must be a module constant. */
@@ -8,7 +8,7 @@ export function useStoredValue<Value>(storedValue: StoredValue<Value>): [Value, 
   const { localStore } = useAppRuntime();
   const json = useStore(localStore.jsonByKey, (jsonByKey) => jsonByKey[storedValue.key]);
 
-  const value = useMemo(() => decodeStoredValue(storedValue, json), [storedValue, json]);
+  const value = useMemo(() => localStore.decode(storedValue, json), [localStore, storedValue, json]);
   const setValue = useCallback(
     (nextValue: Value) => localStore.write(storedValue, nextValue),
     [localStore, storedValue],

@@ -1,3 +1,4 @@
+import { listReadableItems } from '../storage/list-readable-items';
 import { sosDetailsSchema, sosReportSchema, type SosReport } from '@campus-ride/domain/sos/schemas';
 import { z } from 'zod';
 import type { LocalStore, StoredValue } from '../storage/local-store';
@@ -18,6 +19,7 @@ export const STORED_ALERTS: StoredValue<StoredAlert[]> = {
   key: 'sosAlerts',
   schema: z.array(storedAlertSchema),
   defaultValue: [],
+  recover: (data) => listReadableItems(storedAlertSchema, data),
 };
 
 export function findAlert(localStore: LocalStore, alertId: string): StoredAlert | undefined {

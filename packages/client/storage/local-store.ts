@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { DeviceServices, KeyValueCache, Unsubscribe } from '../device-types/device-services';
 import { parseJson } from './parse-json';
@@ -8,17 +8,28 @@ export interface StoredValue<Value> {
   key: string;
   schema: z.ZodType<Value>;
   defaultValue: Value;
+  /** One for each released format that `schema` no longer accepts: that format's schema, with a transform to `Value`. */
+  migrations?: z.ZodType<Value>[];
+  /** Returns the usable part of `data`, which matches no format. Without it, such data is read as `defaultValue`. */
+  recover?: (data: unknown) => Value;
 }
 
-export function decodeStoredValue<Value>(storedValue: StoredValue<Value>, json: string | undefined): Value {
-  const value = parseJson(storedValue.schema, json);
-  return value === undefined ? storedValue.defaultValue : value;
+const UNREADABLE_KEY_PREFIX = 'unreadable.';
+
+/** Returns undefined if `json` matches neither the current format nor a released one. */
+function decodeStoredValue<Value>({ schema, migrations = [] }: StoredValue<Value>, json: string): Value | undefined {
+  for (const formatSchema of [schema, ...migrations]) {
+    const value = parseJson(formatSchema, json);
+    if (value !== undefined) return value;
+  }
+  return undefined;
 }
 
 /** An in-memory store that writes through to the device's cache, and keeps working if that cache fails. */
 export class LocalStore {
   readonly jsonByKey = createStore<Record<string, string>>(() => ({}));
   readonly #services: Pick<DeviceServices, 'cache' | 'errorReporter'>;
+  readonly #unreadableKeys = new Set<string>();
   #hasReportedFailure = false;
 
   constructor(services: Pick<DeviceServices, 'cache' | 'errorReporter'>) {
@@ -31,7 +42,19 @@ export class LocalStore {
   }
 
   read<Value>(storedValue: StoredValue<Value>): Value {
-    return decodeStoredValue(storedValue, this.jsonByKey.getState()[storedValue.key]);
+    return this.decode(storedValue, this.jsonByKey.getState()[storedValue.key]);
+  }
+
+  /** Unreadable `json` is reported, and copied to a key that later writes leave alone, where a fixed app can find it. */
+  decode<Value>(storedValue: StoredValue<Value>, json: string | undefined): Value {
+    const { key, defaultValue, recover } = storedValue;
+    if (json === undefined) return defaultValue;
+
+    const value = decodeStoredValue(storedValue, json);
+    if (value !== undefined) return value;
+
+    this.#preserveUnreadableJson(key, json);
+    return recover ? recover(parseJson(z.unknown(), json)) : defaultValue;
   }
 
   write<Value>({ key }: StoredValue<Value>, value: Value): void {
@@ -56,6 +79,14 @@ export class LocalStore {
     return this.jsonByKey.subscribe((current, previous) => {
       if (current[key] !== previous[key]) listener();
     });
+  }
+
+  #preserveUnreadableJson(key: string, json: string): void {
+    if (this.#unreadableKeys.has(key)) return;
+    this.#unreadableKeys.add(key);
+    // This can run during a render, so it must not notify the subscribers of `jsonByKey`.
+    this.#accessCache((cache) => cache.write(UNREADABLE_KEY_PREFIX + key, json));
+    this.#services.errorReporter.reportError(new Error(`stored value ${key} matches no known format`));
   }
 
   #accessCache(operation: (cache: KeyValueCache) => void): void {

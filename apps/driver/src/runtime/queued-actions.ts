@@ -1,3 +1,4 @@
+import { listReadableItems } from '@campus-ride/client/storage/list-readable-items';
 import type { StoredValue } from '@campus-ride/client/storage/local-store';
 import { z } from 'zod';
 
@@ -28,8 +29,21 @@ const queuedActionsSchema = z.object({
 });
 export type QueuedActions = z.infer<typeof queuedActionsSchema>;
 
+function recoverQueue(data: unknown): QueuedActions {
+  const storedActions = z.object({ actions: z.array(z.unknown()) }).safeParse(data).data?.actions;
+  const actions = listReadableItems(driverActionSchema, storedActions);
+  const isComplete = actions.length === storedActions?.length;
+  return {
+    actions,
+    isDeferred: actions.length > 0,
+    hasServerError: false,
+    refusalMessage: isComplete ? null : 'An update saved on this phone couldn’t be read. Check your trips and do it again.',
+  };
+}
+
 export const QUEUED_ACTIONS: StoredValue<QueuedActions> = {
   key: 'queuedActions',
   schema: queuedActionsSchema,
   defaultValue: { actions: [], isDeferred: false, hasServerError: false, refusalMessage: null },
+  recover: recoverQueue,
 };
