@@ -56,7 +56,7 @@ export function CallScreen({
         <Text role="heading" variant="title" color="onBrandSurface" align="center">
           {call.peerName}
         </Text>
-        <Text color="onBrandSurfaceSecondary">{`Your ${call.peerRole}`}</Text>
+        {call.peerRole !== 'unknown' && <Text color="onBrandSurfaceSecondary">{`Your ${call.peerRole}`}</Text>}
         {phase === 'active' ? (
           statusLabel
         ) : (

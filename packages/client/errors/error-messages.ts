@@ -8,9 +8,11 @@ import { formatRetryDelay } from './format-retry-delay';
 
 export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorDetails) => string)> = {
   INVALID_REQUEST: 'Something you entered isn’t right. Check it and try again.',
+  REQUEST_REFUSED: 'That can’t be done right now. Update the app to see why.',
   NOT_FOUND: 'We couldn’t find that. It may have been removed.',
   ID_CONFLICT: 'That didn’t go through. Go back and try again.',
   PAYLOAD_TOO_LARGE: 'That’s too long to send. Shorten it and try again.',
+  APP_UPDATE_REQUIRED: 'Update the app to carry on.',
   RATE_LIMITED: (details) => `Too many tries. Try again in ${formatRetryDelay(details)}.`,
   INTERNAL_ERROR: 'Something went wrong on our side. Try again.',
   SERVICE_UNAVAILABLE: 'Campus Ride is unavailable right now. Try again in a moment.',

@@ -1,4 +1,4 @@
-import type { Notification, NotificationKind } from '@campus-ride/domain/notifications/schemas';
+import type { Notification } from '@campus-ride/domain/notifications/schemas';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
 import { Touchable } from '@campus-ride/ui/components/buttons/touchable';
 import { IconCircle } from '@campus-ride/ui/components/symbols/icon-circle';
@@ -9,6 +9,7 @@ import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
+import Bell from 'lucide-react-native/icons/bell';
 import CarFront from 'lucide-react-native/icons/car-front';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
@@ -21,7 +22,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openTarget } from './notification-target';
 
-const KIND_SYMBOLS: Record<NotificationKind, { icon: LucideIcon; tone: Tone }> = {
+const KIND_SYMBOLS: Record<Notification['kind'], { icon: LucideIcon; tone: Tone }> = {
   driverAssigned: { icon: CarFront, tone: 'primary' },
   driverArriving: { icon: CarFront, tone: 'primary' },
   driverArrived: { icon: MapPin, tone: 'primary' },
@@ -39,6 +40,7 @@ const KIND_SYMBOLS: Record<NotificationKind, { icon: LucideIcon; tone: Tone }> =
   guestSmsRefused: { icon: CircleX, tone: 'warning' },
   cashFallback: { icon: Banknote, tone: 'warning' },
   walletUpdate: { icon: Wallet, tone: 'neutral' },
+  unknown: { icon: Bell, tone: 'neutral' },
 };
 
 export function NotificationRow({ notification, now }: { notification: Notification; now: Date }): ReactElement {
@@ -48,8 +50,8 @@ export function NotificationRow({ notification, now }: { notification: Notificat
   const time = formatDayAndTime(createdAt, now);
   const accessibilityLabel = `${isRead ? '' : 'New. '}${title}. ${body} ${time}`;
 
-  return (
-    <Touchable accessibilityLabel={accessibilityLabel} onPress={() => openTarget(target)} style={styles.row}>
+  const content = (
+    <>
       {!isTextLarge && <IconCircle {...KIND_SYMBOLS[kind]} />}
       <View style={styles.text}>
         <Text variant="label">{title}</Text>
@@ -61,6 +63,13 @@ export function NotificationRow({ notification, now }: { notification: Notificat
         </Text>
       </View>
       <View style={[styles.unreadDot, !isRead && { backgroundColor: colors.primary }]} />
+    </>
+  );
+
+  if (target.type === 'unknown') return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable accessibilityLabel={accessibilityLabel} onPress={() => openTarget(target)} style={styles.row}>
+      {content}
     </Touchable>
   );
 }

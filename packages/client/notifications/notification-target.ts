@@ -1,9 +1,10 @@
-import type { NotificationTarget } from '@campus-ride/domain/notifications/schemas';
+import type { Notification, NotificationTarget } from '@campus-ride/domain/notifications/schemas';
 import { router } from 'expo-router';
 import type { AppName } from '../device-types/device-services';
 
 /** One account can use both apps, and each app's socket receives all of that account's notifications. */
-export function isTargetForApp(target: NotificationTarget, appName: AppName): boolean {
+export function isTargetForApp(target: Notification['target'], appName: AppName): boolean {
+  if (target.type === 'unknown') return true;
   return appName === (target.type === 'drive' ? 'driver' : 'rider');
 }
 

@@ -1,6 +1,6 @@
-import { listReadableItems } from '../storage/list-readable-items';
 import { sosDetailsSchema, sosReportSchema, type SosReport } from '@campus-ride/domain/sos/schemas';
 import { z } from 'zod';
+import { listReadableItems } from '../storage/list-readable-items';
 import type { LocalStore, StoredValue } from '../storage/local-store';
 
 const storedAlertSchema = z.object({

@@ -1,8 +1,11 @@
 export const HTTP_STATUS_BY_ERROR_CODE = {
   INVALID_REQUEST: 400,
+  /** The server never sends this code. An app reads an unknown code with an unlisted 4xx status as this one. */
+  REQUEST_REFUSED: 400,
   NOT_FOUND: 404,
   ID_CONFLICT: 409,
   PAYLOAD_TOO_LARGE: 413,
+  APP_UPDATE_REQUIRED: 426,
   RATE_LIMITED: 429,
   INTERNAL_ERROR: 500,
   SERVICE_UNAVAILABLE: 503,

@@ -1,4 +1,4 @@
-import { ApiError, errorResponseSchema } from './api-error.ts';
+import { parseErrorResponse } from './api-error.ts';
 import { buildEndpointPath, type RequestParts } from './build-endpoint-path.ts';
 import type { Endpoint, EndpointInput, EndpointResponse } from './endpoint.ts';
 
@@ -20,10 +20,7 @@ export async function sendRequest<E extends Endpoint>(
   const path = buildEndpointPath(endpoint, input);
   const response = await transport({ method: endpoint.method, path, body: input.body });
 
-  if (response.statusCode !== 200) {
-    const { code, message, details } = errorResponseSchema.parse(response.body);
-    throw new ApiError(code, message, details);
-  }
+  if (response.statusCode !== 200) throw parseErrorResponse(response.statusCode, response.body);
   // TypeScript widens a property of the generic E to its constraint; parse() has checked the value.
   return endpoint.schema.response[200].parse(response.body) as EndpointResponse<E>;
 }

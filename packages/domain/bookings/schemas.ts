@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/endpoint.ts';
+import { createOpenEnumSchema } from '../api/open-enum.ts';
 import { vehicleSchema } from '../drivers/schemas.ts';
 import {
   discountKindSchema,
@@ -78,7 +79,7 @@ export type ChargeStatus = z.infer<typeof chargeStatusSchema>;
 
 /** What one payer owes for a booking. */
 const chargeSchema = z.object({
-  status: chargeStatusSchema,
+  status: createOpenEnumSchema(chargeStatusSchema),
   paymentMethod: paymentMethodSchema,
   /** How `amountDuePesewas` is paid. It equals `paymentMethod` unless that is `pass`. */
   remainderMethod: remainderMethodSchema,
@@ -114,9 +115,9 @@ export const bookingSchema = z.object({
   ...quoteSchema.shape,
   baseFarePesewas: z.int(),
   farePesewas: z.int(),
-  discountKind: discountKindSchema.nullable(),
+  discountKind: createOpenEnumSchema(discountKindSchema).nullable(),
   charge: chargeSchema,
-  guest: guestSchema.nullable(),
+  guest: z.object({ name: z.string(), phone: z.string() }).nullable(),
   routineId: idSchema.nullable(),
   isGroup: z.boolean(),
   /** Dispatch is waiting for invite answers or for the organiser to confirm a re-quote. */
@@ -124,10 +125,10 @@ export const bookingSchema = z.object({
   pickupCode: z.string(),
   driver: bookingDriverSchema.nullable(),
   rideId: idSchema.nullable(),
-  matchKind: matchKindSchema.nullable(),
+  matchKind: createOpenEnumSchema(matchKindSchema).nullable(),
   /** How many times the booking lost its driver and was dispatched again. */
   rematchCount: z.int(),
-  cancellationReason: cancellationReasonSchema.nullable(),
+  cancellationReason: createOpenEnumSchema(cancellationReasonSchema).nullable(),
   /** The viewer's rating of the driver. */
   starCount: starCountSchema.nullable(),
   createdAt: timestampSchema,

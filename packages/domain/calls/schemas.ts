@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../api/endpoint.ts';
+import { createOpenEnumSchema } from '../api/open-enum.ts';
 import { HEARTBEAT_INTERVAL_MS } from '../realtime/socket-protocol.ts';
 import { SECOND_MS } from '../time/durations.ts';
 
@@ -19,7 +20,7 @@ export const callSchema = z.object({
   id: idSchema,
   bookingId: idSchema,
   peerName: z.string(),
-  peerRole: z.enum(['rider', 'driver']),
+  peerRole: createOpenEnumSchema(z.enum(['rider', 'driver'])),
 });
 export type Call = z.infer<typeof callSchema>;
 

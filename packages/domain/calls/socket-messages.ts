@@ -38,6 +38,6 @@ export const callServerMessageSchema = z.discriminatedUnion('type', [
   callSignalMessageSchema,
   z.object({ type: z.literal('callIncoming'), call: callSchema }),
   z.object({ type: z.literal('callAnswered'), callId: idSchema }),
-  z.object({ type: z.literal('callEnded'), callId: idSchema, reason: callEndReasonSchema }),
+  z.object({ type: z.literal('callEnded'), callId: idSchema, reason: callEndReasonSchema.catch('hungUp') }),
 ]);
 export type CallServerMessage = z.infer<typeof callServerMessageSchema>;

@@ -29,7 +29,7 @@ export type StopCategory = z.infer<typeof stopCategorySchema>;
 const stopSchema = coordinatesSchema.extend({
   id: idSchema,
   name: z.string(),
-  category: stopCategorySchema,
+  category: stopCategorySchema.catch('other'),
   /** The nearest named road, or null if none is close. */
   roadName: z.string().nullable(),
 });
@@ -57,7 +57,7 @@ export const campusSchema = z.object({
 export type Campus = z.infer<typeof campusSchema>;
 
 const mapRoadSchema = z.object({
-  kind: z.enum(['major', 'minor', 'service']),
+  kind: z.enum(['major', 'minor', 'service']).catch('minor'),
   name: z.string().nullable(),
   polyline: z.string(),
 });

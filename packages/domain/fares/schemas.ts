@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { fareBandSchema, fareTableSchema } from '../campuses/schemas.ts';
+import { createOpenEnumSchema } from '../api/open-enum.ts';
+import { fareBandSchema, fareTableSchema, type FareBand } from '../campuses/schemas.ts';
 
 export const MAX_SEAT_COUNT = 4;
 
@@ -9,12 +10,15 @@ export const pesewasSchema = z.int32().nonnegative();
 
 /** The prices that apply to one trip: all that `calculateFare` needs besides the rider's options. */
 export const tariffSchema = z.object({
-  band: fareBandSchema,
+  band: createOpenEnumSchema(fareBandSchema),
   ...fareTableSchema.shape.short.shape,
   shortMaxMeters: z.int(),
   advanceDiscountMinutes: z.int(),
 });
 export type Tariff = z.infer<typeof tariffSchema>;
+
+/** A tariff as the server selects and stores it, so its band is never `unknown`. */
+export type ServerTariff = Tariff & { band: FareBand };
 
 export const paymentMethodSchema = z.enum(['wallet', 'cash', 'pass']);
 export type PaymentMethod = z.infer<typeof paymentMethodSchema>;

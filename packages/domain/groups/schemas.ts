@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/endpoint.ts';
+import { createOpenEnumSchema } from '../api/open-enum.ts';
 import { tripSchema } from '../bookings/trip-schemas.ts';
 import { tariffSchema } from '../fares/schemas.ts';
 
@@ -33,7 +34,7 @@ const groupMemberSchema = groupRiderSchema.extend({
   inviteId: idSchema,
   /** Null unless the viewer is the organiser, who needs it to invite the member again. */
   inviteeId: idSchema.nullable(),
-  status: inviteStatusSchema,
+  status: createOpenEnumSchema(inviteStatusSchema),
   /** Null once the member's seat is dropped. */
   sharePesewas: z.int().nullable(),
 });
@@ -52,7 +53,7 @@ export type Group = z.infer<typeof groupSchema>;
 /** An invite as its invitee sees it. */
 export const groupInviteSchema = z.object({
   id: idSchema,
-  status: inviteStatusSchema,
+  status: createOpenEnumSchema(inviteStatusSchema),
   ...tripSchema.shape,
   tariff: tariffSchema,
   scheduledFor: timestampSchema.nullable(),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/endpoint.ts';
+import { createOpenEnumSchema } from '../api/open-enum.ts';
 
 const MAX_PUSH_TOKEN_LENGTH = 200;
 
@@ -36,10 +37,11 @@ export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 
 export const notificationSchema = z.object({
   id: idSchema,
-  kind: notificationKindSchema,
+  kind: createOpenEnumSchema(notificationKindSchema),
   title: z.string(),
   body: z.string(),
-  target: notificationTargetSchema,
+  /** `unknown` stands for a target that a newer server has added. */
+  target: notificationTargetSchema.or(z.object({ type: z.literal('unknown') })).catch({ type: 'unknown' }),
   isRead: z.boolean(),
   createdAt: timestampSchema,
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { emptyResponseSchema, idParamsSchema, idSchema, type Endpoint } from '../api/endpoint.ts';
 import { locationReferenceSchema, tripLocationSchema } from '../campuses/trip-location.ts';
-import { pinLabelSchema, pinSchema } from './schemas.ts';
+import { pinLabelSchema, pinRequestSchema, pinSchema } from './schemas.ts';
 
 /** Checks a location and names it without storing it. Fails with PIN_OFF_CAMPUS, PIN_FAR_FROM_ROAD or STOP_UNAVAILABLE. */
 export const resolveLocationEndpoint = {
@@ -24,7 +24,7 @@ export const listPinsEndpoint = {
 export const createPinEndpoint = {
   method: 'POST',
   url: '/api/pins',
-  schema: { body: pinSchema, response: { 200: pinSchema } },
+  schema: { body: pinRequestSchema, response: { 200: pinSchema } },
 } as const satisfies Endpoint;
 
 export const renamePinEndpoint = {

@@ -13,7 +13,7 @@ export const profileSchema = z.object({
   phone: z.string(),
   name: z.string().nullable(),
   campusId: idSchema.nullable(),
-  trustedContact: trustedContactSchema.nullable(),
+  trustedContact: z.object({ name: z.string(), phone: z.string() }).nullable(),
 });
 export type Profile = z.infer<typeof profileSchema>;
 

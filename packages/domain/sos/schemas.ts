@@ -43,6 +43,8 @@ export const sosEventSchema = sosReportSchema.extend({
   id: idSchema,
   details: sosDetailsSchema,
   /** The server's SMS to the trusted contact, or null if it sent none. */
-  contactSms: z.object({ contactName: z.string(), status: sosSmsStatusSchema, updatedAt: timestampSchema }).nullable(),
+  contactSms: z
+    .object({ contactName: z.string(), status: sosSmsStatusSchema.catch('unconfirmed'), updatedAt: timestampSchema })
+    .nullable(),
 });
 export type SosEvent = z.infer<typeof sosEventSchema>;

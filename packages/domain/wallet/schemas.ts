@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/endpoint.ts';
+import { createOpenEnumSchema } from '../api/open-enum.ts';
 import { mobileMoneyNetworkSchema } from './mobile-money-network.ts';
 
 export const walletSchema = z.object({
@@ -9,14 +10,17 @@ export const walletSchema = z.object({
 });
 export type Wallet = z.infer<typeof walletSchema>;
 
+const walletTransactionTypeSchema = z.enum(['topUp', 'fare', 'passPurchase', 'refund']);
+export type WalletTransactionType = z.infer<typeof walletTransactionTypeSchema>;
+
 export const walletTransactionSchema = z.object({
   id: idSchema,
-  type: z.enum(['topUp', 'fare', 'passPurchase', 'refund']),
+  type: createOpenEnumSchema(walletTransactionTypeSchema),
   /** Negative for a fare or a pass purchase. A pass paid by mobile money does not change the balance. */
   amountPesewas: z.int(),
   description: z.string(),
   /** Null unless mobile money paid for the transaction. */
-  network: mobileMoneyNetworkSchema.nullable(),
+  network: createOpenEnumSchema(mobileMoneyNetworkSchema).nullable(),
   bookingId: idSchema.nullable(),
   createdAt: timestampSchema,
 });

@@ -25,7 +25,8 @@ function getOrderingKey(action: DriverAction): string {
 /** The server refuses an arrival or the end of duty while an earlier drop-off is missing, and accepts it afterwards. */
 function isRetryableError(error: unknown, hasEarlierFailure: boolean): boolean {
   const isOutOfOrder = hasErrorCode(error, 'WAYPOINT_NOT_NEXT') || hasErrorCode(error, 'DRIVER_HAS_ACTIVE_RIDE');
-  return isTransientError(error) || hasErrorCode(error, 'RATE_LIMITED') || (hasEarlierFailure && isOutOfOrder);
+  const isAcceptedLater = hasErrorCode(error, 'RATE_LIMITED') || hasErrorCode(error, 'APP_UPDATE_REQUIRED');
+  return isTransientError(error) || isAcceptedLater || (hasEarlierFailure && isOutOfOrder);
 }
 
 function describeRefusal(action: DriverAction, error: unknown): string {

@@ -37,7 +37,9 @@ function recoverQueue(data: unknown): QueuedActions {
     actions,
     isDeferred: actions.length > 0,
     hasServerError: false,
-    refusalMessage: isComplete ? null : 'An update saved on this phone couldn’t be read. Check your trips and do it again.',
+    refusalMessage: isComplete
+      ? null
+      : 'An update saved on this phone couldn’t be read. Check your trips and do it again.',
   };
 }
 

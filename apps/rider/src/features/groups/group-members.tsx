@@ -1,3 +1,4 @@
+import type { OpenEnum } from '@campus-ride/domain/api/open-enum';
 import type { Group, InviteStatus } from '@campus-ride/domain/groups/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
@@ -10,7 +11,7 @@ import { spacing } from '@campus-ride/ui/theme/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const STATUS_LABELS: Record<InviteStatus, string> = {
+const STATUS_LABELS: Record<OpenEnum<InviteStatus>, string> = {
   pending: 'Invited',
   accepted: 'Accepted',
   paid: 'Paid',
@@ -19,6 +20,7 @@ const STATUS_LABELS: Record<InviteStatus, string> = {
   expired: 'No answer',
   missed: 'Missed',
   cancelled: 'Cancelled',
+  unknown: 'Invited',
 };
 
 interface GroupMembersProps {

@@ -18,6 +18,7 @@ const CLOSED_INVITE_TITLES = {
   expired: 'This invite has expired',
   missed: 'Your group couldn’t wait',
   cancelled: 'This ride was cancelled',
+  unknown: 'This invite has changed',
 };
 
 export function InviteScreen(): ReactElement {
@@ -46,7 +47,11 @@ function LiveInvite({ inviteId }: { inviteId: string }): ReactElement {
       <EmptyState
         illustration="cancelled"
         title={CLOSED_INVITE_TITLES[invite.status]}
-        message={`You weren’t charged for the ride to ${invite.dropOff.name}.`}
+        message={
+          invite.status === 'unknown'
+            ? 'Update the app to see how.'
+            : `You weren’t charged for the ride to ${invite.dropOff.name}.`
+        }
         action={{ label: 'Book your own ride', onPress: () => router.replace('/plan') }}
       />
     </Screen>

@@ -1,3 +1,4 @@
+import type { OpenEnum } from '@campus-ride/domain/api/open-enum';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { formatDistance } from '@campus-ride/domain/fares/format-distance';
 import { formatRideOptions } from '@campus-ride/domain/fares/format-ride-options';
@@ -10,7 +11,11 @@ import { RouteSummary } from '@campus-ride/ui/components/trips/route-summary';
 import type { ReactElement } from 'react';
 import { RouteCard } from '../bookings/route-card';
 
-const DISCOUNT_NAMES: Record<DiscountKind, string> = { wallet: 'Wallet discount', advance: 'Book-ahead discount' };
+const DISCOUNT_NAMES: Record<OpenEnum<DiscountKind>, string> = {
+  wallet: 'Wallet discount',
+  advance: 'Book-ahead discount',
+  unknown: 'Discount',
+};
 
 export function FareBreakdown({ booking }: { booking: Booking }): ReactElement {
   const { baseFarePesewas, farePesewas, discountKind, charge, pickedUpAt, endedAt } = booking;

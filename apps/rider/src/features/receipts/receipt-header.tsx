@@ -9,8 +9,11 @@ import { IconCircle } from '@campus-ride/ui/components/symbols/icon-circle';
 import { Text } from '@campus-ride/ui/components/text/text';
 import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
 import { spacing } from '@campus-ride/ui/theme/tokens';
+import type { Tone } from '@campus-ride/ui/theme/tones';
+import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Check from 'lucide-react-native/icons/check';
+import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatDriverName } from '../bookings/format-booking';
@@ -26,7 +29,7 @@ export function ReceiptHeader({ booking }: { booking: Booking }): ReactElement {
 
   return (
     <EnterTransition style={styles.header}>
-      <IconCircle size="large" icon={isCashDue ? Banknote : Check} tone={isCashDue ? 'warning' : 'primary'} />
+      <IconCircle size="large" {...selectChargeSymbol(booking)} />
       <LiveRegion announcement={`${arrival}. ${amount}. ${payment}`}>
         <Text role="heading" color="textSecondary" align="center">
           {arrival}
@@ -42,6 +45,11 @@ export function ReceiptHeader({ booking }: { booking: Booking }): ReactElement {
   );
 }
 
+function selectChargeSymbol({ charge }: Booking): { icon: LucideIcon; tone: Tone } {
+  if (charge.status === 'unknown') return { icon: Receipt, tone: 'neutral' };
+  return charge.status === 'cashDue' ? { icon: Banknote, tone: 'warning' } : { icon: Check, tone: 'primary' };
+}
+
 function describeArrival({ endedAt, guest }: Booking, now: Date): string {
   if (endedAt !== null && now.getTime() - Date.parse(endedAt) > RECENT_ARRIVAL_MS)
     return formatDayAndTime(endedAt, now);
@@ -50,6 +58,7 @@ function describeArrival({ endedAt, guest }: Booking, now: Date): string {
 
 function describePayment(booking: Booking): string {
   const { charge, guest } = booking;
+  if (charge.status === 'unknown') return 'Your fare';
   if (charge.status === 'cashDue') {
     const instruction = guest ? `${getFirstName(guest.name)} pays` : 'Pay';
     return `${instruction} ${formatDriverName(booking)} in cash`;

@@ -1,3 +1,4 @@
+import type { OpenEnum } from '@campus-ride/domain/api/open-enum';
 import type { Booking, CancellationReason } from '@campus-ride/domain/bookings/schemas';
 import { formatRideOptions } from '@campus-ride/domain/fares/format-ride-options';
 import { Card } from '@campus-ride/ui/components/containers/card';
@@ -20,7 +21,7 @@ const NO_DRIVER_TEXT = {
   message: 'Cars often free up within a few minutes.',
 };
 
-const CANCELLATION_TEXTS: Record<CancellationReason, OutcomeText> = {
+const CANCELLATION_TEXTS: Record<OpenEnum<CancellationReason>, OutcomeText> = {
   rider: { title: 'Ride cancelled', message: 'Cancelling before pickup is always free.' },
   noShow: { title: 'Pickup missed', message: 'The driver waited at the stop, then had to leave.' },
   breakdown: { title: 'Trip ended early', message: 'The car couldn’t finish the trip, so the ride is free.' },
@@ -29,9 +30,10 @@ const CANCELLATION_TEXTS: Record<CancellationReason, OutcomeText> = {
   accountDeleted: { title: 'Ride cancelled', message: 'The person who booked it deleted their account.' },
   earlierRide: { title: 'Ride cancelled', message: 'Your earlier ride hadn’t ended by the pickup time.' },
   operator: { title: 'Ride ended', message: 'The campus operator ended this ride.' },
+  unknown: { title: 'Ride cancelled', message: 'Update the app to see why.' },
 };
 
-const MEMBER_CANCELLATION_TEXTS: Record<CancellationReason, OutcomeText> = {
+const MEMBER_CANCELLATION_TEXTS: Record<OpenEnum<CancellationReason>, OutcomeText> = {
   ...CANCELLATION_TEXTS,
   rider: { title: 'Group ride cancelled', message: 'The organiser cancelled it for everyone.' },
   earlierRide: { title: 'Group ride cancelled', message: 'Someone’s earlier ride hadn’t ended by the pickup time.' },

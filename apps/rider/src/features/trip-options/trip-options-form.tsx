@@ -23,7 +23,7 @@ import { PickupTimeChip } from './pickup-time-chip';
 import { RideTypePicker } from './ride-type-picker';
 import { priceDraft, type BookingDraft } from './use-booking-draft';
 
-const BAND_NAMES = { short: 'Short trip', long: 'Long trip' };
+const BAND_NAMES = { short: 'Short trip', long: 'Long trip', unknown: 'Campus trip' };
 
 interface TripOptionsFormProps {
   draft: BookingDraft;

@@ -1,10 +1,11 @@
+import type { OpenEnum } from '@campus-ride/domain/api/open-enum';
 import type { Guest } from '@campus-ride/domain/bookings/schemas';
 import type { Group, Invitee, InviteStatus } from '@campus-ride/domain/groups/schemas';
 import { useQueryClient } from '@tanstack/react-query';
 import { findCachedBooking } from '../bookings/booking-cache';
 import { getGroupKey } from '../groups/queries';
 
-const DROPPED_STATUSES: InviteStatus[] = ['declined', 'withdrawn', 'expired'];
+const DROPPED_STATUSES: OpenEnum<InviteStatus>[] = ['declined', 'withdrawn', 'expired'];
 
 interface Passengers {
   guest: Guest | null;

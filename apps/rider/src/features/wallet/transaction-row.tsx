@@ -8,10 +8,18 @@ import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { openBooking } from '../bookings/booking-routes';
 
-const TRANSACTION_ICONS = { topUp: ArrowDownLeft, fare: CarFront, passPurchase: Ticket, refund: Undo2 };
+const TRANSACTION_ICONS = {
+  topUp: ArrowDownLeft,
+  fare: CarFront,
+  passPurchase: Ticket,
+  refund: Undo2,
+  unknown: Wallet,
+};
+const NETWORK_NAMES = { ...MOBILE_MONEY_NAMES, unknown: 'Mobile money' };
 
 interface TransactionRowProps {
   transaction: WalletTransaction;
@@ -47,7 +55,7 @@ function describeTransaction(transaction: WalletTransaction, now: Date): { subti
   // The amount has no sign, since mobile money paid and the balance did not change.
   if (type === 'passPurchase' && network) {
     return {
-      subtitle: `${formatDay(createdAt, now)} · ${MOBILE_MONEY_NAMES[network]}`,
+      subtitle: `${formatDay(createdAt, now)} · ${NETWORK_NAMES[network]}`,
       amount: formatCedis(-amountPesewas),
     };
   }

@@ -7,7 +7,7 @@ import type {
 } from '@campus-ride/domain/bookings/schemas';
 import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
 import type { CarPosition } from '@campus-ride/domain/drivers/schemas';
-import type { DiscountKind, PaymentMethod, RemainderMethod, Tariff } from '@campus-ride/domain/fares/schemas';
+import type { DiscountKind, PaymentMethod, RemainderMethod, ServerTariff } from '@campus-ride/domain/fares/schemas';
 import type { Generated, GeneratedAlways, JSONColumnType, Selectable } from 'kysely';
 
 export interface BookingsTable {
@@ -26,7 +26,7 @@ export interface BookingsTable {
   durationSeconds: number;
   routePolyline: string;
   /** The prices at booking time. A re-quote uses them, so later fare-table edits never change a booking. */
-  tariff: JSONColumnType<Tariff>;
+  tariff: JSONColumnType<ServerTariff>;
   seatCount: number;
   /** False when the booking is priced as an own car, which is never pooled. */
   isShared: boolean;

@@ -1,5 +1,5 @@
 import type { MobileMoneyNetwork } from '@campus-ride/domain/wallet/mobile-money-network';
-import type { WalletTransaction } from '@campus-ride/domain/wallet/schemas';
+import type { WalletTransactionType } from '@campus-ride/domain/wallet/schemas';
 import type { Generated, GeneratedAlways } from 'kysely';
 
 export type LedgerTransactionType =
@@ -51,7 +51,7 @@ interface WalletTransactionsTable {
   id: string;
   sequenceNumber: GeneratedAlways<string>;
   userId: string;
-  type: WalletTransaction['type'];
+  type: WalletTransactionType;
   amountPesewas: number;
   description: string;
   network: MobileMoneyNetwork | null;

@@ -1,8 +1,8 @@
-import { createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
 import { randomUUID } from 'node:crypto';
 import { listWalletTransactionsEndpoint } from '@campus-ride/domain/wallet/endpoints';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
+import { createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
 import { test as serverTest } from '@campus-ride/test-support/server-test';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { creditTestWallet, fetchBalance, fetchWalletTransactions } from '@campus-ride/test-support/wallet';

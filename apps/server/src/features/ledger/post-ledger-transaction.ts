@@ -1,5 +1,5 @@
 import type { MobileMoneyNetwork } from '@campus-ride/domain/wallet/mobile-money-network';
-import type { WalletTransaction } from '@campus-ride/domain/wallet/schemas';
+import type { WalletTransaction, WalletTransactionType } from '@campus-ride/domain/wallet/schemas';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import type { LedgerAccount, LedgerTransactionType } from '../../database/tables/wallet.ts';
@@ -19,7 +19,8 @@ export interface LedgerEntry {
   amountPesewas: number;
 }
 
-interface WalletActivity extends Pick<WalletTransaction, 'type' | 'amountPesewas' | 'description'> {
+interface WalletActivity extends Pick<WalletTransaction, 'amountPesewas' | 'description'> {
+  type: WalletTransactionType;
   network?: MobileMoneyNetwork;
   bookingId?: string;
 }

@@ -1,4 +1,4 @@
-import type { Notification, NotificationKind } from '@campus-ride/domain/notifications/schemas';
+import type { Notification } from '@campus-ride/domain/notifications/schemas';
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
@@ -7,7 +7,7 @@ import { enqueueSms } from '../sms/enqueue-sms.ts';
 import { sendFallbackSmsJob } from './job-definitions.ts';
 import { listPushTokenIds } from './push-tokens.ts';
 
-const FALLBACK_KINDS = new Set<NotificationKind>(['driverArriving', 'requote', 'noDriver']);
+const FALLBACK_KINDS = new Set<Notification['kind']>(['driverArriving', 'requote', 'noDriver']);
 
 // The time that an open socket, in any process, has to mark the notification as delivered.
 const FALLBACK_DELAY_MS = 5 * SECOND_MS;

@@ -1,4 +1,4 @@
-import type { Notification } from '@campus-ride/domain/notifications/schemas';
+import type { NotificationKind, NotificationTarget } from '@campus-ride/domain/notifications/schemas';
 import { addMilliseconds, HOUR_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { userMessageTopic } from '../../realtime/user-messages.ts';
@@ -8,7 +8,12 @@ import { enqueuePush } from './send-push.ts';
 
 const PUSH_LIFETIME_MS = HOUR_MS;
 
-export type NotificationContent = Pick<Notification, 'kind' | 'title' | 'body' | 'target'>;
+export interface NotificationContent {
+  kind: NotificationKind;
+  title: string;
+  body: string;
+  target: NotificationTarget;
+}
 
 /** Stores the notification, and delivers it by socket, by push and, for some kinds, by SMS. */
 export async function notifyUser(
