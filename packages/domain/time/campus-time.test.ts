@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { formatDayAndTime } from './campus-time.ts';
+import { formatDateAndTime, formatDayAndTime } from './campus-time.ts';
 
 const NOW = '2027-01-11T09:41:00Z';
 
@@ -18,4 +18,8 @@ test("ignores the device's time zone", () => {
   onTestFinished(() => vi.unstubAllEnvs());
 
   expect(formatDayAndTime('2027-01-11T00:30:00Z', NOW)).toBe('Today, 12:30 am');
+});
+
+test('formatDateAndTime names the date', () => {
+  expect(formatDateAndTime('2027-01-12T00:30:00Z')).toBe('Tue 12 Jan, 12:30 am');
 });

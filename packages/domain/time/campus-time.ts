@@ -30,7 +30,12 @@ export function formatDay(instant: Instant, now: Instant): string {
   return RELATIVE_DAY_NAMES.get(day.diff(today, 'day')) ?? day.format(dateFormat);
 }
 
-/** For example `Today, 7:30 am`. */
+/** For example `Today, 7:30 am`. Only for text that is rendered each time it is read. */
 export function formatDayAndTime(instant: Instant, now: Instant): string {
   return `${formatDay(instant, now)}, ${formatTime(instant)}`;
+}
+
+/** For example `Mon 4 Jan, 7:30 am`. For a notification or an SMS, which can be read on a later day. */
+export function formatDateAndTime(instant: Instant): string {
+  return `${convertToCampusTime(instant).format('ddd D MMM')}, ${formatTime(instant)}`;
 }

@@ -13,9 +13,10 @@ const ITEM_COMPONENTS = { upcoming: UpcomingBookingCard, past: PastBookingRow };
 interface BookingListProps {
   list: keyof typeof ITEM_COMPONENTS;
   emptyState: ReactElement;
+  header?: ReactElement;
 }
 
-export function BookingList({ list, emptyState }: BookingListProps): ReactElement {
+export function BookingList({ list, emptyState, header }: BookingListProps): ReactElement {
   const query = useBookingsQuery(list);
   const now = useServerTime(MINUTE_MS);
   const Item = ITEM_COMPONENTS[list];
@@ -23,6 +24,7 @@ export function BookingList({ list, emptyState }: BookingListProps): ReactElemen
   return (
     <PagedList
       query={query}
+      header={header}
       renderItem={(booking) => <Item booking={booking} now={now} isFirst={booking === query.data?.[0]} />}
       skeleton={
         <SkeletonGroup accessibilityLabel="Loading rides">

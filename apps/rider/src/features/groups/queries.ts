@@ -43,7 +43,12 @@ export function useGroupQuery(booking: Booking): UseQueryResult<Group> {
 
 export function useGroupInvitesQuery(): UseQueryResult<GroupInvite[]> {
   const api = useApi();
-  return useQuery({ queryKey: ['groupInvites', 'list'], queryFn: () => api.request(listGroupInvitesEndpoint, {}) });
+  const { isLive } = useUserSocket();
+  return useQuery({
+    queryKey: ['groupInvites', 'list'],
+    queryFn: () => api.request(listGroupInvitesEndpoint, {}),
+    refetchInterval: getPollingInterval(isLive),
+  });
 }
 
 export function useInviteQuery(inviteId: string): UseQueryResult<GroupInvite> {

@@ -11,9 +11,9 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactElement } from 'react';
+import { ActionItems } from '../action-items/action-items';
 import { findActiveBooking } from '../bookings/booking-phase';
 import { useBookingsQuery } from '../bookings/queries';
-import { PendingInviteBanners } from '../groups/pending-invite-banners';
 import { useWalletQuery } from '../payments/wallet-queries';
 import { BOOK_AHEAD_HREF } from '../trip-plan/trip-params';
 import { ActiveRideCard } from './active-ride-card';
@@ -41,6 +41,7 @@ export function HomeScreen(): ReactElement {
       {isWide && <Greeting />}
       {activeBooking && <ActiveRideCard booking={activeBooking} />}
       <WhereToField />
+      <ActionItems />
       <ConnectionBanner
         message={activeBooking ? 'You’re offline. SOS still works by text.' : 'You’re offline. Reconnect to book.'}
       />
@@ -52,7 +53,6 @@ export function HomeScreen(): ReactElement {
           onPress={() => router.navigate(BOOK_AHEAD_HREF)}
         />
       )}
-      <PendingInviteBanners />
       {nextBooking && <UpcomingBookingBanner booking={nextBooking} />}
       {!activeBooking && <SavedTripShortcuts />}
     </MapSheetLayout>

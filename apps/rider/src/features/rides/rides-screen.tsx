@@ -7,6 +7,7 @@ import { screenPadding, spacing } from '@campus-ride/ui/theme/tokens';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ActionItems } from '../action-items/action-items';
 import { BookingList } from '../bookings/booking-list';
 import { formatLowestFare } from '../bookings/format-booking';
 import { formatLeadTime } from '../bookings/format-lead-time';
@@ -40,6 +41,13 @@ function UpcomingBookings(): ReactElement {
   return (
     <BookingList
       list="upcoming"
+      header={
+        <View style={styles.actionItems}>
+          <ActionItems />
+          {/* The gap before this view separates the last item from the list, and is absent without items. */}
+          <View />
+        </View>
+      }
       emptyState={
         <EmptyState
           illustration="ride"
@@ -69,5 +77,6 @@ function PastBookings(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  actionItems: { gap: spacing.md },
   controls: { gap: spacing.md, paddingHorizontal: screenPadding, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

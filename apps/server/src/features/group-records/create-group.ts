@@ -1,7 +1,7 @@
 import type { BookingRequest } from '@campus-ride/domain/bookings/schemas';
 import { calculateGroupShares } from '@campus-ride/domain/fares/group-shares';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
+import { formatDateAndTime } from '@campus-ride/domain/time/campus-time';
 import { HOUR_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
@@ -24,7 +24,7 @@ async function notifyInvitees(
   invites: GroupInviteRow[],
 ): Promise<void> {
   const organiser = await getUser(transaction.database, booking.riderId);
-  const pickupTime = booking.scheduledFor ? formatDayAndTime(booking.scheduledFor, transaction.now) : 'Leaving now';
+  const pickupTime = booking.scheduledFor ? formatDateAndTime(booking.scheduledFor) : 'Leaving now';
 
   for (const invite of invites) {
     publishResourceChange(transaction, invite.inviteeId, 'groupInvites');

@@ -1,6 +1,6 @@
 import { calculateGroupShares } from '@campus-ride/domain/fares/group-shares';
-import { formatDeadline } from '@campus-ride/domain/groups/format-deadline';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { formatDateAndTime } from '@campus-ride/domain/time/campus-time';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
@@ -12,7 +12,7 @@ export async function notifyRequote(transaction: TransactionContext, booking: Bo
   if (requoteDeadlineAt === null) return;
 
   const { organiserSharePesewas } = calculateGroupShares(booking.farePesewas, booking.seatCount);
-  const deadline = formatDeadline(requoteDeadlineAt, transaction.now);
+  const deadline = formatDateAndTime(requoteDeadlineAt);
   await notifyUser(transaction, booking.riderId, {
     kind: 'requote',
     title: `Your share is now ${formatCedis(organiserSharePesewas)}`,

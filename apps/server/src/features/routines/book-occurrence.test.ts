@@ -39,7 +39,7 @@ describe('booking an occurrence', () => {
     await saveTestRoutine(app, rider);
 
     expect(await fetchNotifications(rider, 'routineBooked')).toMatchObject([
-      { title: 'Routine ride booked: Tomorrow, 7:30 am' },
+      { title: 'Routine ride booked: Tue 12 Jan, 7:30 am' },
     ]);
   });
 

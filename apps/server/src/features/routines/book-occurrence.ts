@@ -4,7 +4,7 @@ import { calculateLeadTimeMs } from '@campus-ride/domain/bookings/booking-window
 import { calculateFare, type Fare } from '@campus-ride/domain/fares/calculate-fare';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { ROUTINE_LEAD_TIME_MS } from '@campus-ride/domain/routines/schemas';
-import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
+import { formatDateAndTime } from '@campus-ride/domain/time/campus-time';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import type { RoutineRow } from '../../database/tables/routines.ts';
@@ -41,7 +41,7 @@ export async function notifyNotBooked(
 ): Promise<void> {
   await notifyUser(transaction, riderId, {
     kind: 'routineSkipped',
-    title: `Routine ride not booked: ${formatDayAndTime(rideAt, transaction.now)}`,
+    title: `Routine ride not booked: ${formatDateAndTime(rideAt)}`,
     body: explanation,
     target: { type: 'routines' },
   });
@@ -128,7 +128,7 @@ export async function bookOccurrence(
   const fareNote = describeFareChange(routine, trip, fare, fallbackReason);
   await notifyUser(transaction, routine.riderId, {
     kind: 'routineBooked',
-    title: `Routine ride booked: ${formatDayAndTime(rideAt, now)}`,
+    title: `Routine ride booked: ${formatDateAndTime(rideAt)}`,
     body: [`${trip.pickup.name} to ${trip.dropOff.name}.`, fareNote].filter(Boolean).join(' '),
     target: { type: 'booking', id: bookingId },
   });

@@ -41,7 +41,7 @@ describe('an edit 20 minutes before a pickup', () => {
     await saveTestRoutine(app, rider, { ...routine, seatCount: 2 });
 
     expect(await fetchNotifications(rider, 'routineSkipped')).toMatchObject([
-      { title: 'Routine ride not booked: Today, 12:00 pm' },
+      { title: 'Routine ride not booked: Mon 11 Jan, 12:00 pm' },
     ]);
   });
 });
