@@ -3,6 +3,7 @@ import type { Endpoint, EndpointInput, EndpointResponse } from '@campus-ride/dom
 import { sendRequest, type HttpRequest, type HttpTransport } from '@campus-ride/domain/api/send-request';
 import { SERVER_TIME_HEADER } from '@campus-ride/domain/api/server-time';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import type { ConnectionMonitor } from '../connection/connection-monitor';
 import type { NetworkService } from '../device-types/device-services';
 import { NetworkError } from './network-error';
 import type { ServerClock } from './server-clock';
@@ -25,6 +26,7 @@ interface ApiClientDependencies {
   network: NetworkService;
   session: Session;
   serverClock: ServerClock;
+  connection: ConnectionMonitor;
 }
 
 function buildFetchOptions({ method, body }: HttpRequest, token: string | null): RequestInit {
@@ -38,7 +40,7 @@ function isCacheable(response: Response): boolean {
   return response.headers.get('cache-control')?.includes('max-age') ?? false;
 }
 
-export function createApiClient({ apiUrl, network, session, serverClock }: ApiClientDependencies): ApiClient {
+export function createApiClient({ apiUrl, network, session, serverClock, connection }: ApiClientDependencies): ApiClient {
   async function fetchJson(request: HttpRequest, signal: AbortSignal): ReturnType<HttpTransport> {
     const token = session.getToken();
     const sentAtMs = Date.now();
@@ -50,6 +52,7 @@ export function createApiClient({ apiUrl, network, session, serverClock }: ApiCl
     if (!isCacheable(response)) serverClock.synchronize(Number(serverTime), Date.now() - sentAtMs);
 
     const body: unknown = await response.json();
+    connection.recordContact();
     const isCurrentSession = token !== null && token === session.getToken();
     if (response.status === UNAUTHORIZED_STATUS && isCurrentSession) session.end();
     return { statusCode: response.status, body };
@@ -61,6 +64,7 @@ export function createApiClient({ apiUrl, network, session, serverClock }: ApiCl
     try {
       return await fetchJson(request, controller.signal);
     } catch (error) {
+      connection.recordFailure();
       const reason = controller.signal.aborted ? `timed out after ${timeoutMs} ms` : 'failed';
       throw new NetworkError(`${request.method} request ${reason}`, { cause: error });
     } finally {

@@ -1,9 +1,20 @@
-import { OfflineBanner } from '@campus-ride/ui/components/states/offline-banner';
+import { Banner } from '@campus-ride/ui/components/states/banner';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
-import { useIsOnline } from './use-is-online';
+import { useConnectionStatus } from '../connection/use-connection-status';
 
-/** Shows the offline banner while the device has no connection. */
-export function ConnectionBanner({ message }: { message?: string }): ReactElement | null {
-  const isOnline = useIsOnline();
-  return isOnline ? null : <OfflineBanner message={message} />;
+/** Renders nothing while connected. `detail` is a sentence on what the lost connection means for this screen. */
+export function ConnectionBanner({ detail = 'This may be out of date.' }: { detail?: string }): ReactElement | null {
+  const status = useConnectionStatus();
+
+  if (status === 'connected') return null;
+  if (status === 'offline') return <Banner tone="warning" icon={WifiOff} title={`You’re offline. ${detail}`} />;
+  return (
+    <Banner
+      tone="warning"
+      icon={WifiOff}
+      title="No data is getting through"
+      message={`Check your bundle or Wi-Fi. ${detail}`}
+    />
+  );
 }

@@ -1,12 +1,6 @@
-import { onlineManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
-import type { Unsubscribe } from '../device-types/device-services';
+import { useConnectionStatus } from '../connection/use-connection-status';
 
-function watchOnlineStatus(listener: () => void): Unsubscribe {
-  return onlineManager.subscribe(listener);
-}
-
-/** Whether the device reports a connection. A phone with no data left still reports one. */
+/** Whether a request is worth attempting. It is in the `noData` status, since any request may be the first to pass. */
 export function useIsOnline(): boolean {
-  return useSyncExternalStore(watchOnlineStatus, () => onlineManager.isOnline());
+  return useConnectionStatus() !== 'offline';
 }

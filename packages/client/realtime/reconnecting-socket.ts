@@ -2,7 +2,8 @@ import { HEARTBEAT_INTERVAL_MS, SOCKET_CLOSE_CODES } from '@campus-ride/domain/r
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { SocketConnection } from '../device-types/device-services';
 
-const HEARTBEAT_TIMEOUT_MS = 1.5 * HEARTBEAT_INTERVAL_MS;
+// Short enough for one reconnection before `ConnectionMonitor` reports `noData`.
+const HEARTBEAT_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS + 3 * SECOND_MS;
 const MIN_RECONNECT_DELAY_MS = SECOND_MS;
 const MAX_RECONNECT_DELAY_MS = 15 * SECOND_MS;
 
@@ -11,6 +12,8 @@ interface ReconnectingSocketOptions {
   token: string;
   onMessage: (data: unknown) => void;
   onLiveChange: (isLive: boolean) => void;
+  /** The connection closed unexpectedly, missed its heartbeat or failed to open. */
+  onFailure: () => void;
   onUnauthenticated: () => void;
 }
 
@@ -85,6 +88,7 @@ export class ReconnectingSocket {
     this.#disconnect('waiting');
     this.#restartTimer(() => this.connect(), calculateReconnectDelayMs(this.#failureCount));
     this.#failureCount += 1;
+    this.#options.onFailure();
   }
 
   #disconnect(nextStatus: 'waiting' | 'closed'): void {

@@ -24,13 +24,14 @@ interface SocketHandle {
 
 /** Keeps an authenticated socket open while the caller is mounted and the device is online. */
 export function useSocket<Message>({ path, messageSchema, onMessage }: SocketOptions<Message>): SocketHandle {
-  const { apiUrl, services, session } = useAppRuntime();
+  const { apiUrl, services, session, connection } = useAppRuntime();
   const token = useSessionToken();
   const isOnline = useIsOnline();
   const [isLive, setIsLive] = useState(false);
   const socketRef = useRef<ReconnectingSocket>(null);
 
   const handleMessage = useEffectEvent((data: unknown) => {
+    connection.recordContact();
     const message = parseJson(messageSchema, data);
     if (message !== undefined) onMessage(message);
   });
@@ -43,17 +44,22 @@ export function useSocket<Message>({ path, messageSchema, onMessage }: SocketOpt
       token,
       onMessage: (data): void => handleMessage(data),
       onLiveChange: setIsLive,
+      onFailure: connection.recordFailure,
       onUnauthenticated: (): void => session.end(),
     });
     socketRef.current = socket;
     socket.connect();
     const unsubscribeFromFocus = focusManager.subscribe(() => socket.connect());
+    const unsubscribeFromStatus = connection.watchStatus(() => {
+      if (connection.getStatus() === 'connected') socket.connect();
+    });
 
     return (): void => {
       unsubscribeFromFocus();
+      unsubscribeFromStatus();
       socket.close();
     };
-  }, [apiUrl, services, session, path, token, isOnline]);
+  }, [apiUrl, services, session, connection, path, token, isOnline]);
 
   const sendMessage = useCallback((message: unknown) => socketRef.current?.send(message) ?? false, []);
   return { isLive, sendMessage };

@@ -3,6 +3,8 @@ import Constants from 'expo-constants';
 import { createApiClient, type ApiClient } from '../api/api-client';
 import { createServerClock, type ServerClock } from '../api/server-clock';
 import { createSession, type Session } from '../api/session';
+import { createConnectionMonitor, type ConnectionMonitor } from '../connection/connection-monitor';
+import { refreshQueries } from '../query/refresh-queries';
 import type { DeviceServices } from '../device-types/device-services';
 import { createQueryClient } from '../query/create-query-client';
 import { persistQueries } from '../query/persist-queries';
@@ -20,6 +22,7 @@ export interface AppRuntime {
   queryClient: QueryClient;
   session: Session;
   serverClock: ServerClock;
+  connection: ConnectionMonitor;
   api: ApiClient;
   /** Sign-out erases stored updates, so it flushes each of these first. */
   outboxes: Set<FlushOutbox>;
@@ -43,6 +46,7 @@ export function createAppRuntime({ apiUrl, services }: Pick<AppRuntime, 'apiUrl'
   }
 
   const session = createSession(services, eraseUserData);
-  const api = createApiClient({ apiUrl, network: services.network, session, serverClock });
-  return { apiUrl, services, localStore, queryClient, session, serverClock, api, outboxes: new Set() };
+  const connection = createConnectionMonitor(() => void refreshQueries(queryClient, []));
+  const api = createApiClient({ apiUrl, network: services.network, session, serverClock, connection });
+  return { apiUrl, services, localStore, queryClient, session, serverClock, connection, api, outboxes: new Set() };
 }

@@ -10,7 +10,7 @@ import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-ap
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { buildOptionsPath } from '@campus-ride/test-support/trip-options';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createKeyValueCache } from '../device/key-value-cache';
 
 let app: TestApp;
@@ -78,7 +78,55 @@ describe('cold start offline', () => {
   });
 });
 
+describe('a connection that passes no data', () => {
+  const NOTICE = 'No data is getting through';
+
+  async function openAccountWithoutData() {
+    const device = await openAccount();
+    device.network.setMode('unresponsive');
+    await advanceAppTime(15 * SECOND_MS);
+    return device;
+  }
+
+  test('shows a notice within 15 seconds', async () => {
+    await openAccountWithoutData();
+
+    expect(screen.getByText(NOTICE)).toBeVisible();
+  });
+
+  test('removes the notice once a response arrives', async () => {
+    const device = await openAccountWithoutData();
+    await setAppState('background');
+    device.network.setMode('online');
+
+    await setAppState('active');
+
+    await waitFor(() => expect(screen.queryByText(NOTICE)).toBeNull());
+  });
+
+  test('does not count the time that the app was suspended', async () => {
+    const device = await openAccount();
+    device.network.setMode('unresponsive');
+    await setAppState('background');
+    await advanceAppTime(16 * SECOND_MS);
+
+    await setAppState('active');
+    await advanceAppTime(SECOND_MS);
+
+    expect(screen.queryByText(NOTICE)).toBeNull();
+  });
+});
+
 describe('a socket that died silently', () => {
+  test('shows no notice while data still passes', async () => {
+    const device = await openAccount();
+    device.network.silenceOpenSockets();
+
+    await advanceAppTime(15 * SECOND_MS);
+
+    expect(screen.queryByText('No data is getting through')).toBeNull();
+  });
+
   test('is replaced after the heartbeat timeout, which refetches what was missed', async () => {
     const device = await openAccount();
     device.network.silenceOpenSockets();

@@ -31,7 +31,7 @@ export function SafetyScreen(): ReactElement {
 
   return (
     <Screen title="Safety" navigation="back" footer={footer} onRefresh={() => refreshQueries(queryClient, ['sos'])}>
-      <ConnectionBanner message={trustedContact ? 'You’re offline. SOS still works by text.' : undefined} />
+      <ConnectionBanner detail={trustedContact ? 'SOS still works by text.' : undefined} />
       {trustedContact ? <SosEnabledCard contact={trustedContact} onEdit={openContactForm} /> : <SosDisabledCard />}
       <View style={styles.explanation}>
         <SectionHeader title="How SOS works" />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from './empty-state';
 
-/** For a screen with no cached content. Above cached content, use `OfflineBanner`. */
+/** For a screen with no cached content. Above cached content, use `ConnectionBanner`. */
 export function OfflineState(): ReactElement {
   return (
     <EmptyState

@@ -1,5 +1,5 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
-import { useIsOnline } from '@campus-ride/client/query/use-is-online';
+import { useIsConnected } from '@campus-ride/client/connection/use-connection-status';
 import { useApi } from '@campus-ride/client/runtime/use-api';
 import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import { SAVE_DATA_SETTING } from '@campus-ride/client/settings/save-data-setting';
@@ -18,8 +18,8 @@ const ESTIMATE_POLLING_INTERVAL_MS = 15 * SECOND_MS;
 const SAVE_DATA_POLLING_INTERVAL_MS = MINUTE_MS;
 
 /**
- * Polls while the calling screen is focused and `fetchData` is set. Undefined while loading, offline or failing, when
- * old data would mislead.
+ * Polls while the calling screen is focused and `fetchData` is set. Undefined while loading, disconnected or failing,
+ * when old data would mislead.
  */
 function usePolledData<Data extends object>(
   queryKey: QueryKey,
@@ -27,7 +27,7 @@ function usePolledData<Data extends object>(
   intervalMs: number,
 ): Data | undefined {
   const isFocused = useIsFocused();
-  const isOnline = useIsOnline();
+  const isConnected = useIsConnected();
   const [isSavingData] = useStoredValue(SAVE_DATA_SETTING);
 
   const { data, isError } = useQuery({
@@ -40,7 +40,7 @@ function usePolledData<Data extends object>(
     placeholderData: keepPreviousData,
     meta: { isPersisted: false },
   });
-  return fetchData && isOnline && !isError ? data : undefined;
+  return fetchData && isConnected && !isError ? data : undefined;
 }
 
 /** The server receives the nearest stop, never `position`. */

@@ -43,7 +43,7 @@ export function HomeScreen(): ReactElement {
       <WhereToField />
       <ActionItems />
       <ConnectionBanner
-        message={activeBooking ? 'You’re offline. SOS still works by text.' : 'You’re offline. Reconnect to book.'}
+        detail={activeBooking ? 'SOS still works by text.' : 'Reconnect to book.'}
       />
       {carCount === 0 && !activeBooking && (
         <Banner

@@ -6,7 +6,7 @@ import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { formatPublicPinName } from '@campus-ride/domain/pins/pin-location';
 import { Touchable } from '@campus-ride/ui/components/buttons/touchable';
 import { Banner } from '@campus-ride/ui/components/states/banner';
-import { OfflineBanner } from '@campus-ride/ui/components/states/offline-banner';
+import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { Icon } from '@campus-ride/ui/components/symbols/icon';
 import { Text } from '@campus-ride/ui/components/text/text';
 import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
@@ -31,7 +31,7 @@ export function PinStatus({ position, isPinOnCampus, pinQuery, onAddLabel }: Pin
   const { stops } = useCampus();
 
   if (!isPinOnCampus) return <Banner tone="danger" title="Pins must be on campus" />;
-  if (pinQuery.isPaused) return <OfflineBanner message="You’re offline. Pins need a connection." />;
+  if (pinQuery.isPaused) return <ConnectionBanner detail="Pins need a connection." />;
   if (pinQuery.error) {
     const onRetry = isTransientError(pinQuery.error) ? (): void => void pinQuery.refetch() : undefined;
     return <Banner tone="danger" title={getErrorMessage(pinQuery.error)} onPress={onRetry} />;

@@ -20,7 +20,7 @@ export function ActiveRideDetails({ booking, driver }: { booking: Booking; drive
     <>
       <RideHeadline booking={booking} />
       <RideProgress booking={booking} />
-      <ConnectionBanner message={booking.guest ? undefined : 'You’re offline. SOS still works by text.'} />
+      <ConnectionBanner detail={booking.guest ? undefined : 'SOS still works by text.'} />
       <EnterTransition>
         <DriverSummary
           name={driver.name}

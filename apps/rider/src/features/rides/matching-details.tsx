@@ -12,7 +12,7 @@ export function MatchingDetails({ booking }: { booking: Booking }): ReactElement
     <>
       <Headline title={formatTitle(booking)} subtitle={formatSubtitle(booking)} />
       <RideProgress booking={booking} />
-      <ConnectionBanner message="You’re offline. We’re still looking for your car." />
+      <ConnectionBanner detail="We’re still looking for your car." />
       <TripSummary booking={booking} />
     </>
   );

@@ -70,7 +70,7 @@ export function StopChooserScreen(): ReactElement {
 function ChooserHeader({ params, arePinsEnabled }: { params: TripParams; arePinsEnabled: boolean }): ReactElement {
   return (
     <View style={styles.header}>
-      <ConnectionBanner message="You’re offline. Reconnect to book." />
+      <ConnectionBanner detail="Reconnect to book." />
       {!arePinsEnabled && <LocationDeniedBanner />}
       <ListRow
         icon={MapPin}

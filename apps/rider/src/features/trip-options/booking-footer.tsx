@@ -6,7 +6,7 @@ import type { Tariff } from '@campus-ride/domain/fares/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { Banner } from '@campus-ride/ui/components/states/banner';
-import { OfflineBanner } from '@campus-ride/ui/components/states/offline-banner';
+import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { Text } from '@campus-ride/ui/components/text/text';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
 import { useLayout } from '@campus-ride/ui/theme/use-layout';
@@ -48,7 +48,7 @@ export function BookingFooter({ draft, tariff }: { draft: BookingDraft; tariff: 
 
   return (
     <>
-      {!isOnline && <OfflineBanner message="You’re offline. Reconnect to book." />}
+      <ConnectionBanner detail="Reconnect to book." />
       {draft.windowError && <BookingWindowBanner error={draft.windowError} />}
       {isErrorShown && <BookingErrorBanner error={bookingMutation.error} request={bookingMutation.variables} />}
       <Button

@@ -35,7 +35,7 @@ function LivePayment({ paymentId }: { paymentId: string }): ReactElement {
 
   return (
     <Screen navigation="close" footer={payment && <CheckoutActions payment={payment} />}>
-      <ConnectionBanner message="You’re offline. This will update when you reconnect." />
+      <ConnectionBanner detail="This will update when you reconnect." />
       {payment ? (
         <PaymentStatus payment={payment} />
       ) : (

@@ -27,7 +27,7 @@ export function WalletScreen(): ReactElement {
   const header = (
     <>
       <View style={styles.sections}>
-        <ConnectionBanner message="You’re offline. Your balance may have changed." />
+        <ConnectionBanner detail="Your balance may have changed." />
         <BalanceCard />
         <ActivePasses />
         <SectionHeader title="Activity" />
