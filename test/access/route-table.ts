@@ -43,6 +43,7 @@ export const ROUTE_TABLE: RouteRow[] = [
   ['POST /api/auth/phone-code', 'public', () => ({ body: { signInToken: '', phone: PHONE } })],
   ['POST /api/auth/phone-code/verify', 'public', () => ({ body: { signInToken: '', phone: PHONE, code: CODE } })],
   ['DELETE /api/auth/session', 'anyUser'],
+  ['POST /api/requests/:id/resolve', 'public', () => ({ id: randomUUID() })],
   ['GET /api/profile', 'anyUser'],
   ['PATCH /api/profile', 'anyUser', ({ app }) => ({ body: { name: 'Esi', campusId: app.campusId, trustedContact: { name: 'Dad', phone: PHONE } } })],
   ['POST /api/profile/phone-code', 'anyUser', () => ({ body: { phone: PHONE } })],

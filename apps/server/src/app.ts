@@ -28,6 +28,7 @@ import { createFastifyApp, type App } from './http/fastify-app.ts';
 import { registerAccessControl } from './http/register-access-control.ts';
 import { registerRequestRateLimit } from './http/register-request-rate-limit.ts';
 import { registerSecurityHeaders } from './http/register-security-headers.ts';
+import { registerIdempotencyRoutes } from './idempotency/routes.ts';
 import { registerHealthRoutes } from './monitoring/register-health-routes.ts';
 import { registerMetrics } from './monitoring/register-metrics.ts';
 import { registerPageAssetRoutes } from './pages/routes.ts';
@@ -43,6 +44,7 @@ const FEATURE_REGISTRARS: ((app: App, context: AppContext) => Promise<void> | vo
   registerDriverStateRoutes,
   registerEarningsRoutes,
   registerGroupRoutes,
+  registerIdempotencyRoutes,
   registerNotificationRoutes,
   registerPassRoutes,
   registerPaymentRoutes,

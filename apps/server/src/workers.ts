@@ -14,6 +14,7 @@ import { routineWorkers } from './features/routines/jobs.ts';
 import { smsWorkers } from './features/sms/jobs.ts';
 import { sosWorkers } from './features/sos/jobs.ts';
 import { trackingWorkers } from './features/tracking/jobs.ts';
+import { idempotencyWorkers } from './idempotency/jobs.ts';
 import type { JobWorker } from './jobs/job-worker.ts';
 import { rateLimitWorkers } from './rate-limits/jobs.ts';
 
@@ -25,6 +26,7 @@ export const WORKERS: JobWorker[] = [
   ...driverWorkers,
   ...groupWorkers,
   ...incidentWorkers,
+  ...idempotencyWorkers,
   ...notificationWorkers,
   ...offerWorkers,
   ...paymentWorkers,

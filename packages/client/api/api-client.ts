@@ -40,7 +40,13 @@ function isCacheable(response: Response): boolean {
   return response.headers.get('cache-control')?.includes('max-age') ?? false;
 }
 
-export function createApiClient({ apiUrl, network, session, serverClock, connection }: ApiClientDependencies): ApiClient {
+export function createApiClient({
+  apiUrl,
+  network,
+  session,
+  serverClock,
+  connection,
+}: ApiClientDependencies): ApiClient {
   async function fetchJson(request: HttpRequest, signal: AbortSignal): ReturnType<HttpTransport> {
     const token = session.getToken();
     const sentAtMs = Date.now();

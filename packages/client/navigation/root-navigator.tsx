@@ -3,6 +3,8 @@ import { useAppFonts } from '@campus-ride/ui/theme/use-app-fonts';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
+import { useRequestResolution } from '../idempotency/use-request-resolution';
+import { useUnobservedFailureToast } from '../query/use-unobserved-failure-toast';
 import { useStoredValue } from '../runtime/use-stored-value';
 import { usePushUnregistration } from '../session/use-push-unregistration';
 import { useSessionToken } from '../session/use-session-token';
@@ -45,5 +47,7 @@ export function RootNavigator(): ReactElement | null {
 function BackgroundSync(): null {
   useSosSync();
   usePushUnregistration();
+  useRequestResolution();
+  useUnobservedFailureToast();
   return null;
 }

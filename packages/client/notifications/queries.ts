@@ -37,6 +37,7 @@ export function useMarkNotificationsReadMutation(): UseMutationResult<unknown, E
   return useMutation({
     mutationFn: (newestId) => api.request(markNotificationsReadEndpoint, { body: { newestId } }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_QUERY_KEY }),
+    meta: { isSave: false },
   });
 }
 

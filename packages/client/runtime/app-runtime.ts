@@ -4,10 +4,12 @@ import { createApiClient, type ApiClient } from '../api/api-client';
 import { createServerClock, type ServerClock } from '../api/server-clock';
 import { createSession, type Session } from '../api/session';
 import { createConnectionMonitor, type ConnectionMonitor } from '../connection/connection-monitor';
-import { refreshQueries } from '../query/refresh-queries';
 import type { DeviceServices } from '../device-types/device-services';
+import { RequestTracker } from '../idempotency/request-tracker';
+import { UNRESOLVED_REQUESTS } from '../idempotency/unresolved-requests';
 import { createQueryClient } from '../query/create-query-client';
 import { persistQueries } from '../query/persist-queries';
+import { refreshQueries } from '../query/refresh-queries';
 import { LocalStore } from '../storage/local-store';
 import { watchAppFocus } from './app-focus';
 
@@ -24,6 +26,7 @@ export interface AppRuntime {
   serverClock: ServerClock;
   connection: ConnectionMonitor;
   api: ApiClient;
+  requestTracker: RequestTracker;
   /** Sign-out erases stored updates, so it flushes each of these first. */
   outboxes: Set<FlushOutbox>;
 }
@@ -39,14 +42,28 @@ export function createAppRuntime({ apiUrl, services }: Pick<AppRuntime, 'apiUrl'
 
   function eraseUserData(): void {
     const serverTime = serverClock.now();
+    const keptRequests = localStore.read(UNRESOLVED_REQUESTS).filter((request) => request.endsSession);
     queryClient.clear();
     localStore.clear();
     serverClock.synchronize(serverTime.getTime());
+    if (keptRequests.length > 0) localStore.write(UNRESOLVED_REQUESTS, keptRequests);
     services.notifications.dismissNotifications().catch(services.errorReporter.reportError);
   }
 
   const session = createSession(services, eraseUserData);
   const connection = createConnectionMonitor(() => void refreshQueries(queryClient, []));
   const api = createApiClient({ apiUrl, network: services.network, session, serverClock, connection });
-  return { apiUrl, services, localStore, queryClient, session, serverClock, connection, api, outboxes: new Set() };
+  const requestTracker = new RequestTracker({ api, connection, localStore, serverClock });
+  return {
+    apiUrl,
+    services,
+    localStore,
+    queryClient,
+    session,
+    serverClock,
+    connection,
+    api,
+    requestTracker,
+    outboxes: new Set(),
+  };
 }

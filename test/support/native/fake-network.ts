@@ -3,8 +3,13 @@ import { trackRoundTrip } from './app-activity';
 
 declare const nodeGlobals: Pick<typeof globalThis, 'fetch' | 'WebSocket'>;
 
-/** `unresponsive` reports a connection but never delivers a response, like a phone with no data left. */
-type NetworkMode = 'online' | 'offline' | 'unresponsive';
+/** Like a phone with no data left, two modes report a connection. Requests hang in `unresponsive` and fail in `failing`. */
+type NetworkMode = 'online' | 'offline' | 'unresponsive' | 'failing';
+
+/** A candidate may have parameters, as in `POST /api/bookings/:id/cancel`. */
+function findMatchingRequest(candidates: Iterable<string>, request: string) {
+  return [...candidates].find((candidate) => new RegExp(`^${candidate.replace(/:\w+/g, '[^/]+')}$`).test(request));
+}
 
 function rejectOnAbort(signal: AbortSignal | null | undefined) {
   return new Promise<never>((_resolve, reject) =>
@@ -32,21 +37,26 @@ export class FakeNetwork implements NetworkService {
   readonly requests: string[] = [];
   /** Requests, such as `GET /api/profile`, that fail before they reach the server. */
   readonly failingRequests = new Set<string>();
+  /** The HTTP status of each response that was dropped. */
+  readonly droppedStatuses: number[] = [];
   /** While true, sockets deliver no message and no close event. */
   areSocketsSilent = false;
   #mode: NetworkMode = 'online';
   #socketGeneration = 0;
   readonly #connectivityListeners = new Set<(isOnline: boolean) => void>();
-  readonly #requestsWithDroppedResponse = new Set<string>();
+  readonly #modeAfterDropByRequest = new Map<string, NetworkMode>();
 
   setMode(mode: NetworkMode) {
     this.#mode = mode;
     this.#connectivityListeners.forEach((listener) => listener(mode !== 'offline'));
   }
 
-  /** The server processes the next `request`, such as `POST /api/bookings`, but the app sees a network error. */
-  dropNextResponse(request: string) {
-    this.#requestsWithDroppedResponse.add(request);
+  /**
+   * The server processes the next `request`, such as `POST /api/bookings`, but the app sees a network error. Unless
+   * `nextMode` is `online`, the app then cannot ask for the outcome either.
+   */
+  dropNextResponse(request: string, nextMode: NetworkMode = 'online') {
+    this.#modeAfterDropByRequest.set(request, nextMode);
   }
 
   /** Like `areSocketsSilent`, but permanent, and only for the sockets that are open now. */
@@ -57,13 +67,18 @@ export class FakeNetwork implements NetworkService {
   async fetch(url: string, options: RequestInit) {
     const request = `${options.method} ${new URL(url).pathname}`;
     this.requests.push(request);
-    if (this.#mode === 'offline') throw new TypeError('network is offline');
-    if (this.failingRequests.has(request)) throw new TypeError(`${request} is in failingRequests`);
+    if (this.#mode === 'offline' || this.#mode === 'failing') throw new TypeError(`network is ${this.#mode}`);
+    if (findMatchingRequest(this.failingRequests, request)) throw new TypeError(`${request} is in failingRequests`);
     if (this.#mode === 'unresponsive') return rejectOnAbort(options.signal);
 
     const response = await trackRoundTrip(fetchWholeResponse(url, options));
-    if (this.#requestsWithDroppedResponse.delete(request)) throw new TypeError('response was dropped');
-    return response;
+    const droppedRequest = findMatchingRequest(this.#modeAfterDropByRequest.keys(), request);
+    if (!droppedRequest) return response;
+
+    this.setMode(this.#modeAfterDropByRequest.get(droppedRequest));
+    this.#modeAfterDropByRequest.delete(droppedRequest);
+    this.droppedStatuses.push(response.status);
+    throw new TypeError('response was dropped');
   }
 
   openSocket(url: string) {

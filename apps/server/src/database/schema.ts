@@ -11,6 +11,7 @@ import type { NotificationTables } from './tables/notifications.ts';
 import type { PassTables } from './tables/passes.ts';
 import type { PaymentTables } from './tables/payments.ts';
 import type { PinTables } from './tables/pins.ts';
+import type { RequestOutcomeTables } from './tables/request-outcomes.ts';
 import type { RideTables } from './tables/rides.ts';
 import type { RoutineTables } from './tables/routines.ts';
 import type { SavedTripTables } from './tables/saved-trips.ts';
@@ -33,6 +34,7 @@ export interface Tables
     PassTables,
     PaymentTables,
     PinTables,
+    RequestOutcomeTables,
     RideTables,
     RoutineTables,
     SavedTripTables,

@@ -1,9 +1,9 @@
+import { useIdempotentMutation } from '@campus-ride/client/idempotency/use-idempotent-mutation';
 import { refreshQueries } from '@campus-ride/client/query/refresh-queries';
 import { usePagedQuery } from '@campus-ride/client/query/use-paged-query';
 import { getPollingInterval } from '@campus-ride/client/realtime/get-polling-interval';
 import { useSocket } from '@campus-ride/client/realtime/use-socket';
 import { useUserSocket } from '@campus-ride/client/realtime/user-socket';
-import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
 import { useApi } from '@campus-ride/client/runtime/use-api';
 import type { Page } from '@campus-ride/domain/api/pagination';
 import {
@@ -26,7 +26,6 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { sendIdempotentRequest } from '../idempotency/send-idempotent-request';
 import {
   applyBookingChange,
   BOOKING_LISTS_KEY,
@@ -121,11 +120,11 @@ export function useRateBookingMutation(bookingId: string): UseMutationResult<Boo
 export function useReportProblemMutation(
   bookingId: string,
 ): UseMutationResult<unknown, Error, Omit<ProblemReport, 'id'>> {
-  const { api, localStore } = useAppRuntime();
-  return useMutation({
-    mutationFn: (report) =>
-      sendIdempotentRequest(localStore, ['reportProblem', bookingId, report], (id) =>
-        api.request(reportProblemEndpoint, { params: { id: bookingId }, body: { ...report, id } }),
-      ),
+  const api = useApi();
+  return useIdempotentMutation({
+    operation: `reportProblem:${bookingId}`,
+    subject: 'Your report',
+    sendRequest: (report, id) =>
+      api.request(reportProblemEndpoint, { params: { id: bookingId }, body: { ...report, id } }),
   });
 }

@@ -63,7 +63,10 @@ export function useInviteQuery(inviteId: string): UseQueryResult<GroupInvite> {
 
 export function useLookUpInviteeMutation(): UseMutationResult<Invitee, Error, string> {
   const api = useApi();
-  return useMutation({ mutationFn: (phone) => api.request(lookUpInviteeEndpoint, { body: { phone } }) });
+  return useMutation({
+    mutationFn: (phone) => api.request(lookUpInviteeEndpoint, { body: { phone } }),
+    meta: { isSave: false },
+  });
 }
 
 function useGroupMutation<Variables>(

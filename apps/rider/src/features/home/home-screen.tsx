@@ -42,9 +42,7 @@ export function HomeScreen(): ReactElement {
       {activeBooking && <ActiveRideCard booking={activeBooking} />}
       <WhereToField />
       <ActionItems />
-      <ConnectionBanner
-        detail={activeBooking ? 'SOS still works by text.' : 'Reconnect to book.'}
-      />
+      <ConnectionBanner detail={activeBooking ? 'SOS still works by text.' : 'Reconnect to book.'} />
       {carCount === 0 && !activeBooking && (
         <Banner
           icon={CarFront}

@@ -7,7 +7,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ProductList } from './product-list';
 import { PurchaseSheet } from './purchase-sheet';
-import { usePassProductsQuery } from './queries';
+import { useHasUnresolvedPurchase, usePassProductsQuery } from './queries';
 
 export function PassStoreScreen(): ReactElement {
   return (
@@ -19,10 +19,20 @@ export function PassStoreScreen(): ReactElement {
 
 function PassStore(): ReactElement {
   const productsQuery = usePassProductsQuery();
+  const hasUnresolvedPurchase = useHasUnresolvedPurchase();
   const [selectedProductId, setSelectedProductId] = useState<string | null>(null);
   const products = productsQuery.data;
   const selectedProduct = products?.find((product) => product.id === selectedProductId);
 
+  if (hasUnresolvedPurchase && !selectedProduct) {
+    return (
+      <EmptyState
+        illustration="offline"
+        title="Checking your purchase"
+        message="Your wallet may have paid already. We’ll tell you as soon as we can reach Campus Ride."
+      />
+    );
+  }
   if (!products) {
     return (
       <QueryFallback

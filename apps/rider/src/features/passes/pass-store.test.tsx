@@ -1,8 +1,8 @@
-import { MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { createTestBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { findOpenedPageUrl } from '@campus-ride/test-support/native/in-app-browser';
-import { pressButton } from '@campus-ride/test-support/native/interactions';
+import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { completePaymentPage } from '@campus-ride/test-support/payments';
@@ -65,32 +65,47 @@ test('does not offer the part of the balance that a booked ride needs', async ()
   ).toBeDisabled();
 });
 
-async function buyWithLostResponse(balancePesewas: number) {
-  await creditTestWallet(app, rider, balancePesewas);
-  const device = await openPassStore();
-  await pressButton(/^10-ride bundle/);
-  await screen.findByText(/^Balance GH₵/);
-  device.network.dropNextResponse('POST /api/passes');
-  await pressButton('Pay GH₵65');
-  await screen.findByText(/couldn’t reach Campus Ride/);
-}
+describe('a wallet purchase whose outcome is unknown', () => {
+  async function buyWithUnknownOutcome(balancePesewas: number) {
+    await creditTestWallet(app, rider, balancePesewas);
+    const device = await openPassStore();
+    await pressButton(/^10-ride bundle/);
+    await screen.findByText(/^Balance GH₵/);
+    device.network.dropNextResponse('POST /api/passes');
+    device.network.failingRequests.add('POST /api/requests/:id/resolve');
+    await pressButton('Pay GH₵65');
+    await screen.findByText(/^This may have gone through/);
+    return device;
+  }
 
-test('buys once when the rider reopens the product after a lost response', async () => {
-  await buyWithLostResponse(14_000);
-  await pressButton('Close');
-  await pressButton(/^10-ride bundle/);
+  test('offers only the wallet although the balance is now low', async () => {
+    await buyWithUnknownOutcome(7000);
 
-  await pressButton('Pay GH₵65');
+    expect(await screen.findByRole('radio', { name: 'Wallet, Balance GH₵5' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: /^Mobile money/ })).toBeDisabled();
+  });
 
-  await screen.findByText('Your 10-ride bundle is ready to use.');
-  expect(await fetchPasses(rider)).toHaveLength(1);
-});
+  test('keeps the store from offering a second purchase', async () => {
+    await buyWithUnknownOutcome(7000);
 
-test('offers only the wallet after a lost response that left the balance low', async () => {
-  await buyWithLostResponse(7000);
+    await pressButton('Close');
 
-  expect(await screen.findByRole('radio', { name: 'Wallet, Balance GH₵5' })).toBeChecked();
-  expect(screen.getByRole('radio', { name: /^Mobile money/ })).toBeDisabled();
+    expect(screen.getByText('Checking your purchase')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^10-ride bundle, GH₵/ })).toBeNull();
+  });
+
+  test('does not absorb a later, deliberate purchase', async () => {
+    const device = await buyWithUnknownOutcome(14_000);
+    await pressButton('Close');
+    device.network.failingRequests.clear();
+    await advanceAppTime(3 * SECOND_MS);
+    await screen.findByText('Your pass purchase went through.');
+
+    await pressButton(/^10-ride bundle, GH₵/);
+    await pressButton('Pay GH₵65');
+
+    expect(await fetchPasses(rider)).toHaveLength(2);
+  });
 });
 
 test('shows a changed price instead of charging it', async () => {

@@ -1,4 +1,3 @@
-import { isTransientError } from '@campus-ride/client/errors/classify-error';
 import type { PassProduct } from '@campus-ride/domain/passes/schemas';
 import { formatPaymentSuccess } from '@campus-ride/domain/payments/format-payment-success';
 import type { Wallet } from '@campus-ride/domain/wallet/schemas';
@@ -8,7 +7,7 @@ import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { useState } from 'react';
 import { useCheckout } from '../payments/use-checkout';
 import { useWalletQuery } from '../payments/wallet-queries';
-import { usePurchasePassMutation } from './queries';
+import { useHasUnresolvedPurchase, usePurchasePassMutation } from './queries';
 
 type PurchaseMethod = 'wallet' | 'mobileMoney';
 
@@ -27,11 +26,12 @@ export function usePassPurchase(product: PassProduct, onError: () => void): Pass
   const showToast = useToast();
   const checkout = useCheckout();
   const walletMutation = usePurchasePassMutation();
+  const hasUnresolvedPurchase = useHasUnresolvedPurchase();
   const { data: wallet } = useWalletQuery();
   const [selectedMethod, selectMethod] = useState<PurchaseMethod>('wallet');
 
   // After a lost response the wallet may be debited already, so only a wallet retry is safe, whatever the balance.
-  const mayBeDebited = walletMutation.isPending || walletMutation.isSuccess || isTransientError(walletMutation.error);
+  const mayBeDebited = walletMutation.isPending || walletMutation.isSuccess || hasUnresolvedPurchase;
   const canUseWallet = mayBeDebited || (wallet?.availablePesewas ?? 0) >= product.pricePesewas;
   const method = canUseWallet ? selectedMethod : 'mobileMoney';
 

@@ -101,9 +101,10 @@ describe('pin mode', () => {
 
   test('a retry after a lost response saves one pin', async () => {
     const { rider, device } = await openPinMode();
-    device.network.dropNextResponse('POST /api/pins');
+    device.network.dropNextResponse('POST /api/pins', 'failing');
     await submitLabel('Choir practice');
-    await screen.findByText(/couldn’t reach Campus Ride/);
+    await screen.findByText(/^This may have gone through/);
+    device.network.setMode('online');
 
     await pressButton('Save and confirm');
 

@@ -1,12 +1,12 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { isTransientError } from '@campus-ride/client/errors/classify-error';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { formatPublicPinName } from '@campus-ride/domain/pins/pin-location';
 import { Touchable } from '@campus-ride/ui/components/buttons/touchable';
 import { Banner } from '@campus-ride/ui/components/states/banner';
-import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { Icon } from '@campus-ride/ui/components/symbols/icon';
 import { Text } from '@campus-ride/ui/components/text/text';
 import { LiveRegion } from '@campus-ride/ui/feedback/live-region';

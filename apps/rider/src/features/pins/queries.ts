@@ -1,4 +1,5 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import { useIdempotentMutation } from '@campus-ride/client/idempotency/use-idempotent-mutation';
 import { refreshQueries } from '@campus-ride/client/query/refresh-queries';
 import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
 import { useApi } from '@campus-ride/client/runtime/use-api';
@@ -16,10 +17,10 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { sendIdempotentRequest } from '../idempotency/send-idempotent-request';
 
 // Each of these holds a pin's label or its distance.
 const DEPENDENT_RESOURCES = ['distances', 'savedTrips', 'routines'];
@@ -46,27 +47,27 @@ export function useResolvedPinQuery(
   });
 }
 
+async function refreshPinQueries(queryClient: QueryClient): Promise<void> {
+  for (const resource of DEPENDENT_RESOURCES) void refreshQueries(queryClient, [resource]);
+  await refreshQueries(queryClient, ['pins']);
+}
+
 function usePinMutation<Result, Variables>(
   mutationFn: (variables: Variables) => Promise<Result>,
 ): UseMutationResult<Result, Error, Variables> {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess: async () => {
-      for (const resource of DEPENDENT_RESOURCES) void refreshQueries(queryClient, [resource]);
-      await refreshQueries(queryClient, ['pins']);
-    },
-  });
+  return useMutation({ mutationFn, onSuccess: () => refreshPinQueries(queryClient) });
 }
 
 export function useCreatePinMutation({ lat, lng }: Coordinates): UseMutationResult<Pin, Error, string> {
-  const { api, localStore } = useAppRuntime();
+  const { api, queryClient } = useAppRuntime();
   const campusId = useCampus().id;
-  return usePinMutation((label: string) =>
-    sendIdempotentRequest(localStore, ['createPin', label, lat, lng], (id) =>
-      api.request(createPinEndpoint, { body: { id, campusId, label, lat, lng } }),
-    ),
-  );
+  return useIdempotentMutation({
+    operation: `createPin:${lat},${lng}`,
+    subject: 'Saving your pin',
+    sendRequest: (label: string, id) => api.request(createPinEndpoint, { body: { id, campusId, label, lat, lng } }),
+    onSuccess: () => refreshPinQueries(queryClient),
+  });
 }
 
 export function useRenamePinMutation(id: string): UseMutationResult<Pin, Error, string> {

@@ -1,8 +1,9 @@
 import { getProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { createTestBooking } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { enterText, pressButton, pressControl } from '@campus-ride/test-support/native/interactions';
+import { advanceAppTime, enterText, pressButton, pressControl } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
@@ -49,6 +50,19 @@ describe('profile', () => {
 
     await screen.findByText(/We couldn’t reach Campus Ride/);
     expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Ama Mensah');
+  });
+
+  test('shows a failed save after the rider has gone back', async () => {
+    const device = await openAccount();
+    await pressButton('Edit name');
+    await enterText('Full name', 'Ama Mensah');
+    device.network.setMode('unresponsive');
+    await pressButton('Save name');
+
+    await pressButton('Back');
+    await advanceAppTime(15 * SECOND_MS);
+
+    expect(screen.getByText(/^Your last change may not be saved/)).toBeOnTheScreen();
   });
 
   test('discards an edited name only after confirmation', async () => {

@@ -110,9 +110,10 @@ describe('report a problem', () => {
     const { booking, device } = await openReceipt();
     await pressButton('Report a problem');
     await enterText('What happened?', 'I left a blue umbrella.');
-    device.network.dropNextResponse(`POST /api/bookings/${booking.id}/problem-reports`);
+    device.network.dropNextResponse(`POST /api/bookings/${booking.id}/problem-reports`, 'failing');
     await pressButton('Send report');
-    await screen.findByText(/couldn’t reach Campus Ride/);
+    await screen.findByText(/^This may have gone through/);
+    device.network.setMode('online');
 
     await pressButton('Send report');
     await screen.findByText('Report sent');

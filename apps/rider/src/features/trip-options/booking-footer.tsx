@@ -1,12 +1,12 @@
 import { hasErrorCode, isTransientError } from '@campus-ride/client/errors/classify-error';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
+import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import type { Tariff } from '@campus-ride/domain/fares/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { Banner } from '@campus-ride/ui/components/states/banner';
-import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { Text } from '@campus-ride/ui/components/text/text';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
 import { useLayout } from '@campus-ride/ui/theme/use-layout';

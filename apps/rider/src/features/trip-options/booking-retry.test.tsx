@@ -2,7 +2,7 @@ import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { fetchUpcomingBookings } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { pressButton } from '@campus-ride/test-support/native/interactions';
+import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import {
   enterGuest,
@@ -22,60 +22,124 @@ beforeEach(async () => {
   rider = await createTestRider(app);
 });
 
-describe('after a lost response', () => {
-  // The server allows several guest bookings at once, so only the reused id prevents a second one.
-  async function bookForGuest() {
-    await enterGuest('Esi Boateng', '024 555 0199');
-    await pressButton('Confirm passenger');
-    await screen.findByRole('button', { name: 'For Esi' });
-    await pressButton('Book · GH₵8');
-  }
+const BOOKING_REQUEST = 'POST /api/bookings';
+const UNKNOWN_OUTCOME_TEXT = /^This may have gone through/;
 
-  async function bookWithLostResponse() {
+// The server allows several guest bookings at once, so only the request's id prevents a second one.
+async function bookForGuest() {
+  await enterGuest('Esi Boateng', '024 555 0199');
+  await pressButton('Confirm passenger');
+  await screen.findByRole('button', { name: 'For Esi' });
+  await pressButton('Book · GH₵8');
+}
+
+test('opens the booking when only its response is lost', async () => {
+  const { device } = await openTripOptions(app, { rider });
+  device.network.dropNextResponse(BOOKING_REQUEST);
+
+  await pressButton('Book · GH₵8');
+
+  expect(await screen.findByRole('heading', { name: 'Finding your ride' })).toBeOnTheScreen();
+});
+
+test('reports failure when the server confirms that the request never arrived', async () => {
+  const { device } = await openTripOptions(app, { rider });
+  device.network.failingRequests.add(BOOKING_REQUEST);
+
+  await pressButton('Book · GH₵8');
+
+  expect(await screen.findByText(/^We couldn’t reach Campus Ride/)).toBeOnTheScreen();
+});
+
+test('says that a request was not applied once data passes again', async () => {
+  const { device } = await openTripOptions(app, { rider });
+  device.network.setMode('failing');
+  await pressButton('Book · GH₵8');
+
+  device.network.setMode('online');
+  await advanceAppTime(3 * SECOND_MS);
+
+  expect(await screen.findByText('Your earlier booking didn’t go through.')).toBeOnTheScreen();
+  expect(screen.queryByText(UNKNOWN_OUTCOME_TEXT)).toBeNull();
+});
+
+describe('when data stops after the server has stored the booking', () => {
+  async function bookWithUnknownOutcome() {
     const { device } = await openTripOptions(app, { rider });
-    device.network.dropNextResponse('POST /api/bookings');
+    device.network.dropNextResponse(BOOKING_REQUEST, 'failing');
     await bookForGuest();
-    await screen.findByText(/couldn’t reach Campus Ride/);
+    await screen.findByText(UNKNOWN_OUTCOME_TEXT);
+    device.network.setMode('online');
     return device;
   }
 
-  test('a retry after a restart creates no second booking', async () => {
-    const device = await bookWithLostResponse();
+  test('opens the booking once data passes again', async () => {
+    await bookWithUnknownOutcome();
+
+    await advanceAppTime(3 * SECOND_MS);
+
+    expect(await screen.findByRole('heading', { name: 'Finding Esi’s ride' })).toBeOnTheScreen();
+  });
+
+  test('says after a restart that the booking was made', async () => {
+    const device = await bookWithUnknownOutcome();
+
     await openTripOptions(app, { rider, device });
 
-    await bookForGuest();
+    expect(await screen.findByText('Your earlier booking went through.')).toBeOnTheScreen();
+  });
+
+  test('an identical retry creates no second booking', async () => {
+    await bookWithUnknownOutcome();
+
+    await pressButton('Book · GH₵8');
 
     await screen.findByRole('button', { name: 'Cancel request' });
     expect(await fetchUpcomingBookings(rider)).toHaveLength(1);
   });
 
-  test('a retry with other options says that the first attempt was booked', async () => {
-    await bookWithLostResponse();
+  test('an identical retry shows that the search has ended meanwhile', async () => {
+    const device = await bookWithUnknownOutcome();
+    device.network.setMode('failing');
+    await advanceClock(app, 90 * SECOND_MS);
+    device.network.setMode('online');
+
+    await pressButton('Book · GH₵8');
+
+    expect(await screen.findByRole('heading', { name: /^No drivers nearby/ })).toBeOnTheScreen();
+  });
+
+  test('the same route with other options is a new booking', async () => {
+    const device = await bookWithUnknownOutcome();
+    device.network.setMode('failing');
     await pressButton('Add a seat');
+    device.network.setMode('online');
 
     await pressButton('Book · GH₵12');
 
-    expect(await screen.findByText('Your earlier try went through. This is that booking.')).toBeOnTheScreen();
+    const bookings = await fetchUpcomingBookings(rider);
+    expect(bookings.map((booking) => booking.seatCount).sort()).toEqual([1, 2]);
+  });
+
+  test('an identical request is a new booking once the outcome is known', async () => {
+    const device = await bookWithUnknownOutcome();
+    await openTripOptions(app, { rider, device });
+
+    await bookForGuest();
+
+    expect(await fetchUpcomingBookings(rider)).toHaveLength(2);
   });
 
   test('a retry needs no top-up when the first attempt holds the balance', async () => {
     await creditTestWallet(app, rider, 1000);
     const { device } = await openTripOptions(app, { rider });
     await selectPaymentMethod('Wallet');
-    device.network.dropNextResponse('POST /api/bookings');
+    device.network.dropNextResponse(BOOKING_REQUEST);
+    device.network.failingRequests.add('POST /api/requests/:id/resolve');
 
     await pressButton('Book · GH₵7');
 
     await screen.findByText(/Other bookings use your balance/);
     expect(await findBookButton('GH₵7')).toBeOnTheScreen();
-  });
-
-  test('a retry creates a new booking once the first has ended', async () => {
-    await bookWithLostResponse();
-    await advanceClock(app, 90 * SECOND_MS);
-
-    await pressButton('Book · GH₵8');
-
-    expect(await screen.findByRole('heading', { name: 'Finding Esi’s ride' })).toBeOnTheScreen();
   });
 });

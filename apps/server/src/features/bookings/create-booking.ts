@@ -5,6 +5,7 @@ import { calculateFare, type Fare } from '@campus-ride/domain/fares/calculate-fa
 import { DAY_MS } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
+import { claimRequestId } from '../../idempotency/request-outcomes.ts';
 import { enforceRateLimit, type RateLimit } from '../../rate-limits/consume-rate-limit.ts';
 import { lockUser } from '../auth/queries.ts';
 import { findBooking } from '../booking-records/queries.ts';
@@ -32,6 +33,7 @@ function assertExpectedFare({ farePesewas }: Fare, expectedFarePesewas: number):
 export async function createBooking(context: CoreContext, riderId: string, request: BookingRequest): Promise<Booking> {
   await runInTransaction(context, async (transaction) => {
     const { database, now } = transaction;
+    await claimRequestId(transaction, request.id);
     assertCanBook(await lockUser(transaction, riderId));
     const isReplay = (await findBooking(database, request.id))?.riderId === riderId;
     if (isReplay) return;

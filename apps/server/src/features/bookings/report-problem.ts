@@ -3,6 +3,7 @@ import type { ProblemReport } from '@campus-ride/domain/bookings/schemas';
 import { DAY_MS } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
+import { claimRequestId } from '../../idempotency/request-outcomes.ts';
 import { enforceRateLimit, type RateLimit } from '../../rate-limits/consume-rate-limit.ts';
 import { lockUser } from '../auth/queries.ts';
 import { getPayerBooking, type BookingAccess } from '../booking-records/queries.ts';
@@ -12,6 +13,7 @@ const PROBLEM_REPORT_RATE_LIMIT: RateLimit = { name: 'problem-reports', maxCount
 export function reportProblem(context: CoreContext, access: BookingAccess, report: ProblemReport): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     const { database, now } = transaction;
+    await claimRequestId(transaction, report.id);
     await lockUser(transaction, access.userId);
     await getPayerBooking(database, access);
 

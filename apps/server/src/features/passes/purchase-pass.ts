@@ -1,6 +1,7 @@
 import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
 import type { PassPurchase } from '@campus-ride/domain/passes/schemas';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import { claimRequestId } from '../../idempotency/request-outcomes.ts';
 import { hasLedgerTransaction, postLedgerTransaction, type LedgerCause } from '../ledger/post-ledger-transaction.ts';
 import { grantPass } from '../pass-records/grant-pass.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
@@ -16,6 +17,7 @@ export async function purchasePass(
   const { database } = transaction;
   const cause: LedgerCause = { type: 'passPurchase', causeId: purchase.id, userId };
 
+  await claimRequestId(transaction, purchase.id);
   await lockWallet(database, userId);
   if (await hasLedgerTransaction(database, cause)) return;
 

@@ -2,6 +2,7 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import { MAX_PIN_COUNT, type Pin } from '@campus-ride/domain/pins/schemas';
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
+import { claimRequestId } from '../../idempotency/request-outcomes.ts';
 import { lockUser } from '../auth/queries.ts';
 import { getLiveCampus } from '../campuses/get-campus.ts';
 import { listPins, PIN_COLUMNS } from './queries.ts';
@@ -10,6 +11,7 @@ import { assertValidPinPosition } from './resolve-location.ts';
 export function createPin(context: CoreContext, ownerId: string, pin: Pin): Promise<Pin> {
   return runInTransaction(context, async (transaction) => {
     const { database } = transaction;
+    await claimRequestId(transaction, pin.id);
     await lockUser(transaction, ownerId);
 
     const ownedPins = await listPins(database, ownerId);
