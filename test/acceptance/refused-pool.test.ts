@@ -8,6 +8,8 @@ import { expect } from 'vitest';
 
 const DIRECT_SECONDS = 600;
 const LEG_SECONDS = 300;
+/** Far enough that pooling costs less at either detour, so only the limit can refuse it. */
+const IDLE_APPROACH_SECONDS = 1800;
 const TWO_WAYPOINTS_SECONDS = 60;
 
 /**
@@ -18,17 +20,19 @@ async function requestRideWithDetour(app: TestApp, detourMinutes: number) {
   const unityHall = await getTestStop(app, 'Unity Hall');
   const pickup = await getTestStop(app, 'Great Hall');
   const dropOff = await getTestStop(app, 'Engineering');
+  const westGate = await getTestStop(app, 'West Gate');
   const lastLegSeconds = DIRECT_SECONDS + detourMinutes * 60 - 2 * LEG_SECONDS - TWO_WAYPOINTS_SECONDS;
 
   const router = new FakeRouter(DIRECT_SECONDS);
   router.setDurationSeconds(unityHall, pickup, LEG_SECONDS);
   router.setDurationSeconds(pickup, dropOff, LEG_SECONDS);
   router.setDurationSeconds(dropOff, await getTestStop(app, 'Main Library'), lastLegSeconds);
+  router.setDurationSeconds(westGate, pickup, IDLE_APPROACH_SECONDS);
   installRouter(app, router);
 
   const busyDriver = await createTestDriver(app, { position: unityHall });
   await pickUpTestRider(busyDriver, (await matchTestRide(app, busyDriver)).booking);
-  const idleDriver = await createTestDriver(app, { position: unityHall });
+  const idleDriver = await createTestDriver(app, { position: westGate });
   return { busyDriver, idleDriver, ...(await requestTestRide(app, { pickup, dropOff })) };
 }
 

@@ -31,7 +31,7 @@ import { creditTestWallet } from '@campus-ride/test-support/wallet';
 import { expect, type Page } from '@playwright/test';
 
 async function getRoadPosition(app: TestApp, stopName: string) {
-  const router = await app.context.routerProvider.getRouter(app.context.database, { id: app.campusId, version: 1 });
+  const router = await app.context.routerProvider.getRouter({ id: app.campusId, version: 1 }, null);
   const { lat, lng } = router.snapToRoad(await getTestStop(app, stopName));
   return { lat, lng };
 }

@@ -33,6 +33,10 @@ export class FakeRouter implements Router {
     return { lat, lng, snapDistanceMeters: 0, arcPositions: [] };
   }
 
+  isCutOff() {
+    return false;
+  }
+
   route(from: Coordinates, to: Coordinates): Route | null {
     const durationSeconds = this.getDurationSeconds(from, to);
     if (durationSeconds === Infinity) return null;

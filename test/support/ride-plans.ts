@@ -11,6 +11,7 @@ export const lineRouter: Router = {
   snapToRoad: (point) => createLinePosition(point.lng),
   getDurationSeconds: (from, to) => Math.abs(to.lng - from.lng),
   route: () => null,
+  isCutOff: () => false,
 };
 
 interface LineTripOptions extends Partial<Omit<PlannedWaypoint, 'kind' | 'position'>> {
@@ -24,6 +25,7 @@ export function createLineRequest({ from, to, ...overrides }: LineTripOptions): 
     seatCount: 1,
     isShared: true,
     earliestSeconds: 0,
+    lateThresholdSeconds: Infinity,
     latestSeconds: Infinity,
     addedDelaySeconds: 0,
     hasArrived: false,
@@ -36,6 +38,7 @@ export function createLineRequest({ from, to, ...overrides }: LineTripOptions): 
       kind: 'dropOff',
       position: createLinePosition(to),
       earliestSeconds: 0,
+      lateThresholdSeconds: Infinity,
       latestSeconds: Infinity,
       hasArrived: false,
     },

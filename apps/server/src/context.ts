@@ -36,6 +36,8 @@ export interface AppConfig {
 /** What a process needs to read and change stored state. The operator's CLI has only this part. */
 export interface CoreContext {
   database: Kysely<Tables>;
+  /** The connection on which `routerProvider` loads roads. */
+  routingDatabase: Kysely<Tables>;
   jobQueue: PgBoss;
   eventBus: EventBus;
   routerProvider: RouterProvider;

@@ -7,6 +7,8 @@ import { createRouterProvider } from './features/routing/router-provider.ts';
 import { startJobQueue } from './jobs/start-job-queue.ts';
 import { connectEventBus } from './realtime/event-bus.ts';
 
+const ROUTING_POOL_SIZE = 1;
+
 interface CoreContextOptions {
   databaseUrl: string;
   poolSize: number;
@@ -20,12 +22,14 @@ export async function openCoreContext(options: CoreContextOptions): Promise<Core
   const { databaseUrl, poolSize, logger, jobClock = systemClock } = options;
   const database = connectDatabase(databaseUrl, poolSize, logger);
   await migrateDatabase(database);
+  const routingDatabase = connectDatabase(databaseUrl, ROUTING_POOL_SIZE, logger);
 
   return {
     database,
+    routingDatabase,
     jobQueue: await startJobQueue(databaseUrl, jobClock, logger),
     eventBus: await connectEventBus(databaseUrl, logger),
-    routerProvider: createRouterProvider(),
+    routerProvider: createRouterProvider(routingDatabase),
     clock: { now: () => new Date(jobClock.now()) },
     logger,
   };
@@ -34,5 +38,6 @@ export async function openCoreContext(options: CoreContextOptions): Promise<Core
 export async function closeCoreContext(context: CoreContext): Promise<void> {
   await context.jobQueue.stop();
   await context.eventBus.close();
+  await context.routingDatabase.destroy();
   await context.database.destroy();
 }

@@ -43,7 +43,7 @@ async function createDrivers(options: SimulatedFleetOptions): Promise<Map<string
   const { context, serverUrl, campusId, getPickupCode } = options;
   const { database, clock } = context;
   const campus = await getCampus(database, campusId);
-  const router = await context.routerProvider.getRouter(database, campus);
+  const router = await context.routerProvider.getRouter(campus, clock.now());
 
   const driverById = new Map<string, SimulatedDriver>();
   for (const [index, profile] of DRIVER_PROFILES.entries()) {

@@ -42,6 +42,8 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
 
   SAME_PICKUP_AND_DROP_OFF: 'Your pickup and destination are the same place. Change one of them.',
   NO_ROUTE: 'No road connects these two places. Choose a different stop.',
+  PICKUP_ROAD_CLOSED: 'The road to your pickup is closed at this time. Choose another pickup or time.',
+  DROP_OFF_ROAD_CLOSED: 'The road to your destination is closed at this time. Choose another destination or time.',
   ROUTER_UNAVAILABLE: 'We can’t work out your route and fare right now. Try again in a moment.',
   FARE_CHANGED: 'The fare has changed. Check the new amount before you continue.',
   PICKUP_TOO_SOON: 'Choose a time at least 30 minutes from now.',

@@ -1,13 +1,16 @@
 import { z } from 'zod';
-import { idSchema } from '../api/endpoint.ts';
+import { idSchema, timestampSchema } from '../api/endpoint.ts';
 import { locationReferenceSchema, tripLocationSchema } from '../campuses/trip-location.ts';
 import { seatCountSchema, tariffSchema } from '../fares/schemas.ts';
 
-export const quoteRequestSchema = z.object({
+const tripEndsSchema = z.object({
   campusId: idSchema,
   pickup: locationReferenceSchema,
   dropOff: locationReferenceSchema,
 });
+
+/** `scheduledFor` selects the road closures, and is null or absent for a ride now. */
+export const quoteRequestSchema = tripEndsSchema.extend({ scheduledFor: timestampSchema.nullish() });
 export type QuoteRequest = z.infer<typeof quoteRequestSchema>;
 
 /** The route and its prices. The app calls `calculateFare(quote.tariff, options)` as the options change. */
@@ -20,7 +23,7 @@ export const quoteSchema = z.object({
 export type Quote = z.infer<typeof quoteSchema>;
 
 /** The fields that a booking, a saved trip and a routine share in a request. */
-export const tripRequestSchema = quoteRequestSchema.extend({ seatCount: seatCountSchema, isShared: z.boolean() });
+export const tripRequestSchema = tripEndsSchema.extend({ seatCount: seatCountSchema, isShared: z.boolean() });
 export type TripRequest = z.infer<typeof tripRequestSchema>;
 
 /** The fields that a booking, a saved trip and a routine share in a response. */

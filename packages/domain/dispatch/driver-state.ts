@@ -7,6 +7,7 @@ import { waypointKindSchema } from '../rides/schemas.ts';
 import { SECOND_MS } from '../time/durations.ts';
 
 export const OFFER_TIMEOUT_MS = 15 * SECOND_MS;
+export const MAX_MISSED_OFFER_COUNT = 3;
 
 /** `name` is never a pin's private label. */
 const namedLocationSchema = coordinatesSchema.extend({ name: z.string() });

@@ -11,6 +11,7 @@ const notificationKindSchema = z.enum([
   'rematching',
   'noDriverWarning',
   'noDriver',
+  'offDuty',
   'bookingReminder',
   'bookingCancelled',
   'routineBooked',

@@ -13,6 +13,7 @@ import type { PaymentTables } from './tables/payments.ts';
 import type { PinTables } from './tables/pins.ts';
 import type { RequestOutcomeTables } from './tables/request-outcomes.ts';
 import type { RideTables } from './tables/rides.ts';
+import type { RoadClosureTables } from './tables/road-closures.ts';
 import type { RoutineTables } from './tables/routines.ts';
 import type { SavedTripTables } from './tables/saved-trips.ts';
 import type { SmsTables } from './tables/sms.ts';
@@ -36,6 +37,7 @@ export interface Tables
     PinTables,
     RequestOutcomeTables,
     RideTables,
+    RoadClosureTables,
     RoutineTables,
     SavedTripTables,
     SmsTables,

@@ -7,6 +7,8 @@ export interface JobDefinition<Payload extends object> {
   payloadSchema: z.ZodType<Payload>;
   /** Wakes a worker by NOTIFY instead of at its next poll. NOTIFY serialises commits, so few jobs should set it. */
   isUrgent?: boolean;
+  /** The queue holds one waiting job for each `singletonKey`, and ignores further ones until that job starts. */
+  isSingleton?: boolean;
   retryOptions?: Pick<QueueOptions, 'retryLimit' | 'retryDelay' | 'retryBackoff'>;
   /** Receives the payload after the last attempt has failed or timed out. */
   deadLetterJob?: JobDefinition<Payload>;

@@ -15,6 +15,7 @@ export async function createQueues(jobQueue: PgBoss, workers: JobWorker[]): Prom
   for (const { job } of workers.filter((worker) => !existingNames.has(worker.job.name))) {
     await jobQueue.createQueue(job.name, {
       notify: job.isUrgent ?? false,
+      policy: job.isSingleton ? 'short' : 'standard',
       deadLetter: job.deadLetterJob?.name,
       expireInSeconds: JOB_TIMEOUT_SECONDS,
       deleteAfterSeconds: COMPLETED_JOB_RETENTION_SECONDS,

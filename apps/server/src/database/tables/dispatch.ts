@@ -14,7 +14,12 @@ interface OffersTable {
   driverId: string;
   /** The server withdraws an open offer, and the driver cancels an accepted one. */
   status: Generated<'open' | 'accepted' | 'declined' | 'expired' | 'withdrawn' | 'cancelled'>;
+  /** This and `expectedPickupAt` are null on offers that predate their columns. */
+  createdAt: Date | null;
   expiresAt: Date;
+  expectedPickupAt: Date | null;
+  /** Set on an accepted offer when the rider's cancellation counts toward their cancellation limit. */
+  riderCancelledAt: Date | null;
 }
 export type OfferRow = Selectable<OffersTable>;
 

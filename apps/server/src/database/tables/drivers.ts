@@ -7,6 +7,8 @@ interface DriversTable {
   vehicleColor: string;
   plate: string;
   seatCapacity: Generated<number>;
+  /** Consecutive offers that expired while the driver was idle. An answer or a new duty period resets it. */
+  missedOfferCount: Generated<number>;
   ratingSum: Generated<number>;
   ratingCount: Generated<number>;
   stateVersion: Generated<number>;

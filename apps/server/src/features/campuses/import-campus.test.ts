@@ -120,8 +120,8 @@ test('reuses the router while the campus is unchanged', async ({ app }) => {
   const campus = await getCampus(database, app.campusId);
 
   const [first, second] = await Promise.all([
-    routerProvider.getRouter(database, campus),
-    routerProvider.getRouter(database, campus),
+    routerProvider.getRouter(campus, null),
+    routerProvider.getRouter(campus, null),
   ]);
 
   expect(first).toBe(second);
@@ -129,11 +129,11 @@ test('reuses the router while the campus is unchanged', async ({ app }) => {
 
 test('routes on the new roads without a restart', async ({ app }) => {
   const { database, routerProvider } = app.context;
-  await routerProvider.getRouter(database, await getCampus(database, app.campusId));
+  await routerProvider.getRouter(await getCampus(database, app.campusId), null);
 
   await importEditedFile(app, 'map.osm', /v="(primary|secondary|tertiary|residential|unclassified)"/g, 'v="service"');
 
-  const router = await routerProvider.getRouter(database, await getCampus(database, app.campusId));
+  const router = await routerProvider.getRouter(await getCampus(database, app.campusId), null);
   const route = router.route(await getStopRow(app, 'Unity Hall'), await getStopRow(app, 'Main Library'));
   const speedKmh = route && (route.distanceMeters / route.durationSeconds) * 3.6;
   expect(speedKmh).toBeCloseTo(15, 1);

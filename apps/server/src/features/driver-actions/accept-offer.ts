@@ -3,6 +3,7 @@ import type { CoreContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { DriverRow } from '../../database/tables/drivers.ts';
+import { getRoutingTime } from '../booking-records/booking-times.ts';
 import { transitionBooking } from '../booking-records/transition-booking.ts';
 import { findDriverPosition } from '../drivers/position-queries.ts';
 import { getDriver } from '../drivers/queries.ts';
@@ -10,7 +11,8 @@ import { resumeSearch, stopSearch } from '../offers/driver-search.ts';
 import { offerWaitingBookings } from '../offers/offer-bookings.ts';
 import { closeOffer, lockOffer } from '../offers/offers.ts';
 import { applyAssignment } from '../ranking/assignment.ts';
-import { createRideRequest, createVehicle, getPlanningContext } from '../ranking/fleet.ts';
+import { createRideRequest, createVehicle } from '../ranking/fleet.ts';
+import { getPlanningContext } from '../ranking/planning-context.ts';
 import { rankAssignments } from '../ranking/rank-assignments.ts';
 import { notifyDriverAssigned } from '../rides/notify-riders.ts';
 import { findActiveRide, listDriverWaypoints } from '../rides/queries.ts';
@@ -27,12 +29,12 @@ async function planAssignment(
   const position = await findDriverPosition(transaction.database, driver.userId);
   if (!position || !driver.onDutySince) return null;
 
-  const planning = await getPlanningContext(transaction, booking.campusId);
+  const planning = await getPlanningContext(transaction, booking.campusId, getRoutingTime(booking, transaction.now));
   const waypoints = await listDriverWaypoints(transaction.database, driver.userId);
   const vehicle = createVehicle(planning, { ...position, seatCapacity: driver.seatCapacity }, waypoints);
   const request = createRideRequest(planning, booking);
 
-  const [assignment] = rankAssignments(request, [vehicle], planning.router, planning.campus);
+  const [assignment] = rankAssignments(request, [vehicle], planning);
   return assignment ? applyAssignment(assignment, request, planning.router) : null;
 }
 

@@ -37,7 +37,7 @@ async function startDriverDuty(
   if (!driver.onDutySince) {
     // The previous duty period's position is outdated, and its marker id must not link the two periods.
     await database.deleteFrom('driverPositions').where('driverId', '=', driverId).execute();
-    await markDriverChanged(transaction, driverId, { onDutySince: now });
+    await markDriverChanged(transaction, driverId, { onDutySince: now, missedOfferCount: 0 });
   }
   if (!fix) return;
 

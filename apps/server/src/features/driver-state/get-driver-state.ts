@@ -1,6 +1,9 @@
 import type { DriverState } from '@campus-ride/domain/dispatch/driver-state';
 import { calculateAverageRating } from '@campus-ride/domain/drivers/rating';
 import type { CoreContext } from '../../context.ts';
+import type { BookingRow } from '../../database/tables/bookings.ts';
+import { getRoutingTime } from '../booking-records/booking-times.ts';
+import type { Router } from '../routing/router.ts';
 import { listUncollectedCash } from '../booking-records/cash-due.ts';
 import { listDriverWaypoints } from '../rides/queries.ts';
 import { countOccupiedSeats } from '../rides/ride-plan.ts';
@@ -23,10 +26,10 @@ async function getItinerary(context: CoreContext, driver: DriverDetails): Promis
   const waypoints = await listDriverWaypoints(database, driver.userId);
   if (!offer && waypoints.length === 0 && !driver.suggestedStopId) return EMPTY_ITINERARY;
 
-  const router = await context.routerProvider.getRouter(database, {
-    id: driver.campusId,
-    version: driver.campusVersion,
-  });
+  const campus = { id: driver.campusId, version: driver.campusVersion };
+  const getRouter = (booking: Pick<BookingRow, 'scheduledFor'>): Promise<Router> =>
+    context.routerProvider.getRouter(campus, getRoutingTime(booking, context.clock.now()));
+  const router = await getRouter(waypoints[0] ?? { scheduledFor: null });
   const bookingIds = (offer ? [...waypoints, offer] : waypoints).map(({ bookingId }) => bookingId);
   const bookingById = await getDriverBookingMap(database, bookingIds);
   const offeredBooking = offer && bookingById.get(offer.bookingId);
@@ -34,7 +37,7 @@ async function getItinerary(context: CoreContext, driver: DriverDetails): Promis
     waypoints.length === 0 && driver.suggestedStopId && (await getStop(database, driver.suggestedStopId));
 
   return {
-    offer: offeredBooking ? buildOffer(router, position, offer, offeredBooking) : null,
+    offer: offeredBooking ? buildOffer(await getRouter(offeredBooking), position, offer, offeredBooking) : null,
     waypoints: waypoints.flatMap((waypoint, index) => {
       const booking = bookingById.get(waypoint.bookingId);
       const leg = buildRouteLeg(router, waypoints[index - 1]?.location ?? position, waypoint.location);

@@ -27,10 +27,9 @@ export async function notifyUser(
     .returningAll()
     .executeTakeFirstOrThrow();
   const notification = buildNotificationView(row);
-  const { title, body, target } = content;
   const expiresAt = addMilliseconds(transaction.now, PUSH_LIFETIME_MS);
 
   transaction.publishAfterCommit(userMessageTopic, userId, { type: 'notification', notification });
-  await enqueuePush(transaction, userId, { title, body, target, channel: 'updates', expiresAt });
+  await enqueuePush(transaction, userId, { ...content, channel: 'updates', expiresAt });
   await scheduleFallbackSms(transaction, notification);
 }

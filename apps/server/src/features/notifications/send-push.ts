@@ -1,7 +1,9 @@
+import type { NotificationKind } from '@campus-ride/domain/notifications/schemas';
 import { addMilliseconds, calculateSecondsUntil, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import { checkPushReceiptJob, sendPushJob, type SendPushPayload } from './job-definitions.ts';
+import { getPushPriority } from './push-priority.ts';
 import { deletePushToken, findPushToken, listPushTokenIds } from './push-tokens.ts';
 
 // Expo's guide recommends this delay before reading a receipt.
@@ -11,11 +13,12 @@ const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 export async function enqueuePush(
   transaction: TransactionContext,
   userId: string,
-  push: Omit<SendPushPayload, 'pushTokenId'>,
+  { kind, ...push }: Omit<SendPushPayload, 'pushTokenId'> & { kind?: NotificationKind },
 ): Promise<void> {
   const app = push.target.type === 'drive' ? 'driver' : 'rider';
+  const priority = getPushPriority(push.channel, kind);
   for (const pushTokenId of await listPushTokenIds(transaction.database, userId, app)) {
-    await transaction.enqueueJob(sendPushJob, { ...push, pushTokenId });
+    await transaction.enqueueJob(sendPushJob, { ...push, pushTokenId }, { priority });
   }
 }
 

@@ -1,17 +1,16 @@
 import { acceptOfferEndpoint } from '@campus-ride/domain/dispatch/endpoints';
-import { SECOND_MS } from '@campus-ride/domain/time/durations';
-import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { cancelTestBooking, createTestBooking, fetchBooking } from '@campus-ride/test-support/bookings';
-import {
-  acceptTestOffer,
-  createTestDriver,
-  fetchTestDriverState,
-  fetchTestOffer,
-} from '@campus-ride/test-support/drivers';
+import { acceptTestOffer, createTestDriver, fetchTestDriverState, fetchTestOffer } from '@campus-ride/test-support/drivers';
 import { matchTestRide, requestTestRide } from '@campus-ride/test-support/pooling';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider, signInTestUser, type TestUser } from '@campus-ride/test-support/users';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { createTwoDrivers } from '@campus-ride/test-support/offers';
+import { sql } from 'kysely';
 import { expect } from 'vitest';
+import { runInTransaction } from '../../database/run-in-transaction.ts';
+import { lockCampus } from '../booking-records/lock-booking.ts';
+import { continueSearch } from './driver-search.ts';
 
 const RACE_COUNT = 10;
 
@@ -30,25 +29,50 @@ test('assigns a booking once when one offer is accepted on two servers', async (
   expect((await fetchTestDriverState(driver)).waypoints).toMatchObject([{ kind: 'pickup' }, { kind: 'dropOff' }]);
 });
 
-test('gives a booking one driver when two drivers accept it at once', async ({ app, secondServer }) => {
-  const firstDriver = await createTestDriver(app);
-  await requestTestRide(app);
-  const firstOffer = await fetchTestOffer(firstDriver);
-  const secondDriver = await signInTestUser({ ...app, ...secondServer }, await createTestDriver(app));
-  await advanceClock(app, 15 * SECOND_MS);
-  const secondOffer = await fetchTestOffer(secondDriver);
+/** Holds the campus lock until every operation waits for it, so all have started before the first one proceeds. */
+async function raceForCampusLock(app: TestApp, operations: (() => Promise<unknown>)[]) {
+  const results: Promise<unknown>[] = [];
+  await runInTransaction(app.context, async ({ database }) => {
+    await lockCampus(database, app.campusId);
+    const waitingLocksQuery = sql`select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
+    for (const startOperation of operations) {
+      results.push(Promise.allSettled([startOperation()]));
+      await expect.poll(async () => (await waitingLocksQuery.execute(database)).rows).toHaveLength(results.length);
+    }
+  });
+  await Promise.all(results);
+}
 
-  await Promise.allSettled([acceptOffer(firstDriver, firstOffer), acceptOffer(secondDriver, secondOffer)]);
+test.for([
+  { order: ['accept', 'expire'], expected: { nearWaypointCount: 2, hasFarOffer: false } },
+  { order: ['expire', 'accept'], expected: { nearWaypointCount: 0, hasFarOffer: true } },
+] as const)('gives a booking to one driver when $order race for its offer', async ({ order, expected }, { app }) => {
+  const { nearDriver, farDriver } = await createTwoDrivers(app);
+  const { booking } = await requestTestRide(app);
+  const offer = await fetchTestOffer(nearDriver);
+  const operations = {
+    accept: () => acceptOffer(nearDriver, offer),
+    // The database's clock starts the expiry job, so it can run while the offer is valid by the server's clock.
+    expire: () =>
+      runInTransaction(app.context, (transaction) => continueSearch(transaction, booking.id, new Date(offer.expiresAt))),
+  };
 
-  const states = await Promise.all([firstDriver, secondDriver].map(fetchTestDriverState));
-  expect(states.map((state) => state.waypoints.length)).toEqual([0, 2]);
+  await raceForCampusLock(
+    app,
+    order.map((name) => operations[name]),
+  );
+
+  expect({
+    nearWaypointCount: (await fetchTestDriverState(nearDriver)).waypoints.length,
+    hasFarOffer: (await fetchTestDriverState(farDriver)).offer !== null,
+  }).toEqual(expected);
 });
 
 test('completes a cancellation that races an acceptance', async ({ app, secondServer }) => {
   const driver = await createTestDriver(app);
-  const rider = await signInTestUser({ ...app, ...secondServer }, await createTestRider(app));
 
   for (let raceIndex = 0; raceIndex < RACE_COUNT; raceIndex += 1) {
+    const rider = await signInTestUser({ ...app, ...secondServer }, await createTestRider(app));
     const booking = await createTestBooking(app, rider, { isShared: false });
     const offer = await fetchTestOffer(driver);
 

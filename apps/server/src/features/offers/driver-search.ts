@@ -5,10 +5,11 @@ import { getPickupTime } from '../booking-records/booking-times.ts';
 import { lockCampusAndBooking } from '../booking-records/lock-booking.ts';
 import { transitionBooking } from '../booking-records/transition-booking.ts';
 import { updateBooking } from '../booking-records/update-booking.ts';
+import { expireOffer } from './expire-offer.ts';
 import { warnUnmatchedRiderJob } from './job-definitions.ts';
 import { notifyNoDriver, notifyStillSearching } from './notifications.ts';
 import { offerBooking, offerWaitingBookings } from './offer-bookings.ts';
-import { closeOffer, findOpenOffer } from './offers.ts';
+import { findOpenOffer } from './offers.ts';
 
 export const SEARCH_TIMEOUT_MS = 90 * SECOND_MS;
 const WARNING_LEAD_TIME_MS = 5 * MINUTE_MS;
@@ -45,8 +46,8 @@ export function resumeSearch(transaction: TransactionContext, lockedBooking: Boo
 }
 
 /**
- * Runs when an offer expires, a retry is due or the deadline passes, and does nothing if a later attempt has replaced
- * `attemptAt`. The database's clock starts the job, so `transaction.now` can still be before `attemptAt`.
+ * Runs when an offer expires or the deadline passes, and does nothing if a later attempt has replaced `attemptAt`.
+ * The database's clock starts the job, so `transaction.now` can still be before `attemptAt`.
  */
 export async function continueSearch(
   transaction: TransactionContext,
@@ -65,7 +66,7 @@ export async function continueSearch(
   if (!(await dueSearchQuery.executeTakeFirst())) return;
 
   const offer = await findOpenOffer(database, 'bookingId', bookingId);
-  if (offer) await closeOffer(transaction, offer, 'expired');
+  if (offer) await expireOffer(transaction, offer);
   await resumeSearch(transaction, booking);
   if (offer) await offerWaitingBookings(transaction, booking.campusId);
 }

@@ -16,7 +16,7 @@ import { test } from '@campus-ride/test-support/server-test';
 import * as fc from 'fast-check';
 import { expect } from 'vitest';
 import { getDriverState } from '../driver-state/get-driver-state.ts';
-import { getPlanningContext } from '../ranking/fleet.ts';
+import { getPlanningContext } from '../ranking/planning-context.ts';
 import type { Router } from '../routing/router.ts';
 
 const MAX_DETOUR_SECONDS = 480;

@@ -1,3 +1,4 @@
+import { idSchema } from '@campus-ride/domain/api/endpoint';
 import { z } from 'zod';
 import { defineJob } from '../../jobs/job-definition.ts';
 import { bookingJobPayloadSchema } from '../booking-records/job-definitions.ts';
@@ -10,6 +11,12 @@ export const startScheduledSearchJob = defineJob({
 export const continueSearchJob = defineJob({
   name: 'continue-driver-search',
   payloadSchema: bookingJobPayloadSchema.extend({ attemptAt: z.coerce.date() }),
+});
+
+export const rankWaitingBookingsJob = defineJob({
+  name: 'rank-waiting-bookings',
+  payloadSchema: z.object({ campusId: idSchema }),
+  isSingleton: true,
 });
 
 export const warnUnmatchedRiderJob = defineJob({

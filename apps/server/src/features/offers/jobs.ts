@@ -4,7 +4,8 @@ import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { defineScheduledWorker, defineWorker, HOURLY_CRON, type JobWorker } from '../../jobs/job-worker.ts';
 import { defineBookingWorker } from '../booking-records/define-booking-worker.ts';
 import { continueSearch, warnUnmatchedRider } from './driver-search.ts';
-import { continueSearchJob, warnUnmatchedRiderJob } from './job-definitions.ts';
+import { continueSearchJob, rankWaitingBookingsJob, warnUnmatchedRiderJob } from './job-definitions.ts';
+import { rankWaitingBookings } from './offer-bookings.ts';
 
 const RETENTION_MS = DAY_MS;
 
@@ -24,6 +25,9 @@ async function deleteExpiredRecords({ database, clock }: CoreContext): Promise<v
 export const offerWorkers: JobWorker[] = [
   defineWorker(continueSearchJob, (context, { bookingId, attemptAt }) =>
     runInTransaction(context, (transaction) => continueSearch(transaction, bookingId, attemptAt)),
+  ),
+  defineWorker(rankWaitingBookingsJob, (context, { campusId }) =>
+    runInTransaction(context, (transaction) => rankWaitingBookings(transaction, campusId)),
   ),
   defineBookingWorker(warnUnmatchedRiderJob, warnUnmatchedRider),
   defineScheduledWorker('delete-expired-dispatch-records', HOURLY_CRON, deleteExpiredRecords),

@@ -1,13 +1,20 @@
 import { registerPushTokenEndpoint } from '@campus-ride/domain/notifications/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
-import { dropOffTestRider } from '@campus-ride/test-support/bookings';
+import { cancelTestBooking, dropOffTestRider } from '@campus-ride/test-support/bookings';
 import { createTestDriver, fetchTestOffer, pickUpTestRider } from '@campus-ride/test-support/drivers';
 import { createTwoDrivers, listOfferedBookingIds } from '@campus-ride/test-support/offers';
 import { matchTestRide, requestTestRide } from '@campus-ride/test-support/pooling';
 import { test } from '@campus-ride/test-support/server-test';
 import { openTestSocket } from '@campus-ride/test-support/sockets';
+import { FakeRouter, installRouter } from '@campus-ride/test-support/fake-router';
+import { createTestRider } from '@campus-ride/test-support/users';
+import { sql } from 'kysely';
 import { expect } from 'vitest';
+import { runInTransaction } from '../../database/run-in-transaction.ts';
+import { sendPushJob } from '../notifications/job-definitions.ts';
+import { notifyUser } from '../notifications/notify-user.ts';
+import { rankWaitingBookingsJob } from './job-definitions.ts';
 
 test('offers a booking to the nearest idle driver only', async ({ app }) => {
   const { nearDriver, farDriver } = await createTwoDrivers(app);
@@ -94,4 +101,52 @@ test('offers a freed car to the booking that has waited longest', async ({ app }
   const { offer } = await dropOffTestRider(driver, current.booking);
 
   expect(offer?.bookingId).toBe(earlier.booking.id);
+});
+
+test('pushes an offer ahead of earlier reminders', async ({ app }) => {
+  const driver = await createTestDriver(app);
+  const rider = await createTestRider(app);
+  await driver.api.request(registerPushTokenEndpoint, { body: { app: 'driver', token: 'ExpoPushToken[driver]' } });
+  await rider.api.request(registerPushTokenEndpoint, { body: { app: 'rider', token: 'ExpoPushToken[rider]' } });
+  const reminder = { kind: 'bookingReminder', title: 'Reminder', body: '', target: { type: 'routines' } } as const;
+  await runInTransaction(app.context, (transaction) => notifyUser(transaction, rider.id, reminder));
+  await app.jobClock.setTime(app.jobClock.now() + 1);
+
+  await requestTestRide(app);
+
+  expect(await app.context.jobQueue.fetch(sendPushJob.name)).toMatchObject([{ data: { channel: 'offers' } }]);
+});
+
+test('schedules one ranking pass, and no retry of their own, for all waiting bookings', async ({ app }) => {
+  await requestTestRide(app);
+  await advanceClock(app, SECOND_MS);
+  await requestTestRide(app);
+
+  await advanceClock(app, 5 * SECOND_MS);
+
+  const { rows } = await sql`
+    select name from pgboss.job where state = 'created' and start_after < '2027-01-11T09:42:00Z'
+  `.execute(app.context.database);
+  expect(rows).toEqual([{ name: 'rank-waiting-bookings' }]);
+});
+
+test('offers every waiting booking in one pass when cars come into range', async ({ app }) => {
+  const offCampus = { position: { lat: 7.39, lng: -0.39 } };
+  const drivers = [await createTestDriver(app, offCampus), await createTestDriver(app, offCampus)];
+  const requests = [await requestTestRide(app), await requestTestRide(app)];
+  await advanceClock(app, 5 * SECOND_MS);
+  installRouter(app, new FakeRouter(60));
+
+  await advanceClock(app, 5 * SECOND_MS);
+
+  expect(new Set(await listOfferedBookingIds(...drivers))).toEqual(new Set(requests.map(({ booking }) => booking.id)));
+});
+
+test('stops the ranking passes when no booking is waiting', async ({ app }) => {
+  const { rider, booking } = await requestTestRide(app);
+  await cancelTestBooking(rider, booking);
+
+  await advanceClock(app, 5 * SECOND_MS);
+
+  expect(await app.context.jobQueue.findJobs(rankWaitingBookingsJob.name, { queued: true })).toEqual([]);
 });

@@ -43,5 +43,6 @@ export async function closeOffer(
   status: Exclude<OfferRow['status'], 'open'>,
 ): Promise<void> {
   await transaction.database.updateTable('offers').set({ status }).where('id', '=', offer.id).execute();
-  await markDriverChanged(transaction, offer.driverId);
+  const isAnswered = status === 'accepted' || status === 'declined';
+  await markDriverChanged(transaction, offer.driverId, isAnswered ? { missedOfferCount: 0 } : {});
 }

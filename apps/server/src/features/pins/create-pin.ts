@@ -22,7 +22,7 @@ export function createPin(context: CoreContext, ownerId: string, pin: Pin): Prom
     }
 
     const campus = await getLiveCampus(database, pin.campusId);
-    assertValidPinPosition(campus, await transaction.routerProvider.getRouter(database, campus), pin);
+    assertValidPinPosition(campus, await transaction.routerProvider.getRouter(campus, null), pin);
 
     return database
       .insertInto('pins')

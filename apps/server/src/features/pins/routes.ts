@@ -35,7 +35,7 @@ export function registerPinRoutes(app: App, context: AppContext): void {
     ...resolveLocationEndpoint,
     handler: async ({ user, body }) => {
       const campus = await getLiveCampus(database, body.campusId);
-      const router = await context.routerProvider.getRouter(database, campus);
+      const router = await context.routerProvider.getRouter(campus, null);
       const { location, privateLabel } = await resolveLocation(
         database,
         { campus, router, userId: user.id },

@@ -14,7 +14,7 @@ export async function quoteStoredTrip(
   { pickup, dropOff }: LocationPair,
 ): Promise<LocationPair & { tariff: Tariff | null }> {
   try {
-    const trip = await quoteTrip(context, owner, { pickup, dropOff });
+    const trip = await quoteTrip(context, owner, { pickup, dropOff, pickupAt: null });
     return { ...buildOwnerLocations(trip), tariff: trip.tariff };
   } catch (error) {
     if (error instanceof ApiError) return { pickup, dropOff, tariff: null };

@@ -19,6 +19,11 @@ export interface QuoteContext {
 
 export type QuotedTrip = Quote & TripLocations;
 
+interface TimedTrip extends Pick<QuoteRequest, 'pickup' | 'dropOff'> {
+  /** Selects the road closures. Null ignores them, for a saved trip or a routine, which outlasts any closure. */
+  pickupAt: Date | null;
+}
+
 async function callRouter<Result>(operation: () => Result | Promise<Result>): Promise<Result> {
   try {
     return await operation();
@@ -28,6 +33,8 @@ async function callRouter<Result>(operation: () => Result | Promise<Result>): Pr
 }
 
 async function getTripRoute(router: Router, pickup: TripLocation, dropOff: TripLocation): Promise<Route> {
+  if (router.isCutOff(pickup)) throw new ApiError('PICKUP_ROAD_CLOSED', 'a road closure cuts off pickup');
+  if (router.isCutOff(dropOff)) throw new ApiError('DROP_OFF_ROAD_CLOSED', 'a road closure cuts off dropOff');
   const route = await callRouter(() => router.route(pickup, dropOff));
 
   // Two different points can snap to one position on the road.
@@ -41,14 +48,15 @@ async function getTripRoute(router: Router, pickup: TripLocation, dropOff: TripL
 export async function quoteTrip(
   { database, routerProvider }: QuoteContext,
   { campus, userId }: { campus: Campus; userId: string },
-  request: Pick<QuoteRequest, 'pickup' | 'dropOff'>,
+  request: TimedTrip,
 ): Promise<QuotedTrip> {
   assertCampusLive(campus);
 
-  const router = await callRouter(() => routerProvider.getRouter(database, campus));
+  const router = await callRouter(() => routerProvider.getRouter(campus, null));
   const pickup = await resolveLocation(database, { campus, router, userId }, request.pickup);
   const dropOff = await resolveLocation(database, { campus, router, userId }, request.dropOff);
-  const route = await getTripRoute(router, pickup.location, dropOff.location);
+  const pickupTimeRouter = await callRouter(() => routerProvider.getRouter(campus, request.pickupAt));
+  const route = await getTripRoute(pickupTimeRouter, pickup.location, dropOff.location);
 
   return {
     pickup: pickup.location,

@@ -11,7 +11,8 @@ export function registerQuoteRoutes(app: App, context: AppContext): void {
     ...quoteTripEndpoint,
     handler: async ({ user, body }) => {
       const campus = await campusCache.getCampus(body.campusId, user);
-      return quoteTrip(context, { campus, userId: user.id }, body);
+      const pickupAt = body.scheduledFor ? new Date(body.scheduledFor) : context.clock.now();
+      return quoteTrip(context, { campus, userId: user.id }, { ...body, pickupAt });
     },
   });
 }

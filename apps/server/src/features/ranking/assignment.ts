@@ -25,6 +25,10 @@ export interface Assignment {
   addedDrivingSeconds: number;
   /** Summed over all bookings. The request's own delay is its wait plus its detour. */
   addedDelaySeconds: number;
+  /** The change in the time for which the car waits for scheduled pickups. */
+  addedWaitingSeconds: number;
+  /** The scheduled pickups that become late, including the request's own. */
+  addedLatePickupCount: number;
 }
 
 /** Returns the vehicle's new plan, with the assignment's delay added to each waypoint. */

@@ -4,7 +4,8 @@ import { addMilliseconds, SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
 import { WAYPOINT_DURATION_SECONDS } from '../rides/ride-plan.ts';
 import type { Vehicle } from './assignment.ts';
-import { createRideRequest, getPlanningContext, listVehicles, type PlanningContext } from './fleet.ts';
+import { createRideRequest, listVehicles } from './fleet.ts';
+import { getPlanningContext, type PlanningContext } from './planning-context.ts';
 import { rankAssignments } from './rank-assignments.ts';
 
 function estimateTrip(
@@ -12,13 +13,13 @@ function estimateTrip(
   vehicles: Vehicle[],
   trip: PickupEstimateRequest & { isShared: boolean },
 ): TripEstimate | null {
-  const { campus, router, now } = planning;
+  const { router, now } = planning;
   const request = createRideRequest(planning, { ...trip, id: 'estimate', scheduledFor: null });
-  const [assignment] = rankAssignments(request, vehicles, router, campus);
+  const [assignment] = rankAssignments(request, vehicles, planning);
   if (!assignment) return null;
 
   const directSeconds = router.getDurationSeconds(request.pickup.position, request.dropOff.position);
-  const maxDetourSeconds = trip.isShared ? campus.maxDetourSeconds : 0;
+  const maxDetourSeconds = trip.isShared ? planning.maxDetourSeconds : 0;
   const latestSeconds = assignment.pickupSeconds + WAYPOINT_DURATION_SECONDS + directSeconds + maxDetourSeconds;
   return {
     pickupEtaSeconds: Math.round(assignment.pickupSeconds),

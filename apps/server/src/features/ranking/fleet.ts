@@ -1,22 +1,14 @@
-import type { Campus } from '@campus-ride/domain/campuses/schemas';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
-import { createCampusNotFoundError } from '../campuses/queries.ts';
 import { listOnlineDrivers } from '../drivers/position-queries.ts';
 import { planWaypoint } from '../rides/plan-waypoint.ts';
 import { listCampusWaypoints, type StoredWaypoint } from '../rides/queries.ts';
-import type { Router, RouterProvider } from '../routing/router.ts';
 import type { RideRequest, Vehicle } from './assignment.ts';
+import type { PlanningContext } from './planning-context.ts';
 
 // Travel times ignore the distance to the road network, so a car farther from it than this is not dispatched.
 const MAX_SNAP_DISTANCE_METERS = 1000;
-
-export interface PlanningContext {
-  campus: Pick<Campus, 'id' | 'version' | 'maxDetourSeconds'>;
-  router: Router;
-  now: Date;
-}
 
 interface RequestedTrip extends Pick<BookingRow, 'id' | 'seatCount' | 'isShared' | 'scheduledFor'> {
   pickup: Coordinates;
@@ -28,19 +20,7 @@ interface LocatedDriver extends Coordinates {
   seatCapacity: number;
 }
 
-export async function getPlanningContext(
-  { database, routerProvider, now }: { database: Database; routerProvider: RouterProvider; now: Date },
-  campusId: string,
-): Promise<PlanningContext> {
-  const campus = await database
-    .selectFrom('campuses')
-    .select(['id', 'version', 'maxDetourSeconds'])
-    .where('id', '=', campusId)
-    .executeTakeFirstOrThrow(() => createCampusNotFoundError(campusId));
-  return { campus, router: await routerProvider.getRouter(database, campus), now };
-}
-
-export function createRideRequest({ router, now }: Omit<PlanningContext, 'campus'>, trip: RequestedTrip): RideRequest {
+export function createRideRequest({ router, now }: Pick<PlanningContext, 'router' | 'now'>, trip: RequestedTrip): RideRequest {
   const { id, seatCount, isShared, scheduledFor } = trip;
   const details = {
     bookingId: id,

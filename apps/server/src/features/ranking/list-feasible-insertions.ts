@@ -1,17 +1,12 @@
 import {
   countOccupiedSeats,
   getSeatChange,
+  MAX_PICKUP_WAIT_SECONDS,
   WAYPOINT_DURATION_SECONDS,
   type PlannedWaypoint,
 } from '../rides/ride-plan.ts';
 import type { RoadPosition, Router } from '../routing/router.ts';
 import type { Assignment, RideRequest, Vehicle } from './assignment.ts';
-
-export interface InsertionLimits {
-  maxDetourSeconds: number;
-  /** The latest time at which the car may reach the request's pickup. */
-  maxPickupSeconds: number;
-}
 
 /** The car's state at one waypoint of a plan. Candidate plans share the visits that they have in common. */
 interface Visit {
@@ -22,6 +17,8 @@ interface Visit {
   departureSeconds: number;
   occupiedSeatCount: number;
   totalDrivingSeconds: number;
+  totalWaitingSeconds: number;
+  latePickupCount: number;
   /** The delay that the insertion adds to the drop-offs up to this waypoint. */
   totalDelaySeconds: number;
 }
@@ -38,8 +35,9 @@ interface InsertionSearch {
   request: RideRequest;
   vehicle: Vehicle;
   router: Router;
-  limits: InsertionLimits;
+  maxDetourSeconds: number;
   currentLegs: CurrentLeg[];
+  currentEnd: Visit;
 }
 
 function createInitialVisit({ position, waypoints }: Vehicle): Visit {
@@ -50,6 +48,8 @@ function createInitialVisit({ position, waypoints }: Vehicle): Visit {
     departureSeconds: 0,
     occupiedSeatCount: countOccupiedSeats(waypoints),
     totalDrivingSeconds: 0,
+    totalWaitingSeconds: 0,
+    latePickupCount: 0,
     totalDelaySeconds: 0,
   };
 }
@@ -64,13 +64,15 @@ function visitWaypoint(previous: Visit, waypoint: PlannedWaypoint, legSeconds: n
     departureSeconds: startSeconds + WAYPOINT_DURATION_SECONDS,
     occupiedSeatCount: previous.occupiedSeatCount + getSeatChange(waypoint),
     totalDrivingSeconds: previous.totalDrivingSeconds + legSeconds,
+    totalWaitingSeconds: previous.totalWaitingSeconds + (startSeconds - arrivalSeconds),
+    latePickupCount: previous.latePickupCount + (startSeconds > waypoint.lateThresholdSeconds ? 1 : 0),
     totalDelaySeconds: previous.totalDelaySeconds,
   };
 }
 
 /** An unreachable waypoint has a `delaySeconds` of Infinity or NaN, which fails the comparison. */
-function isWithinLimits({ vehicle, limits }: InsertionSearch, visit: Visit, delaySeconds: number): boolean {
-  return visit.occupiedSeatCount <= vehicle.seatCapacity && delaySeconds <= limits.maxDetourSeconds;
+function isWithinLimits({ vehicle, maxDetourSeconds }: InsertionSearch, visit: Visit, delaySeconds: number): boolean {
+  return visit.occupiedSeatCount <= vehicle.seatCapacity && delaySeconds <= maxDetourSeconds;
 }
 
 /** Returns null if the insertion makes `waypoint` break a limit. */
@@ -101,9 +103,8 @@ function visitRemainingWaypoints(search: InsertionSearch, previous: Visit, first
 
 /** Tries the drop-off directly after `pickup`, and then after each later waypoint until one breaks a limit. */
 function listDropOffInsertions(search: InsertionSearch, pickup: Visit, pickupIndex: number): Assignment[] {
-  const { request, vehicle, router, currentLegs } = search;
+  const { request, vehicle, router, currentLegs, currentEnd } = search;
   const directSeconds = router.getDurationSeconds(pickup.position, request.dropOff.position);
-  const currentDrivingSeconds = currentLegs.at(-1)?.end.totalDrivingSeconds ?? 0;
   const waitSeconds = pickup.startSeconds - request.pickup.earliestSeconds;
 
   const insertions: Assignment[] = [];
@@ -121,8 +122,10 @@ function listDropOffInsertions(search: InsertionSearch, pickup: Visit, pickupInd
         dropOffIndex: legIndex + 1,
         pickupSeconds: pickup.startSeconds,
         dropOffSeconds: dropOff.startSeconds,
-        addedDrivingSeconds: end.totalDrivingSeconds - currentDrivingSeconds,
+        addedDrivingSeconds: end.totalDrivingSeconds - currentEnd.totalDrivingSeconds,
         addedDelaySeconds: waitSeconds + detourSeconds + end.totalDelaySeconds,
+        addedWaitingSeconds: end.totalWaitingSeconds - currentEnd.totalWaitingSeconds,
+        addedLatePickupCount: end.latePickupCount - currentEnd.latePickupCount,
       });
     }
 
@@ -142,7 +145,7 @@ function listCurrentLegs(router: Router, initialVisit: Visit, waypoints: readonl
   });
 }
 
-export function canPool(request: RideRequest, vehicle: Vehicle): boolean {
+function canPool(request: RideRequest, vehicle: Vehicle): boolean {
   return request.pickup.isShared && vehicle.waypoints.every((waypoint) => waypoint.isShared);
 }
 
@@ -153,24 +156,27 @@ function getFirstPickupIndex(request: RideRequest, vehicle: Vehicle): number {
   return vehicle.waypoints[0]?.hasArrived ? 1 : 0;
 }
 
-/** Lists every way to add `request` to a busy vehicle that keeps the order of its waypoints and all of `limits`. */
+/** Lists every way to add `request` to a vehicle that keeps its waypoints' order and the seat, wait and detour limits. */
 export function listFeasibleInsertions(
   request: RideRequest,
   vehicle: Vehicle,
   router: Router,
-  limits: InsertionLimits,
+  maxDetourSeconds: number,
 ): Assignment[] {
   const initialVisit = createInitialVisit(vehicle);
   const currentLegs = listCurrentLegs(router, initialVisit, vehicle.waypoints);
-  const search = { request, vehicle, router, limits, currentLegs };
-  const lastVisit = currentLegs.at(-1)?.end ?? initialVisit;
+  const currentEnd = currentLegs.at(-1)?.end ?? initialVisit;
+  const search = { request, vehicle, router, maxDetourSeconds, currentLegs, currentEnd };
+  // An idle car is a candidate however far away it is.
+  const isIdle = currentLegs.length === 0;
+  const maxPickupSeconds = isIdle ? Infinity : request.pickup.earliestSeconds + MAX_PICKUP_WAIT_SECONDS;
 
   const insertions: Assignment[] = [];
   for (let pickupIndex = getFirstPickupIndex(request, vehicle); pickupIndex <= currentLegs.length; pickupIndex += 1) {
-    const previous = currentLegs.at(pickupIndex)?.start ?? lastVisit;
+    const previous = currentLegs.at(pickupIndex)?.start ?? currentEnd;
     const legSeconds = router.getDurationSeconds(previous.position, request.pickup.position);
     const pickup = visitWaypoint(previous, request.pickup, legSeconds);
-    if (pickup.arrivalSeconds > limits.maxPickupSeconds || pickup.occupiedSeatCount > vehicle.seatCapacity) continue;
+    if (pickup.arrivalSeconds > maxPickupSeconds || pickup.occupiedSeatCount > vehicle.seatCapacity) continue;
 
     insertions.push(...listDropOffInsertions(search, pickup, pickupIndex));
   }

@@ -1,66 +1,61 @@
-import { MAX_PICKUP_WAIT_SECONDS, WAYPOINT_DURATION_SECONDS } from '../rides/ride-plan.ts';
-import type { Router } from '../routing/router.ts';
+import type { RoadPosition, Router } from '../routing/router.ts';
 import type { Assignment, RideRequest, Vehicle } from './assignment.ts';
 import { listFeasibleInsertions } from './list-feasible-insertions.ts';
 
-const MAX_SECONDS_AFTER_IDLE_CAR = 2 * 60;
+const LATE_PICKUP_COST_SECONDS = 600;
+const WAITING_WEIGHT = 0.5;
 
-function assignIdleVehicle(request: RideRequest, vehicle: Vehicle, router: Router): Assignment {
-  const { pickup, dropOff } = request;
-  const approachSeconds = router.getDurationSeconds(vehicle.position, pickup.position);
-  const directSeconds = router.getDurationSeconds(pickup.position, dropOff.position);
-  const pickupSeconds = Math.max(approachSeconds, pickup.earliestSeconds);
-  return {
-    vehicle,
-    pickupIndex: 0,
-    dropOffIndex: 1,
-    pickupSeconds,
-    dropOffSeconds: pickupSeconds + WAYPOINT_DURATION_SECONDS + directSeconds,
-    addedDrivingSeconds: approachSeconds + directSeconds,
-    addedDelaySeconds: pickupSeconds - pickup.earliestSeconds,
-  };
+export interface RankingContext {
+  router: Router;
+  maxDetourSeconds: number;
+  /** The mean travel time from `position` to the campus's recent pickups. */
+  getSecondsToDemand(position: RoadPosition): number;
 }
 
-/** Ranks the idle cars among `vehicles` by the time that they take to reach the pickup. */
-export function rankIdleVehicles(request: RideRequest, vehicles: readonly Vehicle[], router: Router): Assignment[] {
-  return vehicles
-    .filter((vehicle) => vehicle.waypoints.length === 0)
-    .map((vehicle) => assignIdleVehicle(request, vehicle, router))
-    .filter((assignment) => Number.isFinite(assignment.addedDrivingSeconds))
-    .sort((first, second) => first.addedDrivingSeconds - second.addedDrivingSeconds);
+/** Positive when the assignment leaves the car farther from the recent pickups than its current plan does. */
+function calculateAddedSecondsToDemand(assignment: Assignment, request: RideRequest, context: RankingContext): number {
+  const { position, waypoints } = assignment.vehicle;
+  const isLastDropOff = assignment.dropOffIndex > waypoints.length;
+  if (!isLastDropOff) return 0;
+
+  const currentEndPosition = waypoints.at(-1)?.position ?? position;
+  return context.getSecondsToDemand(request.dropOff.position) - context.getSecondsToDemand(currentEndPosition);
 }
 
-function calculateCostSeconds(insertion: Assignment): number {
-  return insertion.addedDrivingSeconds + insertion.addedDelaySeconds;
+function calculateCostSeconds(assignment: Assignment, request: RideRequest, context: RankingContext): number {
+  return (
+    assignment.addedDrivingSeconds +
+    assignment.addedDelaySeconds +
+    LATE_PICKUP_COST_SECONDS * assignment.addedLatePickupCount +
+    WAITING_WEIGHT * assignment.addedWaitingSeconds +
+    calculateAddedSecondsToDemand(assignment, request, context)
+  );
 }
 
-/** On equal cost the later indexes win, so that riders at one stop board in booking order. */
-function selectCheaperInsertion(earlier: Assignment, later: Assignment): Assignment {
-  return calculateCostSeconds(later) <= calculateCostSeconds(earlier) ? later : earlier;
+/** Returns each vehicle's cheapest feasible way to serve `request`, cheapest first. */
+export function rankByCost(
+  request: RideRequest,
+  vehicles: readonly Vehicle[],
+  { router, maxDetourSeconds }: RankingContext,
+  calculateCost: (assignment: Assignment) => number,
+): Assignment[] {
+  return (
+    vehicles
+      .map((vehicle) => listFeasibleInsertions(request, vehicle, router, maxDetourSeconds))
+      .filter((assignments) => assignments.length > 0)
+      .map((assignments) => assignments.map((assignment) => ({ assignment, cost: calculateCost(assignment) })))
+      // On equal cost the later indexes win, so that riders at one stop board in booking order.
+      .map((candidates) => candidates.reduce((earlier, later) => (later.cost <= earlier.cost ? later : earlier)))
+      .sort((first, second) => first.cost - second.cost)
+      .map(({ assignment }) => assignment)
+  );
 }
 
-/** Returns each vehicle's best way to serve `request`, best first: all feasible insertions, then the idle cars. */
+/** Idle and busy cars compete on one cost, so a booking is pooled only when that is cheaper than an idle car. */
 export function rankAssignments(
   request: RideRequest,
   vehicles: readonly Vehicle[],
-  router: Router,
-  { maxDetourSeconds }: { maxDetourSeconds: number },
+  context: RankingContext,
 ): Assignment[] {
-  const idleAssignments = rankIdleVehicles(request, vehicles, router);
-  const idlePickupSeconds = idleAssignments[0]?.pickupSeconds ?? Infinity;
-  const maxPickupSeconds = Math.min(MAX_PICKUP_WAIT_SECONDS, idlePickupSeconds + MAX_SECONDS_AFTER_IDLE_CAR);
-  const limits = { maxDetourSeconds, maxPickupSeconds };
-
-  // A trip that starts after the car's last drop-off shares no leg, so it must beat the idle car on pickup time.
-  const isPooledOrSooner = ({ vehicle, pickupIndex, pickupSeconds }: Assignment): boolean =>
-    pickupIndex < vehicle.waypoints.length || pickupSeconds < idlePickupSeconds;
-
-  const insertions = vehicles
-    .filter((vehicle) => vehicle.waypoints.length > 0)
-    .map((vehicle) => listFeasibleInsertions(request, vehicle, router, limits).filter(isPooledOrSooner))
-    .filter((vehicleInsertions) => vehicleInsertions.length > 0)
-    .map((vehicleInsertions) => vehicleInsertions.reduce(selectCheaperInsertion))
-    .sort((first, second) => calculateCostSeconds(first) - calculateCostSeconds(second));
-
-  return [...insertions, ...idleAssignments];
+  return rankByCost(request, vehicles, context, (assignment) => calculateCostSeconds(assignment, request, context));
 }

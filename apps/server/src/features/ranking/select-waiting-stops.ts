@@ -1,8 +1,6 @@
+import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import type { RoadPosition, Router } from '../routing/router.ts';
-
-export const RECENT_PICKUP_COUNT = 300;
-/** Shares are calculated over at least this many pickups, so that a short history moves few cars. */
-const MIN_PICKUP_COUNT = 60;
+import { listDemandPoints, type DemandPoint } from './recent-demand.ts';
 
 // The weights are tuned on the scenario of `npm run bench -- dispatch`.
 /** For a pickup's nearest car, its second nearest, and so on. Earlier requests often take the nearest cars. */
@@ -30,7 +28,7 @@ interface WaitingStopInput {
   idleCars: readonly IdleCar[];
   /** Never empty. */
   stops: readonly WaitingStop[];
-  recentPickups: readonly RoadPosition[];
+  recentPickups: readonly Coordinates[];
 }
 
 interface Relocation {
@@ -38,41 +36,30 @@ interface Relocation {
   stop: WaitingStop;
 }
 
-/** The recent pickups at one position. */
-interface DemandPoint {
-  position: RoadPosition;
-  pickupShare: number;
+interface CoveredPoint extends DemandPoint {
   /** The travel time of each idle car, in ascending order. */
   carSeconds: number[];
 }
 
-function listDemandPoints({ idleCars, recentPickups }: WaitingStopInput, router: Router): DemandPoint[] {
-  const pointByCoordinates = new Map<string, DemandPoint>();
-  for (const position of recentPickups) {
-    const coordinates = `${position.lat},${position.lng}`;
-    const point = pointByCoordinates.get(coordinates) ?? {
-      position,
-      pickupShare: 0,
-      carSeconds: idleCars
-        .map((car) => router.getDurationSeconds(car.position, position))
-        .sort((first, second) => first - second),
-    };
-    point.pickupShare += 1 / Math.max(recentPickups.length, MIN_PICKUP_COUNT);
-    pointByCoordinates.set(coordinates, point);
-  }
-  return [...pointByCoordinates.values()];
+function listCoveredPoints({ idleCars, recentPickups }: WaitingStopInput, router: Router): CoveredPoint[] {
+  return listDemandPoints(recentPickups, router).map((point) => ({
+    ...point,
+    carSeconds: idleCars
+      .map((car) => router.getDurationSeconds(car.position, point.position))
+      .sort((first, second) => first - second),
+  }));
 }
 
-function removeCar({ carSeconds }: DemandPoint, seconds: number): void {
+function removeCar({ carSeconds }: CoveredPoint, seconds: number): void {
   carSeconds.splice(carSeconds.indexOf(seconds), 1);
 }
 
-function addCar({ carSeconds }: DemandPoint, seconds: number): void {
+function addCar({ carSeconds }: CoveredPoint, seconds: number): void {
   carSeconds.splice(carSeconds.findLastIndex((otherSeconds) => otherSeconds <= seconds) + 1, 0, seconds);
 }
 
 /** The part of the mean pickup time that is due to `point`, with one more car at `addedCarSeconds` from it. */
-function calculatePickupSeconds(point: DemandPoint, addedCarSeconds: number): number {
+function calculatePickupSeconds(point: CoveredPoint, addedCarSeconds: number): number {
   let expectedSeconds = 0;
   let nearerCarSeconds = 0;
   for (let rank = 0; rank < CAR_RANK_WEIGHTS.length; rank += 1) {
@@ -87,7 +74,7 @@ function calculatePickupSeconds(point: DemandPoint, addedCarSeconds: number): nu
 
 /** Gives each car in turn the stop with the least sum of mean pickup time and relocation cost. */
 function assignStops(input: WaitingStopInput, router: Router): Relocation[] {
-  const points = listDemandPoints(input, router);
+  const points = listCoveredPoints(input, router);
   const candidates = input.stops.map((stop) => ({
     stop,
     legs: points.map((point) => ({ point, seconds: router.getDurationSeconds(stop.position, point.position) })),

@@ -4,27 +4,23 @@ import { runInTransaction, type TransactionContext } from '../../database/run-in
 import { lockCampus } from '../booking-records/lock-booking.ts';
 import { getCampus } from '../campuses/get-campus.ts';
 import { markDriversChanged } from '../drivers/mark-driver-changed.ts';
-import { getPlanningContext, listVehicles } from './fleet.ts';
-import { selectWaitingStops, RECENT_PICKUP_COUNT, type WaitingStop } from './select-waiting-stops.ts';
+import { listVehicles } from './fleet.ts';
+import { getPlanningContext } from './planning-context.ts';
+import { listRecentPickups } from './recent-demand.ts';
+import { selectWaitingStops, type WaitingStop } from './select-waiting-stops.ts';
 
 async function selectCampusWaitingStops(context: CoreContext, campusId: string): Promise<Map<string, WaitingStop>> {
   const planning = await getPlanningContext({ ...context, now: context.clock.now() }, campusId);
   const { router } = planning;
   const campus = await getCampus(context.database, campusId);
   const vehicles = await listVehicles(context.database, planning);
-  const recentBookings = await context.database
-    .selectFrom('bookings')
-    .select('pickup')
-    .where('campusId', '=', campusId)
-    .where('searchStartedAt', 'is not', null)
-    .orderBy('searchStartedAt', 'desc')
-    .limit(RECENT_PICKUP_COUNT)
-    .execute();
+  const openStops = campus.stops.filter((stop) => !router.isCutOff(stop));
+  if (openStops.length === 0) return new Map();
 
   const input = {
     idleCars: vehicles.filter((vehicle) => vehicle.waypoints.length === 0),
-    stops: campus.stops.map((stop) => ({ id: stop.id, position: router.snapToRoad(stop) })),
-    recentPickups: recentBookings.map((booking) => router.snapToRoad(booking.pickup)),
+    stops: openStops.map((stop) => ({ id: stop.id, position: router.snapToRoad(stop) })),
+    recentPickups: await listRecentPickups(context.database, campusId),
   };
   return selectWaitingStops(input, router);
 }

@@ -2,7 +2,7 @@ import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { addMilliseconds, calculateSecondsUntil, SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { Router } from '../routing/router.ts';
 import type { StoredWaypoint } from './queries.ts';
-import { MAX_PICKUP_WAIT_SECONDS, type PlannedWaypoint } from './ride-plan.ts';
+import { MAX_PICKUP_WAIT_SECONDS, PICKUP_TOLERANCE_SECONDS, type PlannedWaypoint } from './ride-plan.ts';
 
 type UnplannedWaypoint = Omit<StoredWaypoint, 'rideId' | 'driverId' | 'location'> & { location: Coordinates };
 
@@ -10,7 +10,11 @@ type UnplannedWaypoint = Omit<StoredWaypoint, 'rideId' | 'driverId' | 'location'
 export function planWaypoint(waypoint: UnplannedWaypoint, router: Router, now: Date): PlannedWaypoint {
   const { bookingId, kind, seatCount, isShared, addedDelaySeconds, scheduledFor } = waypoint;
   const isPickup = kind === 'pickup';
-  const latestPickupAt = addMilliseconds(waypoint.searchStartedAt ?? now, MAX_PICKUP_WAIT_SECONDS * SECOND_MS);
+  const bookedSeconds = isPickup && scheduledFor ? (scheduledFor.getTime() - now.getTime()) / SECOND_MS : Infinity;
+  // The rider of a scheduled pickup does not wait before the booked time.
+  const searchStartedAt = waypoint.searchStartedAt ?? now;
+  const waitStartsAt = scheduledFor && scheduledFor > searchStartedAt ? scheduledFor : searchStartedAt;
+  const latestPickupAt = addMilliseconds(waitStartsAt, MAX_PICKUP_WAIT_SECONDS * SECOND_MS);
   return {
     bookingId,
     kind,
@@ -18,6 +22,7 @@ export function planWaypoint(waypoint: UnplannedWaypoint, router: Router, now: D
     seatCount,
     isShared,
     earliestSeconds: isPickup && scheduledFor ? calculateSecondsUntil(scheduledFor, now) : 0,
+    lateThresholdSeconds: bookedSeconds + PICKUP_TOLERANCE_SECONDS,
     latestSeconds: isPickup ? calculateSecondsUntil(latestPickupAt, now) : Infinity,
     addedDelaySeconds,
     hasArrived: isPickup && waypoint.arrivedAt !== null,

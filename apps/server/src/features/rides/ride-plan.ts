@@ -3,6 +3,8 @@ import type { RoadPosition, Router } from '../routing/router.ts';
 
 export const WAYPOINT_DURATION_SECONDS = 30;
 export const MAX_PICKUP_WAIT_SECONDS = 10 * 60;
+/** A pickup is late when it is more than this after its promised time. */
+export const PICKUP_TOLERANCE_SECONDS = 3 * 60;
 
 /** A remaining waypoint. All times in a plan are seconds from now. */
 export interface PlannedWaypoint {
@@ -13,6 +15,8 @@ export interface PlannedWaypoint {
   isShared: boolean;
   /** The booked time of a scheduled pickup, otherwise 0. A car that arrives sooner waits. */
   earliestSeconds: number;
+  /** A scheduled pickup that starts after this time is late. Infinity for any other waypoint. */
+  lateThresholdSeconds: number;
   /** No insertion may delay the waypoint beyond this time. Infinity for a drop-off. */
   latestSeconds: number;
   /** The delay that all insertions together have added to this waypoint. */

@@ -5,6 +5,7 @@ import { encodePolyline } from '@campus-ride/domain/geometry/polyline';
 import type { RideView } from '@campus-ride/domain/rides/schemas';
 import type { CoreContext } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
+import { getRoutingTime } from '../booking-records/booking-times.ts';
 import { buildCarPosition } from '../drivers/position-queries.ts';
 import type { Router } from '../routing/router.ts';
 import { planWaypoint } from './plan-waypoint.ts';
@@ -54,7 +55,7 @@ export async function findRideViewSource(
   rideId: string,
   bookingId: string,
 ): Promise<RideViewSource | null> {
-  const { database, routerProvider } = context;
+  const { database, routerProvider, clock } = context;
   const ride = await database
     .selectFrom('rides')
     .innerJoin('driverPositions', 'driverPositions.driverId', 'rides.driverId')
@@ -78,7 +79,7 @@ export async function findRideViewSource(
     isSharing: isSharingCar(waypoints, bookingId),
     precedingWaypoints: waypoints.slice(0, waypoints.indexOf(target)),
     target,
-    router: await routerProvider.getRouter(database, { id: ride.campusId, version: ride.campusVersion }),
+    router: await routerProvider.getRouter({ id: ride.campusId, version: ride.campusVersion }, getRoutingTime(target, clock.now())),
   };
 }
 

@@ -26,7 +26,7 @@ async function quoteOccurrence(
   try {
     await assertNoOverlap(transaction, routine.riderId, rideAt);
     const campus = await getCampus(transaction.database, routine.campusId);
-    return await quoteTrip(transaction, { campus, userId: routine.riderId }, routine);
+    return await quoteTrip(transaction, { campus, userId: routine.riderId }, { ...routine, pickupAt: rideAt });
   } catch (error) {
     if (error instanceof ApiError && error.code !== 'ROUTER_UNAVAILABLE') return error;
     throw error;

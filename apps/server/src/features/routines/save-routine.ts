@@ -65,7 +65,7 @@ async function upsertRoutine(
   request: RoutineRequest,
 ): Promise<RoutineRow> {
   const campus = await getCampus(transaction.database, request.campusId);
-  const trip = await quoteTrip(transaction, { campus, userId: riderId }, request);
+  const trip = await quoteTrip(transaction, { campus, userId: riderId }, { ...request, pickupAt: null });
   const settings = { ...request, pickup: JSON.stringify(trip.pickup), dropOff: JSON.stringify(trip.dropOff) };
 
   return transaction.database

@@ -77,7 +77,7 @@ export function createGraphRouter(graph: RoadGraph, segmentIndex: SegmentIndex):
     return origin ? calculatePathSeconds(tree, origin) : Infinity;
   }
 
-  return { route: calculateRoute, snapToRoad, getDurationSeconds };
+  return { route: calculateRoute, snapToRoad, getDurationSeconds, isCutOff: () => false };
 }
 
 /** `network` must have at least one edge. */

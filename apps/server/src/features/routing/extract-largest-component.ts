@@ -1,27 +1,29 @@
 import findStronglyConnectedComponents from 'strongly-connected-components';
 import { ARCS_PER_EDGE, getArcIndex, getEdgeIndex, type RoadNetwork, type Turn } from './road-network.ts';
 
-function findLargestComponent({ edges, turns }: RoadNetwork): number[] {
+type GetEdgeSize = (edgeIndex: number) => number;
+
+function findLargestComponent({ edges, turns }: RoadNetwork, getEdgeSize: GetEdgeSize): number[] {
   const successorsByArc = Array.from({ length: edges.length * ARCS_PER_EDGE }, (): number[] => []);
   for (const [fromArcIndex, toArcIndex] of turns) successorsByArc[fromArcIndex]?.push(toArcIndex);
 
-  function countSegments(arcIndexes: number[]): number {
+  function calculateSize(arcIndexes: number[]): number {
     // An arc that is on no cycle connects none of its points in both directions, however long it is.
     const hasCycle =
       arcIndexes.length > 1 || arcIndexes.some((arcIndex) => successorsByArc[arcIndex]?.includes(arcIndex));
     if (!hasCycle) return 0;
-    return arcIndexes.reduce((count, arcIndex) => count + (edges[getEdgeIndex(arcIndex)]?.points.length ?? 1) - 1, 0);
+    return arcIndexes.reduce((size, arcIndex) => size + getEdgeSize(getEdgeIndex(arcIndex)), 0);
   }
 
   const [largestComponent] = findStronglyConnectedComponents(successorsByArc)
-    .components.map((arcIndexes) => ({ arcIndexes, segmentCount: countSegments(arcIndexes) }))
-    .sort((first, second) => second.segmentCount - first.segmentCount);
+    .components.map((arcIndexes) => ({ arcIndexes, size: calculateSize(arcIndexes) }))
+    .sort((first, second) => second.size - first.size);
   return largestComponent?.arcIndexes ?? [];
 }
 
 /** Keeps the edges of the largest strongly connected component, so that a car can both reach and leave each of them. */
-export function extractLargestComponent(network: RoadNetwork): RoadNetwork {
-  const componentEdgeIndexes = new Set(findLargestComponent(network).map(getEdgeIndex));
+export function extractLargestComponent(network: RoadNetwork, getEdgeSize: GetEdgeSize): RoadNetwork {
+  const componentEdgeIndexes = new Set(findLargestComponent(network, getEdgeSize).map(getEdgeIndex));
   const componentEntries = [...network.edges.entries()].filter(([edgeIndex]) => componentEdgeIndexes.has(edgeIndex));
 
   const newArcIndexes = new Map<number, number>();

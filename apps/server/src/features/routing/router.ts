@@ -1,5 +1,4 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
-import type { Database } from '../../database/schema.ts';
 import type { ArcPosition } from './road-graph.ts';
 
 export interface Route {
@@ -25,8 +24,16 @@ export interface Router {
   snapToRoad(point: Coordinates): RoadPosition;
   /** The `durationSeconds` of the same route, without snapping or geometry. Infinity if there is no route. */
   getDurationSeconds(from: RoadPosition, to: RoadPosition): number;
+  /** True if road closures keep cars from `point`. The other methods then use the nearest open road. */
+  isCutOff(point: Coordinates): boolean;
+}
+
+export interface CampusVersion {
+  id: string;
+  version: number;
 }
 
 export interface RouterProvider {
-  getRouter(database: Database, campus: { id: string; version: number }): Promise<Router>;
+  /** The router avoids the road closures in force at `time`. Null ignores all closures. */
+  getRouter(campus: CampusVersion, time: Date | null): Promise<Router>;
 }

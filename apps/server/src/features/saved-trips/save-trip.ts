@@ -20,7 +20,7 @@ export function saveTrip(context: CoreContext, ownerId: string, request: SavedTr
     }
 
     const campus = await getCampus(transaction.database, request.campusId);
-    const trip = await quoteTrip(transaction, { campus, userId: ownerId }, request);
+    const trip = await quoteTrip(transaction, { campus, userId: ownerId }, { ...request, pickupAt: null });
     await transaction.database
       .insertInto('savedTrips')
       .values({

@@ -6,5 +6,7 @@ import type { OsmData } from './osm-data.ts';
 
 export function buildRoadNetwork(osmData: OsmData): RoadNetwork {
   const wayEdges = listWayEdges(osmData);
-  return extractLargestComponent({ edges: wayEdges.map(({ edge }) => edge), turns: listLegalTurns(osmData, wayEdges) });
+  const edges = wayEdges.map(({ edge }) => edge);
+  const countSegments = (edgeIndex: number): number => (edges[edgeIndex]?.points.length ?? 1) - 1;
+  return extractLargestComponent({ edges, turns: listLegalTurns(osmData, wayEdges) }, countSegments);
 }
