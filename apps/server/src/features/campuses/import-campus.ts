@@ -66,8 +66,7 @@ async function saveMap(database: Database, campusId: string, { roadNetwork, map 
 }
 
 /** Creates the campus, or updates the one with the same slug, in one transaction. Returns its id. */
-export async function importCampus(database: Database, directory: string): Promise<string> {
-  const campusDirectory = await readCampusDirectory(directory);
+export function saveCampusDirectory(database: Database, campusDirectory: CampusDirectory): Promise<string> {
   const { settings, stops } = campusDirectory;
 
   return database.transaction().execute(async (transaction) => {
@@ -79,4 +78,8 @@ export async function importCampus(database: Database, directory: string): Promi
     await saveMap(transaction, campusId, campusDirectory);
     return campusId;
   });
+}
+
+export async function importCampus(database: Database, directory: string): Promise<string> {
+  return saveCampusDirectory(database, await readCampusDirectory(directory));
 }

@@ -5,6 +5,7 @@ import type { Boundary, Stop } from '@campus-ride/domain/campuses/schemas';
 import { InputFileError, type FileProblem } from '../../../input-files/input-file.ts';
 import { createRoadNameFinder } from '../../routing/create-road-name-finder.ts';
 import { createRouter } from '../../routing/create-router.ts';
+import { listMapWarnings } from '../../routing/osm/list-map-warnings.ts';
 import { readMapFile, type MapFile } from '../../routing/osm/read-map-file.ts';
 import type { RoadNetwork } from '../../routing/road-network.ts';
 import { extractCampusMap, type MapLayers } from './extract-campus-map.ts';
@@ -25,6 +26,7 @@ export interface CampusDirectory {
   stops: ImportedStop[];
   roadNetwork: RoadNetwork;
   map: MapLayers;
+  mapWarnings: string[];
 }
 
 async function readCampusMapFile(directory: string): Promise<MapFile> {
@@ -92,5 +94,5 @@ export async function readCampusDirectory(directory: string): Promise<CampusDire
     lng,
     roadName: findRoadName({ lat, lng }),
   }));
-  return { settings, boundary, stops, roadNetwork, map: extractCampusMap(osmData, boundary) };
+  return { settings, boundary, stops, roadNetwork, map: extractCampusMap(osmData, boundary), mapWarnings: listMapWarnings(osmData) };
 }

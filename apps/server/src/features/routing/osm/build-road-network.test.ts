@@ -71,6 +71,13 @@ describe('directions', () => {
     expect(measureTripsWithWayTags({ oneway: '-1' })).toEqual({ eastbound: 400, westbound: 200 });
   });
 
+  test.each<{ tags: OsmTags; westbound: number }>([
+    { tags: { 'oneway:motor_vehicle': 'yes' }, westbound: 400 },
+    { tags: { 'oneway:motor_vehicle': 'no', oneway: 'yes' }, westbound: 200 },
+  ])('follows $tags', ({ tags, westbound }) => {
+    expect(measureTripsWithWayTags(tags)).toEqual({ eastbound: 200, westbound });
+  });
+
   test('starts in either direction on a two-way road', () => {
     expect(measureTrips({})).toEqual({ eastbound: 200, westbound: 200 });
   });
@@ -93,13 +100,22 @@ describe('access', () => {
     expect(measureTripsWithWayTags({ [specificKey]: 'yes', [generalKey]: 'no' }).eastbound).toBe(200);
   });
 
+  test.each<OsmTags>([
+    { locked: 'yes' },
+    { construction: 'yes' },
+    { smoothness: 'impassable' },
+    { highway: 'service', service: 'emergency_access' },
+  ])('avoids %o, whatever its access tag', (tags) => {
+    expect(measureTripsWithWayTags({ ...tags, access: 'yes' }).eastbound).toBe(400);
+  });
+
   test('lets motorcar=no override access=yes', () => {
     expect(measureTripsWithWayTags({ motorcar: 'no', access: 'yes' }).eastbound).toBe(400);
   });
 });
 
 describe('barriers', () => {
-  test.each(['gate', 'lift_gate', 'entrance', 'cattle_grid', 'toll_booth', 'border_control'])(
+  test.each(['gate', 'lift_gate', 'swing_gate', 'sliding_gate', 'height_restrictor', 'entrance', 'cattle_grid', 'toll_booth', 'border_control'])(
     'passes barrier=%s',
     (barrier) => {
       expect(measureTripsWithNodeTags({ barrier }).eastbound).toBe(200);
@@ -112,6 +128,22 @@ describe('barriers', () => {
 
   test('passes a barrier that its access tag opens', () => {
     expect(measureTripsWithNodeTags({ barrier: 'bollard', motor_vehicle: 'permit' }).eastbound).toBe(200);
+  });
+
+  test.each(['flush', 'lowered'])('passes a %s kerb', (kerb) => {
+    expect(measureTripsWithNodeTags({ barrier: 'kerb', kerb }).eastbound).toBe(200);
+  });
+
+  test('is blocked by a raised kerb', () => {
+    expect(measureTripsWithNodeTags({ barrier: 'kerb', kerb: 'raised' }).eastbound).toBe(400);
+  });
+
+  test.each(['bollard', 'turnstile'])('is blocked by a %s that has only a general access tag', (barrier) => {
+    expect(measureTripsWithNodeTags({ barrier, access: 'yes' }).eastbound).toBe(400);
+  });
+
+  test('is blocked by a locked gate, whatever its access tag', () => {
+    expect(measureTripsWithNodeTags({ barrier: 'gate', locked: 'yes', motor_vehicle: 'private' }).eastbound).toBe(400);
   });
 
   test('is blocked by a gate that its access tag closes', () => {
