@@ -54,7 +54,10 @@ export async function openTestAppFactory() {
   function startServer(fakes: Adapters, options: TestServerOptions) {
     // A test may set the level of its app's logger, which must not affect later tests.
     const logger = coreContext.logger.child({});
-    return startServerOnContext({ ...coreContext, ...fakes, logger, routerProvider: createRouterProvider(coreContext.routingDatabase) }, options);
+    return startServerOnContext(
+      { ...coreContext, ...fakes, logger, routerProvider: createRouterProvider(coreContext.routingDatabase) },
+      options,
+    );
   }
 
   async function closeReusableServer() {

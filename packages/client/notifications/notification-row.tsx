@@ -28,6 +28,7 @@ const KIND_SYMBOLS: Record<Notification['kind'], { icon: LucideIcon; tone: Tone 
   driverArrived: { icon: MapPin, tone: 'primary' },
   rematching: { icon: Search, tone: 'warning' },
   noDriverWarning: { icon: Search, tone: 'warning' },
+  offDuty: { icon: Search, tone: 'warning' },
   noDriver: { icon: CircleX, tone: 'danger' },
   bookingReminder: { icon: Clock, tone: 'neutral' },
   bookingCancelled: { icon: CircleX, tone: 'danger' },

@@ -8,6 +8,7 @@ import { SECOND_MS } from '../time/durations.ts';
 
 export const OFFER_TIMEOUT_MS = 15 * SECOND_MS;
 export const MAX_MISSED_OFFER_COUNT = 3;
+export const MISSED_OFFERS_MESSAGE = `You missed ${MAX_MISSED_OFFER_COUNT} ride offers in a row. Go on duty when you’re ready to drive.`;
 
 /** `name` is never a pin's private label. */
 const namedLocationSchema = coordinatesSchema.extend({ name: z.string() });
@@ -89,6 +90,7 @@ export const driverStateSchema = z.object({
   version: z.int(),
   campusId: idSchema,
   isOnDuty: z.boolean(),
+  isOffDutyForMissedOffers: z.boolean().default(false),
   vehicle: vehicleSchema,
   averageRating: z.number().nullable(),
   position: carPositionSchema.nullable(),

@@ -23,7 +23,10 @@ test('campus import prints the new version', async ({ app }) => {
 
 test.for(['check', 'import'])('campus %s warns of conditional access', async (command, { app }) => {
   const conditionalTag = '<tag k="access:conditional" v="no @ (22:00-05:00)"/>';
-  const map = (await readSampleCampusFile('map.osm')).replace(/<tag k="highway" v="residential"/, `${conditionalTag}$&`);
+  const map = (await readSampleCampusFile('map.osm')).replace(
+    /<tag k="highway" v="residential"/,
+    `${conditionalTag}$&`,
+  );
 
   const output = await runOperatorCommand(app, ['campus', command, await createCampusDirectory({ 'map.osm': map })]);
 

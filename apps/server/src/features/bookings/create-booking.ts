@@ -44,7 +44,11 @@ export async function createBooking(context: CoreContext, riderId: string, reque
     else await assertNoOverlap(transaction, riderId, scheduledFor);
 
     const campus = await getCampus(database, request.campusId);
-    const trip = await quoteTrip(transaction, { campus, userId: riderId }, { ...request, pickupAt: scheduledFor ?? now });
+    const trip = await quoteTrip(
+      transaction,
+      { campus, userId: riderId },
+      { ...request, pickupAt: scheduledFor ?? now },
+    );
     const fare = calculateFare(trip.tariff, { ...request, leadTimeMs: calculateLeadTimeMs(scheduledFor, now) });
     assertExpectedFare(fare, request.expectedFarePesewas);
 

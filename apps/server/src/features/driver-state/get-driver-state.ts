@@ -1,12 +1,12 @@
-import type { DriverState } from '@campus-ride/domain/dispatch/driver-state';
+import { MAX_MISSED_OFFER_COUNT, type DriverState } from '@campus-ride/domain/dispatch/driver-state';
 import { calculateAverageRating } from '@campus-ride/domain/drivers/rating';
 import type { CoreContext } from '../../context.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { getRoutingTime } from '../booking-records/booking-times.ts';
-import type { Router } from '../routing/router.ts';
 import { listUncollectedCash } from '../booking-records/cash-due.ts';
 import { listDriverWaypoints } from '../rides/queries.ts';
 import { countOccupiedSeats } from '../rides/ride-plan.ts';
+import type { Router } from '../routing/router.ts';
 import {
   getDriverBookingMap,
   getDriverDetails,
@@ -68,6 +68,7 @@ export async function getDriverState(context: CoreContext, driverId: string): Pr
       plate: driver.plate,
       seatCapacity: driver.seatCapacity,
     },
+    isOffDutyForMissedOffers: driver.missedOfferCount >= MAX_MISSED_OFFER_COUNT,
     averageRating: calculateAverageRating(driver),
     position: driver.position ?? null,
     ...itinerary,

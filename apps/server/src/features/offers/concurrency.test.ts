@@ -1,11 +1,16 @@
 import { acceptOfferEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { cancelTestBooking, createTestBooking, fetchBooking } from '@campus-ride/test-support/bookings';
-import { acceptTestOffer, createTestDriver, fetchTestDriverState, fetchTestOffer } from '@campus-ride/test-support/drivers';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import {
+  acceptTestOffer,
+  createTestDriver,
+  fetchTestDriverState,
+  fetchTestOffer,
+} from '@campus-ride/test-support/drivers';
+import { createTwoDrivers } from '@campus-ride/test-support/offers';
 import { matchTestRide, requestTestRide } from '@campus-ride/test-support/pooling';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider, signInTestUser, type TestUser } from '@campus-ride/test-support/users';
-import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { createTwoDrivers } from '@campus-ride/test-support/offers';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
@@ -54,7 +59,9 @@ test.for([
     accept: () => acceptOffer(nearDriver, offer),
     // The database's clock starts the expiry job, so it can run while the offer is valid by the server's clock.
     expire: () =>
-      runInTransaction(app.context, (transaction) => continueSearch(transaction, booking.id, new Date(offer.expiresAt))),
+      runInTransaction(app.context, (transaction) =>
+        continueSearch(transaction, booking.id, new Date(offer.expiresAt)),
+      ),
   };
 
   await raceForCampusLock(

@@ -1,4 +1,8 @@
-import { MAX_MISSED_OFFER_COUNT, OFFER_TIMEOUT_MS } from '@campus-ride/domain/dispatch/driver-state';
+import {
+  MAX_MISSED_OFFER_COUNT,
+  MISSED_OFFERS_MESSAGE,
+  OFFER_TIMEOUT_MS,
+} from '@campus-ride/domain/dispatch/driver-state';
 import { addMilliseconds } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { OfferRow } from '../../database/tables/dispatch.ts';
@@ -21,7 +25,7 @@ async function recordMissedOffer(transaction: TransactionContext, driverId: stri
   await notifyUser(transaction, driverId, {
     kind: 'offDuty',
     title: 'You’re off duty',
-    body: `You missed ${MAX_MISSED_OFFER_COUNT} ride offers in a row. Go on duty when you’re ready to drive.`,
+    body: MISSED_OFFERS_MESSAGE,
     target: { type: 'drive' },
   });
 }

@@ -96,7 +96,8 @@ export async function matchBookings(transaction: TransactionContext, bookings: B
     // A driver's account can also book rides.
     const payerIds = payersByBookingId.get(booking.id)?.map((payer) => payer.userId) ?? [];
     const candidates = vehicles.filter(
-      ({ driverId }) => !offeredDriverIds.has(driverId) && !payerIds.includes(driverId) && driverId !== booking.driverId,
+      ({ driverId }) =>
+        !offeredDriverIds.has(driverId) && !payerIds.includes(driverId) && driverId !== booking.driverId,
     );
     if (candidates.length === 0) continue;
 

@@ -47,7 +47,10 @@ export async function createOffer(transaction: TransactionContext, { booking, as
   const expectedPickupAt = addMilliseconds(now, assignment.pickupSeconds * SECOND_MS);
 
   await scheduleNextAttempt(transaction, booking, expiresAt);
-  await database.insertInto('offers').values({ bookingId, driverId, createdAt: now, expiresAt, expectedPickupAt }).execute();
+  await database
+    .insertInto('offers')
+    .values({ bookingId, driverId, createdAt: now, expiresAt, expectedPickupAt })
+    .execute();
   await markDriverChanged(transaction, driverId);
   await enqueueOfferPush(transaction, booking, { driverId, expiresAt });
 }

@@ -1,17 +1,13 @@
-import { declineOfferEndpoint, setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
+import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { cancelTestBooking, fetchBooking, getTestStop } from '@campus-ride/test-support/bookings';
-import { createTestDriver, fetchTestOffer, type TestDriver } from '@campus-ride/test-support/drivers';
+import { createTestDriver } from '@campus-ride/test-support/drivers';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
-import { createTwoDrivers, listOfferedBookingIds } from '@campus-ride/test-support/offers';
+import { createTwoDrivers, declineTestOffer, listOfferedBookingIds } from '@campus-ride/test-support/offers';
 import { matchTestRide, requestTestRide } from '@campus-ride/test-support/pooling';
 import { test } from '@campus-ride/test-support/server-test';
 import { expect } from 'vitest';
-
-async function declineTestOffer(driver: TestDriver) {
-  return driver.api.request(declineOfferEndpoint, { params: { id: (await fetchTestOffer(driver)).id } });
-}
 
 test('keeps an offer open at 14 s', async ({ app }) => {
   const { nearDriver, farDriver } = await createTwoDrivers(app);
@@ -71,11 +67,11 @@ test('does not repeat an offer that the driver declined', async ({ app }) => {
   expect(await listOfferedBookingIds(driver)).toEqual([null]);
 });
 
-test('offers a busy car once the nearer idle driver has declined', async ({ app }) => {
+test('offers a busy car once the cheaper idle driver has declined', async ({ app }) => {
   const busyDriver = await createTestDriver(app);
   await matchTestRide(app, busyDriver);
   const idleDriver = await createTestDriver(app, { position: await getTestStop(app, 'Unity Hall') });
-  const { booking } = await requestTestRide(app);
+  const { booking } = await requestTestRide(app, { dropOff: 'Great Hall' });
 
   await declineTestOffer(idleDriver);
 

@@ -20,7 +20,10 @@ interface LocatedDriver extends Coordinates {
   seatCapacity: number;
 }
 
-export function createRideRequest({ router, now }: Pick<PlanningContext, 'router' | 'now'>, trip: RequestedTrip): RideRequest {
+export function createRideRequest(
+  { router, now }: Pick<PlanningContext, 'router' | 'now'>,
+  trip: RequestedTrip,
+): RideRequest {
   const { id, seatCount, isShared, scheduledFor } = trip;
   const details = {
     bookingId: id,

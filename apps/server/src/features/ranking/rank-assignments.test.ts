@@ -1,4 +1,9 @@
-import { createLinePosition, createLineRequest, createLineVehicle, lineRouter } from '@campus-ride/test-support/ride-plans';
+import {
+  createLinePosition,
+  createLineRequest,
+  createLineVehicle,
+  lineRouter,
+} from '@campus-ride/test-support/ride-plans';
 import { expect, test } from 'vitest';
 import { applyAssignment, type RideRequest, type Vehicle } from './assignment.ts';
 import { rankAssignments } from './rank-assignments.ts';
@@ -34,11 +39,14 @@ test('ranks idle cars by pickup time', () => {
 test.each([
   { tripSeconds: 359, expected: ['idle', 'busy'] },
   { tripSeconds: 361, expected: ['busy', 'idle'] },
-])('ranks $expected when pooling adds 360 s of delay to save $tripSeconds s of driving', ({ tripSeconds, expected }) => {
-  const vehicles = [createLineVehicle('idle', 300), createBusyVehicle({ from: 0, to: 2000 })];
+])(
+  'ranks $expected when pooling adds 360 s of delay to save $tripSeconds s of driving',
+  ({ tripSeconds, expected }) => {
+    const vehicles = [createLineVehicle('idle', 300), createBusyVehicle({ from: 0, to: 2000 })];
 
-  expect(rankDriverIds(createLineRequest({ from: 300, to: 300 + tripSeconds }), vehicles)).toEqual(expected);
-});
+    expect(rankDriverIds(createLineRequest({ from: 300, to: 300 + tripSeconds }), vehicles)).toEqual(expected);
+  },
+);
 
 // Without the cost of lateness, pooling costs 60 s more than `lateSeconds`.
 test.each([

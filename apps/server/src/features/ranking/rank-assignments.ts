@@ -39,16 +39,14 @@ export function rankByCost(
   { router, maxDetourSeconds }: RankingContext,
   calculateCost: (assignment: Assignment) => number,
 ): Assignment[] {
-  return (
-    vehicles
-      .map((vehicle) => listFeasibleInsertions(request, vehicle, router, maxDetourSeconds))
-      .filter((assignments) => assignments.length > 0)
-      .map((assignments) => assignments.map((assignment) => ({ assignment, cost: calculateCost(assignment) })))
-      // On equal cost the later indexes win, so that riders at one stop board in booking order.
-      .map((candidates) => candidates.reduce((earlier, later) => (later.cost <= earlier.cost ? later : earlier)))
-      .sort((first, second) => first.cost - second.cost)
-      .map(({ assignment }) => assignment)
-  );
+  return vehicles
+    .map((vehicle) => listFeasibleInsertions(request, vehicle, router, maxDetourSeconds))
+    .filter((assignments) => assignments.length > 0)
+    .map((assignments) => assignments.map((assignment) => ({ assignment, cost: calculateCost(assignment) })))
+    // On equal cost the later indexes win, so that riders at one stop board in booking order.
+    .map((candidates) => candidates.reduce((earlier, later) => (later.cost <= earlier.cost ? later : earlier)))
+    .sort((first, second) => first.cost - second.cost)
+    .map(({ assignment }) => assignment);
 }
 
 /** Idle and busy cars compete on one cost, so a booking is pooled only when that is cheaper than an idle car. */

@@ -79,7 +79,10 @@ export async function findRideViewSource(
     isSharing: isSharingCar(waypoints, bookingId),
     precedingWaypoints: waypoints.slice(0, waypoints.indexOf(target)),
     target,
-    router: await routerProvider.getRouter({ id: ride.campusId, version: ride.campusVersion }, getRoutingTime(target, clock.now())),
+    router: await routerProvider.getRouter(
+      { id: ride.campusId, version: ride.campusVersion },
+      getRoutingTime(target, clock.now()),
+    ),
   };
 }
 

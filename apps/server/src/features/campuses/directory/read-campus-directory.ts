@@ -94,5 +94,12 @@ export async function readCampusDirectory(directory: string): Promise<CampusDire
     lng,
     roadName: findRoadName({ lat, lng }),
   }));
-  return { settings, boundary, stops, roadNetwork, map: extractCampusMap(osmData, boundary), mapWarnings: listMapWarnings(osmData) };
+  return {
+    settings,
+    boundary,
+    stops,
+    roadNetwork,
+    map: extractCampusMap(osmData, boundary),
+    mapWarnings: listMapWarnings(osmData),
+  };
 }

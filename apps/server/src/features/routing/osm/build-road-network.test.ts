@@ -115,12 +115,19 @@ describe('access', () => {
 });
 
 describe('barriers', () => {
-  test.each(['gate', 'lift_gate', 'swing_gate', 'sliding_gate', 'height_restrictor', 'entrance', 'cattle_grid', 'toll_booth', 'border_control'])(
-    'passes barrier=%s',
-    (barrier) => {
-      expect(measureTripsWithNodeTags({ barrier }).eastbound).toBe(200);
-    },
-  );
+  test.each([
+    'gate',
+    'lift_gate',
+    'swing_gate',
+    'sliding_gate',
+    'height_restrictor',
+    'entrance',
+    'cattle_grid',
+    'toll_booth',
+    'border_control',
+  ])('passes barrier=%s', (barrier) => {
+    expect(measureTripsWithNodeTags({ barrier }).eastbound).toBe(200);
+  });
 
   test('is blocked by any other barrier without an access tag', () => {
     expect(measureTripsWithNodeTags({ barrier: 'bollard' }).eastbound).toBe(400);
