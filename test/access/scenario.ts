@@ -32,7 +32,10 @@ const PRIVATE_RESOURCE_NAMES = [
 async function createRides(app: TestApp, owner: TestUser) {
   const pastBooking = await completeTestRide(app, await createTestBooking(app, owner, { paymentMethod: 'wallet' }));
   const { booking: groupBooking } = await createTestGroup(app, owner, { leadTimeMs: 3 * HOUR_MS });
-  await createTestGroup(app, await createTestRider(app), { leadTimeMs: 5 * HOUR_MS, inviteeIds: [owner.id] });
+  const { booking: invitedBooking } = await createTestGroup(app, await createTestRider(app), {
+    leadTimeMs: 5 * HOUR_MS,
+    inviteeIds: [owner.id],
+  });
   const invite = { id: (await attachInviteId(app, owner)).inviteId };
 
   const driver = await createTestDriver(app);
@@ -44,7 +47,16 @@ async function createRides(app: TestApp, owner: TestUser) {
     .where('driverId', '=', driver.id)
     .executeTakeFirstOrThrow();
   await createTestBooking(app, await createTestRider(app));
-  return { pastBooking, groupBooking, invite, driver, booking, ride, offer: await fetchTestOffer(driver) };
+  return {
+    pastBooking,
+    groupBooking,
+    invitedBooking,
+    invite,
+    driver,
+    booking,
+    ride,
+    offer: await fetchTestOffer(driver),
+  };
 }
 
 async function createSafetyRecords(app: TestApp, owner: TestUser, driver: TestUser, bookingId: string) {

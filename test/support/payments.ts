@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { createPaymentEndpoint, getPaymentEndpoint } from '@campus-ride/domain/payments/endpoints';
 import type { Payment, ReturnTarget } from '@campus-ride/domain/payments/schemas';
+import type { ChargeVerification } from '@campus-ride/server/features/payments/payment-gateway';
 import { FAKE_APPROVAL_DELAY_MS } from '../../dev/server/fakes/fake-payment-gateway.ts';
 import { advanceClock } from './advance-clock.ts';
 import type { TestApp } from './create-test-app.ts';
 import { fetchPageHtml } from './safety.ts';
 import type { TestUser } from './users.ts';
+import { buildTestPassPurchase } from './wallet.ts';
 
 export { FAKE_PAYER_PHONES, FAKE_PAYMENT_CODE } from '../../dev/server/fakes/fake-payment-gateway.ts';
 
@@ -13,6 +15,11 @@ export function createTestTopUp(rider: TestUser, amountPesewas: number, returnTa
   return rider.api.request(createPaymentEndpoint, {
     body: { id: randomUUID(), purpose: 'topUp', amountPesewas, returnTarget },
   });
+}
+
+export async function createTestPassPayment(app: TestApp, rider: TestUser, slug: string) {
+  const purchase = await buildTestPassPurchase(app, slug);
+  return rider.api.request(createPaymentEndpoint, { body: { ...purchase, purpose: 'pass', returnTarget: 'native' } });
 }
 
 export function fetchPayment(rider: TestUser, { id }: Payment) {
@@ -32,6 +39,11 @@ export function submitPaymentDetails(pageUrl: string, fields: { network?: string
 /** Returns the HTML of the next step. */
 export function submitPaymentCode(pageUrl: string, code: string) {
   return submitForm(`${pageUrl}/code`, { code });
+}
+
+/** Presses "Use another number". */
+export function requestNumberChange(pageUrl: string) {
+  return submitForm(`${pageUrl}/change-number`, {});
 }
 
 /** Advances the clock until the fake gateway has the outcome. The server does not know it until it verifies. */
@@ -54,4 +66,13 @@ export function getLastChargeReference(app: TestApp) {
 
 export function sendTestWebhook(app: TestApp, reference: string) {
   return fetch(`${app.url}/api/payments/webhook`, { method: 'POST', body: reference });
+}
+
+export async function reportChargeOutcome(
+  app: TestApp,
+  outcome: ChargeVerification,
+  reference = getLastChargeReference(app),
+) {
+  app.paymentGateway.setOutcome(reference, outcome);
+  await sendTestWebhook(app, reference);
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { listPassesEndpoint } from '@campus-ride/domain/passes/endpoints';
 import { getWalletEndpoint, listWalletTransactionsEndpoint } from '@campus-ride/domain/wallet/endpoints';
 import { runInTransaction } from '@campus-ride/server/database/run-in-transaction';
-import { grantPass } from '@campus-ride/server/features/pass-records/grant-pass';
+import { grantPass } from '@campus-ride/server/features/passes/grant-pass';
 import { lockWallet } from '@campus-ride/server/features/wallet-records/queries';
 import { seedTopUp } from '../../dev/server/seed-top-up.ts';
 import type { TestApp } from './create-test-app.ts';

@@ -196,3 +196,16 @@ describe('an active call', () => {
     expect(await screen.findByText('Call dropped')).toBeOnTheScreen();
   });
 });
+
+describe('a missed call', () => {
+  test('can be returned by the rider', async () => {
+    const app = await startTestApp();
+    const { rider, driver, booking, path } = await createMatchedRide(app);
+    await endTestCall(driver, await startTestCall(driver, booking), 'hungUp');
+    await renderRiderApp(app, { user: rider, path });
+
+    await pressButton('Missed call, From Kwame, your driver, Call back');
+
+    expect(await screen.findByText('Ringing…')).toBeOnTheScreen();
+  });
+});

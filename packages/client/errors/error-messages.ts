@@ -31,7 +31,7 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
   PHONE_IN_USE: 'That number belongs to another account.',
   PROFILE_INCOMPLETE: 'Add your name and campus first.',
   ACCOUNT_HAS_ACTIVE_RIDE: 'You have a ride in progress. Finish or cancel it first.',
-  ACCOUNT_HAS_PENDING_PAYMENT: 'A payment is still pending. Try again once it has finished.',
+  ACCOUNT_HAS_PENDING_PAYMENT: 'A payment is still pending. Wait for it, or cancel it in Wallet.',
   ACCOUNT_BALANCE_CHANGED: 'Your balance has just changed. Check the new amount and try again.',
 
   CAMPUS_NOT_LIVE: 'Rides aren’t running on this campus right now.',

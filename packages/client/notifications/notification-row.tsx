@@ -14,6 +14,7 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
@@ -35,10 +36,13 @@ const KIND_SYMBOLS: Record<Notification['kind'], { icon: LucideIcon; tone: Tone 
   routineBooked: { icon: Repeat, tone: 'neutral' },
   routineSkipped: { icon: Repeat, tone: 'warning' },
   routinePaused: { icon: Repeat, tone: 'warning' },
+  missedCall: { icon: PhoneMissed, tone: 'warning' },
   groupInvite: { icon: Users, tone: 'primary' },
   groupUpdate: { icon: Users, tone: 'neutral' },
   requote: { icon: Users, tone: 'warning' },
   guestSmsRefused: { icon: CircleX, tone: 'warning' },
+  paymentFailed: { icon: Wallet, tone: 'danger' },
+  cashExpected: { icon: Banknote, tone: 'warning' },
   cashFallback: { icon: Banknote, tone: 'warning' },
   walletUpdate: { icon: Wallet, tone: 'neutral' },
   unknown: { icon: Bell, tone: 'neutral' },

@@ -4,11 +4,11 @@ import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import type { AppName } from '../device-types/device-services';
-import { useNotificationsQuery } from './queries';
+import { useHasUnreadNotifications } from './use-has-unread-notifications';
 
 /** Opens the route `account/notifications`. */
 export function NotificationsLinkRow({ appName }: { appName: AppName }): ReactElement {
-  const hasUnread = useNotificationsQuery(appName).data?.some(({ isRead }) => !isRead);
+  const hasUnread = useHasUnreadNotifications(appName);
 
   return (
     <ListRow

@@ -75,6 +75,14 @@ describe('list', () => {
     expect(screen.queryByText('Rider cancelled')).toBeNull();
   });
 
+  test('puts a badge on the Account tab while one is unread', async () => {
+    await renderRiderApp(app, { user: rider, device });
+
+    await notifyRider();
+
+    expect(await screen.findByRole('tab', { name: 'Account, new notifications' })).toBeOnTheScreen();
+  });
+
   test('clears the badge on Account once the list was seen', async () => {
     await notifyRider();
     await openApp('/account');

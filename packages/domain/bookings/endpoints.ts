@@ -35,6 +35,13 @@ export const listPastBookingsEndpoint = {
   schema: { querystring: pageQuerySchema, response: { 200: createPageSchema(bookingSchema) } },
 } as const satisfies Endpoint;
 
+/** The last few bookings that ended in the past 12 hours, most recently ended first. */
+export const listRecentBookingsEndpoint = {
+  method: 'GET',
+  url: '/api/bookings/recent',
+  schema: { response: { 200: z.array(bookingSchema) } },
+} as const satisfies Endpoint;
+
 export const getBookingEndpoint = {
   method: 'GET',
   url: '/api/bookings/:id',

@@ -20,7 +20,7 @@ export const MAX_PROBLEM_DESCRIPTION_LENGTH = 1000;
 
 const bookingStatusSchema = z.enum(BOOKING_STATUSES);
 
-const guestSchema = z.object({ name: nameSchema, phone: phoneSchema });
+export const guestSchema = z.object({ name: nameSchema, phone: phoneSchema });
 export type Guest = z.infer<typeof guestSchema>;
 
 export const bookingRequestSchema = z
@@ -87,6 +87,8 @@ const chargeSchema = z.object({
   sharePesewas: z.int(),
   passCoverPesewas: z.int(),
   amountDuePesewas: z.int(),
+  /** The wallet does not cover this pending charge, so it will be cash unless the payer tops up. */
+  isCashExpected: z.boolean(),
   /** The method changed from wallet to cash: the balance was too low at drop-off, or in the driver's last state. */
   isCashFallback: z.boolean(),
   /** Set once the wallet is debited. */
@@ -118,6 +120,8 @@ export const bookingSchema = z.object({
   discountKind: createOpenEnumSchema(discountKindSchema).nullable(),
   charge: chargeSchema,
   guest: z.object({ name: z.string(), phone: z.string() }).nullable(),
+  /** The latest SMS did not reach the guest. */
+  hasGuestSmsFailed: z.boolean(),
   routineId: idSchema.nullable(),
   isGroup: z.boolean(),
   /** Dispatch is waiting for invite answers or for the organiser to confirm a re-quote. */

@@ -19,6 +19,13 @@ export const getIncomingCallEndpoint = {
   schema: { response: { 200: z.object({ call: callSchema.nullable() }) } },
 } as const satisfies Endpoint;
 
+/** The calls that the user missed and has not returned. A pickup, a new driver or the booking's end clears them. */
+export const listMissedCallsEndpoint = {
+  method: 'GET',
+  url: '/api/calls/missed',
+  schema: { response: { 200: z.array(callSchema) } },
+} as const satisfies Endpoint;
+
 export const answerCallEndpoint = {
   method: 'POST',
   url: '/api/calls/:id/answer',

@@ -48,6 +48,13 @@ export const getGroupInviteEndpoint = {
   schema: { params: idParamsSchema, response: { 200: groupInviteSchema } },
 } as const satisfies Endpoint;
 
+/** The caller's invite to a booking, which they can read after leaving the group. */
+export const getBookingInviteEndpoint = {
+  method: 'GET',
+  url: '/api/bookings/:id/invite',
+  schema: { params: idParamsSchema, response: { 200: groupInviteSchema } },
+} as const satisfies Endpoint;
+
 export const acceptGroupInviteEndpoint = {
   method: 'POST',
   url: '/api/group-invites/:id/accept',

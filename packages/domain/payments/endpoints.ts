@@ -8,9 +8,10 @@ export const createPaymentEndpoint = {
   schema: { body: paymentRequestSchema, response: { 200: paymentSchema } },
 } as const satisfies Endpoint;
 
-export const listPendingPaymentsEndpoint = {
+/** Pending and declined payments, newest first. One whose amount did not match stays until the operator resolves it. */
+export const listUnfinishedPaymentsEndpoint = {
   method: 'GET',
-  url: '/api/payments/pending',
+  url: '/api/payments/unfinished',
   schema: { response: { 200: z.object({ payments: z.array(paymentSchema) }) } },
 } as const satisfies Endpoint;
 
@@ -18,5 +19,12 @@ export const listPendingPaymentsEndpoint = {
 export const getPaymentEndpoint = {
   method: 'GET',
   url: '/api/payments/:id',
+  schema: { params: idParamsSchema, response: { 200: paymentSchema } },
+} as const satisfies Endpoint;
+
+/** The gateway cannot withdraw a charge, so one that the payer approves afterwards is still credited. */
+export const cancelPaymentEndpoint = {
+  method: 'POST',
+  url: '/api/payments/:id/cancel',
   schema: { params: idParamsSchema, response: { 200: paymentSchema } },
 } as const satisfies Endpoint;

@@ -24,7 +24,7 @@ export const paymentRequestSchema = z.discriminatedUnion('purpose', [
 export type PaymentRequest = z.infer<typeof paymentRequestSchema>;
 
 /** `created`: the payment page has not been submitted. `pending`: the gateway has not reported the outcome. */
-const paymentStatusSchema = z.enum(['created', 'pending', 'succeeded', 'declined', 'expired']);
+const paymentStatusSchema = z.enum(['created', 'pending', 'succeeded', 'declined', 'expired', 'cancelled']);
 export type PaymentStatus = z.infer<typeof paymentStatusSchema>;
 
 export const paymentSchema = z.object({
@@ -33,7 +33,13 @@ export const paymentSchema = z.object({
   amountPesewas: z.int(),
   /** Null for a top-up. */
   passTerms: passTermsSchema.nullable(),
+  productId: idSchema.nullable(),
   declineReason: z.string().nullable(),
+  /** The payment is pending until the payer enters a code on the payment page. */
+  isAwaitingCode: z.boolean(),
+  attemptCount: z.int(),
+  /** The mobile money number of the latest attempt. */
+  payerPhone: z.string().nullable(),
   /** True while the payment page accepts a network and number. False after a decline that cannot be retried. */
   canStartAttempt: z.boolean(),
   pageUrl: z.string(),

@@ -15,6 +15,7 @@ export const userResourceSchema = z.enum([
   'payments',
   'routines',
   'groupInvites',
+  'missedCalls',
   'sos',
   'notifications',
   'earnings',

@@ -3,10 +3,26 @@ import { idSchema, timestampSchema } from '../api/endpoint.ts';
 import { createOpenEnumSchema } from '../api/open-enum.ts';
 import { mobileMoneyNetworkSchema } from './mobile-money-network.ts';
 
+/** What the wallet is to pay for a booking that has not ended. */
+const openWalletChargeSchema = z.object({
+  bookingId: idSchema,
+  amountDuePesewas: z.int(),
+  pickupAt: timestampSchema,
+  /** The wallet earned the booking's discount, so nothing else may spend this amount. */
+  isReserved: z.boolean(),
+  /** The payer was told that this charge will be cash. */
+  isCashExpected: z.boolean(),
+  destinationName: z.string(),
+  guestName: z.string().nullable(),
+});
+export type OpenWalletCharge = z.infer<typeof openWalletChargeSchema>;
+
 export const walletSchema = z.object({
   balancePesewas: z.int(),
   /** The balance less the fares of open bookings whose discount the wallet earned. */
   availablePesewas: z.int(),
+  /** Oldest booking first. */
+  openCharges: z.array(openWalletChargeSchema),
 });
 export type Wallet = z.infer<typeof walletSchema>;
 

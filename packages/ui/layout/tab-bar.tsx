@@ -14,6 +14,8 @@ export interface TabDefinition {
   name: string;
   label: string;
   icon: LucideIcon;
+  /** When set, the icon has a dot, which screen readers announce with this text. */
+  badgeLabel?: string;
 }
 
 interface TabBarProps extends BottomTabBarProps {
@@ -71,7 +73,7 @@ function Tab({ tab, isRail, isSelected, onPress }: TabProps): ReactElement {
   return (
     <Touchable
       role="tab"
-      accessibilityLabel={tab.label}
+      accessibilityLabel={[tab.label, tab.badgeLabel].filter(Boolean).join(', ')}
       aria-selected={isSelected}
       onPress={onPress}
       style={[
@@ -80,7 +82,12 @@ function Tab({ tab, isRail, isSelected, onPress }: TabProps): ReactElement {
         isRail && isSelected && { backgroundColor: colors.primarySoft },
       ]}
     >
-      <Icon icon={tab.icon} color={color} size={size.largeIcon} />
+      <View>
+        <Icon icon={tab.icon} color={color} size={size.largeIcon} />
+        {tab.badgeLabel !== undefined && (
+          <View style={[styles.badge, { backgroundColor: colors.primary, borderColor: colors.background }]} />
+        )}
+      </View>
       <Text variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={maxCompactFontScale}>
         {tab.label}
       </Text>
@@ -94,6 +101,7 @@ const styles = StyleSheet.create({
   rail: { alignItems: 'center', gap: spacing.xl, paddingRight: spacing.sm, borderRightWidth: 1 },
   railTabs: { gap: spacing.sm },
   tab: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
+  badge: { position: 'absolute', top: -3, right: -5, width: 14, height: 14, borderWidth: 2, borderRadius: radius.pill },
   barTab: { flex: 1, minHeight: size.button },
   railTab: { width: 76, minHeight: 68, borderRadius: radius.control },
 });

@@ -1,6 +1,11 @@
+import { MissedCallBanners } from '@campus-ride/client/calls/missed-call-banners';
 import type { ReactElement } from 'react';
+import { EndedRideBanners } from '../bookings/ended-ride-banners';
+import { ExpectedCashBanners } from '../bookings/expected-cash-banner';
 import { PendingInviteBanners } from '../groups/pending-invite-banners';
 import { RequoteBanners } from '../groups/requote-banners';
+import { GuestSmsBanners } from '../guests/guest-sms-banner';
+import { PaymentBanners } from '../payments/payment-banners';
 
 /**
  * Everything that needs the rider, most urgent first. Home and Rides both render it. Each child loads its own data, and
@@ -9,8 +14,13 @@ import { RequoteBanners } from '../groups/requote-banners';
 export function ActionItems(): ReactElement {
   return (
     <>
+      <MissedCallBanners peerRole="driver" />
       <RequoteBanners />
+      <GuestSmsBanners />
       <PendingInviteBanners />
+      <EndedRideBanners />
+      <ExpectedCashBanners />
+      <PaymentBanners />
     </>
   );
 }

@@ -25,6 +25,11 @@ export function getBookingPhase(booking: Booking): BookingPhase {
   }
 }
 
+/** The trip was ended with the rider aboard, as after a breakdown. */
+export function hasEndedEarly({ status, pickedUpAt }: Booking): boolean {
+  return status === 'cancelled' && pickedUpAt !== null;
+}
+
 /** The rider's own ride in progress. A booking for a guest does not count. */
 export function findActiveBooking(upcomingBookings: readonly Booking[]): Booking | undefined {
   return upcomingBookings.find(

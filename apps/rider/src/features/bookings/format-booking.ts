@@ -3,6 +3,7 @@ import type { Campus } from '@campus-ride/domain/campuses/schemas';
 import type { PaymentMethod } from '@campus-ride/domain/fares/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
+import { formatChargeSubject } from '@campus-ride/domain/wallet/format-charge-subject';
 import { getBookingPhase, type BookingPhase } from './booking-phase';
 
 export const PAYMENT_METHOD_NAMES: Record<PaymentMethod, string> = { wallet: 'Wallet', cash: 'Cash', pass: 'Pass' };
@@ -28,4 +29,16 @@ export function formatPhase(booking: Booking): string {
     noDriver: 'No driver',
   };
   return phaseTexts[getBookingPhase(booking)];
+}
+
+/** How the viewer pays, for example `Pass and wallet`. A charge that the wallet will not cover reads as cash. */
+export function formatChargeMethod({ charge }: Pick<Booking, 'charge'>): string {
+  const remainderMethod = charge.isCashExpected ? 'cash' : charge.remainderMethod;
+  if (charge.paymentMethod !== 'pass') return PAYMENT_METHOD_NAMES[remainderMethod];
+  return charge.amountDuePesewas > 0 ? `Pass and ${remainderMethod}` : PAYMENT_METHOD_NAMES.pass;
+}
+
+/** For example `Kofi’s ride to Main Library`. */
+export function formatRideSubject({ guest, dropOff }: Booking): string {
+  return formatChargeSubject({ guestName: guest?.name ?? null, destinationName: dropOff.name });
 }

@@ -1,7 +1,4 @@
-import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
-import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
 import { Chip } from '@campus-ride/ui/components/buttons/chip';
 import { IconButton } from '@campus-ride/ui/components/buttons/icon-button';
 import { Card } from '@campus-ride/ui/components/containers/card';
@@ -13,20 +10,19 @@ import { router } from 'expo-router';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCreateTripParams } from '../trip-plan/use-create-trip-params';
 import { BookingCard, type BookingListItemProps } from './booking-card';
 import { openBooking } from './booking-routes';
-import { formatPhase, PAYMENT_METHOD_NAMES } from './format-booking';
+import { formatOutcome, formatRideTime } from './format-outcome';
+import { useCreateRebookingHref } from './use-create-rebooking-href';
 
 const CAR_WIDTH = 52;
 
 export function PastBookingRow({ booking, now, isFirst }: BookingListItemProps): ReactElement {
   const { isNarrow } = useLayout();
-  const { dropOff, charge } = booking;
+  const { dropOff } = booking;
   const isCompleted = booking.status === 'completed';
-  const endTime = formatDayAndTime(booking.endedAt ?? booking.createdAt, now);
-  const payment = `${formatCedis(charge.amountDuePesewas)} · ${PAYMENT_METHOD_NAMES[charge.paymentMethod]}`;
-  const outcome = isCompleted ? payment : formatPhase(booking);
+  const rideTime = formatRideTime(booking, now);
+  const outcome = formatOutcome(booking);
 
   const row = (
     <View style={styles.row}>
@@ -34,8 +30,8 @@ export function PastBookingRow({ booking, now, isFirst }: BookingListItemProps):
         <ListRow
           leading={!isFirst && !isNarrow && <CarThumbnail isFaded={!isCompleted} />}
           title={dropOff.name}
-          subtitle={`${endTime}\n${outcome}`}
-          accessibilityLabel={`${dropOff.name}, ${endTime}, ${outcome}`}
+          subtitle={`${rideTime}\n${outcome}`}
+          accessibilityLabel={`${dropOff.name}, ${rideTime}, ${outcome}`}
           onPress={() => openBooking(booking.id)}
         />
       </View>
@@ -61,17 +57,16 @@ function CarThumbnail({ isFaded }: { isFaded: boolean }): ReactElement {
   );
 }
 
-/** Renders nothing unless `booking` was the rider's own trip on their current campus. */
+/** Renders nothing unless `booking` was the rider's own trip, and can be booked again. */
 function RebookButton({ booking }: { booking: Booking }): ReactElement | null {
-  const campus = useCampus();
   const { isNarrow } = useLayout();
-  const createTripParams = useCreateTripParams();
+  const createRebookingHref = useCreateRebookingHref(booking);
+  if (!createRebookingHref || booking.guest || booking.isGroup) return null;
+
   const buttonProps = {
     accessibilityLabel: `Rebook the trip to ${booking.dropOff.name}`,
-    onPress: (): void => router.navigate({ pathname: '/options', params: createTripParams(booking) }),
+    onPress: (): void => router.navigate(createRebookingHref()),
   };
-
-  if (booking.campusId !== campus.id || booking.guest || booking.isGroup) return null;
   return isNarrow ? (
     <IconButton {...buttonProps} icon={RotateCw} variant="filled" />
   ) : (

@@ -10,6 +10,7 @@ import {
   cancelBookingEndpoint,
   getBookingEndpoint,
   listPastBookingsEndpoint,
+  listRecentBookingsEndpoint,
   listUpcomingBookingsEndpoint,
   quoteTripEndpoint,
   rateBookingEndpoint,
@@ -64,6 +65,24 @@ export function useBookingsQuery(list: keyof typeof LIST_ENDPOINTS): UseInfinite
   }
 
   return usePagedQuery([...BOOKING_LISTS_KEY, list], fetchPage, list === 'upcoming' && getPollingInterval(isLive));
+}
+
+/** Polls while the `/user` socket is down. */
+export function useRecentBookingsQuery(): UseQueryResult<Booking[]> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { isLive } = useUserSocket();
+
+  return useQuery({
+    queryKey: ['bookings', 'recent'],
+    queryFn: async () => {
+      const bookings = await api.request(listRecentBookingsEndpoint, {});
+      for (const booking of bookings) cacheBooking(queryClient, booking);
+      return bookings;
+    },
+    refetchInterval: getPollingInterval(isLive),
+    meta: { isPersisted: false },
+  });
 }
 
 /** Stays current through `/booking/{id}`, and by polling while that socket is down. */

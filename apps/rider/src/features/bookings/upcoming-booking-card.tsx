@@ -16,7 +16,7 @@ import { BookingCard, type BookingListItemProps } from './booking-card';
 import { getBookingPhase } from './booking-phase';
 import { openBooking } from './booking-routes';
 import { canCancelBooking, CancelBookingButton } from './cancel-booking-button';
-import { formatPhase, PAYMENT_METHOD_NAMES } from './format-booking';
+import { formatChargeMethod, formatPhase } from './format-booking';
 
 export function UpcomingBookingCard({ booking, now, isFirst }: BookingListItemProps): ReactElement {
   const { pickup, dropOff, charge, scheduledFor } = booking;
@@ -25,7 +25,7 @@ export function UpcomingBookingCard({ booking, now, isFirst }: BookingListItemPr
   const amountDue = formatCedis(charge.amountDuePesewas);
   const badgeLabel = getBadgeLabel(booking);
   const phaseText = getBookingPhase(booking) === 'scheduled' ? null : formatPhase(booking);
-  const optionsText = `${formatRideOptions(booking)} · ${PAYMENT_METHOD_NAMES[charge.paymentMethod]}`;
+  const optionsText = `${formatRideOptions(booking)} · ${formatChargeMethod(booking)}`;
   const accessibilityLabel = [pickupTime, amountDue, phaseText, optionsText, badgeLabel, pickup.name, dropOff.name]
     .filter(Boolean)
     .join(', ');

@@ -4,7 +4,8 @@ import type { Group } from '@campus-ride/domain/groups/schemas';
 import { ListSkeleton } from '@campus-ride/ui/components/states/list-skeleton';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import type { ReactElement } from 'react';
-import { PAYMENT_METHOD_NAMES } from '../bookings/format-booking';
+import { ExpectedCashBanner } from '../bookings/expected-cash-banner';
+import { formatChargeMethod } from '../bookings/format-booking';
 import { DeclineInviteButton } from './decline-invite-button';
 import { GroupMembers } from './group-members';
 import { GroupStatusBanner } from './group-status-banner';
@@ -20,8 +21,9 @@ export function GroupScreen({ booking }: { booking: Booking }): ReactElement {
   return (
     <Screen title="Group ride" navigation="back" footer={group && <GroupActions booking={booking} group={group} />}>
       <GroupTrip trip={booking} banner={group && <GroupStatusBanner group={group} />} />
+      <ExpectedCashBanner booking={booking} />
       {group ? (
-        <GroupMembers group={group} paymentLabel={PAYMENT_METHOD_NAMES[booking.charge.paymentMethod]} />
+        <GroupMembers group={group} paymentLabel={formatChargeMethod(booking)} />
       ) : (
         <QueryFallback
           query={groupQuery}

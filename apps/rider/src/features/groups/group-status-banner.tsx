@@ -43,6 +43,20 @@ function describeWait({ organiser, members, requote }: Group): { title: string; 
   };
 }
 
+function describeReadyGroup({ organiser, members }: Group): { title: string; message: string } {
+  const ridingMembers = members.filter((member) => member.sharePesewas !== null);
+  if (ridingMembers.length === 0) {
+    return { title: 'You’re riding alone', message: 'We’ll let you know when a driver is on the way.' };
+  }
+
+  const otherRiders = [organiser, ...ridingMembers].filter((rider) => !rider.isViewer);
+  return {
+    title:
+      ridingMembers.length === members.length ? 'Everyone’s in' : `You’re riding with ${formatFirstNames(otherRiders)}`,
+    message: 'We’ll let you all know when a driver is on the way.',
+  };
+}
+
 export function GroupStatusBanner({ group }: { group: Group }): ReactElement {
   const { organiser, requote } = group;
   if (requote && organiser.isViewer) {
@@ -57,12 +71,5 @@ export function GroupStatusBanner({ group }: { group: Group }): ReactElement {
 
   const waitText = describeWait(group);
   if (waitText) return <Banner icon={Hourglass} {...waitText} />;
-  return (
-    <Banner
-      tone="primary"
-      icon={CircleCheck}
-      title="Everyone’s in"
-      message="We’ll let you all know when a driver is on the way."
-    />
-  );
+  return <Banner tone="primary" icon={CircleCheck} {...describeReadyGroup(group)} />;
 }

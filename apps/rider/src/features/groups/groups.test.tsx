@@ -61,6 +61,26 @@ describe('organiser', () => {
     expect(await screen.findByText('Waiting for Esi')).toBeOnTheScreen();
   });
 
+  test('is told that they ride alone after every invitee declines', async () => {
+    const { organiser, esi, yaw, path } = await arrangeGroup({ leadTimeMs: HOUR_MS });
+    await Promise.all([declineTestInvite(esi), declineTestInvite(yaw)]);
+    await renderRiderApp(app, { user: organiser, path });
+
+    await pressButton('Confirm GH₵8');
+
+    expect(await screen.findByText('You’re riding alone')).toBeOnTheScreen();
+  });
+
+  test('is told who remains after one invitee declines', async () => {
+    const { organiser, esi, yaw, path } = await arrangeGroup({ leadTimeMs: HOUR_MS });
+    await Promise.all([acceptTestInvite(esi), declineTestInvite(yaw)]);
+    await renderRiderApp(app, { user: organiser, path });
+
+    await pressButton('Confirm GH₵6');
+
+    expect(await screen.findByText('You’re riding with Esi')).toBeOnTheScreen();
+  });
+
   test('stops waiting for an unanswered invite', async () => {
     const { organiser, esi, path } = await arrangeGroup();
     await acceptTestInvite(esi);
@@ -130,6 +150,24 @@ describe('invitee', () => {
     await cancelTestBooking(organiser, booking);
 
     expect(await screen.findByText('This ride was cancelled')).toBeOnTheScreen();
+  });
+
+  test('who left is told so at the address of the booking', async () => {
+    const { esi, path } = await arrangeGroup({ leadTimeMs: HOUR_MS });
+    await acceptTestInvite(esi);
+    await declineTestInvite(esi);
+
+    await renderRiderApp(app, { user: esi, path });
+
+    expect(await screen.findByText('You left this group')).toBeOnTheScreen();
+  });
+
+  test('has a usable pass selected', async () => {
+    const { esi } = await openInvite();
+
+    await grantTestPass(app, esi, { rideCount: 3 });
+
+    expect(await screen.findByRole('button', { name: 'Accept · GH₵0' })).toBeOnTheScreen();
   });
 
   test('withdraws from a scheduled group', async () => {

@@ -2,23 +2,24 @@ import { hasErrorCode } from '@campus-ride/client/errors/classify-error';
 import { NotFoundScreen } from '@campus-ride/client/navigation/not-found-screen';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import { idParamsSchema } from '@campus-ride/domain/api/endpoint';
+import type { GroupInvite } from '@campus-ride/domain/groups/schemas';
 import { EmptyState } from '@campus-ride/ui/components/states/empty-state';
 import { Skeleton, SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/states/skeleton';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { radius } from '@campus-ride/ui/theme/tokens';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { getBookingHref } from '../bookings/booking-routes';
 import { PendingInviteScreen } from './pending-invite-screen';
-import { useInviteQuery } from './queries';
+import { useBookingInviteQuery, useInviteQuery } from './queries';
 
-const CLOSED_INVITE_TITLES = {
+const CLOSED_INVITE_TITLES: Partial<Record<GroupInvite['status'], string>> = {
   declined: 'You declined this invite',
   withdrawn: 'You left this group',
   expired: 'This invite has expired',
   missed: 'Your group couldn’t wait',
   cancelled: 'This ride was cancelled',
-  unknown: 'This invite has changed',
 };
 
 export function InviteScreen(): ReactElement {
@@ -30,25 +31,38 @@ function LiveInvite({ inviteId }: { inviteId: string }): ReactElement {
   const inviteQuery = useInviteQuery(inviteId);
   const invite = inviteQuery.data;
 
+  if (invite?.status === 'accepted' || invite?.status === 'paid') {
+    return <Redirect href={getBookingHref(invite.group.bookingId)} />;
+  }
+  if (invite?.status === 'pending') return <PendingInviteScreen invite={invite} />;
+  return <ClosedInviteScreen inviteQuery={inviteQuery} />;
+}
+
+/** Replaces a booking that the rider cannot read. Their earlier notifications still link to a group that they left. */
+export function FormerMemberScreen({ bookingId }: { bookingId: string }): ReactElement {
+  return <ClosedInviteScreen inviteQuery={useBookingInviteQuery(bookingId)} />;
+}
+
+function ClosedInviteScreen({ inviteQuery }: { inviteQuery: UseQueryResult<GroupInvite> }): ReactElement {
+  const invite = inviteQuery.data;
+
   if (hasErrorCode(inviteQuery.error, 'NOT_FOUND')) return <NotFoundScreen />;
   if (!invite) {
     return (
-      <Screen title="Group invite" navigation="back">
+      <Screen navigation="back">
         <QueryFallback query={inviteQuery} skeleton={<InviteSkeleton />} />
       </Screen>
     );
   }
 
-  if (invite.status === 'pending') return <PendingInviteScreen invite={invite} />;
-  if (invite.status === 'accepted' || invite.status === 'paid')
-    return <Redirect href={getBookingHref(invite.group.bookingId)} />;
+  const title = CLOSED_INVITE_TITLES[invite.status];
   return (
     <Screen title="Group invite" navigation="back">
       <EmptyState
         illustration="cancelled"
-        title={CLOSED_INVITE_TITLES[invite.status]}
+        title={title ?? 'This invite has changed'}
         message={
-          invite.status === 'unknown'
+          title === undefined
             ? 'Update the app to see how.'
             : `You weren’t charged for the ride to ${invite.dropOff.name}.`
         }

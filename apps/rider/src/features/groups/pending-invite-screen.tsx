@@ -2,6 +2,7 @@ import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
 import { getRemainderMethod } from '@campus-ride/domain/fares/get-remainder-method';
+import type { PaymentChoice } from '@campus-ride/domain/fares/schemas';
 import type { GroupInvite } from '@campus-ride/domain/groups/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
@@ -9,10 +10,12 @@ import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import { Screen } from '@campus-ride/ui/layout/screen';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { METHOD_DESCRIPTIONS } from '../payments/describe-payment-method';
+import { DisplacedChargesBanner } from '../payments/displaced-charges-banner';
 import { PaymentRow } from '../payments/payment-row';
-import { calculateAmountDue, resolvePaymentChoice } from '../payments/price-trip';
+import { previewWalletCharge } from '../payments/preview-spending';
+import { calculateAmountDue, preferPass, resolvePaymentChoice } from '../payments/price-trip';
 import { STORED_PAYMENT_CHOICE } from '../payments/stored-payment-choice';
 import { usePaymentSources } from '../wallet/use-payment-sources';
 import { DeadlineNote } from './deadline-note';
@@ -31,12 +34,20 @@ export function PendingInviteScreen({ invite }: { invite: GroupInvite }): ReactE
   const acceptMutation = useAcceptInviteMutation(invite.id);
   const [storedChoice, setStoredChoice] = useStoredValue(STORED_PAYMENT_CHOICE);
   const sources = usePaymentSources({ campusId: invite.campusId, pickupAt: invite.scheduledFor ?? now });
-  const choice = resolvePaymentChoice(storedChoice, sources);
+  const [hasChosenPayment, setHasChosenPayment] = useState(false);
+  const choice = resolvePaymentChoice(hasChosenPayment ? storedChoice : preferPass(storedChoice), sources);
   const amountDuePesewas = calculateAmountDue(invite, choice);
-  const isWalletLow =
-    getRemainderMethod(choice) === 'wallet' &&
-    sources.balancePesewas !== null &&
-    sources.balancePesewas < amountDuePesewas;
+  const walletDuePesewas = getRemainderMethod(choice) === 'wallet' ? amountDuePesewas : 0;
+  const { shortfallPesewas, displacedCharges } = previewWalletCharge(sources, {
+    amountDuePesewas: walletDuePesewas,
+    isReserved: false,
+  });
+  const isWalletLow = shortfallPesewas > 0;
+
+  function choosePayment(paymentChoice: PaymentChoice): void {
+    setStoredChoice(paymentChoice);
+    setHasChosenPayment(true);
+  }
 
   return (
     <Screen
@@ -45,6 +56,7 @@ export function PendingInviteScreen({ invite }: { invite: GroupInvite }): ReactE
       footer={
         <>
           {acceptMutation.error && <Banner tone="danger" title={getErrorMessage(acceptMutation.error)} />}
+          <DisplacedChargesBanner charges={acceptMutation.isIdle ? displacedCharges : []} />
           <DeadlineNote action="Answer" deadlineAt={invite.group.inviteDeadlineAt} />
           <Button
             label={`Accept · ${formatCedis(amountDuePesewas)}`}
@@ -76,7 +88,7 @@ export function PendingInviteScreen({ invite }: { invite: GroupInvite }): ReactE
         }
         subtitleColor={isWalletLow ? 'warning' : undefined}
         calculateAmountDue={(paymentChoice) => calculateAmountDue(invite, paymentChoice)}
-        onChange={setStoredChoice}
+        onChange={choosePayment}
       />
       <GroupMembers group={invite.group} />
     </Screen>

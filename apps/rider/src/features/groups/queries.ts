@@ -9,6 +9,7 @@ import {
   confirmGroupRequoteEndpoint,
   declineGroupInviteEndpoint,
   dropAwaitedMembersEndpoint,
+  getBookingInviteEndpoint,
   getGroupEndpoint,
   getGroupInviteEndpoint,
   listGroupInvitesEndpoint,
@@ -58,6 +59,14 @@ export function useInviteQuery(inviteId: string): UseQueryResult<GroupInvite> {
     queryKey: ['groupInvites', 'detail', inviteId],
     queryFn: () => api.request(getGroupInviteEndpoint, { params: { id: inviteId } }),
     refetchInterval: getPollingInterval(isLive),
+  });
+}
+
+export function useBookingInviteQuery(bookingId: string): UseQueryResult<GroupInvite> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['groupInvites', 'booking', bookingId],
+    queryFn: () => api.request(getBookingInviteEndpoint, { params: { id: bookingId } }),
   });
 }
 

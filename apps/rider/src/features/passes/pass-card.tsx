@@ -1,9 +1,9 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
+import { formatPassRemainder } from '@campus-ride/domain/passes/format-pass-remainder';
 import type { Pass } from '@campus-ride/domain/passes/schemas';
 import { formatCount } from '@campus-ride/domain/text/format-count';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
-import { DAY_MS } from '@campus-ride/domain/time/durations';
 import { Card } from '@campus-ride/ui/components/containers/card';
 import { ProgressSegments } from '@campus-ride/ui/components/states/progress-segments';
 import { Badge } from '@campus-ride/ui/components/symbols/badge';
@@ -29,7 +29,7 @@ export function PassCard({ pass, now }: { pass: Pass; now: Date }): ReactElement
         <Text variant="label" style={styles.name}>
           {formatPassName(pass)}
         </Text>
-        <Badge tone={isAtCurrentCampus ? 'primary' : 'neutral'} label={formatRemainder(pass, now)} />
+        <Badge tone={isAtCurrentCampus ? 'primary' : 'neutral'} label={formatPassRemainder(pass, now)} />
       </View>
       {pass.kind === 'bundle' && <BundleProgress rideCount={pass.rideCount} ridesLeft={pass.ridesLeft} />}
       {note ? (
@@ -45,12 +45,6 @@ function BundleProgress({ rideCount, ridesLeft }: { rideCount: number; ridesLeft
   const segmentCount = Math.min(rideCount, MAX_SEGMENT_COUNT);
   const filledCount = Math.ceil((ridesLeft * segmentCount) / rideCount);
   return <ProgressSegments accessibilityLabel="Rides left" segmentCount={segmentCount} filledCount={filledCount} />;
-}
-
-function formatRemainder(pass: Pass, now: Date): string {
-  if (pass.kind === 'bundle') return `${formatCount(pass.ridesLeft, 'ride')} left`;
-  const remainingDays = (Date.parse(pass.expiresAt) - now.getTime()) / DAY_MS;
-  return remainingDays < 1 ? 'Last day' : `${formatCount(Math.round(remainingDays), 'day')} left`;
 }
 
 function formatNote(pass: Pass, now: Date): string | null {

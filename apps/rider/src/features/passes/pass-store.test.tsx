@@ -5,7 +5,7 @@ import { findOpenedPageUrl } from '@campus-ride/test-support/native/in-app-brows
 import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
-import { completePaymentPage } from '@campus-ride/test-support/payments';
+import { completePaymentPage, createTestPassPayment, submitPaymentDetails } from '@campus-ride/test-support/payments';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { creditTestWallet, fetchBalance, fetchPasses } from '@campus-ride/test-support/wallet';
 import { screen } from '@testing-library/react-native';
@@ -51,6 +51,25 @@ test('pays on the payment page when the balance is too low', async () => {
   await completePaymentPage(app, await findOpenedPageUrl());
 
   expect(await screen.findByText('Your 7-day pass is ready to use.')).toBeOnTheScreen();
+});
+
+test('shows a pending purchase instead of its product', async () => {
+  await submitPaymentDetails((await createTestPassPayment(app, rider, 'pass-7')).pageUrl);
+
+  await openPassStore();
+
+  await screen.findByText('7-day pass pending');
+  expect(screen.queryByRole('button', { name: /^7-day pass,/ })).toBeNull();
+});
+
+test('warns before spending the fare of a booked ride', async () => {
+  await creditTestWallet(app, rider, 7000);
+  await createTestBooking(app, rider, { paymentMethod: 'wallet', isShared: false, leadTimeMs: 60 * MINUTE_MS });
+  await openPassStore();
+
+  await pressButton(/^10-ride bundle/);
+
+  expect(await screen.findByText(/^Your ride to Main Library will then be GH₵14 in cash/)).toBeOnTheScreen();
 });
 
 test('does not offer the part of the balance that a booked ride needs', async () => {

@@ -13,6 +13,8 @@ import { spacing } from '@campus-ride/ui/theme/tokens';
 import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useUnfinishedPaymentsQuery } from '../payments/queries';
+import { UnfinishedPaymentRow } from '../payments/unfinished-payment-row';
 import { ProductTicket } from './product-ticket';
 
 const SECTIONS = [
@@ -64,8 +66,19 @@ interface ProductCardProps {
   onPress: () => void;
 }
 
+/** A product whose purchase is pending shows that payment instead, so that it is not bought twice. */
 function ProductCard({ product, farePesewas, onPress }: ProductCardProps): ReactElement {
   const { isNarrow, isTextLarge } = useLayout();
+  const { data: payments = [] } = useUnfinishedPaymentsQuery();
+  const pendingPayment = payments.find(({ status, productId }) => status === 'pending' && productId === product.id);
+  if (pendingPayment) {
+    return (
+      <Card style={styles.card}>
+        <UnfinishedPaymentRow payment={pendingPayment} />
+      </Card>
+    );
+  }
+
   const name = formatPassName(product);
   const unitPrice = formatUnitPrice(product);
   const price = formatCedis(product.pricePesewas);

@@ -11,7 +11,9 @@ import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
 import WalletIcon from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { DisplacedChargesBanner } from '../payments/displaced-charges-banner';
 import { MOBILE_MONEY_OPTION } from '../payments/mobile-money-option';
+import { previewWalletPurchase } from '../payments/preview-spending';
 import { usePassPurchase } from './use-pass-purchase';
 
 const PASS_DESCRIPTIONS = {
@@ -63,6 +65,9 @@ export function PurchaseSheet({ product, onError, onClose }: PurchaseSheetProps)
           onPress={() => purchase.selectMethod('mobileMoney')}
         />
       </View>
+      {purchase.wallet && purchase.method === 'wallet' && !purchase.isPending && (
+        <DisplacedChargesBanner charges={previewWalletPurchase(purchase.wallet, product.pricePesewas)} />
+      )}
       {purchase.error && <Banner tone="danger" title={getErrorMessage(purchase.error)} />}
     </ModalSheet>
   );

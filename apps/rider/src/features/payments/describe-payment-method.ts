@@ -15,11 +15,11 @@ export const METHOD_DESCRIPTIONS: Record<PaymentMethod, string> = {
 
 export function describePaymentMethod(
   method: PaymentMethod,
-  { balancePesewas, pass }: PaymentSources,
+  { wallet, pass }: PaymentSources,
 ): { icon: LucideIcon; title: string } {
   switch (method) {
     case 'wallet':
-      return { icon: Wallet, title: balancePesewas === null ? 'Wallet' : `Wallet · ${formatCedis(balancePesewas)}` };
+      return { icon: Wallet, title: wallet ? `Wallet · ${formatCedis(wallet.balancePesewas)}` : 'Wallet' };
     case 'cash':
       return { icon: Banknote, title: 'Cash' };
     case 'pass':

@@ -12,7 +12,13 @@ interface StatusDescription extends Pick<ComponentProps<typeof IconCircle>, 'ico
   message: string | null;
 }
 
-export function describePaymentStatus({ status, amountPesewas, passTerms, declineReason }: Payment): StatusDescription {
+export function describePaymentStatus(payment: Payment): StatusDescription {
+  const { status, amountPesewas, passTerms, declineReason, isAwaitingCode } = payment;
+  if (isAwaitingCode) {
+    const message = 'Your network needs a code to finish this payment. Enter it on the payment page.';
+    return { icon: Smartphone, tone: 'warning', title: 'Enter your code', message };
+  }
+
   switch (status) {
     case 'created':
       return {
@@ -38,11 +44,12 @@ export function describePaymentStatus({ status, amountPesewas, passTerms, declin
       };
     case 'declined':
       return { icon: CircleAlert, tone: 'danger', title: 'Payment declined', message: declineReason };
+    case 'cancelled':
     case 'expired':
       return {
         icon: Clock,
         tone: 'neutral',
-        title: 'This payment has expired',
+        title: status === 'cancelled' ? 'Payment cancelled' : 'This payment has expired',
         message: 'If you did approve it, it will still count when it reaches us.',
       };
   }

@@ -4,23 +4,22 @@ import { getRemainderMethod } from '@campus-ride/domain/fares/get-remainder-meth
 import { calculateGroupShares } from '@campus-ride/domain/fares/group-shares';
 import type { PaymentChoice, Tariff } from '@campus-ride/domain/fares/schemas';
 import type { Pass } from '@campus-ride/domain/passes/schemas';
+import type { Wallet } from '@campus-ride/domain/wallet/schemas';
+import { previewWalletCharge, type WalletChargePreview } from './preview-spending';
 
 export interface PaymentSources {
-  /** Null until the wallet has loaded. */
-  balancePesewas: number | null;
-  /** The balance less the fares of open bookings that have the wallet discount. */
-  availablePesewas: number | null;
+  /** Null until it has loaded. */
+  wallet: Wallet | null;
+  pickupAt: string;
   /** The pass that would cover this trip. */
   pass: Pass | null;
 }
 
-export interface TripPrice {
+export interface TripPrice extends WalletChargePreview {
   fare: Fare;
   choice: PaymentChoice;
   /** What this rider pays, after any discount, group split and pass cover. */
   amountDuePesewas: number;
-  /** How far the wallet balance is below an amount that is due from the wallet. */
-  shortfallPesewas: number;
   /** The wallet earns the discount, so the server refuses the booking until the balance covers the fare. */
   isTopUpRequired: boolean;
 }
@@ -28,6 +27,11 @@ export interface TripPrice {
 interface PricingOptions extends Omit<FareOptions, 'paymentMethod'> {
   /** The rider organises a group of `seatCount` riders and pays one share. */
   isGroup?: boolean;
+}
+
+/** The default until the rider chooses: a pass, and their last method for the rest, or if no pass is usable. */
+export function preferPass(lastChoice: PaymentChoice): PaymentChoice {
+  return { paymentMethod: 'pass', remainderMethod: getRemainderMethod(lastChoice) };
 }
 
 /** Falls back to `remainderMethod` when the choice is a pass and none is usable. */
@@ -56,8 +60,7 @@ export function priceTrip(
   const amountDuePesewas = calculateAmountDue({ tariff, sharePesewas }, choice);
 
   const walletDuePesewas = getRemainderMethod(choice) === 'wallet' ? amountDuePesewas : 0;
-  const usableBalancePesewas = fare.discountKind === 'wallet' ? sources.availablePesewas : sources.balancePesewas;
-  const shortfallPesewas = usableBalancePesewas === null ? 0 : Math.max(0, walletDuePesewas - usableBalancePesewas);
-  const isTopUpRequired = shortfallPesewas > 0 && fare.discountKind === 'wallet';
-  return { fare, choice, amountDuePesewas, shortfallPesewas, isTopUpRequired };
+  const isReserved = fare.discountKind === 'wallet';
+  const preview = previewWalletCharge(sources, { amountDuePesewas: walletDuePesewas, isReserved });
+  return { fare, choice, amountDuePesewas, ...preview, isTopUpRequired: isReserved && preview.shortfallPesewas > 0 };
 }

@@ -1,9 +1,10 @@
 import { refreshQueries } from '@campus-ride/client/query/refresh-queries';
 import { useApi } from '@campus-ride/client/runtime/use-api';
 import {
+  cancelPaymentEndpoint,
   createPaymentEndpoint,
   getPaymentEndpoint,
-  listPendingPaymentsEndpoint,
+  listUnfinishedPaymentsEndpoint,
 } from '@campus-ride/domain/payments/endpoints';
 import type { Payment } from '@campus-ride/domain/payments/schemas';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
@@ -40,11 +41,11 @@ export function usePaymentQuery(id: string): UseQueryResult<Payment> {
   });
 }
 
-export function usePendingPaymentsQuery(): UseQueryResult<Payment[]> {
+export function useUnfinishedPaymentsQuery(): UseQueryResult<Payment[]> {
   const api = useApi();
   return useQuery({
-    queryKey: ['payments', 'pending'],
-    queryFn: async () => (await api.request(listPendingPaymentsEndpoint, {})).payments,
+    queryKey: ['payments', 'unfinished'],
+    queryFn: async () => (await api.request(listUnfinishedPaymentsEndpoint, {})).payments,
   });
 }
 
@@ -60,5 +61,15 @@ export function useCreatePaymentMutation(): UseMutationResult<Payment, Error, Ch
   return useMutation({
     // A payment charges nothing until its page is submitted, so a retry can use a new id.
     mutationFn: (item) => api.request(createPaymentEndpoint, { body: { ...item, id: randomUUID(), returnTarget } }),
+  });
+}
+
+export function useCancelPaymentMutation(id: string): UseMutationResult<Payment, Error, void> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => api.request(cancelPaymentEndpoint, { params: { id } }),
+    onSuccess: (payment) => queryClient.setQueryData(['payments', 'detail', id], payment),
+    onSettled: () => void refreshQueries(queryClient, ['payments']),
   });
 }

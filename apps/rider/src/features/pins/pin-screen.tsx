@@ -17,43 +17,52 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactElement } from 'react';
 import { useLocationPrompt } from '../trip-plan/use-location-prompt';
 import { usePlannedTrip } from '../trip-plan/use-planned-trip';
-import { useSelectLocation } from '../trip-plan/use-select-location';
+import { OPPOSITE_FIELDS, useSelectLocation } from '../trip-plan/use-select-location';
+import { isTooClose } from './is-too-close';
 import { PinLabelSheet } from './pin-label-sheet';
 import { PinStatus } from './pin-status';
 import { useCreatePinMutation, useResolvedPinQuery } from './queries';
 import { usePinPosition } from './use-pin-position';
 
 const TITLES = { pickup: 'Set your pickup', dropOff: 'Set your destination' };
+const TOO_CLOSE_REASONS = {
+  pickup: 'The pin is too close to your destination.',
+  dropOff: 'The pin is too close to your pickup.',
+};
 
-const MAP_FALLBACK = (
-  <ListRow
-    title="Choose a stop instead"
-    subtitle="The pin can’t be moved without the map."
-    hasChevron
-    onPress={navigateBack}
-  />
-);
+const MAP_FALLBACK = <ListRow title="Choose a stop instead" hasChevron onPress={navigateBack} />;
 
 export function PinScreen(): ReactElement {
-  const { boundary } = useCampus();
+  const { boundary, stops } = useCampus();
   const trip = usePlannedTrip();
   const { field = 'dropOff' } = trip.params;
   const { isDenied } = useLocationPrompt();
   const [isLabelSheetOpen, setIsLabelSheetOpen] = useState(false);
+  const [isMapVisible, setIsMapVisible] = useState(true);
   const selectLocation = useSelectLocation({ ...trip.params, field }, (params) =>
     router.dismissTo({ pathname: '/plan', params }),
   );
 
-  const { position, mapProps, pinProps, moveToUser } = usePinPosition(trip[field]);
+  const { position, isAtDefault, mapProps, pinProps, moveToUser } = usePinPosition(trip[field]);
   const isPinOnCampus = isOnCampus(boundary, position);
   const pinQuery = useResolvedPinQuery(position, { isEnabled: isPinOnCampus });
+  const oppositeLocation = trip[OPPOSITE_FIELDS[field]];
+  const isPinTooClose = oppositeLocation !== null && isTooClose({ position, isAtDefault }, oppositeLocation, stops);
   const pin = { ...pinProps, isValid: isPinOnCampus && !pinQuery.isError };
 
   if (isDenied) return <Redirect href={{ pathname: '/plan', params: trip.params }} />;
   return (
     <>
       <MapSheetLayout
-        renderMap={(padding) => <ConnectedMap padding={padding} pin={pin} fallback={MAP_FALLBACK} {...mapProps} />}
+        renderMap={(padding) => (
+          <ConnectedMap
+            padding={padding}
+            pin={pin}
+            fallback={MAP_FALLBACK}
+            onVisibilityChange={setIsMapVisible}
+            {...mapProps}
+          />
+        )}
         topLeft={<IconButton icon={ArrowLeft} variant="floating" accessibilityLabel="Back" onPress={navigateBack} />}
         topRight={
           moveToUser && (
@@ -68,17 +77,21 @@ export function PinScreen(): ReactElement {
         footer={
           <Button
             label="Confirm pin"
+            disabledReason={isPinTooClose ? TOO_CLOSE_REASONS[field] : null}
             isDisabled={pin.isMoving || !pinQuery.isSuccess}
             onPress={() => pinQuery.data && selectLocation(pinQuery.data)}
           />
         }
       >
-        <Headline title={TITLES[field]} subtitle="Drag the map to move the pin" />
+        <Headline
+          title={TITLES[field]}
+          subtitle={isMapVisible ? 'Drag the map to move the pin' : 'The pin can’t be moved without the map'}
+        />
         <PinStatus
           position={position}
           isPinOnCampus={isPinOnCampus}
           pinQuery={pinQuery}
-          onAddLabel={() => setIsLabelSheetOpen(true)}
+          onAddLabel={isPinTooClose ? null : (): void => setIsLabelSheetOpen(true)}
         />
       </MapSheetLayout>
       {isLabelSheetOpen && (

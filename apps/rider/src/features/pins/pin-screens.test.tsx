@@ -80,6 +80,15 @@ describe('pin mode', () => {
     expect(await screen.findByText('Pin near Unity Hall')).toBeOnTheScreen();
   });
 
+  test('a pin beside the pickup cannot be confirmed', async () => {
+    await openPinMode();
+
+    await dragMapTo(SAMPLE_POSITIONS.nearUnityHall);
+
+    expect(await screen.findByText('The pin is too close to your pickup.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Confirm pin' })).toBeDisabled();
+  });
+
   test('a label saves the pin', async () => {
     const { rider } = await openPinMode();
 
@@ -110,6 +119,32 @@ describe('pin mode', () => {
 
     await screen.findByText('Choose a ride');
     expect(await rider.api.request(listPinsEndpoint, {})).toHaveLength(1);
+  });
+});
+
+describe('an unmoved pin', () => {
+  async function openUnmovedPin(device = createDeviceAt()) {
+    const app = await startTestApp();
+    await renderRiderApp(app, { user: await createTestRider(app), path: '/plan', device });
+    await screen.findByRole('button', { name: /^Pickup: Unity Hall/ });
+    await pressButton(/^Drop pin/);
+  }
+
+  test('cannot be confirmed as the destination', async () => {
+    await openUnmovedPin();
+
+    expect(await screen.findByText('The pin is too close to your pickup.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Confirm pin' })).toBeDisabled();
+  });
+
+  test('does not ask for a drag when Save data hides the map', async () => {
+    const device = createDeviceAt();
+    device.cache.write('settings.saveData', 'true');
+
+    await openUnmovedPin(device);
+
+    expect(await screen.findByText('The pin can’t be moved without the map')).toBeOnTheScreen();
+    expect(screen.queryByText(/Drag the map/)).toBeNull();
   });
 });
 

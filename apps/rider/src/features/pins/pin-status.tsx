@@ -23,7 +23,8 @@ interface PinStatusProps {
   position: Coordinates;
   isPinOnCampus: boolean;
   pinQuery: UseQueryResult<TripLocation>;
-  onAddLabel: () => void;
+  /** Null while the pin cannot be confirmed, since saving a label confirms it. */
+  onAddLabel: (() => void) | null;
 }
 
 /** Names the pin, or gives the reason that it cannot be confirmed. */
@@ -40,7 +41,7 @@ export function PinStatus({ position, isPinOnCampus, pinQuery, onAddLabel }: Pin
 }
 
 /** Always has room for two lines, so that the sheet does not resize while the rider moves the pin. */
-function PinName({ name, onAddLabel }: { name: string; onAddLabel: () => void }): ReactElement {
+function PinName({ name, onAddLabel }: { name: string } & Pick<PinStatusProps, 'onAddLabel'>): ReactElement {
   const { colors } = useTheme();
   const { isNarrow } = useLayout();
   const minHeight = size.minTouchTarget * useWindowDimensions().fontScale;
@@ -53,15 +54,17 @@ function PinName({ name, onAddLabel }: { name: string; onAddLabel: () => void })
           {name}
         </Text>
       </LiveRegion>
-      <Touchable accessibilityLabel="Add label" onPress={onAddLabel} style={styles.action}>
-        {isNarrow ? (
-          <Icon icon={Pencil} color="primary" />
-        ) : (
-          <Text variant="captionStrong" color="primary">
-            Add label
-          </Text>
-        )}
-      </Touchable>
+      {onAddLabel && (
+        <Touchable accessibilityLabel="Add label" onPress={onAddLabel} style={styles.action}>
+          {isNarrow ? (
+            <Icon icon={Pencil} color="primary" />
+          ) : (
+            <Text variant="captionStrong" color="primary">
+              Add label
+            </Text>
+          )}
+        </Touchable>
+      )}
     </View>
   );
 }

@@ -11,6 +11,8 @@ const MIN_MOVE_METERS = 1;
 
 interface PinPosition {
   position: Coordinates;
+  /** The pin is where it starts for every rider, and nobody has chosen that position. */
+  isAtDefault: boolean;
   mapProps: Pick<MapContentProps, 'cameraPoints' | 'cameraKey' | 'userPosition'>;
   pinProps: Omit<MapPin, 'isValid'>;
   /** Null when the rider is not at the campus. */
@@ -47,6 +49,7 @@ export function usePinPosition(initialPosition: Coordinates | null): PinPosition
 
   return {
     position,
+    isAtDefault: movedPosition === null && initialPosition === null,
     mapProps: { cameraPoints: [cameraTarget], cameraKey: camera.key, userPosition },
     pinProps: { isMoving, onMoveStart: () => setIsMoving(true), onMoveEnd: handleMoveEnd },
     moveToUser: userPosition && moveToUser,

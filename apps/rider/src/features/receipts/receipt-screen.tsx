@@ -7,6 +7,7 @@ import { Screen } from '@campus-ride/ui/layout/screen';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
+import { GuestContact } from '../guests/guest-contact';
 import { SaveTripButton } from '../saved-trips/save-trip-button';
 import { DriverRating } from './driver-rating';
 import { FareBreakdown } from './fare-breakdown';
@@ -38,6 +39,7 @@ export function ReceiptScreen({ booking }: { booking: Booking }): ReactElement {
       {isRefunded && <Banner tone="primary" icon={Undo2} title="This ride was refunded to your wallet." />}
       <DriverRating booking={booking} />
       <FareBreakdown booking={booking} />
+      <GuestContact booking={booking} />
     </Screen>
   );
 }

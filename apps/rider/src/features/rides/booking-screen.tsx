@@ -8,8 +8,11 @@ import { Screen } from '@campus-ride/ui/layout/screen';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { getBookingPhase } from '../bookings/booking-phase';
+import { getOutcomeKey } from '../bookings/ended-ride-banners';
 import { useLiveBookingQuery } from '../bookings/queries';
+import { useDismissWhenSeen } from '../dismissals/use-dismissals';
 import { GroupScreen } from '../groups/group-screen';
+import { FormerMemberScreen } from '../groups/invite-screen';
 import { ReceiptScreen } from '../receipts/receipt-screen';
 import { NoRideScreen } from './no-ride-screen';
 import { RideScreen } from './ride-screen';
@@ -23,7 +26,7 @@ export function BookingScreen(): ReactElement {
 function LiveBooking({ bookingId }: { bookingId: string }): ReactElement {
   const bookingQuery = useLiveBookingQuery(bookingId);
 
-  if (hasErrorCode(bookingQuery.error, 'NOT_FOUND')) return <NotFoundScreen />;
+  if (hasErrorCode(bookingQuery.error, 'NOT_FOUND')) return <FormerMemberScreen bookingId={bookingId} />;
   if (bookingQuery.data) return <PhaseScreen booking={bookingQuery.data} />;
   return (
     <Screen navigation="back">
@@ -35,6 +38,7 @@ function LiveBooking({ bookingId }: { bookingId: string }): ReactElement {
 function PhaseScreen({ booking }: { booking: Booking }): ReactElement {
   const phase = getBookingPhase(booking);
   usePhaseHaptics(phase);
+  useDismissWhenSeen(getOutcomeKey(booking));
 
   if (phase === 'awaitingGroup' || (phase === 'scheduled' && booking.isGroup)) return <GroupScreen booking={booking} />;
   if (phase === 'completed') return <ReceiptScreen booking={booking} />;

@@ -45,6 +45,21 @@ test('takes a rider from Book to the receipt', async () => {
   expect(await screen.findByText('Paid in cash')).toBeOnTheScreen();
 });
 
+test('shows the number of the guest', async () => {
+  const guest = { name: 'Esi Boateng', phone: '+233245550199' };
+
+  await openRide(app, await createRequestedRide(app, { guest, leadTimeMs: 3 * HOUR_MS }));
+
+  expect(await screen.findByText('024 555 0199')).toBeOnTheScreen();
+});
+
+test('says on a wallet ride that it will be cash', async () => {
+  await openRide(app, await createRequestedRide(app, { paymentMethod: 'wallet', isShared: false }));
+
+  expect(await screen.findByText('Your ride to Main Library will be GH₵14 in cash')).toBeOnTheScreen();
+  expect(screen.getByText('Own car · 1 seat · Cash')).toBeOnTheScreen();
+});
+
 describe('matching', () => {
   test('says that no driver is nearby after 90 seconds', async () => {
     await openRide(app, await createRequestedRide(app));

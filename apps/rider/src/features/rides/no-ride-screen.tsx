@@ -8,6 +8,7 @@ import { EmptyState } from '@campus-ride/ui/components/states/empty-state';
 import { RouteSummary } from '@campus-ride/ui/components/trips/route-summary';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import type { ReactElement } from 'react';
+import { GuestContact } from '../guests/guest-contact';
 import { ReportProblemButton } from '../receipts/report-problem-button';
 import { RebookingActions } from './rebooking-actions';
 
@@ -56,6 +57,7 @@ export function NoRideScreen({ booking }: { booking: Booking }): ReactElement {
         illustration={booking.status === 'noDriver' ? 'noDriver' : 'cancelled'}
         {...describeOutcome(booking)}
       />
+      <GuestContact booking={booking} />
       <Card>
         <RouteSummary pickupName={booking.pickup.name} dropOffName={booking.dropOff.name} />
         <Divider />

@@ -1,3 +1,4 @@
+import { MissedCallBanners } from '@campus-ride/client/calls/missed-call-banners';
 import { CampusProvider } from '@campus-ride/client/campuses/campus-provider';
 import { RiderSosButton } from '@campus-ride/client/sos/rider-sos-button';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
@@ -11,7 +12,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getBookingPhase } from '../bookings/booking-phase';
 import { CancelBookingButton } from '../bookings/cancel-booking-button';
+import { ExpectedCashBanner } from '../bookings/expected-cash-banner';
 import { CallDriverButton } from '../calls/call-driver-button';
+import { GuestContact } from '../guests/guest-contact';
 import { ShareRideButton } from '../tracking/share-ride-button';
 import { ActiveRideDetails } from './active-ride-details';
 import { MatchingDetails } from './matching-details';
@@ -36,6 +39,9 @@ export function RideScreen({ booking }: { booking: Booking }): ReactElement {
       expansionKey={getBookingPhase(booking)}
     >
       <RideDetails booking={booking} />
+      <MissedCallBanners peerRole="driver" />
+      <ExpectedCashBanner booking={booking} />
+      <GuestContact booking={booking} />
       <RideActions booking={booking} />
     </MapSheetLayout>
   );

@@ -1,3 +1,4 @@
+import { reportBreakdownEndpoint } from '@campus-ride/domain/bookings/driver-endpoints';
 import { deleteAccountEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { HOUR_MS } from '@campus-ride/domain/time/durations';
 import {
@@ -11,6 +12,8 @@ import { acceptTestInvite, createTestGroup } from '@campus-ride/test-support/gro
 import { pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
+import { chooseLocation } from '@campus-ride/test-support/native/trip-plan-screens';
+import { createRideOnTrip } from '@campus-ride/test-support/safety';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -45,7 +48,7 @@ test('opens the receipt of a past ride', async () => {
   await renderRiderApp(app, { user: rider, path: '/rides' });
 
   await fireEvent.press(await screen.findByRole('tab', { name: 'Past' }));
-  await pressButton('Main Library, Today, 9:41 am, GH₵8 · Cash');
+  await pressButton('Main Library, Today, 9:41 am, GH₵8 · Cash due');
 
   expect(await screen.findByLabelText('Total, GH₵8')).toBeOnTheScreen();
 });
@@ -58,16 +61,85 @@ test('draws the route of the latest past ride', async () => {
   expect(screen.getByText('© OpenStreetMap', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
-test('draws no map for a past group ride whose route was erased', async () => {
-  const pickup = await createTestPinLocation(app, rider, 'My hostel');
-  const { esi } = await createTestGroup(app, rider, { pickup, leadTimeMs: 3 * HOUR_MS });
-  await acceptTestInvite(esi);
-  await rider.api.request(deleteAccountEndpoint, { body: { expectedBalancePesewas: 0, payoutPhone: rider.phone } });
+describe('a past group ride whose route was erased', () => {
+  async function createErasedRide() {
+    const pickup = await createTestPinLocation(app, rider, 'My hostel');
+    const group = await createTestGroup(app, rider, { pickup, leadTimeMs: 3 * HOUR_MS });
+    await acceptTestInvite(group.esi);
+    await rider.api.request(deleteAccountEndpoint, { body: { expectedBalancePesewas: 0, payoutPhone: rider.phone } });
+    return group;
+  }
 
-  await renderRiderApp(app, { user: esi, path: '/rides?tab=past' });
+  test('has no map', async () => {
+    const { esi } = await createErasedRide();
 
-  expect(screen.getByText('Removed location')).toBeOnTheScreen();
-  expect(screen.queryByText('© OpenStreetMap', { includeHiddenElements: true })).toBeNull();
+    await renderRiderApp(app, { user: esi, path: '/rides?tab=past' });
+
+    expect(screen.getByText('Removed location')).toBeOnTheScreen();
+    expect(screen.queryByText('© OpenStreetMap', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('has no Rebook in the list', async () => {
+    const { esi } = await createErasedRide();
+
+    await renderRiderApp(app, { user: esi, path: '/rides?tab=past' });
+
+    await screen.findByText('Removed location');
+    expect(screen.queryByRole('button', { name: /^Rebook/ })).toBeNull();
+  });
+
+  test('has no Book again on its screen', async () => {
+    const { esi, booking } = await createErasedRide();
+
+    await renderRiderApp(app, { user: esi, path: `/bookings/${booking.id}` });
+
+    await screen.findByRole('button', { name: 'Done' });
+    expect(screen.queryByRole('button', { name: 'Book again' })).toBeNull();
+  });
+});
+
+describe('a cancelled future ride', () => {
+  beforeEach(async () => {
+    await cancelTestBooking(rider, await createTestBooking(app, rider, { scheduledFor: '2027-01-12T07:30:00.000Z' }));
+    await renderRiderApp(app, { user: rider, path: '/rides?tab=past' });
+  });
+
+  test('is dated by its pickup', async () => {
+    expect(await screen.findByRole('button', { name: 'Main Library, Tomorrow, 7:30 am, Cancelled' })).toBeOnTheScreen();
+  });
+
+  test('is rebooked for the same time', async () => {
+    await pressButton('Rebook the trip to Main Library');
+
+    expect(await screen.findByRole('button', { name: 'Pickup time: Tomorrow, 7:30 am' })).toBeOnTheScreen();
+  });
+});
+
+describe('a trip that a breakdown ended', () => {
+  async function createBrokenDownRide() {
+    const ride = await createRideOnTrip(app);
+    await ride.driver.api.request(reportBreakdownEndpoint, { params: { id: ride.booking.id } });
+    return ride;
+  }
+
+  test('is listed as ended early', async () => {
+    const ride = await createBrokenDownRide();
+
+    await renderRiderApp(app, { user: ride.rider, path: '/rides?tab=past' });
+
+    expect(await screen.findByRole('button', { name: /Ended early · No charge$/ })).toBeOnTheScreen();
+  });
+
+  test('is booked again from a new pickup', async () => {
+    const ride = await createBrokenDownRide();
+    await renderRiderApp(app, { user: ride.rider, path: `/bookings/${ride.booking.id}` });
+
+    await pressButton('Book again');
+    await chooseLocation('Pickup', 'Great Hall');
+
+    expect(await screen.findByRole('button', { name: 'Change pickup: Great Hall' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Change destination: Main Library' })).toBeOnTheScreen();
+  });
 });
 
 test('opens Trip options with the options of a past ride', async () => {

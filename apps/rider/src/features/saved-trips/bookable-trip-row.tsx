@@ -12,17 +12,17 @@ import type { ReactElement } from 'react';
 import { openBooking } from '../bookings/booking-routes';
 import { PAYMENT_METHOD_NAMES } from '../bookings/format-booking';
 import { useCreateBookingMutation } from '../bookings/use-create-booking-mutation';
-import { priceTrip, type TripPrice } from '../payments/price-trip';
+import { preferPass, priceTrip, type TripPrice } from '../payments/price-trip';
 import { STORED_PAYMENT_CHOICE } from '../payments/stored-payment-choice';
 import { usePaymentSources } from '../wallet/use-payment-sources';
 import { SavedTripRow } from './saved-trip-row';
 import { useOpenSavedTrip } from './use-open-saved-trip';
 
-/** The price of a ride now with the rider's last payment method, or null if the trip cannot be quoted. */
+/** The price of a ride now with a pass or the rider's last payment method, or null if the trip cannot be quoted. */
 function useTripPrice({ campusId, tariff, seatCount, isShared }: SavedTrip): TripPrice | null {
   const [choice] = useStoredValue(STORED_PAYMENT_CHOICE);
   const sources = usePaymentSources({ campusId, pickupAt: useServerTime(MINUTE_MS) });
-  return tariff && priceTrip(tariff, { seatCount, isShared, leadTimeMs: 0 }, choice, sources);
+  return tariff && priceTrip(tariff, { seatCount, isShared, leadTimeMs: 0 }, preferPass(choice), sources);
 }
 
 /** Books in one tap. A trip that needs a decision first, such as a top-up, opens Trip options instead. */
@@ -42,7 +42,7 @@ export function BookableTripRow({ trip, hasDivider }: { trip: SavedTrip; hasDivi
   }
 
   function renderAction(): ReactElement {
-    if (!price || price.shortfallPesewas > 0) {
+    if (!price || price.shortfallPesewas > 0 || price.displacedCharges.length > 0) {
       return <Chip label="Review" accessibilityLabel={`Review the trip to ${trip.dropOff.name}`} onPress={openTrip} />;
     }
     const label = `Book · ${formatCedis(price.amountDuePesewas)}`;

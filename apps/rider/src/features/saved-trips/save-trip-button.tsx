@@ -1,6 +1,7 @@
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { isSameTrip } from '@campus-ride/domain/bookings/is-same-trip';
 import type { TripRequest } from '@campus-ride/domain/bookings/trip-schemas';
+import { isErasedLocation } from '@campus-ride/domain/campuses/erased-location';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { useToast } from '@campus-ride/ui/components/states/toast';
 import { useLayout } from '@campus-ride/ui/theme/use-layout';
@@ -9,7 +10,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useSavedTripsQuery, useSaveTripMutation } from './queries';
 
-export function SaveTripButton({ trip }: { trip: TripRequest }): ReactElement {
+export function SaveTripButton({ trip }: { trip: TripRequest }): ReactElement | null {
   const { data: savedTrips = [] } = useSavedTripsQuery();
   const saveMutation = useSaveTripMutation();
   const showToast = useToast();
@@ -17,6 +18,7 @@ export function SaveTripButton({ trip }: { trip: TripRequest }): ReactElement {
   const { isNarrow } = useLayout();
   const icon = isSaved ? Check : Star;
 
+  if (isErasedLocation(trip.pickup)) return null;
   return (
     <Button
       label={isSaved ? 'Trip saved' : 'Save this trip'}

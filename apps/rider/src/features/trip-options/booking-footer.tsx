@@ -15,6 +15,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { openBooking } from '../bookings/booking-routes';
 import { useCreateBookingMutation, type NewBooking } from '../bookings/use-create-booking-mutation';
+import { DisplacedChargesBanner } from '../payments/displaced-charges-banner';
 import type { TripPrice } from '../payments/price-trip';
 import { BookingWindowBanner } from './booking-window-banner';
 import { priceDraft, type BookingDraft } from './use-booking-draft';
@@ -51,6 +52,7 @@ export function BookingFooter({ draft, tariff }: { draft: BookingDraft; tariff: 
       <ConnectionBanner detail="Reconnect to book." />
       {draft.windowError && <BookingWindowBanner error={draft.windowError} />}
       {isErrorShown && <BookingErrorBanner error={bookingMutation.error} request={bookingMutation.variables} />}
+      {!isSubmitting && <DisplacedChargesBanner charges={price.displacedCharges} />}
       <Button
         label={isTopUpOffered ? `Top up to book · ${amountDue}` : `Book · ${amountDue}`}
         isDisabled={isBlocked}

@@ -6,14 +6,18 @@ import { ErrorState } from '@campus-ride/ui/components/states/error-state';
 import { OfflineState } from '@campus-ride/ui/components/states/offline-state';
 import { Skeleton, SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/states/skeleton';
 import { SectionHeader } from '@campus-ride/ui/components/text/section-header';
-import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { radius, size, spacing } from '@campus-ride/ui/theme/tokens';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+interface QuoteFallbackProps {
+  query: UseQueryResult<Quote>;
+  onChangeStops: () => void;
+}
+
 /** The offline, error or loading state of a trip that has no quote. */
-export function QuoteFallback({ query }: { query: UseQueryResult<Quote> }): ReactElement {
+export function QuoteFallback({ query, onChangeStops }: QuoteFallbackProps): ReactElement {
   if (query.isPaused) return <OfflineState />;
   if (!query.error) return <QuoteSkeleton />;
 
@@ -25,7 +29,7 @@ export function QuoteFallback({ query }: { query: UseQueryResult<Quote> }): Reac
       illustration="notFound"
       title="We can’t take this trip"
       message={message}
-      action={{ label: 'Change stops', onPress: navigateBack }}
+      action={{ label: 'Change stops', onPress: onChangeStops }}
     />
   );
 }

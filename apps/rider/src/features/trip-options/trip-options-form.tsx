@@ -2,13 +2,11 @@ import type { Quote } from '@campus-ride/domain/bookings/trip-schemas';
 import type { PickupEstimate } from '@campus-ride/domain/dispatch/schemas';
 import { formatDistance } from '@campus-ride/domain/fares/format-distance';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import type { WaypointKind } from '@campus-ride/domain/rides/schemas';
 import { formatCount } from '@campus-ride/domain/text/format-count';
 import { Chip } from '@campus-ride/ui/components/buttons/chip';
-import { Card } from '@campus-ride/ui/components/containers/card';
 import { Divider } from '@campus-ride/ui/components/containers/divider';
 import { SectionHeader } from '@campus-ride/ui/components/text/section-header';
-import { Text } from '@campus-ride/ui/components/text/text';
-import { RouteSummary } from '@campus-ride/ui/components/trips/route-summary';
 import type { ColorName } from '@campus-ride/ui/theme/colors';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import { useLayout } from '@campus-ride/ui/theme/use-layout';
@@ -21,6 +19,7 @@ import { PaymentRow } from '../payments/payment-row';
 import type { PaymentSources, TripPrice } from '../payments/price-trip';
 import { PickupTimeChip } from './pickup-time-chip';
 import { RideTypePicker } from './ride-type-picker';
+import { TripLocationButtons } from './trip-location-buttons';
 import { priceDraft, type BookingDraft } from './use-booking-draft';
 
 const BAND_NAMES = { short: 'Short trip', long: 'Long trip', unknown: 'Campus trip' };
@@ -30,12 +29,19 @@ interface TripOptionsFormProps {
   quote: Quote;
   estimate: PickupEstimate | undefined;
   isBookingAhead: boolean;
+  onChangeLocation: (field: WaypointKind) => void;
 }
 
-export function TripOptionsForm({ draft, quote, estimate, isBookingAhead }: TripOptionsFormProps): ReactElement {
+export function TripOptionsForm({
+  draft,
+  quote,
+  estimate,
+  isBookingAhead,
+  onChangeLocation,
+}: TripOptionsFormProps): ReactElement {
   const { tariff, distanceMeters } = quote;
   const price = priceDraft(tariff, draft);
-  const { isWide, isShort } = useLayout();
+  const { isShort } = useLayout();
 
   return (
     <>
@@ -44,13 +50,8 @@ export function TripOptionsForm({ draft, quote, estimate, isBookingAhead }: Trip
           title="Choose a ride"
           detail={`${formatDistance(distanceMeters, tariff.shortMaxMeters)} · ${BAND_NAMES[tariff.band]}`}
         />
-        {isShort && <TripCaption draft={draft} />}
+        <TripLocationButtons trip={draft} onPress={onChangeLocation} />
       </View>
-      {isWide && (
-        <Card variant="filled">
-          <RouteSummary pickupName={draft.pickup.name} dropOffName={draft.dropOff.name} />
-        </Card>
-      )}
       <View style={styles.sections}>
         <RideTypePicker draft={draft} tariff={tariff} estimate={estimate} />
         {!isShort && <Divider />}
@@ -72,27 +73,21 @@ export function TripOptionsForm({ draft, quote, estimate, isBookingAhead }: Trip
   );
 }
 
-/** Names the stops on a short screen, where the map has no room for their callouts. */
-function TripCaption({ draft }: { draft: BookingDraft }): ReactElement {
-  return (
-    <Text variant="caption" color="textSecondary">
-      {draft.pickup.name} to {draft.dropOff.name}
-    </Text>
-  );
-}
-
 function SeatControl({ draft }: { draft: BookingDraft }): ReactElement {
   if (draft.isGroup) return <Chip icon={UsersRound} label={formatCount(draft.seatCount, 'seat')} />;
   return <SeatStepper seatCount={draft.seatCount} onChange={(seatCount) => draft.updateOptions({ seatCount })} />;
 }
 
-function describePayment(price: TripPrice, sources: PaymentSources): { subtitle: string; subtitleColor?: ColorName } {
+function describePayment(
+  price: TripPrice,
+  { wallet }: PaymentSources,
+): { subtitle: string; subtitleColor?: ColorName } {
   const { fare, choice, amountDuePesewas, shortfallPesewas } = price;
   const amountDue = formatCedis(amountDuePesewas);
   const saving = formatCedis(fare.baseFarePesewas - fare.farePesewas);
 
   if (price.isTopUpRequired) {
-    const reason = sources.availablePesewas === sources.balancePesewas ? '' : 'Other bookings use your balance. ';
+    const reason = wallet?.availablePesewas === wallet?.balancePesewas ? '' : 'Other bookings use your balance. ';
     return {
       subtitle: `${reason}Add ${formatCedis(shortfallPesewas)} to get the wallet price`,
       subtitleColor: 'warning',

@@ -1,9 +1,11 @@
+import type { WaypointKind } from '@campus-ride/domain/rides/schemas';
 import { IconButton } from '@campus-ride/ui/components/buttons/icon-button';
 import { MapSheetLayout } from '@campus-ride/ui/layout/map-sheet-layout';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
-import { Redirect } from 'expo-router';
+import { randomUUID } from 'expo-crypto';
+import { Redirect, router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useQuoteQuery } from '../bookings/queries';
 import { usePickupEstimate } from '../drivers/queries';
 import { usePlannedTrip } from '../trip-plan/use-planned-trip';
@@ -16,22 +18,34 @@ import { useBookingDraft, type DraftTrip } from './use-booking-draft';
 import { usePreviousPassengers } from './use-previous-passengers';
 
 export function TripOptionsScreen(): ReactElement {
-  const { pickup, dropOff, seatCount, isShared, isBookingAhead, params } = usePlannedTrip();
-  const passengers = usePreviousPassengers(params.previousBookingId);
+  const { pickup, dropOff, params } = usePlannedTrip();
 
   if (!pickup || !dropOff) return <Redirect href={{ pathname: '/plan', params }} />;
-
-  const trip = { pickup, dropOff, seatCount, isShared, ...passengers };
-  // A link can change the params of the open screen, which must then discard its draft.
-  return <TripOptions key={`${params.pickup}:${params.dropOff}`} trip={trip} isBookingAhead={isBookingAhead} />;
+  // A link can change the params of the open screen, which must then discard its draft unless they name it.
+  return <TripOptions key={`${params.pickup}:${params.dropOff}`} pickup={pickup} dropOff={dropOff} />;
 }
 
-function TripOptions({ trip, isBookingAhead }: { trip: DraftTrip; isBookingAhead: boolean }): ReactElement {
-  const draft = useBookingDraft(trip);
-  const { campusId, pickup, dropOff, seatCount, scheduledFor } = draft;
+function TripOptions({ pickup, dropOff }: Omit<DraftTrip, 'draftId'>): ReactElement {
+  const { seatCount: initialSeatCount, isShared, isBookingAhead, params } = usePlannedTrip();
+  const [draftId] = useState(() => params.draftId ?? randomUUID());
+  const draft = useBookingDraft(
+    { draftId, pickup, dropOff },
+    {
+      ...usePreviousPassengers(params.previousBookingId),
+      seatCount: initialSeatCount,
+      isShared,
+      scheduledFor: params.pickupAt ? new Date(params.pickupAt) : null,
+      hasChosenPayment: false,
+    },
+  );
+  const { campusId, seatCount, scheduledFor } = draft;
   const quoteQuery = useQuoteQuery({ campusId, pickup, dropOff });
   const quote = quoteQuery.data;
   const estimate = usePickupEstimate(quote && scheduledFor === null ? { campusId, pickup, dropOff, seatCount } : null);
+
+  function changeLocation(field: WaypointKind): void {
+    router.navigate({ pathname: '/plan', params: { ...params, draftId, field, returnTo: 'options' } });
+  }
 
   return (
     <MapSheetLayout
@@ -41,9 +55,15 @@ function TripOptions({ trip, isBookingAhead }: { trip: DraftTrip; isBookingAhead
       footer={quote && <BookingFooter draft={draft} tariff={quote.tariff} />}
     >
       {quote ? (
-        <TripOptionsForm draft={draft} quote={quote} estimate={estimate} isBookingAhead={isBookingAhead} />
+        <TripOptionsForm
+          draft={draft}
+          quote={quote}
+          estimate={estimate}
+          isBookingAhead={isBookingAhead}
+          onChangeLocation={changeLocation}
+        />
       ) : (
-        <QuoteFallback query={quoteQuery} />
+        <QuoteFallback query={quoteQuery} onChangeStops={() => changeLocation('dropOff')} />
       )}
     </MapSheetLayout>
   );

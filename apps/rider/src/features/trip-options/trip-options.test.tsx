@@ -4,6 +4,7 @@ import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
 import { pressButton } from '@campus-ride/test-support/native/interactions';
+import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import {
   enterPickupTime,
@@ -12,6 +13,7 @@ import {
   selectPaymentMethod,
   selectRadio,
 } from '@campus-ride/test-support/native/trip-options-screen';
+import { chooseLocation, createDeviceAt } from '@campus-ride/test-support/native/trip-plan-screens';
 import { setWindowSize } from '@campus-ride/test-support/native/window-size';
 import { disableRouter } from '@campus-ride/test-support/trip-options';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
@@ -31,7 +33,52 @@ test('names both stops on a short screen', async () => {
 
   await openTripOptions(app, { rider });
 
-  expect(await screen.findByText('Unity Hall to Main Library')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Change pickup: Unity Hall' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Change destination: Main Library' })).toBeOnTheScreen();
+});
+
+describe('changing the trip', () => {
+  test('keeps the seats with a new pickup', async () => {
+    await openTripOptions(app, { rider });
+    await pressButton('Add a seat');
+
+    await pressButton('Change pickup: Unity Hall');
+    await chooseLocation('Pickup', 'Great Hall');
+
+    await screen.findByRole('button', { name: 'Change pickup: Great Hall' });
+    expect(await findBookButton('GH₵12')).toBeOnTheScreen();
+  });
+
+  test('prices a new destination', async () => {
+    await openTripOptions(app, { rider });
+
+    await pressButton('Change destination: Main Library');
+    await chooseLocation('Destination', 'Livestock Farm');
+
+    expect(await findBookButton('GH₵15')).toBeOnTheScreen();
+  });
+});
+
+describe('Back to the stop chooser', () => {
+  beforeEach(async () => {
+    await renderRiderApp(app, { user: rider, path: '/plan', device: createDeviceAt() });
+    await screen.findByRole('button', { name: /^Pickup: Unity Hall/ });
+    await chooseLocation('Destination', 'Main Library');
+    await pressButton('Add a seat');
+    await pressButton('Back');
+  });
+
+  test('keeps the destination', async () => {
+    await pressButton(/^Pickup: Unity Hall/);
+
+    expect(await screen.findByRole('button', { name: 'Destination: Main Library' })).toBeOnTheScreen();
+  });
+
+  test('keeps the seats', async () => {
+    await chooseLocation('Destination', 'Great Hall');
+
+    expect(await findBookButton('GH₵12')).toBeOnTheScreen();
+  });
 });
 
 describe('ride types', () => {
@@ -92,6 +139,45 @@ describe('payment', () => {
 
     expect(await screen.findByText(/pay GH₵14 in cash/)).toBeOnTheScreen();
     expect(await findBookButton('GH₵14')).toBeEnabled();
+  });
+
+  test('selects a usable pass by default', async () => {
+    await grantTestPass(app, rider, { dayCount: 7 });
+
+    await openTripOptions(app, { rider });
+
+    expect(await findBookButton('GH₵0')).toBeOnTheScreen();
+  });
+
+  test('lets a pass holder choose cash', async () => {
+    await grantTestPass(app, rider, { rideCount: 3 });
+    await openTripOptions(app, { rider });
+
+    await selectPaymentMethod('Cash');
+
+    expect(await findBookButton('GH₵8')).toBeOnTheScreen();
+  });
+
+  test('warns before spending the fare of another ride', async () => {
+    const guest = { name: 'Kofi Boateng', phone: '+233201112222' };
+    await creditTestWallet(app, rider, 2000);
+    await createTestBooking(app, rider, { guest, isShared: false, paymentMethod: 'wallet' });
+    await openTripOptions(app, { rider });
+
+    await selectPaymentMethod('Wallet');
+
+    expect(await screen.findByText(/^Kofi’s ride to Main Library will then be GH₵14 in cash/)).toBeOnTheScreen();
+  });
+
+  test('does not count a reserved fare towards an own car', async () => {
+    await creditTestWallet(app, rider, 2000);
+    await createTestBooking(app, rider, { paymentMethod: 'wallet', leadTimeMs: 60 * MINUTE_MS });
+    await openTripOptions(app, { rider });
+
+    await selectPaymentMethod('Wallet');
+    await selectRadio(/^Own car/);
+
+    expect(await screen.findByText(/pay GH₵14 in cash/)).toBeOnTheScreen();
   });
 
   test('books the remainder of a pass ride with the chosen method', async () => {

@@ -6,61 +6,58 @@ import {
   findBookingWindowError,
   type BookingWindowError,
 } from '@campus-ride/domain/bookings/booking-window';
-import type { Guest } from '@campus-ride/domain/bookings/schemas';
 import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
 import type { PaymentChoice, Tariff } from '@campus-ride/domain/fares/schemas';
-import type { Invitee } from '@campus-ride/domain/groups/schemas';
 import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
-import { useState } from 'react';
-import { priceTrip, type PaymentSources, type TripPrice } from '../payments/price-trip';
+import { preferPass, priceTrip, type PaymentSources, type TripPrice } from '../payments/price-trip';
 import { STORED_PAYMENT_CHOICE } from '../payments/stored-payment-choice';
 import { usePaymentSources } from '../wallet/use-payment-sources';
+import { useDraftOptions, type DraftOptions } from './use-draft-options';
 
 export interface DraftTrip {
+  draftId: string;
   pickup: TripLocation;
   dropOff: TripLocation;
-  seatCount: number;
-  isShared: boolean;
-  guest: Guest | null;
-  invitees: Invitee[];
-}
-
-interface TripOptions extends DraftTrip {
-  scheduledFor: Date | null;
 }
 
 /** The rider's choices, the values derived from them, and the functions that change them. */
-export interface BookingDraft extends TripOptions {
+export interface BookingDraft extends DraftTrip, DraftOptions {
   isGroup: boolean;
   campusId: string;
   now: Date;
   windowError: BookingWindowError | null;
   paymentChoice: PaymentChoice;
   paymentSources: PaymentSources;
-  updateOptions: (changes: Partial<TripOptions>) => void;
+  updateOptions: (changes: Partial<DraftOptions>) => void;
   setPaymentChoice: (choice: PaymentChoice) => void;
 }
 
-export function useBookingDraft(trip: DraftTrip): BookingDraft {
+export function useBookingDraft(trip: DraftTrip, initialOptions: DraftOptions): BookingDraft {
   const { id: campusId } = useCampus();
-  const [options, setOptions] = useState<TripOptions>({ ...trip, scheduledFor: null });
-  const [paymentChoice, setPaymentChoice] = useStoredValue(STORED_PAYMENT_CHOICE);
+  const [options, updateOptions] = useDraftOptions(trip.draftId, initialOptions);
+  const [storedChoice, setStoredChoice] = useStoredValue(STORED_PAYMENT_CHOICE);
   const { scheduledFor, guest, invitees } = options;
   const isGroup = invitees.length > 0;
   // A scheduled pickup can lose its discount, or leave the booking window, while the screen is open.
   const now = useServerTime(scheduledFor ? SECOND_MS : MINUTE_MS);
   const paymentSources = usePaymentSources({ campusId, pickupAt: scheduledFor ?? now, isForGuest: guest !== null });
 
+  function setPaymentChoice(choice: PaymentChoice): void {
+    setStoredChoice(choice);
+    updateOptions({ hasChosenPayment: true });
+  }
+
   return {
+    ...trip,
     ...options,
     seatCount: isGroup ? invitees.length + 1 : options.seatCount,
     isGroup,
     campusId,
     now,
     windowError: scheduledFor && findBookingWindowError(scheduledFor, now),
-    paymentChoice,
+    paymentChoice: options.hasChosenPayment ? storedChoice : preferPass(storedChoice),
     paymentSources,
-    updateOptions: (changes) => setOptions((currentOptions) => ({ ...currentOptions, ...changes })),
+    updateOptions,
     setPaymentChoice,
   };
 }

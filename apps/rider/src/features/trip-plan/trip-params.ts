@@ -11,6 +11,12 @@ export const tripParamsSchema = z.object({
   seats: z.coerce.number().pipe(seatCountSchema).optional().catch(undefined),
   rideType: z.enum(['shared', 'ownCar']).optional().catch(undefined),
   when: z.literal('later').optional().catch(undefined),
+  /** The pickup time that Trip options starts with. */
+  pickupAt: z.iso.datetime().optional().catch(undefined),
+  /** Identifies the stored choices of Trip options, which outlast a visit to the stop chooser. */
+  draftId: z.string().optional().catch(undefined),
+  /** When set, the chosen trip returns to the open Trip options instead of opening another. */
+  returnTo: z.literal('options').optional().catch(undefined),
   /** The end of the trip that the rider is choosing. */
   field: waypointKindSchema.optional().catch(undefined),
   /** When set, the chosen trip returns to this routine's editor instead of opening Trip options. */

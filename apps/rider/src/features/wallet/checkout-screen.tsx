@@ -10,7 +10,9 @@ import { radius } from '@campus-ride/ui/theme/tokens';
 import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { useDismissWhenSeen } from '../dismissals/use-dismissals';
 import { CheckoutActions } from '../payments/checkout-actions';
+import { getDeclineKey } from '../payments/payment-banners';
 import { refreshMoneyQueries, usePaymentQuery } from '../payments/queries';
 import { PaymentStatus } from './payment-status';
 
@@ -24,6 +26,7 @@ function LivePayment({ paymentId }: { paymentId: string }): ReactElement {
   const paymentQuery = usePaymentQuery(paymentId);
   const payment = paymentQuery.data;
   const hasSucceeded = payment?.status === 'succeeded';
+  useDismissWhenSeen(payment ? getDeclineKey(payment) : null);
 
   useEffect(() => {
     if (!hasSucceeded) return;

@@ -1,6 +1,7 @@
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
 import type { Payment } from '@campus-ride/domain/payments/schemas';
+import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { Card } from '@campus-ride/ui/components/containers/card';
 import { DetailRow } from '@campus-ride/ui/components/containers/detail-row';
 import { Divider } from '@campus-ride/ui/components/containers/divider';
@@ -47,7 +48,7 @@ function StatusSymbol({ payment }: { payment: Payment }): ReactElement {
   return payment.status === 'pending' ? <Pulse>{iconCircle}</Pulse> : iconCircle;
 }
 
-function PaymentSummary({ payment: { passTerms, amountPesewas } }: { payment: Payment }): ReactElement {
+function PaymentSummary({ payment: { passTerms, amountPesewas, payerPhone } }: { payment: Payment }): ReactElement {
   const { data: wallet } = useWalletQuery();
 
   return (
@@ -62,6 +63,7 @@ function PaymentSummary({ payment: { passTerms, amountPesewas } }: { payment: Pa
       </View>
       <Divider />
       <DetailRow variant="muted" label="Method" value="Mobile money" />
+      {payerPhone !== null && <DetailRow variant="muted" label="Number" value={formatPhoneNumber(payerPhone)} />}
       {wallet && !passTerms && (
         <DetailRow variant="muted" label="Your balance" value={formatCedis(wallet.balancePesewas)} />
       )}

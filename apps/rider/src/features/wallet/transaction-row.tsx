@@ -40,23 +40,25 @@ export function TransactionRow({ transaction, now, hasDivider }: TransactionRowP
       title={description}
       subtitle={subtitle}
       trailing={
-        <Text variant="label" color={isCredit ? 'primary' : 'text'}>
-          {amount}
-        </Text>
+        amount !== null && (
+          <Text variant="label" color={isCredit ? 'primary' : 'text'}>
+            {amount}
+          </Text>
+        )
       }
-      accessibilityLabel={`${description}, ${subtitle}, ${amount}`}
+      accessibilityLabel={[description, subtitle, amount].filter(Boolean).join(', ')}
       onPress={bookingId ? (): void => openBooking(bookingId) : undefined}
     />
   );
 }
 
-function describeTransaction(transaction: WalletTransaction, now: Date): { subtitle: string; amount: string } {
+function describeTransaction(transaction: WalletTransaction, now: Date): { subtitle: string; amount: string | null } {
   const { type, network, amountPesewas, createdAt } = transaction;
-  // The amount has no sign, since mobile money paid and the balance did not change.
+  // The amount column lists changes to the balance, which a purchase by mobile money is not.
   if (type === 'passPurchase' && network) {
     return {
-      subtitle: `${formatDay(createdAt, now)} · ${NETWORK_NAMES[network]}`,
-      amount: formatCedis(-amountPesewas),
+      subtitle: `${formatDay(createdAt, now)} · Paid ${formatCedis(-amountPesewas)} by ${NETWORK_NAMES[network]}`,
+      amount: null,
     };
   }
   return {

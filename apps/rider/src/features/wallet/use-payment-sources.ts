@@ -16,8 +16,8 @@ export function usePaymentSources({ campusId, pickupAt, isForGuest = false }: Pa
   const { data: passes = [] } = usePassesQuery();
 
   return {
-    balancePesewas: wallet?.balancePesewas ?? null,
-    availablePesewas: wallet?.availablePesewas ?? null,
+    wallet: wallet ?? null,
+    pickupAt: new Date(pickupAt).toISOString(),
     pass: isForGuest ? null : selectPass(passes, { campusId, pickupAt }),
   };
 }

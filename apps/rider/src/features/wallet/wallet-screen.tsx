@@ -11,8 +11,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivePasses } from '../passes/active-passes';
-import { PendingPaymentRow } from '../payments/pending-payment-row';
-import { refreshMoneyQueries, usePendingPaymentsQuery } from '../payments/queries';
+import { refreshMoneyQueries, useUnfinishedPaymentsQuery } from '../payments/queries';
+import { UnfinishedPaymentRow } from '../payments/unfinished-payment-row';
 import { useWalletTransactionsQuery } from '../payments/wallet-queries';
 import { BalanceCard } from './balance-card';
 import { TransactionRow } from './transaction-row';
@@ -21,7 +21,7 @@ export function WalletScreen(): ReactElement {
   const queryClient = useQueryClient();
   const now = useServerTime(MINUTE_MS);
   const transactionsQuery = useWalletTransactionsQuery();
-  const pendingPayments = usePendingPaymentsQuery().data ?? [];
+  const unfinishedPayments = useUnfinishedPaymentsQuery().data ?? [];
   const lastTransaction = transactionsQuery.data?.at(-1);
 
   const header = (
@@ -32,8 +32,8 @@ export function WalletScreen(): ReactElement {
         <ActivePasses />
         <SectionHeader title="Activity" />
       </View>
-      {pendingPayments.map((payment) => (
-        <PendingPaymentRow key={payment.id} payment={payment} />
+      {unfinishedPayments.map((payment) => (
+        <UnfinishedPaymentRow key={payment.id} payment={payment} hasDivider />
       ))}
     </>
   );
@@ -46,7 +46,7 @@ export function WalletScreen(): ReactElement {
         renderItem={(item) => <TransactionRow transaction={item} now={now} hasDivider={item !== lastTransaction} />}
         skeleton={<ListSkeleton accessibilityLabel="Loading activity" rowCount={3} />}
         emptyState={
-          pendingPayments.length > 0 ? (
+          unfinishedPayments.length > 0 ? (
             <View />
           ) : (
             <EmptyState

@@ -9,6 +9,7 @@ import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import {
   advanceToChargeOutcome,
   completePaymentPage,
+  createTestPassPayment,
   createTestTopUp,
   FAKE_PAYER_PHONES,
   submitPaymentDetails,
@@ -65,6 +66,47 @@ describe('Wallet', () => {
     await advanceClock(app, MINUTE_MS);
 
     expect(await screen.findByText('+GH₵50')).toBeOnTheScreen();
+  });
+});
+
+test('a pass bought by mobile money is not listed as a change to the balance', async () => {
+  await completePaymentPage(app, (await createTestPassPayment(app, rider, 'pass-7')).pageUrl);
+
+  await openScreen('/wallet');
+
+  expect(await screen.findByText('Today · Paid GH₵90 by MTN MoMo')).toBeOnTheScreen();
+  expect(screen.queryByText(/^−?GH₵90$/)).toBeNull();
+});
+
+describe('an unfinished payment', () => {
+  test.each(['/wallet', '/'])('that was declined stays at %s with its reason', async (path) => {
+    await completePaymentPage(app, (await createTestTopUp(rider, 2000)).pageUrl, { phone: FAKE_PAYER_PHONES.declined });
+
+    await openScreen(path);
+
+    expect(await screen.findByRole('button', { name: /^Top-up failed, There isn’t enough money/ })).toBeOnTheScreen();
+  });
+
+  test('that awaits a code leads to the page that takes it', async () => {
+    const { pageUrl } = await createTestTopUp(rider, 2000);
+    await submitPaymentDetails(pageUrl, { network: 'telecel' });
+    await openScreen('/wallet');
+
+    await pressButton('Top-up pending, Enter your code to finish, GH₵20');
+    await pressButton('Enter code');
+
+    expect(await findOpenedPageUrl()).toBe(pageUrl);
+  });
+
+  test('can be cancelled', async () => {
+    const payment = await createTestTopUp(rider, 2000);
+    await submitPaymentDetails(payment.pageUrl, { phone: FAKE_PAYER_PHONES.unanswered });
+    await openScreen(`/checkout/${payment.id}`);
+
+    await pressButton('Cancel payment');
+    await pressButton('Yes, cancel');
+
+    expect(await screen.findByText('Payment cancelled')).toBeOnTheScreen();
   });
 });
 

@@ -36,6 +36,8 @@ export interface BookingsTable {
   pickupCode: string;
   guestName: string | null;
   guestPhone: string | null;
+  /** The latest SMS to the guest was dropped by a cap, refused or reported as undelivered. */
+  hasGuestSmsFailed: Generated<boolean>;
   routineId: string | null;
   isGroup: Generated<boolean>;
   isAwaitingGroup: Generated<boolean>;
@@ -83,6 +85,8 @@ interface BookingChargesTable {
   sharePesewas: number;
   passCoverPesewas: number;
   amountDuePesewas: GeneratedAlways<number>;
+  /** The payer was told that the wallet will not cover this open charge. */
+  isCashExpected: Generated<boolean>;
   isCashFallback: Generated<boolean>;
   walletBalanceAfterPesewas: number | null;
   /** A copy of the booking's `endedAt`, so that one index pages a user's history. */

@@ -13,6 +13,7 @@ interface PaymentsTable {
   returnTarget: ReturnTarget;
   createdAt: Date;
   expiresAt: Date;
+  cancelledAt: Date | null;
 }
 
 export type PaymentRow = Selectable<PaymentsTable>;
@@ -30,6 +31,8 @@ interface PaymentAttemptsTable {
   /** Text for the payer: the instructions for the current step, or the reason for the decline. */
   message: string | null;
   codeSubmissionCount: Generated<number>;
+  /** The payer chose to use another number. The charge is still reconciled, and credited if it succeeds. */
+  isAbandoned: Generated<boolean>;
   createdAt: Date;
   polledAt: Date;
   reconcileAt: Date | null;

@@ -3,15 +3,18 @@ import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import type { BookingChargeRow } from '../../database/tables/bookings.ts';
-import { getWalletBalance } from '../wallet-records/queries.ts';
+import { listUnfundedBookingIds } from './open-wallet-charges.ts';
 import { passengerNameSelection } from './queries.ts';
 
 export type CashDue = Pick<CashCollection, 'cashDuePesewas' | 'cashChargeIds'>;
 
-/**
- * The charges that would be due in cash if the bookings were settled now, including wallet charges that would fall
- * back. Bookings that share a wallet are settled in the order of their last index in `bookingIds`.
- */
+/** True for a cash charge, and for an open wallet charge that would fall back to cash if it were settled now. */
+export async function isDueInCash(database: Database, charge: BookingChargeRow): Promise<boolean> {
+  if (charge.remainderMethod === 'cash') return true;
+  return (await listUnfundedBookingIds(database, charge.userId)).includes(charge.bookingId);
+}
+
+/** The charges that would be due in cash if the bookings were settled now. */
 export async function listExpectedCashCharges(database: Database, bookingIds: string[]): Promise<BookingChargeRow[]> {
   const charges = await database
     .selectFrom('bookingCharges')
@@ -19,16 +22,10 @@ export async function listExpectedCashCharges(database: Database, bookingIds: st
     .where('bookingId', 'in', bookingIds)
     .where('amountDuePesewas', '>', 0)
     .execute();
-  charges.sort((left, right) => bookingIds.lastIndexOf(left.bookingId) - bookingIds.lastIndexOf(right.bookingId));
 
   const cashCharges = [];
-  const debitedPesewasByUserId = new Map<string, number>();
   for (const charge of charges) {
-    const { userId, remainderMethod, amountDuePesewas } = charge;
-    const debitedPesewas = (debitedPesewasByUserId.get(userId) ?? 0) + amountDuePesewas;
-    const isCash = remainderMethod === 'cash' || (await getWalletBalance(database, userId)) < debitedPesewas;
-    if (isCash) cashCharges.push(charge);
-    else debitedPesewasByUserId.set(userId, debitedPesewas);
+    if (await isDueInCash(database, charge)) cashCharges.push(charge);
   }
   return cashCharges;
 }

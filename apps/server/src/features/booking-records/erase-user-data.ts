@@ -1,8 +1,6 @@
-import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
+import { ERASED_LOCATION } from '@campus-ride/domain/campuses/erased-location';
 import { sql } from 'kysely';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
-
-const ERASED_LOCATION: TripLocation = { kind: 'pin', pinId: null, name: 'Removed location', lat: 0, lng: 0 };
 
 /** A group's trip between listed stops stays in the history of its other members. Amounts stay for the ledger. */
 export async function eraseBookings({ database }: TransactionContext, userId: string): Promise<void> {

@@ -4,7 +4,13 @@ import { defineJob } from '../../jobs/job-definition.ts';
 
 export const bookingJobPayloadSchema = z.object({ bookingId: idSchema });
 
-/** Enqueued when a guest booking gets a driver, and when it ends without a completed ride. */
+/** A job because it locks bookings, and its cause holds a wallet's lock, which comes later in the lock order. */
+export const announceExpectedCashJob = defineJob({
+  name: 'announce-expected-cash',
+  payloadSchema: z.object({ userId: idSchema }),
+});
+
+/** Enqueued when a guest booking gets a driver, when its cash due changes, and when it ends without a completed ride. */
 export const sendGuestSmsJob = defineJob({ name: 'send-guest-sms', payloadSchema: bookingJobPayloadSchema });
 
 /** Enqueued when a booking loses its driver or ends. */

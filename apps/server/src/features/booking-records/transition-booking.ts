@@ -89,9 +89,8 @@ export async function transitionBooking(
   if (lockedBooking.driverId !== null && (event.type === 'rematch' || booking.endedAt !== null)) {
     await transaction.enqueueJob(endBookingCallsJob, { bookingId });
   }
-  if (booking.endedAt !== null) {
-    if (booking.routineId !== null) publishResourceChange(transaction, booking.riderId, 'routines');
-    if (booking.discountKind === 'wallet') publishResourceChange(transaction, booking.riderId, 'wallet');
+  if (booking.endedAt !== null && booking.routineId !== null) {
+    publishResourceChange(transaction, booking.riderId, 'routines');
   }
   return booking;
 }

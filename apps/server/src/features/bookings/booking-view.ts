@@ -4,11 +4,13 @@ import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { buildMemberLocations, buildOwnerLocations } from '../booking-records/location-views.ts';
+import { listUnfundedBookingIds } from '../booking-records/open-wallet-charges.ts';
 import { createBookingNotFoundError, type BookingAccess } from '../booking-records/queries.ts';
 
 type DriverColumns = BookingDriver['vehicle'] & { name: string | null; ratingSum: number; ratingCount: number };
 
-interface BookingViewRow extends BookingRow, Pick<Booking, 'charge' | 'starCount'> {
+interface BookingViewRow extends BookingRow, Pick<Booking, 'starCount'> {
+  charge: Omit<Booking['charge'], 'isCashExpected'>;
   driver: DriverColumns | null;
 }
 
@@ -61,7 +63,7 @@ function buildDriverView(driver: DriverColumns): BookingDriver {
 }
 
 // Socket messages have no response schema to strip private columns, so each field is listed.
-function buildBookingView(row: BookingViewRow, viewerId: string): Booking {
+function buildBookingView(row: BookingViewRow, viewerId: string, unfundedBookingIds: string[]): Booking {
   const isBooker = row.riderId === viewerId;
   return {
     id: row.id,
@@ -79,8 +81,9 @@ function buildBookingView(row: BookingViewRow, viewerId: string): Booking {
     baseFarePesewas: row.baseFarePesewas,
     farePesewas: row.farePesewas,
     discountKind: row.discountKind,
-    charge: row.charge,
+    charge: { ...row.charge, isCashExpected: unfundedBookingIds.includes(row.id) },
     guest: row.guestName !== null && row.guestPhone !== null ? { name: row.guestName, phone: row.guestPhone } : null,
+    hasGuestSmsFailed: row.hasGuestSmsFailed,
     routineId: row.routineId,
     isGroup: row.isGroup,
     isAwaitingGroup: row.isAwaitingGroup,
@@ -106,9 +109,13 @@ export async function listBookingViews(database: Database, viewerId: string, boo
   if (bookingIds.length === 0) return [];
 
   const rows = await listViewRows(database, viewerId, bookingIds);
+  const hasOpenWalletCharge = rows.some(
+    ({ charge }) => charge.status === 'pending' && charge.remainderMethod === 'wallet',
+  );
+  const unfundedBookingIds = hasOpenWalletCharge ? await listUnfundedBookingIds(database, viewerId) : [];
   return rows
     .toSorted((first, second) => bookingIds.indexOf(first.id) - bookingIds.indexOf(second.id))
-    .map((row) => buildBookingView(row, viewerId));
+    .map((row) => buildBookingView(row, viewerId, unfundedBookingIds));
 }
 
 export async function getBookingView(database: Database, { bookingId, userId }: BookingAccess): Promise<Booking> {

@@ -1,6 +1,7 @@
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingChargeRow, BookingRow } from '../../database/tables/bookings.ts';
+import { isDueInCash } from '../booking-records/cash-due.ts';
 import { updateCharge } from '../booking-records/charges.ts';
 import { buildOwnerLocations } from '../booking-records/location-views.ts';
 import { listCharges } from '../booking-records/queries.ts';
@@ -10,6 +11,7 @@ import { settleCharge } from '../ledger/settle-charge.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 import { releaseBooking } from '../offers/release-booking.ts';
 import { consumePasses } from '../pass-records/pass-reservations.ts';
+import { lockWallet } from '../wallet-records/queries.ts';
 
 /** The changes that turn a wallet charge into a cash charge. */
 export function buildCashFallback({ paymentMethod }: BookingChargeRow): Partial<BookingChargeRow> {
@@ -39,10 +41,13 @@ async function closeCharge(
   const { driverId } = booking;
   if (driverId === null) throw new Error(`completed booking ${booking.id} has no driverId`);
 
+  await lockWallet(transaction.database, charge.userId);
+  const isCash = isPaidInCash || (await isDueInCash(transaction.database, charge));
+
   const { dropOff } = charge.userId === booking.riderId ? buildOwnerLocations(booking) : booking;
   const { walletPaidPesewas, cashDuePesewas, balancePesewas } = await settleCharge(transaction, {
     ...charge,
-    remainderMethod: isPaidInCash ? 'cash' : charge.remainderMethod,
+    remainderMethod: isCash ? 'cash' : 'wallet',
     driverId,
     destinationName: dropOff.name,
   });

@@ -1,8 +1,13 @@
 import { buildPage, type Page, type PageQuery } from '@campus-ride/domain/api/pagination';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import { addMilliseconds, HOUR_MS } from '@campus-ride/domain/time/durations';
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import { listBookingViews } from './booking-view.ts';
+
+const RECENT_PERIOD_MS = 12 * HOUR_MS;
+// One own ride and three guests' rides can be open at once.
+const MAX_RECENT_BOOKING_COUNT = 4;
 
 async function getBookingPage(
   database: Database,
@@ -52,4 +57,18 @@ export async function listPastBookings(
     .limit(limit + 1)
     .execute();
   return getBookingPage(database, userId, buildPage(rows, limit));
+}
+
+export async function listRecentBookings(database: Database, userId: string, now: Date): Promise<Booking[]> {
+  const rows = await database
+    .selectFrom('bookingCharges')
+    .select('bookingId')
+    .where('userId', '=', userId)
+    .where('closedAt', '>', addMilliseconds(now, -RECENT_PERIOD_MS))
+    .orderBy('closedAt', 'desc')
+    .orderBy('bookingId', 'desc')
+    .limit(MAX_RECENT_BOOKING_COUNT)
+    .execute();
+  const bookingIds = rows.map((row) => row.bookingId);
+  return listBookingViews(database, userId, bookingIds);
 }

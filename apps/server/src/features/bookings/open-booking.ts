@@ -5,7 +5,6 @@ import type { Fare } from '@campus-ride/domain/fares/calculate-fare';
 import { calculateGroupShares } from '@campus-ride/domain/fares/group-shares';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
-import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { generateNumericCode } from '../auth/generate-numeric-code.ts';
 import { addCharge } from '../booking-records/charges.ts';
 import { lockCampus } from '../booking-records/lock-booking.ts';
@@ -58,10 +57,7 @@ function insertBooking({ database, now }: TransactionContext, newBooking: NewBoo
 export async function openBooking(transaction: TransactionContext, newBooking: NewBooking): Promise<void> {
   const { riderId, paymentMethod, remainderMethod, inviteeIds, fare } = newBooking;
   await lockCampus(transaction.database, newBooking.campusId);
-  if (fare.discountKind === 'wallet') {
-    await assertAvailableBalance(transaction.database, riderId, fare.farePesewas);
-    publishResourceChange(transaction, riderId, 'wallet');
-  }
+  if (fare.discountKind === 'wallet') await assertAvailableBalance(transaction.database, riderId, fare.farePesewas);
 
   const booking = await insertBooking(transaction, newBooking);
   await appendBookingEvent(transaction, booking, 'create');

@@ -4,6 +4,7 @@ import {
   createBookingEndpoint,
   getBookingEndpoint,
   listPastBookingsEndpoint,
+  listRecentBookingsEndpoint,
   listUpcomingBookingsEndpoint,
   rateBookingEndpoint,
   reportProblemEndpoint,
@@ -16,7 +17,7 @@ import { registerSocketRoute } from '../auth/register-socket-route.ts';
 import { getBookingView } from './booking-view.ts';
 import { cancelBooking } from './cancel-booking.ts';
 import { createBooking } from './create-booking.ts';
-import { listPastBookings, listUpcomingBookings } from './list-bookings.ts';
+import { listPastBookings, listRecentBookings, listUpcomingBookings } from './list-bookings.ts';
 import { rateBooking } from './rate-booking.ts';
 import { reportProblem } from './report-problem.ts';
 import { streamBooking } from './stream-booking.ts';
@@ -34,6 +35,10 @@ export function registerBookingRoutes(app: App, context: AppContext): void {
     handler: ({ user, query }) => listUpcomingBookings(database, user.id, query),
   });
   app.route({ ...listPastBookingsEndpoint, handler: ({ user, query }) => listPastBookings(database, user.id, query) });
+  app.route({
+    ...listRecentBookingsEndpoint,
+    handler: ({ user }) => listRecentBookings(database, user.id, context.clock.now()),
+  });
   app.route({
     ...getBookingEndpoint,
     handler: ({ user, params }) => getBookingView(database, { bookingId: params.id, userId: user.id }),

@@ -3,6 +3,7 @@ import type { CoreContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import type { CallRow } from '../../database/tables/calls.ts';
 import { userMessageTopic } from '../../realtime/user-messages.ts';
+import { recordMissedCall } from './missed-calls.ts';
 import { getCall } from './queries.ts';
 
 // A decline or a ring timeout on one device must not end a call that was answered on another.
@@ -37,6 +38,7 @@ export async function endCalls(
 export function endCall(context: CoreContext, userId: string, callId: string, reason: CallEndReason): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     const call = await getCall(transaction.database, userId, callId);
+    if (call.callerId === userId) await recordMissedCall(transaction, call.id);
     await endCalls(transaction, { id: call.id }, reason);
   });
 }

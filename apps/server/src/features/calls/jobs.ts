@@ -5,15 +5,22 @@ import { defineScheduledWorker, defineWorker, HOURLY_CRON, type JobWorker } from
 import { endBookingCallsJob } from '../booking-records/job-definitions.ts';
 import { endCalls } from './end-call.ts';
 import { endUnansweredCallJob } from './job-definitions.ts';
+import { recordMissedCall, clearMissedCalls } from './missed-calls.ts';
 
 const CALL_RETENTION_MS = 7 * DAY_MS;
 
 function endUnansweredCall(context: CoreContext, { callId }: { callId: string }): Promise<void> {
-  return runInTransaction(context, (transaction) => endCalls(transaction, { id: callId }, 'noAnswer'));
+  return runInTransaction(context, async (transaction) => {
+    await recordMissedCall(transaction, callId);
+    await endCalls(transaction, { id: callId }, 'noAnswer');
+  });
 }
 
 function endBookingCalls(context: CoreContext, { bookingId }: { bookingId: string }): Promise<void> {
-  return runInTransaction(context, (transaction) => endCalls(transaction, { bookingId }, 'hungUp'));
+  return runInTransaction(context, async (transaction) => {
+    await endCalls(transaction, { bookingId }, 'hungUp');
+    await clearMissedCalls(transaction, bookingId);
+  });
 }
 
 async function deleteExpiredCalls({ database, clock }: CoreContext): Promise<void> {

@@ -1,5 +1,6 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { Call } from '@campus-ride/domain/calls/schemas';
+import type { NotificationTarget } from '@campus-ride/domain/notifications/schemas';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import type { Database } from '../../database/schema.ts';
 import type { CallRow } from '../../database/tables/calls.ts';
@@ -37,6 +38,10 @@ export function isRingingFor(call: CallRow, userId: string): boolean {
 
 export function getPeerId(call: CallRow, userId: string): string {
   return call.callerId === userId ? call.calleeId : call.callerId;
+}
+
+export function buildCalleeTarget({ callerRole, bookingId }: CallRow): NotificationTarget {
+  return callerRole === 'driver' ? { type: 'booking', id: bookingId } : { type: 'drive' };
 }
 
 export async function getCallView(database: Database, call: CallRow, userId: string): Promise<Call> {

@@ -2,6 +2,7 @@ import {
   answerCallEndpoint,
   endCallEndpoint,
   getIncomingCallEndpoint,
+  listMissedCallsEndpoint,
   startCallEndpoint,
 } from '@campus-ride/domain/calls/endpoints';
 import type { IceConfiguration } from '@campus-ride/domain/calls/schemas';
@@ -10,6 +11,7 @@ import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
 import { answerCall } from './answer-call.ts';
 import { endCall } from './end-call.ts';
+import { listMissedCalls } from './missed-calls.ts';
 import { findIncomingCall } from './queries.ts';
 import { startCall } from './start-call.ts';
 
@@ -32,6 +34,7 @@ export function registerCallRoutes(app: App, context: AppContext): void {
     ...getIncomingCallEndpoint,
     handler: async ({ user }) => ({ call: await findIncomingCall(context.database, user.id, context.clock.now()) }),
   });
+  app.route({ ...listMissedCallsEndpoint, handler: ({ user }) => listMissedCalls(context.database, user.id) });
   app.route({
     ...answerCallEndpoint,
     handler: async ({ user, params }) => {

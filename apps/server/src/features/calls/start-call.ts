@@ -12,7 +12,8 @@ import { getBooking, getPayerBooking } from '../booking-records/queries.ts';
 import { enqueuePush } from '../notifications/send-push.ts';
 import { endCalls } from './end-call.ts';
 import { endUnansweredCallJob } from './job-definitions.ts';
-import { findCall, getCallView, isRingingFor, listOpenCalls } from './queries.ts';
+import { clearMissedCalls } from './missed-calls.ts';
+import { buildCalleeTarget, findCall, getCallView, isRingingFor, listOpenCalls } from './queries.ts';
 
 const CALL_RATE_LIMIT: RateLimit = { name: 'calls', maxCount: 15, windowMs: 10 * MINUTE_MS };
 
@@ -50,7 +51,7 @@ async function endAbandonedCalls(transaction: TransactionContext, callerId: stri
 }
 
 async function ringCallee(transaction: TransactionContext, call: CallRow): Promise<void> {
-  const { id, bookingId, calleeId, callerRole, expiresAt } = call;
+  const { id, calleeId, callerRole, expiresAt } = call;
   const calleeView = await getCallView(transaction.database, call, calleeId);
 
   transaction.publishAfterCommit(userMessageTopic, calleeId, { type: 'callIncoming', call: calleeView });
@@ -58,7 +59,7 @@ async function ringCallee(transaction: TransactionContext, call: CallRow): Promi
   await enqueuePush(transaction, calleeId, {
     title: `${calleeView.peerName} is calling`,
     body: `Tap to answer your ${callerRole}.`,
-    target: callerRole === 'driver' ? { type: 'booking', id: bookingId } : { type: 'drive' },
+    target: buildCalleeTarget(call),
     channel: 'calls',
     expiresAt,
   });
@@ -76,6 +77,7 @@ export function startCall(context: CoreContext, callerId: string, request: CallR
     await endAbandonedCalls(transaction, callerId);
     await assertParticipantsIdle(transaction, participants);
     await enforceRateLimit(database, CALL_RATE_LIMIT, callerId, now);
+    await clearMissedCalls(transaction, request.bookingId);
 
     const call = await database
       .insertInto('calls')

@@ -4,7 +4,6 @@ import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { GroupInviteRow } from '../../database/tables/groups.ts';
-import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { calculateChargeAmounts, removeCharge, updateCharge } from '../booking-records/charges.ts';
 import { listCharges } from '../booking-records/queries.ts';
 import { updateBooking } from '../booking-records/update-booking.ts';
@@ -76,7 +75,6 @@ export async function dropSeats(
     isAwaitingGroup: true,
     lateRiderIds: [],
   });
-  if (fare.discountKind === 'wallet') publishResourceChange(transaction, booking.riderId, 'wallet');
 
   await redistributeShares(transaction, booking);
   await requestConfirmation(transaction, booking, calculateRequoteDeadline(group, now));

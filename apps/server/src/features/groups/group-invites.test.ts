@@ -208,3 +208,22 @@ test('marks an invite as paid once its share is collected', async ({ app }) => {
 
   expect((await fetchGroup(esi, booking)).members).toMatchObject([{ status: 'paid' }, { status: 'accepted' }]);
 });
+
+describe('a notification about a ride tomorrow names the date', () => {
+  const scheduledFor = '2027-01-12T07:30:00.000Z';
+
+  test('of the pickup in an invite', async ({ app }) => {
+    const { esi } = await createTestGroup(app, await createTestRider(app), { scheduledFor });
+
+    expect((await fetchNotifications(esi, 'groupInvite'))[0].body).toContain('Tue 12 Jan, 7:30 am');
+  });
+
+  test('of the deadline in a re-quote', async ({ app }) => {
+    const organiser = await createTestRider(app);
+    const { esi } = await createTestGroup(app, organiser, { scheduledFor });
+
+    await declineTestInvite(esi);
+
+    expect((await fetchNotifications(organiser, 'requote'))[0].body).toContain('by Tue 12 Jan, 7:25 am');
+  });
+});

@@ -6,7 +6,12 @@ import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { BookingGroupRow, GroupInviteRow } from '../../database/tables/groups.ts';
 import { getUser } from '../auth/queries.ts';
 import { buildMemberLocations } from '../booking-records/location-views.ts';
-import { getBooking, getPayerBooking, type BookingAccess } from '../booking-records/queries.ts';
+import {
+  createBookingNotFoundError,
+  getBooking,
+  getPayerBooking,
+  type BookingAccess,
+} from '../booking-records/queries.ts';
 import { formatMemberName } from '../group-records/format-member-name.ts';
 import { getGroup, getInvite, listInvites, listReceivedInvites, type InviteKey } from '../group-records/queries.ts';
 
@@ -74,6 +79,13 @@ export async function getGroupView(database: Database, access: BookingAccess): P
 
 export async function getInviteView(database: Database, inviteKey: InviteKey): Promise<GroupInvite> {
   return buildInviteView(database, await getInvite(database, inviteKey));
+}
+
+export async function getBookingInviteView(database: Database, access: BookingAccess): Promise<GroupInvite> {
+  const invites = await listInvites(database, access.bookingId);
+  const invite = invites.find(({ inviteeId }) => inviteeId === access.userId);
+  if (!invite) throw createBookingNotFoundError(access.bookingId);
+  return buildInviteView(database, invite);
 }
 
 export async function listInviteViews(database: Database, inviteeId: string): Promise<GroupInvite[]> {

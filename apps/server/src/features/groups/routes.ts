@@ -1,4 +1,5 @@
 import {
+  getBookingInviteEndpoint,
   getGroupEndpoint,
   getGroupInviteEndpoint,
   listGroupInvitesEndpoint,
@@ -7,7 +8,7 @@ import {
 import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
 import { registerGroupActionRoutes } from './action-routes.ts';
-import { getGroupView, getInviteView, listInviteViews } from './group-views.ts';
+import { getBookingInviteView, getGroupView, getInviteView, listInviteViews } from './group-views.ts';
 import { lookUpInvitee } from './look-up-invitee.ts';
 
 export function registerGroupRoutes(app: App, context: AppContext): void {
@@ -22,6 +23,10 @@ export function registerGroupRoutes(app: App, context: AppContext): void {
   app.route({
     ...getGroupInviteEndpoint,
     handler: ({ user, params }) => getInviteView(database, { inviteId: params.id, inviteeId: user.id }),
+  });
+  app.route({
+    ...getBookingInviteEndpoint,
+    handler: ({ user, params }) => getBookingInviteView(database, { bookingId: params.id, userId: user.id }),
   });
   registerGroupActionRoutes(app, context);
 }

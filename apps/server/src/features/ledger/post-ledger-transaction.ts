@@ -4,7 +4,7 @@ import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import type { LedgerAccount, LedgerTransactionType } from '../../database/tables/wallet.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
-import { refreshExpectedCash } from './refresh-expected-cash.ts';
+import { refreshExpectedCash } from '../booking-records/refresh-expected-cash.ts';
 
 /** The ledger accepts one transaction per cause. */
 export interface LedgerCause {

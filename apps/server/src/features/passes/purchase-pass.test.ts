@@ -1,11 +1,18 @@
 import { listPassProductsEndpoint, purchasePassEndpoint } from '@campus-ride/domain/passes/endpoints';
 import { DAY_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { test as serverTest } from '@campus-ride/test-support/server-test';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
-import { buildTestPassPurchase, creditTestWallet, fetchBalance, fetchPasses } from '@campus-ride/test-support/wallet';
-import { expect } from 'vitest';
+import {
+  buildTestPassPurchase,
+  creditTestWallet,
+  fetchBalance,
+  fetchPasses,
+  grantTestPass,
+} from '@campus-ride/test-support/wallet';
+import { describe, expect } from 'vitest';
 
 /** `rider` has a balance of 20,000 pesewas. */
 const test = serverTest.extend<{ rider: TestUser }>({
@@ -79,4 +86,27 @@ test('starts a new pass after the previous one expired', async ({ app, rider }) 
   await purchaseProduct(app, rider, 'pass-7');
 
   expect(await fetchPasses(rider)).toMatchObject([{ dayCount: 7, expiresAt: '2027-01-28T09:41:00.000Z' }]);
+});
+
+describe('a ride that was reserved on a bundle', () => {
+  test('uses an unlimited pass that was bought since', async ({ app }) => {
+    const rider = await createTestRider(app);
+    await grantTestPass(app, rider, { rideCount: 3 });
+    const booking = await createTestBooking(app, rider, { paymentMethod: 'pass' });
+    await grantTestPass(app, rider, { dayCount: 7 });
+
+    await completeTestRide(app, booking);
+
+    expect((await fetchPasses(rider))[0]).toMatchObject({ ridesLeft: 3, reservedRideCount: 0 });
+  });
+
+  test('stays on the bundle if the new pass ends before its pickup', async ({ app }) => {
+    const rider = await createTestRider(app);
+    await grantTestPass(app, rider, { rideCount: 3 });
+    await createTestBooking(app, rider, { paymentMethod: 'pass', leadTimeMs: 8 * DAY_MS });
+
+    await grantTestPass(app, rider, { dayCount: 7 });
+
+    expect((await fetchPasses(rider))[0]).toMatchObject({ reservedRideCount: 1 });
+  });
 });

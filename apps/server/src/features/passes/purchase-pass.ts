@@ -3,10 +3,10 @@ import type { PassPurchase } from '@campus-ride/domain/passes/schemas';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { claimRequestId } from '../../idempotency/request-outcomes.ts';
 import { hasLedgerTransaction, postLedgerTransaction, type LedgerCause } from '../ledger/post-ledger-transaction.ts';
-import { grantPass } from '../pass-records/grant-pass.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
 import { assertAvailableBalance } from '../wallet/available-balance.ts';
 import { getProductForPurchase } from './get-product-for-purchase.ts';
+import { grantPass } from './grant-pass.ts';
 
 /** Pays from the wallet balance. A replay of `purchase.id` does nothing. */
 export async function purchasePass(

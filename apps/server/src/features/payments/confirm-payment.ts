@@ -5,6 +5,7 @@ import type { PaymentAttemptRow } from '../../database/tables/payments.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { callGateway } from './call-gateway.ts';
 import { creditPayment } from './credit-payment.ts';
+import { notifyPaymentFailure } from './notify-payment-failure.ts';
 import { CURRENCY, type ChargeVerification } from './payment-gateway.ts';
 import { findAttempt, getPayment } from './queries.ts';
 import { saveChargeProgress } from './save-charge-progress.ts';
@@ -31,13 +32,17 @@ async function applySuccess(
   context.logger.error({ reference, amountPesewas, received }, 'charge amount or currency differs from the payment');
   const message = `The amount paid didn’t match. Text your campus operator this reference: ${reference}`;
   return runInTransaction(context, async (transaction) => {
-    await transaction.database
+    const mismatchedAttempt = await transaction.database
       .updateTable('paymentAttempts')
       .set({ status: 'mismatched', message, reconcileAt: null })
       .where('reference', '=', reference)
-      .where('status', '!=', 'succeeded')
-      .execute();
+      .where('status', 'not in', ['succeeded', 'mismatched'])
+      .returning(['paymentId', 'reference'])
+      .executeTakeFirst();
+    if (!mismatchedAttempt) return;
+
     publishResourceChange(transaction, userId, 'payments');
+    await notifyPaymentFailure(transaction, mismatchedAttempt);
   });
 }
 

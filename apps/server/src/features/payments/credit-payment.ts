@@ -7,7 +7,7 @@ import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { postLedgerTransaction } from '../ledger/post-ledger-transaction.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
-import { grantPass } from '../pass-records/grant-pass.ts';
+import { grantPass } from '../passes/grant-pass.ts';
 import { recordRefundDue } from '../refunds/refunds-due.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
 import { getPayment } from './queries.ts';

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { AppContext } from '../../context.ts';
 import { createPageErrorHandler } from '../../http/handle-error.ts';
 import { sendPage } from '../../pages/send-page.ts';
+import { abandonPaymentAttempt } from './cancel-payment.ts';
 import { buildPagePath } from './payment-view.ts';
 import { pollPayment } from './poll-payment.ts';
 import { findLastPayer, findPayment, type PaymentState } from './queries.ts';
@@ -68,11 +69,18 @@ async function submitCode(context: AppContext, { payment, body, reply }: PageReq
   return sendPaymentPage(reply.status(400), context.config, await pollPayment(context, payment), { errors });
 }
 
+async function changeNumber(context: AppContext, { payment, reply }: PageRequest): Promise<FastifyReply> {
+  await abandonPaymentAttempt(context, payment);
+  return reply.redirect(buildPagePath(payment), 303);
+}
+
 const PAGE_ROUTES = [
   { method: 'GET', url: '/pay/:pageToken', handleRequest: showPage },
   { method: 'POST', url: '/pay/:pageToken', handleRequest: submitDetails },
   { method: 'GET', url: '/pay/:pageToken/code', handleRequest: showPage },
   { method: 'POST', url: '/pay/:pageToken/code', handleRequest: submitCode },
+  { method: 'POST', url: '/pay/:pageToken/change-number', handleRequest: changeNumber },
+  { method: 'GET', url: '/pay/:pageToken/change-number', handleRequest: showPage },
 ] as const;
 
 /** Adds a form body parser to `scope`. */

@@ -1,18 +1,28 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { PaymentStatus } from '@campus-ride/domain/payments/schemas';
 import type { Database } from '../../database/schema.ts';
 import type { PaymentAttemptRow, PaymentRow } from '../../database/tables/payments.ts';
 
+const DEFAULT_DECLINE_REASON = 'Your mobile money network declined the payment.';
+
 export interface PaymentState extends PaymentRow {
   status: PaymentStatus;
-  /** The attempt that succeeded, or else the latest one. */
+  /** The attempt that took the payer's money, or else the latest one. */
   attempt: PaymentAttemptRow | undefined;
 }
 
 function derivePaymentStatus(payment: PaymentRow, attempt: PaymentAttemptRow | undefined, now: Date): PaymentStatus {
   if (attempt?.status === 'succeeded') return 'succeeded';
+  // The payer's money was taken, so neither time nor a cancellation hides it.
+  if (attempt?.status === 'mismatched') return 'declined';
+  if (payment.cancelledAt !== null) return 'cancelled';
   if (now >= payment.expiresAt) return 'expired';
-  if (!attempt) return 'created';
-  return attempt.status === 'declined' || attempt.status === 'mismatched' ? 'declined' : 'pending';
+  if (!attempt || attempt.isAbandoned) return 'created';
+  return attempt.status === 'declined' ? 'declined' : 'pending';
+}
+
+export function findDeclineReason({ status, attempt }: PaymentState): string | null {
+  return status === 'declined' ? (attempt?.message ?? DEFAULT_DECLINE_REASON) : null;
 }
 
 async function getPaymentState(database: Database, payment: PaymentRow, now: Date): Promise<PaymentState> {
@@ -22,7 +32,10 @@ async function getPaymentState(database: Database, payment: PaymentRow, now: Dat
     .where('paymentId', '=', payment.id)
     .orderBy('attemptNumber')
     .execute();
-  const attempt = attempts.find(({ status }) => status === 'succeeded') ?? attempts.at(-1);
+  const attempt =
+    attempts.find(({ status }) => status === 'succeeded') ??
+    attempts.find(({ status }) => status === 'mismatched') ??
+    attempts.at(-1);
   return { ...payment, attempt, status: derivePaymentStatus(payment, attempt, now) };
 }
 
@@ -44,21 +57,42 @@ export async function getPayment(database: Database, id: string, now: Date): Pro
   return getPaymentState(database, payment, now);
 }
 
-/** Newest first. */
-export async function listPendingPayments(database: Database, userId: string, now: Date): Promise<PaymentState[]> {
-  const unexpiredPayments = await database
+/** Throws NOT_FOUND unless the payment belongs to `userId`. */
+export async function getOwnPayment(
+  database: Database,
+  { id, userId }: Pick<PaymentRow, 'id' | 'userId'>,
+  now: Date,
+): Promise<PaymentState> {
+  const payment = await findPayment(database, { id }, now);
+  if (payment?.userId !== userId) throw new ApiError('NOT_FOUND', `payment ${id} does not exist`);
+  return payment;
+}
+
+/** The user's pending and declined payments, newest first. */
+export async function listUnfinishedPayments(database: Database, userId: string, now: Date): Promise<PaymentState[]> {
+  const rows = await database
     .selectFrom('payments')
     .selectAll()
     .where('userId', '=', userId)
-    .where('expiresAt', '>', now)
+    .where((builder) =>
+      builder.or([
+        builder('expiresAt', '>', now),
+        builder.exists(
+          builder
+            .selectFrom('paymentAttempts')
+            .whereRef('paymentId', '=', 'payments.id')
+            .where('paymentAttempts.status', '=', 'mismatched'),
+        ),
+      ]),
+    )
     .orderBy('expiresAt', 'desc')
     .execute();
-  const payments = await Array.fromAsync(unexpiredPayments, (payment) => getPaymentState(database, payment, now));
-  return payments.filter(({ status }) => status === 'pending');
+  const payments = await Array.fromAsync(rows, (payment) => getPaymentState(database, payment, now));
+  return payments.filter(({ status }) => status === 'pending' || status === 'declined');
 }
 
 export async function hasPendingPayment(database: Database, userId: string, now: Date): Promise<boolean> {
-  return (await listPendingPayments(database, userId, now)).length > 0;
+  return (await listUnfinishedPayments(database, userId, now)).some(({ status }) => status === 'pending');
 }
 
 export function findAttempt(database: Database, reference: string): Promise<PaymentAttemptRow | undefined> {

@@ -1,17 +1,18 @@
-import { ApiError } from '@campus-ride/domain/api/api-error';
 import {
+  cancelPaymentEndpoint,
   createPaymentEndpoint,
   getPaymentEndpoint,
-  listPendingPaymentsEndpoint,
+  listUnfinishedPaymentsEndpoint,
 } from '@campus-ride/domain/payments/endpoints';
 import type { AppContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import type { App } from '../../http/fastify-app.ts';
+import { cancelPayment } from './cancel-payment.ts';
 import { createPayment } from './create-payment.ts';
 import { registerPaymentPageRoutes } from './page-routes.ts';
 import { buildPaymentView } from './payment-view.ts';
 import { pollPayment } from './poll-payment.ts';
-import { findPayment, listPendingPayments } from './queries.ts';
+import { getOwnPayment, listUnfinishedPayments } from './queries.ts';
 import { registerWebhookRoute } from './webhook-route.ts';
 
 export function registerPaymentRoutes(app: App, context: AppContext): void {
@@ -25,18 +26,24 @@ export function registerPaymentRoutes(app: App, context: AppContext): void {
     },
   });
   app.route({
-    ...listPendingPaymentsEndpoint,
+    ...listUnfinishedPaymentsEndpoint,
     handler: async ({ user }) => {
-      const payments = await listPendingPayments(database, user.id, clock.now());
+      const payments = await listUnfinishedPayments(database, user.id, clock.now());
       return { payments: payments.map((payment) => buildPaymentView(config, payment)) };
     },
   });
   app.route({
     ...getPaymentEndpoint,
     handler: async ({ user, params }) => {
-      const payment = await findPayment(database, { id: params.id }, clock.now());
-      if (payment?.userId !== user.id) throw new ApiError('NOT_FOUND', `payment ${params.id} does not exist`);
+      const payment = await getOwnPayment(database, { id: params.id, userId: user.id }, clock.now());
       return buildPaymentView(config, await pollPayment(context, payment));
+    },
+  });
+  app.route({
+    ...cancelPaymentEndpoint,
+    handler: async ({ user, params }) => {
+      const payment = await getOwnPayment(database, { id: params.id, userId: user.id }, clock.now());
+      return buildPaymentView(config, await cancelPayment(context, payment));
     },
   });
 

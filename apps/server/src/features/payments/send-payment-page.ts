@@ -6,8 +6,9 @@ import { MOBILE_MONEY_NAMES } from '@campus-ride/domain/wallet/mobile-money-netw
 import type { FastifyReply } from 'fastify';
 import type { AppConfig } from '../../context.ts';
 import { sendPage } from '../../pages/send-page.ts';
-import { buildPagePath, buildReturnUrl, findDeclineReason } from './payment-view.ts';
-import type { PaymentState } from './queries.ts';
+import { canAbandonAttempt } from './cancel-payment.ts';
+import { buildPagePath, buildReturnUrl } from './payment-view.ts';
+import { findDeclineReason, type PaymentState } from './queries.ts';
 import { canStartAttempt } from './start-payment-attempt.ts';
 
 /** What the payer submitted, with the text of each field's error. */
@@ -38,6 +39,7 @@ export function sendPaymentPage(
     values: form.values ?? { network: attempt?.network ?? '', phone: formatPhoneNumber(attempt?.phone ?? '') },
     errors: form.errors ?? {},
     isAwaitingApproval: attempt?.status === 'awaitingApproval',
+    canChangeNumber: canAbandonAttempt(payment),
     instructions: attempt?.message,
     declineReason: findDeclineReason(payment),
     pagePath: buildPagePath(payment),

@@ -17,9 +17,13 @@ type Payer = Pick<ChargeRequest, 'network' | 'phone'>;
 const MAX_ATTEMPT_COUNT = 5;
 const FIRST_RECONCILIATION_DELAY_MS = 10 * SECOND_MS;
 
-export function canStartAttempt({ status, attempt }: PaymentState): boolean {
-  if (!attempt) return status === 'created';
-  return status === 'declined' && attempt.status === 'declined' && attempt.attemptNumber < MAX_ATTEMPT_COUNT;
+export function hasAttemptsLeft({ attempt }: PaymentState): boolean {
+  return (attempt?.attemptNumber ?? 0) < MAX_ATTEMPT_COUNT;
+}
+
+export function canStartAttempt(payment: PaymentState): boolean {
+  const isRetryable = payment.status === 'declined' && payment.attempt?.status === 'declined';
+  return (payment.status === 'created' || isRetryable) && hasAttemptsLeft(payment);
 }
 
 async function insertAttempt(

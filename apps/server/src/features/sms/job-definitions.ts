@@ -9,6 +9,9 @@ const payloadSchema = z.object({ messageId: idSchema });
 
 export const markSmsFailedJob = defineJob({ name: 'mark-sms-failed', payloadSchema, isUrgent: true });
 
+/** Enqueued when an SMS to a guest is delivered or fails. */
+export const applyGuestSmsReportJob = defineJob({ name: 'apply-guest-sms-report', payloadSchema });
+
 export const sendSmsJob = defineJob({
   name: 'send-sms',
   payloadSchema,

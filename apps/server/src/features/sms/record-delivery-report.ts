@@ -2,7 +2,7 @@ import type { CoreContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import type { SmsStatus } from '../../database/tables/sms.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
-import { selectSendJob } from './job-definitions.ts';
+import { applyGuestSmsReportJob, selectSendJob } from './job-definitions.ts';
 import type { DeliveryReport } from './sms-sender.ts';
 
 // Reports arrive in any order, so a status replaces only a less conclusive one.
@@ -46,6 +46,9 @@ async function replaceStatus(
 
   await releaseFollowingSms(transaction, report);
   if (message.purpose === 'sos' && message.accountId) publishResourceChange(transaction, message.accountId, 'sos');
+  if (message.purpose === 'guest' && report.status !== 'sent') {
+    await transaction.enqueueJob(applyGuestSmsReportJob, { messageId: report.messageId });
+  }
 }
 
 /** Marks the message as failed, unless the gateway has already accepted it. */

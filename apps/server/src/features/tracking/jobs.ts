@@ -2,7 +2,8 @@ import { addMilliseconds } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
 import { defineScheduledWorker, defineWorker, HOURLY_CRON, type JobWorker } from '../../jobs/job-worker.ts';
 import { sendGuestSmsJob } from '../booking-records/job-definitions.ts';
-import { sendGuestSms } from './send-guest-sms.ts';
+import { applyGuestSmsReportJob } from '../sms/job-definitions.ts';
+import { applyGuestSmsReport, sendGuestSms } from './send-guest-sms.ts';
 import { LINK_LIFETIME_AFTER_RIDE_MS } from './tracking-links.ts';
 
 async function deleteExpiredLinks({ database, clock }: CoreContext): Promise<void> {
@@ -16,5 +17,6 @@ async function deleteExpiredLinks({ database, clock }: CoreContext): Promise<voi
 
 export const trackingWorkers: JobWorker[] = [
   defineWorker(sendGuestSmsJob, sendGuestSms),
+  defineWorker(applyGuestSmsReportJob, applyGuestSmsReport),
   defineScheduledWorker('delete-expired-tracking-links', HOURLY_CRON, deleteExpiredLinks),
 ];

@@ -1,16 +1,17 @@
 import { cancelAssignmentEndpoint } from '@campus-ride/domain/dispatch/endpoints';
-import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
-import { cancelTestBooking, createTestBooking } from '@campus-ride/test-support/bookings';
+import { cancelTestBooking, createTestBooking, fetchBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { acceptTestOffer, createTestDriver } from '@campus-ride/test-support/drivers';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
 import { fetchPageHtml, getSmsLink, listSmsTexts } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
+import { reportFirstSms } from '@campus-ride/test-support/sms-reports';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { sendGuestSms } from './send-guest-sms.ts';
 
 const guest = { name: 'Kofi Boateng', phone: '+233201112222' };
@@ -80,8 +81,21 @@ test('reports a cancellation', async ({ app }) => {
   await cancelTestBooking(rider, booking);
 
   expect((await listSmsTexts(app, guest.phone))[1]).toBe(
-    'Campus Ride: the ride Ama Owusu booked for you from Unity Hall to Main Library was cancelled. Nothing to pay.',
+    'Campus Ride: the ride Ama Owusu booked for you from Unity Hall to Main Library on Mon 11 Jan, 9:41 am was cancelled. Nothing to pay.',
   );
+});
+
+test('names the pickup date of a cancelled scheduled ride', async ({ app }) => {
+  const rider = await createTestRider(app);
+
+  await cancelTestBooking(
+    rider,
+    await createTestBooking(app, rider, { guest, scheduledFor: '2027-01-13T07:30:00.000Z' }),
+  );
+
+  expect(await listSmsTexts(app, guest.phone)).toEqual([
+    expect.stringContaining('on Wed 13 Jan, 7:30 am was cancelled'),
+  ]);
 });
 
 test('reports that no driver was found', async ({ app }) => {
@@ -102,4 +116,45 @@ test('tells the booker when a cap drops the text', async ({ app }) => {
   const rider = await runBookAndCancelLoop(app, 13);
 
   expect(await fetchNotifications(rider, 'guestSmsRefused')).toMatchObject([{ title: 'We couldn’t text Kofi' }]);
+});
+
+test('tells the booker when the gateway refuses every attempt', async ({ app }) => {
+  app.context.logger.level = 'silent';
+  app.smsSender.refusedRecipients.add(guest.phone);
+  const rider = await runBookAndCancelLoop(app, 1);
+
+  await advanceClock(app, 10 * MINUTE_MS);
+
+  expect(await fetchNotifications(rider, 'guestSmsRefused')).toMatchObject([
+    { body: 'Our text didn’t reach 020 111 2222. Please pass on the ride’s details yourself.' },
+  ]);
+});
+
+describe('a delivery report', () => {
+  test('of a failure is shown on the booking', async ({ app }) => {
+    const { rider, booking } = await createMatchedRide(app, { guest });
+
+    await reportFirstSms(app, guest.phone, 'failed');
+
+    expect((await fetchBooking(rider, booking)).hasGuestSmsFailed).toBe(true);
+  });
+
+  test('of a late delivery clears the failure', async ({ app }) => {
+    const { rider, booking } = await createMatchedRide(app, { guest });
+    await reportFirstSms(app, guest.phone, 'failed');
+
+    await reportFirstSms(app, guest.phone, 'delivered');
+
+    expect((await fetchBooking(rider, booking)).hasGuestSmsFailed).toBe(false);
+  });
+
+  test('about a superseded SMS is ignored', async ({ app }) => {
+    const { rider, booking } = await createMatchedRide(app, { guest });
+    await runDueJobs(app);
+    await cancelTestBooking(rider, booking);
+
+    await reportFirstSms(app, guest.phone, 'failed');
+
+    expect((await fetchBooking(rider, booking)).hasGuestSmsFailed).toBe(false);
+  });
 });

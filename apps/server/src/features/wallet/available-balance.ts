@@ -1,6 +1,6 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { Database, DatabaseTransaction } from '../../database/schema.ts';
-import { sumReservedFares } from '../booking-records/open-wallet-charges.ts';
+import { listOpenWalletCharges } from '../booking-records/open-wallet-charges.ts';
 import { getWalletBalance, lockWallet } from '../wallet-records/queries.ts';
 
 /**
@@ -8,7 +8,9 @@ import { getWalletBalance, lockWallet } from '../wallet-records/queries.ts';
  * discount or a pass, the bookings would fall back to cash and keep the discount.
  */
 export async function getAvailableBalance(database: Database, userId: string): Promise<number> {
-  const reservedPesewas = await sumReservedFares(database, userId);
+  const reservedPesewas = (await listOpenWalletCharges(database, userId))
+    .filter((charge) => charge.isReserved)
+    .reduce((sum, charge) => sum + charge.amountDuePesewas, 0);
   return Math.max(0, (await getWalletBalance(database, userId)) - reservedPesewas);
 }
 

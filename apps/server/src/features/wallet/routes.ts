@@ -1,6 +1,7 @@
 import { getWalletEndpoint, listWalletTransactionsEndpoint } from '@campus-ride/domain/wallet/endpoints';
 import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
+import { listOpenWalletCharges } from '../booking-records/open-wallet-charges.ts';
 import { getWalletBalance, listWalletTransactions } from '../wallet-records/queries.ts';
 import { getAvailableBalance } from './available-balance.ts';
 
@@ -10,6 +11,7 @@ export function registerWalletRoutes(app: App, { database }: AppContext): void {
     handler: async ({ user }) => ({
       balancePesewas: await getWalletBalance(database, user.id),
       availablePesewas: await getAvailableBalance(database, user.id),
+      openCharges: await listOpenWalletCharges(database, user.id),
     }),
   });
   app.route({

@@ -2,7 +2,29 @@ import type { PassProduct } from '@campus-ride/domain/passes/schemas';
 import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
-import { listActivePasses } from './queries.ts';
+import { getPickupTime } from '../booking-records/booking-times.ts';
+import { listOpenBookings } from '../booking-records/queries.ts';
+import { findUsablePass, listActivePasses } from '../pass-records/queries.ts';
+
+/** Each open booking that an unlimited pass now covers stops holding a bundle's ride. */
+async function releaseCoveredBundleRides(transaction: TransactionContext, userId: string): Promise<void> {
+  const { database } = transaction;
+
+  for (const booking of await listOpenBookings(database, userId)) {
+    const pass = await findUsablePass(database, {
+      userId,
+      campusId: booking.campusId,
+      pickupAt: getPickupTime(booking),
+    });
+    if (pass?.kind !== 'pass') continue;
+
+    await database
+      .updateTable('passReservations')
+      .set({ passId: pass.id })
+      .where((builder) => builder.and({ bookingId: booking.id, userId }))
+      .execute();
+  }
+}
 
 /** Adds a bundle, starts a pass, or extends the campus's active pass. The caller holds `lockWallet`. */
 export async function grantPass(transaction: TransactionContext, userId: string, product: PassProduct): Promise<void> {
@@ -35,4 +57,5 @@ export async function grantPass(transaction: TransactionContext, userId: string,
       .values({ ...passValues, ...validity })
       .execute();
   }
+  await releaseCoveredBundleRides(transaction, userId);
 }

@@ -1,0 +1,45 @@
+import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { ActionBanner } from '@campus-ride/ui/components/states/action-banner';
+import { router } from 'expo-router';
+import Banknote from 'lucide-react-native/icons/banknote';
+import type { ReactElement } from 'react';
+import { useDismissals } from '../dismissals/use-dismissals';
+import { formatRideSubject } from './format-booking';
+import { useBookingsQuery } from './queries';
+
+interface ExpectedCashBannerProps {
+  booking: Booking;
+  onDismiss?: () => void;
+}
+
+/** Renders nothing unless `booking` is a wallet ride that will be cash. */
+export function ExpectedCashBanner({ booking, onDismiss }: ExpectedCashBannerProps): ReactElement | null {
+  const { isCashExpected, amountDuePesewas } = booking.charge;
+
+  if (!isCashExpected) return null;
+  return (
+    <ActionBanner
+      icon={Banknote}
+      title="Your wallet is too low"
+      message={`${formatRideSubject(booking)} will be ${formatCedis(amountDuePesewas)} in cash`}
+      actionLabel="Top up"
+      onPress={() => router.navigate({ pathname: '/top-up', params: { shortfallPesewas: amountDuePesewas } })}
+      onDismiss={onDismiss}
+    />
+  );
+}
+
+export function ExpectedCashBanners(): ReactElement[] {
+  const { data: bookings = [] } = useBookingsQuery('upcoming');
+  const { isDismissed, dismissItem } = useDismissals();
+
+  return bookings.flatMap((booking) => {
+    const key = `expectedCash:${booking.id}`;
+    return isDismissed(key) ? (
+      []
+    ) : (
+      <ExpectedCashBanner key={key} booking={booking} onDismiss={() => dismissItem(key)} />
+    );
+  });
+}

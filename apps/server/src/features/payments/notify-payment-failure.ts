@@ -1,0 +1,21 @@
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import { notifyUser } from '../notifications/notify-user.ts';
+import { findDeclineReason, getPayment } from './queries.ts';
+
+/** Call after an attempt fails. Does nothing if the payer has cancelled the payment or moved on to another attempt. */
+export async function notifyPaymentFailure(
+  transaction: TransactionContext,
+  { paymentId, reference }: { paymentId: string; reference: string },
+): Promise<void> {
+  const payment = await getPayment(transaction.database, paymentId, transaction.now);
+  const declineReason = findDeclineReason(payment);
+  if (declineReason === null || payment.attempt?.reference !== reference) return;
+
+  await notifyUser(transaction, payment.userId, {
+    kind: 'paymentFailed',
+    title: `Your ${formatCedis(payment.amountPesewas)} payment didn’t go through`,
+    body: declineReason,
+    target: { type: 'wallet' },
+  });
+}

@@ -1,0 +1,63 @@
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { getFirstName } from '@campus-ride/domain/text/get-first-name';
+import { formatDateAndTime, formatTime } from '@campus-ride/domain/time/campus-time';
+import type { Database } from '../../database/schema.ts';
+import type { BookingRow } from '../../database/tables/bookings.ts';
+import type { TrackingLinkRow } from '../../database/tables/tracking.ts';
+import { getUser } from '../auth/queries.ts';
+import { getPickupTime } from '../booking-records/booking-times.ts';
+import { listExpectedCashCharges, sumCashDue } from '../booking-records/cash-due.ts';
+import { findBookingCar } from '../rides/find-booking-car.ts';
+
+interface GuestSms {
+  /** Equal keys mean that the messages report the same driver, or the same ending. */
+  key: string;
+  cashDuePesewas: number;
+  text: string;
+}
+
+function describeRide(booking: BookingRow, bookerName: string): string {
+  const route = `from ${booking.pickup.name} to ${booking.dropOff.name}`;
+  return `the ride ${bookerName} booked for you ${route} on ${formatDateAndTime(getPickupTime(booking))}`;
+}
+
+function describePayment(cashDuePesewas: number): string {
+  return cashDuePesewas > 0 ? `Pay the driver ${formatCedis(cashDuePesewas)} in cash.` : 'Nothing to pay.';
+}
+
+function composeEndedSms(booking: BookingRow, bookerName: string): GuestSms {
+  const outcome = booking.status === 'noDriver' ? 'found no driver' : 'was cancelled';
+  const text = `Campus Ride: ${describeRide(booking, bookerName)} ${outcome}. Nothing to pay.`;
+  return { key: 'ended', cashDuePesewas: 0, text };
+}
+
+/** Returns null if the booking has no driver, or was completed, when the job runs. */
+export async function composeGuestSms(
+  database: Database,
+  booking: BookingRow,
+  link: Pick<TrackingLinkRow, 'lastSmsKey'> & { url: string },
+): Promise<GuestSms | null> {
+  const bookerName = (await getUser(database, booking.riderId)).name ?? 'Someone';
+  if (booking.status === 'cancelled' || booking.status === 'noDriver') return composeEndedSms(booking, bookerName);
+
+  const car = await findBookingCar(database, booking);
+  if (!car || booking.status === 'completed') return null;
+
+  const key = `match-${booking.rematchCount}`;
+  const { cashDuePesewas } = sumCashDue(await listExpectedCashCharges(database, [booking.id]), booking.id);
+  if (key === link.lastSmsKey) {
+    const text = `Campus Ride: payment has changed for ${describeRide(booking, bookerName)}. ${describePayment(cashDuePesewas)}`;
+    return { key, cashDuePesewas, text };
+  }
+
+  const pickupTime = booking.scheduledFor ? ` at ${formatTime(booking.scheduledFor)}` : '';
+  const driverLabel = booking.rematchCount > 0 ? 'New driver' : 'Driver';
+  const lines = [
+    `${bookerName} booked you a Campus Ride from ${booking.pickup.name}${pickupTime} to ${booking.dropOff.name}.`,
+    `${driverLabel}: ${getFirstName(car.driverName)}, ${car.vehicle}, ${car.plate}.`,
+    `Pickup code: ${booking.pickupCode}.`,
+    describePayment(cashDuePesewas),
+    `Track: ${link.url}`,
+  ];
+  return { key, cashDuePesewas, text: lines.join('\n') };
+}
