@@ -25,6 +25,10 @@ const CODE = '000000';
 const UNKNOWN_LINK_TOKEN = 'a'.repeat(22);
 
 const buildBookingInput = ({ booking }: Scenario) => ({ id: booking.id });
+const buildActionInput = ({ booking, fix }: Scenario) => ({
+  id: booking.id,
+  body: { isDeferred: true, performedAt: fix.recordedAt, position: fix },
+});
 const buildCampusInput = ({ app }: Scenario) => ({ id: app.campusId });
 const getPageToken = ({ payment }: Scenario) => payment.pageUrl.split('/').at(-1);
 
@@ -78,6 +82,7 @@ export const ROUTE_TABLE: RouteRow[] = [
   ['POST /api/bookings/:id/cancel', 'owner', buildBookingInput],
   ['PUT /api/bookings/:id/rating', 'owner', ({ pastBooking }) => ({ id: pastBooking.id, body: { starCount: 1 } })],
   ['POST /api/bookings/:id/problem-reports', 'owner', ({ pastBooking }) => ({ id: pastBooking.id, body: { id: randomUUID(), category: 'lostItem', description: 'A bag' } })],
+  ['POST /api/bookings/:id/ride-check-answer', 'owner', ({ booking, rideCheck }) => ({ id: booking.id, body: { rideCheckId: rideCheck.id } })],
   ['GET /api/rides/:id', 'owner', ({ ride, booking }) => ({ id: ride.id, query: { bookingId: booking.id } })],
 
   ['POST /api/invitees/look-up', 'anyUser', () => ({ body: { phone: PHONE } })],
@@ -122,6 +127,7 @@ export const ROUTE_TABLE: RouteRow[] = [
   ['PUT /api/bookings/:id/share-link', 'owner', buildBookingInput],
   ['DELETE /api/bookings/:id/share-link', 'owner', buildBookingInput],
   ['GET /t/:token', 'public', () => ({ id: UNKNOWN_LINK_TOKEN })],
+  ['POST /t/:token', 'public', () => ({ id: UNKNOWN_LINK_TOKEN, body: { rideCheckId: randomUUID(), answer: 'ok' } })],
   ['GET /t/sos/:token', 'public', () => ({ id: UNKNOWN_LINK_TOKEN })],
   ['GET /t/campuses/:id/drawing.svg', 'public', buildCampusInput],
   ['GET /api/calls/incoming', 'anyUser'],
@@ -137,12 +143,12 @@ export const ROUTE_TABLE: RouteRow[] = [
   ['GET /api/driver/earnings/trips', 'anyDriver', () => ({ query: { period: 'week', limit: 20 } })],
   ['POST /api/driver/offers/:id/accept', 'assignedDriver', ({ offer }) => ({ id: offer.id })],
   ['POST /api/driver/offers/:id/decline', 'assignedDriver', ({ offer }) => ({ id: offer.id })],
-  ['POST /api/driver/bookings/:id/arrive', 'assignedDriver', buildBookingInput],
+  ['POST /api/driver/bookings/:id/arrive', 'assignedDriver', buildActionInput],
   ['POST /api/driver/bookings/:id/pick-up', 'assignedDriver', ({ booking }) => ({ id: booking.id, body: { pickupCode: booking.pickupCode } })],
   ['POST /api/driver/bookings/:id/cancel', 'assignedDriver', buildBookingInput],
   ['POST /api/driver/bookings/:id/no-show', 'assignedDriver', buildBookingInput],
   ['POST /api/driver/bookings/:id/breakdown', 'assignedDriver', buildBookingInput],
-  ['POST /api/driver/bookings/:id/drop-off', 'assignedDriver', buildBookingInput],
+  ['POST /api/driver/bookings/:id/drop-off', 'assignedDriver', buildActionInput],
   ['POST /api/driver/bookings/:id/cash-received', 'assignedDriver', ({ booking }) => ({ id: booking.id, body: { cashChargeIds: [randomUUID()] } })],
 ];
 

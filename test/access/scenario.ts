@@ -7,6 +7,7 @@ import { acceptTestOffer, createTestDriver, createTestFix, fetchTestOffer } from
 import { attachInviteId, createTestGroup } from '@campus-ride/test-support/groups';
 import { createTestTopUp, submitPaymentDetails } from '@campus-ride/test-support/payments';
 import { saveTestPin } from '@campus-ride/test-support/pins';
+import { openTestRideCheck } from '@campus-ride/test-support/ride-checks';
 import { saveTestRoutine } from '@campus-ride/test-support/routines';
 import { buildTestSosReport, reportTestSos, shareTestRide, startTestCall } from '@campus-ride/test-support/safety';
 import { saveTestTrip } from '@campus-ride/test-support/saved-trips';
@@ -65,7 +66,7 @@ async function createSafetyRecords(app: TestApp, owner: TestUser, driver: TestUs
   const call = await startTestCall(driver, { id: bookingId });
   await shareTestRide(owner, { id: bookingId });
   const sosEvent = await reportTestSos(app, owner, sosReport);
-  return { call, sosReport, sosEvent };
+  return { call, sosReport, sosEvent, rideCheck: await openTestRideCheck(app, { id: bookingId }) };
 }
 
 /** `owner` has one of every resource, and `driver` has accepted the owner's booking and holds a further offer. */

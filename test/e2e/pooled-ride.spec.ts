@@ -26,7 +26,12 @@ async function bookAndAccept(riderPage: Page, driverPage: Page) {
   await driverPage.getByRole('button', { name: 'Accept' }).click();
 }
 
-async function pickUpRider(riderPage: Page, driverPage: Page, stopName: string) {
+async function driveToStop(app: TestApp, driverPage: Page, stopName: string) {
+  await setBrowserPosition(driverPage, await getTestStop(app, stopName));
+}
+
+async function pickUpRider(app: TestApp, riderPage: Page, driverPage: Page, stopName: string) {
+  await driveToStop(app, driverPage, stopName);
   await dragSlider(driverPage, `Slide when you arrive at ${stopName}`);
   await driverPage.getByRole('button', { name: 'Enter pickup code' }).click();
   const pickupCode = await riderPage.getByText(/^\d{4}$/).innerText();
@@ -34,7 +39,8 @@ async function pickUpRider(riderPage: Page, driverPage: Page, stopName: string) 
   await expect(driverPage.getByText('Slide to drop off')).toBeVisible();
 }
 
-async function dropOffRider(driverPage: Page, firstName: string) {
+async function dropOffRider(app: TestApp, driverPage: Page, firstName: string, stopName: string) {
+  await driveToStop(app, driverPage, stopName);
   await dragSlider(driverPage, `Slide to drop off ${firstName}`);
   await driverPage.getByRole('button', { name: 'Received GH₵8' }).click();
 }
@@ -52,13 +58,13 @@ test('a driver takes two riders through one pooled ride', async ({ app, page: dr
   });
 
   await bookAndAccept(kofiPage, driverPage);
-  await pickUpRider(kofiPage, driverPage, 'Nkabom Hostel');
+  await pickUpRider(app, kofiPage, driverPage, 'Nkabom Hostel');
   await bookAndAccept(amaPage, driverPage);
   await expect(amaPage.getByText('Sharing with another rider')).toBeVisible();
-  await pickUpRider(amaPage, driverPage, 'Unity Hall');
+  await pickUpRider(app, amaPage, driverPage, 'Unity Hall');
   await expect(driverPage.getByText('2 of 4 seats')).toBeVisible();
-  await dropOffRider(driverPage, 'Kofi');
-  await dropOffRider(driverPage, 'Ama');
+  await dropOffRider(app, driverPage, 'Kofi', 'Great Hall');
+  await dropOffRider(app, driverPage, 'Ama', 'Main Library');
 
   await expect(kofiPage.getByText('Paid in cash')).toBeVisible();
   await expect(amaPage.getByText('Paid in cash')).toBeVisible();

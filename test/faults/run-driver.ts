@@ -44,9 +44,10 @@ async function performNextAction(simulation: Simulation, api: HttpClient, state:
   if (!waypoint) return null;
 
   const params = { id: waypoint.bookingId };
-  if (waypoint.kind === 'dropOff') return api.request(dropOffRiderEndpoint, { params, body: {} });
+  const body = { position: createFix(waypoint.location) };
+  if (waypoint.kind === 'dropOff') return api.request(dropOffRiderEndpoint, { params, body });
   if (!waypoint.arrivedAt) {
-    return catchExpectedError(api.request(arriveAtPickupEndpoint, { params }), STALE_PICKUP_CODES);
+    return catchExpectedError(api.request(arriveAtPickupEndpoint, { params, body }), STALE_PICKUP_CODES);
   }
 
   // The passenger has no code until the booking's response, or a guest's SMS, arrives.

@@ -23,10 +23,12 @@ import {
   arriveAtTestPickup,
   createTestDriver,
   reportTestPosition,
+  startTestDuty,
   startTestTrip,
   type TestDriver,
 } from '@campus-ride/test-support/drivers';
-import { createTestRider } from '@campus-ride/test-support/users';
+import { parkTestCar } from '@campus-ride/test-support/driving';
+import { createTestRider, signInTestUser } from '@campus-ride/test-support/users';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';
 import { expect, type Page } from '@playwright/test';
 
@@ -204,6 +206,7 @@ test('driver-cash-question', async ({ app, page }) => {
   const rider = await createTestRider(app);
   const booking = await createTestBooking(app, rider, { paymentMethod: 'wallet', isShared: false });
   await startTestTrip(app, driver, booking);
+  await reportTestPosition(app, driver, await getRoadPosition(app, 'Main Library'));
   await openDriveScreenOffline(page, driver);
   await dragSlider(page, 'Slide to drop off Ama');
   await expect(page.getByText('Received GH₵14')).toBeVisible();
@@ -214,4 +217,81 @@ test('driver-cash-question', async ({ app, page }) => {
 
   await expect(page.getByText('Did you take GH₵14 from Ama?')).toBeVisible();
   await captureScreen(page, 'driver-cash-question');
+});
+
+test('driver-no-data', async ({ app, page }) => {
+  // The browser stays online, as a phone with a spent bundle does.
+  await page.routeWebSocket('**/user', (socket) => socket.close());
+  await page.clock.install();
+  await openDriveScreen(page, await createDriverAt(app, 'Great Hall'), 'GH₵0 today');
+  await expect(page.locator('[data-map-status="idle"]')).toBeVisible();
+
+  await page.route('**/api/**', (route) => route.abort());
+  await page.clock.fastForward(15 * SECOND_MS);
+
+  await expect(page.getByText('No data. Check your bundle.')).toBeVisible();
+  await captureScreen(page, 'driver-no-data');
+});
+
+test('driver-pickup-timed-out', async ({ app, page }) => {
+  const { driver } = await arrangeOffer(app, 'Great Hall');
+  await acceptTestOffer(app, driver);
+  await page.clock.install();
+  await openDriveScreen(page, driver, 'Slide when you arrive');
+  await expect(page.locator('[data-map-status="idle"]')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await page.clock.fastForward(3 * MINUTE_MS);
+
+  await expect(page.getByRole('heading', { name: /has probably gone to another driver/ })).toBeVisible();
+  await captureScreen(page, 'driver-pickup-timed-out');
+});
+
+test('driver-early-drop-off', async ({ app, page }) => {
+  const { driver, booking } = await arrangeOffer(app, 'Great Hall');
+  await startTestTrip(app, driver, booking);
+  const positionReport = page.waitForResponse('**/api/driver/positions');
+  await openDriveScreen(page, driver, 'Slide to drop off');
+  await positionReport;
+
+  await dragSlider(page, 'Slide to drop off Ama');
+
+  await expect(page.getByText('Did Ama ask to get out here?')).toBeVisible();
+  await captureScreen(page, 'driver-early-drop-off');
+});
+
+test('driver-stalled', async ({ app, page }) => {
+  const { driver } = await arrangeOffer(app, 'Great Hall');
+  await acceptTestOffer(app, driver);
+  await parkTestCar(app, driver, driver.position, 3 * MINUTE_MS);
+
+  await openDriveScreen(page, driver, /^Are you on your way\?$/);
+  await captureScreen(page, 'driver-stalled');
+});
+
+test('driver-waypoint-menu', async ({ app, page }) => {
+  await openDriveScreen(page, await arrangePooledRide(app), 'Slide when you arrive');
+  await page.getByRole('button', { name: 'Drop off Kofi' }).click();
+  await expect(page.getByText('Call Kofi')).toBeVisible();
+  await captureScreen(page, 'driver-waypoint-menu');
+});
+
+test('driver-offer-over-dialog', async ({ app, page }) => {
+  const driver = await arrangeWait(app, 20 * SECOND_MS);
+  await page.clock.setFixedTime(app.context.clock.now());
+  await openDriveScreen(page, driver, 'Enter pickup code');
+  await page.getByRole('button', { name: 'Enter pickup code' }).click();
+
+  await createTestBooking(app, await createTestRider(app, { name: 'Kofi Boateng' }));
+
+  await expect(page.getByRole('button', { name: 'Accept ride' })).toBeVisible();
+  await captureScreen(page, 'driver-offer-over-dialog');
+});
+
+test('driver-other-phone', async ({ app, page }) => {
+  const driver = await createDriverAt(app, 'Great Hall');
+  await startTestDuty(app, { ...driver, ...(await signInTestUser(app, driver)) });
+
+  await openDriveScreen(page, driver, 'Use this phone');
+  await captureScreen(page, 'driver-other-phone');
 });

@@ -17,7 +17,7 @@ import { getBooking } from '@campus-ride/server/features/booking-records/queries
 import { getBookingView } from '@campus-ride/server/features/bookings/booking-view';
 import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
 import type { TestApp } from './create-test-app.ts';
-import { createTestDriver, startTestTrip, type TestDriver } from './drivers.ts';
+import { createTestDriver, fetchWaypointPosition, startTestTrip, type TestDriver } from './drivers.ts';
 import { saveTestPin } from './pins.ts';
 import type { TestUser } from './users.ts';
 
@@ -107,8 +107,15 @@ export function cancelTestBooking(rider: TestUser, { id }: Pick<Booking, 'id'>) 
   return rider.api.request(cancelBookingEndpoint, { params: { id } });
 }
 
-export function dropOffTestRider(driver: TestUser, { id }: Pick<Booking, 'id'>) {
-  return driver.api.request(dropOffRiderEndpoint, { params: { id }, body: {} });
+/** The drop-off carries a position at the destination. The car's reported position does not change. */
+export async function dropOffTestRider(driver: TestUser, { id }: Pick<Booking, 'id'>) {
+  const position = await fetchWaypointPosition(driver, { id }, 'dropOff');
+  return driver.api.request(dropOffRiderEndpoint, { params: { id }, body: { position } });
+}
+
+/** Lets the rider out, at their request, at the car's reported position. */
+export function dropOffTestRiderEarly(driver: TestUser, { id }: Pick<Booking, 'id'>) {
+  return driver.api.request(dropOffRiderEndpoint, { params: { id }, body: { isRequestedByRider: true } });
 }
 
 /**

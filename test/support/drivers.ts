@@ -6,9 +6,11 @@ import {
   pickUpRiderEndpoint,
   setDutyEndpoint,
 } from '@campus-ride/domain/dispatch/endpoints';
+import { getRoadPoint } from '@campus-ride/domain/dispatch/get-road-point';
 import { reportPositionEndpoint } from '@campus-ride/domain/drivers/endpoints';
 import type { GpsFix } from '@campus-ride/domain/drivers/schemas';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import type { WaypointKind } from '@campus-ride/domain/rides/schemas';
 import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
 import { registerDriver } from '@campus-ride/server/features/operator/register-driver';
 import type { TestApp } from './create-test-app.ts';
@@ -92,8 +94,17 @@ export async function acceptTestOffer(app: TestApp, driver: TestDriver) {
   return driver.api.request(acceptOfferEndpoint, { params: { id: offer.id } });
 }
 
-export function arriveAtTestPickup(driver: TestUser, booking: Pick<Booking, 'id'>) {
-  return driver.api.request(arriveAtPickupEndpoint, { params: { id: booking.id } });
+/** An accurate position at the booking's waypoint, or null if the driver has no such waypoint. */
+export async function fetchWaypointPosition(driver: TestUser, { id }: Pick<Booking, 'id'>, kind: WaypointKind) {
+  const { waypoints } = await fetchTestDriverState(driver);
+  const waypoint = waypoints.find((candidate) => candidate.bookingId === id && candidate.kind === kind);
+  return waypoint ? { ...getRoadPoint(waypoint), accuracyMeters: 5 } : null;
+}
+
+/** The arrival carries a position at the pickup. The car's reported position does not change. */
+export async function arriveAtTestPickup(driver: TestUser, booking: Pick<Booking, 'id'>) {
+  const position = await fetchWaypointPosition(driver, booking, 'pickup');
+  return driver.api.request(arriveAtPickupEndpoint, { params: { id: booking.id }, body: { position } });
 }
 
 export function pickUpTestRider(driver: TestUser, { id, pickupCode }: Pick<Booking, 'id' | 'pickupCode'>) {

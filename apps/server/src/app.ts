@@ -16,6 +16,7 @@ import { registerPinRoutes } from './features/pins/routes.ts';
 import { registerProfileRoutes } from './features/profile/routes.ts';
 import { registerQuoteRoutes } from './features/quotes/routes.ts';
 import { registerRankingRoutes } from './features/ranking/routes.ts';
+import { registerRideCheckRoutes } from './features/ride-checks/routes.ts';
 import { registerRideRoutes } from './features/rides/routes.ts';
 import { registerRoutineRoutes } from './features/routines/routes.ts';
 import { registerSavedTripRoutes } from './features/saved-trips/routes.ts';
@@ -52,6 +53,7 @@ const FEATURE_REGISTRARS: ((app: App, context: AppContext) => Promise<void> | vo
   registerProfileRoutes,
   registerQuoteRoutes,
   registerRankingRoutes,
+  registerRideCheckRoutes,
   registerRideRoutes,
   registerRoutineRoutes,
   registerSavedTripRoutes,

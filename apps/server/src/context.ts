@@ -42,6 +42,8 @@ export interface CoreContext {
   eventBus: EventBus;
   routerProvider: RouterProvider;
   clock: Clock;
+  /** When this process started. */
+  startedAt: Date;
   logger: Logger;
 }
 

@@ -31,6 +31,7 @@ export async function openCoreContext(options: CoreContextOptions): Promise<Core
     eventBus: await connectEventBus(databaseUrl, logger),
     routerProvider: createRouterProvider(routingDatabase),
     clock: { now: () => new Date(jobClock.now()) },
+    startedAt: new Date(jobClock.now()),
     logger,
   };
 }

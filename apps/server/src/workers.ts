@@ -9,7 +9,9 @@ import { notificationWorkers } from './features/notifications/jobs.ts';
 import { offerWorkers } from './features/offers/jobs.ts';
 import { paymentWorkers } from './features/payments/jobs.ts';
 import { rankingWorkers } from './features/ranking/jobs.ts';
+import { rideCheckWorkers } from './features/ride-checks/jobs.ts';
 import { rideMonitoringWorkers } from './features/ride-monitoring/jobs.ts';
+import { rideWorkers } from './features/rides/jobs.ts';
 import { routineWorkers } from './features/routines/jobs.ts';
 import { smsWorkers } from './features/sms/jobs.ts';
 import { sosWorkers } from './features/sos/jobs.ts';
@@ -31,7 +33,9 @@ export const WORKERS: JobWorker[] = [
   ...offerWorkers,
   ...paymentWorkers,
   ...rankingWorkers,
+  ...rideCheckWorkers,
   ...rideMonitoringWorkers,
+  ...rideWorkers,
   ...routineWorkers,
   ...smsWorkers,
   ...sosWorkers,

@@ -48,9 +48,9 @@ export async function completeDemoRide({ rider, driver, clock }: DemoClients, tr
   if (!offer) throw new Error(`booking ${id} was not offered to the demo driver`);
 
   await driver.request(acceptOfferEndpoint, { params: { id: offer.id } });
-  await driver.request(arriveAtPickupEndpoint, { params: { id } });
+  await driver.request(arriveAtPickupEndpoint, { params: { id }, body: { position: fix } });
   await driver.request(pickUpRiderEndpoint, { params: { id }, body: { pickupCode } });
   await clock.setTime(clock.now() + quote.durationSeconds * SECOND_MS);
-  await driver.request(dropOffRiderEndpoint, { params: { id }, body: {} });
+  await driver.request(dropOffRiderEndpoint, { params: { id }, body: { position: { ...fix, ...trip.dropOff } } });
   await driver.request(setDutyEndpoint, { body: { isOnDuty: false } });
 }

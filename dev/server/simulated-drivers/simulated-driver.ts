@@ -78,10 +78,11 @@ export class SimulatedDriver {
   }
 
   async #serveWaypoint({ bookingId, kind, arrivedAt, scheduledFor }: DriverWaypoint): Promise<DriverState | null> {
-    const { api, clock, getPickupCode, boardingDurationMs } = this.#options;
+    const { api, car, clock, getPickupCode, boardingDurationMs } = this.#options;
     const params = { id: bookingId };
-    if (kind === 'dropOff') return api.request(dropOffRiderEndpoint, { params, body: {} });
-    if (!arrivedAt) return api.request(arriveAtPickupEndpoint, { params });
+    const body = { position: car.getFix(clock.now()) };
+    if (kind === 'dropOff') return api.request(dropOffRiderEndpoint, { params, body });
+    if (!arrivedAt) return api.request(arriveAtPickupEndpoint, { params, body });
 
     const boardingTimeMs = Math.max(Date.parse(arrivedAt) + boardingDurationMs, Date.parse(scheduledFor ?? arrivedAt));
     if (clock.now().getTime() < boardingTimeMs) return null;

@@ -1,6 +1,7 @@
 import type { ErrorDetails } from '@campus-ride/domain/api/api-error';
 import type { ErrorCode } from '@campus-ride/domain/api/error-codes';
 import { MAX_ROAD_DISTANCE_METERS } from '@campus-ride/domain/campuses/trip-location';
+import { MAX_WAYPOINT_DISTANCE_METERS } from '@campus-ride/domain/drivers/action-report';
 import { MAX_PIN_COUNT } from '@campus-ride/domain/pins/schemas';
 import { MAX_ROUTINE_COUNT } from '@campus-ride/domain/routines/schemas';
 import { MAX_SAVED_TRIP_COUNT } from '@campus-ride/domain/saved-trips/schemas';
@@ -65,6 +66,11 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
   DRIVER_HAS_ACTIVE_RIDE: 'Finish your trips before going off duty.',
   OFFER_UNAVAILABLE: 'That ride is no longer available.',
   WAYPOINT_NOT_NEXT: 'You have another stop before this one.',
+  PICKUP_TOO_FAR: `You’re not at the pickup. Drive to within ${MAX_WAYPOINT_DISTANCE_METERS} m of it first.`,
+  DROP_OFF_TOO_FAR:
+    'You’re not at the destination. If the rider asked to get out here, let them out from the ••• menu.',
+  POSITION_UNKNOWN: 'We can’t see that you’re at the pickup. Check your GPS, or pass the ride to another driver.',
+  DUTY_ON_ANOTHER_DEVICE: 'You’re on duty on another phone, so your offers go there.',
   PICKUP_CODE_INCORRECT: 'That code isn’t right. Ask the rider to read it again.',
   PICKUP_CODE_LOCKED: (details) => `Too many wrong codes. Try again in ${formatRetryDelay(details)}.`,
 

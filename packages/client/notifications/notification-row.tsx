@@ -13,10 +13,12 @@ import Bell from 'lucide-react-native/icons/bell';
 import CarFront from 'lucide-react-native/icons/car-front';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Search from 'lucide-react-native/icons/search';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
@@ -27,6 +29,8 @@ const KIND_SYMBOLS: Record<Notification['kind'], { icon: LucideIcon; tone: Tone 
   driverAssigned: { icon: CarFront, tone: 'primary' },
   driverArriving: { icon: CarFront, tone: 'primary' },
   driverArrived: { icon: MapPin, tone: 'primary' },
+  driverDelayed: { icon: Hourglass, tone: 'warning' },
+  rideCheck: { icon: ShieldAlert, tone: 'warning' },
   rematching: { icon: Search, tone: 'warning' },
   noDriverWarning: { icon: Search, tone: 'warning' },
   offDuty: { icon: Search, tone: 'warning' },

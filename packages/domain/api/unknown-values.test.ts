@@ -3,11 +3,13 @@ import { bookingSchema } from '../bookings/schemas.ts';
 import { endCallEndpoint } from '../calls/endpoints.ts';
 import { callSchema } from '../calls/schemas.ts';
 import { campusMapSchema, campusSchema } from '../campuses/schemas.ts';
+import { bookingRemovalSchema } from '../dispatch/booking-removal.ts';
 import { tariffSchema } from '../fares/schemas.ts';
 import { groupInviteSchema, groupSchema } from '../groups/schemas.ts';
 import { notificationSchema } from '../notifications/schemas.ts';
 import { pinSchema } from '../pins/schemas.ts';
 import { profileSchema } from '../profile/schemas.ts';
+import { rideCheckSchema } from '../ride-checks/schemas.ts';
 import { sosEventSchema } from '../sos/schemas.ts';
 import { userServerMessageSchema } from '../user-socket/socket-messages.ts';
 import { walletTransactionSchema } from '../wallet/schemas.ts';
@@ -23,6 +25,9 @@ describe.each([
   ['discount kind', bookingSchema.shape.discountKind, 'unknown'],
   ['match kind', bookingSchema.shape.matchKind, 'unknown'],
   ['cancellation reason', bookingSchema.shape.cancellationReason, 'unknown'],
+  ['drop-off outcome', bookingSchema.shape.dropOffOutcome, 'unverified'],
+  ['ride check reason', rideCheckSchema.shape.reason, 'unknown'],
+  ['booking removal cause', bookingRemovalSchema.shape.cause, 'unknown'],
   ['charge status', bookingSchema.shape.charge.shape.status, 'unknown'],
   ['invite status', groupInviteSchema.shape.status, 'unknown'],
   ['group member status', groupSchema.shape.members.element.shape.status, 'unknown'],

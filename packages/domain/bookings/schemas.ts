@@ -11,6 +11,7 @@ import {
   remainderMethodSchema,
 } from '../fares/schemas.ts';
 import { phoneSchema } from '../phone/phone-number.ts';
+import { rideCheckSchema } from '../ride-checks/schemas.ts';
 import { createTextSchema, nameSchema } from '../text/text-schema.ts';
 import { BOOKING_STATUSES } from './booking-machine.ts';
 import { quoteSchema, tripRequestSchema, tripSchema } from './trip-schemas.ts';
@@ -103,6 +104,10 @@ const bookingDriverSchema = z.object({
 });
 export type BookingDriver = z.infer<typeof bookingDriverSchema>;
 
+/** What the car's position showed at the drop-off. `unverified` means that there was no usable fix. */
+const dropOffOutcomeSchema = z.enum(['atDestination', 'early', 'unverified']);
+export type DropOffOutcome = z.infer<typeof dropOffOutcomeSchema>;
+
 export const starCountSchema = z.int().min(1).max(MAX_STAR_COUNT);
 
 /** A booking as one of its payers sees it. */
@@ -140,9 +145,20 @@ export const bookingSchema = z.object({
   /** Null until dispatch starts. */
   searchStartedAt: timestampSchema.nullable(),
   searchDeadlineAt: timestampSchema.nullable(),
+  /** The driver has come no closer to the pickup for 5 minutes, and no other car is sooner. */
+  isDriverStalled: z.boolean(),
   arrivedAt: timestampSchema.nullable(),
+  /** False if no position supports the arrival, or the no-show that followed it. */
+  isArrivalVerified: z.boolean(),
+  noShowAllowedAt: timestampSchema.nullable(),
   pickedUpAt: timestampSchema.nullable(),
   endedAt: timestampSchema.nullable(),
+  /** Null unless the driver completed the trip. */
+  dropOffOutcome: dropOffOutcomeSchema.catch('unverified').nullable(),
+  /** Where an early drop-off was, such as `near Great Hall`. Null without a usable fix. */
+  endLocationText: z.string().nullable(),
+  /** The newest unanswered check. Null for the booker of a guest's ride, who is not in the car. */
+  rideCheck: rideCheckSchema.nullable(),
 });
 export type Booking = z.infer<typeof bookingSchema>;
 

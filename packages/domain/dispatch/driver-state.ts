@@ -5,6 +5,7 @@ import { MAX_SEAT_COUNT } from '../fares/schemas.ts';
 import { coordinatesSchema } from '../geometry/coordinates.ts';
 import { waypointKindSchema } from '../rides/schemas.ts';
 import { SECOND_MS } from '../time/durations.ts';
+import { bookingRemovalSchema } from './booking-removal.ts';
 
 export const OFFER_TIMEOUT_MS = 15 * SECOND_MS;
 export const MAX_MISSED_OFFER_COUNT = 3;
@@ -55,6 +56,8 @@ const driverWaypointSchema = z.object({
   /** `arrivedAt` and `noShowAllowedAt` are set on a pickup once the driver has arrived. */
   arrivedAt: timestampSchema.nullable(),
   noShowAllowedAt: timestampSchema.nullable(),
+  /** True for a pickup that is due, to which the car has come no closer for 3 minutes. */
+  isStalled: z.boolean(),
   /** From the previous waypoint, or from the car for the first. The legs together are the route. */
   leg: routeLegSchema.nullable(),
 });
@@ -70,14 +73,6 @@ export const cashCollectionSchema = z.object({
 });
 export type CashCollection = z.infer<typeof cashCollectionSchema>;
 
-const riderCancellationSchema = z.object({
-  bookingId: idSchema,
-  passengerName: z.string(),
-  pickupName: z.string(),
-  cancelledAt: timestampSchema,
-});
-export type RiderCancellation = z.infer<typeof riderCancellationSchema>;
-
 const waitingSuggestionSchema = z.object({
   stopId: idSchema,
   location: namedLocationSchema,
@@ -91,6 +86,8 @@ export const driverStateSchema = z.object({
   campusId: idSchema,
   isOnDuty: z.boolean(),
   isOffDutyForMissedOffers: z.boolean().default(false),
+  /** The driver is on duty through another session. This one gets no offers, and its positions are discarded. */
+  isOnAnotherDevice: z.boolean(),
   vehicle: vehicleSchema,
   averageRating: z.number().nullable(),
   position: carPositionSchema.nullable(),
@@ -100,8 +97,8 @@ export const driverStateSchema = z.object({
   waypoints: z.array(driverWaypointSchema),
   /** Completed trips whose cash the driver has not confirmed, oldest first. */
   cashCollections: z.array(cashCollectionSchema),
-  /** Accepted bookings that were cancelled in the last few minutes by someone other than the driver, newest first. */
-  riderCancellations: z.array(riderCancellationSchema),
+  /** Newest first. */
+  bookingRemovals: z.array(bookingRemovalSchema),
   /** Where an idle driver is advised to wait. */
   waitingSuggestion: waitingSuggestionSchema.nullable(),
 });

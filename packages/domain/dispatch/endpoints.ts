@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idParamsSchema, type Endpoint } from '../api/endpoint.ts';
+import { actionReportSchema } from '../drivers/action-report.ts';
 import { driverStateSchema } from './driver-state.ts';
 import { dutyUpdateSchema, pickupCodeSchema, pickupEstimateRequestSchema, pickupEstimateSchema } from './schemas.ts';
 
@@ -17,7 +18,10 @@ export const getDriverStateEndpoint = {
   schema: { response: { 200: driverStateSchema } },
 } as const satisfies Endpoint;
 
-/** Going off duty with waypoints remaining fails with DRIVER_HAS_ACTIVE_RIDE. */
+/**
+ * Going on duty makes the caller's session the only one that reports positions and receives offers. Going off duty with
+ * waypoints remaining fails with DRIVER_HAS_ACTIVE_RIDE.
+ */
 export const setDutyEndpoint = {
   method: 'PUT',
   url: '/api/driver/duty',
@@ -40,11 +44,12 @@ export const declineOfferEndpoint = {
   schema: { params: idParamsSchema, response: { 200: driverStateSchema } },
 } as const satisfies Endpoint;
 
+/** PICKUP_TOO_FAR if the car's position is known and is not at the pickup. */
 export const arriveAtPickupEndpoint = {
   method: 'POST',
   url: '/api/driver/bookings/:id/arrive',
   config: { access: 'driver' },
-  schema: { params: idParamsSchema, response: { 200: driverStateSchema } },
+  schema: { params: idParamsSchema, body: actionReportSchema.nullish(), response: { 200: driverStateSchema } },
 } as const satisfies Endpoint;
 
 /** A wrong code is PICKUP_CODE_INCORRECT. PICKUP_CODE_LOCKED, after five in a minute, carries `details.retryAfterSeconds`. */

@@ -12,6 +12,8 @@ export const dutyUpdateSchema = z.object({
   isOnDuty: z.boolean(),
   /** With a fix, a driver who goes on duty can receive an offer before the first position report. */
   fix: gpsFixSchema.optional(),
+  /** A queued end of duty does not end a duty period that another device has started since this time. */
+  performedAt: timestampSchema.nullish(),
 });
 export type DutyUpdate = z.infer<typeof dutyUpdateSchema>;
 

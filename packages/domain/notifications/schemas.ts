@@ -8,6 +8,8 @@ const notificationKindSchema = z.enum([
   'driverAssigned',
   'driverArriving',
   'driverArrived',
+  'driverDelayed',
+  'rideCheck',
   'rematching',
   'noDriverWarning',
   'noDriver',

@@ -7,6 +7,8 @@ const LATER_SEGMENT_MARGIN_METERS = 1;
 interface RouteProgress {
   /** Starts at the point of the path that is nearest to the position. */
   remainingPath: Coordinates[];
+  /** Infinity if the path has no segment. */
+  distanceToPathMeters: number;
   isOffRoute: boolean;
 }
 
@@ -43,6 +45,7 @@ export function calculateRouteProgress(path: readonly Coordinates[], position: C
 
   return {
     remainingPath: nearest ? [nearest.point, ...path.slice(nearest.endIndex)] : [...path],
+    distanceToPathMeters: nearestDistanceMeters,
     isOffRoute: nearestDistanceMeters > OFF_ROUTE_DISTANCE_METERS,
   };
 }

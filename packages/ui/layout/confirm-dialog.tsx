@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '../components/buttons/button';
+import { TapGuard } from '../components/buttons/tap-guard';
 import { Banner } from '../components/states/banner';
 import { ModalSheet } from './modal-sheet';
 
@@ -34,7 +35,7 @@ export function ConfirmDialog({
       hasCloseButton={false}
       onClose={onCancel}
       footer={
-        <>
+        <TapGuard>
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
@@ -42,7 +43,7 @@ export function ConfirmDialog({
             onPress={onConfirm}
           />
           <Button label={cancelLabel} variant="secondary" isDisabled={isLoading} onPress={onCancel} />
-        </>
+        </TapGuard>
       }
     >
       {error ? <Banner tone="danger" title={error} /> : null}

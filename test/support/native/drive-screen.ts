@@ -1,6 +1,12 @@
 import { waitFor } from '@testing-library/react-native';
 import { createTestBooking, fetchBooking, type TestBookingOptions } from '../bookings.ts';
-import { acceptTestOffer, arriveAtTestPickup, createTestDriver, startTestTrip } from '../drivers.ts';
+import {
+  acceptTestOffer,
+  arriveAtTestPickup,
+  createTestDriver,
+  reportTestPosition,
+  startTestTrip,
+} from '../drivers.ts';
 import { createTestRider } from '../users.ts';
 import { creditTestWallet } from '../wallet.ts';
 import { renderDriverApp } from './render-driver-app';
@@ -8,7 +14,7 @@ import { startTestApp } from './start-test-app';
 
 type Stage = 'offered' | 'accepted' | 'arrived' | 'onTrip';
 
-/** Ama, who has GH₵10 in her wallet, books Unity Hall to Main Library. */
+/** Ama, who has GH₵10 in her wallet, books Unity Hall to Main Library. After acceptance, the car is at its next waypoint. */
 export async function arrangeBooking(stage: Stage, bookingOptions?: TestBookingOptions) {
   const app = await startTestApp();
   const driver = await createTestDriver(app);
@@ -19,6 +25,7 @@ export async function arrangeBooking(stage: Stage, bookingOptions?: TestBookingO
   if (stage === 'accepted' || stage === 'arrived') await acceptTestOffer(app, driver);
   if (stage === 'arrived') await arriveAtTestPickup(driver, booking);
   if (stage === 'onTrip') await startTestTrip(app, driver, booking);
+  if (stage !== 'offered') await reportTestPosition(app, driver, stage === 'onTrip' ? booking.dropOff : booking.pickup);
 
   async function waitForBooking(expected: object) {
     await waitFor(async () => expect(await fetchBooking(rider, booking)).toMatchObject(expected));

@@ -67,7 +67,7 @@ export class ActionQueue {
   }
 
   cancelEndDuty(): void {
-    this.#removeAction({ type: 'endDuty' });
+    this.#removeActions((action) => action.type === 'endDuty');
   }
 
   dismissRefusal(): void {
@@ -94,22 +94,29 @@ export class ActionQueue {
       this.#recordRefusal(action, error);
     }
 
-    this.#removeAction(action);
+    this.#removeActions((queuedAction) => isSameAction(queuedAction, action));
     return this.#sendQueuedActions(failedActions);
   }
 
   #sendAction(action: DriverAction): Promise<DriverState> {
     const { api } = this.#runtime;
-    const options = this.#readQueue().isDeferred ? {} : { timeoutMs: FIRST_ATTEMPT_TIMEOUT_MS };
-    if (action.type === 'endDuty') return api.request(setDutyEndpoint, { body: { isOnDuty: false } }, options);
+    const { actions, isDeferred } = this.#readQueue();
+    const options = isDeferred ? {} : { timeoutMs: FIRST_ATTEMPT_TIMEOUT_MS };
+    if (action.type === 'endDuty') {
+      return api.request(setDutyEndpoint, { body: { isOnDuty: false, performedAt: action.performedAt } }, options);
+    }
 
     const params = { id: action.bookingId };
     switch (action.type) {
-      case 'arrive':
-        return api.request(arriveAtPickupEndpoint, { params }, options);
+      case 'arrive': {
+        const body = { isDeferred, performedAt: action.arrivedAt, position: action.position };
+        return api.request(arriveAtPickupEndpoint, { params, body }, options);
+      }
       case 'dropOff': {
-        const cashChargeIds = listConfirmedChargeIds(this.#readQueue().actions, action.bookingId);
-        return api.request(dropOffRiderEndpoint, { params, body: { cashChargeIds } }, options);
+        const { bookingId, performedAt, position, isRequestedByRider } = action;
+        const cashChargeIds = listConfirmedChargeIds(actions, bookingId);
+        const body = { isDeferred, performedAt, position, isRequestedByRider, cashChargeIds };
+        return api.request(dropOffRiderEndpoint, { params, body }, options);
       }
       case 'confirmCash':
         return api.request(
@@ -126,8 +133,8 @@ export class ActionQueue {
     refetchDriverState(this.#runtime);
   }
 
-  #removeAction(removedAction: DriverAction): void {
-    const actions = this.#readQueue().actions.filter((action) => !isSameAction(action, removedAction));
+  #removeActions(isRemoved: (action: DriverAction) => boolean): void {
+    const actions = this.#readQueue().actions.filter((action) => !isRemoved(action));
     this.#updateQueue(actions.length > 0 ? { actions } : { actions, isDeferred: false, hasServerError: false });
   }
 

@@ -2,6 +2,7 @@ import { hasErrorCode } from '@campus-ride/client/errors/classify-error';
 import { reportUnexpectedError } from '@campus-ride/client/errors/report-unexpected-error';
 import type { AppRuntime } from '@campus-ride/client/runtime/app-runtime';
 import { syncPendingAlerts } from '@campus-ride/client/sos/sync-alerts';
+import { MAX_ACTION_FIX_AGE_MS, type MeasuredPosition } from '@campus-ride/domain/drivers/action-report';
 import { reportPositionEndpoint } from '@campus-ride/domain/drivers/endpoints';
 import { MOVING_REPORT_INTERVAL_MS, STATIONARY_REPORT_INTERVAL_MS } from '@campus-ride/domain/drivers/schemas';
 import { calculateDistanceMeters } from '@campus-ride/domain/geometry/coordinates';
@@ -10,6 +11,7 @@ import { createStore } from 'zustand';
 import { READING_INTERVAL_MS, type GpsReading, type LocationTracker } from '../device/driver-services';
 import type { ActionQueue } from './action-queue';
 import { getCachedDriverState, reconcileStateVersion, refetchDriverState } from './driver-state-cache';
+import { isDutyDevice } from './is-duty-device';
 import { isUsableReading } from './is-usable-reading';
 
 /** A smaller change is GPS noise around a stationary car. */
@@ -21,9 +23,11 @@ interface PositionState {
   /** When the last usable reading arrived, or updates started. Null while stopped. */
   updatedAtMs: number | null;
   startFailure: 'locationOff' | 'error' | null;
+  /** By the server's clock, when it last confirmed a report. */
+  reportedAt: string | null;
 }
 
-const STOPPED_STATE: PositionState = { reading: null, updatedAtMs: null, startFailure: null };
+const STOPPED_STATE: PositionState = { reading: null, updatedAtMs: null, startFailure: null, reportedAt: null };
 
 /** Sends the car's position while the driver is on duty. It needs no mounted screen. */
 export class PositionReporter {
@@ -32,6 +36,7 @@ export class PositionReporter {
   readonly #tracker: LocationTracker;
   readonly #actionQueue: ActionQueue;
   #lastReport: { reading: GpsReading; sentAtMs: number } | null = null;
+  #readingReceivedAtMs = 0;
 
   constructor(runtime: AppRuntime, tracker: LocationTracker, actionQueue: ActionQueue) {
     this.#runtime = runtime;
@@ -58,16 +63,23 @@ export class PositionReporter {
     await this.#tracker.stopUpdates().catch(this.#runtime.services.errorReporter.reportError);
   }
 
+  /** Returns null unless the last reading is recent enough to show where the car is. */
+  findCurrentPosition(): MeasuredPosition | null {
+    const { reading } = this.store.getState();
+    if (!reading || Math.abs(Date.now() - this.#readingReceivedAtMs) > MAX_ACTION_FIX_AGE_MS) return null;
+    return { lat: reading.lat, lng: reading.lng, accuracyMeters: reading.accuracyMeters };
+  }
+
   async #handleReadings(readings: GpsReading[]): Promise<void> {
-    const isOffDuty =
-      this.#runtime.session.getToken() === null || getCachedDriverState(this.#runtime)?.isOnDuty === false;
+    const driverState = getCachedDriverState(this.#runtime);
+    const isOffDuty = this.#runtime.session.getToken() === null || (driverState && !isDutyDevice(driverState));
     if (isOffDuty) return this.stopReporting();
 
     readings.forEach((reading) => this.#storeReading(reading));
-    const { reading, updatedAtMs } = this.store.getState();
-    if (!reading || updatedAtMs === null || !this.#isReportDue(reading)) return;
+    const { reading } = this.store.getState();
+    if (!reading || !this.#isReportDue(reading)) return;
     this.#lastReport = { reading, sentAtMs: Date.now() };
-    await this.#sendReport(reading, updatedAtMs).catch((error: unknown) => this.#handleReportError(error));
+    await this.#sendReport(reading).catch((error: unknown) => this.#handleReportError(error));
   }
 
   #storeReading(reading: GpsReading): void {
@@ -75,6 +87,7 @@ export class PositionReporter {
     if (!isUsableReading(reading, currentReading, Date.now())) return;
 
     const headingDegrees = reading.headingDegrees ?? currentReading?.headingDegrees ?? null;
+    this.#readingReceivedAtMs = Date.now();
     this.store.setState({ reading: { ...reading, headingDegrees }, updatedAtMs: Date.now(), startFailure: null });
   }
 
@@ -87,11 +100,14 @@ export class PositionReporter {
     return elapsedMs + READING_INTERVAL_MS > STATIONARY_REPORT_INTERVAL_MS;
   }
 
-  async #sendReport({ lat, lng, headingDegrees, accuracyMeters }: GpsReading, receivedAtMs: number): Promise<void> {
+  async #sendReport({ lat, lng, headingDegrees, accuracyMeters }: GpsReading): Promise<void> {
     const { api, serverClock } = this.#runtime;
-    const recordedAt = addMilliseconds(serverClock.now(), receivedAtMs - Date.now()).toISOString();
+    const recordedAt = addMilliseconds(serverClock.now(), this.#readingReceivedAtMs - Date.now()).toISOString();
     const fix = { lat, lng, headingDegrees, accuracyMeters, recordedAt };
+    // Until the server hears of a drop-off, it takes the car's position for the rider's.
+    if (this.#actionQueue.hasQueuedDropOff()) await this.#actionQueue.flushActions();
     const result = await api.request(reportPositionEndpoint, { body: { fixes: [fix] } });
+    this.store.setState({ reportedAt: serverClock.now().toISOString() });
 
     const isCurrentResult = result.stateVersion >= (getCachedDriverState(this.#runtime)?.version ?? 0);
     if (!result.isOnDuty && isCurrentResult) await this.stopReporting();

@@ -1,12 +1,24 @@
 import { listReadableItems } from '@campus-ride/client/storage/list-readable-items';
 import type { StoredValue } from '@campus-ride/client/storage/local-store';
+import { measuredPositionSchema } from '@campus-ride/domain/drivers/action-report';
 import { z } from 'zod';
 
+/** Null without a recent fix. */
+const positionSchema = measuredPositionSchema.nullable().default(null);
+/** Null in an action that was queued before actions were dated. */
+const performedAtSchema = z.string().nullable().default(null);
+
 const driverActionSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('arrive'), bookingId: z.string(), arrivedAt: z.string() }),
-  z.object({ type: z.literal('dropOff'), bookingId: z.string() }),
+  z.object({ type: z.literal('arrive'), bookingId: z.string(), arrivedAt: z.string(), position: positionSchema }),
+  z.object({
+    type: z.literal('dropOff'),
+    bookingId: z.string(),
+    performedAt: performedAtSchema,
+    position: positionSchema,
+    isRequestedByRider: z.boolean().default(false),
+  }),
   z.object({ type: z.literal('confirmCash'), bookingId: z.string(), cashChargeIds: z.array(z.string()) }),
-  z.object({ type: z.literal('endDuty') }),
+  z.object({ type: z.literal('endDuty'), performedAt: performedAtSchema }),
 ]);
 export type DriverAction = z.infer<typeof driverActionSchema>;
 

@@ -8,6 +8,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useIsTapGuarded } from './tap-guard';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'accessibilityLabel' | 'onPress'> {
   accessibilityLabel: string;
@@ -21,11 +22,13 @@ export function Touchable({
   accessibilityLabel,
   role = 'button',
   onPress,
+  disabled,
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const isDisabled = useIsTapGuarded() || disabled;
   // React Native Web handles the Space key only for the button role, but ARIA requires it for radios and switches too.
-  const needsSpaceHandler = Platform.OS === 'web' && role !== 'button' && !pressableProps.disabled;
+  const needsSpaceHandler = Platform.OS === 'web' && role !== 'button' && !isDisabled;
 
   function handleKeyDown(event: KeyDownEvent): void {
     if (event.nativeEvent.key !== ' ') return;
@@ -37,6 +40,7 @@ export function Touchable({
     <Pressable
       role={role}
       aria-label={accessibilityLabel}
+      disabled={isDisabled}
       onPress={() => onPress?.()}
       onKeyDown={needsSpaceHandler ? handleKeyDown : undefined}
       style={({ pressed }) => [style, pressed && styles.pressed]}

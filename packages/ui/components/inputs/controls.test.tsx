@@ -1,7 +1,8 @@
-import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Button } from '../buttons/button';
 import { SlideButton } from '../buttons/slide-button';
+import { TapGuard } from '../buttons/tap-guard';
 import { CodeInput } from './code-input';
 
 describe('Button', () => {
@@ -19,6 +20,40 @@ describe('Button', () => {
 
     expect(screen.getByRole('button', { name: 'Book' })).toBeDisabled();
     expect(screen.getByText('Choose a stop first')).toBeVisible();
+  });
+});
+
+describe('TapGuard', () => {
+  function buildGuardedButton(resetKey: string, onPress: () => void) {
+    return (
+      <TapGuard resetKey={resetKey}>
+        <Button label="Cancel" onPress={onPress} />
+      </TapGuard>
+    );
+  }
+
+  test.each([
+    { elapsedMs: 200, pressCount: 0 },
+    { elapsedMs: 500, pressCount: 1 },
+  ])('passes $pressCount presses $elapsedMs ms after it mounts', async ({ elapsedMs, pressCount }) => {
+    const onPress = jest.fn();
+    await render(buildGuardedButton('matching', onPress));
+    await act(() => jest.advanceTimersByTime(elapsedMs));
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+    expect(onPress).toHaveBeenCalledTimes(pressCount);
+  });
+
+  test('ignores a press just after resetKey changes', async () => {
+    const onPress = jest.fn();
+    await render(buildGuardedButton('matching', onPress));
+    await act(() => jest.advanceTimersByTime(500));
+    await screen.rerender(buildGuardedButton('driverEnRoute', onPress));
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+    expect(onPress).not.toHaveBeenCalled();
   });
 });
 

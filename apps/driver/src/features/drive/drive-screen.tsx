@@ -1,6 +1,8 @@
 import { DriverSosButton } from '@campus-ride/client/sos/driver-sos-button';
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { MapSheetLayout } from '@campus-ride/ui/layout/map-sheet-layout';
 import type { ReactElement } from 'react';
+import { isDutyDevice } from '../../runtime/is-duty-device';
 import { CashActions, CashPanel } from '../cash/cash-panel';
 import { PostponedCashBanners } from '../cash/postponed-cash-banners';
 import { WithdrawnCashBanners } from '../cash/withdrawn-cash-banners';
@@ -8,27 +10,28 @@ import { SyncBanners } from '../driver-state/sync-banners';
 import { useDriverState } from '../driver-state/use-driver-state';
 import { EndDutyButton, IdlePanel } from '../duty/idle-panel';
 import { OffDutyPanel, StartDutyButton } from '../duty/off-duty-panel';
+import { OtherDevicePanel } from '../duty/other-device-panel';
 import { TodayEarningsChip } from '../earnings/today-earnings-chip';
 import { AcceptOfferButton, DeclineOfferChip } from '../offers/offer-actions';
+import { OfferBar } from '../offers/offer-bar';
 import { OfferPanel } from '../offers/offer-panel';
 import { LocationBanner } from '../position/location-banner';
-import { CancellationBanner } from '../waypoints/cancellation-banner';
 import { ProblemMenuButton } from '../waypoints/problem-menu-button';
+import { RemovalBanner } from '../waypoints/removal-banner';
 import { SeatCountChip } from '../waypoints/seat-count-chip';
 import { WaypointActions } from '../waypoints/waypoint-actions';
-import { getWaypointKey } from '../waypoints/waypoint-labels';
+import { WaypointDialogProvider } from '../waypoints/waypoint-dialog-provider';
 import { WaypointPanel } from '../waypoints/waypoint-panel';
 import { DriveMap } from './drive-map';
-import { useDriveStep, type DriveStep } from './use-drive-step';
+import { getStepKey, useDriveStep, type DriveStep } from './use-drive-step';
 
-/** The keys discard a pending request or an open dialog when the offer or the waypoint changes. */
 function renderStep(step: DriveStep): Record<'topLeft' | 'panel' | 'footer', ReactElement> {
   switch (step.kind) {
     case 'offer':
       return {
-        topLeft: <DeclineOfferChip key={step.offer.id} offerId={step.offer.id} />,
-        panel: <OfferPanel key={step.offer.id} offer={step.offer} />,
-        footer: <AcceptOfferButton key={step.offer.id} offerId={step.offer.id} />,
+        topLeft: <DeclineOfferChip offerId={step.offer.id} />,
+        panel: <OfferPanel offer={step.offer} />,
+        footer: <AcceptOfferButton offerId={step.offer.id} />,
       };
     case 'cash':
       return {
@@ -41,16 +44,26 @@ function renderStep(step: DriveStep): Record<'topLeft' | 'panel' | 'footer', Rea
         topLeft: (
           <>
             <SeatCountChip />
-            <ProblemMenuButton key={getWaypointKey(step.waypoint)} waypoint={step.waypoint} />
+            <ProblemMenuButton waypoint={step.waypoint} />
           </>
         ),
-        panel: <WaypointPanel key={getWaypointKey(step.waypoint)} waypoint={step.waypoint} />,
-        footer: <WaypointActions key={getWaypointKey(step.waypoint)} waypoint={step.waypoint} />,
+        panel: <WaypointPanel waypoint={step.waypoint} />,
+        footer: <WaypointActions waypoint={step.waypoint} />,
       };
     case 'idle':
       return { topLeft: <TodayEarningsChip />, panel: <IdlePanel />, footer: <EndDutyButton /> };
     case 'offDuty':
-      return { topLeft: <TodayEarningsChip />, panel: <OffDutyPanel />, footer: <StartDutyButton /> };
+      return {
+        topLeft: <TodayEarningsChip />,
+        panel: <OffDutyPanel />,
+        footer: <StartDutyButton label="Go on duty" />,
+      };
+    case 'otherDevice':
+      return {
+        topLeft: <TodayEarningsChip />,
+        panel: <OtherDevicePanel />,
+        footer: <StartDutyButton label="Use this phone" />,
+      };
   }
 }
 
@@ -59,21 +72,28 @@ export function DriveScreen(): ReactElement {
   const state = useDriverState();
   const step = useDriveStep();
   const { topLeft, panel, footer } = renderStep(step);
+  // As a key, it gives each step a new guard and discards the previous step's pending request.
+  const stepKey = getStepKey(step);
+  const offer = step.kind === 'offer' ? step.offer : null;
 
   return (
-    <MapSheetLayout
-      renderMap={(padding) => <DriveMap padding={padding} offer={step.kind === 'offer' ? step.offer : null} />}
-      topLeft={topLeft}
-      topRight={<DriverSosButton state={state} />}
-      footer={footer}
-      expansionKey={step.kind === 'offer' ? step.offer.id : step.kind}
-    >
-      <SyncBanners />
-      {state.isOnDuty && <LocationBanner />}
-      <CancellationBanner />
-      {step.kind !== 'offer' && <WithdrawnCashBanners />}
-      {panel}
-      {step.kind !== 'offer' && <PostponedCashBanners />}
-    </MapSheetLayout>
+    <WaypointDialogProvider overlay={offer && <OfferBar key={stepKey} offer={offer} />}>
+      <MapSheetLayout
+        renderMap={(padding) => <DriveMap padding={padding} offer={offer} />}
+        topLeft={<TapGuard key={stepKey}>{topLeft}</TapGuard>}
+        topRight={<DriverSosButton state={state} />}
+        footer={<TapGuard key={stepKey}>{footer}</TapGuard>}
+        expansionKey={offer?.id ?? step.kind}
+      >
+        <SyncBanners />
+        {isDutyDevice(state) && <LocationBanner />}
+        <RemovalBanner />
+        {!offer && <WithdrawnCashBanners />}
+        <TapGuard key={stepKey}>
+          {panel}
+          {!offer && <PostponedCashBanners />}
+        </TapGuard>
+      </MapSheetLayout>
+    </WaypointDialogProvider>
   );
 }

@@ -1,4 +1,6 @@
+import { getIncomingCallEndpoint } from '@campus-ride/domain/calls/endpoints';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { endBooking } from '@campus-ride/server/features/operator/end-booking';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import {
   cancelTestBooking,
@@ -6,13 +8,19 @@ import {
   dropOffTestRider,
   getTestStop,
 } from '@campus-ride/test-support/bookings';
-import { createTestDriver, fetchTestDriverState } from '@campus-ride/test-support/drivers';
+import {
+  acceptTestOffer,
+  createTestDriver,
+  fetchTestDriverState,
+  reportTestPosition,
+} from '@campus-ride/test-support/drivers';
+import { parkTestCar } from '@campus-ride/test-support/driving';
 import { arrangeBooking, renderBooking } from '@campus-ride/test-support/native/drive-screen';
 import { advanceAppTime, enterText, pressButton } from '@campus-ride/test-support/native/interactions';
 import { confirmSlider, renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { createTestRider } from '@campus-ride/test-support/users';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
 describe('an offer', () => {
@@ -60,7 +68,7 @@ describe('an offer', () => {
 
     await advanceAppTime(17_000);
 
-    expect(await screen.findByText('Looking for rides')).toBeOnTheScreen();
+    expect(await screen.findByText('Trying to reconnect')).toBeOnTheScreen();
   });
 
   test('explains an accept that came too late', async () => {
@@ -71,6 +79,30 @@ describe('an offer', () => {
     await pressButton('Accept');
 
     expect(await screen.findByText('That ride is no longer available.')).toBeOnTheScreen();
+  });
+
+  test('does not let a second tap on Accept confirm the cash behind it', async () => {
+    const { app, driver, booking } = await renderBooking('onTrip');
+    await dropOffTestRider(driver, booking);
+    await createTestBooking(app, await createTestRider(app, { name: 'Kofi Boateng' }));
+    await pressButton('Accept');
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Received GH₵8' }));
+    await advanceAppTime(1000);
+
+    expect((await fetchTestDriverState(driver)).cashCollections).toHaveLength(1);
+  });
+
+  test('can be accepted without losing a half-typed pickup code', async () => {
+    const { app, driver } = await renderBooking('arrived');
+    await pressButton('Enter pickup code');
+    await enterText('Pickup code', '48');
+
+    await createTestBooking(app, await createTestRider(app, { name: 'Kofi Boateng' }));
+    await pressButton('Accept ride');
+
+    expect((await fetchTestDriverState(driver)).waypoints).toHaveLength(4);
+    expect(screen.getByLabelText('Pickup code')).toHaveDisplayValue('48');
   });
 
   test('keeps uncollected cash in view', async () => {
@@ -110,6 +142,46 @@ describe('a pickup', () => {
     await confirmSlider('Slide when you arrive at Unity Hall');
 
     expect(await screen.findByText(/^Waiting 0:0\d$/)).toBeOnTheScreen();
+  });
+
+  test('tells a driver who slides too early how far the pickup is', async () => {
+    const { device, booking } = await renderBooking('accepted');
+    await device.locationTracker.emitReading(booking.dropOff);
+
+    await confirmSlider('Slide when you arrive at Unity Hall');
+
+    expect(screen.getByText('You’re 1.6 km from Unity Hall. Slide when you get there.')).toBeOnTheScreen();
+  });
+
+  test('prompts a driver who has stayed parked', async () => {
+    const { app, driver } = await arrangeBooking('accepted');
+    await parkTestCar(app, driver, 'Great Hall', 3 * MINUTE_MS);
+
+    await renderDriverApp(app, { user: driver });
+
+    expect(screen.getByText('Are you on your way?')).toBeOnTheScreen();
+  });
+
+  test('stops asking for an arrival once no position has reached the server for 2 minutes', async () => {
+    const { app, driver } = await arrangeBooking('accepted');
+    await advanceClock(app, 105_000);
+    const device = await renderDriverApp(app, { user: driver });
+    device.network.setMode('unresponsive');
+
+    await advanceAppTime(16_000);
+
+    expect(screen.getByText('Ama’s pickup has probably gone to another driver')).toBeOnTheScreen();
+    expect(screen.queryByText('Slide when you arrive')).toBeNull();
+  });
+
+  test('explains a pickup that was given away while the driver had no data', async () => {
+    const { app, device } = await renderBooking('accepted');
+    device.network.setMode('offline');
+    await advanceClock(app, 10 * MINUTE_MS);
+
+    device.network.setMode('online');
+
+    expect(await screen.findByText(/^Skip the pickup at Unity Hall. Your location stopped/)).toBeOnTheScreen();
   });
 
   test('starts the trip with the correct code', async () => {
@@ -222,6 +294,24 @@ describe('a drop-off', () => {
     expect(await screen.findByText('Their wallet was too low, so they pay in cash.')).toBeOnTheScreen();
   });
 
+  test('asks whether the rider wanted to get out far from the destination', async () => {
+    const { app, device, waitForBooking } = await renderBooking('onTrip');
+    await device.locationTracker.emitReading(await getTestStop(app, 'Great Hall'));
+
+    await confirmSlider('Slide to drop off Ama');
+    await pressButton('Yes, Ama asked');
+
+    await waitForBooking({ dropOffOutcome: 'early', endLocationText: 'near Great Hall' });
+  });
+
+  test('says that the operator ended the trip', async () => {
+    const { app, booking } = await renderBooking('onTrip');
+
+    await endBooking(app.context, booking.id, 'cancelled');
+
+    expect(await screen.findByText('The operator ended Ama’s trip')).toBeOnTheScreen();
+  });
+
   test('ends the trip early after a breakdown', async () => {
     const { waitForBooking } = await renderBooking('onTrip');
 
@@ -230,5 +320,52 @@ describe('a drop-off', () => {
     await pressButton('Yes, end trip');
 
     await waitForBooking({ status: 'cancelled', cancellationReason: 'breakdown' });
+  });
+});
+
+describe('a pooled ride', () => {
+  /** Ama is aboard, and the next waypoint is Kofi's pickup. */
+  async function renderPooledRide() {
+    const context = await arrangeBooking('onTrip');
+    const { app, driver, booking } = context;
+    await reportTestPosition(app, driver, booking.pickup);
+    const kofi = await createTestRider(app, { name: 'Kofi Boateng' });
+    const kofiBooking = await createTestBooking(app, kofi, { pickup: 'Great Hall' });
+    await acceptTestOffer(app, driver);
+    return { ...context, kofi, kofiBooking, device: await renderDriverApp(app, { user: driver }) };
+  }
+
+  test('calls the rider of a later waypoint', async () => {
+    const { rider } = await renderPooledRide();
+
+    await pressButton(/Drop off Ama/);
+    await pressButton('Call Ama');
+
+    expect((await rider.api.request(getIncomingCallEndpoint, {})).call).toMatchObject({ peerName: 'Kwame' });
+  });
+
+  test('lets out a rider whose drop-off is not the next waypoint', async () => {
+    const { waitForBooking } = await renderPooledRide();
+
+    await pressButton(/Drop off Ama/);
+    await pressButton(/Ama wants to get out here/);
+    await pressButton('Yes, Ama asked');
+
+    await waitForBooking({ status: 'completed', dropOffOutcome: 'early' });
+  });
+
+  test('retries a breakdown report after the booking that it names has ended', async () => {
+    const { device, kofi, kofiBooking, waitForBooking } = await renderPooledRide();
+    device.network.failingRequests.add(`POST /api/driver/bookings/${kofiBooking.id}/breakdown`);
+    await pressButton('Problem with this trip');
+    await pressButton(/My car has broken down/);
+    await pressButton('Yes, end trip');
+    await cancelTestBooking(kofi, kofiBooking);
+    await screen.findByText('Kofi’s ride was cancelled');
+    device.network.failingRequests.clear();
+
+    await pressButton('Yes, end trip');
+
+    await waitForBooking({ cancellationReason: 'breakdown' });
   });
 });

@@ -1,13 +1,16 @@
 import { SERVER_TIME_HEADER } from '@campus-ride/domain/api/server-time';
 import { cancelAssignmentEndpoint } from '@campus-ride/domain/dispatch/endpoints';
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import {
   createTestBooking,
   dropOffTestRider,
   fetchBooking,
+  getTestStop,
   type TestBookingOptions,
 } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { startTestTrip } from '@campus-ride/test-support/drivers';
+import { reportTestPosition, startTestTrip, type TestDriver } from '@campus-ride/test-support/drivers';
 import { renderBooking } from '@campus-ride/test-support/native/drive-screen';
 import { advanceAppTime, enterText, pressButton } from '@campus-ride/test-support/native/interactions';
 import { confirmSlider, renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
@@ -61,6 +64,28 @@ describe('offline', () => {
     device.network.setMode('online');
 
     await waitForBooking({ status: 'completed', charge: { status: 'paid' } });
+  });
+
+  test('sends a stored drop-off with its own time and position', async () => {
+    const { app, device, booking, waitForBooking } = await renderBooking('onTrip');
+    await device.locationTracker.emitReading(booking.dropOff);
+    device.network.setMode('offline');
+    await confirmSlider('Slide to drop off Ama');
+    await advanceClock(app, 5 * MINUTE_MS);
+    await device.locationTracker.emitReading(booking.pickup);
+
+    device.network.setMode('online');
+
+    await waitForBooking({ dropOffOutcome: 'atDestination', endedAt: expect.stringMatching(/T09:41:/) });
+  });
+
+  test('does not start the no-show timer for a stored arrival', async () => {
+    const { device } = await renderBooking('accepted');
+    device.network.setMode('offline');
+
+    await confirmSlider('Slide when you arrive at Unity Hall');
+
+    expect(await screen.findByText(/^The rider hasn’t been told yet/)).toBeOnTheScreen();
   });
 
   test('charges once when the response to a drop-off is lost', async () => {
@@ -193,7 +218,8 @@ describe('a drop-off that gets a server error', () => {
     return { ...context, fetchSpy };
   }
 
-  async function arriveForNextBooking(app: TestApp, bookingOptions: TestBookingOptions) {
+  async function arriveForNextBooking(app: TestApp, driver: TestDriver, bookingOptions: TestBookingOptions) {
+    await reportTestPosition(app, driver, await getTestStop(app, 'Unity Hall'));
     const rider = await createTestRider(app, { name: 'Kofi Boateng' });
     const booking = await createTestBooking(app, rider, bookingOptions);
     await pressButton('Accept');
@@ -209,9 +235,9 @@ describe('a drop-off that gets a server error', () => {
   });
 
   test('does not block the actions of another booking', async () => {
-    const { app } = await renderFailingDropOff();
+    const { app, driver } = await renderFailingDropOff();
 
-    const { rider, booking } = await arriveForNextBooking(app, { isShared: true });
+    const { rider, booking } = await arriveForNextBooking(app, driver, { isShared: true });
 
     await waitFor(async () => expect((await fetchBooking(rider, booking)).arrivedAt).toBe('2027-01-11T09:41:00.000Z'));
   });
@@ -226,8 +252,8 @@ describe('a drop-off that gets a server error', () => {
   });
 
   test('keeps a later action that the server refuses until the drop-off succeeds', async () => {
-    const { app, device, fetchSpy } = await renderFailingDropOff();
-    const { rider, booking } = await arriveForNextBooking(app, { isShared: false });
+    const { app, driver, device, fetchSpy } = await renderFailingDropOff();
+    const { rider, booking } = await arriveForNextBooking(app, driver, { isShared: false });
     expect(device.network.requests).toContain(`POST /api/driver/bookings/${booking.id}/arrive`);
 
     fetchSpy.mockRestore();
@@ -237,8 +263,8 @@ describe('a drop-off that gets a server error', () => {
   });
 
   test('blocks a breakdown report, which would void its fare', async () => {
-    const { app, waitForBooking } = await renderFailingDropOff();
-    await arriveForNextBooking(app, { isShared: true });
+    const { app, driver, waitForBooking } = await renderFailingDropOff();
+    await arriveForNextBooking(app, driver, { isShared: true });
 
     await pressButton('Problem with this trip');
     await pressButton(/My car has broken down/);

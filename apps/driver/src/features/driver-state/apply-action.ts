@@ -1,13 +1,11 @@
-import { calculateNoShowAllowedAt } from '@campus-ride/domain/bookings/no-show';
 import type { DriverState, DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
 import type { DriverAction } from '../../runtime/queued-actions';
 
 function applyArrival(state: DriverState, bookingId: string, arrivedAt: string): DriverState {
   const waypoints = state.waypoints.map((waypoint): DriverWaypoint => {
     if (waypoint.bookingId !== bookingId || waypoint.kind !== 'pickup' || waypoint.arrivedAt) return waypoint;
-    const scheduledFor = waypoint.scheduledFor === null ? null : new Date(waypoint.scheduledFor);
-    const noShowAllowedAt = calculateNoShowAllowedAt(new Date(arrivedAt), scheduledFor).toISOString();
-    return { ...waypoint, arrivedAt, noShowAllowedAt };
+    // The no-show timer starts only when the server hears of the arrival.
+    return { ...waypoint, arrivedAt, isStalled: false };
   });
   return { ...state, waypoints };
 }

@@ -1,4 +1,4 @@
-import { useIsOnline } from '@campus-ride/client/query/use-is-online';
+import { useConnectionStatus } from '@campus-ride/client/connection/use-connection-status';
 import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import { formatCount } from '@campus-ride/domain/text/format-count';
 import { IconButton } from '@campus-ride/ui/components/buttons/icon-button';
@@ -19,13 +19,14 @@ function formatOfflineMessage(queuedActionCount: number, hasWaypoints: boolean):
 export function SyncBanners(): ReactElement {
   const { actionQueue } = useDriverRuntime();
   const [{ actions, isDeferred, hasServerError, refusalMessage }] = useStoredValue(QUEUED_ACTIONS);
-  const isOnline = useIsOnline();
-  const hasNoSignal = !isOnline || (isDeferred && !hasServerError);
+  const connectionStatus = useConnectionStatus();
+  const offlineTitle = connectionStatus === 'noData' ? 'No data. Check your bundle.' : 'No signal';
+  const hasNoSignal = connectionStatus !== 'connected' || (isDeferred && !hasServerError);
   const offlineMessage = formatOfflineMessage(actions.length, useDriverState().waypoints.length > 0);
 
   return (
     <>
-      {hasNoSignal && <Banner tone="warning" icon={WifiOff} title="No signal" message={offlineMessage} />}
+      {hasNoSignal && <Banner tone="warning" icon={WifiOff} title={offlineTitle} message={offlineMessage} />}
       {hasServerError && !hasNoSignal && (
         <Banner
           tone="warning"

@@ -9,7 +9,7 @@ import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
 import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
-import { createTestRider } from '@campus-ride/test-support/users';
+import { createTestRider, signInTestUser } from '@campus-ride/test-support/users';
 import { cleanup, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -43,6 +43,16 @@ describe('duty', () => {
     await renderDriverApp(app, { user: await createTestRider(app) });
 
     expect(await screen.findByText('You’re not registered to drive')).toBeOnTheScreen();
+  });
+
+  test('stops saying that it is looking for rides within 15 s of losing data', async () => {
+    const { device } = await renderOnDutyDriver();
+    device.network.setMode('unresponsive');
+
+    await advanceAppTime(15_000);
+
+    expect(screen.getByText('No data. Check your bundle.')).toBeOnTheScreen();
+    expect(screen.queryByText('Looking for rides')).toBeNull();
   });
 
   test('shows the driver welcome screen when signed out', async () => {
@@ -240,5 +250,29 @@ describe('position reports with no screen mounted', () => {
     await tracker.emitReading(unityHall);
 
     expect(tracker.isStarted).toBe(false);
+  });
+});
+
+describe('a driver who goes on duty on another phone', () => {
+  async function renderReplacedPhone() {
+    const context = await renderOnDutyDriver();
+    const otherPhone = await signInTestUser(context.app, context.driver);
+    await otherPhone.api.request(setDutyEndpoint, { body: { isOnDuty: true } });
+    await screen.findByText('You’re on duty on another phone');
+    return context;
+  }
+
+  test('is no longer tracked by this one', async () => {
+    const { device } = await renderReplacedPhone();
+
+    await waitFor(() => expect(device.locationTracker.isStarted).toBe(false));
+  });
+
+  test('can switch back to this one', async () => {
+    const { device } = await renderReplacedPhone();
+
+    await pressButton('Use this phone');
+
+    await waitFor(() => expect(device.locationTracker.isStarted).toBe(true));
   });
 });

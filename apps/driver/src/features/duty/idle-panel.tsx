@@ -1,4 +1,6 @@
+import { useIsConnected } from '@campus-ride/client/connection/use-connection-status';
 import { NotificationPermissionBanner } from '@campus-ride/client/notifications/notification-permission-banner';
+import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { Divider } from '@campus-ride/ui/components/containers/divider';
 import { ListRow } from '@campus-ride/ui/components/containers/list-row';
@@ -19,7 +21,13 @@ import { NavigateButton } from '../position/navigate-button';
 export function IdlePanel(): ReactElement {
   const { waitingSuggestion } = useDriverState();
   const { isNarrow } = useLayout();
+  const isConnected = useIsConnected();
 
+  if (!isConnected) {
+    return (
+      <Headline variant="title" title="Trying to reconnect" subtitle="You’ll get offers again once you’re connected." />
+    );
+  }
   return (
     <>
       <View style={styles.header}>
@@ -49,15 +57,15 @@ export function IdlePanel(): ReactElement {
   );
 }
 
-/** Requires confirmation, because a double or late tap on the previous step's button lands on this one. */
 export function EndDutyButton(): ReactElement {
+  const { serverClock } = useAppRuntime();
   const { actionQueue } = useDriverRuntime();
   const isSending = useIsSendingAction();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function endDuty(): void {
     setIsConfirming(false);
-    actionQueue.enqueueAction({ type: 'endDuty' });
+    actionQueue.enqueueAction({ type: 'endDuty', performedAt: serverClock.now().toISOString() });
   }
 
   return (

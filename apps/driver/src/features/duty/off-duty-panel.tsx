@@ -41,7 +41,7 @@ export function OffDutyPanel(): ReactElement {
   );
 }
 
-export function StartDutyButton(): ReactElement {
+export function StartDutyButton({ label }: { label: string }): ReactElement {
   const { status, requestAccess } = useLocationAccess();
   const dutyMutation = useStartDutyMutation();
 
@@ -50,7 +50,7 @@ export function StartDutyButton(): ReactElement {
       {dutyMutation.error && <FieldError message={getErrorMessage(dutyMutation.error)} />}
       <Button
         size="driver"
-        label={status === 'denied' ? LOCATION_DENIED_TEXT.buttonLabel : 'Go on duty'}
+        label={status === 'denied' ? LOCATION_DENIED_TEXT.buttonLabel : label}
         isLoading={dutyMutation.isPending}
         onPress={() => requestAccess(() => dutyMutation.mutate())}
       />

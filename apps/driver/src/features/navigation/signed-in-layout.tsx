@@ -5,6 +5,7 @@ import { ProfileProvider } from '@campus-ride/client/profile/profile-provider';
 import { UserSocketProvider } from '@campus-ride/client/realtime/user-socket';
 import { StartupScreen } from '@campus-ride/client/session/startup-screen';
 import type { ReactElement } from 'react';
+import { isDutyDevice } from '../../runtime/is-duty-device';
 import { NotRegisteredScreen } from '../auth/not-registered-screen';
 import { useDriveStep } from '../drive/use-drive-step';
 import { useDriverStateQuery } from '../driver-state/queries';
@@ -36,7 +37,7 @@ export function SignedInLayout(): ReactElement {
 }
 
 function DriverNavigator(): ReactElement {
-  const { isOnDuty } = useDriverState();
+  const isOnDuty = isDutyDevice(useDriverState());
   const step = useDriveStep();
   useDriverStateSync();
   usePositionReporting(isOnDuty);

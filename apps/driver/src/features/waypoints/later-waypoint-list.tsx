@@ -8,6 +8,7 @@ import { size } from '@campus-ride/ui/theme/tokens';
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDriverState } from '../driver-state/use-driver-state';
+import { useOpenWaypointDialog } from './waypoint-dialog-context';
 import { formatPaymentInstruction, formatWaypointAction, getWaypointKey, hasLongStopName } from './waypoint-labels';
 
 export function LaterWaypointList(): ReactElement | null {
@@ -33,12 +34,15 @@ interface LaterWaypointRowProps {
 
 function LaterWaypointRow({ waypoint, sequenceNumber }: LaterWaypointRowProps): ReactElement {
   const { kind, location, cashDuePesewas } = waypoint;
+  const openDialog = useOpenWaypointDialog(waypoint);
   const payment = kind === 'dropOff' ? formatPaymentInstruction(waypoint) : null;
   const hasBadge = payment !== null && !hasLongStopName(waypoint);
 
   return (
     <ListRow
+      hasChevron
       title={location.name}
+      accessibilityLabel={[location.name, formatWaypointAction(waypoint), payment].filter(Boolean).join(', ')}
       subtitle={[formatWaypointAction(waypoint), !hasBadge && payment].filter(Boolean).join(' · ')}
       leading={
         <ToneCircle tone="neutral" diameter={size.iconCircle}>
@@ -46,6 +50,7 @@ function LaterWaypointRow({ waypoint, sequenceNumber }: LaterWaypointRowProps): 
         </ToneCircle>
       }
       trailing={hasBadge && <Badge tone={cashDuePesewas === 0 ? 'primary' : 'warning'} label={payment} />}
+      onPress={() => openDialog('waypointMenu')}
     />
   );
 }

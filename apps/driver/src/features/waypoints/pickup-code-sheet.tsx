@@ -1,5 +1,4 @@
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
-import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
 import { PICKUP_CODE_LENGTH } from '@campus-ride/domain/dispatch/schemas';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { CodeInput } from '@campus-ride/ui/components/inputs/code-input';
@@ -7,15 +6,10 @@ import { playHaptic } from '@campus-ride/ui/feedback/haptics';
 import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
 import { useState, type ReactElement } from 'react';
 import { usePickUpMutation } from './queries';
+import type { WaypointDialogProps } from './waypoint-dialog-context';
 
 /** The right code completes the waypoint, which unmounts this sheet. */
-export function PickupCodeSheet({
-  waypoint,
-  onClose,
-}: {
-  waypoint: DriverWaypoint;
-  onClose: () => void;
-}): ReactElement {
+export function PickupCodeSheet({ waypoint, onClose }: WaypointDialogProps): ReactElement {
   const [code, setCode] = useState('');
   const pickUpMutation = usePickUpMutation(waypoint.bookingId);
 

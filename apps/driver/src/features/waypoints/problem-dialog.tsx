@@ -1,12 +1,10 @@
 import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
-import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
 import type { ReactElement } from 'react';
 import { useReportProblemMutation, type RideProblem } from './queries';
+import type { WaypointDialogProps } from './waypoint-dialog-context';
 
-interface ProblemDialogProps {
+interface ProblemDialogProps extends WaypointDialogProps {
   problem: RideProblem;
-  waypoint: DriverWaypoint;
-  onClose: () => void;
 }
 
 function getDialogText(

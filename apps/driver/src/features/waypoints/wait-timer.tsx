@@ -10,14 +10,18 @@ interface WaitTimerProps {
   noShowAllowedAt: string | null;
 }
 
+function formatNoShowMessage(noShowAllowedAt: string | null, now: Date): string {
+  if (noShowAllowedAt === null) return 'The rider hasn’t been told yet. The no-show timer starts when they are.';
+
+  const remainingSeconds = calculateSecondsUntil(new Date(noShowAllowedAt), now);
+  if (remainingSeconds === 0) return 'Try calling before you report a no-show';
+  return `You can report a no-show in ${formatCountdown(remainingSeconds)}`;
+}
+
 export function WaitTimer({ arrivedAt, noShowAllowedAt }: WaitTimerProps): ReactElement {
   const now = useServerTime();
   const waitedSeconds = Math.max(0, Math.floor((now.getTime() - Date.parse(arrivedAt)) / SECOND_MS));
-  const remainingSeconds = noShowAllowedAt === null ? 0 : calculateSecondsUntil(new Date(noShowAllowedAt), now);
-  const message =
-    remainingSeconds > 0
-      ? `You can report a no-show in ${formatCountdown(remainingSeconds)}`
-      : 'Try calling before you report a no-show';
+  const message = formatNoShowMessage(noShowAllowedAt, now);
 
   return <Banner icon={Timer} title={`Waiting ${formatCountdown(waitedSeconds)}`} message={message} />;
 }

@@ -1,58 +1,72 @@
-import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
 import { useSecondsUntil } from '@campus-ride/client/time/use-seconds-until';
 import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { SlideButton } from '@campus-ride/ui/components/buttons/slide-button';
-import { useState, type ReactElement } from 'react';
-import { useDriverRuntime } from '../../runtime/driver-runtime';
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
+import { useToast } from '@campus-ride/ui/components/states/toast';
+import type { ReactElement } from 'react';
 import { useIsSendingAction } from '../driver-state/use-driver-state';
-import { PickupCodeSheet } from './pickup-code-sheet';
-import { ProblemDialog } from './problem-dialog';
+import { useIsPickupTimedOut } from './use-is-pickup-timed-out';
+import { useWaypointActions } from './use-waypoint-actions';
+import { useOpenWaypointDialog } from './waypoint-dialog-context';
 
-export function WaypointActions({ waypoint }: { waypoint: DriverWaypoint }): ReactElement {
-  const { serverClock } = useAppRuntime();
-  const { actionQueue } = useDriverRuntime();
+export function WaypointActions({ waypoint }: { waypoint: DriverWaypoint }): ReactElement | null {
+  const isPickupTimedOut = useIsPickupTimedOut(waypoint);
+
+  if (waypoint.kind === 'dropOff') return <DropOffSlider waypoint={waypoint} />;
+  if (isPickupTimedOut) return null;
+  return waypoint.arrivedAt === null ? <ArrivalSlider waypoint={waypoint} /> : <PickupActions waypoint={waypoint} />;
+}
+
+function DropOffSlider({ waypoint }: { waypoint: DriverWaypoint }): ReactElement {
+  const { measureDistance, enqueueDropOff } = useWaypointActions(waypoint);
+  const openDialog = useOpenWaypointDialog(waypoint);
   const isSending = useIsSendingAction();
-  const { bookingId, passengerName, location } = waypoint;
 
-  if (waypoint.kind === 'dropOff') {
-    return (
-      <SlideButton
-        label="Slide to drop off"
-        accessibilityLabel={`Slide to drop off ${passengerName}`}
-        isLoading={isSending}
-        onConfirm={() => actionQueue.enqueueAction({ type: 'dropOff', bookingId })}
-      />
-    );
+  function dropOffRider(): void {
+    if (measureDistance().proximity === 'far') openDialog('dropOff');
+    else enqueueDropOff({ isRequestedByRider: false });
   }
-  if (waypoint.arrivedAt === null) {
-    return (
-      <SlideButton
-        label="Slide when you arrive"
-        accessibilityLabel={`Slide when you arrive at ${location.name}`}
-        isLoading={isSending}
-        onConfirm={() =>
-          actionQueue.enqueueAction({ type: 'arrive', bookingId, arrivedAt: serverClock.now().toISOString() })
-        }
-      />
-    );
+
+  return (
+    <SlideButton
+      label="Slide to drop off"
+      accessibilityLabel={`Slide to drop off ${waypoint.passengerName}`}
+      isLoading={isSending}
+      onConfirm={dropOffRider}
+    />
+  );
+}
+
+function ArrivalSlider({ waypoint }: { waypoint: DriverWaypoint }): ReactElement {
+  const { measureDistance, enqueueArrival } = useWaypointActions(waypoint);
+  const showToast = useToast();
+  const isSending = useIsSendingAction();
+
+  function reportArrival(): void {
+    const { proximity, sentence } = measureDistance();
+    if (proximity === 'far') showToast(`${sentence} Slide when you get there.`);
+    else enqueueArrival();
   }
-  return <PickupActions waypoint={waypoint} />;
+
+  return (
+    <SlideButton
+      label="Slide when you arrive"
+      accessibilityLabel={`Slide when you arrive at ${waypoint.location.name}`}
+      isLoading={isSending}
+      onConfirm={reportArrival}
+    />
+  );
 }
 
 function PickupActions({ waypoint }: { waypoint: DriverWaypoint }): ReactElement {
-  const [openDialog, setOpenDialog] = useState<'pickupCode' | 'noShow' | null>(null);
-  const canReportNoShow = useSecondsUntil(waypoint.noShowAllowedAt) === 0;
-  const closeDialog = (): void => setOpenDialog(null);
+  const openDialog = useOpenWaypointDialog(waypoint);
+  const canReportNoShow = useSecondsUntil(waypoint.noShowAllowedAt) === 0 && waypoint.noShowAllowedAt !== null;
 
   return (
-    <>
-      {canReportNoShow && (
-        <Button variant="secondary" label="Report a no-show" onPress={() => setOpenDialog('noShow')} />
-      )}
-      <Button size="driver" label="Enter pickup code" onPress={() => setOpenDialog('pickupCode')} />
-      {openDialog === 'pickupCode' && <PickupCodeSheet waypoint={waypoint} onClose={closeDialog} />}
-      {openDialog === 'noShow' && <ProblemDialog problem="noShow" waypoint={waypoint} onClose={closeDialog} />}
-    </>
+    <TapGuard>
+      {canReportNoShow && <Button variant="secondary" label="Report a no-show" onPress={() => openDialog('noShow')} />}
+      <Button size="driver" label="Enter pickup code" onPress={() => openDialog('pickupCode')} />
+    </TapGuard>
   );
 }

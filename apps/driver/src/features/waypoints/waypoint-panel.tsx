@@ -1,10 +1,10 @@
-import { useStartCall } from '@campus-ride/client/calls/use-start-call';
 import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
 import { formatCount } from '@campus-ride/domain/text/format-count';
 import { formatTime } from '@campus-ride/domain/time/campus-time';
 import { IconButton } from '@campus-ride/ui/components/buttons/icon-button';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import { Badge } from '@campus-ride/ui/components/symbols/badge';
+import { Headline } from '@campus-ride/ui/components/text/headline';
 import { Text } from '@campus-ride/ui/components/text/text';
 import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
 import { maxCompactFontScale, spacing } from '@campus-ride/ui/theme/tokens';
@@ -16,14 +16,30 @@ import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NavigateButton } from '../position/navigate-button';
 import { LaterWaypointList } from './later-waypoint-list';
+import { StallBanner } from './stall-banner';
+import { useIsPickupTimedOut } from './use-is-pickup-timed-out';
+import { usePassengerCall } from './use-passenger-call';
 import { WaitTimer } from './wait-timer';
 import { formatPaymentInstruction, formatWaypointAction, hasLongStopName } from './waypoint-labels';
 
 export function WaypointPanel({ waypoint }: { waypoint: DriverWaypoint }): ReactElement {
-  const { kind, arrivedAt, noShowAllowedAt } = waypoint;
+  const { kind, arrivedAt, noShowAllowedAt, passengerName } = waypoint;
+  const isPickupTimedOut = useIsPickupTimedOut(waypoint);
 
+  if (isPickupTimedOut) {
+    return (
+      <>
+        <Headline
+          title={`${passengerName}’s pickup has probably gone to another driver`}
+          subtitle="Your location hasn’t been reaching us. We’ll know as soon as you’re connected again."
+        />
+        <LaterWaypointList />
+      </>
+    );
+  }
   return (
     <>
+      <StallBanner />
       <WaypointHeader waypoint={waypoint} />
       {arrivedAt !== null && <WaitTimer arrivedAt={arrivedAt} noShowAllowedAt={noShowAllowedAt} />}
       {kind === 'dropOff' && <PaymentBanner waypoint={waypoint} />}
@@ -35,6 +51,7 @@ export function WaypointPanel({ waypoint }: { waypoint: DriverWaypoint }): React
 function WaypointHeader({ waypoint }: { waypoint: DriverWaypoint }): ReactElement {
   const { location, kind, seatCount, scheduledFor } = waypoint;
   const action = formatWaypointAction(waypoint);
+  const call = usePassengerCall(waypoint);
   const isStacked = useLayout().isTextLarge || hasLongStopName(waypoint);
   const title = (
     <Text role="heading" variant={isStacked ? 'heading' : 'title'}>
@@ -52,27 +69,11 @@ function WaypointHeader({ waypoint }: { waypoint: DriverWaypoint }): ReactElemen
           {!isStacked && title}
           {kind === 'pickup' && scheduledFor !== null && <Badge label={`Booked for ${formatTime(scheduledFor)}`} />}
         </View>
-        <CallButton waypoint={waypoint} />
+        <IconButton icon={Phone} variant="filled" accessibilityLabel={call.label} onPress={call.callPassenger} />
         <NavigateButton destination={location} />
       </View>
       {isStacked && title}
     </LiveRegion>
-  );
-}
-
-/** A guest has no app, so the call goes to the rider who booked for them. */
-function CallButton({ waypoint: { bookingId, passengerName, isGuest } }: { waypoint: DriverWaypoint }): ReactElement {
-  const startCall = useStartCall();
-
-  return (
-    <IconButton
-      icon={Phone}
-      variant="filled"
-      accessibilityLabel={isGuest ? 'Call the booker' : `Call ${passengerName}`}
-      onPress={() =>
-        startCall({ bookingId, peerName: isGuest ? `${passengerName}’s booker` : passengerName, peerRole: 'rider' })
-      }
-    />
   );
 }
 

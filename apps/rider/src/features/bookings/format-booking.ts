@@ -1,3 +1,4 @@
+import { formatDriverArrival, formatDriverStall } from '@campus-ride/domain/bookings/position-wording';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import type { Campus } from '@campus-ride/domain/campuses/schemas';
 import type { PaymentMethod } from '@campus-ride/domain/fares/schemas';
@@ -17,12 +18,14 @@ export function formatDriverName({ driver }: Booking): string {
 }
 
 export function formatPhase(booking: Booking): string {
+  if (booking.isDriverStalled) return formatDriverStall(formatDriverName(booking));
+
   const phaseTexts: Record<BookingPhase, string> = {
     awaitingGroup: 'Waiting for your group',
     scheduled: 'Booked',
     matching: 'Finding your ride',
     driverEnRoute: `${formatDriverName(booking)} is on the way`,
-    driverArrived: `${formatDriverName(booking)} has arrived`,
+    driverArrived: formatDriverArrival(formatDriverName(booking), booking),
     onTrip: 'Trip in progress',
     completed: 'Completed',
     cancelled: 'Cancelled',

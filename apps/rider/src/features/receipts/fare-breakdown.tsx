@@ -1,4 +1,5 @@
 import type { OpenEnum } from '@campus-ride/domain/api/open-enum';
+import { formatEarlyDropOff } from '@campus-ride/domain/bookings/position-wording';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { formatDistance } from '@campus-ride/domain/fares/format-distance';
 import { formatRideOptions } from '@campus-ride/domain/fares/format-ride-options';
@@ -27,7 +28,7 @@ export function FareBreakdown({ booking }: { booking: Booking }): ReactElement {
       <RouteSummary
         pickupName={booking.pickup.name}
         pickupDetail={pickedUpAt && formatTime(pickedUpAt)}
-        dropOffName={booking.dropOff.name}
+        dropOffName={booking.dropOffOutcome === 'early' ? formatEarlyDropOff(booking) : booking.dropOff.name}
         dropOffDetail={endedAt && formatTime(endedAt)}
       />
       <Divider />

@@ -1,4 +1,5 @@
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
+import { formatEarlyDropOff } from '@campus-ride/domain/bookings/position-wording';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
@@ -50,9 +51,12 @@ function selectChargeSymbol({ charge }: Booking): { icon: LucideIcon; tone: Tone
   return charge.status === 'cashDue' ? { icon: Banknote, tone: 'warning' } : { icon: Check, tone: 'primary' };
 }
 
-function describeArrival({ endedAt, guest }: Booking, now: Date): string {
+function describeArrival(booking: Booking, now: Date): string {
+  const { endedAt, guest, dropOffOutcome } = booking;
   if (endedAt !== null && now.getTime() - Date.parse(endedAt) > RECENT_ARRIVAL_MS)
     return formatDayAndTime(endedAt, now);
+  if (dropOffOutcome === 'early') return formatEarlyDropOff(booking);
+  if (dropOffOutcome === 'unverified') return `${formatDriverName(booking)} ended the ride`;
   return guest ? `${getFirstName(guest.name)} has arrived` : 'You’ve arrived';
 }
 

@@ -8,6 +8,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { GuestContact } from '../guests/guest-contact';
+import { RideCheckCard } from '../ride-checks/ride-check-card';
 import { SaveTripButton } from '../saved-trips/save-trip-button';
 import { DriverRating } from './driver-rating';
 import { FareBreakdown } from './fare-breakdown';
@@ -29,6 +30,7 @@ export function ReceiptScreen({ booking }: { booking: Booking }): ReactElement {
       }
     >
       <ReceiptHeader booking={booking} />
+      <RideCheckCard booking={booking} />
       {isCashFallback && (
         <Banner
           tone="warning"

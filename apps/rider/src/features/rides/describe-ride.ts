@@ -1,4 +1,4 @@
-import { calculateNoShowAllowedAt } from '@campus-ride/domain/bookings/no-show';
+import { DRIVER_STALL_ADVICE } from '@campus-ride/domain/bookings/position-wording';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import type { RideView } from '@campus-ride/domain/rides/schemas';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
@@ -21,9 +21,11 @@ export function describeRide(booking: Booking, ride: RideView | undefined): Ride
   const meetingPoint = booking.guest
     ? `Picking up ${getFirstName(booking.guest.name)} at ${booking.pickup.name}`
     : `Meet at ${booking.pickup.name}`;
-  if (booking.arrivedAt !== null) {
-    const scheduledFor = booking.scheduledFor === null ? null : new Date(booking.scheduledFor);
-    const deadline = formatTime(calculateNoShowAllowedAt(new Date(booking.arrivedAt), scheduledFor));
+  if (booking.isDriverStalled) {
+    return { title: formatPhase(booking), subtitle: DRIVER_STALL_ADVICE, canOthersJoin: false };
+  }
+  if (booking.noShowAllowedAt !== null) {
+    const deadline = formatTime(booking.noShowAllowedAt);
     return { title: formatPhase(booking), subtitle: `${meetingPoint} by ${deadline}`, canOthersJoin: false };
   }
 

@@ -10,6 +10,7 @@ import { Screen } from '@campus-ride/ui/layout/screen';
 import type { ReactElement } from 'react';
 import { GuestContact } from '../guests/guest-contact';
 import { ReportProblemButton } from '../receipts/report-problem-button';
+import { RideCheckCard } from '../ride-checks/ride-check-card';
 import { RebookingActions } from './rebooking-actions';
 
 interface OutcomeText {
@@ -20,6 +21,11 @@ interface OutcomeText {
 const NO_DRIVER_TEXT = {
   title: 'No drivers nearby — try again or book ahead',
   message: 'Cars often free up within a few minutes.',
+};
+
+const UNVERIFIED_NO_SHOW_TEXT = {
+  title: 'Pickup missed',
+  message: 'The driver says they waited at the stop. We couldn’t confirm where the car was.',
 };
 
 const CANCELLATION_TEXTS: Record<OpenEnum<CancellationReason>, OutcomeText> = {
@@ -40,7 +46,8 @@ const MEMBER_CANCELLATION_TEXTS: Record<OpenEnum<CancellationReason>, OutcomeTex
   earlierRide: { title: 'Group ride cancelled', message: 'Someone’s earlier ride hadn’t ended by the pickup time.' },
 };
 
-function describeOutcome({ cancellationReason, viewerRole }: Booking): OutcomeText {
+function describeOutcome({ cancellationReason, viewerRole, isArrivalVerified }: Booking): OutcomeText {
+  if (cancellationReason === 'noShow' && !isArrivalVerified) return UNVERIFIED_NO_SHOW_TEXT;
   if (cancellationReason === null) return NO_DRIVER_TEXT;
   return (viewerRole === 'member' ? MEMBER_CANCELLATION_TEXTS : CANCELLATION_TEXTS)[cancellationReason];
 }
@@ -53,6 +60,7 @@ export function NoRideScreen({ booking }: { booking: Booking }): ReactElement {
       headerAction={<ReportProblemButton bookingId={booking.id} />}
       footer={<RebookingActions booking={booking} />}
     >
+      <RideCheckCard booking={booking} />
       <EmptyState
         illustration={booking.status === 'noDriver' ? 'noDriver' : 'cancelled'}
         {...describeOutcome(booking)}

@@ -15,6 +15,7 @@ import { CancelBookingButton } from '../bookings/cancel-booking-button';
 import { ExpectedCashBanner } from '../bookings/expected-cash-banner';
 import { CallDriverButton } from '../calls/call-driver-button';
 import { GuestContact } from '../guests/guest-contact';
+import { RideCheckCard } from '../ride-checks/ride-check-card';
 import { ShareRideButton } from '../tracking/share-ride-button';
 import { ActiveRideDetails } from './active-ride-details';
 import { MatchingDetails } from './matching-details';
@@ -25,6 +26,7 @@ import { ScheduledDetails } from './scheduled-details';
 /** One layout serves every phase of an open booking, so the map stays mounted from matching to drop-off. */
 export function RideScreen({ booking }: { booking: Booking }): ReactElement {
   useRideSubscription(booking);
+  const getCarPosition = useGetCarPosition(booking);
 
   return (
     <MapSheetLayout
@@ -36,8 +38,9 @@ export function RideScreen({ booking }: { booking: Booking }): ReactElement {
       )}
       topLeft={<IconButton variant="floating" icon={ChevronDown} accessibilityLabel="Back" onPress={navigateBack} />}
       topRight={<RideSosButton booking={booking} />}
-      expansionKey={getBookingPhase(booking)}
+      expansionKey={booking.rideCheck?.id ?? getBookingPhase(booking)}
     >
+      <RideCheckCard booking={booking} getCarPosition={getCarPosition} />
       <RideDetails booking={booking} />
       <MissedCallBanners peerRole="driver" />
       <ExpectedCashBanner booking={booking} />

@@ -1,7 +1,9 @@
 import * as sosButtonModule from '@campus-ride/client/sos/sos-button';
+import { dropOffRiderEndpoint, reportNoShowEndpoint } from '@campus-ride/domain/bookings/driver-endpoints';
+import { arriveAtPickupEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
-import { getTestStop } from '@campus-ride/test-support/bookings';
+import { dropOffTestRiderEarly, getTestStop } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import {
   arriveAtTestPickup,
@@ -9,12 +11,15 @@ import {
   reportTestPosition,
   type TestDriver,
 } from '@campus-ride/test-support/drivers';
+import { parkTestCar } from '@campus-ride/test-support/driving';
+import { holdSosButton } from '@campus-ride/test-support/native/hold-sos-button';
 import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { findHeadline, openRide } from '@campus-ride/test-support/native/ride-screen';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
+import { openTestRideCheck } from '@campus-ride/test-support/ride-checks';
 import { createMatchedRide, createPooledRide, createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
-import { fetchPageHtml, shareTestRide } from '@campus-ride/test-support/safety';
+import { createRideOnTrip, fetchPageHtml, fetchSosEvents, shareTestRide } from '@campus-ride/test-support/safety';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import * as rideScreenModule from './ride-screen';
@@ -180,5 +185,84 @@ describe('an unreliable network', () => {
     await renderRiderApp(app, { device, path: ride.path });
 
     expect(await screen.findByText(ride.booking.pickupCode)).toBeOnTheScreen();
+  });
+});
+
+describe('a claim that the position of the car does not support', () => {
+  test('is worded as the driver’s for an arrival', async () => {
+    const ride = await createMatchedRide(app);
+    await ride.driver.api.request(arriveAtPickupEndpoint, {
+      params: { id: ride.booking.id },
+      body: { isDeferred: true },
+    });
+
+    await openRide(app, ride);
+
+    expect(await findHeadline('Kwame says they’ve arrived')).toBeOnTheScreen();
+  });
+
+  test('is worded as the driver’s for a no-show', async () => {
+    const ride = await createMatchedRide(app);
+    await arriveAtTestPickup(ride.driver, ride.booking);
+    await advanceClock(app, 3 * MINUTE_MS);
+    await ride.driver.api.request(reportNoShowEndpoint, { params: { id: ride.booking.id } });
+
+    await openRide(app, ride);
+
+    expect(screen.getByText(/^The driver says they waited/)).toBeOnTheScreen();
+  });
+
+  test('replaces the ETA of a parked driver', async () => {
+    const ride = await createMatchedRide(app);
+    await parkTestCar(app, ride.driver, 'Great Hall', 5 * MINUTE_MS);
+
+    await openRide(app, ride);
+
+    expect(await findHeadline('Kwame isn’t getting closer')).toBeOnTheScreen();
+  });
+
+  test.each([
+    { body: { isRequestedByRider: true }, expected: 'Dropped off near Great Hall' },
+    { body: { isDeferred: true }, expected: 'Kwame ended the ride' },
+  ])('heads the receipt with "$expected"', async ({ body, expected }) => {
+    const ride = await createRideOnTrip(app);
+    await ride.driver.api.request(dropOffRiderEndpoint, { params: { id: ride.booking.id }, body });
+
+    await openRide(app, ride);
+
+    expect(await findHeadline(expected)).toBeOnTheScreen();
+  });
+});
+
+describe('a ride check', () => {
+  test('closes when the rider answers', async () => {
+    const ride = await createRideOnTrip(app);
+    await openRide(app, ride);
+    await openTestRideCheck(app, ride.booking);
+
+    await pressButton('I’m OK');
+
+    expect(screen.queryByRole('heading', { name: 'Is everything OK?' })).toBeNull();
+  });
+
+  test('keeps SOS at hand on the receipt of an early drop-off', async () => {
+    const ride = await createRideOnTrip(app);
+    await dropOffTestRiderEarly(ride.driver, ride.booking);
+    await openRide(app, ride);
+
+    await holdSosButton();
+
+    expect(await fetchSosEvents(ride.rider)).toMatchObject([{ details: { car: { plate: 'AS 4821-24' } } }]);
+  });
+
+  test('leaves the receipt after an hour', async () => {
+    const ride = await createRideOnTrip(app);
+    await dropOffTestRiderEarly(ride.driver, ride.booking);
+    await advanceClock(app, 60 * MINUTE_MS);
+
+    await openRide(app, ride);
+
+    expect(screen.getByText('Dropped off near Great Hall')).toBeOnTheScreen();
+    expect(screen.queryByText('Is everything OK?')).toBeNull();
   });
 });

@@ -2,6 +2,7 @@ import type { BookingEventType, BookingStatus } from '@campus-ride/domain/bookin
 import type {
   CancellationReason,
   ChargeStatus,
+  DropOffOutcome,
   MatchKind,
   ProblemCategory,
 } from '@campus-ride/domain/bookings/schemas';
@@ -55,11 +56,17 @@ export interface BookingsTable {
   warnedAt: Date | null;
   searchStartedAt: Date | null;
   searchDeadlineAt: Date | null;
+  /** Set while the car is coming no closer to a pickup that is due. It names who has been told. */
+  stallStatus: 'driverPrompted' | 'riderNotified' | null;
   arrivedAt: Date | null;
+  isArrivalVerified: Generated<boolean>;
+  noShowAllowedAt: Date | null;
   pickedUpAt: Date | null;
   endedAt: Date | null;
   /** Where the car was when the trip ended. An SOS link shows it instead of following the driver. */
   endPosition: JSONColumnType<CarPosition | null, string | null, string | null>;
+  dropOffOutcome: DropOffOutcome | null;
+  endLocationText: string | null;
 }
 export type BookingRow = Selectable<BookingsTable>;
 

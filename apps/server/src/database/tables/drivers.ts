@@ -13,6 +13,8 @@ interface DriversTable {
   ratingCount: Generated<number>;
   stateVersion: Generated<number>;
   onDutySince: Date | null;
+  /** The session that last went on duty. While it is null, the next session that reports a position takes its role. */
+  dutySessionId: string | null;
   /** Where the driver is advised to wait while idle. */
   suggestedStopId: string | null;
   suspendedAt: Date | null;
@@ -23,7 +25,7 @@ interface DriversTable {
 
 export type DriverRow = Selectable<DriversTable>;
 
-/** Only the latest position of each driver is stored. */
+/** The latest position of each driver. */
 interface DriverPositionsTable {
   driverId: string;
   markerId: Generated<string>;

@@ -20,6 +20,7 @@ export async function eraseBookings({ database }: TransactionContext, userId: st
       dropOffLabel: null,
       routePolyline: '',
       endPosition: null,
+      endLocationText: null,
       // Dispatch samples recent pickups by this column.
       searchStartedAt: null,
       guestName: null,

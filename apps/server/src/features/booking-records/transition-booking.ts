@@ -10,23 +10,38 @@ import { voidCharges } from './charges.ts';
 import { endBookingCallsJob, sendGuestSmsJob } from './job-definitions.ts';
 import { updateBooking, type BookingChanges } from './update-booking.ts';
 
+/** When and where the driver let the rider out, which can be long before the server hears of it. */
+export type DropOffDetails = Pick<BookingChanges, 'endedAt' | 'endPosition' | 'dropOffOutcome' | 'endLocationText'>;
+
 type BookingEvent =
   | { type: 'match'; driverId: string; rideId: string; matchKind: MatchKind }
   | { type: 'cancel' | 'abort'; reason: CancellationReason }
-  | { type: 'approach' | 'defer' | 'rematch' | 'pickUp' | 'complete' | 'expireSearch' };
+  | { type: 'complete'; dropOff?: DropOffDetails }
+  | { type: 'approach' | 'defer' | 'rematch' | 'pickUp' | 'expireSearch' };
+
+const UNASSIGNED_COLUMNS: BookingChanges = {
+  driverId: null,
+  rideId: null,
+  matchKind: null,
+  stallStatus: null,
+  arrivedAt: null,
+  isArrivalVerified: false,
+  noShowAllowedAt: null,
+};
 
 function buildChanges(booking: BookingRow, event: BookingEvent, now: Date): BookingChanges {
   switch (event.type) {
     case 'match':
       return { driverId: event.driverId, rideId: event.rideId, matchKind: event.matchKind };
     case 'rematch':
-      return { driverId: null, rideId: null, matchKind: null, arrivedAt: null, rematchCount: booking.rematchCount + 1 };
+      return { ...UNASSIGNED_COLUMNS, rematchCount: booking.rematchCount + 1 };
     case 'pickUp':
-      return { pickedUpAt: now };
+      return { pickedUpAt: now, stallStatus: null };
     case 'cancel':
     case 'abort':
       return { endedAt: now, cancellationReason: event.reason, isAwaitingGroup: false, lateRiderIds: [] };
     case 'complete':
+      return { endedAt: now, ...event.dropOff };
     case 'expireSearch':
       return { endedAt: now };
     case 'approach':
@@ -78,7 +93,7 @@ export async function transitionBooking(
 
   const changes = buildChanges(lockedBooking, event, transaction.now);
   const endPosition = await findEndPosition(transaction.database, lockedBooking);
-  const booking = await updateBooking(transaction, bookingId, { ...changes, status, endPosition });
+  const booking = await updateBooking(transaction, bookingId, { endPosition, ...changes, status });
   await appendBookingEvent(transaction, booking, event.type);
 
   const hasEndedWithoutRide = status === 'cancelled' || status === 'noDriver';

@@ -6,10 +6,11 @@ import type { BookingRow } from '../../database/tables/bookings.ts';
 import { buildMemberLocations, buildOwnerLocations } from '../booking-records/location-views.ts';
 import { listUnfundedBookingIds } from '../booking-records/open-wallet-charges.ts';
 import { createBookingNotFoundError, type BookingAccess } from '../booking-records/queries.ts';
+import { openRideCheckSelection } from '../ride-checks/queries.ts';
 
 type DriverColumns = BookingDriver['vehicle'] & { name: string | null; ratingSum: number; ratingCount: number };
 
-interface BookingViewRow extends BookingRow, Pick<Booking, 'starCount'> {
+interface BookingViewRow extends BookingRow, Pick<Booking, 'starCount' | 'rideCheck'> {
   charge: Omit<Booking['charge'], 'isCashExpected'>;
   driver: DriverColumns | null;
 }
@@ -22,6 +23,7 @@ function listViewRows(database: Database, viewerId: string, bookingIds: string[]
       join.onRef('ratings.bookingId', '=', 'bookings.id').on('ratings.userId', '=', viewerId),
     )
     .selectAll('bookings')
+    .select(openRideCheckSelection)
     .select((builder) => [
       'ratings.starCount',
       jsonBuildObject({
@@ -98,9 +100,15 @@ function buildBookingView(row: BookingViewRow, viewerId: string, unfundedBooking
     scheduledFor: row.scheduledFor?.toISOString() ?? null,
     searchStartedAt: row.searchStartedAt?.toISOString() ?? null,
     searchDeadlineAt: row.searchDeadlineAt?.toISOString() ?? null,
+    isDriverStalled: row.endedAt === null && row.stallStatus === 'riderNotified',
     arrivedAt: row.arrivedAt?.toISOString() ?? null,
+    isArrivalVerified: row.isArrivalVerified,
+    noShowAllowedAt: row.noShowAllowedAt?.toISOString() ?? null,
     pickedUpAt: row.pickedUpAt?.toISOString() ?? null,
     endedAt: row.endedAt?.toISOString() ?? null,
+    dropOffOutcome: row.dropOffOutcome,
+    endLocationText: row.endLocationText,
+    rideCheck: row.guestPhone === null ? row.rideCheck : null,
   };
 }
 

@@ -5,7 +5,7 @@ import { isDueInCash } from '../booking-records/cash-due.ts';
 import { updateCharge } from '../booking-records/charges.ts';
 import { buildOwnerLocations } from '../booking-records/location-views.ts';
 import { listCharges } from '../booking-records/queries.ts';
-import { transitionBooking } from '../booking-records/transition-booking.ts';
+import { transitionBooking, type DropOffDetails } from '../booking-records/transition-booking.ts';
 import { markInvitesPaid } from '../group-records/queries.ts';
 import { settleCharge } from '../ledger/settle-charge.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
@@ -57,7 +57,7 @@ async function closeCharge(
   await updateCharge(transaction, charge, {
     status: isCashDue ? 'cashDue' : 'paid',
     walletBalanceAfterPesewas: walletPaidPesewas > 0 ? balancePesewas : null,
-    closedAt: transaction.now,
+    closedAt: booking.endedAt,
     ...(isCashFallback && buildCashFallback(charge)),
   });
   if (isCashFallback && isCashDue) await notifyCashFallback(transaction, charge);
@@ -68,8 +68,9 @@ export async function completeLockedBooking(
   transaction: TransactionContext,
   lockedBooking: BookingRow,
   cashChargeIds: string[] = [],
+  dropOff?: DropOffDetails,
 ): Promise<void> {
-  const booking = await transitionBooking(transaction, lockedBooking, { type: 'complete' });
+  const booking = await transitionBooking(transaction, lockedBooking, { type: 'complete', dropOff });
   for (const charge of await listCharges(transaction.database, booking.id)) {
     await closeCharge(transaction, booking, charge, cashChargeIds.includes(charge.chargeId));
   }

@@ -70,7 +70,10 @@ describe('a cash confirmation', () => {
 describe('cash confirmed before the drop-off is sent', () => {
   async function dropOffWithCash(app: TestApp) {
     const { rider, driver, params, shownCash } = await createToppedUpTrip(app);
-    await driver.api.request(dropOffRiderEndpoint, { params, body: { cashChargeIds: shownCash.cashChargeIds } });
+    await driver.api.request(dropOffRiderEndpoint, {
+      params,
+      body: { isDeferred: true, cashChargeIds: shownCash.cashChargeIds },
+    });
     await confirmTestCash(driver, shownCash);
     return rider;
   }

@@ -5,6 +5,7 @@ import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { DriverRow } from '../../database/tables/drivers.ts';
 import { getRoutingTime } from '../booking-records/booking-times.ts';
 import { transitionBooking } from '../booking-records/transition-booking.ts';
+import type { DriverSession } from '../drivers/duty-session.ts';
 import { findDriverPosition } from '../drivers/position-queries.ts';
 import { getDriver } from '../drivers/queries.ts';
 import { resumeSearch, stopSearch } from '../offers/driver-search.ts';
@@ -14,11 +15,13 @@ import { applyAssignment } from '../ranking/assignment.ts';
 import { createRideRequest, createVehicle } from '../ranking/fleet.ts';
 import { getPlanningContext } from '../ranking/planning-context.ts';
 import { rankAssignments } from '../ranking/rank-assignments.ts';
+import { deleteOutdatedRemovals } from '../rides/booking-removals.ts';
 import { notifyDriverAssigned } from '../rides/notify-riders.ts';
 import { findActiveRide, listDriverWaypoints } from '../rides/queries.ts';
 import { isSharingCar, type PlannedWaypoint } from '../rides/ride-plan.ts';
 import { saveWaypoints } from '../rides/save-waypoints.ts';
 import { startRide } from '../rides/start-ride.ts';
+import { assertDutySession } from './assert-duty-session.ts';
 
 /** The car has moved since the offer, so its plan is calculated again. Returns null if the booking no longer fits. */
 async function planAssignment(
@@ -54,16 +57,22 @@ async function assignBooking(
     rideId: ride.id,
     matchKind,
   });
+  await deleteOutdatedRemovals(transaction, driver.userId, booking.id);
   await notifyDriverAssigned(transaction, matchedBooking);
   await saveWaypoints(transaction, ride.id, waypoints);
 }
 
-export async function acceptOffer(context: CoreContext, driverId: string, offerId: string): Promise<void> {
+export async function acceptOffer(
+  context: CoreContext,
+  { id: driverId, sessionId }: DriverSession,
+  offerId: string,
+): Promise<void> {
   const isAccepted = await runInTransaction(context, async (transaction) => {
     const { offer, booking } = await lockOffer(transaction, driverId, offerId);
     if (offer.status !== 'open' || offer.expiresAt <= transaction.now) return offer.status === 'accepted';
 
     const driver = await getDriver(transaction.database, driverId);
+    assertDutySession(driver, sessionId);
     const waypoints = await planAssignment(transaction, driver, booking);
     await closeOffer(transaction, offer, waypoints ? 'accepted' : 'withdrawn');
     if (waypoints) await assignBooking(transaction, driver, booking, waypoints);

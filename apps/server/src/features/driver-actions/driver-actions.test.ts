@@ -1,7 +1,7 @@
 import { reportBreakdownEndpoint, reportNoShowEndpoint } from '@campus-ride/domain/bookings/driver-endpoints';
 import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
-import { createTestBooking, fetchBooking } from '@campus-ride/test-support/bookings';
+import { cancelTestBooking, createTestBooking, fetchBooking } from '@campus-ride/test-support/bookings';
 import { createArrival, createTrip } from '@campus-ride/test-support/driver-action-fixtures';
 import { acceptTestOffer, startTestDuty } from '@campus-ride/test-support/drivers';
 import { test } from '@campus-ride/test-support/server-test';
@@ -72,6 +72,25 @@ describe('breakdown', () => {
     await driver.api.request(reportBreakdownEndpoint, { params });
 
     expect(await fetchBooking(waitingRider, waitingBooking)).toMatchObject({ status: 'requested', rematchCount: 1 });
+  });
+
+  test('ends the trip when the booking that it names has been cancelled', async ({ app }) => {
+    const { rider, driver, booking } = await createTrip(app);
+    const waitingRider = await createTestRider(app);
+    const waitingBooking = await createTestBooking(app, waitingRider, { pickup: 'Great Hall' });
+    await acceptTestOffer(app, driver);
+    await cancelTestBooking(waitingRider, waitingBooking);
+
+    await driver.api.request(reportBreakdownEndpoint, { params: { id: waitingBooking.id } });
+
+    expect(await fetchBooking(rider, booking)).toMatchObject({ cancellationReason: 'breakdown' });
+  });
+
+  test('takes the driver off duty when their only booking has been cancelled', async ({ app }) => {
+    const { rider, driver, booking, params } = await createArrival(app);
+    await cancelTestBooking(rider, booking);
+
+    expect(await driver.api.request(reportBreakdownEndpoint, { params })).toMatchObject({ isOnDuty: false });
   });
 
   test('accepts a replay that names a rider who was dispatched again', async ({ app }) => {

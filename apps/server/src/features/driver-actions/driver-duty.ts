@@ -5,6 +5,7 @@ import type { CoreContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import type { DriverRow } from '../../database/tables/drivers.ts';
 import { lockCampus, lockCampusAndBooking } from '../booking-records/lock-booking.ts';
+import { isOnAnotherDevice, type DriverSession } from '../drivers/duty-session.ts';
 import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
 import { getDriver } from '../drivers/queries.ts';
 import { savePositions } from '../drivers/save-positions.ts';
@@ -28,6 +29,7 @@ async function lockDriver({ database }: TransactionContext, driverId: string): P
 async function startDriverDuty(
   transaction: TransactionContext,
   driver: DriverRow,
+  sessionId: string,
   fix: GpsFix | undefined,
 ): Promise<void> {
   const { database, now } = transaction;
@@ -37,7 +39,9 @@ async function startDriverDuty(
   if (!driver.onDutySince) {
     // The previous duty period's position is outdated, and its marker id must not link the two periods.
     await database.deleteFrom('driverPositions').where('driverId', '=', driverId).execute();
-    await markDriverChanged(transaction, driverId, { onDutySince: now, missedOfferCount: 0 });
+  }
+  if (!driver.onDutySince || driver.dutySessionId !== sessionId) {
+    await markDriverChanged(transaction, driverId, { onDutySince: now, dutySessionId: sessionId, missedOfferCount: 0 });
   }
   if (!fix) return;
 
@@ -60,10 +64,21 @@ export async function endDriverDuty(transaction: TransactionContext, driverId: s
   await resumeSearch(transaction, await lockCampusAndBooking(transaction.database, offer.bookingId));
 }
 
-export async function setDuty(context: CoreContext, driverId: string, { isOnDuty, fix }: DutyUpdate): Promise<void> {
+/** True if another device went on duty after this session queued its end of duty at `performedAt`. */
+function isSuperseded(driver: DriverRow, sessionId: string, performedAt: string): boolean {
+  const { onDutySince } = driver;
+  return isOnAnotherDevice(driver, sessionId) && onDutySince !== null && new Date(performedAt) <= onDutySince;
+}
+
+export async function setDuty(
+  context: CoreContext,
+  { id: driverId, sessionId }: DriverSession,
+  { isOnDuty, fix, performedAt }: DutyUpdate,
+): Promise<void> {
   await runInTransaction(context, async (transaction) => {
     const driver = await lockDriver(transaction, driverId);
-    if (isOnDuty) return startDriverDuty(transaction, driver, fix);
+    if (isOnDuty) return startDriverDuty(transaction, driver, sessionId, fix);
+    if (performedAt && isSuperseded(driver, sessionId, performedAt)) return;
 
     if (await findActiveRide(transaction.database, driverId)) {
       throw new ApiError('DRIVER_HAS_ACTIVE_RIDE', `driver ${driverId} has waypoints remaining`);

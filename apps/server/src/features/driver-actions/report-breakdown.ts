@@ -1,41 +1,52 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { lockCampusAndBooking } from '../booking-records/lock-booking.ts';
 import { cancelLockedBooking } from '../bookings/cancel-booking.ts';
 import { endDriverDuty } from './driver-duty.ts';
-import { lockAssignedBooking } from './lock-assigned-booking.ts';
 
-async function wasRematchedFrom(
-  { database }: TransactionContext,
-  driverId: string,
-  bookingId: string,
-): Promise<boolean> {
-  const booking = await lockCampusAndBooking(database, bookingId);
-  if (booking.driverId === driverId) return false;
-
-  const driverEvent = await database
+async function assertWasAssigned({ database }: TransactionContext, driverId: string, bookingId: string): Promise<void> {
+  await database
     .selectFrom('bookingEvents')
     .select('id')
     .where((builder) => builder.and({ bookingId, driverId }))
-    .executeTakeFirst();
-  return driverEvent !== undefined;
+    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', `driver ${driverId} has no booking ${bookingId}`));
 }
 
+/** Returns false if the driver has already reported a breakdown that named `bookingId`. */
+async function insertReport(
+  { database, now }: TransactionContext,
+  driverId: string,
+  bookingId: string,
+): Promise<boolean> {
+  const report = await database
+    .insertInto('breakdownReports')
+    .values({ driverId, bookingId, createdAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('bookingId')
+    .executeTakeFirst();
+  return report !== undefined;
+}
+
+/** `bookingId` only identifies the report. That booking may have ended while the driver was retrying. */
 export async function reportBreakdown(
   transaction: TransactionContext,
   driverId: string,
   bookingId: string,
 ): Promise<void> {
-  if (await wasRematchedFrom(transaction, driverId, bookingId)) return;
+  const namedBooking = await lockCampusAndBooking(transaction.database, bookingId);
+  await assertWasAssigned(transaction, driverId, bookingId);
 
-  const { rideId, endedAt } = await lockAssignedBooking(transaction, driverId, bookingId);
-  if (endedAt !== null) return;
+  const isFirstReport = await insertReport(transaction, driverId, bookingId);
+  const isStillAssigned = namedBooking.driverId === driverId && namedBooking.endedAt === null;
+  if (!isFirstReport && !isStillAssigned) return;
 
   // Going off duty comes first, so that the emptied car is offered no booking.
   await endDriverDuty(transaction, driverId);
   const bookingsAboard = await transaction.database
     .selectFrom('bookings')
     .selectAll()
-    .where('rideId', '=', rideId)
+    .where('driverId', '=', driverId)
+    .where('endedAt', 'is', null)
     .where('status', '=', 'onTrip')
     .forNoKeyUpdate()
     .execute();

@@ -17,6 +17,7 @@ import type { AppContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import type { App } from '../../http/fastify-app.ts';
 import { getDriverState } from '../driver-state/get-driver-state.ts';
+import type { DriverSession } from '../drivers/duty-session.ts';
 import { acceptOffer } from './accept-offer.ts';
 import { arriveAtPickup } from './arrive-at-pickup.ts';
 import { cancelAssignment } from './cancel-assignment.ts';
@@ -30,36 +31,36 @@ import { reportNoShow } from './report-no-show.ts';
 
 /** An action can be a late replay from the driver's offline queue, so each does nothing once its effect is obsolete. */
 export function registerDriverActionRoutes(app: App, context: AppContext): void {
-  async function getStateAfter(driverId: string, action: Promise<unknown>): Promise<DriverState> {
+  async function getStateAfter(driver: DriverSession, action: Promise<unknown>): Promise<DriverState> {
     await action;
-    return getDriverState(context, driverId);
+    return getDriverState(context, driver);
   }
 
   app.route({
     ...setDutyEndpoint,
-    handler: ({ user, body }) => getStateAfter(user.id, setDuty(context, user.id, body)),
+    handler: ({ user, body }) => getStateAfter(user, setDuty(context, user, body)),
   });
   app.route({
     ...acceptOfferEndpoint,
-    handler: ({ user, params }) => getStateAfter(user.id, acceptOffer(context, user.id, params.id)),
+    handler: ({ user, params }) => getStateAfter(user, acceptOffer(context, user, params.id)),
   });
   app.route({
     ...declineOfferEndpoint,
-    handler: ({ user, params }) => getStateAfter(user.id, declineOffer(context, user.id, params.id)),
+    handler: ({ user, params }) => getStateAfter(user, declineOffer(context, user, params.id)),
   });
   app.route({
     ...cancelAssignmentEndpoint,
-    handler: ({ user, params }) => getStateAfter(user.id, cancelAssignment(context, user.id, params.id)),
+    handler: ({ user, params }) => getStateAfter(user, cancelAssignment(context, user.id, params.id)),
   });
   app.route({
     ...arriveAtPickupEndpoint,
-    handler: ({ user, params }) => getStateAfter(user.id, arriveAtPickup(context, user.id, params.id)),
+    handler: ({ user, params, body }) => getStateAfter(user, arriveAtPickup(context, user.id, params.id, body ?? {})),
   });
   app.route({
     ...pickUpRiderEndpoint,
     handler: ({ user, params, body }) =>
       getStateAfter(
-        user.id,
+        user,
         pickUpRider(context, { driverId: user.id, bookingId: params.id, pickupCode: body.pickupCode }),
       ),
   });
@@ -67,15 +68,15 @@ export function registerDriverActionRoutes(app: App, context: AppContext): void 
     ...dropOffRiderEndpoint,
     handler: ({ user, params, body }) =>
       getStateAfter(
-        user.id,
-        runInTransaction(context, (transaction) => dropOffRider(transaction, user.id, params.id, body?.cashChargeIds)),
+        user,
+        runInTransaction(context, (transaction) => dropOffRider(transaction, user.id, params.id, body ?? {})),
       ),
   });
   app.route({
     ...confirmCashReceivedEndpoint,
     handler: ({ user, params, body }) =>
       getStateAfter(
-        user.id,
+        user,
         runInTransaction(context, (transaction) =>
           confirmCashReceived(transaction, user.id, params.id, body.cashChargeIds),
         ),
@@ -85,7 +86,7 @@ export function registerDriverActionRoutes(app: App, context: AppContext): void 
     ...reportNoShowEndpoint,
     handler: ({ user, params }) =>
       getStateAfter(
-        user.id,
+        user,
         runInTransaction(context, (transaction) => reportNoShow(transaction, user.id, params.id)),
       ),
   });
@@ -93,7 +94,7 @@ export function registerDriverActionRoutes(app: App, context: AppContext): void 
     ...reportBreakdownEndpoint,
     handler: ({ user, params }) =>
       getStateAfter(
-        user.id,
+        user,
         runInTransaction(context, (transaction) => reportBreakdown(transaction, user.id, params.id)),
       ),
   });

@@ -21,6 +21,7 @@ import { matchTestRide, requestTestRide } from '@campus-ride/test-support/poolin
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { expect } from 'vitest';
+import { endBooking } from '../operator/end-booking.ts';
 
 async function createDriverWithSuggestion(app: TestApp) {
   for (const { rider, booking } of [await requestTestRide(app), await requestTestRide(app)]) {
@@ -60,18 +61,35 @@ test('lists the cash to confirm after a drop-off', async ({ app }) => {
 });
 
 test.for([
-  { elapsedMinutes: 0, expected: [{ passengerName: 'Ama', pickupName: 'Unity Hall' }] },
+  { elapsedMinutes: 0, expected: [{ cause: 'pickupCancelled', passengerName: 'Ama', pickupName: 'Unity Hall' }] },
   { elapsedMinutes: 3, expected: [] },
 ])(
-  'lists $expected.length cancellations $elapsedMinutes minutes after a rider cancels',
+  'lists $expected.length removals when the driver accepts an offer $elapsedMinutes minutes after a cancellation',
   async ({ elapsedMinutes, expected }, { app }) => {
     const driver = await createTestDriver(app);
     const { rider, booking } = await matchTestRide(app, driver);
-
     await cancelTestBooking(rider, booking);
     await advanceClock(app, elapsedMinutes * MINUTE_MS);
 
-    expect((await fetchTestDriverState(driver)).riderCancellations).toMatchObject(expected);
+    await matchTestRide(app, driver);
+
+    expect((await fetchTestDriverState(driver)).bookingRemovals).toMatchObject(expected);
+  },
+);
+
+test.for([
+  { status: 'cancelled', cause: 'tripCancelled' },
+  { status: 'completed', cause: 'tripCompleted' },
+] as const)(
+  'lists a removal as $cause when the operator ends a trip as $status',
+  async ({ status, cause }, { app }) => {
+    const driver = await createTestDriver(app);
+    const { booking } = await matchTestRide(app, driver);
+    await pickUpTestRider(driver, booking);
+
+    await endBooking(app.context, booking.id, status);
+
+    expect((await fetchTestDriverState(driver)).bookingRemovals).toMatchObject([{ cause }]);
   },
 );
 
@@ -82,7 +100,7 @@ test('notifies the driver when a rider cancels', async ({ app }) => {
   await cancelTestBooking(rider, booking);
 
   expect(await fetchNotifications(driver, 'bookingCancelled')).toMatchObject([
-    { body: 'Unity Hall to Main Library is off your route.', target: { type: 'drive' } },
+    { body: 'Skip the pickup at Unity Hall.', target: { type: 'drive' } },
   ]);
 });
 

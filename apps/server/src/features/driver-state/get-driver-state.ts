@@ -4,16 +4,12 @@ import type { CoreContext } from '../../context.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { getRoutingTime } from '../booking-records/booking-times.ts';
 import { listUncollectedCash } from '../booking-records/cash-due.ts';
+import { isOnAnotherDevice, type DriverSession } from '../drivers/duty-session.ts';
+import { listBookingRemovals } from '../rides/booking-removals.ts';
 import { listDriverWaypoints } from '../rides/queries.ts';
 import { countOccupiedSeats } from '../rides/ride-plan.ts';
 import type { Router } from '../routing/router.ts';
-import {
-  getDriverBookingMap,
-  getDriverDetails,
-  getStop,
-  listRiderCancellations,
-  type DriverDetails,
-} from './queries.ts';
+import { getDriverBookingMap, getDriverDetails, getStop, type DriverDetails } from './queries.ts';
 import { buildOffer, buildRouteLeg, buildWaitingSuggestion, buildWaypoint } from './views.ts';
 
 type Itinerary = Pick<DriverState, 'offer' | 'waypoints' | 'occupiedSeatCount' | 'waitingSuggestion'>;
@@ -48,20 +44,25 @@ async function getItinerary(context: CoreContext, driver: DriverDetails): Promis
   };
 }
 
-export async function getDriverState(context: CoreContext, driverId: string): Promise<DriverState> {
-  const { database, clock } = context;
+export async function getDriverState(
+  context: CoreContext,
+  { id: driverId, sessionId }: DriverSession,
+): Promise<DriverState> {
+  const { database } = context;
   // The version is read first. A concurrent change can then make the rest newer than it, but never older.
   const driver = await getDriverDetails(database, driverId);
-  const [itinerary, cashCollections, riderCancellations] = await Promise.all([
-    getItinerary(context, driver),
+  const isOtherDevice = isOnAnotherDevice(driver, sessionId);
+  const [itinerary, cashCollections, bookingRemovals] = await Promise.all([
+    getItinerary(context, isOtherDevice ? { ...driver, offer: undefined } : driver),
     listUncollectedCash(database, driverId),
-    listRiderCancellations(database, driverId, clock.now()),
+    listBookingRemovals(database, driverId),
   ]);
 
   return {
     version: driver.stateVersion,
     campusId: driver.campusId,
     isOnDuty: driver.onDutySince !== null,
+    isOnAnotherDevice: isOtherDevice,
     vehicle: {
       model: driver.vehicleModel,
       color: driver.vehicleColor,
@@ -73,6 +74,6 @@ export async function getDriverState(context: CoreContext, driverId: string): Pr
     position: driver.position ?? null,
     ...itinerary,
     cashCollections,
-    riderCancellations,
+    bookingRemovals,
   };
 }

@@ -1,19 +1,13 @@
 import type { Stop } from '@campus-ride/domain/campuses/schemas';
-import type { RiderCancellation } from '@campus-ride/domain/dispatch/driver-state';
 import type { CarPosition } from '@campus-ride/domain/drivers/schemas';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
-import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
-import type { NotNull } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { OfferRow } from '../../database/tables/dispatch.ts';
 import type { DriverRow } from '../../database/tables/drivers.ts';
-import { DRIVER_CANCELLATION_REASONS } from '../booking-records/cancellation-reasons.ts';
 import { listExpectedCashCharges, sumCashDue, type CashDue } from '../booking-records/cash-due.ts';
 import { passengerNameSelection } from '../booking-records/queries.ts';
 import { buildCarPosition } from '../drivers/position-queries.ts';
-
-const CANCELLATION_DISPLAY_MS = 3 * MINUTE_MS;
 
 /** The parts of a booking that its driver may see. */
 export interface DriverBooking
@@ -29,6 +23,8 @@ export interface DriverBooking
       | 'distanceMeters'
       | 'scheduledFor'
       | 'guestName'
+      | 'stallStatus'
+      | 'noShowAllowedAt'
     >,
     CashDue {
   passengerName: string;
@@ -78,7 +74,7 @@ export async function getDriverBookingMap(
     .selectFrom('bookings')
     .innerJoin('users', 'users.id', 'bookings.riderId')
     .select(['bookings.id', 'pickup', 'dropOff', 'seatCount', 'isShared', 'farePesewas', 'distanceMeters'])
-    .select(['scheduledFor', 'guestName', passengerNameSelection])
+    .select(['scheduledFor', 'guestName', 'stallStatus', 'noShowAllowedAt', passengerNameSelection])
     .where('bookings.id', 'in', bookingIds)
     .execute();
 
@@ -88,28 +84,4 @@ export async function getDriverBookingMap(
       { ...row, ...sumCashDue(cashCharges, row.id), passengerName: getFirstName(row.passengerName) },
     ]),
   );
-}
-
-export async function listRiderCancellations(
-  database: Database,
-  driverId: string,
-  now: Date,
-): Promise<RiderCancellation[]> {
-  const rows = await database
-    .selectFrom('bookings')
-    .innerJoin('users', 'users.id', 'bookings.riderId')
-    .select(['bookings.id', 'pickup', 'endedAt', passengerNameSelection])
-    .where('driverId', '=', driverId)
-    .where('endedAt', '>', addMilliseconds(now, -CANCELLATION_DISPLAY_MS))
-    .where('cancellationReason', 'not in', DRIVER_CANCELLATION_REASONS)
-    .orderBy('endedAt', 'desc')
-    .$narrowType<{ endedAt: NotNull }>()
-    .execute();
-
-  return rows.map((row) => ({
-    bookingId: row.id,
-    passengerName: getFirstName(row.passengerName),
-    pickupName: row.pickup.name,
-    cancelledAt: row.endedAt.toISOString(),
-  }));
 }

@@ -4,5 +4,5 @@ import type { App } from '../../http/fastify-app.ts';
 import { getDriverState } from './get-driver-state.ts';
 
 export function registerDriverStateRoutes(app: App, context: AppContext): void {
-  app.route({ ...getDriverStateEndpoint, handler: ({ user }) => getDriverState(context, user.id) });
+  app.route({ ...getDriverStateEndpoint, handler: ({ user }) => getDriverState(context, user) });
 }

@@ -1,6 +1,7 @@
 import type { UserServerMessage } from '@campus-ride/domain/user-socket/socket-messages';
 import type { AppContext } from '../../context.ts';
 import type { SocketConnection } from '../../realtime/socket-connection.ts';
+import type { DriverSession } from '../drivers/duty-session.ts';
 import { driverChangedTopic } from '../drivers/mark-driver-changed.ts';
 import { findStateVersion } from './find-state-version.ts';
 import { getDriverState } from './get-driver-state.ts';
@@ -8,19 +9,19 @@ import { getDriverState } from './get-driver-state.ts';
 export async function streamDriverState(
   context: AppContext,
   connection: SocketConnection<UserServerMessage>,
-  driverId: string,
+  driver: DriverSession,
 ): Promise<void> {
   let sentVersion = 0;
 
   async function sendState(): Promise<void> {
-    const state = await getDriverState(context, driverId);
+    const state = await getDriverState(context, driver);
     sentVersion = state.version;
     connection.send({ type: 'driverState', state });
   }
 
-  connection.subscribe(driverChangedTopic, driverId, async ({ version }) => {
+  connection.subscribe(driverChangedTopic, driver.id, async ({ version }) => {
     if (version > sentVersion) await sendState();
   });
   await sendState();
-  connection.startHeartbeat(async () => (await findStateVersion(context.database, driverId)) ?? null);
+  connection.startHeartbeat(async () => (await findStateVersion(context.database, driver.id)) ?? null);
 }

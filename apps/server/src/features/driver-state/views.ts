@@ -1,4 +1,3 @@
-import { calculateNoShowAllowedAt } from '@campus-ride/domain/bookings/no-show';
 import type { Stop } from '@campus-ride/domain/campuses/schemas';
 import type { DriverWaypoint, Offer, RouteLeg, WaitingSuggestion } from '@campus-ride/domain/dispatch/driver-state';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
@@ -49,7 +48,9 @@ export function buildOffer(
 }
 
 export function buildWaypoint(waypoint: StoredWaypoint, booking: DriverBooking, leg: RouteLeg | null): DriverWaypoint {
-  const arrivedAt = waypoint.kind === 'pickup' ? waypoint.arrivedAt : null;
+  const isPickup = waypoint.kind === 'pickup';
+  const arrivedAt = isPickup ? waypoint.arrivedAt : null;
+  const noShowAllowedAt = isPickup ? booking.noShowAllowedAt : null;
   return {
     bookingId: booking.id,
     kind: waypoint.kind,
@@ -61,7 +62,8 @@ export function buildWaypoint(waypoint: StoredWaypoint, booking: DriverBooking, 
     cashChargeIds: booking.cashChargeIds,
     scheduledFor: booking.scheduledFor?.toISOString() ?? null,
     arrivedAt: arrivedAt?.toISOString() ?? null,
-    noShowAllowedAt: arrivedAt && calculateNoShowAllowedAt(arrivedAt, booking.scheduledFor).toISOString(),
+    noShowAllowedAt: noShowAllowedAt?.toISOString() ?? null,
+    isStalled: isPickup && booking.stallStatus !== null,
     leg,
   };
 }

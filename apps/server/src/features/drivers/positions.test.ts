@@ -17,6 +17,7 @@ import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
+import { authenticateSession } from '../auth/sessions.ts';
 import { createPositionBatcher } from './position-batcher.ts';
 
 const START = { lat: 7.415, lng: -0.365 };
@@ -105,10 +106,13 @@ test('tells the device of an off-duty driver to stop reporting', async ({ app })
 
 test('writes concurrent reports in one transaction', async ({ app }) => {
   const drivers = [await createTestDriver(app), await createTestDriver(app)];
+  const sessions = await Promise.all(drivers.map(({ sessionToken }) => authenticateSession(app.context, sessionToken)));
   const reportPosition = createPositionBatcher(app.context);
 
   await Promise.all(
-    [...drivers, ...drivers].map((driver) => reportPosition({ driverId: driver.id, fixes: [createTestFix(app, END)] })),
+    [...sessions, ...sessions].map(({ id, sessionId }) =>
+      reportPosition({ driverId: id, sessionId, fixes: [createTestFix(app, END)] }),
+    ),
   );
 
   const { rows } = await sql`select distinct xmin::text, lat from driver_positions`.execute(app.context.database);

@@ -11,7 +11,7 @@ export function registerDriverRoutes(app: App, context: AppContext): void {
 
   app.route({
     ...reportPositionEndpoint,
-    handler: ({ user, body }) => reportPosition({ driverId: user.id, fixes: body.fixes }),
+    handler: ({ user, body }) => reportPosition({ driverId: user.id, sessionId: user.sessionId, fixes: body.fixes }),
   });
   app.route({
     ...listNearbyCarsEndpoint,

@@ -3,6 +3,7 @@ import type { GpsFix } from '@campus-ride/domain/drivers/schemas';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import type { DriverPositionRow } from '../../database/tables/drivers.ts';
+import { appendRidePositions } from './append-ride-positions.ts';
 
 // About 1 m. Further digits are GPS noise that every rider would download.
 const COORDINATE_DECIMAL_COUNT = 5;
@@ -50,13 +51,18 @@ function mergeColumn<Value>(column: keyof NewPosition): RawBuilder<Value> {
     end`;
 }
 
-/** Writes all `reports` in one statement, and returns the resulting position of each driver. */
+/** Stores each driver's current position and the history of their ride. Returns the current positions. */
 export async function savePositions(
   database: Database,
   reports: readonly PositionReport[],
   now: Date,
 ): Promise<DriverPositionRow[]> {
   if (reports.length === 0) return [];
+
+  const history = reports.flatMap(({ driverId, fixes }) =>
+    fixes.map((fix) => ({ ...createPosition(driverId, fix, now), accuracyMeters: fix.accuracyMeters })),
+  );
+  await appendRidePositions(database, history);
 
   const candidates = reports.flatMap(({ driverId, fixes }) => fixes.map((fix) => createPosition(driverId, fix, now)));
   const positions = [...Map.groupBy(candidates, (position) => position.driverId).values()]

@@ -8,7 +8,7 @@ import { notifyPayers } from '../booking-records/notify-payers.ts';
 import { listPayerIds } from '../booking-records/queries.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 import { enqueuePush } from '../notifications/send-push.ts';
-import type { StoredWaypoint } from '../rides/queries.ts';
+import { notifyDriverOfRemoval } from '../rides/booking-removals.ts';
 
 export async function enqueueOfferPush(
   transaction: TransactionContext,
@@ -24,29 +24,11 @@ export async function enqueueOfferPush(
   });
 }
 
-/** The driver may have a navigation app in front, where only a push reaches them. */
 export async function notifyDriverOfCancellation(transaction: TransactionContext, booking: BookingRow): Promise<void> {
-  const { driverId, cancellationReason } = booking;
+  const { driverId, cancellationReason, pickedUpAt } = booking;
   if (!driverId || !cancellationReason || DRIVER_CANCELLATION_REASONS.includes(cancellationReason)) return;
 
-  await notifyUser(transaction, driverId, {
-    kind: 'bookingCancelled',
-    title: 'Ride cancelled',
-    body: `${booking.pickup.name} to ${booking.dropOff.name} is off your route.`,
-    target: { type: 'drive' },
-  });
-}
-
-export async function notifyDriverOfPositionTimeout(
-  transaction: TransactionContext,
-  pickup: StoredWaypoint,
-): Promise<void> {
-  await notifyUser(transaction, pickup.driverId, {
-    kind: 'bookingCancelled',
-    title: `Skip the pickup at ${pickup.location.name}`,
-    body: 'Your location stopped reaching us, so we’re finding the rider another driver. Check your signal and GPS.',
-    target: { type: 'drive' },
-  });
+  await notifyDriverOfRemoval(transaction, driverId, booking, pickedUpAt ? 'tripCancelled' : 'pickupCancelled');
 }
 
 export async function notifyRematching(transaction: TransactionContext, booking: BookingRow): Promise<void> {

@@ -13,7 +13,7 @@ import { eraseNotifications } from '../notifications/erase-user-data.ts';
 import { erasePaymentPhones } from '../payments/erase-user-data.ts';
 import { hasPendingPayment } from '../payments/queries.ts';
 import { erasePins } from '../pins/erase-user-data.ts';
-import { eraseRidePlates } from '../rides/erase-user-data.ts';
+import { eraseRidePlates, eraseRidePositions } from '../rides/erase-user-data.ts';
 import { findActiveRide } from '../rides/queries.ts';
 import { eraseRoutines } from '../routines/erase-user-data.ts';
 import { eraseSavedTrips } from '../saved-trips/erase-user-data.ts';
@@ -32,6 +32,7 @@ const ERASE_OPERATIONS = [
   eraseInviteNotifications,
   eraseSavedTrips,
   eraseRidePlates,
+  eraseRidePositions,
   erasePaymentPhones,
   erasePins,
   eraseDriver,

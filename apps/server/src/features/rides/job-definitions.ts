@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineJob } from '../../jobs/job-definition.ts';
 
 /** Enqueues itself again for as long as the ride is active. */
-export const checkPositionTimeoutsJob = defineJob({
+export const monitorRideJob = defineJob({
   name: 'check-position-timeouts',
   payloadSchema: z.object({ rideId: idSchema }),
 });

@@ -1,3 +1,8 @@
+import {
+  DRIVER_STALL_ADVICE,
+  formatDriverArrival,
+  formatDriverStall,
+} from '@campus-ride/domain/bookings/position-wording';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
@@ -37,7 +42,16 @@ export async function notifyDriverArrived(transaction: TransactionContext, booki
   const { name, car } = await describeDriver(transaction, booking);
   await notifyPayers(transaction, booking.id, {
     kind: 'driverArrived',
-    title: `${name} has arrived`,
-    body: `Waiting at ${booking.pickup.name}. ${car}.`,
+    title: formatDriverArrival(name, booking),
+    body: `${booking.isArrivalVerified ? 'Waiting' : 'Look for the car'} at ${booking.pickup.name}. ${car}.`,
+  });
+}
+
+export async function notifyDriverStalled(transaction: TransactionContext, booking: BookingRow): Promise<void> {
+  const { name } = await describeDriver(transaction, booking);
+  await notifyPayers(transaction, booking.id, {
+    kind: 'driverDelayed',
+    title: formatDriverStall(name),
+    body: DRIVER_STALL_ADVICE,
   });
 }

@@ -44,7 +44,11 @@ export async function saveWaypoints(
   const { database, now } = transaction;
   const [nextWaypoint] = waypoints;
 
-  await database.deleteFrom('waypoints').where('rideId', '=', rideId).execute();
+  const oldWaypoints = await database.deleteFrom('waypoints').where('rideId', '=', rideId).returningAll().execute();
+  const isSameLeg = oldWaypoints.some(
+    ({ sequenceNumber, bookingId, kind }) =>
+      sequenceNumber === 0 && bookingId === nextWaypoint?.bookingId && kind === nextWaypoint.kind,
+  );
   if (nextWaypoint) {
     const rows = waypoints.map(({ bookingId, kind, addedDelaySeconds }, sequenceNumber) => ({
       rideId,
@@ -59,7 +63,11 @@ export async function saveWaypoints(
 
   const { driverId } = await database
     .updateTable('rides')
-    .set((builder) => ({ version: builder('version', '+', 1), endedAt: nextWaypoint ? null : now }))
+    .set((builder) => ({
+      version: builder('version', '+', 1),
+      legStartedAt: isSameLeg ? undefined : now,
+      endedAt: nextWaypoint ? null : now,
+    }))
     .where('id', '=', rideId)
     .returning('driverId')
     .executeTakeFirstOrThrow();

@@ -2,9 +2,9 @@ import { addMilliseconds, SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { DriverRow } from '../../database/tables/drivers.ts';
 import type { RideRow } from '../../database/tables/rides.ts';
-import { checkPositionTimeoutsJob } from './job-definitions.ts';
+import { monitorRideJob } from './job-definitions.ts';
 
-const FIRST_TIMEOUT_CHECK_DELAY_MS = 30 * SECOND_MS;
+const FIRST_CHECK_DELAY_MS = 30 * SECOND_MS;
 
 export async function startRide(transaction: TransactionContext, driver: DriverRow): Promise<RideRow> {
   const { userId, campusId, vehicleModel, vehicleColor, plate } = driver;
@@ -14,7 +14,7 @@ export async function startRide(transaction: TransactionContext, driver: DriverR
     .returningAll()
     .executeTakeFirstOrThrow();
 
-  const startAfter = addMilliseconds(transaction.now, FIRST_TIMEOUT_CHECK_DELAY_MS);
-  await transaction.enqueueJob(checkPositionTimeoutsJob, { rideId: ride.id }, { startAfter });
+  const startAfter = addMilliseconds(transaction.now, FIRST_CHECK_DELAY_MS);
+  await transaction.enqueueJob(monitorRideJob, { rideId: ride.id }, { startAfter });
   return ride;
 }

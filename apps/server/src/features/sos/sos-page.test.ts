@@ -1,7 +1,12 @@
 import { deleteAccountEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
-import { createTestBooking, dropOffTestRider, getTestStop } from '@campus-ride/test-support/bookings';
+import {
+  createTestBooking,
+  dropOffTestRider,
+  dropOffTestRiderEarly,
+  getTestStop,
+} from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import {
   createTestDriver,
@@ -80,7 +85,7 @@ test('still shows the plate of a deleted driver who was matched after the alert'
 test('still shows the position of the drop-off an hour after the driver left it', async ({ app }) => {
   const { driver, booking, link } = await raiseSosOnTrip(app);
   await driveToStop(app, driver, 'Engineering');
-  await dropOffTestRider(driver, booking);
+  await dropOffTestRiderEarly(driver, booking);
 
   await driveToStop(app, driver, 'Graduate Village');
   await advanceClock(app, HOUR_MS);

@@ -1,3 +1,8 @@
+import {
+  formatDriverArrival,
+  formatDriverStall,
+  formatEarlyDropOff,
+} from '@campus-ride/domain/bookings/position-wording';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { formatDayAndTime, formatTime } from '@campus-ride/domain/time/campus-time';
 import { formatEta } from '@campus-ride/domain/time/format-eta';
@@ -24,11 +29,30 @@ function describeSearch({ booking, now }: ProgressInput): RideProgress {
   return { headline, detail: `Pickup at ${pickup.name}`, stepCount: 1 };
 }
 
-function describeApproach({ booking, car, etaSeconds }: ProgressInput): RideProgress {
+function formatApproach({ booking, car, etaSeconds }: ProgressInput): string {
   const driverName = car ? getFirstName(car.driverName) : 'The driver';
-  const estimate = etaSeconds === null ? 'is on the way' : `arrives in ${formatEta(etaSeconds)}`;
-  const headline = `${driverName} ${booking.arrivedAt ? 'has arrived' : estimate}`;
-  return { headline, detail: `Pickup at ${booking.pickup.name}`, stepCount: 2 };
+  if (booking.stallStatus === 'riderNotified') return formatDriverStall(driverName);
+  if (booking.arrivedAt) return formatDriverArrival(driverName, booking);
+  return etaSeconds === null ? `${driverName} is on the way` : `${driverName} arrives in ${formatEta(etaSeconds)}`;
+}
+
+function describeDropOff(booking: BookingRow, endTime: string): RideProgress {
+  const { dropOffOutcome, dropOff } = booking;
+  if (dropOffOutcome === 'early') {
+    return {
+      headline: formatEarlyDropOff(booking),
+      detail: `Ended at ${endTime}, away from ${dropOff.name}`,
+      stepCount: 3,
+    };
+  }
+  if (dropOffOutcome === 'unverified') {
+    return {
+      headline: 'The driver ended this ride',
+      detail: `Ended at ${endTime}. We couldn’t see where.`,
+      stepCount: 3,
+    };
+  }
+  return { headline: `Arrived at ${dropOff.name}`, detail: `Dropped off at ${endTime}`, stepCount: 4 };
 }
 
 export function describeProgress(input: ProgressInput): RideProgress {
@@ -40,13 +64,13 @@ export function describeProgress(input: ProgressInput): RideProgress {
       return describeSearch(input);
     case 'matched':
     case 'driverArriving':
-      return describeApproach(input);
+      return { headline: formatApproach(input), detail: `Pickup at ${booking.pickup.name}`, stepCount: 2 };
     case 'onTrip': {
       const headline = etaSeconds === null ? 'On the way' : `Arriving in ${formatEta(etaSeconds)}`;
       return { headline, detail: `Heading to ${booking.dropOff.name}`, stepCount: 3 };
     }
     case 'completed':
-      return { headline: `Arrived at ${booking.dropOff.name}`, detail: `Dropped off at ${endTime}`, stepCount: 4 };
+      return describeDropOff(booking, endTime);
     case 'cancelled': {
       const headline = booking.pickedUpAt ? 'This ride ended early' : 'This ride was cancelled';
       return { headline, detail: `Ended at ${endTime}`, stepCount: 0 };

@@ -5,8 +5,9 @@ import { createPageErrorHandler } from '../../http/handle-error.ts';
 import { sendPage } from '../../pages/send-page.ts';
 import { getCampusMap } from '../campuses/queries.ts';
 import { renderCampusDrawing } from './campus-drawing.ts';
+import { findTrackedBooking } from './find-tracked-booking.ts';
 import { linkParamsSchema } from './link-token.ts';
-import { findTrackingPage } from './tracking-page.ts';
+import { getTrackingPage } from './tracking-page.ts';
 
 // Per IP address. Rendering takes milliseconds of CPU, and a browser caches the result.
 const MAX_DRAWING_REQUESTS_PER_MINUTE = 300;
@@ -19,8 +20,9 @@ export function registerTrackingPageRoutes(app: App, context: AppContext): void 
     schema: { params: linkParamsSchema },
     errorHandler: createPageErrorHandler('tracking-error'),
     handler: async ({ params }, reply) => {
-      const page = await findTrackingPage(context, params.token);
-      return page ? sendPage(reply, 'tracking', page) : sendPage(reply.status(404), 'tracking-expired', {});
+      const trackedBooking = await findTrackedBooking(context, params.token);
+      if (!trackedBooking) return sendPage(reply.status(404), 'tracking-expired', {});
+      return sendPage(reply, 'tracking', await getTrackingPage(context, trackedBooking));
     },
   });
   app.route({

@@ -6,10 +6,12 @@ import {
 import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
 import { registerTrackingPageRoutes } from './page-routes.ts';
+import { registerGuestAnswerRoute } from './ride-check-route.ts';
 import { createShareUrl, findShareUrl, revokeShareLink } from './tracking-links.ts';
 
-export function registerTrackingRoutes(app: App, context: AppContext): void {
+export async function registerTrackingRoutes(app: App, context: AppContext): Promise<void> {
   registerTrackingPageRoutes(app, context);
+  await app.register((scope: App) => registerGuestAnswerRoute(scope, context));
 
   app.route({
     ...getShareLinkEndpoint,

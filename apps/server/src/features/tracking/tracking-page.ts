@@ -3,17 +3,17 @@ import type { RideView } from '@campus-ride/domain/rides/schemas';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { getInitials } from '@campus-ride/domain/text/get-initials';
 import { formatTime } from '@campus-ride/domain/time/campus-time';
-import { addMilliseconds, SECOND_MS } from '@campus-ride/domain/time/durations';
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { getUser } from '../auth/queries.ts';
-import { getBooking, listPayerIds } from '../booking-records/queries.ts';
 import { getCampus } from '../campuses/get-campus.ts';
 import { findBookingCar, type CarDetails } from '../rides/find-booking-car.ts';
 import { buildRideView, findRideViewSource } from '../rides/ride-view.ts';
 import { describeProgress, type RideProgress } from './describe-progress.ts';
+import type { TrackedBooking } from './find-tracked-booking.ts';
+import { buildRideCheckView, type RideCheckView } from './guest-ride-check.ts';
 import { buildMapView, type MapMarker, type MapView } from './map-view.ts';
-import { LINK_LIFETIME_AFTER_RIDE_MS } from './tracking-links.ts';
 
 const STALE_POSITION_AGE_MS = 30 * SECOND_MS;
 
@@ -29,6 +29,7 @@ interface TrackingPage extends RideProgress, RideDetailsView {
   map: MapView | null;
   /** Set when the car's position is stale. */
   lastSeenTime: string | null;
+  rideCheck: RideCheckView | undefined;
 }
 
 async function getMapView(context: CoreContext, booking: BookingRow, ride: RideView | null): Promise<MapView> {
@@ -41,9 +42,12 @@ async function getMapView(context: CoreContext, booking: BookingRow, ride: RideV
   return buildMapView(campus, [target, { ...ride.position, kind: 'car' }], decodePolyline(ride.routePolyline));
 }
 
-async function getTrackingPage(context: CoreContext, booking: BookingRow, userId: string): Promise<TrackingPage> {
+export async function getTrackingPage(
+  context: CoreContext,
+  { link, booking, rideCheck }: TrackedBooking,
+): Promise<TrackingPage> {
   const now = context.clock.now();
-  const user = await getUser(context.database, userId);
+  const user = await getUser(context.database, link.userId);
   const car = await findBookingCar(context.database, booking);
   const rideSource = booking.rideId === null ? null : await findRideViewSource(context, booking.rideId, booking.id);
   const ride = rideSource && buildRideView(rideSource, now);
@@ -56,16 +60,6 @@ async function getTrackingPage(context: CoreContext, booking: BookingRow, userId
     trip: { pickupName: booking.pickup.name, dropOffName: booking.dropOff.name },
     map: booking.endedAt ? null : await getMapView(context, booking, ride),
     lastSeenTime: isStale ? formatTime(ride.position.reportedAt) : null,
+    rideCheck: rideCheck && buildRideCheckView(rideCheck),
   };
-}
-
-/** Returns null if the link is unknown, revoked or expired, or if its owner has left the booking's group. */
-export async function findTrackingPage(context: CoreContext, token: string): Promise<TrackingPage | null> {
-  const { database, clock } = context;
-  const link = await database.selectFrom('trackingLinks').selectAll().where('token', '=', token).executeTakeFirst();
-  if (!link || !(await listPayerIds(database, link.bookingId)).includes(link.userId)) return null;
-
-  const booking = await getBooking(database, link.bookingId);
-  if (booking.endedAt && addMilliseconds(booking.endedAt, LINK_LIFETIME_AFTER_RIDE_MS) <= clock.now()) return null;
-  return getTrackingPage(context, booking, link.userId);
 }

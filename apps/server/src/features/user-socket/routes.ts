@@ -14,7 +14,7 @@ import { cancelFallbackSms } from '../notifications/fallback-sms.ts';
 async function serveUserSocket(
   context: AppContext,
   connection: SocketConnection<UserServerMessage>,
-  { id: userId, isActiveDriver }: AuthenticatedUser,
+  { id: userId, sessionId, isActiveDriver }: AuthenticatedUser,
 ): Promise<void> {
   connection.subscribe(userMessageTopic, userId, (message) => {
     connection.send(message);
@@ -25,7 +25,7 @@ async function serveUserSocket(
   connection.onMessage(callClientMessageSchema, (message) => handleCallMessage(context, userId, message));
   connection.send({ type: 'heartbeat', version: null });
 
-  if (isActiveDriver) await streamDriverState(context, connection, userId);
+  if (isActiveDriver) await streamDriverState(context, connection, { id: userId, sessionId });
   else connection.startHeartbeat(() => null);
 }
 

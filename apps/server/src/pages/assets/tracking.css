@@ -61,6 +61,33 @@ main:has(.map) {
   box-shadow: 0 -12px 24px -8px rgb(0 0 0 / 12%);
 }
 
+.ride-check {
+  padding: 16px 16px 8px;
+  border-radius: 18px;
+  color: var(--text);
+}
+
+.ride-check.danger {
+  padding-bottom: 16px;
+}
+
+.ride-check strong {
+  font-size: 1.3125rem;
+  font-weight: 700;
+}
+
+.ride-check-actions {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  margin-top: 12px;
+}
+
+.ride-check-actions .button {
+  flex: 1 1 8.25rem;
+  padding-inline: 8px;
+}
+
 .ride-details {
   padding: 16px;
   border: 1px solid var(--border);

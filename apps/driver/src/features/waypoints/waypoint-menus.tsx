@@ -1,0 +1,88 @@
+import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
+import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Phone from 'lucide-react-native/icons/phone';
+import UserX from 'lucide-react-native/icons/user-x';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useDriverState } from '../driver-state/use-driver-state';
+import { usePassengerCall } from './use-passenger-call';
+import { useOpenWaypointDialog, type WaypointDialogProps } from './waypoint-dialog-context';
+import { formatWaypointAction } from './waypoint-labels';
+
+export function ProblemMenu({ waypoint, onClose }: WaypointDialogProps): ReactElement {
+  const openDialog = useOpenWaypointDialog(waypoint);
+
+  return (
+    <ModalSheet title="What’s the problem?" onClose={onClose}>
+      <View>
+        <ReleasePassengerRow hasDivider waypoint={waypoint} />
+        <ListRow
+          hasChevron
+          icon={Wrench}
+          title="My car has broken down"
+          subtitle="End the trip early, at no charge"
+          onPress={() => openDialog('breakdown')}
+        />
+      </View>
+    </ModalSheet>
+  );
+}
+
+/** The controls of a waypoint that is not the next one. */
+export function WaypointMenu({ waypoint, onClose }: WaypointDialogProps): ReactElement {
+  const { label, callPassenger } = usePassengerCall(waypoint);
+
+  function closeAndCall(): void {
+    onClose();
+    callPassenger();
+  }
+
+  return (
+    <ModalSheet title={`${formatWaypointAction(waypoint)} at ${waypoint.location.name}`} onClose={onClose}>
+      <View>
+        <ListRow hasDivider icon={Phone} title={label} onPress={closeAndCall} />
+        <ReleasePassengerRow waypoint={waypoint} />
+      </View>
+    </ModalSheet>
+  );
+}
+
+function ReleasePassengerRow({
+  waypoint,
+  hasDivider,
+}: {
+  waypoint: DriverWaypoint;
+  hasDivider?: boolean;
+}): ReactElement {
+  const openDialog = useOpenWaypointDialog(waypoint);
+  const { bookingId, passengerName } = waypoint;
+  const isWaiting = useDriverState().waypoints.some(
+    (other) => other.bookingId === bookingId && other.kind === 'pickup',
+  );
+
+  if (isWaiting) {
+    return (
+      <ListRow
+        hasChevron
+        hasDivider={hasDivider}
+        icon={UserX}
+        title={`I can’t pick up ${passengerName}`}
+        subtitle="Pass the ride to another driver"
+        onPress={() => openDialog('cancelPickup')}
+      />
+    );
+  }
+  return (
+    <ListRow
+      hasChevron
+      hasDivider={hasDivider}
+      icon={DoorOpen}
+      title={`${passengerName} wants to get out here`}
+      subtitle="End their trip now, at the same fare"
+      onPress={() => openDialog('dropOff')}
+    />
+  );
+}
