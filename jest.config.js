@@ -2,6 +2,17 @@ import { availableParallelism } from 'node:os';
 
 const FLOW_PARSER = { syntax: 'flow', jsx: true, enums: true, components: true, patternMatching: true };
 
+const ALL_TESTS = [
+  '<rootDir>/{apps/rider,apps/driver,dev/driver,packages/client,packages/ui}/**/*.test.{ts,tsx}',
+  '<rootDir>/test/acceptance/*.test.tsx',
+];
+
+// The tests of code that branches on `Platform.OS`, which `npm test` also runs under iOS.
+const PLATFORM_TESTS = [
+  '<rootDir>/{apps/rider,apps/driver,packages/client,packages/ui}/**/*.platform.test.{ts,tsx}',
+  '<rootDir>/{apps/driver/src/device,packages/client/device,packages/ui}/**/*.test.{ts,tsx}',
+];
+
 // Modules that Node loads itself. See test/support/native/node-module-transformer.cjs.
 const NODE_MODULE_PATTERN = '/(apps/server/src/.+|dev/server/.+|test/support/[\\w-]+)\\.ts$';
 
@@ -35,17 +46,16 @@ function createTransform(platform, parser) {
   ];
 }
 
-function createProject(platform) {
+function createProject(displayName, platform, testMatch) {
   return {
     preset: `jest-expo/${platform}`,
-    displayName: platform,
-    testMatch: [
-      '<rootDir>/{apps/rider,apps/driver,dev/driver,packages/client,packages/ui}/**/*.test.{ts,tsx}',
-      '<rootDir>/test/acceptance/*.test.tsx',
-    ],
+    displayName,
+    testMatch,
     testEnvironment: '<rootDir>/test/support/native/test-environment.cjs',
     setupFiles: ['<rootDir>/test/support/native/mock-native-modules.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/support/native/configure-tests.ts'],
+    // React reads these for every element, and a global lookup in Jest's sandbox is slow.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Number', 'Object'],
     clearMocks: true,
     restoreMocks: true,
     resolver: 'react-native-reanimated/jest/resolver',
@@ -62,7 +72,11 @@ function createProject(platform) {
 }
 
 export default {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [
+    createProject('android', 'android', ALL_TESTS),
+    createProject('ios', 'ios', ALL_TESTS),
+    createProject('ios-specific', 'ios', PLATFORM_TESTS),
+  ],
   globalSetup: '<rootDir>/test/support/native/global-setup.mjs',
   globalTeardown: '<rootDir>/test/support/native/global-teardown.mjs',
   // Each worker holds 12 database connections.

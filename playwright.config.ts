@@ -5,7 +5,7 @@ import { findChromium } from './dev/prerequisites/find-chromium.ts';
 loadEnvironmentFile();
 
 export default defineConfig({
-  globalSetup: ['./test/support/browser/web-builds.ts', './test/support/global-setup.ts'],
+  globalSetup: './test/support/global-setup.ts',
   testMatch: '*.spec.ts',
   fullyParallel: true,
   forbidOnly: true,

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { TestApp } from './create-test-app.ts';
 
 const QUEUE_NAMES = WORKERS.map((worker) => worker.job.name);
+const CRON_WORKERS = WORKERS.filter((worker) => worker.cron !== null);
 
 async function findNextJob(app: TestApp, endTimeMs: number) {
   const { rows } = await sql<{ name: string; dueTimeMs: number }>`
@@ -35,7 +36,6 @@ export async function advanceClock(app: TestApp, durationMs: number) {
   await app.jobClock.setTime(endTimeMs);
   if (durationMs < MINUTE_MS) return;
 
-  const cronWorkers = WORKERS.filter((worker) => worker.cron !== null);
-  await Promise.all(cronWorkers.map((worker) => app.context.jobQueue.send(worker.job.name)));
+  for (const worker of CRON_WORKERS) await worker.handleJob(app.context, {});
   await runDueJobs(app);
 }

@@ -5,6 +5,7 @@ import { createBoundaryMask } from './boundary-mask';
 import { fitCamera } from './camera/fit-camera';
 import { projectPosition } from './camera/projection';
 import { calculateCalloutAnchor } from './markers/calculate-callout-anchor';
+import { formatGridCell, hasChangedGridCell } from './markers/grid-cell';
 import { listWalkingRoutes } from './markers/list-walking-routes';
 import { calculateRouteHeading, planCarMotion } from './markers/plan-car-motion';
 import { selectLabelledStops } from './native/select-labelled-stops';
@@ -101,6 +102,18 @@ describe('calculateRouteHeading', () => {
     ['keeps the reported heading at the end of the route', END, 200],
   ])('%s', (_description, position, expected) => {
     expect(calculateRouteHeading({ ...position, headingDegrees: 200 }, [START, CORNER, END])).toBeCloseTo(expected);
+  });
+});
+
+describe('hasChangedGridCell', () => {
+  const drawnGridCell = formatGridCell(7.42, -0.355);
+
+  test('detects a move before the first animation frame', () => {
+    expect(hasChangedGridCell(formatGridCell(7.42, -0.3525), null, drawnGridCell)).toBe(true);
+  });
+
+  test('ignores a move of 2 m', () => {
+    expect(hasChangedGridCell(formatGridCell(7.42, -0.35502), drawnGridCell, drawnGridCell)).toBe(false);
   });
 });
 

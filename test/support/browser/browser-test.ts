@@ -1,6 +1,6 @@
+import { WEB_APPS } from '@campus-ride/server/web-apps/web-apps';
 import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
 import { provideTestAppFactory, type TestApp, type TestAppFactory } from '../create-test-app.ts';
-import { getWebApps } from './web-builds.ts';
 
 interface Fixtures {
   app: TestApp;
@@ -19,7 +19,7 @@ function trackPageErrors(context: BrowserContext) {
 export const test = baseTest.extend<Fixtures, { appFactory: TestAppFactory }>({
   appFactory: [({}, provideFixture) => provideTestAppFactory(provideFixture), { scope: 'worker' }],
   app: async ({ appFactory }, provideFixture) => {
-    const app = await appFactory.createApp({ config: { webApps: getWebApps() } });
+    const app = await appFactory.createApp({ config: { webApps: WEB_APPS } });
     await provideFixture(app);
     await app.close();
   },

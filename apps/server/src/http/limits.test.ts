@@ -5,7 +5,7 @@ import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { test } from '@campus-ride/test-support/server-test';
 import { openTestSocket, openUserSocket } from '@campus-ride/test-support/sockets';
 import { createTestRider } from '@campus-ride/test-support/users';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 
 async function createRiderAtRequestLimit(app: TestApp) {
   app.context.config.maxUserRequestsPerMinute = 1;
@@ -72,7 +72,9 @@ test("closes a user's oldest socket when a thirteenth opens", async ({ app }) =>
   expect(await oldestSocket.closeCode).toBe(4429);
 });
 
-test('releases the connection of a socket whose path parameter is too long', async ({ app }) => {
+test('releases the connection of a socket whose path parameter is too long', async ({ appFactory }) => {
+  const app = await appFactory.createApp();
+  onTestFinished(app.close);
   const countConnections = promisify(app.fastify.server.getConnections.bind(app.fastify.server));
 
   await expect(openTestSocket(app, `/booking/${'a'.repeat(101)}`)).rejects.toThrow('400');

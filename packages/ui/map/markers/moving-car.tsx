@@ -6,13 +6,11 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { MapCar } from '../campus-map-props';
 import type { MapPrimitives, RouteLineProps } from '../platform-map-props';
+import { formatGridCell, hasChangedGridCell } from './grid-cell';
 import { calculateRouteHeading } from './plan-car-motion';
 import { useCarMotion, type CarMotion } from './use-car-motion';
 
 const STALE_OPACITY = 0.6;
-
-// About 11 m. The car's image covers that much of its route, so the route need not be redrawn on every frame.
-const TRIM_STEP_DEGREES = 0.0001;
 
 interface MovingCarProps {
   car: MapCar;
@@ -39,11 +37,6 @@ export function MovingCar({ car, primitives }: MovingCarProps): ReactElement {
   );
 }
 
-function formatGridCell(lat: number, lng: number): string {
-  'worklet';
-  return `${Math.round(lat / TRIM_STEP_DEGREES)},${Math.round(lng / TRIM_STEP_DEGREES)}`;
-}
-
 type RemainingRouteProps = MovingCarProps & RouteLineProps & { motion: CarMotion };
 
 function RemainingRoute({ car, motion: { lat, lng }, path, isDotted, primitives }: RemainingRouteProps): ReactElement {
@@ -54,8 +47,7 @@ function RemainingRoute({ car, motion: { lat, lng }, path, isDotted, primitives 
   useAnimatedReaction(
     () => formatGridCell(lat.get(), lng.get()),
     (gridCell, previousGridCell) => {
-      // The car can move before the first reaction, which has no `previousGridCell`.
-      const hasMoved = gridCell !== (previousGridCell ?? drawnGridCell);
+      const hasMoved = hasChangedGridCell(gridCell, previousGridCell, drawnGridCell);
       if (hasMoved) scheduleOnRN(setDrawnPosition, { lat: lat.get(), lng: lng.get() });
     },
   );
