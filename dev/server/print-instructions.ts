@@ -2,13 +2,19 @@ import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { DRIVER_PORT, OUTBOX_PORT, RIDER_PORT } from '../addresses.ts';
 import type { DemoAccounts } from './demo/seed-demo-accounts.ts';
 import { FAKE_PAYER_PHONES } from './fakes/fake-payment-gateway.ts';
+import { FAKE_RECIPIENT_PHONES } from './fakes/fake-transfers.ts';
 
 function formatAccount({ email, phone }: { email: string; phone: string }): string {
   return `${email}, ${formatPhoneNumber(phone)}`;
 }
 
+function formatOutcomes(phoneByOutcome: Record<string, string>): string {
+  return Object.entries(phoneByOutcome)
+    .map(([outcome, phone]) => `${formatPhoneNumber(phone)} ${outcome}`)
+    .join(', ');
+}
+
 export function printInstructions(campusName: string, publicHost: string, accounts: DemoAccounts): void {
-  const { declined, delayed } = FAKE_PAYER_PHONES;
   console.log(`
 Campus Ride is running on ${campusName}.
 
@@ -19,6 +25,7 @@ Campus Ride is running on ${campusName}.
   Demo rider     ${formatAccount(accounts.rider)}
   Demo invitee   ${formatAccount(accounts.invitee)}
   Demo driver    ${formatAccount(accounts.driver)}
-  Mobile money   ${formatPhoneNumber(declined)} declines, ${formatPhoneNumber(delayed)} is delayed, the rider's own approves
+  Mobile money   any number approves, but: ${formatOutcomes(FAKE_PAYER_PHONES)}
+  Payouts        any number is paid, but: ${formatOutcomes(FAKE_RECIPIENT_PHONES)}
 `);
 }

@@ -102,6 +102,9 @@ export const ROUTE_TABLE: RouteRow[] = [
 
   ['GET /api/wallet', 'anyUser'],
   ['GET /api/wallet/transactions', 'anyUser', () => ({ query: { limit: 20 } })],
+  ['GET /api/debts', 'anyUser'],
+  ['POST /api/debts/:id/settlement', 'owner', ({ debt }) => ({ id: debt.id })],
+  ['POST /api/debts/:id/dispute', 'owner', ({ debt }) => ({ id: debt.id, body: { reason: 'I paid' } })],
   ['GET /api/pass-products', 'anyUser'],
   ['GET /api/passes', 'anyUser'],
   ['POST /api/passes', 'anyUser', ({ passPurchase }) => ({ body: { ...passPurchase, id: randomUUID() } })],
@@ -139,7 +142,11 @@ export const ROUTE_TABLE: RouteRow[] = [
   ['GET /api/driver/state', 'anyDriver'],
   ['PUT /api/driver/duty', 'anyDriver', ({ fix }) => ({ body: { isOnDuty: true, fix } })],
   ['POST /api/driver/positions', 'anyDriver', ({ fix }) => ({ body: { fixes: [fix] } })],
-  ['GET /api/driver/earnings', 'anyDriver'],
+  ['GET /api/driver/balance', 'anyDriver'],
+  ['GET /api/driver/payouts', 'anyDriver', () => ({ query: { limit: 20 } })],
+  ['POST /api/driver/payout-number-code', 'anyDriver', () => ({ body: { phone: PHONE } })],
+  ['PUT /api/driver/payout-number', 'anyDriver', () => ({ body: { network: 'mtn', phone: PHONE, code: CODE } })],
+  ['GET /api/driver/earnings', 'anyDriver', () => ({ query: { weeksAgo: 1 } })],
   ['GET /api/driver/earnings/trips', 'anyDriver', () => ({ query: { period: 'week', limit: 20 } })],
   ['POST /api/driver/offers/:id/accept', 'assignedDriver', ({ offer }) => ({ id: offer.id })],
   ['POST /api/driver/offers/:id/decline', 'assignedDriver', ({ offer }) => ({ id: offer.id })],
@@ -149,6 +156,7 @@ export const ROUTE_TABLE: RouteRow[] = [
   ['POST /api/driver/bookings/:id/no-show', 'assignedDriver', buildBookingInput],
   ['POST /api/driver/bookings/:id/breakdown', 'assignedDriver', buildBookingInput],
   ['POST /api/driver/bookings/:id/drop-off', 'assignedDriver', buildActionInput],
+  ['POST /api/driver/bookings/:id/unpaid-cash', 'assignedDriver', ({ booking }) => ({ id: booking.id, body: { cashChargeIds: [randomUUID()] } })],
   ['POST /api/driver/bookings/:id/cash-received', 'assignedDriver', ({ booking }) => ({ id: booking.id, body: { cashChargeIds: [randomUUID()] } })],
 ];
 

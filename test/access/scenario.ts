@@ -3,6 +3,7 @@ import { runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { buildTestBookingRequest, completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createDatabaseSnapshot } from '@campus-ride/test-support/database-snapshot';
+import { createUnpaidRide } from '@campus-ride/test-support/debts';
 import { acceptTestOffer, createTestDriver, createTestFix, fetchTestOffer } from '@campus-ride/test-support/drivers';
 import { attachInviteId, createTestGroup } from '@campus-ride/test-support/groups';
 import { createTestTopUp, submitPaymentDetails } from '@campus-ride/test-support/payments';
@@ -24,6 +25,7 @@ const PRIVATE_RESOURCE_NAMES = [
   'offer',
   'call',
   'payment',
+  'debt',
   'pin',
   'savedTrip',
   'routine',
@@ -73,6 +75,7 @@ async function createSafetyRecords(app: TestApp, owner: TestUser, driver: TestUs
 async function createScenario(app: TestApp) {
   const owner = await createTestRider(app, { trustedContact: { name: 'Mum', phone: '+233209998887' } });
   await creditTestWallet(app, owner, 10_000);
+  const { debt } = await createUnpaidRide(app, owner);
   const rides = await createRides(app, owner);
   const payment = await createTestTopUp(owner, 2000);
   await submitPaymentDetails(payment.pageUrl, { network: 'telecel' });
@@ -83,6 +86,7 @@ async function createScenario(app: TestApp) {
     ...rides,
     ...(await createSafetyRecords(app, owner, rides.driver, rides.booking.id)),
     payment,
+    debt,
     pin: await saveTestPin(app, owner, 'Private label'),
     savedTrip: await saveTestTrip(app, owner),
     routine: await saveTestRoutine(app, owner),

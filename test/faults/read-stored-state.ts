@@ -47,7 +47,7 @@ export async function readStoredState(database: Database) {
   const { rows: credits } = await sql<{ reference: string; amountPesewas: number }>`
     select cause_id as reference, -amount_pesewas as amount_pesewas
     from ledger_transactions join ledger_entries on transaction_id = id
-    where account = 'gateway'
+    where type = 'payment' and account = 'gateway'
   `.execute(database);
 
   return {

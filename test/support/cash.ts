@@ -6,7 +6,7 @@ import { createTrip } from './driver-action-fixtures.ts';
 import { fetchTestDriverState, type TestDriver } from './drivers.ts';
 import { creditTestWallet } from './wallet.ts';
 
-type ShownCash = Pick<CashCollection, 'bookingId' | 'cashChargeIds'>;
+export type ShownCash = Pick<CashCollection, 'bookingId' | 'cashChargeIds'>;
 
 /** Returns the cash that the driver's app shows: the oldest collection, or else what the next waypoint expects. */
 export async function fetchShownCash(driver: TestDriver): Promise<ShownCash> {

@@ -4,14 +4,17 @@ import { registerAuthRoutes } from './features/auth/routes.ts';
 import { registerBookingRoutes } from './features/bookings/routes.ts';
 import { registerCallRoutes } from './features/calls/routes.ts';
 import { registerCampusRoutes } from './features/campuses/routes.ts';
+import { registerDebtRoutes } from './features/debts/routes.ts';
 import { registerDriverActionRoutes } from './features/driver-actions/routes.ts';
 import { registerDriverStateRoutes } from './features/driver-state/routes.ts';
 import { registerDriverRoutes } from './features/drivers/routes.ts';
 import { registerEarningsRoutes } from './features/earnings/routes.ts';
+import { registerGatewayWebhookRoutes } from './features/gateway-webhooks/routes.ts';
 import { registerGroupRoutes } from './features/groups/routes.ts';
 import { registerNotificationRoutes } from './features/notifications/routes.ts';
 import { registerPassRoutes } from './features/passes/routes.ts';
 import { registerPaymentRoutes } from './features/payments/routes.ts';
+import { registerPayoutRoutes } from './features/payouts/routes.ts';
 import { registerPinRoutes } from './features/pins/routes.ts';
 import { registerProfileRoutes } from './features/profile/routes.ts';
 import { registerQuoteRoutes } from './features/quotes/routes.ts';
@@ -40,15 +43,18 @@ const FEATURE_REGISTRARS: ((app: App, context: AppContext) => Promise<void> | vo
   registerBookingRoutes,
   registerCallRoutes,
   registerCampusRoutes,
+  registerDebtRoutes,
   registerDriverActionRoutes,
   registerDriverRoutes,
   registerDriverStateRoutes,
   registerEarningsRoutes,
+  registerGatewayWebhookRoutes,
   registerGroupRoutes,
   registerIdempotencyRoutes,
   registerNotificationRoutes,
   registerPassRoutes,
   registerPaymentRoutes,
+  registerPayoutRoutes,
   registerPinRoutes,
   registerProfileRoutes,
   registerQuoteRoutes,

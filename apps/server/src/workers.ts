@@ -8,6 +8,7 @@ import { incidentWorkers } from './features/incidents/jobs.ts';
 import { notificationWorkers } from './features/notifications/jobs.ts';
 import { offerWorkers } from './features/offers/jobs.ts';
 import { paymentWorkers } from './features/payments/jobs.ts';
+import { payoutWorkers } from './features/payouts/jobs.ts';
 import { rankingWorkers } from './features/ranking/jobs.ts';
 import { rideCheckWorkers } from './features/ride-checks/jobs.ts';
 import { rideMonitoringWorkers } from './features/ride-monitoring/jobs.ts';
@@ -32,6 +33,7 @@ export const WORKERS: JobWorker[] = [
   ...notificationWorkers,
   ...offerWorkers,
   ...paymentWorkers,
+  ...payoutWorkers,
   ...rankingWorkers,
   ...rideCheckWorkers,
   ...rideMonitoringWorkers,

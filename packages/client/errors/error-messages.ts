@@ -78,6 +78,14 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
   PASS_UNAVAILABLE: 'You have no pass for this ride. Choose another way to pay.',
   PASS_PRICE_CHANGED: 'The price has changed, so nothing was charged. Check it and try again.',
 
+  AMOUNT_OUT_OF_RANGE: 'That amount is more than is available. Check it and try again.',
+  NOTHING_TO_CORRECT: 'There’s nothing left to correct here.',
+  PAYOUT_NUMBER_UNAVAILABLE: 'There’s no verified number to send this payout to yet.',
+  DISPUTE_OPEN: 'This can’t be paid while a dispute is open.',
+  DEBT_CLOSED: 'This has already been paid or waived.',
+  DEBT_LIMIT_REACHED: 'You have unpaid amounts. Pay or dispute them from Home to book again.',
+  UNPAID_CASH_TOO_LATE: 'Unpaid cash can only be reported on the day of the trip. Contact your operator.',
+
   CALL_NOT_ALLOWED: 'You can only call during a ride.',
   CALL_PEER_BUSY: 'They’re on another call. Try again in a moment.',
   CALL_NOT_RINGING: 'This call has already ended.',

@@ -1,3 +1,4 @@
+import { getTargetApp } from '@campus-ride/domain/notifications/get-target-app';
 import type { Notification, NotificationTarget } from '@campus-ride/domain/notifications/schemas';
 import { router } from 'expo-router';
 import type { AppName } from '../device-types/device-services';
@@ -5,7 +6,7 @@ import type { AppName } from '../device-types/device-services';
 /** One account can use both apps, and each app's socket receives all of that account's notifications. */
 export function isTargetForApp(target: Notification['target'], appName: AppName): boolean {
   if (target.type === 'unknown') return true;
-  return appName === (target.type === 'drive' ? 'driver' : 'rider');
+  return appName === getTargetApp(target);
 }
 
 /** A tab is reached by closing the screens above it, since navigating to it would open a second tab bar. */
@@ -19,6 +20,10 @@ export function openTarget(target: NotificationTarget): void {
       return router.dismissTo('/rides?tab=routines');
     case 'wallet':
       return router.dismissTo('/wallet');
+    case 'debts':
+      return router.navigate('/debts');
+    case 'driverBalance':
+      return router.navigate('/balance');
     case 'drive':
       return router.dismissTo('/');
   }

@@ -74,8 +74,11 @@ const cancellationReasonSchema = z.enum([
 ]);
 export type CancellationReason = z.infer<typeof cancellationReasonSchema>;
 
-/** `pending` until the booking ends; `cashDue` until the driver confirms the cash; `void` if no ride was completed. */
-const chargeStatusSchema = z.enum(['pending', 'cashDue', 'paid', 'void']);
+/**
+ * `pending` until the booking ends; `cashDue` until the driver confirms the cash; `void` if no ride was completed.
+ * Cash that the driver reports as `unpaid` is a debt, which ends as `paid` or `waived`.
+ */
+const chargeStatusSchema = z.enum(['pending', 'cashDue', 'paid', 'void', 'unpaid', 'waived']);
 export type ChargeStatus = z.infer<typeof chargeStatusSchema>;
 
 /** What one payer owes for a booking. */
@@ -94,6 +97,9 @@ const chargeSchema = z.object({
   isCashFallback: z.boolean(),
   /** Set once the wallet is debited. */
   walletBalanceAfterPesewas: z.int().nullable(),
+  refundedPesewas: z.int(),
+  isBundleRideRestored: z.boolean(),
+  /** True once nothing is left to refund. */
   isRefunded: z.boolean(),
 });
 
@@ -113,6 +119,7 @@ export const starCountSchema = z.int().min(1).max(MAX_STAR_COUNT);
 /** A booking as one of its payers sees it. */
 export const bookingSchema = z.object({
   id: idSchema,
+  supportReference: z.string(),
   /** Raised by every change. A client keeps the snapshot with the highest version. */
   version: z.int(),
   status: bookingStatusSchema,

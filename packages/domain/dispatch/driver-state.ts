@@ -25,6 +25,8 @@ const offerSchema = z.object({
   isShared: z.boolean(),
   seatCount: z.int(),
   farePesewas: z.int(),
+  /** What the driver earns after commission. */
+  earningsPesewas: z.int(),
   /** 0 when wallets and passes cover the fare. */
   cashDuePesewas: z.int(),
   scheduledFor: timestampSchema.nullable(),

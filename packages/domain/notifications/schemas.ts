@@ -38,6 +38,8 @@ export const notificationTargetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('routines') }),
   z.object({ type: z.literal('wallet') }),
   z.object({ type: z.literal('drive') }),
+  z.object({ type: z.literal('debts') }),
+  z.object({ type: z.literal('driverBalance') }),
 ]);
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 

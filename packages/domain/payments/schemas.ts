@@ -29,6 +29,7 @@ export type PaymentStatus = z.infer<typeof paymentStatusSchema>;
 
 export const paymentSchema = z.object({
   id: idSchema,
+  supportReference: z.string(),
   status: paymentStatusSchema,
   amountPesewas: z.int(),
   /** Null for a top-up. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { OpenEnum } from '../api/open-enum.ts';
 
 export const mobileMoneyNetworkSchema = z.enum(['mtn', 'telecel', 'at']);
 export type MobileMoneyNetwork = z.infer<typeof mobileMoneyNetworkSchema>;
@@ -8,3 +9,7 @@ export const MOBILE_MONEY_NAMES: Record<MobileMoneyNetwork, string> = {
   telecel: 'Telecel Cash',
   at: 'AT Money',
 };
+
+export function getMobileMoneyName(network: OpenEnum<MobileMoneyNetwork>): string {
+  return network === 'unknown' ? 'Mobile money' : MOBILE_MONEY_NAMES[network];
+}

@@ -21,12 +21,22 @@ export const walletSchema = z.object({
   balancePesewas: z.int(),
   /** The balance less the fares of open bookings whose discount the wallet earned. */
   availablePesewas: z.int(),
+  /** The part of the balance that the operator gave, which is not refunded when the account is deleted. */
+  goodwillPesewas: z.int(),
   /** Oldest booking first. */
   openCharges: z.array(openWalletChargeSchema),
 });
 export type Wallet = z.infer<typeof walletSchema>;
 
-const walletTransactionTypeSchema = z.enum(['topUp', 'fare', 'passPurchase', 'refund']);
+const walletTransactionTypeSchema = z.enum([
+  'topUp',
+  'fare',
+  'passPurchase',
+  'refund',
+  'goodwill',
+  'chargeback',
+  'debtPayment',
+]);
 export type WalletTransactionType = z.infer<typeof walletTransactionTypeSchema>;
 
 export const walletTransactionSchema = z.object({
@@ -38,6 +48,8 @@ export const walletTransactionSchema = z.object({
   /** Null unless mobile money paid for the transaction. */
   network: createOpenEnumSchema(mobileMoneyNetworkSchema).nullable(),
   bookingId: idSchema.nullable(),
+  /** Set for a mobile money payment. */
+  supportReference: z.string().nullable(),
   createdAt: timestampSchema,
 });
 export type WalletTransaction = z.infer<typeof walletTransactionSchema>;

@@ -19,21 +19,34 @@ const resetSecondsSchema = z.coerce.number().positive().max(RATE_LIMIT_WINDOW_SE
 const responseBodySchema = z.object({
   code: z.string().nullish(),
   message: z.string().nullish(),
-  data: z
-    .object({
-      status: z.string().optional(),
-      amount: z.number().optional(),
-      currency: z.string().optional(),
-      message: z.string().nullish(),
-      display_text: z.string().nullish(),
-      gateway_response: z.string().nullish(),
-    })
-    .nullish(),
+  data: z.unknown().optional(),
 });
+
+/** Paystack sends an amount or an id as a number in some responses and as a string in others. */
+export const paystackIntegerSchema = z.union([z.int().nonnegative(), z.string().regex(/^\d+$/).transform(Number)]);
 
 export interface PaystackResponse {
   statusCode: number;
   body: z.infer<typeof responseBodySchema>;
+}
+
+export function createResponseError(operation: string, { statusCode, body }: PaystackResponse): PaymentGatewayError {
+  return new PaymentGatewayError(`Paystack ${operation} returned status ${statusCode}, code ${body.code ?? 'none'}`);
+}
+
+/** Throws `PaymentGatewayError` unless the request succeeded and its `data` matches `schema`. */
+export function parseResponseData<Data>(operation: string, response: PaystackResponse, schema: z.ZodType<Data>): Data {
+  if (response.statusCode >= 300) throw createResponseError(operation, response);
+
+  const result = schema.safeParse(response.body.data);
+  if (!result.success)
+    throw new PaymentGatewayError(`Paystack ${operation} returned invalid data`, { cause: result.error });
+  return result.data;
+}
+
+/** Converts E.164 to ten digits with a leading 0. */
+export function formatPaystackPhone(phone: string): string {
+  return phone.replace('+233', '0');
 }
 
 export class PaystackClient {

@@ -129,11 +129,12 @@ describe('submitCode', () => {
 
 describe('verifyCharge', () => {
   test.for([
-    ['success', { status: 'succeeded', amountPesewas: 2050, currency: 'GHS' }],
+    ['success', { status: 'succeeded', amountPesewas: 2050, currency: 'GHS', feePesewas: 0 }],
     ['failed', { status: 'declined', message: 'Reason' }],
     ['reversed', { status: 'declined', message: 'Reason' }],
     ['abandoned', { status: 'incomplete' }],
-    ['ongoing', { status: 'pending' }],
+    ['timeout', { status: 'declined', message: 'Reason' }],
+    ['ongoing', { status: 'incomplete' }],
     ['pending', { status: 'pending' }],
     ['processing', { status: 'pending' }],
     ['queued', { status: 'pending' }],
@@ -168,7 +169,7 @@ describe('verifyCharge', () => {
 
     clock.timeMs = 30_000;
 
-    expect(await gateway.verifyCharge('ref-1')).toEqual({ status: 'pending' });
+    expect(await gateway.verifyCharge('ref-1')).toEqual({ status: 'incomplete' });
   });
 });
 
@@ -185,7 +186,7 @@ describe('parseWebhook', () => {
     expect(gateway.parseWebhook({ rawBody: Buffer.from(body), headers })).toEqual({ type: 'invalidSignature' });
   });
 
-  test('ignores an event that is not about a charge', async () => {
+  test('ignores an event that names no reference', async () => {
     const { gateway } = await createGateway([]);
     const refundBody = '{"event":"refund.processed","data":{}}';
 

@@ -1,8 +1,12 @@
 import { Command } from 'commander';
 import { addBookingCommands } from './booking-commands.ts';
 import { addCampusCommands } from './campus-commands.ts';
+import { addDebtCommands } from './debt-commands.ts';
 import { addDriverCommands } from './driver-commands.ts';
 import { addLedgerCommands } from './ledger-commands.ts';
+import { addPassCommands } from './pass-commands.ts';
+import { addPaymentCommands } from './payment-commands.ts';
+import { addPayoutCommands } from './payout-commands.ts';
 import { addRefundCommands } from './refund-commands.ts';
 import { addReportCommands } from './report-commands.ts';
 import { addRouteCommands } from './route-commands.ts';
@@ -21,13 +25,17 @@ export function buildProgram(runWithContext: RunWithContext): Command {
   addDriverCommands(driverGroup, runWithContext);
   addStatementCommands(driverGroup, runWithContext);
 
-  addBookingCommands(program.command('booking').description('end and refund bookings'), runWithContext);
+  addBookingCommands(program.command('booking').description('find, end and refund bookings'), runWithContext);
 
   addUserCommands(
-    program.command('user').description('suspend accounts and reset their sign-in details'),
+    program.command('user').description('find, credit and suspend accounts, and reset their sign-in details'),
     runWithContext,
   );
   addLedgerCommands(program.command('ledger').description('audit the ledger'), runWithContext);
+  addPayoutCommands(program.command('payout').description("list and pay drivers' balances"), runWithContext);
+  addPaymentCommands(program.command('payment').description('find and credit mobile money payments'), runWithContext);
+  addPassCommands(program.command('pass').description('refund passes'), runWithContext);
+  addDebtCommands(program.command('debt').description("list and resolve riders' debts"), runWithContext);
   addRefundCommands(program.command('refund').description('list and settle refunds due'), runWithContext);
   addReportCommands(program.command('report').description('print daily figures and problem reports'), runWithContext);
   addSosCommands(program.command('sos').description('read the SOS log'), runWithContext);

@@ -6,7 +6,9 @@ import type { RunWithContext } from './run-with-context.ts';
 
 async function printAudit({ database }: CoreContext): Promise<void> {
   for (const reference of await listMismatchedReferences(database)) {
-    console.log(`Note: charge ${reference} was not credited, because its amount or currency differs at the gateway.`);
+    console.log(
+      `Note: charge ${reference} was not credited, because its amount or currency differs at the gateway. See "payment list --mismatched".`,
+    );
   }
 
   const violations = await auditLedger(database);

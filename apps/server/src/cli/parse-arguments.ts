@@ -35,3 +35,8 @@ export function parseAccountArgument(text: string): string {
   if (!emailOrPhone) throw new InvalidArgumentError('Expected an email address or a Ghanaian mobile number.');
   return emailOrPhone;
 }
+
+/** Also accepts a user id, which is the only way to name a deleted account. */
+export function parseUserArgument(text: string): string {
+  return idSchema.safeParse(text.trim()).data ?? parseAccountArgument(text);
+}

@@ -1,22 +1,34 @@
+import { randomUUID } from 'node:crypto';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import type { Command } from 'commander';
+import { mobileMoneyNetworkSchema, type MobileMoneyNetwork } from '@campus-ride/domain/wallet/mobile-money-network';
+import { Option, type Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
 import { listUnpaidDeletedDrivers } from '../features/earnings/deleted-drivers.ts';
-import { listRefundsDue, markRefundPaid } from '../features/refunds/refunds-due.ts';
+import { payRefundDue, markRefundPaid } from '../features/payouts/pay-refund-due.ts';
+import { listRefundsDue, type RefundDue } from '../features/refunds/refunds-due.ts';
 import { formatTable } from './format-table.ts';
 import { parseIdArgument } from './parse-arguments.ts';
+import { printTransfer } from './payout-commands.ts';
 import type { RunWithContext } from './run-with-context.ts';
+
+function formatRefundStatus({ payoutId, isDisputed, payablePesewas, isPhoneVerified }: RefundDue): string {
+  if (payoutId) return 'being sent';
+  if (isDisputed) return 'disputed: do not pay';
+  if (payablePesewas <= 0) return 'used by debts or goodwill';
+  return isPhoneVerified ? 'ready to send' : 'number unverified: pay by hand';
+}
 
 async function printRefundsDue({ database }: CoreContext): Promise<void> {
   const rows = (await listRefundsDue(database)).map((refund) => [
     refund.id,
     refund.createdAt.toISOString(),
-    formatCedis(refund.amountPesewas),
+    formatCedis(refund.payablePesewas),
     refund.payoutPhone,
     refund.gatewayReference,
+    formatRefundStatus(refund),
   ]);
-  const headers = ['Id', 'Due since', 'Amount', 'Payout number', 'Gateway reference'];
+  const headers = ['Id', 'Due since', 'Amount', 'Payout number', 'Gateway reference', 'Status'];
   console.log(rows.length === 0 ? 'No refunds are due.' : formatTable(headers, rows));
 }
 
@@ -32,7 +44,7 @@ async function printUnpaidDrivers({ database }: CoreContext): Promise<void> {
 export function addRefundCommands(group: Command, runWithContext: RunWithContext): void {
   group
     .command('list')
-    .description('list the money owed to users who deleted their account')
+    .description('list the money owed to users who deleted their account, net of debts and goodwill')
     .action(() =>
       runWithContext(async (context) => {
         await printRefundsDue(context);
@@ -41,12 +53,28 @@ export function addRefundCommands(group: Command, runWithContext: RunWithContext
     );
 
   group
+    .command('send')
+    .description('transfer a refund to the number that the account signed in with')
+    .argument('<id>', 'refund id', parseIdArgument)
+    .addOption(
+      new Option('--network <network>', "the number's network")
+        .choices(mobileMoneyNetworkSchema.options)
+        .makeOptionMandatory(),
+    )
+    .action(async (refundId: string, { network }: { network: MobileMoneyNetwork }) => {
+      const payout = await runWithContext((context) =>
+        runInTransaction(context, (transaction) => payRefundDue(transaction, { id: randomUUID(), refundId, network })),
+      );
+      printTransfer(payout);
+    });
+
+  group
     .command('mark-paid')
-    .description('record that a refund was paid, and erase its payout number')
+    .description('record that a refund was paid by hand, and erase its payout number')
     .argument('<id>', 'refund id', parseIdArgument)
     .action(async (refundId: string) => {
       const amountPesewas = await runWithContext((context) =>
-        runInTransaction(context, (transaction) => markRefundPaid(transaction, refundId)),
+        runInTransaction(context, (transaction) => markRefundPaid(transaction, { refundId })),
       );
       console.log(`Marked refund ${refundId} of ${formatCedis(amountPesewas)} as paid.`);
     });

@@ -38,10 +38,9 @@ test("report day totals the day's bookings", async ({ app }) => {
       Unserved: '1',
       'Mean wait (s)': '20',
       'p95 wait (s)': '40',
-      Revenue: 'GH₵19',
-      Wallet: 'GH₵7',
-      Cash: 'GH₵4',
-      Passes: 'GH₵8',
+      Fares: 'GH₵11',
+      'In cash': 'GH₵4',
+      'Pass cost': 'GH₵8',
     },
   ]);
 });
@@ -51,7 +50,7 @@ test('report day excludes other days', async ({ app }) => {
 
   const output = await runOperatorCommand(app, ['report', 'day', '2027-01-10']);
 
-  expect(parseTable(output)).toMatchObject([{ Rides: '0', Revenue: 'GH₵0' }]);
+  expect(parseTable(output)).toMatchObject([{ Rides: '0', Fares: 'GH₵0' }]);
 });
 
 test('report problems prints each report with its contacts', async ({ app }) => {

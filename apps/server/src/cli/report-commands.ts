@@ -4,6 +4,7 @@ import type { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { listProblemReports } from '../features/reports/booking-queries.ts';
 import { listDayReports } from '../features/reports/day-report.ts';
+import { listMoneyReports } from '../features/reports/money-report.ts';
 import { formatContact } from './format-contact.ts';
 import { formatTable } from './format-table.ts';
 import { parseDateArgument } from './parse-arguments.ts';
@@ -11,23 +12,37 @@ import type { RunWithContext } from './run-with-context.ts';
 
 const DEFAULT_PROBLEM_REPORT_DAY_COUNT = 7;
 
+const MONEY_FIELD_BY_HEADER = {
+  Fares: 'farePesewas',
+  'In cash': 'cashPesewas',
+  Commission: 'commissionPesewas',
+  'Pass sales': 'passSalesPesewas',
+  'Pass cost': 'passCostPesewas',
+  Refunds: 'refundPesewas',
+  Goodwill: 'goodwillPesewas',
+  Chargebacks: 'chargebackPesewas',
+  'Gateway fees': 'gatewayFeePesewas',
+} as const;
+
 async function printDayReport({ database, clock }: CoreContext, date: Date | undefined): Promise<void> {
   const day = convertToCampusTime(date ?? clock.now()).startOf('day');
-  const rows = (await listDayReports(database, day.toDate())).map((report) => [
-    report.campusSlug,
-    report.completedCount,
-    report.cancelledCount,
-    report.unservedCount,
-    report.meanWaitSeconds,
-    report.p95WaitSeconds,
-    ...[report.farePesewas, report.walletPesewas, report.cashPesewas, report.passPesewas, report.refundedPesewas].map(
-      formatCedis,
-    ),
-  ]);
+  const moneyReports = await listMoneyReports(database, { startsAt: day.toDate(), endsAt: day.add(1, 'day').toDate() });
+  const rows = (await listDayReports(database, day.toDate())).map((report) => {
+    const moneyReport = moneyReports.find(({ campusId }) => campusId === report.campusId);
+    return [
+      report.campusSlug,
+      report.completedCount,
+      report.cancelledCount,
+      report.unservedCount,
+      report.meanWaitSeconds,
+      report.p95WaitSeconds,
+      ...Object.values(MONEY_FIELD_BY_HEADER).map((field) => formatCedis(moneyReport?.[field] ?? 0)),
+    ];
+  });
 
   const countHeaders = ['Campus', 'Rides', 'Cancelled', 'Unserved', 'Mean wait (s)', 'p95 wait (s)'];
   console.log(day.format('dddd D MMMM YYYY'));
-  console.log(formatTable([...countHeaders, 'Revenue', 'Wallet', 'Cash', 'Passes', 'Refunded'], rows));
+  console.log(formatTable([...countHeaders, ...Object.keys(MONEY_FIELD_BY_HEADER)], rows));
 }
 
 async function printProblemReports({ database, clock }: CoreContext, since: Date | undefined): Promise<void> {
@@ -47,7 +62,7 @@ async function printProblemReports({ database, clock }: CoreContext, since: Date
 export function addReportCommands(group: Command, runWithContext: RunWithContext): void {
   group
     .command('day')
-    .description("print each campus's rides, waits, unserved requests and revenue for one day")
+    .description("print each campus's rides, waits, unserved requests and money for one day")
     .argument('[date]', 'YYYY-MM-DD; defaults to today', parseDateArgument)
     .action((date: Date | undefined) => runWithContext((context) => printDayReport(context, date)));
 

@@ -21,13 +21,14 @@ const CELL_GETTERS: Record<string, (row: StatementRow) => string | number | null
   name: (row) => row.name,
   phone: (row) => row.phone && formatPhoneNumber(row.phone),
   trips: (row) => String(row.tripCount),
-  fares_ghs: (row) => row.cashPesewas + row.walletPesewas + row.passPesewas,
+  fares_ghs: (row) => row.grossPesewas,
   cash_collected_ghs: (row) => row.cashPesewas - row.unconfirmedCashPesewas,
   cash_unconfirmed_ghs: (row) => row.unconfirmedCashPesewas,
   wallet_fares_ghs: (row) => row.walletPesewas,
   pass_fares_ghs: (row) => row.passPesewas,
-  owed_ghs: (row) => row.walletPesewas + row.passPesewas,
+  owed_ghs: (row) => row.owedPesewas,
   flag: formatFlags,
+  commission_ghs: (row) => row.commissionPesewas,
 };
 
 function formatStatement(rows: StatementRow[]): string {
@@ -45,7 +46,7 @@ function formatStatement(rows: StatementRow[]): string {
 export function addStatementCommands(group: Command, runWithContext: RunWithContext): void {
   group
     .command('export-statement')
-    .description("print a CSV of each driver's cash collected and amount owed")
+    .description("print a CSV of each driver's fares; owed_ghs counts only those from before drivers had balances")
     .requiredOption('--from <date>', 'first day, as YYYY-MM-DD', parseDateArgument)
     .requiredOption('--to <date>', 'last day, inclusive', parseDateArgument)
     .action(async ({ from, to }: { from: Date; to: Date }) => {

@@ -3,6 +3,7 @@ import type { AuthTables } from './tables/auth.ts';
 import type { BookingTables } from './tables/bookings.ts';
 import type { CallTables } from './tables/calls.ts';
 import type { CampusTables } from './tables/campuses.ts';
+import type { CorrectionTables } from './tables/corrections.ts';
 import type { DispatchTables } from './tables/dispatch.ts';
 import type { DriverTables } from './tables/drivers.ts';
 import type { GroupTables } from './tables/groups.ts';
@@ -10,6 +11,7 @@ import type { IncidentTables } from './tables/incidents.ts';
 import type { NotificationTables } from './tables/notifications.ts';
 import type { PassTables } from './tables/passes.ts';
 import type { PaymentTables } from './tables/payments.ts';
+import type { PayoutTables } from './tables/payouts.ts';
 import type { PinTables } from './tables/pins.ts';
 import type { RequestOutcomeTables } from './tables/request-outcomes.ts';
 import type { RideTables } from './tables/rides.ts';
@@ -27,6 +29,7 @@ export interface Tables
     BookingTables,
     CallTables,
     CampusTables,
+    CorrectionTables,
     DispatchTables,
     DriverTables,
     GroupTables,
@@ -34,6 +37,7 @@ export interface Tables
     NotificationTables,
     PassTables,
     PaymentTables,
+    PayoutTables,
     PinTables,
     RequestOutcomeTables,
     RideTables,

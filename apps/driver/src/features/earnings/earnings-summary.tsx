@@ -4,30 +4,55 @@ import { formatCount } from '@campus-ride/domain/text/format-count';
 import { Card } from '@campus-ride/ui/components/containers/card';
 import { DetailRow } from '@campus-ride/ui/components/containers/detail-row';
 import { Text } from '@campus-ride/ui/components/text/text';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { spacing } from '@campus-ride/ui/theme/tokens';
+import type { ReactNode, ReactElement } from 'react';
+import { View, StyleSheet } from 'react-native';
+import { DeductionRows } from './deduction-rows';
 import { summarizePeriod } from './summarize-period';
+import { UncollectedCashBanners } from './uncollected-cash-banners';
 import { WeekChart } from './week-chart';
 
-export function EarningsSummary({ earnings, period }: { earnings: Earnings; period: EarningsPeriod }): ReactElement {
-  const { dateLabel, tripCount, totalPesewas, cashPesewas, cashlessPesewas } = summarizePeriod(earnings, period);
+interface EarningsSummaryProps {
+  earnings: Earnings;
+  period: EarningsPeriod;
+  /** Shown beside the total. */
+  trailing?: ReactNode;
+}
+
+export function EarningsSummary({ earnings, period, trailing }: EarningsSummaryProps): ReactElement {
+  const summary = summarizePeriod(earnings, period);
+  const { dateLabel, tripCount, totalPesewas, cashPesewas, walletPesewas, passPesewas } = summary;
   const hasTrips = tripCount > 0;
 
   return (
     <>
-      <View>
-        <Text variant="caption" color="textSecondary">
-          {dateLabel} · {formatCount(tripCount, 'trip')}
-        </Text>
-        <Text variant="display">{formatCedis(totalPesewas)}</Text>
+      <View style={styles.header}>
+        <View style={styles.total}>
+          <Text variant="caption" color="textSecondary">
+            {dateLabel} · {formatCount(tripCount, 'trip')}
+          </Text>
+          <Text variant="display">{formatCedis(totalPesewas)}</Text>
+        </View>
+        {trailing}
       </View>
       {hasTrips && period === 'week' && <WeekChart earnings={earnings} />}
       {hasTrips && (
         <Card>
           <DetailRow variant="strongValue" label="Cash collected" value={formatCedis(cashPesewas)} />
-          <DetailRow variant="strongValue" label="Wallet and pass rides" value={formatCedis(cashlessPesewas)} />
+          <DetailRow
+            variant="strongValue"
+            label="Wallet and pass rides"
+            value={formatCedis(walletPesewas + passPesewas)}
+          />
+          <DeductionRows amounts={summary} />
         </Card>
       )}
+      <UncollectedCashBanners amounts={summary} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  total: { flexGrow: 1 },
+});

@@ -1,17 +1,47 @@
+import { refreshQueries } from '@campus-ride/client/query/refresh-queries';
 import { usePagedQuery } from '@campus-ride/client/query/use-paged-query';
 import { useApi } from '@campus-ride/client/runtime/use-api';
+import { confirmCashReceivedEndpoint } from '@campus-ride/domain/bookings/driver-endpoints';
+import { reportUnpaidCashEndpoint } from '@campus-ride/domain/debts/endpoints';
 import { getEarningsEndpoint, listEarningsTripsEndpoint } from '@campus-ride/domain/earnings/endpoints';
 import type { Earnings, EarningsPeriod, EarningsTrip } from '@campus-ride/domain/earnings/schemas';
-import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+  type UseMutationResult,
+  useQueryClient,
+  useMutation,
+} from '@tanstack/react-query';
 
-export function useEarningsQuery(): UseQueryResult<Earnings> {
+export function useEarningsQuery(weeksAgo = 0): UseQueryResult<Earnings> {
   const api = useApi();
-  return useQuery({ queryKey: ['earnings', 'totals'], queryFn: () => api.request(getEarningsEndpoint, {}) });
+  return useQuery({
+    queryKey: ['earnings', 'weeks', weeksAgo],
+    queryFn: () => api.request(getEarningsEndpoint, { querystring: { weeksAgo } }),
+  });
 }
 
-export function useEarningsTripsQuery(period: EarningsPeriod): UseInfiniteQueryResult<EarningsTrip[]> {
+export function useEarningsTripsQuery(
+  period: EarningsPeriod,
+  weeksAgo: number,
+): UseInfiniteQueryResult<EarningsTrip[]> {
   const api = useApi();
-  return usePagedQuery(['earnings', 'trips', period], (cursor) =>
-    api.request(listEarningsTripsEndpoint, { querystring: { period, cursor } }),
+  return usePagedQuery(['earnings', 'trips', period, weeksAgo], (cursor) =>
+    api.request(listEarningsTripsEndpoint, { querystring: { period, weeksAgo, cursor } }),
   );
+}
+
+/** The driver's answer about a trip's cash. Its variable is the ids of the charges. */
+export function useCashAnswerMutation(
+  bookingId: string,
+  answer: 'received' | 'unpaid',
+): UseMutationResult<unknown, Error, string[]> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const endpoint = answer === 'received' ? confirmCashReceivedEndpoint : reportUnpaidCashEndpoint;
+  return useMutation({
+    mutationFn: (cashChargeIds) => api.request(endpoint, { params: { id: bookingId }, body: { cashChargeIds } }),
+    onSuccess: () => refreshQueries(queryClient, ['earnings']),
+  });
 }

@@ -1,4 +1,5 @@
 import type { Earnings } from '@campus-ride/domain/earnings/schemas';
+import { calculateEarnedPesewas } from '@campus-ride/domain/earnings/sum-earnings';
 import { formatCedis, PESEWAS_PER_CEDI } from '@campus-ride/domain/money/format-cedis';
 import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import { Text } from '@campus-ride/ui/components/text/text';
@@ -6,19 +7,18 @@ import { labelGap, radius, spacing } from '@campus-ride/ui/theme/tokens';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { calculateTotalPesewas } from './summarize-period';
 
 const MAX_BAR_HEIGHT = 120;
 const MIN_BAR_HEIGHT = 4;
 
 export function WeekChart({ earnings: { days, today } }: { earnings: Earnings }): ReactElement {
   const { colors } = useTheme();
-  const maxPesewas = Math.max(1, ...days.map(calculateTotalPesewas));
+  const maxPesewas = Math.max(1, ...days.map(calculateEarnedPesewas));
 
   return (
     <View style={styles.chart}>
       {days.map((day) => {
-        const totalPesewas = calculateTotalPesewas(day);
+        const totalPesewas = calculateEarnedPesewas(day);
         const weekday = convertToCampusTime(day.date).format('dddd');
         const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * totalPesewas) / maxPesewas);
         const isToday = day.date === today;

@@ -20,16 +20,16 @@ import { useCashCollections } from '../cash/use-cash-collections';
 import { useDriverState } from '../driver-state/use-driver-state';
 import { OfferCountdown } from './offer-countdown';
 
-function formatPaymentLabel({ cashDuePesewas, farePesewas }: Offer): string {
+function formatPaymentLabel({ cashDuePesewas, earningsPesewas }: Offer): string {
   if (cashDuePesewas === 0) return 'Paid in app';
-  return cashDuePesewas === farePesewas ? 'Cash' : `${formatCedis(cashDuePesewas)} in cash`;
+  return cashDuePesewas === earningsPesewas ? 'Cash' : `Collect ${formatCedis(cashDuePesewas)} cash`;
 }
 
 export function OfferPanel({ offer }: { offer: Offer }): ReactElement {
   const { waypoints } = useDriverState();
   const { dueCollections } = useCashCollections();
   const { shortMaxMeters } = useCampus();
-  const fare = formatCedis(offer.farePesewas);
+  const earnings = formatCedis(offer.earningsPesewas);
 
   return (
     <>
@@ -37,7 +37,11 @@ export function OfferPanel({ offer }: { offer: Offer }): ReactElement {
         <Banner key={collection.bookingId} tone="warning" icon={Banknote} title={formatCashInstruction(collection)} />
       ))}
       <View style={styles.header}>
-        <LiveRegion role="alert" announcement={`New ride, ${fare}, from ${offer.pickup.name}`} style={styles.summary}>
+        <LiveRegion
+          role="alert"
+          announcement={`New ride, ${earnings}, from ${offer.pickup.name}`}
+          style={styles.summary}
+        >
           <View style={styles.badges}>
             <Badge tone="primary" label={formatRideOptions(offer)} />
             <Badge tone={offer.cashDuePesewas > 0 ? 'warning' : 'primary'} label={formatPaymentLabel(offer)} />
@@ -45,8 +49,13 @@ export function OfferPanel({ offer }: { offer: Offer }): ReactElement {
             {offer.scheduledFor !== null && <Badge label={`Booked for ${formatTime(offer.scheduledFor)}`} />}
           </View>
           <Text role="heading" variant="display">
-            {fare}
+            {earnings}
           </Text>
+          {offer.earningsPesewas !== offer.farePesewas && (
+            <Text variant="caption" color="textSecondary">
+              Your earnings from a {formatCedis(offer.farePesewas)} fare
+            </Text>
+          )}
         </LiveRegion>
         <OfferCountdown expiresAt={offer.expiresAt} />
       </View>

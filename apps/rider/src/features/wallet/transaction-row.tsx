@@ -1,11 +1,12 @@
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatDay, formatDayAndTime } from '@campus-ride/domain/time/campus-time';
-import { MOBILE_MONEY_NAMES } from '@campus-ride/domain/wallet/mobile-money-network';
+import { getMobileMoneyName } from '@campus-ride/domain/wallet/mobile-money-network';
 import type { WalletTransaction } from '@campus-ride/domain/wallet/schemas';
 import { ListRow } from '@campus-ride/ui/components/containers/list-row';
 import { Text } from '@campus-ride/ui/components/text/text';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import CarFront from 'lucide-react-native/icons/car-front';
+import Gift from 'lucide-react-native/icons/gift';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -17,9 +18,11 @@ const TRANSACTION_ICONS = {
   fare: CarFront,
   passPurchase: Ticket,
   refund: Undo2,
+  goodwill: Gift,
+  chargeback: Undo2,
+  debtPayment: Wallet,
   unknown: Wallet,
 };
-const NETWORK_NAMES = { ...MOBILE_MONEY_NAMES, unknown: 'Mobile money' };
 
 interface TransactionRowProps {
   transaction: WalletTransaction;
@@ -29,7 +32,8 @@ interface TransactionRowProps {
 
 export function TransactionRow({ transaction, now, hasDivider }: TransactionRowProps): ReactElement {
   const { type, description, bookingId } = transaction;
-  const { subtitle, amount } = describeTransaction(transaction, now);
+  const { detail, amount } = describeTransaction(transaction, now);
+  const subtitle = transaction.supportReference ? `${detail} · ${transaction.supportReference}` : detail;
   const isCredit = transaction.amountPesewas > 0;
 
   return (
@@ -52,17 +56,17 @@ export function TransactionRow({ transaction, now, hasDivider }: TransactionRowP
   );
 }
 
-function describeTransaction(transaction: WalletTransaction, now: Date): { subtitle: string; amount: string | null } {
+function describeTransaction(transaction: WalletTransaction, now: Date): { detail: string; amount: string | null } {
   const { type, network, amountPesewas, createdAt } = transaction;
   // The amount column lists changes to the balance, which a purchase by mobile money is not.
   if (type === 'passPurchase' && network) {
     return {
-      subtitle: `${formatDay(createdAt, now)} · Paid ${formatCedis(-amountPesewas)} by ${NETWORK_NAMES[network]}`,
+      detail: `${formatDay(createdAt, now)} · Paid ${formatCedis(-amountPesewas)} by ${getMobileMoneyName(network)}`,
       amount: null,
     };
   }
   return {
-    subtitle: formatDayAndTime(createdAt, now),
+    detail: formatDayAndTime(createdAt, now),
     amount: `${amountPesewas > 0 ? '+' : ''}${formatCedis(amountPesewas)}`,
   };
 }

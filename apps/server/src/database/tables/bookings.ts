@@ -13,6 +13,7 @@ import type { Generated, GeneratedAlways, JSONColumnType, Selectable } from 'kys
 
 export interface BookingsTable {
   id: string;
+  supportReference: GeneratedAlways<string>;
   /** The user who booked: the rider, a group's organiser or a guest's host. */
   riderId: string;
   campusId: string;
@@ -28,6 +29,9 @@ export interface BookingsTable {
   routePolyline: string;
   /** The prices at booking time. A re-quote uses them, so later fare-table edits never change a booking. */
   tariff: JSONColumnType<ServerTariff>;
+  commissionBasisPoints: number;
+  /** The most that the driver earns for a pass seat. Null stands for the tariff's `sharedSoloPesewas`. */
+  passSeatEarningsPesewas: number | null;
   seatCount: number;
   /** False when the booking is priced as an own car, which is never pooled. */
   isShared: boolean;
@@ -98,6 +102,9 @@ interface BookingChargesTable {
   walletBalanceAfterPesewas: number | null;
   /** A copy of the booking's `endedAt`, so that one index pages a user's history. */
   closedAt: Date | null;
+  refundedPesewas: Generated<number>;
+  isBundleRideRestored: Generated<boolean>;
+  /** Set once nothing is left to refund. */
   refundedAt: Date | null;
 }
 export type BookingChargeRow = Selectable<BookingChargesTable>;

@@ -15,6 +15,10 @@ interface CampusesTable {
   operatorSmsNumber: string;
   offCampusSeatPricePesewas: number;
   offCampusMinSeatCount: number;
+  commissionBasisPoints: Generated<number>;
+  /** The most that a driver earns for a pass seat. Null stands for the band's `sharedSoloPesewas`. */
+  shortPassSeatEarningsPesewas: number | null;
+  longPassSeatEarningsPesewas: number | null;
 }
 
 interface FareTablesTable extends BandFares {

@@ -1,14 +1,16 @@
 import type { PassProduct } from '@campus-ride/domain/passes/schemas';
 import type { ReturnTarget } from '@campus-ride/domain/payments/schemas';
 import type { MobileMoneyNetwork } from '@campus-ride/domain/wallet/mobile-money-network';
-import type { ColumnType, Generated, Selectable } from 'kysely';
+import type { ColumnType, Generated, Selectable, GeneratedAlways } from 'kysely';
 
 interface PaymentsTable {
   id: string;
+  supportReference: GeneratedAlways<string>;
+  campusId: string | null;
   userId: string;
   amountPesewas: number;
   /** The product as it was when the payment was created. Null for a top-up. */
-  passProduct: ColumnType<PassProduct | null, string | null, never>;
+  passProduct: ColumnType<PassProduct | null, string | null, null>;
   pageToken: string;
   returnTarget: ReturnTarget;
   createdAt: Date;
@@ -33,6 +35,15 @@ interface PaymentAttemptsTable {
   codeSubmissionCount: Generated<number>;
   /** The payer chose to use another number. The charge is still reconciled, and credited if it succeeds. */
   isAbandoned: Generated<boolean>;
+  /** What the gateway received, without a fee that the payer bore. Null before a success, or for another currency. */
+  paidPesewas: number | null;
+  /** Below `paidPesewas` only if the operator credited part of a mismatched charge. */
+  creditedPesewas: Generated<number>;
+  /** What the gateway has returned to the payer, through refunds and lost disputes. */
+  returnedPesewas: Generated<number>;
+  /** The part of `creditedPesewas` that has been taken back. */
+  chargedBackPesewas: Generated<number>;
+  isDisputed: Generated<boolean>;
   createdAt: Date;
   polledAt: Date;
   reconcileAt: Date | null;
@@ -41,8 +52,8 @@ interface PaymentAttemptsTable {
 export type PaymentAttemptRow = Selectable<PaymentAttemptsTable>;
 
 /**
- * A view of the ledger: how each payer's part of a completed booking was paid. A `debitReversal` is a second row, which
- * moves the amount from `walletPesewas` to `cashPesewas`.
+ * A view of the ledger: how each payer's part of a completed booking was paid. Each type but `fare` is a further row
+ * that holds a difference, so the rows of a charge must be summed.
  */
 interface SettledChargesView {
   bookingId: string;
@@ -50,12 +61,16 @@ interface SettledChargesView {
   driverId: string;
   userId: string;
   completedAt: Date;
-  destinationName: string;
-  type: 'fare' | 'debitReversal';
+  type: 'fare' | 'debitReversal' | 'unpaidCash' | 'fareRecovery';
   postedAt: Date;
+  isBeforeCutover: boolean;
   cashPesewas: number;
   walletPesewas: number;
+  /** What the driver earned for a pass seat. */
   passPesewas: number;
+  /** What the driver earned before commission. */
+  grossPesewas: number;
+  commissionPesewas: number;
 }
 
 export interface PaymentTables {

@@ -1,30 +1,65 @@
 import type { MobileMoneyNetwork } from '@campus-ride/domain/wallet/mobile-money-network';
 import type { WalletTransactionType } from '@campus-ride/domain/wallet/schemas';
-import type { Generated, GeneratedAlways } from 'kysely';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 
 export type LedgerTransactionType =
   | 'payment'
+  | 'gatewayFee'
+  | 'chargeback'
+  | 'debtClosure'
   | 'fare'
   | 'debitReversal'
-  | 'passPurchase'
+  | 'unpaidCash'
+  | 'fareRecovery'
   | 'refund'
+  | 'passPurchase'
+  | 'passRefund'
+  | 'goodwill'
+  | 'goodwillReversal'
   | 'walletClosure'
-  | 'payout';
+  /** A refund due that was paid by hand. */
+  | 'payout'
+  /** Money paid to or received from a driver by hand. */
+  | 'driverPayout'
+  | 'payoutHold'
+  | 'payoutSuccess'
+  | 'payoutFailure'
+  | 'payoutReversal';
 
-/** The operator owes a driver the sum of `driverEarnings` (whole fares) and `driverCash` (cash collected, negative). */
+/** A driver's balance is the sum of these. All but `driverEarnings` are normally negative. */
+export const DRIVER_ACCOUNTS = [
+  'driverEarnings',
+  'driverCommission',
+  'driverCash',
+  'driverRefunds',
+  'driverPayouts',
+] as const;
+
 export type LedgerAccount =
+  | (typeof DRIVER_ACCOUNTS)[number]
   | 'wallet'
+  /** The part of a rider's chargebacks that their wallet did not cover. */
+  | 'debts'
   | 'gateway'
+  | 'gatewayFees'
+  | 'commission'
   | 'passSales'
-  | 'driverEarnings'
-  | 'driverCash'
   | 'refundExpense'
+  | 'goodwill'
+  | 'writeOffs'
   | 'refundsDue'
-  | 'payouts';
+  /** Transfers whose outcome is not known yet. */
+  | 'payoutsHeld'
+  /** Money that the operator paid outside the gateway. */
+  | 'payouts'
+  /** Money that the operator received outside the gateway. */
+  | 'manualReceipts';
 
 interface WalletsTable {
   userId: string;
   balancePesewas: Generated<number>;
+  /** The part of the balance that is never paid out. A rider's own money is spent first. */
+  goodwillPesewas: Generated<number>;
   closedAt: Date | null;
 }
 
@@ -32,8 +67,11 @@ interface LedgerTransactionsTable {
   id: Generated<string>;
   type: LedgerTransactionType;
   userId: string;
-  /** The booking, gateway reference, purchase, user or refund due that `type` refers to. */
+  /** The booking, gateway reference, purchase, correction, debt, payout, user or refund due that `type` refers to. */
   causeId: string;
+  campusId: string | null;
+  /** True if it was posted before drivers had balances. A driver is then owed it by statement alone. */
+  isBeforeCutover: boolean;
   createdAt: Date;
 }
 
@@ -66,9 +104,18 @@ interface RefundsDueTable {
   payoutPhone: string | null;
   /** The gateway charge to refund, for money that became due after account deletion. */
   gatewayReference: string | null;
+  /** True if `payoutPhone` was the account's sign-in number. */
+  isPhoneVerified: Generated<boolean>;
+  /** The part of `amountPesewas` that is goodwill and has not been deducted yet. */
+  goodwillPesewas: Generated<number>;
+  /** The part of `amountPesewas` that chargebacks, debts and goodwill have used. */
+  deductedPesewas: Generated<number>;
+  /** The transfer that is pending or that paid the refund. */
+  payoutId: string | null;
   createdAt: Date;
   paidAt: Date | null;
 }
+export type RefundDueRow = Selectable<RefundsDueTable>;
 
 export interface WalletTables {
   wallets: WalletsTable;

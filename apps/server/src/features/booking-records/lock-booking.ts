@@ -1,6 +1,7 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { DatabaseTransaction } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
+import { type CampusScope, assertInScope } from '../campuses/campus-scope.ts';
 import { createBookingNotFoundError, type BookingAccess } from './queries.ts';
 
 function buildCampusLock(campusId: string | Expression<string>): RawBuilder<unknown> {
@@ -35,5 +36,16 @@ export async function lockOwnBooking(
 ): Promise<BookingRow> {
   const booking = await lockCampusAndBooking(database, bookingId);
   if (booking.riderId !== userId) throw createBookingNotFoundError(bookingId);
+  return booking;
+}
+
+/** Throws NOT_FOUND unless the booking's campus is in `scope`. */
+export async function lockBookingInScope(
+  database: DatabaseTransaction,
+  bookingId: string,
+  scope: CampusScope,
+): Promise<BookingRow> {
+  const booking = await lockCampusAndBooking(database, bookingId);
+  assertInScope(scope, booking.campusId, `booking ${bookingId}`);
   return booking;
 }

@@ -35,6 +35,8 @@ function listViewRows(database: Database, viewerId: string, bookingIds: string[]
         amountDuePesewas: builder.ref('amountDuePesewas'),
         isCashFallback: builder.ref('isCashFallback'),
         walletBalanceAfterPesewas: builder.ref('walletBalanceAfterPesewas'),
+        refundedPesewas: builder.ref('refundedPesewas'),
+        isBundleRideRestored: builder.ref('isBundleRideRestored'),
         isRefunded: builder('refundedAt', 'is not', null).$castTo<boolean>(),
       }).as('charge'),
       builder
@@ -69,6 +71,7 @@ function buildBookingView(row: BookingViewRow, viewerId: string, unfundedBooking
   const isBooker = row.riderId === viewerId;
   return {
     id: row.id,
+    supportReference: row.supportReference,
     version: row.version,
     status: row.status,
     viewerRole: isBooker ? 'booker' : 'member',

@@ -49,6 +49,8 @@ async function closeCharge(
     ...charge,
     remainderMethod: isCash ? 'cash' : 'wallet',
     driverId,
+    campusId: booking.campusId,
+    terms: booking,
     destinationName: dropOff.name,
   });
 

@@ -10,6 +10,7 @@ import { enforceRateLimit, type RateLimit } from '../../rate-limits/consume-rate
 import { lockUser } from '../auth/queries.ts';
 import { findBooking } from '../booking-records/queries.ts';
 import { getCampus } from '../campuses/get-campus.ts';
+import { assertBelowDebtLimit } from '../debt-records/queries.ts';
 import { quoteTrip } from '../quotes/quote-trip.ts';
 import { assertBelowGuestLimit, assertCanBook, assertNoOverlap } from './booking-limits.ts';
 import { getBookingView } from './booking-view.ts';
@@ -40,6 +41,7 @@ export async function createBooking(context: CoreContext, riderId: string, reque
 
     const scheduledFor = request.scheduledFor === null ? null : new Date(request.scheduledFor);
     if (scheduledFor) assertInBookingWindow(scheduledFor, now);
+    await assertBelowDebtLimit(database, riderId);
     if (request.guest) await assertBelowGuestLimit(transaction, riderId);
     else await assertNoOverlap(transaction, riderId, scheduledFor);
 

@@ -9,6 +9,7 @@ import { generateNumericCode } from '../auth/generate-numeric-code.ts';
 import { addCharge } from '../booking-records/charges.ts';
 import { lockCampus } from '../booking-records/lock-booking.ts';
 import { appendBookingEvent } from '../booking-records/transition-booking.ts';
+import { getEarningsTerms } from '../campuses/get-earnings-terms.ts';
 import { createGroup } from '../group-records/create-group.ts';
 import { requestDispatch } from '../offers/request-dispatch.ts';
 import type { QuotedTrip } from '../quotes/quote-trip.ts';
@@ -23,7 +24,7 @@ interface NewBooking extends Omit<BookingRequest, 'pickup' | 'dropOff' | 'schedu
   fare: Fare;
 }
 
-function insertBooking({ database, now }: TransactionContext, newBooking: NewBooking): Promise<BookingRow> {
+async function insertBooking({ database, now }: TransactionContext, newBooking: NewBooking): Promise<BookingRow> {
   const { id, riderId, campusId, routineId, seatCount, scheduledFor, guest, trip, fare } = newBooking;
   const isGroup = newBooking.inviteeIds.length > 0;
 
@@ -32,6 +33,7 @@ function insertBooking({ database, now }: TransactionContext, newBooking: NewBoo
     .values({
       ...trip,
       ...fare,
+      ...(await getEarningsTerms(database, campusId, trip.tariff)),
       id,
       riderId,
       campusId,

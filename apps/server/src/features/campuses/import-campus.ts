@@ -1,4 +1,5 @@
 import { fareBandSchema, type FareTable } from '@campus-ride/domain/campuses/schemas';
+import { BASIS_POINTS_PER_PERCENT } from '@campus-ride/domain/earnings/calculate-earnings';
 import type { Database } from '../../database/schema.ts';
 import { readCampusDirectory, type CampusDirectory } from './directory/read-campus-directory.ts';
 import type { CampusSettings } from './directory/read-settings-file.ts';
@@ -15,6 +16,10 @@ async function saveCampus(database: Database, { settings, boundary }: CampusDire
     operatorSmsNumber: settings.operatorSmsNumber,
     offCampusSeatPricePesewas: settings.offCampus.seatPricePesewas,
     offCampusMinSeatCount: settings.offCampus.minSeatCount,
+    commissionBasisPoints:
+      settings.commissionPercent && Math.round(settings.commissionPercent * BASIS_POINTS_PER_PERCENT),
+    shortPassSeatEarningsPesewas: settings.passSeatEarningsPesewas?.short,
+    longPassSeatEarningsPesewas: settings.passSeatEarningsPesewas?.long,
   };
   const campus = await database
     .insertInto('campuses')

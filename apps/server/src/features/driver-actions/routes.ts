@@ -4,6 +4,7 @@ import {
   reportBreakdownEndpoint,
   reportNoShowEndpoint,
 } from '@campus-ride/domain/bookings/driver-endpoints';
+import { reportUnpaidCashEndpoint } from '@campus-ride/domain/debts/endpoints';
 import type { DriverState } from '@campus-ride/domain/dispatch/driver-state';
 import {
   acceptOfferEndpoint,
@@ -28,6 +29,7 @@ import { dropOffRider } from './drop-off-rider.ts';
 import { pickUpRider } from './pick-up-rider.ts';
 import { reportBreakdown } from './report-breakdown.ts';
 import { reportNoShow } from './report-no-show.ts';
+import { reportUnpaidCash } from './report-unpaid-cash.ts';
 
 /** An action can be a late replay from the driver's offline queue, so each does nothing once its effect is obsolete. */
 export function registerDriverActionRoutes(app: App, context: AppContext): void {
@@ -82,6 +84,16 @@ export function registerDriverActionRoutes(app: App, context: AppContext): void 
         ),
       ),
   });
+  app.route({
+    ...reportUnpaidCashEndpoint,
+    handler: async ({ user, params, body }) => {
+      await runInTransaction(context, (transaction) =>
+        reportUnpaidCash(transaction, user.id, params.id, body.cashChargeIds),
+      );
+      return {};
+    },
+  });
+
   app.route({
     ...reportNoShowEndpoint,
     handler: ({ user, params }) =>

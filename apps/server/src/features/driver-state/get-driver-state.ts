@@ -9,7 +9,7 @@ import { listBookingRemovals } from '../rides/booking-removals.ts';
 import { listDriverWaypoints } from '../rides/queries.ts';
 import { countOccupiedSeats } from '../rides/ride-plan.ts';
 import type { Router } from '../routing/router.ts';
-import { getDriverBookingMap, getDriverDetails, getStop, type DriverDetails } from './queries.ts';
+import { getDriverBookingMap, getDriverDetails, getStop, type DriverDetails, getNetEarnings } from './queries.ts';
 import { buildOffer, buildRouteLeg, buildWaitingSuggestion, buildWaypoint } from './views.ts';
 
 type Itinerary = Pick<DriverState, 'offer' | 'waypoints' | 'occupiedSeatCount' | 'waitingSuggestion'>;
@@ -33,7 +33,12 @@ async function getItinerary(context: CoreContext, driver: DriverDetails): Promis
     waypoints.length === 0 && driver.suggestedStopId && (await getStop(database, driver.suggestedStopId));
 
   return {
-    offer: offeredBooking ? buildOffer(await getRouter(offeredBooking), position, offer, offeredBooking) : null,
+    offer: offeredBooking
+      ? buildOffer(await getRouter(offeredBooking), position, offer, {
+          ...offeredBooking,
+          earningsPesewas: await getNetEarnings(database, offer.bookingId),
+        })
+      : null,
     waypoints: waypoints.flatMap((waypoint, index) => {
       const booking = bookingById.get(waypoint.bookingId);
       const leg = buildRouteLeg(router, waypoints[index - 1]?.location ?? position, waypoint.location);

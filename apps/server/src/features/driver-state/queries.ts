@@ -1,12 +1,13 @@
 import type { Stop } from '@campus-ride/domain/campuses/schemas';
 import type { CarPosition } from '@campus-ride/domain/drivers/schemas';
+import { calculateNetEarnings } from '@campus-ride/domain/earnings/calculate-earnings';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { OfferRow } from '../../database/tables/dispatch.ts';
 import type { DriverRow } from '../../database/tables/drivers.ts';
 import { listExpectedCashCharges, sumCashDue, type CashDue } from '../booking-records/cash-due.ts';
-import { passengerNameSelection } from '../booking-records/queries.ts';
+import { passengerNameSelection, getBooking, listCharges } from '../booking-records/queries.ts';
 import { buildCarPosition } from '../drivers/position-queries.ts';
 
 /** The parts of a booking that its driver may see. */
@@ -57,6 +58,10 @@ export async function getDriverDetails(database: Database, driverId: string): Pr
     position: hasPosition ? buildCarPosition({ lat, lng, headingDegrees, reportedAt }) : undefined,
     offer: hasOffer ? { id: offerId, bookingId, expiresAt } : undefined,
   };
+}
+
+export async function getNetEarnings(database: Database, bookingId: string): Promise<number> {
+  return calculateNetEarnings(await getBooking(database, bookingId), await listCharges(database, bookingId));
 }
 
 export function getStop(database: Database, stopId: string): Promise<Stop> {

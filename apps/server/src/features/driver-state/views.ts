@@ -28,7 +28,7 @@ export function buildOffer(
   router: Router,
   carPosition: Coordinates | undefined,
   offer: OpenOffer,
-  booking: DriverBooking,
+  booking: DriverBooking & Pick<Offer, 'earningsPesewas'>,
 ): Offer {
   return {
     id: offer.id,
@@ -37,6 +37,7 @@ export function buildOffer(
     isShared: booking.isShared,
     seatCount: booking.seatCount,
     farePesewas: booking.farePesewas,
+    earningsPesewas: booking.earningsPesewas,
     cashDuePesewas: booking.cashDuePesewas,
     scheduledFor: booking.scheduledFor?.toISOString() ?? null,
     pickup: buildNamedLocation(booking.pickup),

@@ -18,6 +18,10 @@ interface DriverTotals {
   unconfirmedCashPesewas: number;
   walletPesewas: number;
   passPesewas: number;
+  grossPesewas: number;
+  commissionPesewas: number;
+  /** Counts only postings from before the cutover. Later ones are in the driver's balance. */
+  owedPesewas: number;
 }
 
 export interface StatementRow extends DriverTotals {
@@ -57,6 +61,11 @@ export async function buildDriverStatement(database: Database, startsAt: Date, e
       ),
       sql<number>`sum(wallet_pesewas)::integer`.as('walletPesewas'),
       sql<number>`sum(pass_pesewas)::integer`.as('passPesewas'),
+      sql<number>`sum(gross_pesewas)::integer`.as('grossPesewas'),
+      sql<number>`sum(commission_pesewas)::integer`.as('commissionPesewas'),
+      sql<number>`coalesce(sum(gross_pesewas - cash_pesewas) filter (where is_before_cutover), 0)::integer`.as(
+        'owedPesewas',
+      ),
     ])
     .groupBy(['driverId', 'users.id', 'drivers.userId', 'campuses.id'])
     .orderBy('campuses.slug')

@@ -1,6 +1,9 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { sumAmounts } from '@campus-ride/domain/money/sum-amounts';
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
+import { getDriverBalance } from './driver-balance.ts';
 
 interface UnpaidDriver {
   driverId: string;
@@ -8,7 +11,7 @@ interface UnpaidDriver {
   lastPostedAt: Date;
 }
 
-/** Payouts are outside the ledger, so any driver with a completed trip may be owed money. Does nothing for others. */
+/** Any driver with a completed trip may be owed money, by statement or by balance. Does nothing for others. */
 export async function saveDriverPayoutPhone(database: Database, userId: string, payoutPhone: string): Promise<void> {
   const charges = database.selectFrom('settledCharges').select('bookingId').where('driverId', '=', userId);
   await database
@@ -30,8 +33,23 @@ export function listUnpaidDeletedDrivers(database: Database): Promise<UnpaidDriv
     .execute();
 }
 
-/** Erases the payout number. */
+/** Erases the payout number. Throws while the driver is still owed a balance, or a transfer could return one. */
 export async function markDeletedDriverPaid(database: Database, driverId: string): Promise<void> {
+  const pendingPayouts = await database
+    .selectFrom('payouts')
+    .select('amountPesewas')
+    .where('userId', '=', driverId)
+    .where('status', '=', 'pending')
+    .where('refundDueId', 'is', null)
+    .execute();
+  const unpaidPesewas = (await getDriverBalance(database, driverId)) + sumAmounts(pendingPayouts);
+  if (unpaidPesewas > 0) {
+    throw new ApiError(
+      'AMOUNT_OUT_OF_RANGE',
+      `driver ${driverId} has not been paid ${formatCedis(unpaidPesewas)} of their balance`,
+    );
+  }
+
   await database
     .updateTable('drivers')
     .set({ payoutPhone: null })

@@ -1,71 +1,87 @@
-import { buildPage, type Page, type PageQuery } from '@campus-ride/domain/api/pagination';
-import type { Earnings, EarningsPeriod, EarningsTrip } from '@campus-ride/domain/earnings/schemas';
+import { type PageQuery, type Page, buildPage } from '@campus-ride/domain/api/pagination';
+import type { EarningsTrip, Earnings, EarningsPeriod } from '@campus-ride/domain/earnings/schemas';
+import { sumEarnings } from '@campus-ride/domain/earnings/sum-earnings';
 import { DAYS_PER_WEEK } from '@campus-ride/domain/routines/schemas';
 import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import type { Dayjs } from 'dayjs';
-import { sql } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import type { Database } from '../../database/schema.ts';
+import { buildEarningsTrips } from './build-earnings-trips.ts';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 
-/** A week starts on Monday. */
-function getPeriodStart(period: EarningsPeriod, now: Date): Dayjs {
-  const today = convertToCampusTime(now).startOf('day');
-  const daysSinceMonday = (today.day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
-  return period === 'today' ? today : today.subtract(daysSinceMonday, 'day');
+interface TripFilter extends Partial<PageQuery> {
+  driverId: string;
+  firstDay: Dayjs;
+  dayCount: number;
 }
 
-export async function getEarnings(database: Database, driverId: string, now: Date): Promise<Earnings> {
-  const weekStart = getPeriodStart('week', now);
-  const daysWithTrips = await database
-    .selectFrom('settledCharges')
-    .select([
-      sql<string>`to_char(completed_at at time zone 'UTC', 'YYYY-MM-DD')`.as('date'),
-      sql<number>`count(distinct booking_id)::integer`.as('tripCount'),
-      sql<number>`sum(cash_pesewas)::integer`.as('cashPesewas'),
-      sql<number>`sum(wallet_pesewas + pass_pesewas)::integer`.as('cashlessPesewas'),
-    ])
-    .where('driverId', '=', driverId)
-    .where('completedAt', '>=', weekStart.toDate())
-    .groupBy('date')
-    .execute();
+/** A week starts on Monday. */
+function getWeekStart(now: Date, weeksAgo: number): Dayjs {
+  const today = convertToCampusTime(now).startOf('day');
+  const daysSinceMonday = (today.day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+  return today.subtract(daysSinceMonday, 'day').subtract(weeksAgo, 'week');
+}
 
+/** Newest first. */
+async function listTrips(
+  database: Database,
+  { driverId, firstDay, dayCount, cursor, limit }: TripFilter,
+): Promise<EarningsTrip[]> {
+  let query = database
+    .selectFrom('bookings')
+    .select(['id', 'supportReference', 'endedAt', 'commissionBasisPoints', 'passSeatEarningsPesewas'])
+    .select(sql<string>`drop_off ->> 'name'`.as('destinationName'))
+    .where((builder) => builder.and({ driverId, status: 'completed' }))
+    .where('endedAt', '>=', firstDay.toDate())
+    .where('endedAt', '<', firstDay.add(dayCount, 'day').toDate())
+    .orderBy('endedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit ?? null)
+    .$narrowType<{ endedAt: NotNull }>();
+  if (cursor) {
+    query = query.where(sql<boolean>`(ended_at, id) < (
+      select ended_at, id from bookings where id = ${cursor} and driver_id = ${driverId}
+    )`);
+  }
+  return buildEarningsTrips(database, await query.execute());
+}
+
+export async function getEarnings(
+  database: Database,
+  driverId: string,
+  weeksAgo: number,
+  now: Date,
+): Promise<Earnings> {
+  const firstDay = getWeekStart(now, weeksAgo);
+  const trips = await listTrips(database, { driverId, firstDay, dayCount: DAYS_PER_WEEK });
+  const tripsByDate = Map.groupBy(trips, (trip) => convertToCampusTime(trip.completedAt).format(DATE_FORMAT));
   const days = Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => {
-    const date = weekStart.add(dayIndex, 'day').format(DATE_FORMAT);
-    return daysWithTrips.find((day) => day.date === date) ?? { date, tripCount: 0, cashPesewas: 0, cashlessPesewas: 0 };
+    const date = firstDay.add(dayIndex, 'day').format(DATE_FORMAT);
+    const dayTrips = tripsByDate.get(date) ?? [];
+    return { date, tripCount: dayTrips.length, ...sumEarnings(dayTrips) };
   });
-  return { today: convertToCampusTime(now).format(DATE_FORMAT), days };
+
+  const earlierTrip = await database
+    .selectFrom('bookings')
+    .select('id')
+    .where((builder) => builder.and({ driverId, status: 'completed' }))
+    .where('endedAt', '<', firstDay.toDate())
+    .orderBy('endedAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return { today: convertToCampusTime(now).format(DATE_FORMAT), days, hasEarlierTrips: earlierTrip !== undefined };
 }
 
 export async function listEarningsTrips(
   database: Database,
   driverId: string,
-  { period, cursor, limit }: PageQuery & { period: EarningsPeriod },
+  { period, weeksAgo, cursor, limit }: PageQuery & { period: EarningsPeriod; weeksAgo: number },
   now: Date,
 ): Promise<Page<EarningsTrip>> {
-  let query = database
-    .selectFrom('settledCharges')
-    .select([
-      'bookingId as id',
-      'destinationName',
-      'completedAt',
-      sql<number>`sum(cash_pesewas)::integer`.as('cashPesewas'),
-      sql<number>`sum(wallet_pesewas)::integer`.as('walletPesewas'),
-      sql<number>`sum(pass_pesewas)::integer`.as('passPesewas'),
-    ])
-    .where('driverId', '=', driverId)
-    .where('completedAt', '>=', getPeriodStart(period, now).toDate())
-    .groupBy(['completedAt', 'bookingId', 'destinationName'])
-    .orderBy('completedAt', 'desc')
-    .orderBy('bookingId', 'desc')
-    .limit(limit + 1);
-  if (cursor) {
-    query = query.where(sql<boolean>`(completed_at, booking_id) < (
-      select ended_at, id from bookings where id = ${cursor} and driver_id = ${driverId}
-    )`);
-  }
-
-  const rows = await query.execute();
-  const trips = rows.map((row) => ({ ...row, completedAt: row.completedAt.toISOString() }));
-  return buildPage(trips, limit);
+  const days =
+    period === 'today'
+      ? { firstDay: convertToCampusTime(now).startOf('day'), dayCount: 1 }
+      : { firstDay: getWeekStart(now, weeksAgo), dayCount: DAYS_PER_WEEK };
+  return buildPage(await listTrips(database, { ...days, driverId, cursor, limit: limit + 1 }), limit);
 }

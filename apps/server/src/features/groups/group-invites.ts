@@ -8,6 +8,7 @@ import { lockUser } from '../auth/queries.ts';
 import { addCharge } from '../booking-records/charges.ts';
 import { lockCampusAndBooking } from '../booking-records/lock-booking.ts';
 import { assertNoOverlap } from '../bookings/booking-limits.ts';
+import { assertBelowDebtLimit } from '../debt-records/queries.ts';
 import { dropLateMembers } from '../group-records/drop-late-members.ts';
 import { dropSeats } from '../group-records/drop-seats.ts';
 import { getGroup, getInvite, listPendingInvites, updateInvites, type InviteKey } from '../group-records/queries.ts';
@@ -36,6 +37,7 @@ export async function acceptInvite(
   if (invite.status !== 'pending' || transaction.now >= group.inviteDeadlineAt) {
     throw new ApiError('INVITE_CLOSED', `invite ${invite.id} can no longer be accepted`);
   }
+  await assertBelowDebtLimit(transaction.database, invite.inviteeId);
   await assertNoOverlap(transaction, invite.inviteeId, booking.scheduledFor);
 
   await addCharge(transaction, booking, { ...payment, userId: invite.inviteeId, sharePesewas: invite.sharePesewas });

@@ -1,5 +1,23 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/schema.ts';
+import { DRIVER_ACCOUNTS } from '../../database/tables/wallet.ts';
+
+/** Compares the one value of `totalQuery` with the sum of the ledger entries that match `entryFilter`. */
+function buildTotalQuery(
+  recordsName: string,
+  totalQuery: RawBuilder<unknown>,
+  entryFilter: RawBuilder<unknown>,
+): RawBuilder<{ message: string }> {
+  return sql`
+    select format('%s total %s, but their entries sum to %s', ${recordsName}::text, records.total, entries.total)
+      as message
+    from (select coalesce((${totalQuery}), 0) as total) as records, (
+      select coalesce(sum(amount_pesewas), 0) as total
+      from ledger_transactions join ledger_entries on transaction_id = id
+      where ${entryFilter}
+    ) as entries
+    where records.total <> entries.total`;
+}
 
 /** Each query selects one message per violation. It is one statement, so concurrent writes cannot fail it. */
 const AUDIT_QUERIES = [
@@ -19,16 +37,40 @@ const AUDIT_QUERIES = [
     where balance_pesewas <> coalesce(total, 0)`,
 
   sql<{ message: string }>`
-    select format('%s booking %s has fare %s, but %s was settled', status, id, fare_pesewas, coalesce(total, 0))
-      as message
-    from bookings
+    select format('driver %s has balance %s, but their entries sum to %s', driver_id, coalesce(balance_pesewas, 0),
+      coalesce(total, 0)) as message
+    from driver_balances
+    full join (
+      select owner_id as driver_id, sum(amount_pesewas) as total
+      from ledger_transactions join ledger_entries on transaction_id = id
+      where account = any(${DRIVER_ACCOUNTS}) and not is_before_cutover
+      group by owner_id
+    ) as entries using (driver_id)
+    where coalesce(balance_pesewas, 0) <> coalesce(total, 0)`,
+
+  sql<{ message: string }>`
+    select format('%s booking %s has fare %s, but %s was settled', status, id, expected, coalesce(total, 0)) as message
+    from (
+      -- Nobody pays the part of a pass cover that exceeds pass_seat_earnings_pesewas.
+      select id, bookings.status, fare_pesewas - sum(greatest(0, pass_cover_pesewas - pass_seat_earnings_pesewas))
+        as expected
+      from bookings left join booking_charges on booking_id = id
+      group by id
+    ) as fares
     left join (
       select cause_id, sum(amount_pesewas) as total
       from ledger_transactions join ledger_entries on transaction_id = id
       where type = 'fare' and account = 'driverEarnings'
       group by cause_id
     ) as settlements on cause_id = id
-    where coalesce(total, 0) <> case when status = 'completed' then fare_pesewas else 0 end`,
+    where coalesce(total, 0) <> case when status = 'completed' then expected else 0 end`,
+
+  sql<{ message: string }>`
+    select format('booking %s has commission %s on %s, at %s basis points', id, sum(commission_pesewas),
+      sum(gross_pesewas), commission_basis_points) as message
+    from settled_charges join bookings on id = booking_id
+    group by id, user_id
+    having sum(commission_pesewas) <> sum(gross_pesewas) * commission_basis_points / 10000`,
 
   sql<{ message: string }>`
     select format('user %s pays %s by %s for booking %s, but %s was debited', user_id, amount_due_pesewas,
@@ -41,26 +83,29 @@ const AUDIT_QUERIES = [
 
   sql<{ message: string }>`
     select format('user %s has a refund of %s for booking %s, but %s was refunded', user_id,
-      coalesce(amount_due_pesewas, 0), booking_id, coalesce(total, 0)) as message
-    from (select * from booking_charges where refunded_at is not null) as refunded_charges
+      coalesce(refunded_pesewas, 0), booking_id, coalesce(total, 0)) as message
+    from (select * from booking_charges where refunded_pesewas > 0) as refunded_charges
     full join (
-      select cause_id as booking_id, user_id, -amount_pesewas as total
-      from ledger_transactions join ledger_entries on transaction_id = id
-      where account = 'refundExpense'
+      -- The cause of a refund from before the cutover is its booking.
+      select coalesce(subject_id, cause_id) as booking_id, postings.user_id, -sum(entries.amount_pesewas) as total
+      from ledger_transactions as postings
+      join ledger_entries as entries on transaction_id = postings.id
+      left join corrections on (corrections.id, corrections.user_id) = (cause_id, postings.user_id)
+      where account in ('refundExpense', 'driverRefunds')
+      group by 1, 2
     ) as refunds using (booking_id, user_id)
-    where coalesce(total, 0) <> coalesce(amount_due_pesewas, 0)`,
+    where coalesce(total, 0) <> coalesce(refunded_pesewas, 0)`,
 
   sql<{ message: string }>`
-    select format('%s charge %s has amount %s, but %s was credited', status, reference, amount_pesewas,
+    select format('%s charge %s has amount %s, but %s was credited', status, reference, credited_pesewas,
       coalesce(total, 0)) as message
     from payment_attempts
-    join payments on payments.id = payment_id
     left join (
       select cause_id, -amount_pesewas as total
       from ledger_transactions join ledger_entries on transaction_id = id
       where type = 'payment' and account = 'gateway'
     ) as credits on cause_id = reference
-    where coalesce(total, 0) <> case when status = 'succeeded' then amount_pesewas else 0 end`,
+    where coalesce(total, 0) <> case when status = 'succeeded' then credited_pesewas else 0 end`,
 
   sql<{ message: string }>`
     select format('%s booking %s still reserves pass %s', status, id, pass_id) as message
@@ -68,11 +113,32 @@ const AUDIT_QUERIES = [
     join bookings on bookings.id = booking_id
     where ended_at is not null and (status <> 'completed' or consumed_at is null)`,
 
-  sql<{ message: string }>`
-    select format('unpaid refunds total %s, but their entries sum to %s', refunds.total, entries.total) as message
-    from (select coalesce(sum(amount_pesewas), 0) as total from refunds_due where paid_at is null) as refunds,
-      (select coalesce(sum(amount_pesewas), 0) as total from ledger_entries where account = 'refundsDue') as entries
-    where refunds.total <> entries.total`,
+  buildTotalQuery(
+    'unpaid refunds',
+    sql`select sum(amount_pesewas - deducted_pesewas) from refunds_due where paid_at is null and payout_id is null`,
+    sql`account = 'refundsDue'`,
+  ),
+  buildTotalQuery(
+    'pending payouts',
+    sql`select sum(amount_pesewas) from payouts where status = 'pending'`,
+    sql`account = 'payoutsHeld'`,
+  ),
+  buildTotalQuery(
+    'driver payouts',
+    sql`select sum(case when method = 'manualReceipt' then amount_pesewas else -amount_pesewas end)
+      from payouts where refund_due_id is null and status in ('pending', 'paid')`,
+    sql`account = 'driverPayouts'`,
+  ),
+  buildTotalQuery(
+    'chargebacks',
+    sql`select sum(charged_back_pesewas) from payment_attempts`,
+    sql`type = 'chargeback' and account = 'gateway'`,
+  ),
+  buildTotalQuery(
+    'chargeback debts',
+    sql`select -sum(amount_pesewas) from debts where gateway_reference is not null and closed_at is null`,
+    sql`account = 'debts'`,
+  ),
 ];
 
 /** Returns a message for each violation, with amounts in pesewas. */

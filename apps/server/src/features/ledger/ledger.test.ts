@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { listWalletTransactionsEndpoint } from '@campus-ride/domain/wallet/endpoints';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { createTestDriver } from '@campus-ride/test-support/drivers';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
 import { createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
 import { test as serverTest } from '@campus-ride/test-support/server-test';
@@ -38,8 +38,18 @@ describe('settleCharge', () => {
     return (await createRequestedRide(app)).booking.id;
   }
 
-  function settleWalletCharge(app: TestApp, rider: TestUser, amountDuePesewas: number, bookingId: string) {
-    const charge = { bookingId, userId: rider.id, driverId: randomUUID(), amountDuePesewas, passCoverPesewas: 0 };
+  async function settleWalletCharge(app: TestApp, rider: TestUser, amountDuePesewas: number, bookingId: string) {
+    const { id: driverId } = await createTestDriver(app);
+    const terms = { commissionBasisPoints: 0, passSeatEarningsPesewas: null };
+    const charge = {
+      bookingId,
+      userId: rider.id,
+      driverId,
+      campusId: app.campusId,
+      terms,
+      amountDuePesewas,
+      passCoverPesewas: 0,
+    };
     return runInTransaction(app.context, (transaction) =>
       settleCharge(transaction, { ...charge, remainderMethod: 'wallet', destinationName: 'Main Library' }),
     );

@@ -1,8 +1,10 @@
+import { sumAmounts } from '@campus-ride/domain/money/sum-amounts';
 import type { MobileMoneyNetwork } from '@campus-ride/domain/wallet/mobile-money-network';
 import type { WalletTransaction, WalletTransactionType } from '@campus-ride/domain/wallet/schemas';
+import { type RawBuilder, sql } from 'kysely';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
-import type { LedgerAccount, LedgerTransactionType } from '../../database/tables/wallet.ts';
+import { type LedgerAccount, type LedgerTransactionType, DRIVER_ACCOUNTS } from '../../database/tables/wallet.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { refreshExpectedCash } from '../booking-records/refresh-expected-cash.ts';
 
@@ -19,7 +21,7 @@ export interface LedgerEntry {
   amountPesewas: number;
 }
 
-interface WalletActivity extends Pick<WalletTransaction, 'amountPesewas' | 'description'> {
+export interface WalletActivity extends Pick<WalletTransaction, 'amountPesewas' | 'description'> {
   type: WalletTransactionType;
   network?: MobileMoneyNetwork;
   bookingId?: string;
@@ -27,6 +29,8 @@ interface WalletActivity extends Pick<WalletTransaction, 'amountPesewas' | 'desc
 
 interface LedgerPosting {
   cause: LedgerCause;
+  /** The campus whose reports count the posting. Defaults to that of `cause.userId`. */
+  campusId?: string | null;
   /** Must sum to zero. Entries of 0 are omitted. */
   entries: LedgerEntry[];
   /** The row that the rider sees in the wallet. Omitted if its amount is 0. */
@@ -42,33 +46,77 @@ export async function hasLedgerTransaction(database: Database, cause: LedgerCaus
   return row !== undefined;
 }
 
-/** The only writer of the ledger and of wallet balances. The caller holds `lockWallet`. Returns the transaction id. */
+/** A deleted user has no campus, so that of their latest posting is used. */
+function selectUserCampusId(userId: string): RawBuilder<string | null> {
+  return sql`coalesce(
+    (select campus_id from users where id = ${userId}),
+    (select campus_id from ledger_transactions where user_id = ${userId} order by created_at desc limit 1)
+  )`;
+}
+
+async function updateWalletBalance(
+  transaction: TransactionContext,
+  userId: string,
+  entries: LedgerEntry[],
+): Promise<void> {
+  const walletEntry = entries.find(({ account }) => account === 'wallet');
+  if (!walletEntry) return;
+
+  const goodwillPesewas = -(entries.find(({ account }) => account === 'goodwill')?.amountPesewas ?? 0);
+  const balancePesewas = sql<number>`balance_pesewas + ${walletEntry.amountPesewas}`;
+  await transaction.database
+    .updateTable('wallets')
+    .set({ balancePesewas, goodwillPesewas: sql`least(goodwill_pesewas + ${goodwillPesewas}, ${balancePesewas})` })
+    .where('userId', '=', userId)
+    .execute();
+  await refreshExpectedCash(transaction, userId);
+}
+
+/** The driver accounts of one posting have one owner. */
+async function updateDriverBalance(transaction: TransactionContext, entries: LedgerEntry[]): Promise<void> {
+  const driverEntries = entries.filter((entry) => DRIVER_ACCOUNTS.some((account) => account === entry.account));
+  const driverId = driverEntries[0]?.ownerId;
+  if (driverId === undefined) return;
+
+  await transaction.database
+    .insertInto('driverBalances')
+    .values({ driverId, balancePesewas: sumAmounts(driverEntries) })
+    .onConflict((conflict) =>
+      conflict
+        .column('driverId')
+        .doUpdateSet({ balancePesewas: sql`driver_balances.balance_pesewas + excluded.balance_pesewas` }),
+    )
+    .execute();
+  publishResourceChange(transaction, driverId, 'earnings');
+}
+
+/**
+ * The only writer of the ledger and of wallet and driver balances. The caller holds `lockWallet` of `cause.userId`.
+ * Returns the transaction id.
+ */
 export async function postLedgerTransaction(
   transaction: TransactionContext,
-  { cause, entries, activity }: LedgerPosting,
+  { cause, campusId, entries, activity }: LedgerPosting,
 ): Promise<string> {
   const { database, now } = transaction;
   const nonZeroEntries = entries.filter((entry) => entry.amountPesewas !== 0);
 
   const { id } = await database
     .insertInto('ledgerTransactions')
-    .values({ ...cause, createdAt: now })
+    .values({
+      ...cause,
+      campusId: campusId ?? selectUserCampusId(cause.userId),
+      isBeforeCutover: false,
+      createdAt: now,
+    })
     .returning('id')
     .executeTakeFirstOrThrow();
   await database
     .insertInto('ledgerEntries')
     .values(nonZeroEntries.map((entry) => ({ ...entry, transactionId: id })))
     .execute();
-
-  const walletEntry = nonZeroEntries.find((entry) => entry.account === 'wallet');
-  if (walletEntry) {
-    await database
-      .updateTable('wallets')
-      .set((builder) => ({ balancePesewas: builder('balancePesewas', '+', walletEntry.amountPesewas) }))
-      .where('userId', '=', cause.userId)
-      .execute();
-    await refreshExpectedCash(transaction, cause.userId);
-  }
+  await updateWalletBalance(transaction, cause.userId, nonZeroEntries);
+  await updateDriverBalance(transaction, nonZeroEntries);
 
   if (activity && activity.amountPesewas !== 0) {
     await database

@@ -1,7 +1,8 @@
+import { type EarningsTerms, calculateChargeEarnings } from '@campus-ride/domain/earnings/calculate-earnings';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingChargeRow } from '../../database/tables/bookings.ts';
-import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
+import { buildEarningsEntries } from './build-earnings-entries.ts';
 import { postLedgerTransaction } from './post-ledger-transaction.ts';
 
 /** One payer's part of a completed booking. */
@@ -10,6 +11,8 @@ interface Charge extends Pick<
   'bookingId' | 'userId' | 'remainderMethod' | 'amountDuePesewas' | 'passCoverPesewas'
 > {
   driverId: string;
+  campusId: string;
+  terms: EarningsTerms;
   destinationName: string;
 }
 
@@ -21,10 +24,11 @@ interface Settlement {
 
 /**
  * Debits the wallet, or falls back to cash for the whole charge if the balance is too low, and credits the driver
- * with the charge plus the part that a pass covered. The ledger rejects a second settlement of the same charge.
+ * with the charge and any pass seat, less commission. The ledger rejects a second settlement of the same charge.
  */
 export async function settleCharge(transaction: TransactionContext, charge: Charge): Promise<Settlement> {
-  const { bookingId, userId, driverId, amountDuePesewas, passCoverPesewas } = charge;
+  const { bookingId, userId, driverId, campusId, amountDuePesewas } = charge;
+  const { passPesewas, grossPesewas, commissionPesewas } = calculateChargeEarnings(charge.terms, charge);
   const { balancePesewas } = await lockWallet(transaction.database, userId);
 
   const walletPaidPesewas =
@@ -32,14 +36,14 @@ export async function settleCharge(transaction: TransactionContext, charge: Char
   const cashDuePesewas = amountDuePesewas - walletPaidPesewas;
   await postLedgerTransaction(transaction, {
     cause: { type: 'fare', causeId: bookingId, userId },
+    campusId,
     entries: [
       { account: 'wallet', ownerId: userId, amountPesewas: -walletPaidPesewas },
       { account: 'driverCash', ownerId: driverId, amountPesewas: -cashDuePesewas },
-      { account: 'passSales', amountPesewas: -passCoverPesewas },
-      { account: 'driverEarnings', ownerId: driverId, amountPesewas: amountDuePesewas + passCoverPesewas },
+      { account: 'passSales', amountPesewas: -passPesewas },
+      ...buildEarningsEntries(driverId, grossPesewas, commissionPesewas),
     ],
     activity: { type: 'fare', amountPesewas: -walletPaidPesewas, description: charge.destinationName, bookingId },
   });
-  publishResourceChange(transaction, driverId, 'earnings');
   return { walletPaidPesewas, cashDuePesewas, balancePesewas: balancePesewas - walletPaidPesewas };
 }

@@ -1,3 +1,4 @@
+import { getTargetApp } from '@campus-ride/domain/notifications/get-target-app';
 import type { NotificationKind } from '@campus-ride/domain/notifications/schemas';
 import { addMilliseconds, calculateSecondsUntil, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '../../context.ts';
@@ -9,13 +10,13 @@ import { deletePushToken, findPushToken, listPushTokenIds } from './push-tokens.
 // Expo's guide recommends this delay before reading a receipt.
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 
-/** Pushes without storing a notification. A `drive` target goes to the driver app, any other to the rider app. */
+/** Pushes without storing a notification. `push.target` selects the app. */
 export async function enqueuePush(
   transaction: TransactionContext,
   userId: string,
   { kind, ...push }: Omit<SendPushPayload, 'pushTokenId'> & { kind?: NotificationKind },
 ): Promise<void> {
-  const app = push.target.type === 'drive' ? 'driver' : 'rider';
+  const app = getTargetApp(push.target);
   const priority = getPushPriority(push.channel, kind);
   for (const pushTokenId of await listPushTokenIds(transaction.database, userId, app)) {
     await transaction.enqueueJob(sendPushJob, { ...push, pushTokenId }, { priority });

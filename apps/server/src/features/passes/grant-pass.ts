@@ -1,6 +1,8 @@
 import type { PassProduct } from '@campus-ride/domain/passes/schemas';
 import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
+import type { InsertObject } from 'kysely';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { Database, Tables } from '../../database/schema.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { getPickupTime } from '../booking-records/booking-times.ts';
 import { listOpenBookings } from '../booking-records/queries.ts';
@@ -26,19 +28,24 @@ async function releaseCoveredBundleRides(transaction: TransactionContext, userId
   }
 }
 
-/** Adds a bundle, starts a pass, or extends the campus's active pass. The caller holds `lockWallet`. */
-export async function grantPass(transaction: TransactionContext, userId: string, product: PassProduct): Promise<void> {
+async function insertPass(database: Database, values: InsertObject<Tables, 'passes'>): Promise<string> {
+  const { id } = await database.insertInto('passes').values(values).returning('id').executeTakeFirstOrThrow();
+  return id;
+}
+
+/** Adds a bundle, starts a pass, or extends the campus's active pass. Returns its id. The caller holds `lockWallet`. */
+export async function grantPass(
+  transaction: TransactionContext,
+  userId: string,
+  product: PassProduct,
+): Promise<string> {
   const { database, now } = transaction;
   const passValues = { userId, campusId: product.campusId, productId: product.id, kind: product.kind, createdAt: now };
   publishResourceChange(transaction, userId, 'passes');
 
   if (product.kind === 'bundle') {
     const { rideCount } = product;
-    await database
-      .insertInto('passes')
-      .values({ ...passValues, rideCount, ridesLeft: rideCount })
-      .execute();
-    return;
+    return insertPass(database, { ...passValues, rideCount, ridesLeft: rideCount });
   }
 
   const activePass = (await listActivePasses(database, userId, now))
@@ -49,13 +56,9 @@ export async function grantPass(transaction: TransactionContext, userId: string,
     expiresAt: addMilliseconds(new Date(activePass?.expiresAt ?? now), product.dayCount * DAY_MS),
   };
 
-  if (activePass) {
-    await database.updateTable('passes').set(validity).where('id', '=', activePass.id).execute();
-  } else {
-    await database
-      .insertInto('passes')
-      .values({ ...passValues, ...validity })
-      .execute();
-  }
+  if (activePass) await database.updateTable('passes').set(validity).where('id', '=', activePass.id).execute();
+  const passId = activePass?.id ?? (await insertPass(database, { ...passValues, ...validity }));
+
   await releaseCoveredBundleRides(transaction, userId);
+  return passId;
 }

@@ -1,12 +1,11 @@
-import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
 import type { PassPurchase } from '@campus-ride/domain/passes/schemas';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { claimRequestId } from '../../idempotency/request-outcomes.ts';
-import { hasLedgerTransaction, postLedgerTransaction, type LedgerCause } from '../ledger/post-ledger-transaction.ts';
+import { hasLedgerTransaction, type LedgerCause } from '../ledger/post-ledger-transaction.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
 import { assertAvailableBalance } from '../wallet/available-balance.ts';
 import { getProductForPurchase } from './get-product-for-purchase.ts';
-import { grantPass } from './grant-pass.ts';
+import { sellPass } from './sell-pass.ts';
 
 /** Pays from the wallet balance. A replay of `purchase.id` does nothing. */
 export async function purchasePass(
@@ -25,13 +24,5 @@ export async function purchasePass(
   const { pricePesewas } = product;
   await assertAvailableBalance(database, userId, pricePesewas);
 
-  await postLedgerTransaction(transaction, {
-    cause,
-    entries: [
-      { account: 'wallet', ownerId: userId, amountPesewas: -pricePesewas },
-      { account: 'passSales', amountPesewas: pricePesewas },
-    ],
-    activity: { type: 'passPurchase', amountPesewas: -pricePesewas, description: formatPassName(product) },
-  });
-  await grantPass(transaction, userId, product);
+  await sellPass(transaction, { cause, source: { account: 'wallet', ownerId: userId }, product });
 }

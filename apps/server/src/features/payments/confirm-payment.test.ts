@@ -22,7 +22,7 @@ import { listRefundsDue } from '../refunds/refunds-due.ts';
 import type { ChargeVerification } from './payment-gateway.ts';
 import { reconcilePayments } from './reconcile-payments.ts';
 
-const SUCCESS: ChargeVerification = { status: 'succeeded', amountPesewas: 2000, currency: 'GHS' };
+const SUCCESS: ChargeVerification = { status: 'succeeded', amountPesewas: 2000, currency: 'GHS', feePesewas: 39 };
 
 async function startTopUp(app: TestApp, phone = '024 123 4567') {
   const rider = await createTestRider(app);

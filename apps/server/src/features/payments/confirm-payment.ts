@@ -1,12 +1,14 @@
 import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '../../context.ts';
-import { runInTransaction } from '../../database/run-in-transaction.ts';
-import type { PaymentAttemptRow } from '../../database/tables/payments.ts';
+import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
+import type { PaymentAttemptRow, PaymentRow } from '../../database/tables/payments.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
+import { postGatewayFee } from '../ledger/post-gateway-fee.ts';
+import { lockWallet } from '../wallet-records/queries.ts';
 import { callGateway } from './call-gateway.ts';
 import { creditPayment } from './credit-payment.ts';
 import { notifyPaymentFailure } from './notify-payment-failure.ts';
-import { CURRENCY, type ChargeVerification } from './payment-gateway.ts';
+import { CURRENCY, type ChargeVerification, type ReceivedAmount } from './payment-gateway.ts';
 import { findAttempt, getPayment } from './queries.ts';
 import { saveChargeProgress } from './save-charge-progress.ts';
 
@@ -18,31 +20,56 @@ const DELAYED_DECLINES = {
   incomplete: { timeoutMs: 5 * MINUTE_MS, message: 'The payment wasn’t approved in time.' },
 };
 
+/** Stores the amount and posts the gateway's fee, once. An amount in another currency is not stored. */
+async function recordReceivedAmount(
+  transaction: TransactionContext,
+  { userId, campusId }: PaymentRow,
+  reference: string,
+  { amountPesewas, currency, feePesewas }: ReceivedAmount,
+): Promise<void> {
+  if (currency !== CURRENCY) return;
+
+  await lockWallet(transaction.database, userId);
+  const { numUpdatedRows } = await transaction.database
+    .updateTable('paymentAttempts')
+    .set({ paidPesewas: amountPesewas })
+    .where('reference', '=', reference)
+    .where('paidPesewas', 'is', null)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0n) await postGatewayFee(transaction, { reference, userId, campusId, feePesewas });
+}
+
+async function markMismatched(transaction: TransactionContext, payment: PaymentRow, reference: string): Promise<void> {
+  const message = `The amount paid didn’t match. Text your campus operator this reference: ${payment.supportReference}`;
+  const mismatchedAttempt = await transaction.database
+    .updateTable('paymentAttempts')
+    .set({ status: 'mismatched', message, reconcileAt: null })
+    .where('reference', '=', reference)
+    .where('status', 'not in', ['succeeded', 'mismatched'])
+    .returning(['paymentId', 'reference'])
+    .executeTakeFirst();
+  if (!mismatchedAttempt) return;
+
+  publishResourceChange(transaction, payment.userId, 'payments');
+  await notifyPaymentFailure(transaction, mismatchedAttempt);
+}
+
 async function applySuccess(
   context: AppContext,
   { reference, paymentId, network }: PaymentAttemptRow,
-  received: { amountPesewas: number; currency: string },
+  received: ReceivedAmount,
 ): Promise<void> {
-  const { userId, amountPesewas } = await getPayment(context.database, paymentId, context.clock.now());
-  if (received.amountPesewas === amountPesewas && received.currency === CURRENCY) {
-    const charge = { reference, userId, amountPesewas, network };
-    return runInTransaction(context, (transaction) => creditPayment(transaction, paymentId, charge));
+  const payment = await getPayment(context.database, paymentId, context.clock.now());
+  const { userId, amountPesewas } = payment;
+  const isMatch = received.amountPesewas === amountPesewas && received.currency === CURRENCY;
+  if (!isMatch) {
+    context.logger.error({ reference, amountPesewas, received }, 'charge amount or currency differs from the payment');
   }
 
-  context.logger.error({ reference, amountPesewas, received }, 'charge amount or currency differs from the payment');
-  const message = `The amount paid didn’t match. Text your campus operator this reference: ${reference}`;
   return runInTransaction(context, async (transaction) => {
-    const mismatchedAttempt = await transaction.database
-      .updateTable('paymentAttempts')
-      .set({ status: 'mismatched', message, reconcileAt: null })
-      .where('reference', '=', reference)
-      .where('status', 'not in', ['succeeded', 'mismatched'])
-      .returning(['paymentId', 'reference'])
-      .executeTakeFirst();
-    if (!mismatchedAttempt) return;
-
-    publishResourceChange(transaction, userId, 'payments');
-    await notifyPaymentFailure(transaction, mismatchedAttempt);
+    await recordReceivedAmount(transaction, payment, reference, received);
+    if (isMatch) await creditPayment(transaction, paymentId, { reference, userId, amountPesewas, network });
+    else await markMismatched(transaction, payment, reference);
   });
 }
 

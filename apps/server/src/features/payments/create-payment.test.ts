@@ -109,7 +109,12 @@ describe('pass purchase', () => {
     const declinedReference = getLastChargeReference(app);
     await completePaymentPage(app, pageUrl);
 
-    app.paymentGateway.setOutcome(declinedReference, { status: 'succeeded', amountPesewas: 6500, currency: 'GHS' });
+    app.paymentGateway.setOutcome(declinedReference, {
+      status: 'succeeded',
+      amountPesewas: 6500,
+      currency: 'GHS',
+      feePesewas: 0,
+    });
     await sendTestWebhook(app, declinedReference);
 
     expect(await fetchPasses(rider)).toHaveLength(1);

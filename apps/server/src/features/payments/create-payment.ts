@@ -27,6 +27,7 @@ async function insertPayment(
     .values({
       id: request.id,
       userId,
+      campusId: database.selectFrom('users').select('campusId').where('id', '=', userId),
       amountPesewas: request.purpose === 'pass' ? request.expectedPricePesewas : request.amountPesewas,
       passProduct: product && JSON.stringify(product),
       pageToken: randomBytes(PAGE_TOKEN_BYTE_COUNT).toString('base64url'),

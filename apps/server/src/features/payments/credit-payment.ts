@@ -1,13 +1,12 @@
-import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
 import type { PassProduct } from '@campus-ride/domain/passes/schemas';
 import { formatPaymentSuccess } from '@campus-ride/domain/payments/format-payment-success';
 import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { MOBILE_MONEY_NAMES, type MobileMoneyNetwork } from '@campus-ride/domain/wallet/mobile-money-network';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
-import { postLedgerTransaction } from '../ledger/post-ledger-transaction.ts';
+import { postLedgerTransaction, type WalletActivity } from '../ledger/post-ledger-transaction.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
-import { grantPass } from '../passes/grant-pass.ts';
+import { sellPass } from '../passes/sell-pass.ts';
 import { recordRefundDue } from '../refunds/refunds-due.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
 import { getPayment } from './queries.ts';
@@ -22,6 +21,10 @@ interface ReceivedCharge {
   network: MobileMoneyNetwork;
 }
 
+export function buildTopUpActivity(amountPesewas: number, network: MobileMoneyNetwork): WalletActivity {
+  return { type: 'topUp', amountPesewas, description: `${MOBILE_MONEY_NAMES[network]} top-up`, network };
+}
+
 export async function creditWallet(transaction: TransactionContext, charge: ReceivedCharge): Promise<void> {
   const { reference, userId, amountPesewas, network } = charge;
   await postLedgerTransaction(transaction, {
@@ -30,21 +33,14 @@ export async function creditWallet(transaction: TransactionContext, charge: Rece
       { account: 'gateway', amountPesewas: -amountPesewas },
       { account: 'wallet', ownerId: userId, amountPesewas },
     ],
-    activity: { type: 'topUp', amountPesewas, description: `${MOBILE_MONEY_NAMES[network]} top-up`, network },
+    activity: buildTopUpActivity(amountPesewas, network),
   });
 }
 
-async function sellPass(transaction: TransactionContext, charge: ReceivedCharge, product: PassProduct): Promise<void> {
-  const { reference, userId, amountPesewas, network } = charge;
-  await postLedgerTransaction(transaction, {
-    cause: { type: 'payment', causeId: reference, userId },
-    entries: [
-      { account: 'gateway', amountPesewas: -amountPesewas },
-      { account: 'passSales', amountPesewas },
-    ],
-    activity: { type: 'passPurchase', amountPesewas: -amountPesewas, description: formatPassName(product), network },
-  });
-  await grantPass(transaction, userId, product);
+function buyPass(transaction: TransactionContext, charge: ReceivedCharge, product: PassProduct): Promise<void> {
+  const { reference, userId, network } = charge;
+  const cause = { type: 'payment', causeId: reference, userId } as const;
+  return sellPass(transaction, { cause, source: { account: 'gateway' }, product, network });
 }
 
 function recordChargeAsRefundDue(transaction: TransactionContext, charge: ReceivedCharge): Promise<void> {
@@ -69,7 +65,7 @@ export async function creditPayment(
 
   const attempt = await database
     .updateTable('paymentAttempts')
-    .set({ status: 'succeeded', message: null, reconcileAt: null })
+    .set({ status: 'succeeded', creditedPesewas: charge.amountPesewas, message: null, reconcileAt: null })
     .where('reference', '=', charge.reference)
     .where('status', '!=', 'succeeded')
     .returning('createdAt')
@@ -79,7 +75,7 @@ export async function creditPayment(
 
   // If two attempts of one payment succeed, the first buys the pass and the second goes to the wallet.
   const product = payment.status === 'succeeded' ? null : payment.passProduct;
-  await (product ? sellPass(transaction, charge, product) : creditWallet(transaction, charge));
+  await (product ? buyPass(transaction, charge, product) : creditWallet(transaction, charge));
   publishResourceChange(transaction, charge.userId, 'payments');
 
   if (now >= addMilliseconds(attempt.createdAt, LATE_SUCCESS_THRESHOLD_MS)) {

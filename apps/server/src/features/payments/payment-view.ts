@@ -17,6 +17,7 @@ export function buildReturnUrl(config: AppConfig, { id, returnTarget }: PaymentS
 export function buildPaymentView(config: AppConfig, payment: PaymentState): Payment {
   return {
     id: payment.id,
+    supportReference: payment.supportReference,
     status: payment.status,
     amountPesewas: payment.amountPesewas,
     passTerms: payment.passProduct,

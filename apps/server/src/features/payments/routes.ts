@@ -13,7 +13,6 @@ import { registerPaymentPageRoutes } from './page-routes.ts';
 import { buildPaymentView } from './payment-view.ts';
 import { pollPayment } from './poll-payment.ts';
 import { getOwnPayment, listUnfinishedPayments } from './queries.ts';
-import { registerWebhookRoute } from './webhook-route.ts';
 
 export function registerPaymentRoutes(app: App, context: AppContext): void {
   const { database, clock, config } = context;
@@ -48,5 +47,4 @@ export function registerPaymentRoutes(app: App, context: AppContext): void {
   });
 
   app.register((scope) => registerPaymentPageRoutes(scope, context));
-  app.register((scope) => registerWebhookRoute(scope, context));
 }

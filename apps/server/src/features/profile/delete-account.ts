@@ -6,13 +6,16 @@ import { eraseIdentity } from '../auth/erase-user-data.ts';
 import { getProfile, lockUser } from '../auth/queries.ts';
 import { eraseBookings } from '../booking-records/erase-user-data.ts';
 import { eraseCalls } from '../calls/erase-user-data.ts';
+import { eraseDebtReasons } from '../debt-records/erase-user-data.ts';
 import { eraseDriver } from '../drivers/erase-user-data.ts';
 import { saveDriverPayoutPhone } from '../earnings/deleted-drivers.ts';
 import { eraseInviteNotifications } from '../group-records/erase-user-data.ts';
 import { eraseNotifications } from '../notifications/erase-user-data.ts';
 import { erasePaymentPhones } from '../payments/erase-user-data.ts';
 import { hasPendingPayment } from '../payments/queries.ts';
+import { erasePayoutNumbers } from '../payouts/erase-user-data.ts';
 import { erasePins } from '../pins/erase-user-data.ts';
+import { eraseCorrectionReasons } from '../refunds/erase-user-data.ts';
 import { eraseRidePlates, eraseRidePositions } from '../rides/erase-user-data.ts';
 import { findActiveRide } from '../rides/queries.ts';
 import { eraseRoutines } from '../routines/erase-user-data.ts';
@@ -33,6 +36,9 @@ const ERASE_OPERATIONS = [
   eraseSavedTrips,
   eraseRidePlates,
   eraseRidePositions,
+  erasePayoutNumbers,
+  eraseDebtReasons,
+  eraseCorrectionReasons,
   erasePaymentPhones,
   erasePins,
   eraseDriver,

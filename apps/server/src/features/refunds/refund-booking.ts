@@ -1,15 +1,21 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
-import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import type { RefundBearer } from '@campus-ride/domain/corrections/schemas';
+import { sql } from 'kysely';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
-import type { BookingChargeRow, BookingRow } from '../../database/tables/bookings.ts';
-import { updateCharge } from '../booking-records/charges.ts';
-import { lockCampusAndBooking } from '../booking-records/lock-booking.ts';
+import type { Database } from '../../database/schema.ts';
+import type { BookingRow, BookingChargeRow } from '../../database/tables/bookings.ts';
+import { lockBookingInScope } from '../booking-records/lock-booking.ts';
 import { listCharges } from '../booking-records/queries.ts';
 import { markBookingChanged } from '../booking-records/update-booking.ts';
-import { notifyUser } from '../notifications/notify-user.ts';
-import { restoreBundleRide } from '../pass-records/pass-reservations.ts';
-import { lockWallet } from '../wallet-records/queries.ts';
-import { refundPayer } from './refund-payer.ts';
+import { type CorrectionRequest, listReplayedCorrections } from './corrections.ts';
+import { refundCharge } from './refund-charge.ts';
+
+interface BookingRefundRequest extends CorrectionRequest {
+  bookingId: string;
+  /** Limits the refund to one payer. A group's partial refund requires it. */
+  payerId?: string;
+  borneBy: RefundBearer;
+}
 
 interface Refund {
   userId: string;
@@ -19,67 +25,76 @@ interface Refund {
   isWalletClosed: boolean;
 }
 
-function formatRefund({ amountPesewas, isBundleRideRestored }: Refund): string {
-  const sentences = [];
-  if (amountPesewas > 0) sentences.push(`${formatCedis(amountPesewas)} was added to your wallet.`);
-  if (isBundleRideRestored) sentences.push('The ride is back in your bundle.');
-  return sentences.join(' ');
+export interface BookingRefundResult {
+  refunds: Refund[];
+  unconfirmedPayerIds: string[];
 }
 
-/** Returns null if a pass covered the whole charge and no bundle ride can be restored. */
-async function refundCharge(
+async function refundCharges(
   transaction: TransactionContext,
+  request: BookingRefundRequest,
   booking: BookingRow,
-  charge: BookingChargeRow,
-): Promise<Refund | null> {
-  const { database, now } = transaction;
-  const { bookingId, userId, amountDuePesewas: amountPesewas } = charge;
-  const isWalletClosed = (await lockWallet(database, userId)).closedAt !== null;
-  const isBundleRideRestored = !isWalletClosed && (await restoreBundleRide(transaction, { bookingId, userId }));
-  if (amountPesewas === 0 && !isBundleRideRestored) return null;
-
-  if (amountPesewas > 0) {
-    await refundPayer(transaction, charge, {
-      type: 'refund',
-      source: { account: 'refundExpense' },
-      description: `Refund for ${booking.dropOff.name}`,
-    });
+  charges: BookingChargeRow[],
+): Promise<void> {
+  if (request.amountPesewas !== undefined && charges.length > 1) {
+    throw new ApiError(
+      'INVALID_REQUEST',
+      `booking ${booking.id} has ${charges.length} payers, so an amount requires a payer`,
+    );
   }
-  await updateCharge(transaction, charge, { refundedAt: now });
+  const refundableCharges = charges.filter(({ refundedAt }) => refundedAt === null);
+  if (refundableCharges.length === 0)
+    throw new ApiError('NOTHING_TO_CORRECT', `booking ${booking.id} is already refunded`);
 
-  const refund = { userId, amountPesewas, isBundleRideRestored, isWalletClosed };
-  if (isWalletClosed) return refund;
+  const driverId = request.borneBy === 'driver' ? booking.driverId : null;
+  for (const charge of refundableCharges.filter(({ status }) => status === 'paid')) {
+    await refundCharge(transaction, { ...request, booking, charge, driverId });
+  }
+  await markBookingChanged(transaction, booking.id);
+}
 
-  await notifyUser(transaction, userId, {
-    kind: 'walletUpdate',
-    title: 'Your ride was refunded',
-    body: formatRefund(refund),
-    target: { type: 'wallet' },
-  });
-  return refund;
+function listRefunds(database: Database, correctionId: string): Promise<Refund[]> {
+  return database
+    .selectFrom('corrections')
+    .innerJoin('wallets', 'wallets.userId', 'corrections.userId')
+    .innerJoin('bookingCharges', (join) =>
+      join.onRef('bookingId', '=', 'subjectId').onRef('bookingCharges.userId', '=', 'corrections.userId'),
+    )
+    .select(['corrections.userId', 'amountPesewas', 'isBundleRideRestored'])
+    .select(sql<boolean>`wallets.closed_at is not null`.as('isWalletClosed'))
+    .where('corrections.id', '=', correctionId)
+    .orderBy('corrections.userId')
+    .execute();
 }
 
 /**
- * Credits each payer's wallet with what they paid by wallet or cash, once. The driver keeps the earnings. Cash that the
- * driver has not confirmed may be unpaid, so its payers are only listed, and a later call can refund them.
+ * Credits wallets with `amountPesewas`, or else with all that each payer paid by wallet or cash and has not had back.
+ * Payers whose cash is unconfirmed or unpaid are only listed, and a later request can refund them.
  */
 export async function refundBooking(
   transaction: TransactionContext,
-  bookingId: string,
-): Promise<{ refunds: Refund[]; unconfirmedPayerIds: string[] }> {
-  const booking = await lockCampusAndBooking(transaction.database, bookingId);
+  request: BookingRefundRequest,
+): Promise<BookingRefundResult> {
+  const { database } = transaction;
+  const { bookingId, payerId } = request;
+  const booking = await lockBookingInScope(database, bookingId, request);
   if (booking.status !== 'completed') {
     throw new ApiError('BOOKING_STATUS_CONFLICT', `booking ${bookingId} is ${booking.status}, so nothing was charged`);
   }
+  const charges = (await listCharges(database, bookingId)).filter(
+    ({ userId }) => payerId === undefined || userId === payerId,
+  );
+  if (charges.length === 0) throw new ApiError('NOT_FOUND', `booking ${bookingId} has no payer ${payerId}`);
 
-  const charges = (await listCharges(transaction.database, bookingId)).filter(({ refundedAt }) => refundedAt === null);
-  if (charges.length === 0) throw new ApiError('BOOKING_STATUS_CONFLICT', `booking ${bookingId} is already refunded`);
+  const storedCorrections = await listReplayedCorrections(database, request, {
+    kind: 'fareRefund',
+    subjectId: bookingId,
+  });
+  if (storedCorrections.length === 0) await refundCharges(transaction, request, booking, charges);
 
-  const paidCharges = charges.filter(({ status }) => status === 'paid');
-  const refunds = await Array.fromAsync(paidCharges, (charge) => refundCharge(transaction, booking, charge));
-  await markBookingChanged(transaction, bookingId);
+  const unconfirmedCharges = charges.filter(({ status }) => status === 'cashDue' || status === 'unpaid');
   return {
-    refunds: refunds.filter((refund) => refund !== null),
-    unconfirmedPayerIds: charges.filter(({ status }) => status === 'cashDue').map(({ userId }) => userId),
+    refunds: await listRefunds(database, request.id),
+    unconfirmedPayerIds: unconfirmedCharges.map(({ userId }) => userId),
   };
 }

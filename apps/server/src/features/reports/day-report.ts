@@ -1,8 +1,9 @@
 import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 
 interface DayReport {
+  campusId: string;
   campusSlug: string;
   completedCount: number;
   cancelledCount: number;
@@ -10,21 +11,11 @@ interface DayReport {
   /** From the booked pickup time to the driver's arrival. Null if no ride was completed. */
   meanWaitSeconds: number | null;
   p95WaitSeconds: number | null;
-  farePesewas: number;
-  walletPesewas: number;
-  cashPesewas: number;
-  passPesewas: number;
-  refundedPesewas: number;
 }
 
 const WAIT_SECONDS = sql`greatest(0, extract(epoch from coalesce(arrived_at, picked_up_at) - coalesce(scheduled_for, created_at)))`;
 const P95_WAIT_SECONDS = sql`percentile_disc(0.95) within group (order by ${WAIT_SECONDS})`;
 const COMPLETED_FILTER = sql`filter (where bookings.status = 'completed')`;
-
-function sumCharges(amount: RawBuilder<unknown>, condition = sql`true`): RawBuilder<number> {
-  const bookingSum = sql`(select sum(${amount}) from booking_charges where booking_id = bookings.id and ${condition})`;
-  return sql`coalesce(sum(${bookingSum}) ${COMPLETED_FILTER}, 0)::integer`;
-}
 
 /** One row for each campus, over the bookings that ended in the 24 hours from `dayStart`. */
 export function listDayReports(database: Database, dayStart: Date): Promise<DayReport[]> {
@@ -37,19 +28,15 @@ export function listDayReports(database: Database, dayStart: Date): Promise<DayR
         .on('bookings.endedAt', '<', addMilliseconds(dayStart, DAY_MS)),
     )
     .select([
+      'campuses.id as campusId',
       'campuses.slug as campusSlug',
       sql<number>`(count(*) ${COMPLETED_FILTER})::integer`.as('completedCount'),
       sql<number>`(count(*) filter (where status = 'cancelled'))::integer`.as('cancelledCount'),
       sql<number>`(count(*) filter (where status = 'noDriver'))::integer`.as('unservedCount'),
       sql<number | null>`(avg(${WAIT_SECONDS}) ${COMPLETED_FILTER})::integer`.as('meanWaitSeconds'),
       sql<number | null>`(${P95_WAIT_SECONDS} ${COMPLETED_FILTER})::integer`.as('p95WaitSeconds'),
-      sumCharges(sql`share_pesewas`).as('farePesewas'),
-      sumCharges(sql`amount_due_pesewas`, sql`remainder_method = 'wallet'`).as('walletPesewas'),
-      sumCharges(sql`amount_due_pesewas`, sql`remainder_method = 'cash'`).as('cashPesewas'),
-      sumCharges(sql`pass_cover_pesewas`).as('passPesewas'),
-      sumCharges(sql`amount_due_pesewas`, sql`refunded_at is not null`).as('refundedPesewas'),
     ])
-    .groupBy('campuses.slug')
+    .groupBy('campuses.id')
     .orderBy('campuses.slug')
     .execute();
 }

@@ -11,18 +11,27 @@ export async function getWalletBalance(database: Database, userId: string): Prom
   return wallet?.balancePesewas ?? 0;
 }
 
+export async function getWalletGoodwill(database: Database, userId: string): Promise<number> {
+  const wallet = await database
+    .selectFrom('wallets')
+    .select('goodwillPesewas')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return wallet?.goodwillPesewas ?? 0;
+}
+
 /** Creates the wallet if needed. The row lock serialises all changes to the user's balance, passes and payments. */
 export function lockWallet(
   database: DatabaseTransaction,
   userId: string,
-): Promise<{ balancePesewas: number; closedAt: Date | null }> {
+): Promise<{ balancePesewas: number; goodwillPesewas: number; closedAt: Date | null }> {
   return database
     .insertInto('wallets')
     .values({ userId })
     .onConflict((conflict) =>
       conflict.column('userId').doUpdateSet((builder) => ({ closedAt: builder.ref('wallets.closedAt') })),
     )
-    .returning(['balancePesewas', 'closedAt'])
+    .returning(['balancePesewas', 'goodwillPesewas', 'closedAt'])
     .executeTakeFirstOrThrow();
 }
 
@@ -34,6 +43,15 @@ export async function listWalletTransactions(
   const userTransactions = database.selectFrom('walletTransactions').where('userId', '=', userId);
   let query = userTransactions
     .select(['id', 'type', 'amountPesewas', 'description', 'network', 'bookingId', 'createdAt'])
+    .select((builder) =>
+      builder
+        .selectFrom('ledgerTransactions')
+        .innerJoin('paymentAttempts', 'reference', 'causeId')
+        .innerJoin('payments', 'payments.id', 'paymentId')
+        .select('supportReference')
+        .whereRef('ledgerTransactions.id', '=', 'walletTransactions.id')
+        .as('supportReference'),
+    )
     .orderBy('sequenceNumber', 'desc')
     .limit(limit + 1);
   if (cursor) {

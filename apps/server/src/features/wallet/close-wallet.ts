@@ -1,5 +1,6 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import { getUser } from '../auth/queries.ts';
 import { recordRefundDue } from '../refunds/refunds-due.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
 
@@ -14,7 +15,7 @@ export async function closeWallet(transaction: TransactionContext, closure: Wall
   const { database, now } = transaction;
   const { userId, expectedBalancePesewas, payoutPhone } = closure;
 
-  const { balancePesewas } = await lockWallet(database, userId);
+  const { balancePesewas, goodwillPesewas } = await lockWallet(database, userId);
   if (balancePesewas !== expectedBalancePesewas) {
     const message = `expectedBalancePesewas is ${expectedBalancePesewas}, but the balance is ${balancePesewas}`;
     throw new ApiError('ACCOUNT_BALANCE_CHANGED', message, { balancePesewas });
@@ -25,7 +26,9 @@ export async function closeWallet(transaction: TransactionContext, closure: Wall
       cause: { type: 'walletClosure', causeId: userId, userId },
       source: { account: 'wallet', ownerId: userId },
       amountPesewas: balancePesewas,
+      goodwillPesewas,
       payoutPhone,
+      isPhoneVerified: payoutPhone === (await getUser(database, userId)).phone,
     });
   }
   await database.updateTable('wallets').set({ closedAt: now }).where('userId', '=', userId).execute();

@@ -2,7 +2,7 @@ import { getWalletEndpoint, listWalletTransactionsEndpoint } from '@campus-ride/
 import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
 import { listOpenWalletCharges } from '../booking-records/open-wallet-charges.ts';
-import { getWalletBalance, listWalletTransactions } from '../wallet-records/queries.ts';
+import { getWalletBalance, listWalletTransactions, getWalletGoodwill } from '../wallet-records/queries.ts';
 import { getAvailableBalance } from './available-balance.ts';
 
 export function registerWalletRoutes(app: App, { database }: AppContext): void {
@@ -10,6 +10,7 @@ export function registerWalletRoutes(app: App, { database }: AppContext): void {
     ...getWalletEndpoint,
     handler: async ({ user }) => ({
       balancePesewas: await getWalletBalance(database, user.id),
+      goodwillPesewas: await getWalletGoodwill(database, user.id),
       availablePesewas: await getAvailableBalance(database, user.id),
       openCharges: await listOpenWalletCharges(database, user.id),
     }),

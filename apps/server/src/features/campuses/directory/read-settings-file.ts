@@ -28,6 +28,16 @@ const bandFaresSchema = z
     discountedPesewas: fares.discounted,
   }));
 
+const commissionPercentSchema = z
+  .number()
+  .min(0)
+  .max(100)
+  .multipleOf(0.01)
+  .refine((percent) => percent === 0 || percent >= 1, 'must be 0 or at least 1; write 15% as 15');
+
+/** Null restores a band's default, which is its `sharedSolo`. */
+const passSeatEarningsSchema = z.strictObject({ short: priceSchema.nullish(), long: priceSchema.nullish() });
+
 const passProductSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('bundle'),
@@ -49,6 +59,8 @@ const settingsSchema = z
     operatorSmsNumber: phoneSchema,
     offCampus: z.object({ seatPricePesewas: priceSchema, minSeatCount: z.int().min(1).max(100) }),
     faresPesewas: z.object({ short: bandFaresSchema, long: bandFaresSchema }),
+    commissionPercent: commissionPercentSchema.optional(),
+    passSeatEarningsPesewas: passSeatEarningsSchema.optional(),
     passProducts: z
       .array(passProductSchema)
       .refine((products) => new Set(products.map(({ slug }) => slug)).size === products.length, 'has a duplicate slug'),

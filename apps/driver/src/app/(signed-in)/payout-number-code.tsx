@@ -1,0 +1,1 @@
+export { PayoutNumberCodeScreen as default } from '../../features/payouts/payout-number-code-screen';

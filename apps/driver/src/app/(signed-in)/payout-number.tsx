@@ -1,0 +1,1 @@
+export { PayoutNumberScreen as default } from '../../features/payouts/payout-number-screen';

@@ -1,0 +1,46 @@
+import { type DriverBalance, PAYOUT_NUMBER_DELAY_HOURS } from '@campus-ride/domain/payouts/schemas';
+import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
+import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
+import { getMobileMoneyName } from '@campus-ride/domain/wallet/mobile-money-network';
+import { Button } from '@campus-ride/ui/components/buttons/button';
+import { ListRow } from '@campus-ride/ui/components/containers/list-row';
+import { Banner } from '@campus-ride/ui/components/states/banner';
+import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import Plus from 'lucide-react-native/icons/plus';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+
+interface PayoutNumberRowProps {
+  payoutNumber: DriverBalance['payoutNumber'];
+  now: Date;
+}
+
+function openPayoutNumberForm(): void {
+  router.navigate('/payout-number');
+}
+
+export function PayoutNumberRow({ payoutNumber, now }: PayoutNumberRowProps): ReactElement {
+  if (!payoutNumber) return <Button icon={Plus} label="Add your payout number" onPress={openPayoutNumberForm} />;
+
+  const { network, phone, usableAt } = payoutNumber;
+  return (
+    <>
+      <ListRow
+        hasChevron
+        icon={Smartphone}
+        title="Payout number"
+        subtitle={`${getMobileMoneyName(network)} · ${formatPhoneNumber(phone)}`}
+        onPress={openPayoutNumberForm}
+      />
+      {new Date(usableAt) > now && (
+        <Banner
+          tone="warning"
+          icon={Clock}
+          title={`A new number waits ${PAYOUT_NUMBER_DELAY_HOURS} hours`}
+          message={`First possible payout: ${formatDayAndTime(usableAt, now)}`}
+        />
+      )}
+    </>
+  );
+}

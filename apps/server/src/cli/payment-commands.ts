@@ -1,0 +1,81 @@
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { Command } from 'commander';
+import type { CoreContext } from '../context.ts';
+import { runInTransaction } from '../database/run-in-transaction.ts';
+import { creditMismatchedPayment } from '../features/payments/credit-mismatched-payment.ts';
+import { listPayments } from '../features/support/list-payments.ts';
+import { resolveReference } from '../features/support/resolve-reference.ts';
+import { formatPaymentTable } from './format-money-tables.ts';
+import { getCampusScope } from './get-campus-scope.ts';
+import {
+  type CorrectionOptions,
+  createReferenceArgument,
+  createAmountOption,
+  createReasonOption,
+  createIdOption,
+} from './money-options.ts';
+import type { RunWithContext } from './run-with-context.ts';
+
+const LISTED_PAYMENT_COUNT = 50;
+
+interface ListOptions {
+  campus?: string;
+  mismatched?: boolean;
+}
+
+async function printPayments({ database }: CoreContext, { campus, mismatched }: ListOptions): Promise<void> {
+  const scope = await getCampusScope(database, campus);
+  const { items } = await listPayments(database, {
+    ...scope,
+    status: mismatched ? 'mismatched' : undefined,
+    limit: LISTED_PAYMENT_COUNT,
+  });
+  console.log(formatPaymentTable(items));
+}
+
+async function printPayment({ database }: CoreContext, payment: string): Promise<void> {
+  const { items } = await listPayments(database, {
+    id: await resolveReference(database, 'payments', payment),
+    limit: 1,
+  });
+  if (items.length === 0) throw new Error(`no charge was started for payment ${payment}`);
+  console.log(formatPaymentTable(items));
+}
+
+async function runCreditCommand(
+  context: CoreContext,
+  payment: string,
+  { id, amount, reason }: CorrectionOptions,
+): Promise<void> {
+  const paymentId = await resolveReference(context.database, 'payments', payment);
+  const { userId, amountPesewas } = await runInTransaction(context, (transaction) =>
+    creditMismatchedPayment(transaction, { id, paymentId, amountPesewas: amount, reason }),
+  );
+  console.log(`Credited ${formatCedis(amountPesewas)} to user ${userId}.`);
+}
+
+export function addPaymentCommands(group: Command, runWithContext: RunWithContext): void {
+  group
+    .command('list')
+    .description(`list the latest ${LISTED_PAYMENT_COUNT} mobile money payments`)
+    .option('--campus <slug>', 'only this campus')
+    .option('--mismatched', 'only those whose amount or currency differs at the gateway')
+    .action((options: ListOptions) => runWithContext((context) => printPayments(context, options)));
+
+  group
+    .command('show')
+    .description('print one payment')
+    .addArgument(createReferenceArgument('payment'))
+    .action((payment: string) => runWithContext((context) => printPayment(context, payment)));
+
+  group
+    .command('credit')
+    .description("credit a mismatched payment to its payer's wallet")
+    .addArgument(createReferenceArgument('payment'))
+    .addOption(createAmountOption('at most, and by default, what the gateway received'))
+    .addOption(createReasonOption().makeOptionMandatory())
+    .addOption(createIdOption())
+    .action((payment: string, options: CorrectionOptions) =>
+      runWithContext((context) => runCreditCommand(context, payment, options)),
+    );
+}

@@ -1,0 +1,84 @@
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
+import { sql } from 'kysely';
+import type { AppContext } from '../../context.ts';
+import { type TransactionContext, runInTransaction } from '../../database/run-in-transaction.ts';
+import type { PaymentRow } from '../../database/tables/payments.ts';
+import { lockCampus } from '../booking-records/lock-booking.ts';
+import { getResponsibleCampusId } from '../campuses/get-responsible-campus-id.ts';
+import { openIncident } from '../incident-records/open-incident.ts';
+import { callGateway } from '../payments/call-gateway.ts';
+import { confirmPayment } from '../payments/confirm-payment.ts';
+import type { ChargeReturns } from '../payments/payment-gateway.ts';
+import { findAttempt, getPayment } from '../payments/queries.ts';
+import { lockWallet } from '../wallet-records/queries.ts';
+import { postChargeback } from './post-chargeback.ts';
+
+async function openDisputeIncidents(
+  transaction: TransactionContext,
+  payment: PaymentRow,
+  { openDisputes }: ChargeReturns,
+): Promise<void> {
+  for (const { id, amountPesewas, dueAt } of openDisputes) {
+    const deadlineText = dueAt ? ` by ${convertToCampusTime(dueAt).format('D MMM YYYY, h:mm a')}` : '';
+    await openIncident(transaction, {
+      kind: 'paymentDispute',
+      sourceId: id,
+      campusId: await getResponsibleCampusId(transaction.database, payment),
+      userIds: [payment.userId],
+      summary: `${formatCedis(amountPesewas)} of payment ${payment.supportReference} is disputed. Respond in Paystack${deadlineText}, or the dispute is lost.`,
+    });
+  }
+}
+
+async function applyChargeReturns(
+  transaction: TransactionContext,
+  payment: PaymentRow,
+  reference: string,
+  returns: ChargeReturns,
+): Promise<void> {
+  const { database } = transaction;
+  if (payment.passProduct) await lockCampus(database, payment.passProduct.campusId);
+  await lockWallet(database, payment.userId);
+  await openDisputeIncidents(transaction, payment, returns);
+
+  const attemptUpdate = database.updateTable('paymentAttempts').where('reference', '=', reference);
+  const { paidPesewas, creditedPesewas, returnedPesewas, chargedBackPesewas } = await attemptUpdate
+    .set({
+      // A concurrent webhook can have stored a newer total.
+      returnedPesewas: sql`greatest(returned_pesewas, ${returns.refundedPesewas + returns.lostDisputePesewas})`,
+      isDisputed: returns.openDisputes.length > 0,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+  const retainedPesewas = Math.max(0, (paidPesewas ?? 0) - returnedPesewas);
+  const amountPesewas = creditedPesewas - chargedBackPesewas - retainedPesewas;
+  if (amountPesewas <= 0) return;
+
+  await attemptUpdate.set({ chargedBackPesewas: chargedBackPesewas + amountPesewas }).execute();
+  await postChargeback(transaction, {
+    payment,
+    reference,
+    amountPesewas,
+    isOperatorRefund: returns.lostDisputePesewas === 0,
+  });
+}
+
+/**
+ * Reads a charge's refunds and disputes from the gateway, and takes back whatever credit exceeds the money that the
+ * gateway still holds. The order and number of calls do not matter. Returns false if the gateway failed.
+ */
+export async function reconcileChargeReturns(context: AppContext, reference: string): Promise<boolean> {
+  const attempt = await findAttempt(context.database, reference);
+  if (!attempt) return true;
+  // The event can precede that of the charge's success.
+  if (!(await confirmPayment(context, reference))) return false;
+
+  const returns = await callGateway(context, (gateway) => gateway.getChargeReturns(reference));
+  if (!returns) return false;
+
+  const payment = await getPayment(context.database, attempt.paymentId, context.clock.now());
+  await runInTransaction(context, (transaction) => applyChargeReturns(transaction, payment, reference, returns));
+  return true;
+}

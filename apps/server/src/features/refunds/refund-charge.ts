@@ -1,0 +1,93 @@
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { BookingRow, BookingChargeRow } from '../../database/tables/bookings.ts';
+import { updateCharge } from '../booking-records/charges.ts';
+import { assertAmountInRange } from '../ledger/assert-amount-in-range.ts';
+import { notifyDriverOfBalance } from '../ledger/notify-of-balance.ts';
+import { notifyUser } from '../notifications/notify-user.ts';
+import { restoreBundleRide } from '../pass-records/pass-reservations.ts';
+import { lockWallet } from '../wallet-records/queries.ts';
+import { type CorrectionRequest, recordCorrection } from './corrections.ts';
+import { creditRider } from './credit-rider.ts';
+
+interface ChargeRefund extends CorrectionRequest {
+  booking: BookingRow;
+  charge: BookingChargeRow;
+  /** The driver who bears the refund. Null if the operator does. */
+  driverId: string | null;
+}
+
+const BUNDLE_RIDE_TEXT = 'The ride is back in your bundle.';
+
+async function postRefund(
+  transaction: TransactionContext,
+  { id, booking, charge, driverId }: ChargeRefund,
+  amountPesewas: number,
+  isBundleRideRestored: boolean,
+): Promise<void> {
+  const amount = formatCedis(amountPesewas);
+  const walletText = `${amount} was added to your wallet.`;
+  await creditRider(transaction, {
+    cause: { type: 'refund', causeId: id, userId: charge.userId },
+    campusId: booking.campusId,
+    source: driverId ? { account: 'driverRefunds', ownerId: driverId } : { account: 'refundExpense' },
+    activity: {
+      type: 'refund',
+      amountPesewas,
+      description: `Refund for ${booking.dropOff.name}`,
+      bookingId: booking.id,
+    },
+    notification: {
+      title: amountPesewas < charge.amountDuePesewas ? 'Part of your fare was refunded' : 'Your ride was refunded',
+      body: isBundleRideRestored ? `${walletText} ${BUNDLE_RIDE_TEXT}` : walletText,
+    },
+  });
+  if (driverId === null) return;
+
+  await notifyDriverOfBalance(transaction, driverId, {
+    title: `${amount} was refunded from your balance`,
+    body: `The operator refunded a rider for trip ${booking.supportReference}.`,
+  });
+}
+
+/** Refunds `amountPesewas`. Without it, refunds all that is left of the charge and restores its bundle ride. */
+export async function refundCharge(transaction: TransactionContext, refund: ChargeRefund): Promise<void> {
+  const { id, reason, charge, driverId } = refund;
+  const { bookingId, userId } = charge;
+  const refundablePesewas = charge.amountDuePesewas - charge.refundedPesewas;
+  const amountPesewas = refund.amountPesewas ?? refundablePesewas;
+  const isFullRefund = refund.amountPesewas === undefined;
+  if (!isFullRefund) assertAmountInRange(amountPesewas, refundablePesewas, 'what was paid and not yet refunded');
+
+  const { closedAt } = await lockWallet(transaction.database, userId);
+  const isBundleRideRestored =
+    isFullRefund && !closedAt && (await restoreBundleRide(transaction, { bookingId, userId }));
+  if (amountPesewas === 0 && !isBundleRideRestored) return;
+
+  if (amountPesewas > 0) {
+    await postRefund(transaction, refund, amountPesewas, isBundleRideRestored);
+  } else {
+    await notifyUser(transaction, userId, {
+      kind: 'walletUpdate',
+      title: 'Your ride was refunded',
+      body: BUNDLE_RIDE_TEXT,
+      target: { type: 'booking', id: bookingId },
+    });
+  }
+
+  const isNothingLeft = isFullRefund || (amountPesewas === refundablePesewas && charge.paymentMethod !== 'pass');
+  await updateCharge(transaction, charge, {
+    refundedPesewas: charge.refundedPesewas + amountPesewas,
+    isBundleRideRestored,
+    refundedAt: isNothingLeft ? transaction.now : null,
+  });
+  await recordCorrection(transaction, {
+    id,
+    userId,
+    kind: 'fareRefund',
+    subjectId: bookingId,
+    amountPesewas,
+    driverId,
+    reason,
+  });
+}

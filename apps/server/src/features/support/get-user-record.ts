@@ -1,0 +1,94 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
+import { sql } from 'kysely';
+import type { CoreContext } from '../../context.ts';
+import type { Database } from '../../database/schema.ts';
+import type { UserRow } from '../../database/tables/auth.ts';
+import type { BookingRow } from '../../database/tables/bookings.ts';
+import type { CorrectionRow } from '../../database/tables/corrections.ts';
+import { type CampusScope, buildScopeFilter, isInScope } from '../campuses/campus-scope.ts';
+import { type DebtDetails, listOutstandingDebts } from '../debt-records/queries.ts';
+import { getDriverBalance } from '../earnings/driver-balance.ts';
+import { type StoredPassPurchase, listPassPurchases, calculateUnusedPart } from '../pass-records/pass-purchases.ts';
+import { listCorrections } from '../refunds/corrections.ts';
+import { getWalletBalance, getWalletGoodwill } from '../wallet-records/queries.ts';
+import { type PaymentListing, listPayments } from './list-payments.ts';
+
+const RECENT_ITEM_COUNT = 20;
+
+interface RecentBooking extends Pick<
+  BookingRow,
+  'id' | 'supportReference' | 'status' | 'pickup' | 'dropOff' | 'createdAt' | 'scheduledFor' | 'farePesewas'
+> {
+  role: 'rider' | 'driver';
+}
+
+interface UserRecord {
+  user: Pick<UserRow, 'id' | 'name' | 'email' | 'phone' | 'campusId' | 'createdAt' | 'suspendedAt'>;
+  balancePesewas: number;
+  goodwillPesewas: number;
+  /** Null unless the user is a driver. */
+  driverBalancePesewas: number | null;
+  bookings: RecentBooking[];
+  payments: PaymentListing[];
+  /** `refundablePesewas` is the value of the unused rides or days. */
+  passPurchases: (StoredPassPurchase & { refundablePesewas: number })[];
+  debts: DebtDetails[];
+  corrections: CorrectionRow[];
+}
+
+/** Newest first, whether the user paid for them or drove them. */
+function listRecentBookings(database: Database, userId: string, scope: CampusScope): Promise<RecentBooking[]> {
+  const recentIds = sql<string>`(
+    (select booking_id from booking_charges where user_id = ${userId} order by closed_at desc limit ${RECENT_ITEM_COUNT})
+    union (select id from bookings where driver_id = ${userId} order by ended_at desc limit ${RECENT_ITEM_COUNT})
+  )`;
+  return database
+    .selectFrom('bookings')
+    .select(['id', 'supportReference', 'status', 'pickup', 'dropOff', 'createdAt', 'scheduledFor', 'farePesewas'])
+    .select(sql<RecentBooking['role']>`case when driver_id = ${userId} then 'driver' else 'rider' end`.as('role'))
+    .where('id', 'in', recentIds)
+    .where(buildScopeFilter(scope, 'campusId'))
+    .orderBy(sql`coalesce(scheduled_for, created_at)`, 'desc')
+    .execute();
+}
+
+/** What staff may see of a user. Wallet activity is left out, because it names pins by their private labels. */
+export async function getUserRecord(
+  { database, clock }: CoreContext,
+  userId: string,
+  scope: CampusScope = {},
+): Promise<UserRecord> {
+  const { driverCampusId, ...user } = await database
+    .selectFrom('users')
+    .leftJoin('drivers', 'drivers.userId', 'users.id')
+    .select([
+      'id',
+      'name',
+      'email',
+      'phone',
+      'users.campusId',
+      'users.createdAt',
+      'users.suspendedAt',
+      'drivers.campusId as driverCampusId',
+    ])
+    .where('id', '=', userId)
+    .where((builder) =>
+      builder.or([buildScopeFilter(scope, 'users.campusId'), buildScopeFilter(scope, 'drivers.campusId')]),
+    )
+    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', `user ${userId} does not exist`));
+
+  const purchases = await listPassPurchases(database, { userId });
+  return {
+    user,
+    balancePesewas: await getWalletBalance(database, userId),
+    goodwillPesewas: await getWalletGoodwill(database, userId),
+    driverBalancePesewas: driverCampusId ? await getDriverBalance(database, userId) : null,
+    bookings: await listRecentBookings(database, userId, scope),
+    payments: (await listPayments(database, { campusIds: scope.campusIds, userId, limit: RECENT_ITEM_COUNT })).items,
+    passPurchases: purchases
+      .filter(({ campusId }) => isInScope(scope, campusId))
+      .map((purchase) => ({ ...purchase, refundablePesewas: calculateUnusedPart(purchase, clock.now()).valuePesewas })),
+    debts: await listOutstandingDebts(database, { campusIds: scope.campusIds, userId }),
+    corrections: await listCorrections(database, { userId }),
+  };
+}

@@ -1,0 +1,9 @@
+import { z } from 'zod';
+import { createTextSchema } from '../text/text-schema.ts';
+
+const MAX_REASON_LENGTH = 300;
+
+export const reasonSchema = createTextSchema(MAX_REASON_LENGTH);
+
+export const refundBearerSchema = z.enum(['operator', 'driver']);
+export type RefundBearer = z.infer<typeof refundBearerSchema>;
