@@ -30,3 +30,9 @@ test('a failed migration names its cause', async () => {
 
   await expect(migrateDatabase(database)).rejects.toThrow('database migration failed: connect ECONNREFUSED');
 });
+
+test('no two migrations have the same number', () => {
+  const numbers = readdirSync(new URL('migrations', import.meta.url)).map((fileName) => fileName.split('-')[0]);
+
+  expect(numbers).toEqual([...new Set(numbers)]);
+});
