@@ -1,7 +1,7 @@
+import { retiredWorkers } from './retired-workers.ts';
 import { authWorkers } from './features/auth/jobs.ts';
 import { bookingWorkers } from './features/bookings/jobs.ts';
 import { callWorkers } from './features/calls/jobs.ts';
-import { driverActionWorkers } from './features/driver-actions/jobs.ts';
 import { driverWorkers } from './features/drivers/jobs.ts';
 import { groupWorkers } from './features/groups/jobs.ts';
 import { incidentWorkers } from './features/incidents/jobs.ts';
@@ -25,7 +25,6 @@ export const WORKERS: JobWorker[] = [
   ...authWorkers,
   ...bookingWorkers,
   ...callWorkers,
-  ...driverActionWorkers,
   ...driverWorkers,
   ...groupWorkers,
   ...incidentWorkers,
@@ -43,4 +42,5 @@ export const WORKERS: JobWorker[] = [
   ...sosWorkers,
   ...trackingWorkers,
   ...rateLimitWorkers,
+  ...retiredWorkers,
 ];

@@ -10,7 +10,7 @@ import { runInTransaction } from '../database/run-in-transaction.ts';
 import type { DriverRow } from '../database/tables/drivers.ts';
 import { getCampusBySlug } from '../features/campuses/get-campus.ts';
 import { isActiveDriver, listDrivers } from '../features/drivers/queries.ts';
-import { suspendDriver } from '../features/drivers/suspend-driver.ts';
+import { suspendDriver } from '../features/operator/suspend-driver.ts';
 import { registerDriver } from '../features/operator/register-driver.ts';
 import { formatTable } from './format-table.ts';
 import { getAccount } from './get-account.ts';

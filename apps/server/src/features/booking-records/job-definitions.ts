@@ -10,8 +10,8 @@ export const announceExpectedCashJob = defineJob({
   payloadSchema: z.object({ userId: idSchema }),
 });
 
-/** Enqueued when a guest booking gets a driver, when its cash due changes, and when it ends without a completed ride. */
+/**
+ * Enqueued when a guest booking gets a driver, when its cash due changes, and when it ends without a completed ride.
+ * It is a job because the SMS links to the server's public URL, which the operator's CLI does not know.
+ */
 export const sendGuestSmsJob = defineJob({ name: 'send-guest-sms', payloadSchema: bookingJobPayloadSchema });
-
-/** Enqueued when a booking loses its driver or ends. */
-export const endBookingCallsJob = defineJob({ name: 'end-booking-calls', payloadSchema: bookingJobPayloadSchema });

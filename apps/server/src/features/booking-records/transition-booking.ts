@@ -1,3 +1,4 @@
+import { endBookingCalls } from '../call-records/end-calls.ts';
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import { getNextStatus, type BookingEventType } from '@campus-ride/domain/bookings/booking-machine';
 import type { CancellationReason, MatchKind } from '@campus-ride/domain/bookings/schemas';
@@ -7,7 +8,7 @@ import type { BookingRow } from '../../database/tables/bookings.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { buildCarPosition, findDriverPosition } from '../drivers/position-queries.ts';
 import { voidCharges } from './charges.ts';
-import { endBookingCallsJob, sendGuestSmsJob } from './job-definitions.ts';
+import { sendGuestSmsJob } from './job-definitions.ts';
 import { updateBooking, type BookingChanges } from './update-booking.ts';
 
 /** When and where the driver let the rider out, which can be long before the server hears of it. */
@@ -102,7 +103,7 @@ export async function transitionBooking(
     await transaction.enqueueJob(sendGuestSmsJob, { bookingId });
   }
   if (lockedBooking.driverId !== null && (event.type === 'rematch' || booking.endedAt !== null)) {
-    await transaction.enqueueJob(endBookingCallsJob, { bookingId });
+    await endBookingCalls(transaction, bookingId);
   }
   if (booking.endedAt !== null && booking.routineId !== null) {
     publishResourceChange(transaction, booking.riderId, 'routines');

@@ -10,7 +10,10 @@ export const sendBookingReminderJob = defineJob({
 
 export const routineJobPayloadSchema = z.object({ routineId: idSchema, riderId: idSchema });
 
-/** Enqueued when a routine's booking ends as a no-show. */
+/**
+ * Enqueued when a routine's booking ends as a no-show. It is a job because the campus lock is then held, and a routine
+ * is guarded by its rider's lock, which must be taken before a campus.
+ */
 export const checkRoutineNoShowsJob = defineJob({
   name: 'check-routine-no-shows',
   payloadSchema: routineJobPayloadSchema,

@@ -2,10 +2,9 @@ import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { defineScheduledWorker, defineWorker, HOURLY_CRON, type JobWorker } from '../../jobs/job-worker.ts';
-import { endBookingCallsJob } from '../booking-records/job-definitions.ts';
-import { endCalls } from './end-call.ts';
+import { endCalls } from '../call-records/end-calls.ts';
 import { endUnansweredCallJob } from './job-definitions.ts';
-import { recordMissedCall, clearMissedCalls } from './missed-calls.ts';
+import { recordMissedCall } from './missed-calls.ts';
 
 const CALL_RETENTION_MS = 7 * DAY_MS;
 
@@ -13,13 +12,6 @@ function endUnansweredCall(context: CoreContext, { callId }: { callId: string })
   return runInTransaction(context, async (transaction) => {
     await recordMissedCall(transaction, callId);
     await endCalls(transaction, { id: callId }, 'noAnswer');
-  });
-}
-
-function endBookingCalls(context: CoreContext, { bookingId }: { bookingId: string }): Promise<void> {
-  return runInTransaction(context, async (transaction) => {
-    await endCalls(transaction, { bookingId }, 'hungUp');
-    await clearMissedCalls(transaction, bookingId);
   });
 }
 
@@ -32,6 +24,5 @@ async function deleteExpiredCalls({ database, clock }: CoreContext): Promise<voi
 
 export const callWorkers: JobWorker[] = [
   defineWorker(endUnansweredCallJob, endUnansweredCall),
-  defineWorker(endBookingCallsJob, endBookingCalls),
   defineScheduledWorker('delete-expired-calls', HOURLY_CRON, deleteExpiredCalls),
 ];

@@ -26,17 +26,6 @@ export async function recordMissedCall(transaction: TransactionContext, callId: 
   });
 }
 
-export async function clearMissedCalls(transaction: TransactionContext, bookingId: string): Promise<void> {
-  const calls = await transaction.database
-    .updateTable('calls')
-    .set({ isMissed: false })
-    .where('bookingId', '=', bookingId)
-    .where('isMissed', '=', true)
-    .returning('calleeId')
-    .execute();
-  for (const { calleeId } of calls) publishResourceChange(transaction, calleeId, 'missedCalls');
-}
-
 export async function listMissedCalls(database: Database, userId: string): Promise<Call[]> {
   const calls = await database
     .selectFrom('calls')

@@ -4,7 +4,7 @@ import type { CoreContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { consumeRateLimit, type RateLimit } from '../../rate-limits/consume-rate-limit.ts';
 import { transitionBooking } from '../booking-records/transition-booking.ts';
-import { clearMissedCalls } from '../calls/missed-calls.ts';
+import { clearMissedCalls } from '../call-records/clear-missed-calls.ts';
 import { removeWaypoints } from '../rides/save-waypoints.ts';
 import { assertNoEarlierWaypoint, lockAssignedBooking } from './lock-assigned-booking.ts';
 

@@ -1,7 +1,7 @@
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { revokeAllSessions } from '../auth/sessions.ts';
 import { isActiveDriver } from '../drivers/queries.ts';
-import { suspendDriver } from '../drivers/suspend-driver.ts';
+import { suspendDriver } from './suspend-driver.ts';
 import { cancelFutureBookings } from '../profile/cancel-future-bookings.ts';
 import { listRoutines } from '../routines/queries.ts';
 import { pauseRoutine } from '../routines/routine-status.ts';

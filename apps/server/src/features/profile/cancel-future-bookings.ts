@@ -11,7 +11,8 @@ import { declineInvite } from '../groups/group-invites.ts';
 
 /**
  * Cancels the user's bookings before pickup and leaves their undispatched groups. For `accountDeleted`, a booking in
- * progress throws ACCOUNT_HAS_ACTIVE_RIDE instead.
+ * progress throws ACCOUNT_HAS_ACTIVE_RIDE instead. A driver's campus is locked with the others, so that the caller can
+ * end their duty without taking a campus lock out of order.
  */
 export async function cancelFutureBookings(
   transaction: TransactionContext,
@@ -21,7 +22,8 @@ export async function cancelFutureBookings(
   const { database } = transaction;
   await lockUser(transaction, userId);
   const invites = await listReceivedInvites(database, userId, ['pending', 'accepted']);
-  const campusIds = [...invites, ...(await listOpenBookings(database, userId))].map((row) => row.campusId);
+  const drivers = await database.selectFrom('drivers').select('campusId').where('userId', '=', userId).execute();
+  const campusIds = [...invites, ...drivers, ...(await listOpenBookings(database, userId))].map((row) => row.campusId);
   await lockCampuses(database, campusIds);
 
   // Dispatch may have started before the campus locks were granted, so the first read may be stale.

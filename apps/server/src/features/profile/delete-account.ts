@@ -1,3 +1,5 @@
+import { endDriverDuty } from '../driver-actions/driver-duty.ts';
+import { isActiveDriver } from '../drivers/queries.ts';
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { AccountDeletionRequest } from '@campus-ride/domain/profile/schemas';
 import type { CoreContext } from '../../context.ts';
@@ -58,6 +60,7 @@ export function deleteAccount(context: CoreContext, userId: string, request: Acc
 
     // These lock bookings, so they precede the wallet's lock.
     await cancelFutureBookings(transaction, userId, 'accountDeleted');
+    if (await isActiveDriver(database, userId)) await endDriverDuty(transaction, userId);
     await eraseRoutines(transaction, userId);
     await eraseBookings(transaction, userId);
 
