@@ -28,7 +28,7 @@ export type TestAppFactory = Awaited<ReturnType<typeof openTestAppFactory>>;
 /** A listening server with the sample campus, fake adapters and a stopped clock. */
 export type TestApp = Awaited<ReturnType<TestAppFactory['createApp']>>;
 
-function createFakes(clock: Clock) {
+export function createFakes(clock: Clock) {
   return {
     emailSender: new FakeEmailSender(),
     smsSender: new FakeSmsSender(),
