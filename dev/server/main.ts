@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { DEFAULT_MIN_APP_VERSION } from '@campus-ride/domain/api/app-version';
 import type { AppConfig } from '@campus-ride/server/context';
 import { openCoreContext } from '@campus-ride/server/core-context';
 import { createLogger } from '@campus-ride/server/create-logger';
@@ -33,6 +34,7 @@ const config: AppConfig = {
   maxUserRequestsPerMinute: MAX_USER_REQUESTS_PER_MINUTE,
   webApps: [],
   errorReportOrigins: [],
+  minAppVersion: DEFAULT_MIN_APP_VERSION,
 };
 
 const databaseUrl = await exitOnError(ensureDevelopmentDatabase);

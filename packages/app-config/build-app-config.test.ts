@@ -151,6 +151,12 @@ describe('on an EAS build machine', () => {
     expect(() => buildAppConfig(app, { EAS_BUILD_PROFILE: profile, EXPO_PUBLIC_API_URL: apiUrl })).not.toThrow();
   });
 
+  test('fetches updates from its EAS project', () => {
+    expect(buildAppConfig(app, { EAS_BUILD_PROJECT_ID: 'project-id' }).updates?.url).toBe(
+      'https://u.expo.dev/project-id',
+    );
+  });
+
   test('embeds the project id that push tokens need', () => {
     expect(buildAppConfig(app, { EAS_BUILD_PROJECT_ID: 'project-id' }).extra?.eas).toEqual({ projectId: 'project-id' });
   });

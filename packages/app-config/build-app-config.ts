@@ -1,3 +1,4 @@
+import { APP_VERSION } from '@campus-ride/domain/api/app-version';
 import type { ExpoConfig } from 'expo/config';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
@@ -82,21 +83,33 @@ function assertReleaseApiUrl({ EAS_BUILD_PROFILE: profile, EXPO_PUBLIC_API_URL: 
   throw new Error(`EXPO_PUBLIC_API_URL must be an https URL for the ${profile} profile, received "${apiUrl}"`);
 }
 
+function buildUpdatesConfig(projectId: string | undefined): ExpoConfig['updates'] {
+  if (projectId === undefined) return { enabled: false };
+  // A bundle is megabytes of a student's data, so it downloads unasked on Wi-Fi only. A launch never waits for it.
+  return { url: `https://u.expo.dev/${projectId}`, checkAutomatically: 'WIFI_ONLY', fallbackToCacheTimeout: 0 };
+}
+
 export function buildAppConfig(app: AppDefinition, environment: Environment): ExpoConfig {
   assertReleaseApiUrl(environment);
+  // The developer's shell sets the first variable, and EAS sets the second on its build machines.
+  const projectId = environment.EAS_PROJECT_ID ?? environment.EAS_BUILD_PROJECT_ID;
 
   return {
     name: app.name,
     slug: app.slug,
     scheme: app.scheme,
-    // A new version discards the queries that the previous one cached on the device.
-    version: '1.0.0',
+    version: APP_VERSION,
+    // An over-the-air update reaches only the builds whose native code it was made for.
+    runtimeVersion: { policy: 'fingerprint' },
+    updates: buildUpdatesConfig(projectId),
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     primaryColor: PRIMARY_COLOR,
     icon: './assets/icon.png',
     ios: {
       bundleIdentifier: app.identifier,
+      // Apple assigns the app's own address when its store listing is created.
+      appStoreUrl: environment.APP_STORE_URL ?? 'https://apps.apple.com',
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         // Keeps a call connected while the screen is locked.
@@ -107,6 +120,7 @@ export function buildAppConfig(app: AppDefinition, environment: Environment): Ex
     },
     android: {
       package: app.identifier,
+      playStoreUrl: `https://play.google.com/store/apps/details?id=${app.identifier}`,
       // The cache holds rides and the trusted contact.
       allowBackup: false,
       permissions: ['android.permission.POST_NOTIFICATIONS'],
@@ -122,8 +136,7 @@ export function buildAppConfig(app: AppDefinition, environment: Environment): Ex
     experiments: { baseUrl: app.webBaseUrl },
     plugins: listPlugins(app, environment),
     extra: {
-      // The developer's shell sets the first variable, and EAS sets the second on its build machines.
-      eas: { projectId: environment.EAS_PROJECT_ID ?? environment.EAS_BUILD_PROJECT_ID },
+      eas: { projectId },
       // react-native-maps crashes on Android when it mounts without a key.
       hasGoogleMapsApiKey: Boolean(environment.GOOGLE_MAPS_API_KEY),
     },

@@ -1,3 +1,4 @@
+import { DEFAULT_MIN_APP_VERSION } from '@campus-ride/domain/api/app-version';
 import type { Adapters, AppConfig, AppContext, CoreContext } from '@campus-ride/server/context';
 import { closeCoreContext, openCoreContext } from '@campus-ride/server/core-context';
 import { createLogger } from '@campus-ride/server/create-logger';
@@ -18,6 +19,7 @@ export const TEST_CONFIG: AppConfig = {
   maxUserRequestsPerMinute: 1_000_000,
   webApps: [],
   errorReportOrigins: [],
+  minAppVersion: DEFAULT_MIN_APP_VERSION,
 };
 
 export interface TestServerOptions {

@@ -1,17 +1,23 @@
 import { listPastBookingsEndpoint } from '@campus-ride/domain/bookings/endpoints';
 import { listRoutinesEndpoint } from '@campus-ride/domain/routines/endpoints';
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { createLogger } from '@campus-ride/server/create-logger';
 import { connectDatabase } from '@campus-ride/server/database/connect-database';
 import { migrateDatabase } from '@campus-ride/server/database/migrate-database';
+import { auditLedger } from '@campus-ride/server/features/ledger/audit-ledger';
 import { dropOffTestRider, fetchBooking, getTestStop } from '@campus-ride/test-support/bookings';
 import { confirmTestCash, fetchShownCash } from '@campus-ride/test-support/cash';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { reportTestPosition } from '@campus-ride/test-support/drivers';
 import { fetchPageHtml } from '@campus-ride/test-support/safety';
-import { auditLedger } from '@campus-ride/server/features/ledger/audit-ledger';
-import { createUpgradedApp, getReleasedUser, queryDatabase, RELEASE, restoreReleasedDatabase } from '@campus-ride/test-support/upgraded-app';
+import {
+  createUpgradedApp,
+  getReleasedUser,
+  queryDatabase,
+  RELEASE,
+  restoreReleasedDatabase,
+} from '@campus-ride/test-support/upgraded-app';
 import { fetchBalance, fetchPasses } from '@campus-ride/test-support/wallet';
-import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 async function countRowsByTable(databaseUrl: string) {
@@ -45,13 +51,22 @@ describe('after the upgrade', () => {
   afterAll(() => app.close());
 
   test('a past ride keeps its receipt', async () => {
-    const { items } = await getReleasedUser(app, 'walletRider').api.request(listPastBookingsEndpoint, { querystring: {} });
+    const { items } = await getReleasedUser(app, 'walletRider').api.request(listPastBookingsEndpoint, {
+      querystring: {},
+    });
 
-    expect(items.at(-1)).toMatchObject({ id: RELEASE.bookings.refunded, farePesewas: 700, starCount: 4, charge: { status: 'paid' } });
+    expect(items.at(-1)).toMatchObject({
+      id: RELEASE.bookings.refunded,
+      farePesewas: 700,
+      starCount: 4,
+      charge: { status: 'paid' },
+    });
   });
 
   test('a bundle keeps its reserved ride', async () => {
-    expect(await fetchPasses(getReleasedUser(app, 'passRider'))).toMatchObject([{ ridesLeft: 10, reservedRideCount: 1 }]);
+    expect(await fetchPasses(getReleasedUser(app, 'passRider'))).toMatchObject([
+      { ridesLeft: 10, reservedRideCount: 1 },
+    ]);
   });
 
   test('a routine keeps its schedule', async () => {

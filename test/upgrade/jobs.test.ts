@@ -53,7 +53,9 @@ describe('a job of release 1.0.0 that is due within a minute', () => {
   });
 
   test('mark-sms-failed records the failure', async () => {
-    expect(await selectRows(`select status from sms_messages where id = '${RELEASE.refusedSmsId}'`)).toEqual([{ status: 'failed' }]);
+    expect(await selectRows(`select status from sms_messages where id = '${RELEASE.refusedSmsId}'`)).toEqual([
+      { status: 'failed' },
+    ]);
   });
 
   test('send-push sends the push', () => {
@@ -64,7 +66,9 @@ describe('a job of release 1.0.0 that is due within a minute', () => {
     ['end-booking-calls', RELEASE.calls.ofCancelledBooking, 'hungUp'],
     ['end-unanswered-call', RELEASE.calls.ringing, 'noAnswer'],
   ])('%s ends its call', async (_queue, callId, expected) => {
-    expect(await selectRows(`select end_reason as reason from calls where id = '${callId}'`)).toEqual([{ reason: expected }]);
+    expect(await selectRows(`select end_reason as reason from calls where id = '${callId}'`)).toEqual([
+      { reason: expected },
+    ]);
   });
 
   test('reassign-driver-bookings releases the rider of a suspended driver', async () => {
@@ -90,7 +94,9 @@ describe('a job of release 1.0.0 that is due within a minute', () => {
   });
 
   test('check-routine-no-shows pauses the routine', async () => {
-    expect(await selectRows(`select status from routines where id = '${RELEASE.routines.missedTwice}'`)).toEqual([{ status: 'paused' }]);
+    expect(await selectRows(`select status from routines where id = '${RELEASE.routines.missedTwice}'`)).toEqual([
+      { status: 'paused' },
+    ]);
   });
 
   test.each([
@@ -146,7 +152,9 @@ describe('a job of release 1.0.0 that is due later', () => {
   });
 
   test('each one that is still waiting has a worker', async () => {
-    const queues = await selectRows(`select distinct name from pgboss.job where state = 'created' and name !~ '^__pgboss'`);
+    const queues = await selectRows(
+      `select distinct name from pgboss.job where state = 'created' and name !~ '^__pgboss'`,
+    );
 
     expect(WORKERS.map(({ job }) => job.name)).toEqual(expect.arrayContaining(queues.map(({ name }) => name)));
   });

@@ -30,6 +30,7 @@ import { registerUserSocketRoutes } from './features/user-socket/routes.ts';
 import { registerWalletRoutes } from './features/wallet/routes.ts';
 import { createFastifyApp, type App } from './http/fastify-app.ts';
 import { registerAccessControl } from './http/register-access-control.ts';
+import { registerAppVersionCheck } from './http/register-app-version-check.ts';
 import { registerRequestRateLimit } from './http/register-request-rate-limit.ts';
 import { registerSecurityHeaders } from './http/register-security-headers.ts';
 import { registerIdempotencyRoutes } from './idempotency/routes.ts';
@@ -75,6 +76,7 @@ export async function buildApp(context: AppContext): Promise<App> {
   await app.register(compress, { globalDecompression: false });
   await registerSecurityHeaders(app, context.config);
   registerMetrics(app, context);
+  registerAppVersionCheck(app, context.config);
   registerHealthRoutes(app, context);
   await app.register(registerPageAssetRoutes);
   for (const webApp of context.config.webApps) await registerWebApp(app, webApp);

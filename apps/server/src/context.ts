@@ -31,6 +31,8 @@ export interface AppConfig {
   webApps: WebApp[];
   /** Origins that the content security policy lets the web apps send error reports to. */
   errorReportOrigins: string[];
+  /** An app below this version can use SOS and nothing else. */
+  minAppVersion: string;
 }
 
 /** What a process needs to read and change stored state. The operator's CLI has only this part. */

@@ -53,6 +53,7 @@ function createConfig(settings: Settings): AppConfig {
     corsOrigins: [],
     trustedProxies: settings.TRUSTED_PROXIES,
     maxUserRequestsPerMinute: MAX_USER_REQUESTS_PER_MINUTE,
+    minAppVersion: settings.MIN_APP_VERSION,
     webApps: WEB_APPS,
     errorReportOrigins: sentryDsn ? [new URL(sentryDsn).origin] : [],
   };

@@ -25,3 +25,10 @@ test('reads a comma-separated list with spaces', () => {
 
   expect(settings.TRUSTED_PROXIES).toEqual(['127.0.0.0/8', '::1']);
 });
+
+test.for([
+  ['1.2', 'must have the form 1.2.0'],
+  ['99.0.0', "must not be above this release's apps"],
+])('refuses MIN_APP_VERSION=%s', ([version, expected]) => {
+  expect(() => parseSettings({ ...PRODUCTION_SETTINGS, MIN_APP_VERSION: version })).toThrow(expected);
+});

@@ -1,3 +1,9 @@
+import {
+  APP_VERSION,
+  appVersionSchema,
+  DEFAULT_MIN_APP_VERSION,
+  isVersionBelow,
+} from '@campus-ride/domain/api/app-version';
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
@@ -24,6 +30,9 @@ const settingsSchema = z.object({
   SERVER_SECRET: secretSchema,
   METRICS_TOKEN: secretSchema,
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
+  MIN_APP_VERSION: appVersionSchema
+    .refine((version) => !isVersionBelow(APP_VERSION, version), `must not be above this release's apps, ${APP_VERSION}`)
+    .default(DEFAULT_MIN_APP_VERSION),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   EMAIL_FROM: z.string().includes('@'),
   KANNEL_URL: httpUrlSchema,

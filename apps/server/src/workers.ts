@@ -1,4 +1,3 @@
-import { retiredWorkers } from './retired-workers.ts';
 import { authWorkers } from './features/auth/jobs.ts';
 import { bookingWorkers } from './features/bookings/jobs.ts';
 import { callWorkers } from './features/calls/jobs.ts';
@@ -20,6 +19,7 @@ import { trackingWorkers } from './features/tracking/jobs.ts';
 import { idempotencyWorkers } from './idempotency/jobs.ts';
 import type { JobWorker } from './jobs/job-worker.ts';
 import { rateLimitWorkers } from './rate-limits/jobs.ts';
+import { retiredWorkers } from './retired-workers.ts';
 
 export const WORKERS: JobWorker[] = [
   ...authWorkers,

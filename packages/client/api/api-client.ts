@@ -1,8 +1,10 @@
+import { APP_VERSION, APP_VERSION_HEADER, REQUIRED_APP_VERSION_HEADER } from '@campus-ride/domain/api/app-version';
 import type { RequestParts } from '@campus-ride/domain/api/build-endpoint-path';
 import type { Endpoint, EndpointInput, EndpointResponse } from '@campus-ride/domain/api/endpoint';
 import { sendRequest, type HttpRequest, type HttpTransport } from '@campus-ride/domain/api/send-request';
 import { SERVER_TIME_HEADER } from '@campus-ride/domain/api/server-time';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import type { StoreApi } from 'zustand/vanilla';
 import type { ConnectionMonitor } from '../connection/connection-monitor';
 import type { NetworkService } from '../device-types/device-services';
 import { NetworkError } from './network-error';
@@ -26,11 +28,13 @@ interface ApiClientDependencies {
   network: NetworkService;
   session: Session;
   serverClock: ServerClock;
+  isUpdateRequired: StoreApi<boolean>;
   connection: ConnectionMonitor;
 }
 
 function buildFetchOptions({ method, body }: HttpRequest, token: string | null): RequestInit {
-  const headers: Record<string, string> = token === null ? {} : { authorization: `Bearer ${token}` };
+  const headers: Record<string, string> = { [APP_VERSION_HEADER]: APP_VERSION };
+  if (token !== null) headers.authorization = `Bearer ${token}`;
   if (body === undefined) return { method, headers };
   return { method, headers: { ...headers, 'content-type': 'application/json' }, body: JSON.stringify(body) };
 }
@@ -45,6 +49,7 @@ export function createApiClient({
   network,
   session,
   serverClock,
+  isUpdateRequired,
   connection,
 }: ApiClientDependencies): ApiClient {
   async function fetchJson(request: HttpRequest, signal: AbortSignal): ReturnType<HttpTransport> {
@@ -55,7 +60,10 @@ export function createApiClient({
     // A proxy's error page or a Wi-Fi login page is not the API's response, and must not end the session.
     const serverTime = response.headers.get(SERVER_TIME_HEADER);
     if (serverTime === null) throw new Error(`response with status ${response.status} has no ${SERVER_TIME_HEADER}`);
-    if (!isCacheable(response)) serverClock.synchronize(Number(serverTime), Date.now() - sentAtMs);
+    if (!isCacheable(response)) {
+      serverClock.synchronize(Number(serverTime), Date.now() - sentAtMs);
+      isUpdateRequired.setState(response.headers.has(REQUIRED_APP_VERSION_HEADER));
+    }
 
     const body: unknown = await response.json();
     connection.recordContact();

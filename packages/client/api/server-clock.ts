@@ -7,7 +7,7 @@ import type { LocalStore, StoredValue } from '../storage/local-store';
 const OFFSET_TOLERANCE_MS = SECOND_MS;
 
 /** The server's time minus the device's time. */
-const CLOCK_OFFSET_MS: StoredValue<number> = { key: 'clockOffsetMs', schema: z.number(), defaultValue: 0 };
+export const CLOCK_OFFSET_MS: StoredValue<number> = { key: 'clockOffsetMs', schema: z.number(), defaultValue: 0 };
 
 export interface ServerClock {
   now(): Date;

@@ -73,6 +73,13 @@ export interface ContactsService {
   pickPhoneNumbers(): Promise<string[] | null>;
 }
 
+export interface AppUpdater {
+  /** Differs for each build of the JavaScript bundle, even within one app version. */
+  bundleId: string;
+  /** Restarts the app with a newer bundle, or opens its store page if there is none. */
+  installUpdate(): Promise<void>;
+}
+
 export interface ErrorReporter {
   reportError: (error: unknown) => void;
 }
@@ -88,5 +95,6 @@ export interface DeviceServices {
   /** Null on the web and in the driver app. */
   contacts: ContactsService | null;
   notifications: NotificationService;
+  appUpdater: AppUpdater;
   errorReporter: ErrorReporter;
 }

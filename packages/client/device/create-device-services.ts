@@ -1,4 +1,5 @@
 import type { AppName, ContactsService, DeviceServices } from '../device-types/device-services';
+import { createAppUpdater } from './app-updater';
 import { createCallMediaService } from './call-media-service';
 import { createErrorReporter } from './error-reporter';
 import { createKeyValueCache } from './key-value-cache';
@@ -28,6 +29,7 @@ export function createDeviceServices({ appName, sentryDsn, contacts = null }: De
     shareSheet: createShareSheet(),
     callMedia: createCallMediaService(appName),
     contacts,
+    appUpdater: createAppUpdater(),
     notifications: createNotificationService(appName),
   };
 }

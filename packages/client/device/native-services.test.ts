@@ -7,10 +7,12 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
-import { AppState } from 'react-native';
+import * as Updates from 'expo-updates';
+import { Linking, AppState } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices } from 'react-native-webrtc';
 import { createAppRuntime } from '../runtime/app-runtime';
+import { createAppUpdater } from './app-updater';
 import { createCallMediaService } from './call-media-service';
 import { createKeyValueCache } from './key-value-cache';
 import { createLocationService } from './location-service';
@@ -167,5 +169,25 @@ describe('cache files', () => {
     cache.clear();
 
     expect(cache.readAll()).toEqual({});
+  });
+});
+
+describe('installing an update', () => {
+  test('restarts with a newer bundle', async () => {
+    jest.mocked(Updates.checkForUpdateAsync).mockResolvedValue({ isAvailable: true });
+
+    await createAppUpdater().installUpdate();
+
+    expect(Updates.fetchUpdateAsync).toHaveBeenCalled();
+    expect(Updates.reloadAsync).toHaveBeenCalled();
+  });
+
+  test('opens the store when no bundle fits this build', async () => {
+    jest.mocked(Updates.checkForUpdateAsync).mockResolvedValue({ isAvailable: false });
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+
+    await createAppUpdater().installUpdate();
+
+    expect(openUrl).toHaveBeenCalledWith('https://store.example');
   });
 });

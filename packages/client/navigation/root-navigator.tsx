@@ -3,6 +3,7 @@ import { useAppFonts } from '@campus-ride/ui/theme/use-app-fonts';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
+import { UpdateGate } from '../app-update/update-gate';
 import { useRequestResolution } from '../idempotency/use-request-resolution';
 import { useUnobservedFailureToast } from '../query/use-unobserved-failure-toast';
 import { useStoredValue } from '../runtime/use-stored-value';
@@ -28,7 +29,12 @@ export function RootNavigator(): ReactElement | null {
   return (
     <UiProvider>
       <BackgroundSync />
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) =>
+          route.name === '(signed-in)' ? children : <UpdateGate>{children}</UpdateGate>
+        }
+      >
         <Stack.Protected
           guard={isSignedIn}
           redirectTo={{ name: 'sign-in/[step]', params: { step: getCurrentStep(signInProgress) } }}

@@ -1,16 +1,34 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { UpdateGate } from '../app-update/update-gate';
 import { CallProvider } from '../calls/call-provider';
 import type { AppName } from '../device-types/device-services';
 import { useNotificationDelivery } from '../notifications/use-notification-delivery';
 
+const SOS_ROUTE_NAMES = ['sos', 'safety', 'account/trusted-contact'];
+
+interface SignedInNavigatorProps {
+  appName: AppName;
+  /** Replaces every screen but those of SOS while the app is below the server's minimum version. */
+  updateScreen: ReactElement;
+}
+
 /** Notifications are handled here because a pressed one can open its screen only once this stack is mounted. */
-export function SignedInNavigator({ appName }: { appName: AppName }): ReactElement {
+export function SignedInNavigator({ appName, updateScreen }: SignedInNavigatorProps): ReactElement {
   useNotificationDelivery(appName);
 
   return (
     <CallProvider>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) =>
+          SOS_ROUTE_NAMES.includes(route.name) ? (
+            children
+          ) : (
+            <UpdateGate updateScreen={updateScreen}>{children}</UpdateGate>
+          )
+        }
+      />
     </CallProvider>
   );
 }

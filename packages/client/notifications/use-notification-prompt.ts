@@ -6,7 +6,7 @@ import { useUserMessages } from '../realtime/user-socket';
 import { useAppRuntime } from '../runtime/app-runtime-context';
 import type { StoredValue } from '../storage/local-store';
 
-const HAS_PROMPTED: StoredValue<boolean> = {
+export const HAS_PROMPTED: StoredValue<boolean> = {
   key: 'hasPromptedForNotifications',
   schema: z.boolean(),
   defaultValue: false,

@@ -2,6 +2,7 @@ import { DAY_MS } from '@campus-ride/domain/time/durations';
 import type { Query, QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { LocalStore, StoredValue } from '../storage/local-store';
+import { STARTUP_QUERY_SCHEMAS } from './startup-query-schemas';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -19,16 +20,25 @@ const persistedQuerySchema = z.object({
   updatedAt: z.number(),
   appVersion: z.string(),
 });
+type PersistedQuery = z.infer<typeof persistedQuerySchema>;
 
-function defineStoredQuery(key: string): StoredValue<z.infer<typeof persistedQuerySchema> | null> {
+function defineStoredQuery(key: string): StoredValue<PersistedQuery | null> {
   return { key, schema: persistedQuerySchema, defaultValue: null };
+}
+
+/** Another version's data may lack fields that the screens read, so it is used only if a current schema accepts it. */
+function findUsableData(query: PersistedQuery, appVersion: string): unknown {
+  if (Date.now() - query.updatedAt >= MAX_AGE_MS) return undefined;
+  if (query.appVersion === appVersion) return query.data;
+  return STARTUP_QUERY_SCHEMAS.get(query.queryKey[0])?.safeParse(query.data).data;
 }
 
 function restoreQueries(queryClient: QueryClient, localStore: LocalStore, appVersion: string): void {
   for (const key of localStore.listKeys().filter((storedKey) => storedKey.startsWith(KEY_PREFIX))) {
     const query = localStore.read(defineStoredQuery(key));
-    if (query?.appVersion === appVersion && Date.now() - query.updatedAt < MAX_AGE_MS) {
-      queryClient.setQueryData(query.queryKey, query.data, { updatedAt: query.updatedAt });
+    const data = query ? findUsableData(query, appVersion) : undefined;
+    if (query && data !== undefined) {
+      queryClient.setQueryData(query.queryKey, data, { updatedAt: query.updatedAt });
     } else {
       localStore.delete({ key });
     }
@@ -36,7 +46,7 @@ function restoreQueries(queryClient: QueryClient, localStore: LocalStore, appVer
 }
 
 /**
- * Restores the queries that `appVersion` stored, then stores each query as it changes.
+ * Restores the stored queries that `appVersion` can use, then stores each query as it changes.
  * TanStack's `persistQueryClient` would serialise the whole cache, campus map included, on every change.
  */
 export function persistQueries(queryClient: QueryClient, localStore: LocalStore, appVersion: string): void {

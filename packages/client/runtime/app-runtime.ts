@@ -1,5 +1,6 @@
+import { APP_VERSION } from '@campus-ride/domain/api/app-version';
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
-import Constants from 'expo-constants';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createApiClient, type ApiClient } from '../api/api-client';
 import { createServerClock, type ServerClock } from '../api/server-clock';
 import { createSession, type Session } from '../api/session';
@@ -25,6 +26,8 @@ export interface AppRuntime {
   session: Session;
   serverClock: ServerClock;
   connection: ConnectionMonitor;
+  /** Whether the server's latest response said that this app is below its minimum version. */
+  isUpdateRequired: StoreApi<boolean>;
   api: ApiClient;
   requestTracker: RequestTracker;
   /** Sign-out erases stored updates, so it flushes each of these first. */
@@ -36,7 +39,7 @@ export function createAppRuntime({ apiUrl, services }: Pick<AppRuntime, 'apiUrl'
   const serverClock = createServerClock(localStore);
 
   const queryClient = createQueryClient(services.errorReporter);
-  persistQueries(queryClient, localStore, Constants.expoConfig?.version ?? 'unversioned');
+  persistQueries(queryClient, localStore, `${APP_VERSION}+${services.appUpdater.bundleId}`);
   onlineManager.setEventListener((listener) => services.network.watchConnectivity(listener));
   focusManager.setEventListener(watchAppFocus);
 
@@ -52,7 +55,15 @@ export function createAppRuntime({ apiUrl, services }: Pick<AppRuntime, 'apiUrl'
 
   const session = createSession(services, eraseUserData);
   const connection = createConnectionMonitor(() => void refreshQueries(queryClient, []));
-  const api = createApiClient({ apiUrl, network: services.network, session, serverClock, connection });
+  const isUpdateRequired = createStore(() => false);
+  const api = createApiClient({
+    apiUrl,
+    network: services.network,
+    session,
+    serverClock,
+    isUpdateRequired,
+    connection,
+  });
   const requestTracker = new RequestTracker({ api, connection, localStore, serverClock });
   return {
     apiUrl,
@@ -61,6 +72,7 @@ export function createAppRuntime({ apiUrl, services }: Pick<AppRuntime, 'apiUrl'
     queryClient,
     session,
     serverClock,
+    isUpdateRequired,
     connection,
     api,
     requestTracker,

@@ -22,6 +22,7 @@ import {
   RideScene,
   SavedTripScene,
 } from './travel-scenes';
+import { UpdateScene } from './update-scene';
 
 const SCENE_WIDTH = 240;
 const SCENE_HEIGHT = 130;
@@ -43,6 +44,7 @@ const SCENES = {
   offline: OfflineScene,
   error: ErrorScene,
   notFound: NotFoundScene,
+  update: UpdateScene,
 };
 
 export type IllustrationName = keyof typeof SCENES;

@@ -51,6 +51,7 @@ export function createFakeDevice() {
     callMedia: new FakeCallMedia(),
     contacts: new FakeContacts(),
     notifications: new FakeNotifications(),
+    appUpdater: { bundleId: 'test', installUpdate: jest.fn<Promise<void>, []>().mockResolvedValue() },
     errorReporter: { reportError: jest.fn((error: unknown) => console.error(error)) },
   } satisfies DeviceServices;
 }

@@ -50,7 +50,12 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: {
     executionEnvironment: 'bare',
-    expoConfig: { scheme: 'campusride', version: '1.0.0', extra: { hasGoogleMapsApiKey: true } },
+    expoConfig: {
+      scheme: 'campusride',
+      ios: { appStoreUrl: 'https://store.example' },
+      android: { playStoreUrl: 'https://store.example' },
+      extra: { hasGoogleMapsApiKey: true },
+    },
   },
 }));
 
@@ -109,3 +114,11 @@ jest.mock('react-native-maps', () => {
   // A campus has hundreds of shapes, and a host component renders faster than the preset's `View`.
   return { __esModule: true, default: MapView, Marker: View, Polyline: 'Polyline', Polygon: 'Polygon', Circle: View };
 });
+
+jest.mock('expo-updates', () => ({
+  isEnabled: true,
+  updateId: null,
+  checkForUpdateAsync: jest.fn(),
+  fetchUpdateAsync: jest.fn(),
+  reloadAsync: jest.fn(),
+}));

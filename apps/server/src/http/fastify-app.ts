@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
+import { REQUIRED_APP_VERSION_HEADER } from '@campus-ride/domain/api/app-version';
 import { SERVER_TIME_HEADER } from '@campus-ride/domain/api/server-time';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import cors from '@fastify/cors';
@@ -48,7 +49,7 @@ export async function createFastifyApp({ config, clock, logger }: AppContext): P
     await app.register(cors, {
       origin: config.corsOrigins,
       methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-      exposedHeaders: [SERVER_TIME_HEADER],
+      exposedHeaders: [SERVER_TIME_HEADER, REQUIRED_APP_VERSION_HEADER],
     });
   }
   return app;

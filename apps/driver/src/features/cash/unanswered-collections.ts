@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { z } from 'zod';
 import { QUEUED_ACTIONS } from '../../runtime/queued-actions';
 
-const UNANSWERED_COLLECTIONS: StoredValue<CashCollection[]> = {
+export const UNANSWERED_COLLECTIONS: StoredValue<CashCollection[]> = {
   key: 'unansweredCashCollections',
   schema: z.array(cashCollectionSchema),
   defaultValue: [],

@@ -4,7 +4,7 @@ import type { CashCollection } from '@campus-ride/domain/dispatch/driver-state';
 import { z } from 'zod';
 import { useDriverState } from '../driver-state/use-driver-state';
 
-const POSTPONED_BOOKING_IDS: StoredValue<string[]> = {
+export const POSTPONED_BOOKING_IDS: StoredValue<string[]> = {
   key: 'postponedCashCollections',
   schema: z.array(z.string()),
   defaultValue: [],

@@ -13,6 +13,7 @@ import { DriverStateContext, useDriverState, useOptimisticState } from '../drive
 import { useDriverStateSync } from '../driver-state/use-driver-state-sync';
 import { useOfferAlert } from '../offers/use-offer-alert';
 import { usePositionReporting } from '../position/use-position-reporting';
+import { DriverUpdateScreen } from './driver-update-screen';
 import { ScreenWakeLock } from './screen-wake-lock';
 
 export function SignedInLayout(): ReactElement {
@@ -45,7 +46,7 @@ function DriverNavigator(): ReactElement {
 
   return (
     <>
-      <SignedInNavigator appName="driver" />
+      <SignedInNavigator appName="driver" updateScreen={<DriverUpdateScreen />} />
       {isOnDuty && <ScreenWakeLock />}
     </>
   );

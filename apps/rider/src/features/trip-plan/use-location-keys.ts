@@ -8,7 +8,7 @@ import { z } from 'zod';
 
 const MAX_RECENT_PIN_COUNT = 20;
 
-const RECENT_PINS: StoredValue<{ key: string; location: TripLocation }[]> = {
+export const RECENT_PINS: StoredValue<{ key: string; location: TripLocation }[]> = {
   key: 'tripPlan.recentPins',
   schema: z.array(z.object({ key: z.string(), location: tripLocationSchema })),
   defaultValue: [],

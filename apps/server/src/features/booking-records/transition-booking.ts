@@ -1,4 +1,3 @@
-import { endBookingCalls } from '../call-records/end-calls.ts';
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import { getNextStatus, type BookingEventType } from '@campus-ride/domain/bookings/booking-machine';
 import type { CancellationReason, MatchKind } from '@campus-ride/domain/bookings/schemas';
@@ -6,6 +5,7 @@ import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
+import { endBookingCalls } from '../call-records/end-calls.ts';
 import { buildCarPosition, findDriverPosition } from '../drivers/position-queries.ts';
 import { voidCharges } from './charges.ts';
 import { sendGuestSmsJob } from './job-definitions.ts';

@@ -1,7 +1,7 @@
-import { endCalls } from '../call-records/end-calls.ts';
 import type { CallEndReason } from '@campus-ride/domain/calls/schemas';
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
+import { endCalls } from '../call-records/end-calls.ts';
 import { recordMissedCall } from './missed-calls.ts';
 import { getCall } from './queries.ts';
 

@@ -1,5 +1,3 @@
-import { endDriverDuty } from '../driver-actions/driver-duty.ts';
-import { isActiveDriver } from '../drivers/queries.ts';
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { AccountDeletionRequest } from '@campus-ride/domain/profile/schemas';
 import type { CoreContext } from '../../context.ts';
@@ -9,7 +7,9 @@ import { getProfile, lockUser } from '../auth/queries.ts';
 import { eraseBookings } from '../booking-records/erase-user-data.ts';
 import { eraseCalls } from '../calls/erase-user-data.ts';
 import { eraseDebtReasons } from '../debt-records/erase-user-data.ts';
+import { endDriverDuty } from '../driver-actions/driver-duty.ts';
 import { eraseDriver } from '../drivers/erase-user-data.ts';
+import { isActiveDriver } from '../drivers/queries.ts';
 import { saveDriverPayoutPhone } from '../earnings/deleted-drivers.ts';
 import { eraseInviteNotifications } from '../group-records/erase-user-data.ts';
 import { eraseNotifications } from '../notifications/erase-user-data.ts';
