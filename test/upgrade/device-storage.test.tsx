@@ -5,7 +5,7 @@ import { HAS_STALE_PUSH_TOKEN } from '@campus-ride/client/session/use-push-unreg
 import { SAVE_DATA_SETTING } from '@campus-ride/client/settings/save-data-setting';
 import { UNANSWERED_COLLECTIONS } from '@campus-ride/driver/src/features/cash/unanswered-collections';
 import { POSTPONED_BOOKING_IDS } from '@campus-ride/driver/src/features/cash/use-cash-collections';
-import { DISMISSED_BOOKING_IDS } from '@campus-ride/driver/src/features/waypoints/cancellation-banner';
+import { DISMISSED_REMOVAL_IDS } from '@campus-ride/driver/src/features/waypoints/removal-banner';
 import { STORED_PAYMENT_CHOICE } from '@campus-ride/rider/src/features/payments/stored-payment-choice';
 import { PENDING_PHONE_CHANGE } from '@campus-ride/rider/src/features/profile/pending-phone-change';
 import { RECENT_PINS } from '@campus-ride/rider/src/features/trip-plan/use-location-keys';
@@ -41,7 +41,7 @@ describe('a value that release 1.0.0 stored', () => {
 
   test.each([
     CLOCK_OFFSET_MS,
-    DISMISSED_BOOKING_IDS,
+    DISMISSED_REMOVAL_IDS,
     HAS_PROMPTED,
     HAS_STALE_PUSH_TOKEN,
     PENDING_PHONE_CHANGE,

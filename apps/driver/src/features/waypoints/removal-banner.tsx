@@ -11,7 +11,7 @@ import { useEffect, type ReactElement } from 'react';
 import { z } from 'zod';
 import { useDriverState } from '../driver-state/use-driver-state';
 
-const DISMISSED_REMOVAL_IDS: StoredValue<string[]> = {
+export const DISMISSED_REMOVAL_IDS: StoredValue<string[]> = {
   key: 'dismissedCancellations',
   schema: z.array(z.string()),
   defaultValue: [],
