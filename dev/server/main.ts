@@ -8,7 +8,7 @@ import { getBooking } from '@campus-ride/server/features/booking-records/queries
 import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
 import { importCampus } from '@campus-ride/server/features/campuses/import-campus';
 import { MAX_USER_REQUESTS_PER_MINUTE } from '@campus-ride/server/http/register-request-rate-limit';
-import { createQueues } from '@campus-ride/server/jobs/start-workers';
+import { createQueues } from '@campus-ride/server/jobs/create-queues';
 import { startServer } from '@campus-ride/server/start-server';
 import { WORKERS } from '@campus-ride/server/workers';
 import { DRIVER_PORT, listNetworkAddresses, OUTBOX_PORT, RIDER_PORT, SERVER_PORT } from '../addresses.ts';

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { closeCoreContext, openCoreContext } from '@campus-ride/server/core-context';
 import { createLogger } from '@campus-ride/server/create-logger';
 import { importCampus } from '@campus-ride/server/features/campuses/import-campus';
-import { createQueues } from '@campus-ride/server/jobs/start-workers';
+import { createQueues } from '@campus-ride/server/jobs/create-queues';
 import { WORKERS } from '@campus-ride/server/workers';
 import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/postgres-server.ts';
 

@@ -3,7 +3,7 @@ import type { CoreContext } from '../context.ts';
 import { closeCoreContext, openCoreContext } from '../core-context.ts';
 import { createLogger } from '../create-logger.ts';
 import { checkDatabaseConnection } from '../database/check-database-connection.ts';
-import { createQueues } from '../jobs/start-workers.ts';
+import { createQueues } from '../jobs/create-queues.ts';
 import { loadEnvironmentFile } from '../load-environment-file.ts';
 import { WORKERS } from '../workers.ts';
 import { buildProgram } from './build-program.ts';

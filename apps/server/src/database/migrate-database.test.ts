@@ -3,7 +3,7 @@ import { createTestDatabase } from '@campus-ride/test-support/test-database';
 import { expect, onTestFinished, test } from 'vitest';
 import { closeCoreContext, openCoreContext } from '../core-context.ts';
 import { createLogger } from '../create-logger.ts';
-import { createQueues } from '../jobs/start-workers.ts';
+import { createQueues } from '../jobs/create-queues.ts';
 import { WORKERS } from '../workers.ts';
 import { connectDatabase } from './connect-database.ts';
 import { migrateDatabase } from './migrate-database.ts';
