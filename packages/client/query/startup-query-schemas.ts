@@ -1,9 +1,9 @@
-import { driverStateMigration, openBookingMigration } from './migrate-queries';
 import { bookingSchema } from '@campus-ride/domain/bookings/schemas';
 import { campusMapSchema, campusSchema } from '@campus-ride/domain/campuses/schemas';
 import { driverStateSchema } from '@campus-ride/domain/dispatch/driver-state';
 import { profileSchema } from '@campus-ride/domain/profile/schemas';
 import { z } from 'zod';
+import { driverStateMigration, openBookingMigration } from './migrate-queries';
 
 const openBookingSchema = openBookingMigration.pipe(bookingSchema);
 const bookingPageSchema = z.object({ items: z.array(openBookingSchema), nextCursor: z.string().nullable() });
@@ -15,8 +15,5 @@ export const STARTUP_QUERY_SCHEMAS = new Map<unknown, z.ZodType>([
   ['campusMaps', campusMapSchema],
   ['driverState', driverStateMigration.pipe(driverStateSchema)],
   ['bookingSnapshots', openBookingSchema],
-  [
-    'bookings',
-    z.object({ pages: z.array(bookingPageSchema), pageParams: z.array(z.string().nullable()) }),
-  ],
+  ['bookings', z.object({ pages: z.array(bookingPageSchema), pageParams: z.array(z.string().nullable()) })],
 ]);

@@ -32,7 +32,9 @@ export async function createQueues(jobQueue: PgBoss, workers: JobWorker[]): Prom
     const storedQueue = storedQueues.find(({ name }) => name === job.name);
     const policy = job.isSingleton ? 'short' : 'standard';
     if (storedQueue && storedQueue.policy !== policy) {
-      throw new Error(`queue ${job.name} cannot change its policy from ${storedQueue.policy} to ${policy}; rename the job`);
+      throw new Error(
+        `queue ${job.name} cannot change its policy from ${storedQueue.policy} to ${policy}; rename the job`,
+      );
     }
     if (!storedQueue) await jobQueue.createQueue(job.name, { policy });
 

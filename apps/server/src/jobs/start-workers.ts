@@ -1,6 +1,6 @@
-import { createQueues } from './create-queues.ts';
 import type { JobResult, JobWithMetadata, PgBoss } from 'pg-boss';
 import type { AppContext } from '../context.ts';
+import { createQueues } from './create-queues.ts';
 import type { JobWorker } from './job-worker.ts';
 
 const BATCH_SIZE = 10;

@@ -11,4 +11,3 @@ export async function clearMissedCalls(transaction: TransactionContext, bookingI
     .execute();
   for (const { calleeId } of calls) publishResourceChange(transaction, calleeId, 'missedCalls');
 }
-

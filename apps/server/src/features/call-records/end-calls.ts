@@ -1,8 +1,8 @@
-import { clearMissedCalls } from './clear-missed-calls.ts';
 import type { CallEndReason } from '@campus-ride/domain/calls/schemas';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { CallRow } from '../../database/tables/calls.ts';
 import { userMessageTopic } from '../../realtime/user-messages.ts';
+import { clearMissedCalls } from './clear-missed-calls.ts';
 
 // A decline or a ring timeout on one device must not end a call that was answered on another.
 const ENDABLE_STATUSES_BY_REASON: Record<CallEndReason, CallRow['status'][]> = {

@@ -9,10 +9,10 @@ import { enforceRateLimit, type RateLimit } from '../../rate-limits/consume-rate
 import { userMessageTopic } from '../../realtime/user-messages.ts';
 import { lockUser } from '../auth/queries.ts';
 import { getBooking, getPayerBooking } from '../booking-records/queries.ts';
+import { clearMissedCalls } from '../call-records/clear-missed-calls.ts';
 import { endCalls } from '../call-records/end-calls.ts';
 import { enqueuePush } from '../notifications/send-push.ts';
 import { endUnansweredCallJob } from './job-definitions.ts';
-import { clearMissedCalls } from '../call-records/clear-missed-calls.ts';
 import { buildCalleeTarget, findCall, getCallView, isRingingFor, listOpenCalls } from './queries.ts';
 
 const CALL_RATE_LIMIT: RateLimit = { name: 'calls', maxCount: 15, windowMs: 10 * MINUTE_MS };
