@@ -15,6 +15,8 @@ export default defineConfig({
     maxWorkers: Math.min(MAX_WORKER_COUNT, availableParallelism()),
     // Tests share no state through modules, and loading the server once per worker saves seconds per file.
     isolate: false,
+    // Node runs the source as it does in production.
+    experimental: { viteModuleRunner: false, nodeLoader: false },
     testTimeout: TIMEOUT_MS,
     hookTimeout: TIMEOUT_MS,
     expect: { poll: { timeout: POLL_TIMEOUT_MS } },
