@@ -92,8 +92,8 @@ test.describe('in Los Angeles time', () => {
     const rider = await createTestRider(app);
     await openRiderApp(page, rider, `${await buildOptionsPath(app)}&when=later`);
 
-    await page.getByLabel('Date', { exact: true }).fill('2027-01-18');
-    await page.getByLabel('Time', { exact: true }).fill('00:30');
+    await page.getByRole('radio', { name: 'Tomorrow' }).click();
+    await page.getByLabel('Exact time', { exact: true }).fill('00:30');
     await page.getByRole('button', { name: 'Set pickup time' }).click();
     await page.getByRole('button', { name: 'Book · GH₵8' }).click();
     await page.getByRole('heading', { name: 'Tomorrow, 12:30 am' }).waitFor();

@@ -2,6 +2,7 @@ import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
 import { openRiderApp } from '@campus-ride/test-support/browser/open-app';
 import { saveTestRoutine, setTestRoutineStatus } from '@campus-ride/test-support/routines';
+import { addTestClosure } from '@campus-ride/test-support/service-calendar';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { expect } from '@playwright/test';
 
@@ -33,4 +34,32 @@ test('routine-edit', async ({ app, page }) => {
   await openRiderApp(page, rider, `/routines/${routine.id}`);
   await expect(page.getByText('Save · GH₵7 a ride')).toBeVisible();
   await captureScreen(page, 'routine-edit');
+});
+
+test('routine-dates', async ({ app, page }) => {
+  const rider = await createTestRider(app);
+  await addTestClosure(app, '2027-01-15', '2027-01-16');
+  const routine = await saveTestRoutine(app, rider, { dropOff: 'Engineering' });
+  await openRiderApp(page, rider, `/routines/${routine.id}`);
+  await page.getByRole('button', { name: /See or skip dates/ }).click();
+  await page.getByRole('button', { name: 'Skip: Thu 14 Jan, 7:30 am' }).click();
+  await expect(page.getByText('Skipped')).toBeVisible();
+  await captureScreen(page, 'routine-dates');
+});
+
+test('routine-warnings', async ({ app, page }) => {
+  const rider = await createTestRider(app);
+  await saveTestRoutine(app, rider, { time: '10:00', paymentMethod: 'wallet' });
+  await openRiderApp(page, rider, '/rides?tab=routines');
+  await expect(page.getByText(/^Your wallet balance is too low/)).toBeVisible();
+  await captureScreen(page, 'routine-warnings');
+});
+
+test('routine-keep-ride', async ({ app, page }) => {
+  const rider = await createTestRider(app);
+  await saveTestRoutine(app, rider);
+  await openRiderApp(page, rider, '/rides?tab=routines');
+  await page.getByRole('switch').click();
+  await expect(page.getByRole('dialog', { name: 'Keep your booked ride?' })).toBeVisible();
+  await captureScreen(page, 'routine-keep-ride');
 });

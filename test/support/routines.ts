@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { saveRoutineEndpoint, setRoutineStatusEndpoint } from '@campus-ride/domain/routines/endpoints';
-import type { Routine, RoutineRequest, RoutineStatus } from '@campus-ride/domain/routines/schemas';
+import {
+  restoreRoutineRideEndpoint,
+  saveRoutineEndpoint,
+  setRoutineStatusEndpoint,
+  skipRoutineRideEndpoint,
+} from '@campus-ride/domain/routines/endpoints';
+import type { BookedRideAction, Routine, RoutineRequest, RoutineStatus } from '@campus-ride/domain/routines/schemas';
 import { buildTestTrip, type TestTripOptions } from './bookings.ts';
 import type { TestApp } from './create-test-app.ts';
 import type { TestUser } from './users.ts';
@@ -20,6 +25,19 @@ export async function saveTestRoutine(app: TestApp, rider: TestUser, options: Te
   });
 }
 
-export function setTestRoutineStatus(rider: TestUser, { id }: Pick<Routine, 'id'>, status: RoutineStatus) {
-  return rider.api.request(setRoutineStatusEndpoint, { params: { id }, body: { status } });
+export function setTestRoutineStatus(
+  rider: TestUser,
+  { id }: Pick<Routine, 'id'>,
+  status: RoutineStatus,
+  bookedRideAction: BookedRideAction = 'cancel',
+) {
+  return rider.api.request(setRoutineStatusEndpoint, { params: { id }, body: { status, bookedRideAction } });
+}
+
+export function skipTestRide(rider: TestUser, { id }: Pick<Routine, 'id'>, rideAt: string) {
+  return rider.api.request(skipRoutineRideEndpoint, { params: { id }, body: { rideAt } });
+}
+
+export function restoreTestRide(rider: TestUser, { id }: Pick<Routine, 'id'>, rideAt: string) {
+  return rider.api.request(restoreRoutineRideEndpoint, { params: { id }, body: { rideAt } });
 }

@@ -1,5 +1,6 @@
 import compress from '@fastify/compress';
 import type { AppContext } from './context.ts';
+import { registerAnnouncementRoutes } from './features/announcements/routes.ts';
 import { registerAuthRoutes } from './features/auth/routes.ts';
 import { registerBookingRoutes } from './features/bookings/routes.ts';
 import { registerCallRoutes } from './features/calls/routes.ts';
@@ -23,6 +24,7 @@ import { registerRideCheckRoutes } from './features/ride-checks/routes.ts';
 import { registerRideRoutes } from './features/rides/routes.ts';
 import { registerRoutineRoutes } from './features/routines/routes.ts';
 import { registerSavedTripRoutes } from './features/saved-trips/routes.ts';
+import { registerServiceCalendarRoutes } from './features/service-calendar/routes.ts';
 import { registerSmsRoutes } from './features/sms/routes.ts';
 import { registerSosRoutes } from './features/sos/routes.ts';
 import { registerTrackingRoutes } from './features/tracking/routes.ts';
@@ -40,6 +42,7 @@ import { registerPageAssetRoutes } from './pages/routes.ts';
 import { registerWebApp } from './web-apps/register-web-app.ts';
 
 const FEATURE_REGISTRARS: ((app: App, context: AppContext) => Promise<void> | void)[] = [
+  registerAnnouncementRoutes,
   registerAuthRoutes,
   registerBookingRoutes,
   registerCallRoutes,
@@ -64,6 +67,7 @@ const FEATURE_REGISTRARS: ((app: App, context: AppContext) => Promise<void> | vo
   registerRideRoutes,
   registerRoutineRoutes,
   registerSavedTripRoutes,
+  registerServiceCalendarRoutes,
   registerSmsRoutes,
   registerSosRoutes,
   registerTrackingRoutes,

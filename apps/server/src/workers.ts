@@ -1,5 +1,7 @@
+import { announcementWorkers } from './features/announcements/jobs.ts';
 import { authWorkers } from './features/auth/jobs.ts';
-import { bookingWorkers } from './features/bookings/jobs.ts';
+import { endStaleBookingsBefore } from './features/bookings/end-stale-bookings.ts';
+import { bookingWorkers, staleBookingWorker } from './features/bookings/jobs.ts';
 import { callWorkers } from './features/calls/jobs.ts';
 import { driverWorkers } from './features/drivers/jobs.ts';
 import { groupWorkers } from './features/groups/jobs.ts';
@@ -22,20 +24,22 @@ import { rateLimitWorkers } from './rate-limits/jobs.ts';
 import { retiredWorkers } from './retired-workers.ts';
 
 export const WORKERS: JobWorker[] = [
+  ...announcementWorkers,
   ...authWorkers,
-  ...bookingWorkers,
+  ...bookingWorkers.map(endStaleBookingsBefore),
+  staleBookingWorker,
   ...callWorkers,
   ...driverWorkers,
-  ...groupWorkers,
+  ...groupWorkers.map(endStaleBookingsBefore),
   ...incidentWorkers,
   ...idempotencyWorkers,
   ...notificationWorkers,
-  ...offerWorkers,
+  ...offerWorkers.map(endStaleBookingsBefore),
   ...paymentWorkers,
   ...payoutWorkers,
   ...rankingWorkers,
   ...rideCheckWorkers,
-  ...rideMonitoringWorkers,
+  ...rideMonitoringWorkers.map(endStaleBookingsBefore),
   ...rideWorkers,
   ...routineWorkers,
   ...smsWorkers,

@@ -5,6 +5,8 @@ import { MAX_WAYPOINT_DISTANCE_METERS } from '@campus-ride/domain/drivers/action
 import { MAX_PIN_COUNT } from '@campus-ride/domain/pins/schemas';
 import { MAX_ROUTINE_COUNT } from '@campus-ride/domain/routines/schemas';
 import { MAX_SAVED_TRIP_COUNT } from '@campus-ride/domain/saved-trips/schemas';
+import { listNearestFreeTimes } from '@campus-ride/domain/service-calendar/alternative-times';
+import { formatDateAndTime, formatTime } from '@campus-ride/domain/time/campus-time';
 import { formatRetryDelay } from './format-retry-delay';
 
 export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorDetails) => string)> = {
@@ -49,6 +51,10 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
   FARE_CHANGED: 'The fare has changed. Check the new amount before you continue.',
   PICKUP_TOO_SOON: 'Choose a time at least 30 minutes from now.',
   PICKUP_TOO_FAR_AHEAD: 'You can book up to 14 days ahead.',
+  SERVICE_CLOSED: ({ opensAtMs }) =>
+    `Campus Ride is closed at that time. ${opensAtMs ? `It opens ${formatDateAndTime(opensAtMs)}.` : 'Choose another.'}`,
+  PICKUP_TIME_FULL: (details) =>
+    `That time is full. Try ${listNearestFreeTimes(details).map(formatTime).join(' or ') || 'another'}.`,
   RIDE_IN_PROGRESS: 'You already have a ride in progress. Finish or cancel it first.',
   PICKUP_TIME_CONFLICT: 'You have another pickup within 15 minutes of this one.',
   GUEST_BOOKING_LIMIT_REACHED:
@@ -61,6 +67,7 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
   GROUP_ALREADY_DISPATCHED: 'We’re already getting a car for this group, so you can’t leave it now.',
   SAVED_TRIP_LIMIT_REACHED: `You have ${MAX_SAVED_TRIP_COUNT} saved trips. Delete one to save another.`,
   ROUTINE_LIMIT_REACHED: `You have ${MAX_ROUTINE_COUNT} routines. Delete one to add another.`,
+  ROUTINE_RIDE_BOOKED: 'This routine has a booked ride. Choose whether to keep it.',
   ROUTINE_HAS_NO_OCCURRENCE: 'This routine has no rides before its end date. Choose a later end date.',
 
   DRIVER_HAS_ACTIVE_RIDE: 'Finish your trips before going off duty.',

@@ -24,6 +24,7 @@ export function openTarget(target: NotificationTarget): void {
       return router.navigate('/debts');
     case 'driverBalance':
       return router.navigate('/balance');
+    case 'home':
     case 'drive':
       return router.dismissTo('/');
   }

@@ -69,6 +69,9 @@ const cancellationReasonSchema = z.enum([
   'groupUnconfirmed',
   'earlierRide',
   'routineChanged',
+  'closure',
+  /** Its pickup was an hour overdue, as after an outage. */
+  'expired',
   'accountDeleted',
   'operator',
 ]);

@@ -37,6 +37,7 @@ export const notificationTargetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('groupInvite'), id: idSchema }),
   z.object({ type: z.literal('routines') }),
   z.object({ type: z.literal('wallet') }),
+  z.object({ type: z.literal('home') }),
   z.object({ type: z.literal('drive') }),
   z.object({ type: z.literal('debts') }),
   z.object({ type: z.literal('driverBalance') }),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { emptyResponseSchema, idParamsSchema, timestampSchema, type Endpoint } from '../api/endpoint.ts';
-import { routineRequestSchema, routineSchema, routineStatusSchema } from './schemas.ts';
+import { bookedRideActionSchema, routineRequestSchema, routineSchema, routineStatusSchema } from './schemas.ts';
 
 /** The caller's routines on every campus, by time of day. */
 export const listRoutinesEndpoint = {
@@ -19,14 +19,25 @@ export const saveRoutineEndpoint = {
 export const setRoutineStatusEndpoint = {
   method: 'PUT',
   url: '/api/routines/:id/status',
-  schema: { params: idParamsSchema, body: z.object({ status: routineStatusSchema }), response: { 200: routineSchema } },
+  schema: {
+    params: idParamsSchema,
+    body: z.object({ status: routineStatusSchema, bookedRideAction: bookedRideActionSchema.optional() }),
+    response: { 200: routineSchema },
+  },
 } as const satisfies Endpoint;
 
-/** `rideAt` is the `nextRideAt` that the rider was shown, so a replay skips no further ride. */
+/** `rideAt` names one of the routine's `dates`. A booked ride is cancelled. */
 export const skipRoutineRideEndpoint = {
   method: 'POST',
   url: '/api/routines/:id/skip',
   schema: { params: idParamsSchema, body: z.object({ rideAt: timestampSchema }), response: { 200: routineSchema } },
+} as const satisfies Endpoint;
+
+/** Undoes a skip, or retries a date that is `notBooked`. */
+export const restoreRoutineRideEndpoint = {
+  method: 'POST',
+  url: '/api/routines/:id/restore',
+  schema: skipRoutineRideEndpoint.schema,
 } as const satisfies Endpoint;
 
 export const deleteRoutineEndpoint = {

@@ -1,27 +1,25 @@
-import { convertToCampusTime } from '../time/campus-time.ts';
-import { DAYS_PER_WEEK, type RoutineSchedule } from './schemas.ts';
+import { getIsoWeekday, setTimeOfDay, type TimeRange } from '../time/calendar-dates.ts';
+import { convertToCampusTime, type Instant } from '../time/campus-time.ts';
+import { addMilliseconds, DAY_MS } from '../time/durations.ts';
+import type { RoutineSchedule } from './schemas.ts';
 
 /** Formats the campus date of `rideAt` as `YYYY-MM-DD`. */
 export function formatOccurrenceDate(rideAt: Date): string {
   return convertToCampusTime(rideAt).format('YYYY-MM-DD');
 }
 
+/** Returns the pickup time of `schedule` on the campus date of `day`, or null if it has none then. */
+export function findOccurrenceOnDate(schedule: RoutineSchedule, day: Instant): Date | null {
+  const rideAt = setTimeOfDay(day, schedule.time);
+  const hasEnded = schedule.endDate !== null && formatOccurrenceDate(rideAt) > schedule.endDate;
+  return !hasEnded && schedule.weekdays.includes(getIsoWeekday(rideAt)) ? rideAt : null;
+}
+
 /** Lists the pickup times of `schedule` from `range.from` to `range.to`, both inclusive, in order. */
-export function listOccurrences(schedule: RoutineSchedule, range: { from: Date; to: Date }): Date[] {
+export function listOccurrences(schedule: RoutineSchedule, range: TimeRange): Date[] {
   const occurrences: Date[] = [];
-  const firstDate = formatOccurrenceDate(range.from);
-
-  for (
-    let day = convertToCampusTime(`${firstDate}T${schedule.time}Z`);
-    !day.isAfter(range.to);
-    day = day.add(1, 'day')
-  ) {
-    const rideAt = day.toDate();
-    if (schedule.endDate !== null && formatOccurrenceDate(rideAt) > schedule.endDate) break;
-
-    // dayjs numbers Sunday as 0.
-    const isoWeekday = day.day() || DAYS_PER_WEEK;
-    if (rideAt >= range.from && schedule.weekdays.includes(isoWeekday)) occurrences.push(rideAt);
+  for (let time = setTimeOfDay(range.from, schedule.time); time <= range.to; time = addMilliseconds(time, DAY_MS)) {
+    if (time >= range.from && findOccurrenceOnDate(schedule, time)) occurrences.push(time);
   }
   return occurrences;
 }

@@ -14,6 +14,8 @@ export const userResourceSchema = z.enum([
   'passes',
   'payments',
   'routines',
+  'serviceCalendar',
+  'announcements',
   'groupInvites',
   'missedCalls',
   'sos',

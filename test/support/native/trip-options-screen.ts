@@ -32,7 +32,7 @@ export async function selectPaymentMethod(method: 'Wallet' | 'Cash' | 'Pass') {
 /** Opens the book-ahead sheet and selects `localDateTime`, without confirming it. */
 export async function enterPickupTime(localDateTime: string, deviceTimeZone?: string) {
   await pressButton(/^Pickup time:/);
-  await pickDateTime('Time', localDateTime, deviceTimeZone);
+  await pickDateTime('Exact time', localDateTime, deviceTimeZone);
 }
 
 /** Opens the guest sheet and fills it in, without confirming it. */

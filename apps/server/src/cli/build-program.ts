@@ -1,6 +1,8 @@
 import { Command } from 'commander';
+import { addAnnouncementCommands } from './announcement-commands.ts';
 import { addBookingCommands } from './booking-commands.ts';
 import { addCampusCommands } from './campus-commands.ts';
+import { addClosureCommands } from './closure-commands.ts';
 import { addDebtCommands } from './debt-commands.ts';
 import { addDriverCommands } from './driver-commands.ts';
 import { addLedgerCommands } from './ledger-commands.ts';
@@ -11,6 +13,7 @@ import { addRefundCommands } from './refund-commands.ts';
 import { addReportCommands } from './report-commands.ts';
 import { addRouteCommands } from './route-commands.ts';
 import type { RunWithContext } from './run-with-context.ts';
+import { addServiceSettingsCommands } from './service-settings-commands.ts';
 import { addSosCommands } from './sos-commands.ts';
 import { addStatementCommands } from './statement-commands.ts';
 import { addUserCommands } from './user-commands.ts';
@@ -18,7 +21,11 @@ import { addUserCommands } from './user-commands.ts';
 export function buildProgram(runWithContext: RunWithContext): Command {
   const program = new Command('npm run operator --').description('Operates Campus Ride.').exitOverride();
 
-  addCampusCommands(program.command('campus').description('check and import campuses'), runWithContext);
+  const campusGroup = program.command('campus').description('import campuses, and set their hours and capacity');
+  addCampusCommands(campusGroup, runWithContext);
+  addServiceSettingsCommands(campusGroup, runWithContext);
+  addClosureCommands(program.command('closure').description('close a campus for a period'), runWithContext);
+  addAnnouncementCommands(program.command('announcement').description('show messages in the apps'), runWithContext);
   addRouteCommands(program.command('route').description('route on a map file'));
 
   const driverGroup = program.command('driver').description('register, suspend and pay drivers');

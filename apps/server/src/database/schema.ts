@@ -18,6 +18,7 @@ import type { RideTables } from './tables/rides.ts';
 import type { RoadClosureTables } from './tables/road-closures.ts';
 import type { RoutineTables } from './tables/routines.ts';
 import type { SavedTripTables } from './tables/saved-trips.ts';
+import type { ServiceCalendarTables } from './tables/service-calendar.ts';
 import type { SmsTables } from './tables/sms.ts';
 import type { SosTables } from './tables/sos.ts';
 import type { TrackingTables } from './tables/tracking.ts';
@@ -44,6 +45,7 @@ export interface Tables
     RoadClosureTables,
     RoutineTables,
     SavedTripTables,
+    ServiceCalendarTables,
     SmsTables,
     SosTables,
     TrackingTables,

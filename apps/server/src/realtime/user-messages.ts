@@ -9,3 +9,11 @@ export const userMessageTopic = defineTopic('userMessage', userServerMessageSche
 export function publishResourceChange(transaction: TransactionContext, userId: string, resource: UserResource): void {
   transaction.publishAfterCommit(userMessageTopic, userId, { type: 'changed', resource });
 }
+
+/** Every `/user` socket also subscribes to this event id. */
+export const ALL_USERS_ID = 'all';
+
+/** Makes every open app refetch `resource`. It is for the operator's changes, which are rare. */
+export function broadcastResourceChange(transaction: TransactionContext, resource: UserResource): void {
+  publishResourceChange(transaction, ALL_USERS_ID, resource);
+}

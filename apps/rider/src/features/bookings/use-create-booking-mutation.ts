@@ -8,8 +8,8 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import type { z } from 'zod';
 import { applyBookingChange } from './booking-cache';
 
-// A refusal can mean that one of these inputs to local pricing is stale.
-const PRICING_RESOURCES = ['quotes', 'savedTrips', 'wallet', 'passes'];
+// A refusal can mean that one of these inputs to the booking form is stale.
+const FORM_RESOURCES = ['quotes', 'savedTrips', 'wallet', 'passes', 'serviceCalendar'];
 
 export type NewBooking = Omit<z.input<typeof bookingRequestSchema>, 'id'>;
 
@@ -23,7 +23,7 @@ export function useCreateBookingMutation(): UseMutationResult<Booking, Error, Ne
     onSuccess: (booking) => applyBookingChange(queryClient, booking),
     onError: async (error) => {
       if (!(error instanceof ApiError)) return;
-      await Promise.all(PRICING_RESOURCES.map((resource) => refreshQueries(queryClient, [resource])));
+      await Promise.all(FORM_RESOURCES.map((resource) => refreshQueries(queryClient, [resource])));
     },
   });
 }

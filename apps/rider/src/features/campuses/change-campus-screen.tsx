@@ -8,7 +8,8 @@ export function ChangeCampusScreen(): ReactElement {
     <CampusFormScreen
       heading={
         <FormHeading title="Your campus">
-          Your wallet goes with you. Passes work only on the campus where you bought them.
+          Your wallet goes with you. Passes work only on the campus where you bought them. Routines pause, and rides
+          that are already booked are kept.
         </FormHeading>
       }
       submitLabel="Save campus"

@@ -1,13 +1,12 @@
+import { AnnouncementBanners } from '@campus-ride/client/announcements/announcement-banners';
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { RiderSosButton } from '@campus-ride/client/sos/rider-sos-button';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Chip } from '@campus-ride/ui/components/buttons/chip';
-import { Banner } from '@campus-ride/ui/components/states/banner';
 import { MapSheetLayout } from '@campus-ride/ui/layout/map-sheet-layout';
 import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import { router } from 'expo-router';
-import CarFront from 'lucide-react-native/icons/car-front';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactElement } from 'react';
@@ -15,11 +14,11 @@ import { ActionItems } from '../action-items/action-items';
 import { findActiveBooking } from '../bookings/booking-phase';
 import { useBookingsQuery } from '../bookings/queries';
 import { useWalletQuery } from '../payments/wallet-queries';
-import { BOOK_AHEAD_HREF } from '../trip-plan/trip-params';
 import { ActiveRideCard } from './active-ride-card';
 import { Greeting } from './greeting';
 import { HomeMap } from './home-map';
 import { SavedTripShortcuts } from './saved-trip-shortcuts';
+import { ServiceStatusBanner } from './service-status-banner';
 import { UpcomingBookingBanner } from './upcoming-booking-banner';
 import { WhereToField } from './where-to-field';
 
@@ -43,14 +42,8 @@ export function HomeScreen(): ReactElement {
       <WhereToField />
       <ActionItems />
       <ConnectionBanner detail={activeBooking ? 'SOS still works by text.' : 'Reconnect to book.'} />
-      {carCount === 0 && !activeBooking && (
-        <Banner
-          icon={CarFront}
-          title="No drivers nearby"
-          message="Check again soon, or book ahead."
-          onPress={() => router.navigate(BOOK_AHEAD_HREF)}
-        />
-      )}
+      {!activeBooking && <ServiceStatusBanner hasNoDrivers={carCount === 0} />}
+      <AnnouncementBanners appName="rider" />
       {nextBooking && <UpcomingBookingBanner booking={nextBooking} />}
       {!activeBooking && <SavedTripShortcuts />}
     </MapSheetLayout>

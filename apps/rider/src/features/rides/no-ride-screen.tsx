@@ -34,6 +34,8 @@ const CANCELLATION_TEXTS: Record<OpenEnum<CancellationReason>, OutcomeText> = {
   breakdown: { title: 'Trip ended early', message: 'The car couldn’t finish the trip, so the ride is free.' },
   groupUnconfirmed: { title: 'Group ride cancelled', message: 'The new fare wasn’t confirmed in time.' },
   routineChanged: { title: 'Ride cancelled', message: 'Its routine was paused, changed or deleted.' },
+  closure: { title: 'Ride cancelled', message: 'A closure ruled out this pickup. Try another time.' },
+  expired: { title: 'Ride cancelled', message: 'Sorry, we couldn’t make this pickup.' },
   accountDeleted: { title: 'Ride cancelled', message: 'The person who booked it deleted their account.' },
   earlierRide: { title: 'Ride cancelled', message: 'Your earlier ride hadn’t ended by the pickup time.' },
   operator: { title: 'Ride ended', message: 'The campus operator ended this ride.' },

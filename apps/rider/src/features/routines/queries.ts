@@ -1,13 +1,17 @@
 import { refreshQueries } from '@campus-ride/client/query/refresh-queries';
+import { useUserMessages } from '@campus-ride/client/realtime/user-socket';
 import { useApi } from '@campus-ride/client/runtime/use-api';
+import type { EndpointInput } from '@campus-ride/domain/api/endpoint';
 import {
   deleteRoutineEndpoint,
   listRoutinesEndpoint,
+  restoreRoutineRideEndpoint,
   saveRoutineEndpoint,
   setRoutineStatusEndpoint,
   skipRoutineRideEndpoint,
 } from '@campus-ride/domain/routines/endpoints';
-import type { Routine, RoutineRequest, RoutineStatus } from '@campus-ride/domain/routines/schemas';
+import type { Routine, RoutineRequest } from '@campus-ride/domain/routines/schemas';
+import type { UserResource } from '@campus-ride/domain/user-socket/socket-messages';
 import {
   useMutation,
   useQuery,
@@ -19,9 +23,18 @@ import { BOOKING_LISTS_KEY } from '../bookings/booking-cache';
 
 const ROUTINES_KEY = ['routines'];
 
+// A routine's conflicts and its payment are derived from these.
+const SOURCE_RESOURCES: UserResource[] = ['bookings', 'wallet', 'passes', 'serviceCalendar'];
+
 export function useRoutinesQuery(): UseQueryResult<Routine[]> {
   const api = useApi();
-  return useQuery({ queryKey: ROUTINES_KEY, queryFn: () => api.request(listRoutinesEndpoint, {}) });
+  const queryClient = useQueryClient();
+  useUserMessages((message) => {
+    if (message.type === 'changed' && SOURCE_RESOURCES.includes(message.resource)) {
+      void refreshQueries(queryClient, ROUTINES_KEY);
+    }
+  });
+  return useQuery({ queryKey: ROUTINES_KEY, queryFn: () => api.request(listRoutinesEndpoint, {}), staleTime: 0 });
 }
 
 /** `mutationFn` resolves to the routine after the change, or to null once it is deleted. */
@@ -47,10 +60,12 @@ export function useSaveRoutineMutation(id: string): UseMutationResult<Routine, E
   return useRoutineMutation(id, (body: RoutineRequest) => api.request(saveRoutineEndpoint, { params: { id }, body }));
 }
 
-export function useSetRoutineStatusMutation(id: string): UseMutationResult<Routine, Error, RoutineStatus> {
+type StatusChange = EndpointInput<typeof setRoutineStatusEndpoint>['body'];
+
+export function useSetRoutineStatusMutation(id: string): UseMutationResult<Routine, Error, StatusChange> {
   const api = useApi();
-  return useRoutineMutation(id, (status: RoutineStatus) =>
-    api.request(setRoutineStatusEndpoint, { params: { id }, body: { status } }),
+  return useRoutineMutation(id, (body: StatusChange) =>
+    api.request(setRoutineStatusEndpoint, { params: { id }, body }),
   );
 }
 
@@ -58,6 +73,13 @@ export function useSkipRoutineRideMutation(id: string): UseMutationResult<Routin
   const api = useApi();
   return useRoutineMutation(id, (rideAt: string) =>
     api.request(skipRoutineRideEndpoint, { params: { id }, body: { rideAt } }),
+  );
+}
+
+export function useRestoreRoutineRideMutation(id: string): UseMutationResult<Routine, Error, string> {
+  const api = useApi();
+  return useRoutineMutation(id, (rideAt: string) =>
+    api.request(restoreRoutineRideEndpoint, { params: { id }, body: { rideAt } }),
   );
 }
 

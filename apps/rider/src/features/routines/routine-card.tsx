@@ -1,9 +1,8 @@
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import { formatRideOptions } from '@campus-ride/domain/fares/format-ride-options';
-import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { Routine } from '@campus-ride/domain/routines/schemas';
-import { formatDay, formatTime } from '@campus-ride/domain/time/campus-time';
+import { formatTime } from '@campus-ride/domain/time/campus-time';
 import { Card } from '@campus-ride/ui/components/containers/card';
 import { Divider } from '@campus-ride/ui/components/containers/divider';
 import { Switch } from '@campus-ride/ui/components/inputs/switch';
@@ -12,21 +11,17 @@ import { Text } from '@campus-ride/ui/components/text/text';
 import { RouteSummary } from '@campus-ride/ui/components/trips/route-summary';
 import { radius, spacing } from '@campus-ride/ui/theme/tokens';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { BookedRideDialog, listBookedRideTimes } from './booked-ride-dialog';
+import { describeNextRide, formatRoutinePrice, listRoutineNotices } from './describe-routine';
 import { useSetRoutineStatusMutation } from './queries';
-import { openRoutineEditor } from './routine-routes';
+import { openRoutineDates, openRoutineEditor } from './routine-routes';
 import { parseRoutineTime } from './routine-time';
 import { WeekdaySummary } from './weekdays';
 
 const SWITCH_CLEARANCE = 56;
-
-function describeNextRide({ status, nextRideAt }: Routine, now: Date): string {
-  if (status === 'paused') return 'Paused';
-  if (nextRideAt === null) return 'Ended';
-  const day = formatDay(nextRideAt, now);
-  return `Next ride ${day === 'Today' || day === 'Tomorrow' ? day.toLowerCase() : day}`;
-}
 
 interface RoutineCardProps {
   routine: Routine;
@@ -38,6 +33,7 @@ export function RoutineCard({ routine, now }: RoutineCardProps): ReactElement {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const statusMutation = useSetRoutineStatusMutation(id);
+  const bookedRideTimesMs = listBookedRideTimes(statusMutation.error);
   const name = `${formatTime(parseRoutineTime(routine.time))} routine to ${dropOff.name}`;
 
   return (
@@ -56,17 +52,33 @@ export function RoutineCard({ routine, now }: RoutineCardProps): ReactElement {
           accessibilityLabel={name}
           value={routine.status === 'active'}
           isDisabled={!isOnline || statusMutation.isPending}
-          onValueChange={(isActive) => statusMutation.mutate(isActive ? 'active' : 'paused')}
+          onValueChange={(isActive) => statusMutation.mutate({ status: isActive ? 'active' : 'paused' })}
         />
       </View>
-      {statusMutation.error && <Banner tone="danger" title={getErrorMessage(statusMutation.error)} />}
+      {bookedRideTimesMs.length > 0 ? (
+        <BookedRideDialog
+          change="Pause"
+          rideTimesMs={bookedRideTimesMs}
+          onSelect={(bookedRideAction) => statusMutation.mutate({ status: 'paused', bookedRideAction })}
+          onClose={statusMutation.reset}
+        />
+      ) : (
+        statusMutation.error && <Banner tone="danger" title={getErrorMessage(statusMutation.error)} />
+      )}
+      {listRoutineNotices(routine, now).map(({ subject, ...notice }) => (
+        <Banner
+          key={notice.message}
+          {...notice}
+          onPress={() => (subject === 'payment' ? router.navigate('/wallet') : openRoutineDates(id))}
+        />
+      ))}
     </View>
   );
 }
 
 function RoutineSummary({ routine, now }: RoutineCardProps): ReactElement {
-  const { pickup, dropOff, farePesewas } = routine;
-  const hasNextRide = routine.nextRideAt !== null;
+  const { pickup, dropOff, payment } = routine;
+  const hasNextRide = routine.status === 'active' && routine.nextRideAt !== null;
   const [clockTime, meridiem] = formatTime(parseRoutineTime(routine.time)).split(' ');
   const timeColor = hasNextRide ? 'text' : 'textSecondary';
   const summary = `${describeNextRide(routine, now)} · ${formatRideOptions(routine)}`;
@@ -86,11 +98,7 @@ function RoutineSummary({ routine, now }: RoutineCardProps): ReactElement {
       </View>
       <WeekdaySummary weekdays={routine.weekdays} isActive={hasNextRide} />
       <Divider />
-      <RouteSummary
-        pickupName={pickup.name}
-        dropOffName={dropOff.name}
-        dropOffDetail={farePesewas === null ? 'Unavailable' : formatCedis(farePesewas)}
-      />
+      <RouteSummary pickupName={pickup.name} dropOffName={dropOff.name} dropOffDetail={formatRoutinePrice(payment)} />
     </Card>
   );
 }

@@ -1,23 +1,40 @@
 import { listRoutinesEndpoint } from '@campus-ride/domain/routines/endpoints';
 import type { RoutineStatus } from '@campus-ride/domain/routines/schemas';
+import { createTestBooking } from '@campus-ride/test-support/bookings';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { pickDateTime } from '@campus-ride/test-support/native/date-time-picker';
 import { pressButton, pressControl } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { chooseLocation } from '@campus-ride/test-support/native/trip-plan-screens';
+import { advanceClockTo, fetchPickupTimes, TUESDAY_RIDE_AT } from '@campus-ride/test-support/routine-occurrences';
 import { saveTestRoutine, setTestRoutineStatus } from '@campus-ride/test-support/routines';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
+import { grantTestPass } from '@campus-ride/test-support/wallet';
 import { act, screen } from '@testing-library/react-native';
 import type * as Crypto from 'expo-crypto';
 
 const ROUTINE_ID = '6f1f2d3c-8a4b-4c5d-9e6f-7a8b9c0d1e2f';
 
-async function openRoutines(existingStatus: RoutineStatus | null = 'active') {
+async function openArrangedRoutines(arrange: (app: TestApp, rider: TestUser) => Promise<unknown>) {
   const app = await startTestApp();
   const rider = await createTestRider(app);
-  if (existingStatus) await setTestRoutineStatus(rider, await saveTestRoutine(app, rider), existingStatus);
+  await arrange(app, rider);
   const device = await renderRiderApp(app, { user: rider, path: '/rides?tab=routines' });
   return { rider, device };
+}
+
+function openRoutines(existingStatus: RoutineStatus | null = 'active') {
+  return openArrangedRoutines(async (app, rider) => {
+    if (existingStatus) await setTestRoutineStatus(rider, await saveTestRoutine(app, rider), existingStatus);
+  });
+}
+
+function openDispatchedRoutine() {
+  return openArrangedRoutines(async (app, rider) => {
+    await saveTestRoutine(app, rider);
+    await advanceClockTo(app, '2027-01-12T07:20Z');
+  });
 }
 
 async function openEditor() {
@@ -70,8 +87,48 @@ describe('the list', () => {
     await openRoutines();
 
     await pressControl('switch', '7:30 am routine to Main Library');
+    await pressButton('Pause and cancel the ride');
 
     expect(await screen.findByText('Paused · Shared · 1 seat')).toBeOnTheScreen();
+  });
+
+  test('shows the ride that stays booked when a routine is paused after dispatch', async () => {
+    await openDispatchedRoutine();
+
+    await pressControl('switch', '7:30 am routine to Main Library');
+
+    expect(await screen.findByRole('button', { name: 'Today, 7:30 am, This ride is still booked' })).toBeOnTheScreen();
+  });
+
+  test('shows a ride that clashes with another pickup', async () => {
+    await openArrangedRoutines(async (app, rider) => {
+      await createTestBooking(app, rider, { scheduledFor: '2027-01-12T07:40:00Z' });
+      await saveTestRoutine(app, rider);
+    });
+
+    expect(await screen.findByRole('button', { name: /^Tomorrow, 7:30 am, Clashes with/ })).toBeOnTheScreen();
+  });
+
+  test('shows a first ride that is too soon to book', async () => {
+    await openArrangedRoutines((app, rider) => saveTestRoutine(app, rider, { time: '10:00' }));
+
+    expect(await screen.findByRole('button', { name: /^Today, 10:00 am, Too soon to book/ })).toBeOnTheScreen();
+  });
+
+  test('shows no price for a routine that a pass covers', async () => {
+    await openArrangedRoutines(async (app, rider) => {
+      await grantTestPass(app, rider, { rideCount: 10 });
+      await saveTestRoutine(app, rider, { paymentMethod: 'pass' });
+    });
+
+    expect(await screen.findByText('Pass')).toBeOnTheScreen();
+    expect(screen.queryByText('GH₵7')).not.toBeOnTheScreen();
+  });
+
+  test('warns of an empty wallet', async () => {
+    await openArrangedRoutines((app, rider) => saveTestRoutine(app, rider, { paymentMethod: 'wallet' }));
+
+    expect(await screen.findByText(/^Your wallet balance is too low/)).toBeOnTheScreen();
   });
 
   test('resumes a routine', async () => {
@@ -146,13 +203,34 @@ describe('the editor', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
-  test('skips the next ride', async () => {
+  test('asks before a change loses the booked ride', async () => {
+    const { rider } = await openEditor();
+    await pressControl('checkbox', 'Tuesday');
+
+    await pressButton(/^Save/);
+    await screen.findByText(/^Tomorrow, 7:30 am is already booked/);
+    await pressButton('Save and keep the ride');
+
+    expect(await screen.findByText('Routine saved')).toBeOnTheScreen();
+    expect(await fetchPickupTimes(rider)).toEqual([TUESDAY_RIDE_AT]);
+  });
+
+  test('says that a dispatched ride stays as it was booked', async () => {
+    await openDispatchedRoutine();
+    await pressButton(/^Edit the 7:30 am routine/);
+    await pressButton('Add a seat');
+
+    await pressButton(/^Save/);
+
+    expect(await screen.findByText('Routine saved. Today, 7:30 am stays as it was booked.')).toBeOnTheScreen();
+  });
+
+  test('names the ride that a deletion cancels', async () => {
     await openEditor();
 
-    await pressButton('Skip the next ride');
-    await pressButton('Skip ride');
+    await pressButton('Delete this routine');
 
-    expect(await screen.findByText('Wed 13 Jan, 7:30 am')).toBeOnTheScreen();
+    expect(screen.getByText(/^Tomorrow, 7:30 am will be cancelled for free/)).toBeOnTheScreen();
   });
 
   test('deletes the routine', async () => {
@@ -162,5 +240,27 @@ describe('the editor', () => {
     await pressButton('Delete routine');
 
     expect(await screen.findByText('No routines yet')).toBeOnTheScreen();
+  });
+});
+
+describe('the dates', () => {
+  test('cancel a booked ride once its skip is confirmed', async () => {
+    const { rider } = await openEditor();
+    await pressButton(/See or skip dates/);
+
+    await pressButton('Skip: Tomorrow, 7:30 am');
+    await pressButton('Skip ride');
+
+    expect(await fetchPickupTimes(rider)).toEqual([]);
+  });
+
+  test('undo the skip of a later date', async () => {
+    await openEditor();
+    await pressButton(/See or skip dates/);
+    await pressButton('Skip: Fri 22 Jan, 7:30 am');
+
+    await pressButton('Undo: Fri 22 Jan, 7:30 am');
+
+    expect(await screen.findByRole('button', { name: 'Skip: Fri 22 Jan, 7:30 am' })).toBeEnabled();
   });
 });

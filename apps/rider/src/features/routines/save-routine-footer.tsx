@@ -1,12 +1,14 @@
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
+import { getRemainderMethod } from '@campus-ride/domain/fares/get-remainder-method';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import { ROUTINE_LEAD_TIME_MS } from '@campus-ride/domain/routines/schemas';
+import { ROUTINE_LEAD_TIME_MS, type BookedRideAction, type Routine } from '@campus-ride/domain/routines/schemas';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import type { ReactElement } from 'react';
 import { useQuoteQuery } from '../bookings/queries';
-import { priceTrip, type PaymentSources } from '../payments/price-trip';
+import { priceTrip, type PaymentSources, type TripPrice } from '../payments/price-trip';
+import { BookedRideDialog, listBookedRideTimes } from './booked-ride-dialog';
 import { useSaveRoutineMutation } from './queries';
 import type { RoutineSettings, RoutineTrip } from './use-routine-draft';
 
@@ -15,12 +17,16 @@ interface SaveRoutineFooterProps {
   trip: RoutineTrip;
   settings: RoutineSettings;
   sources: PaymentSources;
-  onSaved: () => void;
+  onSaved: (routine: Routine) => void;
 }
 
 function findDisabledReason({ weekdays }: RoutineSettings, isOnline: boolean): string | undefined {
   if (!isOnline) return 'You’re offline. Saving needs a connection.';
   return weekdays.length === 0 ? 'Choose at least one day.' : undefined;
+}
+
+function isBalanceTooLow({ choice, amountDuePesewas }: TripPrice, { wallet }: PaymentSources): boolean {
+  return getRemainderMethod(choice) === 'wallet' && wallet !== null && wallet.balancePesewas < amountDuePesewas;
 }
 
 export function SaveRoutineFooter({
@@ -35,15 +41,32 @@ export function SaveRoutineFooter({
   const saveMutation = useSaveRoutineMutation(routineId);
   const price = quote && priceTrip(quote.tariff, { ...settings, leadTimeMs: ROUTINE_LEAD_TIME_MS }, settings, sources);
   const error = saveMutation.error ?? quoteError;
+  const bookedRideTimesMs = listBookedRideTimes(error);
+
+  function saveRoutine(bookedRideAction?: BookedRideAction): void {
+    saveMutation.mutate({ ...settings, ...trip, bookedRideAction }, { onSuccess: onSaved });
+  }
 
   return (
     <>
-      {error && <Banner tone="danger" title={getErrorMessage(error)} />}
+      {bookedRideTimesMs.length > 0 ? (
+        <BookedRideDialog
+          change="Save"
+          rideTimesMs={bookedRideTimesMs}
+          onSelect={saveRoutine}
+          onClose={saveMutation.reset}
+        />
+      ) : (
+        error && <Banner tone="danger" title={getErrorMessage(error)} />
+      )}
+      {price && !error && isBalanceTooLow(price, sources) && (
+        <Banner tone="warning" title="Your wallet balance is too low. Top up, or you’ll pay in cash." />
+      )}
       <Button
         label={price ? `Save · ${formatCedis(price.amountDuePesewas)} a ride` : 'Save'}
         disabledReason={findDisabledReason(settings, isOnline)}
         isLoading={saveMutation.isPending}
-        onPress={() => saveMutation.mutate({ ...settings, ...trip }, { onSuccess: onSaved })}
+        onPress={() => saveRoutine()}
       />
     </>
   );

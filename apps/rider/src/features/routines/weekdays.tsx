@@ -1,3 +1,4 @@
+import { WEEKDAY_NAMES } from '@campus-ride/domain/time/calendar-dates';
 import { Touchable } from '@campus-ride/ui/components/buttons/touchable';
 import { Text } from '@campus-ride/ui/components/text/text';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
@@ -8,10 +9,7 @@ import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'].map((name, index) => ({
-  name,
-  isoWeekday: index + 1,
-}));
+const WEEKDAYS = WEEKDAY_NAMES.map((name, index) => ({ name, isoWeekday: index + 1 }));
 
 const MIN_TOUCH_TARGET_WIDTH = 44;
 

@@ -17,7 +17,7 @@ import { openBooking } from '../bookings/booking-routes';
 import { useCreateBookingMutation, type NewBooking } from '../bookings/use-create-booking-mutation';
 import { DisplacedChargesBanner } from '../payments/displaced-charges-banner';
 import type { TripPrice } from '../payments/price-trip';
-import { BookingWindowBanner } from './booking-window-banner';
+import { PickupTimeBanner } from './pickup-time-banner';
 import { priceDraft, type BookingDraft } from './use-booking-draft';
 
 export function BookingFooter({ draft, tariff }: { draft: BookingDraft; tariff: Tariff }): ReactElement {
@@ -27,7 +27,7 @@ export function BookingFooter({ draft, tariff }: { draft: BookingDraft; tariff: 
   const [submittedChoicesHash, setSubmittedChoicesHash] = useState<string>();
   const price = priceDraft(tariff, draft);
   const amountDue = formatCedis(price.amountDuePesewas);
-  const isBlocked = !isOnline || draft.windowError !== null;
+  const isBlocked = !isOnline || draft.pickupTimeRefusal !== null;
   const isErrorShown = bookingMutation.isError && !isBlocked && submittedChoicesHash === hashChoices(draft);
   // After a success, the screen still receives taps while it closes.
   const isSubmitting = bookingMutation.isPending || bookingMutation.isSuccess;
@@ -50,7 +50,7 @@ export function BookingFooter({ draft, tariff }: { draft: BookingDraft; tariff: 
   return (
     <>
       <ConnectionBanner detail="Reconnect to book." />
-      {draft.windowError && <BookingWindowBanner error={draft.windowError} />}
+      {draft.pickupTimeRefusal && <PickupTimeBanner draft={draft} refusal={draft.pickupTimeRefusal} />}
       {isErrorShown && <BookingErrorBanner error={bookingMutation.error} request={bookingMutation.variables} />}
       {!isSubmitting && <DisplacedChargesBanner charges={price.displacedCharges} />}
       <Button

@@ -13,7 +13,9 @@ interface PickupTimeChipProps {
 }
 
 export function PickupTimeChip({ draft, tariff, isInitiallyOpen }: PickupTimeChipProps): ReactElement {
-  const [isSheetOpen, setIsSheetOpen] = useState(isInitiallyOpen && draft.scheduledFor === null);
+  const [sheetOpener, setSheetOpener] = useState<'later' | 'chip' | null>(
+    isInitiallyOpen && draft.scheduledFor === null ? 'later' : null,
+  );
   const label = draft.scheduledFor ? formatDayAndTime(draft.scheduledFor, draft.now) : 'Now';
 
   return (
@@ -23,9 +25,16 @@ export function PickupTimeChip({ draft, tariff, isInitiallyOpen }: PickupTimeChi
         label={label}
         accessibilityLabel={`Pickup time: ${label}`}
         hasChevron
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => setSheetOpener('chip')}
       />
-      {isSheetOpen && <PickupTimeSheet draft={draft} tariff={tariff} onClose={() => setIsSheetOpen(false)} />}
+      {sheetOpener && (
+        <PickupTimeSheet
+          draft={draft}
+          tariff={tariff}
+          isBookingAhead={sheetOpener === 'later'}
+          onClose={() => setSheetOpener(null)}
+        />
+      )}
     </>
   );
 }

@@ -1,31 +1,37 @@
-import { MAX_LEAD_TIME_MS, MIN_LEAD_TIME_MS } from '@campus-ride/domain/bookings/booking-window';
 import type { Tariff } from '@campus-ride/domain/fares/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import { formatDayAndTime, convertToCampusTime } from '@campus-ride/domain/time/campus-time';
-import { MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { findPickupTimeRefusal } from '@campus-ride/domain/service-calendar/alternative-times';
+import { getSlotStart } from '@campus-ride/domain/service-calendar/slots';
+import { addMilliseconds, HOUR_MS } from '@campus-ride/domain/time/durations';
 import { Button } from '@campus-ride/ui/components/buttons/button';
+import { ButtonRow } from '@campus-ride/ui/components/buttons/button-row';
 import { DateTimeField } from '@campus-ride/ui/components/inputs/date-time-field';
-import { Banner } from '@campus-ride/ui/components/states/banner';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
-import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { formatLeadTime } from '../bookings/format-lead-time';
-import { BookingWindowBanner } from './booking-window-banner';
-import { priceDraft, type BookingDraft } from './use-booking-draft';
-
-const SUGGESTION_STEP_MS = 15 * MINUTE_MS;
-// The suggested time must stay valid while the rider finishes the booking.
-const SUGGESTION_MARGIN_MS = 5 * MINUTE_MS;
+import { usePickupAvailability } from '../service-calendar/queries';
+import { suggestPickupTime } from '../service-calendar/suggest-pickup-time';
+import { PickupDayRow } from './pickup-day-row';
+import { PickupTimeBanner } from './pickup-time-banner';
+import { PickupTimeGrid } from './pickup-time-grid';
+import type { BookingDraft } from './use-booking-draft';
 
 interface PickupTimeSheetProps {
   draft: BookingDraft;
   tariff: Tariff;
+  /** The rider asked for a later ride, so dismissing the sheet keeps the suggested time and not a ride now. */
+  isBookingAhead: boolean;
   onClose: () => void;
 }
 
-export function PickupTimeSheet({ draft, tariff, onClose }: PickupTimeSheetProps): ReactElement {
-  const { now, windowError } = draft;
-  const value = draft.scheduledFor ?? suggestPickupTime(now);
+export function PickupTimeSheet({ draft, tariff, isBookingAhead, onClose }: PickupTimeSheetProps): ReactElement {
+  const { now } = draft;
+  const availability = usePickupAvailability({ isScheduling: true });
+  const value =
+    draft.scheduledFor ?? suggestPickupTime(availability, now) ?? getSlotStart(addMilliseconds(now, HOUR_MS));
+  const refusal = findPickupTimeRefusal(availability, value, now);
 
   function setPickupTime(scheduledFor: Date | null): void {
     draft.updateOptions({ scheduledFor });
@@ -39,49 +45,36 @@ export function PickupTimeSheet({ draft, tariff, onClose }: PickupTimeSheetProps
   return (
     <ModalSheet
       title="Book ahead"
-      message={`${formatDayAndTime(value, now)} · Ghana time`}
-      onClose={onClose}
+      onClose={isBookingAhead ? (): void => confirmPickupTime(value) : onClose}
       footer={
         <>
-          <Button label="Set pickup time" isDisabled={windowError !== null} onPress={() => confirmPickupTime(value)} />
-          <Button label="Ride now" variant="text" onPress={() => confirmPickupTime(null)} />
+          {refusal && <PickupTimeBanner draft={{ ...draft, scheduledFor: value }} refusal={refusal} />}
+          <ButtonRow>
+            <Button label="Ride now" variant="secondary" onPress={() => confirmPickupTime(null)} />
+            <Button label="Set pickup time" isDisabled={refusal !== null} onPress={() => confirmPickupTime(value)} />
+          </ButtonRow>
         </>
       }
     >
-      <DateTimeField
-        label="Date"
-        mode="date"
+      <PickupDayRow value={value} availability={availability} now={now} onChange={setPickupTime} />
+      <PickupTimeGrid
         value={value}
-        minimumDate={convertToCampusTime(now).startOf('day').toDate()}
-        maximumDate={convertToCampusTime(now).add(MAX_LEAD_TIME_MS, 'ms').endOf('day').toDate()}
+        availability={availability}
+        draft={draft}
+        tariff={tariff}
         onChange={setPickupTime}
       />
-      <DateTimeField label="Time" mode="time" value={value} onChange={setPickupTime} />
-      {windowError ? (
-        <BookingWindowBanner error={windowError} />
-      ) : (
-        <DiscountBanner draft={{ ...draft, scheduledFor: value }} tariff={tariff} />
-      )}
+      <View>
+        <DateTimeField label="Exact time" mode="time" value={value} onChange={setPickupTime} />
+        <Text variant="caption" color="textSecondary">
+          Ghana time. {describeDiscount(tariff)}
+        </Text>
+      </View>
     </ModalSheet>
   );
 }
 
-function suggestPickupTime(now: Date): Date {
-  const earliestTimeMs = now.getTime() + MIN_LEAD_TIME_MS + SUGGESTION_MARGIN_MS;
-  return new Date(Math.ceil(earliestTimeMs / SUGGESTION_STEP_MS) * SUGGESTION_STEP_MS);
-}
-
-function DiscountBanner({ draft, tariff }: Omit<PickupTimeSheetProps, 'onClose'>): ReactElement | null {
-  if (tariff.discountedPesewas >= tariff.sharedSoloPesewas) return null;
-
-  const discountedFare = formatCedis(tariff.discountedPesewas);
-  if (priceDraft(tariff, draft).fare.discountKind === 'advance') {
-    return <Banner tone="primary" icon={Tag} title={`At this time your shared seat costs ${discountedFare}`} />;
-  }
-  return (
-    <Banner
-      icon={Tag}
-      title={`Book ${formatLeadTime(tariff.advanceDiscountMinutes)} ahead and one shared seat costs ${discountedFare}`}
-    />
-  );
+function describeDiscount({ discountedPesewas, sharedSoloPesewas, advanceDiscountMinutes }: Tariff): string | null {
+  if (discountedPesewas >= sharedSoloPesewas) return null;
+  return `Book ${formatLeadTime(advanceDiscountMinutes)} ahead and one shared seat costs ${formatCedis(discountedPesewas)}.`;
 }

@@ -1,16 +1,15 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
-import {
-  calculateLeadTimeMs,
-  findBookingWindowError,
-  type BookingWindowError,
-} from '@campus-ride/domain/bookings/booking-window';
+import type { ApiError } from '@campus-ride/domain/api/api-error';
+import { calculateLeadTimeMs } from '@campus-ride/domain/bookings/booking-window';
 import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
 import type { PaymentChoice, Tariff } from '@campus-ride/domain/fares/schemas';
+import { findPickupTimeRefusal } from '@campus-ride/domain/service-calendar/alternative-times';
 import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { preferPass, priceTrip, type PaymentSources, type TripPrice } from '../payments/price-trip';
 import { STORED_PAYMENT_CHOICE } from '../payments/stored-payment-choice';
+import { usePickupAvailability } from '../service-calendar/queries';
 import { usePaymentSources } from '../wallet/use-payment-sources';
 import { useDraftOptions, type DraftOptions } from './use-draft-options';
 
@@ -25,7 +24,7 @@ export interface BookingDraft extends DraftTrip, DraftOptions {
   isGroup: boolean;
   campusId: string;
   now: Date;
-  windowError: BookingWindowError | null;
+  pickupTimeRefusal: ApiError | null;
   paymentChoice: PaymentChoice;
   paymentSources: PaymentSources;
   updateOptions: (changes: Partial<DraftOptions>) => void;
@@ -40,6 +39,7 @@ export function useBookingDraft(trip: DraftTrip, initialOptions: DraftOptions): 
   const isGroup = invitees.length > 0;
   // A scheduled pickup can lose its discount, or leave the booking window, while the screen is open.
   const now = useServerTime(scheduledFor ? SECOND_MS : MINUTE_MS);
+  const availability = usePickupAvailability({ isScheduling: scheduledFor !== null });
   const paymentSources = usePaymentSources({ campusId, pickupAt: scheduledFor ?? now, isForGuest: guest !== null });
 
   function setPaymentChoice(choice: PaymentChoice): void {
@@ -54,7 +54,7 @@ export function useBookingDraft(trip: DraftTrip, initialOptions: DraftOptions): 
     isGroup,
     campusId,
     now,
-    windowError: scheduledFor && findBookingWindowError(scheduledFor, now),
+    pickupTimeRefusal: findPickupTimeRefusal(availability, scheduledFor, now),
     paymentChoice: options.hasChosenPayment ? storedChoice : preferPass(storedChoice),
     paymentSources,
     updateOptions,

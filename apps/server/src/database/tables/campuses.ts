@@ -1,4 +1,5 @@
 import type { BandFares, Boundary, FareBand, MapRoad, StopCategory } from '@campus-ride/domain/campuses/schemas';
+import type { ServicePeriod } from '@campus-ride/domain/service-calendar/schemas';
 import type { Generated, JSONColumnType } from 'kysely';
 import type { RoadNetwork } from '../../features/routing/road-network.ts';
 
@@ -12,6 +13,9 @@ interface CampusesTable {
   shortMaxMeters: number;
   maxDetourSeconds: number;
   advanceDiscountMinutes: number;
+  serviceHours: JSONColumnType<ServicePeriod[], string | undefined>;
+  /** Scheduled pickups for each slot. Null selects the default, which follows the number of drivers. */
+  pickupCapacity: number | null;
   operatorSmsNumber: string;
   offCampusSeatPricePesewas: number;
   offCampusMinSeatCount: number;

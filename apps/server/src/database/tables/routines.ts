@@ -27,6 +27,8 @@ export interface RoutineOccurrenceRow {
   /** `skipped` by the rider, or `failed` because the booking was refused. */
   outcome: 'booked' | 'skipped' | 'failed';
   bookingId: string | null;
+  /** When the date was first booked. A later booking of the date measures its discount from this time. */
+  requestedAt: Date | null;
 }
 
 export interface RoutineTables {

@@ -2,6 +2,7 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { UserRow } from '../../database/tables/auth.ts';
+import type { BookingRow } from '../../database/tables/bookings.ts';
 import { getPickupTime, isInProgress } from '../booking-records/booking-times.ts';
 import { listOpenBookings } from '../booking-records/queries.ts';
 
@@ -13,6 +14,21 @@ export function assertCanBook(user: UserRow): void {
   if (user.suspendedAt) throw new ApiError('ACCOUNT_SUSPENDED', `user ${user.id} is suspended`);
   // The driver needs a name to find the passenger.
   if (user.name === null) throw new ApiError('PROFILE_INCOMPLETE', `user ${user.id} has no name`);
+}
+
+export function arePickupsTooClose(first: Date, second: Date): boolean {
+  return Math.abs(first.getTime() - second.getTime()) < MIN_PICKUP_INTERVAL_MS;
+}
+
+/** A booking for a guest never conflicts, because its payer does not ride. */
+export function findPickupTimeConflict(openBookings: BookingRow[], pickupAt: Date): ApiError | null {
+  const conflictingBooking = openBookings.find(
+    (booking) => booking.guestPhone === null && arePickupsTooClose(getPickupTime(booking), pickupAt),
+  );
+  if (!conflictingBooking) return null;
+
+  const message = `pickup is within ${MIN_PICKUP_INTERVAL_MS} ms of booking ${conflictingBooking.id}`;
+  return new ApiError('PICKUP_TIME_CONFLICT', message);
 }
 
 /** Checks that the user can be a passenger at `scheduledFor`, or now if it is null. Call it under `lockUser`. */
@@ -32,16 +48,8 @@ export async function assertNoOverlap(
     throw new ApiError('RIDE_IN_PROGRESS', `user ${userId} already has a booking in progress`);
   }
 
-  const pickupTimeMs = (scheduledFor ?? transaction.now).getTime();
-  const conflictingBooking = ownBookings.find(
-    (booking) => Math.abs(getPickupTime(booking).getTime() - pickupTimeMs) < MIN_PICKUP_INTERVAL_MS,
-  );
-  if (conflictingBooking) {
-    throw new ApiError(
-      'PICKUP_TIME_CONFLICT',
-      `pickup is within ${MIN_PICKUP_INTERVAL_MS} ms of booking ${conflictingBooking.id}`,
-    );
-  }
+  const conflict = findPickupTimeConflict(ownBookings, scheduledFor ?? transaction.now);
+  if (conflict) throw conflict;
 }
 
 /** Call it under `lockUser`. */

@@ -10,7 +10,7 @@ import { listPendingInvites, updateInvites } from '../group-records/queries.ts';
 import { notifyUser, type NotificationContent } from '../notifications/notify-user.ts';
 import { releaseBooking } from '../offers/release-booking.ts';
 import { getBookingView } from './booking-view.ts';
-import { buildCancellationNotification } from './cancellation-notification.ts';
+import { buildCancellationNotification, type Cancellation } from './cancellation-notification.ts';
 
 const REASONS_CAUSED_BY_BOOKER: CancellationReason[] = ['rider', 'accountDeleted', 'routineChanged'];
 
@@ -32,12 +32,12 @@ async function cancelPendingInvites(
 export async function cancelLockedBooking(
   transaction: TransactionContext,
   lockedBooking: BookingRow,
-  event: { type: 'cancel' | 'abort'; reason: CancellationReason },
+  event: Cancellation & { type: 'cancel' | 'abort' },
 ): Promise<void> {
   const booking = await transitionBooking(transaction, lockedBooking, event);
   await releaseBooking(transaction, booking);
 
-  const notification = buildCancellationNotification(booking, event.reason);
+  const notification = buildCancellationNotification(booking, event);
   if (booking.isGroup) await cancelPendingInvites(transaction, booking.id, notification);
   for (const payerId of await listPayerIds(transaction.database, booking.id)) {
     const isCause = payerId === booking.riderId && REASONS_CAUSED_BY_BOOKER.includes(event.reason);

@@ -1,5 +1,5 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
-import { calculateLeadTimeMs, findBookingWindowError } from '@campus-ride/domain/bookings/booking-window';
+import { calculateLeadTimeMs } from '@campus-ride/domain/bookings/booking-window';
 import type { Booking, BookingRequest } from '@campus-ride/domain/bookings/schemas';
 import { calculateFare, type Fare } from '@campus-ride/domain/fares/calculate-fare';
 import { DAY_MS } from '@campus-ride/domain/time/durations';
@@ -9,6 +9,7 @@ import { claimRequestId } from '../../idempotency/request-outcomes.ts';
 import { enforceRateLimit, type RateLimit } from '../../rate-limits/consume-rate-limit.ts';
 import { lockUser } from '../auth/queries.ts';
 import { findBooking } from '../booking-records/queries.ts';
+import { assertPickupTime } from '../calendar-records/assert-pickup-time.ts';
 import { getCampus } from '../campuses/get-campus.ts';
 import { assertBelowDebtLimit } from '../debt-records/queries.ts';
 import { quoteTrip } from '../quotes/quote-trip.ts';
@@ -18,13 +19,6 @@ import { openBooking } from './open-booking.ts';
 
 // Cancellation is free, so nothing else stops a loop that books and cancels.
 const BOOKING_RATE_LIMIT: RateLimit = { name: 'bookings', maxCount: 300, windowMs: DAY_MS };
-
-function assertInBookingWindow(scheduledFor: Date, now: Date): void {
-  const errorCode = findBookingWindowError(scheduledFor, now);
-  if (errorCode) {
-    throw new ApiError(errorCode, `scheduledFor ${scheduledFor.toISOString()} is outside the booking window`);
-  }
-}
 
 function assertExpectedFare({ farePesewas }: Fare, expectedFarePesewas: number): void {
   if (farePesewas === expectedFarePesewas) return;
@@ -40,7 +34,6 @@ export async function createBooking(context: CoreContext, riderId: string, reque
     if (isReplay) return;
 
     const scheduledFor = request.scheduledFor === null ? null : new Date(request.scheduledFor);
-    if (scheduledFor) assertInBookingWindow(scheduledFor, now);
     await assertBelowDebtLimit(database, riderId);
     if (request.guest) await assertBelowGuestLimit(transaction, riderId);
     else await assertNoOverlap(transaction, riderId, scheduledFor);
@@ -52,9 +45,10 @@ export async function createBooking(context: CoreContext, riderId: string, reque
       { ...request, pickupAt: scheduledFor ?? now },
     );
     const fare = calculateFare(trip.tariff, { ...request, leadTimeMs: calculateLeadTimeMs(scheduledFor, now) });
-    assertExpectedFare(fare, request.expectedFarePesewas);
-
     await enforceRateLimit(database, BOOKING_RATE_LIMIT, riderId, now);
+
+    await assertPickupTime(transaction, campus.id, scheduledFor);
+    assertExpectedFare(fare, request.expectedFarePesewas);
     await openBooking(transaction, { ...request, riderId, routineId: null, scheduledFor, trip, fare });
   });
   return getBookingView(context.database, { bookingId: request.id, userId: riderId });

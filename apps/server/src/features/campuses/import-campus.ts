@@ -9,6 +9,9 @@ async function saveCampus(database: Database, { settings, boundary }: CampusDire
   const values = {
     name: settings.name,
     isLive: settings.isLive,
+    // An omitted setting is undefined, which keeps its stored value.
+    serviceHours: settings.serviceHours && JSON.stringify(settings.serviceHours),
+    pickupCapacity: settings.pickupCapacity,
     boundary: JSON.stringify(boundary),
     shortMaxMeters: settings.shortMaxMeters,
     maxDetourSeconds: settings.maxDetourSeconds,

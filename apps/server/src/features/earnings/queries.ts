@@ -1,7 +1,7 @@
 import { type PageQuery, type Page, buildPage } from '@campus-ride/domain/api/pagination';
 import type { EarningsTrip, Earnings, EarningsPeriod } from '@campus-ride/domain/earnings/schemas';
 import { sumEarnings } from '@campus-ride/domain/earnings/sum-earnings';
-import { DAYS_PER_WEEK } from '@campus-ride/domain/routines/schemas';
+import { DAYS_PER_WEEK } from '@campus-ride/domain/time/calendar-dates';
 import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import type { Dayjs } from 'dayjs';
 import { sql, type NotNull } from 'kysely';

@@ -13,13 +13,15 @@ export interface NotificationContent {
   title: string;
   body: string;
   target: NotificationTarget;
+  /** No push is sent from this time on. Defaults to `PUSH_LIFETIME_MS` from now. */
+  pushExpiresAt?: Date;
 }
 
 /** Stores the notification, and delivers it by socket, by push and, for some kinds, by SMS. */
 export async function notifyUser(
   transaction: TransactionContext,
   userId: string,
-  content: NotificationContent,
+  { pushExpiresAt, ...content }: NotificationContent,
 ): Promise<void> {
   const row = await transaction.database
     .insertInto('notifications')
@@ -27,7 +29,7 @@ export async function notifyUser(
     .returningAll()
     .executeTakeFirstOrThrow();
   const notification = buildNotificationView(row);
-  const expiresAt = addMilliseconds(transaction.now, PUSH_LIFETIME_MS);
+  const expiresAt = pushExpiresAt ?? addMilliseconds(transaction.now, PUSH_LIFETIME_MS);
 
   transaction.publishAfterCommit(userMessageTopic, userId, { type: 'notification', notification });
   await enqueuePush(transaction, userId, { ...content, channel: 'updates', expiresAt });

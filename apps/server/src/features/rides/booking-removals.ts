@@ -4,12 +4,15 @@ import {
   type RemovalCause,
 } from '@campus-ride/domain/dispatch/booking-removal';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
+import { formatDateAndTime } from '@campus-ride/domain/time/campus-time';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
+import { getPickupTime } from '../booking-records/booking-times.ts';
 import { passengerNameSelection } from '../booking-records/queries.ts';
+import { findExpiryPushDeadline } from '../booking-records/stale-pickups.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 
 const MIN_DISPLAY_MS = 3 * MINUTE_MS;
@@ -24,11 +27,16 @@ const TITLE_BY_CAUSE: Record<RemovalCause, string> = {
   driverStalled: 'A pickup was taken off your route',
 };
 
+function formatTitle(booking: BookingRow, cause: RemovalCause): string {
+  const title = TITLE_BY_CAUSE[cause];
+  return booking.cancellationReason === 'expired' ? `${title}: ${formatDateAndTime(getPickupTime(booking))}` : title;
+}
+
 /** Adds the removal to the driver's state. It is also pushed, since a navigation app may be in front. */
 export async function notifyDriverOfRemoval(
   transaction: TransactionContext,
   driverId: string,
-  booking: Pick<BookingRow, 'id' | 'pickup'>,
+  booking: BookingRow,
   cause: RemovalCause,
 ): Promise<void> {
   await transaction.database
@@ -37,9 +45,10 @@ export async function notifyDriverOfRemoval(
     .execute();
   await notifyUser(transaction, driverId, {
     kind: 'bookingCancelled',
-    title: TITLE_BY_CAUSE[cause],
+    title: formatTitle(booking, cause),
     body: formatRemovalInstruction({ cause, pickupName: booking.pickup.name }),
     target: { type: 'drive' },
+    pushExpiresAt: findExpiryPushDeadline(booking),
   });
 }
 

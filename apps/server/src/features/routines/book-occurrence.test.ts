@@ -1,6 +1,6 @@
 import { deletePinEndpoint } from '@campus-ride/domain/pins/endpoints';
 import { DAY_MS } from '@campus-ride/domain/time/durations';
-import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { createTestBooking, createTestPinLocation, fetchUpcomingBookings } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
@@ -77,8 +77,17 @@ describe('booking an occurrence', () => {
     await saveTestRoutine(app, rider, { paymentMethod: 'pass' });
 
     expect(await fetchNotifications(rider, 'routineBooked')).toMatchObject([
-      { body: 'Unity Hall to Main Library. Your pass has run out, so pay GH₵7 in cash.' },
+      { body: 'Unity Hall to Main Library. No pass covers this ride, so pay GH₵7 in cash.' },
     ]);
+  });
+
+  test('notifies the rider that the wallet cannot cover the ride', async ({ app }) => {
+    const rider = await createTestRider(app);
+
+    await saveTestRoutine(app, rider, { paymentMethod: 'wallet' });
+    await runDueJobs(app);
+
+    expect(await fetchNotifications(rider, 'cashExpected')).toHaveLength(1);
   });
 
   test('gives an empty wallet no wallet discount', async ({ app }) => {

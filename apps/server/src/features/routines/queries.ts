@@ -1,11 +1,8 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
-import { MIN_LEAD_TIME_MS } from '@campus-ride/domain/bookings/booking-window';
-import { formatOccurrenceDate, listOccurrences } from '@campus-ride/domain/routines/list-occurrences';
-import { addMilliseconds } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
-import type { RoutineOccurrenceRow, RoutineRow } from '../../database/tables/routines.ts';
+import type { RoutineRow } from '../../database/tables/routines.ts';
 import { lockUser } from '../auth/queries.ts';
 
 export interface RoutineKey {
@@ -53,34 +50,5 @@ export function listUpcomingRoutineBookings(database: Database, routineId: strin
     .where('endedAt', 'is', null)
     .where('pickedUpAt', 'is', null)
     .orderBy('scheduledFor')
-    .execute();
-}
-
-/** The pickup times within `horizonMs` that can still be booked and whose date has no recorded outcome. */
-export async function listUnbookedOccurrences(
-  { database, now }: { database: Database; now: Date },
-  routine: RoutineRow,
-  horizonMs: number,
-): Promise<Date[]> {
-  const rows = await database
-    .selectFrom('routineOccurrences')
-    .select('date')
-    .where('routineId', '=', routine.id)
-    .where('date', '>=', formatOccurrenceDate(now))
-    .execute();
-  const recordedDates = new Set(rows.map((row) => row.date));
-
-  const range = { from: addMilliseconds(now, MIN_LEAD_TIME_MS), to: addMilliseconds(now, horizonMs) };
-  return listOccurrences(routine, range).filter((rideAt) => !recordedDates.has(formatOccurrenceDate(rideAt)));
-}
-
-export async function recordOccurrence(
-  database: Database,
-  rideAt: Date,
-  occurrence: Omit<RoutineOccurrenceRow, 'date'>,
-): Promise<void> {
-  await database
-    .insertInto('routineOccurrences')
-    .values({ ...occurrence, date: formatOccurrenceDate(rideAt) })
     .execute();
 }

@@ -1,6 +1,7 @@
 import {
   deleteRoutineEndpoint,
   listRoutinesEndpoint,
+  restoreRoutineRideEndpoint,
   saveRoutineEndpoint,
   setRoutineStatusEndpoint,
   skipRoutineRideEndpoint,
@@ -12,11 +13,11 @@ import { runInTransaction, type TransactionContext } from '../../database/run-in
 import type { App } from '../../http/fastify-app.ts';
 import { enforceRateLimit, type RateLimit } from '../../rate-limits/consume-rate-limit.ts';
 import { deleteRoutine } from './delete-routine.ts';
-import { lockRoutine, type RoutineKey } from './queries.ts';
+import type { RoutineKey } from './queries.ts';
 import { setRoutineStatus } from './routine-status.ts';
 import { getRoutineView, listRoutineViews } from './routine-view.ts';
 import { saveRoutine } from './save-routine.ts';
-import { skipRoutineRide } from './skip-routine-ride.ts';
+import { restoreRoutineRide, skipRoutineRide } from './skip-routine-ride.ts';
 
 // Each change can cancel a booking and create another, which the limit on new bookings does not count.
 const CHANGE_RATE_LIMIT: RateLimit = { name: 'routine-changes', maxCount: 300, windowMs: DAY_MS };
@@ -41,16 +42,21 @@ export function registerRoutineRoutes(app: App, context: AppContext): void {
   app.route({
     ...setRoutineStatusEndpoint,
     handler: (request) =>
-      changeRoutine(request, async (transaction, routineKey) => {
-        await setRoutineStatus(transaction, await lockRoutine(transaction, routineKey), request.body.status);
-      }),
+      changeRoutine(request, (transaction, routineKey) => setRoutineStatus(transaction, routineKey, request.body)),
   });
   app.route({
     ...skipRoutineRideEndpoint,
     handler: (request) =>
-      changeRoutine(request, async (transaction, routineKey) => {
-        await skipRoutineRide(transaction, await lockRoutine(transaction, routineKey), new Date(request.body.rideAt));
-      }),
+      changeRoutine(request, (transaction, routineKey) =>
+        skipRoutineRide(transaction, routineKey, new Date(request.body.rideAt)),
+      ),
+  });
+  app.route({
+    ...restoreRoutineRideEndpoint,
+    handler: (request) =>
+      changeRoutine(request, (transaction, routineKey) =>
+        restoreRoutineRide(transaction, routineKey, new Date(request.body.rideAt)),
+      ),
   });
   app.route({
     ...deleteRoutineEndpoint,

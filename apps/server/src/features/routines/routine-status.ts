@@ -1,10 +1,16 @@
-import type { RoutineStatus } from '@campus-ride/domain/routines/schemas';
+import type { BookedRideAction, RoutineStatus } from '@campus-ride/domain/routines/schemas';
+import { formatDateAndTime } from '@campus-ride/domain/time/campus-time';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { RoutineRow } from '../../database/tables/routines.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
+import { getPickupTime } from '../booking-records/booking-times.ts';
+import { lockCampus } from '../booking-records/lock-booking.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
-import { bookDueOccurrences } from './book-due-occurrences.ts';
-import { releaseOccurrences } from './release-occurrences.ts';
+import { applyBookedRideAction, lockUndispatchedBookings } from './booked-rides.ts';
+import { listUpcomingRoutineBookings, lockRoutine, type RoutineKey } from './queries.ts';
+import { isRetriedAfterChange, reopenOccurrences } from './reopen-occurrences.ts';
+import { runWithCapacityCheck } from './reserve-capacity.ts';
 
 const MAX_CONSECUTIVE_NO_SHOW_COUNT = 2;
 
@@ -17,26 +23,45 @@ const EXPLANATION_BY_PAUSE_CAUSE = {
 
 type PauseCause = keyof typeof EXPLANATION_BY_PAUSE_CAUSE;
 
-export async function setRoutineStatus(
+async function updateStatus(
   transaction: TransactionContext,
   lockedRoutine: RoutineRow,
   status: RoutineStatus,
-): Promise<void> {
-  if (lockedRoutine.status === status) return;
-
-  const routine = await transaction.database
+): Promise<RoutineRow> {
+  // `reopenClosedDates` updates routines under the campus lock, so that lock precedes the row's.
+  await lockCampus(transaction.database, lockedRoutine.campusId);
+  publishResourceChange(transaction, lockedRoutine.riderId, 'routines');
+  return transaction.database
     .updateTable('routines')
     .set(status === 'active' ? { status, activatedAt: transaction.now } : { status, nextRunAt: null })
     .where('id', '=', lockedRoutine.id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  publishResourceChange(transaction, routine.riderId, 'routines');
-
-  if (status === 'active') await bookDueOccurrences(transaction, routine);
-  else await releaseOccurrences(transaction, routine);
 }
 
-/** A pause that the rider did not request, so they are notified. */
+export async function setRoutineStatus(
+  transaction: TransactionContext,
+  routineKey: RoutineKey,
+  { status, bookedRideAction }: { status: RoutineStatus; bookedRideAction?: BookedRideAction },
+): Promise<void> {
+  const routine = await lockRoutine(transaction, routineKey);
+  if (routine.status === status) return;
+
+  if (status === 'paused') {
+    await updateStatus(transaction, routine, status);
+    await applyBookedRideAction(transaction, await lockUndispatchedBookings(transaction, routine.id), bookedRideAction);
+    return;
+  }
+  await runWithCapacityCheck(transaction, { ...routineKey, campusId: routine.campusId }, async () => {
+    await reopenOccurrences(transaction, await updateStatus(transaction, routine, status), isRetriedAfterChange);
+  });
+}
+
+function describeKeptRide(booking: BookingRow): string {
+  return `The ride on ${formatDateAndTime(getPickupTime(booking))} is still booked.`;
+}
+
+/** A pause that the rider did not request, so it cancels no ride and they are notified. */
 export async function pauseRoutine(
   transaction: TransactionContext,
   lockedRoutine: RoutineRow,
@@ -44,11 +69,16 @@ export async function pauseRoutine(
 ): Promise<void> {
   if (lockedRoutine.status === 'paused') return;
 
-  await setRoutineStatus(transaction, lockedRoutine, 'paused');
+  await updateStatus(transaction, lockedRoutine, 'paused');
+  const keptBookings = await listUpcomingRoutineBookings(transaction.database, lockedRoutine.id);
   await notifyUser(transaction, lockedRoutine.riderId, {
     kind: 'routinePaused',
     title: `Your routine to ${lockedRoutine.dropOff.name} is paused`,
-    body: `${EXPLANATION_BY_PAUSE_CAUSE[cause]} Turn the routine back on when you need it.`,
+    body: [
+      EXPLANATION_BY_PAUSE_CAUSE[cause],
+      ...keptBookings.map(describeKeptRide),
+      'Turn the routine back on when you need it.',
+    ].join(' '),
     target: { type: 'routines' },
   });
 }

@@ -6,7 +6,12 @@ import {
 } from '@campus-ride/domain/routines/endpoints';
 import { DAY_MS, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
-import { completeTestRide, fetchUpcomingBookings } from '@campus-ride/test-support/bookings';
+import {
+  cancelTestBooking,
+  completeTestRide,
+  createTestBooking,
+  fetchUpcomingBookings,
+} from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import {
   acceptTestOffer,
@@ -20,7 +25,12 @@ import {
   TUESDAY_RIDE_AT,
   WEDNESDAY_RIDE_AT,
 } from '@campus-ride/test-support/routine-occurrences';
-import { saveTestRoutine, setTestRoutineStatus } from '@campus-ride/test-support/routines';
+import {
+  restoreTestRide,
+  saveTestRoutine,
+  setTestRoutineStatus,
+  skipTestRide,
+} from '@campus-ride/test-support/routines';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { describe, expect } from 'vitest';
@@ -125,6 +135,39 @@ describe('skipping a ride', () => {
     const routine = await rider.api.request(skipRoutineRideEndpoint, request);
 
     expect(routine.nextRideAt).toBe(WEDNESDAY_RIDE_AT);
+  });
+
+  test('books a date whose skip was undone', async ({ app }) => {
+    const rider = await createTestRider(app);
+    const routine = await saveTestRoutine(app, rider, { weekdays: [3] });
+    await skipTestRide(rider, routine, WEDNESDAY_RIDE_AT);
+    await restoreTestRide(rider, routine, WEDNESDAY_RIDE_AT);
+
+    await advanceClock(app, DAY_MS);
+
+    expect(await fetchPickupTimes(rider)).toEqual([WEDNESDAY_RIDE_AT]);
+  });
+
+  test('books once when an undo is replayed', async ({ app }) => {
+    const rider = await createTestRider(app);
+    const routine = await skipTestRide(rider, await saveTestRoutine(app, rider), TUESDAY_RIDE_AT);
+    await restoreTestRide(rider, routine, TUESDAY_RIDE_AT);
+    const bookings = await fetchUpcomingBookings(rider);
+
+    await restoreTestRide(rider, routine, TUESDAY_RIDE_AT);
+
+    expect(await fetchUpcomingBookings(rider)).toEqual(bookings);
+  });
+
+  test('books a refused date on request once its conflict is gone', async ({ app }) => {
+    const rider = await createTestRider(app);
+    const conflictingBooking = await createTestBooking(app, rider, { scheduledFor: '2027-01-12T07:40:00Z' });
+    const routine = await saveTestRoutine(app, rider);
+    await cancelTestBooking(rider, conflictingBooking);
+
+    await restoreTestRide(rider, routine, TUESDAY_RIDE_AT);
+
+    expect(await fetchPickupTimes(rider)).toEqual([TUESDAY_RIDE_AT]);
   });
 });
 

@@ -3,12 +3,18 @@ import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import type { AppContext, CoreContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
+import { getPickupTime } from '../booking-records/booking-times.ts';
 import { lockCampusAndBooking } from '../booking-records/lock-booking.ts';
+import { getMessageDeadline } from '../booking-records/stale-pickups.ts';
 import { updateBooking } from '../booking-records/update-booking.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 import { enqueueSms } from '../sms/enqueue-sms.ts';
 import { composeGuestSms } from './compose-guest-sms.ts';
 import { buildTrackingUrl, upsertLink } from './tracking-links.ts';
+
+function isPastMessageDeadline(booking: BookingRow, now: Date): boolean {
+  return getMessageDeadline(getPickupTime(booking)) <= now;
+}
 
 async function saveGuestSmsOutcome(
   transaction: TransactionContext,
@@ -19,7 +25,7 @@ async function saveGuestSmsOutcome(
   if (guestName === null || guestPhone === null || lockedBooking.hasGuestSmsFailed === hasFailed) return;
 
   await updateBooking(transaction, id, { hasGuestSmsFailed: hasFailed });
-  if (!hasFailed) return;
+  if (!hasFailed || isPastMessageDeadline(lockedBooking, transaction.now)) return;
 
   await notifyUser(transaction, riderId, {
     kind: 'guestSmsRefused',
@@ -34,7 +40,7 @@ export function sendGuestSms(context: AppContext, { bookingId }: { bookingId: st
     const { database } = transaction;
     const booking = await lockCampusAndBooking(database, bookingId);
     const { riderId, guestPhone } = booking;
-    if (guestPhone === null) return;
+    if (guestPhone === null || isPastMessageDeadline(booking, transaction.now)) return;
 
     const link = await upsertLink(database, 'guest', { bookingId, userId: riderId });
     const sms = await composeGuestSms(database, booking, {

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
 import type { SocketConnection } from '../../realtime/socket-connection.ts';
-import { userMessageTopic } from '../../realtime/user-messages.ts';
+import { ALL_USERS_ID, userMessageTopic } from '../../realtime/user-messages.ts';
 import { registerSocketRoute } from '../auth/register-socket-route.ts';
 import type { AuthenticatedUser } from '../auth/sessions.ts';
 import { handleCallMessage } from '../calls/handle-call-message.ts';
@@ -23,6 +23,7 @@ async function serveUserSocket(
     }
   });
   connection.onMessage(callClientMessageSchema, (message) => handleCallMessage(context, userId, message));
+  connection.subscribe(userMessageTopic, ALL_USERS_ID, (message) => connection.send(message));
   connection.send({ type: 'heartbeat', version: null });
 
   if (isActiveDriver) await streamDriverState(context, connection, { id: userId, sessionId });

@@ -1,5 +1,7 @@
 import type { BandFares } from '@campus-ride/domain/campuses/schemas';
 import { phoneSchema } from '@campus-ride/domain/phone/phone-number';
+import { serviceHoursRulesSchema } from '@campus-ride/domain/service-calendar/parse-service-hours';
+import { pickupCapacitySchema } from '@campus-ride/domain/service-calendar/schemas';
 import { createTextSchema } from '@campus-ride/domain/text/text-schema';
 import { z } from 'zod';
 import { readJsonFile } from '../../../input-files/read-json-file.ts';
@@ -53,6 +55,8 @@ const settingsSchema = z
     slug: slugSchema,
     name: createTextSchema(MAX_CAMPUS_NAME_LENGTH),
     live: z.boolean(),
+    serviceHours: serviceHoursRulesSchema.optional(),
+    pickupCapacity: pickupCapacitySchema.nullable().optional(),
     shortMaxKm: z.number().min(0.001).max(100),
     maxDetourMin: z.number().min(0).max(120),
     advanceDiscountHours: z.number().min(0).max(336),

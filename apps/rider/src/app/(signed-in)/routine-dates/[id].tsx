@@ -1,0 +1,1 @@
+export { RoutineDatesScreen as default } from '../../../features/routines/routine-dates-screen';

@@ -1,0 +1,69 @@
+import { announcementMessageSchema, audienceSchema, type Audience } from '@campus-ride/domain/announcements/schemas';
+import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
+import { Option, type Command } from 'commander';
+import type { CoreContext } from '../context.ts';
+import { runInTransaction } from '../database/run-in-transaction.ts';
+import { addAnnouncement, listAnnouncements, removeAnnouncement } from '../features/announcements/announcements.ts';
+import { getCampusBySlug } from '../features/campuses/get-campus.ts';
+import { formatTable } from './format-table.ts';
+import { parseIdArgument } from './parse-arguments.ts';
+import { parseMessageArgument } from './parse-message-argument.ts';
+import { END_ARGUMENT_DESCRIPTION, parseEndArgument } from './parse-time-arguments.ts';
+import type { RunWithContext } from './run-with-context.ts';
+
+interface AddOptions {
+  message: string;
+  until: Date;
+  audience: Audience;
+  push: boolean;
+}
+
+async function runAddCommand(context: CoreContext, slug: string, options: AddOptions): Promise<void> {
+  const { message, audience, until: endsAt, push: isPushed } = options;
+  const { id: campusId } = await getCampusBySlug(context.database, slug);
+  const announcementId = await runInTransaction(context, (transaction) =>
+    addAnnouncement(transaction, { campusId, audience, message, endsAt, isPushed }),
+  );
+  console.log(`Announcement ${announcementId} is shown until ${formatDayAndTime(endsAt, context.clock.now())}.`);
+}
+
+async function printAnnouncements({ database, clock }: CoreContext, slug: string): Promise<void> {
+  const now = clock.now();
+  const campus = await getCampusBySlug(database, slug);
+  const rows = (await listAnnouncements(database, campus.id, now)).map(({ id, audience, endsAt, message }) => [
+    id,
+    audience,
+    formatDayAndTime(endsAt, now),
+    message,
+  ]);
+  console.log(formatTable(['Announcement', 'Audience', 'Until', 'Message'], rows));
+}
+
+export function addAnnouncementCommands(group: Command, runWithContext: RunWithContext): void {
+  group
+    .command('add')
+    .description("show a message on the apps' home screens")
+    .argument('<slug>', 'campus slug')
+    .requiredOption('--message <text>', 'the message', (text) => parseMessageArgument(announcementMessageSchema, text))
+    .requiredOption('--until <time>', END_ARGUMENT_DESCRIPTION, parseEndArgument)
+    .addOption(new Option('--audience <audience>', 'who sees it').choices(audienceSchema.options).default('everyone'))
+    .option('--push', 'also send it as a push notification', false)
+    .action((slug: string, options: AddOptions) => runWithContext((context) => runAddCommand(context, slug, options)));
+
+  group
+    .command('list')
+    .description('list the announcements that have not ended')
+    .argument('<slug>', 'campus slug')
+    .action((slug: string) => runWithContext((context) => printAnnouncements(context, slug)));
+
+  group
+    .command('remove')
+    .description('end an announcement now')
+    .argument('<id>', 'as "announcement list" shows it', parseIdArgument)
+    .action(async (announcementId: string) => {
+      await runWithContext((context) =>
+        runInTransaction(context, (transaction) => removeAnnouncement(transaction, announcementId)),
+      );
+      console.log(`Removed announcement ${announcementId}.`);
+    });
+}

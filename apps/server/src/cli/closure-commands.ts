@@ -1,0 +1,87 @@
+import { closureMessageSchema } from '@campus-ride/domain/service-calendar/schemas';
+import { formatCount } from '@campus-ride/domain/text/format-count';
+import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
+import type { Command } from 'commander';
+import type { CoreContext } from '../context.ts';
+import { runInTransaction } from '../database/run-in-transaction.ts';
+import { getServiceCalendar } from '../features/calendar-records/get-service-calendar.ts';
+import { getCampusBySlug } from '../features/campuses/get-campus.ts';
+import { addClosure, previewClosure, removeClosure, type NewClosure } from '../features/service-calendar/closures.ts';
+import { formatPickupTable } from './format-pickup-table.ts';
+import { formatTable } from './format-table.ts';
+import { parseIdArgument } from './parse-arguments.ts';
+import { parseMessageArgument } from './parse-message-argument.ts';
+import {
+  END_ARGUMENT_DESCRIPTION,
+  parseEndArgument,
+  parseStartArgument,
+  START_ARGUMENT_DESCRIPTION,
+} from './parse-time-arguments.ts';
+import type { RunWithContext } from './run-with-context.ts';
+
+interface AddOptions {
+  from: Date;
+  to: Date;
+  message: string;
+  confirm?: true;
+}
+
+async function runAddCommand(context: CoreContext, slug: string, options: AddOptions): Promise<void> {
+  const now = context.clock.now();
+  const campus = await getCampusBySlug(context.database, slug);
+  const { from: startsAt, to: endsAt, message } = options;
+  const closure: NewClosure = { campusId: campus.id, startsAt, endsAt, message };
+  const operation = options.confirm ? addClosure : previewClosure;
+  const bookings = await runInTransaction(context, (transaction) => operation(transaction, closure));
+
+  if (bookings.length > 0) console.log(formatPickupTable(bookings, now));
+  const period = `${campus.name} from ${formatDayAndTime(startsAt, now)} to ${formatDayAndTime(endsAt, now)}`;
+  const bookingCount = formatCount(bookings.length, 'booking');
+  console.log(
+    options.confirm
+      ? `Closed ${period}, and cancelled ${bookingCount}.`
+      : `Closing ${period} would cancel ${bookingCount}. Nothing has changed: repeat the command with --confirm.`,
+  );
+}
+
+async function printClosures({ database, clock }: CoreContext, slug: string): Promise<void> {
+  const now = clock.now();
+  const campus = await getCampusBySlug(database, slug);
+  const { closures } = await getServiceCalendar(database, campus.id, now);
+  const rows = closures.map(({ id, startsAt, endsAt, message }) => [
+    id,
+    formatDayAndTime(startsAt, now),
+    formatDayAndTime(endsAt, now),
+    message,
+  ]);
+  console.log(formatTable(['Closure', 'From', 'To', 'Message'], rows));
+}
+
+export function addClosureCommands(group: Command, runWithContext: RunWithContext): void {
+  group
+    .command('add')
+    .description('list the bookings that a closure would cancel; with --confirm, close and cancel them')
+    .argument('<slug>', 'campus slug')
+    .requiredOption('--from <time>', START_ARGUMENT_DESCRIPTION, parseStartArgument)
+    .requiredOption('--to <time>', END_ARGUMENT_DESCRIPTION, parseEndArgument)
+    .requiredOption('--message <text>', 'shown to riders', (text) => parseMessageArgument(closureMessageSchema, text))
+    .option('--confirm', 'add the closure, cancel its bookings and notify their riders')
+    .action((slug: string, options: AddOptions) => runWithContext((context) => runAddCommand(context, slug, options)));
+
+  group
+    .command('list')
+    .description('list the closures that have not ended')
+    .argument('<slug>', 'campus slug')
+    .action((slug: string) => runWithContext((context) => printClosures(context, slug)));
+
+  group
+    .command('remove')
+    .description('reopen a closed period; routines book it again, and other cancelled bookings stay cancelled')
+    .argument('<id>', 'as "closure list" shows it', parseIdArgument)
+    .action(async (closureId: string) => {
+      await runWithContext((context) =>
+        runInTransaction(context, (transaction) => removeClosure(transaction, closureId)),
+      );
+      console.log(`Removed closure ${closureId}.`);
+    });
+}
