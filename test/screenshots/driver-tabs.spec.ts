@@ -5,7 +5,9 @@ import { addDriverRatings } from '@campus-ride/test-support/browser/add-driver-r
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
 import { openDriverApp } from '@campus-ride/test-support/browser/open-app';
+import { confirmTestCash, fetchShownCash } from '@campus-ride/test-support/cash';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
+import { setTestCommission } from '@campus-ride/test-support/payouts';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';
 import { expect } from '@playwright/test';
@@ -19,6 +21,7 @@ const DAILY_TRIPS: TestBookingOptions[] = [
 ];
 
 test('driver-earnings', async ({ app, page }) => {
+  await setTestCommission(app, 15);
   const driver = await createTestDriver(app);
   const rider = await createTestRider(app);
   await creditTestWallet(app, rider, 20_000);
@@ -26,6 +29,7 @@ test('driver-earnings', async ({ app, page }) => {
     if (dayIndex > 0) await advanceClock(app, DAY_MS);
     for (const trip of DAILY_TRIPS.slice(0, tripCount)) {
       await completeTestRide(app, await createTestBooking(app, rider, trip), driver);
+      if (trip.paymentMethod !== 'wallet') await confirmTestCash(driver, await fetchShownCash(driver));
       await advanceClock(app, 17 * MINUTE_MS);
     }
   }

@@ -28,6 +28,7 @@ import {
   type TestDriver,
 } from '@campus-ride/test-support/drivers';
 import { parkTestCar } from '@campus-ride/test-support/driving';
+import { setTestCommission } from '@campus-ride/test-support/payouts';
 import { createTestRider, signInTestUser } from '@campus-ride/test-support/users';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';
 import { expect, type Page } from '@playwright/test';
@@ -128,6 +129,7 @@ test('driver-relocate', async ({ app, page }) => {
 });
 
 test('driver-offer', async ({ app, page }) => {
+  await setTestCommission(app, 15);
   const { driver } = await arrangeOffer(app, 'Ɔdɔ Hostel');
   await advanceClock(app, 4 * SECOND_MS);
   await page.clock.setFixedTime(app.context.clock.now());

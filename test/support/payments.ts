@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createPaymentEndpoint, getPaymentEndpoint } from '@campus-ride/domain/payments/endpoints';
 import type { Payment, ReturnTarget } from '@campus-ride/domain/payments/schemas';
 import type { ChargeVerification } from '@campus-ride/server/features/payments/payment-gateway';
+import type { WebhookEvent, ChargeReturns } from '../../apps/server/src/features/payments/payment-gateway.ts';
 import { FAKE_APPROVAL_DELAY_MS } from '../../dev/server/fakes/fake-payment-gateway.ts';
 import { advanceClock } from './advance-clock.ts';
 import type { TestApp } from './create-test-app.ts';
@@ -64,8 +65,8 @@ export function getLastChargeReference(app: TestApp) {
   return charge.reference;
 }
 
-export function sendTestWebhook(app: TestApp, reference: string) {
-  return fetch(`${app.url}/api/payments/webhook`, { method: 'POST', body: reference });
+export function sendTestWebhook(app: TestApp, reference: string, type: WebhookEvent['type'] = 'charge') {
+  return fetch(`${app.url}/api/payments/webhook`, { method: 'POST', body: `${reference} ${type}` });
 }
 
 export async function reportChargeOutcome(
@@ -75,4 +76,27 @@ export async function reportChargeOutcome(
 ) {
   app.paymentGateway.setOutcome(reference, outcome);
   await sendTestWebhook(app, reference);
+}
+
+/** Pays by mobile money for a top-up of that many pesewas, or for the pass product with that slug. */
+export async function completeTestPayment(
+  app: TestApp,
+  rider: TestUser,
+  item: number | string,
+  phone = '024 123 4567',
+) {
+  const payment =
+    typeof item === 'number'
+      ? await createTestTopUp(rider, item)
+      : await rider.api.request(createPaymentEndpoint, {
+          body: { ...(await buildTestPassPurchase(app, item)), purpose: 'pass', returnTarget: 'native' },
+        });
+  await completePaymentPage(app, payment.pageUrl, { phone });
+  return { ...payment, reference: getLastChargeReference(app) };
+}
+
+/** Sets the charge's refunds and disputes at the gateway, and sends the webhook. */
+export function returnTestCharge(app: TestApp, { reference }: { reference: string }, returns: Partial<ChargeReturns>) {
+  app.paymentGateway.setReturns(reference, returns);
+  return sendTestWebhook(app, reference, 'chargeReturn');
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { listPassesEndpoint } from '@campus-ride/domain/passes/endpoints';
+import { deleteAccountEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { getWalletEndpoint, listWalletTransactionsEndpoint } from '@campus-ride/domain/wallet/endpoints';
 import { runInTransaction } from '@campus-ride/server/database/run-in-transaction';
 import { grantPass } from '@campus-ride/server/features/passes/grant-pass';
@@ -47,4 +48,11 @@ export async function fetchWalletTransactions(rider: TestUser) {
 
 export async function fetchPasses(rider: TestUser) {
   return (await rider.api.request(listPassesEndpoint, {})).passes;
+}
+
+/** The balance becomes a refund due to `payoutPhone`, which defaults to the account's own number. */
+export async function deleteTestAccount(user: TestUser, payoutPhone?: string) {
+  await user.api.request(deleteAccountEndpoint, {
+    body: { expectedBalancePesewas: await fetchBalance(user), payoutPhone },
+  });
 }

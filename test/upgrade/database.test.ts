@@ -1,4 +1,5 @@
 import { listPastBookingsEndpoint } from '@campus-ride/domain/bookings/endpoints';
+import { getDriverBalanceEndpoint } from '@campus-ride/domain/payouts/endpoints';
 import { listRoutinesEndpoint } from '@campus-ride/domain/routines/endpoints';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { createLogger } from '@campus-ride/server/create-logger';
@@ -19,6 +20,8 @@ import {
 } from '@campus-ride/test-support/upgraded-app';
 import { fetchBalance, fetchPasses } from '@campus-ride/test-support/wallet';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { buildDriverStatement } from '../../apps/server/src/features/earnings/build-driver-statement.ts';
+import { getUserRecord } from '../../apps/server/src/features/support/get-user-record.ts';
 
 async function countRowsByTable(databaseUrl: string) {
   const tables = await queryDatabase(databaseUrl, `select tablename from pg_tables where schemaname = 'public'`);
@@ -69,6 +72,12 @@ describe('after the upgrade', () => {
     ]);
   });
 
+  test('a bundle has a purchase that can be refunded', async () => {
+    const { passPurchases } = await getUserRecord(app.context, getReleasedUser(app, 'passRider').id);
+
+    expect(passPurchases).toMatchObject([{ terms: { kind: 'bundle', rideCount: 10 }, refundablePesewas: 6500 }]);
+  });
+
   test('a routine keeps its schedule', async () => {
     const routines = await getReleasedUser(app, 'dueRoutineRider').api.request(listRoutinesEndpoint, {});
 
@@ -112,6 +121,21 @@ describe('rides that were in progress, once finished', () => {
     const booking = await fetchBooking(getReleasedUser(app, 'cashRider'), { id: RELEASE.bookings.cashRide });
 
     expect(booking).toMatchObject({ status: 'completed', charge: { status: 'paid', amountDuePesewas: 1400 } });
+  });
+
+  test('are owed by balance, and earlier fares by statement, so that the two sum to what is owed', async () => {
+    const driver = getReleasedUser(app, 'walletRideDriver');
+
+    const statement = await buildDriverStatement(app.context.database, new Date('2027-01-01'), new Date('2027-02-01'));
+
+    // The driver has a wallet fare of 700 from before the upgrade, and one of 1400 from after it.
+    expect(statement).toContainEqual(
+      expect.objectContaining({ driverId: driver.id, walletPesewas: 2100, owedPesewas: 700 }),
+    );
+    expect(await driver.api.request(getDriverBalanceEndpoint, {})).toMatchObject({
+      balancePesewas: 1400,
+      cutoverAt: expect.any(String),
+    });
   });
 
   test('leave a ledger that passes the audit', async () => {

@@ -160,10 +160,13 @@ export class FakePaymentGateway implements PaymentGateway {
 
   /** Overrides the outcome of a charge, with immediate effect. */
   setOutcome(reference: string, outcome: ChargeVerification): void {
-    const charge = this.#findCharge(reference);
-    if (!charge) throw new Error(`no charge has reference ${reference}`);
+    const charge = this.#getCharge(reference);
     charge.outcome = outcome;
     charge.outcomeAtMs = this.#clock.now().getTime();
+  }
+
+  setReturns(reference: string, returns: Partial<ChargeReturns>): void {
+    this.#getCharge(reference).returns = { ...NO_RETURNS, ...returns };
   }
 
   #requestApproval(charge: FakeCharge): ChargeProgress {
@@ -175,6 +178,12 @@ export class FakePaymentGateway implements PaymentGateway {
 
   #findCharge(reference: string): FakeCharge | undefined {
     return this.charges.find((charge) => charge.reference === reference);
+  }
+
+  #getCharge(reference: string): FakeCharge {
+    const charge = this.#findCharge(reference);
+    if (!charge) throw new Error(`no charge has reference ${reference}`);
+    return charge;
   }
 
   #checkAvailability(): Promise<void> {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema } from '../text/text-schema.ts';
 
-const MAX_REASON_LENGTH = 300;
+export const MAX_REASON_LENGTH = 300;
 
 export const reasonSchema = createTextSchema(MAX_REASON_LENGTH);
 

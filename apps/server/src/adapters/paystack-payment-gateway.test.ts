@@ -1,11 +1,7 @@
-import {
-  PAYSTACK_SECRET_KEY,
-  signPaystackWebhook,
-  startScriptedPaystackServer,
-} from '@campus-ride/test-support/paystack-server';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { createScriptedGateway, buildPaystackResponse } from '@campus-ride/test-support/paystack-gateway';
+import { signPaystackWebhook } from '@campus-ride/test-support/paystack-server';
+import { describe, expect, test } from 'vitest';
 import { PaymentGatewayError, type ChargeRequest } from '../features/payments/payment-gateway.ts';
-import { createPaystackPaymentGateway } from './paystack-payment-gateway.ts';
 
 const CHARGE: ChargeRequest = {
   reference: 'ref-1',
@@ -18,22 +14,9 @@ const PAY_OFFLINE = { body: { status: true, data: { status: 'pay_offline', displ
 const ONGOING = { body: { status: true, data: { status: 'ongoing' } } };
 const RATE_LIMITED = { statusCode: 429, headers: { 'x-ratelimit-reset': '30' }, body: { status: false } };
 
-async function createGateway(responses: Parameters<typeof startScriptedPaystackServer>[0], timeoutMs?: number) {
-  const server = await startScriptedPaystackServer(responses);
-  onTestFinished(server.close);
-  const clock = { timeMs: 0, now: () => new Date(clock.timeMs) };
-  const gateway = createPaystackPaymentGateway({
-    baseUrl: server.url,
-    secretKey: PAYSTACK_SECRET_KEY,
-    clock,
-    timeoutMs,
-  });
-  return { gateway, clock, requests: server.requests };
-}
-
 describe('startCharge', () => {
   test('sends the documented request', async () => {
-    const { gateway, requests } = await createGateway([PAY_OFFLINE]);
+    const { gateway, requests } = await createScriptedGateway([PAY_OFFLINE]);
 
     await gateway.startCharge(CHARGE);
 
@@ -57,7 +40,7 @@ describe('startCharge', () => {
     ['telecel', 'vod'],
     ['at', 'atl'],
   ] as const)('sends network %s as provider %s', async ([network, provider]) => {
-    const { gateway, requests } = await createGateway([PAY_OFFLINE]);
+    const { gateway, requests } = await createScriptedGateway([PAY_OFFLINE]);
 
     await gateway.startCharge({ ...CHARGE, network });
 
@@ -88,9 +71,16 @@ describe('startCharge', () => {
       { statusCode: 400, body: { status: false, code: 'duplicate_reference' } },
       { status: 'processing' },
     ],
+    [
+      'timeout',
+      buildPaystackResponse({ status: 'timeout', message: 'Timed out' }),
+      { status: 'declined', message: 'Timed out' },
+    ],
+    ['send_pin', buildPaystackResponse({ status: 'send_pin' }), { status: 'declined' }],
+    ['open_url', buildPaystackResponse({ status: 'open_url' }), { status: 'declined' }],
     ['429', RATE_LIMITED, { status: 'declined', message: 'Mobile money is busy right now. Try again in a minute.' }],
   ] as const)('maps the response %s', async ([, response, expected]) => {
-    const { gateway } = await createGateway([response]);
+    const { gateway } = await createScriptedGateway([response]);
 
     expect(await gateway.startCharge(CHARGE)).toMatchObject(expected);
   });
@@ -99,13 +89,13 @@ describe('startCharge', () => {
     { statusCode: 401, body: { status: false, message: 'Invalid key' } },
     { statusCode: 502, body: '<html>Bad gateway</html>' },
   ])('reports an unknown outcome for status $statusCode', async (response) => {
-    const { gateway } = await createGateway([response]);
+    const { gateway } = await createScriptedGateway([response]);
 
     await expect(gateway.startCharge(CHARGE)).rejects.toThrow(PaymentGatewayError);
   });
 
   test('reports an unknown outcome after a timeout', async () => {
-    const { gateway } = await createGateway([], 50);
+    const { gateway } = await createScriptedGateway([], 50);
 
     await expect(gateway.startCharge(CHARGE)).rejects.toThrow(PaymentGatewayError);
   });
@@ -113,7 +103,7 @@ describe('startCharge', () => {
 
 describe('submitCode', () => {
   test('sends the documented request', async () => {
-    const { gateway, requests } = await createGateway([PAY_OFFLINE]);
+    const { gateway, requests } = await createScriptedGateway([PAY_OFFLINE]);
 
     await gateway.submitCode('ref-1', '123456');
 
@@ -121,7 +111,9 @@ describe('submitCode', () => {
   });
 
   test('reports a rejected code', async () => {
-    const { gateway } = await createGateway([{ statusCode: 400, body: { status: false, message: 'Invalid OTP' } }]);
+    const { gateway } = await createScriptedGateway([
+      { statusCode: 400, body: { status: false, message: 'Invalid OTP' } },
+    ]);
 
     expect(await gateway.submitCode('ref-1', '000000')).toEqual({ status: 'codeRejected' });
   });
@@ -140,13 +132,38 @@ describe('verifyCharge', () => {
     ['queued', { status: 'pending' }],
   ] as const)('maps data.status %s', async ([status, expected]) => {
     const data = { status, amount: 2050, currency: 'GHS', message: null, gateway_response: 'Reason' };
-    const { gateway } = await createGateway([{ body: { status: true, data } }]);
+    const { gateway } = await createScriptedGateway([{ body: { status: true, data } }]);
 
     expect(await gateway.verifyCharge('ref-1')).toEqual(expected);
   });
 
+  test.for([
+    [
+      { amount: 2040, requested_amount: 2000, fees: 40 },
+      { amountPesewas: 2000, feePesewas: 0 },
+    ],
+    [
+      { amount: '2040', requested_amount: '2000', fees: '40' },
+      { amountPesewas: 2000, feePesewas: 0 },
+    ],
+    [
+      { amount: 2000, requested_amount: 2000, fees: 39 },
+      { amountPesewas: 2000, feePesewas: 39 },
+    ],
+    [
+      { amount: 1500, requested_amount: 2000, fees: null },
+      { amountPesewas: 1500, feePesewas: 0 },
+    ],
+  ] as const)('maps the amounts %j', async ([amounts, expected]) => {
+    const { gateway } = await createScriptedGateway([
+      buildPaystackResponse({ status: 'success', currency: 'GHS', ...amounts }),
+    ]);
+
+    expect(await gateway.verifyCharge('ref-1')).toMatchObject(expected);
+  });
+
   test('reports an unknown reference', async () => {
-    const { gateway } = await createGateway([
+    const { gateway } = await createScriptedGateway([
       { statusCode: 400, body: { message: 'Transaction reference not found.' } },
     ]);
 
@@ -154,7 +171,7 @@ describe('verifyCharge', () => {
   });
 
   test('sends no request between a 429 and the reset time', async () => {
-    const { gateway, clock, requests } = await createGateway([RATE_LIMITED, ONGOING]);
+    const { gateway, clock, requests } = await createScriptedGateway([RATE_LIMITED, ONGOING]);
     await expect(gateway.verifyCharge('ref-1')).rejects.toThrow(PaymentGatewayError);
 
     clock.timeMs = 29_999;
@@ -164,7 +181,7 @@ describe('verifyCharge', () => {
   });
 
   test('resumes at the reset time of a 429', async () => {
-    const { gateway, clock } = await createGateway([RATE_LIMITED, ONGOING]);
+    const { gateway, clock } = await createScriptedGateway([RATE_LIMITED, ONGOING]);
     await expect(gateway.verifyCharge('ref-1')).rejects.toThrow(PaymentGatewayError);
 
     clock.timeMs = 30_000;
@@ -181,13 +198,13 @@ describe('parseWebhook', () => {
     ['a malformed signature', { 'x-paystack-signature': 'abc' }],
     ['the signature of the reserialised body', signPaystackWebhook(JSON.stringify(JSON.parse(body)))],
   ] as const)('rejects %s', async ([, headers]) => {
-    const { gateway } = await createGateway([]);
+    const { gateway } = await createScriptedGateway([]);
 
     expect(gateway.parseWebhook({ rawBody: Buffer.from(body), headers })).toEqual({ type: 'invalidSignature' });
   });
 
   test('ignores an event that names no reference', async () => {
-    const { gateway } = await createGateway([]);
+    const { gateway } = await createScriptedGateway([]);
     const refundBody = '{"event":"refund.processed","data":{}}';
 
     const event = gateway.parseWebhook({ rawBody: Buffer.from(refundBody), headers: signPaystackWebhook(refundBody) });

@@ -9,7 +9,9 @@ import { expect } from 'vitest';
 test('booking list prints a booking in progress', async ({ app }) => {
   const { booking } = await createRideOnTrip(app);
 
-  expect(await runOperatorCommand(app, ['booking', 'list'])).toContain(`${booking.id} │ onTrip`);
+  expect(await runOperatorCommand(app, ['booking', 'list'])).toContain(
+    `${booking.id} │ ${booking.supportReference} │ onTrip`,
+  );
 });
 
 test('booking end cancels a trip at no charge', async ({ app }) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { idSchema } from '@campus-ride/domain/api/endpoint';
-import { reasonSchema } from '@campus-ride/domain/corrections/schemas';
+import { reasonSchema, MAX_REASON_LENGTH } from '@campus-ride/domain/corrections/schemas';
 import { parseCedis } from '@campus-ride/domain/money/parse-cedis';
 import { parseSupportReference } from '@campus-ride/domain/support/support-reference';
 import { Argument, InvalidArgumentError, Option } from 'commander';
@@ -25,7 +25,7 @@ function parseAmountArgument(text: string): number {
 
 export function parseReasonArgument(text: string): string {
   const { data: reason } = reasonSchema.safeParse(text);
-  if (!reason) throw new InvalidArgumentError(`Expected 1 to ${reasonSchema.maxLength} characters.`);
+  if (!reason) throw new InvalidArgumentError(`Expected 1 to ${MAX_REASON_LENGTH} characters.`);
   return reason;
 }
 

@@ -3,7 +3,10 @@ import { reportProblemEndpoint } from '@campus-ride/domain/bookings/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { cancelTestBooking, completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
+import { createTestDriver } from '@campus-ride/test-support/drivers';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
+import { completeTestPayment } from '@campus-ride/test-support/payments';
+import { setTestCommission, completeWalletRide } from '@campus-ride/test-support/payouts';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
@@ -41,6 +44,28 @@ test("report day totals the day's bookings", async ({ app }) => {
       Fares: 'GH₵11',
       'In cash': 'GH₵4',
       'Pass cost': 'GH₵8',
+    },
+  ]);
+});
+
+test('report day separates each kind of money', async ({ app }) => {
+  await setTestCommission(app, 10, 600);
+  const rider = await createTestRider(app);
+  await completeTestPayment(app, rider, 'bundle-10');
+  await completeTestRide(app, await createTestBooking(app, rider, { paymentMethod: 'pass' }));
+  const { booking } = await completeWalletRide(app, await createTestDriver(app));
+  await runOperatorCommand(app, ['booking', 'refund', booking.id, '--amount=3', '--reason=Late']);
+
+  const output = await runOperatorCommand(app, ['report', 'day']);
+
+  expect(parseTable(output)).toMatchObject([
+    {
+      Fares: 'GH₵14',
+      Commission: 'GH₵2',
+      'Pass sales': 'GH₵65',
+      'Pass cost': 'GH₵6',
+      Refunds: 'GH₵3',
+      'Gateway fees': 'GH₵1.27',
     },
   ]);
 });

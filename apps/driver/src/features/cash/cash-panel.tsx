@@ -1,6 +1,7 @@
 import type { CashCollection } from '@campus-ride/domain/dispatch/driver-state';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Button } from '@campus-ride/ui/components/buttons/button';
+import { ButtonRow } from '@campus-ride/ui/components/buttons/button-row';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import { IconCircle } from '@campus-ride/ui/components/symbols/icon-circle';
 import { Text } from '@campus-ride/ui/components/text/text';
@@ -14,6 +15,7 @@ import { useDriverRuntime } from '../../runtime/driver-runtime';
 import { useIsSendingAction } from '../driver-state/use-driver-state';
 import { formatCashInstruction } from './format-cash-instruction';
 import { useStoreUnansweredCollection, useUnansweredCollections } from './unanswered-collections';
+import { UnpaidCashButton } from './unpaid-cash-button';
 import { useCashCollections } from './use-cash-collections';
 
 export function CashPanel({ collection }: { collection: CashCollection }): ReactElement {
@@ -55,7 +57,10 @@ export function CashActions({ collection }: { collection: CashCollection }): Rea
 
   return (
     <>
-      <Button variant="secondary" label="Not paid yet" isDisabled={isSending} onPress={postponeCollection} />
+      <ButtonRow>
+        <Button variant="secondary" label="Not paid yet" isDisabled={isSending} onPress={postponeCollection} />
+        <UnpaidCashButton key={bookingId} collection={collection} />
+      </ButtonRow>
       <Button
         size="driver"
         label={`Received ${formatCedis(cashDuePesewas)}`}

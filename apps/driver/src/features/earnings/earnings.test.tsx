@@ -1,10 +1,21 @@
 import { DAY_MS } from '@campus-ride/domain/time/durations';
-import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
+import { confirmTestCash, fetchShownCash } from '@campus-ride/test-support/cash';
+import { fetchDebtList } from '@campus-ride/test-support/debts';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
+import { pressButton, enterText } from '@campus-ride/test-support/native/interactions';
 import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
+import {
+  FAKE_RECIPIENT_PHONES,
+  setTestCommission,
+  completeWalletRide,
+  storeTestPayoutNumber,
+  payTestDriver,
+} from '@campus-ride/test-support/payouts';
 import { createTestRider } from '@campus-ride/test-support/users';
+import { getLastSmsCode } from '@campus-ride/test-support/verification-codes';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -13,6 +24,7 @@ async function renderEarningsOfTwoDays() {
   const driver = await createTestDriver(app);
   const rider = await createTestRider(app);
   await completeTestRide(app, await createTestBooking(app, rider), driver);
+  await confirmTestCash(driver, await fetchShownCash(driver));
   await advanceClock(app, DAY_MS);
   await creditTestWallet(app, rider, 2000);
   await completeTestRide(app, await createTestBooking(app, rider, { paymentMethod: 'wallet' }), driver);
@@ -39,4 +51,83 @@ test('adds cash and wallet fares for the week', async () => {
   await fireEvent.press(await screen.findByText('This week'));
 
   expect(await screen.findByText('GH₵15')).toBeOnTheScreen();
+});
+
+describe('unconfirmed cash', () => {
+  async function renderUnconfirmedCash(path: string) {
+    const app = await startTestApp();
+    const driver = await createTestDriver(app);
+    const rider = await createTestRider(app);
+    await completeTestRide(app, await createTestBooking(app, rider), driver);
+    await renderDriverApp(app, { user: driver, path });
+    return rider;
+  }
+
+  test('is not counted as collected', async () => {
+    await renderUnconfirmedCash('/earnings');
+
+    expect(await screen.findByText('GH₵8 not paid yet')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Cash collected, GH₵0')).toBeOnTheScreen();
+  });
+
+  test('is reported as unpaid from its trip', async () => {
+    await renderUnconfirmedCash('/earnings');
+
+    await pressButton(/^Main Library/);
+    await pressButton('Didn’t pay');
+    await pressButton('Report as unpaid');
+
+    expect(await screen.findAllByText('GH₵8 reported as unpaid')).not.toHaveLength(0);
+  });
+
+  test('is reported as unpaid from the drive screen', async () => {
+    const rider = await renderUnconfirmedCash('/');
+
+    await pressButton('Didn’t pay');
+    await pressButton('Report as unpaid');
+
+    expect((await fetchDebtList(rider)).debts).toMatchObject([{ amountPesewas: 800 }]);
+  });
+});
+
+test('breaks down a trip of an earlier week', async () => {
+  const app = await startTestApp();
+  await setTestCommission(app, 15);
+  const driver = await createTestDriver(app);
+  await completeWalletRide(app, driver);
+  await advanceClock(app, 7 * DAY_MS);
+  await renderDriverApp(app, { user: driver, path: '/earnings' });
+
+  await fireEvent.press(await screen.findByText('This week'));
+  await pressButton('Previous week');
+  await pressButton(/^Main Library/);
+
+  expect(await screen.findByLabelText('You earned, GH₵11.90')).toBeOnTheScreen();
+});
+
+test('shows that a failed payout is back in the balance', async () => {
+  const app = await startTestApp();
+  const driver = await createTestDriver(app);
+  await completeWalletRide(app, driver);
+  await storeTestPayoutNumber(app, driver, FAKE_RECIPIENT_PHONES.rejected);
+  await payTestDriver(app, driver);
+  await runDueJobs(app);
+  await renderDriverApp(app, { user: driver, path: '/earnings' });
+
+  await pressButton(/^Your balance: GH₵14/);
+
+  expect(await screen.findByText('Today · Back in your balance')).toBeOnTheScreen();
+});
+
+test('sets the payout number with an SMS code', async () => {
+  const app = await startTestApp();
+  await renderDriverApp(app, { user: await createTestDriver(app), path: '/balance' });
+
+  await pressButton('Add your payout number');
+  await fireEvent.press(await screen.findByText('Telecel'));
+  await enterText('Mobile number', '020 765 4321');
+  await pressButton('Text me a code');
+  await enterText('Text message code', getLastSmsCode(app, '+233207654321'));
+
+  expect(await screen.findByText('Telecel Cash · 020 765 4321')).toBeOnTheScreen();
 });

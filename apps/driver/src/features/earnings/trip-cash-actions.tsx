@@ -6,6 +6,7 @@ import { Button } from '@campus-ride/ui/components/buttons/button';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import { Text } from '@campus-ride/ui/components/text/text';
 import { type ReactElement, useState } from 'react';
+import { formatUnpaidCashEffect } from './format-unpaid-cash-effect';
 import { useCashAnswerMutation } from './queries';
 
 export function TripCashActions({ trip, now }: { trip: EarningsTrip; now: Date }): ReactElement {
@@ -43,9 +44,7 @@ function UnpaidCashConfirmation({ trip, onCancel }: { trip: EarningsTrip; onCanc
 
   return (
     <>
-      <Text color="textSecondary">
-        We’ll ask the rider for {formatCedis(trip.unconfirmedCashPesewas)}. They can dispute it with the operator.
-      </Text>
+      <Text color="textSecondary">{formatUnpaidCashEffect(trip.unconfirmedCashPesewas)}</Text>
       {unpaidMutation.error && <Banner tone="danger" title={getErrorMessage(unpaidMutation.error)} />}
       <Button
         variant="danger"

@@ -2,6 +2,7 @@ import { MissedCallBanners } from '@campus-ride/client/calls/missed-call-banners
 import type { ReactElement } from 'react';
 import { EndedRideBanners } from '../bookings/ended-ride-banners';
 import { ExpectedCashBanners } from '../bookings/expected-cash-banner';
+import { DebtBanner } from '../debts/debt-banner';
 import { PendingInviteBanners } from '../groups/pending-invite-banners';
 import { RequoteBanners } from '../groups/requote-banners';
 import { GuestSmsBanners } from '../guests/guest-sms-banner';
@@ -21,6 +22,7 @@ export function ActionItems(): ReactElement {
       <EndedRideBanners />
       <ExpectedCashBanners />
       <PaymentBanners />
+      <DebtBanner />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useDeleteAccountMutation } from './queries';
 
 interface DeleteAccountDialogProps {
   balancePesewas: number;
+  refundPesewas: number;
   passLossText: string | null;
   payoutPhone: string;
   onCancel: () => void;
@@ -13,13 +14,16 @@ interface DeleteAccountDialogProps {
 
 export function DeleteAccountDialog({
   balancePesewas,
+  refundPesewas,
   passLossText,
   payoutPhone,
   onCancel,
 }: DeleteAccountDialogProps): ReactElement {
   const deleteMutation = useDeleteAccountMutation();
-  const refundMessage = `We’ll send ${formatCedis(balancePesewas)} to ${formatPhoneNumber(payoutPhone)}.`;
-  const walletMessage = balancePesewas > 0 ? refundMessage : 'Your wallet is empty, so there’s nothing to refund.';
+  const refundMessage = `We’ll send ${formatCedis(refundPesewas)} to ${formatPhoneNumber(payoutPhone)}.`;
+  const noRefundMessage =
+    balancePesewas > 0 ? 'There’s nothing to refund.' : 'Your wallet is empty, so there’s nothing to refund.';
+  const walletMessage = refundPesewas > 0 ? refundMessage : noRefundMessage;
 
   return (
     <MutationDialog

@@ -4,6 +4,7 @@ import { useTextForm } from '@campus-ride/client/forms/use-text-form';
 import { useProfile } from '@campus-ride/client/profile/use-profile';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { sumAmounts } from '@campus-ride/domain/money/sum-amounts';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { ListRow } from '@campus-ride/ui/components/containers/list-row';
 import { TextField } from '@campus-ride/ui/components/inputs/text-field';
@@ -17,6 +18,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useDebtsQuery } from '../debts/queries';
 import { usePassesQuery } from '../passes/queries';
 import { useWalletQuery } from '../payments/wallet-queries';
 import { DeleteAccountDialog } from './delete-account-dialog';
@@ -36,10 +38,13 @@ const CONSEQUENCES = [
 export function DeleteAccountScreen(): ReactElement {
   const walletQuery = useWalletQuery();
   const passesQuery = usePassesQuery();
-  if (walletQuery.data && passesQuery.data) {
+  const debtsQuery = useDebtsQuery();
+  if (walletQuery.data && passesQuery.data && debtsQuery.data) {
+    const { balancePesewas, goodwillPesewas } = walletQuery.data;
     return (
       <DeleteAccountForm
-        balancePesewas={walletQuery.data.balancePesewas}
+        balancePesewas={balancePesewas}
+        refundPesewas={Math.max(0, balancePesewas - goodwillPesewas - sumAmounts(debtsQuery.data.debts))}
         passLossText={formatPassLoss(passesQuery.data)}
       />
     );
@@ -49,7 +54,7 @@ export function DeleteAccountScreen(): ReactElement {
     <Screen navigation="back">
       <DeleteAccountHeading />
       <QueryFallback
-        query={walletQuery.data ? passesQuery : walletQuery}
+        query={[walletQuery, passesQuery].find(({ data }) => !data) ?? debtsQuery}
         skeleton={<ListSkeleton accessibilityLabel="Loading your balance" rowCount={CONSEQUENCES.length} />}
       />
     </Screen>
@@ -60,12 +65,23 @@ function DeleteAccountHeading(): ReactElement {
   return <FormHeading title="Delete your account">This can’t be undone.</FormHeading>;
 }
 
+function formatRefundPlan(balancePesewas: number, refundPesewas: number): string {
+  const deductionText = 'Credit that we gave you, and anything you owe, isn’t paid out.';
+  if (refundPesewas === 0) return deductionText;
+
+  const methodText = 'by mobile money, and keep the number only until it’s paid.';
+  if (refundPesewas === balancePesewas) return `We’ll refund it ${methodText}`;
+  return `${deductionText} We’ll refund ${formatCedis(refundPesewas)} ${methodText}`;
+}
+
 interface DeleteAccountFormProps {
   balancePesewas: number;
+  /** The balance less goodwill and debts. */
+  refundPesewas: number;
   passLossText: string | null;
 }
 
-function DeleteAccountForm({ balancePesewas, passLossText }: DeleteAccountFormProps): ReactElement {
+function DeleteAccountForm({ balancePesewas, refundPesewas, passLossText }: DeleteAccountFormProps): ReactElement {
   const [payoutPhone, setPayoutPhone] = useState<string | null>(null);
   const payoutForm = useTextForm(PHONE_FIELD, formatPhoneFieldValue(useProfile().phone));
   const footer = (
@@ -81,9 +97,15 @@ function DeleteAccountForm({ balancePesewas, passLossText }: DeleteAccountFormPr
             tone="warning"
             icon={Wallet}
             title={`You have ${formatCedis(balancePesewas)} in your wallet`}
-            message="We’ll refund it by mobile money, and keep the number only until it’s paid."
+            message={formatRefundPlan(balancePesewas, refundPesewas)}
           />
-          <TextField {...payoutForm.inputProps} label="Send the refund to" />
+          {refundPesewas > 0 && (
+            <TextField
+              {...payoutForm.inputProps}
+              label="Send the refund to"
+              hint="Another number takes longer, because we check it by hand."
+            />
+          )}
         </>
       )}
       {passLossText !== null && (
@@ -97,6 +119,7 @@ function DeleteAccountForm({ balancePesewas, passLossText }: DeleteAccountFormPr
       {payoutPhone !== null && (
         <DeleteAccountDialog
           balancePesewas={balancePesewas}
+          refundPesewas={refundPesewas}
           passLossText={passLossText}
           payoutPhone={payoutPhone}
           onCancel={() => setPayoutPhone(null)}

@@ -53,6 +53,7 @@ export function FareBreakdown({ booking }: { booking: Booking }): ReactElement {
         label={otherSharesPesewas > 0 ? 'Your share' : 'Total'}
         value={formatCedis(charge.amountDuePesewas)}
       />
+      <DetailRow variant="muted" label="Reference" value={booking.supportReference} />
     </RouteCard>
   );
 }

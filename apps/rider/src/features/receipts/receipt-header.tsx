@@ -23,7 +23,7 @@ const RECENT_ARRIVAL_MS = 15 * MINUTE_MS;
 
 export function ReceiptHeader({ booking }: { booking: Booking }): ReactElement {
   const now = useServerTime(MINUTE_MS);
-  const isCashDue = booking.charge.status === 'cashDue';
+  const isCashDue = isOutstanding(booking.charge);
   const arrival = describeArrival(booking, now);
   const amount = formatCedis(booking.charge.amountDuePesewas);
   const payment = describePayment(booking);
@@ -46,9 +46,13 @@ export function ReceiptHeader({ booking }: { booking: Booking }): ReactElement {
   );
 }
 
+function isOutstanding({ status }: Booking['charge']): boolean {
+  return status === 'cashDue' || status === 'unpaid';
+}
+
 function selectChargeSymbol({ charge }: Booking): { icon: LucideIcon; tone: Tone } {
   if (charge.status === 'unknown') return { icon: Receipt, tone: 'neutral' };
-  return charge.status === 'cashDue' ? { icon: Banknote, tone: 'warning' } : { icon: Check, tone: 'primary' };
+  return isOutstanding(charge) ? { icon: Banknote, tone: 'warning' } : { icon: Check, tone: 'primary' };
 }
 
 function describeArrival(booking: Booking, now: Date): string {
@@ -63,12 +67,15 @@ function describeArrival(booking: Booking, now: Date): string {
 function describePayment(booking: Booking): string {
   const { charge, guest } = booking;
   if (charge.status === 'unknown') return 'Your fare';
+  if (charge.status === 'unpaid') return 'Not paid';
+  if (charge.status === 'waived') return 'Waived by the operator';
   if (charge.status === 'cashDue') {
     const instruction = guest ? `${getFirstName(guest.name)} pays` : 'Pay';
     return `${instruction} ${formatDriverName(booking)} in cash`;
   }
   if (charge.amountDuePesewas === 0) return charge.paymentMethod === 'pass' ? 'Covered by your pass' : 'Nothing to pay';
-  if (charge.walletBalanceAfterPesewas === null) return 'Paid in cash';
+  if (charge.remainderMethod === 'cash') return 'Paid in cash';
+  if (charge.walletBalanceAfterPesewas === null) return 'Paid from wallet';
   return `Paid from wallet · ${formatCedis(charge.walletBalanceAfterPesewas)} left`;
 }
 

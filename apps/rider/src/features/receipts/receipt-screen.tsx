@@ -4,6 +4,8 @@ import { ButtonRow } from '@campus-ride/ui/components/buttons/button-row';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { Screen } from '@campus-ride/ui/layout/screen';
+import { router } from 'expo-router';
+import Banknote from 'lucide-react-native/icons/banknote';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
@@ -12,11 +14,13 @@ import { RideCheckCard } from '../ride-checks/ride-check-card';
 import { SaveTripButton } from '../saved-trips/save-trip-button';
 import { DriverRating } from './driver-rating';
 import { FareBreakdown } from './fare-breakdown';
+import { formatRefund } from './format-refund';
 import { ReceiptHeader } from './receipt-header';
 import { ReportProblemButton } from './report-problem-button';
 
 export function ReceiptScreen({ booking }: { booking: Booking }): ReactElement {
-  const { isCashFallback, isRefunded } = booking.charge;
+  const { status, isCashFallback } = booking.charge;
+  const refundText = formatRefund(booking.charge);
 
   return (
     <Screen
@@ -38,7 +42,16 @@ export function ReceiptScreen({ booking }: { booking: Booking }): ReactElement {
           title="Your wallet was too low, so this ride is cash. None of it comes from your wallet."
         />
       )}
-      {isRefunded && <Banner tone="primary" icon={Undo2} title="This ride was refunded to your wallet." />}
+      {status === 'unpaid' && (
+        <Banner
+          tone="warning"
+          icon={Banknote}
+          title="Your driver says this wasn’t paid"
+          message="See what you owe."
+          onPress={() => router.navigate('/debts')}
+        />
+      )}
+      {refundText !== null && <Banner tone="primary" icon={Undo2} title={refundText} />}
       <DriverRating booking={booking} />
       <FareBreakdown booking={booking} />
       <GuestContact booking={booking} />

@@ -8,13 +8,16 @@ import {
   type TestBookingOptions,
 } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { createUnpaidRide } from '@campus-ride/test-support/debts';
 import { enterText, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { selectRadio } from '@campus-ride/test-support/native/trip-options-screen';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
-import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
+import { creditTestWallet, grantTestPass, fetchBalance } from '@campus-ride/test-support/wallet';
 import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'expo-crypto';
+import { formatRefund } from './format-refund';
 
 let app: TestApp;
 let rider: TestUser;
@@ -57,11 +60,30 @@ describe('payment', () => {
   test('says that a ride was refunded', async () => {
     await creditTestWallet(app, rider, 1000);
     const { id } = await completeTestRide(app, await createTestBooking(app, rider, { paymentMethod: 'wallet' }));
-    await runInTransaction(app.context, (transaction) => refundBooking(transaction, id));
+    await runInTransaction(app.context, (transaction) =>
+      refundBooking(transaction, { id: randomUUID(), bookingId: id, borneBy: 'operator', reason: 'Late' }),
+    );
 
     await renderRiderApp(app, { user: rider, path: `/bookings/${id}` });
 
     expect(await screen.findByText('This ride was refunded to your wallet.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [{ amountDuePesewas: 0, refundedPesewas: 0, isBundleRideRestored: true }, 'This ride is back in your bundle.'],
+    [{ amountDuePesewas: 800, refundedPesewas: 300, isBundleRideRestored: false }, 'GH₵3 was refunded to your wallet.'],
+    [
+      { amountDuePesewas: 600, refundedPesewas: 600, isBundleRideRestored: true },
+      'GH₵6 was refunded to your wallet, and the ride is back in your bundle.',
+    ],
+  ])('describes the refund %j', (charge, expected) => {
+    expect(formatRefund(charge)).toBe(expected);
+  });
+
+  test('shows the support reference', async () => {
+    const { booking } = await openReceipt();
+
+    expect(screen.getByLabelText(`Reference, ${booking.supportReference}`)).toBeOnTheScreen();
   });
 
   test('shows which seats a pass covered', async () => {
@@ -71,6 +93,40 @@ describe('payment', () => {
 
     expect(screen.getByLabelText('Pass covered 1 of 2 seats, −GH₵8')).toBeOnTheScreen();
     expect(screen.getByLabelText('Total, GH₵4')).toBeOnTheScreen();
+  });
+});
+
+describe('an unpaid fare', () => {
+  test('is settled from the banner on Home', async () => {
+    await creditTestWallet(app, rider, 2000);
+    await createUnpaidRide(app, rider);
+    await renderRiderApp(app, { user: rider });
+
+    await pressButton(/^You owe GH₵8, Unpaid ride to Main Library/);
+    await pressButton('Pay GH₵8 from wallet');
+
+    expect(await screen.findByText('All settled')).toBeOnTheScreen();
+    expect(await fetchBalance(rider)).toBe(1200);
+  });
+
+  test('offers a top-up when the wallet is too low', async () => {
+    await createUnpaidRide(app, rider);
+
+    await renderRiderApp(app, { user: rider, path: '/debts' });
+
+    expect(await screen.findByRole('button', { name: 'Top up to pay' })).toBeOnTheScreen();
+  });
+
+  test('is disputed from its receipt', async () => {
+    const { booking } = await createUnpaidRide(app, rider);
+    await renderRiderApp(app, { user: rider, path: `/bookings/${booking.id}` });
+
+    await pressButton(/Your driver says this wasn’t paid/);
+    await pressButton('Dispute this');
+    await enterText('What happened?', 'I paid with a GH₵10 note.');
+    await pressButton('Send dispute');
+
+    expect(await screen.findByText(/^You disputed this/)).toBeOnTheScreen();
   });
 });
 

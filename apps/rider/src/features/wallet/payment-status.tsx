@@ -48,7 +48,8 @@ function StatusSymbol({ payment }: { payment: Payment }): ReactElement {
   return payment.status === 'pending' ? <Pulse>{iconCircle}</Pulse> : iconCircle;
 }
 
-function PaymentSummary({ payment: { passTerms, amountPesewas, payerPhone } }: { payment: Payment }): ReactElement {
+function PaymentSummary({ payment }: { payment: Payment }): ReactElement {
+  const { passTerms, amountPesewas, payerPhone, supportReference } = payment;
   const { data: wallet } = useWalletQuery();
 
   return (
@@ -63,6 +64,7 @@ function PaymentSummary({ payment: { passTerms, amountPesewas, payerPhone } }: {
       </View>
       <Divider />
       <DetailRow variant="muted" label="Method" value="Mobile money" />
+      <DetailRow variant="muted" label="Reference" value={supportReference} />
       {payerPhone !== null && <DetailRow variant="muted" label="Number" value={formatPhoneNumber(payerPhone)} />}
       {wallet && !passTerms && (
         <DetailRow variant="muted" label="Your balance" value={formatCedis(wallet.balancePesewas)} />

@@ -2,6 +2,8 @@ import { dropOffRiderEndpoint } from '@campus-ride/domain/bookings/driver-endpoi
 import { listEarningsTripsEndpoint } from '@campus-ride/domain/earnings/endpoints';
 import { purchasePassEndpoint } from '@campus-ride/domain/passes/endpoints';
 import { deleteAccountEndpoint } from '@campus-ride/domain/profile/endpoints';
+import { DAY_MS } from '@campus-ride/domain/time/durations';
+import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { createTestBooking, dropOffTestRider, fetchBooking } from '@campus-ride/test-support/bookings';
 import {
   confirmTestCash,
@@ -15,6 +17,7 @@ import { createTestDriver, startTestTrip } from '@campus-ride/test-support/drive
 import { acceptTestInvite, createTestGroup } from '@campus-ride/test-support/groups';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
+import { fetchDriverBalance } from '@campus-ride/test-support/payouts';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
 import {
@@ -232,5 +235,32 @@ describe("a group's cash confirmation", () => {
 
     expect(driverState.cashCollections).toMatchObject([{ cashDuePesewas: 400 }]);
     expect((await fetchBooking(yaw, booking)).charge.status).toBe('cashDue');
+  });
+});
+
+describe('a confirmation more than 24 hours after a wallet debit', () => {
+  async function confirmLate(app: TestApp) {
+    const trip = await createDebitedCashTrip(app);
+    await advanceClock(app, DAY_MS + 1);
+    await confirmTestCash(trip.driver, trip.shownCash);
+    return trip;
+  }
+
+  test('opens an incident instead of reversing the debit', async ({ app }) => {
+    const { rider, booking } = await confirmLate(app);
+
+    expect(await fetchBalance(rider)).toBe(600);
+    expect(await app.context.database.selectFrom('incidents').selectAll().execute()).toMatchObject([
+      { kind: 'lateCashConfirmation', bookingId: booking.id },
+    ]);
+  });
+
+  test('is reversed by booking reverse-debit', async ({ app }) => {
+    const { rider, driver, booking } = await confirmLate(app);
+
+    await runOperatorCommand(app, ['booking', 'reverse-debit', booking.id]);
+
+    expect(await fetchBalance(rider)).toBe(2000);
+    expect(await fetchDriverBalance(driver)).toBe(0);
   });
 });

@@ -7,6 +7,7 @@ import { confirmTestCash, createDebitedCashTrip, fetchShownCash } from '@campus-
 import { createTestDriver, type TestDriver } from '@campus-ride/test-support/drivers';
 import { acceptTestInvite, createTestGroup } from '@campus-ride/test-support/groups';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
+import { setTestCommission, completeWalletRide } from '@campus-ride/test-support/payouts';
 import { test as serverTest } from '@campus-ride/test-support/server-test';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
@@ -62,6 +63,44 @@ describe('earnings', () => {
     });
   });
 
+  test('do not count unconfirmed cash as collected', async ({ app, driver, completeRide }) => {
+    await setTestCommission(app, 15);
+    await completeRide();
+
+    const { days } = await driver.api.request(getEarningsEndpoint, { querystring: {} });
+
+    expect(days[0]).toMatchObject({ cashPesewas: 0, commissionPesewas: 0, unconfirmedCashPesewas: 800 });
+  });
+
+  test("break a trip down into its fare, commission and the driver's refund", async ({ app, driver }) => {
+    await setTestCommission(app, 15);
+    const { booking } = await completeWalletRide(app, driver);
+    await runOperatorCommand(app, [
+      'booking',
+      'refund',
+      booking.id,
+      '--amount=2',
+      '--borne-by=driver',
+      '--reason=Late',
+    ]);
+
+    const { items } = await driver.api.request(listEarningsTripsEndpoint, { querystring: { period: 'today' } });
+
+    expect(items).toMatchObject([{ walletPesewas: 1400, commissionPesewas: 210, refundedPesewas: 200 }]);
+  });
+
+  test('list only the trips of an earlier week', async ({ app, driver, completeRide }) => {
+    await completeRide({ paymentMethod: 'wallet' });
+    await advanceClock(app, 7 * DAY_MS);
+    await completeRide();
+
+    const { items } = await driver.api.request(listEarningsTripsEndpoint, {
+      querystring: { period: 'week', weeksAgo: 1 },
+    });
+
+    expect(items).toMatchObject([{ walletPesewas: 700 }]);
+  });
+
   test('cover the week from Monday to Sunday', async ({ app, driver, completeRide }) => {
     await completeRide();
     await advanceClock(app, 6 * DAY_MS);
@@ -89,7 +128,7 @@ describe('earnings', () => {
 
     const { items } = await driver.api.request(listEarningsTripsEndpoint, { querystring: { period: 'today' } });
 
-    expect(items).toMatchObject([{ destinationName: 'Main Library', cashPesewas: 800, walletPesewas: 400 }]);
+    expect(items).toMatchObject([{ destinationName: 'Main Library', unconfirmedCashPesewas: 800, walletPesewas: 400 }]);
   });
 
   test('page trips newest first', async ({ app, driver, completeRide }) => {
@@ -103,7 +142,10 @@ describe('earnings', () => {
     const cursor = firstPage.nextCursor ?? undefined;
     const lastPage = await driver.api.request(listEarningsTripsEndpoint, { querystring: { period: 'week', cursor } });
 
-    expect([...firstPage.items, ...lastPage.items]).toMatchObject([{ cashPesewas: 1400 }, { cashPesewas: 800 }]);
+    expect([...firstPage.items, ...lastPage.items]).toMatchObject([
+      { unconfirmedCashPesewas: 1400 },
+      { unconfirmedCashPesewas: 800 },
+    ]);
   });
 });
 
@@ -205,6 +247,13 @@ describe("a deleted driver's payout number", () => {
     await runOperatorCommand(app, ['driver', 'mark-paid', driver.id]);
 
     expect(await getDriver(app.context.database, driver.id)).toMatchObject({ payoutPhone: null });
+  });
+
+  test('is kept while the balance is unpaid', async ({ app, driver, completeRide }) => {
+    await completeRide({ paymentMethod: 'wallet' });
+    await deleteDriverAccount(driver);
+
+    await expect(runOperatorCommand(app, ['driver', 'mark-paid', driver.id])).rejects.toThrow('not been paid GH₵7');
   });
 
   test('is not stored for a driver without trips', async ({ app, driver }) => {

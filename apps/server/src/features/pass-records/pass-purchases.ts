@@ -71,3 +71,19 @@ export async function addPassRefund(database: Database, purchaseId: string, amou
     .where('id', '=', purchaseId)
     .execute();
 }
+
+/** True if the booking used a pass whose refund also paid for rides that had been taken. */
+export async function isCoveredByPassRefund(
+  database: Database,
+  charge: { bookingId: string; userId: string },
+): Promise<boolean> {
+  const purchase = await database
+    .selectFrom('passReservations')
+    .innerJoin('passPurchases', 'passPurchases.passId', 'passReservations.passId')
+    .select('id')
+    .where('bookingId', '=', charge.bookingId)
+    .where('userId', '=', charge.userId)
+    .whereRef('refundedPesewas', '>', 'unusedPesewas')
+    .executeTakeFirst();
+  return purchase !== undefined;
+}

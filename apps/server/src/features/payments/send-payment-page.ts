@@ -32,6 +32,7 @@ export function sendPaymentPage(
   const { attempt } = payment;
   return sendPage(reply, selectTemplate(payment), {
     status: payment.status,
+    supportReference: payment.supportReference,
     amount: formatCedis(payment.amountPesewas),
     itemName: payment.passProduct ? formatPassName(payment.passProduct) : 'Wallet top-up',
     successText: formatPaymentSuccess(payment.amountPesewas, payment.passProduct),

@@ -5,6 +5,7 @@ import { updateCharge } from '../booking-records/charges.ts';
 import { assertAmountInRange } from '../ledger/assert-amount-in-range.ts';
 import { notifyDriverOfBalance } from '../ledger/notify-of-balance.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
+import { isCoveredByPassRefund } from '../pass-records/pass-purchases.ts';
 import { restoreBundleRide } from '../pass-records/pass-reservations.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
 import { type CorrectionRequest, recordCorrection } from './corrections.ts';
@@ -50,6 +51,16 @@ async function postRefund(
   });
 }
 
+/** Returns false if the charge used no bundle ride that can be restored. */
+async function restoreUnrefundedRide(
+  transaction: TransactionContext,
+  { bookingId, userId }: BookingChargeRow,
+): Promise<boolean> {
+  const { closedAt } = await lockWallet(transaction.database, userId);
+  if (closedAt || (await isCoveredByPassRefund(transaction.database, { bookingId, userId }))) return false;
+  return restoreBundleRide(transaction, { bookingId, userId });
+}
+
 /** Refunds `amountPesewas`. Without it, refunds all that is left of the charge and restores its bundle ride. */
 export async function refundCharge(transaction: TransactionContext, refund: ChargeRefund): Promise<void> {
   const { id, reason, charge, driverId } = refund;
@@ -59,9 +70,7 @@ export async function refundCharge(transaction: TransactionContext, refund: Char
   const isFullRefund = refund.amountPesewas === undefined;
   if (!isFullRefund) assertAmountInRange(amountPesewas, refundablePesewas, 'what was paid and not yet refunded');
 
-  const { closedAt } = await lockWallet(transaction.database, userId);
-  const isBundleRideRestored =
-    isFullRefund && !closedAt && (await restoreBundleRide(transaction, { bookingId, userId }));
+  const isBundleRideRestored = isFullRefund && (await restoreUnrefundedRide(transaction, charge));
   if (amountPesewas === 0 && !isBundleRideRestored) return;
 
   if (amountPesewas > 0) {

@@ -1,0 +1,1 @@
+export { DisputeDebtScreen as default } from '../../../../features/debts/dispute-debt-screen';

@@ -1,0 +1,27 @@
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { sumAmounts } from '@campus-ride/domain/money/sum-amounts';
+import { ActionBanner } from '@campus-ride/ui/components/states/action-banner';
+import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { formatDebtSubject } from './format-debt';
+import { useDebtsQuery } from './queries';
+
+/** A disputed debt needs nothing from the rider, so it is left out. */
+export function DebtBanner(): ReactElement | null {
+  const debtList = useDebtsQuery().data;
+  const debts = debtList?.debts.filter(({ isDisputed }) => !isDisputed) ?? [];
+  const [firstDebt] = debts;
+  if (!firstDebt) return null;
+
+  return (
+    <ActionBanner
+      icon={CircleAlert}
+      tone={debtList?.isBookingBlocked ? 'danger' : 'warning'}
+      title={`You owe ${formatCedis(sumAmounts(debts))}`}
+      message={debtList?.isBookingBlocked ? 'Pay or dispute it to book again' : formatDebtSubject(firstDebt)}
+      actionLabel="Review"
+      onPress={() => router.navigate('/debts')}
+    />
+  );
+}
