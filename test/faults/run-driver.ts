@@ -62,9 +62,12 @@ export async function runDriver(simulation: Simulation, startPosition: Coordinat
   const driverId = await registerDriver(context, { ...createTestIdentity(), ...VEHICLE, name: 'Kwame', campusId });
   const api = network.createApiClient(await createSession(context, driverId));
   let position = startPosition;
-  let state = await api.request(setDutyEndpoint, { body: { isOnDuty: true, fix: createFix(position) } });
+  const startDuty = () => api.request(setDutyEndpoint, { body: { isOnDuty: true, fix: createFix(position) } });
+  let state = await startDuty();
 
   for (;;) {
+    // Offers that expire during faults can end the driver's duty.
+    if (!state.isOnDuty) state = await startDuty();
     position = state.waypoints[0]?.location ?? position;
     const nextState = await performNextAction(simulation, api, state);
     if (!nextState) await setTimeout(IDLE_INTERVAL_MS, null, { signal });

@@ -1,5 +1,6 @@
 import type { ErrorDetails } from '@campus-ride/domain/api/api-error';
 import type { ErrorCode } from '@campus-ride/domain/api/error-codes';
+import { MAX_CANCELLATION_COUNT } from '@campus-ride/domain/bookings/cancellation-limit';
 import { MAX_ROAD_DISTANCE_METERS } from '@campus-ride/domain/campuses/trip-location';
 import { MAX_WAYPOINT_DISTANCE_METERS } from '@campus-ride/domain/drivers/action-report';
 import { MAX_PIN_COUNT } from '@campus-ride/domain/pins/schemas';
@@ -59,6 +60,8 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
   PICKUP_TIME_CONFLICT: 'You have another pickup within 15 minutes of this one.',
   GUEST_BOOKING_LIMIT_REACHED:
     'You already have three open rides for other people. Wait for one to finish, or cancel it.',
+  CANCELLATION_LIMIT_REACHED: (details) =>
+    `You cancelled ${MAX_CANCELLATION_COUNT} rides in an hour after a driver had accepted. You can ride now again in ${formatRetryDelay(details)}, or book for later.`,
   BOOKING_STATUS_CONFLICT: 'This ride has just changed, so that’s no longer possible.',
   NO_SHOW_TOO_EARLY: 'Wait 3 minutes after arriving, and until the booked time, before reporting a no-show.',
   INVITEE_NOT_FOUND: 'No one on this campus uses Campus Ride with that number.',
@@ -70,6 +73,7 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
   ROUTINE_RIDE_BOOKED: 'This routine has a booked ride. Choose whether to keep it.',
   ROUTINE_HAS_NO_OCCURRENCE: 'This routine has no rides before its end date. Choose a later end date.',
 
+  DRIVER_UNAVAILABLE: 'That driver can’t take this ride right now. Choose another.',
   DRIVER_HAS_ACTIVE_RIDE: 'Finish your trips before going off duty.',
   OFFER_UNAVAILABLE: 'That ride is no longer available.',
   WAYPOINT_NOT_NEXT: 'You have another stop before this one.',

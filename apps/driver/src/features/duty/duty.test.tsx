@@ -9,6 +9,7 @@ import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
 import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
+import { missTestOffers } from '@campus-ride/test-support/offers';
 import { createTestRider, signInTestUser } from '@campus-ride/test-support/users';
 import { cleanup, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
@@ -37,6 +38,14 @@ async function endDuty() {
 }
 
 describe('duty', () => {
+  test('says why missed offers ended the duty', async () => {
+    const { app } = await renderOnDutyDriver();
+
+    await missTestOffers(app, 3);
+
+    expect(await screen.findByRole('heading', { name: 'We’ve set you off duty' })).toBeOnTheScreen();
+  });
+
   test('tells an unregistered account to contact the operator', async () => {
     const app = await startTestApp();
 

@@ -10,6 +10,7 @@ import { listPendingInvites, updateInvites } from '../group-records/queries.ts';
 import { notifyUser, type NotificationContent } from '../notifications/notify-user.ts';
 import { releaseBooking } from '../offers/release-booking.ts';
 import { getBookingView } from './booking-view.ts';
+import { recordRiderCancellation } from './cancellation-limit.ts';
 import { buildCancellationNotification, type Cancellation } from './cancellation-notification.ts';
 
 const REASONS_CAUSED_BY_BOOKER: CancellationReason[] = ['rider', 'accountDeleted', 'routineChanged'];
@@ -49,6 +50,7 @@ export async function cancelBooking(context: CoreContext, access: BookingAccess)
   await runInTransaction(context, async (transaction) => {
     const booking = await lockOwnBooking(transaction.database, access);
     if (booking.status === 'cancelled' || booking.status === 'noDriver') return;
+    await recordRiderCancellation(transaction, booking);
     await cancelLockedBooking(transaction, booking, { type: 'cancel', reason: 'rider' });
   });
   return getBookingView(context.database, access);

@@ -15,9 +15,10 @@ import { assertBelowDebtLimit } from '../debt-records/queries.ts';
 import { quoteTrip } from '../quotes/quote-trip.ts';
 import { assertBelowGuestLimit, assertCanBook, assertNoOverlap } from './booking-limits.ts';
 import { getBookingView } from './booking-view.ts';
+import { assertBelowCancellationLimit } from './cancellation-limit.ts';
 import { openBooking } from './open-booking.ts';
 
-// Cancellation is free, so nothing else stops a loop that books and cancels.
+// Cancellation is free, so nothing else stops a loop that books and cancels before a driver accepts.
 const BOOKING_RATE_LIMIT: RateLimit = { name: 'bookings', maxCount: 300, windowMs: DAY_MS };
 
 function assertExpectedFare({ farePesewas }: Fare, expectedFarePesewas: number): void {
@@ -35,9 +36,12 @@ export async function createBooking(context: CoreContext, riderId: string, reque
 
     const scheduledFor = request.scheduledFor === null ? null : new Date(request.scheduledFor);
     await assertBelowDebtLimit(database, riderId);
+    if (!scheduledFor) await assertBelowCancellationLimit(transaction, riderId);
     if (request.guest) await assertBelowGuestLimit(transaction, riderId);
     else await assertNoOverlap(transaction, riderId, scheduledFor);
 
+    // This locks the campus, so no road closure can be added between the quote and the booking.
+    await assertPickupTime(transaction, request.campusId, scheduledFor);
     const campus = await getCampus(database, request.campusId);
     const trip = await quoteTrip(
       transaction,
@@ -46,8 +50,6 @@ export async function createBooking(context: CoreContext, riderId: string, reque
     );
     const fare = calculateFare(trip.tariff, { ...request, leadTimeMs: calculateLeadTimeMs(scheduledFor, now) });
     await enforceRateLimit(database, BOOKING_RATE_LIMIT, riderId, now);
-
-    await assertPickupTime(transaction, campus.id, scheduledFor);
     assertExpectedFare(fare, request.expectedFarePesewas);
     await openBooking(transaction, { ...request, riderId, routineId: null, scheduledFor, trip, fare });
   });

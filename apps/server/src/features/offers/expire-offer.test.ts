@@ -41,7 +41,10 @@ test('tells the driver why their duty ended', async ({ app }) => {
   await missTestOffers(app, 3);
 
   expect(await fetchNotifications(driver, 'offDuty')).toMatchObject([
-    { title: 'You’re off duty', body: 'You missed 3 ride offers in a row. Go on duty when you’re ready to drive.' },
+    {
+      title: 'We’ve set you off duty',
+      body: 'You missed 3 ride offers in a row. Go on duty when you’re ready to drive.',
+    },
   ]);
 });
 

@@ -24,7 +24,7 @@ async function recordMissedOffer(transaction: TransactionContext, driverId: stri
   await markDriverChanged(transaction, driverId, { missedOfferCount, onDutySince: null, suggestedStopId: null });
   await notifyUser(transaction, driverId, {
     kind: 'offDuty',
-    title: 'You’re off duty',
+    title: 'We’ve set you off duty',
     body: MISSED_OFFERS_MESSAGE,
     target: { type: 'drive' },
   });
