@@ -14,6 +14,7 @@ import { rankingWorkers } from './features/ranking/jobs.ts';
 import { rideCheckWorkers } from './features/ride-checks/jobs.ts';
 import { rideMonitoringWorkers } from './features/ride-monitoring/jobs.ts';
 import { rideWorkers } from './features/rides/jobs.ts';
+import { roadClosureWorkers } from './features/road-closures/jobs.ts';
 import { routineWorkers } from './features/routines/jobs.ts';
 import { smsWorkers } from './features/sms/jobs.ts';
 import { sosWorkers } from './features/sos/jobs.ts';
@@ -41,6 +42,7 @@ export const WORKERS: JobWorker[] = [
   ...rideCheckWorkers,
   ...rideMonitoringWorkers.map(endStaleBookingsBefore),
   ...rideWorkers,
+  ...roadClosureWorkers,
   ...routineWorkers,
   ...smsWorkers,
   ...sosWorkers,

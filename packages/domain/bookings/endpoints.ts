@@ -2,13 +2,13 @@ import { z } from 'zod';
 import { emptyResponseSchema, idParamsSchema, type Endpoint } from '../api/endpoint.ts';
 import { createPageSchema, pageQuerySchema } from '../api/pagination.ts';
 import { bookingRequestSchema, bookingSchema, problemReportSchema, starCountSchema } from './schemas.ts';
-import { quoteRequestSchema, quoteSchema } from './trip-schemas.ts';
+import { quoteRequestSchema, quoteResponseSchema } from './trip-schemas.ts';
 
 /** Stores nothing. It is a POST because a pin's coordinates must not reach proxy logs. */
 export const quoteTripEndpoint = {
   method: 'POST',
   url: '/api/quotes',
-  schema: { body: quoteRequestSchema, response: { 200: quoteSchema } },
+  schema: { body: quoteRequestSchema, response: { 200: quoteResponseSchema } },
 } as const satisfies Endpoint;
 
 /**

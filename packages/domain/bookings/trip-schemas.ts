@@ -9,8 +9,12 @@ const tripEndsSchema = z.object({
   dropOff: locationReferenceSchema,
 });
 
-/** `scheduledFor` selects the road closures, and is null or absent for a ride now. */
-export const quoteRequestSchema = tripEndsSchema.extend({ scheduledFor: timestampSchema.nullish() });
+export const quoteRequestSchema = tripEndsSchema.extend({
+  /** Selects the road closures. Null or absent for a ride now. */
+  scheduledFor: timestampSchema.nullish(),
+  /** A routine's usual price ignores road closures. */
+  isRoutine: z.boolean().optional(),
+});
 export type QuoteRequest = z.infer<typeof quoteRequestSchema>;
 
 /** The route and its prices. The app calls `calculateFare(quote.tariff, options)` as the options change. */
@@ -21,6 +25,14 @@ export const quoteSchema = z.object({
   tariff: tariffSchema,
 });
 export type Quote = z.infer<typeof quoteSchema>;
+
+export const roadClosureErrorSchema = z.enum(['PICKUP_ROAD_CLOSED', 'DROP_OFF_ROAD_CLOSED']);
+
+export const quoteResponseSchema = quoteSchema.extend({
+  /** The error that a booking for the quoted time would get. The other fields then ignore road closures. */
+  roadClosureError: roadClosureErrorSchema.nullable(),
+});
+export type QuoteResponse = z.infer<typeof quoteResponseSchema>;
 
 /** The fields that a booking, a saved trip and a routine share in a request. */
 export const tripRequestSchema = tripEndsSchema.extend({ seatCount: seatCountSchema, isShared: z.boolean() });

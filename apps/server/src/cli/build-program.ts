@@ -11,6 +11,7 @@ import { addPaymentCommands } from './payment-commands.ts';
 import { addPayoutCommands } from './payout-commands.ts';
 import { addRefundCommands } from './refund-commands.ts';
 import { addReportCommands } from './report-commands.ts';
+import { addRoadClosureCommands } from './road-closure-commands.ts';
 import { addRouteCommands } from './route-commands.ts';
 import type { RunWithContext } from './run-with-context.ts';
 import { addServiceSettingsCommands } from './service-settings-commands.ts';
@@ -26,6 +27,7 @@ export function buildProgram(runWithContext: RunWithContext): Command {
   addServiceSettingsCommands(campusGroup, runWithContext);
   addClosureCommands(program.command('closure').description('close a campus for a period'), runWithContext);
   addAnnouncementCommands(program.command('announcement').description('show messages in the apps'), runWithContext);
+  addRoadClosureCommands(program.command('road-closure').description('close a road for a period'), runWithContext);
   addRouteCommands(program.command('route').description('route on a map file'));
 
   const driverGroup = program.command('driver').description('register, suspend and pay drivers');

@@ -18,8 +18,9 @@ import {
 } from '@campus-ride/domain/bookings/endpoints';
 import type { Booking, ProblemReport } from '@campus-ride/domain/bookings/schemas';
 import { bookingServerMessageSchema } from '@campus-ride/domain/bookings/socket-messages';
-import type { Quote, QuoteRequest } from '@campus-ride/domain/bookings/trip-schemas';
+import type { QuoteRequest, QuoteResponse } from '@campus-ride/domain/bookings/trip-schemas';
 import {
+  keepPreviousData,
   useMutation,
   useQuery,
   useQueryClient,
@@ -39,11 +40,13 @@ import {
 
 const LIST_ENDPOINTS = { upcoming: listUpcomingBookingsEndpoint, past: listPastBookingsEndpoint };
 
-export function useQuoteQuery(request: QuoteRequest): UseQueryResult<Quote> {
+/** The previous quote is the placeholder, so that a change of pickup time does not empty the screen. */
+export function useQuoteQuery(request: QuoteRequest): UseQueryResult<QuoteResponse> {
   const api = useApi();
   return useQuery({
     queryKey: ['quotes', request],
     queryFn: () => api.request(quoteTripEndpoint, { body: request }),
+    placeholderData: keepPreviousData,
     meta: { isPersisted: false },
   });
 }

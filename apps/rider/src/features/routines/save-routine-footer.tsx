@@ -37,7 +37,8 @@ export function SaveRoutineFooter({
   onSaved,
 }: SaveRoutineFooterProps): ReactElement {
   const isOnline = useIsOnline();
-  const { data: quote, error: quoteError } = useQuoteQuery(trip);
+  const { data, isPlaceholderData, error: quoteError } = useQuoteQuery({ ...trip, isRoutine: true });
+  const quote = isPlaceholderData ? undefined : data;
   const saveMutation = useSaveRoutineMutation(routineId);
   const price = quote && priceTrip(quote.tariff, { ...settings, leadTimeMs: ROUTINE_LEAD_TIME_MS }, settings, sources);
   const error = saveMutation.error ?? quoteError;

@@ -2,8 +2,9 @@ import { hasErrorCode, isTransientError } from '@campus-ride/client/errors/class
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
+import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
-import type { Tariff } from '@campus-ride/domain/fares/schemas';
+import type { QuoteResponse } from '@campus-ride/domain/bookings/trip-schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { Banner } from '@campus-ride/ui/components/states/banner';
@@ -20,14 +21,19 @@ import type { TripPrice } from '../payments/price-trip';
 import { PickupTimeBanner } from './pickup-time-banner';
 import { priceDraft, type BookingDraft } from './use-booking-draft';
 
-export function BookingFooter({ draft, tariff }: { draft: BookingDraft; tariff: Tariff }): ReactElement {
+interface BookingFooterProps extends Pick<QuoteResponse, 'tariff' | 'roadClosureError'> {
+  draft: BookingDraft;
+}
+
+export function BookingFooter({ draft, tariff, roadClosureError }: BookingFooterProps): ReactElement {
   const bookingMutation = useCreateBookingMutation();
   const isOnline = useIsOnline();
   const { isShort } = useLayout();
   const [submittedChoicesHash, setSubmittedChoicesHash] = useState<string>();
   const price = priceDraft(tariff, draft);
   const amountDue = formatCedis(price.amountDuePesewas);
-  const isBlocked = !isOnline || draft.pickupTimeRefusal !== null;
+  const refusal = draft.pickupTimeRefusal ?? (roadClosureError && new ApiError(roadClosureError, 'road is closed'));
+  const isBlocked = !isOnline || refusal !== null;
   const isErrorShown = bookingMutation.isError && !isBlocked && submittedChoicesHash === hashChoices(draft);
   // After a success, the screen still receives taps while it closes.
   const isSubmitting = bookingMutation.isPending || bookingMutation.isSuccess;
@@ -50,7 +56,7 @@ export function BookingFooter({ draft, tariff }: { draft: BookingDraft; tariff: 
   return (
     <>
       <ConnectionBanner detail="Reconnect to book." />
-      {draft.pickupTimeRefusal && <PickupTimeBanner draft={draft} refusal={draft.pickupTimeRefusal} />}
+      {refusal && <PickupTimeBanner draft={draft} refusal={refusal} />}
       {isErrorShown && <BookingErrorBanner error={bookingMutation.error} request={bookingMutation.variables} />}
       {!isSubmitting && <DisplacedChargesBanner charges={price.displacedCharges} />}
       <Button

@@ -39,9 +39,12 @@ function TripOptions({ pickup, dropOff }: Omit<DraftTrip, 'draftId'>): ReactElem
     },
   );
   const { campusId, seatCount, scheduledFor } = draft;
-  const quoteQuery = useQuoteQuery({ campusId, pickup, dropOff });
+  const quoteQuery = useQuoteQuery({ campusId, pickup, dropOff, scheduledFor: scheduledFor?.toISOString() });
   const quote = quoteQuery.data;
-  const estimate = usePickupEstimate(quote && scheduledFor === null ? { campusId, pickup, dropOff, seatCount } : null);
+  const roadClosureError = quote && !quoteQuery.isPlaceholderData ? quote.roadClosureError : null;
+  const estimate = usePickupEstimate(
+    quote && !scheduledFor && !roadClosureError ? { campusId, pickup, dropOff, seatCount } : null,
+  );
 
   function changeLocation(field: WaypointKind): void {
     router.navigate({ pathname: '/plan', params: { ...params, draftId, field, returnTo: 'options' } });
@@ -52,7 +55,7 @@ function TripOptions({ pickup, dropOff }: Omit<DraftTrip, 'draftId'>): ReactElem
       renderMap={(padding) => <TripOptionsMap draft={draft} quote={quote} estimate={estimate} padding={padding} />}
       topLeft={<IconButton variant="floating" icon={ArrowLeft} accessibilityLabel="Back" onPress={navigateBack} />}
       topRight={<PassengerChip draft={draft} />}
-      footer={quote && <BookingFooter draft={draft} tariff={quote.tariff} />}
+      footer={quote && <BookingFooter draft={draft} tariff={quote.tariff} roadClosureError={roadClosureError} />}
     >
       {quote ? (
         <TripOptionsForm

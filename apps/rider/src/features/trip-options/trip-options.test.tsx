@@ -15,6 +15,8 @@ import {
 } from '@campus-ride/test-support/native/trip-options-screen';
 import { chooseLocation, createDeviceAt } from '@campus-ride/test-support/native/trip-plan-screens';
 import { setWindowSize } from '@campus-ride/test-support/native/window-size';
+import { cancelAcceptedTestRides } from '@campus-ride/test-support/offers';
+import { closeTestRoad, FARM_STRETCH, UNITY_HALL_STRETCH } from '@campus-ride/test-support/road-closures';
 import { disableRouter } from '@campus-ride/test-support/trip-options';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
@@ -263,5 +265,36 @@ describe('booking', () => {
     await screen.findByRole('heading', { name: 'Tomorrow, 12:30 am' });
 
     expect(await fetchUpcomingBookings(rider)).toMatchObject([{ scheduledFor: '2027-01-18T00:30:00.000Z' }]);
+  });
+});
+
+test('says why a ride now is refused after five cancellations', async () => {
+  await cancelAcceptedTestRides(app, rider, await createTestDriver(app), 5);
+  await openTripOptions(app, { rider });
+
+  await pressButton('Book · GH₵8');
+
+  expect(await screen.findByText(/^You cancelled 5 rides in an hour.* again in 15 minutes/)).toBeOnTheScreen();
+});
+
+describe('road closures', () => {
+  test('disables Book under a banner when the destination is cut off', async () => {
+    await closeTestRoad(app, FARM_STRETCH);
+
+    await openTripOptions(app, { rider, dropOff: 'Livestock Farm' });
+
+    expect(await screen.findByText(/^The road to your destination is closed/)).toBeOnTheScreen();
+    expect(await findBookButton('GH₵15')).toBeDisabled();
+  });
+
+  test('prices the trip again for a pickup time during a closure', async () => {
+    await closeTestRoad(app, UNITY_HALL_STRETCH, 60 * MINUTE_MS);
+    await openTripOptions(app, { rider, dropOff: 'Lakeside Hostel' });
+    await findBookButton('GH₵8');
+
+    await enterPickupTime('2027-01-11T11:00');
+    await pressButton('Set pickup time');
+
+    expect(await findBookButton('GH₵15')).toBeEnabled();
   });
 });

@@ -2,7 +2,7 @@ import { quoteTripEndpoint } from '@campus-ride/domain/bookings/endpoints';
 import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
 import { createCampusCache } from '../campuses/campus-cache.ts';
-import { quoteTrip } from './quote-trip.ts';
+import { quotePlannedTrip } from './quote-planned-trip.ts';
 
 export function registerQuoteRoutes(app: App, context: AppContext): void {
   const campusCache = createCampusCache(context.database);
@@ -11,8 +11,7 @@ export function registerQuoteRoutes(app: App, context: AppContext): void {
     ...quoteTripEndpoint,
     handler: async ({ user, body }) => {
       const campus = await campusCache.getCampus(body.campusId, user);
-      const pickupAt = body.scheduledFor ? new Date(body.scheduledFor) : context.clock.now();
-      return quoteTrip(context, { campus, userId: user.id }, { ...body, pickupAt });
+      return quotePlannedTrip(context, { campus, userId: user.id }, body);
     },
   });
 }

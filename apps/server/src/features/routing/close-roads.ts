@@ -48,6 +48,11 @@ function mapClosedRanges(graph: RoadGraph, closedPaths: Coordinates[][]): Map<nu
   return rangeByEdgeIndex;
 }
 
+export function listClosedRoadNames(network: RoadNetwork, closedPath: Coordinates[]): string[] {
+  const edgeIndexes = [...mapClosedRanges(buildRoadGraph(network), [closedPath]).keys()];
+  return [...new Set(edgeIndexes.flatMap((edgeIndex) => network.edges[edgeIndex]?.name ?? []))];
+}
+
 function slicePoints(points: Coordinates[], startMeters: number, endMeters: number): Coordinates[] {
   const ruler = new CheapRuler(calculateCentroid(points).lat, 'meters');
   const line = points.map(({ lat, lng }): [number, number] => [lng, lat]);
