@@ -9,6 +9,7 @@ import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
 import { importCampus } from '@campus-ride/server/features/campuses/import-campus';
 import { MAX_USER_REQUESTS_PER_MINUTE } from '@campus-ride/server/http/register-request-rate-limit';
 import { createQueues } from '@campus-ride/server/jobs/create-queues';
+import { DEFAULT_MAX_UNVERIFIED_CODES_PER_HOUR } from '@campus-ride/server/settings';
 import { startServer } from '@campus-ride/server/start-server';
 import { WORKERS } from '@campus-ride/server/workers';
 import { DRIVER_PORT, listNetworkAddresses, OUTBOX_PORT, RIDER_PORT, SERVER_PORT } from '../addresses.ts';
@@ -31,6 +32,7 @@ const config: AppConfig = {
   metricsToken: 'development-only-metrics-token',
   corsOrigins: hosts.flatMap((host) => [`http://${host}:${RIDER_PORT}`, `http://${host}:${DRIVER_PORT}`]),
   trustedProxies: [],
+  maxUnverifiedCodesPerHour: DEFAULT_MAX_UNVERIFIED_CODES_PER_HOUR,
   maxUserRequestsPerMinute: MAX_USER_REQUESTS_PER_MINUTE,
   webApps: [],
   errorReportOrigins: [],

@@ -46,7 +46,7 @@ export const ROUTE_TABLE: RouteRow[] = [
   ['POST /api/auth/email-code/verify', 'public', () => ({ body: { email: EMAIL, code: CODE } })],
   ['POST /api/auth/phone-code', 'public', () => ({ body: { signInToken: '', phone: PHONE } })],
   ['POST /api/auth/phone-code/verify', 'public', () => ({ body: { signInToken: '', phone: PHONE, code: CODE } })],
-  ['DELETE /api/auth/session', 'anyUser'],
+  ['DELETE /api/auth/sessions/:id', 'public', () => ({ id: randomUUID() })],
   ['POST /api/requests/:id/resolve', 'public', () => ({ id: randomUUID() })],
   ['GET /api/profile', 'anyUser'],
   ['PATCH /api/profile', 'anyUser', ({ app }) => ({ body: { name: 'Esi', campusId: app.campusId, trustedContact: { name: 'Dad', phone: PHONE } } })],

@@ -90,12 +90,25 @@ test('ride-stale', async ({ app, page }) => {
   const ride = await createArrivedRide(app);
   await pickUpTestRider(ride.driver, ride.booking);
   await advanceClock(app, 35 * SECOND_MS);
-  await openRide(app, page, ride, 'Arriving around');
+  await openRide(app, page, ride, 'On the way');
   await expect(page.getByText(/^Last seen/)).toBeVisible();
   await expect(page.locator('[data-map-status="idle"]:visible')).toBeVisible();
   await page.context().setOffline(true);
   await expect(page.getByText('SOS still works by text')).toBeVisible();
   await captureScreen(page, 'ride-stale');
+});
+
+test('ride-no-data', async ({ app, page }) => {
+  let isDataPassing = true;
+  await page.routeWebSocket(/./, (socket) => {
+    socket.connectToServer().onMessage((message) => isDataPassing && socket.send(message));
+  });
+  await openRide(app, page, await createMatchedRide(app), 'Kwame arrives in');
+  await expect(page.locator('[data-map-status="idle"]:visible')).toBeVisible();
+  isDataPassing = false;
+  await page.route('**/api/**', (route) => route.abort());
+  await expect(page.getByText('No data is getting through')).toBeVisible({ timeout: 30 * SECOND_MS });
+  await captureScreen(page, 'ride-no-data');
 });
 
 test('ride-rematching', async ({ app, page }) => {

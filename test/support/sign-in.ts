@@ -1,10 +1,13 @@
 import {
   sendEmailCodeEndpoint,
   sendPhoneCodeEndpoint,
+  signOutEndpoint,
   verifyEmailCodeEndpoint,
   verifyPhoneCodeEndpoint,
 } from '@campus-ride/domain/auth/endpoints';
+import { readSessionId } from '@campus-ride/domain/credentials/session-token';
 import type { TestApp } from './create-test-app.ts';
+import type { TestUser } from './users.ts';
 import { getLastEmailCode, getLastSmsCode } from './verification-codes.ts';
 
 /** Returns the code that was sent. */
@@ -13,8 +16,8 @@ export async function requestEmailCode(app: TestApp, email: string) {
   return getLastEmailCode(app, email);
 }
 
-export function submitEmailCode(app: TestApp, email: string, code: string) {
-  return app.api.request(verifyEmailCodeEndpoint, { body: { email, code } });
+export function submitEmailCode(app: TestApp, email: string, code: string, requestId?: string) {
+  return app.api.request(verifyEmailCodeEndpoint, { body: { email, code, requestId } });
 }
 
 export async function completeEmailStep(app: TestApp, email: string) {
@@ -30,4 +33,8 @@ export async function requestPhoneCode(app: TestApp, { email, phone }: { email: 
 
 export async function signInThroughApi(app: TestApp, identity: { email: string; phone: string }) {
   return app.api.request(verifyPhoneCodeEndpoint, { body: await requestPhoneCode(app, identity) });
+}
+
+export function signOutTestUser({ api, sessionToken }: TestUser) {
+  return api.request(signOutEndpoint, { params: { id: readSessionId(sessionToken) } });
 }

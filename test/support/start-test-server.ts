@@ -2,6 +2,7 @@ import { DEFAULT_MIN_APP_VERSION } from '@campus-ride/domain/api/app-version';
 import type { Adapters, AppConfig, AppContext, CoreContext } from '@campus-ride/server/context';
 import { closeCoreContext, openCoreContext } from '@campus-ride/server/core-context';
 import { createLogger } from '@campus-ride/server/create-logger';
+import { DEFAULT_MAX_UNVERIFIED_CODES_PER_HOUR } from '@campus-ride/server/settings';
 import { startServer, type RunningServer } from '@campus-ride/server/start-server';
 import type { Clock as JobClock } from 'pg-boss';
 import type { Logger } from 'pino';
@@ -16,6 +17,7 @@ export const TEST_CONFIG: AppConfig = {
   corsOrigins: [],
   trustedProxies: [],
   // Tests compress hours of fake time into seconds of real time.
+  maxUnverifiedCodesPerHour: DEFAULT_MAX_UNVERIFIED_CODES_PER_HOUR,
   maxUserRequestsPerMinute: 1_000_000,
   webApps: [],
   errorReportOrigins: [],

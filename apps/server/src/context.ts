@@ -27,6 +27,8 @@ export interface AppConfig {
   /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
   maxUserRequestsPerMinute: number;
+  /** Sign-ups pause while this many of their SMS codes have expired unverified in the last hour. */
+  maxUnverifiedCodesPerHour: number;
   /** Empty in development, where Metro serves the apps. */
   webApps: WebApp[];
   /** Origins that the content security policy lets the web apps send error reports to. */

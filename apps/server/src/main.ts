@@ -52,6 +52,7 @@ function createConfig(settings: Settings): AppConfig {
     metricsToken: settings.METRICS_TOKEN,
     corsOrigins: [],
     trustedProxies: settings.TRUSTED_PROXIES,
+    maxUnverifiedCodesPerHour: settings.MAX_UNVERIFIED_CODES_PER_HOUR,
     maxUserRequestsPerMinute: MAX_USER_REQUESTS_PER_MINUTE,
     minAppVersion: settings.MIN_APP_VERSION,
     webApps: WEB_APPS,

@@ -8,6 +8,8 @@ import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
 
+export const DEFAULT_MAX_UNVERIFIED_CODES_PER_HOUR = 300;
+
 const secretSchema = z.string().min(MIN_SECRET_LENGTH);
 const httpUrlSchema = z.url({ protocol: /^https?$/, abort: true });
 
@@ -39,6 +41,7 @@ const settingsSchema = z.object({
   KANNEL_USERNAME: z.string(),
   KANNEL_PASSWORD: z.string(),
   SMS_SENDER_ID: z.string(),
+  MAX_UNVERIFIED_CODES_PER_HOUR: z.coerce.number().int().min(1).default(DEFAULT_MAX_UNVERIFIED_CODES_PER_HOUR),
   PAYSTACK_URL: httpUrlSchema,
   PAYSTACK_SECRET_KEY: z.string().startsWith('sk_'),
   TURN_URLS: createListSchema(z.string().regex(/^turns?:\S+$/)),

@@ -76,7 +76,7 @@ test('does not set the clock back by the delay of a slow response', async () => 
   jest.setSystemTime(new Date('2027-01-11T09:41:00Z'));
   const headers = { [SERVER_TIME_HEADER]: String(Date.now()) };
   jest.spyOn(device.network, 'fetch').mockResolvedValue(new Response('{}', { headers }));
-  const request = api.request(signOutEndpoint, {});
+  const request = api.request(signOutEndpoint, { params: { id: 'session-id' } });
 
   jest.setSystemTime(new Date('2027-01-11T09:43:00Z'));
   await request;

@@ -1,7 +1,8 @@
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { onlineManager } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import type { Unsubscribe } from '../device-types/device-services';
+import { watchAppFocus } from '../runtime/app-focus';
 
 const SILENCE_TIMEOUT_MS = 15 * SECOND_MS;
 
@@ -20,6 +21,7 @@ export interface ConnectionMonitor {
 /** The status becomes `noData` after a failure, once the server has been silent for `SILENCE_TIMEOUT_MS`. */
 export function createConnectionMonitor(onRecovery: () => void): ConnectionMonitor {
   const isSilentStore = createStore(() => false);
+  let isAppFocused = true;
   let silenceStartMs = Date.now();
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
@@ -29,11 +31,14 @@ export function createConnectionMonitor(onRecovery: () => void): ConnectionMonit
   }
 
   function markSilent(): void {
-    if (focusManager.isFocused() && onlineManager.isOnline()) isSilentStore.setState(true);
+    if (isAppFocused && onlineManager.isOnline()) isSilentStore.setState(true);
   }
 
   // Time spent suspended or offline says nothing about the connection that follows.
-  focusManager.subscribe(restartSilencePeriod);
+  watchAppFocus((isFocused) => {
+    isAppFocused = isFocused;
+    restartSilencePeriod();
+  });
   onlineManager.subscribe(restartSilencePeriod);
 
   return {

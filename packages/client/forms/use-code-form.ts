@@ -1,11 +1,21 @@
+import { timestampSchema } from '@campus-ride/domain/api/endpoint';
 import { addMilliseconds, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { useToast } from '@campus-ride/ui/components/states/toast';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
+import { z } from 'zod';
 import { hasErrorCode } from '../errors/classify-error';
 import { useAppRuntime } from '../runtime/app-runtime-context';
+import { useStoredValue } from '../runtime/use-stored-value';
+import type { StoredValue } from '../storage/local-store';
 import { useSecondsUntil } from '../time/use-seconds-until';
+
+const LOCKED_UNTIL_BY_RECIPIENT: StoredValue<Record<string, string>> = {
+  key: 'codeLockouts',
+  schema: z.record(z.string(), timestampSchema),
+  defaultValue: {},
+};
 
 export interface CodeFormOptions {
   /** The email address or phone number, as the user sees it. */
@@ -32,8 +42,9 @@ export function useCodeForm({ recipient, resendMutation, verifyMutation, onVerif
   const showToast = useToast();
   const [code, setCode] = useState('');
   const [error, setError] = useState<Error | null>(null);
-  const [lockedUntil, setLockedUntil] = useState<Date | null>(null);
-  const lockoutSeconds = useSecondsUntil(lockedUntil);
+  const [lockouts, setLockouts] = useStoredValue(LOCKED_UNTIL_BY_RECIPIENT);
+  const lockedUntil = lockouts[recipient];
+  const lockoutSeconds = useSecondsUntil(lockedUntil === undefined ? null : new Date(lockedUntil));
 
   function changeCode(nextCode: string): void {
     setCode(nextCode);
@@ -44,7 +55,8 @@ export function useCodeForm({ recipient, resendMutation, verifyMutation, onVerif
     playHaptic('error');
     if (hasErrorCode(requestError, 'CODE_LOCKED')) {
       const { retryAfterSeconds = 0 } = requestError.details;
-      setLockedUntil(addMilliseconds(serverClock.now(), retryAfterSeconds * SECOND_MS));
+      const unlockTime = addMilliseconds(serverClock.now(), retryAfterSeconds * SECOND_MS);
+      setLockouts({ ...lockouts, [recipient]: unlockTime.toISOString() });
       changeCode('');
     } else {
       setError(requestError);

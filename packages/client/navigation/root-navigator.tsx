@@ -8,6 +8,7 @@ import { useRequestResolution } from '../idempotency/use-request-resolution';
 import { useUnobservedFailureToast } from '../query/use-unobserved-failure-toast';
 import { useStoredValue } from '../runtime/use-stored-value';
 import { usePushUnregistration } from '../session/use-push-unregistration';
+import { useSessionRevocation } from '../session/use-session-revocation';
 import { useSessionToken } from '../session/use-session-token';
 import { getCurrentStep, SIGN_IN_PROGRESS } from '../sign-in/sign-in-progress';
 import { useSosSync } from '../sos/use-sos-sync';
@@ -53,6 +54,7 @@ export function RootNavigator(): ReactElement | null {
 function BackgroundSync(): null {
   useSosSync();
   usePushUnregistration();
+  useSessionRevocation();
   useRequestResolution();
   useUnobservedFailureToast();
   return null;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { UpdateGate } from '../app-update/update-gate';
 import { CallProvider } from '../calls/call-provider';
 import type { AppName } from '../device-types/device-services';
+import { useNotificationAcknowledgement } from '../notifications/use-notification-acknowledgement';
 import { useNotificationDelivery } from '../notifications/use-notification-delivery';
 
 const SOS_ROUTE_NAMES = ['sos', 'safety', 'account/trusted-contact'];
@@ -16,6 +17,7 @@ interface SignedInNavigatorProps {
 /** Notifications are handled here because a pressed one can open its screen only once this stack is mounted. */
 export function SignedInNavigator({ appName, updateScreen }: SignedInNavigatorProps): ReactElement {
   useNotificationDelivery(appName);
+  useNotificationAcknowledgement(appName);
 
   return (
     <CallProvider>

@@ -35,6 +35,7 @@ const KIND_SYMBOLS: Record<Notification['kind'], { icon: LucideIcon; tone: Tone 
   noDriverWarning: { icon: Search, tone: 'warning' },
   offDuty: { icon: Search, tone: 'warning' },
   noDriver: { icon: CircleX, tone: 'danger' },
+  noShow: { icon: CircleX, tone: 'danger' },
   bookingReminder: { icon: Clock, tone: 'neutral' },
   bookingCancelled: { icon: CircleX, tone: 'danger' },
   routineBooked: { icon: Repeat, tone: 'neutral' },

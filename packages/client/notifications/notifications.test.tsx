@@ -4,10 +4,12 @@ import { notifyUser, type NotificationContent } from '@campus-ride/server/featur
 import { runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { createTestBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { arriveAtTestPickup } from '@campus-ride/test-support/drivers';
 import { createFakeDevice, type FakeDevice } from '@campus-ride/test-support/native/fake-device';
 import { advanceAppTime, pressButton, setAppState } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
+import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
@@ -239,5 +241,30 @@ describe('press', () => {
     await renderRiderApp(app, { device });
 
     expect(await screen.findByRole('tab', { name: 'Wallet', selected: true })).toBeVisible();
+  });
+});
+
+describe('acknowledgement', () => {
+  async function expectAcknowledged(kind: string) {
+    const query = app.context.database.selectFrom('notifications').select('isDelivered').where('kind', '=', kind);
+    await waitFor(async () => expect(await query.execute()).toEqual([{ isDelivered: true }]));
+  }
+
+  test('covers a time-critical notification that arrives by socket', async () => {
+    const ride = await createMatchedRide(app);
+    await renderRiderApp(app, { user: ride.rider, path: '/account' });
+    await expectAcknowledged('driverArriving');
+
+    await arriveAtTestPickup(ride.driver, ride.booking);
+
+    await expectAcknowledged('driverArrived');
+  });
+
+  test('covers a notification from before the app was opened', async () => {
+    const ride = await createMatchedRide(app);
+
+    await renderRiderApp(app, { user: ride.rider, path: '/account' });
+
+    await expectAcknowledged('driverArriving');
   });
 });

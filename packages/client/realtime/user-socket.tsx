@@ -1,8 +1,8 @@
-import type { CallClientMessage } from '@campus-ride/domain/calls/socket-messages';
 import {
   USER_SOCKET_PATH,
   userResourceSchema,
   userServerMessageSchema,
+  type UserClientMessage,
   type UserServerMessage,
 } from '@campus-ride/domain/user-socket/socket-messages';
 import { useQueryClient } from '@tanstack/react-query';
@@ -24,7 +24,7 @@ type MessageListener = (message: UserServerMessage) => void;
 interface UserSocket {
   isLive: boolean;
   /** Returns false, and discards `message`, unless the socket is live. */
-  sendMessage: (message: CallClientMessage) => boolean;
+  sendMessage: (message: UserClientMessage) => boolean;
   listeners: Set<MessageListener>;
 }
 

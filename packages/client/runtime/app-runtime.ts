@@ -11,6 +11,7 @@ import { UNRESOLVED_REQUESTS } from '../idempotency/unresolved-requests';
 import { createQueryClient } from '../query/create-query-client';
 import { persistQueries } from '../query/persist-queries';
 import { refreshQueries } from '../query/refresh-queries';
+import { UNREVOKED_SESSION_IDS } from '../session/unrevoked-sessions';
 import { LocalStore } from '../storage/local-store';
 import { watchAppFocus } from './app-focus';
 
@@ -46,10 +47,12 @@ export function createAppRuntime({ apiUrl, services }: Pick<AppRuntime, 'apiUrl'
   function eraseUserData(): void {
     const serverTime = serverClock.now();
     const keptRequests = localStore.read(UNRESOLVED_REQUESTS).filter((request) => request.endsSession);
+    const unrevokedSessionIds = localStore.read(UNREVOKED_SESSION_IDS);
     queryClient.clear();
     localStore.clear();
     serverClock.synchronize(serverTime.getTime());
     if (keptRequests.length > 0) localStore.write(UNRESOLVED_REQUESTS, keptRequests);
+    if (unrevokedSessionIds.length > 0) localStore.write(UNREVOKED_SESSION_IDS, unrevokedSessionIds);
     services.notifications.dismissNotifications().catch(services.errorReporter.reportError);
   }
 

@@ -1,5 +1,4 @@
 import path from 'node:path';
-import { signOutEndpoint } from '@campus-ride/domain/auth/endpoints';
 import { updateProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { HOUR_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { createTestBooking } from '@campus-ride/test-support/bookings';
@@ -8,6 +7,7 @@ import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
 import { advanceAppTime, pressButton, setAppState } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
+import { signOutTestUser } from '@campus-ride/test-support/sign-in';
 import { buildOptionsPath } from '@campus-ride/test-support/trip-options';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { act, screen, waitFor } from '@testing-library/react-native';
@@ -165,7 +165,7 @@ describe('a revoked session', () => {
   test('signs out when its socket is closed', async () => {
     await openAccount();
 
-    await rider.api.request(signOutEndpoint, {});
+    await signOutTestUser(rider);
 
     expect(await screen.findByText('Across campus in minutes')).toBeVisible();
   });
@@ -173,7 +173,7 @@ describe('a revoked session', () => {
   test('signs out on a 401 response', async () => {
     const device = createFakeDevice();
     device.network.areSocketsSilent = true;
-    await rider.api.request(signOutEndpoint, {});
+    await signOutTestUser(rider);
 
     await renderRiderApp(app, { user: rider, device });
 

@@ -1,9 +1,11 @@
 import { signOutEndpoint } from '@campus-ride/domain/auth/endpoints';
+import { readSessionId } from '@campus-ride/domain/credentials/session-token';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { NetworkError } from '../api/network-error';
 import type { AppRuntime } from '../runtime/app-runtime';
 import { useAppRuntime } from '../runtime/app-runtime-context';
+import { UNREVOKED_SESSION_IDS } from './unrevoked-sessions';
 import { HAS_STALE_PUSH_TOKEN } from './use-push-unregistration';
 
 const SIGN_OUT_TIMEOUT_MS = 5 * SECOND_MS;
@@ -13,9 +15,18 @@ async function signOut({ api, session, localStore, outboxes }: AppRuntime): Prom
     if (!(await flushOutbox())) throw new NetworkError('stored updates could not be sent before sign-out');
   }
 
-  const [revocation] = await Promise.allSettled([api.request(signOutEndpoint, {}, { timeoutMs: SIGN_OUT_TIMEOUT_MS })]);
+  const token = session.getToken();
+  if (token === null) return;
+
+  const id = readSessionId(token);
+  const [revocation] = await Promise.allSettled([
+    api.request(signOutEndpoint, { params: { id } }, { timeoutMs: SIGN_OUT_TIMEOUT_MS }),
+  ]);
   session.end();
-  if (revocation.status === 'rejected') localStore.write(HAS_STALE_PUSH_TOKEN, true);
+  if (revocation.status === 'fulfilled') return;
+
+  localStore.write(UNREVOKED_SESSION_IDS, [...localStore.read(UNREVOKED_SESSION_IDS), id]);
+  localStore.write(HAS_STALE_PUSH_TOKEN, true);
 }
 
 /** Fails only if an SOS alert or a driver's action would be lost. Otherwise it also works offline. */

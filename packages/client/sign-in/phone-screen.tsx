@@ -1,4 +1,5 @@
 import type { EmailVerification } from '@campus-ride/domain/credentials/schemas';
+import { Text } from '@campus-ride/ui/components/text/text';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormHeading } from '../forms/form-heading';
@@ -11,21 +12,25 @@ import { getStepPath } from './sign-in-progress';
 import { SignInProgressBar } from './sign-in-progress-bar';
 
 interface PhoneScreenProps {
+  email: string;
   emailVerification: EmailVerification;
   initialPhone: string | undefined;
 }
 
-export function PhoneScreen({ emailVerification, initialPhone }: PhoneScreenProps): ReactElement {
+export function PhoneScreen({ email, emailVerification, initialPhone }: PhoneScreenProps): ReactElement {
   const { signInToken, phoneSuffix } = emailVerification;
   const sendCodeMutation = useSendPhoneCodeMutation(signInToken);
 
   const heading =
     phoneSuffix === null ? (
       <FormHeading title="What’s your number?">
-        We’ll text you a code. Your number stays hidden during rides and calls.
+        We’ll text you a code to add it to <Text variant="label">{email}</Text>. Your number stays hidden during rides
+        and calls.
       </FormHeading>
     ) : (
-      <FormHeading title="Welcome back">Enter the number on your account. It ends in {phoneSuffix}.</FormHeading>
+      <FormHeading title="Welcome back">
+        Enter the number for <Text variant="label">{email}</Text>. It ends in {phoneSuffix}.
+      </FormHeading>
     );
 
   return (

@@ -19,10 +19,9 @@ export const SIGN_IN_PROGRESS: StoredValue<SignInProgress> = {
 export type SignInStep = 'welcome' | 'email' | 'email-code' | 'phone' | 'phone-code';
 
 export function getCurrentStep(progress: SignInProgress): SignInStep {
+  if (!progress.emailCode) return 'welcome';
   if (progress.phoneCode) return 'phone-code';
-  if (progress.emailVerification) return 'phone';
-  if (progress.emailCode) return 'email-code';
-  return 'welcome';
+  return progress.emailVerification ? 'phone' : 'email-code';
 }
 
 export function getStepPath(step: SignInStep): string {

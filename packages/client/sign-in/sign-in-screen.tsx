@@ -17,8 +17,14 @@ export function SignInScreen({ welcomeContent }: { welcomeContent: WelcomeConten
   if (step === 'welcome') return <WelcomeScreen {...welcomeContent} />;
   if (step === 'email') return <EmailScreen initialEmail={emailCode?.recipient} />;
   if (step === 'email-code' && emailCode) return <EmailCodeScreen sentCode={emailCode} />;
-  if (step === 'phone' && emailVerification) {
-    return <PhoneScreen emailVerification={emailVerification} initialPhone={phoneCode?.recipient} />;
+  if (step === 'phone' && emailCode && emailVerification) {
+    return (
+      <PhoneScreen
+        email={emailCode.recipient}
+        emailVerification={emailVerification}
+        initialPhone={phoneCode?.recipient}
+      />
+    );
   }
   if (step === 'phone-code' && emailVerification && phoneCode) {
     return <PhoneCodeScreen signInToken={emailVerification.signInToken} sentCode={phoneCode} />;

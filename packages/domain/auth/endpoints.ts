@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { emptyResponseSchema, type Endpoint } from '../api/endpoint.ts';
+import { emptyResponseSchema, idParamsSchema, type Endpoint } from '../api/endpoint.ts';
 import {
   codeSentSchema,
+  codeSubmissionSchema,
   emailSchema,
   emailVerificationSchema,
   tokenSchema,
-  verificationCodeSchema,
 } from '../credentials/schemas.ts';
 import { phoneSchema } from '../phone/phone-number.ts';
 import { profileSchema } from '../profile/schemas.ts';
@@ -24,7 +24,7 @@ export const verifyEmailCodeEndpoint = {
   url: '/api/auth/email-code/verify',
   config: { access: 'public' },
   schema: {
-    body: z.object({ email: emailSchema, code: verificationCodeSchema }),
+    body: codeSubmissionSchema.extend({ email: emailSchema }),
     response: { 200: emailVerificationSchema },
   },
 } as const satisfies Endpoint;
@@ -41,13 +41,18 @@ export const verifyPhoneCodeEndpoint = {
   url: '/api/auth/phone-code/verify',
   config: { access: 'public' },
   schema: {
-    body: z.object({ signInToken: tokenSchema, phone: phoneSchema, code: verificationCodeSchema }),
+    body: codeSubmissionSchema.extend({ signInToken: tokenSchema, phone: phoneSchema }),
     response: { 200: z.object({ sessionToken: z.string(), profile: profileSchema }) },
   },
 } as const satisfies Endpoint;
 
+/**
+ * `id` is the session's id, which only the holder of its token knows. The app can therefore delete the token at once
+ * when it signs out offline, and revoke the session later.
+ */
 export const signOutEndpoint = {
   method: 'DELETE',
-  url: '/api/auth/session',
-  schema: { response: { 200: emptyResponseSchema } },
+  url: '/api/auth/sessions/:id',
+  config: { access: 'public' },
+  schema: { params: idParamsSchema, response: { 200: emptyResponseSchema } },
 } as const satisfies Endpoint;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idSchema } from '../api/endpoint.ts';
 
 const MAX_EMAIL_LENGTH = 254;
 const MAX_TOKEN_LENGTH = 1024;
@@ -7,7 +8,12 @@ export const VERIFICATION_CODE_LENGTH = 6;
 
 export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH, { abort: true }).check(z.email());
 
-export const verificationCodeSchema = z.string().length(VERIFICATION_CODE_LENGTH).regex(/^\d+$/);
+export const codeSubmissionSchema = z.object({
+  code: z.string().length(VERIFICATION_CODE_LENGTH).regex(/^\d+$/),
+  /** A code is accepted once, and again only with the same `requestId`. */
+  requestId: idSchema.optional(),
+});
+export type CodeSubmission = z.infer<typeof codeSubmissionSchema>;
 
 export const tokenSchema = z.string().max(MAX_TOKEN_LENGTH);
 

@@ -13,6 +13,7 @@ const notificationKindSchema = z.enum([
   'rematching',
   'noDriverWarning',
   'noDriver',
+  'noShow',
   'offDuty',
   'bookingReminder',
   'bookingCancelled',
@@ -30,6 +31,20 @@ const notificationKindSchema = z.enum([
   'guestSmsRefused',
 ]);
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
+
+/** A notification of these kinds is also sent by SMS, unless the rider app acknowledges it. */
+export const TIME_CRITICAL_KINDS: NotificationKind[] = [
+  'driverArriving',
+  'driverArrived',
+  'noShow',
+  'noDriver',
+  'requote',
+  'rideCheck',
+];
+
+export function isTimeCritical(kind: string): boolean {
+  return TIME_CRITICAL_KINDS.some((criticalKind) => criticalKind === kind);
+}
 
 /** What a tap opens. It is also the `data` of a push. */
 export const notificationTargetSchema = z.discriminatedUnion('type', [

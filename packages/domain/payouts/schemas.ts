@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/endpoint.ts';
 import { createOpenEnumSchema } from '../api/open-enum.ts';
-import { verificationCodeSchema } from '../credentials/schemas.ts';
+import { codeSubmissionSchema } from '../credentials/schemas.ts';
 import { phoneSchema } from '../phone/phone-number.ts';
 import { mobileMoneyNetworkSchema } from '../wallet/mobile-money-network.ts';
 
@@ -28,7 +28,7 @@ export type Payout = z.infer<typeof payoutSchema>;
 export const payoutNumberRequestSchema = z.object({
   network: mobileMoneyNetworkSchema,
   phone: phoneSchema,
-  code: verificationCodeSchema,
+  ...codeSubmissionSchema.shape,
 });
 export type PayoutNumberRequest = z.infer<typeof payoutNumberRequestSchema>;
 

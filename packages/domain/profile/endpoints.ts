@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { emptyResponseSchema, type Endpoint } from '../api/endpoint.ts';
-import { codeSentSchema, verificationCodeSchema } from '../credentials/schemas.ts';
+import { codeSentSchema, codeSubmissionSchema } from '../credentials/schemas.ts';
 import { phoneSchema } from '../phone/phone-number.ts';
 import { accountDeletionRequestSchema, profileSchema, profileUpdateSchema } from './schemas.ts';
 
@@ -25,7 +25,7 @@ export const sendPhoneChangeCodeEndpoint = {
 export const changePhoneEndpoint = {
   method: 'PUT',
   url: '/api/profile/phone',
-  schema: { body: z.object({ phone: phoneSchema, code: verificationCodeSchema }), response: { 200: profileSchema } },
+  schema: { body: codeSubmissionSchema.extend({ phone: phoneSchema }), response: { 200: profileSchema } },
 } as const satisfies Endpoint;
 
 export const deleteAccountEndpoint = {

@@ -27,5 +27,7 @@ export const accountDeletionRequestSchema = z.object({
   expectedBalancePesewas: z.int32().nonnegative(),
   /** Receives the refund. Defaults to the account's phone. */
   payoutPhone: phoneSchema.optional(),
+  /** Lets the app ask for the outcome after the deletion has ended its session. */
+  requestId: idSchema.optional(),
 });
 export type AccountDeletionRequest = z.infer<typeof accountDeletionRequestSchema>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { callServerMessageSchema } from '../calls/socket-messages.ts';
+import { idSchema } from '../api/endpoint.ts';
+import { callClientMessageSchema, callServerMessageSchema } from '../calls/socket-messages.ts';
 import { driverStateSchema } from '../dispatch/driver-state.ts';
 import { notificationSchema } from '../notifications/schemas.ts';
 import { heartbeatMessageSchema } from '../realtime/socket-protocol.ts';
@@ -33,3 +34,11 @@ export const userServerMessageSchema = z.discriminatedUnion('type', [
   callServerMessageSchema,
 ]);
 export type UserServerMessage = z.infer<typeof userServerMessageSchema>;
+
+export const userClientMessageSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('acknowledgeNotification'), notificationId: idSchema }),
+  /** The app has reconnected in the foreground, so it shows whatever it missed. */
+  z.object({ type: z.literal('acknowledgeMissedNotifications') }),
+  callClientMessageSchema,
+]);
+export type UserClientMessage = z.infer<typeof userClientMessageSchema>;

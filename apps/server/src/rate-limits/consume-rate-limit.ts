@@ -15,6 +15,10 @@ interface RateLimitResult {
   retryAfterSeconds: number;
 }
 
+function buildCounterKey(limit: RateLimit, subject: string): string {
+  return hash('sha256', `${limit.name}:${subject}`);
+}
+
 /** Counts one use of `limit` by `subject` in a fixed window. The counter is a row, so it holds across processes. */
 export async function consumeRateLimit(
   database: Database,
@@ -26,7 +30,7 @@ export async function consumeRateLimit(
   const counter = await database
     .insertInto('rateLimitCounters')
     .values({
-      key: hash('sha256', `${limit.name}:${subject}`),
+      key: buildCounterKey(limit, subject),
       useCount: 1,
       expiresAt: addMilliseconds(now, limit.windowMs),
     })
@@ -57,4 +61,13 @@ export async function enforceRateLimit(
   throw new ApiError('RATE_LIMITED', `${limit.name} allows ${limit.maxCount} uses in ${limit.windowMs} ms`, {
     retryAfterSeconds,
   });
+}
+
+/** Undoes one counted use, for an attempt that failed through no fault of `subject`. */
+export async function refundRateLimit(database: Database, limit: RateLimit, subject: string): Promise<void> {
+  await database
+    .updateTable('rateLimitCounters')
+    .set({ useCount: sql`greatest(use_count - 1, 0)` })
+    .where('key', '=', buildCounterKey(limit, subject))
+    .execute();
 }

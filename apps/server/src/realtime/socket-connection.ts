@@ -62,12 +62,6 @@ export class SocketConnection<ServerMessage> {
     else this.#socket.send(JSON.stringify(message));
   }
 
-  /** Call after `send`. A write to a half-open socket also succeeds, so `task` runs only when a ping is answered. */
-  confirmDelivery(task: Task): void {
-    this.#socket.once('pong', () => this.#enqueueTask(task));
-    this.#socket.ping();
-  }
-
   close(code: number): void {
     this.#socket.close(code);
   }

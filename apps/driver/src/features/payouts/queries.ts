@@ -1,4 +1,5 @@
 import { requestCode } from '@campus-ride/client/forms/request-code';
+import { useIdempotentMutation } from '@campus-ride/client/idempotency/use-idempotent-mutation';
 import { usePagedQuery } from '@campus-ride/client/query/use-paged-query';
 import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
 import { useApi } from '@campus-ride/client/runtime/use-api';
@@ -58,8 +59,11 @@ export function useSetPayoutNumberMutation({
 }: PendingPayoutNumber): UseMutationResult<DriverBalance, Error, string> {
   const api = useApi();
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (code) => api.request(setPayoutNumberEndpoint, { body: { phone: recipient, network, code } }),
+  return useIdempotentMutation({
+    operation: `setPayoutNumber:${recipient}:${network}`,
+    subject: 'Your change of payout number',
+    sendRequest: (code, requestId) =>
+      api.request(setPayoutNumberEndpoint, { body: { phone: recipient, network, code, requestId } }),
     onSuccess: (balance) => queryClient.setQueryData(BALANCE_QUERY_KEY, balance),
   });
 }

@@ -6,7 +6,8 @@ import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-ap
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { createIncorrectCode, getLastEmailCode, getLastSmsCode } from '@campus-ride/test-support/verification-codes';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 const EMAIL = 'ama@example.edu.gh';
 const PHONE = '+233241234567';
@@ -219,4 +220,47 @@ test('returns to the email step when the sign-in token has expired', async () =>
   await submitPhone();
 
   expect(await screen.findByText('What’s your email?')).toBeVisible();
+});
+
+test('accepts the code on Retry after its response was lost', async () => {
+  const device = await renderRiderApp(app);
+  const code = await requestEmailCode();
+  device.network.dropNextResponse('POST /api/auth/email-code/verify', 'failing');
+  await enterText('Email code', code);
+  device.network.setMode('online');
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('What’s your number?')).toBeVisible();
+});
+
+test('shows the lockout timer after a restart', async () => {
+  const device = await renderRiderApp(app);
+  await exhaustAttempts(await requestEmailCode());
+
+  await renderRiderApp(app, { device });
+
+  expect(await screen.findByText('Too many wrong codes')).toBeVisible();
+});
+
+test('names the email on a resumed phone step', async () => {
+  const device = await renderRiderApp(app);
+  await enterText('Email code', await requestEmailCode());
+
+  await renderRiderApp(app, { device });
+
+  expect(await screen.findByText(/add it to ama@example.edu.gh/)).toBeVisible();
+});
+
+test.each([
+  ['the back button', () => pressButton('Back')],
+  ['the system’s back gesture', () => act(() => router.back())],
+])('forgets a verified email after leaving the phone step by %s', async (_description, goBack) => {
+  const device = await renderRiderApp(app);
+  await enterText('Email code', await requestEmailCode());
+  await goBack();
+
+  await renderRiderApp(app, { device });
+
+  expect(await screen.findByText('Across campus in minutes')).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { useIsConnected } from '@campus-ride/client/connection/use-connection-status';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { Touchable } from '@campus-ride/ui/components/buttons/touchable';
 import { Icon } from '@campus-ride/ui/components/symbols/icon';
@@ -21,7 +22,7 @@ function formatSubtitle({ status, driver, pickup, dropOff }: Booking): string {
 export function ActiveRideCard({ booking }: { booking: Booking }): ReactElement {
   const { colors } = useTheme();
   const { isNarrow } = useLayout();
-  const title = formatPhase(booking);
+  const title = useIsConnected() ? formatPhase(booking) : `Last we heard: ${formatPhase(booking)}`;
   const subtitle = formatSubtitle(booking);
 
   return (

@@ -3,13 +3,15 @@ import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { createTestBooking } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { waitUntilAppIdle } from '@campus-ride/test-support/native/app-activity';
+import { FakeNetwork } from '@campus-ride/test-support/native/fake-network';
 import { advanceAppTime, enterText, pressButton, pressControl } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { getLastSmsCode } from '@campus-ride/test-support/verification-codes';
 import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 let app: TestApp;
 let rider: TestUser;
@@ -158,6 +160,20 @@ describe('sign-out', () => {
     expect(device.notifications.pushToken).toBeNull();
   });
 
+  test.each([
+    ['reconnects', (device) => act(() => device.network.setMode('online'))],
+    ['restarts online', (device) => renderRiderApp(app, { device: { ...device, network: new FakeNetwork() } })],
+  ])('while offline revokes the token once the app %s', async (_description, reconnect) => {
+    const device = await openAccount();
+    device.network.setMode('offline');
+    await signOut();
+
+    await reconnect(device);
+    await waitUntilAppIdle();
+
+    await expect(rider.api.request(getProfileEndpoint, {})).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
+  });
+
   test('deletes the stored token while offline', async () => {
     const device = await openAccount();
     await screen.findByText('Ama Owusu');
@@ -214,6 +230,16 @@ describe('account deletion', () => {
       .select(['amountPesewas', 'payoutPhone'])
       .execute();
     expect(refunds).toEqual([{ amountPesewas: 1350, payoutPhone: '+233207654321' }]);
+  });
+
+  test('is confirmed after a restart when data stopped before the response', async () => {
+    const device = await renderRiderApp(app, { user: rider, path: '/account/delete' });
+    device.network.dropNextResponse('POST /api/profile/deletion', 'failing');
+    await confirmDeletion();
+
+    await renderRiderApp(app, { device: { ...device, network: new FakeNetwork() } });
+
+    expect(await screen.findByText('Your account deletion went through.')).toBeOnTheScreen();
   });
 
   test('explains the refusal during a ride', async () => {

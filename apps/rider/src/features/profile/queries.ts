@@ -1,4 +1,5 @@
 import { requestCode } from '@campus-ride/client/forms/request-code';
+import { useIdempotentMutation } from '@campus-ride/client/idempotency/use-idempotent-mutation';
 import { PROFILE_QUERY_KEY } from '@campus-ride/client/profile/queries';
 import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
 import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
@@ -24,8 +25,10 @@ export function useSendPhoneChangeCodeMutation(): UseMutationResult<unknown, Err
 
 export function useChangePhoneMutation(phone: string): UseMutationResult<unknown, Error, string> {
   const { api, queryClient } = useAppRuntime();
-  return useMutation({
-    mutationFn: (code: string) => api.request(changePhoneEndpoint, { body: { phone, code } }),
+  return useIdempotentMutation({
+    operation: `changePhone:${phone}`,
+    subject: 'Your change of number',
+    sendRequest: (code: string, requestId) => api.request(changePhoneEndpoint, { body: { phone, code, requestId } }),
     onSuccess: (profile) => queryClient.setQueryData(PROFILE_QUERY_KEY, profile),
   });
 }
@@ -33,8 +36,13 @@ export function useChangePhoneMutation(phone: string): UseMutationResult<unknown
 export function useDeleteAccountMutation(): UseMutationResult<unknown, Error, AccountDeletionRequest> {
   const { api, session, queryClient } = useAppRuntime();
   const showToast = useToast();
-  return useMutation({
-    mutationFn: (request) => api.request(deleteAccountEndpoint, { body: request }),
+  return useIdempotentMutation({
+    operation: 'deleteAccount',
+    subject: 'Your account deletion',
+    endsSession: true,
+    sendRequest: (request, requestId) => api.request(deleteAccountEndpoint, { body: { ...request, requestId } }),
+    // A deleted account has no session to replay the request with.
+    replayRequest: () => Promise.resolve({}),
     onSuccess() {
       session.end();
       showToast('Your account has been deleted');

@@ -18,9 +18,7 @@ interface RideDescription {
 export function describeRide(booking: Booking, ride: RideView | undefined): RideDescription {
   if (booking.status === 'onTrip') return { ...describeTrip(booking, ride), canOthersJoin: false };
 
-  const meetingPoint = booking.guest
-    ? `Picking up ${getFirstName(booking.guest.name)} at ${booking.pickup.name}`
-    : `Meet at ${booking.pickup.name}`;
+  const meetingPoint = formatNextStop(booking);
   if (booking.isDriverStalled) {
     return { title: formatPhase(booking), subtitle: DRIVER_STALL_ADVICE, canOthersJoin: false };
   }
@@ -42,13 +40,19 @@ export function describeRide(booking: Booking, ride: RideView | undefined): Ride
   };
 }
 
+export function formatNextStop({ status, guest, pickup, dropOff }: Booking): string {
+  if (status === 'onTrip')
+    return guest ? `Taking ${getFirstName(guest.name)} to ${dropOff.name}` : `Heading to ${dropOff.name}`;
+  return guest ? `Picking up ${getFirstName(guest.name)} at ${pickup.name}` : `Meet at ${pickup.name}`;
+}
+
 function formatPickupTitle(booking: Booking, etaSeconds: number | null): string {
   if (etaSeconds === null) return formatPhase(booking);
   return `${formatDriverName(booking)} arrives in ${formatEta(etaSeconds)}`;
 }
 
-function describeTrip({ guest, dropOff }: Booking, ride: RideView | undefined): Omit<RideDescription, 'canOthersJoin'> {
-  const destination = guest ? `Taking ${getFirstName(guest.name)} to ${dropOff.name}` : `Heading to ${dropOff.name}`;
+function describeTrip(booking: Booking, ride: RideView | undefined): Omit<RideDescription, 'canOthersJoin'> {
+  const destination = formatNextStop(booking);
   const etaSeconds = ride?.etaSeconds ?? null;
   if (!ride || etaSeconds === null) return { title: 'On the way', subtitle: destination };
 

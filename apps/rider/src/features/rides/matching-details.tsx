@@ -2,17 +2,17 @@ import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { formatTime } from '@campus-ride/domain/time/campus-time';
-import { Headline } from '@campus-ride/ui/components/text/headline';
 import type { ReactElement } from 'react';
+import { LiveHeadline } from './live-headline';
 import { RideProgress } from './ride-progress';
 import { TripSummary } from './trip-summary';
 
 export function MatchingDetails({ booking }: { booking: Booking }): ReactElement {
   return (
     <>
-      <Headline title={formatTitle(booking)} subtitle={formatSubtitle(booking)} />
+      <LiveHeadline title={formatTitle(booking)} subtitle={formatSubtitle(booking)} />
       <RideProgress booking={booking} />
-      <ConnectionBanner detail="We’re still looking for your car." />
+      <ConnectionBanner detail="We’ll text you how the search ends." />
       <TripSummary booking={booking} />
     </>
   );

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { getBookingPhase } from '../bookings/booking-phase';
 import { useNearbyCars } from '../drivers/queries';
 import { useRideSelector } from './queries';
+import { useIsEtaCurrent } from './use-is-eta-current';
 import { useStalePositionLabel } from './use-stale-position-label';
 
 type MapContent = Omit<MapContentProps, 'padding'>;
@@ -20,6 +21,7 @@ export function RideMap({ booking, padding }: RideMapProps): ReactElement {
   const phase = getBookingPhase(booking);
   const ride = useRideSelector(booking, (rideView) => rideView);
   const staleLabel = useStalePositionLabel(ride?.position.reportedAt);
+  const isEtaCurrent = useIsEtaCurrent(booking);
   const nearbyCars = useNearbyCars(booking.pickup, { isEnabled: phase === 'matching' });
   const devicePosition = useDevicePosition();
   const isWalkingToPickup = phase !== 'onTrip' && booking.guest === null;
@@ -27,7 +29,7 @@ export function RideMap({ booking, padding }: RideMapProps): ReactElement {
   function selectContent(): MapContent {
     const pickup: MapWaypoint = { ...booking.pickup, kind: 'pickup' };
     if (phase === 'matching') return { waypoints: [pickup], pulsePosition: pickup, cars: nearbyCars };
-    if (ride) return buildTrackingContent(booking, ride, staleLabel);
+    if (ride) return buildTrackingContent(booking, isEtaCurrent ? ride : { ...ride, etaSeconds: null }, staleLabel);
     return {
       waypoints: [pickup, { ...booking.dropOff, kind: 'dropOff' }],
       routes: [{ polyline: booking.routePolyline }],
@@ -47,8 +49,7 @@ export function RideMap({ booking, padding }: RideMapProps): ReactElement {
 function buildTrackingContent(booking: Booking, ride: RideView, staleLabel: string | null): MapContent {
   const phase = getBookingPhase(booking);
   const kind = phase === 'onTrip' ? 'dropOff' : 'pickup';
-  const isEtaCurrent = phase !== 'driverArrived' && staleLabel === null;
-  const etaLabel = isEtaCurrent && ride.etaSeconds !== null ? formatEta(ride.etaSeconds) : null;
+  const etaLabel = phase !== 'driverArrived' && ride.etaSeconds !== null ? formatEta(ride.etaSeconds) : null;
 
   return {
     waypoints: [{ ...booking[kind], kind, etaLabel }],

@@ -176,6 +176,44 @@ describe('an unreliable network', () => {
     expect(await screen.findByText(/^Last seen \d\d s ago$/, { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
+  async function openRideWithoutData(ride: Parameters<typeof openRide>[1]) {
+    const device = await openRide(app, ride);
+    device.network.setMode('unresponsive');
+    await advanceAppTime(15 * SECOND_MS);
+    return device;
+  }
+
+  test('shows no ETA 15 seconds after data stops', async () => {
+    await openRideWithoutData(await createMatchedRide(app));
+
+    expect(screen.getByText('Last we heard: Kwame is on the way · Meet at Unity Hall')).toBeOnTheScreen();
+    expect(screen.queryByText(/2 min/, { includeHiddenElements: true })).not.toBeOnTheScreen();
+  });
+
+  test('stops presenting the search as current 15 seconds after data stops', async () => {
+    await openRideWithoutData(await createRequestedRide(app));
+
+    expect(screen.getByRole('heading', { name: 'Waiting for an update' })).toBeOnTheScreen();
+  });
+
+  test('marks the status on Home’s ride card as the last one known', async () => {
+    await openRideWithoutData(await createMatchedRide(app));
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Last we heard: Kwame is on the way')).toBeOnTheScreen();
+  });
+
+  test('drops the ETA from the headline when only the driver’s GPS is silent', async () => {
+    const ride = await createMatchedRide(app);
+    await advanceClock(app, 35 * SECOND_MS);
+
+    await openRide(app, ride);
+
+    await screen.findByText(/^Last seen/, { includeHiddenElements: true });
+    expect(screen.getByRole('heading', { name: 'Kwame is on the way' })).toBeOnTheScreen();
+  });
+
   test('shows the pickup code on a cold start offline', async () => {
     const ride = await createMatchedRide(app);
     const device = await openRide(app, ride);

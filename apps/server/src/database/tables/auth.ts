@@ -38,9 +38,15 @@ interface VerificationCodesTable {
   challengeKey: string;
   recipientHmac: string;
   codeHmac: string;
+  /** Set once the code is verified. Only a replay of that request may present the code again. */
+  consumedByRequestId: string | null;
+  /** Set while an SMS code for a new account is unverified. */
+  signUpIpHmac: string | null;
   createdAt: Date;
   expiresAt: Date;
 }
+
+export type VerificationCodeRow = Selectable<VerificationCodesTable>;
 
 interface RateLimitCountersTable {
   key: string;

@@ -14,13 +14,13 @@ import { completeSignIn, sendSignInPhoneCode, verifyEmailCode } from './sign-in.
 
 export function registerAuthRoutes(app: App, context: AppContext): void {
   app.route({ ...sendEmailCodeEndpoint, handler: ({ body, ip }) => sendEmailCode(context, body.email, ip) });
-  app.route({ ...verifyEmailCodeEndpoint, handler: ({ body }) => verifyEmailCode(context, body.email, body.code) });
-  app.route({ ...sendPhoneCodeEndpoint, handler: ({ body }) => sendSignInPhoneCode(context, body) });
+  app.route({ ...verifyEmailCodeEndpoint, handler: ({ body }) => verifyEmailCode(context, body.email, body) });
+  app.route({ ...sendPhoneCodeEndpoint, handler: ({ body, ip }) => sendSignInPhoneCode(context, body, ip) });
   app.route({ ...verifyPhoneCodeEndpoint, handler: ({ body }) => completeSignIn(context, body) });
   app.route({
     ...signOutEndpoint,
-    handler: async ({ user }) => {
-      await runInTransaction(context, (transaction) => revokeSession(transaction, user.sessionId));
+    handler: async ({ params }) => {
+      await runInTransaction(context, (transaction) => revokeSession(transaction, params.id));
       return {};
     },
   });

@@ -23,6 +23,8 @@ async function assertResendAllowed(
     .select('createdAt')
     .where('challengeKey', '=', challengeKey)
     .where('recipientHmac', '=', recipientHmac)
+    .where('consumedByRequestId', 'is', null)
+    .where('expiresAt', '>', now)
     .where('createdAt', '>', addMilliseconds(now, -RESEND_DELAY_MS))
     .executeTakeFirst();
   if (!recentCode) return;
@@ -49,6 +51,7 @@ async function storeCode(
       challengeKey: challenge.key,
       recipientHmac,
       codeHmac: calculateHmac(secret, [target.recipient, code]),
+      signUpIpHmac: target.signUpIpHmac,
       createdAt: transaction.now,
       expiresAt: addMilliseconds(transaction.now, CODE_LIFETIME_MINUTES * MINUTE_MS),
     })

@@ -1,9 +1,8 @@
-import { signOutEndpoint } from '@campus-ride/domain/auth/endpoints';
 import { getProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { test } from '@campus-ride/test-support/server-test';
-import { completeEmailStep, signInThroughApi } from '@campus-ride/test-support/sign-in';
+import { completeEmailStep, signInThroughApi, signOutTestUser } from '@campus-ride/test-support/sign-in';
 import { openTestSocket, openUserSocket } from '@campus-ride/test-support/sockets';
 import { createTestRider, signInTestUser } from '@campus-ride/test-support/users';
 import { expect } from 'vitest';
@@ -12,7 +11,7 @@ import { authenticateSession } from './sessions.ts';
 test('sign-out revokes the token', async ({ app }) => {
   const rider = await createTestRider(app);
 
-  await rider.api.request(signOutEndpoint, {});
+  await signOutTestUser(rider);
 
   await expect(rider.api.request(getProfileEndpoint, {})).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
 });
@@ -21,7 +20,7 @@ test("sign-out keeps the user's other sessions", async ({ app }) => {
   const rider = await createTestRider(app);
   const otherSession = await signInTestUser(app, rider);
 
-  await rider.api.request(signOutEndpoint, {});
+  await signOutTestUser(rider);
 
   await expect(otherSession.api.request(getProfileEndpoint, {})).resolves.toMatchObject({ id: rider.id });
 });
@@ -30,7 +29,7 @@ test("sign-out closes the session's socket on another server", async ({ app, sec
   const rider = await createTestRider(app);
   const socket = await openUserSocket(secondServer, rider);
 
-  await rider.api.request(signOutEndpoint, {});
+  await signOutTestUser(rider);
 
   expect(await socket.closeCode).toBe(4401);
 });

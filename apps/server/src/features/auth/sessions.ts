@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { ApiError } from '@campus-ride/domain/api/api-error';
+import { sessionClaimsSchema } from '@campus-ride/domain/credentials/session-token';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { AppContext } from '../../context.ts';
@@ -24,16 +26,18 @@ export const sessionRevokedTopic = defineTopic('sessionRevoked', z.null());
 
 const MAX_SESSIONS_PER_USER = 10;
 
-const sessionClaimsSchema = z.object({ sub: z.uuid(), sid: z.uuid() });
-
-/** Returns the session token. */
-export async function createSession({ database, config, clock }: AppContext, userId: string): Promise<string> {
-  const session = await database
+/** Returns the session token. A repeat with the same `sessionId` returns the same token. */
+export async function createSession(
+  { database, config, clock }: AppContext,
+  userId: string,
+  sessionId: string = randomUUID(),
+): Promise<string> {
+  await database
     .insertInto('sessions')
-    .values({ userId, createdAt: clock.now() })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return signToken(config.secret, { sub: userId, sid: session.id });
+    .values({ id: sessionId, userId, createdAt: clock.now() })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .execute();
+  return signToken(config.secret, { sub: userId, sid: sessionId });
 }
 
 async function loadSessionUsers(

@@ -1,15 +1,17 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
-import type { CodeSent, EmailVerification } from '@campus-ride/domain/credentials/schemas';
+import type { CodeSent, CodeSubmission, EmailVerification } from '@campus-ride/domain/credentials/schemas';
 import type { Profile } from '@campus-ride/domain/profile/schemas';
 import type { AppContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
-import type { Database } from '../../database/schema.ts';
+import type { UserRow } from '../../database/tables/auth.ts';
 import { consumeCode } from './consume-code.ts';
 import { findUserByEmail, getProfile } from './queries.ts';
 import { rethrowPhoneConflict } from './rethrow-phone-conflict.ts';
 import { sendPhoneCode } from './send-phone-code.ts';
 import { createSession, revokeExcessSessions } from './sessions.ts';
 import { createSignInToken, getVerifiedEmail } from './sign-in-token.ts';
+import { enforceUnverifiedCodeLimits } from './unverified-code-limits.ts';
+import { calculateHmac } from './verification-challenge.ts';
 
 const PHONE_SUFFIX_LENGTH = 2;
 
@@ -18,15 +20,18 @@ interface PhoneStep {
   phone: string;
 }
 
-async function assertSignInAllowed(database: Database, email: string, phone: string): Promise<void> {
-  const user = await findUserByEmail(database, email);
+function assertSignInAllowed(user: UserRow | undefined, phone: string): void {
   if (!user) return;
   if (user.suspendedAt) throw new ApiError('ACCOUNT_SUSPENDED', 'the account is suspended');
   if (user.phone !== phone) throw new ApiError('PHONE_MISMATCH', "phone differs from the account's stored phone");
 }
 
-export async function verifyEmailCode(context: AppContext, email: string, code: string): Promise<EmailVerification> {
-  await consumeCode(context, { channel: 'email', accountEmail: email, recipient: email }, code);
+export async function verifyEmailCode(
+  context: AppContext,
+  email: string,
+  submission: CodeSubmission,
+): Promise<EmailVerification> {
+  await consumeCode(context, { channel: 'email', accountEmail: email, recipient: email }, submission);
 
   const user = await findUserByEmail(context.database, email);
   return {
@@ -35,19 +40,28 @@ export async function verifyEmailCode(context: AppContext, email: string, code: 
   };
 }
 
-export async function sendSignInPhoneCode(context: AppContext, { signInToken, phone }: PhoneStep): Promise<CodeSent> {
+export async function sendSignInPhoneCode(
+  context: AppContext,
+  { signInToken, phone }: PhoneStep,
+  ipAddress: string,
+): Promise<CodeSent> {
   const email = getVerifiedEmail(context, signInToken);
-  await assertSignInAllowed(context.database, email, phone);
-  return sendPhoneCode(context, email, phone);
+  const user = await findUserByEmail(context.database, email);
+  assertSignInAllowed(user, phone);
+  if (user) return sendPhoneCode(context, { accountEmail: email, recipient: phone });
+
+  const signUpIpHmac = calculateHmac(context.config.secret, [ipAddress]);
+  await enforceUnverifiedCodeLimits(context, signUpIpHmac);
+  return sendPhoneCode(context, { accountEmail: email, recipient: phone, signUpIpHmac });
 }
 
 export async function completeSignIn(
   context: AppContext,
-  { signInToken, phone, code }: PhoneStep & { code: string },
+  { signInToken, phone, ...submission }: PhoneStep & CodeSubmission,
 ): Promise<{ sessionToken: string; profile: Profile }> {
   const email = getVerifiedEmail(context, signInToken);
-  await assertSignInAllowed(context.database, email, phone);
-  await consumeCode(context, { channel: 'sms', accountEmail: email, recipient: phone }, code);
+  assertSignInAllowed(await findUserByEmail(context.database, email), phone);
+  const codeId = await consumeCode(context, { channel: 'sms', accountEmail: email, recipient: phone }, submission);
 
   const verification = { isEmailVerified: true, isPhoneVerified: true };
   const user = await context.database
@@ -59,5 +73,7 @@ export async function completeSignIn(
     .catch(rethrowPhoneConflict);
 
   await runInTransaction(context, (transaction) => revokeExcessSessions(transaction, user.id));
-  return { sessionToken: await createSession(context, user.id), profile: await getProfile(context.database, user.id) };
+  // The session takes the code's id, so a replay creates no second one.
+  const sessionToken = await createSession(context, user.id, codeId);
+  return { sessionToken, profile: await getProfile(context.database, user.id) };
 }

@@ -12,6 +12,8 @@ export interface VerificationTarget {
   channel: 'email' | 'sms';
   accountEmail: string;
   recipient: string;
+  /** Set when an SMS code is sent for an email that has no account yet. */
+  signUpIpHmac?: string;
 }
 
 export function calculateHmac(secret: string, parts: string[]): string {

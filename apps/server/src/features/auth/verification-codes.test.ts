@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sendEmailCodeEndpoint } from '@campus-ride/domain/auth/endpoints';
 import { getProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
@@ -48,6 +49,24 @@ test('accepts a code once', async ({ app }) => {
   await submitEmailCode(app, EMAIL, code);
 
   await expect(submitEmailCode(app, EMAIL, code)).rejects.toMatchObject({ code: 'CODE_EXPIRED' });
+});
+
+test('accepts a used code again from the same request', async ({ app }) => {
+  const code = await requestEmailCode(app, EMAIL);
+  const requestId = randomUUID();
+  await submitEmailCode(app, EMAIL, code, requestId);
+
+  await expect(submitEmailCode(app, EMAIL, code, requestId)).resolves.toHaveProperty('signInToken');
+});
+
+test('refuses an incorrect code with the id of a successful request', async ({ app }) => {
+  const code = await requestEmailCode(app, EMAIL);
+  const requestId = randomUUID();
+  await submitEmailCode(app, EMAIL, code, requestId);
+
+  await expect(submitEmailCode(app, EMAIL, createIncorrectCode(code), requestId)).rejects.toMatchObject({
+    code: 'CODE_INCORRECT',
+  });
 });
 
 test('expires a code after 10 minutes', async ({ app }) => {

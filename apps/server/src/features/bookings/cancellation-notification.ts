@@ -31,7 +31,7 @@ export function buildCancellationNotification(
   const cause = CAUSE_BY_REASON[reason];
   const causeText = typeof cause === 'function' ? cause(formatDateAndTime(getPickupTime(booking))) : cause;
   return {
-    kind: 'bookingCancelled',
+    kind: reason === 'noShow' ? 'noShow' : 'bookingCancelled',
     title: `The ride to ${booking.dropOff.name} is cancelled`,
     body: [causeText, 'Nothing was charged.', explanation].filter(Boolean).join(' '),
     target: { type: 'booking', id: booking.id },

@@ -1,55 +1,71 @@
-import type { Notification } from '@campus-ride/domain/notifications/schemas';
+import { TIME_CRITICAL_KINDS } from '@campus-ride/domain/notifications/schemas';
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
+import type { NotificationRow } from '../../database/tables/notifications.ts';
 import { enqueueSms } from '../sms/enqueue-sms.ts';
-import { sendFallbackSmsJob } from './job-definitions.ts';
-import { listPushTokenIds } from './push-tokens.ts';
+import { sendFallbackSmsJob, type SendFallbackSmsPayload } from './job-definitions.ts';
 
-const FALLBACK_KINDS = new Set<Notification['kind']>(['driverArriving', 'requote', 'noDriver']);
-
-// The time that an open socket, in any process, has to mark the notification as delivered.
-const FALLBACK_DELAY_MS = 5 * SECOND_MS;
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 20 * SECOND_MS;
 // After an outage, an older notification could announce a driver who has left.
 const MAX_NOTIFICATION_AGE_MS = 10 * MINUTE_MS;
 
-export async function scheduleFallbackSms(transaction: TransactionContext, notification: Notification): Promise<void> {
-  if (!FALLBACK_KINDS.has(notification.kind)) return;
-  const startAfter = addMilliseconds(transaction.now, FALLBACK_DELAY_MS);
-  await transaction.enqueueJob(sendFallbackSmsJob, { notificationId: notification.id }, { startAfter });
+export async function scheduleFallbackSms(
+  transaction: TransactionContext,
+  payload: SendFallbackSmsPayload,
+): Promise<void> {
+  const startAfter = addMilliseconds(transaction.now, ACKNOWLEDGEMENT_TIMEOUT_MS);
+  await transaction.enqueueJob(sendFallbackSmsJob, payload, { startAfter });
 }
 
-export async function cancelFallbackSms(database: Database, notification: Notification): Promise<void> {
-  if (!FALLBACK_KINDS.has(notification.kind)) return;
-  await database.updateTable('notifications').set({ isDelivered: true }).where('id', '=', notification.id).execute();
+/** Prevents the fallback SMS of `notificationId`, or without it, of all the user's notifications so far. */
+export async function acknowledgeNotifications(
+  database: Database,
+  userId: string,
+  notificationId?: string,
+): Promise<void> {
+  const update = database
+    .updateTable('notifications')
+    .set({ isDelivered: true })
+    .where('userId', '=', userId)
+    .where('isDelivered', '=', false)
+    .where('kind', 'in', TIME_CRITICAL_KINDS);
+  await (notificationId ? update.where('id', '=', notificationId) : update).execute();
+}
+
+/** True if the notification announces a car, but the booking has since been picked up, ended or lost its driver. */
+async function isPickupOver(
+  database: Database,
+  { kind, target }: Pick<NotificationRow, 'kind' | 'target'>,
+): Promise<boolean> {
+  const isAboutPickup = kind === 'driverArriving' || kind === 'driverArrived';
+  if (!isAboutPickup || target.type !== 'booking') return false;
+
+  const booking = await database.selectFrom('bookings').select('status').where('id', '=', target.id).executeTakeFirst();
+  return booking?.status !== 'driverArriving' && booking?.status !== 'matched';
 }
 
 export async function sendFallbackSms(
   context: CoreContext,
-  { notificationId }: { notificationId: string },
+  { notificationId, smsDetail }: SendFallbackSmsPayload,
 ): Promise<void> {
   await runInTransaction(context, async (transaction) => {
-    const notification = await transaction.database
+    const { database, now } = transaction;
+    const notification = await database
       .updateTable('notifications')
       .from('users')
       .set({ isDelivered: true })
       .whereRef('users.id', '=', 'notifications.userId')
       .where('notifications.id', '=', notificationId)
       .where('isDelivered', '=', false)
-      .where('notifications.createdAt', '>', addMilliseconds(transaction.now, -MAX_NOTIFICATION_AGE_MS))
-      .returning(['userId', 'title', 'body', 'phone'])
+      .where('notifications.createdAt', '>', addMilliseconds(now, -MAX_NOTIFICATION_AGE_MS))
+      .returning(['userId', 'kind', 'title', 'body', 'target', 'phone'])
       .executeTakeFirst();
-    if (!notification?.phone) return;
+    if (!notification?.phone || (await isPickupOver(database, notification))) return;
 
     const { userId, title, body, phone } = notification;
-    const pushTokenIds = await listPushTokenIds(transaction.database, userId, 'rider');
-    if (pushTokenIds.length > 0) return;
-    await enqueueSms(transaction, {
-      accountId: userId,
-      to: phone,
-      text: `Campus Ride: ${title}. ${body}`,
-      purpose: 'notification',
-    });
+    const text = [`Campus Ride: ${title}.`, body, smsDetail].filter(Boolean).join(' ');
+    await enqueueSms(transaction, { accountId: userId, to: phone, text, purpose: 'notification' });
   });
 }

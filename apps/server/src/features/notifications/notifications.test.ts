@@ -1,16 +1,16 @@
-import { signOutEndpoint } from '@campus-ride/domain/auth/endpoints';
 import {
   listNotificationsEndpoint,
   markNotificationsReadEndpoint,
   registerPushTokenEndpoint,
 } from '@campus-ride/domain/notifications/endpoints';
-import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { test } from '@campus-ride/test-support/server-test';
+import { signOutTestUser } from '@campus-ride/test-support/sign-in';
 import { openUserSocket } from '@campus-ride/test-support/sockets';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
-import { describe, expect, vi } from 'vitest';
+import { describe, expect } from 'vitest';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { notifyUser } from './notify-user.ts';
 import { listPushTokenIds } from './push-tokens.ts';
@@ -22,11 +22,6 @@ function sendNotification(app: TestApp, rider: TestUser, overrides = {}) {
   return runInTransaction(app.context, (transaction) =>
     notifyUser(transaction, rider.id, { ...CONTENT, ...overrides }),
   );
-}
-
-async function waitForSocketDelivery(app: TestApp) {
-  const query = app.context.database.selectFrom('notifications').select('isDelivered');
-  await expect.poll(() => query.execute()).toEqual([{ isDelivered: true }]);
 }
 
 function fetchNotificationPage(rider: TestUser, querystring = {}) {
@@ -90,7 +85,7 @@ describe('push', () => {
 
   test('stops after sign-out', async ({ app }) => {
     const rider = await createRiderWithPushToken(app);
-    await rider.api.request(signOutEndpoint, {});
+    await signOutTestUser(rider);
 
     await sendNotification(app, rider);
     await runDueJobs(app);
@@ -127,67 +122,5 @@ describe('push', () => {
     await advanceClock(app, 15 * MINUTE_MS);
 
     expect(await listPushTokenIds(app.context.database, rider.id, 'rider')).toEqual([]);
-  });
-});
-
-describe('SMS fallback', () => {
-  test.for(['driverArriving', 'requote', 'noDriver'])(
-    'texts %s to a rider with no token or socket',
-    async (kind, { app }) => {
-      const rider = await createTestRider(app);
-
-      await sendNotification(app, rider, { kind });
-      await advanceClock(app, 5 * SECOND_MS);
-
-      expect(app.smsSender.messages).toMatchObject([
-        { to: rider.phone, text: 'Campus Ride: No drivers nearby. Try again.' },
-      ]);
-    },
-  );
-
-  test('skips a notification that a server outage delayed by 10 minutes', async ({ app }) => {
-    await sendNotification(app, await createTestRider(app));
-
-    await app.jobClock.setTime(app.jobClock.now() + 10 * MINUTE_MS);
-    await runDueJobs(app);
-
-    expect(app.smsSender.messages).toEqual([]);
-  });
-
-  test('skips other kinds', async ({ app }) => {
-    await sendNotification(app, await createTestRider(app), { kind: 'routineBooked' });
-    await advanceClock(app, 5 * SECOND_MS);
-
-    expect(app.smsSender.messages).toEqual([]);
-  });
-
-  test('skips a rider with a push token', async ({ app }) => {
-    await sendNotification(app, await createRiderWithPushToken(app));
-    await advanceClock(app, 5 * SECOND_MS);
-
-    expect(app.smsSender.messages).toEqual([]);
-  });
-
-  test('skips a notification that a socket delivered', async ({ app }) => {
-    const rider = await createTestRider(app);
-    await openUserSocket(app, rider);
-
-    await sendNotification(app, rider);
-    await waitForSocketDelivery(app);
-    await advanceClock(app, 5 * SECOND_MS);
-
-    expect(app.smsSender.messages).toEqual([]);
-  });
-
-  test('texts a rider whose socket is open but unresponsive', async ({ app }) => {
-    const rider = await createTestRider(app);
-    const { socket, waitForMessage } = await openUserSocket(app, rider);
-    vi.spyOn(socket, 'pong').mockReturnValue();
-
-    await sendNotification(app, rider);
-    await waitForMessage('notification');
-    await advanceClock(app, 5 * SECOND_MS);
-
-    expect(app.smsSender.messages).toMatchObject([{ to: rider.phone }]);
   });
 });

@@ -1,4 +1,8 @@
-import type { NotificationKind, NotificationTarget } from '@campus-ride/domain/notifications/schemas';
+import {
+  isTimeCritical,
+  type NotificationKind,
+  type NotificationTarget,
+} from '@campus-ride/domain/notifications/schemas';
 import { addMilliseconds, HOUR_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { userMessageTopic } from '../../realtime/user-messages.ts';
@@ -13,6 +17,8 @@ export interface NotificationContent {
   title: string;
   body: string;
   target: NotificationTarget;
+  /** A sentence that only the fallback SMS carries, because the app shows it elsewhere. */
+  smsDetail?: string;
   /** No push is sent from this time on. Defaults to `PUSH_LIFETIME_MS` from now. */
   pushExpiresAt?: Date;
 }
@@ -21,7 +27,7 @@ export interface NotificationContent {
 export async function notifyUser(
   transaction: TransactionContext,
   userId: string,
-  { pushExpiresAt, ...content }: NotificationContent,
+  { smsDetail, pushExpiresAt, ...content }: NotificationContent,
 ): Promise<void> {
   const row = await transaction.database
     .insertInto('notifications')
@@ -33,5 +39,5 @@ export async function notifyUser(
 
   transaction.publishAfterCommit(userMessageTopic, userId, { type: 'notification', notification });
   await enqueuePush(transaction, userId, { ...content, channel: 'updates', expiresAt });
-  await scheduleFallbackSms(transaction, notification);
+  if (isTimeCritical(row.kind)) await scheduleFallbackSms(transaction, { notificationId: row.id, smsDetail });
 }

@@ -27,17 +27,17 @@ async function warnOfChange(transaction: TransactionContext, profile: Profile, p
 
 export async function sendPayoutNumberCode(context: AppContext, driverId: string, phone: string): Promise<CodeSent> {
   const { email } = await getProfile(context.database, driverId);
-  return sendPhoneCode(context, email, phone);
+  return sendPhoneCode(context, { accountEmail: email, recipient: phone });
 }
 
 /** A first number is usable at once. A change of network alone keeps the number's `usableAt`. */
 export async function setPayoutNumber(
   context: AppContext,
   driverId: string,
-  { phone, network, code }: PayoutNumberRequest,
+  { phone, network, ...submission }: PayoutNumberRequest,
 ): Promise<void> {
   const profile = await getProfile(context.database, driverId);
-  await consumeCode(context, { channel: 'sms', accountEmail: profile.email, recipient: phone }, code);
+  await consumeCode(context, { channel: 'sms', accountEmail: profile.email, recipient: phone }, submission);
 
   await runInTransaction(context, async (transaction) => {
     const { database, now } = transaction;

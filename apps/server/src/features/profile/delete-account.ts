@@ -2,6 +2,7 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { AccountDeletionRequest } from '@campus-ride/domain/profile/schemas';
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
+import { claimRequestId } from '../../idempotency/request-outcomes.ts';
 import { eraseIdentity } from '../auth/erase-user-data.ts';
 import { getProfile, lockUser } from '../auth/queries.ts';
 import { eraseBookings } from '../booking-records/erase-user-data.ts';
@@ -53,6 +54,7 @@ const ERASE_OPERATIONS = [
 export function deleteAccount(context: CoreContext, userId: string, request: AccountDeletionRequest): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     const { database, now } = transaction;
+    if (request.requestId) await claimRequestId(transaction, request.requestId);
     await lockUser(transaction, userId);
     if (await findActiveRide(database, userId)) {
       throw new ApiError('ACCOUNT_HAS_ACTIVE_RIDE', `user ${userId} is driving a ride`);

@@ -19,8 +19,8 @@ async function requestPhoneChange(app: TestApp, rider: TestUser) {
   return getLastSmsCode(app, NEW_PHONE);
 }
 
-function confirmPhoneChange(rider: TestUser, code: string) {
-  return rider.api.request(changePhoneEndpoint, { body: { phone: NEW_PHONE, code } });
+function confirmPhoneChange(rider: TestUser, code: string, requestId?: string) {
+  return rider.api.request(changePhoneEndpoint, { body: { phone: NEW_PHONE, code, requestId } });
 }
 
 test('an update changes only the fields that it names', async ({ app }) => {
@@ -68,7 +68,44 @@ test("another account's number is refused", async ({ app }) => {
 test('a replayed phone change returns the changed profile', async ({ app }) => {
   const rider = await createTestRider(app);
   const code = await requestPhoneChange(app, rider);
-  await confirmPhoneChange(rider, code);
+  const requestId = randomUUID();
+  await confirmPhoneChange(rider, code, requestId);
 
-  await expect(confirmPhoneChange(rider, code)).resolves.toMatchObject({ phone: NEW_PHONE });
+  await expect(confirmPhoneChange(rider, code, requestId)).resolves.toMatchObject({ phone: NEW_PHONE });
+});
+
+test('no code is sent to the current number', async ({ app }) => {
+  const rider = await createTestRider(app, { phone: NEW_PHONE });
+
+  await expect(requestPhoneChange(app, rider)).rejects.toMatchObject({ code: 'PHONE_UNCHANGED' });
+});
+
+test('a change to the current number refuses an arbitrary code', async ({ app }) => {
+  const rider = await createTestRider(app, { phone: NEW_PHONE });
+
+  await expect(confirmPhoneChange(rider, '000000')).rejects.toMatchObject({ code: 'CODE_EXPIRED' });
+});
+
+test("no code is sent to the trusted contact's number", async ({ app }) => {
+  const rider = await createTestRider(app, { trustedContact: { name: 'Mum', phone: NEW_PHONE } });
+
+  await expect(requestPhoneChange(app, rider)).rejects.toMatchObject({ code: 'PHONE_IS_TRUSTED_CONTACT' });
+});
+
+test("a number that became the trusted contact's after its code was sent is refused", async ({ app }) => {
+  const rider = await createTestRider(app);
+  const code = await requestPhoneChange(app, rider);
+  await rider.api.request(updateProfileEndpoint, { body: { trustedContact: { name: 'Mum', phone: NEW_PHONE } } });
+
+  await expect(confirmPhoneChange(rider, code)).rejects.toMatchObject({ code: 'PHONE_IS_TRUSTED_CONTACT' });
+});
+
+test("the user's own number is refused as trusted contact", async ({ app }) => {
+  const rider = await createTestRider(app);
+
+  const request = rider.api.request(updateProfileEndpoint, {
+    body: { trustedContact: { name: 'Me', phone: rider.phone } },
+  });
+
+  await expect(request).rejects.toMatchObject({ code: 'PHONE_IS_TRUSTED_CONTACT' });
 });

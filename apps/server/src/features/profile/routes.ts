@@ -21,7 +21,7 @@ export function registerProfileRoutes(app: App, context: AppContext): void {
   });
   app.route({
     ...changePhoneEndpoint,
-    handler: ({ user, body }) => changePhone(context, user.id, body.phone, body.code),
+    handler: ({ user, body }) => changePhone(context, user.id, body.phone, body),
   });
   app.route({
     ...deleteAccountEndpoint,

@@ -7,6 +7,7 @@ import { lockCampuses } from '../booking-records/lock-booking.ts';
 import { getLiveCampus } from '../campuses/get-campus.ts';
 import { listRoutines } from '../routines/queries.ts';
 import { pauseRoutine } from '../routines/routine-status.ts';
+import { assertDistinctPhones } from './assert-distinct-phones.ts';
 
 async function pauseRoutinesOutsideCampus(
   transaction: TransactionContext,
@@ -29,6 +30,7 @@ export function updateProfile(context: CoreContext, userId: string, update: Prof
     if (update.campusId) await pauseRoutinesOutsideCampus(transaction, userId, update.campusId);
 
     const profile = { ...(await getProfile(database, userId)), ...update };
+    if (update.trustedContact) assertDistinctPhones(profile);
     await database
       .updateTable('users')
       .set({

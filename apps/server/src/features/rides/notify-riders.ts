@@ -35,6 +35,7 @@ export async function notifyDriverArriving(transaction: TransactionContext, book
     kind: 'driverArriving',
     title: `${name} is on the way`,
     body: `${action} at ${booking.pickup.name}. ${car}.`,
+    smsDetail: `Pickup code: ${booking.pickupCode}.`,
   });
 }
 
@@ -44,6 +45,7 @@ export async function notifyDriverArrived(transaction: TransactionContext, booki
     kind: 'driverArrived',
     title: formatDriverArrival(name, booking),
     body: `${booking.isArrivalVerified ? 'Waiting' : 'Look for the car'} at ${booking.pickup.name}. ${car}.`,
+    smsDetail: `Pickup code: ${booking.pickupCode}.`,
   });
 }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import { convertToGsm7 } from '@campus-ride/domain/text/convert-to-gsm7';
 import type { AppContext } from '../../context.ts';
-import { consumeSmsCaps } from './sms-caps.ts';
+import { consumeSmsCaps, refundSmsCaps } from './sms-caps.ts';
 
 interface VerificationSms {
   /** Identifies the account for the caps. An account has no id until its first sign-in completes. */
@@ -28,6 +28,7 @@ export async function sendVerificationSms(
     await context.smsSender.send({ id: randomUUID(), to, text: convertToGsm7(text) });
   } catch (error) {
     context.logger.error({ err: error }, 'verification SMS failed');
+    await refundSmsCaps(context.database, usage);
     throw new ApiError('CODE_DELIVERY_FAILED', 'the SMS gateway did not accept the verification message');
   }
 }

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@campus-ride/domain/time/durations';
 import type { Database } from '../../database/schema.ts';
 import type { SmsPurpose } from '../../database/tables/sms.ts';
-import { consumeRateLimit } from '../../rate-limits/consume-rate-limit.ts';
+import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../rate-limits/consume-rate-limit.ts';
 
 interface SmsUsage {
   purpose: SmsPurpose | 'verification';
@@ -36,19 +36,28 @@ const CAPS_BY_PURPOSE: Record<SmsUsage['purpose'], SmsCap[]> = {
   sos: [],
 };
 
+function listLimits(usage: SmsUsage): { limit: RateLimit; subject: string }[] {
+  return CAPS_BY_PURPOSE[usage.purpose].flatMap(({ scope, maxCount, windowMs }) => {
+    const subject = usage[scope];
+    const limit = { name: `sms:${usage.purpose}:${scope}:${windowMs}`, maxCount, windowMs };
+    return subject === null ? [] : [{ limit, subject }];
+  });
+}
+
 /** Counts one message against each of its caps, and stops at the first that it exceeds. */
 export async function consumeSmsCaps(
   database: Database,
   usage: SmsUsage,
   now: Date,
 ): Promise<{ isAllowed: boolean; retryAfterSeconds: number }> {
-  for (const { scope, maxCount, windowMs } of CAPS_BY_PURPOSE[usage.purpose]) {
-    const subject = usage[scope];
-    if (subject === null) continue;
-
-    const limit = { name: `sms:${usage.purpose}:${scope}:${windowMs}`, maxCount, windowMs };
+  for (const { limit, subject } of listLimits(usage)) {
     const result = await consumeRateLimit(database, limit, subject, now);
     if (!result.isAllowed) return result;
   }
   return { isAllowed: true, retryAfterSeconds: 0 };
+}
+
+/** Undoes a `consumeSmsCaps` that allowed a message which then was not sent. */
+export async function refundSmsCaps(database: Database, usage: SmsUsage): Promise<void> {
+  for (const { limit, subject } of listLimits(usage)) await refundRateLimit(database, limit, subject);
 }

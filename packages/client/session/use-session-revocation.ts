@@ -1,0 +1,37 @@
+import { signOutEndpoint } from '@campus-ride/domain/auth/endpoints';
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import { useEffect } from 'react';
+import { useConnectionStatus } from '../connection/use-connection-status';
+import { reportUnexpectedError } from '../errors/report-unexpected-error';
+import type { AppRuntime } from '../runtime/app-runtime';
+import { useAppRuntime } from '../runtime/app-runtime-context';
+import { useStoredValue } from '../runtime/use-stored-value';
+import { UNREVOKED_SESSION_IDS } from './unrevoked-sessions';
+
+const RETRY_INTERVAL_MS = 15 * SECOND_MS;
+
+async function revokeSession({ api, localStore }: AppRuntime, id: string): Promise<void> {
+  await api.request(signOutEndpoint, { params: { id } });
+  const remainingIds = localStore.read(UNREVOKED_SESSION_IDS).filter((sessionId) => sessionId !== id);
+  localStore.write(UNREVOKED_SESSION_IDS, remainingIds);
+}
+
+/** Completes offline sign-outs on the server. Mount it once. */
+export function useSessionRevocation(): void {
+  const runtime = useAppRuntime();
+  const connectionStatus = useConnectionStatus();
+  const [[sessionId]] = useStoredValue(UNREVOKED_SESSION_IDS);
+
+  useEffect(() => {
+    if (sessionId === undefined || connectionStatus === 'offline') return undefined;
+
+    const attemptRevocation = (): void => {
+      revokeSession(runtime, sessionId).catch((error: unknown) =>
+        reportUnexpectedError(runtime.services.errorReporter, error),
+      );
+    };
+    attemptRevocation();
+    const intervalId = setInterval(attemptRevocation, RETRY_INTERVAL_MS);
+    return (): void => clearInterval(intervalId);
+  }, [runtime, sessionId, connectionStatus]);
+}
