@@ -36,7 +36,7 @@ export async function createUpgradedApp() {
   const fakes = createFakes({ now: () => new Date(jobClock.now()) });
   const charge = { reference: RELEASE.pendingChargeReference, amountPesewas: 2000 };
   await fakes.paymentGateway.startCharge({ ...charge, network: 'mtn', phone: '+233241234567' });
-  fakes.paymentGateway.setOutcome(charge.reference, { ...charge, status: 'succeeded', currency: 'GHS' });
+  fakes.paymentGateway.setOutcome(charge.reference, { ...charge, status: 'succeeded', currency: 'GHS', feePesewas: 0 });
 
   const dependencies = { ...fakes, databaseUrl: database.url, jobClock };
   const server = await startTestServer(dependencies);

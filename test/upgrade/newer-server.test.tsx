@@ -133,6 +133,17 @@ describe('a queue that a newer app wrote', () => {
   });
 });
 
+test('an unreadable SOS is reported to the user', async () => {
+  const app = await startTestApp();
+  const device = createFakeDevice();
+  device.errorReporter.reportError.mockReturnValue();
+  device.cache.write('sosAlerts', '[{"format":"addedLater"}]');
+
+  await renderRiderApp(app, { user: await createTestRider(app), device });
+
+  expect(await screen.findByText('Your SOS may not have been sent')).toBeOnTheScreen();
+});
+
 describe('below the minimum version', () => {
   async function renderOutdatedRide() {
     const app = await startTestApp();

@@ -1,3 +1,4 @@
+import { UnreadableSosSheet } from '../app-update/unreadable-sos-sheet';
 import { UiProvider } from '@campus-ride/ui/layout/ui-provider';
 import { useAppFonts } from '@campus-ride/ui/theme/use-app-fonts';
 import { Stack } from 'expo-router';
@@ -46,6 +47,7 @@ export function RootNavigator(): ReactElement | null {
           <Stack.Screen name="sign-in/[step]" dangerouslySingular />
         </Stack.Protected>
       </Stack>
+      <UnreadableSosSheet />
     </UiProvider>
   );
 }

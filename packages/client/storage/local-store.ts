@@ -57,6 +57,11 @@ export class LocalStore {
     return recover ? recover(parseJson(z.unknown(), json)) : defaultValue;
   }
 
+  isUnreadable<Value>(storedValue: StoredValue<Value>): boolean {
+    const json = this.jsonByKey.getState()[storedValue.key];
+    return json !== undefined && decodeStoredValue(storedValue, json) === undefined;
+  }
+
   write<Value>({ key }: StoredValue<Value>, value: Value): void {
     const json = JSON.stringify(value);
     this.#accessCache((cache) => cache.write(key, json));

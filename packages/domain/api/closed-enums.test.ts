@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { z } from 'zod';
 
 /** Fields that the apps act on, each with its first member. Adding a member requires a higher minimum app version. */
-const CLOSED_FIELDS = [];
+const CLOSED_FIELDS = ['actorType: rider', 'iceTransportPolicy: relay', 'kind: pickup', 'paymentMethod: wallet', 'remainderMethod: wallet', 'resource: profile', 'status: active', 'status: created', 'status: requested', 'type: offer', 'viewerRole: booker'];
 
 function listResponseSchemas() {
   const modules = import.meta.glob(['../*/*endpoints.ts', '../*/socket-messages.ts', '../*/schemas.ts'], { eager: true });

@@ -1,4 +1,3 @@
-import { runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { fetchBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createTestDriver, fetchTestDriverState } from '@campus-ride/test-support/drivers';
@@ -90,7 +89,6 @@ test('matches the waiting rider of a suspended driver again', async ({ app }) =>
   const { rider, booking } = await matchTestRide(app, driver);
 
   await runOperatorCommand(app, ['driver', 'suspend', driver.email]);
-  await runDueJobs(app);
 
   expect(await fetchBooking(rider, booking)).toMatchObject({ status: 'requested', rematchCount: 1 });
 });

@@ -230,7 +230,6 @@ describe('ending', () => {
     const socket = await openUserSocket(app, driver);
 
     await cancelTestBooking(rider, booking);
-    await runDueJobs(app);
 
     expect(await socket.waitForMessage('callEnded')).toMatchObject({ reason: 'hungUp' });
   });
@@ -304,7 +303,6 @@ describe('a missed call', () => {
     const { rider, driver, booking } = await createMissedCall(app);
 
     await cancelTestBooking(rider, booking);
-    await runDueJobs(app);
 
     expect(await fetchMissedCalls(driver)).toEqual([]);
   });
