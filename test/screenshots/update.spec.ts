@@ -1,9 +1,9 @@
-import { createTestRider } from '@campus-ride/test-support/users';
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
 import { openDriverApp, openRiderApp } from '@campus-ride/test-support/browser/open-app';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
 import { createRideOnTrip } from '@campus-ride/test-support/safety';
+import { createTestRider } from '@campus-ride/test-support/users';
 import { expect } from '@playwright/test';
 
 test('update-required', async ({ app, page }) => {

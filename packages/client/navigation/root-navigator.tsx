@@ -1,9 +1,9 @@
-import { UnreadableSosSheet } from '../app-update/unreadable-sos-sheet';
 import { UiProvider } from '@campus-ride/ui/layout/ui-provider';
 import { useAppFonts } from '@campus-ride/ui/theme/use-app-fonts';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
+import { UnreadableSosSheet } from '../app-update/unreadable-sos-sheet';
 import { UpdateGate } from '../app-update/update-gate';
 import { useRequestResolution } from '../idempotency/use-request-resolution';
 import { useUnobservedFailureToast } from '../query/use-unobserved-failure-toast';
