@@ -31,11 +31,12 @@ export class SimulatedDriver {
     this.#options = options;
   }
 
-  /** A driver who has waypoints stays on duty. */
-  async setDuty(isOnDuty: boolean): Promise<void> {
+  /** A driver who has waypoints stays on duty. One who is on duty through an earlier run's session takes over. */
+  async setDuty(isAvailable: boolean): Promise<void> {
     const { api, car, clock } = this.#options;
     const state = this.#state ?? this.applyState(await api.request(getDriverStateEndpoint, {}));
-    if (state.isOnDuty === isOnDuty || state.waypoints.length > 0 || state.cashCollections.length > 0) return;
+    const isOnDuty = isAvailable || state.waypoints.length > 0 || state.cashCollections.length > 0;
+    if (state.isOnDuty === isOnDuty && !state.isOnAnotherDevice) return;
 
     this.applyState(await api.request(setDutyEndpoint, { body: { isOnDuty, fix: car.getFix(clock.now()) } }));
   }

@@ -66,3 +66,12 @@ test('reuses its drivers after a restart', async ({ app }) => {
 
   expect(await listDrivers(app)).toHaveLength(6);
 });
+
+test('keeps reporting positions after a restart', async ({ app }) => {
+  await startFleet(app);
+  await advanceClock(app, 61 * SECOND_MS);
+
+  await startFleet(app);
+
+  expect(await listDrivers(app)).toHaveLength(6);
+});

@@ -1,6 +1,8 @@
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { useToast } from '@campus-ride/ui/components/states/toast';
-import { useEffect, useState, type ReactElement } from 'react';
+import { use, useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { CallInterruptionContext, useInterruptibleMinimizedState } from './call-interruption';
 import { CallScreen } from './call-screen';
 import type { CallSession } from './call-session';
 import { CallWindow } from './call-window';
@@ -17,7 +19,8 @@ export function CallOverlay({ session, onDismiss }: CallOverlayProps): ReactElem
   const state = useStore(session.store);
   const { call, phase, outcome } = state;
   const showToast = useToast();
-  const [isMinimized, setIsMinimized] = useState(false);
+  const [isMinimized, setIsMinimized] = useInterruptibleMinimizedState();
+  const isInterrupted = use(CallInterruptionContext) !== null;
   usePhaseEffects(session, phase);
 
   // These outcomes need no action, so they do not cover the map or the SOS button.
@@ -28,15 +31,18 @@ export function CallOverlay({ session, onDismiss }: CallOverlayProps): ReactElem
 
   if (outcome === 'dismissed' || outcome === 'hungUp' || outcome === 'missed') return null;
   if (outcome === null && isMinimized) return <MinimizedCall state={state} onPress={() => setIsMinimized(false)} />;
+  if (isInterrupted && outcome !== null) return null;
 
   const closeWindow = outcome === null ? (): void => setIsMinimized(true) : onDismiss;
   return (
     <CallWindow title={`Call with ${call.peerName}`} onRequestClose={closeWindow}>
-      {outcome === null ? (
-        <CallScreen session={session} state={state} onMinimize={closeWindow} />
-      ) : (
-        <EndedCallScreen call={call} outcome={outcome} error={state.error} onClose={closeWindow} />
-      )}
+      <TapGuard resetKey={outcome ?? (phase === 'incoming' ? phase : 'ongoing')}>
+        {outcome === null ? (
+          <CallScreen session={session} state={state} onMinimize={closeWindow} />
+        ) : (
+          <EndedCallScreen call={call} outcome={outcome} error={state.error} onClose={closeWindow} />
+        )}
+      </TapGuard>
     </CallWindow>
   );
 }

@@ -2,14 +2,14 @@ import { getIncomingCallEndpoint } from '@campus-ride/domain/calls/endpoints';
 import { callSchema } from '@campus-ride/domain/calls/schemas';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { acceptTestOffer } from '@campus-ride/test-support/drivers';
-import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
+import { advanceAppTime, pressButton, pressControl } from '@campus-ride/test-support/native/interactions';
 import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { createMatchedRide, createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
 import { answerTestCall, endTestCall, startTestCall } from '@campus-ride/test-support/safety';
 import { openUserSocket } from '@campus-ride/test-support/sockets';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 const CALL_DURATION_PATTERN = /^0:\d\d$/;
 
@@ -147,7 +147,7 @@ describe('an active call', () => {
   ])('applies the $name switch', async ({ name, expected }) => {
     const { callMedia } = await renderActiveCall();
 
-    await fireEvent.press(screen.getByRole('switch', { name }));
+    await pressControl('switch', name);
 
     expect(callMedia).toMatchObject(expected);
   });

@@ -25,5 +25,9 @@ test.each([
 });
 
 test('treats any position as off an empty route', () => {
-  expect(calculateRouteProgress([], START)).toEqual({ remainingPath: [], isOffRoute: true });
+  expect(calculateRouteProgress([], START)).toEqual({
+    remainingPath: [],
+    distanceToPathMeters: Infinity,
+    isOffRoute: true,
+  });
 });

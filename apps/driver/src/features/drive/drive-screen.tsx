@@ -1,3 +1,4 @@
+import { MissedCallBanners } from '@campus-ride/client/calls/missed-call-banners';
 import { DriverSosButton } from '@campus-ride/client/sos/driver-sos-button';
 import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { MapSheetLayout } from '@campus-ride/ui/layout/map-sheet-layout';
@@ -88,6 +89,7 @@ export function DriveScreen(): ReactElement {
         <SyncBanners />
         {isDutyDevice(state) && <LocationBanner />}
         <RemovalBanner />
+        {!offer && <MissedCallBanners peerRole="rider" />}
         {!offer && <WithdrawnCashBanners />}
         <TapGuard key={stepKey}>
           {panel}

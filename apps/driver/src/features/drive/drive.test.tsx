@@ -45,6 +45,27 @@ describe('an offer', () => {
     expect(await screen.findByRole('button', { name: 'Accept' })).toBeOnTheScreen();
   });
 
+  test('appears over a form without leaving it', async () => {
+    const app = await startTestApp();
+    await renderDriverApp(app, { user: await createTestDriver(app), path: '/account/trusted-contact' });
+    await enterText(/name/i, 'Mum');
+
+    await createTestBooking(app, await createTestRider(app));
+
+    expect(await screen.findByRole('button', { name: 'Accept ride' })).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Mum')).toBeOnTheScreen();
+  });
+
+  test('minimises a call that would cover it', async () => {
+    const { app } = await renderBooking('accepted');
+    await pressButton('Call Ama');
+    await screen.findByText('Ringing…');
+
+    await createTestBooking(app, await createTestRider(app, { name: 'Kofi Boateng' }));
+
+    expect(await screen.findByRole('button', { name: /^Return to the call with Ama/ })).toBeOnTheScreen();
+  });
+
   test('assigns the booking when accepted', async () => {
     const { waitForBooking } = await renderBooking('offered');
 

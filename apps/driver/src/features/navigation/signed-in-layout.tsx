@@ -1,3 +1,4 @@
+import { CallInterruptionContext } from '@campus-ride/client/calls/call-interruption';
 import { CampusProvider } from '@campus-ride/client/campuses/campus-provider';
 import { hasErrorCode } from '@campus-ride/client/errors/classify-error';
 import { SignedInNavigator } from '@campus-ride/client/navigation/signed-in-navigator';
@@ -11,6 +12,7 @@ import { useDriveStep } from '../drive/use-drive-step';
 import { useDriverStateQuery } from '../driver-state/queries';
 import { DriverStateContext, useDriverState, useOptimisticState } from '../driver-state/use-driver-state';
 import { useDriverStateSync } from '../driver-state/use-driver-state-sync';
+import { OfferBar } from '../offers/offer-bar';
 import { useOfferAlert } from '../offers/use-offer-alert';
 import { usePositionReporting } from '../position/use-position-reporting';
 import { DriverUpdateScreen } from './driver-update-screen';
@@ -42,12 +44,14 @@ function DriverNavigator(): ReactElement {
   const step = useDriveStep();
   useDriverStateSync();
   usePositionReporting(isOnDuty);
-  useOfferAlert(step.kind === 'offer' ? step.offer.id : null);
+  const offer = step.kind === 'offer' ? step.offer : null;
+  const { needsOfferBar } = useOfferAlert(offer?.id ?? null);
 
   return (
-    <>
+    <CallInterruptionContext value={offer?.id ?? null}>
       <SignedInNavigator appName="driver" updateScreen={<DriverUpdateScreen />} />
+      {offer && needsOfferBar && <OfferBar key={offer.id} offer={offer} />}
       {isOnDuty && <ScreenWakeLock />}
-    </>
+    </CallInterruptionContext>
   );
 }

@@ -6,14 +6,14 @@ import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { Card } from '@campus-ride/ui/components/containers/card';
 import { Text } from '@campus-ride/ui/components/text/text';
 import { useWindowInsets } from '@campus-ride/ui/layout/window-insets';
-import { size, spacing } from '@campus-ride/ui/theme/tokens';
+import { shadow, size, spacing } from '@campus-ride/ui/theme/tokens';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OfferCountdown } from './offer-countdown';
 import { useOfferResponseMutation } from './queries';
 
-/** The short form of an offer, for the top of the window while a dialog covers the Drive screen. */
+/** The short form of an offer, for the top of the window while a dialog or a form covers the Drive screen. */
 export function OfferBar({ offer }: { offer: Offer }): ReactElement {
   const { colors } = useTheme();
   const insets = useWindowInsets();
@@ -53,7 +53,13 @@ export function OfferBar({ offer }: { offer: Offer }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { position: 'absolute', width: '96%', maxWidth: size.sidePanel },
+  bar: {
+    position: 'absolute',
+    alignSelf: 'center',
+    boxShadow: shadow.floating,
+    width: '96%',
+    maxWidth: size.sidePanel,
+  },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   summary: { flex: 1, gap: spacing.xxs },
 });

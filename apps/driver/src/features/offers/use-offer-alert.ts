@@ -2,14 +2,21 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useDriverRuntime } from '../../runtime/driver-runtime';
 
-/** Opens the Drive tab for each offer. During an SOS, an offer neither opens it nor plays the alert. */
-export function useOfferAlert(offerId: string | null): void {
+/** Leaving any other screen could discard what the driver has typed. */
+const PATHS_WITHOUT_INPUT = ['/', '/earnings', '/account', '/account/notifications', '/safety'];
+
+/**
+ * Opens the Drive tab for each offer, or else asks the caller to show an `OfferBar` over the current screen. During an
+ * SOS, an offer is not shown and plays no alert.
+ */
+export function useOfferAlert(offerId: string | null): { needsOfferBar: boolean } {
   const { offerMonitor } = useDriverRuntime();
   const pathname = usePathname();
   const isSosOpen = pathname === '/sos';
+  const canLeaveScreen = PATHS_WITHOUT_INPUT.includes(pathname);
 
   const openDriveTab = useEffectEvent(() => {
-    if (pathname !== '/') router.dismissTo('/');
+    if (canLeaveScreen && pathname !== '/') router.dismissTo('/');
   });
 
   useEffect(() => {
@@ -20,4 +27,6 @@ export function useOfferAlert(offerId: string | null): void {
     offerMonitor.setMuted(isSosOpen);
     return (): void => offerMonitor.setMuted(false);
   }, [offerMonitor, isSosOpen]);
+
+  return { needsOfferBar: !canLeaveScreen && !isSosOpen };
 }

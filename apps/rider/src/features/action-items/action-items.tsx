@@ -7,6 +7,7 @@ import { PendingInviteBanners } from '../groups/pending-invite-banners';
 import { RequoteBanners } from '../groups/requote-banners';
 import { GuestSmsBanners } from '../guests/guest-sms-banner';
 import { PaymentBanners } from '../payments/payment-banners';
+import { RideCheckBanners } from '../ride-checks/ride-check-banners';
 
 /**
  * Everything that needs the rider, most urgent first. Home and Rides both render it. Each child loads its own data, and
@@ -15,6 +16,7 @@ import { PaymentBanners } from '../payments/payment-banners';
 export function ActionItems(): ReactElement {
   return (
     <>
+      <RideCheckBanners />
       <MissedCallBanners peerRole="driver" />
       <RequoteBanners />
       <GuestSmsBanners />

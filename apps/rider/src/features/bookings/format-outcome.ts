@@ -17,5 +17,8 @@ export function formatOutcome(booking: Booking): string {
 
   const { status, amountDuePesewas, isRefunded } = booking.charge;
   const method = status === 'cashDue' ? 'Cash due' : formatChargeMethod(booking);
-  return [formatCedis(amountDuePesewas), method, isRefunded && 'Refunded'].filter(Boolean).join(' · ');
+  const isEarly = booking.dropOffOutcome === 'early';
+  return [isEarly && 'Ended early', formatCedis(amountDuePesewas), method, isRefunded && 'Refunded']
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -293,6 +293,16 @@ describe('a ride check', () => {
     expect(await fetchSosEvents(ride.rider)).toMatchObject([{ details: { car: { plate: 'AS 4821-24' } } }]);
   });
 
+  test('is shown on Home after the ride has ended', async () => {
+    const { rider, driver, booking } = await createRideOnTrip(app);
+    await dropOffTestRiderEarly(driver, booking);
+    await renderRiderApp(app, { user: rider });
+
+    await pressButton(/^Is everything OK\?/);
+
+    expect(await screen.findByRole('button', { name: 'I’m OK' })).toBeOnTheScreen();
+  });
+
   test('leaves the receipt after an hour', async () => {
     const ride = await createRideOnTrip(app);
     await dropOffTestRiderEarly(ride.driver, ride.booking);

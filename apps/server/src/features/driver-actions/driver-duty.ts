@@ -1,6 +1,7 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { DutyUpdate } from '@campus-ride/domain/dispatch/schemas';
 import type { GpsFix } from '@campus-ride/domain/drivers/schemas';
+import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import type { DriverRow } from '../../database/tables/drivers.ts';
@@ -9,11 +10,14 @@ import { isOnAnotherDevice, type DriverSession } from '../drivers/duty-session.t
 import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
 import { getDriver } from '../drivers/queries.ts';
 import { savePositions } from '../drivers/save-positions.ts';
+import { enqueuePush } from '../notifications/send-push.ts';
 import { resumeSearch } from '../offers/driver-search.ts';
 import { offerWaitingBookings } from '../offers/offer-bookings.ts';
 import { closeOffer, findOpenOffer } from '../offers/offers.ts';
 import { rematchBookings } from '../offers/rematch-bookings.ts';
 import { findActiveRide, listDriverWaypoints } from '../rides/queries.ts';
+
+const REPLACEMENT_PUSH_LIFETIME_MS = 5 * MINUTE_MS;
 
 async function lockDriver({ database }: TransactionContext, driverId: string): Promise<DriverRow> {
   const { campusId } = await getDriver(database, driverId);
@@ -24,6 +28,17 @@ async function lockDriver({ database }: TransactionContext, driverId: string): P
     .where('userId', '=', driverId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
+}
+
+function notifyReplacedDevice(transaction: TransactionContext, driver: DriverRow): Promise<void> {
+  return enqueuePush(transaction, driver.userId, {
+    sessionId: driver.dutySessionId,
+    title: 'You’re on duty on another phone',
+    body: 'This phone no longer gets your offers or shares your location.',
+    target: { type: 'drive' },
+    channel: 'updates',
+    expiresAt: addMilliseconds(transaction.now, REPLACEMENT_PUSH_LIFETIME_MS),
+  });
 }
 
 async function startDriverDuty(
@@ -43,6 +58,7 @@ async function startDriverDuty(
   if (!driver.onDutySince || driver.dutySessionId !== sessionId) {
     await markDriverChanged(transaction, driverId, { onDutySince: now, dutySessionId: sessionId, missedOfferCount: 0 });
   }
+  if (isOnAnotherDevice(driver, sessionId)) await notifyReplacedDevice(transaction, driver);
   if (!fix) return;
 
   await savePositions(database, [{ driverId, fixes: [fix] }], now);

@@ -1,6 +1,7 @@
 import { acceptOfferEndpoint, declineOfferEndpoint, setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
+import { registerPushTokenEndpoint } from '@campus-ride/domain/notifications/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
-import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { dropOffTestRider, fetchBooking, getTestStop } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import {
@@ -27,6 +28,33 @@ async function addSecondPhone(app: TestApp, oldPhone: TestDriver) {
 async function createTwoPhones(app: TestApp) {
   return addSecondPhone(app, await createTestDriver(app));
 }
+
+function registerPushToken(phone: TestDriver, token: string) {
+  return phone.api.request(registerPushTokenEndpoint, { body: { app: 'driver', token } });
+}
+
+test('pushes a notice to the phone that was replaced', async ({ app }) => {
+  const oldPhone = await createTestDriver(app);
+  await registerPushToken(oldPhone, 'ExpoPushToken[old]');
+
+  await addSecondPhone(app, oldPhone);
+  await runDueJobs(app);
+
+  expect(app.pushSender.messages).toMatchObject([
+    { token: 'ExpoPushToken[old]', title: 'You’re on duty on another phone' },
+  ]);
+});
+
+test('pushes an offer only to the phone that last went on duty', async ({ app }) => {
+  const { oldPhone, newPhone } = await createTwoPhones(app);
+  await registerPushToken(oldPhone, 'ExpoPushToken[old]');
+  await registerPushToken(newPhone, 'ExpoPushToken[new]');
+
+  await requestTestRide(app);
+  await runDueJobs(app);
+
+  expect(app.pushSender.messages).toMatchObject([{ token: 'ExpoPushToken[new]' }]);
+});
 
 test('discards the positions of the phone that went on duty first', async ({ app }) => {
   const { oldPhone, newPhone } = await createTwoPhones(app);

@@ -65,7 +65,8 @@ export async function sendFallbackSms(
     if (!notification?.phone || (await isPickupOver(database, notification))) return;
 
     const { userId, title, body, phone } = notification;
-    const text = [`Campus Ride: ${title}.`, body, smsDetail].filter(Boolean).join(' ');
+    const headline = title.endsWith('?') ? title : `${title}.`;
+    const text = [`Campus Ride: ${headline}`, body, smsDetail].filter(Boolean).join(' ');
     await enqueueSms(transaction, { accountId: userId, to: phone, text, purpose: 'notification' });
   });
 }

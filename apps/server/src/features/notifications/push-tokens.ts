@@ -17,18 +17,20 @@ export async function registerPushToken(
     .execute();
 }
 
+/** Lists the tokens of all the user's sessions, unless `sessionId` is given. */
 export async function listPushTokenIds(
   database: Database,
   userId: string,
   app: PushRegistration['app'],
+  sessionId?: string | null,
 ): Promise<string[]> {
-  const rows = await database
+  const query = database
     .selectFrom('pushTokens')
     .innerJoin('sessions', 'sessions.id', 'pushTokens.sessionId')
     .select('pushTokens.id')
     .where('sessions.userId', '=', userId)
-    .where('app', '=', app)
-    .execute();
+    .where('app', '=', app);
+  const rows = await (sessionId ? query.where('sessions.id', '=', sessionId) : query).execute();
   return rows.map((row) => row.id);
 }
 

@@ -10,15 +10,21 @@ import { deletePushToken, findPushToken, listPushTokenIds } from './push-tokens.
 // Expo's guide recommends this delay before reading a receipt.
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 
+interface Push extends Omit<SendPushPayload, 'pushTokenId'> {
+  kind?: NotificationKind;
+  /** Limits the push to one of the user's devices. */
+  sessionId?: string | null;
+}
+
 /** Pushes without storing a notification. `push.target` selects the app. */
 export async function enqueuePush(
   transaction: TransactionContext,
   userId: string,
-  { kind, ...push }: Omit<SendPushPayload, 'pushTokenId'> & { kind?: NotificationKind },
+  { kind, sessionId, ...push }: Push,
 ): Promise<void> {
   const app = getTargetApp(push.target);
   const priority = getPushPriority(push.channel, kind);
-  for (const pushTokenId of await listPushTokenIds(transaction.database, userId, app)) {
+  for (const pushTokenId of await listPushTokenIds(transaction.database, userId, app, sessionId)) {
     await transaction.enqueueJob(sendPushJob, { ...push, pushTokenId }, { priority });
   }
 }

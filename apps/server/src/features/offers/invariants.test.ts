@@ -7,6 +7,7 @@ import {
   acceptTestOffer,
   arriveAtTestPickup,
   createTestDriver,
+  fetchTestDriverState,
   pickUpTestRider,
   startTestDuty,
   type TestDriver,
@@ -15,7 +16,6 @@ import { requestTestRide, type RiderBooking } from '@campus-ride/test-support/po
 import { test } from '@campus-ride/test-support/server-test';
 import * as fc from 'fast-check';
 import { expect } from 'vitest';
-import { getDriverState } from '../driver-state/get-driver-state.ts';
 import { getPlanningContext } from '../ranking/planning-context.ts';
 import type { Router } from '../routing/router.ts';
 
@@ -108,7 +108,7 @@ async function applyAction(scenario: Scenario, action: Action) {
   const driver = drivers[action.index % drivers.length];
   const request = requests[action.index % requests.length];
   if (!driver || !request) return;
-  const state = await getDriverState(app.context, driver.id);
+  const state = await fetchTestDriverState(driver);
   const pickup = state.waypoints.findLast(({ kind }) => kind === 'pickup');
 
   if (action.type === 'serveWaypoint') {
@@ -127,12 +127,12 @@ async function applyAction(scenario: Scenario, action: Action) {
   }
 }
 
-async function expectValidPlan({ context }: TestApp, driverId: string) {
-  const { waypoints } = await getDriverState(context, driverId);
+async function expectValidPlan({ context }: TestApp, driver: TestDriver) {
+  const { waypoints } = await fetchTestDriverState(driver);
   const bookings = await context.database
     .selectFrom('bookings')
     .selectAll()
-    .where('driverId', '=', driverId)
+    .where('driverId', '=', driver.id)
     .where('endedAt', 'is', null)
     .execute();
   expect(new Set(waypoints.map(({ bookingId }) => bookingId))).toEqual(new Set(bookings.map(({ id }) => id)));
@@ -161,7 +161,7 @@ async function runActions(app: TestApp, actions: Action[]) {
 
   for (const action of actions) {
     await applyAction(scenario, action);
-    for (const driver of drivers) await expectValidPlan(app, driver.id);
+    for (const driver of drivers) await expectValidPlan(app, driver);
     await app.jobClock.setTime(app.jobClock.now() + 1);
   }
   return Math.max(0, ...scenario.delaySecondsByBookingId.values());

@@ -6,6 +6,7 @@ import { getPickupTime } from '../booking-records/booking-times.ts';
 import { DRIVER_CANCELLATION_REASONS } from '../booking-records/cancellation-reasons.ts';
 import { notifyPayers } from '../booking-records/notify-payers.ts';
 import { listPayerIds } from '../booking-records/queries.ts';
+import { getDriver } from '../drivers/queries.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 import { enqueuePush } from '../notifications/send-push.ts';
 import { notifyDriverOfRemoval } from '../rides/booking-removals.ts';
@@ -15,7 +16,9 @@ export async function enqueueOfferPush(
   booking: BookingRow,
   offer: { driverId: string; expiresAt: Date },
 ): Promise<void> {
+  const { dutySessionId } = await getDriver(transaction.database, offer.driverId);
   await enqueuePush(transaction, offer.driverId, {
+    sessionId: dutySessionId,
     title: `New ride · ${formatCedis(booking.farePesewas)}`,
     body: `${booking.pickup.name} to ${booking.dropOff.name}`,
     target: { type: 'drive' },

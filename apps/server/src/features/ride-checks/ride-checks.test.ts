@@ -31,6 +31,14 @@ describe('the ride check of a rider', () => {
     expect(await fetchNotifications(rider, 'rideCheck')).toMatchObject([{ title: 'Is everything OK?' }]);
   });
 
+  test('is sent by SMS when the app does not acknowledge it', async ({ app }) => {
+    const { rider } = await createCheckedTrip(app);
+
+    await advanceClock(app, 20 * SECOND_MS);
+
+    expect(await listSmsTexts(app, rider.phone)).toContainEqual(expect.stringContaining('Is everything OK? Your car'));
+  });
+
   test('leaves the booking once it is answered', async ({ app }) => {
     const { rider, booking, check } = await createCheckedTrip(app);
 
