@@ -8,10 +8,8 @@ export default buildAppConfig(
     identifier: 'app.campusride.rider',
     iconBackgroundColor: '#0B6B43',
     microphonePermissionText: 'Your microphone is used only while you’re on a call with your driver.',
-    locationOptions: {
-      locationWhenInUsePermission:
-        'Your location finds your nearest stop, lets you drop a pin and goes with an SOS alert.',
-    },
+    locationPermissionText:
+      'Your location finds your nearest stop and lets you drop a pin. During an SOS it’s shared even if your phone is locked.',
     extraPlugins: [
       [
         'expo-contacts',

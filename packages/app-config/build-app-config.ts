@@ -1,5 +1,6 @@
 import { APP_VERSION } from '@campus-ride/domain/api/app-version';
 import type { ExpoConfig } from 'expo/config';
+import { withBackgroundExecution } from './with-background-execution.ts';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
@@ -14,8 +15,7 @@ interface AppDefinition {
   /** The path at which the server serves the web app. */
   webBaseUrl?: string;
   microphonePermissionText: string;
-  /** Options of expo-location's config plugin. */
-  locationOptions: { locationWhenInUsePermission: string } & Record<string, string | boolean>;
+  locationPermissionText: string;
   extraPlugins: Plugins;
 }
 
@@ -50,6 +50,13 @@ function listPlugins(app: AppDefinition, environment: Environment): Plugins {
     // App Store validation requires this text because the WebRTC framework links the camera API.
     cameraPermission: 'Calls are voice only. This app never turns on your camera.',
   };
+  const locationOptions = {
+    ...UNUSED_LOCATION_PERMISSIONS,
+    locationWhenInUsePermission: app.locationPermissionText,
+    isIosBackgroundLocationEnabled: true,
+    isAndroidForegroundServiceEnabled: true,
+    androidForegroundServiceIcon: './assets/notification-icon.png',
+  };
   const notificationOptions = {
     icon: './assets/notification-icon.png',
     color: PRIMARY_COLOR,
@@ -63,7 +70,7 @@ function listPlugins(app: AppDefinition, environment: Environment): Plugins {
   return [
     // A route in a separate chunk could not open offline on the web, and SOS must.
     ['expo-router', { sitemap: false, asyncRoutes: false }],
-    ['expo-location', { ...UNUSED_LOCATION_PERMISSIONS, ...app.locationOptions }],
+    ['expo-location', locationOptions],
     ['expo-notifications', notificationOptions],
     ['expo-secure-store', { faceIDPermission: false }],
     [
@@ -94,7 +101,7 @@ export function buildAppConfig(app: AppDefinition, environment: Environment): Ex
   // The developer's shell sets the first variable, and EAS sets the second on its build machines.
   const projectId = environment.EAS_PROJECT_ID ?? environment.EAS_BUILD_PROJECT_ID;
 
-  return {
+  return withBackgroundExecution({
     name: app.name,
     slug: app.slug,
     scheme: app.scheme,
@@ -112,8 +119,6 @@ export function buildAppConfig(app: AppDefinition, environment: Environment): Ex
       appStoreUrl: environment.APP_STORE_URL ?? 'https://apps.apple.com',
       config: { usesNonExemptEncryption: false },
       infoPlist: {
-        // Keeps a call connected while the screen is locked.
-        UIBackgroundModes: ['audio'],
         // The development server uses plain HTTP.
         NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
       },
@@ -123,7 +128,7 @@ export function buildAppConfig(app: AppDefinition, environment: Environment): Ex
       playStoreUrl: `https://play.google.com/store/apps/details?id=${app.identifier}`,
       // The cache holds rides and the trusted contact.
       allowBackup: false,
-      permissions: ['android.permission.POST_NOTIFICATIONS'],
+      permissions: ['android.permission.POST_NOTIFICATIONS', 'android.permission.FOREGROUND_SERVICE_DATA_SYNC'],
       blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
       googleServicesFile: environment.GOOGLE_SERVICES_JSON,
       adaptiveIcon: {
@@ -140,5 +145,5 @@ export function buildAppConfig(app: AppDefinition, environment: Environment): Ex
       // react-native-maps crashes on Android when it mounts without a key.
       hasGoogleMapsApiKey: Boolean(environment.GOOGLE_MAPS_API_KEY),
     },
-  };
+  });
 }

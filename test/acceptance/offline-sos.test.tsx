@@ -1,5 +1,6 @@
 import { createAppRuntime } from '@campus-ride/client/runtime/app-runtime';
-import { raiseAlert } from '@campus-ride/client/sos/alert-actions';
+import { raiseSos } from '@campus-ride/client/sos/raise-sos';
+import { updateProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { createTestBooking, createTestPinLocation } from '@campus-ride/test-support/bookings';
 import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
@@ -8,7 +9,7 @@ import { advanceAppTime, pressButton, setAppState } from '@campus-ride/test-supp
 import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
-import { createRideOnTrip, fetchSosEvents, listSmsTexts, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
+import { createRideOnTrip, fetchSosEvents, listSmsLinks, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
 
@@ -40,7 +41,7 @@ describe('acceptance 11: offline SOS', () => {
     const { device } = await raiseSosOffline();
 
     expect(JSON.parse(device.cache.readAll().sosAlerts ?? '[]')).toMatchObject([
-      { eventId: null, report: { actorType: 'rider' } },
+      { isLogged: false, report: { actorType: 'rider' } },
     ]);
   });
 
@@ -92,7 +93,7 @@ describe('acceptance 11: offline SOS', () => {
   });
 });
 
-test('the composer text has the position of the device', async () => {
+test('the composed SMS has the position of the device', async () => {
   const device = createFakeDevice();
   device.location.setPosition({ lat: 7.4228, lng: -0.3638 });
 
@@ -101,13 +102,13 @@ test('the composer text has the position of the device', async () => {
   expect(device.smsComposer.messages[0]?.text).toContain('https://maps.google.com/?q=7.42280,-0.36380');
 });
 
-test('the composer text has the position of the car when the device has none', async () => {
+test('the composed SMS has the position of the car when the device has none', async () => {
   const { device } = await raiseSosOffline();
 
   expect(device.smsComposer.messages[0]?.text).toContain('Near Great Hall');
 });
 
-test('the composer text does not have the label of a pin', async () => {
+test('the composed SMS does not have the label of a pin', async () => {
   const app = await startTestApp();
   const rider = await createTestRider(app, { trustedContact: TRUSTED_CONTACT });
   const booking = await createTestBooking(app, rider, {
@@ -141,7 +142,7 @@ test('the event syncs when the connection returns', async () => {
   expect(await fetchSosEvents(rider)).toMatchObject([{ wasComposerOpened: true }]);
 });
 
-test('a sync whose response was lost texts the contact once', async () => {
+test('a sync whose response was lost sends the contact one link', async () => {
   const { app, rider, device } = await raiseSosOffline();
   device.network.dropNextResponse(
     String(device.network.requests.find((request) => request.startsWith('PUT /api/sos-events'))),
@@ -153,7 +154,7 @@ test('a sync whose response was lost texts the contact once', async () => {
   await advanceAppTime(8000);
 
   await screen.findByText('Alert logged');
-  expect(await listSmsTexts(app, TRUSTED_CONTACT.phone)).toHaveLength(1);
+  expect(await listSmsLinks(app, TRUSTED_CONTACT.phone)).toHaveLength(1);
 });
 
 test('"I’m safe" opens the composer offline', async () => {
@@ -165,7 +166,35 @@ test('"I’m safe" opens the composer offline', async () => {
   await waitFor(() => expect(device.smsComposer.messages[1]?.text).toContain("I'm safe"));
 });
 
-test('a device that cannot send SMS says that nobody was texted', async () => {
+test('offline, "I’m safe" is addressed to the contact who was alerted', async () => {
+  const { rider, device } = await renderTrip();
+  await holdSosButton();
+  await screen.findByText('Alert logged');
+  await rider.api.request(updateProfileEndpoint, { body: { trustedContact: { name: 'Dad', phone: '+233244000222' } } });
+  await advanceAppTime(1000);
+  await act(() => device.network.setMode('offline'));
+
+  await pressButton('I’m safe');
+  await pressButton('Yes, I’m safe');
+
+  await waitFor(() => expect(device.smsComposer.messages).toMatchObject([{ phone: '+233244000111' }]));
+});
+
+test('an unsent SOS is retried with its newest position when no screen is mounted', async () => {
+  const { rider, device } = await renderTrip();
+  await act(() => device.network.setMode('failing'));
+  await holdSosButton();
+  await screen.findByText('Opened in Messages');
+  await cleanup();
+  device.sosBackgroundService.emitPosition({ lat: 7.4228, lng: -0.3638 });
+  device.network.setMode('online');
+
+  await jest.advanceTimersByTimeAsync(8000);
+
+  await waitFor(async () => expect(await fetchSosEvents(rider)).toMatchObject([{ position: { lat: 7.4228 } }]));
+});
+
+test('a device that cannot send SMS says that nobody was reached', async () => {
   const { device } = await renderTrip();
   device.smsComposer.isAvailable = false;
   await act(() => device.network.setMode('offline'));
@@ -206,15 +235,15 @@ test('the composer opens when the server has revoked the session', async () => {
   device.tokenStorage.writeToken('revoked-token');
   const runtime = createAppRuntime({ apiUrl: app.url, services: device });
 
-  raiseAlert(
-    { runtime, senderName: 'Ama Owusu', contact: TRUSTED_CONTACT, stops: [] },
+  raiseSos(
+    { runtime, sender: { name: 'Ama Owusu', phone: '+233241234567' }, contact: TRUSTED_CONTACT, stops: [] },
     { actorType: 'rider', bookingId: null, position: null, car: null, trip: null },
   );
 
   await waitFor(() => expect(device.smsComposer.messages[0]?.text).toContain('SOS from Ama Owusu'));
 });
 
-test('sign-out is refused while an alert is unsent', async () => {
+test('sign-out is refused while an SOS is unsent', async () => {
   const { app, device } = await raiseSosOffline();
   await renderRiderApp(app, { path: '/account', device });
 
@@ -224,7 +253,7 @@ test('sign-out is refused while an alert is unsent', async () => {
   expect(await screen.findByText(/^Some updates haven’t been sent yet/)).toBeOnTheScreen();
 });
 
-test('a driver’s alert syncs after a position report with no screen mounted', async () => {
+test('a driver’s SOS syncs after a position report with no screen mounted', async () => {
   const app = await startTestApp();
   const { driver } = await createRideOnTrip(app);
   const device = await renderDriverApp(app, { user: driver });

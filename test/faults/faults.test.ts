@@ -32,6 +32,7 @@ beforeAll(async () => {
     paymentCount: result.acknowledged.paymentIds.length,
     gatewayChargeCount: result.chargedPesewasByReference.size,
     sosEventCount: result.acknowledged.sosEventIds.length,
+    frozenSosEventCount: result.freezes.reduce((sum, { sosCount }) => sum + sosCount, 0),
     failedSmsCount: result.stored.failedSmsIds.length,
     requestCount: result.requestCount,
     ...result.faultCounts,
@@ -98,8 +99,30 @@ test('every acknowledged SOS exists once', () => {
   expect(result.stored.sosEventIds).toEqual(result.acknowledged.sosEventIds);
 });
 
-test('every SOS has two SMS messages, for the contact and the operator', () => {
-  expect(result.stored.sosSmsIds).toHaveLength(2 * result.acknowledged.sosEventIds.length);
+test('every SOS has a link and one SMS of details for the contact', () => {
+  expect(result.stored.sosSmsIds).toHaveLength(2 * result.stored.contactLinkSmsIds.length);
+});
+
+test('a process was frozen while it held the campus lock', () => {
+  expect(result.freezes).toContainEqual(expect.objectContaining({ hadCampusLock: true }));
+});
+
+test('every frozen process lost the campus lock before it resumed', () => {
+  expect(result.freezes.filter(({ keptCampusLock }) => keptCampusLock)).toEqual([]);
+});
+
+test('every SOS during a freeze was accepted before the process resumed', () => {
+  expect(result.freezes.flatMap(({ unacceptedSosIds }) => unacceptedSosIds)).toEqual([]);
+});
+
+test('an SMS to the on-call list followed every SOS', () => {
+  expect(result.unfinished.unescalatedSosEventIds).toEqual([]);
+});
+
+test('the SMS gateway received the staff link of every SOS', () => {
+  const sentText = result.sentSmsTexts.join('\n');
+
+  expect(result.stored.sosStaffTokens.filter((token) => !sentText.includes(`/t/staff/${token}`))).toEqual([]);
 });
 
 test('no SMS message remains queued', () => {

@@ -21,19 +21,26 @@ export class LossyNetwork {
     this.#signal = signal;
   }
 
-  createApiClient(sessionToken: string): HttpClient {
+  createApiClient(sessionToken: string, timeoutMs?: number): HttpClient {
     const transport: HttpTransport = async ({ method, path, body }) => {
       const headers = new Headers({ authorization: `Bearer ${sessionToken}` });
       if (body !== undefined) headers.set('content-type', 'application/json');
-      const { statusCode, text } = await this.sendRequest(path, { method, headers, body: JSON.stringify(body) });
+      const { statusCode, text } = await this.sendRequest(
+        path,
+        { method, headers, body: JSON.stringify(body) },
+        timeoutMs,
+      );
       const responseBody: unknown = JSON.parse(text);
       return { statusCode, body: responseBody };
     };
     return { request: (endpoint, input) => sendRequest(transport, endpoint, input) };
   }
 
-  sendRequest(path: string, options: RequestInit) {
-    return this.retryOnRandomServer((serverUrl) => this.#sendAttempt(serverUrl, path, options));
+  sendRequest(path: string, options: RequestInit, timeoutMs?: number) {
+    return this.retryOnRandomServer((serverUrl) => {
+      const signal = timeoutMs === undefined ? null : AbortSignal.timeout(timeoutMs);
+      return this.#sendAttempt(serverUrl, path, { ...options, signal });
+    });
   }
 
   /** Repeats `operation` until it resolves. Once the signal is aborted, rejects with its last error. */
@@ -48,8 +55,9 @@ export class LossyNetwork {
     }
   }
 
+  /** Skips a frozen process, as a load balancer would. Its requests in progress stay unanswered. */
   #selectServerUrl() {
-    const serverUrls = this.#servers.flatMap(({ url }) => url ?? []);
+    const serverUrls = this.#servers.filter(({ isFrozen }) => !isFrozen).flatMap(({ url }) => url ?? []);
     if (serverUrls.length === 0) throw new Error('no server process is listening');
     return this.#random.drawItem(serverUrls);
   }

@@ -9,6 +9,7 @@ export type ProviderSimulator = Awaited<ReturnType<typeof startProviderSimulator
 export async function startProviderSimulator() {
   const server = fastify({ forceCloseConnections: true });
   const chargedPesewasByReference = new Map<string, number>();
+  const sentSmsTexts: string[] = [];
   const downUntilMs = { payments: 0, sms: 0 };
   let chargeRequestCount = 0;
 
@@ -17,7 +18,10 @@ export async function startProviderSimulator() {
     done(null, payload);
   });
 
-  server.get('/cgi-bin/sendsms', (_request, reply) => reply.status(202).send('0: Accepted for delivery'));
+  server.get<{ Querystring: { text: string } }>('/cgi-bin/sendsms', ({ query }, reply) => {
+    if (Date.now() >= downUntilMs.sms) sentSmsTexts.push(query.text);
+    return reply.status(202).send('0: Accepted for delivery');
+  });
 
   server.post('/charge', ({ body }) => {
     const { reference, amount } = chargeSchema.parse(body);
@@ -35,5 +39,5 @@ export async function startProviderSimulator() {
   });
 
   const url = await server.listen({ host: '127.0.0.1', port: 0 });
-  return { url, chargedPesewasByReference, downUntilMs, [Symbol.asyncDispose]: () => server.close() };
+  return { url, chargedPesewasByReference, sentSmsTexts, downUntilMs, [Symbol.asyncDispose]: () => server.close() };
 }

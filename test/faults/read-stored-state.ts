@@ -22,6 +22,16 @@ export async function readUnfinishedWork(database: Database, chargedReferences: 
       select id from bookings where guest_phone is not null and status in ('cancelled', 'noDriver')
       except select booking_id from tracking_links where last_sms_key = 'ended'`,
     ),
+    unescalatedSosEventIds: await listIds(
+      database,
+      sql`
+      select id from sos_events where not exists (
+        select from incident_events join sms_messages on sms_messages.id = sms_id
+        where incident_id = sos_events.incident_id and purpose = 'operatorAlert' and status = 'sent'
+          and updated_at >= received_at
+      )`,
+    ),
+    deferredSosEventIds: await listIds(database, sql`select id from sos_events where is_contact_sms_deferred`),
     queuedSmsIds: await listIds(database, sql`select id from sms_messages where status = 'queued'`),
     openBookingIds: await listIds(
       database,
@@ -94,6 +104,11 @@ export async function readStoredState(database: Database) {
     ),
     sosEventIds: await listIds(database, sql`select id from sos_events`),
     sosSmsIds: await listIds(database, sql`select id from sms_messages where purpose = 'sos'`),
+    contactLinkSmsIds: await listIds(database, sql`select distinct contact_sms_id as id from sos_events`),
+    sosStaffTokens: await listIds(
+      database,
+      sql`select token as id from sos_events left join incident_recipients using (incident_id)`,
+    ),
     failedSmsIds: await listIds(database, sql`select id from sms_messages where status = 'failed'`),
     creditedPesewasByReference: new Map(credits.map((credit) => [credit.reference, credit.amountPesewas])),
     auditViolations: await auditLedger(database),

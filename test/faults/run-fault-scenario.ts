@@ -38,12 +38,15 @@ async function runRiders(simulation: Simulation, injector: FaultInjector, random
     while (unassignedRideCount > 0) {
       const riderRideCount = Math.min(RIDES_PER_RIDER, unassignedRideCount);
       unassignedRideCount -= riderRideCount;
-      const rider = new SimulatedRider(simulation, random.createChild(), await createSimulatedUser(simulation));
+      const user = await createSimulatedUser(simulation);
+      const rider = new SimulatedRider(simulation, random.createChild(), user);
+      simulation.activeRiders.add(user);
       for (let rideIndex = 0; rideIndex < riderRideCount; rideIndex += 1) {
         await rider.takeRide();
         progressTimer.refresh();
         await injector.handleRideEnd();
       }
+      simulation.activeRiders.delete(user);
     }
   }
   await Promise.race([
@@ -88,7 +91,6 @@ export async function runFaultScenario({ rideCount, seed }: { rideCount: number;
   const { database } = context;
   const random = new SeededRandom(seed);
   const network = new LossyNetwork(servers, random.createChild(), signal);
-  const injector = new FaultInjector({ servers, providers, database }, random.createChild());
   const { id: campusId, stops } = await getCampusBySlug(database, 'sample');
   const simulation: Simulation = {
     context,
@@ -97,8 +99,11 @@ export async function runFaultScenario({ rideCount, seed }: { rideCount: number;
     stops,
     signal,
     pickupCodeByBookingId: new Map(),
+    activeRiders: new Set(),
+    pendingSosIds: new Set(),
     acknowledged: { bookingIds: [], cancelledBookingIds: [], memberIds: [], paymentIds: [], sosEventIds: [] },
   };
+  const injector = new FaultInjector({ servers, providers, simulation }, random.createChild());
 
   // `runDriver` never resolves, so these races only propagate a driver's failure.
   const driverRuns = Promise.all(
@@ -115,6 +120,8 @@ export async function runFaultScenario({ rideCount, seed }: { rideCount: number;
     unfinished: await recovery,
     chargedPesewasByReference: providers.chargedPesewasByReference,
     faultCounts: { ...injector.faultCounts, droppedResponse: network.droppedResponseCount },
+    freezes: injector.freezes,
+    sentSmsTexts: providers.sentSmsTexts,
     requestCount: network.requestCount,
     crashCounts: servers.map((server) => server.crashCount),
     errorMessages: servers.flatMap((server) => [...server.errorMessages]),

@@ -29,6 +29,7 @@ export class ServerProcess {
   applicationName = '';
   /** Null while the process is down, so that no request goes to a port that it no longer owns. */
   url: string | null = null;
+  isFrozen = false;
   crashCount = 0;
   readonly #databaseUrl: URL;
   readonly #providerUrl: string;
@@ -44,6 +45,16 @@ export class ServerProcess {
   kill() {
     this.url = null;
     this.#child.kill('SIGKILL');
+  }
+
+  freeze() {
+    this.isFrozen = true;
+    this.#child.kill('SIGSTOP');
+  }
+
+  resume() {
+    this.isFrozen = false;
+    this.#child.kill('SIGCONT');
   }
 
   [Symbol.dispose]() {

@@ -9,9 +9,9 @@ import type { Booking, BookingRequest } from '@campus-ride/domain/bookings/schem
 import { createStopLocation } from '@campus-ride/domain/campuses/trip-location';
 import { calculateFare } from '@campus-ride/domain/fares/calculate-fare';
 import { listPassProductsEndpoint, purchasePassEndpoint } from '@campus-ride/domain/passes/endpoints';
-import { reportSosEndpoint } from '@campus-ride/domain/sos/endpoints';
 import { createTestIdentity, type TestUser } from '@campus-ride/test-support/users';
 import type { SeededRandom } from './seeded-random.ts';
+import { sendSos } from './send-sos.ts';
 import { assembleGroup, createInvitees } from './simulated-group.ts';
 import { catchExpectedError, type Simulation } from './simulation.ts';
 import { topUpWallet } from './top-up-wallet.ts';
@@ -27,7 +27,6 @@ export class SimulatedRider {
   readonly #random: SeededRandom;
   readonly #user: TestUser;
   #hasBundle = false;
-  #hasSentSos = false;
 
   constructor(simulation: Simulation, random: SeededRandom, user: TestUser) {
     this.#simulation = simulation;
@@ -63,7 +62,8 @@ export class SimulatedRider {
   }
 
   async #followBooking(booking: Booking) {
-    if (!booking.guest && this.#random.drawBoolean(PROBABILITIES.sos)) await this.#sendSos(booking);
+    if (!booking.guest && this.#random.drawBoolean(PROBABILITIES.sos))
+      await sendSos(this.#simulation, this.#user, booking);
     if (this.#random.drawBoolean(PROBABILITIES.cancellation)) await this.#cancelBooking(booking);
     return waitForBookingEnd(this.#simulation, this.#user.sessionToken, booking.id);
   }
@@ -109,19 +109,5 @@ export class SimulatedRider {
     const body = { id: randomUUID(), productId: product.id, expectedPricePesewas: product.pricePesewas };
     const response = await catchExpectedError(api.request(purchasePassEndpoint, { body }), ['INSUFFICIENT_BALANCE']);
     this.#hasBundle ||= response !== null;
-  }
-
-  /** Once per rider, since a repeat within a minute is the same alert. */
-  async #sendSos({ id: bookingId, pickup }: Booking) {
-    if (this.#hasSentSos) return;
-    this.#hasSentSos = true;
-
-    const triggeredAt = new Date().toISOString();
-    const position = { ...pickup, reportedAt: triggeredAt };
-    const event = await this.#user.api.request(reportSosEndpoint, {
-      params: { id: randomUUID() },
-      body: { actorType: 'rider', bookingId, position, triggeredAt, wasComposerOpened: false, isMarkedSafe: false },
-    });
-    this.#simulation.acknowledged.sosEventIds.push(event.id);
   }
 }

@@ -14,6 +14,9 @@ export interface Simulation {
   stops: Stop[];
   signal: AbortSignal;
   pickupCodeByBookingId: Map<string, string>;
+  activeRiders: Set<TestUser>;
+  /** The SOS events that were sent and are not accepted yet. */
+  pendingSosIds: Set<string>;
   /** The changes to which a server responded with success. */
   acknowledged: {
     bookingIds: string[];

@@ -40,7 +40,7 @@ export function buildTestSosReport(app: TestApp, overrides: Partial<SosReport> =
   };
 }
 
-/** Raises a new alert, or updates the one whose `id` is in `overrides`. */
+/** Raises a new event, or updates the one whose `id` is in `overrides`. */
 export function reportTestSos(app: TestApp, user: TestUser, overrides: Partial<SosReport & { id: string }> = {}) {
   const report = buildTestSosReport(app, overrides);
   return user.api.request(reportSosEndpoint, { params: { id: overrides.id ?? randomUUID() }, body: report });
@@ -56,10 +56,21 @@ export async function listSmsTexts(app: TestApp, phone: string) {
   return app.smsSender.messages.filter((message) => message.to === phone).map((message) => message.text);
 }
 
+export async function listSmsLinks(app: TestApp, phone: string) {
+  return (await listSmsTexts(app, phone)).flatMap((text) => text.match(/http\S+\/t\/\S+/) ?? []);
+}
+
 export async function getSmsLink(app: TestApp, phone: string) {
-  const [link] = (await listSmsTexts(app, phone)).join('\n').match(/http\S+\/t\/\S+/) ?? [];
-  if (!link) throw new Error(`no text to ${phone} contains a tracking link`);
+  const [link] = await listSmsLinks(app, phone);
+  if (!link) throw new Error(`no SMS to ${phone} contains a tracking link`);
   return link;
+}
+
+/** Makes the gateway refuse every SMS. The returned function ends the outage. */
+export function startSmsOutage(app: TestApp) {
+  app.context.logger.level = 'silent';
+  app.smsSender.refuseNextAttempts(Infinity);
+  return () => app.smsSender.refuseNextAttempts(0);
 }
 
 export async function deliverQueuedSms(app: TestApp) {

@@ -7,7 +7,7 @@ import { startServer, type RunningServer } from '@campus-ride/server/start-serve
 import type { Clock as JobClock } from 'pg-boss';
 import type { Logger } from 'pino';
 
-const POOL_SIZE = 6;
+export const TEST_POOL_SIZE = 6;
 
 export const TEST_CONFIG: AppConfig = {
   publicUrl: '',
@@ -39,7 +39,7 @@ export interface TestServer extends RunningServer {
 }
 
 export function openTestCoreContext(databaseUrl: string, jobClock: JobClock) {
-  return openCoreContext({ databaseUrl, poolSize: POOL_SIZE, logger: createLogger('error'), jobClock });
+  return openCoreContext({ databaseUrl, poolSize: TEST_POOL_SIZE, logger: createLogger('error'), jobClock });
 }
 
 export async function startServerOnContext(

@@ -147,6 +147,21 @@ describe('a job of release 1.0.0 that is due later', () => {
     expect(await selectRows('select token from push_tokens')).toEqual([{ token: 'ExponentPushToken[invitee]' }]);
   });
 
+  test('the SOS and the safety report are incidents that never escalated', async () => {
+    const incidents = await selectRows(
+      `select kind, is_urgent, escalation_start_at from incidents where reporter_id is not null order by sequence_number`,
+    );
+
+    expect(incidents).toEqual([
+      { kind: 'safetyReport', is_urgent: false, escalation_start_at: null },
+      { kind: 'sos', is_urgent: false, escalation_start_at: null },
+    ]);
+  });
+
+  test('nobody on call is alerted about an old event', () => {
+    expect(app.smsSender.messages.filter(({ text }) => text.includes('/t/staff/'))).toEqual([]);
+  });
+
   test('none fails', async () => {
     expect(await selectRows(`select name from pgboss.job where state in ('retry', 'failed')`)).toEqual([]);
   });

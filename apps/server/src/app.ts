@@ -12,6 +12,7 @@ import { registerDriverRoutes } from './features/drivers/routes.ts';
 import { registerEarningsRoutes } from './features/earnings/routes.ts';
 import { registerGatewayWebhookRoutes } from './features/gateway-webhooks/routes.ts';
 import { registerGroupRoutes } from './features/groups/routes.ts';
+import { registerIncidentRoutes } from './features/incidents/routes.ts';
 import { registerNotificationRoutes } from './features/notifications/routes.ts';
 import { registerPassRoutes } from './features/passes/routes.ts';
 import { registerPaymentRoutes } from './features/payments/routes.ts';
@@ -55,6 +56,7 @@ const FEATURE_REGISTRARS: ((app: App, context: AppContext) => Promise<void> | vo
   registerGatewayWebhookRoutes,
   registerGroupRoutes,
   registerIdempotencyRoutes,
+  registerIncidentRoutes,
   registerNotificationRoutes,
   registerPassRoutes,
   registerPaymentRoutes,

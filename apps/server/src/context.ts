@@ -42,6 +42,8 @@ export interface CoreContext {
   database: Kysely<Tables>;
   /** The connection on which `routerProvider` loads roads. */
   routingDatabase: Kysely<Tables>;
+  /** Serves only SOS, so that transactions which wait for a campus lock cannot take its connections. */
+  sosDatabase: Kysely<Tables>;
   jobQueue: PgBoss;
   eventBus: EventBus;
   routerProvider: RouterProvider;

@@ -2,15 +2,15 @@ import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
 import { useState, type ReactElement } from 'react';
 import { useAppRuntime } from '../runtime/app-runtime-context';
 import { CallEmergencyButton } from '../sos/call-emergency-button';
-import { STORED_ALERTS } from '../sos/stored-alerts';
+import { STORED_SOS_EVENTS } from '../sos/stored-sos-events';
 
 /** Tells the user, once, that a stored SOS cannot be read and so will not be sent. */
 export function UnreadableSosSheet(): ReactElement | null {
   const { localStore } = useAppRuntime();
-  const [isOpen, setIsOpen] = useState(() => localStore.isUnreadable(STORED_ALERTS));
+  const [isOpen, setIsOpen] = useState(() => localStore.isUnreadable(STORED_SOS_EVENTS));
 
   function closeSheet(): void {
-    localStore.write(STORED_ALERTS, localStore.read(STORED_ALERTS));
+    localStore.write(STORED_SOS_EVENTS, localStore.read(STORED_SOS_EVENTS));
     setIsOpen(false);
   }
 

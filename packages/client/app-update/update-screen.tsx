@@ -10,6 +10,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppRuntime } from '../runtime/app-runtime-context';
+import { OpenSosBanner } from '../sos/open-sos-banner';
 
 interface UpdateScreenProps {
   sosButton?: ReactElement;
@@ -43,6 +44,7 @@ export function UpdateScreen({ sosButton, banners }: UpdateScreenProps): ReactEl
         title="Time to update"
         message="This version of Campus Ride is too old to carry on. Your rides and your money are safe."
       />
+      {sosButton && <OpenSosBanner />}
       {banners}
     </Screen>
   );

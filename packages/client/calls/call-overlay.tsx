@@ -1,7 +1,9 @@
 import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { useToast } from '@campus-ride/ui/components/states/toast';
+import { usePathname } from 'expo-router';
 import { use, useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { SOS_PATH } from '../sos/sos-routes';
 import { CallInterruptionContext, useInterruptibleMinimizedState } from './call-interruption';
 import { CallScreen } from './call-screen';
 import type { CallSession } from './call-session';
@@ -19,8 +21,9 @@ export function CallOverlay({ session, onDismiss }: CallOverlayProps): ReactElem
   const state = useStore(session.store);
   const { call, phase, outcome } = state;
   const showToast = useToast();
-  const [isMinimized, setIsMinimized] = useInterruptibleMinimizedState();
-  const isInterrupted = use(CallInterruptionContext) !== null;
+  const isOnSosScreen = usePathname() === SOS_PATH;
+  const interruptionKey = isOnSosScreen ? SOS_PATH : use(CallInterruptionContext);
+  const [isMinimized, setIsMinimized] = useInterruptibleMinimizedState(interruptionKey);
   usePhaseEffects(session, phase);
 
   // These outcomes need no action, so they do not cover the map or the SOS button.
@@ -30,8 +33,10 @@ export function CallOverlay({ session, onDismiss }: CallOverlayProps): ReactElem
   }, [outcome, call.peerName, showToast]);
 
   if (outcome === 'dismissed' || outcome === 'hungUp' || outcome === 'missed') return null;
-  if (outcome === null && isMinimized) return <MinimizedCall state={state} onPress={() => setIsMinimized(false)} />;
-  if (isInterrupted && outcome !== null) return null;
+  if (outcome === null && isMinimized) {
+    return <MinimizedCall state={state} isInHeader={isOnSosScreen} onPress={() => setIsMinimized(false)} />;
+  }
+  if (interruptionKey !== null && outcome !== null) return null;
 
   const closeWindow = outcome === null ? (): void => setIsMinimized(true) : onDismiss;
   return (

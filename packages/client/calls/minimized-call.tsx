@@ -13,13 +13,24 @@ import { useCallStatusText } from './use-call-status-text';
 // Below the map's controls, so that SOS stays reachable.
 const TOP_OFFSET = spacing.md + size.minTouchTarget + spacing.sm;
 
-export function MinimizedCall({ state, onPress }: { state: CallState; onPress: () => void }): ReactElement {
+interface MinimizedCallProps {
+  state: CallState;
+  /** Set on a screen whose header is free at its right, where the button covers nothing. */
+  isInHeader: boolean;
+  onPress: () => void;
+}
+
+export function MinimizedCall({ state, isInHeader, onPress }: MinimizedCallProps): ReactElement {
   const { colors } = useTheme();
   const insets = useWindowInsets();
   const statusText = useCallStatusText(state);
 
   return (
-    <View role="region" aria-label="Call" style={[styles.container, { top: insets.top + TOP_OFFSET }]}>
+    <View
+      role="region"
+      aria-label="Call"
+      style={[styles.container, { top: insets.top + (isInHeader ? spacing.sm : TOP_OFFSET) }]}
+    >
       <Touchable
         accessibilityLabel={`Return to the call with ${state.call.peerName}, ${statusText}`}
         onPress={onPress}

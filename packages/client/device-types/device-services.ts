@@ -40,6 +40,15 @@ export interface LocationService {
   watchPosition(listener: (position: Coordinates) => void): Promise<Unsubscribe>;
 }
 
+export type PositionListener = (position: Coordinates) => void;
+
+/** Keeps the app's timers running, and its position arriving, while the phone is locked. */
+export interface SosBackgroundService {
+  /** Call it in the foreground. A repeat replaces `listener`, and starts any part that could not start before. */
+  start(listener: PositionListener): Promise<void>;
+  stop(): Promise<void>;
+}
+
 export interface SmsComposer {
   /** Resolves to false when the device cannot send SMS. */
   openComposer(message: { phone: string; text: string }): Promise<boolean>;
@@ -89,6 +98,7 @@ export interface DeviceServices {
   cache: KeyValueCache;
   network: NetworkService;
   location: LocationService;
+  sosBackgroundService: SosBackgroundService;
   smsComposer: SmsComposer;
   shareSheet: ShareSheet;
   callMedia: CallMediaService;

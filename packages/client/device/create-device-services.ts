@@ -8,6 +8,7 @@ import { createNetworkService } from './network-service';
 import { createNotificationService } from './notification-service';
 import { createShareSheet } from './share-sheet';
 import { createSmsComposer } from './sms-composer';
+import { createSosBackgroundService } from './sos-background-service';
 import { createTokenStorage } from './token-storage';
 
 interface DeviceServicesOptions {
@@ -25,6 +26,7 @@ export function createDeviceServices({ appName, sentryDsn, contacts = null }: De
     cache: createKeyValueCache(appName),
     network: createNetworkService(),
     location: createLocationService(),
+    sosBackgroundService: createSosBackgroundService(),
     smsComposer: createSmsComposer(),
     shareSheet: createShareSheet(),
     callMedia: createCallMediaService(appName),

@@ -35,6 +35,8 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
   PHONE_IN_USE: 'That number belongs to another account.',
   PHONE_UNCHANGED: 'That’s already your number.',
   PHONE_IS_TRUSTED_CONTACT: 'You and your trusted contact need different numbers, so that an SOS reaches someone else.',
+  CONTACT_PHONE_NOT_MOBILE: 'That isn’t a mobile number we can text. Check it and its country code.',
+  INCIDENT_RESOLVED: 'That incident is already resolved.',
   PROFILE_INCOMPLETE: 'Add your name and campus first.',
   ACCOUNT_HAS_ACTIVE_RIDE: 'You have a ride in progress. Finish or cancel it first.',
   ACCOUNT_HAS_PENDING_PAYMENT: 'A payment is still pending. Wait for it, or cancel it in Wallet.',

@@ -1,3 +1,4 @@
+import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { formatPhoneFieldValue, NAME_FIELD, PHONE_FIELD, type TextFieldDefinition } from './text-fields';
 import { useTextForm, type TextForm } from './use-text-form';
 
@@ -16,9 +17,10 @@ export interface ContactForm {
 }
 
 /** A form for another person's name and phone. */
-export function useContactForm(initialContact: Contact | null): ContactForm {
+export function useContactForm(initialContact: Contact | null, phoneField = PHONE_FIELD): ContactForm {
+  const formatPhone = phoneField.inputProps.prefix ? formatPhoneFieldValue : formatPhoneNumber;
   const name = useTextForm(CONTACT_NAME_FIELD, initialContact?.name);
-  const phone = useTextForm(PHONE_FIELD, formatPhoneFieldValue(initialContact?.phone ?? ''));
+  const phone = useTextForm(phoneField, formatPhone(initialContact?.phone ?? ''));
 
   function submitForm(onValid: (contact: Contact) => void): void {
     name.submitForm();

@@ -19,6 +19,7 @@ import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Search from 'lucide-react-native/icons/search';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
@@ -42,6 +43,7 @@ const KIND_SYMBOLS: Record<Notification['kind'], { icon: LucideIcon; tone: Tone 
   routineSkipped: { icon: Repeat, tone: 'warning' },
   routinePaused: { icon: Repeat, tone: 'warning' },
   missedCall: { icon: PhoneMissed, tone: 'warning' },
+  incidentUpdate: { icon: ShieldCheck, tone: 'primary' },
   groupInvite: { icon: Users, tone: 'primary' },
   groupUpdate: { icon: Users, tone: 'neutral' },
   requote: { icon: Users, tone: 'warning' },

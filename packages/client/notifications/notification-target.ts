@@ -18,6 +18,8 @@ export function openTarget(target: NotificationTarget): void {
       return router.navigate(`/invites/${target.id}`);
     case 'routines':
       return router.dismissTo('/rides?tab=routines');
+    case 'safety':
+      return router.navigate('/safety');
     case 'wallet':
       return router.dismissTo('/wallet');
     case 'debts':

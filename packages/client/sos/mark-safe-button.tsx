@@ -1,11 +1,11 @@
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { ConfirmDialog } from '@campus-ride/ui/layout/confirm-dialog';
 import { useState, type ReactElement } from 'react';
-import { markAlertSafe } from './alert-actions';
-import type { StoredAlert } from './stored-alerts';
+import { markSosSafe } from './mark-sos-safe';
+import type { StoredSosEvent } from './stored-sos-events';
 import { useSosContext } from './use-sos-context';
 
-export function MarkSafeButton({ alert, contactName }: { alert: StoredAlert; contactName: string }): ReactElement {
+export function MarkSafeButton({ event, contactName }: { event: StoredSosEvent; contactName: string }): ReactElement {
   const sosContext = useSosContext();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -15,11 +15,11 @@ export function MarkSafeButton({ alert, contactName }: { alert: StoredAlert; con
       {isConfirming && (
         <ConfirmDialog
           title="End this alert?"
-          message={`We’ll text ${contactName} and the operator that you’re safe.`}
+          message={`We’ll tell ${contactName} and campus staff that you’re safe, and stop sharing your location.`}
           confirmLabel="Yes, I’m safe"
           cancelLabel="Keep the alert on"
           isDestructive={false}
-          onConfirm={() => void markAlertSafe(sosContext, alert)}
+          onConfirm={() => void markSosSafe(sosContext, event)}
           onCancel={() => setIsConfirming(false)}
         />
       )}

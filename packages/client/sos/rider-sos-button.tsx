@@ -6,7 +6,7 @@ import type { CarPosition } from '@campus-ride/domain/drivers/schemas';
 import { formatPublicPinName } from '@campus-ride/domain/pins/pin-location';
 import type { ReactElement } from 'react';
 import { useCampus } from '../campuses/use-campus';
-import type { SosSubject } from './alert-actions';
+import type { SosSubject } from './raise-sos';
 import { SosButton } from './sos-button';
 
 interface RiderSosButtonProps {

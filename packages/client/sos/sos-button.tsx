@@ -12,7 +12,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
-import { raiseAlert, type SosSubject } from './alert-actions';
+import { raiseSos, type SosSubject } from './raise-sos';
 import { openSosScreen } from './sos-routes';
 import { useSosContext } from './use-sos-context';
 
@@ -35,7 +35,7 @@ export function SosButton({ getSubject }: { getSubject: () => SosSubject }): Rea
   function sendSos(): void {
     setIsHolding(false);
     playHaptic('warning');
-    openSosScreen(sosContext.contact ? raiseAlert(sosContext, getSubject()) : undefined);
+    openSosScreen(sosContext.contact ? raiseSos(sosContext, getSubject()) : undefined);
   }
   const completeHold = useEffectEvent(sendSos);
 
@@ -59,7 +59,7 @@ export function SosButton({ getSubject }: { getSubject: () => SosSubject }): Rea
   return (
     <Touchable
       accessibilityLabel="SOS"
-      accessibilityHint="Texts your trusted contact your location and ride details"
+      accessibilityHint="Texts your trusted contact and campus staff your location and ride details"
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={sendSos}
       {...(sosContext.contact ? { onPressIn: startHold, onPressOut: releaseHold } : { onPress: sendSos })}

@@ -12,7 +12,7 @@ export function SosExplanation(): ReactElement {
       <ListRow
         icon={MapPin}
         title="Your contact gets a text"
-        subtitle="So does the operator, with your location and the car’s details"
+        subtitle="So do campus staff, with your location and the car’s details"
         hasDivider
       />
       <ListRow icon={WifiOff} title="It works without data" subtitle="Messages opens with the text ready" />

@@ -1,4 +1,4 @@
-import { isAlertOpen } from '@campus-ride/domain/sos/alert-rules';
+import { isSosOpen } from '@campus-ride/domain/sos/sos-rules';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { Button } from '@campus-ride/ui/components/buttons/button';
@@ -16,33 +16,32 @@ import { QueryFallback } from '../query/query-fallback';
 import { loadNextPage } from '../query/use-paged-query';
 import { useStoredValue } from '../runtime/use-stored-value';
 import { useServerTime } from '../time/use-server-time';
-import { buildEventView, buildStoredAlertView, type AlertView } from './alert-view';
-import { STATUS_DESCRIPTIONS } from './describe-alert';
-import { listTextStatuses } from './list-text-statuses';
 import { useSosHistoryQuery } from './queries';
 import { openSosScreen } from './sos-routes';
-import { STORED_ALERTS } from './stored-alerts';
+import { buildServerView, buildStoredView, type SosView } from './sos-view';
+import { CONTACT_STATUS_LABELS } from './status-labels';
+import { STORED_SOS_EVENTS } from './stored-sos-events';
 
 export function SosHistory(): ReactElement {
   const historyQuery = useSosHistoryQuery();
-  const [storedAlerts] = useStoredValue(STORED_ALERTS);
+  const [storedEvents] = useStoredValue(STORED_SOS_EVENTS);
   const now = useServerTime(MINUTE_MS);
 
   const events = historyQuery.data ?? [];
-  // The server can hold an alert whose response never reached the device.
-  const unloggedAlerts = storedAlerts.filter(
-    ({ id, eventId }) => eventId === null && !events.some((event) => event.id === id),
+  // The server can hold an event whose response never reached the device.
+  const unloggedEvents = storedEvents.filter(
+    ({ id, isLogged }) => !isLogged && !events.some((event) => event.id === id),
   );
   const views = [
-    ...unloggedAlerts.map(buildStoredAlertView),
-    ...events.map((event) => buildEventView(event, storedAlerts, now)),
+    ...unloggedEvents.map(buildStoredView),
+    ...events.map((event) => buildServerView(event, storedEvents, now)),
   ];
 
   return (
     <View>
       <SectionHeader title="SOS history" />
       {views.map((view, index) => (
-        <HistoryRow key={view.alert.id} view={view} now={now} hasDivider={index < views.length - 1} />
+        <HistoryRow key={view.event.id} view={view} now={now} hasDivider={index < views.length - 1} />
       ))}
       {!historyQuery.data && (
         <QueryFallback
@@ -66,10 +65,11 @@ export function SosHistory(): ReactElement {
   );
 }
 
-function HistoryRow({ view, now, hasDivider }: { view: AlertView; now: Date; hasDivider: boolean }): ReactElement {
-  const { id, report } = view.alert;
-  const isOpen = isAlertOpen(report, now);
-  const statusLabels = listTextStatuses(view).map((status) => STATUS_DESCRIPTIONS[status].label);
+function HistoryRow({ view, now, hasDivider }: { view: SosView; now: Date; hasDivider: boolean }): ReactElement {
+  const { id, report } = view.event;
+  const isOpen = isSosOpen(report, now);
+  const statuses = new Set([report.wasComposerOpened ? 'composerOpened' : null, view.contactStatus] as const);
+  const statusLabels = [...statuses].map((status) => status && CONTACT_STATUS_LABELS[status].label);
   const title = formatDayAndTime(report.triggeredAt, now);
   const subtitle = [...statusLabels, report.isMarkedSafe && 'Marked safe'].filter(Boolean).join(' · ');
 

@@ -6,32 +6,32 @@ import { useProfile } from '../profile/use-profile';
 import { QueryFallback } from '../query/query-fallback';
 import { useStoredValue } from '../runtime/use-stored-value';
 import { useServerTime } from '../time/use-server-time';
-import { AlertScreen } from './alert-screen';
-import { buildEventView, buildStoredAlertView } from './alert-view';
 import { CallEmergencyButton } from './call-emergency-button';
 import { NoContactScreen } from './no-contact-screen';
 import { useSosEventQuery } from './queries';
+import { SosEventScreen } from './sos-event-screen';
 import { SAFETY_PATH } from './sos-routes';
-import { STORED_ALERTS } from './stored-alerts';
+import { buildServerView, buildStoredView } from './sos-view';
+import { STORED_SOS_EVENTS } from './stored-sos-events';
 
-/** Only displays an alert. Opening the route, by a link or a reload, never raises one. */
+/** Only displays an event. Opening the route, by a link or a reload, never raises one. */
 export function SosScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const { trustedContact } = useProfile();
 
-  if (id) return <AlertLoader alertId={id} />;
+  if (id) return <SosEventLoader eventId={id} />;
   return trustedContact ? <Redirect href={SAFETY_PATH} /> : <NoContactScreen />;
 }
 
-/** `alertId` identifies a stored alert or a server event. */
-function AlertLoader({ alertId }: { alertId: string }): ReactElement {
-  const [storedAlerts] = useStoredValue(STORED_ALERTS);
-  const storedAlert = storedAlerts.find((alert) => alert.id === alertId);
-  const eventQuery = useSosEventQuery(storedAlert ? storedAlert.eventId : alertId);
+/** The event can be on the device, on the server or on both. */
+function SosEventLoader({ eventId }: { eventId: string }): ReactElement {
+  const [storedEvents] = useStoredValue(STORED_SOS_EVENTS);
+  const storedEvent = storedEvents.find(({ id }) => id === eventId);
+  const eventQuery = useSosEventQuery(eventId, storedEvent?.isLogged ?? true);
   const now = useServerTime();
 
-  if (eventQuery.data) return <AlertScreen view={buildEventView(eventQuery.data, storedAlerts, now)} now={now} />;
-  if (storedAlert) return <AlertScreen view={buildStoredAlertView(storedAlert)} now={now} />;
+  if (eventQuery.data) return <SosEventScreen view={buildServerView(eventQuery.data, storedEvents, now)} now={now} />;
+  if (storedEvent) return <SosEventScreen view={buildStoredView(storedEvent)} now={now} />;
 
   return (
     <Screen title="SOS" navigation="close" footer={<CallEmergencyButton />}>

@@ -1,5 +1,5 @@
 import { getProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
-import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { acknowledgeLatestIncident, getLatestIncident } from '@campus-ride/test-support/incidents';
 import { holdSosButton } from '@campus-ride/test-support/native/hold-sos-button';
 import { advanceAppTime, enterText, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
@@ -12,6 +12,7 @@ import {
   fetchSosEvents,
   listSmsTexts,
   reportTestSos,
+  startTestCall,
   TRUSTED_CONTACT,
 } from '@campus-ride/test-support/safety';
 import { createTestRider, type TestRiderOptions } from '@campus-ride/test-support/users';
@@ -20,13 +21,18 @@ import { Linking } from 'react-native';
 
 async function renderTrip() {
   const app = await startTestApp();
-  const { rider, path } = await createRideOnTrip(app);
-  return { app, rider, device: await renderRiderApp(app, { user: rider, path }) };
+  const ride = await createRideOnTrip(app);
+  return { ...ride, app, device: await renderRiderApp(app, { user: ride.rider, path: ride.path }) };
 }
 
 async function raiseSos() {
   await holdSosButton();
   await screen.findByText('Alert logged');
+}
+
+async function markSafe() {
+  await pressButton('I’m safe');
+  await pressButton('Yes, I’m safe');
 }
 
 async function renderSafety(options?: TestRiderOptions) {
@@ -57,7 +63,7 @@ describe('SOS button', () => {
     expect(screen.getByText('Press and hold for one second to send an SOS')).toBeOnTheScreen();
   });
 
-  test('stores no alert after a short tap', async () => {
+  test('stores no event after a short tap', async () => {
     const { device } = await renderTrip();
 
     await tapSosButton();
@@ -86,17 +92,7 @@ describe('SOS button', () => {
     expect(openUrl).toHaveBeenCalledWith('tel:112');
   });
 
-  test('treats a second press within a minute as the same alert', async () => {
-    const { rider } = await renderTrip();
-    await raiseSos();
-    await pressButton('Back to ride');
-
-    await raiseSos();
-
-    expect(await fetchSosEvents(rider)).toHaveLength(1);
-  });
-
-  test('logs an alert from the driver app', async () => {
+  test('logs an event from the driver app', async () => {
     const app = await startTestApp();
     const { driver } = await createRideOnTrip(app);
     await renderDriverApp(app, { user: driver });
@@ -117,7 +113,7 @@ describe('SOS screen', () => {
     expect(await screen.findByText('Text delivered')).toBeOnTheScreen();
   });
 
-  test('shows the text as unconfirmed after 60 s, even without a connection', async () => {
+  test('shows the SMS as unconfirmed after 60 s, even without a connection', async () => {
     const { device } = await renderTrip();
     await raiseSos();
     await screen.findByText('Text on its way');
@@ -128,23 +124,23 @@ describe('SOS screen', () => {
     expect(await screen.findByText('Mum may not have the text')).toBeOnTheScreen();
   });
 
-  test('offers the composer when the text has failed', async () => {
+  test('offers the composer from the first failed attempt', async () => {
     const { app, device } = await renderTrip();
     app.context.logger.level = 'silent';
     app.smsSender.refusedRecipients.add(TRUSTED_CONTACT.phone);
     await raiseSos();
-    await advanceClock(app, 10_000);
+    await screen.findByText('Text failed, trying again');
 
     await pressButton('Open Messages');
 
     expect(device.smsComposer.messages).toMatchObject([{ phone: '+233244000111' }]);
   });
 
-  test('reports a GPS fix that arrives after the alert', async () => {
+  test('reports a GPS fix that arrives after the press', async () => {
     const { rider, device } = await renderTrip();
     await raiseSos();
 
-    await act(() => device.location.setPosition({ lat: 7.4228, lng: -0.3638 }));
+    await act(() => device.sosBackgroundService.emitPosition({ lat: 7.4228, lng: -0.3638 }));
     await advanceAppTime(8000);
 
     await waitFor(async () =>
@@ -152,15 +148,115 @@ describe('SOS screen', () => {
     );
   });
 
-  test('texts the contact after "I’m safe"', async () => {
+  test('sends the contact an SMS after "I’m safe"', async () => {
     const { app } = await renderTrip();
     await raiseSos();
 
-    await pressButton('I’m safe');
-    await pressButton('Yes, I’m safe');
+    await markSafe();
 
-    await waitFor(async () => expect((await listSmsTexts(app, TRUSTED_CONTACT.phone))[1]).toContain("I'm safe"));
+    await waitFor(async () => expect((await listSmsTexts(app, TRUSTED_CONTACT.phone)).at(-1)).toContain("I'm safe"));
   });
+
+  test('"I’m safe" ends an earlier press too', async () => {
+    const { rider } = await renderTrip();
+    await raiseSos();
+    await pressButton('Back to ride');
+    await raiseSos();
+
+    await markSafe();
+
+    await waitFor(async () =>
+      expect(await fetchSosEvents(rider)).toMatchObject([{ isMarkedSafe: true }, { isMarkedSafe: true }]),
+    );
+  });
+
+  test('"I’m safe" stops the background service', async () => {
+    const { device } = await renderTrip();
+    await raiseSos();
+    expect(device.sosBackgroundService.isRunning).toBe(true);
+
+    await markSafe();
+
+    await waitFor(() => expect(device.sosBackgroundService.isRunning).toBe(false));
+  });
+
+  test('shows who has acknowledged the SOS', async () => {
+    const { app } = await renderTrip();
+    await raiseSos();
+
+    await acknowledgeLatestIncident(app);
+
+    expect(await screen.findByText('Efua has your alert')).toBeOnTheScreen();
+  });
+
+  test('shows a driver their riders', async () => {
+    const app = await startTestApp();
+    const { driver } = await createRideOnTrip(app);
+    await renderDriverApp(app, { user: driver });
+
+    await raiseSos();
+
+    expect(screen.getByText('In your car when you pressed SOS').parent).toHaveTextContent(/Ama$/);
+  });
+
+  test('keeps an incoming call minimised', async () => {
+    const { driver, booking } = await renderTrip();
+    await raiseSos();
+
+    await startTestCall(driver, booking);
+
+    await screen.findByRole('button', { name: /^Return to the call with Kwame/ });
+    expect(screen.queryByRole('button', { name: 'Decline' })).toBeNull();
+  });
+});
+
+describe('open SOS banner', () => {
+  test('returns from the ride screen to the SOS', async () => {
+    await renderTrip();
+    await raiseSos();
+    await pressButton('Back to ride');
+
+    await pressButton(/^Your SOS is on/);
+
+    expect(await screen.findByRole('button', { name: 'I’m safe' })).toBeOnTheScreen();
+  });
+
+  test('shows on Home an SOS that another device raised', async () => {
+    const app = await startTestApp();
+    const rider = await createTestRider(app);
+    await reportTestSos(app, rider);
+
+    await renderRiderApp(app, { user: rider });
+
+    expect(await screen.findByText('Your SOS is on')).toBeOnTheScreen();
+  });
+
+  test('disappears when another device marks the user safe', async () => {
+    const { app, rider } = await renderTrip();
+    await raiseSos();
+    await pressButton('Back to ride');
+    const [{ id }] = await fetchSosEvents(rider);
+
+    await reportTestSos(app, rider, { id, isMarkedSafe: true });
+    await advanceAppTime(1000);
+    await advanceAppTime(8000);
+
+    await waitFor(() => expect(screen.queryByText('Your SOS is on')).toBeNull());
+  });
+});
+
+test('a driver reports a rider from the trip', async () => {
+  const app = await startTestApp();
+  const { driver } = await createRideOnTrip(app);
+  await renderDriverApp(app, { user: driver });
+  await pressButton('Problem with this trip');
+  await pressButton(/^Report Ama/);
+
+  await enterText('What happened?', 'She kicked the door');
+  await pressButton('Send report');
+
+  await screen.findByText('Report sent');
+  expect(await getLatestIncident(app)).toMatchObject({ summary: 'Rider’s behaviour: She kicked the door' });
 });
 
 describe('Safety screen', () => {
@@ -172,8 +268,16 @@ describe('Safety screen', () => {
     expect(await screen.findByText('Auntie Efua · 020 111 2222')).toBeOnTheScreen();
   });
 
+  test('accepts a contact abroad', async () => {
+    await renderSafety();
+
+    await submitContact('+234 803 123 4567');
+
+    expect(await screen.findByText('Auntie Efua · +2348031234567')).toBeOnTheScreen();
+  });
+
   test.each([
-    ['020 111', 'Enter a Ghanaian mobile number, like 024 123 4567.'],
+    ['020 111', 'Enter a mobile number, like 024 123 4567 or +234 803 123 4567.'],
     ['024 123 4567', 'That’s your own number. Enter theirs.'],
   ])('refuses the number %s', async (phone, expectedMessage) => {
     await renderSafety({ phone: '+233241234567' });
@@ -194,7 +298,7 @@ describe('Safety screen', () => {
     expect(await rider.api.request(getProfileEndpoint, {})).toMatchObject({ trustedContact: null });
   });
 
-  test('opens an alert that another device raised', async () => {
+  test('opens an event that another device raised', async () => {
     const { app, rider } = await renderSafety({ trustedContact: TRUSTED_CONTACT });
     await reportTestSos(app, rider);
     await deliverQueuedSms(app);

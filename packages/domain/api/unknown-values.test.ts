@@ -35,6 +35,7 @@ describe.each([
   ['mobile money network', walletTransactionSchema.shape.network, 'unknown'],
   ['call peer role', callSchema.shape.peerRole, 'unknown'],
   ['SOS SMS status', sosEventSchema.shape.contactSms.unwrap().shape.status, 'unconfirmed'],
+  ['SOS staff status', sosEventSchema.shape.staff.shape.status, 'queued'],
 ])('an unknown %s', (_name, schema, expected) => {
   test(`is read by an app as ${expected}`, () => {
     expect(schema.parse('addedLater')).toBe(expected);

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { idSchema } from '../api/endpoint.ts';
-import { phoneSchema } from '../phone/phone-number.ts';
+import { internationalPhoneSchema, phoneSchema } from '../phone/phone-number.ts';
 import { nameSchema } from '../text/text-schema.ts';
 
-const trustedContactSchema = z.object({ name: nameSchema, phone: phoneSchema });
+const trustedContactSchema = z.object({ name: nameSchema, phone: internationalPhoneSchema });
 export type TrustedContact = z.infer<typeof trustedContactSchema>;
 
 /** `name` and `campusId` are null until the first run has asked for them. */

@@ -1,10 +1,11 @@
+import { z } from 'zod';
 import { idParamsSchema, type Endpoint } from '../api/endpoint.ts';
 import { createPageSchema, pageQuerySchema } from '../api/pagination.ts';
 import { sosEventSchema, sosReportSchema } from './schemas.ts';
 
 /**
- * The first report of an id logs the alert and sends its SMS messages. A later report adds a newer position,
- * `wasComposerOpened` or `isMarkedSafe`. A repeat press returns the earlier event, which has another id.
+ * Each press has its own id. The first report of an id logs the event and sends its SMS messages. A later report adds
+ * a newer position, `wasComposerOpened` or `isMarkedSafe`, which also ends every earlier press.
  */
 export const reportSosEndpoint = {
   method: 'PUT',
@@ -16,6 +17,12 @@ export const getSosEventEndpoint = {
   method: 'GET',
   url: '/api/sos-events/:id',
   schema: { params: idParamsSchema, response: { 200: sosEventSchema } },
+} as const satisfies Endpoint;
+
+export const getOpenSosEventEndpoint = {
+  method: 'GET',
+  url: '/api/sos-events/open',
+  schema: { response: { 200: z.object({ event: sosEventSchema.nullable() }) } },
 } as const satisfies Endpoint;
 
 export const listSosEventsEndpoint = {

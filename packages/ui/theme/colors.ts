@@ -5,6 +5,7 @@ const schemeIndependentColors = {
   brandSurfaceElevated: 'rgba(255, 255, 255, 0.16)',
   onBrandSurface: '#FFFFFF',
   onBrandSurfaceSecondary: '#BFE6D0',
+  sosSurface: '#B8211A',
   mapStopResidence: '#9A8BCB',
   mapStopAcademic: '#6A9DB8',
   mapStopService: '#D6955B',

@@ -10,6 +10,7 @@ import { FakeContacts } from './fake-contacts';
 import { FakeLocation } from './fake-location';
 import { FakeNetwork } from './fake-network';
 import { FakeNotifications } from './fake-notifications';
+import { FakeSosBackgroundService } from './fake-sos-background-service';
 
 class FakeTokenStorage implements TokenStorage {
   #token: string | null = null;
@@ -46,6 +47,7 @@ export function createFakeDevice() {
     cache: createKeyValueCache('test'),
     network: new FakeNetwork(),
     location: new FakeLocation(),
+    sosBackgroundService: new FakeSosBackgroundService(),
     smsComposer: new FakeSmsComposer(),
     shareSheet: { shareText: jest.fn<Promise<ShareResult>, [string]>().mockResolvedValue('shared') },
     callMedia: new FakeCallMedia(),

@@ -67,6 +67,28 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual<object>('@react-native-community/netinfo/jest/netinfo-mock.js'),
 );
 
+jest.mock('react-native-background-actions', () => ({ isRunning: jest.fn(), start: jest.fn(), stop: jest.fn() }));
+
+jest.mock('expo-location/next', () => ({
+  Location: {
+    getForegroundPermissions: jest.fn(),
+    hasLocationServicesEnabled: jest.fn(),
+    watchPosition: jest.fn(),
+    ensureBackgroundSessionStarted: jest.fn(),
+    stopBackgroundSession: jest.fn(),
+  },
+  defineLocationTask: jest.fn(),
+  LocationUpdatesHandle: class {
+    hasStarted() {
+      return Promise.resolve(false);
+    }
+
+    start() {
+      return Promise.resolve();
+    }
+  },
+}));
+
 jest.mock('expo-location', () => ({
   ...jest.requireActual<object>('expo-location'),
   getForegroundPermissionsAsync: jest.fn(),

@@ -1,7 +1,7 @@
 import { hasErrorCode } from '@campus-ride/client/errors/classify-error';
 import { reportUnexpectedError } from '@campus-ride/client/errors/report-unexpected-error';
 import type { AppRuntime } from '@campus-ride/client/runtime/app-runtime';
-import { syncPendingAlerts } from '@campus-ride/client/sos/sync-alerts';
+import { syncPendingSosEvents } from '@campus-ride/client/sos/sync-sos-events';
 import { MAX_ACTION_FIX_AGE_MS, type MeasuredPosition } from '@campus-ride/domain/drivers/action-report';
 import { reportPositionEndpoint } from '@campus-ride/domain/drivers/endpoints';
 import { MOVING_REPORT_INTERVAL_MS, STATIONARY_REPORT_INTERVAL_MS } from '@campus-ride/domain/drivers/schemas';
@@ -115,7 +115,7 @@ export class PositionReporter {
     await Promise.all([
       reconcileStateVersion(this.#runtime, result.stateVersion),
       this.#actionQueue.flushActions(),
-      syncPendingAlerts(this.#runtime),
+      syncPendingSosEvents(this.#runtime),
     ]);
   }
 

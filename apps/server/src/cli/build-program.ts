@@ -5,6 +5,7 @@ import { addCampusCommands } from './campus-commands.ts';
 import { addClosureCommands } from './closure-commands.ts';
 import { addDebtCommands } from './debt-commands.ts';
 import { addDriverCommands } from './driver-commands.ts';
+import { addIncidentCommands } from './incident-commands.ts';
 import { addLedgerCommands } from './ledger-commands.ts';
 import { addPassCommands } from './pass-commands.ts';
 import { addPaymentCommands } from './payment-commands.ts';
@@ -47,6 +48,7 @@ export function buildProgram(runWithContext: RunWithContext): Command {
   addDebtCommands(program.command('debt').description("list and resolve riders' debts"), runWithContext);
   addRefundCommands(program.command('refund').description('list and settle refunds due'), runWithContext);
   addReportCommands(program.command('report').description('print daily figures and problem reports'), runWithContext);
+  addIncidentCommands(program.command('incident').description('handle SOS events and reports'), runWithContext);
   addSosCommands(program.command('sos').description('read the SOS log'), runWithContext);
   return program;
 }

@@ -3,6 +3,7 @@ import type { CoreContext } from '../context.ts';
 import { closeCoreContext, openCoreContext } from '../core-context.ts';
 import { createLogger } from '../create-logger.ts';
 import { checkDatabaseConnection } from '../database/check-database-connection.ts';
+import { BATCH_TIMEOUTS } from '../database/connect-database.ts';
 import { createQueues } from '../jobs/create-queues.ts';
 import { loadEnvironmentFile } from '../load-environment-file.ts';
 import { WORKERS } from '../workers.ts';
@@ -21,6 +22,7 @@ async function runWithContext<Result>(operation: (context: CoreContext) => Promi
   const context = await openCoreContext({
     databaseUrl,
     poolSize: POOL_SIZE,
+    timeouts: BATCH_TIMEOUTS,
     logger: createLogger('warn', process.stderr),
   });
   try {

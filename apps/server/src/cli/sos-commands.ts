@@ -1,7 +1,7 @@
 import { formatDayAndTime, convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import type { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
-import { listSosLog } from '../features/sos/queries.ts';
+import { listSosLog } from '../features/sos/sos-event-views.ts';
 import { formatContact } from './format-contact.ts';
 import { formatTable } from './format-table.ts';
 import { parseDateArgument } from './parse-arguments.ts';
@@ -19,7 +19,7 @@ const HEADERS = [
   'Booking',
   'Booked by',
   'Contact',
-  'Text',
+  'SMS',
   'Marked safe',
 ];
 
@@ -48,7 +48,7 @@ async function printSosLog(context: CoreContext, since: Date | undefined): Promi
 export function addSosCommands(group: Command, runWithContext: RunWithContext): void {
   group
     .command('list')
-    .description('list SOS alerts, newest first')
+    .description('list SOS events, newest first')
     .option('--since <date>', `first day, as YYYY-MM-DD (default: ${DEFAULT_DAY_COUNT} days ago)`, parseDateArgument)
     .action(({ since }: { since?: Date }) => runWithContext((context) => printSosLog(context, since)));
 }

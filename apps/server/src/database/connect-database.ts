@@ -1,14 +1,39 @@
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
-import { Pool } from 'pg';
+import { Pool, type PoolConfig } from 'pg';
 import type { Logger } from 'pino';
 import type { Tables } from './schema.ts';
 import { createTypeParsers } from './type-parsers.ts';
 
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 
-export function connectDatabase(databaseUrl: string, poolSize: number, logger: Logger): Kysely<Tables> {
+/** In milliseconds. 0 disables a timeout. */
+export type DatabaseTimeouts = Pick<
+  PoolConfig,
+  'lock_timeout' | 'statement_timeout' | 'idle_in_transaction_session_timeout'
+>;
+
+/**
+ * A frozen process can still receive a lock for `lock_timeout`, and then hold it until its idle transaction is ended.
+ * Together these are shorter than an app's request timeout of 15 s.
+ */
+const SERVER_TIMEOUTS: DatabaseTimeouts = {
+  lock_timeout: 4 * SECOND_MS,
+  idle_in_transaction_session_timeout: 8 * SECOND_MS,
+  statement_timeout: 30 * SECOND_MS,
+};
+
+/** For the operator's audits and reports, and for bulk loads. */
+export const BATCH_TIMEOUTS: DatabaseTimeouts = { ...SERVER_TIMEOUTS, statement_timeout: 0 };
+
+export function connectDatabase(
+  databaseUrl: string,
+  poolSize: number,
+  logger: Logger,
+  timeouts = SERVER_TIMEOUTS,
+): Kysely<Tables> {
   const pool = new Pool({
+    ...timeouts,
     connectionString: databaseUrl,
     types: createTypeParsers(),
     max: poolSize,

@@ -1,5 +1,6 @@
 import { MissedCallBanners } from '@campus-ride/client/calls/missed-call-banners';
 import { DriverSosButton } from '@campus-ride/client/sos/driver-sos-button';
+import { OpenSosBanner } from '@campus-ride/client/sos/open-sos-banner';
 import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { MapSheetLayout } from '@campus-ride/ui/layout/map-sheet-layout';
 import type { ReactElement } from 'react';
@@ -86,6 +87,7 @@ export function DriveScreen(): ReactElement {
         footer={<TapGuard key={stepKey}>{footer}</TapGuard>}
         expansionKey={offer?.id ?? step.kind}
       >
+        <OpenSosBanner />
         <SyncBanners />
         {isDutyDevice(state) && <LocationBanner />}
         <RemovalBanner />

@@ -9,6 +9,7 @@ import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import type { ReactElement } from 'react';
 import { View, StyleSheet } from 'react-native';
+import { ReportRiderRow } from '../reports/report-rider-row';
 import { DeductionRows } from './deduction-rows';
 import { TripCashActions } from './trip-cash-actions';
 import { UncollectedCashBanners } from './uncollected-cash-banners';
@@ -46,6 +47,7 @@ export function TripSheet({ trip, now, onClose }: TripSheetProps): ReactElement 
         {trip.waivedPesewas > 0 && (
           <Banner title={`The operator waived ${formatCedis(trip.waivedPesewas)} that wasn’t paid.`} />
         )}
+        <ReportRiderRow bookingId={trip.id} onOpen={onClose} />
       </View>
     </ModalSheet>
   );

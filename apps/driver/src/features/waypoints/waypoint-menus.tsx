@@ -8,6 +8,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDriverState } from '../driver-state/use-driver-state';
+import { ReportRiderRow } from '../reports/report-rider-row';
 import { usePassengerCall } from './use-passenger-call';
 import { useOpenWaypointDialog, type WaypointDialogProps } from './waypoint-dialog-context';
 import { formatWaypointAction } from './waypoint-labels';
@@ -21,11 +22,13 @@ export function ProblemMenu({ waypoint, onClose }: WaypointDialogProps): ReactEl
         <ReleasePassengerRow hasDivider waypoint={waypoint} />
         <ListRow
           hasChevron
+          hasDivider
           icon={Wrench}
           title="My car has broken down"
           subtitle="End the trip early, at no charge"
           onPress={() => openDialog('breakdown')}
         />
+        <ReportRiderRow bookingId={waypoint.bookingId} passengerName={waypoint.passengerName} onOpen={onClose} />
       </View>
     </ModalSheet>
   );

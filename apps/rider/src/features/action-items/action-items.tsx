@@ -1,4 +1,5 @@
 import { MissedCallBanners } from '@campus-ride/client/calls/missed-call-banners';
+import { OpenSosBanner } from '@campus-ride/client/sos/open-sos-banner';
 import type { ReactElement } from 'react';
 import { EndedRideBanners } from '../bookings/ended-ride-banners';
 import { ExpectedCashBanners } from '../bookings/expected-cash-banner';
@@ -16,6 +17,7 @@ import { RideCheckBanners } from '../ride-checks/ride-check-banners';
 export function ActionItems(): ReactElement {
   return (
     <>
+      <OpenSosBanner />
       <RideCheckBanners />
       <MissedCallBanners peerRole="driver" />
       <RequoteBanners />

@@ -1,10 +1,10 @@
+import { MapPreview } from '@campus-ride/client/map/map-preview';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { Card } from '@campus-ride/ui/components/containers/card';
 import { Skeleton } from '@campus-ride/ui/components/states/skeleton';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { MapPreview } from '../campuses/map-preview';
 import { openBooking } from './booking-routes';
 
 const MAP_HEIGHT = 156;

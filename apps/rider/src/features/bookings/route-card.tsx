@@ -1,9 +1,9 @@
+import { MapPreview } from '@campus-ride/client/map/map-preview';
 import { Card } from '@campus-ride/ui/components/containers/card';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MapPreview } from '../campuses/map-preview';
 
 interface RouteCardProps {
   routePolyline?: string;

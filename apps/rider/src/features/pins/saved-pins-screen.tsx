@@ -1,4 +1,5 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import { MapPreview } from '@campus-ride/client/map/map-preview';
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import type { Pin } from '@campus-ride/domain/pins/schemas';
@@ -10,7 +11,6 @@ import { Screen } from '@campus-ride/ui/layout/screen';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MapPreview } from '../campuses/map-preview';
 import { usePinsQuery } from './queries';
 import { SavedPinRow } from './saved-pin-row';
 

@@ -1,5 +1,6 @@
 import { MissedCallBanners } from '@campus-ride/client/calls/missed-call-banners';
 import { CampusProvider } from '@campus-ride/client/campuses/campus-provider';
+import { OpenSosBanner } from '@campus-ride/client/sos/open-sos-banner';
 import { RiderSosButton } from '@campus-ride/client/sos/rider-sos-button';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { ButtonRow } from '@campus-ride/ui/components/buttons/button-row';
@@ -40,6 +41,7 @@ export function RideScreen({ booking }: { booking: Booking }): ReactElement {
       topRight={<RideSosButton booking={booking} />}
       expansionKey={booking.rideCheck?.id ?? getBookingPhase(booking)}
     >
+      <OpenSosBanner />
       <RideCheckCard booking={booking} getCarPosition={getCarPosition} />
       <RideDetails booking={booking} />
       <MissedCallBanners peerRole="driver" />

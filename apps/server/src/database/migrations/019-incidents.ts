@@ -45,7 +45,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     create table incident_people (
       incident_id uuid not null references incidents on delete cascade,
-      role text not null check (role in ('rider', 'guest', 'driver', 'trustedContact')),
+      role text not null check (role in ('rider', 'booker', 'guest', 'driver', 'trustedContact')),
       phone text not null,
       name text,
       user_id uuid references users,
@@ -69,6 +69,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       incident_id uuid not null references incidents on delete cascade,
       type text not null check (type in ('opened', 'updated', 'sms', 'acknowledged', 'note', 'reply', 'resolved')),
       staff_name text,
+      recipient_name text,
       message text,
       sms_id uuid unique references sms_messages on delete set null,
       created_at timestamptz not null

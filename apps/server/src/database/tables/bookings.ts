@@ -1,11 +1,5 @@
 import type { BookingEventType, BookingStatus } from '@campus-ride/domain/bookings/booking-machine';
-import type {
-  CancellationReason,
-  ChargeStatus,
-  DropOffOutcome,
-  MatchKind,
-  ProblemCategory,
-} from '@campus-ride/domain/bookings/schemas';
+import type { CancellationReason, ChargeStatus, DropOffOutcome, MatchKind } from '@campus-ride/domain/bookings/schemas';
 import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
 import type { CarPosition } from '@campus-ride/domain/drivers/schemas';
 import type { DiscountKind, PaymentMethod, RemainderMethod, ServerTariff } from '@campus-ride/domain/fares/schemas';
@@ -116,19 +110,9 @@ interface BookingRatingsTable {
   createdAt: Date;
 }
 
-interface ProblemReportsTable {
-  id: string;
-  bookingId: string;
-  userId: string;
-  category: ProblemCategory;
-  description: string;
-  createdAt: Date;
-}
-
 export interface BookingTables {
   bookings: BookingsTable;
   bookingEvents: BookingEventsTable;
   bookingCharges: BookingChargesTable;
   bookingRatings: BookingRatingsTable;
-  problemReports: ProblemReportsTable;
 }

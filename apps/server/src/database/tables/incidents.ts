@@ -1,4 +1,5 @@
 import type { IncidentKind } from '@campus-ride/domain/incidents/incident-kinds';
+import type { ReportCategory } from '@campus-ride/domain/incidents/report-category-labels';
 import type { SosDetails } from '@campus-ride/domain/sos/schemas';
 import type { Generated, GeneratedAlways, JSONColumnType, Selectable } from 'kysely';
 
@@ -39,7 +40,8 @@ export type IncidentRow = Selectable<IncidentsTable>;
 /** A copy of each identity, which outlives the deletion of the account. */
 interface IncidentPeopleTable {
   incidentId: string;
-  role: 'rider' | 'guest' | 'driver' | 'trustedContact';
+  /** A `booker` is not in the car: they booked for the `guest`. */
+  role: 'rider' | 'booker' | 'guest' | 'driver' | 'trustedContact';
   phone: string;
   name: string | null;
   userId: string | null;
@@ -63,8 +65,10 @@ interface IncidentEventsTable {
   id: GeneratedAlways<string>;
   incidentId: string;
   type: 'opened' | 'updated' | 'sms' | 'acknowledged' | 'note' | 'reply' | 'resolved';
-  /** Who acted, or the recipient of an `sms` event. */
+  /** The staff member who acted. */
   staffName: string | null;
+  /** Set for an `sms` event, as is `smsId`. */
+  recipientName: string | null;
   message: string | null;
   smsId: string | null;
   createdAt: Date;
@@ -91,7 +95,20 @@ interface IncidentRecipientsTable {
 }
 export type IncidentRecipientRow = Selectable<IncidentRecipientsTable>;
 
+/** Erased with the reporter's account. Its incident keeps a copy. */
+interface ProblemReportsTable {
+  id: string;
+  bookingId: string;
+  userId: string;
+  reporterRole: 'rider' | 'driver';
+  category: ReportCategory;
+  description: string;
+  createdAt: Date;
+}
+export type ProblemReportRow = Selectable<ProblemReportsTable>;
+
 export interface IncidentTables {
+  problemReports: ProblemReportsTable;
   onCallContacts: OnCallContactsTable;
   incidents: IncidentsTable;
   incidentPeople: IncidentPeopleTable;

@@ -1,23 +1,30 @@
 import type { SosActorType, SosDetails, SosPosition } from '@campus-ride/domain/sos/schemas';
-import type { GeneratedAlways, JSONColumnType, Selectable } from 'kysely';
+import type { Generated, GeneratedAlways, JSONColumnType, Selectable } from 'kysely';
 
+/** One press of the SOS button. */
 interface SosEventsTable {
   id: string;
   sequenceNumber: GeneratedAlways<string>;
   actorType: SosActorType;
   actorId: string;
   campusId: string;
+  incidentId: string;
   bookingId: string | null;
   position: JSONColumnType<SosPosition | null, string | null, string | null>;
   details: JSONColumnType<SosDetails>;
   contactName: string | null;
   contactPhone: string | null;
-  /** The SMS to the trusted contact. */
+  /** The SMS with the link. While this event's is deferred, it is that of an earlier press, if the contact has one. */
   contactSmsId: string | null;
+  isContactSmsDeferred: Generated<boolean>;
+  /** The SMS that tells the contact "I'm safe". */
+  safeSmsId: string | null;
   /** Null only after the actor's account is deleted. */
   linkToken: string | null;
   wasComposerOpened: boolean;
+  /** By the device's clock. */
   triggeredAt: Date;
+  receivedAt: Date;
   markedSafeAt: Date | null;
 }
 export type SosEventRow = Selectable<SosEventsTable>;

@@ -7,7 +7,6 @@ import {
   listRecentBookingsEndpoint,
   listUpcomingBookingsEndpoint,
   rateBookingEndpoint,
-  reportProblemEndpoint,
 } from '@campus-ride/domain/bookings/endpoints';
 import type { BookingServerMessage } from '@campus-ride/domain/bookings/socket-messages';
 import type { AppContext } from '../../context.ts';
@@ -19,7 +18,6 @@ import { cancelBooking } from './cancel-booking.ts';
 import { createBooking } from './create-booking.ts';
 import { listPastBookings, listRecentBookings, listUpcomingBookings } from './list-bookings.ts';
 import { rateBooking } from './rate-booking.ts';
-import { reportProblem } from './report-problem.ts';
 import { streamBooking } from './stream-booking.ts';
 
 export function registerBookingRoutes(app: App, context: AppContext): void {
@@ -47,13 +45,6 @@ export function registerBookingRoutes(app: App, context: AppContext): void {
     ...rateBookingEndpoint,
     handler: ({ user, params, body }) =>
       rateBooking(context, { bookingId: params.id, userId: user.id }, body.starCount),
-  });
-  app.route({
-    ...reportProblemEndpoint,
-    handler: async ({ user, params, body }) => {
-      await reportProblem(context, { bookingId: params.id, userId: user.id }, body);
-      return {};
-    },
   });
   registerSocketRoute(app, context, {
     url: '/booking/:id',

@@ -3,6 +3,7 @@ import { BASIS_POINTS_PER_PERCENT } from '@campus-ride/domain/earnings/calculate
 import type { Database } from '../../database/schema.ts';
 import { readCampusDirectory, type CampusDirectory } from './directory/read-campus-directory.ts';
 import type { CampusSettings } from './directory/read-settings-file.ts';
+import { saveOnCallContacts } from './on-call-contacts.ts';
 import { saveStops } from './save-stops.ts';
 
 async function saveCampus(database: Database, { settings, boundary }: CampusDirectory): Promise<string> {
@@ -80,6 +81,7 @@ export function saveCampusDirectory(database: Database, campusDirectory: CampusD
   return database.transaction().execute(async (transaction) => {
     // This locks the campus row, which serialises concurrent imports.
     const campusId = await saveCampus(transaction, campusDirectory);
+    if (settings.onCall) await saveOnCallContacts(transaction, campusId, settings.onCall);
     await saveFareTable(transaction, campusId, settings.fareTable);
     await savePassProducts(transaction, campusId, settings.passProducts);
     await saveStops(transaction, campusId, stops);

@@ -21,21 +21,21 @@ export async function addIncidentPerson(
 }
 
 /** Does nothing for a deleted account. */
-export async function addIncidentRider(database: Database, incidentId: string, userId: string): Promise<void> {
-  const { name, phone } = await getUser(database, userId);
-  if (phone !== null) await addIncidentPerson(database, incidentId, { role: 'rider', userId, name, phone });
+export async function addIncidentUser(
+  database: Database,
+  incidentId: string,
+  person: Omit<NewIncidentPerson, 'name' | 'phone'> & { userId: string },
+): Promise<void> {
+  const { name, phone } = await getUser(database, person.userId);
+  if (phone !== null) await addIncidentPerson(database, incidentId, { ...person, name, phone });
 }
 
-/** Does nothing for a deleted account. */
-export async function addIncidentDriver(
+export function addIncidentDriver(
   database: Database,
   incidentId: string,
   userId: string,
   { vehicleColor, vehicleModel, plate }: Pick<RideRow, 'vehicleColor' | 'vehicleModel' | 'plate'>,
 ): Promise<void> {
-  const { name, phone } = await getUser(database, userId);
-  if (phone === null) return;
-
   const vehicle = formatVehicle({ color: vehicleColor, model: vehicleModel });
-  await addIncidentPerson(database, incidentId, { role: 'driver', userId, name, phone, vehicle, plate });
+  return addIncidentUser(database, incidentId, { role: 'driver', userId, vehicle, plate });
 }

@@ -2,12 +2,16 @@ import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import type { Database } from '../../database/schema.ts';
 import type { IncidentPositionRow } from '../../database/tables/incidents.ts';
 
-/** Ignores the positions that the incident already has. */
+export interface TimedPosition extends Coordinates {
+  recordedAt: Date;
+}
+
+/** Keeps the first position for each `source` and `recordedAt`. */
 export async function addIncidentPositions(
   database: Database,
   incidentId: string,
   source: IncidentPositionRow['source'],
-  positions: (Coordinates & { recordedAt: Date })[],
+  positions: TimedPosition[],
 ): Promise<void> {
   if (positions.length === 0) return;
   await database
@@ -18,12 +22,16 @@ export async function addIncidentPositions(
 }
 
 /** Oldest first. */
-export function listIncidentPositions(database: Database, incidentId: string): Promise<IncidentPositionRow[]> {
+export function listIncidentPositions(
+  database: Database,
+  incidentId: string,
+  source: IncidentPositionRow['source'],
+): Promise<TimedPosition[]> {
   return database
     .selectFrom('incidentPositions')
-    .selectAll()
+    .select(['lat', 'lng', 'recordedAt'])
     .where('incidentId', '=', incidentId)
+    .where('source', '=', source)
     .orderBy('recordedAt')
-    .orderBy('source')
     .execute();
 }

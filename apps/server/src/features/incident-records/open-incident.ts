@@ -2,8 +2,8 @@ import { INCIDENT_KINDS } from '@campus-ride/domain/incidents/incident-kinds';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { IncidentRow } from '../../database/tables/incidents.ts';
 import { addIncidentEvent } from './add-incident-event.ts';
-import { addIncidentRider } from './incident-people.ts';
-import { recordIncidentRide } from './record-incident-ride.ts';
+import { addIncidentUser } from './incident-people.ts';
+import { attachIncidentBooking } from './record-incident-ride.ts';
 import { startEscalation } from './start-escalation.ts';
 
 interface NewIncident extends Pick<IncidentRow, 'kind' | 'sourceId' | 'campusId' | 'summary'> {
@@ -39,8 +39,8 @@ export async function openIncident(
   }
 
   await addIncidentEvent(transaction, incident.id, { type: 'opened' });
-  for (const userId of userIds) await addIncidentRider(database, incident.id, userId);
-  if (incident.bookingId !== null) await recordIncidentRide(database, incident.id, incident.bookingId);
+  for (const userId of userIds) await addIncidentUser(database, incident.id, { userId, role: 'rider' });
+  if (incident.bookingId !== null) await attachIncidentBooking(database, incident.id, incident.bookingId);
   if (incident.isUrgent) await startEscalation(transaction, incident);
   return incident.id;
 }

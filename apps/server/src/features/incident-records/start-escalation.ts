@@ -1,5 +1,6 @@
-import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { Database } from '../../database/schema.ts';
 import type { EscalationStepRow, IncidentRow } from '../../database/tables/incidents.ts';
 import { escalateIncidentJob } from './job-definitions.ts';
 
@@ -18,20 +19,36 @@ export async function scheduleEscalationStep(
   await transaction.enqueueJob(escalateIncidentJob, payload, { startAfter: dueAt });
 }
 
+/** Whether an escalation is scheduled whose first SMS is not queued yet. */
+export async function isEscalationPending(database: Database, incidentId: string): Promise<boolean> {
+  const firstStep = await database
+    .selectFrom('escalationSteps')
+    .select('id')
+    .where('incidentId', '=', incidentId)
+    .where('stepIndex', '=', 0)
+    .executeTakeFirst();
+  return firstStep !== undefined;
+}
+
+function calculateStartTime(previousStartAt: Date | null, now: Date): Date {
+  if (previousStartAt === null) return now;
+  // An acknowledgement cancelled that escalation before it started, so its start time is free.
+  if (previousStartAt > now) return previousStartAt;
+  return new Date(Math.max(now.getTime(), previousStartAt.getTime() + MIN_RESTART_INTERVAL_MS));
+}
+
 /**
  * Withdraws any acknowledgement and escalates from the first on-call contact. A restart within
  * `MIN_RESTART_INTERVAL_MS` of the previous start is deferred to the end of that interval.
  */
 export async function startEscalation(transaction: TransactionContext, incident: IncidentRow): Promise<void> {
   const { database, now } = transaction;
-  const { id: incidentId, escalationStartAt: previousStartAt } = incident;
-  const incidentUpdate = database.updateTable('incidents').where('id', '=', incidentId);
+  const incidentUpdate = database.updateTable('incidents').where('id', '=', incident.id);
 
   await incidentUpdate.set({ isUrgent: true, status: 'open', acknowledgedAt: null }).execute();
-  if (previousStartAt && previousStartAt > now) return;
+  if (await isEscalationPending(database, incident.id)) return;
 
-  const earliestStartAt = previousStartAt ? addMilliseconds(previousStartAt, MIN_RESTART_INTERVAL_MS) : now;
-  const startAt = earliestStartAt > now ? earliestStartAt : now;
+  const startAt = calculateStartTime(incident.escalationStartAt, now);
   await incidentUpdate.set({ escalationStartAt: startAt }).execute();
-  await scheduleEscalationStep(transaction, { incidentId, startAt, stepIndex: 0 }, startAt);
+  await scheduleEscalationStep(transaction, { incidentId: incident.id, startAt, stepIndex: 0 }, startAt);
 }

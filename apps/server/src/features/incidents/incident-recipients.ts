@@ -64,7 +64,7 @@ export async function enqueueStaffSms(
   }
 
   await database.updateTable('incidentRecipients').set({ lastSmsId: smsId }).where('token', '=', token).execute();
-  await addIncidentEvent(transaction, incident.id, { type: 'sms', staffName: contact.name, smsId });
+  await addIncidentEvent(transaction, incident.id, { type: 'sms', recipientName: contact.name, smsId });
 }
 
 export async function cancelStaffSms(transaction: TransactionContext, incidentId: string): Promise<void> {

@@ -1,12 +1,12 @@
 import { INCIDENT_KINDS } from '@campus-ride/domain/incidents/incident-kinds';
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
-import { describePosition, listSosDetailLines } from '@campus-ride/domain/sos/sos-texts';
+import { describePosition } from '@campus-ride/domain/sos/describe-position';
+import { listSosDetailLines } from '@campus-ride/domain/sos/sos-sms';
 import { composeOnePartSms, convertToSmsName } from '@campus-ride/domain/text/compose-sms';
 import type { Database } from '../../database/schema.ts';
 import type { IncidentPersonRow, IncidentRow } from '../../database/tables/incidents.ts';
 import { getCampus } from '../campuses/get-campus.ts';
-import { listIncidentPositions } from '../incident-records/incident-positions.ts';
-import { listIncidentPeople } from '../incident-records/queries.ts';
+import { getIncidentDetails } from './queries.ts';
 
 // A report can have 1,000 characters. The staff page shows it whole.
 const MAX_SUMMARY_LENGTH = 200;
@@ -25,10 +25,10 @@ export function composeLinkSms(incident: IncidentRow, reporter: IncidentPersonRo
 
 /** For a recipient who has no data to open the link with. */
 export async function composeDetailsSms(database: Database, incident: IncidentRow): Promise<string> {
-  const { id, sequenceNumber, summary, campusId, trip } = incident;
+  const { sequenceNumber, summary, campusId, trip } = incident;
   const { stops } = await getCampus(database, campusId);
-  const position = (await listIncidentPositions(database, id)).at(-1) ?? null;
-  const driver = (await listIncidentPeople(database, id)).findLast(({ role }) => role === 'driver');
+  const { lastPosition: position, people } = await getIncidentDetails(database, incident);
+  const driver = people.findLast(({ role }) => role === 'driver');
   const car =
     driver?.vehicle && driver.plate
       ? { driverName: driver.name ?? '', vehicle: driver.vehicle, plate: driver.plate }

@@ -5,7 +5,7 @@ const URGENT_PRIORITY = 1;
 const NORMAL_PRIORITY = 0;
 
 const URGENT_CHANNELS = new Set<NotificationChannel>(['offers', 'calls']);
-const SAFETY_KINDS = new Set<NotificationKind>(['rideCheck']);
+const SAFETY_KINDS = new Set<NotificationKind>(['incidentUpdate', 'rideCheck']);
 
 /** `kind` is undefined for a push that has no stored notification. */
 export function getPushPriority(channel: NotificationChannel, kind: NotificationKind | undefined): number {

@@ -13,6 +13,7 @@ import { eraseDriver } from '../drivers/erase-user-data.ts';
 import { isActiveDriver } from '../drivers/queries.ts';
 import { saveDriverPayoutPhone } from '../earnings/deleted-drivers.ts';
 import { eraseInviteNotifications } from '../group-records/erase-user-data.ts';
+import { keepIncidentRecords } from '../incidents/keep-incident-records.ts';
 import { eraseNotifications } from '../notifications/erase-user-data.ts';
 import { erasePaymentPhones } from '../payments/erase-user-data.ts';
 import { hasPendingPayment } from '../payments/queries.ts';
@@ -33,6 +34,7 @@ import { cancelFutureBookings } from './cancel-future-bookings.ts';
 /** Highest layer first. */
 const ERASE_OPERATIONS = [
   eraseSosDetails,
+  keepIncidentRecords,
   eraseTrackingLinks,
   eraseCalls,
   eraseInviteNotifications,

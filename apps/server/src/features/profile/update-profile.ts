@@ -8,6 +8,7 @@ import { getLiveCampus } from '../campuses/get-campus.ts';
 import { listRoutines } from '../routines/queries.ts';
 import { pauseRoutine } from '../routines/routine-status.ts';
 import { assertDistinctPhones } from './assert-distinct-phones.ts';
+import { normalizeTrustedContact } from './normalize-trusted-contact.ts';
 
 async function pauseRoutinesOutsideCampus(
   transaction: TransactionContext,
@@ -30,7 +31,10 @@ export function updateProfile(context: CoreContext, userId: string, update: Prof
     if (update.campusId) await pauseRoutinesOutsideCampus(transaction, userId, update.campusId);
 
     const profile = { ...(await getProfile(database, userId)), ...update };
-    if (update.trustedContact) assertDistinctPhones(profile);
+    if (update.trustedContact) {
+      profile.trustedContact = normalizeTrustedContact(update.trustedContact);
+      assertDistinctPhones(profile);
+    }
     await database
       .updateTable('users')
       .set({

@@ -30,6 +30,7 @@ export function listProblemReports(database: Database, since: Date): Promise<Pro
     .innerJoin('users as rider', 'rider.id', 'reports.userId')
     .leftJoin('users as driver', 'driver.id', 'bookings.driverId')
     .select(['bookingId', 'category', 'description', 'reports.createdAt', ...CONTACT_COLUMNS])
+    .where('reporterRole', '=', 'rider')
     .where('reports.createdAt', '>=', since)
     .orderBy('reports.createdAt', 'desc')
     .execute();

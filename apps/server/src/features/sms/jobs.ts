@@ -1,6 +1,7 @@
 import { INCIDENT_RETENTION_MS } from '@campus-ride/domain/incidents/incident-retention';
 import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '../../context.ts';
+import { selectSosPool } from '../../database/select-sos-pool.ts';
 import { defineScheduledWorker, defineWorker, HOURLY_CRON, type JobWorker } from '../../jobs/job-worker.ts';
 import { markSmsFailedJob, sendSmsJob, sendUrgentSmsJob, URGENT_PURPOSES } from './job-definitions.ts';
 import { recordDeliveryReport } from './record-delivery-report.ts';
@@ -25,7 +26,7 @@ export const smsWorkers: JobWorker[] = [
   defineWorker(markSmsFailedJob, (context, { messageId }) =>
     recordDeliveryReport(context, { messageId, status: 'failed' }),
   ),
-  defineWorker(sendUrgentSmsJob, sendUrgentSms),
+  defineWorker(sendUrgentSmsJob, (context, payload) => sendUrgentSms(selectSosPool(context), payload)),
   defineWorker(sendSmsJob, sendQueuedSms),
   defineScheduledWorker('delete-expired-sms-messages', HOURLY_CRON, deleteExpiredMessages),
 ];

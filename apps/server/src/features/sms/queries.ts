@@ -5,3 +5,8 @@ export async function findSms(database: Database, messageId: string | null): Pro
   if (messageId === null) return undefined;
   return database.selectFrom('smsMessages').selectAll().where('id', '=', messageId).executeTakeFirst();
 }
+
+/** True from the first refused attempt, although a retry may still succeed. */
+export function hasSmsFailed({ status, failedAttemptCount }: SmsMessageRow): boolean {
+  return status === 'failed' || (status === 'queued' && failedAttemptCount > 0);
+}

@@ -140,7 +140,7 @@ describe('delivery reports', () => {
 });
 
 describe('caps', () => {
-  test('queues at most 12 guest texts an hour for one account', async ({ app }) => {
+  test('queues at most 12 guest SMS messages an hour for one account', async ({ app }) => {
     const rider = await createTestRider(app);
 
     await enqueueMessages(app, { accountId: rider.id }, 13);
@@ -148,7 +148,7 @@ describe('caps', () => {
     expect(await listStoredMessages(app)).toHaveLength(12);
   });
 
-  test('queues at most 40 guest texts a day for one recipient', async ({ app }) => {
+  test('queues at most 40 guest SMS messages a day for one recipient', async ({ app }) => {
     await enqueueMessages(app, {}, 41);
 
     expect(await listStoredMessages(app)).toHaveLength(40);

@@ -2,10 +2,11 @@ import type { SosDetails } from '@campus-ride/domain/sos/schemas';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import { findEventCar } from './find-event-car.ts';
+import { lockSosActor } from './lock-sos-actor.ts';
 
-const ERASED_DETAILS: SosDetails = { locationName: null, car: null, trip: null };
+const ERASED_DETAILS: SosDetails = { locationName: null, car: null, trip: null, riderNames: [] };
 
-/** A driver must not be able to remove their car from a rider's alert by deleting their account. */
+/** A driver must not be able to remove their car from a rider's SOS by deleting their account. */
 async function saveCarSnapshots(database: Database, driverId: string): Promise<void> {
   const events = await database
     .selectFrom('sosEvents')
@@ -21,8 +22,9 @@ async function saveCarSnapshots(database: Database, driverId: string): Promise<v
   }
 }
 
-/** The time of each alert stays in the operator's log. */
+/** Ends the user's links. The incidents keep their own copies for the operator. */
 export async function eraseSosDetails({ database }: TransactionContext, userId: string): Promise<void> {
+  await lockSosActor(database, userId);
   await saveCarSnapshots(database, userId);
   await database
     .updateTable('sosEvents')
@@ -31,6 +33,7 @@ export async function eraseSosDetails({ database }: TransactionContext, userId: 
       details: JSON.stringify(ERASED_DETAILS),
       contactName: null,
       contactPhone: null,
+      isContactSmsDeferred: false,
       linkToken: null,
     })
     .where('actorId', '=', userId)

@@ -3,7 +3,7 @@ import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { SosEventRow } from '../../database/tables/sos.ts';
 import { getBooking, listPayerIds } from '../booking-records/queries.ts';
 
-/** Returns null unless the actor is currently a rider of the booking. A group member can withdraw after an alert. */
+/** Returns null unless the actor is currently a rider of the booking. A group member can withdraw after an SOS. */
 export async function findRiderBooking(
   database: Database,
   { actorType, actorId, bookingId }: Pick<SosEventRow, 'actorType' | 'actorId' | 'bookingId'>,

@@ -1,26 +1,37 @@
-import { selectNewerPosition } from '@campus-ride/domain/sos/alert-rules';
-import { SOS_REPEAT_WINDOW_MS, type SosEvent, type SosReport } from '@campus-ride/domain/sos/schemas';
+import type { Profile } from '@campus-ride/domain/profile/schemas';
+import { SOS_LINK_LIFETIME_MS, type SosEvent, type SosPosition, type SosReport } from '@campus-ride/domain/sos/schemas';
+import { selectNewerPosition } from '@campus-ride/domain/sos/sos-rules';
 import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
-import type { UserRow } from '../../database/tables/auth.ts';
 import type { SosEventRow } from '../../database/tables/sos.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
-import { lockUser } from '../auth/queries.ts';
+import { getProfile } from '../auth/queries.ts';
+import { addIncidentPositions } from '../incident-records/incident-positions.ts';
 import { createSosEvent } from './create-sos-event.ts';
-import { enqueueAlertSms, enqueueSafeSms } from './enqueue-sos-sms.ts';
 import { findLastKnownPosition } from './last-known-position.ts';
-import { getSosEvent } from './queries.ts';
+import { lockSosActor } from './lock-sos-actor.ts';
+import { markSafe } from './mark-safe.ts';
+import { notifyContact } from './notify-contact.ts';
+import { findSosEvent, listOpenSosEvents } from './queries.ts';
+import { getSosEvent } from './sos-event-views.ts';
 
 const MAX_REPORT_AGE_MS = 30 * DAY_MS;
+
+interface ReportRequest {
+  actor: Profile;
+  eventId: string;
+  report: SosReport;
+  publicUrl: string;
+}
 
 function clampTimestamp(timestamp: string, now: Date): string {
   const ageMs = Math.min(Math.max(now.getTime() - Date.parse(timestamp), 0), MAX_REPORT_AGE_MS);
   return addMilliseconds(now, -ageMs).toISOString();
 }
 
-/** A wrong device clock must not cause an alert to be refused. */
+/** A wrong device clock must not cause an SOS to be refused. */
 function clampTimestamps({ triggeredAt, position, ...report }: SosReport, now: Date): SosReport {
   return {
     ...report,
@@ -29,73 +40,89 @@ function clampTimestamps({ triggeredAt, position, ...report }: SosReport, now: D
   };
 }
 
-/** Finds the event with `eventId`, or else the one that `report` repeats. */
-async function findReportedEvent(
-  database: Database,
-  actorId: string,
-  eventId: string,
-  report: SosReport,
-): Promise<SosEventRow | undefined> {
-  const actorEvents = database.selectFrom('sosEvents').selectAll().where('actorId', '=', actorId);
-  const event = await actorEvents.where('id', '=', eventId).executeTakeFirst();
-  if (event) return event;
+/** A device reports its position for its newest event only, but the contact may have opened an earlier link. */
+async function updatePositions(
+  { database, now }: TransactionContext,
+  reportedEvent: SosEventRow,
+  devicePosition: SosPosition | null,
+): Promise<void> {
+  const openEvents = await listOpenSosEvents(database, reportedEvent.actorId, now);
+  const position = await findLastKnownPosition(database, {
+    ...reportedEvent,
+    position: selectNewerPosition(reportedEvent.position, devicePosition),
+  });
+  if (!position) return;
 
-  const triggeredAt = new Date(report.triggeredAt);
-  return actorEvents
-    .where('markedSafeAt', 'is', null)
-    .where('triggeredAt', '>', addMilliseconds(triggeredAt, -SOS_REPEAT_WINDOW_MS))
-    // An alert that has ended cannot be a repeat of a later one, which it would otherwise mark as safe.
-    .where('triggeredAt', '<=', addMilliseconds(triggeredAt, report.isMarkedSafe ? 0 : SOS_REPEAT_WINDOW_MS))
+  const events = [
+    reportedEvent,
+    ...openEvents.filter((event) => selectNewerPosition(event.position, position) === position),
+  ];
+  const eventIds = events.map(({ id }) => id);
+  await database
+    .updateTable('sosEvents')
+    .set({ position: JSON.stringify(position) })
+    .where('id', 'in', eventIds)
+    .execute();
+
+  const incidentPosition = { ...position, recordedAt: new Date(position.reportedAt) };
+  for (const incidentId of new Set(events.map((event) => event.incidentId))) {
+    await addIncidentPositions(database, incidentId, 'reporter', [incidentPosition]);
+  }
+}
+
+/**
+ * Whether "I'm safe" for a later press overtook `event` on its way to the server. A press that is dated more than a
+ * link's lifetime before that one is taken to be new, from a device whose clock was reset.
+ */
+async function isEndedByLaterPress(database: Database, { actorId, triggeredAt }: SosEventRow): Promise<boolean> {
+  const laterEvent = await database
+    .selectFrom('sosEvents')
+    .select('id')
+    .where('actorId', '=', actorId)
+    .where('markedSafeAt', 'is not', null)
+    .where('triggeredAt', '>', triggeredAt)
+    .where('triggeredAt', '<', addMilliseconds(triggeredAt, SOS_LINK_LIFETIME_MS))
     .executeTakeFirst();
+  return laterEvent !== undefined;
 }
 
 async function applyReport(
   transaction: TransactionContext,
-  actor: UserRow,
-  event: SosEventRow,
-  report: SosReport,
+  { actor, eventId, report, publicUrl }: ReportRequest,
 ): Promise<void> {
-  const { database, now } = transaction;
-  const position = await findLastKnownPosition(database, {
-    ...event,
-    position: selectNewerPosition(event.position, report.position),
-  });
-  await database
-    .updateTable('sosEvents')
-    .set({
-      position: position && JSON.stringify(position),
-      wasComposerOpened: event.wasComposerOpened || report.wasComposerOpened,
-      markedSafeAt: report.isMarkedSafe ? now : null,
-    })
-    .where('id', '=', event.id)
-    .execute();
+  const { database } = transaction;
+  const storedEvent = await findSosEvent(database, actor.id, eventId);
+  if (storedEvent?.markedSafeAt) return;
+  if (!storedEvent) await createSosEvent(transaction, actor, eventId, report);
 
-  if (report.isMarkedSafe) await enqueueSafeSms(transaction, actor, event);
-  publishResourceChange(transaction, actor.id, 'sos');
+  const event = await database
+    .updateTable('sosEvents')
+    .set({ wasComposerOpened: report.wasComposerOpened || storedEvent?.wasComposerOpened === true })
+    .where('id', '=', eventId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await updatePositions(transaction, event, report.position);
+
+  const isEnded = report.isMarkedSafe || (await isEndedByLaterPress(database, event));
+  if (isEnded) await markSafe(transaction, event, publicUrl);
+  else if (!storedEvent) await notifyContact(transaction, event, publicUrl);
+
+  // A position arrives every few seconds, and must not make the user's apps reload their events each time.
+  if (isEnded || !storedEvent) publishResourceChange(transaction, actor.id, 'sos');
 }
 
-/** The event and its queued SMS messages commit together, so the event is written before any is sent. */
+/** The event, its incident and its queued SMS messages commit together, so the event is written before any is sent. */
 export async function reportSos(
   context: AppContext,
   actorId: string,
   eventId: string,
   deviceReport: SosReport,
 ): Promise<SosEvent> {
-  const storedEvent = await runInTransaction(context, async (transaction) => {
-    const { database, now } = transaction;
-    const actor = await lockUser(transaction, actorId);
-    const report = clampTimestamps(deviceReport, now);
-
-    const existingEvent = await findReportedEvent(database, actorId, eventId, report);
-    const event = existingEvent ?? (await createSosEvent(database, actor, eventId, report));
-    if (!existingEvent) {
-      await enqueueAlertSms(transaction, actor, event, {
-        publicUrl: context.config.publicUrl,
-        isMarkedSafe: report.isMarkedSafe,
-      });
-    }
-    if (event.markedSafeAt === null) await applyReport(transaction, actor, event, report);
-    return event;
+  await runInTransaction(context, async (transaction) => {
+    await lockSosActor(transaction.database, actorId);
+    const actor = await getProfile(transaction.database, actorId);
+    const report = clampTimestamps(deviceReport, transaction.now);
+    await applyReport(transaction, { actor, eventId, report, publicUrl: context.config.publicUrl });
   });
-  return getSosEvent(context, actorId, storedEvent.id);
+  return getSosEvent(context, actorId, eventId);
 }

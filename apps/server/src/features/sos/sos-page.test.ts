@@ -1,4 +1,4 @@
-import { deleteAccountEndpoint } from '@campus-ride/domain/profile/endpoints';
+import { deleteAccountEndpoint, updateProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import {
@@ -24,7 +24,6 @@ import {
   createRideOnTrip,
   fetchPageHtml,
   getSmsLink,
-  OPERATOR_PHONE,
   reportTestSos,
   TRUSTED_CONTACT,
 } from '@campus-ride/test-support/safety';
@@ -69,8 +68,8 @@ test('still shows the plate after the driver deletes their account', async ({ ap
   expect(await fetchPageHtml(link)).toContain('AS 4821-24');
 });
 
-test('still shows the plate of a deleted driver who was matched after the alert', async ({ app }) => {
-  const rider = await createTestRider(app);
+test('still shows the plate of a deleted driver who was matched after the SOS', async ({ app }) => {
+  const rider = await createTestRider(app, { trustedContact: TRUSTED_CONTACT });
   const booking = await createTestBooking(app, rider);
   await reportTestSos(app, rider, { bookingId: booking.id });
   const driver = await createTestDriver(app);
@@ -79,7 +78,7 @@ test('still shows the plate of a deleted driver who was matched after the alert'
 
   await driver.api.request(deleteAccountEndpoint, { body: { expectedBalancePesewas: 0 } });
 
-  expect(await fetchPageHtml(await getSmsLink(app, OPERATOR_PHONE))).toContain('AS 4821-24');
+  expect(await fetchPageHtml(await getSmsLink(app, TRUSTED_CONTACT.phone))).toContain('AS 4821-24');
 });
 
 test('still shows the position of the drop-off an hour after the driver left it', async ({ app }) => {
@@ -108,6 +107,7 @@ test('does not show the car of a group that the rider has left', async ({ app })
   const organiser = await createTestRider(app);
   const { booking, esi, yaw } = await createTestGroup(app, organiser);
   await acceptTestInvite(esi);
+  await esi.api.request(updateProfileEndpoint, { body: { trustedContact: TRUSTED_CONTACT } });
   await reportTestSos(app, esi, { bookingId: booking.id });
   await declineTestInvite(esi);
   await acceptTestInvite(yaw);
@@ -115,7 +115,7 @@ test('does not show the car of a group that the rider has left', async ({ app })
 
   await startTestTrip(app, await createTestDriver(app), booking);
 
-  const html = await fetchPageHtml(await getSmsLink(app, OPERATOR_PHONE));
+  const html = await fetchPageHtml(await getSmsLink(app, TRUSTED_CONTACT.phone));
   expect(html).toContain('No location yet');
   expect(html).not.toContain('AS 4821-24');
 });
@@ -128,10 +128,33 @@ test('says that the rider is safe', async ({ app }) => {
   expect(await fetchPageHtml(link)).toContain('<h1>Ama says they’re safe</h1>');
 });
 
-test('stops following a driver who is marked safe', async ({ app }) => {
-  const { driver, event, link } = await raiseSosOnTrip(app, 'driver');
+test('follows the positions that are reported for a later press', async ({ app }) => {
+  const rider = await createTestRider(app, { trustedContact: TRUSTED_CONTACT });
+  await reportTestSos(app, rider);
+  const firstLink = await getSmsLink(app, TRUSTED_CONTACT.phone);
+
+  const position = { ...(await getTestStop(app, 'Observatory')), reportedAt: '2027-01-11T09:41:00.000Z' };
+  await reportTestSos(app, rider, { position });
+
+  expect(await fetchPageHtml(firstLink)).toContain('Near Observatory');
+});
+
+test('stops following the car when a later press is marked safe', async ({ app }) => {
+  const { rider, driver, booking, link } = await raiseSosOnTrip(app);
   await driveToStop(app, driver, 'Engineering');
-  await reportTestSos(app, driver, { id: event.id, isMarkedSafe: true });
+  const laterEvent = await reportTestSos(app, rider, { bookingId: booking.id });
+  await reportTestSos(app, rider, { id: laterEvent.id, isMarkedSafe: true });
+
+  await driveToStop(app, driver, 'Graduate Village');
+
+  expect(await fetchPageHtml(link)).toContain('Near Engineering');
+});
+
+test.for(['rider', 'driver'])('stops following the car of a %s who is marked safe', async (actorType, { app }) => {
+  const ride = await raiseSosOnTrip(app, actorType);
+  const { driver, event, link } = ride;
+  await driveToStop(app, driver, 'Engineering');
+  await reportTestSos(app, ride[actorType], { id: event.id, isMarkedSafe: true });
 
   await driveToStop(app, driver, 'Graduate Village');
 

@@ -1,6 +1,6 @@
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
+import { buildMapUrl, describePosition } from '@campus-ride/domain/sos/describe-position';
 import { EMERGENCY_NUMBER, SOS_LINK_LIFETIME_MS } from '@campus-ride/domain/sos/schemas';
-import { buildMapUrl, describePosition } from '@campus-ride/domain/sos/sos-texts';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { getInitials } from '@campus-ride/domain/text/get-initials';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
@@ -30,7 +30,7 @@ async function getSosPage({ database, clock }: CoreContext, event: SosEventRow):
   const actor = await getUser(database, event.actorId);
   const campus = await getCampus(database, event.campusId);
   const position = await findLastKnownPosition(database, event);
-  const booking = await findRiderBooking(database, event);
+  const booking = event.markedSafeAt ? null : await findRiderBooking(database, event);
   const car = await findEventCar(database, event);
 
   return {

@@ -5,6 +5,7 @@ import { pickupCapacitySchema } from '@campus-ride/domain/service-calendar/schem
 import { createTextSchema } from '@campus-ride/domain/text/text-schema';
 import { z } from 'zod';
 import { readJsonFile } from '../../../input-files/read-json-file.ts';
+import { onCallListSchema } from '../on-call-contacts.ts';
 
 const MAX_CAMPUS_NAME_LENGTH = 100;
 // A lower price was probably written in cedis.
@@ -61,6 +62,7 @@ const settingsSchema = z
     maxDetourMin: z.number().min(0).max(120),
     advanceDiscountHours: z.number().min(0).max(336),
     operatorSmsNumber: phoneSchema,
+    onCall: onCallListSchema.optional(),
     offCampus: z.object({ seatPricePesewas: priceSchema, minSeatCount: z.int().min(1).max(100) }),
     faresPesewas: z.object({ short: bandFaresSchema, long: bandFaresSchema }),
     commissionPercent: commissionPercentSchema.optional(),

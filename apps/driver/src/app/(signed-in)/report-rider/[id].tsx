@@ -1,0 +1,1 @@
+export { ReportRiderScreen as default } from '../../../features/reports/report-rider-screen';

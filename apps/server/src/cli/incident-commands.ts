@@ -1,0 +1,117 @@
+import { userInfo } from 'node:os';
+import { incidentMessageSchema, MAX_INCIDENT_MESSAGE_LENGTH } from '@campus-ride/domain/incidents/schemas';
+import { MAX_NAME_LENGTH, nameSchema } from '@campus-ride/domain/text/text-schema';
+import { InvalidArgumentError, type Command } from 'commander';
+import { z } from 'zod';
+import { runInTransaction, type TransactionContext } from '../database/run-in-transaction.ts';
+import { getIncidentByNumber } from '../features/incident-records/queries.ts';
+import {
+  acknowledgeIncident,
+  addIncidentNote,
+  replyToIncident,
+  resolveIncident,
+  type StaffAction,
+} from '../features/incidents/staff-actions.ts';
+import { parseDateArgument } from './parse-arguments.ts';
+import { printIncident, printIncidentList } from './print-incidents.ts';
+import type { RunWithContext } from './run-with-context.ts';
+
+interface StaffOptions {
+  by?: string;
+}
+
+function parseIncidentNumber(text: string): number {
+  const { data: incidentNumber } = z
+    .int32()
+    .positive()
+    .safeParse(Number(text.trim().replace(/^#/, '')));
+  if (!incidentNumber) throw new InvalidArgumentError('Expected an incident number, as "incident list" shows it.');
+  return incidentNumber;
+}
+
+function parseMessage(text: string): string {
+  const { data: message } = incidentMessageSchema.safeParse(text);
+  if (!message) throw new InvalidArgumentError(`Expected 1 to ${MAX_INCIDENT_MESSAGE_LENGTH} characters.`);
+  return message;
+}
+
+function parseStaffName(text: string): string {
+  const { data: name } = nameSchema.safeParse(text);
+  if (!name) throw new InvalidArgumentError(`Expected 1 to ${MAX_NAME_LENGTH} characters.`);
+  return name;
+}
+
+function addStaffCommand(group: Command, name: string, description: string): Command {
+  return group
+    .command(name)
+    .description(description)
+    .argument('<number>', 'as "incident list" shows it', parseIncidentNumber)
+    .option('--by <name>', 'who is acting; defaults to your system user name', parseStaffName);
+}
+
+function addStaffCommands(group: Command, runWithContext: RunWithContext): void {
+  function runStaffAction<Result>(
+    incidentNumber: number,
+    { by: staffName = userInfo().username }: StaffOptions,
+    operation: (transaction: TransactionContext, action: StaffAction) => Promise<Result>,
+  ): Promise<Result> {
+    return runWithContext(async (context) => {
+      const { id: incidentId } = await getIncidentByNumber(context.database, incidentNumber);
+      return runInTransaction(context, (transaction) => operation(transaction, { incidentId, staffName }));
+    });
+  }
+
+  addStaffCommand(group, 'acknowledge', 'take an incident, which stops its SMS messages to the on-call list').action(
+    async (incidentNumber: number, options: StaffOptions) => {
+      await runStaffAction(incidentNumber, options, acknowledgeIncident);
+      console.log(`Incident ${incidentNumber} is acknowledged.`);
+    },
+  );
+
+  addStaffCommand(group, 'note', 'add a note that only staff see')
+    .argument('<message>', 'in quotes', parseMessage)
+    .action(async (incidentNumber: number, message: string, options: StaffOptions) => {
+      await runStaffAction(incidentNumber, options, (transaction, action) =>
+        addIncidentNote(transaction, { ...action, message }),
+      );
+      console.log(`Added the note to incident ${incidentNumber}.`);
+    });
+
+  addStaffCommand(group, 'reply', 'send the reporter a message')
+    .argument('<message>', 'in quotes', parseMessage)
+    .action(async (incidentNumber: number, message: string, options: StaffOptions) => {
+      await runStaffAction(incidentNumber, options, (transaction, action) =>
+        replyToIncident(transaction, { ...action, message }),
+      );
+      console.log('Sent the message to the reporter.');
+    });
+
+  addStaffCommand(group, 'resolve', 'close an incident, and expire its links')
+    .argument('<message>', 'in quotes; the reporter receives it', parseMessage)
+    .action(async (incidentNumber: number, message: string, options: StaffOptions) => {
+      const isReporterNotified = await runStaffAction(incidentNumber, options, (transaction, action) =>
+        resolveIncident(transaction, { ...action, message }),
+      );
+      const outcome = isReporterNotified ? 'Sent the message to the reporter.' : 'It has no reporter to tell.';
+      console.log(`Incident ${incidentNumber} is resolved. ${outcome}`);
+    });
+}
+
+export function addIncidentCommands(group: Command, runWithContext: RunWithContext): void {
+  group
+    .command('list')
+    .description('list the unresolved incidents, unacknowledged urgent ones first')
+    .option('--campus <slug>', 'only this campus')
+    .option('--since <date>', 'list every incident from this day (YYYY-MM-DD), resolved ones too', parseDateArgument)
+    .action((options: { campus?: string; since?: Date }) =>
+      runWithContext((context) => printIncidentList(context, options)),
+    );
+
+  group
+    .command('show')
+    .description("print an incident's people, last position and timeline")
+    .argument('<number>', 'as "incident list" shows it', parseIncidentNumber)
+    .action((incidentNumber: number) => runWithContext((context) => printIncident(context, incidentNumber)));
+
+  addStaffCommands(group, runWithContext);
+}

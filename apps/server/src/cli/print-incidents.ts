@@ -1,0 +1,53 @@
+import { INCIDENT_KINDS } from '@campus-ride/domain/incidents/incident-kinds';
+import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
+import { buildMapUrl } from '@campus-ride/domain/sos/describe-position';
+import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
+import type { CoreContext } from '../context.ts';
+import { getCampusBySlug } from '../features/campuses/get-campus.ts';
+import { getIncidentByNumber } from '../features/incident-records/queries.ts';
+import { describePerson, describeTimelineEntry, formatIncidentTitle } from '../features/incidents/describe-incident.ts';
+import { getIncidentDetails, listIncidents } from '../features/incidents/queries.ts';
+import { formatTable } from './format-table.ts';
+
+export async function printIncidentList(
+  { database, clock }: CoreContext,
+  { campus: slug, since }: { campus?: string; since?: Date },
+): Promise<void> {
+  const campus = slug === undefined ? undefined : await getCampusBySlug(database, slug);
+  const rows = (await listIncidents(database, { campusId: campus?.id, since })).map((incident) => [
+    incident.sequenceNumber,
+    formatDayAndTime(incident.createdAt, clock.now()),
+    incident.campusSlug,
+    INCIDENT_KINDS[incident.kind].title,
+    incident.isUrgent ? `${incident.status}, urgent` : incident.status,
+    incident.summary,
+  ]);
+  console.log(formatTable(['Number', 'Opened', 'Campus', 'Kind', 'Status', 'Summary'], rows));
+}
+
+export async function printIncident({ database, clock }: CoreContext, incidentNumber: number): Promise<void> {
+  const now = clock.now();
+  const incident = await getIncidentByNumber(database, incidentNumber);
+  const { reporter, people, timeline, lastPosition } = await getIncidentDetails(database, incident);
+  const { status, summary, bookingId, trip } = incident;
+
+  const factRows = [
+    ['Status', status],
+    ['Summary', summary],
+    ['Booking', bookingId],
+    ['Trip', trip && `${trip.pickupName} to ${trip.dropOffName}`],
+    [
+      'Last position',
+      lastPosition && `${buildMapUrl(lastPosition)} (${formatDayAndTime(lastPosition.recordedAt, now)})`,
+    ],
+  ];
+  const personRows = people.map((person) => [person.name, formatPhoneNumber(person.phone), describePerson(person)]);
+  const timelineRows = timeline.map((entry) => {
+    const { title, detail } = describeTimelineEntry(entry);
+    return [formatDayAndTime(entry.createdAt, now), title, detail];
+  });
+
+  console.log(formatTable([`Incident ${incidentNumber}`, formatIncidentTitle(incident, reporter)], factRows));
+  console.log(formatTable(['Name', 'Phone', 'Role'], personRows));
+  console.log(formatTable(['Time', 'Event', 'Message'], timelineRows));
+}

@@ -1,0 +1,40 @@
+import type { NotificationTarget } from '@campus-ride/domain/notifications/schemas';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { IncidentPersonRow, IncidentRow } from '../../database/tables/incidents.ts';
+import { publishResourceChange } from '../../realtime/user-messages.ts';
+import { getUser } from '../auth/queries.ts';
+import { findIncidentReporter } from '../incident-records/queries.ts';
+import { notifyUser } from '../notifications/notify-user.ts';
+
+const TITLE_BUILDERS = {
+  acknowledged: (subject: string): string => `Campus staff have your ${subject}`,
+  reply: (subject: string): string => `Campus staff replied to your ${subject}`,
+  resolved: (subject: string): string => `Campus staff closed your ${subject}`,
+};
+
+function selectTarget({ kind, bookingId }: IncidentRow, reporter: IncidentPersonRow): NotificationTarget {
+  if (reporter.role === 'driver') return { type: 'drive' };
+  return kind === 'sos' || bookingId === null ? { type: 'safety' } : { type: 'booking', id: bookingId };
+}
+
+/** Returns false if the incident has no reporter, or their account is deleted. */
+export async function notifyReporter(
+  transaction: TransactionContext,
+  incident: IncidentRow,
+  eventType: keyof typeof TITLE_BUILDERS,
+  body: string,
+): Promise<boolean> {
+  const reporter = await findIncidentReporter(transaction.database, incident);
+  if (!reporter?.userId) return false;
+  const { deletedAt } = await getUser(transaction.database, reporter.userId);
+  if (deletedAt) return false;
+
+  await notifyUser(transaction, reporter.userId, {
+    kind: 'incidentUpdate',
+    title: TITLE_BUILDERS[eventType](incident.kind === 'sos' ? 'SOS' : 'report'),
+    body,
+    target: selectTarget(incident, reporter),
+  });
+  if (incident.kind === 'sos') publishResourceChange(transaction, reporter.userId, 'sos');
+  return true;
+}

@@ -1,0 +1,70 @@
+import type { Database } from '../../database/schema.ts';
+import type { IncidentPersonRow, IncidentRow } from '../../database/tables/incidents.ts';
+import { getBooking } from '../booking-records/queries.ts';
+import { listIncidentPositions, type TimedPosition } from '../incident-records/incident-positions.ts';
+import { listTimelineEntries, type TimelineEntry } from '../incident-records/incident-timeline.ts';
+import { findIncidentReporter, listIncidentPeople } from '../incident-records/queries.ts';
+import { listCarPositions } from '../incident-records/record-incident-ride.ts';
+
+interface IncidentFilter {
+  campusId?: string;
+  /** Without it, only unresolved incidents are listed. */
+  since?: Date;
+}
+
+interface IncidentTracks {
+  /** Oldest first, as is `reporterTrack`. */
+  carTrack: TimedPosition[];
+  reporterTrack: TimedPosition[];
+  /** The last position of the reporter of an SOS, who may not be in the car. For other kinds, that of the car. */
+  lastPosition: TimedPosition | null;
+}
+
+export interface IncidentDetails extends IncidentTracks {
+  incident: IncidentRow;
+  reporter: IncidentPersonRow | undefined;
+  people: IncidentPersonRow[];
+  timeline: TimelineEntry[];
+}
+
+/** Unacknowledged urgent incidents come first, then the newest. */
+export function listIncidents(
+  database: Database,
+  { campusId, since }: IncidentFilter,
+): Promise<(IncidentRow & { campusSlug: string })[]> {
+  let query = database
+    .selectFrom('incidents')
+    .innerJoin('campuses', 'campuses.id', 'incidents.campusId')
+    .selectAll('incidents')
+    .select('campuses.slug as campusSlug')
+    .orderBy((builder) => builder('isUrgent', '=', true).and('status', '=', 'open'), 'desc')
+    .orderBy('sequenceNumber', 'desc');
+  query = since ? query.where('incidents.createdAt', '>=', since) : query.where('status', '<>', 'resolved');
+  return (campusId ? query.where('campusId', '=', campusId) : query).execute();
+}
+
+/** The copy is made once a minute, so the newest positions of an open booking are read from its ride. */
+async function listCarTrack(database: Database, incident: IncidentRow): Promise<TimedPosition[]> {
+  const copiedPositions = await listIncidentPositions(database, incident.id, 'car');
+  if (!incident.isRecordingRide || incident.bookingId === null) return copiedPositions;
+
+  const livePositions = await listCarPositions(database, await getBooking(database, incident.bookingId));
+  const positionByTime = new Map(
+    [...copiedPositions, ...livePositions].map((position) => [position.recordedAt.getTime(), position]),
+  );
+  return [...positionByTime.values()].sort((first, second) => first.recordedAt.getTime() - second.recordedAt.getTime());
+}
+
+export async function getIncidentDetails(database: Database, incident: IncidentRow): Promise<IncidentDetails> {
+  const carTrack = await listCarTrack(database, incident);
+  const reporterTrack = await listIncidentPositions(database, incident.id, 'reporter');
+  return {
+    incident,
+    carTrack,
+    reporterTrack,
+    lastPosition: (incident.kind === 'sos' ? reporterTrack : carTrack).at(-1) ?? null,
+    reporter: await findIncidentReporter(database, incident),
+    people: await listIncidentPeople(database, incident.id),
+    timeline: await listTimelineEntries(database, incident.id),
+  };
+}
