@@ -1,3 +1,4 @@
+import { quoteTripEndpoint } from '../bookings/endpoints.ts';
 import { describe, expect, test } from 'vitest';
 import { bookingSchema } from '../bookings/schemas.ts';
 import { endCallEndpoint } from '../calls/endpoints.ts';
@@ -21,6 +22,7 @@ describe.each([
   ['notification kind', notificationSchema.shape.kind, 'unknown'],
   ['stop category', campusSchema.shape.stops.element.shape.category, 'other'],
   ['road kind', campusMapSchema.shape.roads.element.shape.kind, 'minor'],
+  ['road closure error', quoteTripEndpoint.schema.response[200].shape.roadClosureError, null],
   ['fare band', tariffSchema.shape.band, 'unknown'],
   ['discount kind', bookingSchema.shape.discountKind, 'unknown'],
   ['match kind', bookingSchema.shape.matchKind, 'unknown'],

@@ -30,7 +30,7 @@ export const roadClosureErrorSchema = z.enum(['PICKUP_ROAD_CLOSED', 'DROP_OFF_RO
 
 export const quoteResponseSchema = quoteSchema.extend({
   /** The error that a booking for the quoted time would get. The other fields then ignore road closures. */
-  roadClosureError: roadClosureErrorSchema.nullable(),
+  roadClosureError: roadClosureErrorSchema.nullable().catch(null),
 });
 export type QuoteResponse = z.infer<typeof quoteResponseSchema>;
 
