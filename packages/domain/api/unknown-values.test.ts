@@ -1,5 +1,5 @@
-import { quoteTripEndpoint } from '../bookings/endpoints.ts';
 import { describe, expect, test } from 'vitest';
+import { quoteTripEndpoint } from '../bookings/endpoints.ts';
 import { bookingSchema } from '../bookings/schemas.ts';
 import { endCallEndpoint } from '../calls/endpoints.ts';
 import { callSchema } from '../calls/schemas.ts';
