@@ -1,3 +1,4 @@
+import { routineSchema } from '../routines/schemas.ts';
 import { describe, expect, test } from 'vitest';
 import { quoteTripEndpoint } from '../bookings/endpoints.ts';
 import { bookingSchema } from '../bookings/schemas.ts';
@@ -25,6 +26,7 @@ describe.each([
   ['road closure error', quoteTripEndpoint.schema.response[200].shape.roadClosureError, null],
   ['fare band', tariffSchema.shape.band, 'unknown'],
   ['discount kind', bookingSchema.shape.discountKind, 'unknown'],
+  ['routine date status', routineSchema.shape.dates.element.shape.status, 'unknown'],
   ['match kind', bookingSchema.shape.matchKind, 'unknown'],
   ['cancellation reason', bookingSchema.shape.cancellationReason, 'unknown'],
   ['drop-off outcome', bookingSchema.shape.dropOffOutcome, 'unverified'],

@@ -54,6 +54,8 @@ const routineDateStatusSchema = z.enum([
   'conflict',
   /** It was refused or cancelled, and the rider can retry it. */
   'notBooked',
+  /** Its trip cannot be quoted, as when a stop was removed. */
+  'unavailable',
 ]);
 export type RoutineDateStatus = z.infer<typeof routineDateStatusSchema>;
 

@@ -1,4 +1,5 @@
 import { MissedCallBanners } from '@campus-ride/client/calls/missed-call-banners';
+import { AnnouncementBanners } from '@campus-ride/client/announcements/announcement-banners';
 import { DriverSosButton } from '@campus-ride/client/sos/driver-sos-button';
 import { OpenSosBanner } from '@campus-ride/client/sos/open-sos-banner';
 import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
@@ -97,6 +98,7 @@ export function DriveScreen(): ReactElement {
           {panel}
           {!offer && <PostponedCashBanners />}
         </TapGuard>
+        {(step.kind === 'idle' || step.kind === 'offDuty') && <AnnouncementBanners appName="driver" />}
       </MapSheetLayout>
     </WaypointDialogProvider>
   );

@@ -1,3 +1,4 @@
+import { addTestAnnouncement, ANNOUNCEMENT_MESSAGE } from '@campus-ride/test-support/service-calendar';
 import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { DAY_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
@@ -36,6 +37,14 @@ async function endDuty() {
   await pressButton('Yes, go off duty');
   await screen.findByText('You’re off duty');
 }
+
+test("shows the operator's announcement to an idle driver", async () => {
+  const { app } = await renderOnDutyDriver();
+
+  await addTestAnnouncement(app, { audience: 'drivers' });
+
+  expect(await screen.findByText(ANNOUNCEMENT_MESSAGE)).toBeOnTheScreen();
+});
 
 describe('duty', () => {
   test('says why missed offers ended the duty', async () => {

@@ -21,6 +21,7 @@ export const DATE_STATUS_DESCRIPTIONS: Record<RoutineDate['status'], DateStatusD
   tooSoon: { label: 'Too soon to book ahead. Book a ride now instead.', tone: 'warning', action: null },
   conflict: { label: 'Clashes with another of your pickups', tone: 'warning', action: 'Skip' },
   notBooked: { label: 'Not booked', tone: 'warning', action: 'Book' },
+  unavailable: { label: 'This trip can’t be booked. Check its stops.', tone: 'warning', action: null },
   unknown: { label: 'Update the app to see this ride', tone: 'neutral', action: null },
 };
 

@@ -1,3 +1,4 @@
+import { selectPaymentMethod } from '@campus-ride/test-support/native/trip-options-screen';
 import { listRoutinesEndpoint } from '@campus-ride/domain/routines/endpoints';
 import type { RoutineStatus } from '@campus-ride/domain/routines/schemas';
 import { createTestBooking } from '@campus-ride/test-support/bookings';
@@ -223,6 +224,14 @@ describe('the editor', () => {
     await pressButton(/^Save/);
 
     expect(await screen.findByText('Routine saved. Today, 7:30 am stays as it was booked.')).toBeOnTheScreen();
+  });
+
+  test('warns of an empty wallet before saving', async () => {
+    await openEditor();
+
+    await selectPaymentMethod('Wallet');
+
+    expect(screen.getByText('Your wallet balance is too low. Top up, or you’ll pay in cash.')).toBeOnTheScreen();
   });
 
   test('names the ride that a deletion cancels', async () => {

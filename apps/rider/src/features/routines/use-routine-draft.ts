@@ -1,6 +1,6 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
-import type { Routine, RoutineRequest } from '@campus-ride/domain/routines/schemas';
+import { routineRequestSchema, type Routine, type RoutineRequest } from '@campus-ride/domain/routines/schemas';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { STORED_PAYMENT_CHOICE } from '../payments/stored-payment-choice';
@@ -34,6 +34,8 @@ export function useRoutineDraft(routine: Routine | null): RoutineDraft {
   const changedTrip = pickup && dropOff && { campusId, pickup, dropOff };
   const savedTrip = routine && { campusId: routine.campusId, pickup: routine.pickup, dropOff: routine.dropOff };
   const trip = changedTrip ?? savedTrip;
+  // Parsing drops the routine's dates, which a save would otherwise upload.
+  const savedSettings = routine && routineRequestSchema.parse(routine);
 
   function openStopChooser(): void {
     const locationParams = trip && { pickup: createLocationKey(trip.pickup), dropOff: createLocationKey(trip.dropOff) };
@@ -46,7 +48,7 @@ export function useRoutineDraft(routine: Routine | null): RoutineDraft {
   return {
     trip,
     openStopChooser,
-    settings: { ...DEFAULT_SETTINGS, ...paymentChoice, ...routine, ...changedSettings },
+    settings: { ...DEFAULT_SETTINGS, ...paymentChoice, ...savedSettings, ...changedSettings },
     updateSettings: (changes) => setChangedSettings((previous) => ({ ...previous, ...changes })),
     hasChanges: changedTrip !== null || Object.keys(changedSettings).length > 0,
   };

@@ -1,3 +1,4 @@
+import { createUnpaidRide } from '@campus-ride/test-support/debts';
 import { deletePinEndpoint } from '@campus-ride/domain/pins/endpoints';
 import { DAY_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
@@ -126,6 +127,18 @@ describe('booking an occurrence', () => {
     await advanceClock(app, DAY_MS);
 
     expect(await fetchNotifications(rider, 'routineSkipped')).toHaveLength(1);
+  });
+
+  test('notifies a rider at the debt limit that the ride is not booked', async ({ app }) => {
+    const rider = await createTestRider(app);
+    await createUnpaidRide(app, rider);
+    await createUnpaidRide(app, rider);
+
+    await saveTestRoutine(app, rider);
+
+    expect(await fetchNotifications(rider, 'routineSkipped')).toMatchObject([
+      { body: 'Pay what you owe for earlier rides, then book this date from the routine.' },
+    ]);
   });
 
   test('continues after its pin is deleted', async ({ app }) => {

@@ -1,3 +1,5 @@
+import { listRoutinesEndpoint } from '@campus-ride/domain/routines/endpoints';
+import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import { createTestBooking } from '@campus-ride/test-support/bookings';
 import { advanceClockTo, TUESDAY_RIDE_AT, WEDNESDAY_RIDE_AT } from '@campus-ride/test-support/routine-occurrences';
 import { saveTestRoutine, setTestRoutineStatus, skipTestRide } from '@campus-ride/test-support/routines';
@@ -51,6 +53,16 @@ describe("a routine's dates", () => {
     const routine = await saveTestRoutine(app, rider);
 
     expect(routine.dates).toContainEqual({ rideAt: WEDNESDAY_RIDE_AT, status: 'conflict' });
+  });
+
+  test('show that a removed stop makes the trip unavailable', async ({ app }) => {
+    const rider = await createTestRider(app);
+    await saveTestRoutine(app, rider);
+
+    await importTestCampus(app, { removedStopName: 'Main Library' });
+
+    const [routine] = await rider.api.request(listRoutinesEndpoint, {});
+    expect(routine?.dates).toContainEqual({ rideAt: WEDNESDAY_RIDE_AT, status: 'unavailable' });
   });
 
   test('keep a dispatched ride after a pause', async ({ app }) => {

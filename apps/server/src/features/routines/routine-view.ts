@@ -20,6 +20,10 @@ import { getRiderSchedule, listRoutineDates, type RiderSchedule } from './routin
 
 const RIDE_STATUSES: RoutineDate['status'][] = ['planned', 'booked', 'dispatched'];
 
+function markUnavailable(date: RoutineDate): RoutineDate {
+  return date.status === 'planned' || date.status === 'notBooked' ? { ...date, status: 'unavailable' } : date;
+}
+
 async function getBookedPayment(database: Database, routine: RoutineRow, bookingId: string): Promise<RoutinePayment> {
   const { charge } = await getBookingView(database, { bookingId, userId: routine.riderId });
   const { paymentMethod, amountDuePesewas } = charge;
@@ -49,7 +53,8 @@ async function buildRoutineView(
 ): Promise<Routine> {
   const { database, clock } = context;
   const { pickup, dropOff, tariff } = await quoteStoredTrip(context, { campus, userId: routine.riderId }, routine);
-  const dates = await listRoutineDates(database, routine, schedule);
+  const scheduledDates = await listRoutineDates(database, routine, schedule);
+  const dates = tariff ? scheduledDates : scheduledDates.map(markUnavailable);
   const nextRideAt = dates.find(({ status }) => RIDE_STATUSES.includes(status))?.rideAt ?? null;
 
   // A dispatched booking can have the routine's earlier settings, and its own screen shows how it is paid.
