@@ -44,7 +44,7 @@ test('acceptance 3: one shared seat for 5 km, 3 hours ahead, is quoted at 13', a
   await openTripOptions(await startTestApp(), { dropOff: 'Livestock Farm' });
 
   await enterPickupTime('2027-01-11T12:41');
-  await pressButton('Set pickup time');
+  await pressButton('Set time');
 
   expect(await findBookButton('GH₵13')).toBeEnabled();
   expect(screen.getByText('5.0 km · Long trip')).toBeOnTheScreen();

@@ -94,7 +94,7 @@ test.describe('in Los Angeles time', () => {
 
     await page.getByRole('radio', { name: 'Tomorrow' }).click();
     await page.getByLabel('Exact time', { exact: true }).fill('00:30');
-    await page.getByRole('button', { name: 'Set pickup time' }).click();
+    await page.getByRole('button', { name: 'Set time' }).click();
     await page.getByRole('button', { name: 'Book · GH₵8' }).click();
     await page.getByRole('heading', { name: 'Tomorrow, 12:30 am' }).waitFor();
 

@@ -17,6 +17,8 @@ export async function startBackdatedApi(context: AppContext) {
 /** Shortens the wait for the next minute's scan, and makes the processes' scans overlap. */
 export function startFrequentRoutineScans({ jobQueue, logger }: AppContext) {
   setInterval(() => {
-    jobQueue.send('enqueue-due-routines').catch((error: unknown) => logger.error({ err: error }, 'routine scan failed'));
+    jobQueue
+      .send('enqueue-due-routines')
+      .catch((error: unknown) => logger.error({ err: error }, 'routine scan failed'));
   }, ROUTINE_SCAN_INTERVAL_MS);
 }

@@ -73,6 +73,6 @@ test('options-schedule-full', async ({ app, page }) => {
 test('options-schedule-too-soon', async ({ app, page }) => {
   await openBookAhead(app, page);
   await page.getByRole('radio', { name: '10:00 am, Too soon' }).click();
-  await expect(page.getByRole('button', { name: 'Set pickup time' })).toBeDisabled();
+  await expect(page.getByRole('button', { name: 'Set time' })).toBeDisabled();
   await captureScreen(page, 'options-schedule-too-soon');
 });

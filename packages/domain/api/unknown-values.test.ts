@@ -1,4 +1,3 @@
-import { routineSchema } from '../routines/schemas.ts';
 import { describe, expect, test } from 'vitest';
 import { quoteTripEndpoint } from '../bookings/endpoints.ts';
 import { bookingSchema } from '../bookings/schemas.ts';
@@ -12,6 +11,7 @@ import { notificationSchema } from '../notifications/schemas.ts';
 import { pinSchema } from '../pins/schemas.ts';
 import { profileSchema } from '../profile/schemas.ts';
 import { rideCheckSchema } from '../ride-checks/schemas.ts';
+import { routineSchema } from '../routines/schemas.ts';
 import { sosEventSchema } from '../sos/schemas.ts';
 import { userServerMessageSchema } from '../user-socket/socket-messages.ts';
 import { walletTransactionSchema } from '../wallet/schemas.ts';

@@ -18,6 +18,8 @@ interface ModalSheetProps {
   onClose: () => void;
   /** Set to false when `footer` has its own dismiss action. */
   hasCloseButton?: boolean;
+  /** For content whose height changes, which would otherwise move the controls under a finger. */
+  isFullHeight?: boolean;
   footer?: ReactNode;
   children?: ReactNode;
 }
@@ -28,6 +30,7 @@ export function ModalSheet({
   message,
   onClose,
   hasCloseButton = true,
+  isFullHeight = false,
   footer,
   children,
 }: ModalSheetProps): ReactElement {
@@ -45,6 +48,7 @@ export function ModalSheet({
         style={[
           styles.sheet,
           surfaceStyle,
+          isFullHeight && styles.fullHeight,
           isWide ? styles.dialog : { marginTop: insets.top + spacing.xxl, paddingBottom: insets.bottom },
         ]}
       >
@@ -76,6 +80,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
+  fullHeight: { flexGrow: 1, maxHeight: 820 },
   dialog: { maxWidth: 440, marginVertical: spacing.xxl, borderRadius: radius.sheet },
   header: {
     flexDirection: 'row',

@@ -5,6 +5,8 @@ import { useTheme } from '../../theme/use-theme';
 import { Touchable } from '../buttons/touchable';
 import { Text } from '../text/text';
 
+const MAX_EQUAL_SEGMENT_COUNT = 3;
+
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
@@ -17,8 +19,8 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
-  // Enlarged labels fit in one row only if each segment's width follows its label.
-  const flexBasis = useWindowDimensions().fontScale > 1 ? 'auto' : 0;
+  // Enlarged or numerous labels fit in one row only if each segment's width follows its label.
+  const flexBasis = useWindowDimensions().fontScale > 1 || options.length > MAX_EQUAL_SEGMENT_COUNT ? 'auto' : 0;
   const selectedStyle = { backgroundColor: colors.surfaceElevated, boxShadow: shadow.raised };
 
   return (

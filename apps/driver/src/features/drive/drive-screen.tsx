@@ -1,5 +1,5 @@
-import { MissedCallBanners } from '@campus-ride/client/calls/missed-call-banners';
 import { AnnouncementBanners } from '@campus-ride/client/announcements/announcement-banners';
+import { MissedCallBanners } from '@campus-ride/client/calls/missed-call-banners';
 import { DriverSosButton } from '@campus-ride/client/sos/driver-sos-button';
 import { OpenSosBanner } from '@campus-ride/client/sos/open-sos-banner';
 import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';

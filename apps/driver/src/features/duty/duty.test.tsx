@@ -1,4 +1,3 @@
-import { addTestAnnouncement, ANNOUNCEMENT_MESSAGE } from '@campus-ride/test-support/service-calendar';
 import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { DAY_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
@@ -10,6 +9,7 @@ import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/in
 import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { missTestOffers } from '@campus-ride/test-support/offers';
+import { addTestAnnouncement, ANNOUNCEMENT_MESSAGE } from '@campus-ride/test-support/service-calendar';
 import { signOutTestUser } from '@campus-ride/test-support/sign-in';
 import { createTestRider, signInTestUser } from '@campus-ride/test-support/users';
 import { cleanup, screen, waitFor } from '@testing-library/react-native';

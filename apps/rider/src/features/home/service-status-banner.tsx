@@ -32,7 +32,7 @@ export function ServiceStatusBanner({ hasNoDrivers }: { hasNoDrivers: boolean })
         tone="warning"
         icon={closure ? CalendarOff : Moon}
         title={formatOpeningTime(opensAt, now)}
-        message={closure?.message ?? `We’re closed now.${canBookAhead ? ' You can book ahead.' : ''}`}
+        message={closure?.message ?? (canBookAhead ? 'Closed now. You can book ahead.' : 'Closed now.')}
         onPress={canBookAhead ? openBookAhead : undefined}
       />
     );

@@ -1,4 +1,3 @@
-import { selectPaymentMethod } from '@campus-ride/test-support/native/trip-options-screen';
 import { listRoutinesEndpoint } from '@campus-ride/domain/routines/endpoints';
 import type { RoutineStatus } from '@campus-ride/domain/routines/schemas';
 import { createTestBooking } from '@campus-ride/test-support/bookings';
@@ -7,6 +6,7 @@ import { pickDateTime } from '@campus-ride/test-support/native/date-time-picker'
 import { pressButton, pressControl } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
+import { selectPaymentMethod } from '@campus-ride/test-support/native/trip-options-screen';
 import { chooseLocation } from '@campus-ride/test-support/native/trip-plan-screens';
 import { advanceClockTo, fetchPickupTimes, TUESDAY_RIDE_AT } from '@campus-ride/test-support/routine-occurrences';
 import { saveTestRoutine, setTestRoutineStatus } from '@campus-ride/test-support/routines';

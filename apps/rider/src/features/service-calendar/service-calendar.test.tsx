@@ -72,7 +72,7 @@ test('Trip options books for the opening time while the service is closed', asyn
 
 test('Trip options offers the nearest free time when the chosen one fills first', async () => {
   await openLaterSheet();
-  await pressButton('Set pickup time');
+  await pressButton('Set time');
   await fillTestSlots(app, '2027-01-11T10:30:00Z');
   await pressButton('Book · GH₵8');
 
@@ -106,7 +106,7 @@ describe('the book-ahead sheet', () => {
     await selectRadio('Wed 13 Jan');
     await pressControl('tab', 'Evening');
     await selectRadio(/^6:15 pm/);
-    await pressButton('Set pickup time');
+    await pressButton('Set time');
 
     expect(screen.getByLabelText('Pickup time: Wed 13 Jan, 6:15 pm')).toBeOnTheScreen();
   });

@@ -8,8 +8,9 @@ import { ButtonRow } from '@campus-ride/ui/components/buttons/button-row';
 import { DateTimeField } from '@campus-ride/ui/components/inputs/date-time-field';
 import { Text } from '@campus-ride/ui/components/text/text';
 import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
+import { spacing } from '@campus-ride/ui/theme/tokens';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatLeadTime } from '../bookings/format-lead-time';
 import { usePickupAvailability } from '../service-calendar/queries';
 import { suggestPickupTime } from '../service-calendar/suggest-pickup-time';
@@ -45,13 +46,14 @@ export function PickupTimeSheet({ draft, tariff, isBookingAhead, onClose }: Pick
   return (
     <ModalSheet
       title="Book ahead"
+      isFullHeight
       onClose={isBookingAhead ? (): void => confirmPickupTime(value) : onClose}
       footer={
         <>
           {refusal && <PickupTimeBanner draft={{ ...draft, scheduledFor: value }} refusal={refusal} />}
           <ButtonRow>
             <Button label="Ride now" variant="secondary" onPress={() => confirmPickupTime(null)} />
-            <Button label="Set pickup time" isDisabled={refusal !== null} onPress={() => confirmPickupTime(value)} />
+            <Button label="Set time" isDisabled={refusal !== null} onPress={() => confirmPickupTime(value)} />
           </ButtonRow>
         </>
       }
@@ -64,7 +66,7 @@ export function PickupTimeSheet({ draft, tariff, isBookingAhead, onClose }: Pick
         tariff={tariff}
         onChange={setPickupTime}
       />
-      <View>
+      <View style={styles.exactTime}>
         <DateTimeField label="Exact time" mode="time" value={value} onChange={setPickupTime} />
         <Text variant="caption" color="textSecondary">
           Ghana time. {describeDiscount(tariff)}
@@ -78,3 +80,7 @@ function describeDiscount({ discountedPesewas, sharedSoloPesewas, advanceDiscoun
   if (discountedPesewas >= sharedSoloPesewas) return null;
   return `Book ${formatLeadTime(advanceDiscountMinutes)} ahead and one shared seat costs ${formatCedis(discountedPesewas)}.`;
 }
+
+const styles = StyleSheet.create({
+  exactTime: { gap: spacing.sm },
+});

@@ -216,7 +216,7 @@ describe('booking', () => {
     await createTestBooking(app, rider, { scheduledFor: '2027-01-11T12:00:00.000Z' });
     await openTripOptions(app, { rider });
     await enterPickupTime('2027-01-11T12:05');
-    await pressButton('Set pickup time');
+    await pressButton('Set time');
     await pressButton('Book · GH₵7');
     await screen.findByText(/another pickup within 15 minutes/);
 
@@ -260,7 +260,7 @@ describe('booking', () => {
     await openTripOptions(app, { rider });
 
     await enterPickupTime('2027-01-18T00:30', 'America/Los_Angeles');
-    await pressButton('Set pickup time');
+    await pressButton('Set time');
     await pressButton('Book · GH₵8');
     await screen.findByRole('heading', { name: 'Tomorrow, 12:30 am' });
 
@@ -293,7 +293,7 @@ describe('road closures', () => {
     await findBookButton('GH₵8');
 
     await enterPickupTime('2027-01-11T11:00');
-    await pressButton('Set pickup time');
+    await pressButton('Set time');
 
     expect(await findBookButton('GH₵15')).toBeEnabled();
   });

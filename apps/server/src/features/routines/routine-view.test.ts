@@ -1,6 +1,6 @@
 import { listRoutinesEndpoint } from '@campus-ride/domain/routines/endpoints';
-import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import { createTestBooking } from '@campus-ride/test-support/bookings';
+import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import { advanceClockTo, TUESDAY_RIDE_AT, WEDNESDAY_RIDE_AT } from '@campus-ride/test-support/routine-occurrences';
 import { saveTestRoutine, setTestRoutineStatus, skipTestRide } from '@campus-ride/test-support/routines';
 import { test } from '@campus-ride/test-support/server-test';
