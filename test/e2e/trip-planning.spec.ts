@@ -24,7 +24,7 @@ test.describe('a trip to a saved pin', () => {
   });
 
   test('has only opaque keys in its URL', async ({ page }) => {
-    await expect(page).toHaveURL(/\/options\?pickup=[\da-f-]{36}&dropOff=[\da-f-]{36}$/);
+    await expect(page).toHaveURL(/\/options\?pickup=[\da-f-]{36}&dropOff=[\da-f-]{36}&draftId=[\da-f-]{36}$/);
   });
 });
 

@@ -1,13 +1,10 @@
+import { HOUR_MS } from '@campus-ride/domain/time/durations';
+import { createTestGroup, declineTestInvite } from '@campus-ride/test-support/groups';
 import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
-import { createTestBooking } from '@campus-ride/test-support/bookings';
+import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
-import {
-  openRiderApp,
-  setBrowserPosition,
-  SMALL_VIEWPORT,
-  WIDE_VIEWPORT,
-} from '@campus-ride/test-support/browser/open-app';
+import { openRiderApp, setBrowserPosition, SMALL_VIEWPORT, WIDE_VIEWPORT } from '@campus-ride/test-support/browser/open-app';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { acceptTestOffer, createTestDriver, createTestFix } from '@campus-ride/test-support/drivers';
 import { saveTestRoutine } from '@campus-ride/test-support/routines';
@@ -72,6 +69,26 @@ test('home-active-ride', async ({ app, page }) => {
   await expect(page.getByText('Kwame is on the way')).toBeVisible();
   await captureScreen(page, 'home-active-ride');
 });
+
+for (const [id, path, viewport] of [
+  ['home-needs-action', '/'],
+  ['small-home-needs-action', '/', SMALL_VIEWPORT],
+  ['bookings-needs-action', '/rides'],
+] as const) {
+  test(id, async ({ app, page }) => {
+    if (viewport) await page.setViewportSize(viewport);
+    const rider = await createTestRider(app);
+    await completeTestRide(app, await createTestBooking(app, rider));
+    const { yaw } = await createTestGroup(app, rider, { dropOff: 'Engineering', leadTimeMs: 3 * HOUR_MS });
+    await declineTestInvite(yaw);
+    const organiser = await createTestRider(app, { name: 'Abena Osei' });
+    await createTestGroup(app, organiser, { scheduledFor: '2027-01-12T07:30:00.000Z', inviteeIds: [rider.id] });
+    await createNearbyCars(app);
+    await openRiderApp(page, rider, path);
+    for (const text of ['Your share is now', 'Abena invited you', 'Pay GH₵8 in cash']) await page.getByText(text).waitFor();
+    await captureScreen(page, id);
+  });
+}
 
 test('home-no-drivers', async ({ app, page }) => {
   await setBrowserPosition(page, SAMPLE_POSITIONS.nearUnityHall);

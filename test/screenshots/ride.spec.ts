@@ -1,3 +1,5 @@
+import { endTestCall, startTestCall } from '@campus-ride/test-support/safety';
+import { reportFirstSms } from '@campus-ride/test-support/sms-reports';
 import { cancelAssignmentEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
@@ -7,14 +9,7 @@ import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
 import { openRiderApp, SMALL_VIEWPORT, WIDE_VIEWPORT } from '@campus-ride/test-support/browser/open-app';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import {
-  acceptTestOffer,
-  arriveAtTestPickup,
-  createTestDriver,
-  pickUpTestRider,
-  reportTestPosition,
-  startTestTrip,
-} from '@campus-ride/test-support/drivers';
+import { acceptTestOffer, arriveAtTestPickup, createTestDriver, pickUpTestRider, reportTestPosition, startTestTrip } from '@campus-ride/test-support/drivers';
 import { createMatchedRide, createPooledRide, createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
 import type { TestUser } from '@campus-ride/test-support/users';
 import { expect, type Page } from '@playwright/test';
@@ -130,4 +125,25 @@ test('ride-cancelled', async ({ app, page }) => {
   await cancelTestBooking(ride.rider, ride.booking);
   await openRide(app, page, ride, 'Ride cancelled');
   await captureScreen(page, 'ride-cancelled');
+});
+
+test('ride-guest-sms-failed', async ({ app, page }) => {
+  const guest = { name: 'Kofi Boateng', phone: '+233201112222' };
+  const ride = await createMatchedRide(app, { guest });
+  await reportFirstSms(app, guest.phone, 'failed');
+  await openRide(app, page, ride, 'Kwame arrives in');
+  await captureScreen(page, 'ride-guest-sms-failed');
+});
+
+test('ride-cash-expected', async ({ app, page }) => {
+  await openRide(app, page, await createMatchedRide(app, { isShared: false, paymentMethod: 'wallet' }), 'Kwame arrives in');
+  await captureScreen(page, 'ride-cash-expected');
+});
+
+test('ride-missed-call', async ({ app, page }) => {
+  const ride = await createMatchedRide(app);
+  await endTestCall(ride.driver, await startTestCall(ride.driver, ride.booking), 'hungUp');
+  await openRide(app, page, ride, 'Kwame arrives in');
+  await page.getByText('Missed call').waitFor();
+  await captureScreen(page, 'ride-missed-call');
 });

@@ -68,3 +68,17 @@ test('pin-label', async ({ app, page }) => {
   await page.getByRole('textbox', { name: 'Label' }).fill('Linda’s hostel');
   await captureScreen(page, 'pin-label');
 });
+
+test('pin-too-close', async ({ app, page }) => {
+  await openStopChooser(app, page);
+  await page.getByRole('button', { name: 'Drop pin' }).click();
+  await page.getByText('The pin is too close to your pickup.').waitFor();
+  await captureScreen(page, 'pin-too-close');
+});
+
+test('pin-no-map', async ({ app, page }) => {
+  await page.route('**/api/campuses/*/map?*', (route) => route.abort());
+  await openPinMode(app, page);
+  await page.getByText('The pin can’t be moved without the map').waitFor();
+  await captureScreen(page, 'pin-no-map');
+});

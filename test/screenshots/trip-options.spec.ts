@@ -1,4 +1,5 @@
-import { getTestStop } from '@campus-ride/test-support/bookings';
+import { HOUR_MS } from '@campus-ride/domain/time/durations';
+import { createTestBooking, getTestStop } from '@campus-ride/test-support/bookings';
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
 import { openRiderApp, SMALL_VIEWPORT, WIDE_VIEWPORT } from '@campus-ride/test-support/browser/open-app';
@@ -10,13 +11,14 @@ import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
 import { expect, type Page } from '@playwright/test';
 
-async function openTripOptions(app: TestApp, page: Page, { dropOff = 'Main Library', balancePesewas = 2000 } = {}) {
+async function openTripOptions(app: TestApp, page: Page, { dropOff = 'Main Library', balancePesewas = 2000, hasPass = false } = {}) {
   const rider = await createTestRider(app);
   await creditTestWallet(app, rider, balancePesewas);
-  await grantTestPass(app, rider, { rideCount: 10 });
+  if (hasPass) await grantTestPass(app, rider, { rideCount: 10 });
   await createTestDriver(app, { position: await getTestStop(app, 'School of Arts') });
   await openRiderApp(page, rider, await buildOptionsPath(app, { dropOff }));
   await expect(page.getByRole('radio', { name: /^Shared.*Arrive/ })).toBeVisible();
+  return rider;
 }
 
 async function selectPaymentMethod(page: Page, name: RegExp) {
@@ -54,7 +56,7 @@ test('options-own-car-cheaper', async ({ app, page }) => {
 });
 
 test('options-payment', async ({ app, page }) => {
-  await openTripOptions(app, page);
+  await openTripOptions(app, page, { hasPass: true });
   await page.getByRole('button', { name: /^Payment:/ }).click();
   await expect(page.getByRole('dialog', { name: 'Pay with' })).toBeVisible();
   await captureScreen(page, 'options-payment');
@@ -67,8 +69,16 @@ test('options-low-balance', async ({ app, page }) => {
   await captureScreen(page, 'options-low-balance');
 });
 
+test('options-displaced-ride', async ({ app, page }) => {
+  const rider = await openTripOptions(app, page);
+  await createTestBooking(app, rider, { dropOff: 'Engineering', isShared: false, paymentMethod: 'wallet', leadTimeMs: HOUR_MS });
+  await selectPaymentMethod(page, /^Wallet/);
+  await expect(page.getByText('Another ride needs this money')).toBeVisible();
+  await captureScreen(page, 'options-displaced-ride');
+});
+
 test('options-pass', async ({ app, page }) => {
-  await openTripOptions(app, page);
+  await openTripOptions(app, page, { hasPass: true });
   await page.getByRole('button', { name: 'Add a seat' }).click();
   await selectPaymentMethod(page, /^Pass/);
   await page.getByRole('button', { name: 'Done' }).click();

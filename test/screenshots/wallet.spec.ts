@@ -1,4 +1,3 @@
-import { createPaymentEndpoint } from '@campus-ride/domain/payments/endpoints';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
@@ -6,22 +5,14 @@ import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
 import { openRiderApp, SMALL_VIEWPORT, WIDE_VIEWPORT } from '@campus-ride/test-support/browser/open-app';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import {
-  completePaymentPage,
-  createTestTopUp,
-  FAKE_PAYER_PHONES,
-  submitPaymentDetails,
-} from '@campus-ride/test-support/payments';
+import { completePaymentPage, createTestPassPayment, createTestTopUp, FAKE_PAYER_PHONES, submitPaymentDetails } from '@campus-ride/test-support/payments';
 import { createTestRider } from '@campus-ride/test-support/users';
-import { buildTestPassPurchase, creditTestWallet } from '@campus-ride/test-support/wallet';
+import { creditTestWallet } from '@campus-ride/test-support/wallet';
 import type { Page } from '@playwright/test';
 
 async function openWalletWithActivity(app: TestApp, page: Page) {
   const rider = await createTestRider(app);
-  const purchase = await buildTestPassPurchase(app, 'bundle-10');
-  const payment = await rider.api.request(createPaymentEndpoint, {
-    body: { ...purchase, purpose: 'pass', returnTarget: 'web' },
-  });
+  const payment = await createTestPassPayment(app, rider, 'bundle-10');
   await completePaymentPage(app, payment.pageUrl);
   for (let rideCount = 0; rideCount < 3; rideCount++) {
     await completeTestRide(app, await createTestBooking(app, rider, { paymentMethod: 'pass' }));
@@ -92,6 +83,32 @@ for (const { id, phone, heading } of [
     await captureScreen(page, id);
   });
 }
+
+test('top-up-awaiting-code', async ({ app, page }) => {
+  const rider = await createTestRider(app);
+  const payment = await createTestTopUp(rider, 5000, 'web');
+  await submitPaymentDetails(payment.pageUrl, { network: 'telecel' });
+  await openRiderApp(page, rider, payment.returnUrl);
+  await page.getByText('Your balance').waitFor();
+  await captureScreen(page, 'top-up-awaiting-code');
+});
+
+test('wallet-payment-failed', async ({ app, page }) => {
+  const rider = await createTestRider(app);
+  await completePaymentPage(app, (await createTestPassPayment(app, rider, 'pass-7')).pageUrl);
+  await completePaymentPage(app, (await createTestTopUp(rider, 5000)).pageUrl, { phone: FAKE_PAYER_PHONES.declined });
+  await openRiderApp(page, rider, '/wallet');
+  for (const text of ['Top-up failed', '7 days left', 'Paid GH₵90']) await page.getByText(text).waitFor();
+  await captureScreen(page, 'wallet-payment-failed');
+});
+
+test('pass-store-pending', async ({ app, page }) => {
+  const rider = await createTestRider(app);
+  await submitPaymentDetails((await createTestPassPayment(app, rider, 'bundle-10')).pageUrl);
+  await openRiderApp(page, rider, '/passes');
+  await page.getByText('10-ride bundle pending').waitFor();
+  await captureScreen(page, 'pass-store-pending');
+});
 
 test('pass-store', async ({ app, page }) => {
   await openWithBalance(app, page, '/passes');
