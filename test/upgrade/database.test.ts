@@ -90,6 +90,13 @@ describe('after the upgrade', () => {
     expect(routines).toMatchObject([{ nextRideAt: '2027-01-22T07:30:00.000Z' }]);
   });
 
+  test('a notification that said "Today" or "Tomorrow" names that date', async () => {
+    const notifications = await app.context.database.selectFrom('notifications').select('title').execute();
+
+    expect(notifications).toContainEqual({ title: 'Routine ride booked: Mon 11 Jan, 10:15 am' });
+    expect(notifications).toContainEqual({ title: 'Routine ride booked: Tue 12 Jan, 10:15 am' });
+  });
+
   test('a shared tracking link still opens', async () => {
     expect(await fetchPageHtml(app.url + RELEASE.trackingPath)).toContain('Main Library');
   });

@@ -208,4 +208,14 @@ describe('a missed call', () => {
 
     expect(await screen.findByText('Ringing…')).toBeOnTheScreen();
   });
+
+  test('is shown to the driver', async () => {
+    const app = await startTestApp();
+    const { rider, driver, booking } = await createMatchedRide(app);
+    await endTestCall(rider, await startTestCall(rider, booking), 'hungUp');
+
+    await renderDriverApp(app, { user: driver });
+
+    expect(await screen.findByText('From Ama, your rider')).toBeOnTheScreen();
+  });
 });

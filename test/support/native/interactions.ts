@@ -1,3 +1,4 @@
+import { GUARD_DURATION_MS } from '@campus-ride/ui/components/buttons/tap-guard';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 import { waitUntilAppIdle } from './app-activity';
@@ -29,6 +30,11 @@ export async function advanceAppTime(durationMs: number) {
     await act(() => jest.advanceTimersByTimeAsync(Math.min(TIME_STEP_MS, endTimeMs - Date.now())));
     await waitUntilAppIdle();
   }
+}
+
+/** Afterwards, a control that has just appeared is disabled only if its screen disables it. */
+export function waitForTapGuard() {
+  return advanceAppTime(GUARD_DURATION_MS);
 }
 
 export async function setAppState(state: AppStateStatus) {

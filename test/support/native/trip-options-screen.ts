@@ -4,7 +4,7 @@ import { buildOptionsPath } from '../trip-options.ts';
 import { createTestRider, type TestUser } from '../users.ts';
 import { pickDateTime } from './date-time-picker';
 import type { FakeDevice } from './fake-device';
-import { enterText, pressButton, pressControl } from './interactions';
+import { enterText, pressButton, pressControl, waitForTapGuard } from './interactions';
 import { renderRiderApp } from './render-rider-app';
 
 export async function openTripOptions(
@@ -43,6 +43,8 @@ export async function enterGuest(name: string, phone: string) {
   await enterText('Their mobile number', phone);
 }
 
-export function findBookButton(amount: string) {
-  return screen.findByRole('button', { name: `Book · ${amount}` });
+export async function findBookButton(amount: string) {
+  const button = await screen.findByRole('button', { name: `Book · ${amount}` });
+  await waitForTapGuard();
+  return button;
 }

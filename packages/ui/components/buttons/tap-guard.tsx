@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 /** Longer than a double tap, and shorter than the time that it takes to read a new control. */
-const GUARD_DURATION_MS = 500;
+export const GUARD_DURATION_MS = 500;
 
 const IsGuardedContext = createContext(false);
 

@@ -1,3 +1,4 @@
+import { TapGuard } from '../buttons/tap-guard';
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -44,7 +45,7 @@ export function ActionBanner({
   );
 
   return (
-    <LiveRegion announcement={title} style={[styles.banner, { backgroundColor: colors[background] }]}>
+    <TapGuard><LiveRegion announcement={title} style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Touchable accessibilityLabel={`${title}, ${message}, ${actionLabel}`} onPress={onPress} style={styles.content}>
         {!isTextLarge && <Icon icon={icon} color={foreground} />}
         <View style={styles.text}>
@@ -61,7 +62,7 @@ export function ActionBanner({
       {onDismiss && (
         <IconButton icon={X} color={foreground} accessibilityLabel={`Dismiss: ${title}`} onPress={onDismiss} />
       )}
-    </LiveRegion>
+    </LiveRegion></TapGuard>
   );
 }
 

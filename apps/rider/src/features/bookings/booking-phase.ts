@@ -26,7 +26,7 @@ export function getBookingPhase(booking: Booking): BookingPhase {
 }
 
 /** The trip was ended with the rider aboard, as after a breakdown. */
-export function hasEndedEarly({ status, pickedUpAt }: Booking): boolean {
+export function isAbortedTrip({ status, pickedUpAt }: Booking): boolean {
   return status === 'cancelled' && pickedUpAt !== null;
 }
 

@@ -1,8 +1,14 @@
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
-import { hasEndedEarly } from './booking-phase';
+import { isAbortedTrip } from './booking-phase';
 import { formatChargeMethod, formatPhase } from './format-booking';
+
+const UNSETTLED_CHARGE_TEXTS: Partial<Record<Booking['charge']['status'], string>> = {
+  cashDue: 'Cash due',
+  unpaid: 'Not paid',
+  waived: 'Waived',
+};
 
 /** When the trip of an ended booking finished, or when its pickup was to be if nobody boarded. */
 export function formatRideTime({ pickedUpAt, endedAt, scheduledFor, createdAt }: Booking, now: Date): string {
@@ -10,15 +16,22 @@ export function formatRideTime({ pickedUpAt, endedAt, scheduledFor, createdAt }:
   return formatDayAndTime(tripEndedAt ?? scheduledFor ?? createdAt, now);
 }
 
+function formatRefund({ isRefunded, refundedPesewas, isBundleRideRestored }: Booking['charge']): string | null {
+  if (refundedPesewas === 0) return isBundleRideRestored ? 'Ride returned' : null;
+  return isRefunded ? 'Refunded' : `${formatCedis(refundedPesewas)} refunded`;
+}
+
 /** How an ended booking ended, or for a completed one what became of its fare. */
 export function formatOutcome(booking: Booking): string {
-  if (hasEndedEarly(booking)) return 'Ended early · No charge';
-  if (booking.status !== 'completed') return formatPhase(booking);
+  const { status, charge, dropOffOutcome } = booking;
+  if (isAbortedTrip(booking)) return 'Ended early · No charge';
+  if (status !== 'completed') return formatPhase(booking);
 
-  const { status, amountDuePesewas, isRefunded } = booking.charge;
-  const method = status === 'cashDue' ? 'Cash due' : formatChargeMethod(booking);
-  const isEarly = booking.dropOffOutcome === 'early';
-  return [isEarly && 'Ended early', formatCedis(amountDuePesewas), method, isRefunded && 'Refunded']
-    .filter(Boolean)
-    .join(' · ');
+  const parts = [
+    dropOffOutcome === 'early' && 'Ended early',
+    formatCedis(charge.amountDuePesewas),
+    UNSETTLED_CHARGE_TEXTS[charge.status] ?? formatChargeMethod(booking),
+    formatRefund(charge),
+  ];
+  return parts.filter(Boolean).join(' · ');
 }

@@ -5,7 +5,7 @@ import { isErasedLocation } from '@campus-ride/domain/campuses/erased-location';
 import type { Href } from 'expo-router';
 import type { TripParams } from '../trip-plan/trip-params';
 import { useCreateTripParams } from '../trip-plan/use-create-trip-params';
-import { hasEndedEarly } from './booking-phase';
+import { isAbortedTrip } from './booking-phase';
 
 /**
  * Returns a function, for event handlers, that creates the address at which an ended booking is booked again. Returns
@@ -21,7 +21,7 @@ export function useCreateRebookingHref(booking: Booking): ((extraParams?: TripPa
   return (extraParams) => {
     const params = { ...createTripParams(booking), ...extraParams };
     // The rider is no longer at the pickup, so the stop chooser asks for one and suggests the nearest.
-    if (hasEndedEarly(booking)) return { pathname: '/plan', params: { ...params, pickup: undefined } };
+    if (isAbortedTrip(booking)) return { pathname: '/plan', params: { ...params, pickup: undefined } };
 
     const pickupAt = scheduledFor && serverClock.now() < new Date(scheduledFor) ? scheduledFor : undefined;
     return { pathname: '/options', params: { ...params, pickupAt } };

@@ -61,6 +61,16 @@ describe('organiser', () => {
     expect(await screen.findByText('Waiting for Esi')).toBeOnTheScreen();
   });
 
+  test('cannot confirm the new share with a second tap on Stop waiting', async () => {
+    const { organiser, path } = await arrangeGroup();
+    await renderRiderApp(app, { user: organiser, path });
+    await pressButton('Go without Esi and Yaw');
+
+    await pressButton('Stop waiting');
+
+    expect(await screen.findByRole('button', { name: 'Confirm GH₵8' })).toBeDisabled();
+  });
+
   test('is told that they ride alone after every invitee declines', async () => {
     const { organiser, esi, yaw, path } = await arrangeGroup({ leadTimeMs: HOUR_MS });
     await Promise.all([declineTestInvite(esi), declineTestInvite(yaw)]);

@@ -1,3 +1,4 @@
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
@@ -24,7 +25,7 @@ export function OrganiserActions({ booking, group }: OrganiserActionsProps): Rea
       {group.requote && (
         <>
           <DeadlineNote action="To keep this ride, confirm" deadlineAt={group.requote.deadlineAt} />
-          <ConfirmRequoteButton booking={booking} />
+          <TapGuard resetKey={String(booking.charge.sharePesewas)}><ConfirmRequoteButton booking={booking} /></TapGuard>
         </>
       )}
       {!group.requote && awaitedMembers.length > 0 && (

@@ -1,3 +1,4 @@
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
@@ -58,11 +59,11 @@ export function PendingInviteScreen({ invite }: { invite: GroupInvite }): ReactE
           {acceptMutation.error && <Banner tone="danger" title={getErrorMessage(acceptMutation.error)} />}
           <DisplacedChargesBanner charges={acceptMutation.isIdle ? displacedCharges : []} />
           <DeadlineNote action="Answer" deadlineAt={invite.group.inviteDeadlineAt} />
-          <Button
+          <TapGuard resetKey={String(invite.sharePesewas)}><Button
             label={`Accept · ${formatCedis(amountDuePesewas)}`}
             isLoading={acceptMutation.isPending}
             onPress={() => acceptMutation.mutate(choice)}
-          />
+          /></TapGuard>
           <DeclineInviteButton inviteId={invite.id} action="decline" />
         </>
       }

@@ -62,6 +62,14 @@ test('shows a pending purchase instead of its product', async () => {
   expect(screen.queryByRole('button', { name: /^7-day pass,/ })).toBeNull();
 });
 
+test('ignores a second tap on a product that lands on Pay', async () => {
+  await openPassStore();
+
+  await pressButton(/^10-ride bundle/);
+
+  expect(screen.getByRole('button', { name: 'Pay GH₵65' })).toBeDisabled();
+});
+
 test('warns before spending the fare of a booked ride', async () => {
   await creditTestWallet(app, rider, 7000);
   await createTestBooking(app, rider, { paymentMethod: 'wallet', isShared: false, leadTimeMs: 60 * MINUTE_MS });

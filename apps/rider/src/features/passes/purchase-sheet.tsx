@@ -1,3 +1,4 @@
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
@@ -33,12 +34,12 @@ export function PurchaseSheet({ product, onError, onClose }: PurchaseSheetProps)
   const purchase = usePassPurchase(product, onError);
 
   const footer = (
-    <Button
+    <TapGuard><Button
       label={`Pay ${formatCedis(product.pricePesewas)}`}
       isLoading={purchase.isPending}
       disabledReason={isOnline ? null : 'You’re offline. Connect to buy a pass.'}
       onPress={purchase.submitPurchase}
-    />
+    /></TapGuard>
   );
 
   return (

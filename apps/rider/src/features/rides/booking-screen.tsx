@@ -1,3 +1,4 @@
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { hasErrorCode } from '@campus-ride/client/errors/classify-error';
 import { NotFoundScreen } from '@campus-ride/client/navigation/not-found-screen';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
@@ -41,8 +42,8 @@ function PhaseScreen({ booking }: { booking: Booking }): ReactElement {
   useDismissWhenSeen(getOutcomeKey(booking));
 
   if (phase === 'awaitingGroup' || (phase === 'scheduled' && booking.isGroup)) return <GroupScreen booking={booking} />;
-  if (phase === 'completed') return <ReceiptScreen booking={booking} />;
-  if (phase === 'cancelled' || phase === 'noDriver') return <NoRideScreen booking={booking} />;
+  if (phase === 'completed') return <TapGuard><ReceiptScreen booking={booking} /></TapGuard>;
+  if (phase === 'cancelled' || phase === 'noDriver') return <TapGuard><NoRideScreen booking={booking} /></TapGuard>;
   return <RideScreen booking={booking} />;
 }
 

@@ -1,3 +1,4 @@
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { MissedCallBanners } from '@campus-ride/client/calls/missed-call-banners';
 import { CampusProvider } from '@campus-ride/client/campuses/campus-provider';
 import { OpenSosBanner } from '@campus-ride/client/sos/open-sos-banner';
@@ -47,7 +48,7 @@ export function RideScreen({ booking }: { booking: Booking }): ReactElement {
       <MissedCallBanners peerRole="driver" />
       <ExpectedCashBanner booking={booking} />
       <GuestContact booking={booking} />
-      <RideActions booking={booking} />
+      <TapGuard resetKey={getBookingPhase(booking)}><RideActions booking={booking} /></TapGuard>
     </MapSheetLayout>
   );
 }

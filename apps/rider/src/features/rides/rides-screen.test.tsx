@@ -1,12 +1,8 @@
+import { formatOutcome } from '../bookings/format-outcome';
 import { reportBreakdownEndpoint } from '@campus-ride/domain/bookings/driver-endpoints';
 import { deleteAccountEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { HOUR_MS } from '@campus-ride/domain/time/durations';
-import {
-  cancelTestBooking,
-  completeTestRide,
-  createTestBooking,
-  createTestPinLocation,
-} from '@campus-ride/test-support/bookings';
+import { cancelTestBooking, completeTestRide, createTestBooking, createTestPinLocation } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { acceptTestInvite, createTestGroup } from '@campus-ride/test-support/groups';
 import { pressButton } from '@campus-ride/test-support/native/interactions';
@@ -51,6 +47,26 @@ test('opens the receipt of a past ride', async () => {
   await pressButton('Main Library, Today, 9:41 am, GH₵8 · Cash due');
 
   expect(await screen.findByLabelText('Total, GH₵8')).toBeOnTheScreen();
+});
+
+describe('the row of a completed ride', () => {
+  const WALLET_CHARGE = { status: 'paid', paymentMethod: 'wallet', remainderMethod: 'wallet', amountDuePesewas: 700, refundedPesewas: 0 };
+
+  test.each([
+    [{ refundedPesewas: 700, isRefunded: true }, 'GH₵7 · Wallet · Refunded'],
+    [{ refundedPesewas: 300 }, 'GH₵7 · Wallet · GH₵3 refunded'],
+    [{ paymentMethod: 'pass', amountDuePesewas: 0, isBundleRideRestored: true }, 'GH₵0 · Pass · Ride returned'],
+    [{ status: 'cashDue' }, 'GH₵7 · Cash due'],
+    [{ status: 'unpaid' }, 'GH₵7 · Not paid'],
+  ])('with the charge %j reads "%s"', (changes, expected) => {
+    expect(formatOutcome({ status: 'completed', charge: { ...WALLET_CHARGE, ...changes } })).toBe(expected);
+  });
+
+  test('names an early drop-off', () => {
+    const booking = { status: 'completed', dropOffOutcome: 'early', charge: WALLET_CHARGE };
+
+    expect(formatOutcome(booking)).toBe('Ended early · GH₵7 · Wallet');
+  });
 });
 
 test('draws the route of the latest past ride', async () => {

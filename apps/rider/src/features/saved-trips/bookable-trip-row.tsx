@@ -1,3 +1,5 @@
+import { useIsFocused } from 'expo-router';
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
@@ -29,6 +31,8 @@ function useTripPrice({ campusId, tariff, seatCount, isShared }: SavedTrip): Tri
 export function BookableTripRow({ trip, hasDivider }: { trip: SavedTrip; hasDivider: boolean }): ReactElement {
   const price = useTripPrice(trip);
   const isOnline = useIsOnline();
+  // A second tap on the Done of a closing screen would land on Book.
+  const isFocused = useIsFocused();
   const openTrip = useOpenSavedTrip(trip);
   const createMutation = useCreateBookingMutation();
 
@@ -47,13 +51,13 @@ export function BookableTripRow({ trip, hasDivider }: { trip: SavedTrip; hasDivi
     }
     const label = `Book · ${formatCedis(price.amountDuePesewas)}`;
     return (
-      <Chip
+      <TapGuard resetKey={String(isFocused)}><Chip
         label={label}
         accessibilityLabel={`${label}, ${PAYMENT_METHOD_NAMES[price.choice.paymentMethod]}, to ${trip.dropOff.name}`}
         isDisabled={!isOnline}
         isLoading={createMutation.isPending}
         onPress={() => bookTrip(price)}
-      />
+      /></TapGuard>
     );
   }
 

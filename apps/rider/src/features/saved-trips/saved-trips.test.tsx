@@ -1,12 +1,12 @@
 import { fetchUpcomingBookings, type TestTripOptions } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
-import { pressButton } from '@campus-ride/test-support/native/interactions';
+import { pressButton, waitForTapGuard } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { saveTestTrip } from '@campus-ride/test-support/saved-trips';
 import { createTestRider } from '@campus-ride/test-support/users';
-import { creditTestWallet } from '@campus-ride/test-support/wallet';
+import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
 import { act, screen } from '@testing-library/react-native';
 import { STORED_PAYMENT_CHOICE } from '../payments/stored-payment-choice';
 
@@ -27,6 +27,7 @@ async function openWithSavedTrip({ path, balancePesewas, ...tripOptions }: Saved
   }
   await renderRiderApp(app, { user: rider, path, device });
   await screen.findByText(/^From Unity Hall/);
+  await waitForTapGuard();
   return { app, rider, device };
 }
 
@@ -37,6 +38,14 @@ test('one tap on Home books the trip with its seats', async () => {
 
   await screen.findByRole('heading', { name: 'Finding your ride' });
   expect(await fetchUpcomingBookings(rider)).toMatchObject([{ seatCount: 2, farePesewas: 1200 }]);
+});
+
+test('a usable pass pays for the trip', async () => {
+  const { app, rider } = await openWithSavedTrip();
+
+  await grantTestPass(app, rider, { dayCount: 7 });
+
+  expect(await screen.findByRole('button', { name: 'Book · GH₵0, Pass, to Main Library' })).toBeOnTheScreen();
 });
 
 test('the fare follows the last payment method', async () => {

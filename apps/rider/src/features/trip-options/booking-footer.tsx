@@ -1,3 +1,4 @@
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { hasErrorCode, isTransientError } from '@campus-ride/client/errors/classify-error';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
@@ -59,12 +60,12 @@ export function BookingFooter({ draft, tariff, roadClosureError }: BookingFooter
       {refusal && <PickupTimeBanner draft={draft} refusal={refusal} />}
       {isErrorShown && <BookingErrorBanner error={bookingMutation.error} request={bookingMutation.variables} />}
       {!isSubmitting && <DisplacedChargesBanner charges={price.displacedCharges} />}
-      <Button
+      <TapGuard resetKey={isTopUpOffered ? 'topUp' : 'book'}><Button
         label={isTopUpOffered ? `Top up to book · ${amountDue}` : `Book · ${amountDue}`}
         isDisabled={isBlocked}
         isLoading={isSubmitting}
         onPress={isTopUpOffered ? openTopUp : bookTrip}
-      />
+      /></TapGuard>
       {isNoteShown && (
         <Text variant="caption" color="textSecondary" align="center">
           {draft.isGroup ? `Your share of ${formatCedis(price.fare.farePesewas)}` : 'Fixed fare'}. Free to cancel before

@@ -1,3 +1,4 @@
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { hasErrorCode } from '@campus-ride/client/errors/classify-error';
 import { NotFoundScreen } from '@campus-ride/client/navigation/not-found-screen';
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
@@ -37,7 +38,7 @@ function LivePayment({ paymentId }: { paymentId: string }): ReactElement {
   if (hasErrorCode(paymentQuery.error, 'NOT_FOUND')) return <NotFoundScreen />;
 
   return (
-    <Screen navigation="close" footer={payment && <CheckoutActions payment={payment} />}>
+    <Screen navigation="close" footer={payment && <TapGuard resetKey={payment.status}><CheckoutActions payment={payment} /></TapGuard>}>
       <ConnectionBanner detail="This will update when you reconnect." />
       {payment ? (
         <PaymentStatus payment={payment} />

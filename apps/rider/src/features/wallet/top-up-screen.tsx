@@ -1,3 +1,4 @@
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import type { TextFieldDefinition } from '@campus-ride/client/forms/text-fields';
 import { useTextForm } from '@campus-ride/client/forms/use-text-form';
@@ -58,12 +59,12 @@ export function TopUpScreen(): ReactElement {
   const footer = (
     <>
       {checkout.error && <Banner tone="danger" title={getErrorMessage(checkout.error)} />}
-      <Button
+      <TapGuard><Button
         label={amountPesewas ? `Top up ${formatCedis(amountPesewas)}` : 'Top up'}
         isLoading={checkout.isStarting}
         disabledReason={isOnline ? null : 'You’re offline. Connect to top up.'}
         onPress={handleSubmit}
-      />
+      /></TapGuard>
     </>
   );
 
