@@ -1,12 +1,17 @@
-import { HOUR_MS } from '@campus-ride/domain/time/durations';
-import { createTestGroup, declineTestInvite } from '@campus-ride/test-support/groups';
 import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
+import { HOUR_MS } from '@campus-ride/domain/time/durations';
 import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
-import { openRiderApp, setBrowserPosition, SMALL_VIEWPORT, WIDE_VIEWPORT } from '@campus-ride/test-support/browser/open-app';
+import {
+  openRiderApp,
+  setBrowserPosition,
+  SMALL_VIEWPORT,
+  WIDE_VIEWPORT,
+} from '@campus-ride/test-support/browser/open-app';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { acceptTestOffer, createTestDriver, createTestFix } from '@campus-ride/test-support/drivers';
+import { createTestGroup, declineTestInvite } from '@campus-ride/test-support/groups';
 import { saveTestRoutine } from '@campus-ride/test-support/routines';
 import { SAMPLE_POSITIONS } from '@campus-ride/test-support/sample-positions';
 import { saveTestTrip } from '@campus-ride/test-support/saved-trips';
@@ -84,8 +89,10 @@ for (const [id, path, viewport] of [
     const organiser = await createTestRider(app, { name: 'Abena Osei' });
     await createTestGroup(app, organiser, { scheduledFor: '2027-01-12T07:30:00.000Z', inviteeIds: [rider.id] });
     await createNearbyCars(app);
+    await setBrowserPosition(page, SAMPLE_POSITIONS.nearGreatHall);
     await openRiderApp(page, rider, path);
-    for (const text of ['Your share is now', 'Abena invited you', 'Pay GH₵8 in cash']) await page.getByText(text).waitFor();
+    for (const text of ['Your share is now', 'Abena invited you', 'Pay GH₵8 in cash'])
+      await page.getByText(text).waitFor();
     await captureScreen(page, id);
   });
 }

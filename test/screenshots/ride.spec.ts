@@ -1,5 +1,3 @@
-import { endTestCall, startTestCall } from '@campus-ride/test-support/safety';
-import { reportFirstSms } from '@campus-ride/test-support/sms-reports';
 import { cancelAssignmentEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
@@ -9,8 +7,17 @@ import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
 import { openRiderApp, SMALL_VIEWPORT, WIDE_VIEWPORT } from '@campus-ride/test-support/browser/open-app';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { acceptTestOffer, arriveAtTestPickup, createTestDriver, pickUpTestRider, reportTestPosition, startTestTrip } from '@campus-ride/test-support/drivers';
+import {
+  acceptTestOffer,
+  arriveAtTestPickup,
+  createTestDriver,
+  pickUpTestRider,
+  reportTestPosition,
+  startTestTrip,
+} from '@campus-ride/test-support/drivers';
 import { createMatchedRide, createPooledRide, createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
+import { endTestCall, startTestCall } from '@campus-ride/test-support/safety';
+import { reportFirstSms } from '@campus-ride/test-support/sms-reports';
 import type { TestUser } from '@campus-ride/test-support/users';
 import { expect, type Page } from '@playwright/test';
 
@@ -136,7 +143,12 @@ test('ride-guest-sms-failed', async ({ app, page }) => {
 });
 
 test('ride-cash-expected', async ({ app, page }) => {
-  await openRide(app, page, await createMatchedRide(app, { isShared: false, paymentMethod: 'wallet' }), 'Kwame arrives in');
+  await openRide(
+    app,
+    page,
+    await createMatchedRide(app, { isShared: false, paymentMethod: 'wallet' }),
+    'Kwame arrives in',
+  );
   await captureScreen(page, 'ride-cash-expected');
 });
 

@@ -11,7 +11,11 @@ import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
 import { expect, type Page } from '@playwright/test';
 
-async function openTripOptions(app: TestApp, page: Page, { dropOff = 'Main Library', balancePesewas = 2000, hasPass = false } = {}) {
+async function openTripOptions(
+  app: TestApp,
+  page: Page,
+  { dropOff = 'Main Library', balancePesewas = 2000, hasPass = false } = {},
+) {
   const rider = await createTestRider(app);
   await creditTestWallet(app, rider, balancePesewas);
   if (hasPass) await grantTestPass(app, rider, { rideCount: 10 });
@@ -71,7 +75,12 @@ test('options-low-balance', async ({ app, page }) => {
 
 test('options-displaced-ride', async ({ app, page }) => {
   const rider = await openTripOptions(app, page);
-  await createTestBooking(app, rider, { dropOff: 'Engineering', isShared: false, paymentMethod: 'wallet', leadTimeMs: HOUR_MS });
+  await createTestBooking(app, rider, {
+    dropOff: 'Engineering',
+    isShared: false,
+    paymentMethod: 'wallet',
+    leadTimeMs: HOUR_MS,
+  });
   await selectPaymentMethod(page, /^Wallet/);
   await expect(page.getByText('Another ride needs this money')).toBeVisible();
   await captureScreen(page, 'options-displaced-ride');

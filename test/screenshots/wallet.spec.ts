@@ -5,7 +5,13 @@ import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
 import { openRiderApp, SMALL_VIEWPORT, WIDE_VIEWPORT } from '@campus-ride/test-support/browser/open-app';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { completePaymentPage, createTestPassPayment, createTestTopUp, FAKE_PAYER_PHONES, submitPaymentDetails } from '@campus-ride/test-support/payments';
+import {
+  completePaymentPage,
+  createTestPassPayment,
+  createTestTopUp,
+  FAKE_PAYER_PHONES,
+  submitPaymentDetails,
+} from '@campus-ride/test-support/payments';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';
 import type { Page } from '@playwright/test';

@@ -1,4 +1,3 @@
-import { TapGuard } from '../buttons/tap-guard';
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -9,6 +8,7 @@ import { toneColors, type Tone } from '../../theme/tones';
 import { useLayout } from '../../theme/use-layout';
 import { useTheme } from '../../theme/use-theme';
 import { IconButton } from '../buttons/icon-button';
+import { TapGuard } from '../buttons/tap-guard';
 import { Touchable } from '../buttons/touchable';
 import { Icon } from '../symbols/icon';
 import { Text } from '../text/text';
@@ -45,24 +45,30 @@ export function ActionBanner({
   );
 
   return (
-    <TapGuard><LiveRegion announcement={title} style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <Touchable accessibilityLabel={`${title}, ${message}, ${actionLabel}`} onPress={onPress} style={styles.content}>
-        {!isTextLarge && <Icon icon={icon} color={foreground} />}
-        <View style={styles.text}>
-          <Text variant="label" color={foreground}>
-            {title}
-          </Text>
-          <Text variant="caption" color={foreground}>
-            {message}
-          </Text>
-          {isStacked && action}
-        </View>
-        {!isStacked && action}
-      </Touchable>
-      {onDismiss && (
-        <IconButton icon={X} color={foreground} accessibilityLabel={`Dismiss: ${title}`} onPress={onDismiss} />
-      )}
-    </LiveRegion></TapGuard>
+    <TapGuard>
+      <LiveRegion announcement={title} style={[styles.banner, { backgroundColor: colors[background] }]}>
+        <Touchable
+          accessibilityLabel={`${title}, ${message}, ${actionLabel}`}
+          onPress={onPress}
+          style={[styles.content, isStacked && styles.stackedContent]}
+        >
+          {!isTextLarge && <Icon icon={icon} color={foreground} />}
+          <View style={styles.text}>
+            <Text variant="label" color={foreground}>
+              {title}
+            </Text>
+            <Text variant="caption" color={foreground}>
+              {message}
+            </Text>
+            {isStacked && action}
+          </View>
+          {!isStacked && action}
+        </Touchable>
+        {onDismiss && (
+          <IconButton icon={X} color={foreground} accessibilityLabel={`Dismiss: ${title}`} onPress={onDismiss} />
+        )}
+      </LiveRegion>
+    </TapGuard>
   );
 }
 
@@ -77,6 +83,7 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingLeft: spacing.lg,
   },
+  stackedContent: { alignItems: 'flex-start' },
   text: { flex: 1, gap: spacing.xxs },
   action: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radius.pill },
   stackedAction: { alignSelf: 'flex-start', marginTop: spacing.xs },

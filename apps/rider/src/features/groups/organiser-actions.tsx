@@ -1,10 +1,10 @@
-import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import type { Group } from '@campus-ride/domain/groups/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Button } from '@campus-ride/ui/components/buttons/button';
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import { useState, type ReactElement } from 'react';
 import { CancelBookingButton } from '../bookings/cancel-booking-button';
@@ -25,7 +25,9 @@ export function OrganiserActions({ booking, group }: OrganiserActionsProps): Rea
       {group.requote && (
         <>
           <DeadlineNote action="To keep this ride, confirm" deadlineAt={group.requote.deadlineAt} />
-          <TapGuard resetKey={String(booking.charge.sharePesewas)}><ConfirmRequoteButton booking={booking} /></TapGuard>
+          <TapGuard resetKey={String(booking.charge.sharePesewas)}>
+            <ConfirmRequoteButton booking={booking} />
+          </TapGuard>
         </>
       )}
       {!group.requote && awaitedMembers.length > 0 && (

@@ -21,7 +21,7 @@ export function PendingInviteBanners(): ReactElement[] {
         key={id}
         icon={UsersRound}
         title={`${getFirstName(group.organiser.name)} invited you to a ride`}
-        message={`${pickupTime} · ${dropOff.name} · Your share is ${formatCedis(sharePesewas)}`}
+        message={`${pickupTime}\n${dropOff.name} · ${formatCedis(sharePesewas)}`}
         actionLabel="Answer"
         onPress={() => router.navigate({ pathname: '/invites/[id]', params: { id } })}
       />

@@ -1,4 +1,3 @@
-import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
@@ -9,6 +8,7 @@ import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { Button } from '@campus-ride/ui/components/buttons/button';
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { useState, type ReactElement } from 'react';
@@ -59,11 +59,13 @@ export function PendingInviteScreen({ invite }: { invite: GroupInvite }): ReactE
           {acceptMutation.error && <Banner tone="danger" title={getErrorMessage(acceptMutation.error)} />}
           <DisplacedChargesBanner charges={acceptMutation.isIdle ? displacedCharges : []} />
           <DeadlineNote action="Answer" deadlineAt={invite.group.inviteDeadlineAt} />
-          <TapGuard resetKey={String(invite.sharePesewas)}><Button
-            label={`Accept · ${formatCedis(amountDuePesewas)}`}
-            isLoading={acceptMutation.isPending}
-            onPress={() => acceptMutation.mutate(choice)}
-          /></TapGuard>
+          <TapGuard resetKey={String(invite.sharePesewas)}>
+            <Button
+              label={`Accept · ${formatCedis(amountDuePesewas)}`}
+              isLoading={acceptMutation.isPending}
+              onPress={() => acceptMutation.mutate(choice)}
+            />
+          </TapGuard>
           <DeclineInviteButton inviteId={invite.id} action="decline" />
         </>
       }

@@ -43,7 +43,7 @@ export function GuestSmsBanner({ booking, guest }: { booking: Booking; guest: Gu
     <ActionBanner
       icon={MessageSquareX}
       title={`We couldn’t text ${getFirstName(guest.name)}`}
-      message={`Send the ride’s details to ${phone} yourself`}
+      message={`Send the details yourself\n${phone}`}
       actionLabel="Send"
       onPress={() => composerMutation.mutate()}
     />

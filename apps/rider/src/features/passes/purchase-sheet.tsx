@@ -1,4 +1,3 @@
-import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
@@ -6,6 +5,7 @@ import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
 import type { PassProduct } from '@campus-ride/domain/passes/schemas';
 import type { Wallet } from '@campus-ride/domain/wallet/schemas';
 import { Button } from '@campus-ride/ui/components/buttons/button';
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { ListRow } from '@campus-ride/ui/components/containers/list-row';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
@@ -34,12 +34,14 @@ export function PurchaseSheet({ product, onError, onClose }: PurchaseSheetProps)
   const purchase = usePassPurchase(product, onError);
 
   const footer = (
-    <TapGuard><Button
-      label={`Pay ${formatCedis(product.pricePesewas)}`}
-      isLoading={purchase.isPending}
-      disabledReason={isOnline ? null : 'You’re offline. Connect to buy a pass.'}
-      onPress={purchase.submitPurchase}
-    /></TapGuard>
+    <TapGuard>
+      <Button
+        label={`Pay ${formatCedis(product.pricePesewas)}`}
+        isLoading={purchase.isPending}
+        disabledReason={isOnline ? null : 'You’re offline. Connect to buy a pass.'}
+        onPress={purchase.submitPurchase}
+      />
+    </TapGuard>
   );
 
   return (

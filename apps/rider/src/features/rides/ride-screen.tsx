@@ -1,4 +1,3 @@
-import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { MissedCallBanners } from '@campus-ride/client/calls/missed-call-banners';
 import { CampusProvider } from '@campus-ride/client/campuses/campus-provider';
 import { OpenSosBanner } from '@campus-ride/client/sos/open-sos-banner';
@@ -6,6 +5,7 @@ import { RiderSosButton } from '@campus-ride/client/sos/rider-sos-button';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { ButtonRow } from '@campus-ride/ui/components/buttons/button-row';
 import { IconButton } from '@campus-ride/ui/components/buttons/icon-button';
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { MapSheetLayout } from '@campus-ride/ui/layout/map-sheet-layout';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { spacing } from '@campus-ride/ui/theme/tokens';
@@ -48,7 +48,9 @@ export function RideScreen({ booking }: { booking: Booking }): ReactElement {
       <MissedCallBanners peerRole="driver" />
       <ExpectedCashBanner booking={booking} />
       <GuestContact booking={booking} />
-      <TapGuard resetKey={getBookingPhase(booking)}><RideActions booking={booking} /></TapGuard>
+      <TapGuard resetKey={getBookingPhase(booking)}>
+        <RideActions booking={booking} />
+      </TapGuard>
     </MapSheetLayout>
   );
 }

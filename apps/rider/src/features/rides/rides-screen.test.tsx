@@ -1,8 +1,12 @@
-import { formatOutcome } from '../bookings/format-outcome';
 import { reportBreakdownEndpoint } from '@campus-ride/domain/bookings/driver-endpoints';
 import { deleteAccountEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { HOUR_MS } from '@campus-ride/domain/time/durations';
-import { cancelTestBooking, completeTestRide, createTestBooking, createTestPinLocation } from '@campus-ride/test-support/bookings';
+import {
+  cancelTestBooking,
+  completeTestRide,
+  createTestBooking,
+  createTestPinLocation,
+} from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { acceptTestInvite, createTestGroup } from '@campus-ride/test-support/groups';
 import { pressButton } from '@campus-ride/test-support/native/interactions';
@@ -12,6 +16,7 @@ import { chooseLocation } from '@campus-ride/test-support/native/trip-plan-scree
 import { createRideOnTrip } from '@campus-ride/test-support/safety';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { formatOutcome } from '../bookings/format-outcome';
 
 const PAGE_SIZE = 20;
 
@@ -50,7 +55,13 @@ test('opens the receipt of a past ride', async () => {
 });
 
 describe('the row of a completed ride', () => {
-  const WALLET_CHARGE = { status: 'paid', paymentMethod: 'wallet', remainderMethod: 'wallet', amountDuePesewas: 700, refundedPesewas: 0 };
+  const WALLET_CHARGE = {
+    status: 'paid',
+    paymentMethod: 'wallet',
+    remainderMethod: 'wallet',
+    amountDuePesewas: 700,
+    refundedPesewas: 0,
+  };
 
   test.each([
     [{ refundedPesewas: 700, isRefunded: true }, 'GH₵7 · Wallet · Refunded'],

@@ -1,5 +1,3 @@
-import { useIsFocused } from 'expo-router';
-import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
@@ -8,8 +6,10 @@ import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { SavedTrip } from '@campus-ride/domain/saved-trips/schemas';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { Chip } from '@campus-ride/ui/components/buttons/chip';
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { openBooking } from '../bookings/booking-routes';
 import { PAYMENT_METHOD_NAMES } from '../bookings/format-booking';
@@ -51,13 +51,15 @@ export function BookableTripRow({ trip, hasDivider }: { trip: SavedTrip; hasDivi
     }
     const label = `Book · ${formatCedis(price.amountDuePesewas)}`;
     return (
-      <TapGuard resetKey={String(isFocused)}><Chip
-        label={label}
-        accessibilityLabel={`${label}, ${PAYMENT_METHOD_NAMES[price.choice.paymentMethod]}, to ${trip.dropOff.name}`}
-        isDisabled={!isOnline}
-        isLoading={createMutation.isPending}
-        onPress={() => bookTrip(price)}
-      /></TapGuard>
+      <TapGuard resetKey={String(isFocused)}>
+        <Chip
+          label={label}
+          accessibilityLabel={`${label}, ${PAYMENT_METHOD_NAMES[price.choice.paymentMethod]}, to ${trip.dropOff.name}`}
+          isDisabled={!isOnline}
+          isLoading={createMutation.isPending}
+          onPress={() => bookTrip(price)}
+        />
+      </TapGuard>
     );
   }
 

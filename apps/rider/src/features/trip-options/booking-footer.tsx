@@ -1,4 +1,3 @@
-import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { hasErrorCode, isTransientError } from '@campus-ride/client/errors/classify-error';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
@@ -8,6 +7,7 @@ import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import type { QuoteResponse } from '@campus-ride/domain/bookings/trip-schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Button } from '@campus-ride/ui/components/buttons/button';
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import { Text } from '@campus-ride/ui/components/text/text';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
@@ -60,12 +60,14 @@ export function BookingFooter({ draft, tariff, roadClosureError }: BookingFooter
       {refusal && <PickupTimeBanner draft={draft} refusal={refusal} />}
       {isErrorShown && <BookingErrorBanner error={bookingMutation.error} request={bookingMutation.variables} />}
       {!isSubmitting && <DisplacedChargesBanner charges={price.displacedCharges} />}
-      <TapGuard resetKey={isTopUpOffered ? 'topUp' : 'book'}><Button
-        label={isTopUpOffered ? `Top up to book · ${amountDue}` : `Book · ${amountDue}`}
-        isDisabled={isBlocked}
-        isLoading={isSubmitting}
-        onPress={isTopUpOffered ? openTopUp : bookTrip}
-      /></TapGuard>
+      <TapGuard resetKey={isTopUpOffered ? 'topUp' : 'book'}>
+        <Button
+          label={isTopUpOffered ? `Top up to book · ${amountDue}` : `Book · ${amountDue}`}
+          isDisabled={isBlocked}
+          isLoading={isSubmitting}
+          onPress={isTopUpOffered ? openTopUp : bookTrip}
+        />
+      </TapGuard>
       {isNoteShown && (
         <Text variant="caption" color="textSecondary" align="center">
           {draft.isGroup ? `Your share of ${formatCedis(price.fare.farePesewas)}` : 'Fixed fare'}. Free to cancel before

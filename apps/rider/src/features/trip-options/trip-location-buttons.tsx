@@ -19,10 +19,10 @@ interface TripLocationButtonsProps {
 
 /** Names both ends of the trip. Each is a button that changes that end. */
 export function TripLocationButtons({ trip, onPress }: TripLocationButtonsProps): ReactElement {
-  const { isTextLarge } = useLayout();
+  const { isShort, isTextLarge } = useLayout();
 
   return (
-    <View style={!isTextLarge && styles.row}>
+    <View style={!isTextLarge && [styles.row, isShort && styles.shortRow]}>
       {waypointKindSchema.options.map((field) => (
         <Touchable
           key={field}
@@ -44,6 +44,7 @@ export function TripLocationButtons({ trip, onPress }: TripLocationButtonsProps)
 const styles = StyleSheet.create({
   // The touch targets overlap the gaps above and below.
   row: { flexDirection: 'row', gap: spacing.md, marginTop: -spacing.xs, marginBottom: -spacing.md },
+  shortRow: { marginTop: -spacing.md },
   button: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: labelGap, minHeight: size.minTouchTarget },
   name: { flexShrink: 1 },
 });

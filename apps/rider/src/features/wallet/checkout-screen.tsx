@@ -1,9 +1,9 @@
-import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { hasErrorCode } from '@campus-ride/client/errors/classify-error';
 import { NotFoundScreen } from '@campus-ride/client/navigation/not-found-screen';
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import { idParamsSchema } from '@campus-ride/domain/api/endpoint';
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { Skeleton, SkeletonGroup } from '@campus-ride/ui/components/states/skeleton';
 import { playHaptic } from '@campus-ride/ui/feedback/haptics';
 import { Screen } from '@campus-ride/ui/layout/screen';
@@ -38,7 +38,16 @@ function LivePayment({ paymentId }: { paymentId: string }): ReactElement {
   if (hasErrorCode(paymentQuery.error, 'NOT_FOUND')) return <NotFoundScreen />;
 
   return (
-    <Screen navigation="close" footer={payment && <TapGuard resetKey={payment.status}><CheckoutActions payment={payment} /></TapGuard>}>
+    <Screen
+      navigation="close"
+      footer={
+        payment && (
+          <TapGuard resetKey={payment.status}>
+            <CheckoutActions payment={payment} />
+          </TapGuard>
+        )
+      }
+    >
       <ConnectionBanner detail="This will update when you reconnect." />
       {payment ? (
         <PaymentStatus payment={payment} />

@@ -1,4 +1,3 @@
-import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import type { TextFieldDefinition } from '@campus-ride/client/forms/text-fields';
 import { useTextForm } from '@campus-ride/client/forms/use-text-form';
@@ -7,6 +6,7 @@ import { formatCedis, PESEWAS_PER_CEDI } from '@campus-ride/domain/money/format-
 import { parseCedis } from '@campus-ride/domain/money/parse-cedis';
 import { MAX_TOP_UP_PESEWAS, MIN_TOP_UP_PESEWAS, topUpAmountSchema } from '@campus-ride/domain/payments/schemas';
 import { Button } from '@campus-ride/ui/components/buttons/button';
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { ListRow } from '@campus-ride/ui/components/containers/list-row';
 import { TextField } from '@campus-ride/ui/components/inputs/text-field';
 import { Banner } from '@campus-ride/ui/components/states/banner';
@@ -59,12 +59,14 @@ export function TopUpScreen(): ReactElement {
   const footer = (
     <>
       {checkout.error && <Banner tone="danger" title={getErrorMessage(checkout.error)} />}
-      <TapGuard><Button
-        label={amountPesewas ? `Top up ${formatCedis(amountPesewas)}` : 'Top up'}
-        isLoading={checkout.isStarting}
-        disabledReason={isOnline ? null : 'You’re offline. Connect to top up.'}
-        onPress={handleSubmit}
-      /></TapGuard>
+      <TapGuard>
+        <Button
+          label={amountPesewas ? `Top up ${formatCedis(amountPesewas)}` : 'Top up'}
+          isLoading={checkout.isStarting}
+          disabledReason={isOnline ? null : 'You’re offline. Connect to top up.'}
+          onPress={handleSubmit}
+        />
+      </TapGuard>
     </>
   );
 

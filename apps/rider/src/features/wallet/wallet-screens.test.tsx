@@ -3,10 +3,23 @@ import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { findOpenedPageUrl } from '@campus-ride/test-support/native/in-app-browser';
-import { advanceAppTime, enterText, pressButton, pressControl, waitForTapGuard } from '@campus-ride/test-support/native/interactions';
+import {
+  advanceAppTime,
+  enterText,
+  pressButton,
+  pressControl,
+  waitForTapGuard,
+} from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
-import { advanceToChargeOutcome, completePaymentPage, createTestPassPayment, createTestTopUp, FAKE_PAYER_PHONES, submitPaymentDetails } from '@campus-ride/test-support/payments';
+import {
+  advanceToChargeOutcome,
+  completePaymentPage,
+  createTestPassPayment,
+  createTestTopUp,
+  FAKE_PAYER_PHONES,
+  submitPaymentDetails,
+} from '@campus-ride/test-support/payments';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
 import { act, screen } from '@testing-library/react-native';
