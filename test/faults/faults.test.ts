@@ -27,6 +27,8 @@ beforeAll(async () => {
   console.table({
     bookingCount: result.acknowledged.bookingIds.length,
     completedRideCount: result.stored.completedBookingIds.length,
+    completedScheduledRideCount: result.stored.completedScheduledBookingIds.length,
+    routineCount: result.acknowledged.routineIds.length,
     groupBookingCount: result.stored.groupBookingIds.length,
     guestBookingCount: result.stored.guestBookingIds.length,
     paymentCount: result.acknowledged.paymentIds.length,
@@ -65,6 +67,18 @@ test('every ride that its rider did not cancel was completed', () => {
 
 test('no booking became noDriver before its 90-second search ended', () => {
   expect(result.stored.prematurelyExpiredBookingIds).toEqual([]);
+});
+
+test('the run completed scheduled rides', () => {
+  expect(result.stored.completedScheduledBookingIds).not.toEqual([]);
+});
+
+test('the run completed routine rides', () => {
+  expect(result.stored.completedRoutineBookingIds).not.toEqual([]);
+});
+
+test('every acknowledged routine booked its ride once', () => {
+  expect(result.stored.bookedRoutineIds).toEqual(result.acknowledged.routineIds);
 });
 
 test('the charged members are those who accepted an invite', () => {

@@ -7,6 +7,8 @@ import type { ServerProcess } from './server-process.ts';
 const RESPONSE_LOSS_PROBABILITY = 0.05;
 const RETRY_DELAY_MS = 200;
 
+type UrlName = 'url' | 'backdatedUrl';
+
 /** Sends each attempt to a random process, drops some responses, and retries as the apps do. */
 export class LossyNetwork {
   requestCount = 0;
@@ -14,8 +16,10 @@ export class LossyNetwork {
   readonly #servers: ServerProcess[];
   readonly #random: SeededRandom;
   readonly #signal: AbortSignal;
+  readonly #urlName: UrlName;
 
-  constructor(servers: ServerProcess[], random: SeededRandom, signal: AbortSignal) {
+  constructor(servers: ServerProcess[], random: SeededRandom, signal: AbortSignal, urlName: UrlName = 'url') {
+    this.#urlName = urlName;
     this.#servers = servers;
     this.#random = random;
     this.#signal = signal;
@@ -57,7 +61,9 @@ export class LossyNetwork {
 
   /** Skips a frozen process, as a load balancer would. Its requests in progress stay unanswered. */
   #selectServerUrl() {
-    const serverUrls = this.#servers.filter(({ isFrozen }) => !isFrozen).flatMap(({ url }) => url ?? []);
+    const serverUrls = this.#servers
+      .filter(({ url, isFrozen }) => url !== null && !isFrozen)
+      .flatMap((server) => server[this.#urlName] ?? []);
     if (serverUrls.length === 0) throw new Error('no server process is listening');
     return this.#random.drawItem(serverUrls);
   }

@@ -72,6 +72,15 @@ export async function readStoredState(database: Database) {
       database,
       sql`select id from bookings where status = 'noDriver' and ended_at < search_started_at + interval '90 seconds'`,
     ),
+    completedScheduledBookingIds: await listIds(
+      database,
+      sql`select id from bookings where status = 'completed' and scheduled_for is not null and routine_id is null`,
+    ),
+    completedRoutineBookingIds: await listIds(
+      database,
+      sql`select id from bookings where status = 'completed' and routine_id is not null`,
+    ),
+    bookedRoutineIds: await listIds(database, sql`select routine_id as id from bookings where routine_id is not null`),
     groupBookingIds: await listIds(database, sql`select id from bookings where is_group`),
     chargedMemberIds: await listIds(
       database,

@@ -95,13 +95,21 @@ export async function runFaultScenario({ rideCount, seed }: { rideCount: number;
   const simulation: Simulation = {
     context,
     network,
+    backdatedNetwork: new LossyNetwork(servers, random.createChild(), signal, 'backdatedUrl'),
     campusId,
     stops,
     signal,
     pickupCodeByBookingId: new Map(),
     activeRiders: new Set(),
     pendingSosIds: new Set(),
-    acknowledged: { bookingIds: [], cancelledBookingIds: [], memberIds: [], paymentIds: [], sosEventIds: [] },
+    acknowledged: {
+      bookingIds: [],
+      cancelledBookingIds: [],
+      memberIds: [],
+      paymentIds: [],
+      routineIds: [],
+      sosEventIds: [],
+    },
   };
   const injector = new FaultInjector({ servers, providers, simulation }, random.createChild());
 

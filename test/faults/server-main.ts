@@ -1,6 +1,7 @@
 import { createLogger } from '@campus-ride/server/create-logger';
 import { startServer } from '@campus-ride/server/start-server';
 import { z } from 'zod';
+import { startBackdatedApi, startFrequentRoutineScans } from './backdated-api.ts';
 import { openServerContext } from './server-context.ts';
 
 // The server must not outlive a test run that was interrupted.
@@ -12,4 +13,6 @@ const logger = createLogger('error', { write: (line) => process.send?.({ type: '
 const [databaseUrl, providerUrl] = z.tuple([z.url(), z.url()]).parse(process.argv.slice(2));
 const context = await openServerContext(databaseUrl, providerUrl, logger);
 const { url } = await startServer(context, { host: '127.0.0.1', port: 0 });
-process.send?.({ type: 'listening', url });
+const backdatedUrl = await startBackdatedApi(context);
+startFrequentRoutineScans(context);
+process.send?.({ type: 'listening', url, backdatedUrl });

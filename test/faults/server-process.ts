@@ -7,7 +7,7 @@ const ENTRY_POINT = path.join(import.meta.dirname, 'server-main.ts');
 const MAX_CRASH_COUNT = 10;
 
 const messageSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('listening'), url: z.url() }),
+  z.object({ type: z.literal('listening'), url: z.url(), backdatedUrl: z.url() }),
   z.object({ type: z.literal('log'), line: z.string() }),
 ]);
 
@@ -29,6 +29,8 @@ export class ServerProcess {
   applicationName = '';
   /** Null while the process is down, so that no request goes to a port that it no longer owns. */
   url: string | null = null;
+  /** The origin of `startBackdatedApi`. It is valid only while `url` is set. */
+  backdatedUrl = '';
   isFrozen = false;
   crashCount = 0;
   readonly #databaseUrl: URL;
@@ -69,8 +71,12 @@ export class ServerProcess {
     const child = fork(ENTRY_POINT, [this.#databaseUrl.href, this.#providerUrl], { execArgv: [] });
     child.on('message', (data) => {
       const message = messageSchema.parse(data);
-      if (message.type === 'listening') this.url = message.url;
-      else this.errorMessages.add(formatLogLine(message.line));
+      if (message.type === 'listening') {
+        this.url = message.url;
+        this.backdatedUrl = message.backdatedUrl;
+      } else {
+        this.errorMessages.add(formatLogLine(message.line));
+      }
     });
     child.once('exit', (_code, signal) => {
       this.url = null;

@@ -10,6 +10,8 @@ import { createStopLocation } from '@campus-ride/domain/campuses/trip-location';
 import { calculateFare } from '@campus-ride/domain/fares/calculate-fare';
 import { listPassProductsEndpoint, purchasePassEndpoint } from '@campus-ride/domain/passes/endpoints';
 import { createTestIdentity, type TestUser } from '@campus-ride/test-support/users';
+import { BACKDATING_MS } from './backdated-api.ts';
+import { createRoutineBooking, createScheduledBooking } from './scheduled-rides.ts';
 import type { SeededRandom } from './seeded-random.ts';
 import { sendSos } from './send-sos.ts';
 import { assembleGroup, createInvitees } from './simulated-group.ts';
@@ -20,7 +22,10 @@ import { waitForGuestSms } from './wait-for-guest-sms.ts';
 
 const MAX_CANCELLATION_DELAY_MS = 1000;
 const PROBABILITIES = { topUp: 0.4, passPurchase: 0.3, shared: 0.7, cancellation: 0.1, sos: 0.15 };
-const WEIGHTED_BOOKING_KINDS = ['solo', 'solo', 'solo', 'group', 'guest'] as const;
+const WEIGHTED_BOOKING_KINDS = ['solo', 'solo', 'solo', 'group', 'guest', 'scheduled', 'routine'] as const;
+
+type BookingKind = (typeof WEIGHTED_BOOKING_KINDS)[number];
+type Passengers = Pick<BookingRequest, 'guest' | 'inviteeIds'>;
 
 export class SimulatedRider {
   readonly #simulation: Simulation;
@@ -52,7 +57,7 @@ export class SimulatedRider {
     const guest = kind === 'guest' ? { name: 'Akos', phone: createTestIdentity().phone } : null;
     const invitees = kind === 'group' ? await createInvitees(this.#simulation, this.#random) : [];
 
-    const booking = await this.#createBooking({ guest, inviteeIds: invitees.map(({ id }) => id) });
+    const booking = await this.#createBooking(kind, { guest, inviteeIds: invitees.map(({ id }) => id) });
     this.#simulation.acknowledged.bookingIds.push(booking.id);
 
     if (booking.isGroup) await assembleGroup(this.#simulation, this.#user, invitees, booking.id);
@@ -68,7 +73,15 @@ export class SimulatedRider {
     return waitForBookingEnd(this.#simulation, this.#user.sessionToken, booking.id);
   }
 
-  async #createBooking({ guest, inviteeIds }: Pick<BookingRequest, 'guest' | 'inviteeIds'>) {
+  async #createBooking(kind: BookingKind, passengers: Passengers) {
+    const isBackdated = kind === 'scheduled' || kind === 'routine';
+    const request = await this.#buildBookingRequest(passengers, isBackdated ? BACKDATING_MS : 0);
+    if (kind === 'scheduled') return createScheduledBooking(this.#simulation, this.#user, request);
+    if (kind === 'routine') return createRoutineBooking(this.#simulation, this.#user, request);
+    return this.#user.api.request(createBookingEndpoint, { body: request });
+  }
+
+  async #buildBookingRequest({ guest, inviteeIds }: Passengers, leadTimeMs: number) {
     const { campusId, stops } = this.#simulation;
     const pickupStop = this.#random.drawItem(stops);
     const paymentMethod = this.#random.drawItem(['wallet', this.#hasBundle && !guest ? 'pass' : 'cash'] as const);
@@ -89,8 +102,8 @@ export class SimulatedRider {
     };
 
     const { tariff } = await this.#user.api.request(quoteTripEndpoint, { body: request });
-    const { farePesewas } = calculateFare(tariff, { ...request, leadTimeMs: 0 });
-    return this.#user.api.request(createBookingEndpoint, { body: { ...request, expectedFarePesewas: farePesewas } });
+    const { farePesewas } = calculateFare(tariff, { ...request, leadTimeMs });
+    return { ...request, expectedFarePesewas: farePesewas };
   }
 
   /** The server refuses the cancellation if the pickup precedes it. */

@@ -10,6 +10,8 @@ export interface Simulation {
   /** Creates accounts and reads stored state. Every other change goes through `network`. */
   context: AppContext;
   network: LossyNetwork;
+  /** Reaches the same processes through `startBackdatedApi`. */
+  backdatedNetwork: LossyNetwork;
   campusId: string;
   stops: Stop[];
   signal: AbortSignal;
@@ -24,6 +26,7 @@ export interface Simulation {
     /** The users who accepted an invite. Each is invited once. */
     memberIds: string[];
     paymentIds: string[];
+    routineIds: string[];
     sosEventIds: string[];
   };
 }

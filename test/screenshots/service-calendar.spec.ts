@@ -47,17 +47,19 @@ test('options-closed', async ({ app, page }) => {
   await captureScreen(page, 'options-closed');
 });
 
-for (const { id, viewport } of [
-  { id: 'options-schedule' },
-  { id: 'small-options-schedule', viewport: SMALL_VIEWPORT },
-]) {
-  test(id, async ({ app, page }) => {
-    if (viewport) await page.setViewportSize(viewport);
-    await openBookAhead(app, page);
-    await expect(page.getByRole('radio', { name: '10:30 am, GH₵8' })).toBeChecked();
-    await captureScreen(page, id);
-  });
-}
+test('options-schedule', async ({ app, page }) => {
+  await openBookAhead(app, page);
+  await expect(page.getByRole('radio', { name: '10:30 am, GH₵8' })).toBeChecked();
+  await captureScreen(page, 'options-schedule');
+});
+
+test('small-options-schedule', async ({ app, page }) => {
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await openBookAhead(app, page);
+  await page.getByRole('radio', { name: 'Tomorrow' }).click();
+  await expect(page.getByRole('button', { name: 'Set time' })).toBeInViewport();
+  await captureScreen(page, 'small-options-schedule');
+});
 
 test('options-schedule-full', async ({ app, page }) => {
   await setTestServiceHours(app, 'Daily 06:30-22:00');
