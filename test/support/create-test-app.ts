@@ -3,6 +3,7 @@ import type { Adapters, Clock } from '@campus-ride/server/context';
 import { closeCoreContext } from '@campus-ride/server/core-context';
 import type { Database } from '@campus-ride/server/database/schema';
 import { createRouterProvider } from '@campus-ride/server/features/routing/router-provider';
+import { WORKERS } from '@campus-ride/server/workers';
 import { TestClock } from 'pg-boss';
 import { FakeEmailSender } from '../../dev/server/fakes/fake-email-sender.ts';
 import { FakePaymentGateway } from '../../dev/server/fakes/fake-payment-gateway.ts';
@@ -92,7 +93,8 @@ export async function openTestAppFactory() {
     await jobClock.setTime(jobClock.now());
     // The server caches campuses and routers by version, which a restored database would repeat.
     const campuses = await listCampusVersions(coreContext.database);
-    if (!isDeepStrictEqual(campuses, initialCampuses)) await closeReusableServer();
+    const hasStoppedWorker = coreContext.jobQueue.getWipData().length < WORKERS.length;
+    if (hasStoppedWorker || !isDeepStrictEqual(campuses, initialCampuses)) await closeReusableServer();
   }
 
   /** Reuses the previous test's server, with new fakes. The app's `close` releases it for the next test. */
