@@ -1,5 +1,6 @@
 import { useConnectionStatus } from '@campus-ride/client/connection/use-connection-status';
 import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
+import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
 import { formatCount } from '@campus-ride/domain/text/format-count';
 import { IconButton } from '@campus-ride/ui/components/buttons/icon-button';
 import { Banner } from '@campus-ride/ui/components/states/banner';
@@ -11,9 +12,10 @@ import { useDriverRuntime } from '../../runtime/driver-runtime';
 import { QUEUED_ACTIONS } from '../../runtime/queued-actions';
 import { useDriverState } from './use-driver-state';
 
-function formatOfflineMessage(queuedActionCount: number, hasWaypoints: boolean): string {
+function formatOfflineMessage(queuedActionCount: number, nextWaypoint: DriverWaypoint | undefined): string {
   if (queuedActionCount > 0) return `${formatCount(queuedActionCount, 'update')} saved, to send when it’s back.`;
-  return hasWaypoints ? 'You can still arrive and drop off.' : 'New rides can’t reach you until it’s back.';
+  if (!nextWaypoint) return 'New rides can’t reach you until it’s back.';
+  return nextWaypoint.kind === 'dropOff' ? 'You can still drop off.' : 'Riders can’t see you until it’s back.';
 }
 
 export function SyncBanners(): ReactElement {
@@ -22,7 +24,7 @@ export function SyncBanners(): ReactElement {
   const connectionStatus = useConnectionStatus();
   const offlineTitle = connectionStatus === 'noData' ? 'No data. Check your bundle.' : 'No signal';
   const hasNoSignal = connectionStatus !== 'connected' || (isDeferred && !hasServerError);
-  const offlineMessage = formatOfflineMessage(actions.length, useDriverState().waypoints.length > 0);
+  const offlineMessage = formatOfflineMessage(actions.length, useDriverState().waypoints[0]);
 
   return (
     <>

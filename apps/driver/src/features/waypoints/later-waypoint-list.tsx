@@ -5,6 +5,7 @@ import { Badge } from '@campus-ride/ui/components/symbols/badge';
 import { ToneCircle } from '@campus-ride/ui/components/symbols/tone-circle';
 import { Text } from '@campus-ride/ui/components/text/text';
 import { size } from '@campus-ride/ui/theme/tokens';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDriverState } from '../driver-state/use-driver-state';
@@ -35,14 +36,17 @@ interface LaterWaypointRowProps {
 function LaterWaypointRow({ waypoint, sequenceNumber }: LaterWaypointRowProps): ReactElement {
   const { kind, location, cashDuePesewas } = waypoint;
   const openDialog = useOpenWaypointDialog(waypoint);
+  const { isNarrow } = useLayout();
   const payment = kind === 'dropOff' ? formatPaymentInstruction(waypoint) : null;
-  const hasBadge = payment !== null && !hasLongStopName(waypoint);
+  const hasBadge = payment !== null && !isNarrow && !hasLongStopName(waypoint);
 
   return (
     <ListRow
       hasChevron
       title={location.name}
-      accessibilityLabel={[location.name, formatWaypointAction(waypoint), payment].filter(Boolean).join(', ')}
+      accessibilityLabel={[sequenceNumber, location.name, formatWaypointAction(waypoint), payment]
+        .filter(Boolean)
+        .join(', ')}
       subtitle={[formatWaypointAction(waypoint), !hasBadge && payment].filter(Boolean).join(' · ')}
       leading={
         <ToneCircle tone="neutral" diameter={size.iconCircle}>

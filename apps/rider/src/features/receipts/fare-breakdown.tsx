@@ -21,14 +21,15 @@ const DISCOUNT_NAMES: Record<OpenEnum<DiscountKind>, string> = {
 export function FareBreakdown({ booking }: { booking: Booking }): ReactElement {
   const { baseFarePesewas, farePesewas, discountKind, charge, pickedUpAt, endedAt } = booking;
   const distance = formatDistance(booking.distanceMeters, booking.tariff.shortMaxMeters);
+  const isEarlyDropOff = booking.dropOffOutcome === 'early';
   const otherSharesPesewas = farePesewas - charge.sharePesewas;
 
   return (
-    <RouteCard routePolyline={booking.routePolyline} mapHeight={140}>
+    <RouteCard routePolyline={isEarlyDropOff ? undefined : booking.routePolyline} mapHeight={140}>
       <RouteSummary
         pickupName={booking.pickup.name}
         pickupDetail={pickedUpAt && formatTime(pickedUpAt)}
-        dropOffName={booking.dropOffOutcome === 'early' ? formatEarlyDropOff(booking) : booking.dropOff.name}
+        dropOffName={isEarlyDropOff ? formatEarlyDropOff(booking) : booking.dropOff.name}
         dropOffDetail={endedAt && formatTime(endedAt)}
       />
       <Divider />
