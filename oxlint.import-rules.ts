@@ -43,6 +43,7 @@ const ALLOWED_WORKSPACE_IMPORTS = {
   'packages/client': ['packages/domain', 'packages/ui'],
   'apps/server': ['packages/domain'],
   'apps/rider': ['packages/domain', 'packages/ui', 'packages/client'],
+  'apps/console': ['packages/domain', 'packages/ui', 'packages/client'],
   'apps/driver': ['packages/domain', 'packages/ui', 'packages/client'],
 };
 

@@ -4,6 +4,7 @@ export const SERVER_PORT = 3000;
 export const OUTBOX_PORT = 3001;
 export const RIDER_PORT = 8081;
 export const DRIVER_PORT = 8082;
+export const CONSOLE_PORT = 8083;
 
 /** This machine's IPv4 addresses. Those of a typical Wi-Fi network precede those of VPNs and containers. */
 export function listNetworkAddresses(): string[] {

@@ -1,5 +1,5 @@
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
-import { DRIVER_PORT, OUTBOX_PORT, RIDER_PORT } from '../addresses.ts';
+import { CONSOLE_PORT, DRIVER_PORT, OUTBOX_PORT, RIDER_PORT } from '../addresses.ts';
 import type { DemoAccounts } from './demo/seed-demo-accounts.ts';
 import { FAKE_PAYER_PHONES } from './fakes/fake-payment-gateway.ts';
 import { FAKE_RECIPIENT_PHONES } from './fakes/fake-transfers.ts';
@@ -20,6 +20,7 @@ Campus Ride is running on ${campusName}.
 
   Rider app      http://localhost:${RIDER_PORT}   (phone: http://${publicHost}:${RIDER_PORT})
   Driver app     http://localhost:${DRIVER_PORT}   (phone: http://${publicHost}:${DRIVER_PORT})
+  Console        http://localhost:${CONSOLE_PORT}/console/
   Sign-in codes  printed here, and at http://localhost:${OUTBOX_PORT}
 
   Demo rider     ${formatAccount(accounts.rider)}

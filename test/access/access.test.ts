@@ -4,6 +4,7 @@ import type { AppContext } from '@campus-ride/server/context';
 import { openTestSocket } from '@campus-ride/test-support/sockets';
 import type { TestUser } from '@campus-ride/test-support/users';
 import { describe, expect } from 'vitest';
+import { CONSOLE_TABLE } from './console/console-table.ts';
 import { ROUTE_TABLE, SOCKET_TABLE, type AccessRule, type RouteRow } from './route-table.ts';
 import { listPrivateValues, test, type Scenario } from './scenario.ts';
 import { buildRowInput, buildRowPath, getPermittedUser, sendRouteRequest } from './send-route-request.ts';
@@ -64,7 +65,7 @@ async function listRegisteredRoutes(context: AppContext) {
 }
 
 test('every route has a row in the table', async ({ scenario }) => {
-  const tableRoutes = [...ROUTE_TABLE, ...SOCKET_TABLE].map(([route]) => route);
+  const tableRoutes = [...ROUTE_TABLE, ...SOCKET_TABLE, ...CONSOLE_TABLE].map(([route]) => route);
 
   expect(await listRegisteredRoutes(scenario.app.context)).toEqual(new Set(tableRoutes));
 });

@@ -1,6 +1,7 @@
 import { openTestSocket } from '@campus-ride/test-support/sockets';
 import * as fc from 'fast-check';
 import { expect } from 'vitest';
+import { CONSOLE_TABLE } from './console/console-table.ts';
 import { ROUTE_TABLE, SOCKET_TABLE } from './route-table.ts';
 import { test } from './scenario.ts';
 import { buildRowInput, buildRowPath, getPermittedUser, sendRouteRequest } from './send-route-request.ts';
@@ -46,7 +47,7 @@ function assertForMutatedInputs(buildValidInput, assertResult) {
   return fc.assert(property, { seed: SEED, numRuns: fieldPaths.length * RUNS_PER_FIELD, endOnFailure: true });
 }
 
-test.for(ROUTE_TABLE)('%s never responds with a server error', async (row, { scenario }) => {
+test.for([...ROUTE_TABLE, ...CONSOLE_TABLE])('%s never responds with a server error', async (row, { scenario }) => {
   await assertForMutatedInputs(
     () => ({ query: { unknown: 1 }, ...buildRowInput(row, scenario) }),
     async (input) => {

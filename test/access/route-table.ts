@@ -13,6 +13,8 @@ export type AccessRule = 'public' | 'service' | 'anyUser' | 'owner' | 'creator' 
 export interface RequestInput {
   /** The value of the route's path parameter. */
   id?: unknown;
+  /** The value of a console route's `:campusId` parameter. */
+  campusId?: unknown;
   query?: unknown;
   body?: unknown;
 }

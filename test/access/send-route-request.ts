@@ -5,12 +5,14 @@ function encodeUrlValue(value: unknown) {
   return encodeURIComponent(typeof value === 'string' ? value.toWellFormed() : JSON.stringify(value));
 }
 
-export function buildRowInput([, , buildInput]: RouteRow, scenario: Scenario): RequestInput {
-  return buildInput?.(scenario) ?? {};
+export function buildRowInput([route, , buildInput]: RouteRow, scenario: Scenario): RequestInput {
+  return { ...(route.includes(':campusId') && { campusId: scenario.app.campusId }), ...buildInput?.(scenario) };
 }
 
-export function buildRowPath([route]: RouteRow, { id, query }: RequestInput) {
-  const path = route.replace(/^\w+ /, '').replace(/:\w+|\*/, () => encodeUrlValue(id));
+export function buildRowPath([route]: RouteRow, { id, campusId, query }: RequestInput) {
+  const path = route
+    .replace(/^\w+ /, '')
+    .replace(/:\w+|\*/g, (parameter) => encodeUrlValue(parameter === ':campusId' ? campusId : id));
   const queryPairs = Object.entries(query ?? {}).map(
     ([name, value]) => `${encodeUrlValue(name)}=${encodeUrlValue(value)}`,
   );
@@ -18,7 +20,8 @@ export function buildRowPath([route]: RouteRow, { id, query }: RequestInput) {
 }
 
 /** The user for whom the row's request is legitimate. */
-export function getPermittedUser([, rule]: RouteRow, scenario: Scenario) {
+export function getPermittedUser([route, rule]: RouteRow, scenario: Scenario) {
+  if (route.includes(' /api/console/')) return scenario.admin;
   return rule === 'anyDriver' || rule === 'assignedDriver' ? scenario.driver : scenario.owner;
 }
 

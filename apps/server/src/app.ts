@@ -1,4 +1,5 @@
 import compress from '@fastify/compress';
+import { registerConsoleRoutes } from './console/register-console-routes.ts';
 import type { AppContext } from './context.ts';
 import { registerAnnouncementRoutes } from './features/announcements/routes.ts';
 import { registerAuthRoutes } from './features/auth/routes.ts';
@@ -48,6 +49,7 @@ const FEATURE_REGISTRARS: ((app: App, context: AppContext) => Promise<void> | vo
   registerBookingRoutes,
   registerCallRoutes,
   registerCampusRoutes,
+  registerConsoleRoutes,
   registerDebtRoutes,
   registerDriverActionRoutes,
   registerDriverRoutes,

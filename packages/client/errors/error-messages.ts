@@ -24,6 +24,10 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
   UNAUTHENTICATED: 'You’ve been signed out. Sign in again.',
   ACCOUNT_SUSPENDED: 'This account is suspended. Contact your campus operator.',
   DRIVER_NOT_REGISTERED: 'This account isn’t registered to drive. Contact your campus operator.',
+  STAFF_NOT_REGISTERED: 'This email has no access to the console. Ask an admin to add you.',
+  ADMIN_REQUIRED: 'Only an admin can do that.',
+  STAFF_CHANGE_REFUSED: 'This needs another admin who has all of this person’s campuses.',
+  EMAIL_IN_USE: 'That email belongs to another account.',
   SIGN_IN_EXPIRED: 'Your sign-in timed out. Start again with your email.',
   CODE_INCORRECT: ({ remainingAttemptCount = 0 }) =>
     `That code isn’t right. ${remainingAttemptCount} ${remainingAttemptCount === 1 ? 'try' : 'tries'} left.`,

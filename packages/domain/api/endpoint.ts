@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
-/** `user` accepts any session token; `driver` also requires a registered driver who is not suspended. */
-export type AccessLevel = 'public' | 'user' | 'driver';
+/**
+ * `user` accepts any app's session token; `driver` also requires a registered driver who is not suspended.
+ * `dispatcher` accepts any staff session token; `admin` also requires that role.
+ */
+export type AccessLevel = 'public' | 'user' | 'driver' | 'dispatcher' | 'admin';
 
 /** The server spreads an endpoint into Fastify's route options, and the API client builds its request from it. */
 export interface Endpoint {

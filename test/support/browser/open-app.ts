@@ -8,7 +8,7 @@ interface SignedInUser {
   sessionToken: string;
 }
 
-async function storeSessionToken(page: Page, appName: string, { sessionToken }: SignedInUser) {
+export async function storeSessionToken(page: Page, appName: string, { sessionToken }: SignedInUser) {
   // localStorage belongs to an origin, so a small page of that origin is loaded first.
   await page.goto('/health');
   await page.evaluate(([key, value]) => localStorage.setItem(key, value), [

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { addAnnouncementCommands } from './announcement-commands.ts';
+import { addAuditCommands } from './audit-commands.ts';
 import { addBookingCommands } from './booking-commands.ts';
 import { addCampusCommands } from './campus-commands.ts';
 import { addClosureCommands } from './closure-commands.ts';
@@ -17,6 +18,7 @@ import { addRouteCommands } from './route-commands.ts';
 import type { RunWithContext } from './run-with-context.ts';
 import { addServiceSettingsCommands } from './service-settings-commands.ts';
 import { addSosCommands } from './sos-commands.ts';
+import { addStaffCommands } from './staff-commands.ts';
 import { addStatementCommands } from './statement-commands.ts';
 import { addUserCommands } from './user-commands.ts';
 
@@ -50,5 +52,7 @@ export function buildProgram(runWithContext: RunWithContext): Command {
   addReportCommands(program.command('report').description('print daily figures and problem reports'), runWithContext);
   addIncidentCommands(program.command('incident').description('handle SOS events and reports'), runWithContext);
   addSosCommands(program.command('sos').description('read the SOS log'), runWithContext);
+  addStaffCommands(program.command('staff').description('give and end access to the console'), runWithContext);
+  addAuditCommands(program.command('audit').description('read the audit log'), runWithContext);
   return program;
 }

@@ -1,6 +1,7 @@
 import { idSchema } from '@campus-ride/domain/api/endpoint';
 import { emailSchema } from '@campus-ride/domain/credentials/schemas';
 import { parsePhoneNumber } from '@campus-ride/domain/phone/phone-number';
+import { MAX_NAME_LENGTH, nameSchema } from '@campus-ride/domain/text/text-schema';
 import { InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 
@@ -15,6 +16,12 @@ export function parseDateArgument(text: string): Date {
   const { data: date } = z.iso.date().safeParse(text.trim());
   if (!date) throw new InvalidArgumentError('Expected a date as YYYY-MM-DD.');
   return new Date(date);
+}
+
+export function parseNameArgument(text: string): string {
+  const { data: name } = nameSchema.safeParse(text);
+  if (!name) throw new InvalidArgumentError(`Expected 1 to ${MAX_NAME_LENGTH} characters.`);
+  return name;
 }
 
 export function parseEmailArgument(text: string): string {

@@ -4,7 +4,7 @@ import rateLimit from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 import type { AppConfig } from '../context.ts';
 import type { App } from './fastify-app.ts';
-import { isPublicRequest } from './register-access-control.ts';
+import { isPublicRequest, isStaffRequest } from './register-access-control.ts';
 
 export const MAX_USER_REQUESTS_PER_MINUTE = 600;
 
@@ -12,7 +12,8 @@ export const MAX_USER_REQUESTS_PER_MINUTE = 600;
 const MAX_ADDRESS_REQUESTS_PER_MINUTE = 30_000;
 
 function getRateLimitKey(request: FastifyRequest): string {
-  return isPublicRequest(request) ? request.ip : request.user.id;
+  if (isPublicRequest(request)) return request.ip;
+  return isStaffRequest(request) ? request.staff.id : request.user.id;
 }
 
 /** Counts in this process's memory. The limits that guard sign-in or cost money are in the database. */

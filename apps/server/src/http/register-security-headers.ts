@@ -9,7 +9,7 @@ export async function registerSecurityHeaders(app: App, config: AppConfig): Prom
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'"],
-        // React Native Web and expo-font insert their style elements at run time.
+        // React Native Web, expo-font and Mantine insert their style elements at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:'],
         connectSrc: ["'self'", ...config.errorReportOrigins],

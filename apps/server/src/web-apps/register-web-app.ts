@@ -5,7 +5,8 @@ import type { App } from '../http/fastify-app.ts';
 import { handleUnknownRoute } from '../http/handle-error.ts';
 import type { WebApp } from './web-apps.ts';
 
-const CONTENT_HASH_PATTERN = /[.-][0-9a-f]{32}\b/;
+// Expo's hashes have 32 digits, and the console's have 16.
+const CONTENT_HASH_PATTERN = /[.-][0-9a-f]{16,32}\b/;
 
 function setCacheControl(reply: FastifyReply, filePath: string): void {
   const hasContentHash = CONTENT_HASH_PATTERN.test(path.basename(filePath));

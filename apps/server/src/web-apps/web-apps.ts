@@ -3,7 +3,7 @@ import path from 'node:path';
 
 export interface WebApp {
   basePath: string;
-  /** The output of `expo export`. */
+  /** The output of `expo export` or `vite build`. */
   directory: string;
 }
 
@@ -12,6 +12,7 @@ const APPS_DIRECTORY = path.join(import.meta.dirname, '../../..');
 export const WEB_APPS: WebApp[] = [
   { basePath: '/', directory: path.join(APPS_DIRECTORY, 'rider/dist') },
   { basePath: '/driver', directory: path.join(APPS_DIRECTORY, 'driver/dist') },
+  { basePath: '/console', directory: path.join(APPS_DIRECTORY, 'console/dist') },
 ];
 
 export function assertWebAppsAreBuilt(): void {

@@ -73,7 +73,7 @@ function createBoundaryLayer(colors: Colors, isMasked: boolean): LayerSpecificat
   };
 }
 
-function createLabelLayers(colors: Colors): SymbolLayerSpecification[] {
+function createLabelLayers(colors: Colors, fallbackFonts: string[]): SymbolLayerSpecification[] {
   const paint = { 'text-color': colors.mapLabel, 'text-halo-color': colors.mapLand, 'text-halo-width': 1.5 };
   return [
     {
@@ -85,7 +85,7 @@ function createLabelLayers(colors: Colors): SymbolLayerSpecification[] {
         'symbol-placement': 'line',
         'symbol-spacing': 400,
         'text-field': ['get', 'name'],
-        'text-font': [fontFamilies.regular],
+        'text-font': [fontFamilies.regular, ...fallbackFonts],
         'text-size': 10,
       },
       paint: { ...paint, 'text-halo-color': colors.mapRoad },
@@ -100,7 +100,7 @@ function createLabelLayers(colors: Colors): SymbolLayerSpecification[] {
         'icon-padding': 12,
         'icon-size': ['interpolate', ['linear'], ['zoom'], 13, 0.7, 15, 1],
         'text-field': ['get', 'name'],
-        'text-font': [fontFamilies.semiBold],
+        'text-font': [fontFamilies.semiBold, ...fallbackFonts],
         'text-size': 11,
         'text-anchor': 'top',
         'text-offset': [0, 1],
@@ -113,7 +113,11 @@ function createLabelLayers(colors: Colors): SymbolLayerSpecification[] {
 }
 
 /** In drawing order. The style has no `glyphs` URL, so labels use the fonts that the page has loaded. */
-export function createCampusLayers(colors: Colors, isMasked: boolean): LayerSpecification[] {
+export function createCampusLayers(
+  colors: Colors,
+  isMasked: boolean,
+  fallbackFonts: string[] = [],
+): LayerSpecification[] {
   return [
     createFillLayer('parks', colors.mapPark),
     createFillLayer('water', colors.mapWater),
@@ -121,7 +125,7 @@ export function createCampusLayers(colors: Colors, isMasked: boolean): LayerSpec
     createFillLayer('buildings', colors.mapBuilding),
     createRoadLayer('road-casings', colors.mapRoadCasing, ROAD_CASING_WIDTH),
     createRoadLayer('roads', colors.mapRoad, 0),
-    ...createLabelLayers(colors),
+    ...createLabelLayers(colors, fallbackFonts),
     ...(isMasked ? [createFillLayer('mask', colors.mapMask)] : []),
     createBoundaryLayer(colors, isMasked),
   ];

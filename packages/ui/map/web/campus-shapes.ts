@@ -2,11 +2,10 @@ import type { CampusMapData } from '@campus-ride/domain/campuses/schemas';
 import { useLayoutEffect, useMemo } from 'react';
 import { useTheme } from '../../theme/use-theme';
 import type { CampusMapProps } from '../campus-map-props';
+import { addCampusShapes } from './add-campus-shapes';
 import { createCampusLayers } from './campus-layers';
 import { createCampusSources } from './campus-sources';
 import { useMap } from './map-context';
-import { addStopImages } from './stop-images';
-import { ROUTE_SEPARATOR_LAYER_ID } from './use-maplibre';
 
 type CampusShapesProps = Pick<CampusMapProps, 'campus' | 'waypoints'> & { mapData: CampusMapData; isMasked: boolean };
 
@@ -16,16 +15,7 @@ export function CampusShapes({ campus, mapData, waypoints = [], isMasked }: Camp
   const sources = useMemo(() => createCampusSources(campus, mapData), [campus, mapData]);
   const layers = useMemo(() => createCampusLayers(colors, isMasked), [colors, isMasked]);
 
-  useLayoutEffect(() => {
-    const removeStopImages = addStopImages(map, colors);
-    for (const [id, source] of Object.entries(sources)) map.addSource(id, source);
-    for (const layer of layers) map.addLayer(layer, ROUTE_SEPARATOR_LAYER_ID);
-    return (): void => {
-      for (const { id } of layers) map.removeLayer(id);
-      for (const id of Object.keys(sources)) map.removeSource(id);
-      removeStopImages();
-    };
-  }, [map, colors, sources, layers]);
+  useLayoutEffect(() => addCampusShapes(map, sources, layers, colors), [map, colors, sources, layers]);
 
   // A stop with a callout needs no label. MapLibre ignores a filter that equals the current one.
   useLayoutEffect(() => {

@@ -1,17 +1,9 @@
-import { getVersion, Map as MapLibreMap, setWorkerUrl, type StyleSpecification } from 'maplibre-gl';
+import { getVersion, Map as MapLibreMap, setWorkerUrl } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 import type { PlatformMapProps } from '../platform-map-props';
+import { EMPTY_STYLE } from './add-campus-shapes';
 import { ZOOM_RANGE } from './campus-layers';
-
-/** An invisible layer. The campus is inserted below it and routes above it, whichever loads first. */
-export const ROUTE_SEPARATOR_LAYER_ID = 'route-separator';
-
-const EMPTY_STYLE: StyleSpecification = {
-  version: 8,
-  sources: {},
-  layers: [{ id: ROUTE_SEPARATOR_LAYER_ID, type: 'background', layout: { visibility: 'none' } }],
-};
 
 // copy-maplibre-worker.mjs puts the worker in public/. Expo's development server ignores the app's base path.
 const BASE_PATH = __DEV__ ? '' : (process.env.EXPO_BASE_URL ?? '');

@@ -7,16 +7,27 @@ import { signToken, verifyToken } from './tokens.ts';
 const SIGN_IN_TOKEN_LIFETIME_MS = 30 * MINUTE_MS;
 
 // The JWT library checks `exp` against the system time rather than `Clock`, hence a separate claim.
-const signInClaimsSchema = z.object({ aud: z.literal('sign-in'), email: z.string(), expiresAt: z.coerce.date() });
+const signInClaimsSchema = z.object({ aud: z.string(), email: z.string(), expiresAt: z.coerce.date() });
 
-export function createSignInToken({ config, clock }: AppContext, email: string): string {
+/** A token continues only the sign-in that issued it: the apps' or the console's. */
+type Audience = 'sign-in' | 'console-sign-in';
+
+export function createSignInToken(
+  { config, clock }: AppContext,
+  email: string,
+  audience: Audience = 'sign-in',
+): string {
   const expiresAt = addMilliseconds(clock.now(), SIGN_IN_TOKEN_LIFETIME_MS);
-  return signToken(config.secret, { aud: 'sign-in', email, expiresAt: expiresAt.toISOString() });
+  return signToken(config.secret, { aud: audience, email, expiresAt: expiresAt.toISOString() });
 }
 
-export function getVerifiedEmail({ config, clock }: AppContext, signInToken: string): string {
+export function getVerifiedEmail(
+  { config, clock }: AppContext,
+  signInToken: string,
+  audience: Audience = 'sign-in',
+): string {
   const claims = verifyToken(config.secret, signInToken, signInClaimsSchema);
-  if (!claims || claims.expiresAt <= clock.now()) {
+  if (claims?.aud !== audience || claims.expiresAt <= clock.now()) {
     throw new ApiError('SIGN_IN_EXPIRED', 'signInToken is invalid or expired');
   }
   return claims.email;

@@ -13,7 +13,7 @@ import { createSignInToken, getVerifiedEmail } from './sign-in-token.ts';
 import { enforceUnverifiedCodeLimits } from './unverified-code-limits.ts';
 import { calculateHmac } from './verification-challenge.ts';
 
-const PHONE_SUFFIX_LENGTH = 2;
+export const PHONE_SUFFIX_LENGTH = 2;
 
 interface PhoneStep {
   signInToken: string;
