@@ -33,6 +33,8 @@ beforeAll(async () => {
     guestBookingCount: result.stored.guestBookingIds.length,
     paymentCount: result.acknowledged.paymentIds.length,
     gatewayChargeCount: result.chargedPesewasByReference.size,
+    payoutCount: result.payouts.storedIds.length,
+    gatewayTransferCount: result.transferredPesewasByReference.size,
     sosEventCount: result.acknowledged.sosEventIds.length,
     frozenSosEventCount: result.freezes.reduce((sum, { sosCount }) => sum + sosCount, 0),
     failedSmsCount: result.stored.failedSmsIds.length,
@@ -103,6 +105,18 @@ test('every acknowledged payment was attempted once', () => {
 
 test('the ledger credited exactly what the gateway charged', () => {
   expect(result.stored.creditedPesewasByReference).toEqual(result.chargedPesewasByReference);
+});
+
+test('every acknowledged payout exists once', () => {
+  expect(result.payouts.storedIds).toEqual(result.payouts.acknowledgedIds);
+});
+
+test('every payout ended as paid or failed, with some of each', () => {
+  expect(result.payouts.statuses).toEqual(new Set(['paid', 'failed']));
+});
+
+test("drivers' balances were debited exactly what the gateway transferred", () => {
+  expect(result.payouts.debitedPesewasByReference).toEqual(result.transferredPesewasByReference);
 });
 
 test('the ledger audit is clean', () => {

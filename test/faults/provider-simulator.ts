@@ -1,5 +1,6 @@
 import { fastify } from 'fastify';
 import { z } from 'zod';
+import { addTransferRoutes } from './transfer-simulator.ts';
 
 const chargeSchema = z.object({ reference: z.string(), amount: z.int() });
 
@@ -38,6 +39,15 @@ export async function startProviderSimulator() {
     return reply.send({ status: true, data: { status: 'success', amount, currency: 'GHS' } });
   });
 
+  const transferredPesewasByReference = addTransferRoutes(server);
+
   const url = await server.listen({ host: '127.0.0.1', port: 0 });
-  return { url, chargedPesewasByReference, sentSmsTexts, downUntilMs, [Symbol.asyncDispose]: () => server.close() };
+  return {
+    url,
+    chargedPesewasByReference,
+    transferredPesewasByReference,
+    sentSmsTexts,
+    downUntilMs,
+    [Symbol.asyncDispose]: () => server.close(),
+  };
 }

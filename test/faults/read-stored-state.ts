@@ -32,6 +32,7 @@ export async function readUnfinishedWork(database: Database, chargedReferences: 
       )`,
     ),
     deferredSosEventIds: await listIds(database, sql`select id from sos_events where is_contact_sms_deferred`),
+    pendingPayoutIds: await listIds(database, sql`select id from payouts where status = 'pending'`),
     queuedSmsIds: await listIds(database, sql`select id from sms_messages where status = 'queued'`),
     openBookingIds: await listIds(
       database,

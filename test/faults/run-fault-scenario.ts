@@ -5,12 +5,14 @@ import { closeCoreContext } from '@campus-ride/server/core-context';
 import { createLogger } from '@campus-ride/server/create-logger';
 import type { Database } from '@campus-ride/server/database/schema';
 import { getCampusBySlug } from '@campus-ride/server/features/campuses/get-campus';
+import { setTestCommission } from '@campus-ride/test-support/payouts';
 import { cloneTemplateDatabase } from '@campus-ride/test-support/test-database';
 import { FaultInjector } from './fault-injector.ts';
 import { LossyNetwork } from './lossy-network.ts';
 import { startProviderSimulator, type ProviderSimulator } from './provider-simulator.ts';
 import { readStoredState, readUnfinishedWork } from './read-stored-state.ts';
 import { runDriver } from './run-driver.ts';
+import { runPayouts, readStoredPayouts } from './run-payouts.ts';
 import { SeededRandom } from './seeded-random.ts';
 import { openServerContext } from './server-context.ts';
 import { ServerProcess } from './server-process.ts';
@@ -21,6 +23,7 @@ const SERVER_COUNT = 2;
 const CONCURRENT_RIDER_COUNT = 16;
 const DRIVER_COUNT = 10;
 const RIDES_PER_RIDER = 5;
+const COMMISSION_PERCENT = 5;
 
 // Restarts at each sign of progress, so a slow machine does not reach it. It covers the retry of a killed process's
 // jobs, and several runs of payment reconciliation.
@@ -80,7 +83,7 @@ export async function runFaultScenario({ rideCount, seed }: { rideCount: number;
   const context = await openServerContext(databaseUrl, providers.url, createLogger('error'));
   resources.adopt(context, closeCoreContext);
   // Otherwise this process, which receives no injected fault, would supervise the servers' jobs.
-  await context.jobQueue.stop();
+  await context.jobQueue.stop({ close: false });
 
   const servers = Array.from({ length: SERVER_COUNT }, () =>
     resources.use(new ServerProcess(databaseUrl, providers.url)),
@@ -117,7 +120,9 @@ export async function runFaultScenario({ rideCount, seed }: { rideCount: number;
   const driverRuns = Promise.all(
     Array.from({ length: DRIVER_COUNT }, () => runDriver(simulation, random.drawItem(stops))),
   );
-  await Promise.race([driverRuns, runRiders(simulation, injector, random, rideCount)]);
+  await setTestCommission(simulation, COMMISSION_PERCENT);
+  const rides = Promise.race([driverRuns, runRiders(simulation, injector, random, rideCount)]);
+  const payoutIds = await runPayouts(simulation, rides);
   const recovery = waitForRecovery(database, providers);
   await Promise.race([driverRuns, recovery]);
   for (const ids of Object.values(simulation.acknowledged)) ids.sort();
@@ -127,6 +132,8 @@ export async function runFaultScenario({ rideCount, seed }: { rideCount: number;
     stored: await readStoredState(database),
     unfinished: await recovery,
     chargedPesewasByReference: providers.chargedPesewasByReference,
+    transferredPesewasByReference: providers.transferredPesewasByReference,
+    payouts: { acknowledgedIds: payoutIds, ...(await readStoredPayouts(database)) },
     faultCounts: { ...injector.faultCounts, droppedResponse: network.droppedResponseCount },
     freezes: injector.freezes,
     sentSmsTexts: providers.sentSmsTexts,

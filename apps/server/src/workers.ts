@@ -3,6 +3,7 @@ import { authWorkers } from './features/auth/jobs.ts';
 import { endStaleBookingsBefore } from './features/bookings/end-stale-bookings.ts';
 import { bookingWorkers, staleBookingWorker } from './features/bookings/jobs.ts';
 import { callWorkers } from './features/calls/jobs.ts';
+import { chargebackWorkers } from './features/chargebacks/jobs.ts';
 import { driverWorkers } from './features/drivers/jobs.ts';
 import { groupWorkers } from './features/groups/jobs.ts';
 import { incidentWorkers } from './features/incidents/jobs.ts';
@@ -30,6 +31,7 @@ export const WORKERS: JobWorker[] = [
   ...bookingWorkers.map(endStaleBookingsBefore),
   staleBookingWorker,
   ...callWorkers,
+  ...chargebackWorkers,
   ...driverWorkers,
   ...groupWorkers.map(endStaleBookingsBefore),
   ...incidentWorkers,

@@ -90,6 +90,19 @@ describe('unconfirmed cash', () => {
   });
 });
 
+test('shows the earnings of an offer beside the cash to collect', async () => {
+  const app = await startTestApp();
+  await setTestCommission(app, 15);
+  const driver = await createTestDriver(app);
+  await createTestBooking(app, await createTestRider(app));
+  await runDueJobs(app);
+
+  await renderDriverApp(app, { user: driver });
+
+  expect(await screen.findByText('GH₵6.80')).toBeOnTheScreen();
+  expect(screen.getByText('Collect GH₵8 cash')).toBeOnTheScreen();
+});
+
 test('breaks down a trip of an earlier week', async () => {
   const app = await startTestApp();
   await setTestCommission(app, 15);

@@ -2,6 +2,7 @@ import type { EarningsTrip } from '@campus-ride/domain/earnings/schemas';
 import { calculateEarnedPesewas } from '@campus-ride/domain/earnings/sum-earnings';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { Card } from '@campus-ride/ui/components/containers/card';
 import { DetailRow } from '@campus-ride/ui/components/containers/detail-row';
 import { Banner } from '@campus-ride/ui/components/states/banner';
@@ -32,7 +33,13 @@ export function TripSheet({ trip, now, onClose }: TripSheetProps): ReactElement 
     <ModalSheet
       title={trip.destinationName}
       message={`${formatDayAndTime(trip.completedAt, now)} · Reference ${trip.supportReference}`}
-      footer={hasUncollectedCash && <TripCashActions trip={trip} now={now} />}
+      footer={
+        hasUncollectedCash && (
+          <TapGuard resetKey={String(trip.unpaidCashPesewas)}>
+            <TripCashActions trip={trip} now={now} />
+          </TapGuard>
+        )
+      }
       onClose={onClose}
     >
       <View style={styles.content}>

@@ -15,7 +15,7 @@ export function BalanceRow(): ReactElement {
       tone={balance && balance.balancePesewas < 0 ? 'warning' : 'primary'}
       icon={Wallet}
       title={description ? `${description.label}: ${description.amount}` : 'Balance and payouts'}
-      message={balance?.payoutNumber === null ? 'Add your mobile money number to get paid.' : null}
+      message={balance?.payoutNumber === null ? 'Add a number to get paid.' : null}
       onPress={() => router.navigate('/balance')}
     />
   );

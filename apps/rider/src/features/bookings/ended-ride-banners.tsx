@@ -42,10 +42,11 @@ function describeCompletedRide(booking: Booking, summary: string): BannerContent
   };
 }
 
-/** Returns null if the rider caused the outcome, and so knows it. */
+/** Returns null if the rider caused the outcome, and so knows it, or if the ride is shown as a debt. */
 function describeEndedRide(booking: Booking, now: Date): BannerContent | null {
   const { status, guest, hasGuestSmsFailed, viewerRole, cancellationReason } = booking;
   const summary = `${formatOutcome(booking)} · ${formatRideTime(booking, now)}`;
+  if (booking.charge.status === 'unpaid') return null;
   if (status === 'completed') return describeCompletedRide(booking, summary);
 
   if (guest && hasGuestSmsFailed) {

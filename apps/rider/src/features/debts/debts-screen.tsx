@@ -1,6 +1,7 @@
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import type { DebtList } from '@campus-ride/domain/debts/schemas';
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import { EmptyState } from '@campus-ride/ui/components/states/empty-state';
 import { ListSkeleton } from '@campus-ride/ui/components/states/list-skeleton';
@@ -49,12 +50,14 @@ function DebtCards({ debtList: { debts, isBookingBlocked } }: { debtList: DebtLi
           tone="danger"
           icon={CircleAlert}
           title="Booking is paused"
-          message="You can book again once no more than one of these is unpaid and undisputed."
+          message="Pay or dispute these to book again."
         />
       )}
-      {debts.map((debt) => (
-        <DebtCard key={debt.id} debt={debt} />
-      ))}
+      <TapGuard resetKey={String(debts.length)}>
+        {debts.map((debt) => (
+          <DebtCard key={debt.id} debt={debt} />
+        ))}
+      </TapGuard>
     </>
   );
 }

@@ -3,6 +3,7 @@ import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { createTestBooking } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { createUnpaidRide } from '@campus-ride/test-support/debts';
 import { waitUntilAppIdle } from '@campus-ride/test-support/native/app-activity';
 import { FakeNetwork } from '@campus-ride/test-support/native/fake-network';
 import { advanceAppTime, enterText, pressButton, pressControl } from '@campus-ride/test-support/native/interactions';
@@ -215,6 +216,15 @@ describe('account deletion', () => {
     await confirmDeletion();
 
     expect(await screen.findByText('Across campus in minutes')).toBeVisible();
+  });
+
+  test('promises a refund that is net of debts', async () => {
+    await creditTestWallet(app, rider, 2000);
+    await createUnpaidRide(app, rider);
+
+    await renderRiderApp(app, { user: rider, path: '/account/delete' });
+
+    expect(await screen.findByText(/We’ll refund GH₵12 by mobile money/)).toBeOnTheScreen();
   });
 
   test('records the refund for the number that the rider entered', async () => {

@@ -3,6 +3,7 @@ import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingChargeRow, BookingRow } from '../../database/tables/bookings.ts';
 import { isDueInCash } from '../booking-records/cash-due.ts';
 import { updateCharge } from '../booking-records/charges.ts';
+import { getDriverId } from '../booking-records/get-driver-id.ts';
 import { buildOwnerLocations } from '../booking-records/location-views.ts';
 import { listCharges } from '../booking-records/queries.ts';
 import { transitionBooking, type DropOffDetails } from '../booking-records/transition-booking.ts';
@@ -38,9 +39,6 @@ async function closeCharge(
   charge: BookingChargeRow,
   isPaidInCash: boolean,
 ): Promise<void> {
-  const { driverId } = booking;
-  if (driverId === null) throw new Error(`completed booking ${booking.id} has no driverId`);
-
   await lockWallet(transaction.database, charge.userId);
   const isCash = isPaidInCash || (await isDueInCash(transaction.database, charge));
 
@@ -48,7 +46,7 @@ async function closeCharge(
   const { walletPaidPesewas, cashDuePesewas, balancePesewas } = await settleCharge(transaction, {
     ...charge,
     remainderMethod: isCash ? 'cash' : 'wallet',
-    driverId,
+    driverId: getDriverId(booking),
     campusId: booking.campusId,
     terms: booking,
     destinationName: dropOff.name,

@@ -1,9 +1,16 @@
 import { HOUR_MS } from '@campus-ride/domain/time/durations';
+import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { completeTestRide, createTestBooking, fetchBooking } from '@campus-ride/test-support/bookings';
 import { fetchDebtList } from '@campus-ride/test-support/debts';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
-import { completeTestPayment, returnTestCharge } from '@campus-ride/test-support/payments';
+import {
+  completeTestPayment,
+  FAKE_PAYER_PHONES,
+  returnTestCharge,
+  sendTestWebhook,
+  fetchPayment,
+} from '@campus-ride/test-support/payments';
 import { test as serverTest } from '@campus-ride/test-support/server-test';
 import { type TestUser, createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet, fetchBalance, fetchPasses, deleteTestAccount } from '@campus-ride/test-support/wallet';
@@ -149,4 +156,24 @@ test('an open dispute is one incident, and moves no money', async ({ app, rider 
     { kind: 'paymentDispute', summary: expect.stringContaining('by 12 Jan 2027, 6:00 pm') },
   ]);
   expect(await fetchBalance(rider)).toBe(10_000);
+});
+
+test('a lost dispute is taken back without its webhook', async ({ app, rider }) => {
+  const payment = await completeTestPayment(app, rider, 10_000);
+  await returnTestCharge(app, payment, { openDisputes: [{ id: '358950', amountPesewas: 10_000, dueAt: null }] });
+  app.paymentGateway.setReturns(payment.reference, { lostDisputePesewas: 10_000 });
+
+  await advanceClock(app, HOUR_MS);
+
+  expect(await fetchBalance(rider)).toBe(0);
+});
+
+test('a refunded mismatched payment no longer sends the rider to the operator', async ({ app, rider }) => {
+  app.context.logger.level = 'silent';
+  const payment = await completeTestPayment(app, rider, 2000, FAKE_PAYER_PHONES.mismatched);
+
+  await returnTestCharge(app, payment, { refundedPesewas: 1000 });
+  await sendTestWebhook(app, payment.reference);
+
+  expect((await fetchPayment(rider, payment)).declineReason).toContain('went back to your mobile money');
 });

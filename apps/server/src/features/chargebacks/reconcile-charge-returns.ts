@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { AppContext } from '../../context.ts';
 import { type TransactionContext, runInTransaction } from '../../database/run-in-transaction.ts';
 import type { PaymentRow } from '../../database/tables/payments.ts';
+import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { lockCampus } from '../booking-records/lock-booking.ts';
 import { getResponsibleCampusId } from '../campuses/get-responsible-campus-id.ts';
 import { openIncident } from '../incident-records/open-incident.ts';
@@ -13,6 +14,8 @@ import type { ChargeReturns } from '../payments/payment-gateway.ts';
 import { findAttempt, getPayment } from '../payments/queries.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
 import { postChargeback } from './post-chargeback.ts';
+
+const RETURNED_MISMATCH_MESSAGE = 'The amount paid didn’t match, so it went back to your mobile money.';
 
 async function openDisputeIncidents(
   transaction: TransactionContext,
@@ -43,7 +46,7 @@ async function applyChargeReturns(
   await openDisputeIncidents(transaction, payment, returns);
 
   const attemptUpdate = database.updateTable('paymentAttempts').where('reference', '=', reference);
-  const { paidPesewas, creditedPesewas, returnedPesewas, chargedBackPesewas } = await attemptUpdate
+  const { status, paidPesewas, creditedPesewas, returnedPesewas, chargedBackPesewas } = await attemptUpdate
     .set({
       // A concurrent webhook can have stored a newer total.
       returnedPesewas: sql`greatest(returned_pesewas, ${returns.refundedPesewas + returns.lostDisputePesewas})`,
@@ -53,6 +56,11 @@ async function applyChargeReturns(
     .executeTakeFirstOrThrow();
 
   const retainedPesewas = Math.max(0, (paidPesewas ?? 0) - returnedPesewas);
+  if (status === 'mismatched' && returnedPesewas > 0 && retainedPesewas === 0) {
+    await attemptUpdate.set({ status: 'declined', message: RETURNED_MISMATCH_MESSAGE }).execute();
+    publishResourceChange(transaction, payment.userId, 'payments');
+  }
+
   const amountPesewas = creditedPesewas - chargedBackPesewas - retainedPesewas;
   if (amountPesewas <= 0) return;
 
@@ -81,4 +89,14 @@ export async function reconcileChargeReturns(context: AppContext, reference: str
   const payment = await getPayment(context.database, attempt.paymentId, context.clock.now());
   await runInTransaction(context, (transaction) => applyChargeReturns(transaction, payment, reference, returns));
   return true;
+}
+
+/** A dispute blocks its payer's refund due, so its end must be found even if its webhook was lost. */
+export async function reconcileOpenDisputes(context: AppContext): Promise<void> {
+  const attempts = await context.database
+    .selectFrom('paymentAttempts')
+    .select('reference')
+    .where('isDisputed', '=', true)
+    .execute();
+  for (const { reference } of attempts) await reconcileChargeReturns(context, reference);
 }

@@ -46,6 +46,7 @@ async function markMismatched(transaction: TransactionContext, payment: PaymentR
     .set({ status: 'mismatched', message, reconcileAt: null })
     .where('reference', '=', reference)
     .where('status', 'not in', ['succeeded', 'mismatched'])
+    .where('returnedPesewas', '=', 0)
     .returning(['paymentId', 'reference'])
     .executeTakeFirst();
   if (!mismatchedAttempt) return;
