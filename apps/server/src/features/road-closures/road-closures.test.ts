@@ -188,7 +188,7 @@ test('previews the number of trips that change band', async ({ app }) => {
 
 test.for([
   { secondEnd: { lat: 7.39, lng: -0.39 }, message: 'must be within 50 m of a road' },
-  { secondEnd: FARM_STRETCH[0], message: 'at least 5 m of road' },
+  { secondEnd: FARM_STRETCH[0], message: 'at least 10 m of road' },
 ])('refuses a stretch with "$message"', async ({ secondEnd, message }, { app }) => {
   await expect(closeTestRoad(app, [FARM_STRETCH[0], secondEnd])).rejects.toThrow(message);
 });

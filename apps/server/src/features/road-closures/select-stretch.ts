@@ -3,7 +3,7 @@ import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import type { Route, Router } from '../routing/router.ts';
 
 const MAX_SNAP_DISTANCE_METERS = 50;
-const MIN_LENGTH_METERS = 5;
+const MIN_LENGTH_METERS = 10;
 
 /** Returns the shortest route between the two ends, in whichever direction is shorter, since the road may be one-way. */
 export function selectStretch(router: Router, [firstEnd, secondEnd]: [Coordinates, Coordinates]): Route {

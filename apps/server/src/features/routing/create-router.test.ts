@@ -31,6 +31,18 @@ test('routes a point to itself in 0 m', () => {
   expect(route?.distanceMeters).toBe(0);
 });
 
+test.each([
+  { overshootMeters: 9, distanceMeters: 9 },
+  { overshootMeters: 11, distanceMeters: 389 },
+])(
+  'routes $distanceMeters m from $overshootMeters m past a point on a one-way road',
+  ({ overshootMeters, distanceMeters }) => {
+    const router = createTestMapRouter(BLOCK_WITH_ONE_WAY_SOUTH_SIDE);
+
+    expect(router.route(createPoint(50 + overshootMeters, 0), createPoint(50, 0))).toMatchObject({ distanceMeters });
+  },
+);
+
 test('reports the distance from a point to the road', () => {
   const position = createTestMapRouter(STRAIGHT_ROAD).snapToRoad(createPoint(1030, 40));
 
