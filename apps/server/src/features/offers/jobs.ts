@@ -26,9 +26,7 @@ export const offerWorkers: JobWorker[] = [
   defineWorker(continueSearchJob, (context, { bookingId, attemptAt }) =>
     runInTransaction(context, (transaction) => continueSearch(transaction, bookingId, attemptAt)),
   ),
-  defineWorker(rankWaitingBookingsJob, (context, { campusId }) =>
-    runInTransaction(context, (transaction) => rankWaitingBookings(transaction, campusId)),
-  ),
+  defineWorker(rankWaitingBookingsJob, (context, { campusId }) => rankWaitingBookings(context, campusId)),
   defineBookingWorker(warnUnmatchedRiderJob, warnUnmatchedRider),
   defineScheduledWorker('delete-expired-dispatch-records', HOURLY_CRON, deleteExpiredRecords),
 ];

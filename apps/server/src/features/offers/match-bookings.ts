@@ -1,12 +1,12 @@
+import { setImmediate } from 'node:timers/promises';
 import { addMilliseconds, SECOND_MS } from '@campus-ride/domain/time/durations';
-import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { OfferRow } from '../../database/tables/dispatch.ts';
 import { getRoutingTime } from '../booking-records/booking-times.ts';
 import type { Assignment, Vehicle } from '../ranking/assignment.ts';
 import { createRideRequest, listVehicles } from '../ranking/fleet.ts';
-import { getPlanningContext, type PlanningContext } from '../ranking/planning-context.ts';
+import { getPlanningContext, type PlanningContext, type PlanningSource } from '../ranking/planning-context.ts';
 import { rankAssignments } from '../ranking/rank-assignments.ts';
 
 const REPEAT_OFFER_DELAY_MS = 30 * SECOND_MS;
@@ -23,18 +23,18 @@ interface Fleet {
 }
 
 /** The returned function loads the fleet once for each set of road closures. */
-function createFleetLoader(transaction: TransactionContext): (booking: BookingRow) => Promise<Fleet> {
+function createFleetLoader(source: PlanningSource): (booking: BookingRow) => Promise<Fleet> {
   const fleets: Fleet[] = [];
 
   return async (booking) => {
-    const routingTime = getRoutingTime(booking, transaction.now);
+    const routingTime = getRoutingTime(booking, source.now);
     const campus = fleets[0]?.planning.campus;
-    const router = campus && (await transaction.routerProvider.getRouter(campus, routingTime));
+    const router = campus && (await source.routerProvider.getRouter(campus, routingTime));
     const loadedFleet = fleets.find(({ planning }) => planning.router === router);
     if (loadedFleet) return loadedFleet;
 
-    const planning = await getPlanningContext(transaction, booking.campusId, routingTime);
-    const fleet = { planning, vehicles: await listVehicles(transaction.database, planning) };
+    const planning = await getPlanningContext(source, booking.campusId, routingTime);
+    const fleet = { planning, vehicles: await listVehicles(source.database, planning) };
     fleets.push(fleet);
     return fleet;
   };
@@ -79,19 +79,21 @@ function selectAssignment(ranking: Assignment[], previousOffers: OfferRow[], now
  * Gives each of one campus's `bookings` in turn its best car that has no open offer, and each car at most one booking.
  * It stores nothing.
  */
-export async function matchBookings(transaction: TransactionContext, bookings: BookingRow[]): Promise<Match[]> {
+export async function matchBookings(source: PlanningSource, bookings: BookingRow[]): Promise<Match[]> {
   if (bookings.length === 0) return [];
 
-  const { database, now } = transaction;
+  const { database, now } = source;
   const bookingIds = bookings.map((booking) => booking.id);
   const offers = await listRelevantOffers(database, bookingIds);
   const offersByBookingId = Map.groupBy(offers, (offer) => offer.bookingId);
   const payersByBookingId = Map.groupBy(await listPayers(database, bookingIds), (payer) => payer.bookingId);
   const offeredDriverIds = new Set(offers.filter(({ status }) => status === 'open').map(({ driverId }) => driverId));
-  const loadFleet = createFleetLoader(transaction);
+  const loadFleet = createFleetLoader(source);
 
   const matches: Match[] = [];
   for (const booking of bookings) {
+    // Ranking hundreds of bookings at once would block the event loop.
+    await setImmediate();
     const { planning, vehicles } = await loadFleet(booking);
     // A driver's account can also book rides.
     const payerIds = payersByBookingId.get(booking.id)?.map((payer) => payer.userId) ?? [];

@@ -1,9 +1,13 @@
 import { OFFER_TIMEOUT_MS } from '@campus-ride/domain/dispatch/driver-state';
 import { addMilliseconds, SECOND_MS } from '@campus-ride/domain/time/durations';
-import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { SelectQueryBuilder } from 'kysely';
+import type { CoreContext } from '../../context.ts';
+import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
+import type { Tables } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { lockCampus } from '../booking-records/lock-booking.ts';
 import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
+import type { PlanningSource } from '../ranking/planning-context.ts';
 import { continueSearchJob, rankWaitingBookingsJob } from './job-definitions.ts';
 import { matchBookings, type Match } from './match-bookings.ts';
 import { enqueueOfferPush } from './notifications.ts';
@@ -73,33 +77,41 @@ export async function offerBooking(transaction: TransactionContext, booking: Boo
   if (offerCount === 0) await scheduleNextAttempt(transaction, booking, booking.searchDeadlineAt ?? transaction.now);
 }
 
-/** The bookings that are searching and have no open offer, longest-waiting first. A null `limit` lists all. */
-function listWaitingBookings(
-  { database, now }: TransactionContext,
+/** Selects the bookings that are searching and have no open offer, longest-waiting first. */
+function selectWaitingBookings(
+  { database, now }: PlanningSource,
   campusId: string,
-  limit: number | null,
-): Promise<BookingRow[]> {
+): SelectQueryBuilder<Tables, 'bookings', BookingRow> {
   return database
-    .selectFrom('driverSearches')
-    .innerJoin('bookings', 'bookings.id', 'driverSearches.bookingId')
-    .leftJoin('offers', (join) => join.onRef('offers.bookingId', '=', 'bookings.id').on('offers.status', '=', 'open'))
-    .selectAll('bookings')
-    .where('driverSearches.campusId', '=', campusId)
-    .where('offers.id', 'is', null)
+    .selectFrom('bookings')
+    .selectAll()
+    .where('id', 'in', database.selectFrom('driverSearches').select('bookingId').where('campusId', '=', campusId))
+    .where('id', 'not in', database.selectFrom('offers').select('bookingId').where('status', '=', 'open'))
     .where('searchDeadlineAt', '>', now)
-    .orderBy('searchStartedAt')
-    .limit(limit)
-    .execute();
+    .orderBy('searchStartedAt');
 }
 
 /** Called when a car becomes available, so that the longest-waiting bookings get it. The caller holds the campus lock. */
 export async function offerWaitingBookings(transaction: TransactionContext, campusId: string): Promise<void> {
-  const bookings = await listWaitingBookings(transaction, campusId, MAX_BOOKINGS_PER_DRIVER_ACTION);
+  const bookings = await selectWaitingBookings(transaction, campusId).limit(MAX_BOOKINGS_PER_DRIVER_ACTION).execute();
   await createOffers(transaction, campusId, bookings);
 }
 
-/** The ranking pass: it reads the fleet once for all of the campus's waiting bookings, and repeats while any remain. */
-export async function rankWaitingBookings(transaction: TransactionContext, campusId: string): Promise<void> {
-  await lockCampus(transaction.database, campusId);
-  await createOffers(transaction, campusId, await listWaitingBookings(transaction, campusId, null));
+/**
+ * The ranking pass, which repeats while any booking waits. It ranks all of them without the campus lock, and then only
+ * those that found a car again under it.
+ */
+export async function rankWaitingBookings(context: CoreContext, campusId: string): Promise<void> {
+  const source = { ...context, now: context.clock.now() };
+  const matches = await matchBookings(source, await selectWaitingBookings(source, campusId).execute());
+  const matchedIds = matches.map(({ booking }) => booking.id);
+
+  await runInTransaction(context, async (transaction) => {
+    await lockCampus(transaction.database, campusId);
+    const waitingQuery = selectWaitingBookings(transaction, campusId);
+    if (matchedIds.length > 0) {
+      await createOffers(transaction, campusId, await waitingQuery.where('id', 'in', matchedIds).execute());
+    }
+    if (await waitingQuery.limit(1).executeTakeFirst()) await scheduleRankingPass(transaction, campusId);
+  });
 }

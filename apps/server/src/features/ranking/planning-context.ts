@@ -9,9 +9,16 @@ export interface PlanningContext extends RankingContext {
   now: Date;
 }
 
+/** `TransactionContext` satisfies this. */
+export interface PlanningSource {
+  database: Database;
+  routerProvider: RouterProvider;
+  now: Date;
+}
+
 /** `routingTime` selects the road closures. */
 export async function getPlanningContext(
-  { database, routerProvider, now }: { database: Database; routerProvider: RouterProvider; now: Date },
+  { database, routerProvider, now }: PlanningSource,
   campusId: string,
   routingTime: Date = now,
 ): Promise<PlanningContext> {
