@@ -28,15 +28,20 @@ export async function listRecentPickups(database: Database, campusId: string): P
   return bookings.map((booking) => booking.pickup);
 }
 
+/** Identifies a point to about a metre. A string key would cost more than the lookups that it saves. */
+function calculatePointKey({ lat, lng }: Coordinates): number {
+  return Math.round(lat * 1e5) * 1e8 + Math.round(lng * 1e5);
+}
+
 export function listDemandPoints(recentPickups: readonly Coordinates[], router: Router): DemandPoint[] {
-  const pointByCoordinates = new Map<string, DemandPoint>();
+  const pointByKey = new Map<number, DemandPoint>();
   for (const pickup of recentPickups) {
-    const coordinates = `${pickup.lat},${pickup.lng}`;
-    const point = pointByCoordinates.get(coordinates) ?? { position: router.snapToRoad(pickup), pickupShare: 0 };
+    const key = calculatePointKey(pickup);
+    const point = pointByKey.get(key) ?? { position: router.snapToRoad(pickup), pickupShare: 0 };
     point.pickupShare += 1 / Math.max(recentPickups.length, MIN_PICKUP_COUNT);
-    pointByCoordinates.set(coordinates, point);
+    pointByKey.set(key, point);
   }
-  return [...pointByCoordinates.values()]
+  return [...pointByKey.values()]
     .sort((first, second) => second.pickupShare - first.pickupShare)
     .slice(0, MAX_DEMAND_POINT_COUNT);
 }
@@ -47,7 +52,7 @@ export function createDemandEstimator(
   router: Router,
 ): (position: RoadPosition) => number {
   const points = listDemandPoints(recentPickups, router);
-  const secondsByPosition = new Map<RoadPosition, number>();
+  const secondsByKey = new Map<number, number>();
 
   function calculateMeanSeconds(from: RoadPosition): number {
     return points.reduce(
@@ -58,8 +63,9 @@ export function createDemandEstimator(
   }
 
   return (position) => {
-    const seconds = secondsByPosition.get(position) ?? calculateMeanSeconds(position);
-    secondsByPosition.set(position, seconds);
+    const key = calculatePointKey(position);
+    const seconds = secondsByKey.get(key) ?? calculateMeanSeconds(position);
+    secondsByKey.set(key, seconds);
     return seconds;
   };
 }
