@@ -4,7 +4,7 @@ const FLOW_PARSER = { syntax: 'flow', jsx: true, enums: true, components: true, 
 
 const ALL_TESTS = [
   '<rootDir>/{apps/rider,apps/driver,dev/driver,packages/client,packages/ui}/**/*.test.{ts,tsx}',
-  '<rootDir>/test/{acceptance,upgrade}/*.test.tsx',
+  '<rootDir>/test/{acceptance,lost-responses,upgrade}/*.test.tsx',
 ];
 
 // The tests of code that branches on `Platform.OS`, which `npm test` also runs under iOS.

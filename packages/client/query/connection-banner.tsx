@@ -14,7 +14,7 @@ export function ConnectionBanner({ detail = 'This may be out of date.' }: { deta
       tone="warning"
       icon={WifiOff}
       title="No data is getting through"
-      message={`Check your bundle or Wi-Fi. ${detail}`}
+      message={`Check your data bundle or Wi-Fi. ${detail}`}
     />
   );
 }

@@ -39,6 +39,8 @@ export class FakeNetwork implements NetworkService {
   readonly failingRequests = new Set<string>();
   /** The HTTP status of each response that was dropped. */
   readonly droppedStatuses: number[] = [];
+  /** When the app next starts this request, the mode becomes `online` and this becomes null. */
+  restoringRequest: string | null = null;
   /** While true, sockets deliver no message and no close event. */
   areSocketsSilent = false;
   #mode: NetworkMode = 'online';
@@ -67,6 +69,10 @@ export class FakeNetwork implements NetworkService {
   async fetch(url: string, options: RequestInit) {
     const request = `${options.method} ${new URL(url).pathname}`;
     this.requests.push(request);
+    if (this.restoringRequest && findMatchingRequest([this.restoringRequest], request)) {
+      this.restoringRequest = null;
+      this.setMode('online');
+    }
     if (this.#mode === 'offline' || this.#mode === 'failing') throw new TypeError(`network is ${this.#mode}`);
     if (findMatchingRequest(this.failingRequests, request)) throw new TypeError(`${request} is in failingRequests`);
     if (this.#mode === 'unresponsive') return rejectOnAbort(options.signal);

@@ -4,6 +4,7 @@ import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { advanceAppTime, enterText, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
+import { startSmsOutage } from '@campus-ride/test-support/safety';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { createIncorrectCode, getLastEmailCode, getLastSmsCode } from '@campus-ride/test-support/verification-codes';
 import { act, screen } from '@testing-library/react-native';
@@ -263,4 +264,14 @@ test.each([
   await renderRiderApp(app, { device });
 
   expect(await screen.findByText('Across campus in minutes')).toBeVisible();
+});
+
+test('does not blame the number when the SMS gateway is down', async () => {
+  await renderRiderApp(app);
+  await enterText('Email code', await requestEmailCode());
+  startSmsOutage(app);
+
+  await submitPhone();
+
+  expect(await screen.findByText('We couldn’t send the code just now. Try again in a moment.')).toBeVisible();
 });

@@ -177,6 +177,16 @@ describe('saved pins', () => {
     expect(await screen.findByText('No saved pins')).toBeOnTheScreen();
   });
 
+  test('a deletion whose response is lost still removes the pin from the list', async () => {
+    const device = await openSavedPins();
+    device.network.dropNextResponse('DELETE /api/pins/:id');
+
+    await pressButton('Delete Choir');
+    await pressButton('Delete pin');
+
+    expect(await screen.findByText('No saved pins')).toBeOnTheScreen();
+  });
+
   test('a failed rename keeps the typed label', async () => {
     const device = await openSavedPins();
     await act(() => device.network.setMode('offline'));

@@ -1,4 +1,5 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import { ignoreNotFound } from '@campus-ride/client/idempotency/ignore-not-found';
 import { useIdempotentMutation } from '@campus-ride/client/idempotency/use-idempotent-mutation';
 import { refreshQueries } from '@campus-ride/client/query/refresh-queries';
 import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
@@ -77,5 +78,5 @@ export function useRenamePinMutation(id: string): UseMutationResult<Pin, Error, 
 
 export function useDeletePinMutation(id: string): UseMutationResult<unknown, Error, void> {
   const api = useApi();
-  return usePinMutation(() => api.request(deletePinEndpoint, { params: { id } }));
+  return usePinMutation(() => api.request(deletePinEndpoint, { params: { id } }).catch(ignoreNotFound));
 }

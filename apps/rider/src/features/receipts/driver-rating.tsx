@@ -31,7 +31,7 @@ export function DriverRating({ booking }: { booking: Booking }): ReactElement {
         onChange={rateMutation.mutate}
       />
       {rateMutation.error && (
-        <FieldError message={`Your rating wasn’t saved. ${getErrorMessage(rateMutation.error)}`} />
+        <FieldError message={`Your rating may not be saved. ${getErrorMessage(rateMutation.error)}`} />
       )}
     </Card>
   );

@@ -145,7 +145,7 @@ describe('rating', () => {
 
     device.network.setMode('offline');
     await selectRadio('4 stars');
-    await screen.findByText(/rating wasn’t saved/);
+    await screen.findByText(/rating may not be saved/);
 
     expect(screen.getByRole('radio', { name: '4 stars' })).not.toBeChecked();
   });

@@ -1,3 +1,4 @@
+import { ignoreNotFound } from '@campus-ride/client/idempotency/ignore-not-found';
 import { refreshQueries } from '@campus-ride/client/query/refresh-queries';
 import { useUserMessages } from '@campus-ride/client/realtime/user-socket';
 import { useApi } from '@campus-ride/client/runtime/use-api';
@@ -86,7 +87,7 @@ export function useRestoreRoutineRideMutation(id: string): UseMutationResult<Rou
 export function useDeleteRoutineMutation(id: string): UseMutationResult<null, Error, void> {
   const api = useApi();
   return useRoutineMutation(id, async () => {
-    await api.request(deleteRoutineEndpoint, { params: { id } });
+    await api.request(deleteRoutineEndpoint, { params: { id } }).catch(ignoreNotFound);
     return null;
   });
 }

@@ -1,4 +1,5 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import { ignoreNotFound } from '@campus-ride/client/idempotency/ignore-not-found';
 import { refreshQueries } from '@campus-ride/client/query/refresh-queries';
 import { useApi } from '@campus-ride/client/runtime/use-api';
 import type { TripRequest } from '@campus-ride/domain/bookings/trip-schemas';
@@ -43,7 +44,7 @@ export function useDeleteSavedTripMutation(): UseMutationResult<unknown, Error, 
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (id) => api.request(deleteSavedTripEndpoint, { params: { id } }),
+    mutationFn: (id) => api.request(deleteSavedTripEndpoint, { params: { id } }).catch(ignoreNotFound),
     onSuccess: () => refreshQueries(queryClient, SAVED_TRIPS_KEY),
   });
 }

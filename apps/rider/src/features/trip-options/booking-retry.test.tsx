@@ -2,10 +2,12 @@ import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { fetchUpcomingBookings } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
+import { advanceAppTime, enterText, pressButton } from '@campus-ride/test-support/native/interactions';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import {
   enterGuest,
+  enterPickupTime,
+  selectRadio,
   findBookButton,
   openTripOptions,
   selectPaymentMethod,
@@ -23,6 +25,7 @@ beforeEach(async () => {
 });
 
 const BOOKING_REQUEST = 'POST /api/bookings';
+const RESOLUTION_REQUEST = 'POST /api/requests/:id/resolve';
 const UNKNOWN_OUTCOME_TEXT = /^This may have gone through/;
 
 // The server allows several guest bookings at once, so only the request's id prevents a second one.
@@ -61,6 +64,52 @@ test('says that a request was not applied once data passes again', async () => {
 
   expect(await screen.findByText('Your earlier booking didn’t go through.')).toBeOnTheScreen();
   expect(screen.queryByText(UNKNOWN_OUTCOME_TEXT)).toBeNull();
+});
+
+test('a retry books although the server has already resolved its id as not applied', async () => {
+  const { device } = await openTripOptions(app, { rider });
+  device.network.failingRequests.add(BOOKING_REQUEST);
+  device.network.dropNextResponse(RESOLUTION_REQUEST);
+  await pressButton('Book · GH₵8');
+  device.network.failingRequests.clear();
+
+  await pressButton('Book · GH₵8');
+
+  expect(await screen.findByRole('heading', { name: 'Finding your ride' })).toBeOnTheScreen();
+});
+
+describe('while the outcome of a booking is unknown, the same route', () => {
+  beforeEach(async () => {
+    const { device } = await openTripOptions(app, { rider });
+    device.network.dropNextResponse(BOOKING_REQUEST);
+    device.network.failingRequests.add(RESOLUTION_REQUEST);
+    await pressButton('Book · GH₵8');
+  });
+
+  test('for another time is a new booking', async () => {
+    await enterPickupTime('2027-01-11T13:00');
+    await pressButton('Set pickup time');
+
+    await pressButton(/^Book · /);
+
+    expect(await fetchUpcomingBookings(rider)).toMatchObject([
+      { scheduledFor: null },
+      { scheduledFor: '2027-01-11T13:00:00.000Z' },
+    ]);
+  });
+
+  test('with other invitees does not return the earlier booking', async () => {
+    await createTestRider(app, { name: 'Esi Boateng', phone: '+233241234567' });
+    await pressButton('For me');
+    await selectRadio(/^With friends/);
+    await enterText('Friend’s mobile number', '024 123 4567');
+    await pressButton('Add friend');
+    await pressButton('Done');
+
+    await pressButton('Book · GH₵6');
+
+    expect(await screen.findByText(/^You already have a ride in progress/)).toBeOnTheScreen();
+  });
 });
 
 describe('when data stops after the server has stored the booking', () => {
@@ -109,7 +158,7 @@ describe('when data stops after the server has stored the booking', () => {
     expect(await screen.findByRole('heading', { name: /^No drivers nearby/ })).toBeOnTheScreen();
   });
 
-  test('the same route with other options is a new booking', async () => {
+  test('the same route with more seats is a new booking', async () => {
     const device = await bookWithUnknownOutcome();
     device.network.setMode('failing');
     await pressButton('Add a seat');
@@ -135,7 +184,7 @@ describe('when data stops after the server has stored the booking', () => {
     const { device } = await openTripOptions(app, { rider });
     await selectPaymentMethod('Wallet');
     device.network.dropNextResponse(BOOKING_REQUEST);
-    device.network.failingRequests.add('POST /api/requests/:id/resolve');
+    device.network.failingRequests.add(RESOLUTION_REQUEST);
 
     await pressButton('Book · GH₵7');
 

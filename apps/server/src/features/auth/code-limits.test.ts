@@ -23,11 +23,9 @@ describe('an outage', () => {
     const { email, phone } = createTestIdentity();
     const { signInToken } = await completeEmailStep(app, email);
     const sendCode = () => app.api.request(sendPhoneCodeEndpoint, { body: { signInToken, phone } });
-    app.smsSender.isAvailable = false;
+    app.smsSender.refuseNextAttempts(8);
     for (let attemptCount = 0; attemptCount < 8; attemptCount += 1)
       await expect(sendCode()).rejects.toMatchObject({ code: 'CODE_DELIVERY_FAILED' });
-
-    app.smsSender.isAvailable = true;
 
     await expect(sendCode()).resolves.toEqual({ resendAfterSeconds: 30 });
   });
@@ -106,29 +104,28 @@ describe('after 100 codes from one IP address expired unverified', () => {
 });
 
 describe('the server-wide limit on unverified codes', () => {
-  async function createAppAfterTwoSignUps(appFactory, signUp = requestPhoneCode, elapsedMs = 10 * MINUTE_MS) {
-    const app = await appFactory.createApp({ config: { maxUnverifiedCodesPerHour: 2 } });
+  async function runTwoSignUps(app: TestApp, signUp = requestPhoneCode, elapsedMs = 10 * MINUTE_MS) {
+    app.context.config.maxUnverifiedCodesPerHour = 2;
     app.context.logger.level = 'silent';
     await signUp(app, createTestIdentity());
     await signUp(app, createTestIdentity());
     await advanceClock(app, elapsedMs);
-    return app;
   }
 
-  test('refuses a new account', async ({ appFactory }) => {
-    const app = await createAppAfterTwoSignUps(appFactory);
+  test('refuses a new account', async ({ app }) => {
+    await runTwoSignUps(app);
 
     await expect(requestPhoneCode(app, createTestIdentity())).rejects.toMatchObject(RATE_LIMITED);
   });
 
-  test('outlasts the hourly deletion of expired codes', async ({ appFactory }) => {
-    const app = await createAppAfterTwoSignUps(appFactory, requestPhoneCode, HOUR_MS);
+  test('outlasts the hourly deletion of expired codes', async ({ app }) => {
+    await runTwoSignUps(app, requestPhoneCode, HOUR_MS);
 
     await expect(requestPhoneCode(app, createTestIdentity())).rejects.toMatchObject(RATE_LIMITED);
   });
 
-  test('alerts the operator once', async ({ appFactory }) => {
-    const app = await createAppAfterTwoSignUps(appFactory);
+  test('alerts the operator once', async ({ app }) => {
+    await runTwoSignUps(app);
     const [contact] = await listOnCallContacts(app.context.database, app.campusId);
 
     await Promise.allSettled([
@@ -141,8 +138,8 @@ describe('the server-wide limit on unverified codes', () => {
     expect(alerts).toMatchObject([{ to: contact.phone }]);
   });
 
-  test('exempts an existing account', async ({ appFactory }) => {
-    const app = await createAppAfterTwoSignUps(appFactory);
+  test('exempts an existing account', async ({ app }) => {
+    await runTwoSignUps(app);
 
     await expect(signInThroughApi(app, await createTestRider(app))).resolves.toHaveProperty('sessionToken');
   });
@@ -151,8 +148,8 @@ describe('the server-wide limit on unverified codes', () => {
     ['were verified', signInThroughApi, 10 * MINUTE_MS],
     ['are still valid', requestPhoneCode, 9 * MINUTE_MS],
     ['expired an hour ago', requestPhoneCode, 70 * MINUTE_MS],
-  ])('ignores codes that %s', async ([, signUp, elapsedMs], { appFactory }) => {
-    const app = await createAppAfterTwoSignUps(appFactory, signUp, elapsedMs);
+  ])('ignores codes that %s', async ([, signUp, elapsedMs], { app }) => {
+    await runTwoSignUps(app, signUp, elapsedMs);
 
     await expect(requestPhoneCode(app, createTestIdentity())).resolves.toHaveProperty('code');
   });
