@@ -28,6 +28,9 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
   ADMIN_REQUIRED: 'Only an admin can do that.',
   STAFF_CHANGE_REFUSED: 'This needs another admin who has all of this person’s campuses.',
   EMAIL_IN_USE: 'That email belongs to another account.',
+  EMAIL_DOMAIN_NOT_ALLOWED: 'New riders sign up with their university email. Go back and enter yours.',
+  CAMPUS_EMAIL_REQUIRED:
+    'New riders on this campus need its university email. Sign in with that email, or ask the campus operator to change yours.',
   SIGN_IN_EXPIRED: 'Your sign-in timed out. Start again with your email.',
   CODE_INCORRECT: ({ remainingAttemptCount = 0 }) =>
     `That code isn’t right. ${remainingAttemptCount} ${remainingAttemptCount === 1 ? 'try' : 'tries'} left.`,
@@ -48,6 +51,8 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
 
   CAMPUS_NOT_LIVE: 'Rides aren’t running on this campus right now.',
   STOP_UNAVAILABLE: 'That stop is no longer served. Choose another.',
+  STOP_NAME_IN_USE: 'Another stop already has that name.',
+  LAST_STOP_REQUIRED: 'A campus needs at least one stop. Add another first.',
   PIN_OFF_CAMPUS: 'Pins must be on campus',
   PIN_FAR_FROM_ROAD: `A car can’t get there. Move the pin to within ${MAX_ROAD_DISTANCE_METERS} m of a road.`,
   PIN_LIMIT_REACHED: `You can save up to ${MAX_PIN_COUNT} pins. Delete one first.`,
@@ -83,6 +88,13 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
 
   DRIVER_UNAVAILABLE: 'That driver can’t take this ride right now. Choose another.',
   DRIVER_HAS_ACTIVE_RIDE: 'Finish your trips before going off duty.',
+  DRIVER_ON_DUTY: 'This driver is on duty. Their car can be changed once they go off duty.',
+  DRIVER_ALREADY_REGISTERED: 'That person is already a driver. Open their record to edit it.',
+  LICENSE_EXPIRED: 'Your licence has expired. Show your campus operator the new one to go on duty.',
+  INSURANCE_EXPIRED: 'Your insurance has expired. Show your campus operator the new one to go on duty.',
+  VEHICLE_IN_USE: 'Another driver is on duty in this car. Ask them to go off duty first.',
+  PLATE_INVALID: 'Enter a Ghanaian number plate, like GR 1937-25.',
+  PHOTO_UNREADABLE: 'We couldn’t read that photo. Choose a JPEG, PNG or WebP picture.',
   OFFER_UNAVAILABLE: 'That ride is no longer available.',
   WAYPOINT_NOT_NEXT: 'You have another stop before this one.',
   PICKUP_TOO_FAR: `You’re not at the pickup. Drive to within ${MAX_WAYPOINT_DISTANCE_METERS} m of it first.`,

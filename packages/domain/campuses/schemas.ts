@@ -29,6 +29,8 @@ export type StopCategory = z.infer<typeof stopCategorySchema>;
 const stopSchema = coordinatesSchema.extend({
   id: idSchema,
   name: z.string(),
+  /** Other names that people use for the stop. */
+  aliases: z.array(z.string()).default([]),
   category: stopCategorySchema.catch('other'),
   /** The nearest named road, or null if none is close. */
   roadName: z.string().nullable(),
@@ -41,7 +43,7 @@ export type CampusSummary = z.infer<typeof campusSummarySchema>;
 export const campusSchema = z.object({
   id: idSchema,
   name: z.string(),
-  /** Raised by each import. */
+  /** Raised by each import, road closure, and edit of the fares or stops. */
   version: z.int(),
   isLive: z.boolean(),
   boundary: boundarySchema,

@@ -38,6 +38,7 @@ export const AUDIT_ACTION_LABELS = {
   'driver.edit': 'Edited a driver',
   'driver.suspend': 'Suspended a driver',
   'driver.reinstate': 'Reinstated a driver',
+  'driver.markPaid': 'Marked a deleted driver as paid',
   'payout.send': 'Sent a payout',
   'payout.record': 'Recorded a payment made by hand',
   'payment.credit': 'Credited a mismatched payment',
@@ -46,6 +47,16 @@ export const AUDIT_ACTION_LABELS = {
 
   'campus.import': 'Imported a campus',
   'campus.edit': 'Changed campus settings',
+  'campus.export': 'Exported a campus',
+  'stop.add': 'Added a stop',
+  'stop.edit': 'Edited a stop',
+  'stop.remove': 'Removed a stop',
+  'closure.add': 'Closed the service for a period',
+  'closure.remove': 'Reopened a closed period',
+  'roadClosure.add': 'Closed a road',
+  'roadClosure.end': 'Reopened a road',
+  'announcement.add': 'Posted an announcement',
+  'announcement.remove': 'Removed an announcement',
 } as const;
 
 export type AuditAction = keyof typeof AUDIT_ACTION_LABELS;

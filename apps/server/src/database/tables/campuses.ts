@@ -23,6 +23,10 @@ interface CampusesTable {
   /** The most that a driver earns for a pass seat. Null stands for the band's `sharedSoloPesewas`. */
   shortPassSeatEarningsPesewas: number | null;
   longPassSeatEarningsPesewas: number | null;
+  /** Empty if a new rider may have any email address. */
+  allowedEmailDomains: Generated<string[]>;
+  /** The campus.json keys that staff have edited since an import last set them. */
+  editedKeys: Generated<string[]>;
 }
 
 interface FareTablesTable extends BandFares {
@@ -37,10 +41,13 @@ interface StopsTable {
   nameKey: string;
   name: string;
   category: StopCategory;
+  aliases: Generated<string[]>;
   roadName: string | null;
   lat: number;
   lng: number;
   isActive: boolean;
+  /** Staff added, changed or removed the stop after the last import. */
+  isEdited: Generated<boolean>;
 }
 
 interface PassProductsTable {

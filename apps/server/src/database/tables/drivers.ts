@@ -7,6 +7,9 @@ interface DriversTable {
   vehicleColor: string;
   plate: string;
   seatCapacity: Generated<number>;
+  /** The last day of validity, as `YYYY-MM-DD`. Null if the operator has not recorded it. */
+  licenseExpiresOn: string | null;
+  insuranceExpiresOn: string | null;
   /** Consecutive offers that expired while the driver was idle. An answer or a new duty period resets it. */
   missedOfferCount: Generated<number>;
   ratingSum: Generated<number>;
@@ -41,7 +44,16 @@ interface DriverPositionsTable {
 
 export type DriverPositionRow = Selectable<DriverPositionsTable>;
 
+interface DriverPhotosTable {
+  driverId: string;
+  /** New for each upload, so a URL that contains it can be cached without limit. */
+  id: string;
+  /** A WebP image. */
+  content: Buffer;
+}
+
 export interface DriverTables {
   drivers: DriversTable;
   driverPositions: DriverPositionsTable;
+  driverPhotos: DriverPhotosTable;
 }

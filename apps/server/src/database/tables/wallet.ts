@@ -117,10 +117,19 @@ interface RefundsDueTable {
 }
 export type RefundDueRow = Selectable<RefundsDueTable>;
 
+interface LedgerAuditsTable {
+  sequenceNumber: GeneratedAlways<string>;
+  checkedAt: Date;
+  violationCount: number;
+  /** The messages of the first violations. */
+  violations: string[];
+}
+
 export interface WalletTables {
   wallets: WalletsTable;
   ledgerTransactions: LedgerTransactionsTable;
   ledgerEntries: LedgerEntriesTable;
+  ledgerAudits: LedgerAuditsTable;
   walletTransactions: WalletTransactionsTable;
   refundsDue: RefundsDueTable;
 }

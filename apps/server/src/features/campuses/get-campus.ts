@@ -20,7 +20,7 @@ const fareTableSubquery = sql<FareTable>`(
   select json_object_agg(band, ${bandFaresJson}) from fare_tables where campus_id = campuses.id
 )`;
 
-const stopJson = buildJsonObject(['id', 'name', 'category', 'roadName', 'lat', 'lng']);
+const stopJson = buildJsonObject(['id', 'name', 'aliases', 'category', 'roadName', 'lat', 'lng']);
 const activeStopsSubquery = sql<Stop[]>`(
   select coalesce(json_agg(${stopJson} order by name_key), '[]') from stops where campus_id = campuses.id and is_active
 )`;

@@ -1,4 +1,5 @@
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import { deleteDriverPhoto } from './driver-photos.ts';
 import { markDriverChanged } from './mark-driver-changed.ts';
 import { isActiveDriver } from './queries.ts';
 
@@ -8,6 +9,11 @@ export async function eraseDriver(transaction: TransactionContext, userId: strin
   if (await isActiveDriver(database, userId))
     await markDriverChanged(transaction, userId, { suspendedAt: transaction.now });
 
-  await database.updateTable('drivers').set({ plate: '' }).where('userId', '=', userId).execute();
+  await database
+    .updateTable('drivers')
+    .set({ plate: '', licenseExpiresOn: null, insuranceExpiresOn: null })
+    .where('userId', '=', userId)
+    .execute();
+  await deleteDriverPhoto(database, userId);
   await database.deleteFrom('driverPositions').where('driverId', '=', userId).execute();
 }

@@ -16,7 +16,7 @@ import { readStopsFile } from './read-stops-file.ts';
 
 const MAP_FILE_NAMES = ['map.osm', 'map.osm.pbf'];
 
-export interface ImportedStop extends Omit<Stop, 'id'> {
+export interface ImportedStop extends Omit<Stop, 'id' | 'aliases'> {
   nameKey: string;
 }
 
