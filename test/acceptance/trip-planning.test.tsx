@@ -76,6 +76,7 @@ test('acceptance 6: a pin dragged outside the campus cannot be confirmed', async
   const app = await startTestApp();
   await renderRiderApp(app, { user: await createTestRider(app), path: '/plan', device: createDeviceAt() });
   await pressButton(/^Drop pin/);
+  await dragMapTo(SAMPLE_POSITIONS.nearGreatHall);
   await screen.findByRole('button', { name: 'Confirm pin', disabled: false });
 
   await dragMapTo(SAMPLE_POSITIONS.outsideMainGate);

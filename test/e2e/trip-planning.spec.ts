@@ -23,6 +23,19 @@ test.describe('a trip to a saved pin', () => {
     await expect(page.getByText('0.9 km · Short trip')).toBeVisible();
   });
 
+  test('keeps its seats when the pickup changes', async ({ page }) => {
+    await page.getByRole('button', { name: 'Add a seat' }).click();
+
+    await page.getByRole('button', { name: 'Change pickup' }).click();
+    await page
+      .getByRole('button', { name: /^Akwaaba Hall/ })
+      .first()
+      .click();
+
+    await expect(page.getByRole('button', { name: 'Change pickup: Akwaaba Hall' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Book · GH₵12' })).toBeVisible();
+  });
+
   test('has only opaque keys in its URL', async ({ page }) => {
     await expect(page).toHaveURL(/\/options\?pickup=[\da-f-]{36}&dropOff=[\da-f-]{36}&draftId=[\da-f-]{36}$/);
   });

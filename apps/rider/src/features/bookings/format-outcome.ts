@@ -16,7 +16,7 @@ export function formatRideTime({ pickedUpAt, endedAt, scheduledFor, createdAt }:
   return formatDayAndTime(tripEndedAt ?? scheduledFor ?? createdAt, now);
 }
 
-function formatRefund({ isRefunded, refundedPesewas, isBundleRideRestored }: Booking['charge']): string | null {
+function formatRefundLabel({ isRefunded, refundedPesewas, isBundleRideRestored }: Booking['charge']): string | null {
   if (refundedPesewas === 0) return isBundleRideRestored ? 'Ride returned' : null;
   return isRefunded ? 'Refunded' : `${formatCedis(refundedPesewas)} refunded`;
 }
@@ -31,7 +31,7 @@ export function formatOutcome(booking: Booking): string {
     dropOffOutcome === 'early' && 'Ended early',
     formatCedis(charge.amountDuePesewas),
     UNSETTLED_CHARGE_TEXTS[charge.status] ?? formatChargeMethod(booking),
-    formatRefund(charge),
+    formatRefundLabel(charge),
   ];
   return parts.filter(Boolean).join(' · ');
 }

@@ -257,6 +257,17 @@ test('lets the booker send the details when the SMS to a guest fails', async () 
   ]);
 });
 
+test('tells the booker when a cancellation does not reach the guest', async () => {
+  const { app, rider, openApp } = await setUpRider();
+  const guest = { name: 'Kofi Boateng', phone: '+233201112222' };
+  await cancelTestBooking(rider, await createTestBooking(app, rider, { guest }));
+  await reportFirstSms(app, guest.phone, 'failed');
+
+  await openApp();
+
+  expect(await screen.findByText('Tell them that the ride is off')).toBeOnTheScreen();
+});
+
 describe('without a map', () => {
   async function openWithSaveData(position?: typeof SAMPLE_POSITIONS.accra) {
     const { app, device, openApp } = await setUpRider(position);

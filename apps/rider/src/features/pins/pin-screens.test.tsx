@@ -1,3 +1,4 @@
+import { createStopLocation } from '@campus-ride/domain/campuses/trip-location';
 import { listPinsEndpoint } from '@campus-ride/domain/pins/endpoints';
 import { enterText, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
@@ -7,6 +8,7 @@ import { saveTestPin } from '@campus-ride/test-support/pins';
 import { SAMPLE_POSITIONS } from '@campus-ride/test-support/sample-positions';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { act, screen } from '@testing-library/react-native';
+import { isTooClose } from './is-too-close';
 
 describe('pin mode', () => {
   async function openPinMode(field: 'pickup' | 'dropOff' = 'dropOff') {
@@ -147,6 +149,19 @@ describe('an unmoved pin', () => {
     expect(screen.queryByText(/Drag the map/)).toBeNull();
   });
 });
+
+test.each([
+  { isAtDefault: true, expected: true },
+  { isAtDefault: false, expected: false },
+])(
+  'isTooClose is $expected 220 m from the nearest stop when isAtDefault is $isAtDefault',
+  ({ isAtDefault, expected }) => {
+    const stop = { id: 'stop', name: 'Unity Hall', lat: 7.42, lng: -0.36 };
+    const position = { lat: 7.422, lng: -0.36 };
+
+    expect(isTooClose({ position, isAtDefault }, createStopLocation(stop), [stop])).toBe(expected);
+  },
+);
 
 describe('saved pins', () => {
   async function openSavedPins() {

@@ -1,6 +1,7 @@
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { ButtonRow } from '@campus-ride/ui/components/buttons/button-row';
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { Screen } from '@campus-ride/ui/layout/screen';
@@ -27,10 +28,12 @@ export function ReceiptScreen({ booking }: { booking: Booking }): ReactElement {
       navigation="close"
       headerAction={<ReportProblemButton bookingId={booking.id} />}
       footer={
-        <ButtonRow>
-          <SaveTripButton trip={booking} />
-          <Button label="Done" onPress={navigateBack} />
-        </ButtonRow>
+        <TapGuard>
+          <ButtonRow>
+            <SaveTripButton trip={booking} />
+            <Button label="Done" onPress={navigateBack} />
+          </ButtonRow>
+        </TapGuard>
       }
     >
       <ReceiptHeader booking={booking} />
@@ -52,7 +55,9 @@ export function ReceiptScreen({ booking }: { booking: Booking }): ReactElement {
         />
       )}
       {refundText !== null && <Banner tone="primary" icon={Undo2} title={refundText} />}
-      <DriverRating booking={booking} />
+      <TapGuard>
+        <DriverRating booking={booking} />
+      </TapGuard>
       <FareBreakdown booking={booking} />
       <GuestContact booking={booking} />
     </Screen>

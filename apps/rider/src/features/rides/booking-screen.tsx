@@ -3,7 +3,6 @@ import { NotFoundScreen } from '@campus-ride/client/navigation/not-found-screen'
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import { idParamsSchema } from '@campus-ride/domain/api/endpoint';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
-import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { Skeleton, SkeletonGroup, SkeletonRows } from '@campus-ride/ui/components/states/skeleton';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { useLocalSearchParams } from 'expo-router';
@@ -42,18 +41,8 @@ function PhaseScreen({ booking }: { booking: Booking }): ReactElement {
   useDismissWhenSeen(getOutcomeKey(booking));
 
   if (phase === 'awaitingGroup' || (phase === 'scheduled' && booking.isGroup)) return <GroupScreen booking={booking} />;
-  if (phase === 'completed')
-    return (
-      <TapGuard>
-        <ReceiptScreen booking={booking} />
-      </TapGuard>
-    );
-  if (phase === 'cancelled' || phase === 'noDriver')
-    return (
-      <TapGuard>
-        <NoRideScreen booking={booking} />
-      </TapGuard>
-    );
+  if (phase === 'completed') return <ReceiptScreen booking={booking} />;
+  if (phase === 'cancelled' || phase === 'noDriver') return <NoRideScreen booking={booking} />;
   return <RideScreen booking={booking} />;
 }
 

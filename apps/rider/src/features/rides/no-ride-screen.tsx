@@ -1,6 +1,7 @@
 import type { OpenEnum } from '@campus-ride/domain/api/open-enum';
 import type { Booking, CancellationReason } from '@campus-ride/domain/bookings/schemas';
 import { formatRideOptions } from '@campus-ride/domain/fares/format-ride-options';
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { Card } from '@campus-ride/ui/components/containers/card';
 import { DetailRow } from '@campus-ride/ui/components/containers/detail-row';
 import { Divider } from '@campus-ride/ui/components/containers/divider';
@@ -60,7 +61,11 @@ export function NoRideScreen({ booking }: { booking: Booking }): ReactElement {
     <Screen
       navigation="close"
       headerAction={<ReportProblemButton bookingId={booking.id} />}
-      footer={<RebookingActions booking={booking} />}
+      footer={
+        <TapGuard>
+          <RebookingActions booking={booking} />
+        </TapGuard>
+      }
     >
       <RideCheckCard booking={booking} />
       <EmptyState

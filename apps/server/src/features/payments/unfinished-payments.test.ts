@@ -16,7 +16,7 @@ import { createTestRider, type TestUser } from '@campus-ride/test-support/users'
 import { fetchBalance } from '@campus-ride/test-support/wallet';
 import { describe, expect } from 'vitest';
 
-const SUCCESS = { status: 'succeeded', amountPesewas: 2000, currency: 'GHS' } as const;
+const SUCCESS = { status: 'succeeded', amountPesewas: 2000, currency: 'GHS', feePesewas: 39 } as const;
 const MISMATCH = { ...SUCCESS, amountPesewas: 1999 };
 const DECLINE = { status: 'declined', message: 'Wrong PIN' } as const;
 
