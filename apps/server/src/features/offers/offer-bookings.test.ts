@@ -10,7 +10,7 @@ import { test } from '@campus-ride/test-support/server-test';
 import { openTestSocket } from '@campus-ride/test-support/sockets';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
-import { rankWaitingBookingsJob } from './job-definitions.ts';
+import { continueSearchJob, rankWaitingBookingsJob } from './job-definitions.ts';
 
 test('offers a booking to the nearest idle driver only', async ({ app }) => {
   const { nearDriver, farDriver } = await createTwoDrivers(app);
@@ -131,4 +131,16 @@ test('stops the ranking passes when no booking is waiting', async ({ app }) => {
   await advanceClock(app, 5 * SECOND_MS);
 
   expect(await app.context.jobQueue.findJobs(rankWaitingBookingsJob.name, { queued: true })).toEqual([]);
+});
+
+test('starts the ranking passes from a retry job that version 1.0.0 queued', async ({ app }) => {
+  const { database, jobQueue, clock } = app.context;
+  const { booking } = await requestTestRide(app);
+  await jobQueue.deleteQueuedJobs(rankWaitingBookingsJob.name);
+  await database.updateTable('driverSearches').set({ nextAttemptAt: clock.now() }).execute();
+  await jobQueue.send(continueSearchJob.name, { bookingId: booking.id, attemptAt: clock.now() });
+
+  await runDueJobs(app);
+
+  expect(await jobQueue.findJobs(rankWaitingBookingsJob.name, { queued: true })).toHaveLength(1);
 });

@@ -3,7 +3,7 @@ import type { Database } from '../../database/schema.ts';
 import type { RoadClosureRow } from '../../database/tables/road-closures.ts';
 import type { RoadNetwork } from './road-network.ts';
 
-export type ClosedStretch = Pick<RoadClosureRow, 'path' | 'startsAt' | 'endsAt'>;
+type ClosedStretch = Pick<RoadClosureRow, 'path' | 'startsAt' | 'endsAt'>;
 
 /** What a campus's routers are built from. Each change to it raises the campus's version. */
 export interface CampusRoads {
