@@ -24,6 +24,13 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import * as rideScreenModule from './ride-screen';
 
+// A module's own exports are read-only, so `jest.spyOn` needs a copy of them.
+jest.mock('@campus-ride/client/sos/sos-button', () => ({
+  __esModule: true,
+  ...jest.requireActual('@campus-ride/client/sos/sos-button'),
+}));
+jest.mock('./ride-screen', () => ({ __esModule: true, ...jest.requireActual('./ride-screen') }));
+
 let app: TestApp;
 
 beforeEach(async () => {
