@@ -36,6 +36,7 @@ const config: AppConfig = {
   maxUserRequestsPerMinute: MAX_USER_REQUESTS_PER_MINUTE,
   webApps: [],
   errorReportOrigins: [],
+  operator: { name: 'Akwaaba Transport Ltd', phone: null, email: 'help@rides.example' },
   minAppVersion: DEFAULT_MIN_APP_VERSION,
 };
 

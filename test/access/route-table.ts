@@ -42,6 +42,8 @@ export const ROUTE_TABLE: RouteRow[] = [
   ['GET /page-assets/*', 'public', () => ({ id: 'page.css' })],
   ['GET /page-assets/inter/*', 'public', () => ({ id: 'wght.css' })],
   ['GET /page-assets/morphdom/*', 'public', () => ({ id: 'morphdom-esm.js' })],
+  ['GET /api/deployment', 'public'],
+  ['POST /api/sms/delivery-report/:token', 'service', () => ({ id: UNKNOWN_LINK_TOKEN, body: { id: 'ATXid_1', status: 'Success' } })],
   ['GET /api/sms/delivery-report', 'service', () => ({ query: { id: randomUUID(), status: 1 } })],
 
   ['POST /api/auth/email-code', 'public', () => ({ body: { email: EMAIL } })],

@@ -70,6 +70,6 @@ test('the production server lists its missing settings instead of starting', () 
 
   expect(result).toMatchObject({
     status: 1,
-    stderr: expect.stringMatching(/DATABASE_URL: is required.*TURN_SECRET: is required\n$/s),
+    stderr: expect.stringMatching(/DATABASE_URL: is required.*one SMS provider is required\n$/s),
   });
 });

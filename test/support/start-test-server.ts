@@ -21,6 +21,7 @@ export const TEST_CONFIG: AppConfig = {
   maxUserRequestsPerMinute: 1_000_000,
   webApps: [],
   errorReportOrigins: [],
+  operator: { name: 'Akwaaba Transport Ltd', phone: null, email: 'help@rides.example' },
   minAppVersion: DEFAULT_MIN_APP_VERSION,
 };
 

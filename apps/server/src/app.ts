@@ -7,6 +7,7 @@ import { registerBookingRoutes } from './features/bookings/routes.ts';
 import { registerCallRoutes } from './features/calls/routes.ts';
 import { registerCampusRoutes } from './features/campuses/routes.ts';
 import { registerDebtRoutes } from './features/debts/routes.ts';
+import { registerDeploymentRoutes } from './features/deployment/routes.ts';
 import { registerDriverActionRoutes } from './features/driver-actions/routes.ts';
 import { registerDriverStateRoutes } from './features/driver-state/routes.ts';
 import { registerDriverRoutes } from './features/drivers/routes.ts';
@@ -51,6 +52,7 @@ const FEATURE_REGISTRARS: ((app: App, context: AppContext) => Promise<void> | vo
   registerCampusRoutes,
   registerConsoleRoutes,
   registerDebtRoutes,
+  registerDeploymentRoutes,
   registerDriverActionRoutes,
   registerDriverRoutes,
   registerDriverStateRoutes,

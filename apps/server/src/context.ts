@@ -1,3 +1,4 @@
+import type { Operator } from '@campus-ride/domain/deployment/schemas';
 import type { Kysely } from 'kysely';
 import type { PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
@@ -35,6 +36,7 @@ export interface AppConfig {
   errorReportOrigins: string[];
   /** An app below this version can use SOS and nothing else. */
   minAppVersion: string;
+  operator: Operator;
 }
 
 /** What a process needs to read and change stored state. The operator's CLI has only this part. */
@@ -56,8 +58,10 @@ export interface CoreContext {
 export interface Adapters {
   emailSender: EmailSender;
   smsSender: SmsSender;
-  paymentGateway: PaymentGateway;
-  voiceRelay: VoiceRelay;
+  /** Null turns off mobile money. */
+  paymentGateway: PaymentGateway | null;
+  /** Null turns off calls. */
+  voiceRelay: VoiceRelay | null;
   pushSender: PushSender;
 }
 

@@ -1,13 +1,8 @@
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import closeWithGrace from 'close-with-grace';
-import { Agent } from 'undici';
-import { createCoturnVoiceRelay } from './adapters/coturn-voice-relay.ts';
-import { createExpoPushSender } from './adapters/expo-push-sender.ts';
-import { createKannelSmsSender } from './adapters/kannel-sms-sender.ts';
-import { createPaystackPaymentGateway } from './adapters/paystack-payment-gateway.ts';
-import { createSmtpEmailSender } from './adapters/smtp-email-sender.ts';
-import type { Adapters, AppConfig, Clock } from './context.ts';
+import type { AppConfig } from './context.ts';
 import { closeCoreContext, openCoreContext } from './core-context.ts';
+import { createAdapters } from './create-adapters.ts';
 import { createLogger } from './create-logger.ts';
 import { checkDatabaseConnection } from './database/check-database-connection.ts';
 import { exitOnError } from './exit-on-error.ts';
@@ -16,32 +11,7 @@ import { parseSettings, type Settings } from './settings.ts';
 import { startServer } from './start-server.ts';
 import { assertWebAppsAreBuilt, WEB_APPS } from './web-apps/web-apps.ts';
 
-const PUSH_TIMEOUT_MS = 10 * SECOND_MS;
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
-
-function createAdapters(settings: Settings, clock: Clock): Adapters {
-  return {
-    emailSender: createSmtpEmailSender({ url: settings.SMTP_URL, from: settings.EMAIL_FROM }),
-    smsSender: createKannelSmsSender({
-      sendSmsUrl: settings.KANNEL_URL,
-      username: settings.KANNEL_USERNAME,
-      password: settings.KANNEL_PASSWORD,
-      senderId: settings.SMS_SENDER_ID,
-      reportOrigin: settings.PUBLIC_URL,
-      reportSecret: settings.SERVER_SECRET,
-    }),
-    paymentGateway: createPaystackPaymentGateway({
-      baseUrl: settings.PAYSTACK_URL,
-      secretKey: settings.PAYSTACK_SECRET_KEY,
-      clock,
-    }),
-    voiceRelay: createCoturnVoiceRelay({ urls: settings.TURN_URLS, secret: settings.TURN_SECRET }),
-    pushSender: createExpoPushSender({
-      accessToken: settings.EXPO_ACCESS_TOKEN,
-      httpAgent: new Agent({ headersTimeout: PUSH_TIMEOUT_MS, bodyTimeout: PUSH_TIMEOUT_MS }),
-    }),
-  };
-}
 
 function createConfig(settings: Settings): AppConfig {
   const sentryDsn = settings.EXPO_PUBLIC_SENTRY_DSN;
@@ -55,6 +25,11 @@ function createConfig(settings: Settings): AppConfig {
     maxUnverifiedCodesPerHour: settings.MAX_UNVERIFIED_CODES_PER_HOUR,
     maxUserRequestsPerMinute: MAX_USER_REQUESTS_PER_MINUTE,
     minAppVersion: settings.MIN_APP_VERSION,
+    operator: {
+      name: settings.OPERATOR_NAME,
+      phone: settings.OPERATOR_PHONE ?? null,
+      email: settings.OPERATOR_EMAIL ?? null,
+    },
     webApps: WEB_APPS,
     errorReportOrigins: sentryDsn ? [new URL(sentryDsn).origin] : [],
   };

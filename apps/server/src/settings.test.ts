@@ -1,4 +1,5 @@
-import { PRODUCTION_SETTINGS } from '@campus-ride/test-support/production-settings';
+import { AFRICAS_TALKING_SETTINGS } from '@campus-ride/test-support/africas-talking-server';
+import { BASE_SETTINGS, PRODUCTION_SETTINGS } from '@campus-ride/test-support/production-settings';
 import { expect, test } from 'vitest';
 import { parseSettings } from './settings.ts';
 
@@ -31,4 +32,23 @@ test.for([
   ['99.0.0', "must not be above this release's apps"],
 ])('refuses MIN_APP_VERSION=%s', ([version, expected]) => {
   expect(() => parseSettings({ ...PRODUCTION_SETTINGS, MIN_APP_VERSION: version })).toThrow(expected);
+});
+
+test.for([
+  ['one SMS provider is required', BASE_SETTINGS],
+  ['only one SMS provider can be set', { ...PRODUCTION_SETTINGS, ...AFRICAS_TALKING_SETTINGS }],
+  ['AFRICAS_TALKING_API_KEY: is required', { ...BASE_SETTINGS, AFRICAS_TALKING_USERNAME: 'rides' }],
+  ['KANNEL_PASSWORD: is required', { ...PRODUCTION_SETTINGS, KANNEL_PASSWORD: '' }],
+  ['SMS_SENDER_ID: is required with Kannel', { ...PRODUCTION_SETTINGS, SMS_SENDER_ID: '' }],
+  ['TURN_SECRET: is required', { ...PRODUCTION_SETTINGS, TURN_SECRET: '' }],
+  ['TURN_URLS: ', { ...PRODUCTION_SETTINGS, TURN_URLS: 'turn.rides.example' }],
+  ['OPERATOR_PHONE: ', { ...PRODUCTION_SETTINGS, OPERATOR_PHONE: '024' }],
+])('reports "%s"', ([expected, environment]) => {
+  expect(() => parseSettings(environment)).toThrow(expected);
+});
+
+test('reads OPERATOR_PHONE in local format', () => {
+  expect(parseSettings({ ...PRODUCTION_SETTINGS, OPERATOR_PHONE: '024 123 4567' }).OPERATOR_PHONE).toBe(
+    '+233241234567',
+  );
 });

@@ -20,7 +20,7 @@ export class FakeSmsSender implements SmsSender {
     this.#remainingRefusalCount = attemptCount;
   }
 
-  async send(message: SmsMessage): Promise<void> {
+  async send(message: SmsMessage): Promise<null> {
     if (this.#remainingRefusalCount > 0 || this.refusedRecipients.has(message.to)) {
       this.#remainingRefusalCount = Math.max(0, this.#remainingRefusalCount - 1);
       this.refusedMessages.push(message);
@@ -28,6 +28,7 @@ export class FakeSmsSender implements SmsSender {
     }
     this.messages.push(message);
     await this.#onSend?.(message);
+    return null;
   }
 
   /** There is no gateway to call back. Pass a report to `recordDeliveryReport` instead. */

@@ -219,3 +219,29 @@ describe('a missed call', () => {
     expect(await screen.findByText('From Ama, your rider')).toBeOnTheScreen();
   });
 });
+
+describe('without a voice relay', () => {
+  async function arrangeRide() {
+    const app = await startTestApp();
+    app.context.voiceRelay = null;
+    return { app, ...(await createMatchedRide(app)) };
+  }
+
+  test('the rider has no call button', async () => {
+    const { app, rider, path } = await arrangeRide();
+
+    await renderRiderApp(app, { user: rider, path });
+
+    await screen.findByRole('button', { name: 'Cancel ride' });
+    expect(screen.queryByRole('button', { name: /^Call/ })).toBeNull();
+  });
+
+  test('the driver has no call button', async () => {
+    const { app, driver } = await arrangeRide();
+
+    await renderDriverApp(app, { user: driver });
+
+    await screen.findByRole('heading', { name: 'Unity Hall' });
+    expect(screen.queryByRole('button', { name: /^Call/ })).toBeNull();
+  });
+});

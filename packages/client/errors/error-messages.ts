@@ -105,7 +105,8 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
   PICKUP_CODE_INCORRECT: 'That code isn’t right. Ask the rider to read it again.',
   PICKUP_CODE_LOCKED: (details) => `Too many wrong codes. Try again in ${formatRetryDelay(details)}.`,
 
-  INSUFFICIENT_BALANCE: 'There isn’t enough in your wallet. Top up, or pay another way.',
+  INSUFFICIENT_BALANCE: 'There isn’t enough in your wallet. Check your balance, or pay another way.',
+  MOBILE_MONEY_UNAVAILABLE: 'Mobile money isn’t available. You can pay your driver in cash.',
   PASS_UNAVAILABLE: 'You have no pass for this ride. Choose another way to pay.',
   PASS_PRICE_CHANGED: 'The price has changed, so nothing was charged. Check it and try again.',
 
@@ -117,6 +118,7 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
   DEBT_LIMIT_REACHED: 'You have unpaid amounts. Pay or dispute them from Home to book again.',
   UNPAID_CASH_TOO_LATE: 'Unpaid cash can only be reported on the day of the trip. Contact your operator.',
 
+  CALLS_UNAVAILABLE: 'Calls aren’t available in this app.',
   CALL_NOT_ALLOWED: 'You can only call during a ride.',
   CALL_PEER_BUSY: 'They’re on another call. Try again in a moment.',
   CALL_NOT_RINGING: 'This call has already ended.',

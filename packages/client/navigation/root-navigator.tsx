@@ -5,6 +5,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { UnreadableSosSheet } from '../app-update/unreadable-sos-sheet';
 import { UpdateGate } from '../app-update/update-gate';
+import { useDeploymentQuery } from '../deployment/queries';
 import { useRequestResolution } from '../idempotency/use-request-resolution';
 import { useUnobservedFailureToast } from '../query/use-unobserved-failure-toast';
 import { useStoredValue } from '../runtime/use-stored-value';
@@ -55,6 +56,8 @@ export function RootNavigator(): ReactElement | null {
 /** Runs whichever screen is open, even a loading or error screen. As a component, it does not re-render the stack. */
 function BackgroundSync(): null {
   useSosSync();
+  // Loaded at launch, so that it is stored before a screen needs it offline.
+  useDeploymentQuery();
   usePushUnregistration();
   useSessionRevocation();
   useRequestResolution();

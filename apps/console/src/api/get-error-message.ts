@@ -10,6 +10,7 @@ const STAFF_MESSAGES: Partial<Record<ErrorCode, string>> = {
   ID_CONFLICT: 'An earlier try with different values went through. Close this and check the record.',
   ACCOUNT_SUSPENDED: 'This account is suspended.',
   ACCOUNT_HAS_ACTIVE_RIDE: 'They have a ride in progress. Complete or cancel it first.',
+  MOBILE_MONEY_UNAVAILABLE: 'Paystack isn’t set up on this server. Pay by hand, then record it here.',
   PHONE_UNCHANGED: 'That’s already their number.',
 };
 

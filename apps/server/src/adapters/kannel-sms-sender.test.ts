@@ -44,6 +44,18 @@ test('gives an urgent message the highest priority', async () => {
   expect(getQuery().get('priority')).toBe('3');
 });
 
+test.each([
+  [{}, '30'],
+  [{ isUrgent: true }, '1440'],
+  [{ validityMinutes: 10 }, '10'],
+])('gives a message with %o a validity of %s minutes', async (options, expected) => {
+  const { sender, getQuery } = await startGateway();
+
+  await sender.send({ ...MESSAGE, ...options });
+
+  expect(getQuery().get('validity')).toBe(expected);
+});
+
 test('rejects when the gateway does not respond with 202', async () => {
   const { sender } = await startGateway(503);
 
@@ -60,7 +72,7 @@ test.each([
   const { sender, getReportQuery } = await startGateway();
   await sender.send(MESSAGE);
 
-  expect(sender.parseDeliveryReport(getReportQuery(type))).toEqual({ messageId: MESSAGE.id, status });
+  expect(sender.parseDeliveryReport({ query: getReportQuery(type) })).toEqual({ messageId: MESSAGE.id, status });
 });
 
 test.each([
@@ -71,5 +83,5 @@ test.each([
   const { sender, getReportQuery } = await startGateway();
   await sender.send(MESSAGE);
 
-  expect(sender.parseDeliveryReport({ ...getReportQuery('1'), ...changes })).toBeNull();
+  expect(sender.parseDeliveryReport({ query: { ...getReportQuery('1'), ...changes } })).toBeNull();
 });

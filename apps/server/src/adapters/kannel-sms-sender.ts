@@ -26,9 +26,9 @@ const REQUEST_TIMEOUT_MS = 5 * SECOND_MS;
 const ACCEPTED_STATUS_CODE = 202;
 const ALL_REPORTS_MASK = '31';
 
-// `validity` is in minutes. After an outage an alert is still worth sending; a code or a pickup notice is not.
-const URGENT_PARAMETERS = { priority: '3', validity: '1440' };
-const STANDARD_PARAMETERS = { priority: '0', validity: '30' };
+// After an outage an SOS is still worth sending; a pickup notice is not.
+const URGENT_DEFAULTS = { priority: '3', validityMinutes: 1440 };
+const STANDARD_DEFAULTS = { priority: '0', validityMinutes: 30 };
 
 const STATUS_BY_REPORT_TYPE = { 1: 'delivered', 2: 'failed', 4: 'sent', 8: 'sent', 16: 'failed' } as const;
 
@@ -45,6 +45,7 @@ function signMessageId(options: KannelOptions, messageId: string): Buffer {
 function buildSendUrl(options: KannelOptions, message: SmsMessage): URL {
   const reportUrl = new URL(DELIVERY_REPORT_PATH, options.reportOrigin);
   const signature = signMessageId(options, message.id).toString('hex');
+  const defaults = message.isUrgent ? URGENT_DEFAULTS : STANDARD_DEFAULTS;
   const sendUrl = new URL(options.sendSmsUrl);
   sendUrl.search = new URLSearchParams({
     username: options.username,
@@ -56,18 +57,20 @@ function buildSendUrl(options: KannelOptions, message: SmsMessage): URL {
     'dlr-mask': ALL_REPORTS_MASK,
     // Kannel replaces %d with the report type.
     'dlr-url': `${reportUrl.href}?id=${message.id}&signature=${signature}&type=%d`,
-    ...(message.isUrgent ? URGENT_PARAMETERS : STANDARD_PARAMETERS),
+    priority: defaults.priority,
+    validity: String(message.validityMinutes ?? defaults.validityMinutes),
   }).toString();
   return sendUrl;
 }
 
-async function sendMessage(options: KannelOptions, message: SmsMessage): Promise<void> {
+async function sendMessage(options: KannelOptions, message: SmsMessage): Promise<null> {
   const response = await fetch(buildSendUrl(options, message), { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
   // The body can repeat the recipient's number, so it stays out of the error and the logs.
   await response.body?.cancel();
   if (response.status !== ACCEPTED_STATUS_CODE) {
     throw new Error(`Kannel refused message ${message.id} with status ${response.status}`);
   }
+  return null;
 }
 
 function parseReport(options: KannelOptions, query: unknown): DeliveryReport | null {
@@ -81,6 +84,6 @@ function parseReport(options: KannelOptions, query: unknown): DeliveryReport | n
 export function createKannelSmsSender(options: KannelOptions): SmsSender {
   return {
     send: (message) => sendMessage(options, message),
-    parseDeliveryReport: (query) => parseReport(options, query),
+    parseDeliveryReport: ({ query }) => parseReport(options, query),
   };
 }

@@ -1,19 +1,15 @@
-import { hash, timingSafeEqual } from 'node:crypto';
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { QueueResult } from 'pg-boss';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import type { AppContext } from '../context.ts';
 import type { App } from '../http/fastify-app.ts';
+import { isSameSecret } from '../http/is-same-secret.ts';
 import { getBearerToken } from '../http/register-access-control.ts';
 
 // The default collectors cannot be stopped, so a process starts them once, however many servers it builds.
 const processRegistry = new Registry();
 collectDefaultMetrics({ register: processRegistry });
-
-function isSameToken(actual: string, expected: string): boolean {
-  return timingSafeEqual(hash('sha256', actual, 'buffer'), hash('sha256', expected, 'buffer'));
-}
 
 /** Returns no queues during a database outage, so that the process's other metrics are still served. */
 async function listQueues({ jobQueue, logger }: AppContext): Promise<QueueResult[]> {
@@ -66,7 +62,7 @@ export function registerMetrics(app: App, context: AppContext): void {
   });
 
   app.get('/metrics', { logLevel: 'warn' }, async (request, reply) => {
-    if (!isSameToken(getBearerToken(request), context.config.metricsToken)) {
+    if (!isSameSecret(getBearerToken(request), context.config.metricsToken)) {
       throw new ApiError('UNAUTHENTICATED', 'the bearer token differs from METRICS_TOKEN');
     }
     return reply.type(registry.contentType).send(await registry.metrics());

@@ -14,7 +14,7 @@ function formatNoShowMessage(noShowAllowedAt: string | null, now: Date): string 
   if (noShowAllowedAt === null) return 'The rider hasn’t been told yet. The no-show timer starts when they are.';
 
   const remainingSeconds = calculateSecondsUntil(new Date(noShowAllowedAt), now);
-  if (remainingSeconds === 0) return 'Try calling before you report a no-show';
+  if (remainingSeconds === 0) return 'Try to reach them before you report a no-show';
   return `You can report a no-show in ${formatCountdown(remainingSeconds)}`;
 }
 

@@ -1,3 +1,4 @@
+import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
 import { ListRow } from '@campus-ride/ui/components/containers/list-row';
 import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
@@ -36,6 +37,7 @@ export function ProblemMenu({ waypoint, onClose }: WaypointDialogProps): ReactEl
 
 /** The controls of a waypoint that is not the next one. */
 export function WaypointMenu({ waypoint, onClose }: WaypointDialogProps): ReactElement {
+  const { hasCalls } = useFeatures();
   const { label, callPassenger } = usePassengerCall(waypoint);
 
   function closeAndCall(): void {
@@ -46,7 +48,7 @@ export function WaypointMenu({ waypoint, onClose }: WaypointDialogProps): ReactE
   return (
     <ModalSheet title={`${formatWaypointAction(waypoint)} at ${waypoint.location.name}`} onClose={onClose}>
       <View>
-        <ListRow hasDivider icon={Phone} title={label} onPress={closeAndCall} />
+        {hasCalls && <ListRow hasDivider icon={Phone} title={label} onPress={closeAndCall} />}
         <ReleasePassengerRow waypoint={waypoint} />
       </View>
     </ModalSheet>

@@ -1,3 +1,4 @@
+import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
 import { formatCount } from '@campus-ride/domain/text/format-count';
 import { formatTime } from '@campus-ride/domain/time/campus-time';
@@ -51,6 +52,7 @@ export function WaypointPanel({ waypoint }: { waypoint: DriverWaypoint }): React
 function WaypointHeader({ waypoint }: { waypoint: DriverWaypoint }): ReactElement {
   const { location, kind, seatCount, scheduledFor } = waypoint;
   const action = formatWaypointAction(waypoint);
+  const { hasCalls } = useFeatures();
   const call = usePassengerCall(waypoint);
   const isStacked = useLayout().isTextLarge || hasLongStopName(waypoint);
   const title = (
@@ -69,7 +71,9 @@ function WaypointHeader({ waypoint }: { waypoint: DriverWaypoint }): ReactElemen
           {!isStacked && title}
           {kind === 'pickup' && scheduledFor !== null && <Badge label={`Booked for ${formatTime(scheduledFor)}`} />}
         </View>
-        <IconButton icon={Phone} variant="filled" accessibilityLabel={call.label} onPress={call.callPassenger} />
+        {hasCalls && (
+          <IconButton icon={Phone} variant="filled" accessibilityLabel={call.label} onPress={call.callPassenger} />
+        )}
         <NavigateButton destination={location} />
       </View>
       {isStacked && title}

@@ -1,6 +1,8 @@
+import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { ActionBanner } from '@campus-ride/ui/components/states/action-banner';
+import { Banner } from '@campus-ride/ui/components/states/banner';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import type { ReactElement } from 'react';
@@ -16,13 +18,17 @@ interface ExpectedCashBannerProps {
 /** Renders nothing unless `booking` is a wallet ride that will be cash. */
 export function ExpectedCashBanner({ booking, onDismiss }: ExpectedCashBannerProps): ReactElement | null {
   const { isCashExpected, amountDuePesewas } = booking.charge;
+  const { hasMobileMoney } = useFeatures();
+  const title = 'Your wallet is too low';
+  const message = `${formatRideSubject(booking)} will be ${formatCedis(amountDuePesewas)} in cash`;
 
   if (!isCashExpected) return null;
+  if (!hasMobileMoney) return <Banner tone="warning" icon={Banknote} title={title} message={message} />;
   return (
     <ActionBanner
       icon={Banknote}
-      title="Your wallet is too low"
-      message={`${formatRideSubject(booking)} will be ${formatCedis(amountDuePesewas)} in cash`}
+      title={title}
+      message={message}
       actionLabel="Top up"
       onPress={() => router.navigate({ pathname: '/top-up', params: { shortfallPesewas: amountDuePesewas } })}
       onDismiss={onDismiss}

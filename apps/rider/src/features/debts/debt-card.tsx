@@ -1,3 +1,4 @@
+import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
 import type { Debt } from '@campus-ride/domain/debts/schemas';
@@ -41,6 +42,7 @@ export function DebtCard({ debt }: { debt: Debt }): ReactElement {
 
 function SettleDebtAction({ debt: { id, amountPesewas } }: { debt: Debt }): ReactElement {
   const wallet = useWalletQuery().data;
+  const { hasMobileMoney } = useFeatures();
   const settleMutation = useSettleDebtMutation(id);
   const shortfallPesewas = wallet ? amountPesewas - wallet.availablePesewas : 0;
 
@@ -48,9 +50,15 @@ function SettleDebtAction({ debt: { id, amountPesewas } }: { debt: Debt }): Reac
     return (
       <>
         <Text variant="caption" color="textSecondary">
-          Your wallet needs {formatCedis(shortfallPesewas)} more. You can also pay your campus operator directly.
+          Your wallet needs {formatCedis(shortfallPesewas)} more. {hasMobileMoney ? 'You can also pay' : 'Pay'} your
+          campus operator directly.
         </Text>
-        <Button label="Top up to pay" onPress={() => router.navigate(`/top-up?shortfallPesewas=${shortfallPesewas}`)} />
+        {hasMobileMoney && (
+          <Button
+            label="Top up to pay"
+            onPress={() => router.navigate(`/top-up?shortfallPesewas=${shortfallPesewas}`)}
+          />
+        )}
       </>
     );
   }

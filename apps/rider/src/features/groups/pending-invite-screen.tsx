@@ -1,3 +1,4 @@
+import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
@@ -12,7 +13,7 @@ import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { useState, type ReactElement } from 'react';
-import { METHOD_DESCRIPTIONS } from '../payments/describe-payment-method';
+import { formatLowWalletWarning, METHOD_DESCRIPTIONS } from '../payments/describe-payment-method';
 import { DisplacedChargesBanner } from '../payments/displaced-charges-banner';
 import { PaymentRow } from '../payments/payment-row';
 import { previewWalletCharge } from '../payments/preview-spending';
@@ -32,6 +33,7 @@ function describeMaxShare({ sharePesewas, maxSharePesewas }: GroupInvite): strin
 
 export function PendingInviteScreen({ invite }: { invite: GroupInvite }): ReactElement {
   const now = useServerTime(MINUTE_MS);
+  const { hasMobileMoney } = useFeatures();
   const acceptMutation = useAcceptInviteMutation(invite.id);
   const [storedChoice, setStoredChoice] = useStoredValue(STORED_PAYMENT_CHOICE);
   const sources = usePaymentSources({ campusId: invite.campusId, pickupAt: invite.scheduledFor ?? now });
@@ -86,7 +88,7 @@ export function PendingInviteScreen({ invite }: { invite: GroupInvite }): ReactE
         sources={sources}
         subtitle={
           isWalletLow
-            ? 'Wallet too low. Top up before drop-off, or pay in cash.'
+            ? formatLowWalletWarning('pay in cash', hasMobileMoney)
             : METHOD_DESCRIPTIONS[choice.paymentMethod]
         }
         subtitleColor={isWalletLow ? 'warning' : undefined}

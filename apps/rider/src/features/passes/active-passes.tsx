@@ -1,3 +1,4 @@
+import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { Card } from '@campus-ride/ui/components/containers/card';
@@ -10,17 +11,24 @@ import { router } from 'expo-router';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useWalletQuery } from '../payments/wallet-queries';
 import { PassCard } from './pass-card';
 import { usePassesQuery } from './queries';
 
 const CARD_HEIGHT = 74;
 
-export function ActivePasses(): ReactElement {
+export function ActivePasses(): ReactElement | null {
+  const { hasMobileMoney } = useFeatures();
+  const { data: wallet } = useWalletQuery();
+  const { data: passes = [] } = usePassesQuery();
+  const canBuyPass = hasMobileMoney || (wallet?.availablePesewas ?? 0) > 0;
+
+  if (!canBuyPass && passes.length === 0) return null;
   return (
     <View style={styles.section}>
       <SectionHeader
         title="Passes"
-        action={{ label: 'Buy', accessibilityLabel: 'Buy a pass', onPress: openPassStore }}
+        action={canBuyPass ? { label: 'Buy', accessibilityLabel: 'Buy a pass', onPress: openPassStore } : undefined}
       />
       <PassList />
     </View>

@@ -1,3 +1,4 @@
+import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import { EmptyState } from '@campus-ride/ui/components/states/empty-state';
@@ -18,6 +19,7 @@ export function PassStoreScreen(): ReactElement {
 }
 
 function PassStore(): ReactElement {
+  const { hasMobileMoney } = useFeatures();
   const productsQuery = usePassProductsQuery();
   const hasUnresolvedPurchase = useHasUnresolvedPurchase();
   const [selectedProductId, setSelectedProductId] = useState<string | null>(null);
@@ -47,7 +49,7 @@ function PassStore(): ReactElement {
         illustration="pass"
         title="No passes on sale"
         message="Your campus isn’t selling passes yet. Paying by wallet still saves on shared rides."
-        action={{ label: 'Top up', onPress: () => router.replace('/top-up') }}
+        action={hasMobileMoney ? { label: 'Top up', onPress: (): void => router.replace('/top-up') } : undefined}
       />
     );
   }

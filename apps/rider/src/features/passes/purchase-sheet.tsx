@@ -1,3 +1,4 @@
+import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
@@ -31,6 +32,7 @@ interface PurchaseSheetProps {
 
 export function PurchaseSheet({ product, onError, onClose }: PurchaseSheetProps): ReactElement {
   const isOnline = useIsOnline();
+  const { hasMobileMoney } = useFeatures();
   const purchase = usePassPurchase(product, onError);
 
   const footer = (
@@ -38,7 +40,7 @@ export function PurchaseSheet({ product, onError, onClose }: PurchaseSheetProps)
       <Button
         label={`Pay ${formatCedis(product.pricePesewas)}`}
         isLoading={purchase.isPending}
-        disabledReason={isOnline ? null : 'You’re offline. Connect to buy a pass.'}
+        disabledReason={findDisabledReason(isOnline, hasMobileMoney || purchase.canUseWallet)}
         onPress={purchase.submitPurchase}
       />
     </TapGuard>
@@ -53,7 +55,7 @@ export function PurchaseSheet({ product, onError, onClose }: PurchaseSheetProps)
     >
       <View role="radiogroup" aria-label="Payment method">
         <ListRow
-          hasDivider
+          hasDivider={hasMobileMoney}
           icon={WalletIcon}
           title="Wallet"
           subtitle={formatBalance(purchase.wallet, purchase.canUseWallet)}
@@ -61,12 +63,14 @@ export function PurchaseSheet({ product, onError, onClose }: PurchaseSheetProps)
           isDisabled={!purchase.canUseWallet}
           onPress={() => purchase.selectMethod('wallet')}
         />
-        <ListRow
-          {...MOBILE_MONEY_OPTION}
-          isSelected={purchase.method === 'mobileMoney'}
-          isDisabled={!purchase.canUseMobileMoney}
-          onPress={() => purchase.selectMethod('mobileMoney')}
-        />
+        {hasMobileMoney && (
+          <ListRow
+            {...MOBILE_MONEY_OPTION}
+            isSelected={purchase.method === 'mobileMoney'}
+            isDisabled={!purchase.canUseMobileMoney}
+            onPress={() => purchase.selectMethod('mobileMoney')}
+          />
+        )}
       </View>
       {purchase.wallet && purchase.method === 'wallet' && !purchase.isPending && (
         <DisplacedChargesBanner charges={previewWalletPurchase(purchase.wallet, product.pricePesewas)} />
@@ -74,6 +78,11 @@ export function PurchaseSheet({ product, onError, onClose }: PurchaseSheetProps)
       {purchase.error && <Banner tone="danger" title={getErrorMessage(purchase.error)} />}
     </ModalSheet>
   );
+}
+
+function findDisabledReason(isOnline: boolean, hasUsableMethod: boolean): string | null {
+  if (!isOnline) return 'You’re offline. Connect to buy a pass.';
+  return hasUsableMethod ? null : 'Passes are paid from your wallet, and there isn’t enough in it.';
 }
 
 function formatBalance(wallet: Wallet | undefined, canUseWallet: boolean): string {

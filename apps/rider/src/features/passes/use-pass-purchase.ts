@@ -1,3 +1,4 @@
+import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import type { PassProduct } from '@campus-ride/domain/passes/schemas';
 import { formatPaymentSuccess } from '@campus-ride/domain/payments/format-payment-success';
 import type { Wallet } from '@campus-ride/domain/wallet/schemas';
@@ -24,6 +25,7 @@ interface PassPurchaseForm {
 
 export function usePassPurchase(product: PassProduct, onError: () => void): PassPurchaseForm {
   const showToast = useToast();
+  const { hasMobileMoney } = useFeatures();
   const checkout = useCheckout();
   const walletMutation = usePurchasePassMutation();
   const hasUnresolvedPurchase = useHasUnresolvedPurchase();
@@ -33,7 +35,7 @@ export function usePassPurchase(product: PassProduct, onError: () => void): Pass
   // After a lost response the wallet may be debited already, so only a wallet retry is safe, whatever the balance.
   const mayBeDebited = walletMutation.isPending || walletMutation.isSuccess || hasUnresolvedPurchase;
   const canUseWallet = mayBeDebited || (wallet?.availablePesewas ?? 0) >= product.pricePesewas;
-  const method = canUseWallet ? selectedMethod : 'mobileMoney';
+  const method = canUseWallet || !hasMobileMoney ? selectedMethod : 'mobileMoney';
 
   function handleWalletSuccess(): void {
     playHaptic('success');

@@ -26,3 +26,9 @@ export function describePaymentMethod(
       return { icon: Ticket, title: pass ? `Pass · ${formatPassName(pass)}` : 'Pass' };
   }
 }
+
+export function formatLowWalletWarning(cashInstruction: string, canTopUp: boolean): string {
+  return canTopUp
+    ? `Wallet too low. Top up before drop-off, or ${cashInstruction}.`
+    : `Wallet too low, so ${cashInstruction}.`;
+}

@@ -1,3 +1,4 @@
+import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatChargeSubject } from '@campus-ride/domain/wallet/format-charge-subject';
 import type { OpenWalletCharge } from '@campus-ride/domain/wallet/schemas';
@@ -7,6 +8,7 @@ import type { ReactElement } from 'react';
 
 /** Warns that the rider is about to spend what `charges` count on. Renders nothing if there are none. */
 export function DisplacedChargesBanner({ charges }: { charges: OpenWalletCharge[] }): ReactElement | null {
+  const { hasMobileMoney } = useFeatures();
   const [firstCharge] = charges;
   if (!firstCharge) return null;
 
@@ -17,7 +19,7 @@ export function DisplacedChargesBanner({ charges }: { charges: OpenWalletCharge[
       tone="warning"
       icon={Banknote}
       title="Another ride needs this money"
-      message={`${subject} will then be ${total} in cash, unless you top up.`}
+      message={`${subject} will then be ${total} in cash${hasMobileMoney ? ', unless you top up' : ''}.`}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import {
   paymentMethodSchema,
   remainderMethodSchema,
@@ -32,6 +33,7 @@ export function PaymentSheet({
   calculateAmountDue,
   onClose,
 }: PaymentChoiceProps & { onClose: () => void }): ReactElement {
+  const { hasMobileMoney } = useFeatures();
   const isPassSelected = choice.paymentMethod === 'pass';
 
   function selectMethod(paymentMethod: PaymentMethod): void {
@@ -44,9 +46,10 @@ export function PaymentSheet({
     <ModalSheet title="Pay with" onClose={onClose} footer={isPassSelected && <Button label="Done" onPress={onClose} />}>
       <View role="radiogroup" aria-label="Payment method">
         {paymentMethodSchema.options.map((paymentMethod) => {
-          const isAvailable = paymentMethod !== 'pass' || sources.pass !== null;
+          const disabledReason = findDisabledReason(paymentMethod, sources, hasMobileMoney);
+          const isAvailable = disabledReason === null;
           const { icon, title } = describePaymentMethod(paymentMethod, sources);
-          const subtitle = isAvailable ? METHOD_DESCRIPTIONS[paymentMethod] : 'You have no pass that covers this ride';
+          const subtitle = disabledReason ?? METHOD_DESCRIPTIONS[paymentMethod];
           const amount =
             isAvailable && calculateAmountDue && formatCedis(calculateAmountDue({ ...choice, paymentMethod }));
           return (
@@ -69,6 +72,12 @@ export function PaymentSheet({
       {isPassSelected && <RemainderMethodPicker choice={choice} onChange={onChange} />}
     </ModalSheet>
   );
+}
+
+function findDisabledReason(method: PaymentMethod, { pass, wallet }: PaymentSources, canTopUp: boolean): string | null {
+  if (method === 'pass' && pass === null) return 'You have no pass that covers this ride';
+  if (method === 'wallet' && !canTopUp && wallet?.balancePesewas === 0) return 'Your wallet is empty';
+  return null;
 }
 
 function RemainderMethodPicker({ choice, onChange }: Pick<PaymentChoiceProps, 'choice' | 'onChange'>): ReactElement {

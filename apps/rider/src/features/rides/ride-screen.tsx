@@ -1,5 +1,6 @@
 import { MissedCallBanners } from '@campus-ride/client/calls/missed-call-banners';
 import { CampusProvider } from '@campus-ride/client/campuses/campus-provider';
+import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import { OpenSosBanner } from '@campus-ride/client/sos/open-sos-banner';
 import { RiderSosButton } from '@campus-ride/client/sos/rider-sos-button';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
@@ -70,11 +71,13 @@ function RideDetails({ booking }: { booking: Booking }): ReactElement {
 
 /** These scroll with the details. In a pinned footer they would cover the plate and the pickup code on a small phone. */
 function RideActions({ booking }: { booking: Booking }): ReactElement {
+  const { hasCalls } = useFeatures();
+
   return (
     <View style={styles.actions}>
       {booking.driver && (
         <ButtonRow>
-          <CallDriverButton booking={booking} />
+          {hasCalls && <CallDriverButton booking={booking} />}
           <ShareRideButton booking={booking} />
         </ButtonRow>
       )}

@@ -50,7 +50,11 @@ interface RoutineNotice {
 }
 
 /** What the rider would not expect from the routine's settings: a ride that is missing, still booked or due in cash. */
-export function listRoutineNotices({ status, dates, nextRideAt, payment }: Routine, now: Date): RoutineNotice[] {
+export function listRoutineNotices(
+  { status, dates, nextRideAt, payment }: Routine,
+  now: Date,
+  canTopUp: boolean,
+): RoutineNotice[] {
   const notices: RoutineNotice[] = [];
 
   const missingRide = dates.find((date) => DATE_STATUS_DESCRIPTIONS[date.status].tone === 'warning');
@@ -66,7 +70,7 @@ export function listRoutineNotices({ status, dates, nextRideAt, payment }: Routi
 
   // A dispatched ride's own screen shows how it is paid.
   const isDispatched = dates.some((date) => date.status === 'dispatched');
-  const message = payment && !isDispatched && describePaymentWarning(payment);
+  const message = payment && !isDispatched && describePaymentWarning(payment, { canTopUp });
   if (message) notices.push({ subject: 'payment', tone: 'warning', title, message });
   return notices;
 }

@@ -1,3 +1,4 @@
+import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import { formatRideOptions } from '@campus-ride/domain/fares/format-ride-options';
@@ -32,6 +33,7 @@ export function RoutineCard({ routine, now }: RoutineCardProps): ReactElement {
   const { id, dropOff } = routine;
   const { colors } = useTheme();
   const isOnline = useIsOnline();
+  const { hasMobileMoney } = useFeatures();
   const statusMutation = useSetRoutineStatusMutation(id);
   const bookedRideTimesMs = listBookedRideTimes(statusMutation.error);
   const name = `${formatTime(parseRoutineTime(routine.time))} routine to ${dropOff.name}`;
@@ -65,7 +67,7 @@ export function RoutineCard({ routine, now }: RoutineCardProps): ReactElement {
       ) : (
         statusMutation.error && <Banner tone="danger" title={getErrorMessage(statusMutation.error)} />
       )}
-      {listRoutineNotices(routine, now).map(({ subject, ...notice }) => (
+      {listRoutineNotices(routine, now, hasMobileMoney).map(({ subject, ...notice }) => (
         <Banner
           key={notice.message}
           {...notice}

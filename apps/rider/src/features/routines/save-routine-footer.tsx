@@ -1,3 +1,4 @@
+import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import { getRemainderMethod } from '@campus-ride/domain/fares/get-remainder-method';
@@ -37,6 +38,7 @@ export function SaveRoutineFooter({
   onSaved,
 }: SaveRoutineFooterProps): ReactElement {
   const isOnline = useIsOnline();
+  const { hasMobileMoney } = useFeatures();
   const { data, isPlaceholderData, error: quoteError } = useQuoteQuery({ ...trip, isRoutine: true });
   const quote = isPlaceholderData ? undefined : data;
   const saveMutation = useSaveRoutineMutation(routineId);
@@ -61,7 +63,14 @@ export function SaveRoutineFooter({
         error && <Banner tone="danger" title={getErrorMessage(error)} />
       )}
       {price && !error && isBalanceTooLow(price, sources) && (
-        <Banner tone="warning" title="Your wallet balance is too low. Top up, or you’ll pay in cash." />
+        <Banner
+          tone="warning"
+          title={
+            hasMobileMoney
+              ? 'Your wallet balance is too low. Top up, or you’ll pay in cash.'
+              : 'Your wallet balance is too low, so you’ll pay in cash.'
+          }
+        />
       )}
       <Button
         label={price ? `Save · ${formatCedis(price.amountDuePesewas)} a ride` : 'Save'}

@@ -20,6 +20,7 @@ import { useCreateBookingMutation, type NewBooking } from '../bookings/use-creat
 import { DisplacedChargesBanner } from '../payments/displaced-charges-banner';
 import type { TripPrice } from '../payments/price-trip';
 import { PickupTimeBanner } from './pickup-time-banner';
+import { ShortfallButton } from './shortfall-button';
 import { priceDraft, type BookingDraft } from './use-booking-draft';
 
 interface BookingFooterProps extends Pick<QuoteResponse, 'tariff' | 'roadClosureError'> {
@@ -39,7 +40,7 @@ export function BookingFooter({ draft, tariff, roadClosureError }: BookingFooter
   // After a success, the screen still receives taps while it closes.
   const isSubmitting = bookingMutation.isPending || bookingMutation.isSuccess;
   // After a lost response, the available balance may be low because this booking exists already.
-  const isTopUpOffered = price.isTopUpRequired && !isSubmitting && !isTransientError(bookingMutation.error);
+  const hasShortfall = price.isTopUpRequired && !isSubmitting && !isTransientError(bookingMutation.error);
   // A short screen needs the note's height for the options, but a group's share must be explained.
   const isNoteShown = (draft.isGroup || !isShort) && !isBlocked && !isErrorShown;
 
@@ -49,24 +50,23 @@ export function BookingFooter({ draft, tariff, roadClosureError }: BookingFooter
     bookingMutation.mutate(buildNewBooking(draft, price), { onSuccess: openNewBooking });
   }
 
-  function openTopUp(): void {
-    bookingMutation.reset();
-    router.navigate({ pathname: '/top-up', params: { shortfallPesewas: price.shortfallPesewas } });
-  }
-
   return (
     <>
       <ConnectionBanner detail="Reconnect to book." />
       {refusal && <PickupTimeBanner draft={draft} refusal={refusal} />}
       {isErrorShown && <BookingErrorBanner error={bookingMutation.error} request={bookingMutation.variables} />}
       {!isSubmitting && <DisplacedChargesBanner charges={price.displacedCharges} />}
-      <TapGuard resetKey={isTopUpOffered ? 'topUp' : 'book'}>
-        <Button
-          label={isTopUpOffered ? `Top up to book · ${amountDue}` : `Book · ${amountDue}`}
-          isDisabled={isBlocked}
-          isLoading={isSubmitting}
-          onPress={isTopUpOffered ? openTopUp : bookTrip}
-        />
+      <TapGuard resetKey={hasShortfall ? 'shortfall' : 'book'}>
+        {hasShortfall ? (
+          <ShortfallButton
+            price={price}
+            isDisabled={isBlocked}
+            onChangePayment={draft.setPaymentChoice}
+            onPress={bookingMutation.reset}
+          />
+        ) : (
+          <Button label={`Book · ${amountDue}`} isDisabled={isBlocked} isLoading={isSubmitting} onPress={bookTrip} />
+        )}
       </TapGuard>
       {isNoteShown && (
         <Text variant="caption" color="textSecondary" align="center">

@@ -1,3 +1,4 @@
+import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import type { Quote } from '@campus-ride/domain/bookings/trip-schemas';
 import type { PickupEstimate } from '@campus-ride/domain/dispatch/schemas';
 import { formatDistance } from '@campus-ride/domain/fares/format-distance';
@@ -14,7 +15,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SeatStepper } from '../bookings/seat-stepper';
-import { METHOD_DESCRIPTIONS } from '../payments/describe-payment-method';
+import { formatLowWalletWarning, METHOD_DESCRIPTIONS } from '../payments/describe-payment-method';
 import { PaymentRow } from '../payments/payment-row';
 import type { PaymentSources, TripPrice } from '../payments/price-trip';
 import { PickupTimeChip } from './pickup-time-chip';
@@ -41,6 +42,7 @@ export function TripOptionsForm({
 }: TripOptionsFormProps): ReactElement {
   const { tariff, distanceMeters } = quote;
   const price = priceDraft(tariff, draft);
+  const { hasMobileMoney } = useFeatures();
   const { isShort } = useLayout();
 
   return (
@@ -62,7 +64,7 @@ export function TripOptionsForm({
       </View>
       <View style={styles.payment}>
         <PaymentRow
-          {...describePayment(price, draft.paymentSources)}
+          {...describePayment(price, draft.paymentSources, hasMobileMoney)}
           choice={price.choice}
           sources={draft.paymentSources}
           calculateAmountDue={(paymentChoice) => priceDraft(tariff, { ...draft, paymentChoice }).amountDuePesewas}
@@ -81,6 +83,7 @@ function SeatControl({ draft }: { draft: BookingDraft }): ReactElement {
 function describePayment(
   price: TripPrice,
   { wallet }: PaymentSources,
+  canTopUp: boolean,
 ): { subtitle: string; subtitleColor?: ColorName } {
   const { fare, choice, amountDuePesewas, shortfallPesewas } = price;
   const amountDue = formatCedis(amountDuePesewas);
@@ -88,16 +91,12 @@ function describePayment(
 
   if (price.isTopUpRequired) {
     const reason = wallet?.availablePesewas === wallet?.balancePesewas ? '' : 'Other bookings use your balance. ';
-    return {
-      subtitle: `${reason}Add ${formatCedis(shortfallPesewas)} to get the wallet price`,
-      subtitleColor: 'warning',
-    };
+    const shortfall = formatCedis(shortfallPesewas);
+    const advice = canTopUp ? `Add ${shortfall} to get the wallet price` : `${shortfall} short of the wallet price`;
+    return { subtitle: reason + advice, subtitleColor: 'warning' };
   }
   if (shortfallPesewas > 0) {
-    return {
-      subtitle: `Wallet too low. Top up before drop-off, or pay ${amountDue} in cash.`,
-      subtitleColor: 'warning',
-    };
+    return { subtitle: formatLowWalletWarning(`pay ${amountDue} in cash`, canTopUp), subtitleColor: 'warning' };
   }
   if (choice.paymentMethod === 'pass') {
     const remainder = amountDuePesewas > 0 ? ` · ${amountDue} by ${choice.remainderMethod}` : '';

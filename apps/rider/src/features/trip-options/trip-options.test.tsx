@@ -132,6 +132,26 @@ describe('payment', () => {
     expect(screen.getByText('Add GH₵2 to get the wallet price')).toBeOnTheScreen();
   });
 
+  test('offers cash in place of a top-up without mobile money', async () => {
+    app.context.paymentGateway = null;
+    await creditTestWallet(app, rider, 500);
+    await openTripOptions(app, { rider });
+    await selectPaymentMethod('Wallet');
+
+    await pressButton('Pay in cash instead');
+
+    expect(await findBookButton('GH₵8')).toBeEnabled();
+  });
+
+  test('disables an empty wallet without mobile money', async () => {
+    app.context.paymentGateway = null;
+    await openTripOptions(app, { rider });
+
+    await pressButton(/^Payment:/);
+
+    expect(await screen.findByRole('radio', { name: /Your wallet is empty/ })).toBeDisabled();
+  });
+
   test('offers a top-up when another booking already uses the balance', async () => {
     await creditTestWallet(app, rider, 1000);
     await createTestBooking(app, rider, { paymentMethod: 'wallet', leadTimeMs: 60 * MINUTE_MS });

@@ -1,3 +1,4 @@
+import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { BrandCard } from '@campus-ride/ui/components/containers/brand-card';
@@ -18,6 +19,7 @@ const MIN_DISPLAY_WINDOW_WIDTH = 375;
 
 export function BalanceCard(): ReactElement {
   const { data: wallet, isLoading } = useWalletQuery();
+  const { hasMobileMoney } = useFeatures();
   const { width } = useWindowDimensions();
   const balanceText = wallet ? formatCedis(wallet.balancePesewas) : 'Unavailable';
   const fitsDisplaySize = balanceText.length <= MAX_DISPLAY_TEXT_LENGTH && width >= MIN_DISPLAY_WINDOW_WIDTH;
@@ -45,16 +47,18 @@ export function BalanceCard(): ReactElement {
           >
             {balanceText}
           </Text>
-          <Button
-            variant="accent"
-            size="compact"
-            icon={Plus}
-            label="Top up"
-            onPress={() => router.navigate('/top-up')}
-          />
+          {hasMobileMoney && (
+            <Button
+              variant="accent"
+              size="compact"
+              icon={Plus}
+              label="Top up"
+              onPress={() => router.navigate('/top-up')}
+            />
+          )}
         </View>
         <Text variant="caption" color="onBrandSurfaceSecondary">
-          Pay by wallet and save on shared rides
+          {hasMobileMoney ? 'Pay by wallet and save on shared rides' : 'Refunds and credit go here, to spend on rides'}
         </Text>
       </View>
     </BrandCard>

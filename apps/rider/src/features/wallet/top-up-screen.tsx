@@ -1,3 +1,4 @@
+import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import type { TextFieldDefinition } from '@campus-ride/client/forms/text-fields';
 import { useTextForm } from '@campus-ride/client/forms/use-text-form';
@@ -12,7 +13,7 @@ import { TextField } from '@campus-ride/ui/components/inputs/text-field';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import { Headline } from '@campus-ride/ui/components/text/headline';
 import { Screen } from '@campus-ride/ui/layout/screen';
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { MOBILE_MONEY_OPTION } from '../payments/mobile-money-option';
@@ -39,6 +40,10 @@ const AMOUNT_FIELD: TextFieldDefinition = {
 };
 
 export function TopUpScreen(): ReactElement {
+  return useFeatures().hasMobileMoney ? <TopUpForm /> : <Redirect href="/wallet" />;
+}
+
+function TopUpForm(): ReactElement {
   const { shortfallPesewas } = useLocalSearchParams<{ shortfallPesewas?: string }>();
   const suggestedPesewas = PRESET_AMOUNTS_PESEWAS.find((preset) => preset >= Number(shortfallPesewas));
   const { inputProps, submitForm } = useTextForm(

@@ -1,3 +1,4 @@
+import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { PagedList } from '@campus-ride/client/query/paged-list';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
@@ -19,6 +20,7 @@ import { TransactionRow } from './transaction-row';
 
 export function WalletScreen(): ReactElement {
   const queryClient = useQueryClient();
+  const { hasMobileMoney } = useFeatures();
   const now = useServerTime(MINUTE_MS);
   const transactionsQuery = useWalletTransactionsQuery();
   const unfinishedPayments = useUnfinishedPaymentsQuery().data ?? [];
@@ -52,7 +54,11 @@ export function WalletScreen(): ReactElement {
             <EmptyState
               illustration="wallet"
               title="No activity yet"
-              message="Top up with mobile money and ride without counting change."
+              message={
+                hasMobileMoney
+                  ? 'Top up with mobile money and ride without counting change.'
+                  : 'For now, you pay your driver in cash at drop-off.'
+              }
             />
           )
         }

@@ -2,6 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { createUnpaidRide } from '@campus-ride/test-support/debts';
 import { findOpenedPageUrl } from '@campus-ride/test-support/native/in-app-browser';
 import {
   advanceAppTime,
@@ -204,5 +205,38 @@ describe('Top-up', () => {
     await advanceAppTime(3 * SECOND_MS);
 
     expect(await screen.findByText('Payment received')).toBeOnTheScreen();
+  });
+});
+
+describe('without mobile money', () => {
+  beforeEach(() => {
+    app.context.paymentGateway = null;
+  });
+
+  test.each(['/wallet', '/top-up'])('%s offers nothing to buy', async (path) => {
+    await openScreen(path);
+
+    await screen.findByText('For now, you pay your driver in cash at drop-off.');
+    expect(screen.queryByRole('button', { name: /Top up|Buy a pass|Pay less/ })).toBeNull();
+  });
+
+  test('a pass that the wallet does not cover says why it cannot be bought', async () => {
+    await creditTestWallet(app, rider, 100);
+    await openScreen('/passes');
+
+    await pressButton(/^7-day pass/);
+
+    expect(
+      await screen.findByText('Passes are paid from your wallet, and there isn’t enough in it.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a debt is to be paid to the operator', async () => {
+    await createUnpaidRide(app, rider);
+
+    await openScreen('/debts');
+
+    await screen.findByText(/more\. Pay your campus operator directly\.$/);
+    expect(screen.queryByRole('button', { name: 'Top up to pay' })).toBeNull();
   });
 });

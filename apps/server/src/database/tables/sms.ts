@@ -21,6 +21,17 @@ interface SmsMessagesTable {
 }
 export type SmsMessageRow = Selectable<SmsMessagesTable>;
 
+interface SmsGatewayMessagesTable {
+  /** The id that the gateway assigned. */
+  id: string;
+  /** Null for a verification SMS, which is not stored, and until the sender has stored the gateway's response. */
+  messageId: string | null;
+  /** Null until the final delivery report. */
+  status: 'delivered' | 'failed' | null;
+  createdAt: Date;
+}
+
 export interface SmsTables {
+  smsGatewayMessages: SmsGatewayMessagesTable;
   smsMessages: SmsMessagesTable;
 }

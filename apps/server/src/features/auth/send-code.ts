@@ -6,7 +6,7 @@ import { runInTransaction, type TransactionContext } from '../../database/run-in
 import { generateNumericCode } from './generate-numeric-code.ts';
 import { calculateHmac, lockChallenge, type VerificationTarget } from './verification-challenge.ts';
 
-const CODE_LIFETIME_MINUTES = 10;
+export const CODE_LIFETIME_MINUTES = 10;
 const RESEND_DELAY_MS = 30 * SECOND_MS;
 
 export function formatCodeMessage(code: string): string {

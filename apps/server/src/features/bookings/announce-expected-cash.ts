@@ -3,7 +3,7 @@ import { formatDateAndTime } from '@campus-ride/domain/time/campus-time';
 import { allocateBalance } from '@campus-ride/domain/wallet/allocate-balance';
 import { formatChargeSubject } from '@campus-ride/domain/wallet/format-charge-subject';
 import type { OpenWalletCharge } from '@campus-ride/domain/wallet/schemas';
-import type { CoreContext } from '../../context.ts';
+import type { AppContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import { updateCharge } from '../booking-records/charges.ts';
@@ -22,7 +22,11 @@ async function listOutdatedCharges(database: Database, userId: string): Promise<
   return charges.filter((charge) => charge.isCashExpected !== unfundedCharges.includes(charge));
 }
 
-async function announceChargeChange(transaction: TransactionContext, access: BookingAccess): Promise<void> {
+async function announceChargeChange(
+  transaction: TransactionContext,
+  access: BookingAccess,
+  canTopUp: boolean,
+): Promise<void> {
   const { database } = transaction;
   const { bookingId, userId } = access;
   await lockCampusAndBooking(database, bookingId);
@@ -37,17 +41,21 @@ async function announceChargeChange(transaction: TransactionContext, access: Boo
   if (charge.guestName !== null) await transaction.enqueueJob(sendGuestSmsJob, { bookingId });
   if (!isCashExpected) return;
 
+  const topUpAdvice = canTopUp ? ' Top up before drop-off to pay from it.' : '';
   await notifyUser(transaction, userId, {
     kind: 'cashExpected',
     title: `${formatChargeSubject(charge)} will be ${formatCedis(charge.amountDuePesewas)} in cash`,
-    body: `Your wallet doesn’t cover the ride on ${formatDateAndTime(charge.pickupAt)}. Top up before drop-off to pay from it.`,
+    body: `Your wallet doesn’t cover the ride on ${formatDateAndTime(charge.pickupAt)}.${topUpAdvice}`,
     target: { type: 'booking', id: bookingId },
   });
 }
 
 /** Tells the payer and any guest of each wallet ride that has become cash, and the guest of each that no longer is. */
-export async function announceExpectedCash(context: CoreContext, { userId }: { userId: string }): Promise<void> {
+export async function announceExpectedCash(context: AppContext, { userId }: { userId: string }): Promise<void> {
+  const canTopUp = context.paymentGateway !== null;
   for (const { bookingId } of await listOutdatedCharges(context.database, userId)) {
-    await runInTransaction(context, (transaction) => announceChargeChange(transaction, { bookingId, userId }));
+    await runInTransaction(context, (transaction) =>
+      announceChargeChange(transaction, { bookingId, userId }, canTopUp),
+    );
   }
 }

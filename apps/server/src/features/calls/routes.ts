@@ -1,3 +1,4 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
 import {
   answerCallEndpoint,
   endCallEndpoint,
@@ -7,17 +8,23 @@ import {
 } from '@campus-ride/domain/calls/endpoints';
 import type { IceConfiguration } from '@campus-ride/domain/calls/schemas';
 import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
-import type { AppContext } from '../../context.ts';
+import type { AppContext, Clock } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
 import { answerCall } from './answer-call.ts';
 import { endCall } from './end-call.ts';
 import { listMissedCalls } from './missed-calls.ts';
 import { findIncomingCall } from './queries.ts';
 import { startCall } from './start-call.ts';
+import type { VoiceRelay } from './voice-relay.ts';
 
 const CREDENTIAL_LIFETIME_MS = 15 * MINUTE_MS;
 
-function grantRelayAccess({ voiceRelay, clock }: AppContext, userId: string): IceConfiguration {
+function getVoiceRelay({ voiceRelay }: AppContext): VoiceRelay {
+  if (!voiceRelay) throw new ApiError('CALLS_UNAVAILABLE', 'TURN_URLS is not set');
+  return voiceRelay;
+}
+
+function grantRelayAccess(voiceRelay: VoiceRelay, clock: Clock, userId: string): IceConfiguration {
   const expiresAt = addMilliseconds(clock.now(), CREDENTIAL_LIFETIME_MS);
   return voiceRelay.createIceConfiguration({ participantId: userId, expiresAt });
 }
@@ -26,8 +33,9 @@ export function registerCallRoutes(app: App, context: AppContext): void {
   app.route({
     ...startCallEndpoint,
     handler: async ({ user, body }) => {
+      const voiceRelay = getVoiceRelay(context);
       const call = await startCall(context, user.id, body);
-      return { call, iceConfiguration: grantRelayAccess(context, user.id) };
+      return { call, iceConfiguration: grantRelayAccess(voiceRelay, context.clock, user.id) };
     },
   });
   app.route({
@@ -38,8 +46,9 @@ export function registerCallRoutes(app: App, context: AppContext): void {
   app.route({
     ...answerCallEndpoint,
     handler: async ({ user, params }) => {
+      const voiceRelay = getVoiceRelay(context);
       await answerCall(context, user.id, params.id);
-      return grantRelayAccess(context, user.id);
+      return grantRelayAccess(voiceRelay, context.clock, user.id);
     },
   });
   app.route({

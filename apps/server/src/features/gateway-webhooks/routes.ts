@@ -20,6 +20,8 @@ function registerWebhookRoute(scope: FastifyInstance, context: AppContext): void
   scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
 
   scope.post('/api/payments/webhook', { config: { access: 'public' } }, async ({ body, headers }) => {
+    if (!context.paymentGateway) throw new ApiError('NOT_FOUND', 'no payment gateway is configured');
+
     const rawBody = Buffer.isBuffer(body) ? body : Buffer.alloc(0);
     const event = context.paymentGateway.parseWebhook({ rawBody, headers });
     if (event.type === 'invalidSignature') throw new ApiError('UNAUTHENTICATED', 'webhook signature is invalid');

@@ -96,7 +96,7 @@ export async function registerPaymentPageRoutes(scope: FastifyInstance, context:
       handler: async ({ params, body }, reply) => {
         const { data: filter } = pageParamsSchema.safeParse(params);
         const payment = filter && (await findPayment(context.database, filter, context.clock.now()));
-        if (!payment) return sendPage(reply.status(404), 'payment-not-found', {});
+        if (!payment || !context.paymentGateway) return sendPage(reply.status(404), 'payment-not-found', {});
         return handleRequest(context, { payment, body, reply });
       },
     });

@@ -7,6 +7,7 @@ import {
 import type { AppContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import type { App } from '../../http/fastify-app.ts';
+import { assertMobileMoneyAvailable } from './call-gateway.ts';
 import { cancelPayment } from './cancel-payment.ts';
 import { createPayment } from './create-payment.ts';
 import { registerPaymentPageRoutes } from './page-routes.ts';
@@ -20,6 +21,7 @@ export function registerPaymentRoutes(app: App, context: AppContext): void {
   app.route({
     ...createPaymentEndpoint,
     handler: async ({ user, body }) => {
+      assertMobileMoneyAvailable(context);
       const payment = await runInTransaction(context, (transaction) => createPayment(transaction, user.id, body));
       return buildPaymentView(config, payment);
     },

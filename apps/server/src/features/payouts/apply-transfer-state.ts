@@ -9,7 +9,7 @@ import type { TransferState } from '../payments/payment-gateway.ts';
 import { recordLateRefundDue } from '../refunds/record-late-refund-due.ts';
 import { listRefundsDue, deductFromRefundDue, closeRefundDue } from '../refunds/refunds-due.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
-import { getPayoutSource } from './open-payout.ts';
+import { getPayoutSource, isUnattempted } from './open-payout.ts';
 import { findPayout } from './queries.ts';
 
 /** A state that was read before a later one was stored matches no transition, and is ignored. */
@@ -81,6 +81,8 @@ async function returnPayout(transaction: TransactionContext, payout: PayoutRow):
       .execute();
     return;
   }
+  // The driver's number did not cause this failure.
+  if (isUnattempted(payout)) return;
 
   await notifyDriverOfBalance(transaction, userId, {
     title: `Your payout of ${formatCedis(amountPesewas)} didn’t arrive`,

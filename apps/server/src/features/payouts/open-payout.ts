@@ -44,6 +44,11 @@ export function getPayoutSource({
   return refundDueId ? { account: 'refundsDue' } : { account: 'driverPayouts', ownerId: userId };
 }
 
+/** True until an attempt postpones `reconcileAt`, so the gateway cannot have received this transfer. */
+export function isUnattempted({ reconcileAt, createdAt }: PayoutRow): boolean {
+  return reconcileAt?.getTime() === createdAt.getTime();
+}
+
 /** Holds the amount. A job calls the gateway once the hold has committed. The caller holds `lockWallet`. */
 export async function openTransfer(transaction: TransactionContext, transfer: NewTransfer): Promise<PayoutRow> {
   const { database, now } = transaction;

@@ -6,6 +6,7 @@ import { getUser } from '../auth/queries.ts';
 import { callGateway } from '../payments/call-gateway.ts';
 import type { PaymentGateway, TransferRequest, TransferState } from '../payments/payment-gateway.ts';
 import { applyTransferState } from './apply-transfer-state.ts';
+import { isUnattempted } from './open-payout.ts';
 import { findPayout } from './queries.ts';
 
 const BATCH_SIZE = 50;
@@ -13,6 +14,11 @@ const BATCH_SIZE = 50;
 const MIN_RETRY_DELAY_MS = 50 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = HOUR_MS;
 const RETRY_DELAY_TO_AGE_RATIO = 0.25;
+
+const NO_GATEWAY_STATE: TransferState = {
+  status: 'failed',
+  message: 'Paystack isn’t set up. Pay by hand and record it.',
+};
 
 /** Postpones the next attempt. Returns false if none was due by `dueAt`, as when another process has claimed it. */
 async function claimAttempt(
@@ -47,6 +53,11 @@ async function ensureTransfer(gateway: PaymentGateway, request: TransferRequest)
 }
 
 async function attemptPayout(context: AppContext, payout: PayoutRow, dueAt: Date): Promise<void> {
+  // The CLI cannot see the server's settings, so it can hold a transfer that nothing will send.
+  if (!context.paymentGateway && isUnattempted(payout)) {
+    return runInTransaction(context, (transaction) => applyTransferState(transaction, payout, NO_GATEWAY_STATE));
+  }
+
   const { id: reference, userId, amountPesewas, phone, network } = payout;
   if (phone === null || network === null || !(await claimAttempt(context, payout, dueAt))) return;
 

@@ -87,7 +87,9 @@ export async function notifyOccurrenceBooked(
   { bookingId, rideAt, trip, price }: { bookingId: string; rideAt: Date; trip: QuotedTrip; price: OccurrencePrice },
 ): Promise<void> {
   const isCashFallback = price.paymentMethod !== routine.paymentMethod;
-  const fareNote = isCashFallback ? describePaymentWarning(price) : describeLostDiscount(routine, trip.tariff, price);
+  const fareNote = isCashFallback
+    ? describePaymentWarning(price, { canTopUp: false })
+    : describeLostDiscount(routine, trip.tariff, price);
   await notifyUser(transaction, routine.riderId, {
     kind: 'routineBooked',
     title: `Routine ride booked: ${formatDateAndTime(rideAt)}`,

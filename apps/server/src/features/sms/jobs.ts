@@ -20,6 +20,10 @@ async function deleteExpiredMessages({ database, clock }: AppContext): Promise<v
       builder('purpose', 'not in', URGENT_PURPOSES).or('createdAt', '<=', addMilliseconds(now, -INCIDENT_RETENTION_MS)),
     )
     .execute();
+  await database
+    .deleteFrom('smsGatewayMessages')
+    .where('createdAt', '<=', addMilliseconds(now, -MESSAGE_RETENTION_MS))
+    .execute();
 }
 
 export const smsWorkers: JobWorker[] = [

@@ -1,5 +1,6 @@
 import { addMilliseconds, HOUR_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '../../context.ts';
+import { saveGatewayMessageId } from './gateway-messages.ts';
 import { URGENT_PURPOSES } from './job-definitions.ts';
 import { recordDeliveryReport } from './record-delivery-report.ts';
 
@@ -19,6 +20,12 @@ export async function sendQueuedSms(context: AppContext, { messageId }: { messag
   const isStale = addMilliseconds(message.createdAt, MAX_QUEUE_TIME_MS) < context.clock.now();
   if (isStale && !isUrgent) return recordDeliveryReport(context, { messageId, status: 'failed' });
 
-  await context.smsSender.send({ id: messageId, to: message.recipient, text: message.text, isUrgent });
+  const gatewayMessageId = await context.smsSender.send({
+    id: messageId,
+    to: message.recipient,
+    text: message.text,
+    isUrgent,
+  });
   await recordDeliveryReport(context, { messageId, status: 'sent' });
+  if (gatewayMessageId) await saveGatewayMessageId(context, messageId, gatewayMessageId);
 }

@@ -9,12 +9,14 @@ interface VerificationSms {
   accountKey: string;
   to: string;
   text: string;
+  /** The lifetime of the code in `text`. */
+  validityMinutes: number;
 }
 
 /** Sends at once, without the queue, so that the code in `text` is never stored. */
 export async function sendVerificationSms(
   context: AppContext,
-  { accountKey, to, text }: VerificationSms,
+  { accountKey, to, text, validityMinutes }: VerificationSms,
 ): Promise<void> {
   const usage = { purpose: 'verification', account: accountKey, recipient: to } as const;
   const { isAllowed, retryAfterSeconds } = await consumeSmsCaps(context.database, usage, context.clock.now());
@@ -25,7 +27,7 @@ export async function sendVerificationSms(
   }
 
   try {
-    await context.smsSender.send({ id: randomUUID(), to, text: convertToGsm7(text) });
+    await context.smsSender.send({ id: randomUUID(), to, text: convertToGsm7(text), validityMinutes });
   } catch (error) {
     context.logger.error({ err: error }, 'verification SMS failed');
     await refundSmsCaps(context.database, usage);

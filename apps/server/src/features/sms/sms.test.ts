@@ -3,6 +3,7 @@ import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-cloc
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { listSmsTexts } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
+import { requestPhoneCode } from '@campus-ride/test-support/sign-in';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { describe, expect } from 'vitest';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
@@ -193,4 +194,10 @@ describe('verification codes', () => {
 
     await expect(sendCodes(app, 'ama@example.edu.gh', 1)).rejects.toMatchObject({ code: 'CODE_DELIVERY_FAILED' });
   });
+});
+
+test('gives a verification SMS the lifetime of its code as validity', async ({ app }) => {
+  await requestPhoneCode(app, { email: 'ama@example.edu.gh', phone: RECIPIENT });
+
+  expect(app.smsSender.messages).toMatchObject([{ validityMinutes: 10 }]);
 });
