@@ -30,9 +30,15 @@ export function startSosMonitor(runtime: AppRuntime): Unsubscribe {
   const syncEvents = (): Promise<boolean> => syncPendingSosEvents(runtime);
   // Unknown at first, because the system restores a service that was running when the app was killed.
   let isServiceStarted: boolean | undefined;
+  let lastServiceCall = Promise.resolve();
+
+  /** A start has several steps, and a stop that overtook one would leave the service running. */
+  function enqueueServiceCall(callService: () => Promise<void>): void {
+    lastServiceCall = lastServiceCall.then(callService).catch(errorReporter.reportError);
+  }
 
   function startService(): void {
-    sosBackgroundService.start((coordinates) => savePosition(runtime, coordinates)).catch(errorReporter.reportError);
+    enqueueServiceCall(() => sosBackgroundService.start((coordinates) => savePosition(runtime, coordinates)));
   }
 
   function updateService(): void {
@@ -40,7 +46,7 @@ export function startSosMonitor(runtime: AppRuntime): Unsubscribe {
     if (isNeeded === isServiceStarted) return;
     isServiceStarted = isNeeded;
     if (isNeeded) startService();
-    else sosBackgroundService.stop().catch(errorReporter.reportError);
+    else enqueueServiceCall(() => sosBackgroundService.stop());
   }
 
   function runCycle(): void {

@@ -4,7 +4,7 @@ import { recordOpenRides } from './record-open-rides.ts';
 /** Call before an account's identity and positions are erased, so that its incidents have a complete copy. */
 export async function keepIncidentRecords({ database }: TransactionContext, userId: string): Promise<void> {
   await recordOpenRides(database, userId);
-  // The account's SMS messages are deleted with it, except those whose status a timeline shows.
+  // The account's SMS messages are deleted with it. Of those in a timeline, only the status stays.
   await database
     .updateTable('smsMessages')
     .set({ accountId: null, recipient: '' })

@@ -5,7 +5,7 @@ import { listSmsTexts } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
 import { requestPhoneCode } from '@campus-ride/test-support/sign-in';
 import { createTestRider } from '@campus-ride/test-support/users';
-import { describe, expect } from 'vitest';
+import { describe, expect, onTestFinished } from 'vitest';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { enqueueSms, type SmsRequest } from './enqueue-sms.ts';
 import { sendSmsJob } from './job-definitions.ts';
@@ -90,7 +90,10 @@ describe('sending', () => {
     expect(await getStoredMessage(app)).toMatchObject({ status: 'failed' });
   });
 
-  test('marks a message failed when its process is killed during every attempt', async ({ app }) => {
+  test('marks a message failed when its process is killed during every attempt', async ({ appFactory }) => {
+    // The stopped worker must not be that of the server which later tests reuse.
+    const app = await appFactory.createApp();
+    onTestFinished(() => app.close());
     await app.context.jobQueue.offWork(sendSmsJob.name, { wait: true });
     await enqueueMessages(app);
 

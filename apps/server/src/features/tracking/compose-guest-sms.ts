@@ -1,4 +1,5 @@
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { convertToSmsName, formatSmsName } from '@campus-ride/domain/text/compose-sms';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { formatDateAndTime, formatTime } from '@campus-ride/domain/time/campus-time';
 import type { Database } from '../../database/schema.ts';
@@ -37,7 +38,8 @@ export async function composeGuestSms(
   booking: BookingRow,
   link: Pick<TrackingLinkRow, 'lastSmsKey'> & { url: string },
 ): Promise<GuestSms | null> {
-  const bookerName = (await getUser(database, booking.riderId)).name ?? 'Someone';
+  const booker = await getUser(database, booking.riderId);
+  const bookerName = booker.phone === null ? 'Someone' : formatSmsName(booker.name, booker.phone);
   if (booking.status === 'cancelled' || booking.status === 'noDriver') return composeEndedSms(booking, bookerName);
 
   const car = await findBookingCar(database, booking);
@@ -52,9 +54,10 @@ export async function composeGuestSms(
 
   const pickupTime = booking.scheduledFor ? ` at ${formatTime(booking.scheduledFor)}` : '';
   const driverLabel = booking.rematchCount > 0 ? 'New driver' : 'Driver';
+  const carDetails = [convertToSmsName(getFirstName(car.driverName)), car.vehicle, car.plate].filter(Boolean);
   const lines = [
     `${bookerName} booked you a Campus Ride from ${booking.pickup.name}${pickupTime} to ${booking.dropOff.name}.`,
-    `${driverLabel}: ${getFirstName(car.driverName)}, ${car.vehicle}, ${car.plate}.`,
+    `${driverLabel}: ${carDetails.join(', ')}.`,
     `Pickup code: ${booking.pickupCode}.`,
     describePayment(cashDuePesewas),
     `Track: ${link.url}`,

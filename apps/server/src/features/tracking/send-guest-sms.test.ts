@@ -39,6 +39,15 @@ test('is complete without its link', async ({ app }) => {
   ]);
 });
 
+test('identifies a booker by phone number if an SMS cannot carry their name', async ({ app }) => {
+  const driver = await createTestDriver(app);
+  await createTestBooking(app, await createTestRider(app, { name: '王伟', phone: '+233241234567' }), { guest });
+
+  await acceptTestOffer(app, driver);
+
+  expect((await listSmsTexts(app, guest.phone))[0]).toMatch(/^024 123 4567 booked you a Campus Ride/);
+});
+
 test('links to a page that needs no account', async ({ app }) => {
   await createMatchedRide(app, { guest });
 
