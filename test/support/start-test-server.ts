@@ -39,8 +39,15 @@ export interface TestServer extends RunningServer {
   context: AppContext;
 }
 
+/** Sets no database timeouts: the server shares a thread with its test, which can block it while it loads modules. */
 export function openTestCoreContext(databaseUrl: string, jobClock: JobClock) {
-  return openCoreContext({ databaseUrl, poolSize: TEST_POOL_SIZE, logger: createLogger('error'), jobClock });
+  return openCoreContext({
+    databaseUrl,
+    poolSize: TEST_POOL_SIZE,
+    logger: createLogger('error'),
+    jobClock,
+    timeouts: {},
+  });
 }
 
 export async function startServerOnContext(

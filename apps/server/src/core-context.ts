@@ -34,7 +34,7 @@ export async function openCoreContext(options: CoreContextOptions): Promise<Core
   return {
     database: connectDatabase(databaseUrl, poolSize, logger, timeouts),
     routingDatabase,
-    sosDatabase: connectDatabase(databaseUrl, SOS_POOL_SIZE, logger),
+    sosDatabase: connectDatabase(databaseUrl, SOS_POOL_SIZE, logger, timeouts),
     jobQueue: await startJobQueue(databaseUrl, jobClock, logger),
     eventBus: await connectEventBus(databaseUrl, logger),
     routerProvider: createRouterProvider(routingDatabase),

@@ -54,7 +54,9 @@ test.for([
   { setting: 'idle_in_transaction_session_timeout', expected: '8s' },
   { setting: 'statement_timeout', expected: '30s' },
 ])('connections have $setting set to $expected', async ({ setting, expected }, { app }) => {
-  const { rows } = await sql`select current_setting(${setting}) as value`.execute(app.context.database);
+  await using database = connectDatabase(app.databaseUrl, 1, app.context.logger);
+
+  const { rows } = await sql`select current_setting(${setting}) as value`.execute(database);
 
   expect(rows).toEqual([{ value: expected }]);
 });

@@ -21,7 +21,9 @@ describe('SMS status', () => {
 
     await deliverQueuedSms(app);
 
-    expect(await fetchSosEvents(rider)).toMatchObject([{ contact: { name: 'Mum' }, contactSms: { status: 'delivered' } }]);
+    expect(await fetchSosEvents(rider)).toMatchObject([
+      { contact: { name: 'Mum' }, contactSms: { status: 'delivered' } },
+    ]);
   });
 
   test('is published to the rider when it changes', async ({ app, rider }) => {
