@@ -17,6 +17,7 @@ export interface LocationOption {
   /** The id of the stop or the pin. */
   id: string;
   name: string;
+  aliases?: string[];
   description: string;
   icon: LucideIcon;
   location: TripLocation;
@@ -26,6 +27,7 @@ export function createStopOption(stop: Stop): LocationOption {
   return {
     id: stop.id,
     name: stop.name,
+    aliases: stop.aliases,
     description: stop.roadName ?? CATEGORY_DESCRIPTIONS[stop.category],
     icon: selectStopIcon(stop),
     location: createStopLocation(stop),

@@ -10,7 +10,9 @@ const ITEMS = [
   'Engineering',
   'Block 2',
   '🏠 Home',
-].map((name) => ({ name }));
+  'University of Ghana Business School',
+  'Queen’s Hall',
+].map((name) => ({ name, aliases: name === 'Campus Clinic' ? ['Sick Bay', 'Old Clinic'] : [] }));
 
 function listMatchingNames(query: string) {
   return searchNames(ITEMS, query).map(({ item }) => item.name);
@@ -32,6 +34,14 @@ test.each([
   ['transposed letters', 'mian library', ['Main Library']],
   ['a missing space', 'mainlibrary', ['Main Library']],
   ['a digit', '2', ['Block 2']],
+  ['an alias', 'sick b', ['Campus Clinic']],
+  ['an alias with a typo', 'sikc bay', ['Campus Clinic']],
+  ['a name and its alias once', 'clinic', ['Campus Clinic']],
+  ['initials without minor words', 'ugbs', ['University of Ghana Business School']],
+  ['initials with minor words', 'uog', ['University of Ghana Business School']],
+  ['initials with full stops', 'U.G.B.S.', ['University of Ghana Business School']],
+  ['incomplete initials', 'ugb', ['University of Ghana Business School']],
+  ['the initials of a possessive', 'qh', ['Queen’s Hall']],
 ])('matches %s', (_description, query, expected) => {
   expect(listMatchingNames(query)).toEqual(expected);
 });
@@ -43,6 +53,7 @@ test.each(['airport', '.*', '(', '"', '-'])('matches nothing for %s', (query) =>
 test.each([
   ['cafe', ['', 'Café', ' Junction']],
   ['hom', ['🏠 ', 'Hom', 'e']],
+  ['qh', ['', 'Q', 'ueen’s ', 'H', 'all']],
 ])('locates the match of %s in the original name', (query, expected) => {
   const parts = searchNames(ITEMS, query).map(({ item, ranges }) => splitName(item.name, ranges));
 

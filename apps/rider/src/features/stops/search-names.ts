@@ -14,8 +14,18 @@ const SINGLE_TYPO_OPTIONS: object = { intraMode: SINGLE_ERROR_MODE, intraSlice: 
 const wordPrefixMatcher = new uFuzzy(WORD_PREFIX_OPTIONS);
 const singleTypoMatcher = new uFuzzy(SINGLE_TYPO_OPTIONS);
 
+const MIN_INITIAL_COUNT = 2;
+const MINOR_WORDS = new Set(['of', 'the', 'and', 'for', 'in', 'at']);
+
+interface NamedItem {
+  name: string;
+  aliases?: string[];
+}
+
 interface NameMatch<Item> {
   item: Item;
+  /** Set if the query matched this alias and not the name. */
+  alias?: string;
   /** Alternating start and end indexes of the matched parts of the name. */
   ranges: number[];
 }
@@ -50,10 +60,54 @@ function findMatches<Item extends { name: string }>(
   });
 }
 
-/** Best match first. Case and accents are ignored, and one typo a word is allowed when nothing matches exactly. */
-export function searchNames<Item extends { name: string }>(items: readonly Item[], query: string): NameMatch<Item>[] {
-  const prefixMatches = findMatches(wordPrefixMatcher, items, query);
-  return prefixMatches.length > 0 ? prefixMatches : findMatches(singleTypoMatcher, items, query);
+function findAliasMatches<Item extends NamedItem>(
+  matcher: uFuzzy,
+  items: readonly Item[],
+  query: string,
+): NameMatch<Item>[] {
+  const aliases = items.flatMap((owner) => (owner.aliases ?? []).map((name) => ({ name, owner })));
+  return findMatches(matcher, aliases, query).map(({ item }) => ({ item: item.owner, alias: item.name, ranges: [] }));
+}
+
+/** Returns the ranges of `initials` among consecutive words of `name`, with or without its `MINOR_WORDS`. */
+function findInitialRanges(name: string, initials: string): number[] | undefined {
+  // The letter after an apostrophe starts no word. The replacement keeps the length.
+  const words = [...normalizeText(name.replace(/['’]s\b/g, 'ss')).matchAll(/[a-z\d]+/g)];
+  for (const countedWords of [words.filter(([word]) => !MINOR_WORDS.has(word)), words]) {
+    const startIndex = countedWords
+      .map(([word]) => word.charAt(0))
+      .join('')
+      .indexOf(initials);
+    if (startIndex < 0) continue;
+    return countedWords.slice(startIndex, startIndex + initials.length).flatMap(({ index }) => [index, index + 1]);
+  }
+  return undefined;
+}
+
+function findInitialMatches<Item extends NamedItem>(items: readonly Item[], query: string): NameMatch<Item>[] {
+  const initials = normalizeText(query).replaceAll(' ', '');
+  if (initials.length < MIN_INITIAL_COUNT) return [];
+  return items.flatMap((item) => {
+    const ranges = findInitialRanges(item.name, initials);
+    return ranges ? { item, ranges } : [];
+  });
+}
+
+/**
+ * Lists matches of names, then of aliases, then of initials, each item once. Case and accents are ignored, and one typo
+ * a word is allowed when nothing matches exactly.
+ */
+export function searchNames<Item extends NamedItem>(items: readonly Item[], query: string): NameMatch<Item>[] {
+  const exactMatches = [
+    ...findMatches(wordPrefixMatcher, items, query),
+    ...findAliasMatches(wordPrefixMatcher, items, query),
+    ...findInitialMatches(items, query),
+  ];
+  const matches =
+    exactMatches.length > 0
+      ? exactMatches
+      : [...findMatches(singleTypoMatcher, items, query), ...findAliasMatches(singleTypoMatcher, items, query)];
+  return matches.filter((match, index) => matches.findIndex(({ item }) => item === match.item) === index);
 }
 
 /** Splits `name` at `ranges`. The parts at odd indexes are the matched ones. */

@@ -30,10 +30,10 @@ function listSearchResults(options: LocationOption[], query: string, recentOptio
   const matches = searchNames(options, query);
   const recentMatches = matches.filter(({ item }) => recentOptions.includes(item));
   const otherMatches = matches.filter(({ item }) => !recentOptions.includes(item));
-  return [...recentMatches, ...otherMatches].map(({ item, ranges }) => ({
+  return [...recentMatches, ...otherMatches].map(({ item, alias, ranges }) => ({
     type: 'option',
     key: item.id,
-    option: item,
+    option: alias === undefined ? item : { ...item, description: `Also called ${alias}` },
     ranges,
   }));
 }
