@@ -6,6 +6,7 @@ import { createDatabaseSnapshot } from '@campus-ride/test-support/database-snaps
 import { createUnpaidRide } from '@campus-ride/test-support/debts';
 import { acceptTestOffer, createTestDriver, createTestFix, fetchTestOffer } from '@campus-ride/test-support/drivers';
 import { attachInviteId, createTestGroup } from '@campus-ride/test-support/groups';
+import { createTestReport } from '@campus-ride/test-support/own-reports';
 import { createTestTopUp, submitPaymentDetails } from '@campus-ride/test-support/payments';
 import { saveTestPin } from '@campus-ride/test-support/pins';
 import { openTestRideCheck } from '@campus-ride/test-support/ride-checks';
@@ -31,6 +32,7 @@ const PRIVATE_RESOURCE_NAMES = [
   'savedTrip',
   'routine',
   'sosEvent',
+  'ownReport',
 ] as const;
 
 async function createRides(app: TestApp, owner: TestUser) {
@@ -88,6 +90,7 @@ async function createScenario(app: TestApp) {
     ...(await createSafetyRecords(app, owner, rides.driver, rides.booking.id)),
     payment,
     debt,
+    ownReport: await createTestReport(owner, rides.pastBooking),
     pin: await saveTestPin(app, owner, 'Private label'),
     savedTrip: await saveTestTrip(app, owner),
     routine: await saveTestRoutine(app, owner),

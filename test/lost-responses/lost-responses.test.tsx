@@ -7,11 +7,20 @@ import { BOOKING_ROWS } from './booking-rows';
 import { DRIVER_ROWS } from './driver-rows';
 import { listAppEndpoints } from './list-app-endpoints';
 import type { LostResponseRow } from './lost-response-row';
+import { MESSAGE_ROWS } from './message-rows';
 import { MONEY_ROWS } from './money-rows';
 import { SAFETY_ROWS } from './safety-rows';
 import { SAVED_ITEM_ROWS } from './saved-item-rows';
 
-const ROWS = [...ACCOUNT_ROWS, ...BOOKING_ROWS, ...DRIVER_ROWS, ...MONEY_ROWS, ...SAFETY_ROWS, ...SAVED_ITEM_ROWS];
+const ROWS = [
+  ...ACCOUNT_ROWS,
+  ...BOOKING_ROWS,
+  ...DRIVER_ROWS,
+  ...MESSAGE_ROWS,
+  ...MONEY_ROWS,
+  ...SAFETY_ROWS,
+  ...SAVED_ITEM_ROWS,
+];
 
 // These store nothing. They use POST to keep positions and phone numbers out of URLs.
 const READ_ONLY_ROUTES = [

@@ -15,6 +15,7 @@ import { registerEarningsRoutes } from './features/earnings/routes.ts';
 import { registerGatewayWebhookRoutes } from './features/gateway-webhooks/routes.ts';
 import { registerGroupRoutes } from './features/groups/routes.ts';
 import { registerIncidentRoutes } from './features/incidents/routes.ts';
+import { registerMessageRoutes } from './features/messages/routes.ts';
 import { registerNotificationRoutes } from './features/notifications/routes.ts';
 import { registerPassRoutes } from './features/passes/routes.ts';
 import { registerPaymentRoutes } from './features/payments/routes.ts';
@@ -61,6 +62,7 @@ const FEATURE_REGISTRARS: ((app: App, context: AppContext) => Promise<void> | vo
   registerGroupRoutes,
   registerIdempotencyRoutes,
   registerIncidentRoutes,
+  registerMessageRoutes,
   registerNotificationRoutes,
   registerPassRoutes,
   registerPaymentRoutes,

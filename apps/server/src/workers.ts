@@ -7,6 +7,7 @@ import { chargebackWorkers } from './features/chargebacks/jobs.ts';
 import { driverWorkers } from './features/drivers/jobs.ts';
 import { groupWorkers } from './features/groups/jobs.ts';
 import { incidentWorkers } from './features/incidents/jobs.ts';
+import { messageWorkers } from './features/messages/jobs.ts';
 import { notificationWorkers } from './features/notifications/jobs.ts';
 import { offerWorkers } from './features/offers/jobs.ts';
 import { paymentWorkers } from './features/payments/jobs.ts';
@@ -36,6 +37,7 @@ export const WORKERS: JobWorker[] = [
   ...groupWorkers.map(endStaleBookingsBefore),
   ...incidentWorkers,
   ...idempotencyWorkers,
+  ...messageWorkers,
   ...notificationWorkers,
   ...offerWorkers.map(endStaleBookingsBefore),
   ...paymentWorkers,

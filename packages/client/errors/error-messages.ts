@@ -123,5 +123,8 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
   CALL_PEER_BUSY: 'They’re on another call. Try again in a moment.',
   CALL_NOT_RINGING: 'This call has already ended.',
 
+  MESSAGE_NOT_ALLOWED: 'The ride has ended or changed driver.',
+  MESSAGE_LIMIT_REACHED: 'You’ve sent as many messages as one ride allows.',
+
   RIDE_NOT_SHAREABLE: 'This ride has ended, so there’s nothing to share.',
 };

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { UpdateGate } from '../app-update/update-gate';
 import { CallProvider } from '../calls/call-provider';
 import type { AppName } from '../device-types/device-services';
+import { MessageSync } from '../messages/message-sync';
 import { useNotificationAcknowledgement } from '../notifications/use-notification-acknowledgement';
 import { useNotificationDelivery } from '../notifications/use-notification-delivery';
 
@@ -21,6 +22,7 @@ export function SignedInNavigator({ appName, updateScreen }: SignedInNavigatorPr
 
   return (
     <CallProvider>
+      <MessageSync appName={appName} />
       <Stack
         screenOptions={{ headerShown: false }}
         screenLayout={({ route, children }) =>

@@ -15,6 +15,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Search from 'lucide-react-native/icons/search';
@@ -43,6 +44,7 @@ const KIND_SYMBOLS: Record<Notification['kind'], { icon: LucideIcon; tone: Tone 
   routineSkipped: { icon: Repeat, tone: 'warning' },
   routinePaused: { icon: Repeat, tone: 'warning' },
   missedCall: { icon: PhoneMissed, tone: 'warning' },
+  message: { icon: MessageCircle, tone: 'warning' },
   incidentUpdate: { icon: ShieldCheck, tone: 'primary' },
   groupInvite: { icon: Users, tone: 'primary' },
   groupUpdate: { icon: Users, tone: 'neutral' },

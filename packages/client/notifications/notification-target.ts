@@ -26,6 +26,12 @@ export function openTarget(target: NotificationTarget): void {
       return router.navigate('/debts');
     case 'driverBalance':
       return router.navigate('/balance');
+    case 'messages':
+    case 'driverMessages':
+      return router.navigate(`/messages/${target.id}`);
+    case 'report':
+    case 'driverReport':
+      return router.navigate(`/reports/${target.id}`);
     case 'home':
     case 'drive':
       return router.dismissTo('/');

@@ -1,14 +1,13 @@
-import { notificationTargetSchema, type Notification } from '@campus-ride/domain/notifications/schemas';
-import { focusManager } from '@tanstack/react-query';
+import { notificationTargetSchema } from '@campus-ride/domain/notifications/schemas';
 import { useEffect } from 'react';
 import type { AppName } from '../device-types/device-services';
-import { usePermission } from '../device/use-permission';
 import { refreshQueries } from '../query/refresh-queries';
 import { useUserMessages, useUserSocket } from '../realtime/user-socket';
 import { useAppRuntime } from '../runtime/app-runtime-context';
-import { isTargetForApp, openTarget } from './notification-target';
-import { NOTIFICATIONS_QUERY_KEY, usePushRegistrationQuery } from './queries';
+import { openTarget } from './notification-target';
+import { NOTIFICATIONS_QUERY_KEY } from './queries';
 import { useNotificationPrompt } from './use-notification-prompt';
+import { useShowNotification } from './use-show-notification';
 
 /**
  * The server sends each notification by socket and by push. So that the user sees one copy, the socket's is
@@ -16,21 +15,15 @@ import { useNotificationPrompt } from './use-notification-prompt';
  */
 export function useNotificationDelivery(appName: AppName): void {
   const { services, queryClient } = useAppRuntime();
-  const { notifications, errorReporter } = services;
+  const { notifications } = services;
   const { isLive: isSocketLive } = useUserSocket();
-  const isPermitted = usePermission('notifications').status === 'granted';
-  const isPushRegistered = usePushRegistrationQuery(appName).data === true;
+  const showNotification = useShowNotification(appName);
   useNotificationPrompt();
-
-  function shouldDisplayNotification({ target }: Notification): boolean {
-    return isPermitted && isTargetForApp(target, appName) && (focusManager.isFocused() || !isPushRegistered);
-  }
 
   useUserMessages((message) => {
     if (message.type !== 'notification') return;
     void refreshQueries(queryClient, NOTIFICATIONS_QUERY_KEY);
-    if (shouldDisplayNotification(message.notification))
-      notifications.showNotification(message.notification).catch(errorReporter.reportError);
+    showNotification(message.notification);
   });
 
   useEffect(() => {

@@ -16,7 +16,7 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-export function createPageSchema<Item>(itemSchema: z.ZodType<Item, Item>): z.ZodType<Page<Item>, Page<Item>> {
+export function createPageSchema<Item, Input>(itemSchema: z.ZodType<Item, Input>): z.ZodType<Page<Item>, Page<Input>> {
   return z.object({ items: z.array(itemSchema), nextCursor: idSchema.nullable() });
 }
 

@@ -30,6 +30,7 @@ describe.each([
   ['match kind', bookingSchema.shape.matchKind, 'unknown'],
   ['cancellation reason', bookingSchema.shape.cancellationReason, 'unknown'],
   ['drop-off outcome', bookingSchema.shape.dropOffOutcome, 'unverified'],
+  ['rating reason', bookingSchema.shape.ratingReason, 'other'],
   ['ride check reason', rideCheckSchema.shape.reason, 'unknown'],
   ['booking removal cause', bookingRemovalSchema.shape.cause, 'unknown'],
   ['charge status', bookingSchema.shape.charge.shape.status, 'unknown'],

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { emptyResponseSchema, idParamsSchema, type Endpoint } from '../api/endpoint.ts';
+import { emptyResponseSchema, idParamsSchema, idSchema, type Endpoint } from '../api/endpoint.ts';
 import { createPageSchema, pageQuerySchema } from '../api/pagination.ts';
-import { bookingRequestSchema, bookingSchema, problemReportSchema, starCountSchema } from './schemas.ts';
+import { ratingSchema } from './rating.ts';
+import { bookingRequestSchema, bookingSchema, problemReportSchema } from './schemas.ts';
 import { quoteRequestSchema, quoteResponseSchema } from './trip-schemas.ts';
 
 /** Stores nothing. It is a POST because a pin's coordinates must not reach proxy logs. */
@@ -48,6 +49,17 @@ export const getBookingEndpoint = {
   schema: { params: idParamsSchema, response: { 200: bookingSchema } },
 } as const satisfies Endpoint;
 
+/** It is JSON because an image element cannot send the session token. `dataUrl` is null for another driver's photo. */
+export const getBookingDriverPhotoEndpoint = {
+  method: 'GET',
+  url: '/api/bookings/:id/driver-photo',
+  schema: {
+    params: idParamsSchema,
+    querystring: z.object({ photoId: idSchema }),
+    response: { 200: z.object({ dataUrl: z.string().nullable() }) },
+  },
+} as const satisfies Endpoint;
+
 /** Fails with BOOKING_STATUS_CONFLICT after pickup. */
 export const cancelBookingEndpoint = {
   method: 'POST',
@@ -59,7 +71,7 @@ export const cancelBookingEndpoint = {
 export const rateBookingEndpoint = {
   method: 'PUT',
   url: '/api/bookings/:id/rating',
-  schema: { params: idParamsSchema, body: z.object({ starCount: starCountSchema }), response: { 200: bookingSchema } },
+  schema: { params: idParamsSchema, body: ratingSchema, response: { 200: bookingSchema } },
 } as const satisfies Endpoint;
 
 /** The client generates the report's `id`, so a replay stores one report. */

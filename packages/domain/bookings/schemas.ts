@@ -14,9 +14,9 @@ import { phoneSchema } from '../phone/phone-number.ts';
 import { rideCheckSchema } from '../ride-checks/schemas.ts';
 import { createTextSchema, nameSchema } from '../text/text-schema.ts';
 import { BOOKING_STATUSES } from './booking-machine.ts';
+import { ratingReasonSchema, starCountSchema } from './rating.ts';
 import { quoteSchema, tripRequestSchema, tripSchema } from './trip-schemas.ts';
 
-const MAX_STAR_COUNT = 5;
 export const MAX_PROBLEM_DESCRIPTION_LENGTH = 1000;
 
 const bookingStatusSchema = z.enum(BOOKING_STATUSES);
@@ -110,14 +110,14 @@ const bookingDriverSchema = z.object({
   name: z.string(),
   vehicle: vehicleSchema.omit({ seatCapacity: true }),
   averageRating: z.number().nullable(),
+  /** Changes with each upload, so a client can store the photo under it. */
+  photoId: idSchema.nullable().default(null),
 });
 export type BookingDriver = z.infer<typeof bookingDriverSchema>;
 
 /** What the car's position showed at the drop-off. `unverified` means that there was no usable fix. */
 const dropOffOutcomeSchema = z.enum(['atDestination', 'early', 'unverified']);
 export type DropOffOutcome = z.infer<typeof dropOffOutcomeSchema>;
-
-export const starCountSchema = z.int().min(1).max(MAX_STAR_COUNT);
 
 /** A booking as one of its payers sees it. */
 export const bookingSchema = z.object({
@@ -142,6 +142,7 @@ export const bookingSchema = z.object({
   /** Dispatch is waiting for invite answers or for the organiser to confirm a re-quote. */
   isAwaitingGroup: z.boolean(),
   pickupCode: z.string(),
+  pickupNote: z.string().nullable().default(null),
   driver: bookingDriverSchema.nullable(),
   rideId: idSchema.nullable(),
   matchKind: createOpenEnumSchema(matchKindSchema).nullable(),
@@ -150,6 +151,8 @@ export const bookingSchema = z.object({
   cancellationReason: createOpenEnumSchema(cancellationReasonSchema).nullable(),
   /** The viewer's rating of the driver. */
   starCount: starCountSchema.nullable(),
+  /** What the viewer said went wrong. */
+  ratingReason: ratingReasonSchema.catch('other').nullable().default(null),
   createdAt: timestampSchema,
   scheduledFor: timestampSchema.nullable(),
   /** Null until dispatch starts. */

@@ -50,6 +50,8 @@ const driverWaypointSchema = z.object({
   /** The first name of the rider, or of the guest on a guest booking. */
   passengerName: z.string(),
   isGuest: z.boolean(),
+  /** Null on a drop-off. */
+  pickupNote: z.string().nullable().default(null),
   seatCount: z.int(),
   /** The cash expected at drop-off, so that it is known without signal. 0 when wallets and passes cover the fare. */
   cashDuePesewas: z.int(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idSchema, timestampSchema } from '../api/endpoint.ts';
 import { problemReportSchema } from '../bookings/schemas.ts';
 import { createTextSchema } from '../text/text-schema.ts';
 
@@ -14,3 +15,18 @@ export type RiderReportCategory = z.infer<typeof riderReportCategorySchema>;
 /** A driver's report about a rider. */
 export const riderReportSchema = problemReportSchema.extend({ category: riderReportCategorySchema });
 export type RiderReport = z.infer<typeof riderReportSchema>;
+
+/** An incident as its reporter sees it. `id` is the incident's. */
+export const ownReportSchema = z.object({
+  id: idSchema,
+  /** The number by which staff refer to the incident. */
+  sequenceNumber: z.int(),
+  title: z.string(),
+  description: z.string(),
+  trip: z.object({ pickupName: z.string(), dropOffName: z.string() }).nullable(),
+  status: z.enum(['open', 'acknowledged', 'resolved']).catch('open'),
+  createdAt: timestampSchema,
+  /** Oldest first. They include the message of the resolution. */
+  replies: z.array(z.object({ id: z.string(), text: z.string(), createdAt: timestampSchema })),
+});
+export type OwnReport = z.infer<typeof ownReportSchema>;

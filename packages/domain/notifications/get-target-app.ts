@@ -1,3 +1,5 @@
+const DRIVER_TARGET_TYPES = ['drive', 'driverBalance', 'driverMessages', 'driverReport'];
+
 export function getTargetApp({ type }: { type: string }): 'rider' | 'driver' {
-  return type === 'drive' || type === 'driverBalance' ? 'driver' : 'rider';
+  return DRIVER_TARGET_TYPES.includes(type) ? 'driver' : 'rider';
 }

@@ -21,6 +21,7 @@ const notificationKindSchema = z.enum([
   'routineSkipped',
   'routinePaused',
   'missedCall',
+  'message',
   'incidentUpdate',
   'groupInvite',
   'groupUpdate',
@@ -47,6 +48,10 @@ export function isTimeCritical(kind: string): boolean {
   return TIME_CRITICAL_KINDS.some((criticalKind) => criticalKind === kind);
 }
 
+/** `id` is a booking id. */
+export const messagesTargetSchema = z.object({ type: z.literal(['messages', 'driverMessages']), id: idSchema });
+export type MessagesTarget = z.infer<typeof messagesTargetSchema>;
+
 /** What a tap opens. It is also the `data` of a push. */
 export const notificationTargetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('booking'), id: idSchema }),
@@ -58,6 +63,8 @@ export const notificationTargetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('drive') }),
   z.object({ type: z.literal('debts') }),
   z.object({ type: z.literal('driverBalance') }),
+  z.object({ type: z.literal(['report', 'driverReport']), id: idSchema }),
+  messagesTargetSchema,
 ]);
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 

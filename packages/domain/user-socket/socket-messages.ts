@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { idSchema } from '../api/endpoint.ts';
 import { callClientMessageSchema, callServerMessageSchema } from '../calls/socket-messages.ts';
 import { driverStateSchema } from '../dispatch/driver-state.ts';
-import { notificationSchema } from '../notifications/schemas.ts';
+import { messageSchema } from '../messages/schemas.ts';
+import { messagesTargetSchema, notificationSchema } from '../notifications/schemas.ts';
 import { heartbeatMessageSchema } from '../realtime/socket-protocol.ts';
 
 export const USER_SOCKET_PATH = '/user';
@@ -19,6 +20,8 @@ export const userResourceSchema = z.enum([
   'announcements',
   'groupInvites',
   'missedCalls',
+  'messages',
+  'reports',
   'sos',
   'notifications',
   'earnings',
@@ -30,6 +33,7 @@ export const userServerMessageSchema = z.discriminatedUnion('type', [
   heartbeatMessageSchema,
   z.object({ type: z.literal('changed'), resource: userResourceSchema }),
   z.object({ type: z.literal('notification'), notification: notificationSchema }),
+  z.object({ type: z.literal('message'), target: messagesTargetSchema, message: messageSchema }),
   z.object({ type: z.literal('driverState'), state: driverStateSchema }),
   callServerMessageSchema,
 ]);

@@ -20,22 +20,24 @@ const PASSENGERS = [
 interface CarArtworkProps {
   /** At most three passengers are visible. */
   passengerCount?: number;
+  /** A hex colour that replaces the white body and gold fenders. */
+  paintColor?: string;
   transform?: string;
 }
 
 /** The side view of the taxi, for use inside an `Svg`. */
-export function CarArtwork({ passengerCount = 0, transform }: CarArtworkProps): ReactElement {
+export function CarArtwork({ passengerCount = 0, paintColor, transform }: CarArtworkProps): ReactElement {
   return (
     <G transform={transform} strokeLinecap="round" strokeLinejoin="round">
       <Ellipse cx={61} cy={57} rx={55} ry={3} fill={black} opacity={0.16} />
       <Path d="M41 9l1.3-4q.4-1.2 1.7-1.2h8q1.3 0 1.7 1.2L55 9z" fill={gold} />
-      <Path d={BODY_PATH} fill={white} />
+      <Path d={BODY_PATH} fill={paintColor ?? white} />
       <Path
         d="M6.8 27.5L30 29q3 6 8 9.5 5 4 5 11.5H12q-7 0-7-8l.6-10q.2-2.5 1.2-4.5zM91 25q13 1.5 20 6 5 3 5 9v5q0 5-5 5H79q-1-16 12-25z"
-        fill={gold}
+        fill={paintColor ?? gold}
       />
       <Path d="M5 41q55 3 111-1v5q0 5-5 5H12q-7 0-7-8z" fill={black} opacity={0.09} />
-      <Path d={BODY_PATH} fill="none" stroke={black} strokeOpacity={0.22} strokeWidth={0.7} />
+      <Path d={BODY_PATH} fill="none" stroke={grey} strokeOpacity={0.6} strokeWidth={0.7} />
       <Path d={WINDOW_PATH} fill={paleBlue} />
       {PASSENGERS.slice(0, passengerCount).map(({ x, shirtColor }) => (
         <G key={x} transform={`translate(${x} 0)`}>

@@ -13,6 +13,8 @@ export interface MapCar extends Coordinates {
   /** A car is animated between positions while its `markerId` is unchanged. */
   markerId: string;
   headingDegrees: number;
+  /** The vehicle's registered colour. Without a known one, the standard taxi is drawn. */
+  colorName?: string;
   /** The car is animated along this route, which is drawn from the car onwards. */
   route?: MapRoute;
   /** Fades the car and labels it, for example "Last seen 45 s ago". */

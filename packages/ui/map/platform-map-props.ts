@@ -27,6 +27,7 @@ export interface CarMarkerProps {
   initialPosition: Coordinates;
   motion: CarMotion;
   opacity: number;
+  paintColor: string | undefined;
 }
 
 export interface RouteLineProps {

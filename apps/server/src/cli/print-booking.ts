@@ -1,3 +1,4 @@
+import { formatRating } from '@campus-ride/domain/bookings/rating';
 import { formatRideOptions } from '@campus-ride/domain/fares/format-ride-options';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { CoreContext } from '../context.ts';
@@ -8,7 +9,10 @@ import { formatTimestamp, formatCorrectionTable } from './format-money-tables.ts
 import { formatTable } from './format-table.ts';
 
 export async function printBooking({ database }: CoreContext, bookingId: string): Promise<void> {
-  const { booking, driver, events, charges, earnings, corrections } = await getBookingRecord(database, bookingId);
+  const { booking, driver, events, charges, earnings, ratings, corrections } = await getBookingRecord(
+    database,
+    bookingId,
+  );
   console.log(
     formatTable(
       ['Booking', booking.supportReference],
@@ -20,6 +24,7 @@ export async function printBooking({ database }: CoreContext, bookingId: string)
         ['Ride', formatRideOptions(booking)],
         ['Guest', formatContact(booking.guestName, booking.guestPhone)],
         ['Driver', driver ? (formatContact(driver.name, driver.phone) ?? driver.id) : null],
+        ['Rating', ratings.map(formatRating).join('; ') || null],
         ['Fare', formatCedis(booking.farePesewas)],
         ['Driver earned', formatCedis(earnings.grossPesewas - earnings.commissionPesewas)],
         ['Commission', formatCedis(earnings.commissionPesewas)],

@@ -5,7 +5,12 @@ import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
 import type { CoreContext } from '../context.ts';
 import { getCampusBySlug } from '../features/campuses/get-campus.ts';
 import { getIncidentByNumber } from '../features/incident-records/queries.ts';
-import { describePerson, describeTimelineEntry, formatIncidentTitle } from '../features/incidents/describe-incident.ts';
+import {
+  describePerson,
+  describeTimelineEntry,
+  formatIncidentTitle,
+  formatMessageSender,
+} from '../features/incidents/describe-incident.ts';
 import { getIncidentDetails, listIncidents } from '../features/incidents/queries.ts';
 import { formatTable } from './format-table.ts';
 
@@ -28,7 +33,7 @@ export async function printIncidentList(
 export async function printIncident({ database, clock }: CoreContext, incidentNumber: number): Promise<void> {
   const now = clock.now();
   const incident = await getIncidentByNumber(database, incidentNumber);
-  const { reporter, people, timeline, lastPosition } = await getIncidentDetails(database, incident);
+  const { reporter, people, timeline, messages, lastPosition } = await getIncidentDetails(database, incident);
   const { status, summary, bookingId, trip } = incident;
 
   const factRows = [
@@ -46,8 +51,14 @@ export async function printIncident({ database, clock }: CoreContext, incidentNu
     const { title, detail } = describeTimelineEntry(entry);
     return [formatDayAndTime(entry.createdAt, now), title, detail];
   });
+  const messageRows = messages.map((message) => [
+    formatDayAndTime(message.writtenAt, now),
+    formatMessageSender(message),
+    message.text,
+  ]);
 
   console.log(formatTable([`Incident ${incidentNumber}`, formatIncidentTitle(incident, reporter)], factRows));
   console.log(formatTable(['Name', 'Phone', 'Role'], personRows));
   console.log(formatTable(['Time', 'Event', 'Message'], timelineRows));
+  if (messages.length > 0) console.log(formatTable(['Time', 'Sender', 'Ride message'], messageRows));
 }

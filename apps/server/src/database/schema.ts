@@ -8,6 +8,7 @@ import type { DispatchTables } from './tables/dispatch.ts';
 import type { DriverTables } from './tables/drivers.ts';
 import type { GroupTables } from './tables/groups.ts';
 import type { IncidentTables } from './tables/incidents.ts';
+import type { MessageTables } from './tables/messages.ts';
 import type { NotificationTables } from './tables/notifications.ts';
 import type { PassTables } from './tables/passes.ts';
 import type { PaymentTables } from './tables/payments.ts';
@@ -36,6 +37,7 @@ export interface Tables
     DriverTables,
     GroupTables,
     IncidentTables,
+    MessageTables,
     NotificationTables,
     PassTables,
     PaymentTables,

@@ -1,7 +1,9 @@
+import { findPaintColor } from '@campus-ride/domain/drivers/find-paint-color';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CarIllustration } from '../../illustrations/car-illustration';
 import { labelGap, spacing } from '../../theme/tokens';
 import { useLayout } from '../../theme/use-layout';
 import { Avatar } from '../symbols/avatar';
@@ -11,21 +13,35 @@ import { NumberPlate } from './number-plate';
 
 // Below this width, multiplied by the font scale, the plate wraps to its own line.
 const MIN_TEXT_WIDTH = 92;
+const CAR_WIDTH = 76;
 
 interface DriverSummaryProps {
   name: string;
   rating: number | null;
   vehicle: string;
   plate: string;
+  photoUrl?: string | null;
+  /** The car is drawn only in a known colour, because the rider looks for the car that they see here. */
+  colorName?: string;
 }
 
-export function DriverSummary({ name, rating, vehicle, plate }: DriverSummaryProps): ReactElement {
+export function DriverSummary({
+  name,
+  rating,
+  vehicle,
+  plate,
+  photoUrl = null,
+  colorName = '',
+}: DriverSummaryProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const { isNarrow } = useLayout();
+  const { isNarrow, isShort } = useLayout();
+  const hasCarDrawing = !isShort && !isNarrow && findPaintColor(colorName) !== undefined;
 
   return (
     <View style={styles.row}>
-      {!isNarrow && <Avatar name={name} size="medium" />}
+      {(photoUrl !== null || !isNarrow) && (
+        <Avatar name={name} photoUrl={photoUrl} size={hasCarDrawing ? 'large' : 'medium'} />
+      )}
       <View style={[styles.text, { minWidth: MIN_TEXT_WIDTH * fontScale }]}>
         <View style={styles.nameRow}>
           <Text variant="label" numberOfLines={1} style={styles.name}>
@@ -44,7 +60,10 @@ export function DriverSummary({ name, rating, vehicle, plate }: DriverSummaryPro
           {vehicle}
         </Text>
       </View>
-      <NumberPlate plate={plate} />
+      <View style={styles.car}>
+        {hasCarDrawing && <CarIllustration width={CAR_WIDTH} colorName={colorName} />}
+        <NumberPlate plate={plate} />
+      </View>
     </View>
   );
 }
@@ -52,6 +71,7 @@ export function DriverSummary({ name, rating, vehicle, plate }: DriverSummaryPro
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
+  car: { alignItems: 'center' },
   nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: labelGap },
   name: { flexShrink: 1 },
   rating: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

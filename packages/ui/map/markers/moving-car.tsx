@@ -1,3 +1,4 @@
+import { findPaintColor } from '@campus-ride/domain/drivers/find-paint-color';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { decodePolyline } from '@campus-ride/domain/geometry/polyline';
 import { calculateRouteProgress } from '@campus-ride/domain/rides/route-progress';
@@ -32,6 +33,7 @@ export function MovingCar({ car, primitives }: MovingCarProps): ReactElement {
         initialPosition={initialPosition}
         motion={motion}
         opacity={car.staleLabel ? STALE_OPACITY : 1}
+        paintColor={findPaintColor(car.colorName ?? '')}
       />
     </>
   );

@@ -26,6 +26,7 @@ export function CarMarker({
   initialPosition,
   motion: { lat, lng, headingDegrees },
   opacity,
+  paintColor,
 }: CarMarkerProps): ReactElement {
   const marker = useMarker(initialPosition, MARKER_Z_INDEXES.car);
 
@@ -36,7 +37,7 @@ export function CarMarker({
 
   return createPortal(
     <View testID="car-marker" style={{ opacity }}>
-      <CarImage headingDegrees={headingDegrees} />
+      <CarImage headingDegrees={headingDegrees} paintColor={paintColor} />
     </View>,
     marker.getElement(),
   );

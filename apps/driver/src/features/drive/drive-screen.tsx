@@ -15,6 +15,7 @@ import { EndDutyButton, IdlePanel } from '../duty/idle-panel';
 import { OffDutyPanel, StartDutyButton } from '../duty/off-duty-panel';
 import { OtherDevicePanel } from '../duty/other-device-panel';
 import { TodayEarningsChip } from '../earnings/today-earnings-chip';
+import { UnreadMessageBanners } from '../messages/unread-message-banners';
 import { AcceptOfferButton, DeclineOfferChip } from '../offers/offer-actions';
 import { OfferBar } from '../offers/offer-bar';
 import { OfferPanel } from '../offers/offer-panel';
@@ -93,6 +94,7 @@ export function DriveScreen(): ReactElement {
         {isDutyDevice(state) && <LocationBanner />}
         <RemovalBanner />
         {!offer && <MissedCallBanners peerRole="rider" />}
+        {!offer && <UnreadMessageBanners />}
         {!offer && <WithdrawnCashBanners />}
         <TapGuard key={stepKey}>
           {panel}

@@ -6,6 +6,7 @@ import {
   cancelTestBooking,
   createTestBooking,
   dropOffTestRider,
+  fetchBooking,
   getTestStop,
 } from '@campus-ride/test-support/bookings';
 import {
@@ -15,12 +16,13 @@ import {
   reportTestPosition,
 } from '@campus-ride/test-support/drivers';
 import { parkTestCar } from '@campus-ride/test-support/driving';
+import { fetchMessageTexts, sendTestMessage, setTestPickupNote } from '@campus-ride/test-support/messages';
 import { arrangeBooking, renderBooking } from '@campus-ride/test-support/native/drive-screen';
 import { advanceAppTime, enterText, pressButton } from '@campus-ride/test-support/native/interactions';
 import { confirmSlider, renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { createTestRider } from '@campus-ride/test-support/users';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
 describe('an offer', () => {
@@ -388,5 +390,39 @@ describe('a pooled ride', () => {
     await pressButton('Yes, end trip');
 
     await waitForBooking({ cancellationReason: 'breakdown' });
+  });
+});
+
+describe('messages', () => {
+  test('sends a preset with one tap', async () => {
+    const { rider, booking } = await renderBooking('accepted');
+
+    await pressButton('Send: 2 minutes away');
+
+    expect(await fetchMessageTexts(rider, booking)).toEqual(['2 minutes away']);
+  });
+
+  test('shows the rider’s message without a tap', async () => {
+    const { app, rider, booking } = await renderBooking('accepted');
+
+    await sendTestMessage(app, rider, await fetchBooking(rider, booking));
+
+    expect(await screen.findByText('By the blue kiosk')).toBeOnTheScreen();
+  });
+
+  test('opens the conversation from a message’s push', async () => {
+    const { device, booking } = await renderBooking('accepted');
+
+    await act(() => device.notifications.pressNotification({ type: 'driverMessages', id: booking.id }));
+
+    expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+  });
+
+  test('shows the pickup note', async () => {
+    const { rider, booking } = await renderBooking('accepted');
+
+    await setTestPickupNote(rider, booking, 'Back gate');
+
+    expect(await screen.findByText('Back gate')).toBeOnTheScreen();
   });
 });

@@ -34,7 +34,7 @@ export function DriverCard(): ReactElement {
             </Text>
           </View>
         </View>
-        {!isNarrow && <CarIllustration width={CAR_WIDTH} />}
+        {!isNarrow && <CarIllustration width={CAR_WIDTH} colorName={vehicle.color} />}
       </View>
       <View style={styles.row}>
         <View style={styles.vehicle}>

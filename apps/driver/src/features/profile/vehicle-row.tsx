@@ -15,7 +15,7 @@ export function VehicleRow(): ReactElement {
 
   return (
     <ListRow
-      leading={isNarrow ? undefined : <CarIllustration width={CAR_WIDTH} />}
+      leading={isNarrow ? undefined : <CarIllustration width={CAR_WIDTH} colorName={vehicle.color} />}
       title={formatVehicle(vehicle)}
       subtitle={formatCount(vehicle.seatCapacity, 'seat')}
       trailing={<NumberPlate plate={vehicle.plate} />}

@@ -1,15 +1,16 @@
 import { useStartCall } from '@campus-ride/client/calls/use-start-call';
 import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
+import { formatPeerName } from '../messages/format-peer-name';
 
 interface PassengerCall {
   label: string;
   callPassenger: () => void;
 }
 
-/** A guest has no app, so the call goes to the rider who booked for them. */
-export function usePassengerCall({ bookingId, passengerName, isGuest }: DriverWaypoint): PassengerCall {
+export function usePassengerCall(waypoint: DriverWaypoint): PassengerCall {
   const startCall = useStartCall();
-  const peerName = isGuest ? `${passengerName}’s booker` : passengerName;
+  const { bookingId, passengerName, isGuest } = waypoint;
+  const peerName = formatPeerName(waypoint);
 
   return {
     label: isGuest ? 'Call the booker' : `Call ${passengerName}`,

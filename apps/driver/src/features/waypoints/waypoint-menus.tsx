@@ -1,14 +1,17 @@
 import { useFeatures } from '@campus-ride/client/deployment/use-features';
+import { openMessages } from '@campus-ride/client/messages/message-routes';
 import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
 import { ListRow } from '@campus-ride/ui/components/containers/list-row';
 import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
 import DoorOpen from 'lucide-react-native/icons/door-open';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import UserX from 'lucide-react-native/icons/user-x';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDriverState } from '../driver-state/use-driver-state';
+import { formatPeerName } from '../messages/format-peer-name';
 import { ReportRiderRow } from '../reports/report-rider-row';
 import { usePassengerCall } from './use-passenger-call';
 import { useOpenWaypointDialog, type WaypointDialogProps } from './waypoint-dialog-context';
@@ -45,10 +48,25 @@ export function WaypointMenu({ waypoint, onClose }: WaypointDialogProps): ReactE
     callPassenger();
   }
 
+  function closeAndOpenMessages(): void {
+    onClose();
+    openMessages(waypoint.bookingId);
+  }
+
   return (
-    <ModalSheet title={`${formatWaypointAction(waypoint)} at ${waypoint.location.name}`} onClose={onClose}>
+    <ModalSheet
+      title={`${formatWaypointAction(waypoint)} at ${waypoint.location.name}`}
+      message={waypoint.pickupNote === null ? undefined : `Pickup note: ${waypoint.pickupNote}`}
+      onClose={onClose}
+    >
       <View>
         {hasCalls && <ListRow hasDivider icon={Phone} title={label} onPress={closeAndCall} />}
+        <ListRow
+          hasDivider
+          icon={MessageCircle}
+          title={`Message ${formatPeerName(waypoint)}`}
+          onPress={closeAndOpenMessages}
+        />
         <ReleasePassengerRow waypoint={waypoint} />
       </View>
     </ModalSheet>

@@ -11,10 +11,12 @@ import { LiveRegion } from '@campus-ride/ui/feedback/live-region';
 import { maxCompactFontScale, spacing } from '@campus-ride/ui/theme/tokens';
 import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import Banknote from 'lucide-react-native/icons/banknote';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MessageShortcuts } from '../messages/message-shortcuts';
 import { NavigateButton } from '../position/navigate-button';
 import { LaterWaypointList } from './later-waypoint-list';
 import { StallBanner } from './stall-banner';
@@ -24,7 +26,7 @@ import { WaitTimer } from './wait-timer';
 import { formatPaymentInstruction, formatWaypointAction, hasLongStopName } from './waypoint-labels';
 
 export function WaypointPanel({ waypoint }: { waypoint: DriverWaypoint }): ReactElement {
-  const { kind, arrivedAt, noShowAllowedAt, passengerName } = waypoint;
+  const { kind, arrivedAt, noShowAllowedAt, passengerName, pickupNote } = waypoint;
   const isPickupTimedOut = useIsPickupTimedOut(waypoint);
 
   if (isPickupTimedOut) {
@@ -42,7 +44,9 @@ export function WaypointPanel({ waypoint }: { waypoint: DriverWaypoint }): React
     <>
       <StallBanner />
       <WaypointHeader waypoint={waypoint} />
+      {pickupNote !== null && <Banner icon={MapPin} title={pickupNote} message="Pickup note" />}
       {arrivedAt !== null && <WaitTimer arrivedAt={arrivedAt} noShowAllowedAt={noShowAllowedAt} />}
+      {kind === 'pickup' && <MessageShortcuts waypoint={waypoint} />}
       {kind === 'dropOff' && <PaymentBanner waypoint={waypoint} />}
       <LaterWaypointList />
     </>

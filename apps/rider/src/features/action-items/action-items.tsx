@@ -7,6 +7,7 @@ import { DebtBanner } from '../debts/debt-banner';
 import { PendingInviteBanners } from '../groups/pending-invite-banners';
 import { RequoteBanners } from '../groups/requote-banners';
 import { GuestSmsBanners } from '../guests/guest-sms-banner';
+import { UnreadMessageBanners } from '../messages/unread-message-banners';
 import { PaymentBanners } from '../payments/payment-banners';
 import { RideCheckBanners } from '../ride-checks/ride-check-banners';
 
@@ -20,6 +21,7 @@ export function ActionItems(): ReactElement {
       <OpenSosBanner />
       <RideCheckBanners />
       <MissedCallBanners peerRole="driver" />
+      <UnreadMessageBanners />
       <RequoteBanners />
       <GuestSmsBanners />
       <PendingInviteBanners />

@@ -28,7 +28,9 @@ export function PastBookingRow({ booking, now, isFirst }: BookingListItemProps):
     <View style={styles.row}>
       <View style={styles.summary}>
         <ListRow
-          leading={!isFirst && !isNarrow && <CarThumbnail isFaded={!isCompleted} />}
+          leading={
+            !isFirst && !isNarrow && <CarThumbnail colorName={booking.driver?.vehicle.color} isFaded={!isCompleted} />
+          }
           title={dropOff.name}
           subtitle={`${rideTime}\n${outcome}`}
           accessibilityLabel={`${dropOff.name}, ${rideTime}, ${outcome}`}
@@ -47,11 +49,11 @@ export function PastBookingRow({ booking, now, isFirst }: BookingListItemProps):
   );
 }
 
-function CarThumbnail({ isFaded }: { isFaded: boolean }): ReactElement {
+function CarThumbnail({ colorName, isFaded }: { colorName: string | undefined; isFaded: boolean }): ReactElement {
   return (
     <Card variant="filled" style={styles.thumbnail}>
       <View style={isFaded && styles.faded}>
-        <CarIllustration width={CAR_WIDTH} />
+        <CarIllustration width={CAR_WIDTH} colorName={colorName} />
       </View>
     </Card>
   );

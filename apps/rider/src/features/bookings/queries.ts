@@ -8,6 +8,7 @@ import { useApi } from '@campus-ride/client/runtime/use-api';
 import type { Page } from '@campus-ride/domain/api/pagination';
 import {
   cancelBookingEndpoint,
+  getBookingDriverPhotoEndpoint,
   getBookingEndpoint,
   listPastBookingsEndpoint,
   listRecentBookingsEndpoint,
@@ -16,11 +17,13 @@ import {
   rateBookingEndpoint,
   reportProblemEndpoint,
 } from '@campus-ride/domain/bookings/endpoints';
+import type { Rating } from '@campus-ride/domain/bookings/rating';
 import type { Booking, ProblemReport } from '@campus-ride/domain/bookings/schemas';
 import { bookingServerMessageSchema } from '@campus-ride/domain/bookings/socket-messages';
 import type { QuoteRequest, QuoteResponse } from '@campus-ride/domain/bookings/trip-schemas';
 import {
   keepPreviousData,
+  skipToken,
   useMutation,
   useQuery,
   useQueryClient,
@@ -128,13 +131,13 @@ export function useCancelBookingMutation(bookingId: string): UseMutationResult<B
   });
 }
 
-export function useRateBookingMutation(bookingId: string): UseMutationResult<Booking, Error, number> {
+export function useRateBookingMutation(bookingId: string): UseMutationResult<Booking, Error, Rating> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
     // Mutations in one scope run in order, so the last rating selected is the one stored.
     scope: { id: `rating-${bookingId}` },
-    mutationFn: (starCount) => api.request(rateBookingEndpoint, { params: { id: bookingId }, body: { starCount } }),
+    mutationFn: (rating) => api.request(rateBookingEndpoint, { params: { id: bookingId }, body: rating }),
     onSuccess: (booking) => cacheBooking(queryClient, booking),
   });
 }
@@ -149,4 +152,20 @@ export function useReportProblemMutation(
     sendRequest: (report, id) =>
       api.request(reportProblemEndpoint, { params: { id: bookingId }, body: { ...report, id } }),
   });
+}
+
+/** Returns a data URL. A photo is downloaded once, and then stored for every ride with that driver. */
+export function useDriverPhotoUrl({ id, driver }: Booking): string | null {
+  const api = useApi();
+  const photoId = driver?.photoId ?? null;
+  const { data } = useQuery({
+    queryKey: ['driverPhotos', photoId],
+    queryFn:
+      photoId === null
+        ? skipToken
+        : (): Promise<{ dataUrl: string | null }> =>
+            api.request(getBookingDriverPhotoEndpoint, { params: { id }, querystring: { photoId } }),
+    staleTime: ({ state }) => (state.data?.dataUrl ? 'static' : 0),
+  });
+  return data?.dataUrl ?? null;
 }

@@ -1,8 +1,7 @@
 import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
 import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
+import { useVisibleEffect } from '@campus-ride/client/runtime/use-visible-effect';
 import type { LocalStore, StoredValue } from '@campus-ride/client/storage/local-store';
-import { focusManager } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { z } from 'zod';
 
@@ -38,13 +37,9 @@ export function useDismissals(): Dismissals {
 export function useDismissWhenSeen(itemKey: string | null): void {
   const { localStore } = useAppRuntime();
 
-  useFocusEffect(
+  useVisibleEffect(
     useCallback(() => {
-      function dismissInForeground(): void {
-        if (itemKey !== null && focusManager.isFocused()) storeDismissal(localStore, itemKey);
-      }
-      dismissInForeground();
-      return focusManager.subscribe(dismissInForeground);
+      if (itemKey !== null) storeDismissal(localStore, itemKey);
     }, [localStore, itemKey]),
   );
 }

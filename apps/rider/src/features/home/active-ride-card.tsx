@@ -1,5 +1,6 @@
 import { useIsConnected } from '@campus-ride/client/connection/use-connection-status';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import { formatTime } from '@campus-ride/domain/time/campus-time';
 import { Touchable } from '@campus-ride/ui/components/buttons/touchable';
 import { Icon } from '@campus-ride/ui/components/symbols/icon';
 import { Text } from '@campus-ride/ui/components/text/text';
@@ -14,9 +15,9 @@ import { StyleSheet } from 'react-native';
 import { openBooking } from '../bookings/booking-routes';
 import { formatPhase } from '../bookings/format-booking';
 
-function formatSubtitle({ status, driver, pickup, dropOff }: Booking): string {
-  if (driver && status !== 'onTrip') return `${driver.vehicle.plate} · ${pickup.name}`;
-  return `To ${dropOff.name}`;
+function formatSubtitle({ status, driver, pickup, dropOff, scheduledFor }: Booking): string {
+  if (!driver || status === 'onTrip') return `To ${dropOff.name}`;
+  return [scheduledFor && formatTime(scheduledFor), driver.vehicle.plate, pickup.name].filter(Boolean).join(' · ');
 }
 
 export function ActiveRideCard({ booking }: { booking: Booking }): ReactElement {
@@ -31,7 +32,7 @@ export function ActiveRideCard({ booking }: { booking: Booking }): ReactElement 
       onPress={() => openBooking(booking.id)}
       style={[styles.card, { backgroundColor: colors.brandSurface }]}
     >
-      {!isNarrow && <CarIllustration width={64} />}
+      {!isNarrow && <CarIllustration width={64} colorName={booking.driver?.vehicle.color} />}
       <LiveRegion announcement={title} style={styles.text}>
         <Text variant="subheading" color="onBrandSurface">
           {title}

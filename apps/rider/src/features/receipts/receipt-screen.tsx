@@ -18,6 +18,7 @@ import { FareBreakdown } from './fare-breakdown';
 import { formatRefund } from './format-refund';
 import { ReceiptHeader } from './receipt-header';
 import { ReportProblemButton } from './report-problem-button';
+import { ShareReceiptButton } from './share-receipt-button';
 
 export function ReceiptScreen({ booking }: { booking: Booking }): ReactElement {
   const { status, isCashFallback } = booking.charge;
@@ -59,6 +60,7 @@ export function ReceiptScreen({ booking }: { booking: Booking }): ReactElement {
         <DriverRating booking={booking} />
       </TapGuard>
       <FareBreakdown booking={booking} />
+      <ShareReceiptButton booking={booking} />
       <GuestContact booking={booking} />
     </Screen>
   );

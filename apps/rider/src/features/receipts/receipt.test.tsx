@@ -4,6 +4,7 @@ import { refundBooking } from '@campus-ride/server/features/refunds/refund-booki
 import {
   completeTestRide,
   createTestBooking,
+  createTestPinLocation,
   fetchBooking,
   type TestBookingOptions,
 } from '@campus-ride/test-support/bookings';
@@ -17,6 +18,7 @@ import { createTestRider, type TestUser } from '@campus-ride/test-support/users'
 import { creditTestWallet, grantTestPass, fetchBalance } from '@campus-ride/test-support/wallet';
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
+import { composeReceiptText } from './compose-receipt-text';
 import { formatRefund } from './format-refund';
 
 let app: TestApp;
@@ -195,5 +197,58 @@ describe('report a problem', () => {
     await pressButton('Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('low rating', () => {
+  test('stores what went wrong', async () => {
+    const { booking } = await openReceipt();
+
+    await selectRadio('3 stars');
+    await selectRadio('Late pickup');
+
+    expect(await fetchBooking(rider, booking)).toMatchObject({ starCount: 3, ratingReason: 'latePickup' });
+  });
+
+  test('withdraws the question when the rating rises to 4 stars', async () => {
+    await openReceipt();
+    await selectRadio('2 stars');
+    await selectRadio('Late pickup');
+
+    await selectRadio('4 stars');
+
+    expect(screen.queryByText('What went wrong?')).toBeNull();
+  });
+});
+
+describe('sharing', () => {
+  test('shares the trip and its fare, without the wallet’s balance', async () => {
+    await creditTestWallet(app, rider, 2000);
+    const { booking, device } = await openReceipt({ paymentMethod: 'wallet' });
+
+    await pressButton('Share receipt');
+
+    expect(device.shareSheet.shareText.mock.calls[0][0].replaceAll('\u00a0', ' ').split('\n')).toEqual([
+      'Campus Ride receipt',
+      'Mon 11 Jan 2027, 9:41 am',
+      'From: Unity Hall',
+      'To: Main Library',
+      'Driver: Kwame, White Toyota Vitz AS 4821-24',
+      'Shared · 1 seat · 2.1 km: GH₵8',
+      'Wallet discount: −GH₵1',
+      'Total: GH₵7',
+      `Reference: ${booking.supportReference}`,
+      'Paid from wallet',
+    ]);
+  });
+
+  test.each(['atDestination', 'early'])('omits a pin’s label when dropOffOutcome is %s', async (dropOffOutcome) => {
+    const dropOff = await createTestPinLocation(app, rider, 'Kofi’s room');
+    const booking = await createTestBooking(app, rider, { pickup: 'Main Library', dropOff });
+
+    const text = composeReceiptText({ ...booking, dropOffOutcome });
+
+    expect(text).toContain('a pinned location');
+    expect(text).not.toContain('Kofi’s room');
   });
 });

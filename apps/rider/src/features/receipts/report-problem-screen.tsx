@@ -14,19 +14,21 @@ const HINT_BY_CATEGORY: Record<ProblemCategory, string> = {
   other: 'The more detail you give, the faster we can help.',
 };
 
+const reportParamsSchema = idParamsSchema.extend({ category: problemCategorySchema.catch('lostItem') });
+
 export function ReportProblemScreen(): ReactElement {
-  const { data: params } = idParamsSchema.safeParse(useLocalSearchParams());
-  return params ? <ReportProblemForm bookingId={params.id} /> : <NotFoundScreen />;
+  const { data: params } = reportParamsSchema.safeParse(useLocalSearchParams());
+  return params ? <ReportProblemForm bookingId={params.id} category={params.category} /> : <NotFoundScreen />;
 }
 
-function ReportProblemForm({ bookingId }: { bookingId: string }): ReactElement {
+function ReportProblemForm({ bookingId, category }: { bookingId: string; category: ProblemCategory }): ReactElement {
   const reportMutation = useReportProblemMutation(bookingId);
 
   return (
     <ReportFormScreen
       title="Report a problem"
       categories={problemCategorySchema.options}
-      initialCategory="lostItem"
+      initialCategory={category}
       hintByCategory={HINT_BY_CATEGORY}
       reportMutation={reportMutation}
     />

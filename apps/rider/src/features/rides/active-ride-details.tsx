@@ -6,6 +6,7 @@ import { EnterTransition } from '@campus-ride/ui/components/containers/enter-tra
 import { DriverSummary } from '@campus-ride/ui/components/trips/driver-summary';
 import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import type { ReactElement } from 'react';
+import { useDriverPhotoUrl } from '../bookings/queries';
 import { FareRow } from './fare-row';
 import { PickupCodeBanner } from './pickup-code-banner';
 import { RideHeadline } from './ride-headline';
@@ -14,6 +15,7 @@ import { TripSummary } from './trip-summary';
 
 export function ActiveRideDetails({ booking, driver }: { booking: Booking; driver: BookingDriver }): ReactElement {
   const { isWide } = useLayout();
+  const photoUrl = useDriverPhotoUrl(booking);
   const isOnTrip = booking.status === 'onTrip';
 
   return (
@@ -27,6 +29,8 @@ export function ActiveRideDetails({ booking, driver }: { booking: Booking; drive
           rating={driver.averageRating}
           vehicle={formatVehicle(driver.vehicle)}
           plate={driver.vehicle.plate}
+          colorName={driver.vehicle.color}
+          photoUrl={photoUrl}
         />
       </EnterTransition>
       {isOnTrip ? <Divider /> : <PickupCodeBanner booking={booking} />}

@@ -20,7 +20,11 @@ export function describeRide(booking: Booking, ride: RideView | undefined): Ride
 
   const meetingPoint = formatNextStop(booking);
   if (booking.isDriverStalled) {
-    return { title: formatPhase(booking), subtitle: DRIVER_STALL_ADVICE, canOthersJoin: false };
+    return {
+      title: formatPhase(booking),
+      subtitle: prefixBookedTime(booking, DRIVER_STALL_ADVICE),
+      canOthersJoin: false,
+    };
   }
   if (booking.noShowAllowedAt !== null) {
     const deadline = formatTime(booking.noShowAllowedAt);
@@ -40,10 +44,16 @@ export function describeRide(booking: Booking, ride: RideView | undefined): Ride
   };
 }
 
-export function formatNextStop({ status, guest, pickup, dropOff }: Booking): string {
+function prefixBookedTime({ scheduledFor }: Booking, text: string): string {
+  return scheduledFor === null ? text : `Booked for ${formatTime(scheduledFor)} · ${text}`;
+}
+
+export function formatNextStop(booking: Booking): string {
+  const { status, guest, pickup, dropOff } = booking;
   if (status === 'onTrip')
     return guest ? `Taking ${getFirstName(guest.name)} to ${dropOff.name}` : `Heading to ${dropOff.name}`;
-  return guest ? `Picking up ${getFirstName(guest.name)} at ${pickup.name}` : `Meet at ${pickup.name}`;
+  const action = guest ? `Picking up ${getFirstName(guest.name)}` : 'Meet';
+  return prefixBookedTime(booking, `${action} at ${pickup.name}`);
 }
 
 function formatPickupTitle(booking: Booking, etaSeconds: number | null): string {

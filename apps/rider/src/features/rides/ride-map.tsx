@@ -53,6 +53,14 @@ function buildTrackingContent(booking: Booking, ride: RideView, staleLabel: stri
 
   return {
     waypoints: [{ ...booking[kind], kind, etaLabel }],
-    cars: [{ ...ride.position, markerId: ride.id, route: { polyline: ride.routePolyline }, staleLabel }],
+    cars: [
+      {
+        ...ride.position,
+        markerId: ride.id,
+        colorName: booking.driver?.vehicle.color,
+        route: { polyline: ride.routePolyline },
+        staleLabel,
+      },
+    ],
   };
 }

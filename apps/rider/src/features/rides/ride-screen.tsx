@@ -1,6 +1,7 @@
 import { MissedCallBanners } from '@campus-ride/client/calls/missed-call-banners';
 import { CampusProvider } from '@campus-ride/client/campuses/campus-provider';
 import { useFeatures } from '@campus-ride/client/deployment/use-features';
+import { UnreadMessageBanner } from '@campus-ride/client/messages/unread-message-banner';
 import { OpenSosBanner } from '@campus-ride/client/sos/open-sos-banner';
 import { RiderSosButton } from '@campus-ride/client/sos/rider-sos-button';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
@@ -18,6 +19,8 @@ import { CancelBookingButton } from '../bookings/cancel-booking-button';
 import { ExpectedCashBanner } from '../bookings/expected-cash-banner';
 import { CallDriverButton } from '../calls/call-driver-button';
 import { GuestContact } from '../guests/guest-contact';
+import { MessageDriverButton } from '../messages/message-driver-button';
+import { canEditPickupNote, PickupNoteButton, PickupNoteCaption } from '../messages/pickup-note-button';
 import { RideCheckCard } from '../ride-checks/ride-check-card';
 import { ShareRideButton } from '../tracking/share-ride-button';
 import { ActiveRideDetails } from './active-ride-details';
@@ -47,6 +50,7 @@ export function RideScreen({ booking }: { booking: Booking }): ReactElement {
       <RideCheckCard booking={booking} getCarPosition={getCarPosition} />
       <RideDetails booking={booking} />
       <MissedCallBanners peerRole="driver" />
+      {booking.driver && <UnreadMessageBanner bookingId={booking.id} rideId={booking.rideId} />}
       <ExpectedCashBanner booking={booking} />
       <GuestContact booking={booking} />
       <TapGuard resetKey={getBookingPhase(booking)}>
@@ -75,12 +79,13 @@ function RideActions({ booking }: { booking: Booking }): ReactElement {
 
   return (
     <View style={styles.actions}>
-      {booking.driver && (
-        <ButtonRow>
-          {hasCalls && <CallDriverButton booking={booking} />}
-          <ShareRideButton booking={booking} />
-        </ButtonRow>
-      )}
+      <PickupNoteCaption booking={booking} />
+      <ButtonRow>
+        {booking.driver && <MessageDriverButton bookingId={booking.id} />}
+        {booking.driver && hasCalls && <CallDriverButton booking={booking} />}
+        {canEditPickupNote(booking) && <PickupNoteButton booking={booking} />}
+        {booking.driver && <ShareRideButton booking={booking} />}
+      </ButtonRow>
       <CancelBookingButton
         booking={booking}
         label={getBookingPhase(booking) === 'matching' ? 'Cancel request' : 'Cancel ride'}

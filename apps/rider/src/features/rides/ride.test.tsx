@@ -3,8 +3,9 @@ import { dropOffRiderEndpoint, reportNoShowEndpoint } from '@campus-ride/domain/
 import { arriveAtPickupEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
-import { dropOffTestRiderEarly, getTestStop } from '@campus-ride/test-support/bookings';
+import { dropOffTestRider, dropOffTestRiderEarly, getTestStop } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { createRideWithPhoto } from '@campus-ride/test-support/driver-appearance';
 import {
   arriveAtTestPickup,
   pickUpTestRider,
@@ -12,6 +13,7 @@ import {
   type TestDriver,
 } from '@campus-ride/test-support/drivers';
 import { parkTestCar } from '@campus-ride/test-support/driving';
+import { sendTestMessage } from '@campus-ride/test-support/messages';
 import { holdSosButton } from '@campus-ride/test-support/native/hold-sos-button';
 import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
@@ -22,6 +24,7 @@ import { createMatchedRide, createPooledRide, createRequestedRide } from '@campu
 import { createRideOnTrip, fetchPageHtml, fetchSosEvents, shareTestRide } from '@campus-ride/test-support/safety';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { describeRide } from './describe-ride';
 import * as rideScreenModule from './ride-screen';
 
 // A module's own exports are read-only, so `jest.spyOn` needs a copy of them.
@@ -320,4 +323,55 @@ describe('a ride check', () => {
     expect(screen.getByText('Dropped off near Great Hall')).toBeOnTheScreen();
     expect(screen.queryByText('Is everything OK?')).toBeNull();
   });
+});
+
+describe('messages', () => {
+  async function receiveMessage() {
+    const ride = await createMatchedRide(app);
+    const device = await openRide(app, ride);
+    await sendTestMessage(app, ride.driver, ride.booking, { text: 'Stuck in traffic' });
+    await screen.findByText('Stuck in traffic');
+    return { ...ride, device };
+  }
+
+  test('notifies only of a message that arrives while its conversation is closed', async () => {
+    const { device, driver, booking } = await receiveMessage();
+    await pressButton(/Reply$/);
+
+    await sendTestMessage(app, driver, booking, { text: 'Moving again' });
+    await screen.findByText('Moving again');
+
+    expect(device.notifications.shownNotifications).toMatchObject([{ title: 'Kwame', body: 'Stuck in traffic' }]);
+  });
+
+  test('removes the banner of a message that has been opened', async () => {
+    await receiveMessage();
+
+    await pressButton(/Reply$/);
+    await pressButton('Back');
+
+    expect(screen.queryByText('Stuck in traffic')).toBeNull();
+  });
+});
+
+test('downloads the driver’s photo once for the ride and its receipt', async () => {
+  const ride = await createRideWithPhoto(app);
+  const device = await openRide(app, ride);
+  await screen.findByLabelText('Photo of Kwame');
+
+  await arriveAtTestPickup(ride.driver, ride.booking);
+  await pickUpTestRider(ride.driver, ride.booking);
+  await dropOffTestRider(ride.driver, ride.booking);
+  await screen.findByText('How was your ride with Kwame?');
+
+  expect(screen.getByLabelText('Photo of Kwame')).toBeOnTheScreen();
+  expect(device.network.requests.filter((request) => request.includes('/driver-photo'))).toHaveLength(1);
+});
+
+test('keeps the booked time of a scheduled ride while the car approaches', async () => {
+  const { booking } = await createMatchedRide(app);
+
+  const { subtitle } = describeRide({ ...booking, scheduledFor: '2027-01-11T09:50:00.000Z' }, undefined);
+
+  expect(subtitle).toMatch(/^Booked for 9:50\sam · Meet at Unity Hall/);
 });

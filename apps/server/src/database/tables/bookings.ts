@@ -1,4 +1,5 @@
 import type { BookingEventType, BookingStatus } from '@campus-ride/domain/bookings/booking-machine';
+import type { RatingReason } from '@campus-ride/domain/bookings/rating';
 import type { CancellationReason, ChargeStatus, DropOffOutcome, MatchKind } from '@campus-ride/domain/bookings/schemas';
 import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
 import type { CarPosition } from '@campus-ride/domain/drivers/schemas';
@@ -107,6 +108,8 @@ interface BookingRatingsTable {
   bookingId: string;
   userId: string;
   starCount: number;
+  /** Only a low rating has one. */
+  reason: RatingReason | null;
   createdAt: Date;
 }
 

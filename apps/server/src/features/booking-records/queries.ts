@@ -14,6 +14,11 @@ export const passengerNameSelection = sql<string>`coalesce(bookings.guest_name, 
   'passengerName',
 );
 
+/** For a query of `bookings`. */
+export const pickupNoteSelection = sql<string | null>`(
+  select text from booking_messages where booking_id = bookings.id and kind = 'pickupNote'
+)`.as('pickupNote');
+
 /** Also used for another user's booking, so that the response does not reveal that it exists. */
 export function createBookingNotFoundError(bookingId: string): ApiError {
   return new ApiError('NOT_FOUND', `booking ${bookingId} does not exist`);

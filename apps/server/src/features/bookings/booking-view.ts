@@ -5,12 +5,13 @@ import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { buildMemberLocations, buildOwnerLocations } from '../booking-records/location-views.ts';
 import { listUnfundedBookingIds } from '../booking-records/open-wallet-charges.ts';
-import { createBookingNotFoundError, type BookingAccess } from '../booking-records/queries.ts';
+import { createBookingNotFoundError, pickupNoteSelection, type BookingAccess } from '../booking-records/queries.ts';
 import { openRideCheckSelection } from '../ride-checks/queries.ts';
 
-type DriverColumns = BookingDriver['vehicle'] & { name: string | null; ratingSum: number; ratingCount: number };
+type DriverColumns = BookingDriver['vehicle'] &
+  Pick<BookingDriver, 'photoId'> & { name: string | null; ratingSum: number; ratingCount: number };
 
-interface BookingViewRow extends BookingRow, Pick<Booking, 'starCount' | 'rideCheck'> {
+interface BookingViewRow extends BookingRow, Pick<Booking, 'starCount' | 'ratingReason' | 'rideCheck' | 'pickupNote'> {
   charge: Omit<Booking['charge'], 'isCashExpected'>;
   driver: DriverColumns | null;
 }
@@ -23,9 +24,10 @@ function listViewRows(database: Database, viewerId: string, bookingIds: string[]
       join.onRef('ratings.bookingId', '=', 'bookings.id').on('ratings.userId', '=', viewerId),
     )
     .selectAll('bookings')
-    .select(openRideCheckSelection)
+    .select([openRideCheckSelection, pickupNoteSelection])
     .select((builder) => [
       'ratings.starCount',
+      'ratings.reason as ratingReason',
       jsonBuildObject({
         status: builder.ref('charges.status'),
         paymentMethod: builder.ref('paymentMethod'),
@@ -43,6 +45,7 @@ function listViewRows(database: Database, viewerId: string, bookingIds: string[]
         .selectFrom('rides')
         .innerJoin('drivers', 'drivers.userId', 'rides.driverId')
         .innerJoin('users', 'users.id', 'rides.driverId')
+        .leftJoin('driverPhotos', 'driverPhotos.driverId', 'rides.driverId')
         .whereRef('rides.id', '=', 'bookings.rideId')
         .select((driverBuilder) =>
           jsonBuildObject({
@@ -50,6 +53,7 @@ function listViewRows(database: Database, viewerId: string, bookingIds: string[]
             model: driverBuilder.ref('rides.vehicleModel'),
             color: driverBuilder.ref('rides.vehicleColor'),
             plate: driverBuilder.ref('rides.plate'),
+            photoId: driverBuilder.ref('driverPhotos.id'),
             ratingSum: driverBuilder.ref('drivers.ratingSum'),
             ratingCount: driverBuilder.ref('drivers.ratingCount'),
           }).as('driver'),
@@ -62,8 +66,13 @@ function listViewRows(database: Database, viewerId: string, bookingIds: string[]
 }
 
 function buildDriverView(driver: DriverColumns): BookingDriver {
-  const { name, model, color, plate } = driver;
-  return { name: name ?? 'Driver', vehicle: { model, color, plate }, averageRating: calculateAverageRating(driver) };
+  const { name, model, color, plate, photoId } = driver;
+  return {
+    name: name ?? 'Driver',
+    vehicle: { model, color, plate },
+    averageRating: calculateAverageRating(driver),
+    photoId,
+  };
 }
 
 // Socket messages have no response schema to strip private columns, so each field is listed.
@@ -93,12 +102,14 @@ function buildBookingView(row: BookingViewRow, viewerId: string, unfundedBooking
     isGroup: row.isGroup,
     isAwaitingGroup: row.isAwaitingGroup,
     pickupCode: row.pickupCode,
+    pickupNote: row.pickupNote,
     driver: row.driver && buildDriverView(row.driver),
     rideId: row.rideId,
     matchKind: row.matchKind,
     rematchCount: row.rematchCount,
     cancellationReason: row.cancellationReason,
     starCount: row.starCount,
+    ratingReason: row.ratingReason,
     createdAt: row.createdAt.toISOString(),
     scheduledFor: row.scheduledFor?.toISOString() ?? null,
     searchStartedAt: row.searchStartedAt?.toISOString() ?? null,

@@ -14,6 +14,7 @@ import {
   createTestBooking,
   fetchBooking,
 } from '@campus-ride/test-support/bookings';
+import { runOperatorCommand } from '@campus-ride/test-support/operator';
 import { test } from '@campus-ride/test-support/server-test';
 import { openTestSocket } from '@campus-ride/test-support/sockets';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
@@ -71,6 +72,7 @@ describe('booking view', () => {
 
     expect(receipt.driver).toEqual({
       name: 'Kwame Mensah',
+      photoId: null,
       vehicle: { model: 'Toyota Vitz', color: 'White', plate: 'AS 4821-24' },
       averageRating: null,
     });
@@ -127,6 +129,23 @@ describe('rating', () => {
   function rateBooking(rider: TestUser, { id }: Booking, starCount: number) {
     return rider.api.request(rateBookingEndpoint, { params: { id }, body: { starCount } });
   }
+
+  test('booking show prints the reason for a low rating', async ({ app }) => {
+    const rider = await createTestRider(app);
+    const { id } = await completeTestRide(app, await createTestBooking(app, rider));
+
+    await rider.api.request(rateBookingEndpoint, { params: { id }, body: { starCount: 2, reason: 'latePickup' } });
+
+    expect(await runOperatorCommand(app, ['booking', 'show', id])).toContain('2 stars: Late pickup');
+  });
+
+  test('a higher rating clears the reason', async ({ app }) => {
+    const rider = await createTestRider(app);
+    const receipt = await completeTestRide(app, await createTestBooking(app, rider));
+    await rider.api.request(rateBookingEndpoint, { params: { id: receipt.id }, body: { starCount: 2, reason: 'car' } });
+
+    expect(await rateBooking(rider, receipt, 5)).toMatchObject({ starCount: 5, ratingReason: null });
+  });
 
   test("replaces the rider's earlier rating in the driver's average", async ({ app }) => {
     const rider = await createTestRider(app);

@@ -1,4 +1,5 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
+import type { Rating } from '@campus-ride/domain/bookings/rating';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
@@ -8,7 +9,11 @@ import { markBookingChanged } from '../booking-records/update-booking.ts';
 import { addDriverRating } from '../drivers/queries.ts';
 import { getBookingView } from './booking-view.ts';
 
-export function rateBooking(context: CoreContext, access: BookingAccess, starCount: number): Promise<Booking> {
+export function rateBooking(
+  context: CoreContext,
+  access: BookingAccess,
+  { starCount, reason }: Rating,
+): Promise<Booking> {
   return runInTransaction(context, async (transaction) => {
     const { database, now } = transaction;
     const { id: bookingId, status, driverId } = await lockCampusAndBooking(database, access.bookingId);
@@ -19,8 +24,8 @@ export function rateBooking(context: CoreContext, access: BookingAccess, starCou
 
     await database
       .insertInto('bookingRatings')
-      .values({ ...access, starCount, createdAt: now })
-      .onConflict((conflict) => conflict.columns(['bookingId', 'userId']).doUpdateSet({ starCount }))
+      .values({ ...access, starCount, reason, createdAt: now })
+      .onConflict((conflict) => conflict.columns(['bookingId', 'userId']).doUpdateSet({ starCount, reason }))
       .execute();
     await addDriverRating(database, driverId, { starCount, previousStarCount });
     await markBookingChanged(transaction, bookingId);

@@ -2,6 +2,7 @@ import { idParamsSchema } from '@campus-ride/domain/api/endpoint';
 import {
   cancelBookingEndpoint,
   createBookingEndpoint,
+  getBookingDriverPhotoEndpoint,
   getBookingEndpoint,
   listPastBookingsEndpoint,
   listRecentBookingsEndpoint,
@@ -13,6 +14,9 @@ import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
 import { SocketConnection } from '../../realtime/socket-connection.ts';
 import { registerSocketRoute } from '../auth/register-socket-route.ts';
+import { getPayerBooking } from '../booking-records/queries.ts';
+import { formatPhotoDataUrl } from '../drivers/driver-photos.ts';
+import { findBookingDriverPhoto } from '../rides/find-booking-car.ts';
 import { getBookingView } from './booking-view.ts';
 import { cancelBooking } from './cancel-booking.ts';
 import { createBooking } from './create-booking.ts';
@@ -43,8 +47,15 @@ export function registerBookingRoutes(app: App, context: AppContext): void {
   });
   app.route({
     ...rateBookingEndpoint,
-    handler: ({ user, params, body }) =>
-      rateBooking(context, { bookingId: params.id, userId: user.id }, body.starCount),
+    handler: ({ user, params, body }) => rateBooking(context, { bookingId: params.id, userId: user.id }, body),
+  });
+  app.route({
+    ...getBookingDriverPhotoEndpoint,
+    handler: async ({ user, params, query }) => {
+      const booking = await getPayerBooking(context.database, { bookingId: params.id, userId: user.id });
+      const photo = await findBookingDriverPhoto(context.database, booking);
+      return { dataUrl: photo?.id === query.photoId ? formatPhotoDataUrl(photo.content) : null };
+    },
   });
   registerSocketRoute(app, context, {
     url: '/booking/:id',

@@ -7,7 +7,7 @@ import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { OfferRow } from '../../database/tables/dispatch.ts';
 import type { DriverRow } from '../../database/tables/drivers.ts';
 import { listExpectedCashCharges, sumCashDue, type CashDue } from '../booking-records/cash-due.ts';
-import { passengerNameSelection, getBooking, listCharges } from '../booking-records/queries.ts';
+import { passengerNameSelection, getBooking, listCharges, pickupNoteSelection } from '../booking-records/queries.ts';
 import { buildCarPosition } from '../drivers/position-queries.ts';
 
 /** The parts of a booking that its driver may see. */
@@ -29,6 +29,7 @@ export interface DriverBooking
     >,
     CashDue {
   passengerName: string;
+  pickupNote: string | null;
 }
 
 export type OpenOffer = Pick<OfferRow, 'id' | 'bookingId' | 'expiresAt'>;
@@ -79,7 +80,14 @@ export async function getDriverBookingMap(
     .selectFrom('bookings')
     .innerJoin('users', 'users.id', 'bookings.riderId')
     .select(['bookings.id', 'pickup', 'dropOff', 'seatCount', 'isShared', 'farePesewas', 'distanceMeters'])
-    .select(['scheduledFor', 'guestName', 'stallStatus', 'noShowAllowedAt', passengerNameSelection])
+    .select([
+      'scheduledFor',
+      'guestName',
+      'stallStatus',
+      'noShowAllowedAt',
+      passengerNameSelection,
+      pickupNoteSelection,
+    ])
     .where('bookings.id', 'in', bookingIds)
     .execute();
 

@@ -3,6 +3,7 @@ import type { BookingRow } from '../../database/tables/bookings.ts';
 import { getBooking, listPayerIds } from '../booking-records/queries.ts';
 import { findDriverPosition } from '../drivers/position-queries.ts';
 import { listRidePositions } from '../rides/position-history.ts';
+import { addIncidentMessages } from './incident-messages.ts';
 import { addIncidentDriver, addIncidentPerson, addIncidentUser } from './incident-people.ts';
 import { addIncidentPositions, type TimedPosition } from './incident-positions.ts';
 
@@ -43,11 +44,12 @@ async function addBookingCar(database: Database, incidentId: string, booking: Bo
   await addIncidentPositions(database, incidentId, 'car', await listCarPositions(database, booking));
 }
 
-/** Copies the booking's people, car and positions into the incident. A repeat adds what is new. */
+/** Copies the booking's people, car, positions and messages into the incident. A repeat adds what is new. */
 export async function recordIncidentRide(database: Database, incidentId: string, bookingId: string): Promise<void> {
   const booking = await getBooking(database, bookingId);
   await addBookingRiders(database, incidentId, booking);
   await addBookingCar(database, incidentId, booking);
+  await addIncidentMessages(database, incidentId, bookingId);
   await database
     .updateTable('incidents')
     .set({ isRecordingRide: booking.endedAt === null })
@@ -56,7 +58,7 @@ export async function recordIncidentRide(database: Database, incidentId: string,
     .execute();
 }
 
-/** Makes `bookingId` the incident's booking. The people and positions of an earlier one stay. */
+/** Makes `bookingId` the incident's booking. The copies from an earlier one stay. */
 export async function attachIncidentBooking(database: Database, incidentId: string, bookingId: string): Promise<void> {
   const { pickup, dropOff } = await getBooking(database, bookingId);
   const trip = JSON.stringify({ pickupName: pickup.name, dropOffName: dropOff.name });

@@ -1,6 +1,7 @@
 import { INCIDENT_KINDS } from '@campus-ride/domain/incidents/incident-kinds';
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import type { IncidentPersonRow, IncidentRow } from '../../database/tables/incidents.ts';
+import type { IncidentMessage } from '../../database/tables/messages.ts';
 import type { SmsStatus } from '../../database/tables/sms.ts';
 import type { TimelineEntry } from '../incident-records/incident-timeline.ts';
 
@@ -48,4 +49,9 @@ export function describeTimelineEntry(entry: TimelineEntry): { title: string; de
     case 'resolved':
       return { title: `${staffName} resolved it`, detail: message };
   }
+}
+
+/** For example `Ama Owusu (rider)`. */
+export function formatMessageSender({ kind, senderName, senderRole }: IncidentMessage): string {
+  return `${senderName ?? 'No name'} (${kind === 'pickupNote' ? 'pickup note' : senderRole})`;
 }

@@ -83,7 +83,7 @@ describe('a driver’s report', () => {
     await resolveLatestIncident(app, 'We have warned her.');
 
     expect(await fetchNotifications(driver, 'incidentUpdate')).toMatchObject([
-      { body: 'We have warned her.', target: { type: 'drive' } },
+      { body: 'We have warned her.', target: { type: 'driverReport' } },
     ]);
   });
 });

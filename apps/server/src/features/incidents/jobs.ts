@@ -13,7 +13,7 @@ import { escalateIncidentJob } from '../incident-records/job-definitions.ts';
 import { escalateIncident } from './escalate-incident.ts';
 import { recordOpenRides } from './record-open-rides.ts';
 
-/** The incident's SOS events, people, positions and timeline are deleted with it. */
+/** The incident's SOS events, people, positions, messages and timeline are deleted with it. */
 async function deleteExpiredIncidents({ database, clock }: CoreContext): Promise<void> {
   const cutoffTime = addMilliseconds(clock.now(), -INCIDENT_RETENTION_MS);
   await database.deleteFrom('incidents').where('createdAt', '<=', cutoffTime).execute();

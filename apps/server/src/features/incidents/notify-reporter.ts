@@ -5,6 +5,7 @@ import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { getUser } from '../auth/queries.ts';
 import { findIncidentReporter } from '../incident-records/queries.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
+import { isReport } from './own-reports.ts';
 
 const TITLE_BUILDERS = {
   acknowledged: (subject: string): string => `Campus staff have your ${subject}`,
@@ -12,9 +13,9 @@ const TITLE_BUILDERS = {
   resolved: (subject: string): string => `Campus staff closed your ${subject}`,
 };
 
-function selectTarget({ kind, bookingId }: IncidentRow, reporter: IncidentPersonRow): NotificationTarget {
-  if (reporter.role === 'driver') return { type: 'drive' };
-  return kind === 'sos' || bookingId === null ? { type: 'safety' } : { type: 'booking', id: bookingId };
+function selectTarget(incident: IncidentRow, { role }: IncidentPersonRow): NotificationTarget {
+  if (isReport(incident)) return { type: role === 'driver' ? 'driverReport' : 'report', id: incident.id };
+  return { type: role === 'driver' ? 'drive' : 'safety' };
 }
 
 /** Returns false if the incident has no reporter, or their account is deleted. */
@@ -35,6 +36,6 @@ export async function notifyReporter(
     body,
     target: selectTarget(incident, reporter),
   });
-  if (incident.kind === 'sos') publishResourceChange(transaction, reporter.userId, 'sos');
+  publishResourceChange(transaction, reporter.userId, isReport(incident) ? 'reports' : 'sos');
   return true;
 }

@@ -1,6 +1,8 @@
 import type { Database } from '../../database/schema.ts';
 import type { IncidentPersonRow, IncidentRow } from '../../database/tables/incidents.ts';
+import type { IncidentMessage } from '../../database/tables/messages.ts';
 import { getBooking } from '../booking-records/queries.ts';
+import { listIncidentMessages } from '../incident-records/incident-messages.ts';
 import { listIncidentPositions, type TimedPosition } from '../incident-records/incident-positions.ts';
 import { listTimelineEntries, type TimelineEntry } from '../incident-records/incident-timeline.ts';
 import { findIncidentReporter, listIncidentPeople } from '../incident-records/queries.ts';
@@ -25,6 +27,7 @@ export interface IncidentDetails extends IncidentTracks {
   reporter: IncidentPersonRow | undefined;
   people: IncidentPersonRow[];
   timeline: TimelineEntry[];
+  messages: IncidentMessage[];
 }
 
 /** Unacknowledged urgent incidents come first, then the newest. */
@@ -66,5 +69,6 @@ export async function getIncidentDetails(database: Database, incident: IncidentR
     reporter: await findIncidentReporter(database, incident),
     people: await listIncidentPeople(database, incident.id),
     timeline: await listTimelineEntries(database, incident.id),
+    messages: await listIncidentMessages(database, incident),
   };
 }

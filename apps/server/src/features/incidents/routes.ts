@@ -1,7 +1,12 @@
 import { reportProblemEndpoint } from '@campus-ride/domain/bookings/endpoints';
-import { reportRiderEndpoint } from '@campus-ride/domain/incidents/endpoints';
+import {
+  getOwnReportEndpoint,
+  listOwnReportsEndpoint,
+  reportRiderEndpoint,
+} from '@campus-ride/domain/incidents/endpoints';
 import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
+import { getOwnReport, listOwnReports } from './own-reports.ts';
 import { registerStaffPageRoutes } from './page-routes.ts';
 import { reportProblem } from './report-problem.ts';
 
@@ -19,6 +24,14 @@ export async function registerIncidentRoutes(app: App, context: AppContext): Pro
       await reportProblem(context, { ...body, bookingId: params.id, userId: user.id, reporterRole: 'driver' });
       return {};
     },
+  });
+  app.route({
+    ...listOwnReportsEndpoint,
+    handler: ({ user, query }) => listOwnReports(context.database, user.id, query),
+  });
+  app.route({
+    ...getOwnReportEndpoint,
+    handler: ({ user, params }) => getOwnReport(context.database, user.id, params.id),
   });
   await app.register((scope: App) => registerStaffPageRoutes(scope, context));
 }

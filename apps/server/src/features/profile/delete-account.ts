@@ -14,6 +14,7 @@ import { isActiveDriver } from '../drivers/queries.ts';
 import { saveDriverPayoutPhone } from '../earnings/deleted-drivers.ts';
 import { eraseInviteNotifications } from '../group-records/erase-user-data.ts';
 import { keepIncidentRecords } from '../incidents/keep-incident-records.ts';
+import { eraseMessages } from '../messages/erase-user-data.ts';
 import { eraseNotifications } from '../notifications/erase-user-data.ts';
 import { erasePaymentPhones } from '../payments/erase-user-data.ts';
 import { hasPendingPayment } from '../payments/queries.ts';
@@ -37,6 +38,7 @@ const ERASE_OPERATIONS = [
   keepIncidentRecords,
   eraseTrackingLinks,
   eraseCalls,
+  eraseMessages,
   eraseInviteNotifications,
   eraseSavedTrips,
   eraseRidePlates,

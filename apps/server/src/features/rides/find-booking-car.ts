@@ -19,3 +19,14 @@ export async function findBookingCar(database: Database, { rideId }: BookingRow)
     .executeTakeFirstOrThrow();
   return { driverName: ride.name ?? 'Driver', vehicle: formatVehicle(ride), plate: ride.plate };
 }
+
+export function findBookingDriverPhoto(
+  database: Database,
+  { driverId }: BookingRow,
+): Promise<{ id: string; content: Buffer } | undefined> {
+  return database
+    .selectFrom('driverPhotos')
+    .select(['id', 'content'])
+    .where('driverId', '=', driverId)
+    .executeTakeFirst();
+}

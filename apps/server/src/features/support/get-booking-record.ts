@@ -1,4 +1,5 @@
 import type { BookingStatus } from '@campus-ride/domain/bookings/booking-machine';
+import type { Rating } from '@campus-ride/domain/bookings/rating';
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import type { UserRow } from '../../database/tables/auth.ts';
@@ -19,6 +20,7 @@ interface BookingRecord {
   earnings: { grossPesewas: number; commissionPesewas: number };
   corrections: CorrectionRow[];
   debts: DebtRow[];
+  ratings: Rating[];
 }
 
 /** What staff may see of a booking: everything but its pickup code and the labels of its pins. */
@@ -64,6 +66,12 @@ export async function getBookingRecord(
       ])
       .where('bookingId', '=', bookingId)
       .executeTakeFirstOrThrow(),
+    ratings: await database
+      .selectFrom('bookingRatings')
+      .select(['starCount', 'reason'])
+      .where('bookingId', '=', bookingId)
+      .orderBy('createdAt')
+      .execute(),
     corrections: await listCorrections(database, { subjectId: bookingId }),
     debts: await database.selectFrom('debts').selectAll().where('bookingId', '=', bookingId).execute(),
   };

@@ -1,4 +1,5 @@
 import type { Campus } from '@campus-ride/domain/campuses/schemas';
+import type { CarShape } from '@campus-ride/domain/drivers/list-car-shapes';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { formatPathData, projectCoordinates, type Point } from './map-geometry.ts';
 
@@ -14,6 +15,8 @@ const MAX_SCALE = 0.7;
 export interface MapMarker extends Coordinates {
   kind: 'pickup' | 'dropOff' | 'car' | 'sos';
   headingDegrees?: number;
+  /** Replaces the standard taxi. */
+  carShapes?: CarShape[];
 }
 
 interface MapLabel extends Point {

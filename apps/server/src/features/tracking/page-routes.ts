@@ -4,6 +4,7 @@ import type { App } from '../../http/fastify-app.ts';
 import { createPageErrorHandler } from '../../http/handle-error.ts';
 import { sendPage } from '../../pages/send-page.ts';
 import { getCampusMap } from '../campuses/queries.ts';
+import { findBookingDriverPhoto } from '../rides/find-booking-car.ts';
 import { renderCampusDrawing } from './campus-drawing.ts';
 import { findTrackedBooking } from './find-tracked-booking.ts';
 import { linkParamsSchema } from './link-token.ts';
@@ -23,6 +24,18 @@ export function registerTrackingPageRoutes(app: App, context: AppContext): void 
       const trackedBooking = await findTrackedBooking(context, params.token);
       if (!trackedBooking) return sendPage(reply.status(404), 'tracking-expired', {});
       return sendPage(reply, 'tracking', await getTrackingPage(context, trackedBooking));
+    },
+  });
+  app.route({
+    method: 'GET',
+    url: '/t/:token/driver-photo',
+    config: { access: 'public' },
+    schema: { params: linkParamsSchema },
+    handler: async ({ params }, reply) => {
+      const trackedBooking = await findTrackedBooking(context, params.token);
+      const photo = trackedBooking && (await findBookingDriverPhoto(context.database, trackedBooking.booking));
+      if (!photo) return reply.status(404).send();
+      return reply.type('image/webp').header('cache-control', 'private, max-age=3600').send(photo.content);
     },
   });
   app.route({

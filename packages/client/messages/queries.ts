@@ -1,0 +1,39 @@
+import { listMessagesEndpoint } from '@campus-ride/domain/messages/endpoints';
+import type { Message } from '@campus-ride/domain/messages/schemas';
+import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { refreshQueries } from '../query/refresh-queries';
+import { getPollingInterval } from '../realtime/get-polling-interval';
+import { useUserSocket } from '../realtime/user-socket';
+import { useApi } from '../runtime/use-api';
+
+export interface ConversationId {
+  bookingId: string;
+  /** A rider has a new conversation with each driver of a booking. It is null for a driver. */
+  rideId: string | null;
+}
+
+/** Polls while the `/user` socket is down. */
+export function useMessagesQuery({ bookingId, rideId }: ConversationId): UseQueryResult<Message[]> {
+  const api = useApi();
+  const { isLive } = useUserSocket();
+  return useQuery({
+    queryKey: ['messages', bookingId, rideId],
+    queryFn: () => api.request(listMessagesEndpoint, { params: { id: bookingId } }),
+    refetchInterval: getPollingInterval(isLive),
+    meta: { isPersisted: false },
+  });
+}
+
+/** Appends `message` once, and refetches the conversation only if it may lack others. */
+export function cacheMessage(queryClient: QueryClient, bookingId: string, message: Message): void {
+  const queryKey = ['messages', bookingId];
+  const isIncomplete = queryClient
+    .getQueryCache()
+    .findAll({ queryKey })
+    .some(({ state }) => state.status !== 'success' || state.isInvalidated || state.fetchStatus !== 'idle');
+
+  queryClient.setQueriesData<Message[]>({ queryKey }, (messages = []) =>
+    messages.some(({ id }) => id === message.id) ? messages : [...messages, message],
+  );
+  if (isIncomplete) void refreshQueries(queryClient, queryKey);
+}

@@ -1,0 +1,26 @@
+import { formatTime } from '@campus-ride/domain/time/campus-time';
+import { ActionBanner } from '@campus-ride/ui/components/states/action-banner';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactElement } from 'react';
+import { openMessages } from './message-routes';
+import type { ConversationId } from './queries';
+import { useConversation } from './use-conversation';
+
+/** Shows the newest unread message in full, so that reading it needs no tap. */
+export function UnreadMessageBanner(conversationId: ConversationId): ReactElement | null {
+  const { unreadMessages } = useConversation(conversationId);
+  const message = unreadMessages.at(-1);
+
+  if (!message) return null;
+  const detail = unreadMessages.length > 1 ? `${unreadMessages.length} new messages` : formatTime(message.writtenAt);
+  return (
+    <ActionBanner
+      tone="primary"
+      icon={MessageCircle}
+      title={`${message.senderName} · ${detail}`}
+      message={message.text}
+      actionLabel="Reply"
+      onPress={() => openMessages(conversationId.bookingId)}
+    />
+  );
+}
