@@ -10,7 +10,7 @@ test('booking list prints a booking in progress', async ({ app }) => {
   const { booking } = await createRideOnTrip(app);
 
   expect(await runOperatorCommand(app, ['booking', 'list'])).toContain(
-    `${booking.id} │ ${booking.supportReference} │ onTrip`,
+    `${booking.id} │ ${booking.supportReference}   │ onTrip`,
   );
 });
 

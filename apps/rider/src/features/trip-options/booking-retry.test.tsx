@@ -88,7 +88,7 @@ describe('while the outcome of a booking is unknown, the same route', () => {
 
   test('for another time is a new booking', async () => {
     await enterPickupTime('2027-01-11T13:00');
-    await pressButton('Set pickup time');
+    await pressButton('Set time');
 
     await pressButton(/^Book · /);
 

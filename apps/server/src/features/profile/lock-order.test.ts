@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { completeTestRide } from '@campus-ride/test-support/bookings';
 import { createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
 import { test } from '@campus-ride/test-support/server-test';
@@ -26,7 +27,7 @@ test('account deletion waits for a concurrent refund without a deadlock', async 
     await lockCampusAndBooking(transaction.database, booking.id);
     const deletionResults = Promise.allSettled([deleteAccount(app.context, rider.id, { expectedBalancePesewas: 0 })]);
     await expect.poll(() => hasBlockedQuery(app.context.database)).toBe(true);
-    await refundBooking(transaction, booking.id);
+    await refundBooking(transaction, { id: randomUUID(), bookingId: booking.id, borneBy: 'operator', reason: 'Late' });
     return { deletionResults };
   });
 
