@@ -33,7 +33,6 @@ export async function listRideCheckReasons(app: TestApp, { id }: Pick<Booking, '
   return (await listRideChecks(app.context.database, id)).map(({ reason }) => reason).reverse();
 }
 
-/** Oldest first. */
-export function listStoredIncidents(app: TestApp) {
-  return app.context.database.selectFrom('incidents').selectAll().orderBy('sequenceNumber').execute();
+export function submitGuestAnswer(link: string, { id }: { id: string }, answer: 'ok' | 'help') {
+  return fetch(link, { method: 'POST', body: new URLSearchParams({ rideCheckId: id, answer }) });
 }

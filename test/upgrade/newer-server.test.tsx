@@ -188,6 +188,17 @@ describe('below the minimum version', () => {
     expect(await screen.findByRole('button', { name: 'Call 112' })).toBeOnTheScreen();
   });
 
+  test('the update screen returns to an open SOS', async () => {
+    await renderOutdatedRide();
+    await holdSosButton();
+    await screen.findByText('Alert logged');
+    await pressButton('Back to ride');
+
+    await pressButton(/^Your SOS is on/);
+
+    expect(await screen.findByRole('button', { name: 'I’m safe' })).toBeOnTheScreen();
+  });
+
   test('a driver’s SOS reaches the server', async () => {
     const app = await startTestApp();
     const { driver } = await createRideOnTrip(app);

@@ -29,7 +29,7 @@ async function applyMigrations(databaseUrl: string, logger: Logger): Promise<voi
 export async function openCoreContext(options: CoreContextOptions): Promise<CoreContext> {
   const { databaseUrl, poolSize, logger, timeouts, jobClock = systemClock } = options;
   await applyMigrations(databaseUrl, logger);
-  const routingDatabase = connectDatabase(databaseUrl, ROUTING_POOL_SIZE, logger);
+  const routingDatabase = connectDatabase(databaseUrl, ROUTING_POOL_SIZE, logger, timeouts);
 
   return {
     database: connectDatabase(databaseUrl, poolSize, logger, timeouts),

@@ -1,6 +1,6 @@
 import type { SosEvent } from '@campus-ride/domain/sos/schemas';
 import { describeSos, needsComposer } from './describe-sos';
-import { buildServerView } from './sos-view';
+import { buildServerView, buildStoredView } from './sos-view';
 
 const NOW = '2027-01-11T09:41:00.000Z';
 
@@ -50,4 +50,12 @@ test.each([
 
 test('describes an SOS message that a daily limit dropped as failed', () => {
   expect(describeSos(buildView({ contactSms: null })).title).toBe('We couldn’t text Mum');
+});
+
+test('does not say that sharing has stopped while the server lacks the "I’m safe" of a logged event', () => {
+  const { event } = buildView({ isMarkedSafe: true });
+
+  const view = buildStoredView({ ...event, syncStatus: 'failed' });
+
+  expect(describeSos(view).subtitle).toBe('We’ll let Mum and campus staff know when you’re back online.');
 });

@@ -26,9 +26,9 @@ export function buildStoredView(event: StoredSosEvent): SosView {
   const status = getUnsyncedStatus(event);
   const staff = { status, name: null, message: null };
 
-  if (wasComposerOpened)
-    return { event, staff, contactStatus: 'composerOpened', safeStatus: isMarkedSafe ? status : null };
-  return { event, staff, contactStatus: isMarkedSafe ? null : status, safeStatus: null };
+  const safeStatus = isMarkedSafe && (wasComposerOpened || event.isLogged) ? status : null;
+  if (wasComposerOpened) return { event, staff, contactStatus: 'composerOpened', safeStatus };
+  return { event, staff, contactStatus: isMarkedSafe ? null : status, safeStatus };
 }
 
 function getContactStatus({ contactSms }: SosEvent, { report }: StoredSosEvent, now: Date): ContactStatus | null {

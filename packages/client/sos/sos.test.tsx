@@ -231,6 +231,16 @@ describe('open SOS banner', () => {
     expect(await screen.findByText('Your SOS is on')).toBeOnTheScreen();
   });
 
+  test('shows on the Drive screen', async () => {
+    const app = await startTestApp();
+    const { driver } = await createRideOnTrip(app);
+    await reportTestSos(app, driver, { actorType: 'driver' });
+
+    await renderDriverApp(app, { user: driver });
+
+    expect(await screen.findByText('Your SOS is on')).toBeOnTheScreen();
+  });
+
   test('disappears when another device marks the user safe', async () => {
     const { app, rider } = await renderTrip();
     await raiseSos();

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import { Pool, type PoolConfig } from 'pg';
 import type { Logger } from 'pino';
@@ -7,7 +7,7 @@ import { createTypeParsers } from './type-parsers.ts';
 
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 
-/** In milliseconds. 0 disables a timeout. */
+/** In milliseconds. An omitted timeout has the database's setting, which is unlimited by default. */
 export type DatabaseTimeouts = Pick<
   PoolConfig,
   'lock_timeout' | 'statement_timeout' | 'idle_in_transaction_session_timeout'
@@ -23,8 +23,11 @@ const SERVER_TIMEOUTS: DatabaseTimeouts = {
   statement_timeout: 30 * SECOND_MS,
 };
 
-/** For the operator's audits and reports, and for bulk loads. */
-export const BATCH_TIMEOUTS: DatabaseTimeouts = { ...SERVER_TIMEOUTS, statement_timeout: 0 };
+/**
+ * For operator commands and bulk loads, which may wait and run for any time. The one limit leaves room to compute
+ * between statements, and ends the transaction of a suspended command that holds a campus lock.
+ */
+export const BATCH_TIMEOUTS: DatabaseTimeouts = { idle_in_transaction_session_timeout: MINUTE_MS };
 
 export function connectDatabase(
   databaseUrl: string,

@@ -118,6 +118,18 @@ test('breaks down a trip of an earlier week', async () => {
   expect(await screen.findByLabelText('You earned, GH₵11.90')).toBeOnTheScreen();
 });
 
+test('opens the form to report the rider of a past trip', async () => {
+  const app = await startTestApp();
+  const driver = await createTestDriver(app);
+  await completeWalletRide(app, driver);
+  await renderDriverApp(app, { user: driver, path: '/earnings' });
+  await pressButton(/^Main Library/);
+
+  await pressButton(/^Report the rider/);
+
+  expect(await screen.findByLabelText('What happened?')).toBeOnTheScreen();
+});
+
 test('shows that a failed payout is back in the balance', async () => {
   const app = await startTestApp();
   const driver = await createTestDriver(app);

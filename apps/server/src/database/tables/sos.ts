@@ -1,6 +1,11 @@
 import type { SosActorType, SosDetails, SosPosition } from '@campus-ride/domain/sos/schemas';
 import type { Generated, GeneratedAlways, JSONColumnType, Selectable } from 'kysely';
 
+export interface StoredSosPosition extends SosPosition {
+  /** Absent from a position that the actor's device reported. */
+  isFromCar?: boolean;
+}
+
 /** One press of the SOS button. */
 interface SosEventsTable {
   id: string;
@@ -10,11 +15,14 @@ interface SosEventsTable {
   campusId: string;
   incidentId: string;
   bookingId: string | null;
-  position: JSONColumnType<SosPosition | null, string | null, string | null>;
+  position: JSONColumnType<StoredSosPosition | null, string | null, string | null>;
   details: JSONColumnType<SosDetails>;
   contactName: string | null;
   contactPhone: string | null;
-  /** The SMS with the link. While this event's is deferred, it is that of an earlier press, if the contact has one. */
+  /**
+   * The SMS with the link, which the presses of one minute share. While this event's is deferred, it is that of an
+   * earlier press, if the contact has one.
+   */
   contactSmsId: string | null;
   isContactSmsDeferred: Generated<boolean>;
   /** The SMS that tells the contact "I'm safe". */

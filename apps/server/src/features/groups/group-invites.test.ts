@@ -24,9 +24,9 @@ describe('invitee look-up', () => {
   }
 
   test('identifies the invitee by an abbreviated name', async ({ app }) => {
-    const friend = await createTestRider(app, { name: 'Esi Afua Boateng', phone: '+233241234567' });
+    const invitee = await createTestRider(app, { name: 'Esi Afua Boateng', phone: '+233241234567' });
 
-    expect(await lookUpInvitee(await createTestRider(app), '024 123 4567')).toEqual({ id: friend.id, name: 'Esi B.' });
+    expect(await lookUpInvitee(await createTestRider(app), '024 123 4567')).toEqual({ id: invitee.id, name: 'Esi B.' });
   });
 
   test("refuses the caller's own number", async ({ app }) => {

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import type { IncidentPositionRow } from '../../database/tables/incidents.ts';
 
@@ -14,11 +15,13 @@ export async function addIncidentPositions(
   positions: TimedPosition[],
 ): Promise<void> {
   if (positions.length === 0) return;
-  await database
-    .insertInto('incidentPositions')
-    .values(positions.map(({ lat, lng, recordedAt }) => ({ incidentId, source, lat, lng, recordedAt })))
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  // One JSON parameter, because a statement takes at most 65,535 and a long ride has more values.
+  await sql`
+    insert into incident_positions (incident_id, source, recorded_at, lat, lng)
+    select ${incidentId}, ${source}, "recordedAt", lat, lng
+    from json_to_recordset(${JSON.stringify(positions)}) as fix("recordedAt" timestamptz, lat float8, lng float8)
+    on conflict do nothing
+  `.execute(database);
 }
 
 /** Oldest first. */

@@ -20,6 +20,7 @@ import type { TestUser } from '@campus-ride/test-support/users';
 import { describe, expect } from 'vitest';
 import { importCampus } from '../campuses/import-campus.ts';
 import { listOnCallContacts, onCallListSchema } from '../campuses/on-call-contacts.ts';
+import { recordDeliveryReport } from '../sms/record-delivery-report.ts';
 import { escalateIncident } from './escalate-incident.ts';
 
 async function openUrgentIncident(app: TestApp, rider: TestUser) {
@@ -176,6 +177,18 @@ describe('a gateway outage', () => {
     await advanceClock(app, 2 * HOUR_MS);
 
     expect(await listSmsLinks(app, OPERATOR_PHONE)).toHaveLength(13);
+  });
+
+  test('does not count a repeat after an SMS that the gateway reported as failed', async ({ app, rider }) => {
+    await reportTestSos(app, rider);
+    await runDueJobs(app);
+    for (const { id } of app.smsSender.messages) {
+      await recordDeliveryReport(app.context, { messageId: id, status: 'failed' });
+    }
+
+    await advanceClock(app, 2 * HOUR_MS);
+
+    expect(await listSmsLinks(app, OPERATOR_PHONE)).toHaveLength(14);
   });
 
   test('sends nothing about an incident that was acknowledged during it', async ({ app, rider }) => {

@@ -33,8 +33,9 @@ async function runStep(
     await enqueueStaffSms(transaction, incident, contact, { publicUrl, hasDetails: !isRepeat });
   }
 
-  // While the gateway accepts no SMS, a repeat does not count towards the hour.
-  const nextStepIndex = isRepeat && dueContacts.length === 0 ? stepIndex : stepIndex + 1;
+  // A repeat does not count towards the hour while the gateway refuses every SMS, or reports that each has failed.
+  const hasSentSms = recipients.some(({ lastSmsStatus }) => lastSmsStatus === 'sent' || lastSmsStatus === 'delivered');
+  const nextStepIndex = isRepeat && !hasSentSms ? stepIndex : stepIndex + 1;
   if (nextStepIndex >= contacts.length + REPEAT_COUNT) return;
 
   const dueAt = addMilliseconds(now, nextStepIndex < contacts.length ? NEXT_CONTACT_DELAY_MS : REPEAT_INTERVAL_MS);

@@ -1,6 +1,7 @@
 import formBody from '@fastify/formbody';
 import type { AppContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
+import { selectSosPool } from '../../database/select-sos-pool.ts';
 import type { App } from '../../http/fastify-app.ts';
 import { createPageErrorHandler } from '../../http/handle-error.ts';
 import { sendPage } from '../../pages/send-page.ts';
@@ -25,20 +26,20 @@ export async function registerStaffPageRoutes(scope: App, context: AppContext): 
     ...ROUTE_OPTIONS,
     method: 'GET',
     handler: async ({ params }, reply) => {
-      const recipient = await findRecipientByToken(context.database, params.token);
+      const recipient = await findRecipientByToken(context.sosDatabase, params.token);
       if (!recipient) return sendPage(reply.status(404), 'incident-expired', {});
-      return sendPage(reply, 'incident', await getStaffPage(context, recipient.incidentId));
+      return sendPage(reply, 'incident', await getStaffPage(selectSosPool(context), recipient.incidentId));
     },
   });
   scope.route({
     ...ROUTE_OPTIONS,
     method: 'POST',
     handler: async ({ params }, reply) => {
-      const recipient = await findRecipientByToken(context.database, params.token);
+      const recipient = await findRecipientByToken(context.sosDatabase, params.token);
       if (!recipient) return sendPage(reply.status(404), 'incident-expired', {});
 
       const action = { incidentId: recipient.incidentId, staffName: recipient.name };
-      await runInTransaction(context, (transaction) => acknowledgeIncident(transaction, action));
+      await runInTransaction(selectSosPool(context), (transaction) => acknowledgeIncident(transaction, action));
       return reply.redirect(`${STAFF_PAGE_PATH}/${recipient.token}`, 303);
     },
   });

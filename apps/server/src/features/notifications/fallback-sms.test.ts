@@ -140,6 +140,21 @@ describe('a ride', () => {
     ]);
   });
 
+  test('says "Your driver" in an SMS for a driver whose name has no Latin letters', async ({ app }) => {
+    const { rider, driver, booking } = await createMatchedRide(app);
+    await app.context.database.updateTable('users').set({ name: 'محمد علي' }).where('id', '=', driver.id).execute();
+
+    await arriveAtTestPickup(driver, booking);
+
+    expect(await listSmsAfter(app, rider)).toContainEqual(expect.stringContaining('Your driver has arrived.'));
+  });
+
+  test('says "your guest" in an SMS for a guest whose name has no Latin letters', async ({ app }) => {
+    const { rider } = await createMatchedRide(app, { guest: { name: '王伟', phone: '+233201234567' } });
+
+    expect(await listSmsAfter(app, rider)).toEqual([expect.stringContaining('Picking up your guest at Unity Hall.')]);
+  });
+
   test('causes no arrival SMS once the rider is aboard', async ({ app }) => {
     const { rider, driver, booking } = await createMatchedRide(app);
     await acknowledgeNotifications(app.context.database, rider.id);

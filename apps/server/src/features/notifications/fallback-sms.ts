@@ -48,7 +48,7 @@ async function isPickupOver(
 
 export async function sendFallbackSms(
   context: CoreContext,
-  { notificationId, smsDetail }: SendFallbackSmsPayload,
+  { notificationId, smsText }: SendFallbackSmsPayload,
 ): Promise<void> {
   await runInTransaction(context, async (transaction) => {
     const { database, now } = transaction;
@@ -66,7 +66,7 @@ export async function sendFallbackSms(
 
     const { userId, title, body, phone } = notification;
     const headline = title.endsWith('?') ? title : `${title}.`;
-    const text = [`Campus Ride: ${headline}`, body, smsDetail].filter(Boolean).join(' ');
+    const text = `Campus Ride: ${smsText ?? `${headline} ${body}`}`;
     await enqueueSms(transaction, { accountId: userId, to: phone, text, purpose: 'notification' });
   });
 }

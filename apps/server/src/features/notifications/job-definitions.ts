@@ -25,7 +25,7 @@ export const checkPushReceiptJob = defineJob({
   retryOptions: { retryLimit: 2, retryDelay: 900 },
 });
 
-const sendFallbackSmsPayloadSchema = z.object({ notificationId: idSchema, smsDetail: z.string().optional() });
+const sendFallbackSmsPayloadSchema = z.object({ notificationId: idSchema, smsText: z.string().optional() });
 export type SendFallbackSmsPayload = z.infer<typeof sendFallbackSmsPayloadSchema>;
 
 export const sendFallbackSmsJob = defineJob({

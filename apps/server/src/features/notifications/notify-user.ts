@@ -17,8 +17,8 @@ export interface NotificationContent {
   title: string;
   body: string;
   target: NotificationTarget;
-  /** A sentence that only the fallback SMS carries, because the app shows it elsewhere. */
-  smsDetail?: string;
+  /** Replaces `title` and `body` in the fallback SMS. Set it if they hold a person's name, which GSM-7 may not carry. */
+  smsText?: string;
   /** No push is sent from this time on. Defaults to `PUSH_LIFETIME_MS` from now. */
   pushExpiresAt?: Date;
 }
@@ -27,7 +27,7 @@ export interface NotificationContent {
 export async function notifyUser(
   transaction: TransactionContext,
   userId: string,
-  { smsDetail, pushExpiresAt, ...content }: NotificationContent,
+  { smsText, pushExpiresAt, ...content }: NotificationContent,
 ): Promise<void> {
   const row = await transaction.database
     .insertInto('notifications')
@@ -39,5 +39,5 @@ export async function notifyUser(
 
   transaction.publishAfterCommit(userMessageTopic, userId, { type: 'notification', notification });
   await enqueuePush(transaction, userId, { ...content, channel: 'updates', expiresAt });
-  if (isTimeCritical(row.kind)) await scheduleFallbackSms(transaction, { notificationId: row.id, smsDetail });
+  if (isTimeCritical(row.kind)) await scheduleFallbackSms(transaction, { notificationId: row.id, smsText });
 }

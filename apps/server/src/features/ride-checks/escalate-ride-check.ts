@@ -5,7 +5,7 @@ import { markBookingChanged } from '../booking-records/update-booking.ts';
 import { openIncident } from '../incident-records/open-incident.ts';
 import { lockRideCheck, type RideCheckReference } from './queries.ts';
 
-const SUMMARY_BY_REASON: Record<RideCheckReason, string> = {
+export const SUMMARY_BY_REASON: Record<RideCheckReason, string> = {
   stationary: 'The car stood for 5 minutes away from any stop on its route',
   delay: 'The time to the car’s next stop grew by 5 minutes',
   deviation: 'The car went 500 m beyond the campus and its route',
@@ -29,24 +29,4 @@ export async function escalateRideCheck(transaction: TransactionContext, referen
   });
   await database.updateTable('rideChecks').set({ incidentId }).where('id', '=', check.id).execute();
   await markBookingChanged(transaction, bookingId);
-}
-
-/** A guest's equivalent of an SOS. It opens an urgent incident, even after an earlier "I'm OK". */
-export async function requestGuestHelp(transaction: TransactionContext, reference: RideCheckReference): Promise<void> {
-  const { database } = transaction;
-  const check = await lockRideCheck(database, reference);
-  const { id: bookingId, campusId } = await getBooking(database, check.bookingId);
-
-  const incidentId = await openIncident(transaction, {
-    kind: 'safetyReport',
-    sourceId: check.id,
-    campusId,
-    bookingId,
-    summary: `${SUMMARY_BY_REASON[check.reason]}, and the guest answered "I need help".`,
-  });
-  await database
-    .updateTable('rideChecks')
-    .set({ incidentId, isHelpRequested: true, answeredAt: null })
-    .where('id', '=', check.id)
-    .execute();
 }

@@ -33,15 +33,24 @@ export function listRideChecks(database: Database, bookingId: string): Promise<R
     .execute();
 }
 
-/** Locks the booking's row, which serialises all changes to its checks without waiting for the campus lock. */
-export async function lockRideCheck(
+/** Waits for no lock that dispatch holds. The caller must not lock or update the booking afterwards. */
+export function lockRideCheckRow(
   database: DatabaseTransaction,
   { bookingId, rideCheckId }: RideCheckReference,
 ): Promise<RideCheckRow> {
-  await database.selectFrom('bookings').select('id').where('id', '=', bookingId).forNoKeyUpdate().execute();
   return database
     .selectFrom('rideChecks')
     .selectAll()
     .where((builder) => builder.and({ id: rideCheckId, bookingId }))
+    .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', `booking ${bookingId} has no ride check ${rideCheckId}`));
+}
+
+/** Locks the booking's row and then the check's, without waiting for the campus lock. */
+export async function lockRideCheck(
+  database: DatabaseTransaction,
+  reference: RideCheckReference,
+): Promise<RideCheckRow> {
+  await database.selectFrom('bookings').select('id').where('id', '=', reference.bookingId).forNoKeyUpdate().execute();
+  return lockRideCheckRow(database, reference);
 }

@@ -4,12 +4,18 @@ import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { fetchBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import {
+  acknowledgeLatestIncident,
+  listStoredIncidents,
+  resolveLatestIncident,
+} from '@campus-ride/test-support/incidents';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
-import { answerTestRideCheck, listStoredIncidents, openTestRideCheck } from '@campus-ride/test-support/ride-checks';
+import { answerTestRideCheck, openTestRideCheck, submitGuestAnswer } from '@campus-ride/test-support/ride-checks';
 import {
   createRideOnTrip,
   fetchPageHtml,
   getSmsLink,
+  listSmsLinks,
   listSmsTexts,
   OPERATOR_PHONE,
   shareTestRide,
@@ -109,10 +115,6 @@ describe('the ride check of a guest', () => {
     return { ...trip, link: await getSmsLink(app, GUEST.phone) };
   }
 
-  function submitAnswer(link: string, { id }: { id: string }, answer: string) {
-    return fetch(link, { method: 'POST', body: new URLSearchParams({ rideCheckId: id, answer }) });
-  }
-
   test('is sent by SMS with the tracking link', async ({ app }) => {
     const { link } = await createGuestCheck(app);
 
@@ -130,7 +132,7 @@ describe('the ride check of a guest', () => {
   test('opens no incident when the guest answers that they are OK', async ({ app }) => {
     const { link, check } = await createGuestCheck(app);
 
-    await submitAnswer(link, check, 'ok');
+    await submitGuestAnswer(link, check, 'ok');
     await advanceClock(app, 2 * MINUTE_MS);
 
     expect(await listStoredIncidents(app)).toEqual([]);
@@ -139,17 +141,31 @@ describe('the ride check of a guest', () => {
   test('opens one urgent incident when the guest asks for help twice', async ({ app }) => {
     const { link, check } = await createGuestCheck(app);
 
-    await submitAnswer(link, check, 'help');
-    await submitAnswer(link, check, 'help');
+    await submitGuestAnswer(link, check, 'help');
+    await submitGuestAnswer(link, check, 'help');
     await advanceClock(app, 2 * MINUTE_MS);
 
     expect(await listStoredIncidents(app)).toMatchObject([{ kind: 'safetyReport', isUrgent: true }]);
   });
 
+  test.for([
+    { status: 'acknowledged', handleIncident: acknowledgeLatestIncident },
+    { status: 'resolved', handleIncident: resolveLatestIncident },
+  ])('sends staff a new request for help after the first is $status', async ({ handleIncident }, { app }) => {
+    const { link, check } = await createGuestCheck(app);
+    await submitGuestAnswer(link, check, 'help');
+    await advanceClock(app, MINUTE_MS);
+    await handleIncident(app);
+
+    await submitGuestAnswer(link, check, 'help');
+
+    expect(await listSmsLinks(app, OPERATOR_PHONE)).toHaveLength(2);
+  });
+
   test('cannot be answered through a shared link', async ({ app }) => {
     const { rider, booking, check } = await createGuestCheck(app);
 
-    const response = await submitAnswer(await shareTestRide(rider, booking), check, 'ok');
+    const response = await submitGuestAnswer(await shareTestRide(rider, booking), check, 'ok');
 
     expect(response.status).toBe(404);
   });

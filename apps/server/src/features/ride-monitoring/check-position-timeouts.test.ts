@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS, HOUR_MS, addMilliseconds } from '@campus-ride/domain/time/durations';
-import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { fetchBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import {
@@ -8,8 +8,8 @@ import {
   pickUpTestRider,
   reportTestPosition,
 } from '@campus-ride/test-support/drivers';
+import { listStoredIncidents } from '@campus-ride/test-support/incidents';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
-import { listStoredIncidents } from '@campus-ride/test-support/ride-checks';
 import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
 import { createRideOnTrip, listSmsTexts, OPERATOR_PHONE } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
@@ -167,4 +167,18 @@ describe('after an outage of an hour', () => {
       expect(await listStoredIncidents(app)).toHaveLength(incidentCount);
     },
   );
+});
+
+test.for([
+  { elapsedSeconds: 119, status: 'driverArriving' },
+  { elapsedSeconds: 120, status: 'requested' },
+])('a booking is $status $elapsedSeconds s after a database outage', async ({ elapsedSeconds, status }, { app }) => {
+  const { rider, booking } = await createMatchedRide(app);
+  // No job runs and no position is stored for 5 minutes, although the process does not restart.
+  await app.jobClock.setTime(app.jobClock.now() + 5 * MINUTE_MS);
+  await runDueJobs(app);
+
+  await advanceClock(app, elapsedSeconds * SECOND_MS);
+
+  expect(await fetchBooking(rider, booking)).toMatchObject({ status });
 });

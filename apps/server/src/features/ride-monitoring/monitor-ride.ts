@@ -1,9 +1,9 @@
-import { addMilliseconds, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
+import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import type { RideRow } from '../../database/tables/rides.ts';
 import { findDriverPosition } from '../drivers/position-queries.ts';
-import { monitorRideJob } from '../rides/job-definitions.ts';
+import { scheduleRideMonitoring } from '../rides/schedule-ride-monitoring.ts';
 import { checkPickupProgress } from './check-pickup-progress.ts';
 import { calculateNextTimeoutDelayMs, checkPositionTimeouts } from './check-position-timeouts.ts';
 import { checkTrips } from './check-trips.ts';
@@ -13,11 +13,13 @@ import { getRideSnapshot } from './ride-snapshot.ts';
 const CHECK_INTERVAL_MS = 30 * SECOND_MS;
 /** An older report does not show how the car is moving now. */
 const MAX_REPORT_AGE_MS = MINUTE_MS;
-/** Drivers cannot report while the server is down, so a process that has just started times nobody out. */
-const RESTART_GRACE_MS = 2 * MINUTE_MS;
+/** Drivers cannot report while the server or its database is down, so nobody times out this soon after an outage. */
+const OUTAGE_GRACE_MS = 2 * MINUTE_MS;
+/** A job that starts later than this after `dueAt` was delayed by an outage. */
+const MAX_JOB_LATENCY_MS = 30 * SECOND_MS;
 
 /** Returns the delay until the next check. */
-async function checkRide(transaction: TransactionContext, ride: RideRow, processStartedAt: Date): Promise<number> {
+async function checkRide(transaction: TransactionContext, ride: RideRow, outageEndedAt: Date): Promise<number> {
   const { database, now } = transaction;
   const reportedAt = (await findDriverPosition(database, ride.driverId))?.reportedAt ?? ride.startedAt;
   const reportAgeMs = now.getTime() - reportedAt.getTime();
@@ -29,7 +31,7 @@ async function checkRide(transaction: TransactionContext, ride: RideRow, process
     return CHECK_INTERVAL_MS;
   }
 
-  const remainingGraceMs = processStartedAt.getTime() + RESTART_GRACE_MS - now.getTime();
+  const remainingGraceMs = outageEndedAt.getTime() + OUTAGE_GRACE_MS - now.getTime();
   if (remainingGraceMs > 0) return remainingGraceMs;
 
   await checkPositionTimeouts(transaction, ride, reportedAt);
@@ -37,12 +39,14 @@ async function checkRide(transaction: TransactionContext, ride: RideRow, process
 }
 
 /** Checks the car's positions, and schedules the next check, for as long as the ride is active. */
-export function monitorRide(context: CoreContext, { rideId }: { rideId: string }): Promise<void> {
+export function monitorRide(context: CoreContext, { rideId, dueAt }: { rideId: string; dueAt?: Date }): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     const ride = await lockActiveRide(transaction.database, rideId);
     if (!ride) return;
 
-    const delayMs = await checkRide(transaction, ride, context.startedAt);
-    await transaction.enqueueJob(monitorRideJob, { rideId }, { startAfter: addMilliseconds(transaction.now, delayMs) });
+    const { now } = transaction;
+    const isOverdue = dueAt !== undefined && now.getTime() - dueAt.getTime() > MAX_JOB_LATENCY_MS;
+    const delayMs = await checkRide(transaction, ride, isOverdue ? now : context.startedAt);
+    await scheduleRideMonitoring(transaction, rideId, delayMs);
   });
 }

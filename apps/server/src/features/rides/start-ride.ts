@@ -1,8 +1,8 @@
-import { addMilliseconds, SECOND_MS } from '@campus-ride/domain/time/durations';
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { DriverRow } from '../../database/tables/drivers.ts';
 import type { RideRow } from '../../database/tables/rides.ts';
-import { monitorRideJob } from './job-definitions.ts';
+import { scheduleRideMonitoring } from './schedule-ride-monitoring.ts';
 
 const FIRST_CHECK_DELAY_MS = 30 * SECOND_MS;
 
@@ -14,7 +14,6 @@ export async function startRide(transaction: TransactionContext, driver: DriverR
     .returningAll()
     .executeTakeFirstOrThrow();
 
-  const startAfter = addMilliseconds(transaction.now, FIRST_CHECK_DELAY_MS);
-  await transaction.enqueueJob(monitorRideJob, { rideId: ride.id }, { startAfter });
+  await scheduleRideMonitoring(transaction, ride.id, FIRST_CHECK_DELAY_MS);
   return ride;
 }

@@ -4,7 +4,7 @@ import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { SosEventRow } from '../../database/tables/sos.ts';
 import { getProfile } from '../auth/queries.ts';
 import { hasSmsFailed } from '../sms/queries.ts';
-import { cancelContactRetries } from './cancel-contact-retries.ts';
+import { cancelContactRetries } from './cancel-contact-sms.ts';
 import { enqueueContactSms } from './enqueue-contact-sms.ts';
 import { findEventCar } from './find-event-car.ts';
 import { MIN_RESEND_INTERVAL_MS } from './notify-contact.ts';

@@ -8,7 +8,7 @@ import type { SosEventRow } from '../../database/tables/sos.ts';
 import { getProfile } from '../auth/queries.ts';
 import { addIncidentEvent } from '../incident-records/add-incident-event.ts';
 import { hasSmsFailed } from '../sms/queries.ts';
-import { cancelContactRetries } from './cancel-contact-retries.ts';
+import { cancelContactRetries, cancelQueuedSafeSms } from './cancel-contact-sms.ts';
 import { enqueueContactSms } from './enqueue-contact-sms.ts';
 import { sendDeferredSosJob } from './job-definitions.ts';
 import { lockSosActor } from './lock-sos-actor.ts';
@@ -37,6 +37,7 @@ function findLastSosSms(database: Database, actorId: string): Promise<SmsMessage
     .executeTakeFirst();
 }
 
+/** The SMS also stands for each deferred event that has the same contact. */
 async function enqueueSosSms(transaction: TransactionContext, event: SosEventRow, publicUrl: string): Promise<void> {
   const { database } = transaction;
   const { id, actorId, incidentId, contactName, contactPhone, linkToken } = event;
@@ -49,7 +50,8 @@ async function enqueueSosSms(transaction: TransactionContext, event: SosEventRow
   await database
     .updateTable('sosEvents')
     .set({ contactSmsId, isContactSmsDeferred: false })
-    .where('id', '=', id)
+    .where((builder) => builder.and({ actorId, contactPhone }))
+    .where((builder) => builder('id', '=', id).or('isContactSmsDeferred', '=', true))
     .execute();
   if (contactSmsId === null) return;
 
@@ -70,7 +72,7 @@ async function deferSosSms(transaction: TransactionContext, event: SosEventRow, 
 
 /**
  * Sends the contact a new event, at most once per `MIN_RESEND_INTERVAL_MS` of the server's clock unless the last SMS
- * failed. Of the events that arrive within the interval, the last is sent at its end.
+ * failed. An event that arrives within the interval is deferred to its end.
  */
 export async function notifyContact(
   transaction: TransactionContext,
@@ -79,12 +81,7 @@ export async function notifyContact(
 ): Promise<void> {
   const { database, now } = transaction;
   if (event.contactPhone === null) return;
-  await database
-    .updateTable('sosEvents')
-    .set({ isContactSmsDeferred: false })
-    .where('actorId', '=', event.actorId)
-    .where('isContactSmsDeferred', '=', true)
-    .execute();
+  await cancelQueuedSafeSms(transaction, event.actorId, event.contactPhone);
 
   const lastSms = await findLastSosSms(database, event.actorId);
   const sendAt = lastSms && !hasSmsFailed(lastSms) ? addMilliseconds(lastSms.createdAt, MIN_RESEND_INTERVAL_MS) : now;
@@ -92,13 +89,27 @@ export async function notifyContact(
   else await enqueueSosSms(transaction, event, publicUrl);
 }
 
+function getLatestDeferredEvent(database: Database, { actorId, contactPhone }: SosEventRow): Promise<SosEventRow> {
+  return database
+    .selectFrom('sosEvents')
+    .selectAll()
+    .where((builder) => builder.and({ actorId, contactPhone, isContactSmsDeferred: true }))
+    .orderBy('triggeredAt', 'desc')
+    .orderBy('sequenceNumber', 'desc')
+    .executeTakeFirstOrThrow();
+}
+
+/** Sends the contact of `eventId` their latest deferred press, since presses can reach the server in any order. */
 export function sendDeferredSos(
   context: AppContext,
   { actorId, eventId }: { actorId: string; eventId: string },
 ): Promise<void> {
   return runInTransaction(context, async (transaction) => {
-    await lockSosActor(transaction.database, actorId);
-    const event = await findSosEvent(transaction.database, actorId, eventId);
-    if (event?.isContactSmsDeferred) await enqueueSosSms(transaction, event, context.config.publicUrl);
+    const { database } = transaction;
+    await lockSosActor(database, actorId);
+    const event = await findSosEvent(database, actorId, eventId);
+    if (!event?.isContactSmsDeferred) return;
+
+    await notifyContact(transaction, await getLatestDeferredEvent(database, event), context.config.publicUrl);
   });
 }

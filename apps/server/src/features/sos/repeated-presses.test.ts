@@ -73,6 +73,50 @@ describe('a new press', () => {
     expect(event).toMatchObject({ isMarkedSafe: false, contactSms: { status: 'deferred' } });
   });
 
+  test('within the minute has the status of the SMS that a later press causes', async ({ app, rider }) => {
+    await markSafe(app, rider, await pressAndWait(app, rider, 10));
+    const { id } = await pressAndWait(app, rider, 10);
+    await reportTestSos(app, rider);
+
+    await advanceClock(app, 40 * SECOND_MS);
+
+    expect((await fetchSosEvents(rider))[1]).toMatchObject({ id, contactSms: { status: 'sent' } });
+  });
+
+  test('within the minute is sent although an earlier press arrives after it and ends', async ({ app, rider }) => {
+    await markSafe(app, rider, await pressAndWait(app, rider, 30));
+    await reportTestSos(app, rider);
+    await markSafe(app, rider, await reportTestSos(app, rider, { triggeredAt: '2027-01-11T09:41:20.000Z' }));
+
+    await advanceClock(app, 30 * SECOND_MS);
+
+    expect(await listSmsLinks(app, TRUSTED_CONTACT.phone)).toHaveLength(2);
+  });
+
+  test('does not show the SMS that staff received for an earlier press as its own', async ({ app, rider }) => {
+    await pressAndWait(app, rider, 30);
+
+    const event = await reportTestSos(app, rider);
+
+    expect(event.staff.status).toBe('queued');
+  });
+
+  test.for([OPERATOR_PHONE, TRUSTED_CONTACT.phone])(
+    'cancels an "I’m safe" to %s that an outage has delayed',
+    async (phone, { app, rider }) => {
+      const event = await pressAndWait(app, rider, 10);
+      const endOutage = startSmsOutage(app);
+      await markSafe(app, rider, event);
+      await runDueJobs(app);
+
+      await reportTestSos(app, rider);
+      endOutage();
+      await advanceClock(app, 50 * SECOND_MS);
+
+      expect((await listSmsTexts(app, phone)).join()).not.toContain('safe');
+    },
+  );
+
   test('is sent at once if the last SMS failed', async ({ app, rider }) => {
     const endOutage = startSmsOutage(app);
     await pressAndWait(app, rider, 5);
@@ -127,6 +171,7 @@ describe('a burst of events whose triggeredAt values are minutes apart', () => {
       const event = await reportTestSos(app, rider, { triggeredAt, wasComposerOpened: true });
       await runDueJobs(app);
       if (isEachEnded) await markSafe(app, rider, event);
+      await runDueJobs(app);
     }
   }
 

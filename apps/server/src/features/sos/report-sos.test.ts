@@ -12,6 +12,7 @@ import {
 } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/sos-test';
 import { createTestRider } from '@campus-ride/test-support/users';
+import { sql } from 'kysely';
 import { describe, expect, onTestFinished } from 'vitest';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { enqueueContactSms } from './enqueue-contact-sms.ts';
@@ -74,7 +75,19 @@ describe('raising an SOS', () => {
     expect((await listSmsTexts(app, OPERATOR_PHONE))[1]).toMatch(/Near Unity Hall.+AS 4821-24.+7\.41395,-0\.36661/s);
   });
 
-  test('alerts staff when the rider has no contact', async ({ app }) => {
+  test('is accepted on a ride with 14,000 stored positions', async ({ app }) => {
+    const { rider, booking } = await createRideOnTrip(app);
+    await sql`
+      insert into ride_positions (ride_id, recorded_at, lat, lng)
+      select ${booking.rideId}, to_timestamp(seconds), 7.41, -0.36 from generate_series(1, 14000) as seconds
+    `.execute(app.context.database);
+
+    const event = await reportTestSos(app, rider, { bookingId: booking.id });
+
+    expect(event.bookingId).toBe(booking.id);
+  });
+
+  test('reaches staff when the rider has no contact', async ({ app }) => {
     await reportTestSos(app, await createTestRider(app));
 
     expect(await listSmsLinks(app, OPERATOR_PHONE)).toHaveLength(1);

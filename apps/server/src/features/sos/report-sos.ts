@@ -1,6 +1,5 @@
 import type { Profile } from '@campus-ride/domain/profile/schemas';
 import { SOS_LINK_LIFETIME_MS, type SosEvent, type SosPosition, type SosReport } from '@campus-ride/domain/sos/schemas';
-import { selectNewerPosition } from '@campus-ride/domain/sos/sos-rules';
 import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
@@ -10,7 +9,7 @@ import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { getProfile } from '../auth/queries.ts';
 import { addIncidentPositions } from '../incident-records/incident-positions.ts';
 import { createSosEvent } from './create-sos-event.ts';
-import { findLastKnownPosition } from './last-known-position.ts';
+import { findLastKnownPosition, selectActorPosition } from './last-known-position.ts';
 import { lockSosActor } from './lock-sos-actor.ts';
 import { markSafe } from './mark-safe.ts';
 import { notifyContact } from './notify-contact.ts';
@@ -49,13 +48,13 @@ async function updatePositions(
   const openEvents = await listOpenSosEvents(database, reportedEvent.actorId, now);
   const position = await findLastKnownPosition(database, {
     ...reportedEvent,
-    position: selectNewerPosition(reportedEvent.position, devicePosition),
+    position: selectActorPosition(reportedEvent.position, devicePosition),
   });
   if (!position) return;
 
   const events = [
     reportedEvent,
-    ...openEvents.filter((event) => selectNewerPosition(event.position, position) === position),
+    ...openEvents.filter((event) => selectActorPosition(event.position, position) === position),
   ];
   const eventIds = events.map(({ id }) => id);
   await database

@@ -39,7 +39,7 @@ export function registerSosRoutes(app: App, context: AppContext): void {
     schema: { params: linkParamsSchema },
     errorHandler: createPageErrorHandler('tracking-sos-error', { emergencyNumber: EMERGENCY_NUMBER }),
     handler: async ({ params }, reply) => {
-      const page = await findSosPage(context, params.token);
+      const page = await findSosPage(selectSosPool(context), params.token);
       return page ? sendPage(reply, 'tracking-sos', page) : sendPage(reply.status(404), 'tracking-expired', {});
     },
   });

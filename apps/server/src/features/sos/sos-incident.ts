@@ -11,7 +11,7 @@ import { openIncident } from '../incident-records/open-incident.ts';
 import { lockIncident } from '../incident-records/queries.ts';
 import { addBookingRiders, attachIncidentBooking } from '../incident-records/record-incident-ride.ts';
 import { isEscalationPending, startEscalation } from '../incident-records/start-escalation.ts';
-import { enqueueStaffSms, listIncidentRecipients } from '../incidents/incident-recipients.ts';
+import { cancelStaffSms, enqueueStaffSms, listIncidentRecipients } from '../incidents/incident-recipients.ts';
 import type { RideDetails } from './get-ride-details.ts';
 
 /** Presses closer together than this belong to one incident, until staff resolve it. */
@@ -49,6 +49,8 @@ async function reopenIncident(
   { ride }: SosPress,
 ): Promise<string> {
   const { database } = transaction;
+  // A queued SMS may say "now marked safe", and an escalation skips a recipient who has a queued SMS.
+  if (incident.markedSafeAt) await cancelStaffSms(transaction, incident.id);
   await database.updateTable('incidents').set({ markedSafeAt: null }).where('id', '=', incident.id).execute();
   if (ride.bookingId !== null) await attachIncidentBooking(database, incident.id, ride.bookingId);
   await addIncidentEvent(transaction, incident.id, { type: 'updated', message: 'SOS pressed again' });

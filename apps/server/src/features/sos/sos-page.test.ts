@@ -1,5 +1,5 @@
 import { deleteAccountEndpoint, updateProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import {
   createTestBooking,
@@ -48,6 +48,52 @@ test('follows the car during the trip', async ({ app }) => {
   await driveToStop(app, driver, 'Engineering');
 
   expect(await fetchPageHtml(link)).toContain('Near Engineering');
+});
+
+test('follows the device of a rider who has left the car during the trip', async ({ app }) => {
+  const { rider, driver, event, link } = await raiseSosOnTrip(app);
+  const position = { ...(await getTestStop(app, 'Observatory')), reportedAt: '2027-01-11T09:41:00.000Z' };
+  await reportTestSos(app, rider, { id: event.id, position });
+
+  await advanceClock(app, 8 * SECOND_MS);
+  await reportTestPosition(app, driver, await getTestStop(app, 'Engineering'));
+
+  expect(await fetchPageHtml(link)).toContain('Near Observatory');
+});
+
+test('follows the car once the device of the rider has stopped reporting', async ({ app }) => {
+  const { rider, driver, event, link } = await raiseSosOnTrip(app);
+  const position = { ...(await getTestStop(app, 'Observatory')), reportedAt: '2027-01-11T09:41:00.000Z' };
+  await reportTestSos(app, rider, { id: event.id, position });
+
+  await driveToStop(app, driver, 'Engineering');
+
+  expect(await fetchPageHtml(link)).toContain('Near Engineering');
+});
+
+test('does not give the position of a guest’s car as the booker’s', async ({ app }) => {
+  const { rider, booking } = await createRideOnTrip(app, { guest: { name: 'Kofi Asante', phone: '+233201234567' } });
+
+  await reportTestSos(app, rider, { bookingId: booking.id });
+
+  expect(await fetchPageHtml(await getSmsLink(app, TRUSTED_CONTACT.phone))).toContain('No location yet');
+});
+
+test('opens for a press that reached the server two days late', async ({ app }) => {
+  const rider = await createTestRider(app, { trustedContact: TRUSTED_CONTACT });
+
+  await reportTestSos(app, rider, { triggeredAt: '2027-01-09T09:41:00.000Z' });
+
+  expect((await fetch(await getSmsLink(app, TRUSTED_CONTACT.phone))).status).toBe(200);
+});
+
+test('does not follow the car for a press that reached the server two days late', async ({ app }) => {
+  const { driver } = await createRideOnTrip(app);
+  await reportTestSos(app, driver, { actorType: 'driver', triggeredAt: '2027-01-09T09:41:00.000Z' });
+
+  await driveToStop(app, driver, 'Engineering');
+
+  expect(await fetchPageHtml(await getSmsLink(app, TRUSTED_CONTACT.phone))).toContain('Near Great Hall');
 });
 
 test('still shows the plate an hour after the drop-off', async ({ app }) => {

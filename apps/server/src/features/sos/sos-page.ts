@@ -1,6 +1,7 @@
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { buildMapUrl, describePosition } from '@campus-ride/domain/sos/describe-position';
 import { EMERGENCY_NUMBER, SOS_LINK_LIFETIME_MS } from '@campus-ride/domain/sos/schemas';
+import { isSosOpen } from '@campus-ride/domain/sos/sos-rules';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { getInitials } from '@campus-ride/domain/text/get-initials';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
@@ -29,8 +30,12 @@ async function getSosPage({ database, clock }: CoreContext, event: SosEventRow):
   const now = clock.now();
   const actor = await getUser(database, event.actorId);
   const campus = await getCampus(database, event.campusId);
-  const position = await findLastKnownPosition(database, event);
-  const booking = event.markedSafeAt ? null : await findRiderBooking(database, event);
+  const isOpen = isSosOpen(
+    { triggeredAt: event.triggeredAt.toISOString(), isMarkedSafe: event.markedSafeAt !== null },
+    now,
+  );
+  const position = isOpen ? await findLastKnownPosition(database, event) : event.position;
+  const booking = isOpen ? await findRiderBooking(database, event) : null;
   const car = await findEventCar(database, event);
 
   return {
@@ -51,13 +56,13 @@ async function getSosPage({ database, clock }: CoreContext, event: SosEventRow):
   };
 }
 
-/** Returns null if the link is unknown or expired. */
+/** Returns null if the link is unknown or expired. Its lifetime starts at `receivedAt`, since its SMS is sent then. */
 export async function findSosPage(context: CoreContext, token: string): Promise<SosPage | null> {
   const event = await context.database
     .selectFrom('sosEvents')
     .selectAll()
     .where('linkToken', '=', token)
-    .where('triggeredAt', '>', addMilliseconds(context.clock.now(), -SOS_LINK_LIFETIME_MS))
+    .where('receivedAt', '>', addMilliseconds(context.clock.now(), -SOS_LINK_LIFETIME_MS))
     .executeTakeFirst();
   return event ? getSosPage(context, event) : null;
 }

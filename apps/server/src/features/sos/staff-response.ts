@@ -5,15 +5,20 @@ import { listTimelineEntries } from '../incident-records/incident-timeline.ts';
 import { getIncident } from '../incident-records/queries.ts';
 import { hasSmsFailed } from '../sms/queries.ts';
 
-async function getEscalationStatus(database: Database, { id, isUrgent }: IncidentRow): Promise<SosStaffStatus> {
+/** An SMS that left the queue before `escalationStartAt` is about an earlier press, and does not count. */
+async function getEscalationStatus(
+  database: Database,
+  { id, escalationStartAt }: IncidentRow,
+): Promise<SosStaffStatus> {
   // An SOS from before incidents existed has no escalation. Its one SMS went to the operator.
-  if (!isUrgent) return 'sent';
+  if (escalationStartAt === null) return 'sent';
 
   const messages = await database
     .selectFrom('incidentRecipients')
     .innerJoin('smsMessages', 'smsMessages.id', 'incidentRecipients.lastSmsId')
     .selectAll('smsMessages')
     .where('incidentId', '=', id)
+    .where((builder) => builder('status', '=', 'queued').or('updatedAt', '>=', escalationStartAt))
     .execute();
   if (messages.some(({ status }) => status === 'sent' || status === 'delivered')) return 'sent';
   return messages.some(hasSmsFailed) ? 'retrying' : 'queued';

@@ -18,3 +18,20 @@ export async function cancelContactRetries(
     .execute();
   for (const { id } of messages) await cancelQueuedSms(transaction, id);
 }
+
+/** Call at a new press, so that `phone` cannot receive an earlier "I'm safe" after it. */
+export async function cancelQueuedSafeSms(
+  transaction: TransactionContext,
+  actorId: string,
+  phone: string,
+): Promise<void> {
+  const messages = await transaction.database
+    .selectFrom('sosEvents')
+    .innerJoin('smsMessages', 'smsMessages.id', 'sosEvents.safeSmsId')
+    .select('smsMessages.id')
+    .where('actorId', '=', actorId)
+    .where('recipient', '=', phone)
+    .where('status', '=', 'queued')
+    .execute();
+  for (const { id } of messages) await cancelQueuedSms(transaction, id);
+}
