@@ -1,6 +1,7 @@
 import { APP_VERSION } from '@campus-ride/domain/api/app-version';
 import type { ExpoConfig } from 'expo/config';
 import { withBackgroundExecution } from './with-background-execution.ts';
+import { withHttpTimeouts } from './with-http-timeouts.ts';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
@@ -16,6 +17,8 @@ interface AppDefinition {
   webBaseUrl?: string;
   microphonePermissionText: string;
   locationPermissionText: string;
+  /** Paths of the sounds that the app's notification channels name. Android allows no hyphen in a file name. */
+  notificationSounds?: string[];
   extraPlugins: Plugins;
 }
 
@@ -27,7 +30,6 @@ const PRIMARY_COLOR = '#0B6B43';
 const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.CAMERA',
   'android.permission.READ_EXTERNAL_STORAGE',
-  // With it, expo-task-manager writes each location job to disk and replays the old readings after a restart.
   'android.permission.RECEIVE_BOOT_COMPLETED',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.USE_BIOMETRIC',
@@ -62,7 +64,7 @@ function listPlugins(app: AppDefinition, environment: Environment): Plugins {
     color: PRIMARY_COLOR,
     defaultChannel: 'updates',
     // The plugin copies sounds into both native projects, where react-native-incall-manager finds this one by name.
-    sounds: ['../../packages/app-config/incallmanager_ringback.mp3'],
+    sounds: ['../../packages/app-config/incallmanager_ringback.mp3', ...(app.notificationSounds ?? [])],
   };
   // The plugin uploads source maps, and fails the build without SENTRY_ORG, SENTRY_PROJECT and this token.
   const sentryPlugins = environment.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : [];
@@ -101,7 +103,7 @@ export function buildAppConfig(app: AppDefinition, environment: Environment): Ex
   // The developer's shell sets the first variable, and EAS sets the second on its build machines.
   const projectId = environment.EAS_PROJECT_ID ?? environment.EAS_BUILD_PROJECT_ID;
 
-  return withBackgroundExecution({
+  const config: ExpoConfig = {
     name: app.name,
     slug: app.slug,
     scheme: app.scheme,
@@ -145,5 +147,6 @@ export function buildAppConfig(app: AppDefinition, environment: Environment): Ex
       // react-native-maps crashes on Android when it mounts without a key.
       hasGoogleMapsApiKey: Boolean(environment.GOOGLE_MAPS_API_KEY),
     },
-  });
+  };
+  return withHttpTimeouts(withBackgroundExecution(config));
 }
