@@ -14,6 +14,7 @@ export default buildAppConfig(
     webBaseUrl: '/driver',
     microphonePermissionText: MICROPHONE_PERMISSION_TEXT,
     locationPermissionText: LOCATION_PERMISSION_TEXT,
+    notificationSounds: ['./assets/offer_chime.mp3'],
     extraPlugins: [
       ['expo-audio', { microphonePermission: MICROPHONE_PERMISSION_TEXT, enableBackgroundPlayback: false }],
     ],

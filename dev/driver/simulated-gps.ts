@@ -17,6 +17,8 @@ import { SimulatedCar } from '../simulated-car';
 export const simulatedLocationService: LocationService = {
   getPermission: () => Promise.resolve<PermissionStatus>('granted'),
   requestPermission: () => Promise.resolve<PermissionStatus>('granted'),
+  isDeviceLocationOn: () => true,
+  requestDeviceLocation: () => Promise.resolve(),
   getLastKnownPosition: () => Promise.resolve(null),
   watchPosition: () => Promise.resolve<Unsubscribe>(() => undefined),
 };

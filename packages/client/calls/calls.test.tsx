@@ -2,7 +2,7 @@ import { getIncomingCallEndpoint } from '@campus-ride/domain/calls/endpoints';
 import { callSchema } from '@campus-ride/domain/calls/schemas';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { acceptTestOffer } from '@campus-ride/test-support/drivers';
-import { advanceAppTime, pressButton, pressControl } from '@campus-ride/test-support/native/interactions';
+import { advanceAppTime, pressButton, pressControl, setAppState } from '@campus-ride/test-support/native/interactions';
 import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
@@ -19,7 +19,13 @@ async function renderRide() {
   const ride = await createMatchedRide(app);
   const device = await renderRiderApp(app, { user: ride.rider, path: ride.path });
   await screen.findByRole('button', { name: 'Call driver' });
-  return { ...ride, app, callMedia: device.callMedia, driverSocket: await openUserSocket(app, ride.driver) };
+  return {
+    ...ride,
+    app,
+    notifications: device.notifications,
+    callMedia: device.callMedia,
+    driverSocket: await openUserSocket(app, ride.driver),
+  };
 }
 
 async function renderRingingCall() {
@@ -243,5 +249,38 @@ describe('without a voice relay', () => {
 
     await screen.findByRole('heading', { name: 'Unity Hall' });
     expect(screen.queryByRole('button', { name: /^Call/ })).toBeNull();
+  });
+});
+
+describe('the push of an incoming call', () => {
+  async function receivePush() {
+    const incomingCall = await renderIncomingCall();
+    await setAppState('background');
+    incomingCall.notifications.displayedTags.add('calls');
+    return incomingCall;
+  }
+
+  test('is dismissed when the caller hangs up', async () => {
+    const { driver, call, notifications } = await receivePush();
+
+    await endTestCall(driver, call, 'hungUp');
+
+    await waitFor(() => expect(notifications.displayedTags.size).toBe(0));
+  });
+
+  test('is dismissed when another device answers', async () => {
+    const { rider, call, notifications } = await receivePush();
+
+    await answerTestCall(rider, call);
+
+    await waitFor(() => expect(notifications.displayedTags.size).toBe(0));
+  });
+
+  test('is dismissed when the app comes to the foreground', async () => {
+    const { notifications } = await receivePush();
+
+    await setAppState('active');
+
+    expect(notifications.displayedTags.size).toBe(0);
   });
 });

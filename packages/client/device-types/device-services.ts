@@ -1,5 +1,6 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
-import type { Notification } from '@campus-ride/domain/notifications/schemas';
+import type { NotificationTag } from '@campus-ride/domain/notifications/channels';
+import type { Notification, NotificationText } from '@campus-ride/domain/notifications/schemas';
 import type { CallMediaService } from './call-media-types';
 
 export type AppName = 'rider' | 'driver';
@@ -35,6 +36,10 @@ export interface NetworkService {
 export interface LocationService {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
+  /** Whether location is turned on for the whole device. A browser cannot tell, and returns true. */
+  isDeviceLocationOn(): boolean;
+  /** Shows Android's dialog, or opens the system settings on iOS. */
+  requestDeviceLocation(): Promise<void>;
   /** Does not wait for a GPS fix. Null without permission or a cached position within `maxAgeMs`. */
   getLastKnownPosition(maxAgeMs?: number): Promise<Coordinates | null>;
   watchPosition(listener: (position: Coordinates) => void): Promise<Unsubscribe>;
@@ -61,6 +66,10 @@ export interface NotificationService {
   getPushToken(): Promise<string | null>;
   unregisterPush(): Promise<void>;
   showNotification(notification: Notification): Promise<void>;
+  /** Android only: plays the offer's chime and vibration. Resolves to false, and shows nothing, if it cannot. */
+  showOfferNotification(text: NotificationText): Promise<boolean>;
+  /** Also stops their sound and vibration. */
+  dismissTaggedNotifications(tag: NotificationTag): Promise<void>;
   /** Removes the displayed notifications, and discards any press that has not been handled. */
   dismissNotifications(): Promise<void>;
   /** Whether a push that arrives while the app is in the foreground is displayed. */

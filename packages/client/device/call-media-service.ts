@@ -11,11 +11,6 @@ const RING_SECONDS = RING_TIMEOUT_MS / SECOND_MS;
 // InCallManager plays a pattern once, so it spans the whole ring.
 const VIBRATION_PATTERN_MS = Array.from({ length: RING_SECONDS }, () => SECOND_MS);
 
-/** `InCallManager.stop` asynchronously clears the flag with which expo-keep-awake keeps the screen on. */
-function restoreKeepAwake(): void {
-  setTimeout(() => InCallManager.setKeepScreenOn(true), SECOND_MS);
-}
-
 function playTone(tone: CallTone): () => void {
   if (tone === 'ringback') {
     // Plays incallmanager_ringback.mp3. The library's default on iOS is a system ringtone.
@@ -34,8 +29,9 @@ export function createCallMediaService(appName: AppName): CallMediaService {
     // Stopping its tracks does not free a stream's native resources.
     if (microphoneStream instanceof NativeMediaStream) microphoneStream.release();
     InCallManager.stop();
+    // `stop` asynchronously clears the keep-screen-on flag, and sets it again on a phone without a proximity sensor.
     // A driver has calls only while on duty, when the screen must stay on.
-    if (appName === 'driver') restoreKeepAwake();
+    setTimeout(() => InCallManager.setKeepScreenOn(appName === 'driver' || isAudioOpen), SECOND_MS);
   }
 
   async function openAudio(): Promise<CallAudio | null> {

@@ -1,5 +1,7 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import * as Location from 'expo-location';
+import { Location as NextLocation } from 'expo-location/next';
+import { Linking, Platform } from 'react-native';
 import type { LocationService, PermissionStatus } from '../device-types/device-services';
 import { convertToCoordinates } from './convert-to-coordinates';
 
@@ -20,6 +22,11 @@ export function createLocationService(): LocationService {
       const { granted, status } = await Location.requestForegroundPermissionsAsync();
       wasPromptRefused = !granted;
       return status;
+    },
+    isDeviceLocationOn: () => NextLocation.hasLocationServicesEnabled(),
+    async requestDeviceLocation(): Promise<void> {
+      if (Platform.OS === 'android') await NextLocation.enableLocationServices();
+      else await Linking.openSettings();
     },
     async getLastKnownPosition(maxAgeMs): Promise<Coordinates | null> {
       const { granted } = await Location.getForegroundPermissionsAsync();

@@ -27,6 +27,8 @@ export function createLocationService(): LocationService {
       promptResult = 'code' in result && result.code === result.PERMISSION_DENIED ? 'denied' : 'granted';
       return promptResult;
     },
+    isDeviceLocationOn: () => true,
+    requestDeviceLocation: () => Promise.resolve(),
     async getLastKnownPosition(maxAgeMs): Promise<Coordinates | null> {
       if ((await getPermission()) !== 'granted') return null;
       const result = await readCachedPosition(maxAgeMs);

@@ -1,42 +1,13 @@
-import type { NotificationChannel } from '@campus-ride/domain/notifications/schemas';
-import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import { ANDROID_CHANNEL_IDS, type NotificationTag } from '@campus-ride/domain/notifications/channels';
+import type { NotificationTarget, NotificationText } from '@campus-ride/domain/notifications/schemas';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 import type { AppName, NotificationService, PermissionStatus } from '../device-types/device-services';
-
-const { HIGH, MAX } = Notifications.AndroidImportance;
-
-// A push is all that rings while the app is closed, so it vibrates for ten seconds.
-const CALL_VIBRATION_PATTERN_MS = [0, ...Array.from({ length: 10 }, () => SECOND_MS)];
-
-// Android keeps the importance, sound and vibration that a channel had when it was first created.
-const ANDROID_CHANNELS: {
-  id: NotificationChannel;
-  apps: AppName[];
-  options: Notifications.NotificationChannelInput;
-}[] = [
-  {
-    id: 'updates',
-    apps: ['rider', 'driver'],
-    options: { name: 'Ride updates', importance: HIGH, enableVibrate: true },
-  },
-  {
-    id: 'calls',
-    apps: ['rider', 'driver'],
-    options: { name: 'Calls', importance: MAX, vibrationPattern: CALL_VIBRATION_PATTERN_MS },
-  },
-  { id: 'offers', apps: ['driver'], options: { name: 'Ride offers', importance: MAX, enableVibrate: true } },
-];
+import { createAndroidChannels, findAudibleOfferChannelId } from './android-channels';
 
 const easConfigSchema = z.object({ eas: z.object({ projectId: z.string() }) });
-
-async function createAndroidChannels(appName: AppName): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  const channels = ANDROID_CHANNELS.filter(({ apps }) => apps.includes(appName));
-  await Promise.all(channels.map(({ id, options }) => Notifications.setNotificationChannelAsync(id, options)));
-}
 
 // Android 13 reports `denied` before it has ever asked.
 function convertToPermissionStatus({
@@ -62,12 +33,36 @@ function setForegroundPushVisible(isPushVisible: boolean): void {
   });
 }
 
+async function showOfferNotification(text: NotificationText): Promise<boolean> {
+  const channelId = Platform.OS === 'android' ? await findAudibleOfferChannelId() : null;
+  if (channelId === null) return false;
+
+  await Notifications.scheduleNotificationAsync({
+    // The identifier becomes the tag, so this notification and the offer's push replace each other.
+    identifier: 'offers' satisfies NotificationTag,
+    content: { ...text, data: { type: 'drive' } satisfies NotificationTarget, sound: true },
+    trigger: { channelId },
+  });
+  return true;
+}
+
+async function dismissTaggedNotifications(tag: NotificationTag): Promise<void> {
+  if (Platform.OS === 'android') return Notifications.dismissNotificationAsync(tag);
+
+  for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+    const isTagged = 'threadIdentifier' in request.content && request.content.threadIdentifier === tag;
+    if (isTagged) await Notifications.dismissNotificationAsync(request.identifier);
+  }
+}
+
 export function createNotificationService(appName: AppName): NotificationService {
   return {
     setForegroundPushVisible,
+    showOfferNotification,
+    dismissTaggedNotifications,
     async getPermission(): Promise<PermissionStatus> {
       // Android shows no permission prompt, and no notification, until a channel exists.
-      await createAndroidChannels(appName);
+      if (Platform.OS === 'android') await createAndroidChannels(appName);
       return convertToPermissionStatus(await Notifications.getPermissionsAsync());
     },
     requestPermission: async () => convertToPermissionStatus(await Notifications.requestPermissionsAsync()),
@@ -77,7 +72,7 @@ export function createNotificationService(appName: AppName): NotificationService
     },
     unregisterPush: () => Notifications.unregisterForNotificationsAsync(),
     async showNotification({ id, title, body, target }): Promise<void> {
-      const trigger = Platform.OS === 'android' ? { channelId: 'updates' satisfies NotificationChannel } : null;
+      const trigger = Platform.OS === 'android' ? { channelId: ANDROID_CHANNEL_IDS.updates } : null;
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: { title, body, data: target, sound: true },

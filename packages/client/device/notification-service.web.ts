@@ -30,6 +30,8 @@ export function createNotificationService(): NotificationService {
       });
       return Promise.resolve();
     },
+    showOfferNotification: () => Promise.resolve(false),
+    dismissTaggedNotifications: () => Promise.resolve(),
     dismissNotifications(): Promise<void> {
       for (const notification of shownNotifications.splice(0)) notification.close();
       return Promise.resolve();

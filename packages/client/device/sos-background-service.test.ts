@@ -1,3 +1,4 @@
+import { resetLocationModule } from '@campus-ride/test-support/native/location-module';
 import { defineLocationTask, Location, LocationUpdatesHandle } from 'expo-location/next';
 import { Platform } from 'react-native';
 import BackgroundActions from 'react-native-background-actions';
@@ -6,10 +7,9 @@ import { createSosBackgroundService } from './sos-background-service';
 const POSITION = { coordinates: { latitude: 7.4228, longitude: -0.3638 }, horizontalAccuracy: 10 };
 
 async function startService(platform: 'android' | 'ios', { isLocationGranted = true } = {}) {
-  jest.clearAllMocks();
+  await resetLocationModule();
   jest.replaceProperty(Platform, 'OS', platform);
   jest.mocked(Location.getForegroundPermissions).mockResolvedValue({ granted: isLocationGranted });
-  jest.mocked(Location.hasLocationServicesEnabled).mockReturnValue(true);
   const listener = jest.fn();
   const service = createSosBackgroundService();
   await service.start(listener);
@@ -44,6 +44,15 @@ describe('on Android', () => {
     jest.mocked(Location.watchPosition).mock.lastCall[0].onPosition(POSITION);
 
     expect(listener).toHaveBeenCalledWith({ lat: 7.4228, lng: -0.3638 });
+  });
+
+  test('starts no watch if it is stopped while starting', async () => {
+    const { service, listener } = await startService('android');
+    jest.mocked(Location.watchPosition).mockClear();
+
+    await Promise.all([service.start(listener), service.stop()]);
+
+    expect(Location.watchPosition).not.toHaveBeenCalled();
   });
 
   test('stops both foreground services', async () => {

@@ -1,17 +1,14 @@
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { lightColors } from '@campus-ride/ui/theme/colors';
-import {
-  defineLocationTask,
-  Location,
-  LocationUpdatesHandle,
-  type Position,
-  type PositionWatchHandle,
-} from 'expo-location/next';
+import { defineLocationTask, Location, LocationUpdatesHandle, type Position } from 'expo-location/next';
 import { Platform } from 'react-native';
 import BackgroundActions from 'react-native-background-actions';
 import type { PositionListener, SosBackgroundService } from '../device-types/device-services';
+import { startPositionWatch, stopPositionWatch } from './android-position-watch';
 import { convertToCoordinates } from './convert-to-coordinates';
 
 const TASK_NAME = 'report-sos';
+const POSITION_INTERVAL_MS = 5 * SECOND_MS;
 
 function forwardPosition({ coordinates, horizontalAccuracy }: Position, listener: PositionListener | null): void {
   const position = convertToCoordinates({ coords: { ...coordinates, accuracy: horizontalAccuracy } });
@@ -37,27 +34,23 @@ function startHeadlessTask(): Promise<void> {
 }
 
 function createAndroidService(): SosBackgroundService {
-  let positionWatch: PositionWatchHandle | null = null;
+  let isStarted = false;
 
   return {
     async start(listener): Promise<void> {
+      isStarted = true;
       if (!BackgroundActions.isRunning()) await startHeadlessTask();
-      if (!(await canReadPosition())) return;
+      // `stop` can be called during either `await`.
+      if (!(await canReadPosition()) || !isStarted) return;
 
-      positionWatch?.dispose();
-      positionWatch = Location.watchPosition({ onPosition: (position) => forwardPosition(position, listener) });
-      // expo-location pauses a watch in the background, unless its own foreground service is running.
-      await Location.ensureBackgroundSessionStarted({
-        notificationTitle: 'Sharing your location',
-        notificationBody: 'Your trusted contact and campus staff can see where you are.',
-        stopOnTaskRemoved: false,
+      await startPositionWatch('sos', {
+        intervalMs: POSITION_INTERVAL_MS,
+        onPosition: (position) => forwardPosition(position, listener),
       });
     },
     async stop(): Promise<void> {
-      positionWatch?.dispose();
-      positionWatch = null;
-      await BackgroundActions.stop();
-      await Location.stopBackgroundSession();
+      isStarted = false;
+      await Promise.all([stopPositionWatch('sos'), BackgroundActions.stop()]);
     },
   };
 }

@@ -2,17 +2,19 @@ import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useDeviceServices } from './use-device-services';
+import { useIsDeviceLocationOn } from './use-is-device-location-on';
 import { usePermission } from './use-permission';
 
 /** Follows the device while the calling screen is focused. Null without permission or a fix. Never prompts. */
 export function useDevicePosition(): Coordinates | null {
   const { location, errorReporter } = useDeviceServices();
   const isGranted = usePermission('location').status === 'granted';
+  const canLocate = useIsDeviceLocationOn() && isGranted;
   const [position, setPosition] = useState<Coordinates | null>(null);
 
   useFocusEffect(
     useCallback(() => {
-      if (!isGranted) return undefined;
+      if (!canLocate) return undefined;
 
       location
         .getLastKnownPosition()
@@ -20,8 +22,8 @@ export function useDevicePosition(): Coordinates | null {
         .catch(errorReporter.reportError);
       const subscription = location.watchPosition(setPosition).catch(errorReporter.reportError);
       return (): void => void subscription.then((unsubscribe) => unsubscribe?.());
-    }, [location, errorReporter, isGranted]),
+    }, [location, errorReporter, canLocate]),
   );
 
-  return isGranted ? position : null;
+  return canLocate ? position : null;
 }

@@ -2,6 +2,7 @@ import { CampusMap } from '@campus-ride/ui/map/campus-map';
 import type { MapContentProps } from '@campus-ride/ui/map/campus-map-props';
 import { isMapConfigured } from '@campus-ride/ui/map/is-map-configured';
 import { MapFallback } from '@campus-ride/ui/map/map-fallback';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useCampusMapQuery } from '../campuses/queries';
 import { useCampus } from '../campuses/use-campus';
@@ -17,6 +18,7 @@ interface ConnectedMapProps extends MapContentProps {
 /** The map of the user's campus, or its text fallback when the map is unconfigured, turned off or has failed. */
 export function ConnectedMap({ onVisibilityChange, ...props }: ConnectedMapProps): ReactElement {
   const campus = useCampus();
+  const isFocused = useIsFocused();
   const mapQuery = useCampusMapQuery(campus);
   const { errorReporter } = useDeviceServices();
   const [isSavingData, setIsSavingData] = useStoredValue(SAVE_DATA_SETTING);
@@ -49,5 +51,5 @@ export function ConnectedMap({ onVisibilityChange, ...props }: ConnectedMapProps
   if (hasRenderError || hasDownloadError) {
     return <MapFallback {...props} reason="The map didn’t load" action={{ label: 'Reload map', onPress: retryMap }} />;
   }
-  return <CampusMap {...props} campus={campus} mapData={mapQuery.data} onError={handleError} />;
+  return <CampusMap {...props} campus={campus} mapData={mapQuery.data} isCovered={!isFocused} onError={handleError} />;
 }

@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createApiClient, type ApiClient } from '../api/api-client';
 import { createServerClock, type ServerClock } from '../api/server-clock';
 import { createSession, type Session } from '../api/session';
+import { startCallNotificationDismissal } from '../calls/call-notification-dismissal';
 import { createConnectionMonitor, type ConnectionMonitor } from '../connection/connection-monitor';
 import type { DeviceServices } from '../device-types/device-services';
 import { RequestTracker } from '../idempotency/request-tracker';
@@ -11,6 +12,7 @@ import { UNRESOLVED_REQUESTS } from '../idempotency/unresolved-requests';
 import { createQueryClient } from '../query/create-query-client';
 import { persistQueries } from '../query/persist-queries';
 import { refreshQueries } from '../query/refresh-queries';
+import { createUserSocket, type UserSocket } from '../realtime/create-user-socket';
 import { UNREVOKED_SESSION_IDS } from '../session/unrevoked-sessions';
 import { LocalStore } from '../storage/local-store';
 import { watchAppFocus } from './app-focus';
@@ -31,6 +33,7 @@ export interface AppRuntime {
   isUpdateRequired: StoreApi<boolean>;
   api: ApiClient;
   requestTracker: RequestTracker;
+  userSocket: UserSocket;
   /** Sign-out erases stored updates, so it flushes each of these first. */
   outboxes: Set<FlushOutbox>;
 }
@@ -68,6 +71,8 @@ export function createAppRuntime({ apiUrl, services }: Pick<AppRuntime, 'apiUrl'
     connection,
   });
   const requestTracker = new RequestTracker({ api, connection, localStore, serverClock });
+  const userSocket = createUserSocket({ apiUrl, services, session, connection }, queryClient);
+  startCallNotificationDismissal(services, userSocket);
   return {
     apiUrl,
     services,
@@ -79,6 +84,7 @@ export function createAppRuntime({ apiUrl, services }: Pick<AppRuntime, 'apiUrl'
     connection,
     api,
     requestTracker,
+    userSocket,
     outboxes: new Set(),
   };
 }

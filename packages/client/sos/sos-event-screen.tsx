@@ -6,6 +6,8 @@ import { Banner } from '@campus-ride/ui/components/states/banner';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactElement } from 'react';
+import { DeviceLocationBanner } from '../device/device-location-banner';
+import { useIsDeviceLocationOn } from '../device/use-is-device-location-on';
 import { CallEmergencyButton } from './call-emergency-button';
 import { describeSos, getContactName, needsComposer } from './describe-sos';
 import { MarkSafeButton } from './mark-safe-button';
@@ -17,6 +19,7 @@ import { SosRideCard } from './sos-ride-card';
 import type { SosView } from './sos-view';
 
 export function SosEventScreen({ view, now }: { view: SosView; now: Date }): ReactElement {
+  const isDeviceLocationOn = useIsDeviceLocationOn();
   const { event, staff } = view;
   const { triggeredAt } = event.report;
   const isOpen = isSosOpen(event.report, now);
@@ -36,6 +39,7 @@ export function SosEventScreen({ view, now }: { view: SosView; now: Date }): Rea
       {staff.message && (
         <Banner tone="primary" icon={MessageSquare} title="From campus staff" message={staff.message} />
       )}
+      {isOpen && !isDeviceLocationOn && <DeviceLocationBanner tone="warning" message="It helps people find you." />}
       <SosLocationCard event={event} isOpen={isOpen} />
       <SosRecipients view={view} />
       <SosRideCard event={event} />

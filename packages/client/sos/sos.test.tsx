@@ -48,6 +48,16 @@ async function submitContact(phone: string) {
   await pressButton('Save contact');
 }
 
+test('an open SOS offers to turn on the device’s location', async () => {
+  const { device } = await renderTrip();
+  device.location.isOn = false;
+  await raiseSos();
+
+  await pressButton(/^Turn on your phone’s location/);
+
+  expect(device.location.isOn).toBe(true);
+});
+
 describe('SOS button', () => {
   async function tapSosButton() {
     const button = await screen.findByRole('button', { name: 'SOS' });

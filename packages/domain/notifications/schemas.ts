@@ -79,6 +79,7 @@ export const notificationSchema = z.object({
   createdAt: timestampSchema,
 });
 export type Notification = z.infer<typeof notificationSchema>;
+export type NotificationText = Pick<Notification, 'title' | 'body'>;
 
 /** The apps create these Android channels, and each push names one. */
 export const notificationChannelSchema = z.enum(['updates', 'offers', 'calls']);

@@ -1,11 +1,18 @@
-import { createContext, use, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { createContext, use, useState, type ReactNode } from 'react';
+import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { CanShowKeyboardContext } from '../components/inputs/base-text-input';
 import { noOutline } from '../theme/tokens';
 import { useLayout } from '../theme/use-layout';
 import { useTheme } from '../theme/use-theme';
 import { KeyboardAvoidingView } from './keyboard-views';
 
+// Android shows a modal's window as not focusable, and React Native has no event for when it gains focus.
+const WINDOW_FOCUS_DELAY_MS = 200;
+
 const IsHostedContext = createContext(false);
+
+/** Content that must stay usable, and so is drawn over any modal that opens inside the provider. */
+export const ModalOverlayContext = createContext<ReactNode>(null);
 
 interface ModalHostProps {
   accessibilityLabel: string;
@@ -20,6 +27,8 @@ interface ModalHostProps {
 export function ModalHost({ accessibilityLabel, onClose, children }: ModalHostProps): ReactNode {
   const { colors } = useTheme();
   const { isWide } = useLayout();
+  const overlay = use(ModalOverlayContext);
+  const [canShowKeyboard, setCanShowKeyboard] = useState(Platform.OS !== 'android');
 
   if (use(IsHostedContext)) return children;
   return (
@@ -29,6 +38,7 @@ export function ModalHost({ accessibilityLabel, onClose, children }: ModalHostPr
       navigationBarTranslucent
       animationType="fade"
       aria-label={accessibilityLabel}
+      onShow={() => void setTimeout(() => setCanShowKeyboard(true), WINDOW_FOCUS_DELAY_MS)}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
@@ -37,7 +47,10 @@ export function ModalHost({ accessibilityLabel, onClose, children }: ModalHostPr
         style={[styles.container, isWide && styles.centeredContainer, { backgroundColor: colors.backdrop }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <IsHostedContext value>{children}</IsHostedContext>
+        <IsHostedContext value>
+          <CanShowKeyboardContext value={canShowKeyboard}>{children}</CanShowKeyboardContext>
+        </IsHostedContext>
+        {overlay}
       </KeyboardAvoidingView>
     </Modal>
   );

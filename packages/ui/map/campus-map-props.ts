@@ -60,6 +60,8 @@ export interface MapContentProps {
 }
 
 export interface CampusMapProps extends MapContentProps {
+  /** Whether another screen or tab is in front of the map's. */
+  isCovered: boolean;
   campus: Pick<Campus, 'boundary' | 'stops'>;
   /** Undefined while loading. */
   mapData: CampusMapData | undefined;

@@ -1,7 +1,10 @@
 import { encodePolyline } from '@campus-ride/domain/geometry/polyline';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { PixelRatio, Platform } from 'react-native';
 import { CampusMap } from './campus-map';
 import type { CampusMapProps } from './campus-map-props';
+import { SearchPulse } from './native/search-pulse';
+import { scaleDashPattern } from './native/shape-styles';
 
 const WEST = { lat: 7.42, lng: -0.36 };
 const MIDDLE = { lat: 7.42, lng: -0.355 };
@@ -15,6 +18,7 @@ const DEFAULT_PROPS: CampusMapProps = {
     stops: [{ ...EAST, id: 'stop', name: 'East Gate', category: 'service', roadName: null }],
   },
   mapData: undefined,
+  isCovered: false,
   padding: { top: 60, right: 0, bottom: 300, left: 0 },
   onError: (error) => {
     throw error;
@@ -80,4 +84,56 @@ test('replaces its lines when Android restores the map', async () => {
   await fireEvent(screen.getByTestId('map-view'), 'mapReady');
 
   expect(listDrawnLines().map((line) => line === firstLine)).toEqual([false]);
+});
+
+describe('on a covered screen', () => {
+  test('mounts only on iOS', async () => {
+    await render(<CampusMap {...DEFAULT_PROPS} isCovered />);
+
+    expect(screen.queryAllByTestId('map-view')).toHaveLength(Platform.select({ android: 0, ios: 1 }));
+  });
+
+  test('draws its markers once the screen is uncovered', async () => {
+    await render(<CampusMap {...DEFAULT_PROPS} isCovered />);
+
+    await screen.rerender(<CampusMap {...DEFAULT_PROPS} />);
+
+    expect(screen.getByText('East Gate', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('stays mounted if it was ready before', async () => {
+    await render(<CampusMap {...DEFAULT_PROPS} />);
+
+    await screen.rerender(<CampusMap {...DEFAULT_PROPS} isCovered />);
+
+    expect(screen.getByTestId('map-view')).toBeOnTheScreen();
+  });
+});
+
+describe('by platform', () => {
+  test('uses the muted map type only on Apple Maps', async () => {
+    await render(<CampusMap {...DEFAULT_PROPS} />);
+
+    const expected = Platform.select({ android: 'standard', ios: 'mutedStandard' });
+    expect(screen.getByTestId('map-view')).toHaveProp('mapType', expected);
+  });
+
+  test('draws a car as a child view only on Apple Maps', async () => {
+    await render(<CampusMap {...DEFAULT_PROPS} cars={[CAR]} />);
+
+    expect(screen.getByTestId('car-marker').children).toHaveLength(Platform.select({ android: 0, ios: 1 }));
+  });
+
+  test('draws the search pulse as map circles only on Google Maps', async () => {
+    await render(<SearchPulse position={MIDDLE} />);
+
+    const circles = screen.container.queryAll(({ props }) => 'radius' in props);
+    expect(circles.length > 0).toBe(Platform.select({ android: true, ios: false }));
+  });
+
+  test('measures a dash pattern in physical pixels only on Google Maps', () => {
+    jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
+
+    expect(scaleDashPattern([1, 4])).toEqual(Platform.select({ android: [3, 12], ios: [1, 4] }));
+  });
 });

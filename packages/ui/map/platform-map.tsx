@@ -36,7 +36,7 @@ function roundZoom(zoom: number): number {
 }
 
 /** Apple Maps on iOS and Google Maps on Android. */
-export function PlatformMap(props: PlatformMapProps): ReactElement {
+export function PlatformMap(props: PlatformMapProps): ReactElement | null {
   const { campus, mapData, padding, camera, isFollowing, visibleSize, waypoints = [], pin, onGesture, onError } = props;
   const { width, height } = visibleSize;
   const { colors, isDark } = useTheme();
@@ -86,6 +86,8 @@ export function PlatformMap(props: PlatformMapProps): ReactElement {
       .catch(onError);
   }
 
+  // An Android map that is detached before it is ready never draws its children, so it mounts again when uncovered.
+  if (Platform.OS === 'android' && props.isCovered && !isReady) return null;
   return (
     <RoadRevisionContext value={[mapData?.version, zoom, isDark].join()}>
       <MapView

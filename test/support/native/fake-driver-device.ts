@@ -9,8 +9,12 @@ import { createFakeDevice, type FakeDevice } from './fake-device';
 
 class FakeLocationTracker implements LocationTracker {
   isStarted = false;
-  isLocationOn = true;
+  readonly #location: FakeDevice['location'];
   #listener: ReadingListener | undefined;
+
+  constructor(location: FakeDevice['location']) {
+    this.#location = location;
+  }
 
   /** Resolves once the app has handled the reading, including any report to the server. */
   async emitReading({ lat, lng }: Coordinates, overrides: Partial<GpsReading> = {}) {
@@ -24,7 +28,7 @@ class FakeLocationTracker implements LocationTracker {
   }
 
   startUpdates() {
-    this.isStarted = this.isLocationOn;
+    this.isStarted = this.#location.isOn;
     return Promise.resolve(this.isStarted);
   }
 
@@ -47,5 +51,5 @@ class FakeOfferAlert implements OfferAlert {
 }
 
 export function createFakeDriverDevice(device: FakeDevice = createFakeDevice()) {
-  return { ...device, locationTracker: new FakeLocationTracker(), offerAlert: new FakeOfferAlert() };
+  return { ...device, locationTracker: new FakeLocationTracker(device.location), offerAlert: new FakeOfferAlert() };
 }

@@ -5,6 +5,8 @@ export class FakeLocation implements LocationService {
   permission: PermissionStatus = 'granted';
   /** The user's response to the permission prompt. */
   promptResult: PermissionStatus = 'granted';
+  /** The device's location switch. */
+  isOn = true;
   #position: Coordinates | null = null;
   readonly #listeners = new Set<(position: Coordinates) => void>();
 
@@ -20,6 +22,15 @@ export class FakeLocation implements LocationService {
   requestPermission() {
     if (this.permission === 'undetermined') this.permission = this.promptResult;
     return this.getPermission();
+  }
+
+  isDeviceLocationOn() {
+    return this.isOn;
+  }
+
+  requestDeviceLocation() {
+    this.isOn = true;
+    return Promise.resolve();
   }
 
   getLastKnownPosition() {

@@ -8,6 +8,8 @@ export class FakeNotifications implements NotificationService {
   /** The target of a notification whose press launched the app. */
   launchTarget: NotificationTarget | null = null;
   readonly shownNotifications: Notification[] = [];
+  /** The tags of the pushes that the system is displaying. */
+  readonly displayedTags = new Set<string>();
   readonly #pressListeners = new Set<(target: unknown) => void>();
 
   pressNotification(target: NotificationTarget) {
@@ -34,6 +36,15 @@ export class FakeNotifications implements NotificationService {
 
   showNotification(notification: Notification) {
     this.shownNotifications.push(notification);
+    return Promise.resolve();
+  }
+
+  showOfferNotification() {
+    return Promise.resolve(false);
+  }
+
+  dismissTaggedNotifications(tag: string) {
+    this.displayedTags.delete(tag);
     return Promise.resolve();
   }
 

@@ -73,10 +73,14 @@ jest.mock('expo-location/next', () => ({
   Location: {
     getForegroundPermissions: jest.fn(),
     hasLocationServicesEnabled: jest.fn(),
+    enableLocationServices: jest.fn(),
     watchPosition: jest.fn(),
+    getBackgroundSessionStatus: jest.fn(),
     ensureBackgroundSessionStarted: jest.fn(),
     stopBackgroundSession: jest.fn(),
   },
+  BackgroundSessionState: { PENDING: 'PENDING' },
+  LocationProfile: { AUTOMOTIVE_NAVIGATION: 'automotiveNavigation' },
   defineLocationTask: jest.fn(),
   LocationUpdatesHandle: class {
     hasStarted() {
@@ -95,10 +99,28 @@ jest.mock('expo-location', () => ({
   requestForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
+  hasStartedLocationUpdatesAsync: jest.fn(),
+  startLocationUpdatesAsync: jest.fn(),
+  stopLocationUpdatesAsync: jest.fn(),
+}));
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+
+jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn(() => Promise.resolve()) }));
+
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(() => Promise.resolve()),
 }));
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6, MAX: 7 },
+  AndroidImportance: { NONE: 2, DEFAULT: 5, HIGH: 6, MAX: 7 },
+  AndroidAudioUsage: { ALARM: 4 },
+  deleteNotificationChannelAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),

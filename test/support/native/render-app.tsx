@@ -1,12 +1,13 @@
 import { RootNavigator } from '@campus-ride/client/navigation/root-navigator';
 import { AppProviders } from '@campus-ride/client/runtime/app-providers';
 import { createAppRuntime } from '@campus-ride/client/runtime/app-runtime';
-import { cleanup, render } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { Fragment, Profiler, type ComponentType, type ReactNode } from 'react';
 import type { TestApp } from '../create-test-app.ts';
 import { recordAppActivity, waitUntilAppIdle } from './app-activity';
+import { endAppProcess } from './app-process';
 import { createFakeDevice, type FakeDevice } from './fake-device';
 
 export interface RenderAppOptions {
@@ -28,8 +29,7 @@ export async function renderApp(
   app: Pick<TestApp, 'url'>,
   { user, path = '/', device = createFakeDevice() }: RenderAppOptions = {},
 ) {
-  await cleanup();
-  await waitUntilAppIdle();
+  await endAppProcess();
   if (user) device.tokenStorage.writeToken(user.sessionToken);
   const runtime = createAppRuntime({ apiUrl: app.url, services: device });
   const routeContext = getMockContext({ appDir: routeDirectory, overrides: { _layout: RootNavigator } });

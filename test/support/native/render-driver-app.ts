@@ -1,9 +1,11 @@
 import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
 import { createDriverRuntime, DriverRuntimeContext } from '@campus-ride/driver/src/runtime/driver-runtime';
+import { startDriverSocket } from '@campus-ride/driver/src/runtime/start-driver-socket';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createElement, useState, type ReactNode } from 'react';
+import { createElement, useEffect, useState, type ReactNode } from 'react';
 import type { TestApp } from '../create-test-app';
 import { waitUntilAppIdle } from './app-activity';
+import { addExitHandler } from './app-process';
 import { createFakeDriverDevice } from './fake-driver-device';
 import { renderApp, type RenderAppOptions } from './render-app';
 
@@ -14,6 +16,10 @@ export async function renderDriverApp(app: TestApp, options: RenderAppOptions = 
   function Providers({ children }: { children: ReactNode }) {
     const appRuntime = useAppRuntime();
     const [driverRuntime] = useState(() => createDriverRuntime(appRuntime, device));
+    useEffect(
+      () => addExitHandler(startDriverSocket(appRuntime, driverRuntime.positionReporter)),
+      [appRuntime, driverRuntime],
+    );
     return createElement(DriverRuntimeContext, { value: driverRuntime }, children);
   }
 

@@ -1,14 +1,12 @@
-import { cleanup } from '@testing-library/react-native';
 import { openTestAppFactory, type TestApp, type TestAppFactory } from '../create-test-app.ts';
 import type { TestServerOptions } from '../start-test-server.ts';
-import { waitUntilAppIdle } from './app-activity';
+import { endAppProcess } from './app-process';
 
 let factory: TestAppFactory | undefined;
 let runningApp: TestApp | undefined;
 
 export async function releaseTestApp() {
-  await cleanup();
-  await waitUntilAppIdle();
+  await endAppProcess();
   await runningApp?.close();
   runningApp = undefined;
 }

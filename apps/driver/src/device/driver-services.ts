@@ -1,4 +1,5 @@
 import { MOVING_REPORT_INTERVAL_MS, type GpsFix } from '@campus-ride/domain/drivers/schemas';
+import type { NotificationText } from '@campus-ride/domain/notifications/schemas';
 
 /** Must divide the report interval, because a report is sent only when a reading arrives. */
 export const READING_INTERVAL_MS = MOVING_REPORT_INTERVAL_MS / 2;
@@ -15,7 +16,7 @@ export type ReadingListener = (readings: GpsReading[]) => Promise<void>;
  * Readings drive the position reports, because Android suspends JavaScript timers in the background.
  */
 export interface LocationTracker {
-  /** Must be called while the entry point loads: the system can launch the app only to deliver readings. */
+  /** Must be called while the entry point loads: iOS can launch the app only to deliver readings. */
   setListener(listener: ReadingListener): void;
   /** Resolves to false if location is turned off for the whole device. Starting and stopping are idempotent. */
   startUpdates(): Promise<boolean>;
@@ -24,7 +25,8 @@ export interface LocationTracker {
 
 /** Sound and vibration, which last until stopped, or as long as an offer at most. */
 export interface OfferAlert {
-  startAlert(): void;
+  startAlert(text: NotificationText): void;
+  /** Also dismisses the offer's push. */
   stopAlert(): void;
 }
 

@@ -1,4 +1,6 @@
+import { watchAppFocus } from '@campus-ride/client/runtime/app-focus';
 import type { AppRuntime } from '@campus-ride/client/runtime/app-runtime';
+import { formatOfferNotification } from '@campus-ride/domain/notifications/format-offer-notification';
 import type { OfferAlert } from '../device/driver-services';
 import { getCachedDriverState } from './driver-state-cache';
 
@@ -14,6 +16,9 @@ export class OfferMonitor {
     this.#runtime = runtime;
     this.#offerAlert = offerAlert;
     runtime.queryClient.getQueryCache().subscribe(() => this.updateAlert());
+    watchAppFocus((isFocused) => {
+      if (isFocused) this.#dismissStalePush();
+    });
   }
 
   setMuted(isMuted: boolean): void {
@@ -32,6 +37,12 @@ export class OfferMonitor {
     if (openOfferId === this.#alertOfferId) return;
     if (this.#alertOfferId) this.#offerAlert.stopAlert();
     this.#alertOfferId = openOfferId;
-    if (openOfferId) this.#offerAlert.startAlert();
+    if (offer && openOfferId) this.#offerAlert.startAlert(formatOfferNotification(offer));
+  }
+
+  /** An offer can begin and end while the app is suspended or has no connection. */
+  #dismissStalePush(): void {
+    const { notifications, errorReporter } = this.#runtime.services;
+    if (!this.#alertOfferId) notifications.dismissTaggedNotifications('offers').catch(errorReporter.reportError);
   }
 }

@@ -6,11 +6,13 @@ import type { ReactElement } from 'react';
 import type { LocationTracker } from '../device/driver-services';
 import { createOfferAlert } from '../device/offer-alert';
 import { createDriverRuntime, DriverRuntimeContext } from './driver-runtime';
+import { startDriverSocket } from './start-driver-socket';
 
 /** An entry point calls this as it loads, so that the background location task is defined before React mounts. */
 export function startApp(appRuntime: AppRuntime, locationTracker: LocationTracker): void {
   const offerAlert = createOfferAlert(appRuntime.services);
   const driverRuntime = createDriverRuntime(appRuntime, { locationTracker, offerAlert });
+  startDriverSocket(appRuntime, driverRuntime.positionReporter);
   const routeContext = require.context('../app');
 
   function DriverApp(): ReactElement {

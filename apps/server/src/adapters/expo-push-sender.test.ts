@@ -52,7 +52,9 @@ test("sends a message in Expo's format", async () => {
           title: 'New ride',
           body: 'Unity Hall',
           data: { type: 'drive' },
-          channelId: 'offers',
+          channelId: 'offers-chime',
+          tag: 'offers',
+          threadId: 'offers',
           ttl: 15,
           priority: 'high',
           sound: 'default',
@@ -60,6 +62,17 @@ test("sends a message in Expo's format", async () => {
       ],
     },
   ]);
+});
+
+test.each([
+  ['calls', 'calls'],
+  ['updates', undefined],
+])('gives a push on the %s channel the tag %s', async (channel, expectedTag) => {
+  const { requests, sender } = await startPushService(OK_TICKET_RESPONSE);
+
+  await sender.send({ ...MESSAGE, channel });
+
+  expect(requests[0].body[0].tag).toBe(expectedTag);
 });
 
 test('returns the receipt id after a 429 has been retried', async () => {

@@ -1,3 +1,4 @@
+import { ANDROID_CHANNEL_IDS, findNotificationTag } from '@campus-ride/domain/notifications/channels';
 import { Expo, type ExpoClientOptions, type ExpoPushErrorReceipt } from 'expo-server-sdk';
 import type { PushReceiptStatus, PushSender, PushTicket } from '../features/notifications/push-sender.ts';
 
@@ -13,13 +14,17 @@ export function createExpoPushSender(options: Partial<ExpoClientOptions>): PushS
 
   return {
     async send({ token, title, body, target, channel, ttlSeconds }): Promise<PushTicket> {
+      const tag = findNotificationTag(channel);
       const [ticket] = await expo.sendPushNotificationsAsync([
         {
           to: token,
           title,
           body,
           data: target,
-          channelId: channel,
+          channelId: ANDROID_CHANNEL_IDS[channel],
+          tag,
+          // iOS has no tag. `collapseId` would also apply to Android, where FCM throttles collapsible messages.
+          threadId: tag,
           ttl: ttlSeconds,
           priority: 'high',
           sound: 'default',

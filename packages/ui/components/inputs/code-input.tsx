@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { noOutline, radius, spacing } from '../../theme/tokens';
 import { typography } from '../../theme/typography';
 import { useTheme } from '../../theme/use-theme';
 import { Text } from '../text/text';
+import { BaseTextInput } from './base-text-input';
 import { getFieldColors } from './field-colors';
 import { FieldError } from './field-error';
 
@@ -45,7 +46,7 @@ export function CodeInput({
         {Array.from({ length }, (_, index) => (
           <CodeCell key={index} digit={value[index]} isFocused={index === activeIndex} hasError={Boolean(error)} />
         ))}
-        <TextInput
+        <BaseTextInput
           aria-label={accessibilityLabel}
           value={value}
           onChangeText={handleChangeText}

@@ -1,9 +1,12 @@
+import { pickDateTime } from '@campus-ride/test-support/native/date-time-picker';
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Button } from '../buttons/button';
 import { SlideButton } from '../buttons/slide-button';
 import { TapGuard } from '../buttons/tap-guard';
 import { CodeInput } from './code-input';
+import { DateTimePicker } from './date-time-picker';
 
 describe('Button', () => {
   test('ignores a press while loading', async () => {
@@ -107,5 +110,26 @@ describe('SlideButton', () => {
     await fireEvent(button, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
 
     expect(onConfirm).toHaveBeenCalledTimes(1);
+  });
+});
+
+test('CodeInput asks for the platform’s autofill of one-time codes', async () => {
+  await render(<CodeInput accessibilityLabel="Code" length={4} value="" onChange={jest.fn()} />);
+
+  const expected = Platform.select({ android: 'sms-otp', ios: 'one-time-code' });
+  expect(screen.getByLabelText('Code')).toHaveProp('autoComplete', expected);
+});
+
+describe('DateTimePicker', () => {
+  test.each([
+    ['uses campus time on a device in another time zone', '2027-01-11T17:15', 'America/Los_Angeles'],
+    ['discards the seconds', '2027-01-11T17:15:42', 'UTC'],
+  ])('%s', async (_description, localDateTime, deviceTimeZone) => {
+    const onChange = jest.fn();
+    await render(<DateTimePicker label="Time" mode="time" value={new Date('2027-01-11T09:00Z')} onChange={onChange} />);
+
+    await pickDateTime('Time', localDateTime, deviceTimeZone);
+
+    expect(onChange).toHaveBeenCalledWith(new Date('2027-01-11T17:15Z'));
   });
 });

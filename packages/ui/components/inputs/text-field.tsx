@@ -1,9 +1,10 @@
 import { useState, type ComponentRef, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
 import { maxCompactFontScale, maxFontScale, noOutline, radius, size, spacing } from '../../theme/tokens';
 import { typography } from '../../theme/typography';
 import { useTheme } from '../../theme/use-theme';
 import { Text } from '../text/text';
+import { BaseTextInput } from './base-text-input';
 import { getFieldColors } from './field-colors';
 import { FieldError } from './field-error';
 
@@ -34,7 +35,7 @@ export function TextField({ label, error, hint, prefix, isLarge, ...inputProps }
         ]}
       >
         {prefix ? <Text variant={isLarge ? 'title' : 'label'}>{prefix}</Text> : null}
-        <TextInput
+        <BaseTextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={isLarge ? maxCompactFontScale : maxFontScale}

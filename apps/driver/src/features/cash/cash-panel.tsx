@@ -15,7 +15,6 @@ import { useDriverRuntime } from '../../runtime/driver-runtime';
 import { useIsSendingAction } from '../driver-state/use-driver-state';
 import { formatCashInstruction } from './format-cash-instruction';
 import { useStoreUnansweredCollection, useUnansweredCollections } from './unanswered-collections';
-import { UnpaidCashButton } from './unpaid-cash-button';
 import { useCashCollections } from './use-cash-collections';
 
 export function CashPanel({ collection }: { collection: CashCollection }): ReactElement {
@@ -37,7 +36,12 @@ export function CashPanel({ collection }: { collection: CashCollection }): React
   );
 }
 
-export function CashActions({ collection }: { collection: CashCollection }): ReactElement {
+interface CashActionsProps {
+  collection: CashCollection;
+  onUnpaidPress: () => void;
+}
+
+export function CashActions({ collection, onUnpaidPress }: CashActionsProps): ReactElement {
   const { actionQueue } = useDriverRuntime();
   const isSending = useIsSendingAction();
   const { setPostponed } = useCashCollections();
@@ -59,7 +63,7 @@ export function CashActions({ collection }: { collection: CashCollection }): Rea
     <>
       <ButtonRow>
         <Button variant="secondary" label="Not paid yet" isDisabled={isSending} onPress={postponeCollection} />
-        <UnpaidCashButton key={bookingId} collection={collection} />
+        <Button variant="secondary" label="Didn’t pay" isDisabled={isSending} onPress={onUnpaidPress} />
       </ButtonRow>
       <Button
         size="driver"

@@ -9,17 +9,25 @@ import { useDriverRuntime } from '../../runtime/driver-runtime';
 import { useDriverState } from '../driver-state/use-driver-state';
 import { useUnansweredCollections } from './unanswered-collections';
 
+interface WithdrawnCashBannerProps {
+  collection: CashCollection;
+  /** Hides the banner, but leaves its open dialog. */
+  isHidden: boolean;
+}
+
 /** The signal can return, and show that a wallet paid, after the driver took the cash but before they confirmed it. */
-export function WithdrawnCashBanners(): ReactElement[] {
+export function WithdrawnCashBanners({ isHidden }: { isHidden: boolean }): ReactElement[] {
   const dueChargeIds = useDriverState().cashCollections.flatMap(({ cashChargeIds }) => cashChargeIds);
   const { collections } = useUnansweredCollections();
 
   return collections
     .filter(({ cashChargeIds }) => cashChargeIds.some((chargeId) => !dueChargeIds.includes(chargeId)))
-    .map((collection) => <WithdrawnCashBanner key={collection.bookingId} collection={collection} />);
+    .map((collection) => (
+      <WithdrawnCashBanner key={collection.bookingId} collection={collection} isHidden={isHidden} />
+    ));
 }
 
-function WithdrawnCashBanner({ collection }: { collection: CashCollection }): ReactElement {
+function WithdrawnCashBanner({ collection, isHidden }: WithdrawnCashBannerProps): ReactElement {
   const { actionQueue } = useDriverRuntime();
   const { markAnswered } = useUnansweredCollections();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -33,13 +41,15 @@ function WithdrawnCashBanner({ collection }: { collection: CashCollection }): Re
 
   return (
     <>
-      <Banner
-        tone="warning"
-        icon={Banknote}
-        title={title}
-        message="The cash due changed while you had no signal."
-        onPress={() => setIsDialogOpen(true)}
-      />
+      {!isHidden && (
+        <Banner
+          tone="warning"
+          icon={Banknote}
+          title={title}
+          message="The cash due changed while you had no signal."
+          onPress={() => setIsDialogOpen(true)}
+        />
+      )}
       {isDialogOpen && (
         <ModalSheet
           title={title}

@@ -4,6 +4,7 @@ import { DriverSosButton } from '@campus-ride/client/sos/driver-sos-button';
 import { OpenSosBanner } from '@campus-ride/client/sos/open-sos-banner';
 import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { MapSheetLayout } from '@campus-ride/ui/layout/map-sheet-layout';
+import { ModalOverlayContext } from '@campus-ride/ui/layout/modal-host';
 import type { ReactElement } from 'react';
 import { isDutyDevice } from '../../runtime/is-duty-device';
 import { CashActions, CashPanel } from '../cash/cash-panel';
@@ -11,6 +12,7 @@ import { PostponedCashBanners } from '../cash/postponed-cash-banners';
 import { WithdrawnCashBanners } from '../cash/withdrawn-cash-banners';
 import { SyncBanners } from '../driver-state/sync-banners';
 import { useDriverState } from '../driver-state/use-driver-state';
+import { BatteryGuide } from '../duty/battery-guide';
 import { EndDutyButton, IdlePanel } from '../duty/idle-panel';
 import { OffDutyPanel, StartDutyButton } from '../duty/off-duty-panel';
 import { OtherDevicePanel } from '../duty/other-device-panel';
@@ -28,8 +30,9 @@ import { WaypointDialogProvider } from '../waypoints/waypoint-dialog-provider';
 import { WaypointPanel } from '../waypoints/waypoint-panel';
 import { DriveMap } from './drive-map';
 import { getStepKey, useDriveStep, type DriveStep } from './use-drive-step';
+import { useStepDialog } from './use-step-dialog';
 
-function renderStep(step: DriveStep): Record<'topLeft' | 'panel' | 'footer', ReactElement> {
+function renderStep(step: DriveStep, openDialog: () => void): Record<'topLeft' | 'panel' | 'footer', ReactElement> {
   switch (step.kind) {
     case 'offer':
       return {
@@ -41,7 +44,7 @@ function renderStep(step: DriveStep): Record<'topLeft' | 'panel' | 'footer', Rea
       return {
         topLeft: <SeatCountChip />,
         panel: <CashPanel collection={step.collection} />,
-        footer: <CashActions collection={step.collection} />,
+        footer: <CashActions collection={step.collection} onUnpaidPress={openDialog} />,
       };
     case 'waypoint':
       return {
@@ -55,7 +58,7 @@ function renderStep(step: DriveStep): Record<'topLeft' | 'panel' | 'footer', Rea
         footer: <WaypointActions waypoint={step.waypoint} />,
       };
     case 'idle':
-      return { topLeft: <TodayEarningsChip />, panel: <IdlePanel />, footer: <EndDutyButton /> };
+      return { topLeft: <TodayEarningsChip />, panel: <IdlePanel />, footer: <EndDutyButton onPress={openDialog} /> };
     case 'offDuty':
       return {
         topLeft: <TodayEarningsChip />,
@@ -75,33 +78,38 @@ function renderStep(step: DriveStep): Record<'topLeft' | 'panel' | 'footer', Rea
 export function DriveScreen(): ReactElement {
   const state = useDriverState();
   const step = useDriveStep();
-  const { topLeft, panel, footer } = renderStep(step);
+  const { dialog, openDialog } = useStepDialog(step);
+  const { topLeft, panel, footer } = renderStep(step, openDialog);
   // As a key, it gives each step a new guard and discards the previous step's pending request.
   const stepKey = getStepKey(step);
   const offer = step.kind === 'offer' ? step.offer : null;
 
   return (
-    <WaypointDialogProvider overlay={offer && <OfferBar key={stepKey} offer={offer} />}>
-      <MapSheetLayout
-        renderMap={(padding) => <DriveMap padding={padding} offer={offer} />}
-        topLeft={<TapGuard key={stepKey}>{topLeft}</TapGuard>}
-        topRight={<DriverSosButton state={state} />}
-        footer={<TapGuard key={stepKey}>{footer}</TapGuard>}
-        expansionKey={offer?.id ?? step.kind}
-      >
-        <OpenSosBanner />
-        <SyncBanners />
-        {isDutyDevice(state) && <LocationBanner />}
-        <RemovalBanner />
-        {!offer && <MissedCallBanners peerRole="rider" />}
-        {!offer && <UnreadMessageBanners />}
-        {!offer && <WithdrawnCashBanners />}
-        <TapGuard key={stepKey}>
-          {panel}
-          {!offer && <PostponedCashBanners />}
-        </TapGuard>
-        {(step.kind === 'idle' || step.kind === 'offDuty') && <AnnouncementBanners appName="driver" />}
-      </MapSheetLayout>
-    </WaypointDialogProvider>
+    <ModalOverlayContext value={offer && <OfferBar key={stepKey} offer={offer} />}>
+      <WaypointDialogProvider>
+        <MapSheetLayout
+          renderMap={(padding) => <DriveMap padding={padding} offer={offer} />}
+          topLeft={<TapGuard key={stepKey}>{topLeft}</TapGuard>}
+          topRight={<DriverSosButton state={state} />}
+          footer={<TapGuard key={stepKey}>{footer}</TapGuard>}
+          expansionKey={offer?.id ?? step.kind}
+        >
+          <OpenSosBanner />
+          <SyncBanners />
+          {isDutyDevice(state) && <LocationBanner />}
+          <RemovalBanner />
+          {!offer && <MissedCallBanners peerRole="rider" />}
+          {!offer && <UnreadMessageBanners />}
+          <WithdrawnCashBanners isHidden={offer !== null} />
+          <TapGuard key={stepKey}>
+            {panel}
+            {!offer && <PostponedCashBanners />}
+          </TapGuard>
+          {(step.kind === 'idle' || step.kind === 'offDuty') && <AnnouncementBanners appName="driver" />}
+          <BatteryGuide isHidden={step.kind !== 'idle'} />
+        </MapSheetLayout>
+      </WaypointDialogProvider>
+      {dialog}
+    </ModalOverlayContext>
   );
 }

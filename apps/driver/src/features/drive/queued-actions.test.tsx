@@ -158,6 +158,17 @@ describe('offline', () => {
     expect(await fetchBalance(rider)).toBe(2000);
   });
 
+  test('keeps the question about withdrawn cash open during an offer', async () => {
+    const { app, device } = await renderOutdatedCashPrompt();
+    device.network.setMode('online');
+    await pressButton(/^Did you take GH₵14 from Ama\?/);
+
+    await createTestBooking(app, await createTestRider(app));
+
+    await screen.findByRole('button', { name: 'Accept ride' });
+    expect(screen.getByRole('button', { name: 'Yes, I took it' })).toBeOnTheScreen();
+  });
+
   test('keeps the question about withdrawn cash after another cash prompt without signal', async () => {
     const { app, device, driver } = await renderOutdatedCashPrompt();
     const nextRider = await createTestRider(app, { name: 'Kofi Boateng' });

@@ -42,6 +42,6 @@ export function applyAction(state: DriverState, action: DriverAction): DriverSta
     case 'confirmCash':
       return applyCashConfirmation(state, action.cashChargeIds);
     case 'endDuty':
-      return { ...state, isOnDuty: false, waitingSuggestion: null };
+      return { ...state, isOnDuty: false, offer: null, waitingSuggestion: null };
   }
 }

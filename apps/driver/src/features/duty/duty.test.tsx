@@ -5,7 +5,7 @@ import { createTestBooking, getTestStop } from '@campus-ride/test-support/bookin
 import { createTestDriver, fetchTestDriverState } from '@campus-ride/test-support/drivers';
 import { pauseAppClock } from '@campus-ride/test-support/native/app-clock';
 import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
-import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
+import { advanceAppTime, pressButton, setAppState } from '@campus-ride/test-support/native/interactions';
 import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { missTestOffers } from '@campus-ride/test-support/offers';
@@ -44,6 +44,15 @@ test("shows the operator's announcement to an idle driver", async () => {
   await addTestAnnouncement(app, { audience: 'drivers' });
 
   expect(await screen.findByText(ANNOUNCEMENT_MESSAGE)).toBeOnTheScreen();
+});
+
+test('dismisses the push of an ended offer on coming to the foreground', async () => {
+  const { device } = await renderOnDutyDriver();
+  device.notifications.displayedTags.add('offers');
+
+  await setAppState('active');
+
+  expect(device.notifications.displayedTags.size).toBe(0);
 });
 
 describe('duty', () => {
@@ -87,12 +96,24 @@ describe('duty', () => {
     await waitFor(() => expect(device.locationTracker.isStarted).toBe(true));
   });
 
+  test('explains background location before the system’s prompt', async () => {
+    const device = createFakeDevice();
+    device.location.permission = 'undetermined';
+    await renderOffDutyDriver(device);
+
+    await pressButton('Go on duty');
+
+    expect(screen.getByText(/even when the app is closed/)).toBeOnTheScreen();
+    expect(device.location.permission).toBe('undetermined');
+  });
+
   test('goes on duty once the location prompt is accepted', async () => {
     const device = createFakeDevice();
     device.location.permission = 'undetermined';
     await renderOffDutyDriver(device);
 
     await pressButton('Go on duty');
+    await pressButton('Continue');
 
     expect(await screen.findByText('Looking for rides')).toBeOnTheScreen();
   });
@@ -103,6 +124,7 @@ describe('duty', () => {
     const { driver } = await renderOffDutyDriver(device);
 
     await pressButton('Go on duty');
+    await pressButton('Continue');
 
     await screen.findByText('Turn on location to drive');
     expect(await fetchTestDriverState(driver)).toMatchObject({ isOnDuty: false });
@@ -148,14 +170,22 @@ describe('duty', () => {
 
   test('starts location updates once the device’s location is turned on', async () => {
     const { device } = await renderOffDutyDriver();
-    device.locationTracker.isLocationOn = false;
+    device.location.isOn = false;
     await pressButton('Go on duty');
-    await screen.findByText('Turn on your phone’s location');
 
-    device.locationTracker.isLocationOn = true;
+    await pressButton(/^Turn on your phone’s location/);
     await advanceAppTime(3000);
 
     expect(device.locationTracker.isStarted).toBe(true);
+  });
+
+  test('warns when the device’s location is turned off on duty', async () => {
+    const { device } = await renderOnDutyDriver();
+
+    device.location.isOn = false;
+    await advanceAppTime(2000);
+
+    expect(screen.getByText('Turn on your phone’s location')).toBeOnTheScreen();
   });
 
   test('warns on duty when notifications are denied', async () => {
@@ -177,10 +207,75 @@ describe('duty', () => {
   });
 });
 
+describe('an offer during the "Go off duty?" dialog', () => {
+  async function receiveOffer() {
+    const context = await renderOnDutyDriver();
+    await pressButton('Go off duty');
+    await createTestBooking(context.app, await createTestRider(context.app));
+    await screen.findByRole('button', { name: 'Accept ride' });
+    return context;
+  }
+
+  test('still lets the driver go off duty', async () => {
+    const { driver } = await receiveOffer();
+
+    await pressButton('Yes, go off duty');
+
+    expect(await fetchTestDriverState(driver)).toMatchObject({ isOnDuty: false, offer: null });
+  });
+
+  test('closes the dialog once it is accepted', async () => {
+    await receiveOffer();
+
+    await pressButton('Accept ride');
+
+    expect(screen.queryByText('Go off duty?')).toBeNull();
+  });
+});
+
+describe('the socket with no screen mounted', () => {
+  test('delivers an offer', async () => {
+    const { app, device } = await renderOnDutyDriver();
+    await cleanup();
+
+    await createTestBooking(app, await createTestRider(app));
+
+    await waitFor(() => expect(device.offerAlert.isPlaying).toBe(true));
+  });
+
+  test('reconnects after a position report while timers are suspended', async () => {
+    const { device, unityHall } = await renderOnDutyDriver();
+    await cleanup();
+    pauseAppClock();
+    device.network.silenceOpenSockets();
+    jest.setSystemTime(Date.now() + 14_000);
+    const openSocket = jest.spyOn(device.network, 'openSocket');
+
+    await device.locationTracker.emitReading(unityHall);
+
+    expect(openSocket).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    { isOnDuty: true, expectedCount: 1 },
+    { isOnDuty: false, expectedCount: 0 },
+  ])('reopens $expectedCount times after an outage when isOnDuty is $isOnDuty', async ({ isOnDuty, expectedCount }) => {
+    const { device } = await (isOnDuty ? renderOnDutyDriver() : renderOffDutyDriver());
+    await cleanup();
+    device.network.setMode('offline');
+    const openSocket = jest.spyOn(device.network, 'openSocket');
+
+    device.network.setMode('online');
+
+    expect(openSocket).toHaveBeenCalledTimes(expectedCount);
+  });
+});
+
 describe('position reports with no screen mounted', () => {
   async function startBackgroundReports() {
     const context = await renderOnDutyDriver();
     await cleanup();
+    context.device.network.areSocketsSilent = true;
     pauseAppClock();
     await context.device.locationTracker.emitReading(context.unityHall);
     const countReports = () =>

@@ -1,20 +1,17 @@
 import { useIsConnected } from '@campus-ride/client/connection/use-connection-status';
 import { NotificationPermissionBanner } from '@campus-ride/client/notifications/notification-permission-banner';
-import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { Divider } from '@campus-ride/ui/components/containers/divider';
 import { ListRow } from '@campus-ride/ui/components/containers/list-row';
 import { Pulse } from '@campus-ride/ui/components/states/pulse';
 import { IconCircle } from '@campus-ride/ui/components/symbols/icon-circle';
 import { Headline } from '@campus-ride/ui/components/text/headline';
-import { ConfirmDialog } from '@campus-ride/ui/layout/confirm-dialog';
 import { spacing } from '@campus-ride/ui/theme/tokens';
 import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import Radar from 'lucide-react-native/icons/radar';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { useDriverRuntime } from '../../runtime/driver-runtime';
 import { useDriverState, useIsSendingAction } from '../driver-state/use-driver-state';
 import { NavigateButton } from '../position/navigate-button';
 
@@ -57,38 +54,9 @@ export function IdlePanel(): ReactElement {
   );
 }
 
-export function EndDutyButton(): ReactElement {
-  const { serverClock } = useAppRuntime();
-  const { actionQueue } = useDriverRuntime();
+export function EndDutyButton({ onPress }: { onPress: () => void }): ReactElement {
   const isSending = useIsSendingAction();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function endDuty(): void {
-    setIsConfirming(false);
-    actionQueue.enqueueAction({ type: 'endDuty', performedAt: serverClock.now().toISOString() });
-  }
-
-  return (
-    <>
-      <Button
-        size="driver"
-        variant="secondary"
-        label="Go off duty"
-        isLoading={isSending}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmDialog
-          title="Go off duty?"
-          message="You’ll stop getting rides and sharing your location."
-          confirmLabel="Yes, go off duty"
-          cancelLabel="Stay on duty"
-          onConfirm={endDuty}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
-    </>
-  );
+  return <Button size="driver" variant="secondary" label="Go off duty" isLoading={isSending} onPress={onPress} />;
 }
 
 const styles = StyleSheet.create({

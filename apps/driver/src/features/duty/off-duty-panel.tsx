@@ -54,8 +54,8 @@ export function OffDutyPanel(): ReactElement {
 }
 
 export function StartDutyButton({ label }: { label: string }): ReactElement {
-  const { status, requestAccess } = useLocationAccess();
   const dutyMutation = useStartDutyMutation();
+  const { status, requestAccess, disclosureDialog } = useLocationAccess(() => dutyMutation.mutate());
 
   return (
     <>
@@ -64,8 +64,9 @@ export function StartDutyButton({ label }: { label: string }): ReactElement {
         size="driver"
         label={status === 'denied' ? LOCATION_DENIED_TEXT.buttonLabel : label}
         isLoading={dutyMutation.isPending}
-        onPress={() => requestAccess(() => dutyMutation.mutate())}
+        onPress={requestAccess}
       />
+      {disclosureDialog}
     </>
   );
 }

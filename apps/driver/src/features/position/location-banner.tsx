@@ -1,3 +1,5 @@
+import { DeviceLocationBanner } from '@campus-ride/client/device/device-location-banner';
+import { useIsDeviceLocationOn } from '@campus-ride/client/device/use-is-device-location-on';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import LocateOff from 'lucide-react-native/icons/locate-off';
@@ -22,24 +24,27 @@ function useHasReadingTimedOut(updatedAtMs: number | null): boolean {
 
 /** Warns an on-duty driver whose position is not being reported. */
 export function LocationBanner(): ReactElement | null {
-  const { status, requestAccess } = useLocationAccess();
+  const { status, requestAccess, disclosureDialog } = useLocationAccess();
+  const isDeviceLocationOn = useIsDeviceLocationOn();
   const { updatedAtMs, startFailure } = useStore(useDriverRuntime().positionReporter.store);
   const hasReadingTimedOut = useHasReadingTimedOut(updatedAtMs);
 
+  // This comes first because iOS reports the permission as denied while the device's location is off.
+  if (!isDeviceLocationOn || startFailure === 'locationOff') {
+    return <DeviceLocationBanner tone="danger" message={NO_LOCATION_MESSAGE} />;
+  }
   if (status === 'denied' || status === 'undetermined') {
     return (
-      <Banner
-        tone="danger"
-        icon={LocateOff}
-        title="Allow location"
-        message={NO_LOCATION_MESSAGE}
-        onPress={requestAccess}
-      />
-    );
-  }
-  if (startFailure === 'locationOff') {
-    return (
-      <Banner tone="danger" icon={LocateOff} title="Turn on your phone’s location" message={NO_LOCATION_MESSAGE} />
+      <>
+        <Banner
+          tone="danger"
+          icon={LocateOff}
+          title="Allow location"
+          message={NO_LOCATION_MESSAGE}
+          onPress={requestAccess}
+        />
+        {disclosureDialog}
+      </>
     );
   }
   if (startFailure === null && !hasReadingTimedOut) return null;

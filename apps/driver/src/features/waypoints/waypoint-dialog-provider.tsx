@@ -10,12 +10,6 @@ import { OpenWaypointDialogContext, type WaypointDialog, type WaypointDialogProp
 import { formatWaypointAction, getWaypointKey } from './waypoint-labels';
 import { ProblemMenu, WaypointMenu } from './waypoint-menus';
 
-interface WaypointDialogProviderProps {
-  /** Shown over an open dialog, which would otherwise hide it. */
-  overlay: ReactNode;
-  children: ReactNode;
-}
-
 /** A breakdown concerns the car, so its dialog outlives the waypoint that it was opened from. */
 function isObsolete({ kind, waypoint }: WaypointDialog, { isOnDuty, waypoints }: DriverState): boolean {
   if (kind === 'breakdown' && isOnDuty) return false;
@@ -23,7 +17,7 @@ function isObsolete({ kind, waypoint }: WaypointDialog, { isOnDuty, waypoints }:
 }
 
 /** Holds the open dialog outside the Drive screen's steps, so that an offer or a new waypoint does not close it. */
-export function WaypointDialogProvider({ overlay, children }: WaypointDialogProviderProps): ReactElement {
+export function WaypointDialogProvider({ children }: { children: ReactNode }): ReactElement {
   const driverState = useDriverState();
   const [dialog, setDialog] = useState<WaypointDialog | null>(null);
   const closeDialog = (): void => setDialog(null);
@@ -37,7 +31,6 @@ export function WaypointDialogProvider({ overlay, children }: WaypointDialogProv
           <TapGuard resetKey={dialog.kind}>
             <DialogContent {...dialog} onClose={closeDialog} />
           </TapGuard>
-          {overlay}
         </ModalHost>
       )}
     </OpenWaypointDialogContext>

@@ -1,3 +1,5 @@
+import { DeviceLocationBanner } from '@campus-ride/client/device/device-location-banner';
+import { useIsDeviceLocationOn } from '@campus-ride/client/device/use-is-device-location-on';
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { ListRow } from '@campus-ride/ui/components/containers/list-row';
 import { EmptyState } from '@campus-ride/ui/components/states/empty-state';
@@ -68,10 +70,13 @@ export function StopChooserScreen(): ReactElement {
 }
 
 function ChooserHeader({ params, arePinsEnabled }: { params: TripParams; arePinsEnabled: boolean }): ReactElement {
+  const isDeviceLocationOn = useIsDeviceLocationOn();
+
   return (
     <View style={styles.header}>
       <ConnectionBanner detail="Reconnect to book." />
-      {!arePinsEnabled && <LocationDeniedBanner />}
+      {!isDeviceLocationOn && <DeviceLocationBanner tone="warning" message="It finds your nearest stop." />}
+      {isDeviceLocationOn && !arePinsEnabled && <LocationDeniedBanner />}
       <ListRow
         icon={MapPin}
         iconTone={arePinsEnabled ? 'primary' : 'neutral'}

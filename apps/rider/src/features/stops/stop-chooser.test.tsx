@@ -1,6 +1,6 @@
 import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
-import { enterText } from '@campus-ride/test-support/native/interactions';
+import { advanceAppTime, enterText, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { chooseLocation, createDeviceAt } from '@campus-ride/test-support/native/trip-plan-screens';
@@ -148,6 +148,17 @@ describe('a complete trip', () => {
 
     expect(await screen.findByText('5.0 km · Long trip')).toBeOnTheScreen();
   });
+});
+
+test('suggests a pickup once the rider turns on the device’s location', async () => {
+  const device = createDeviceAt();
+  device.location.isOn = false;
+  await openStopChooser(device);
+
+  await pressButton(/^Turn on your phone’s location/);
+  await advanceAppTime(2000);
+
+  expect(await findDefaultPickup()).toBeOnTheScreen();
 });
 
 describe('with location denied', () => {

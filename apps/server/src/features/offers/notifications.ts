@@ -1,4 +1,4 @@
-import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { formatOfferNotification } from '@campus-ride/domain/notifications/format-offer-notification';
 import { formatTime } from '@campus-ride/domain/time/campus-time';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
@@ -19,8 +19,7 @@ export async function enqueueOfferPush(
   const { dutySessionId } = await getDriver(transaction.database, offer.driverId);
   await enqueuePush(transaction, offer.driverId, {
     sessionId: dutySessionId,
-    title: `New ride · ${formatCedis(booking.farePesewas)}`,
-    body: `${booking.pickup.name} to ${booking.dropOff.name}`,
+    ...formatOfferNotification(booking),
     target: { type: 'drive' },
     channel: 'offers',
     expiresAt: offer.expiresAt,

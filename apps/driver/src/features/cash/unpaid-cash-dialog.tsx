@@ -1,0 +1,34 @@
+import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
+import type { CashCollection } from '@campus-ride/domain/dispatch/driver-state';
+import type { ReactElement } from 'react';
+import { formatUnpaidCashEffect } from '../earnings/format-unpaid-cash-effect';
+import { useCashAnswerMutation } from '../earnings/queries';
+import { useUnansweredCollections } from './unanswered-collections';
+
+interface UnpaidCashDialogProps {
+  collection: CashCollection;
+  onClose: () => void;
+}
+
+export function UnpaidCashDialog({ collection, onClose }: UnpaidCashDialogProps): ReactElement {
+  const { bookingId, passengerName, cashDuePesewas, cashChargeIds } = collection;
+  const { markAnswered } = useUnansweredCollections();
+  const unpaidMutation = useCashAnswerMutation(bookingId, 'unpaid');
+
+  function reportUnpaidCash(): void {
+    markAnswered(bookingId);
+    unpaidMutation.mutate(cashChargeIds);
+  }
+
+  return (
+    <MutationDialog
+      title={`Report that ${passengerName} didn’t pay?`}
+      message={formatUnpaidCashEffect(cashDuePesewas)}
+      confirmLabel="Report as unpaid"
+      cancelLabel="Go back"
+      mutation={unpaidMutation}
+      onConfirm={reportUnpaidCash}
+      onCancel={onClose}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import {
+  USER_SOCKET_PATH,
+  userResourceSchema,
+  userServerMessageSchema,
+  type UserClientMessage,
+  type UserServerMessage,
+} from '@campus-ride/domain/user-socket/socket-messages';
+import type { QueryClient } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Unsubscribe } from '../device-types/device-services';
+import { refreshQueries } from '../query/refresh-queries';
+import { openSessionSocket, type SessionSocket, type SocketDependencies } from './open-session-socket';
+
+export type UserMessageListener = (message: UserServerMessage) => void;
+
+export interface UserSocket {
+  isLive: StoreApi<boolean>;
+  /** Keeps the socket open until the returned function is called. It closes after its last release. */
+  retainConnection: () => Unsubscribe;
+  /** Replaces a retained connection that has closed or missed its heartbeat, without waiting for a timer. */
+  restoreConnection: () => void;
+  /** Returns false, and discards `message`, unless the socket is live. */
+  sendMessage: (message: UserClientMessage) => boolean;
+  watchMessages: (listener: UserMessageListener) => Unsubscribe;
+}
+
+/** The app's one `/user` socket. It refetches the resources that the server reports as changed. */
+export function createUserSocket(dependencies: SocketDependencies, queryClient: QueryClient): UserSocket {
+  const isLiveStore = createStore(() => false);
+  const listeners = new Set<UserMessageListener>();
+  let socket: SessionSocket | null = null;
+  let referenceCount = 0;
+
+  function handleMessage(message: UserServerMessage): void {
+    if (message.type === 'changed') void refreshQueries(queryClient, [message.resource]);
+    listeners.forEach((listener) => listener(message));
+  }
+
+  function handleLiveChange(isLive: boolean): void {
+    isLiveStore.setState(isLive);
+    if (!isLive) return;
+    // The server does not replay the changes that happened while the socket was down.
+    for (const resource of userResourceSchema.options) void refreshQueries(queryClient, [resource]);
+  }
+
+  function releaseConnection(): void {
+    referenceCount -= 1;
+    if (referenceCount > 0) return;
+    socket?.close();
+    socket = null;
+  }
+
+  return {
+    isLive: isLiveStore,
+    retainConnection(): Unsubscribe {
+      referenceCount += 1;
+      socket ??= openSessionSocket(dependencies, {
+        path: USER_SOCKET_PATH,
+        messageSchema: userServerMessageSchema,
+        onMessage: handleMessage,
+        onLiveChange: handleLiveChange,
+      });
+      return releaseConnection;
+    },
+    restoreConnection: () => socket?.connect(),
+    sendMessage: (message) => socket?.send(message) ?? false,
+    watchMessages(listener): Unsubscribe {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
