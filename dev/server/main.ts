@@ -6,7 +6,6 @@ import { createLogger } from '@campus-ride/server/create-logger';
 import { exitOnError } from '@campus-ride/server/exit-on-error';
 import { getBooking } from '@campus-ride/server/features/booking-records/queries';
 import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
-import { importCampus } from '@campus-ride/server/features/campuses/import-campus';
 import { MAX_USER_REQUESTS_PER_MINUTE } from '@campus-ride/server/http/register-request-rate-limit';
 import { createQueues } from '@campus-ride/server/jobs/create-queues';
 import { DEFAULT_MAX_UNVERIFIED_CODES_PER_HOUR } from '@campus-ride/server/settings';
@@ -16,6 +15,7 @@ import { DRIVER_PORT, listNetworkAddresses, OUTBOX_PORT, RIDER_PORT, SERVER_PORT
 import { ensureDevelopmentDatabase } from '../postgres-server.ts';
 import { createFakeAdapters } from './create-fake-adapters.ts';
 import { seedDemoAccounts } from './demo/seed-demo-accounts.ts';
+import { importDevelopmentCampus } from './import-development-campus.ts';
 import { startOutbox } from './outbox.ts';
 import { printInstructions } from './print-instructions.ts';
 import { startSimulatedDrivers } from './simulated-drivers/start-simulated-drivers.ts';
@@ -46,7 +46,7 @@ const outbox = await exitOnError(() => startOutbox(OUTBOX_PORT));
 const context = { ...coreContext, ...createFakeAdapters(coreContext, outbox), config };
 
 const campusDirectory = process.env.CAMPUS_DIRECTORY || SAMPLE_CAMPUS_DIRECTORY;
-const campusId = await exitOnError(() => importCampus(context.database, campusDirectory));
+const campusId = await exitOnError(() => importDevelopmentCampus(context.database, campusDirectory));
 const campus = await getCampus(context.database, campusId);
 
 await createQueues(context.jobQueue, WORKERS);

@@ -16,6 +16,7 @@ import { saveTestTrip } from '@campus-ride/test-support/saved-trips';
 import { test as serverTest } from '@campus-ride/test-support/server-test';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { buildTestPassPurchase, creditTestWallet } from '@campus-ride/test-support/wallet';
+import { createMoneyRecords } from './console/create-money-records.ts';
 import { createStaffCallers } from './console/create-staff-callers.ts';
 
 const PRIVATE_RESOURCE_NAMES = [
@@ -102,6 +103,7 @@ async function createScenario(app: TestApp) {
     fix: createTestFix(app, rides.driver.position),
     otherRider: await createTestRider(app),
     otherDriver: await createTestDriver(app),
+    ...(await createMoneyRecords(app)),
     ...(await createStaffCallers(app)),
   };
 }

@@ -13,12 +13,13 @@ import { reportPositionEndpoint } from '@campus-ride/domain/drivers/endpoints';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { createSession } from '@campus-ride/server/features/auth/sessions';
 import { registerDriver } from '@campus-ride/server/features/operator/register-driver';
+import { createTestPlate } from '@campus-ride/test-support/drivers';
 import { createTestIdentity } from '@campus-ride/test-support/users';
 import type { HttpClient } from '../../dev/server/http-client.ts';
 import { catchExpectedError, type Simulation } from './simulation.ts';
 
 const IDLE_INTERVAL_MS = 500;
-const VEHICLE = { vehicleModel: 'Toyota Vitz', vehicleColor: 'White', plate: 'AS 4821-24' };
+const VEHICLE = { vehicleModel: 'Toyota Vitz', vehicleColor: 'White' };
 
 // After the driver fetched the state, the rider can cancel, or a gap in positions can cause a rematch.
 const STALE_PICKUP_CODES: ErrorCode[] = ['BOOKING_STATUS_CONFLICT', 'NOT_FOUND'];
@@ -59,7 +60,13 @@ async function performNextAction(simulation: Simulation, api: HttpClient, state:
 /** Serves every offer, with no driving time between waypoints, until the simulation is aborted. */
 export async function runDriver(simulation: Simulation, startPosition: Coordinates): Promise<never> {
   const { context, campusId, network, signal } = simulation;
-  const driverId = await registerDriver(context, { ...createTestIdentity(), ...VEHICLE, name: 'Kwame', campusId });
+  const driverId = await registerDriver(context, {
+    ...createTestIdentity(),
+    ...VEHICLE,
+    plate: createTestPlate(simulation),
+    name: 'Kwame',
+    campusId,
+  });
   const api = network.createApiClient(await createSession(context, driverId));
   let position = startPosition;
   const startDuty = () => api.request(setDutyEndpoint, { body: { isOnDuty: true, fix: createFix(position) } });

@@ -54,9 +54,18 @@ export function startTestDuty(app: TestApp, driver: TestDriver) {
   return driver.api.request(setDutyEndpoint, { body: { isOnDuty: true, fix: createTestFix(app, driver.position) } });
 }
 
+const plateCountByOwner = new WeakMap<object, number>();
+
+/** One driver at a time is on duty in a car, so each gets another plate. The first of each `owner` is AS 4821-24. */
+export function createTestPlate(owner: object) {
+  const plateCount = plateCountByOwner.get(owner) ?? 0;
+  plateCountByOwner.set(owner, plateCount + 1);
+  return `AS ${4821 + plateCount}-24`;
+}
+
 /** The driver is on duty at Great Hall, in a white Toyota Vitz, unless `options` says otherwise. */
 export async function createTestDriver(app: TestApp, options: TestDriverOptions = {}): Promise<TestDriver> {
-  const { name = 'Kwame Mensah', campusId = app.campusId, plate = 'AS 4821-24', isOnDuty = true } = options;
+  const { name = 'Kwame Mensah', campusId = app.campusId, plate = createTestPlate(app), isOnDuty = true } = options;
   const user = await createTestRider(app, { ...options, name, campusId });
   await registerDriver(app.context, {
     ...user,

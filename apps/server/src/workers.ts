@@ -8,6 +8,7 @@ import { driverWorkers } from './features/drivers/jobs.ts';
 import { groupWorkers } from './features/groups/jobs.ts';
 import { incidentWorkers } from './features/incidents/jobs.ts';
 import { messageWorkers } from './features/messages/jobs.ts';
+import { ledgerAuditWorkers } from './features/money-management/jobs.ts';
 import { notificationWorkers } from './features/notifications/jobs.ts';
 import { offerWorkers } from './features/offers/jobs.ts';
 import { paymentWorkers } from './features/payments/jobs.ts';
@@ -38,6 +39,7 @@ export const WORKERS: JobWorker[] = [
   ...incidentWorkers,
   ...idempotencyWorkers,
   ...messageWorkers,
+  ...ledgerAuditWorkers,
   ...notificationWorkers,
   ...offerWorkers.map(endStaleBookingsBefore),
   ...paymentWorkers,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/endpoint.ts';
+import { driverDocumentsSchema } from '../drivers/documents.ts';
 import { carPositionSchema, vehicleSchema } from '../drivers/schemas.ts';
 import { MAX_SEAT_COUNT } from '../fares/schemas.ts';
 import { coordinatesSchema } from '../geometry/coordinates.ts';
@@ -93,6 +94,7 @@ export const driverStateSchema = z.object({
   /** The driver is on duty through another session. This one gets no offers, and its positions are discarded. */
   isOnAnotherDevice: z.boolean(),
   vehicle: vehicleSchema,
+  documents: driverDocumentsSchema.default({ licenseExpiresOn: null, insuranceExpiresOn: null }),
   averageRating: z.number().nullable(),
   position: carPositionSchema.nullable(),
   occupiedSeatCount: z.int(),

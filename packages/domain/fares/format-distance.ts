@@ -1,4 +1,4 @@
-const METERS_PER_KILOMETER = 1000;
+export const METERS_PER_KILOMETER = 1000;
 const DISPLAY_STEP_METERS = 100;
 
 /**

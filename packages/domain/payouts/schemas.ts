@@ -8,11 +8,11 @@ import { mobileMoneyNetworkSchema } from '../wallet/mobile-money-network.ts';
 export const PAYOUT_NUMBER_DELAY_HOURS = 24;
 
 /** The manual methods record money that moved outside the gateway. A `manualReceipt` is from the driver. */
-const payoutMethodSchema = z.enum(['transfer', 'manualPayment', 'manualReceipt']);
+export const payoutMethodSchema = z.enum(['transfer', 'manualPayment', 'manualReceipt']);
 export type PayoutMethod = z.infer<typeof payoutMethodSchema>;
 
 /** The amount of a `failed` or `reversed` payout is back in the balance. */
-const payoutStatusSchema = z.enum(['pending', 'paid', 'failed', 'reversed']);
+export const payoutStatusSchema = z.enum(['pending', 'paid', 'failed', 'reversed']);
 export type PayoutStatus = z.infer<typeof payoutStatusSchema>;
 
 export const payoutSchema = z.object({

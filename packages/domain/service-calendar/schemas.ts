@@ -11,7 +11,7 @@ const servicePeriodSchema = z.object({ weekday: weekdaySchema, opensAt: timeOfDa
 export type ServicePeriod = z.infer<typeof servicePeriodSchema>;
 
 /** `endsAt` is exclusive. */
-const closureSchema = z.object({
+export const closureSchema = z.object({
   id: idSchema,
   startsAt: timestampSchema,
   endsAt: timestampSchema,

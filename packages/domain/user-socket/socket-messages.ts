@@ -16,6 +16,7 @@ export const userResourceSchema = z.enum([
   'passes',
   'payments',
   'routines',
+  'campuses',
   'serviceCalendar',
   'announcements',
   'groupInvites',

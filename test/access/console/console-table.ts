@@ -1,7 +1,13 @@
+import { CAMPUS_ROWS } from './campus-rows.ts';
 import type { ConsoleRow } from './console-row.ts';
+import { DRIVER_ROWS } from './driver-rows.ts';
+import { MONEY_ROWS } from './money-rows.ts';
 import { STAFF_ROWS } from './staff-rows.ts';
 
 // prettier-ignore
 export const CONSOLE_TABLE: ConsoleRow[] = [
+  ...CAMPUS_ROWS,
+  ...DRIVER_ROWS,
+  ...MONEY_ROWS,
   ...STAFF_ROWS,
 ];

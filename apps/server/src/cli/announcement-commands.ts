@@ -1,17 +1,21 @@
+import { randomUUID } from 'node:crypto';
 import { announcementMessageSchema, audienceSchema, type Audience } from '@campus-ride/domain/announcements/schemas';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
 import { Option, type Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
-import { addAnnouncement, listAnnouncements, removeAnnouncement } from '../features/announcements/announcements.ts';
+import { listAnnouncements } from '../features/announcements/announcements.ts';
+import { postAnnouncement } from '../features/campus-management/calendar-operations.ts';
 import { getCampusBySlug } from '../features/campuses/get-campus.ts';
+import { buildCliRequest, createAuditReasonOption, type ReasonOptions } from './cli-request.ts';
+import { runEndCommand } from './end-calendar-record.ts';
 import { formatTable } from './format-table.ts';
 import { parseIdArgument } from './parse-arguments.ts';
 import { parseMessageArgument } from './parse-message-argument.ts';
 import { END_ARGUMENT_DESCRIPTION, parseEndArgument } from './parse-time-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
-interface AddOptions {
+interface AddOptions extends ReasonOptions {
   message: string;
   until: Date;
   audience: Audience;
@@ -21,8 +25,13 @@ interface AddOptions {
 async function runAddCommand(context: CoreContext, slug: string, options: AddOptions): Promise<void> {
   const { message, audience, until: endsAt, push: isPushed } = options;
   const { id: campusId } = await getCampusBySlug(context.database, slug);
-  const announcementId = await runInTransaction(context, (transaction) =>
-    addAnnouncement(transaction, { campusId, audience, message, endsAt, isPushed }),
+  const announcementId = randomUUID();
+  await runInTransaction(context, (transaction) =>
+    postAnnouncement(
+      transaction,
+      { id: announcementId, campusId, audience, message, endsAt, isPushed },
+      buildCliRequest(options),
+    ),
   );
   console.log(`Announcement ${announcementId} is shown until ${formatDayAndTime(endsAt, context.clock.now())}.`);
 }
@@ -48,6 +57,7 @@ export function addAnnouncementCommands(group: Command, runWithContext: RunWithC
     .requiredOption('--until <time>', END_ARGUMENT_DESCRIPTION, parseEndArgument)
     .addOption(new Option('--audience <audience>', 'who sees it').choices(audienceSchema.options).default('everyone'))
     .option('--push', 'also send it as a push notification', false)
+    .addOption(createAuditReasonOption())
     .action((slug: string, options: AddOptions) => runWithContext((context) => runAddCommand(context, slug, options)));
 
   group
@@ -60,9 +70,10 @@ export function addAnnouncementCommands(group: Command, runWithContext: RunWithC
     .command('remove')
     .description('end an announcement now')
     .argument('<id>', 'as "announcement list" shows it', parseIdArgument)
-    .action(async (announcementId: string) => {
+    .addOption(createAuditReasonOption())
+    .action(async (announcementId: string, options: ReasonOptions) => {
       await runWithContext((context) =>
-        runInTransaction(context, (transaction) => removeAnnouncement(transaction, announcementId)),
+        runEndCommand(context, { table: 'announcements', id: announcementId }, options),
       );
       console.log(`Removed announcement ${announcementId}.`);
     });

@@ -5,8 +5,11 @@ import type { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
 import { getServiceCalendar } from '../features/calendar-records/get-service-calendar.ts';
+import { closeService } from '../features/campus-management/calendar-operations.ts';
 import { getCampusBySlug } from '../features/campuses/get-campus.ts';
-import { addClosure, previewClosure, removeClosure, type NewClosure } from '../features/service-calendar/closures.ts';
+import { previewClosure, type NewClosure } from '../features/service-calendar/closures.ts';
+import { buildCliRequest, createAuditReasonOption, type ReasonOptions } from './cli-request.ts';
+import { runEndCommand } from './end-calendar-record.ts';
 import { formatPickupTable } from './format-pickup-table.ts';
 import { formatTable } from './format-table.ts';
 import { parseIdArgument } from './parse-arguments.ts';
@@ -19,7 +22,7 @@ import {
 } from './parse-time-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
-interface AddOptions {
+interface AddOptions extends ReasonOptions {
   from: Date;
   to: Date;
   message: string;
@@ -31,8 +34,12 @@ async function runAddCommand(context: CoreContext, slug: string, options: AddOpt
   const campus = await getCampusBySlug(context.database, slug);
   const { from: startsAt, to: endsAt, message } = options;
   const closure: NewClosure = { campusId: campus.id, startsAt, endsAt, message };
-  const operation = options.confirm ? addClosure : previewClosure;
-  const bookings = await runInTransaction(context, (transaction) => operation(transaction, closure));
+
+  const bookings = await runInTransaction(context, (transaction) =>
+    options.confirm
+      ? closeService(transaction, closure, buildCliRequest(options))
+      : previewClosure(transaction, closure),
+  );
 
   if (bookings.length > 0) console.log(formatPickupTable(bookings, now));
   const period = `${campus.name} from ${formatDayAndTime(startsAt, now)} to ${formatDayAndTime(endsAt, now)}`;
@@ -66,6 +73,7 @@ export function addClosureCommands(group: Command, runWithContext: RunWithContex
     .requiredOption('--to <time>', END_ARGUMENT_DESCRIPTION, parseEndArgument)
     .requiredOption('--message <text>', 'shown to riders', (text) => parseMessageArgument(closureMessageSchema, text))
     .option('--confirm', 'add the closure, cancel its bookings and notify their riders')
+    .addOption(createAuditReasonOption())
     .action((slug: string, options: AddOptions) => runWithContext((context) => runAddCommand(context, slug, options)));
 
   group
@@ -78,10 +86,9 @@ export function addClosureCommands(group: Command, runWithContext: RunWithContex
     .command('remove')
     .description('reopen a closed period; routines book it again, and other cancelled bookings stay cancelled')
     .argument('<id>', 'as "closure list" shows it', parseIdArgument)
-    .action(async (closureId: string) => {
-      await runWithContext((context) =>
-        runInTransaction(context, (transaction) => removeClosure(transaction, closureId)),
-      );
+    .addOption(createAuditReasonOption())
+    .action(async (closureId: string, options: ReasonOptions) => {
+      await runWithContext((context) => runEndCommand(context, { table: 'serviceClosures', id: closureId }, options));
       console.log(`Removed closure ${closureId}.`);
     });
 }

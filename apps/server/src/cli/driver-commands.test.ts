@@ -1,5 +1,7 @@
 import { fetchBooking } from '@campus-ride/test-support/bookings';
+import { createTestDirectory } from '@campus-ride/test-support/campus-directory';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { createTestPhoto, DRIVERS_CSV } from '@campus-ride/test-support/driver-files';
 import { createTestDriver, fetchTestDriverState } from '@campus-ride/test-support/drivers';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
 import { matchTestRide } from '@campus-ride/test-support/pooling';
@@ -93,13 +95,52 @@ test('matches the waiting rider of a suspended driver again', async ({ app }) =>
   expect(await fetchBooking(rider, booking)).toMatchObject({ status: 'requested', rematchCount: 1 });
 });
 
-test('lifts a suspension when the driver is added again', async ({ app }) => {
+test('keeps a suspension when the driver is added again', async ({ app }) => {
   await addDriver(app);
   await runOperatorCommand(app, ['driver', 'suspend', 'YAW@example.com']);
 
+  await addDriver(app, { colour: 'Red' });
+
+  expect(await runOperatorCommand(app, ['driver', 'list'])).toMatch(/Red Kia.*suspended/);
+});
+
+test('driver reinstate lifts a suspension', async ({ app }) => {
   await addDriver(app);
+  await runOperatorCommand(app, ['driver', 'suspend', SIGN_IN_DETAILS.email]);
+
+  await runOperatorCommand(app, ['driver', 'reinstate', SIGN_IN_DETAILS.email]);
 
   expect(await runOperatorCommand(app, ['driver', 'list'])).toContain('off duty');
+});
+
+test('refuses banana as a plate', async ({ app }) => {
+  await expect(addDriver(app, { plate: 'banana' })).rejects.toThrow('plate must be a Ghanaian number plate');
+});
+
+test('lists a license that expires soon', async ({ app }) => {
+  await addDriver(app, { 'licence-expiry': '2027-01-21' });
+
+  expect(await runOperatorCommand(app, ['driver', 'list'])).toContain('Licence expires in 10 days');
+});
+
+test('driver photo stores the image in a file', async ({ app }) => {
+  await addDriver(app);
+  const directory = await createTestDirectory({ 'yaw.jpg': await createTestPhoto() });
+
+  await runOperatorCommand(app, ['driver', 'photo', SIGN_IN_DETAILS.email, `${directory}/yaw.jpg`]);
+
+  expect(await app.context.database.selectFrom('driverPhotos').select('id').execute()).toHaveLength(1);
+});
+
+test.for([
+  [[], 0],
+  [['--yes'], 2],
+])('driver import with %j stores %i drivers', async ([flags, expectedCount], { app }) => {
+  const directory = await createTestDirectory({ 'drivers.csv': DRIVERS_CSV });
+
+  await runOperatorCommand(app, ['driver', 'import', `${directory}/drivers.csv`, '--campus', 'sample', ...flags]);
+
+  expect(await app.context.database.selectFrom('drivers').select('userId').execute()).toHaveLength(expectedCount);
 });
 
 test('refuses to suspend an account that is not a driver', async ({ app }) => {

@@ -1,61 +1,31 @@
-import { emailSchema } from '@campus-ride/domain/credentials/schemas';
+import { formatDocumentWarning, listDocumentWarnings } from '@campus-ride/domain/drivers/documents';
 import { formatVehicle } from '@campus-ride/domain/drivers/format-vehicle';
 import { calculateAverageRating } from '@campus-ride/domain/drivers/rating';
-import { formatPhoneNumber, phoneSchema } from '@campus-ride/domain/phone/phone-number';
-import { createTextSchema, nameSchema } from '@campus-ride/domain/text/text-schema';
+import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import type { Command } from 'commander';
-import { z } from 'zod';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
 import type { DriverRow } from '../database/tables/drivers.ts';
 import { getCampusBySlug } from '../features/campuses/get-campus.ts';
+import { setDriverPhoto } from '../features/driver-management/save-driver.ts';
+import { encodeDriverPhoto } from '../features/drivers/driver-photos.ts';
 import { isActiveDriver, listDrivers } from '../features/drivers/queries.ts';
-import { registerDriver } from '../features/operator/register-driver.ts';
-import { suspendDriver } from '../features/operator/suspend-driver.ts';
+import { reinstateDriver, startDriverSuspension } from '../features/operator/driver-suspension.ts';
+import { readInputFile } from '../input-files/input-file.ts';
+import { buildCliRequest, createAuditReasonOption, type ReasonOptions } from './cli-request.ts';
+import { addDriverAddCommand } from './driver-add-command.ts';
+import { addDriverImportCommand } from './driver-import-command.ts';
 import { formatTable } from './format-table.ts';
 import { getAccount } from './get-account.ts';
 import { parseAccountArgument } from './parse-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
-
-const MAX_VEHICLE_TEXT_LENGTH = 40;
-const MAX_PLATE_LENGTH = 16;
-
-const addOptionsSchema = z.object({
-  name: nameSchema,
-  email: emailSchema,
-  phone: phoneSchema,
-  vehicle: createTextSchema(MAX_VEHICLE_TEXT_LENGTH),
-  color: createTextSchema(MAX_VEHICLE_TEXT_LENGTH),
-  plate: createTextSchema(MAX_PLATE_LENGTH).toUpperCase(),
-  campus: z.string(),
-});
-
-async function addDriver(context: CoreContext, options: unknown): Promise<void> {
-  const result = addOptionsSchema.safeParse(options);
-  if (!result.success) {
-    throw new Error(result.error.issues.map((issue) => `--${issue.path.join('.')}: ${issue.message}`).join('\n'));
-  }
-
-  const { name, email, phone, vehicle, color, plate } = result.data;
-  const campus = await getCampusBySlug(context.database, result.data.campus);
-  await registerDriver(context, {
-    name,
-    email,
-    phone,
-    plate,
-    campusId: campus.id,
-    vehicleModel: vehicle,
-    vehicleColor: color,
-  });
-  console.log(`Registered ${name} at ${campus.name}. They sign in with ${email} and ${formatPhoneNumber(phone)}.`);
-}
 
 function formatStatus(driver: DriverRow): string {
   if (driver.suspendedAt) return 'suspended';
   return driver.onDutySince ? 'on duty' : 'off duty';
 }
 
-async function printDrivers({ database }: CoreContext, campusSlug: string | undefined): Promise<void> {
+async function printDrivers({ database, clock }: CoreContext, campusSlug: string | undefined): Promise<void> {
   const campus = campusSlug === undefined ? undefined : await getCampusBySlug(database, campusSlug);
   const drivers = await listDrivers(database, campus?.id);
   const rows = drivers.map((driver) => [
@@ -67,32 +37,53 @@ async function printDrivers({ database }: CoreContext, campusSlug: string | unde
     driver.plate,
     calculateAverageRating(driver),
     formatStatus(driver),
+    listDocumentWarnings(driver, clock.now()).map(formatDocumentWarning).join(', '),
   ]);
-  console.log(formatTable(['Name', 'Email', 'Phone', 'Campus', 'Vehicle', 'Plate', 'Rating', 'Status'], rows));
+  console.log(
+    formatTable(['Name', 'Email', 'Phone', 'Campus', 'Vehicle', 'Plate', 'Rating', 'Status', 'Documents'], rows),
+  );
 }
 
-async function suspendDriverAccount(context: CoreContext, emailOrPhone: string): Promise<void> {
+async function runSuspendCommand(context: CoreContext, emailOrPhone: string, options: ReasonOptions): Promise<void> {
   const { id, label } = await getAccount(context.database, emailOrPhone);
   if (!(await isActiveDriver(context.database, id))) {
     throw new Error(`${label} is not an active driver; "driver list" shows every driver`);
   }
 
-  await runInTransaction(context, (transaction) => suspendDriver(transaction, id));
-  console.log(`Suspended ${label}. "driver add" with the same details lifts the suspension.`);
+  await runInTransaction(context, (transaction) => startDriverSuspension(transaction, id, buildCliRequest(options)));
+  console.log(`Suspended ${label}. "driver reinstate" lifts the suspension.`);
+}
+
+async function runReinstateCommand(context: CoreContext, emailOrPhone: string, options: ReasonOptions): Promise<void> {
+  const { id, label } = await getAccount(context.database, emailOrPhone);
+  await runInTransaction(context, (transaction) => reinstateDriver(transaction, id, buildCliRequest(options)));
+  console.log(`${label} is not suspended as a driver any more.`);
+}
+
+async function runPhotoCommand(
+  context: CoreContext,
+  emailOrPhone: string,
+  filePath: string,
+  options: ReasonOptions,
+): Promise<void> {
+  const { id, label } = await getAccount(context.database, emailOrPhone);
+  const content = filePath === 'none' ? null : await encodeDriverPhoto(await readInputFile(filePath));
+  await runInTransaction(context, (transaction) =>
+    setDriverPhoto(transaction, { id, content }, buildCliRequest(options)),
+  );
+  console.log(content ? `Saved a photo of ${content.length} bytes for ${label}.` : `Removed the photo of ${label}.`);
+}
+
+function addAccountCommand(group: Command, name: string): Command {
+  return group
+    .command(name)
+    .argument('<account>', 'sign-in email or mobile number', parseAccountArgument)
+    .addOption(createAuditReasonOption());
 }
 
 export function addDriverCommands(group: Command, runWithContext: RunWithContext): void {
-  group
-    .command('add')
-    .description('register a driver, or replace the details of one who is off duty')
-    .requiredOption('--name <name>', 'full name')
-    .requiredOption('--email <email>', 'sign-in email')
-    .requiredOption('--phone <phone>', 'sign-in mobile number')
-    .requiredOption('--vehicle <model>', 'for example "Toyota Vitz"')
-    .requiredOption('--colour, --color <colour>', 'for example "White"')
-    .requiredOption('--plate <plate>', 'for example "AS 4821-24"')
-    .requiredOption('--campus <slug>', 'the slug in campus.json')
-    .action((options: unknown) => runWithContext((context) => addDriver(context, options)));
+  addDriverAddCommand(group, runWithContext);
+  addDriverImportCommand(group, runWithContext);
 
   group
     .command('list')
@@ -100,9 +91,22 @@ export function addDriverCommands(group: Command, runWithContext: RunWithContext
     .option('--campus <slug>', 'only this campus')
     .action((options: { campus?: string }) => runWithContext((context) => printDrivers(context, options.campus)));
 
-  group
-    .command('suspend')
-    .argument('<account>', 'sign-in email or mobile number', parseAccountArgument)
+  addAccountCommand(group, 'photo')
+    .description('set the photo that riders see')
+    .argument('<file>', 'a JPEG, PNG or WebP image, or "none" to remove the photo')
+    .action((account: string, filePath: string, options: ReasonOptions) =>
+      runWithContext((context) => runPhotoCommand(context, account, filePath, options)),
+    );
+
+  addAccountCommand(group, 'suspend')
     .description('sign a driver out, stop their offers and match their waiting riders again')
-    .action((account: string) => runWithContext((context) => suspendDriverAccount(context, account)));
+    .action((account: string, options: ReasonOptions) =>
+      runWithContext((context) => runSuspendCommand(context, account, options)),
+    );
+
+  addAccountCommand(group, 'reinstate')
+    .description("lift a driver's suspension")
+    .action((account: string, options: ReasonOptions) =>
+      runWithContext((context) => runReinstateCommand(context, account, options)),
+    );
 }

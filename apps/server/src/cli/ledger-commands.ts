@@ -1,17 +1,17 @@
 import type { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
-import { auditLedger } from '../features/ledger/audit-ledger.ts';
+import { runLedgerAudit } from '../features/money-management/ledger-audits.ts';
 import { listMismatchedReferences } from '../features/payments/queries.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
-async function printAudit({ database }: CoreContext): Promise<void> {
-  for (const reference of await listMismatchedReferences(database)) {
+async function printAudit(context: CoreContext): Promise<void> {
+  for (const reference of await listMismatchedReferences(context.database)) {
     console.log(
       `Note: charge ${reference} was not credited, because its amount or currency differs at the gateway. See "payment list --mismatched".`,
     );
   }
 
-  const violations = await auditLedger(database);
+  const violations = await runLedgerAudit(context);
   if (violations.length > 0) throw new Error(['Ledger audit failed (amounts in pesewas):', ...violations].join('\n'));
   console.log('Ledger audit passed.');
 }

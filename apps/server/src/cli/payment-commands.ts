@@ -2,11 +2,12 @@ import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
-import { creditMismatchedPayment } from '../features/payments/credit-mismatched-payment.ts';
+import { resolveMismatchedPayment } from '../features/money-management/money-operations.ts';
 import { listPayments } from '../features/support/list-payments.ts';
 import { resolveReference } from '../features/support/resolve-reference.ts';
 import { formatPaymentTable } from './format-money-tables.ts';
 import { getCampusScope } from './get-campus-scope.ts';
+import { getCliActor } from './get-cli-actor.ts';
 import {
   type CorrectionOptions,
   createReferenceArgument,
@@ -49,7 +50,7 @@ async function runCreditCommand(
 ): Promise<void> {
   const paymentId = await resolveReference(context.database, 'payments', payment);
   const { userId, amountPesewas } = await runInTransaction(context, (transaction) =>
-    creditMismatchedPayment(transaction, { id, paymentId, amountPesewas: amount, reason }),
+    resolveMismatchedPayment(transaction, { id, paymentId, amountPesewas: amount }, { actor: getCliActor(), reason }),
   );
   console.log(`Credited ${formatCedis(amountPesewas)} to user ${userId}.`);
 }

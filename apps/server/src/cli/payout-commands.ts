@@ -8,10 +8,11 @@ import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
 import type { PayoutRow } from '../database/tables/payouts.ts';
 import { findCutoverTime, getDriverBalance } from '../features/earnings/driver-balance.ts';
+import { settleDriverBalance } from '../features/money-management/money-operations.ts';
 import { listDriverBalances } from '../features/payouts/list-driver-balances.ts';
-import { payDriver, recordManualPayout } from '../features/payouts/pay-driver.ts';
 import { listPayouts } from '../features/payouts/queries.ts';
 import { sumWalletBalances } from '../features/reports/money-report.ts';
+import { buildCliRequest, createAuditReasonOption, type ReasonOptions } from './cli-request.ts';
 import { formatTimestamp } from './format-money-tables.ts';
 import { formatTable } from './format-table.ts';
 import { resolveUserId } from './get-account.ts';
@@ -70,10 +71,20 @@ export function printTransfer({ id, amountPesewas, status }: PayoutRow): void {
   );
 }
 
-async function runSendCommand(context: CoreContext, driver: string, { id, amount }: MoneyOptions): Promise<void> {
+async function runSendCommand(
+  context: CoreContext,
+  driver: string,
+  { id, amount, reason }: MoneyOptions & ReasonOptions,
+): Promise<void> {
   const driverId = await resolveUserId(context.database, driver);
   printTransfer(
-    await runInTransaction(context, (transaction) => payDriver(transaction, { id, driverId, amountPesewas: amount })),
+    await runInTransaction(context, (transaction) =>
+      settleDriverBalance(
+        transaction,
+        { id, driverId, method: 'transfer', amountPesewas: amount },
+        buildCliRequest({ reason }),
+      ),
+    ),
   );
 }
 
@@ -85,7 +96,11 @@ async function runManualCommand(
 ): Promise<void> {
   const driverId = await resolveUserId(context.database, driver);
   const payout = await runInTransaction(context, (transaction) =>
-    recordManualPayout(transaction, { id, driverId, method, amountPesewas: amount, note }),
+    settleDriverBalance(
+      transaction,
+      { id, driverId, method, amountPesewas: amount },
+      buildCliRequest({ reason: note }),
+    ),
   );
   const balancePesewas = await getDriverBalance(context.database, driverId);
   console.log(`Recorded ${formatCedis(payout.amountPesewas)}. The driver's balance is ${formatCedis(balancePesewas)}.`);
@@ -114,7 +129,8 @@ export function addPayoutCommands(group: Command, runWithContext: RunWithContext
 
   addDriverCommand(group, 'send')
     .description("transfer a balance to the driver's mobile money")
-    .action((driver: string, options: MoneyOptions) =>
+    .addOption(createAuditReasonOption())
+    .action((driver: string, options: MoneyOptions & ReasonOptions) =>
       runWithContext((context) => runSendCommand(context, driver, options)),
     );
 

@@ -5,8 +5,9 @@ import { Option, type Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
 import { listUnpaidDeletedDrivers } from '../features/earnings/deleted-drivers.ts';
-import { payRefundDue, markRefundPaid } from '../features/payouts/pay-refund-due.ts';
+import { recordManualRefund, sendRefundDue } from '../features/money-management/money-operations.ts';
 import { listRefundsDue, type RefundDue } from '../features/refunds/refunds-due.ts';
+import { buildCliRequest, createAuditReasonOption, type ReasonOptions } from './cli-request.ts';
 import { formatTable } from './format-table.ts';
 import { parseIdArgument } from './parse-arguments.ts';
 import { printTransfer } from './payout-commands.ts';
@@ -61,9 +62,12 @@ export function addRefundCommands(group: Command, runWithContext: RunWithContext
         .choices(mobileMoneyNetworkSchema.options)
         .makeOptionMandatory(),
     )
-    .action(async (refundId: string, { network }: { network: MobileMoneyNetwork }) => {
+    .addOption(createAuditReasonOption())
+    .action(async (refundId: string, { network, reason }: ReasonOptions & { network: MobileMoneyNetwork }) => {
       const payout = await runWithContext((context) =>
-        runInTransaction(context, (transaction) => payRefundDue(transaction, { id: randomUUID(), refundId, network })),
+        runInTransaction(context, (transaction) =>
+          sendRefundDue(transaction, { id: randomUUID(), refundId, network }, buildCliRequest({ reason })),
+        ),
       );
       printTransfer(payout);
     });
@@ -72,9 +76,10 @@ export function addRefundCommands(group: Command, runWithContext: RunWithContext
     .command('mark-paid')
     .description('record that a refund was paid by hand, and erase its payout number')
     .argument('<id>', 'refund id', parseIdArgument)
-    .action(async (refundId: string) => {
+    .addOption(createAuditReasonOption())
+    .action(async (refundId: string, options: ReasonOptions) => {
       const amountPesewas = await runWithContext((context) =>
-        runInTransaction(context, (transaction) => markRefundPaid(transaction, { refundId })),
+        runInTransaction(context, (transaction) => recordManualRefund(transaction, refundId, buildCliRequest(options))),
       );
       console.log(`Marked refund ${refundId} of ${formatCedis(amountPesewas)} as paid.`);
     });

@@ -1,9 +1,19 @@
+import {
+  reportGroupingSchema,
+  reportPeriodSchema,
+  type ReportGrouping,
+  type ReportPeriod,
+} from '@campus-ride/domain/console/reports';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatDayAndTime, convertToCampusTime } from '@campus-ride/domain/time/campus-time';
-import type { Command } from 'commander';
+import { Option, type Command } from 'commander';
+import { z } from 'zod';
 import type { CoreContext } from '../context.ts';
+import { getCampusBySlug } from '../features/campuses/get-campus.ts';
 import { listProblemReports } from '../features/reports/booking-queries.ts';
+import { buildReport } from '../features/reports/build-report.ts';
 import { listDayReports } from '../features/reports/day-report.ts';
+import { formatReportCsv } from '../features/reports/format-report-csv.ts';
 import { listMoneyReports } from '../features/reports/money-report.ts';
 import { formatContact } from './format-contact.ts';
 import { formatTable } from './format-table.ts';
@@ -23,6 +33,10 @@ const MONEY_FIELD_BY_HEADER = {
   Chargebacks: 'chargebackPesewas',
   'Gateway fees': 'gatewayFeePesewas',
 } as const;
+
+interface ExportOptions extends ReportPeriod {
+  by: ReportGrouping;
+}
 
 async function printDayReport({ database, clock }: CoreContext, date: Date | undefined): Promise<void> {
   const day = convertToCampusTime(date ?? clock.now()).startOf('day');
@@ -59,7 +73,25 @@ async function printProblemReports({ database, clock }: CoreContext, since: Date
   console.log(formatTable(['Reported', 'Category', 'Booking', 'Rider', 'Driver', 'Description'], rows));
 }
 
+async function printReportCsv({ database }: CoreContext, slug: string, options: ExportOptions): Promise<void> {
+  const { data: period, error } = reportPeriodSchema.safeParse(options);
+  if (error) throw new Error(z.prettifyError(error));
+  const campus = await getCampusBySlug(database, slug);
+  console.log(formatReportCsv(await buildReport(database, campus.id, period), options.by).trimEnd());
+}
+
 export function addReportCommands(group: Command, runWithContext: RunWithContext): void {
+  group
+    .command('export')
+    .description("print a CSV of a campus's rides, waits, punctuality, pooling and money")
+    .argument('<slug>', 'campus slug')
+    .requiredOption('--from <date>', 'first day, as YYYY-MM-DD')
+    .requiredOption('--to <date>', 'last day, inclusive')
+    .addOption(new Option('--by <grouping>', 'one row for each').choices(reportGroupingSchema.options).default('day'))
+    .action((slug: string, options: ExportOptions) =>
+      runWithContext((context) => printReportCsv(context, slug, options)),
+    );
+
   group
     .command('day')
     .description("print each campus's rides, waits, unserved requests and money for one day")

@@ -5,10 +5,13 @@ import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
 import type { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
+import { closeRoad } from '../features/campus-management/calendar-operations.ts';
 import { getCampusBySlug } from '../features/campuses/get-campus.ts';
 import type { NewRoadClosure } from '../features/road-closures/plan-road-closure.ts';
 import { previewRoadClosure } from '../features/road-closures/preview-road-closure.ts';
-import { createRoadClosure, endRoadClosure, listRoadClosures } from '../features/road-closures/road-closures.ts';
+import { listRoadClosures } from '../features/road-closures/road-closures.ts';
+import { buildCliRequest, createAuditReasonOption, type ReasonOptions } from './cli-request.ts';
+import { runEndCommand } from './end-calendar-record.ts';
 import { formatPickupTable } from './format-pickup-table.ts';
 import { formatTable } from './format-table.ts';
 import { parseIdArgument } from './parse-arguments.ts';
@@ -22,7 +25,7 @@ import {
 } from './parse-time-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
-interface AddOptions {
+interface AddOptions extends ReasonOptions {
   between: Coordinates;
   and: Coordinates;
   from: Date;
@@ -56,7 +59,7 @@ async function runAddCommand(context: CoreContext, slug: string, options: AddOpt
   if (!options.confirm) return printPreview(context, closure);
 
   const { id, cancelledBookings } = await runInTransaction(context, (transaction) =>
-    createRoadClosure(transaction, closure),
+    closeRoad(transaction, closure, buildCliRequest(options)),
   );
   if (cancelledBookings.length > 0) console.log(formatPickupTable(cancelledBookings, context.clock.now()));
   console.log(`Added road closure ${id}, and cancelled ${formatCount(cancelledBookings.length, 'booking')}.`);
@@ -93,6 +96,7 @@ export function addRoadClosureCommands(group: Command, runWithContext: RunWithCo
       parseMessageArgument(closureMessageSchema, text),
     )
     .option('--confirm', 'close the stretch, cancel the bookings that it cuts off and notify their riders')
+    .addOption(createAuditReasonOption())
     .action((slug: string, options: AddOptions) => runWithContext((context) => runAddCommand(context, slug, options)));
 
   group
@@ -105,10 +109,9 @@ export function addRoadClosureCommands(group: Command, runWithContext: RunWithCo
     .command('end')
     .description('reopen a road now; routines book their dates again, and other cancelled bookings stay cancelled')
     .argument('<id>', 'as "road-closure list" shows it', parseIdArgument)
-    .action(async (closureId: string) => {
-      await runWithContext((context) =>
-        runInTransaction(context, (transaction) => endRoadClosure(transaction, closureId)),
-      );
+    .addOption(createAuditReasonOption())
+    .action(async (closureId: string, options: ReasonOptions) => {
+      await runWithContext((context) => runEndCommand(context, { table: 'roadClosures', id: closureId }, options));
       console.log(`Ended road closure ${closureId}.`);
     });
 }

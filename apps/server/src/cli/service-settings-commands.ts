@@ -6,8 +6,9 @@ import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
 import { getServiceCalendar } from '../features/calendar-records/get-service-calendar.ts';
 import { getPickupCapacity } from '../features/calendar-records/pickup-capacity.ts';
+import { editCampusConfig } from '../features/campus-management/edit-campus-config.ts';
 import { getCampusBySlug } from '../features/campuses/get-campus.ts';
-import { setPickupCapacity, setServiceHours } from '../features/service-calendar/service-settings.ts';
+import { buildCliRequest, createAuditReasonOption, type ReasonOptions } from './cli-request.ts';
 import { formatPickupTable } from './format-pickup-table.ts';
 import { formatTable } from './format-table.ts';
 import type { RunWithContext } from './run-with-context.ts';
@@ -44,14 +45,19 @@ function formatServiceHours(serviceHours: ServicePeriod[]): string {
   return formatTable(['Day', 'Hours'], rows);
 }
 
-async function runHoursCommand(context: CoreContext, slug: string, rules: string[]): Promise<void> {
+async function runHoursCommand(
+  context: CoreContext,
+  slug: string,
+  rules: string[],
+  options: ReasonOptions,
+): Promise<void> {
   const now = context.clock.now();
   const { id: campusId } = await getCampusBySlug(context.database, slug);
   const keptBookings =
     rules.length === 0
       ? []
       : await runInTransaction(context, (transaction) =>
-          setServiceHours(transaction, campusId, parseServiceHours(rules)),
+          editCampusConfig(transaction, { campusId, serviceHours: parseServiceHours(rules) }, buildCliRequest(options)),
         );
 
   console.log(formatServiceHours((await getServiceCalendar(context.database, campusId, now)).serviceHours));
@@ -60,9 +66,18 @@ async function runHoursCommand(context: CoreContext, slug: string, rules: string
   console.log(formatPickupTable(keptBookings, now));
 }
 
-async function runCapacityCommand({ database }: CoreContext, slug: string, capacity?: CapacityArgument): Promise<void> {
+async function runCapacityCommand(
+  context: CoreContext,
+  slug: string,
+  capacity: CapacityArgument | undefined,
+  options: ReasonOptions,
+): Promise<void> {
+  const { database } = context;
   const { id: campusId } = await getCampusBySlug(database, slug);
-  if (capacity) await setPickupCapacity(database, campusId, capacity === 'default' ? null : capacity);
+  if (capacity) {
+    const edit = { campusId, pickupCapacity: capacity === 'default' ? null : capacity };
+    await runInTransaction(context, (transaction) => editCampusConfig(transaction, edit, buildCliRequest(options)));
+  }
 
   const { pickupCount, isDefault } = await getPickupCapacity(database, campusId);
   console.log(`Scheduled pickups for each quarter hour: ${pickupCount}${isDefault ? ' (the default)' : ''}.`);
@@ -74,14 +89,18 @@ export function addServiceSettingsCommands(group: Command, runWithContext: RunWi
     .description('print the weekly service hours, or replace them')
     .argument('<slug>', 'campus slug')
     .argument('[rules...]', 'each in quotes, such as "Mon-Fri 06:00-22:00" "Sat 08:00-02:00"; or "always"')
-    .action((slug: string, rules: string[]) => runWithContext((context) => runHoursCommand(context, slug, rules)));
+    .addOption(createAuditReasonOption())
+    .action((slug: string, rules: string[], options: ReasonOptions) =>
+      runWithContext((context) => runHoursCommand(context, slug, rules, options)),
+    );
 
   group
     .command('capacity')
     .description('print or set the number of scheduled pickups for each quarter hour')
     .argument('<slug>', 'campus slug')
     .argument('[count]', 'a number, or "default": two for each driver and at least 10', parseCapacityArgument)
-    .action((slug: string, capacity?: CapacityArgument) =>
-      runWithContext((context) => runCapacityCommand(context, slug, capacity)),
+    .addOption(createAuditReasonOption())
+    .action((slug: string, capacity: CapacityArgument | undefined, options: ReasonOptions) =>
+      runWithContext((context) => runCapacityCommand(context, slug, capacity, options)),
     );
 }

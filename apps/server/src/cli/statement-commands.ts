@@ -2,9 +2,11 @@ import { PESEWAS_PER_CEDI } from '@campus-ride/domain/money/format-cedis';
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
 import type { Command } from 'commander';
-import { stringify } from 'csv-stringify/sync';
+import { runInTransaction } from '../database/run-in-transaction.ts';
 import { buildDriverStatement, type StatementRow } from '../features/earnings/build-driver-statement.ts';
-import { markDeletedDriverPaid } from '../features/earnings/deleted-drivers.ts';
+import { closeDeletedDriverStatement } from '../features/money-management/money-operations.ts';
+import { formatCsv } from '../output-files/format-csv.ts';
+import { buildCliRequest, createAuditReasonOption, type ReasonOptions } from './cli-request.ts';
 import { parseDateArgument, parseIdArgument } from './parse-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
@@ -33,14 +35,8 @@ const CELL_GETTERS: Record<string, (row: StatementRow) => string | number | null
 
 function formatStatement(rows: StatementRow[]): string {
   const records = rows.map((row) => Object.values(CELL_GETTERS).map((getCell) => getCell(row)));
-  return stringify([Object.keys(CELL_GETTERS), ...records], {
-    // Excel needs the byte order mark to read a name with ɛ or ɔ as UTF-8.
-    bom: true,
-    eof: false,
-    // Escapes a string that starts with a minus sign, but not a negative number.
-    escape_formulas: true,
-    cast: { number: (amountPesewas) => (amountPesewas / PESEWAS_PER_CEDI).toFixed(2) },
-  });
+  const formatAmount = (amountPesewas: number): string => (amountPesewas / PESEWAS_PER_CEDI).toFixed(2);
+  return formatCsv(Object.keys(CELL_GETTERS), records, formatAmount).trimEnd();
 }
 
 export function addStatementCommands(group: Command, runWithContext: RunWithContext): void {
@@ -61,8 +57,13 @@ export function addStatementCommands(group: Command, runWithContext: RunWithCont
     .command('mark-paid')
     .description("record that a deleted driver's last statement was paid, and erase their payout number")
     .argument('<id>', 'driver id, as "refund list" shows it', parseIdArgument)
-    .action(async (driverId: string) => {
-      await runWithContext(({ database }) => markDeletedDriverPaid(database, driverId));
+    .addOption(createAuditReasonOption())
+    .action(async (driverId: string, options: ReasonOptions) => {
+      await runWithContext((context) =>
+        runInTransaction(context, (transaction) =>
+          closeDeletedDriverStatement(transaction, driverId, buildCliRequest(options)),
+        ),
+      );
       console.log(`Marked driver ${driverId} as paid.`);
     });
 }

@@ -9,9 +9,8 @@ function parseJson(filePath: string, text: string): unknown {
   }
 }
 
-export async function readJsonFile<Value>(filePath: string, schema: z.ZodType<Value>): Promise<Value> {
-  const text = new TextDecoder().decode(await readInputFile(filePath));
-  const result = schema.safeParse(parseJson(filePath, text));
+export function parseJsonValue<Value>(filePath: string, json: unknown, schema: z.ZodType<Value>): Value {
+  const result = schema.safeParse(json);
   if (result.success) return result.data;
 
   throw new InputFileError(
@@ -20,4 +19,9 @@ export async function readJsonFile<Value>(filePath: string, schema: z.ZodType<Va
       message: path.length === 0 ? message : `${z.core.toDotPath(path)}: ${message}`,
     })),
   );
+}
+
+export async function readJsonFile<Value>(filePath: string, schema: z.ZodType<Value>): Promise<Value> {
+  const text = new TextDecoder().decode(await readInputFile(filePath));
+  return parseJsonValue(filePath, parseJson(filePath, text), schema);
 }

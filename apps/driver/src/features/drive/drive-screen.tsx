@@ -13,6 +13,7 @@ import { WithdrawnCashBanners } from '../cash/withdrawn-cash-banners';
 import { SyncBanners } from '../driver-state/sync-banners';
 import { useDriverState } from '../driver-state/use-driver-state';
 import { BatteryGuide } from '../duty/battery-guide';
+import { DocumentBanners } from '../duty/document-banners';
 import { EndDutyButton, IdlePanel } from '../duty/idle-panel';
 import { OffDutyPanel, StartDutyButton } from '../duty/off-duty-panel';
 import { OtherDevicePanel } from '../duty/other-device-panel';
@@ -105,7 +106,12 @@ export function DriveScreen(): ReactElement {
             {panel}
             {!offer && <PostponedCashBanners />}
           </TapGuard>
-          {(step.kind === 'idle' || step.kind === 'offDuty') && <AnnouncementBanners appName="driver" />}
+          {(step.kind === 'idle' || step.kind === 'offDuty') && (
+            <>
+              <DocumentBanners />
+              <AnnouncementBanners appName="driver" />
+            </>
+          )}
           <BatteryGuide isHidden={step.kind !== 'idle'} />
         </MapSheetLayout>
       </WaypointDialogProvider>

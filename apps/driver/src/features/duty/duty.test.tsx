@@ -55,6 +55,16 @@ test('dismisses the push of an ended offer on coming to the foreground', async (
   expect(device.notifications.displayedTags.size).toBe(0);
 });
 
+test('warns of a license that expires soon', async () => {
+  const app = await startTestApp();
+  const driver = await createTestDriver(app, { isOnDuty: false });
+  await app.context.database.updateTable('drivers').set({ licenseExpiresOn: '2027-01-21' }).execute();
+
+  await renderDriverApp(app, { user: driver });
+
+  expect(await screen.findByText('Licence expires in 10 days')).toBeOnTheScreen();
+});
+
 describe('duty', () => {
   test('says why missed offers ended the duty', async () => {
     const { app } = await renderOnDutyDriver();

@@ -1,6 +1,6 @@
 import type { BandFares, Boundary, FareBand, MapRoad, StopCategory } from '@campus-ride/domain/campuses/schemas';
 import type { ServicePeriod } from '@campus-ride/domain/service-calendar/schemas';
-import type { Generated, JSONColumnType } from 'kysely';
+import type { Generated, JSONColumnType, Selectable } from 'kysely';
 import type { RoadNetwork } from '../../features/routing/road-network.ts';
 
 interface CampusesTable {
@@ -49,6 +49,8 @@ interface StopsTable {
   /** Staff added, changed or removed the stop after the last import. */
   isEdited: Generated<boolean>;
 }
+
+export type StoredStop = Selectable<StopsTable>;
 
 interface PassProductsTable {
   id: Generated<string>;

@@ -6,7 +6,8 @@ import type { AnnouncementRow } from '../../database/tables/service-calendar.ts'
 import { broadcastResourceChange } from '../../realtime/user-messages.ts';
 import { pushAnnouncementJob } from './push-announcement.ts';
 
-interface NewAnnouncement {
+export interface NewAnnouncement {
+  id?: string;
   campusId: string;
   audience: Audience;
   message: string;
@@ -33,7 +34,7 @@ export async function addAnnouncement(transaction: TransactionContext, announcem
 
   const { id } = await database
     .insertInto('announcements')
-    .values({ campusId, audience, message, endsAt, createdAt: now })
+    .values({ id: announcement.id, campusId, audience, message, endsAt, createdAt: now })
     .returning('id')
     .executeTakeFirstOrThrow();
   if (isPushed) await transaction.enqueueJob(pushAnnouncementJob, { announcementId: id });

@@ -4,8 +4,10 @@ import type { Profile } from '@campus-ride/domain/profile/schemas';
 import type { AppContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import type { UserRow } from '../../database/tables/auth.ts';
+import { assertSignUpAllowed } from '../campuses/email-domains.ts';
 import { consumeCode } from './consume-code.ts';
 import { findUserByEmail, getProfile } from './queries.ts';
+import { replaceRefusedEmail } from './replace-refused-email.ts';
 import { rethrowPhoneConflict } from './rethrow-phone-conflict.ts';
 import { sendPhoneCode } from './send-phone-code.ts';
 import { createSession, revokeExcessSessions } from './sessions.ts';
@@ -34,6 +36,7 @@ export async function verifyEmailCode(
   await consumeCode(context, { channel: 'email', accountEmail: email, recipient: email }, submission);
 
   const user = await findUserByEmail(context.database, email);
+  if (!user) await assertSignUpAllowed(context.database, email);
   return {
     signInToken: createSignInToken(context, email),
     phoneSuffix: user?.phone?.slice(-PHONE_SUFFIX_LENGTH) ?? null,
@@ -60,8 +63,11 @@ export async function completeSignIn(
   { signInToken, phone, ...submission }: PhoneStep & CodeSubmission,
 ): Promise<{ sessionToken: string; profile: Profile }> {
   const email = getVerifiedEmail(context, signInToken);
-  assertSignInAllowed(await findUserByEmail(context.database, email), phone);
+  const existingUser = await findUserByEmail(context.database, email);
+  assertSignInAllowed(existingUser, phone);
   const codeId = await consumeCode(context, { channel: 'sms', accountEmail: email, recipient: phone }, submission);
+
+  if (!existingUser) await runInTransaction(context, (transaction) => replaceRefusedEmail(transaction, email, phone));
 
   const verification = { isEmailVerified: true, isPhoneVerified: true };
   const user = await context.database

@@ -1,72 +1,17 @@
-import { fareBandSchema, type FareTable } from '@campus-ride/domain/campuses/schemas';
-import { BASIS_POINTS_PER_PERCENT } from '@campus-ride/domain/earnings/calculate-earnings';
-import type { Database } from '../../database/schema.ts';
+import { sql } from 'kysely';
+import type { Database, DatabaseTransaction } from '../../database/schema.ts';
 import { readCampusDirectory, type CampusDirectory } from './directory/read-campus-directory.ts';
-import type { CampusSettings } from './directory/read-settings-file.ts';
-import { saveOnCallContacts } from './on-call-contacts.ts';
+import { saveCampusConfig } from './save-campus-config.ts';
 import { saveStops } from './save-stops.ts';
 
-async function saveCampus(database: Database, { settings, boundary }: CampusDirectory): Promise<string> {
-  const values = {
-    name: settings.name,
-    isLive: settings.isLive,
-    // An omitted setting is undefined, which keeps its stored value.
-    serviceHours: settings.serviceHours && JSON.stringify(settings.serviceHours),
-    pickupCapacity: settings.pickupCapacity,
-    boundary: JSON.stringify(boundary),
-    shortMaxMeters: settings.shortMaxMeters,
-    maxDetourSeconds: settings.maxDetourSeconds,
-    advanceDiscountMinutes: settings.advanceDiscountMinutes,
-    operatorSmsNumber: settings.operatorSmsNumber,
-    offCampusSeatPricePesewas: settings.offCampus.seatPricePesewas,
-    offCampusMinSeatCount: settings.offCampus.minSeatCount,
-    commissionBasisPoints:
-      settings.commissionPercent && Math.round(settings.commissionPercent * BASIS_POINTS_PER_PERCENT),
-    shortPassSeatEarningsPesewas: settings.passSeatEarningsPesewas?.short,
-    longPassSeatEarningsPesewas: settings.passSeatEarningsPesewas?.long,
-  };
-  const campus = await database
-    .insertInto('campuses')
-    .values({ slug: settings.slug, ...values })
-    .onConflict((conflict) =>
-      conflict.column('slug').doUpdateSet((builder) => ({ ...values, version: builder('campuses.version', '+', 1) })),
-    )
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return campus.id;
-}
-
-async function saveFareTable(database: Database, campusId: string, fareTable: FareTable): Promise<void> {
-  await database.deleteFrom('fareTables').where('campusId', '=', campusId).execute();
-  await database
-    .insertInto('fareTables')
-    .values(fareBandSchema.options.map((band) => ({ campusId, band, ...fareTable[band] })))
-    .execute();
-}
-
-/** Passes and payments reference products, so a product that is no longer listed is deactivated and not deleted. */
-async function savePassProducts(
-  database: Database,
-  campusId: string,
-  products: CampusSettings['passProducts'],
-): Promise<void> {
-  await database.updateTable('passProducts').set({ isActive: false }).where('campusId', '=', campusId).execute();
-  for (const { slug, ...product } of products) {
-    const values = { rideCount: null, dayCount: null, ...product, isActive: true };
-    await database
-      .insertInto('passProducts')
-      .values({ campusId, slug, ...values })
-      .onConflict((conflict) => conflict.columns(['campusId', 'slug']).doUpdateSet(values))
-      .execute();
-  }
-}
-
 async function saveMap(database: Database, campusId: string, { roadNetwork, map }: CampusDirectory): Promise<void> {
+  if (!map) return;
   await database.deleteFrom('roadNetworks').where('campusId', '=', campusId).execute();
   await database
     .insertInto('roadNetworks')
     .values({ campusId, network: JSON.stringify(roadNetwork) })
     .execute();
+
   await database.deleteFrom('campusMaps').where('campusId', '=', campusId).execute();
   await database
     .insertInto('campusMaps')
@@ -74,22 +19,25 @@ async function saveMap(database: Database, campusId: string, { roadNetwork, map 
     .execute();
 }
 
-/** Creates the campus, or updates the one with the same slug, in one transaction. Returns its id. */
-export function saveCampusDirectory(database: Database, campusDirectory: CampusDirectory): Promise<string> {
-  const { settings, stops } = campusDirectory;
-
-  return database.transaction().execute(async (transaction) => {
-    // This locks the campus row, which serialises concurrent imports.
-    const campusId = await saveCampus(transaction, campusDirectory);
-    if (settings.onCall) await saveOnCallContacts(transaction, campusId, settings.onCall);
-    await saveFareTable(transaction, campusId, settings.fareTable);
-    await savePassProducts(transaction, campusId, settings.passProducts);
-    await saveStops(transaction, campusId, stops);
-    await saveMap(transaction, campusId, campusDirectory);
-    return campusId;
-  });
+/** An edit of a setting that campus.json omits stays marked. */
+async function clearEditedKeys(database: Database, campusId: string, importedKeys: string[]): Promise<void> {
+  const editedKeys = sql<
+    string[]
+  >`array(select key from unnest(edited_keys) as key where split_part(key, '.', 1) <> all(${importedKeys}))`;
+  await database.updateTable('campuses').set({ editedKeys }).where('id', '=', campusId).execute();
 }
 
-export async function importCampus(database: Database, directory: string): Promise<string> {
-  return saveCampusDirectory(database, await readCampusDirectory(directory));
+/** Creates the campus, or updates the one with the same slug. Returns its id. */
+export async function saveCampusDirectory(database: DatabaseTransaction, directory: CampusDirectory): Promise<string> {
+  const campusId = await saveCampusConfig(database, directory.config, directory.boundary);
+  await clearEditedKeys(database, campusId, Object.keys(directory.config));
+  await saveStops(database, campusId, directory.stops);
+  await saveMap(database, campusId, directory);
+  return campusId;
+}
+
+/** For seeding: it asks for no confirmation, and writes no audit entry. */
+export async function importCampus(database: Database, directoryPath: string): Promise<string> {
+  const directory = await readCampusDirectory(directoryPath);
+  return database.transaction().execute((transaction) => saveCampusDirectory(transaction, directory));
 }

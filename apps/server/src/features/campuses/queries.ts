@@ -2,6 +2,8 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { CampusMapData, CampusSummary } from '@campus-ride/domain/campuses/schemas';
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
+import type { StoredStop } from '../../database/tables/campuses.ts';
+import type { RoadNetwork } from '../routing/road-network.ts';
 
 export function createCampusNotFoundError(campusId: string): ApiError {
   return new ApiError('NOT_FOUND', `campus ${campusId} does not exist`);
@@ -32,4 +34,32 @@ export async function getCampusMap(
     .where('campusId', '=', campusId)
     .executeTakeFirstOrThrow(() => createCampusNotFoundError(campusId));
   return { ...map, buildings: map.buildings ?? [] };
+}
+
+export async function findCampusId(database: Database, slug: string): Promise<string | undefined> {
+  return (await database.selectFrom('campuses').select('id').where('slug', '=', slug).executeTakeFirst())?.id;
+}
+
+export async function findRoadNetwork(database: Database, slug: string): Promise<RoadNetwork | undefined> {
+  const row = await database
+    .selectFrom('roadNetworks')
+    .innerJoin('campuses', 'id', 'campusId')
+    .select('network')
+    .where('slug', '=', slug)
+    .executeTakeFirst();
+  return row?.network;
+}
+
+/** Includes removed stops. */
+export function listStoredStops(database: Database, campusId: string): Promise<StoredStop[]> {
+  return database.selectFrom('stops').selectAll().where('campusId', '=', campusId).orderBy('nameKey').execute();
+}
+
+/** Makes every process load the campus's roads again. */
+export async function raiseCampusVersion(database: Database, campusId: string): Promise<void> {
+  await database
+    .updateTable('campuses')
+    .set((builder) => ({ version: builder('version', '+', 1) }))
+    .where('id', '=', campusId)
+    .execute();
 }

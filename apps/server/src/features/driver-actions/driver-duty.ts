@@ -16,6 +16,7 @@ import { offerWaitingBookings } from '../offers/offer-bookings.ts';
 import { closeOffer, findOpenOffer } from '../offers/offers.ts';
 import { rematchBookings } from '../offers/rematch-bookings.ts';
 import { findActiveRide, listDriverWaypoints } from '../rides/queries.ts';
+import { assertDocumentsValid, claimVehicle } from './duty-requirements.ts';
 
 const REPLACEMENT_PUSH_LIFETIME_MS = 5 * MINUTE_MS;
 
@@ -52,6 +53,9 @@ async function startDriverDuty(
   if (driver.suspendedAt) throw new ApiError('DRIVER_NOT_REGISTERED', `driver ${driverId} is suspended`);
 
   if (!driver.onDutySince) {
+    assertDocumentsValid(driver, now);
+    for (const timedOutDriverId of await claimVehicle(transaction, driver))
+      await endDriverDuty(transaction, timedOutDriverId);
     // The previous duty period's position is outdated, and its marker id must not link the two periods.
     await database.deleteFrom('driverPositions').where('driverId', '=', driverId).execute();
   }

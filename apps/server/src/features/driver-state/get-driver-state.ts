@@ -74,6 +74,7 @@ export async function getDriverState(
       plate: driver.plate,
       seatCapacity: driver.seatCapacity,
     },
+    documents: { licenseExpiresOn: driver.licenseExpiresOn, insuranceExpiresOn: driver.insuranceExpiresOn },
     isOffDutyForMissedOffers: driver.missedOfferCount >= MAX_MISSED_OFFER_COUNT,
     averageRating: calculateAverageRating(driver),
     position: driver.position ?? null,

@@ -17,7 +17,7 @@ interface TripFilter extends Partial<PageQuery> {
 }
 
 /** A week starts on Monday. */
-function getWeekStart(now: Date, weeksAgo: number): Dayjs {
+export function getWeekStart(now: Date, weeksAgo: number): Dayjs {
   const today = convertToCampusTime(now).startOf('day');
   const daysSinceMonday = (today.day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
   return today.subtract(daysSinceMonday, 'day').subtract(weeksAgo, 'week');

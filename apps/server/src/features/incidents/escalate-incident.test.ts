@@ -1,3 +1,4 @@
+import { onCallListSchema } from '@campus-ride/domain/campus-config/schemas';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { createCampusDirectoryWithSettings } from '@campus-ride/test-support/campus-directory';
@@ -19,7 +20,7 @@ import { test } from '@campus-ride/test-support/sos-test';
 import type { TestUser } from '@campus-ride/test-support/users';
 import { describe, expect } from 'vitest';
 import { importCampus } from '../campuses/import-campus.ts';
-import { listOnCallContacts, onCallListSchema } from '../campuses/on-call-contacts.ts';
+import { listOnCallContacts } from '../campuses/on-call-contacts.ts';
 import { recordDeliveryReport } from '../sms/record-delivery-report.ts';
 import { escalateIncident } from './escalate-incident.ts';
 

@@ -1,8 +1,8 @@
+import type { OnCallContact } from '@campus-ride/domain/campus-config/schemas';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import type { IncidentRecipientRow, IncidentRow } from '../../database/tables/incidents.ts';
 import type { SmsStatus } from '../../database/tables/sms.ts';
-import type { OnCallContact } from '../campuses/on-call-contacts.ts';
 import { addIncidentEvent } from '../incident-records/add-incident-event.ts';
 import { findIncidentReporter } from '../incident-records/queries.ts';
 import { enqueueSms } from '../sms/enqueue-sms.ts';

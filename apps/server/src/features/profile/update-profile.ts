@@ -4,6 +4,7 @@ import { runInTransaction, type TransactionContext } from '../../database/run-in
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { getProfile, lockUser } from '../auth/queries.ts';
 import { lockCampuses } from '../booking-records/lock-booking.ts';
+import { assertCampusJoinable } from '../campuses/email-domains.ts';
 import { getLiveCampus } from '../campuses/get-campus.ts';
 import { listRoutines } from '../routines/queries.ts';
 import { pauseRoutine } from '../routines/routine-status.ts';
@@ -28,9 +29,13 @@ export function updateProfile(context: CoreContext, userId: string, update: Prof
     const { database } = transaction;
     if (update.campusId) await getLiveCampus(database, update.campusId);
     await lockUser(transaction, userId);
+    const storedProfile = await getProfile(database, userId);
+    if (update.campusId && update.campusId !== storedProfile.campusId) {
+      await assertCampusJoinable(database, storedProfile, update.campusId);
+    }
     if (update.campusId) await pauseRoutinesOutsideCampus(transaction, userId, update.campusId);
 
-    const profile = { ...(await getProfile(database, userId)), ...update };
+    const profile = { ...storedProfile, ...update };
     if (update.trustedContact) {
       profile.trustedContact = normalizeTrustedContact(update.trustedContact);
       assertDistinctPhones(profile);

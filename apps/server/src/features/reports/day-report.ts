@@ -13,7 +13,7 @@ interface DayReport {
   p95WaitSeconds: number | null;
 }
 
-const WAIT_SECONDS = sql`greatest(0, extract(epoch from coalesce(arrived_at, picked_up_at) - coalesce(scheduled_for, created_at)))`;
+export const WAIT_SECONDS = sql`greatest(0, extract(epoch from coalesce(arrived_at, picked_up_at) - coalesce(scheduled_for, created_at)))`;
 const P95_WAIT_SECONDS = sql`percentile_disc(0.95) within group (order by ${WAIT_SECONDS})`;
 const COMPLETED_FILTER = sql`filter (where bookings.status = 'completed')`;
 

@@ -6,18 +6,10 @@ import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { RoadClosureRow } from '../../database/tables/road-closures.ts';
 import { lockCampus } from '../booking-records/lock-booking.ts';
 import { cancelBookings } from '../bookings/cancel-bookings.ts';
+import { raiseCampusVersion } from '../campuses/queries.ts';
 import { reopenClosedDates } from '../routines/reopen-closed-dates.ts';
 import { refreshRoutesJob } from './jobs.ts';
 import { planRoadClosure, type NewRoadClosure } from './plan-road-closure.ts';
-
-/** Makes every process load the campus's roads again. */
-async function raiseCampusVersion(database: Database, campusId: string): Promise<void> {
-  await database
-    .updateTable('campuses')
-    .set((builder) => ({ version: builder('version', '+', 1) }))
-    .where('id', '=', campusId)
-    .execute();
-}
 
 /** Returns the closure's id. Saving the same stretch and period again replaces its message. */
 async function saveRoadClosure(database: Database, closure: Omit<RoadClosureRow, 'id'>): Promise<string> {

@@ -80,6 +80,7 @@ describe('stops.csv', () => {
 
   test.each([
     ['Residence', 'residence'],
+    ['Residence.', 'residence'],
     ['', 'other'],
     ['chapel', 'other'],
   ])('reads category "%s" as %s', async (cell, expected) => {
@@ -204,7 +205,7 @@ describe('campus.json', () => {
   test('reads a file with a byte-order mark', async () => {
     const directory = await createDirectory({ 'campus.json': `\uFEFF${await readSampleCampusFile('campus.json')}` });
 
-    expect((await readCampusDirectory(directory)).settings.slug).toBe('sample');
+    expect((await readCampusDirectory(directory)).config.slug).toBe('sample');
   });
 });
 

@@ -2,41 +2,54 @@ import { existsSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { isOnCampus } from '@campus-ride/domain/campuses/is-on-campus';
 import type { Boundary, Stop } from '@campus-ride/domain/campuses/schemas';
-import { InputFileError, type FileProblem } from '../../../input-files/input-file.ts';
+import { formatFileProblems, InputFileError, type FileProblem } from '../../../input-files/input-file.ts';
 import { createRoadNameFinder } from '../../routing/create-road-name-finder.ts';
 import { createRouter } from '../../routing/create-router.ts';
 import { listMapWarnings } from '../../routing/osm/list-map-warnings.ts';
-import { readMapFile, type MapFile } from '../../routing/osm/read-map-file.ts';
+import type { OsmData } from '../../routing/osm/osm-data.ts';
+import { readMapFile } from '../../routing/osm/read-map-file.ts';
 import type { RoadNetwork } from '../../routing/road-network.ts';
 import { extractCampusMap, type MapLayers } from './extract-campus-map.ts';
 import { listStopProblems } from './list-stop-problems.ts';
 import { readBoundaryFile } from './read-boundary-file.ts';
-import { readSettingsFile, type CampusSettings } from './read-settings-file.ts';
+import { readSettingsFile, type SettingsFile } from './read-settings-file.ts';
 import { readStopsFile } from './read-stops-file.ts';
 
 const MAP_FILE_NAMES = ['map.osm', 'map.osm.pbf'];
 
-export interface ImportedStop extends Omit<Stop, 'id' | 'aliases'> {
+/** `category` and `aliases` are undefined if stops.csv lacks their column, which keeps the stored values. */
+export interface ImportedStop
+  extends Omit<Stop, 'id' | 'category' | 'aliases'>, Partial<Pick<Stop, 'category' | 'aliases'>> {
   nameKey: string;
 }
 
-export interface CampusDirectory {
-  settings: CampusSettings;
+export interface CampusDirectory extends SettingsFile {
   boundary: Boundary;
   stops: ImportedStop[];
   roadNetwork: RoadNetwork;
-  map: MapLayers;
-  mapWarnings: string[];
+  /** Null if the directory has no map file. `roadNetwork` is then the stored one. */
+  map: MapLayers | null;
+  /** Names what the files hold that is ignored. */
+  warnings: string[];
 }
 
-async function readCampusMapFile(directory: string): Promise<MapFile> {
-  const [filePath, secondFilePath] = MAP_FILE_NAMES.map((name) => path.join(directory, name)).filter(existsSync);
-  if (filePath && !secondFilePath) return readMapFile(filePath);
+type RoadNetworkFinder = (slug: string) => Promise<RoadNetwork | undefined>;
 
-  const message = filePath
-    ? 'both map.osm and map.osm.pbf exist; remove one'
-    : 'neither map.osm nor map.osm.pbf exists';
-  throw new InputFileError([{ filePath: directory, message }]);
+async function readCampusMap(
+  directory: string,
+  slug: string | undefined,
+  findStoredNetwork?: RoadNetworkFinder,
+): Promise<{ roadNetwork: RoadNetwork; osmData: OsmData | null } | null> {
+  const [filePath, secondFilePath] = MAP_FILE_NAMES.map((name) => path.join(directory, name)).filter(existsSync);
+  if (secondFilePath)
+    throw new InputFileError([{ filePath: directory, message: 'both map.osm and map.osm.pbf exist; remove one' }]);
+  if (filePath) return readMapFile(filePath);
+
+  // An invalid campus.json, which is reported itself, leaves it unknown whether a map is stored.
+  if (findStoredNetwork && slug === undefined) return null;
+  const roadNetwork = slug && (await findStoredNetwork?.(slug));
+  if (roadNetwork) return { roadNetwork, osmData: null };
+  throw new InputFileError([{ filePath: directory, message: 'neither map.osm nor map.osm.pbf exists' }]);
 }
 
 function describeCoverageProblem(boundary: Boundary, roadNetwork: RoadNetwork): string | null {
@@ -58,7 +71,10 @@ async function collectProblems<Value>(problems: FileProblem[], pendingRead: Prom
 }
 
 /** Throws one `InputFileError` that lists the problems of all the files. */
-export async function readCampusDirectory(directory: string): Promise<CampusDirectory> {
+export async function readCampusDirectory(
+  directory: string,
+  findStoredNetwork?: RoadNetworkFinder,
+): Promise<CampusDirectory> {
   if (!existsSync(directory) || !statSync(directory).isDirectory()) {
     throw new InputFileError([{ filePath: path.resolve(directory), message: 'no directory exists at this path' }]);
   }
@@ -68,8 +84,12 @@ export async function readCampusDirectory(directory: string): Promise<CampusDire
   const problems: FileProblem[] = [];
   const settings = await collectProblems(problems, readSettingsFile(path.join(directory, 'campus.json')));
   const boundary = await collectProblems(problems, readBoundaryFile(boundaryPath));
-  const mapFile = await collectProblems(problems, readCampusMapFile(directory));
-  const stopsTable = (await collectProblems(problems, readStopsFile(stopsPath))) ?? { rows: [], problems: [] };
+  const mapFile = await collectProblems(problems, readCampusMap(directory, settings?.config.slug, findStoredNetwork));
+  const stopsTable = (await collectProblems(problems, readStopsFile(stopsPath))) ?? {
+    rows: [],
+    problems: [],
+    warnings: [],
+  };
 
   const coverageProblem = boundary && mapFile && describeCoverageProblem(boundary, mapFile.roadNetwork);
   if (coverageProblem) {
@@ -86,20 +106,23 @@ export async function readCampusDirectory(directory: string): Promise<CampusDire
 
   const { osmData, roadNetwork } = mapFile;
   const findRoadName = createRoadNameFinder(roadNetwork);
-  const stops = stopsTable.rows.map(({ name, nameKey, category, lat, lng }) => ({
+  const stops = stopsTable.rows.map(({ name, nameKey, category, aliases, lat, lng }) => ({
     name,
     nameKey,
     category,
+    aliases,
     lat,
     lng,
     roadName: findRoadName({ lat, lng }),
   }));
+  const mapWarnings = osmData ? listMapWarnings(osmData) : ['the directory has no map file, so the stored map is kept'];
+
   return {
-    settings,
+    ...settings,
     boundary,
     stops,
     roadNetwork,
-    map: extractCampusMap(osmData, boundary),
-    mapWarnings: listMapWarnings(osmData),
+    map: osmData && extractCampusMap(osmData, boundary),
+    warnings: [...mapWarnings, ...formatFileProblems(stopsTable.warnings)],
   };
 }

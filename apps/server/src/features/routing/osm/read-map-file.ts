@@ -5,7 +5,6 @@ import type { OsmData } from './osm-data.ts';
 import { parseOsmPbf } from './parse-osm-pbf.ts';
 import { parseOsmXml } from './parse-osm-xml.ts';
 
-const BYTES_PER_MEGABYTE = 1_000_000;
 // The whole map is held in memory, so a country's extract would exhaust the heap.
 const MAX_MEGABYTES_BY_FORMAT = { PBF: 20, XML: 200 };
 
@@ -16,14 +15,13 @@ export interface MapFile {
 
 /** Reads OpenStreetMap PBF if `filePath` ends in `.pbf`, and XML otherwise. */
 async function readOsmFile(filePath: string): Promise<OsmData> {
-  const content = await readInputFile(filePath);
   const format = filePath.toLowerCase().endsWith('.pbf') ? 'PBF' : 'XML';
-  const megabytes = Math.ceil(content.length / BYTES_PER_MEGABYTE);
   const maxMegabytes = MAX_MEGABYTES_BY_FORMAT[format];
-  if (megabytes > maxMegabytes) {
-    const message = `the map is ${megabytes} MB, and the limit for ${format} is ${maxMegabytes} MB; export a smaller area`;
-    throw new InputFileError([{ filePath, message }]);
-  }
+  const content = await readInputFile(filePath, {
+    maxMegabytes,
+    formatRefusal: (megabytes) =>
+      `the map is ${megabytes} MB, and the limit for ${format} is ${maxMegabytes} MB; export a smaller area`,
+  });
 
   try {
     return format === 'PBF' ? await parseOsmPbf(content) : parseOsmXml(content.toString());
