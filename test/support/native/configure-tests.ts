@@ -5,6 +5,9 @@ import { setWindowSize } from './window-size';
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// The preset makes this a mock function, which would record each of React's many calls.
+performance.now = Date.now;
+
 beforeEach(() => {
   installAppClock();
   setWindowSize();
