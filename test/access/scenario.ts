@@ -18,6 +18,7 @@ import { createTestRider, type TestUser } from '@campus-ride/test-support/users'
 import { buildTestPassPurchase, creditTestWallet } from '@campus-ride/test-support/wallet';
 import { createMoneyRecords } from './console/create-money-records.ts';
 import { createStaffCallers } from './console/create-staff-callers.ts';
+import { createSupportRecords } from './console/create-support-records.ts';
 
 const PRIVATE_RESOURCE_NAMES = [
   'owner',
@@ -105,6 +106,7 @@ async function createScenario(app: TestApp) {
     otherDriver: await createTestDriver(app),
     ...(await createMoneyRecords(app)),
     ...(await createStaffCallers(app)),
+    ...(await createSupportRecords(app)),
   };
 }
 

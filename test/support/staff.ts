@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Endpoint } from '@campus-ride/domain/api/endpoint';
 import type { StaffDetails } from '@campus-ride/domain/console/staff';
 import { runInTransaction } from '@campus-ride/server/database/run-in-transaction';
 import { addStaff } from '@campus-ride/server/features/staff/manage-staff';
@@ -22,6 +23,12 @@ export async function createTestStaff(
     return createStaffSession(transaction, app.context.config.secret, staff.id);
   });
   return { ...staff, sessionToken, api: createHttpClient(app.url, sessionToken) };
+}
+
+/** Sends a change of the record `id` as a new admin, with a default reason. */
+export async function sendStaffAction(app: TestApp, endpoint: Endpoint, { id }: { id: string }, body: object = {}) {
+  const { api } = await createTestStaff(app);
+  return api.request(endpoint, { params: { id }, body: { reason: 'Asked by phone', ...body } });
 }
 
 /** The stored audit entries, oldest first, without those that `createTestStaff` wrote. */

@@ -1,5 +1,13 @@
 import type { RouteObject } from 'react-router';
 import { AuditLogPage } from './features/audit-log/audit-log-page';
+import { IncidentPage } from './features/incidents/incident-page';
+import { IncidentsPage } from './features/incidents/incidents-page';
+import { LivePage } from './features/live/live-page';
+import { RiderPage } from './features/riders/rider-page';
+import { RidersPage } from './features/riders/riders-page';
+import { RidePage } from './features/rides/ride-page';
+import { RidesPage } from './features/rides/rides-page';
+import { SearchPage } from './features/search/search-page';
 import { StaffPage } from './features/staff/staff-page';
 import { AdminOutlet } from './shell/admin-outlet';
 import { CrashPage, NotFoundPage } from './shell/error-pages';
@@ -7,6 +15,14 @@ import { RootLayout } from './shell/root-layout';
 
 // prettier-ignore
 const STAFF_ROUTES: RouteObject[] = [
+  { index: true, element: <LivePage /> },
+  { path: 'incidents', element: <IncidentsPage /> },
+  { path: 'incidents/:id', element: <IncidentPage /> },
+  { path: 'search', element: <SearchPage /> },
+  { path: 'rides', element: <RidesPage /> },
+  { path: 'rides/:id', element: <RidePage /> },
+  { path: 'riders', element: <RidersPage /> },
+  { path: 'riders/:id', element: <RiderPage /> },
   { path: '*', element: <NotFoundPage /> },
 ];
 

@@ -31,6 +31,7 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
   EMAIL_DOMAIN_NOT_ALLOWED: 'New riders sign up with their university email. Go back and enter yours.',
   CAMPUS_EMAIL_REQUIRED:
     'New riders on this campus need its university email. Sign in with that email, or ask the campus operator to change yours.',
+  PHONE_RELEASED: 'This account has no phone number. Give it a new one first.',
   SIGN_IN_EXPIRED: 'Your sign-in timed out. Start again with your email.',
   CODE_INCORRECT: ({ remainingAttemptCount = 0 }) =>
     `That code isn’t right. ${remainingAttemptCount} ${remainingAttemptCount === 1 ? 'try' : 'tries'} left.`,
@@ -86,6 +87,7 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
   ROUTINE_RIDE_BOOKED: 'This routine has a booked ride. Choose whether to keep it.',
   ROUTINE_HAS_NO_OCCURRENCE: 'This routine has no rides before its end date. Choose a later end date.',
 
+  DRIVER_NOT_ARRIVED: 'The driver hasn’t reported arriving at the pickup yet.',
   DRIVER_UNAVAILABLE: 'That driver can’t take this ride right now. Choose another.',
   DRIVER_HAS_ACTIVE_RIDE: 'Finish your trips before going off duty.',
   DRIVER_ON_DUTY: 'This driver is on duty. Their car can be changed once they go off duty.',

@@ -9,6 +9,7 @@ export const openBookingMigration = z
     supportReference: '',
     hasGuestSmsFailed: false,
     isDriverStalled: false,
+    isStartedByStaff: false,
     isArrivalVerified: false,
     noShowAllowedAt: null,
     dropOffOutcome: null,

@@ -81,7 +81,7 @@ export type CancellationReason = z.infer<typeof cancellationReasonSchema>;
  * `pending` until the booking ends; `cashDue` until the driver confirms the cash; `void` if no ride was completed.
  * Cash that the driver reports as `unpaid` is a debt, which ends as `paid` or `waived`.
  */
-const chargeStatusSchema = z.enum(['pending', 'cashDue', 'paid', 'void', 'unpaid', 'waived']);
+export const chargeStatusSchema = z.enum(['pending', 'cashDue', 'paid', 'void', 'unpaid', 'waived']);
 export type ChargeStatus = z.infer<typeof chargeStatusSchema>;
 
 /** What one payer owes for a booking. */
@@ -165,6 +165,8 @@ export const bookingSchema = z.object({
   isArrivalVerified: z.boolean(),
   noShowAllowedAt: timestampSchema.nullable(),
   pickedUpAt: timestampSchema.nullable(),
+  /** Staff started the trip, so the driver entered no pickup code. */
+  isStartedByStaff: z.boolean(),
   endedAt: timestampSchema.nullable(),
   /** Null unless the driver completed the trip. */
   dropOffOutcome: dropOffOutcomeSchema.catch('unverified').nullable(),

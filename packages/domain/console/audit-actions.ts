@@ -10,7 +10,7 @@ export const AUDIT_ACTION_LABELS = {
   'incident.note': 'Added a note to an incident',
   'incident.reply': 'Replied to an incident',
   'incident.resolve': 'Resolved an incident',
-  'sos.list': 'Opened the SOS log',
+  'sosLog.view': 'Opened the SOS log',
 
   'booking.view': 'Opened a ride',
   'booking.create': 'Booked a ride',

@@ -16,7 +16,6 @@ export type AuditDetails = z.infer<typeof auditDetailsSchema>;
 const auditEntrySchema = z.object({
   id: idSchema,
   actorName: z.string(),
-  isFromCli: z.boolean(),
   actionLabel: z.string(),
   /** `label` is read from the subject's current row. */
   subject: auditSubjectSchema.extend({ label: z.string() }).nullable(),

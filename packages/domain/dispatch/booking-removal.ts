@@ -8,6 +8,7 @@ const removalCauseSchema = z.enum([
   'tripCompleted',
   'positionTimeout',
   'driverStalled',
+  'operatorRematch',
 ]);
 export type RemovalCause = z.infer<typeof removalCauseSchema>;
 
@@ -33,6 +34,8 @@ export function formatRemovalInstruction({ cause, pickupName }: Pick<BookingRemo
       return `${skipInstruction} Your location stopped reaching us. Check your data and GPS.`;
     case 'driverStalled':
       return `${skipInstruction} You weren’t getting closer, and another car can be there sooner.`;
+    case 'operatorRematch':
+      return `${skipInstruction} The operator is finding the rider another car.`;
     case 'unknown':
       return 'It’s no longer on your route.';
   }

@@ -1,5 +1,5 @@
 import { DAYS_PER_WEEK, getIsoWeekday, setTimeOfDay, type TimeRange } from '../time/calendar-dates.ts';
-import { addMilliseconds, DAY_MS } from '../time/durations.ts';
+import { addMilliseconds, DAY_MS, WEEK_MS } from '../time/durations.ts';
 import type { Closure, ServiceCalendar, ServicePeriod } from './schemas.ts';
 
 /** The periods that start on the date of `day`. */
@@ -39,4 +39,20 @@ export function getNextOpenTime(calendar: ServiceCalendar, time: Date): Date {
 
 export function isServiceOpen(calendar: ServiceCalendar, time: Date): boolean {
   return getNextOpenTime(calendar, time) <= time;
+}
+
+/** The first time after `time` at which the service closes. Returns null if it stays open for the next week. */
+export function findClosingTime(calendar: ServiceCalendar, time: Date): Date | null {
+  // The previous day's period can pass midnight.
+  const days = Array.from({ length: DAYS_PER_WEEK + 2 }, (_, index) => addMilliseconds(time, (index - 1) * DAY_MS));
+  const closingTimesMs = [
+    ...days.flatMap((day) => listOpenRanges(calendar.serviceHours, day)).map((range) => range.to),
+    ...calendar.closures.map(({ startsAt }) => new Date(startsAt)),
+  ]
+    .filter(
+      (candidate) =>
+        candidate > time && candidate < addMilliseconds(time, WEEK_MS) && !isServiceOpen(calendar, candidate),
+    )
+    .map((candidate) => candidate.getTime());
+  return closingTimesMs.length > 0 ? new Date(Math.min(...closingTimesMs)) : null;
 }

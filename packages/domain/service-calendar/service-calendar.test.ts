@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { findFirstBookableTime, findPickupTimeRefusal, listNearestFreeTimes } from './alternative-times.ts';
 import { formatOpeningTime } from './format-opening-time.ts';
-import { getNextOpenTime } from './opening-times.ts';
+import { findClosingTime, getNextOpenTime } from './opening-times.ts';
 import { serviceHoursRulesSchema } from './parse-service-hours.ts';
 import { findPickupTimeError } from './pickup-time.ts';
 
@@ -16,6 +16,20 @@ const AVAILABILITY = {
   closures: [{ id: '', startsAt: '2027-01-13T12:00:00Z', endsAt: '2027-01-14T23:00:00Z', message: 'Graduation' }],
   fullSlots: ['12T06:00', '12T07:30', '12T07:45'].map((time) => createTime(time).toISOString()),
 };
+
+describe('findClosingTime', () => {
+  test.for([
+    ['11T09:41', '11T22:00'],
+    ['13T09:00', '13T12:00'],
+    ['18T01:00', '18T02:00'],
+  ])('after %s is %s', ([time, expected]) => {
+    expect(findClosingTime(AVAILABILITY, createTime(time))).toEqual(createTime(expected));
+  });
+
+  test('is null for a campus that is always open', () => {
+    expect(findClosingTime({ serviceHours: [], closures: [] }, NOW)).toBeNull();
+  });
+});
 
 describe('findPickupTimeError', () => {
   test.for([

@@ -3,6 +3,7 @@ import type { ConsoleRow } from './console-row.ts';
 import { DRIVER_ROWS } from './driver-rows.ts';
 import { MONEY_ROWS } from './money-rows.ts';
 import { STAFF_ROWS } from './staff-rows.ts';
+import { SUPPORT_ROWS } from './support-rows.ts';
 
 // prettier-ignore
 export const CONSOLE_TABLE: ConsoleRow[] = [
@@ -10,4 +11,5 @@ export const CONSOLE_TABLE: ConsoleRow[] = [
   ...DRIVER_ROWS,
   ...MONEY_ROWS,
   ...STAFF_ROWS,
+  ...SUPPORT_ROWS,
 ];

@@ -8,8 +8,12 @@ export function synchronizeClock(serverTimeMs: number): void {
   offsetMs = serverTimeMs - Date.now();
 }
 
+export function convertToServerTime(deviceTimeMs: number): Date {
+  return new Date(deviceTimeMs + offsetMs);
+}
+
 export function getServerTime(): Date {
-  return new Date(Date.now() + offsetMs);
+  return convertToServerTime(Date.now());
 }
 
 /** The server's time, which renders the component again every second. */

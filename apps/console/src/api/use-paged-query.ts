@@ -5,9 +5,11 @@ import { useInfiniteQuery, type QueryKey, type UseInfiniteQueryResult } from '@t
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
+  refetchInterval: number | false = false,
 ): UseInfiniteQueryResult<Item[]> {
   return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | undefined>({
     queryKey,
+    refetchInterval,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,

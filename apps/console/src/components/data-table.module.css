@@ -1,6 +1,14 @@
 .scrollContainer {
   position: relative;
   overflow-x: auto;
+
+  & :is(th, td):first-child {
+    padding-left: 2px;
+  }
+
+  & :is(th, td):last-child {
+    padding-right: 2px;
+  }
 }
 
 .list {

@@ -9,9 +9,10 @@ export interface DialogProps {
   children?: ReactNode;
 }
 
-/** Open for as long as it is mounted. A click outside it does not close it, since that would lose typed text. */
+/** Open for as long as it is mounted. To keep typed text, a click outside never closes it, nor Escape after any input. */
 export function Dialog({ title, size = 'md', onClose, children }: DialogProps): ReactElement {
   const isPhone = useIsPhone();
+  const [hasInput, setHasInput] = useState(false);
   const [opener] = useState(() => document.activeElement);
 
   // Mantine returns the focus only when `opened` changes, not when a modal unmounts.
@@ -29,6 +30,7 @@ export function Dialog({ title, size = 'md', onClose, children }: DialogProps): 
       padding="lg"
       fullScreen={isPhone}
       closeOnClickOutside={false}
+      closeOnEscape={!hasInput}
       onClose={onClose}
     >
       <Modal.Overlay />
@@ -37,7 +39,9 @@ export function Dialog({ title, size = 'md', onClose, children }: DialogProps): 
           <Modal.Title miw={0}>{title}</Modal.Title>
           <Modal.CloseButton aria-label="Close" size={isPhone ? 'xl' : 'md'} />
         </Group>
-        <Modal.Body pt="xs">{children}</Modal.Body>
+        <Modal.Body pt="xs" onInput={() => setHasInput(true)}>
+          {children}
+        </Modal.Body>
       </Modal.Content>
     </Modal.Root>
   );

@@ -3,15 +3,18 @@ import { getStaffCampusEndpoint, getStaffCampusMapEndpoint } from '@campus-ride/
 import { Box, type BoxProps } from '@mantine/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { MapPinOff } from 'lucide-react';
-import type { ReactElement } from 'react';
+import { lazy, Suspense, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { requestApi } from '../api/request-api';
 import { useApiQuery } from '../api/use-api-query';
 import { EmptyState } from '../components/empty-state';
 import { QueryState } from '../components/query-state';
 import { useCampus } from '../session/session-context';
-import { MapCanvas, type MapContentProps } from './map-canvas';
+import type { MapContentProps } from './map-canvas';
 import classes from './map.module.css';
+
+// MapLibre is half of the console's code, and a page must not wait for it on a slow connection.
+const MapCanvas = lazy(async () => ({ default: (await import('./map-canvas')).MapCanvas }));
 
 interface CampusMapProps extends MapContentProps {
   height: BoxProps['h'];
@@ -20,12 +23,12 @@ interface CampusMapProps extends MapContentProps {
   hasFrame?: boolean;
 }
 
-const UNSUPPORTED_STATE = (
+const FAILURE_STATE = (
   <EmptyState
     icon={MapPinOff}
     tone="neutral"
-    title="This browser can’t draw the map"
-    message="The rest of the page still works."
+    title="The map couldn’t be drawn"
+    message="The rest of the page still works. Reload to try again."
   />
 );
 
@@ -43,8 +46,10 @@ function MapDataLoader({ campus, ...props }: MapContentProps & { campus: Campus 
   return (
     <QueryState query={mapQuery} loadingState={LOADING_STATE}>
       {(mapData) => (
-        <ErrorBoundary fallback={UNSUPPORTED_STATE}>
-          <MapCanvas {...props} campus={campus} mapData={mapData} />
+        <ErrorBoundary fallback={FAILURE_STATE}>
+          <Suspense fallback={LOADING_STATE}>
+            <MapCanvas {...props} campus={campus} mapData={mapData} />
+          </Suspense>
         </ErrorBoundary>
       )}
     </QueryState>

@@ -1,15 +1,14 @@
-import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
-import { useMarker } from '@campus-ride/ui/map/web/use-marker';
-import type { ReactElement, ReactNode } from 'react';
-import { createPortal } from 'react-dom';
+import { lazy, Suspense, type ReactElement } from 'react';
+import type { MapMarkerProps } from './marker-portal';
 
-interface MapMarkerProps {
-  position: Coordinates;
-  zIndex?: number;
-  children: ReactNode;
-}
+// A static import would put MapLibre in the main bundle.
+const MarkerPortal = lazy(async () => ({ default: (await import('./marker-portal')).MarkerPortal }));
 
 /** Centres `children` on `position`. Screen readers and the keyboard skip it, so the page must also list what it marks. */
-export function MapMarker({ position, zIndex = 1, children }: MapMarkerProps): ReactElement {
-  return createPortal(children, useMarker(position, zIndex).getElement());
+export function MapMarker(props: MapMarkerProps): ReactElement {
+  return (
+    <Suspense>
+      <MarkerPortal {...props} />
+    </Suspense>
+  );
 }

@@ -14,6 +14,11 @@
     inset: 0;
     font: inherit;
   }
+
+  /* MapLibre's zoom icons are black images. */
+  [data-mantine-color-scheme='dark'] & :global(.maplibregl-ctrl-group) {
+    filter: invert(0.84);
+  }
 }
 
 .attribution {

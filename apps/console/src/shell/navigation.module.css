@@ -46,3 +46,15 @@
     outline-offset: 0;
   }
 }
+
+.count {
+  min-width: 22px;
+  margin-left: auto;
+  padding: 0 6px;
+  border-radius: 11px;
+  background: var(--color-accent);
+  color: var(--color-onAccent);
+  font-size: var(--mantine-font-size-xs);
+  line-height: 22px;
+  text-align: center;
+}

@@ -13,7 +13,8 @@ import {
 import type { ReactElement } from 'react';
 import { NavLink } from 'react-router';
 import { BrandName, KenteStrip } from '../components/brand';
-import { useStaff } from '../session/session-context';
+import { useIncidentStatus } from '../features/incident-status/incident-status-context';
+import { useSession } from '../session/session-context';
 import { AccountMenu } from './account-menu';
 import classes from './navigation.module.css';
 
@@ -38,7 +39,8 @@ const LINKS_BY_ROLE = {
 };
 
 export function Navigation({ onNavigate }: { onNavigate?: () => void }): ReactElement {
-  const { role } = useStaff();
+  const { staff, campus } = useSession();
+  const incidentCount = useIncidentStatus().unresolvedCountByCampusId[campus.id];
 
   return (
     <nav aria-label="Console" className={classes.navigation}>
@@ -46,10 +48,11 @@ export function Navigation({ onNavigate }: { onNavigate?: () => void }): ReactEl
         <BrandName />
       </div>
       <div className={classes.links}>
-        {LINKS_BY_ROLE[role].map(({ path, label, icon: Icon }) => (
+        {LINKS_BY_ROLE[staff.role].map(({ path, label, icon: Icon }) => (
           <NavLink key={path} to={path} className={classes.link} onClick={onNavigate}>
             <Icon size={18} />
             {label}
+            {path === '/incidents' && incidentCount && <span className={classes.count}>{incidentCount}</span>}
           </NavLink>
         ))}
         <AccountMenu />

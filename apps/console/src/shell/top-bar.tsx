@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { SearchField } from '../features/search/search-field';
 import { CampusSwitcher } from './campus-switcher';
+import { OpeningBadge } from './opening-badge';
 import classes from './shell.module.css';
 
 export function TopBar({ onOpenMenu }: { onOpenMenu: () => void }): ReactElement {
@@ -14,6 +15,9 @@ export function TopBar({ onOpenMenu }: { onOpenMenu: () => void }): ReactElement
       </ActionIcon>
       <Box flex={1} miw={0}>
         <SearchField />
+      </Box>
+      <Box visibleFrom="md">
+        <OpeningBadge />
       </Box>
       <CampusSwitcher />
       <Button component={Link} to="/new-booking" visibleFrom="sm" leftSection={<Plus size={16} />}>

@@ -16,6 +16,10 @@
   }
 }
 
+.input:is(:focus, :focus-within) {
+  box-shadow: 0 0 0 1px var(--input-bd);
+}
+
 /* iOS zooms into a field whose text is smaller. */
 @media (pointer: coarse) {
   .input {

@@ -20,7 +20,7 @@ async function printAuditLog({ database, clock }: CoreContext, { campus, before 
   const page = await listAuditEntries(database, { ...scope, kind: 'all', cursor: before, limit: PAGE_SIZE });
   const rows = page.items.map((entry) => [
     formatDayAndTime(entry.createdAt, clock.now()),
-    entry.isFromCli ? `${entry.actorName} (CLI)` : entry.actorName,
+    entry.actorName,
     entry.actionLabel,
     entry.subject?.label ?? null,
     formatAuditDetails(entry.details),

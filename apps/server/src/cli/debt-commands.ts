@@ -1,11 +1,13 @@
+import type { DebtResolution } from '@campus-ride/domain/console/riders';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Option, type Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
 import { listOutstandingDebts } from '../features/debt-records/queries.ts';
-import { type DebtResolution, resolveDebt } from '../features/debts/resolve-debt.ts';
+import { resolveRiderDebt } from '../features/operator/correct-balance.ts';
 import { formatDebtTable } from './format-money-tables.ts';
 import { getCampusScope } from './get-campus-scope.ts';
+import { getCliActor } from './get-cli-actor.ts';
 import { createReasonOption } from './money-options.ts';
 import { parseIdArgument } from './parse-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
@@ -24,7 +26,9 @@ export function addDebtCommands(group: Command, runWithContext: RunWithContext):
 
   async function runResolution(debtId: string, resolution: DebtResolution, reason: string): Promise<void> {
     const debt = await runWithContext((context) =>
-      runInTransaction(context, (transaction) => resolveDebt(transaction, { debtId, resolution, reason })),
+      runInTransaction(context, (transaction) =>
+        resolveRiderDebt(transaction, { debtId, resolution, reason, actor: getCliActor() }),
+      ),
     );
     console.log(`Debt ${debtId} of ${formatCedis(debt.amountPesewas)} is ${debt.status}.`);
   }

@@ -3,5 +3,5 @@ import type { AuditActor } from '../features/audit-log/record-audit-entry.ts';
 
 /** The audit log names the system user who ran a command. */
 export function getCliActor(): AuditActor {
-  return { id: null, name: userInfo().username };
+  return { id: null, name: `${userInfo().username} (CLI)` };
 }

@@ -1,18 +1,13 @@
 import { userInfo } from 'node:os';
 import { incidentMessageSchema, MAX_INCIDENT_MESSAGE_LENGTH } from '@campus-ride/domain/incidents/schemas';
-import { MAX_NAME_LENGTH, nameSchema } from '@campus-ride/domain/text/text-schema';
 import { InvalidArgumentError, type Command } from 'commander';
 import { z } from 'zod';
-import { runInTransaction, type TransactionContext } from '../database/run-in-transaction.ts';
+import { runInTransaction } from '../database/run-in-transaction.ts';
 import { getIncidentByNumber } from '../features/incident-records/queries.ts';
-import {
-  acknowledgeIncident,
-  addIncidentNote,
-  replyToIncident,
-  resolveIncident,
-  type StaffAction,
-} from '../features/incidents/staff-actions.ts';
-import { parseDateArgument } from './parse-arguments.ts';
+import { handleIncident, type IncidentAction } from '../features/incidents/handle-incident.ts';
+import { findReachableReporter } from '../features/incidents/notify-reporter.ts';
+import { getCliActor } from './get-cli-actor.ts';
+import { parseDateArgument, parseNameArgument } from './parse-arguments.ts';
 import { printIncident, printIncidentList } from './print-incidents.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
@@ -35,35 +30,31 @@ function parseMessage(text: string): string {
   return message;
 }
 
-function parseStaffName(text: string): string {
-  const { data: name } = nameSchema.safeParse(text);
-  if (!name) throw new InvalidArgumentError(`Expected 1 to ${MAX_NAME_LENGTH} characters.`);
-  return name;
-}
-
 function addStaffCommand(group: Command, name: string, description: string): Command {
   return group
     .command(name)
     .description(description)
     .argument('<number>', 'as "incident list" shows it', parseIncidentNumber)
-    .option('--by <name>', 'who is acting; defaults to your system user name', parseStaffName);
+    .option('--by <name>', 'who is acting; defaults to your system user name', parseNameArgument);
 }
 
 function addStaffCommands(group: Command, runWithContext: RunWithContext): void {
-  function runStaffAction<Result>(
+  function runStaffAction(
     incidentNumber: number,
     { by: staffName = userInfo().username }: StaffOptions,
-    operation: (transaction: TransactionContext, action: StaffAction) => Promise<Result>,
-  ): Promise<Result> {
+    action: IncidentAction,
+  ): Promise<{ hasReporter: boolean }> {
     return runWithContext(async (context) => {
-      const { id: incidentId } = await getIncidentByNumber(context.database, incidentNumber);
-      return runInTransaction(context, (transaction) => operation(transaction, { incidentId, staffName }));
+      const incident = await getIncidentByNumber(context.database, incidentNumber);
+      const request = { ...action, incidentId: incident.id, staffName };
+      await runInTransaction(context, (transaction) => handleIncident(transaction, request, getCliActor()));
+      return { hasReporter: (await findReachableReporter(context.database, incident)) !== undefined };
     });
   }
 
   addStaffCommand(group, 'acknowledge', 'take an incident, which stops its SMS messages to the on-call list').action(
     async (incidentNumber: number, options: StaffOptions) => {
-      await runStaffAction(incidentNumber, options, acknowledgeIncident);
+      await runStaffAction(incidentNumber, options, { type: 'acknowledge' });
       console.log(`Incident ${incidentNumber} is acknowledged.`);
     },
   );
@@ -71,28 +62,22 @@ function addStaffCommands(group: Command, runWithContext: RunWithContext): void 
   addStaffCommand(group, 'note', 'add a note that only staff see')
     .argument('<message>', 'in quotes', parseMessage)
     .action(async (incidentNumber: number, message: string, options: StaffOptions) => {
-      await runStaffAction(incidentNumber, options, (transaction, action) =>
-        addIncidentNote(transaction, { ...action, message }),
-      );
+      await runStaffAction(incidentNumber, options, { type: 'note', message });
       console.log(`Added the note to incident ${incidentNumber}.`);
     });
 
   addStaffCommand(group, 'reply', 'send the reporter a message')
     .argument('<message>', 'in quotes', parseMessage)
     .action(async (incidentNumber: number, message: string, options: StaffOptions) => {
-      await runStaffAction(incidentNumber, options, (transaction, action) =>
-        replyToIncident(transaction, { ...action, message }),
-      );
+      await runStaffAction(incidentNumber, options, { type: 'reply', message });
       console.log('Sent the message to the reporter.');
     });
 
   addStaffCommand(group, 'resolve', 'close an incident, and expire its links')
     .argument('<message>', 'in quotes; the reporter receives it', parseMessage)
     .action(async (incidentNumber: number, message: string, options: StaffOptions) => {
-      const isReporterNotified = await runStaffAction(incidentNumber, options, (transaction, action) =>
-        resolveIncident(transaction, { ...action, message }),
-      );
-      const outcome = isReporterNotified ? 'Sent the message to the reporter.' : 'It has no reporter to tell.';
+      const { hasReporter } = await runStaffAction(incidentNumber, options, { type: 'resolve', message });
+      const outcome = hasReporter ? 'Sent the message to the reporter.' : 'It has no reporter to tell.';
       console.log(`Incident ${incidentNumber} is resolved. ${outcome}`);
     });
 }

@@ -2,7 +2,8 @@ import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
-import { refundPass } from '../features/passes/refund-pass.ts';
+import { refundPassPurchase } from '../features/operator/correct-balance.ts';
+import { getCliActor } from './get-cli-actor.ts';
 import { type CorrectionOptions, createAmountOption, createReasonOption, createIdOption } from './money-options.ts';
 import { parseIdArgument } from './parse-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
@@ -13,7 +14,7 @@ async function runRefundCommand(
   { id, amount, reason }: CorrectionOptions,
 ): Promise<void> {
   const { userId, amountPesewas } = await runInTransaction(context, (transaction) =>
-    refundPass(transaction, { id, purchaseId, amountPesewas: amount, reason }),
+    refundPassPurchase(transaction, { id, purchaseId, amountPesewas: amount, reason, actor: getCliActor() }),
   );
   console.log(`Withdrew the pass, and refunded ${formatCedis(amountPesewas)} to user ${userId}.`);
 }

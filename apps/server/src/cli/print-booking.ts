@@ -2,17 +2,20 @@ import { formatRating } from '@campus-ride/domain/bookings/rating';
 import { formatRideOptions } from '@campus-ride/domain/fares/format-ride-options';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { CoreContext } from '../context.ts';
+import { recordAuditView } from '../features/audit-log/record-audit-entry.ts';
 import { getPickupTime } from '../features/booking-records/booking-times.ts';
 import { getBookingRecord } from '../features/support/get-booking-record.ts';
 import { formatContact } from './format-contact.ts';
 import { formatTimestamp, formatCorrectionTable } from './format-money-tables.ts';
 import { formatTable } from './format-table.ts';
+import { getCliActor } from './get-cli-actor.ts';
 
-export async function printBooking({ database }: CoreContext, bookingId: string): Promise<void> {
+export async function printBooking(context: CoreContext, bookingId: string): Promise<void> {
   const { booking, driver, events, charges, earnings, ratings, corrections } = await getBookingRecord(
-    database,
+    context.database,
     bookingId,
   );
+  await recordAuditView(context, getCliActor(), { type: 'booking', id: bookingId }, booking.campusId);
   console.log(
     formatTable(
       ['Booking', booking.supportReference],

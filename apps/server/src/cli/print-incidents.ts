@@ -3,6 +3,7 @@ import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { buildMapUrl } from '@campus-ride/domain/sos/describe-position';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
 import type { CoreContext } from '../context.ts';
+import { recordAuditView } from '../features/audit-log/record-audit-entry.ts';
 import { getCampusBySlug } from '../features/campuses/get-campus.ts';
 import { getIncidentByNumber } from '../features/incident-records/queries.ts';
 import {
@@ -13,6 +14,7 @@ import {
 } from '../features/incidents/describe-incident.ts';
 import { getIncidentDetails, listIncidents } from '../features/incidents/queries.ts';
 import { formatTable } from './format-table.ts';
+import { getCliActor } from './get-cli-actor.ts';
 
 export async function printIncidentList(
   { database, clock }: CoreContext,
@@ -30,9 +32,11 @@ export async function printIncidentList(
   console.log(formatTable(['Number', 'Opened', 'Campus', 'Kind', 'Status', 'Summary'], rows));
 }
 
-export async function printIncident({ database, clock }: CoreContext, incidentNumber: number): Promise<void> {
+export async function printIncident(context: CoreContext, incidentNumber: number): Promise<void> {
+  const { database, clock } = context;
   const now = clock.now();
   const incident = await getIncidentByNumber(database, incidentNumber);
+  await recordAuditView(context, getCliActor(), { type: 'incident', id: incident.id }, incident.campusId);
   const { reporter, people, timeline, messages, lastPosition } = await getIncidentDetails(database, incident);
   const { status, summary, bookingId, trip } = incident;
 

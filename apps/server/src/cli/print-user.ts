@@ -2,14 +2,17 @@ import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import type { CoreContext } from '../context.ts';
+import { recordAuditView } from '../features/audit-log/record-audit-entry.ts';
 import { getPickupTime } from '../features/booking-records/booking-times.ts';
 import { getUserRecord } from '../features/support/get-user-record.ts';
 import { formatTimestamp, formatPaymentTable, formatDebtTable, formatCorrectionTable } from './format-money-tables.ts';
 import { formatTable } from './format-table.ts';
+import { getCliActor } from './get-cli-actor.ts';
 
 export async function printUser(context: CoreContext, userId: string): Promise<void> {
   const record = await getUserRecord(context, userId);
   const { user, driverBalancePesewas, payments, debts, corrections } = record;
+  await recordAuditView(context, getCliActor(), { type: 'rider', id: userId }, user.campusId);
   console.log(
     formatTable(
       ['User', user.id],

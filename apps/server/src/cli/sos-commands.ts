@@ -1,9 +1,12 @@
 import { formatDayAndTime, convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import type { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
+import { runInTransaction } from '../database/run-in-transaction.ts';
+import { recordAuditEntry } from '../features/audit-log/record-audit-entry.ts';
 import { listSosLog } from '../features/sos/sos-event-views.ts';
 import { formatContact } from './format-contact.ts';
 import { formatTable } from './format-table.ts';
+import { getCliActor } from './get-cli-actor.ts';
 import { parseDateArgument } from './parse-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
@@ -25,6 +28,9 @@ const HEADERS = [
 
 async function printSosLog(context: CoreContext, since: Date | undefined): Promise<void> {
   const now = context.clock.now();
+  await runInTransaction(context, (transaction) =>
+    recordAuditEntry(transaction, getCliActor(), { action: 'sosLog.view', campusId: null }),
+  );
   const entries = await listSosLog(
     context,
     since ?? convertToCampusTime(now).subtract(DEFAULT_DAY_COUNT, 'day').toDate(),

@@ -3,57 +3,97 @@ import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import type { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
-import { resetEmail } from '../features/operator/reset-email.ts';
-import { resetPhone } from '../features/operator/reset-phone.ts';
-import { reinstateUser, suspendUser } from '../features/operator/suspend-user.ts';
-import { creditGoodwill } from '../features/refunds/credit-goodwill.ts';
+import { changeAccount, type AccountChange } from '../features/operator/change-account.ts';
+import { creditAccount } from '../features/operator/correct-balance.ts';
 import { getAccount, resolveUserId } from './get-account.ts';
+import { getCliActor } from './get-cli-actor.ts';
 import { type CorrectionOptions, createAmountOption, createReasonOption, createIdOption } from './money-options.ts';
 import { parseAccountArgument, parseEmailArgument, parsePhoneArgument, parseUserArgument } from './parse-arguments.ts';
 import { printUser } from './print-user.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
-async function suspendAccount(context: CoreContext, emailOrPhone: string): Promise<void> {
-  const { id, label } = await getAccount(context.database, emailOrPhone);
-  await runInTransaction(context, (transaction) => suspendUser(transaction, id));
-  console.log(`Suspended ${label}. "user reinstate" lifts the suspension.`);
+interface ChangeOptions {
+  reason?: string;
 }
 
-async function reinstateAccount(context: CoreContext, emailOrPhone: string): Promise<void> {
+function describeChange(label: string, change: AccountChange): string {
+  switch (change.type) {
+    case 'suspend':
+      return `Suspended ${label}. "user reinstate" lifts the suspension.`;
+    case 'reinstate':
+      return `Reinstated ${label}.`;
+    case 'releasePhone':
+      return `The number is free. ${label} keeps their wallet, and is suspended until "user reset-phone" and "user reinstate".`;
+    case 'resetPhone':
+      return `${label} is signed out everywhere, and now signs in with ${formatPhoneNumber(change.phone)}.`;
+    case 'resetEmail':
+      return `${label} is signed out everywhere, and now signs in with ${change.email}.`;
+  }
+}
+
+async function runChangeCommand(
+  context: CoreContext,
+  emailOrPhone: string,
+  change: AccountChange,
+  { reason }: ChangeOptions,
+): Promise<void> {
   const { id, label, suspendedAt } = await getAccount(context.database, emailOrPhone);
-  if (!suspendedAt) {
-    throw new Error(`the account of ${label} is not suspended; "driver add" lifts a driver's suspension`);
+  if (change.type === 'reinstate' && !suspendedAt) {
+    throw new Error(`the account of ${label} is not suspended; "driver reinstate" lifts a driver's suspension`);
   }
 
-  await runInTransaction(context, (transaction) => reinstateUser(transaction, id));
-  console.log(`Reinstated ${label}.`);
+  await runInTransaction(context, (transaction) =>
+    changeAccount(transaction, id, change, { actor: getCliActor(), reason }),
+  );
+  console.log(describeChange(label, change));
 }
 
-async function resetAccountPhone(context: CoreContext, emailOrPhone: string, newPhone: string): Promise<void> {
-  const { id, label } = await getAccount(context.database, emailOrPhone);
-  await runInTransaction(context, (transaction) => resetPhone(transaction, id, newPhone));
-  console.log(`${label} is signed out everywhere, and now signs in with ${formatPhoneNumber(newPhone)}.`);
-}
-
-async function resetAccountEmail(context: CoreContext, emailOrPhone: string, newEmail: string): Promise<void> {
-  const { id, label } = await getAccount(context.database, emailOrPhone);
-  await runInTransaction(context, (transaction) => resetEmail(transaction, id, newEmail));
-  console.log(`${label} is signed out everywhere, and now signs in with ${newEmail}.`);
-}
-
-async function creditAccount(
+async function runCreditCommand(
   context: CoreContext,
   emailOrPhone: string,
   options: Required<CorrectionOptions>,
 ): Promise<void> {
   const { id: userId, label } = await getAccount(context.database, emailOrPhone);
   const { id, amount: amountPesewas, reason } = options;
-  await runInTransaction(context, (transaction) => creditGoodwill(transaction, { id, userId, amountPesewas, reason }));
+  const request = { id, userId, amountPesewas, reason, actor: getCliActor() };
+  await runInTransaction(context, (transaction) => creditAccount(transaction, request));
   console.log(`Credited ${formatCedis(amountPesewas)} to ${label}.`);
 }
 
 function addAccountCommand(group: Command, name: string): Command {
   return group.command(name).argument('<account>', 'sign-in email or mobile number', parseAccountArgument);
+}
+
+function addChangeCommands(group: Command, runWithContext: RunWithContext): void {
+  const addChangeCommand = (name: string): Command => addAccountCommand(group, name).addOption(createReasonOption());
+  const runChange = (account: string, change: AccountChange, options: ChangeOptions): Promise<void> =>
+    runWithContext((context) => runChangeCommand(context, account, change, options));
+
+  addChangeCommand('suspend')
+    .description('sign an account out everywhere, cancel its rides before pickup and refuse its sign-in')
+    .action((account: string, options: ChangeOptions) => runChange(account, { type: 'suspend' }, options));
+
+  addChangeCommand('reinstate')
+    .description('let a suspended account sign in again')
+    .action((account: string, options: ChangeOptions) => runChange(account, { type: 'reinstate' }, options));
+
+  addChangeCommand('reset-phone')
+    .argument('<phone>', 'the new mobile number', parsePhoneArgument)
+    .description('replace the number of a user who lost their SIM')
+    .action((account: string, phone: string, options: ChangeOptions) =>
+      runChange(account, { type: 'resetPhone', phone }, options),
+    );
+
+  addChangeCommand('reset-email')
+    .argument('<email>', 'the new email address', parseEmailArgument)
+    .description('replace an email address that is mistyped or no longer works')
+    .action((account: string, email: string, options: ChangeOptions) =>
+      runChange(account, { type: 'resetEmail', email }, options),
+    );
+
+  addChangeCommand('release-phone')
+    .description("free an account's recycled number for its new holder, and suspend that account")
+    .action((account: string, options: ChangeOptions) => runChange(account, { type: 'releasePhone' }, options));
 }
 
 export function addUserCommands(group: Command, runWithContext: RunWithContext): void {
@@ -71,28 +111,8 @@ export function addUserCommands(group: Command, runWithContext: RunWithContext):
     .addOption(createReasonOption().makeOptionMandatory())
     .addOption(createIdOption())
     .action((account: string, options: Required<CorrectionOptions>) =>
-      runWithContext((context) => creditAccount(context, account, options)),
+      runWithContext((context) => runCreditCommand(context, account, options)),
     );
 
-  addAccountCommand(group, 'suspend')
-    .description('sign an account out everywhere, cancel its rides before pickup and refuse its sign-in')
-    .action((account: string) => runWithContext((context) => suspendAccount(context, account)));
-
-  addAccountCommand(group, 'reinstate')
-    .description('let a suspended account sign in again')
-    .action((account: string) => runWithContext((context) => reinstateAccount(context, account)));
-
-  addAccountCommand(group, 'reset-phone')
-    .argument('<phone>', 'the new mobile number', parsePhoneArgument)
-    .description('replace the number of a user who lost their SIM')
-    .action((account: string, phone: string) =>
-      runWithContext((context) => resetAccountPhone(context, account, phone)),
-    );
-
-  addAccountCommand(group, 'reset-email')
-    .argument('<email>', 'the new email address', parseEmailArgument)
-    .description('replace an email address that is mistyped or no longer works')
-    .action((account: string, email: string) =>
-      runWithContext((context) => resetAccountEmail(context, account, email)),
-    );
+  addChangeCommands(group, runWithContext);
 }

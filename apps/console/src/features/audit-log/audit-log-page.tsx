@@ -53,7 +53,7 @@ function renderAction({ actionLabel, details }: AuditEntry): ReactElement {
 const COLUMNS: Column<AuditEntry>[] = [
   { header: 'What', renderCell: renderAction },
   { header: 'Record', renderCell: renderSubject },
-  { header: 'Who', renderCell: ({ actorName, isFromCli }) => (isFromCli ? `${actorName} (command line)` : actorName) },
+  { header: 'Who', renderCell: ({ actorName }) => actorName },
   { header: 'Why', renderCell: ({ reason }) => reason },
   { header: 'When', isNumeric: true, renderCell: ({ createdAt }) => formatTimestamp(createdAt) },
 ];

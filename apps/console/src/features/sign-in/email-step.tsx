@@ -33,7 +33,7 @@ export function EmailStep({ onCodeSent }: { onCodeSent: (email: string) => void 
       <Stack>
         <Stack gap={4}>
           <Title>Sign in to the console</Title>
-          <Text c="dimmed">We’ll send one code to your email and one to your phone.</Text>
+          <Text c="dimmed">We’ll email you one code, then text you another.</Text>
         </Stack>
         <TextInput label="Email" type="email" autoComplete="email" autoFocus {...field.getInputProps()} />
         <Button type="submit" loading={sendCode.isPending}>

@@ -27,6 +27,7 @@ function formatTitle({ cause, passengerName }: BookingRemoval): string {
       return `The operator completed ${passengerName}’s trip`;
     case 'positionTimeout':
     case 'driverStalled':
+    case 'operatorRematch':
     case 'unknown':
       return `${passengerName}’s ride was taken off your route`;
   }

@@ -7,6 +7,7 @@ import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
+import Headset from 'lucide-react-native/icons/headset';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
@@ -53,6 +54,14 @@ export function ReceiptScreen({ booking }: { booking: Booking }): ReactElement {
           title="Your driver says this wasn’t paid"
           message="See what you owe."
           onPress={() => router.navigate('/debts')}
+        />
+      )}
+      {booking.isStartedByStaff && (
+        <Banner
+          tone="neutral"
+          icon={Headset}
+          title="Campus staff started this trip without the pickup code"
+          message="If that’s a surprise, report a problem."
         />
       )}
       {refundText !== null && <Banner tone="primary" icon={Undo2} title={refundText} />}

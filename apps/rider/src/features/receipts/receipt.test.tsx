@@ -1,3 +1,4 @@
+import { startTripEndpoint } from '@campus-ride/domain/console/bookings';
 import { listSavedTripsEndpoint } from '@campus-ride/domain/saved-trips/endpoints';
 import { runInTransaction } from '@campus-ride/server/database/run-in-transaction';
 import { refundBooking } from '@campus-ride/server/features/refunds/refund-booking';
@@ -5,15 +6,19 @@ import {
   completeTestRide,
   createTestBooking,
   createTestPinLocation,
+  dropOffTestRider,
   fetchBooking,
   type TestBookingOptions,
 } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createUnpaidRide } from '@campus-ride/test-support/debts';
+import { arriveAtTestPickup } from '@campus-ride/test-support/drivers';
 import { enterText, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { selectRadio } from '@campus-ride/test-support/native/trip-options-screen';
+import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
+import { sendStaffAction } from '@campus-ride/test-support/staff';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { creditTestWallet, grantTestPass, fetchBalance } from '@campus-ride/test-support/wallet';
 import { screen } from '@testing-library/react-native';
@@ -35,6 +40,17 @@ async function openReceipt(options?: TestBookingOptions) {
   await screen.findByText('You’ve arrived');
   return { booking, device };
 }
+
+test('says that staff started the trip', async () => {
+  const ride = await createMatchedRide(app);
+  await arriveAtTestPickup(ride.driver, ride.booking);
+  await sendStaffAction(app, startTripEndpoint, ride.booking);
+  await dropOffTestRider(ride.driver, ride.booking);
+
+  await renderRiderApp(app, { user: ride.rider, path: ride.path });
+
+  expect(await screen.findByText('Campus staff started this trip without the pickup code')).toBeOnTheScreen();
+});
 
 describe('payment', () => {
   test('shows the balance left after a wallet ride', async () => {

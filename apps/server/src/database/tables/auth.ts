@@ -1,6 +1,9 @@
 import type { Generated, Selectable } from 'kysely';
 
-/** `email` and `phone` are null only after deletion, when the row remains for the ledger's references. */
+/**
+ * `email` and `phone` are null after deletion, when the row remains for the ledger's references. `phone` is also null
+ * for a suspended account whose recycled number was released.
+ */
 interface UsersTable {
   id: Generated<string>;
   email: string | null;

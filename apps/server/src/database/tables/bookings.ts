@@ -61,6 +61,8 @@ export interface BookingsTable {
   isArrivalVerified: Generated<boolean>;
   noShowAllowedAt: Date | null;
   pickedUpAt: Date | null;
+  /** Staff started the trip, so the driver entered no pickup code. */
+  isStartedByStaff: Generated<boolean>;
   endedAt: Date | null;
   /** Where the car was when the trip ended. An SOS link shows it instead of following the driver. */
   endPosition: JSONColumnType<CarPosition | null, string | null, string | null>;

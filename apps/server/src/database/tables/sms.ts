@@ -7,6 +7,7 @@ export type SmsStatus = 'queued' | 'sent' | 'delivered' | 'failed';
 interface SmsMessagesTable {
   id: Generated<string>;
   accountId: string | null;
+  bookingId: string | null;
   purpose: SmsPurpose;
   recipient: string;
   /** Erased when the message leaves the queue, since it can hold a pickup code, a link or a position. */

@@ -28,7 +28,8 @@ interface StaffSessionsTable {
 interface AuditEntriesTable {
   id: Generated<string>;
   sequenceNumber: GeneratedAlways<string>;
-  /** Null for a CLI command. */
+  requestId: string | null;
+  /** Null for an action outside the console. */
   staffId: string | null;
   actorName: string;
   action: AuditAction;

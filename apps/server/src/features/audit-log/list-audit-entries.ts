@@ -35,7 +35,6 @@ export async function listAuditEntries(
   const entries = (await query.execute()).map((row) => ({
     id: row.id,
     actorName: row.actorName,
-    isFromCli: row.staffId === null,
     actionLabel: AUDIT_ACTION_LABELS[row.action],
     subject:
       row.subjectType && row.subjectId

@@ -8,7 +8,7 @@ import type { CampusScope } from '../campuses/campus-scope.ts';
 const REPEATED_VIEW_WINDOW_MS = 15 * MINUTE_MS;
 
 export interface AuditActor {
-  /** The staff member's id, or null for a CLI command. */
+  /** The staff member's id, or null for an action outside the console. */
   id: string | null;
   name: string;
 }
@@ -26,13 +26,15 @@ export interface NewAuditEntry {
   subject?: AuditSubject;
   reason?: string;
   details?: AuditDetails;
+  /** The id of an idempotent request. Its replay adds no second entry for the same `action` and `subject`. */
+  requestId?: string;
 }
 
 /** Call it in the transaction of the change, so that neither commits without the other. */
 export async function recordAuditEntry(
   { database, now }: Pick<TransactionContext, 'database' | 'now'>,
   actor: AuditActor,
-  { action, campusId, subject, reason, details = {} }: NewAuditEntry,
+  { action, campusId, subject, reason, details = {}, requestId }: NewAuditEntry,
 ): Promise<void> {
   await database
     .insertInto('auditEntries')
@@ -45,8 +47,10 @@ export async function recordAuditEntry(
       subjectId: subject?.id,
       reason,
       details,
+      requestId,
       createdAt: now,
     })
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
 

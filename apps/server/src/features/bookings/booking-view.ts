@@ -119,6 +119,7 @@ function buildBookingView(row: BookingViewRow, viewerId: string, unfundedBooking
     isArrivalVerified: row.isArrivalVerified,
     noShowAllowedAt: row.noShowAllowedAt?.toISOString() ?? null,
     pickedUpAt: row.pickedUpAt?.toISOString() ?? null,
+    isStartedByStaff: row.isStartedByStaff,
     endedAt: row.endedAt?.toISOString() ?? null,
     dropOffOutcome: row.dropOffOutcome,
     endLocationText: row.endLocationText,

@@ -1,4 +1,5 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
+import type { DebtResolution } from '@campus-ride/domain/console/riders';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { DebtRow } from '../../database/tables/corrections.ts';
@@ -7,9 +8,6 @@ import { type CampusScope, assertInScope } from '../campuses/campus-scope.ts';
 import { notifyOfBalance } from '../ledger/notify-of-balance.ts';
 import { waiveLockedDebt, payLockedDebt } from './close-debt.ts';
 import { lockDebt } from './lock-debt.ts';
-
-/** `upheld` rejects the rider's dispute, so the debt is owed again. */
-export type DebtResolution = 'paidToDriver' | 'paidToOperator' | 'waived' | 'upheld';
 
 interface DebtResolutionRequest extends CampusScope {
   debtId: string;

@@ -1,7 +1,8 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
-import { runInTransaction } from '../../database/run-in-transaction.ts';
+import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
+import type { BookingRow } from '../../database/tables/bookings.ts';
 import { consumeRateLimit, type RateLimit } from '../../rate-limits/consume-rate-limit.ts';
 import { transitionBooking } from '../booking-records/transition-booking.ts';
 import { clearMissedCalls } from '../call-records/clear-missed-calls.ts';
@@ -14,6 +15,17 @@ interface PickupAttempt {
   driverId: string;
   bookingId: string;
   pickupCode: string;
+}
+
+export async function boardRider(
+  transaction: TransactionContext,
+  driverId: string,
+  lockedBooking: BookingRow,
+): Promise<void> {
+  const { id } = lockedBooking;
+  await transitionBooking(transaction, lockedBooking, { type: 'pickUp' });
+  await clearMissedCalls(transaction, id);
+  await removeWaypoints(transaction, driverId, ({ bookingId, kind }) => bookingId === id && kind === 'pickup');
 }
 
 export async function pickUpRider(
@@ -40,13 +52,7 @@ export async function pickUpRider(
     }
     if (pickupCode !== booking.pickupCode) return false;
 
-    await transitionBooking(transaction, booking, { type: 'pickUp' });
-    await clearMissedCalls(transaction, bookingId);
-    await removeWaypoints(
-      transaction,
-      driverId,
-      (waypoint) => waypoint.bookingId === bookingId && waypoint.kind === 'pickup',
-    );
+    await boardRider(transaction, driverId, booking);
     return true;
   });
 

@@ -17,11 +17,11 @@ import {
   reportTestPosition,
 } from '@campus-ride/test-support/drivers';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
+import { runOperatorCommand } from '@campus-ride/test-support/operator';
 import { matchTestRide, requestTestRide } from '@campus-ride/test-support/pooling';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { expect } from 'vitest';
-import { endBooking } from '../operator/end-booking.ts';
 
 async function createDriverWithSuggestion(app: TestApp) {
   for (const { rider, booking } of [await requestTestRide(app), await requestTestRide(app)]) {
@@ -78,16 +78,16 @@ test.for([
 );
 
 test.for([
-  { status: 'cancelled', cause: 'tripCancelled' },
-  { status: 'completed', cause: 'tripCompleted' },
+  { status: 'cancelled', command: 'end', cause: 'tripCancelled' },
+  { status: 'completed', command: 'complete', cause: 'tripCompleted' },
 ] as const)(
   'lists a removal as $cause when the operator ends a trip as $status',
-  async ({ status, cause }, { app }) => {
+  async ({ command, cause }, { app }) => {
     const driver = await createTestDriver(app);
     const { booking } = await matchTestRide(app, driver);
     await pickUpTestRider(driver, booking);
 
-    await endBooking(app.context, booking.id, status);
+    await runOperatorCommand(app, ['booking', command, booking.id]);
 
     expect((await fetchTestDriverState(driver)).bookingRemovals).toMatchObject([{ cause }]);
   },

@@ -8,7 +8,10 @@ import { addIncidentDriver, addIncidentPerson, addIncidentUser } from './inciden
 import { addIncidentPositions, type TimedPosition } from './incident-positions.ts';
 
 /** The car's positions up to the end of `booking`. They can repeat. */
-export async function listCarPositions(database: Database, booking: BookingRow): Promise<TimedPosition[]> {
+export async function listCarPositions(
+  database: Database,
+  booking: Pick<BookingRow, 'rideId' | 'driverId' | 'endedAt' | 'endPosition'>,
+): Promise<TimedPosition[]> {
   const { rideId, driverId, endedAt, endPosition } = booking;
   if (rideId === null || driverId === null) return [];
 

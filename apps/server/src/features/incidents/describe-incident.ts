@@ -21,13 +21,20 @@ const SMS_STATUS_LABELS: Record<SmsStatus, string> = {
 };
 
 /** For example `SOS from Ama Owusu`. */
-export function formatIncidentTitle({ kind }: IncidentRow, reporter: IncidentPersonRow | undefined): string {
+export function formatIncidentTitle(
+  { kind }: IncidentRow,
+  reporter: Pick<IncidentPersonRow, 'name' | 'phone'> | undefined,
+): string {
   const { title } = INCIDENT_KINDS[kind];
   return reporter ? `${title} from ${reporter.name ?? formatPhoneNumber(reporter.phone)}` : title;
 }
 
 /** For example `Driver · White Toyota Vitz · AS 4821-24`. */
-export function describePerson({ role, vehicle, plate }: IncidentPersonRow): string {
+export function describePerson({
+  role,
+  vehicle,
+  plate,
+}: Pick<IncidentPersonRow, 'role'> & Partial<IncidentPersonRow>): string {
   return [ROLE_LABELS[role], vehicle, plate].filter(Boolean).join(' · ');
 }
 

@@ -1,5 +1,6 @@
 import type { NotificationTarget } from '@campus-ride/domain/notifications/schemas';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { Database } from '../../database/schema.ts';
 import type { IncidentPersonRow, IncidentRow } from '../../database/tables/incidents.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { getUser } from '../auth/queries.ts';
@@ -18,17 +19,26 @@ function selectTarget(incident: IncidentRow, { role }: IncidentPersonRow): Notif
   return { type: role === 'driver' ? 'drive' : 'safety' };
 }
 
-/** Returns false if the incident has no reporter, or their account is deleted. */
+/** Returns undefined if the incident has no reporter, or their account is deleted. */
+export async function findReachableReporter(
+  database: Database,
+  incident: IncidentRow,
+): Promise<IncidentPersonRow | undefined> {
+  const reporter = await findIncidentReporter(database, incident);
+  if (!reporter?.userId) return undefined;
+  const { deletedAt } = await getUser(database, reporter.userId);
+  return deletedAt ? undefined : reporter;
+}
+
+/** Returns false if the incident has no reachable reporter. */
 export async function notifyReporter(
   transaction: TransactionContext,
   incident: IncidentRow,
   eventType: keyof typeof TITLE_BUILDERS,
   body: string,
 ): Promise<boolean> {
-  const reporter = await findIncidentReporter(transaction.database, incident);
+  const reporter = await findReachableReporter(transaction.database, incident);
   if (!reporter?.userId) return false;
-  const { deletedAt } = await getUser(transaction.database, reporter.userId);
-  if (deletedAt) return false;
 
   await notifyUser(transaction, reporter.userId, {
     kind: 'incidentUpdate',

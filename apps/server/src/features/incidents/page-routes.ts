@@ -6,8 +6,8 @@ import type { App } from '../../http/fastify-app.ts';
 import { createPageErrorHandler } from '../../http/handle-error.ts';
 import { sendPage } from '../../pages/send-page.ts';
 import { linkParamsSchema } from '../tracking/link-token.ts';
+import { handleIncident } from './handle-incident.ts';
 import { findRecipientByToken, STAFF_PAGE_PATH } from './incident-recipients.ts';
-import { acknowledgeIncident } from './staff-actions.ts';
 import { getStaffPage } from './staff-page.ts';
 
 const ROUTE_OPTIONS = {
@@ -39,7 +39,10 @@ export async function registerStaffPageRoutes(scope: App, context: AppContext): 
       if (!recipient) return sendPage(reply.status(404), 'incident-expired', {});
 
       const action = { incidentId: recipient.incidentId, staffName: recipient.name };
-      await runInTransaction(selectSosPool(context), (transaction) => acknowledgeIncident(transaction, action));
+      const actor = { id: null, name: `${recipient.name} (SMS link)` };
+      await runInTransaction(selectSosPool(context), (transaction) =>
+        handleIncident(transaction, { ...action, type: 'acknowledge' }, actor),
+      );
       return reply.redirect(`${STAFF_PAGE_PATH}/${recipient.token}`, 303);
     },
   });

@@ -18,7 +18,6 @@ interface IncidentTracks {
   /** Oldest first, as is `reporterTrack`. */
   carTrack: TimedPosition[];
   reporterTrack: TimedPosition[];
-  /** The last position of the reporter of an SOS, who may not be in the car. For other kinds, that of the car. */
   lastPosition: TimedPosition | null;
 }
 
@@ -58,14 +57,21 @@ async function listCarTrack(database: Database, incident: IncidentRow): Promise<
   return [...positionByTime.values()].sort((first, second) => first.recordedAt.getTime() - second.recordedAt.getTime());
 }
 
+/** The last position of the reporter of an SOS, who may not be in the car. For other kinds, that of the car. */
+export async function findLastPosition(database: Database, incident: IncidentRow): Promise<TimedPosition | null> {
+  const isSos = incident.kind === 'sos';
+  const track = await (isSos
+    ? listIncidentPositions(database, incident.id, 'reporter')
+    : listCarTrack(database, incident));
+  return track.at(-1) ?? null;
+}
+
 export async function getIncidentDetails(database: Database, incident: IncidentRow): Promise<IncidentDetails> {
-  const carTrack = await listCarTrack(database, incident);
-  const reporterTrack = await listIncidentPositions(database, incident.id, 'reporter');
   return {
     incident,
-    carTrack,
-    reporterTrack,
-    lastPosition: (incident.kind === 'sos' ? reporterTrack : carTrack).at(-1) ?? null,
+    carTrack: await listCarTrack(database, incident),
+    reporterTrack: await listIncidentPositions(database, incident.id, 'reporter'),
+    lastPosition: await findLastPosition(database, incident),
     reporter: await findIncidentReporter(database, incident),
     people: await listIncidentPeople(database, incident.id),
     timeline: await listTimelineEntries(database, incident.id),

@@ -68,11 +68,11 @@ export async function replyToIncident(
   await addIncidentEvent(transaction, incidentId, { type: 'reply', staffName, message });
 }
 
-/** Expires the links to the staff page. Returns whether there was a reporter to send `message` to. */
+/** Expires the links to the staff page, and sends `message` to the reporter if there is one. */
 export async function resolveIncident(
   transaction: TransactionContext,
   { incidentId, staffName, message }: StaffMessage,
-): Promise<boolean> {
+): Promise<void> {
   const { database, now } = transaction;
   const incident = await lockIncident(database, incidentId);
   assertUnresolved(incident);
@@ -85,5 +85,5 @@ export async function resolveIncident(
   await stopEscalation(transaction, incidentId);
   await database.deleteFrom('incidentRecipients').where('incidentId', '=', incidentId).execute();
   await addIncidentEvent(transaction, incidentId, { type: 'resolved', staffName, message });
-  return notifyReporter(transaction, incident, 'resolved', message);
+  await notifyReporter(transaction, incident, 'resolved', message);
 }

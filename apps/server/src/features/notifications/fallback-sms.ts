@@ -64,9 +64,10 @@ export async function sendFallbackSms(
       .executeTakeFirst();
     if (!notification?.phone || (await isPickupOver(database, notification))) return;
 
-    const { userId, title, body, phone } = notification;
+    const { userId, title, body, target, phone } = notification;
     const headline = title.endsWith('?') ? title : `${title}.`;
     const text = `Campus Ride: ${smsText ?? `${headline} ${body}`}`;
-    await enqueueSms(transaction, { accountId: userId, to: phone, text, purpose: 'notification' });
+    const bookingId = target.type === 'booking' ? target.id : undefined;
+    await enqueueSms(transaction, { accountId: userId, bookingId, to: phone, text, purpose: 'notification' });
   });
 }

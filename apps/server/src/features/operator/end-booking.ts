@@ -1,24 +1,26 @@
-import type { CoreContext } from '../../context.ts';
-import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
-import type { BookingRow } from '../../database/tables/bookings.ts';
-import { lockCampusAndBooking } from '../booking-records/lock-booking.ts';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import { lockBookingInScope } from '../booking-records/lock-booking.ts';
 import { cancelLockedBooking } from '../bookings/cancel-booking.ts';
 import { completeLockedBooking } from '../bookings/complete-booking.ts';
 import { notifyDriverOfRemoval } from '../rides/booking-removals.ts';
+import { recordBookingAction, type BookingActionRequest } from './record-booking-action.ts';
 
-async function completeTrip(transaction: TransactionContext, lockedBooking: BookingRow): Promise<void> {
-  const { driverId } = lockedBooking;
-  await completeLockedBooking(transaction, lockedBooking);
-  if (driverId) await notifyDriverOfRemoval(transaction, driverId, lockedBooking, 'tripCompleted');
+/** Completes a booking in `onTrip` and charges its fare. A repeat changes nothing. */
+export async function completeTrip(transaction: TransactionContext, request: BookingActionRequest): Promise<void> {
+  const booking = await lockBookingInScope(transaction.database, request.bookingId, request.actor);
+  if (booking.status === 'completed') return;
+
+  await completeLockedBooking(transaction, booking);
+  if (booking.driverId) await notifyDriverOfRemoval(transaction, booking.driverId, booking, 'tripCompleted');
+  await recordBookingAction(transaction, request, booking, { action: 'booking.complete' });
 }
 
-/** The operator's way to end an open booking. Only a booking in `onTrip` can end as `completed`. */
-export function endBooking(context: CoreContext, bookingId: string, status: 'completed' | 'cancelled'): Promise<void> {
-  return runInTransaction(context, async (transaction) => {
-    const booking = await lockCampusAndBooking(transaction.database, bookingId);
-    if (status === 'completed') return completeTrip(transaction, booking);
+/** Cancels an open booking at no charge, even with its rider aboard. A repeat changes nothing. */
+export async function cancelAnyBooking(transaction: TransactionContext, request: BookingActionRequest): Promise<void> {
+  const booking = await lockBookingInScope(transaction.database, request.bookingId, request.actor);
+  if (booking.status === 'cancelled') return;
 
-    const type = booking.status === 'onTrip' ? 'abort' : 'cancel';
-    return cancelLockedBooking(transaction, booking, { type, reason: 'operator' });
-  });
+  const type = booking.status === 'onTrip' ? 'abort' : 'cancel';
+  await cancelLockedBooking(transaction, booking, { type, reason: 'operator' });
+  await recordBookingAction(transaction, request, booking, { action: 'booking.cancel' });
 }

@@ -1,4 +1,6 @@
+import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import { getUser } from '../auth/queries.ts';
 import { revokeAllSessions } from '../auth/sessions.ts';
 import { isActiveDriver } from '../drivers/queries.ts';
 import { cancelFutureBookings } from '../profile/cancel-future-bookings.ts';
@@ -17,5 +19,7 @@ export async function suspendUser(transaction: TransactionContext, userId: strin
 }
 
 export async function reinstateUser(transaction: TransactionContext, userId: string): Promise<void> {
+  const { phone } = await getUser(transaction.database, userId);
+  if (phone === null) throw new ApiError('PHONE_RELEASED', `user ${userId} has no phone, so reset it first`);
   await transaction.database.updateTable('users').set({ suspendedAt: null }).where('id', '=', userId).execute();
 }

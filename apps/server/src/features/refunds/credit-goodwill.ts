@@ -1,4 +1,5 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
+import { MAX_GOODWILL_PESEWAS } from '@campus-ride/domain/corrections/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { CorrectionRow } from '../../database/tables/corrections.ts';
@@ -7,8 +8,6 @@ import { assertAmountInRange } from '../ledger/assert-amount-in-range.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
 import { type CorrectionRequest, listReplayedCorrections, recordCorrection } from './corrections.ts';
 import { creditRider } from './credit-rider.ts';
-
-const MAX_GOODWILL_PESEWAS = 10_000;
 
 interface GoodwillRequest extends CorrectionRequest {
   userId: string;

@@ -10,7 +10,7 @@ import { markBookingChanged } from '../booking-records/update-booking.ts';
 import { type CorrectionRequest, listReplayedCorrections } from './corrections.ts';
 import { refundCharge } from './refund-charge.ts';
 
-interface BookingRefundRequest extends CorrectionRequest {
+export interface BookingRefundRequest extends CorrectionRequest {
   bookingId: string;
   /** Limits the refund to one payer. A group's partial refund requires it. */
   payerId?: string;

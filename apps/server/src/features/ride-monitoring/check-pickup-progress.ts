@@ -5,8 +5,7 @@ import { updateBooking } from '../booking-records/update-booking.ts';
 import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 import { estimateOtherCarPickupSeconds } from '../offers/estimate-other-car.ts';
-import { rematchBookings } from '../offers/rematch-bookings.ts';
-import { notifyDriverOfRemoval } from '../rides/booking-removals.ts';
+import { replaceDriver } from '../offers/rematch-bookings.ts';
 import { notifyDriverStalled } from '../rides/notify-riders.ts';
 import { measureStall } from './measure-stall.ts';
 import { getMatchTime, listRideBookings } from './queries.ts';
@@ -36,21 +35,6 @@ async function setStallStatus(
   }
 }
 
-async function rematchStalledPickup(
-  transaction: TransactionContext,
-  driverId: string,
-  booking: BookingRow,
-): Promise<void> {
-  // As after a cancellation by the driver, this keeps the booking from being offered to them again.
-  await transaction.database
-    .updateTable('offers')
-    .set({ status: 'cancelled' })
-    .where((builder) => builder.and({ bookingId: booking.id, driverId, status: 'accepted' }))
-    .execute();
-  await rematchBookings(transaction, driverId, [booking.id]);
-  await notifyDriverOfRemoval(transaction, driverId, booking, 'driverStalled');
-}
-
 async function checkPickup(
   transaction: TransactionContext,
   snapshot: RideSnapshot,
@@ -70,7 +54,7 @@ async function checkPickup(
   const expectedSeconds = stall.drivingSeconds + (stalledMs - REMATCH_TIMEOUT_MS) / SECOND_MS;
   const otherCarSeconds = await estimateOtherCarPickupSeconds(transaction, booking);
   if (otherCarSeconds !== null && otherCarSeconds <= expectedSeconds) {
-    return rematchStalledPickup(transaction, driverId, booking);
+    return replaceDriver(transaction, driverId, booking, 'driverStalled');
   }
   return setStallStatus(transaction, driverId, booking, 'riderNotified');
 }

@@ -25,6 +25,7 @@ const TITLE_BY_CAUSE: Record<RemovalCause, string> = {
   tripCompleted: 'The operator completed a trip',
   positionTimeout: 'A pickup was taken off your route',
   driverStalled: 'A pickup was taken off your route',
+  operatorRematch: 'A pickup was taken off your route',
 };
 
 function formatTitle(booking: BookingRow, cause: RemovalCause): string {

@@ -7,6 +7,8 @@ import { consumeSmsCaps } from './sms-caps.ts';
 export interface SmsRequest {
   /** The account that caused the message, if any. */
   accountId?: string | null;
+  /** The booking whose page in the console lists the message's status. */
+  bookingId?: string;
   to: string;
   text: string;
   purpose: SmsPurpose;
@@ -17,7 +19,7 @@ export interface SmsRequest {
 /** Returns the id of the queued message, or null if a cap dropped it. */
 export async function enqueueSms(
   transaction: TransactionContext,
-  { accountId = null, to, text, purpose, precedingSmsId = null }: SmsRequest,
+  { accountId = null, bookingId, to, text, purpose, precedingSmsId = null }: SmsRequest,
 ): Promise<string | null> {
   const { database, now } = transaction;
   const { isAllowed } = await consumeSmsCaps(database, { purpose, account: accountId, recipient: to }, now);
@@ -27,6 +29,7 @@ export async function enqueueSms(
     .insertInto('smsMessages')
     .values({
       accountId,
+      bookingId,
       purpose,
       precedingSmsId,
       recipient: to,

@@ -11,8 +11,10 @@ import { listCorrections } from '../refunds/corrections.ts';
 
 interface PayerCharge extends BookingChargeRow, Pick<UserRow, 'name' | 'phone'> {}
 
-interface BookingRecord {
-  booking: Omit<BookingRow, 'pickupCode' | 'pickupLabel' | 'dropOffLabel'>;
+export type StaffBookingRow = Omit<BookingRow, 'pickupCode' | 'pickupLabel' | 'dropOffLabel'>;
+
+export interface BookingRecord {
+  booking: StaffBookingRow;
   driver: Pick<UserRow, 'id' | 'name' | 'phone'> | undefined;
   events: { type: string; status: BookingStatus; createdAt: Date }[];
   charges: PayerCharge[];

@@ -1,5 +1,5 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { CoreContext } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import type { UserRow } from '../../database/tables/auth.ts';
@@ -13,7 +13,7 @@ import { listCorrections } from '../refunds/corrections.ts';
 import { getWalletBalance, getWalletGoodwill } from '../wallet-records/queries.ts';
 import { type PaymentListing, listPayments } from './list-payments.ts';
 
-const RECENT_ITEM_COUNT = 20;
+export const RECENT_ITEM_COUNT = 20;
 
 interface RecentBooking extends Pick<
   BookingRow,
@@ -36,17 +36,21 @@ interface UserRecord {
   corrections: CorrectionRow[];
 }
 
-/** Newest first, whether the user paid for them or drove them. */
-function listRecentBookings(database: Database, userId: string, scope: CampusScope): Promise<RecentBooking[]> {
-  const recentIds = sql<string>`(
+/** A subquery for the latest bookings that the user paid for or drove. */
+export function buildRecentBookingIds(userId: string): RawBuilder<string> {
+  return sql`(
     (select booking_id from booking_charges where user_id = ${userId} order by closed_at desc limit ${RECENT_ITEM_COUNT})
     union (select id from bookings where driver_id = ${userId} order by ended_at desc limit ${RECENT_ITEM_COUNT})
   )`;
+}
+
+/** Newest first. */
+function listRecentBookings(database: Database, userId: string, scope: CampusScope): Promise<RecentBooking[]> {
   return database
     .selectFrom('bookings')
     .select(['id', 'supportReference', 'status', 'pickup', 'dropOff', 'createdAt', 'scheduledFor', 'farePesewas'])
     .select(sql<RecentBooking['role']>`case when driver_id = ${userId} then 'driver' else 'rider' end`.as('role'))
-    .where('id', 'in', recentIds)
+    .where('id', 'in', buildRecentBookingIds(userId))
     .where(buildScopeFilter(scope, 'campusId'))
     .orderBy(sql`coalesce(scheduled_for, created_at)`, 'desc')
     .execute();

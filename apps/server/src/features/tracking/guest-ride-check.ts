@@ -50,6 +50,12 @@ export function sendRideCheckSms(context: AppContext, reference: RideCheckRefere
       `In an emergency, call ${EMERGENCY_NUMBER}.`,
     ];
     await database.updateTable('rideChecks').set({ isGuestSmsQueued: true }).where('id', '=', id).execute();
-    await enqueueSms(transaction, { accountId: riderId, to: guestPhone, text: lines.join('\n'), purpose: 'guest' });
+    await enqueueSms(transaction, {
+      accountId: riderId,
+      bookingId,
+      to: guestPhone,
+      text: lines.join('\n'),
+      purpose: 'guest',
+    });
   });
 }

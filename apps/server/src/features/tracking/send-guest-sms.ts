@@ -51,6 +51,7 @@ export function sendGuestSms(context: AppContext, { bookingId }: { bookingId: st
 
     const smsId = await enqueueSms(transaction, {
       accountId: riderId,
+      bookingId,
       to: guestPhone,
       text: sms.text,
       purpose: 'guest',

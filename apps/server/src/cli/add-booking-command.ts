@@ -1,0 +1,26 @@
+import type { Command } from 'commander';
+import type { CoreContext } from '../context.ts';
+import type { BookingActionRequest } from '../features/operator/record-booking-action.ts';
+import { resolveReference } from '../features/support/resolve-reference.ts';
+import { getCliActor } from './get-cli-actor.ts';
+import { createReasonOption, createReferenceArgument } from './money-options.ts';
+import type { RunWithContext } from './run-with-context.ts';
+
+/** Adds a command that changes the booking in its argument, and takes `--reason` for the audit log. */
+export function addBookingCommand<Options>(
+  group: Command,
+  runWithContext: RunWithContext,
+  name: string,
+  runCommand: (context: CoreContext, request: BookingActionRequest, options: Options) => Promise<void>,
+): Command {
+  return group
+    .command(name)
+    .addArgument(createReferenceArgument('booking'))
+    .addOption(createReasonOption())
+    .action((booking: string, options: Options & { reason?: string }) =>
+      runWithContext(async (context) => {
+        const bookingId = await resolveReference(context.database, 'bookings', booking);
+        await runCommand(context, { bookingId, actor: getCliActor(), reason: options.reason }, options);
+      }),
+    );
+}

@@ -1,0 +1,95 @@
+import { buildPage, type Page, type PageQuery } from '@campus-ride/domain/api/pagination';
+import type { BookingListQuery } from '@campus-ride/domain/console/bookings';
+import type { BookingSummary } from '@campus-ride/domain/console/records';
+import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
+import { sql } from 'kysely';
+import type { Database } from '../../database/schema.ts';
+import type { BookingRow } from '../../database/tables/bookings.ts';
+import { pickupTimeExpression } from '../booking-records/awaiting-pickup.ts';
+import { getPickupTime } from '../booking-records/booking-times.ts';
+import { buildScopeFilter, type CampusScope } from '../campuses/campus-scope.ts';
+import type { StaffBookingRow } from './get-booking-record.ts';
+import { loadUserNames, type UserNames } from './user-names.ts';
+
+function buildNamedPoint({ name, lat, lng }: BookingRow['pickup']): BookingSummary['pickup'] {
+  return { name, lat, lng };
+}
+
+function buildBookingSummary(booking: StaffBookingRow, { getName }: UserNames): BookingSummary {
+  const isSearching = booking.status === 'requested' && booking.searchDeadlineAt !== null;
+  return {
+    id: booking.id,
+    campusId: booking.campusId,
+    supportReference: booking.supportReference,
+    status: booking.status,
+    passengerName: booking.guestName ?? getName(booking.riderId),
+    seatCount: booking.seatCount,
+    pickup: buildNamedPoint(booking.pickup),
+    dropOff: buildNamedPoint(booking.dropOff),
+    farePesewas: booking.farePesewas,
+    driver: booking.driverId ? { id: booking.driverId, name: getName(booking.driverId) } : null,
+    pickupAt: getPickupTime(booking).toISOString(),
+    isScheduled: booking.scheduledFor !== null,
+    searchingSince: isSearching ? (booking.searchStartedAt?.toISOString() ?? null) : null,
+    arrivedAt: booking.arrivedAt?.toISOString() ?? null,
+    isDriverStalled: booking.endedAt === null && booking.stallStatus !== null,
+    hasGuestSmsFailed: booking.hasGuestSmsFailed,
+    isNoShow: booking.cancellationReason === 'noShow',
+  };
+}
+
+export async function loadBookingSummary(database: Database, booking: StaffBookingRow): Promise<BookingSummary> {
+  return buildBookingSummary(booking, await loadUserNames(database, [booking.riderId, booking.driverId]));
+}
+
+export async function loadBookingSummaries(database: Database, bookings: StaffBookingRow[]): Promise<BookingSummary[]> {
+  const userIds = bookings.flatMap(({ riderId, driverId }) => [riderId, driverId]);
+  const names = await loadUserNames(database, userIds);
+  return bookings.map((booking) => buildBookingSummary(booking, names));
+}
+
+export async function listCampusBookings(
+  database: Database,
+  campusId: string,
+  { state, date, cursor, limit }: BookingListQuery,
+): Promise<Page<BookingSummary>> {
+  const isOpen = state === 'open';
+  const time = isOpen ? pickupTimeExpression : sql<Date>`ended_at`;
+  const direction = isOpen ? 'asc' : 'desc';
+
+  let query = database
+    .selectFrom('bookings')
+    .selectAll()
+    .where('campusId', '=', campusId)
+    .where('endedAt', isOpen ? 'is' : 'is not', null)
+    .orderBy(time, direction)
+    .orderBy('id', direction)
+    .limit(limit + 1);
+  if (state === 'cancelled' || state === 'noDriver') query = query.where('status', '=', state);
+  if (date) query = query.where(time, '>=', new Date(date)).where(time, '<', addMilliseconds(new Date(date), DAY_MS));
+  if (cursor) {
+    const cursorKey = sql`(select ${time}, id from bookings where id = ${cursor})`;
+    query = query.where(sql`(${time}, id)`, isOpen ? '>' : '<', cursorKey);
+  }
+  return buildPage(await loadBookingSummaries(database, await query.execute()), limit);
+}
+
+/** Latest pickup first. */
+export async function listPayerBookings(
+  database: Database,
+  userId: string,
+  { cursor, limit, ...scope }: PageQuery & CampusScope,
+): Promise<Page<BookingSummary>> {
+  const cursorKey = sql`(select ${pickupTimeExpression}, id from bookings where id = ${cursor})`;
+  const bookings = await database
+    .selectFrom('bookings')
+    .selectAll()
+    .where('id', 'in', database.selectFrom('bookingCharges').select('bookingId').where('userId', '=', userId))
+    .where(buildScopeFilter(scope, 'campusId'))
+    .$if(cursor !== undefined, (query) => query.where(sql`(${pickupTimeExpression}, id)`, '<', cursorKey))
+    .orderBy(pickupTimeExpression, 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return buildPage(await loadBookingSummaries(database, bookings), limit);
+}
