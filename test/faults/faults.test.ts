@@ -91,7 +91,7 @@ test("every group's fare is split over its seats", () => {
   expect(result.stored.inconsistentGroupIds).toEqual([]);
 });
 
-test('no guest has more than one SMS for each match or ending', () => {
+test('no guest has more than one SMS for each match, ending, ride check or payment change', () => {
   expect(result.stored.excessGuestSmsBookingIds).toEqual([]);
 });
 

@@ -2,6 +2,23 @@ import type { Database } from '@campus-ride/server/database/schema';
 import { auditLedger } from '@campus-ride/server/features/ledger/audit-ledger';
 import { sql, type RawBuilder } from 'kysely';
 
+/**
+ * A balance only rises during a simulated ride, so a guest's payment changes at most once: a late top-up covers a ride
+ * that was announced as cash.
+ */
+const EXCESS_GUEST_SMS_QUERY = sql<{ id: string }>`
+  select id from bookings
+  where (select count(*) from sms_messages where recipient = guest_phone) > (
+    select count(*) from booking_events
+    where booking_id = bookings.id and (type = 'match' or booking_events.status in ('cancelled', 'noDriver'))
+  ) + (
+    select count(*) from ride_checks where booking_id = bookings.id and is_guest_sms_queued
+  ) + (
+    select count(*) from tracking_links
+    where booking_id = bookings.id and last_sms_cash_pesewas = 0
+      and exists (select from notifications where kind = 'cashExpected' and target ->> 'id' = bookings.id::text)
+  )`;
+
 async function listIds(database: Database, query: RawBuilder<{ id: string }>) {
   const { rows } = await query.execute(database);
   return rows.map(({ id }) => id).sort();
@@ -96,14 +113,7 @@ export async function readStoredState(database: Database) {
       having count(*) <> seat_count or sum(share_pesewas) <> fare_pesewas`,
     ),
     guestBookingIds: await listIds(database, sql`select id from bookings where guest_phone is not null`),
-    excessGuestSmsBookingIds: await listIds(
-      database,
-      sql`
-      select id from bookings
-      where (select count(*) from sms_messages where recipient = guest_phone) > (
-        select count(*) from booking_events where booking_id = bookings.id and type in ('match', 'cancel', 'expireSearch')
-      )`,
-    ),
+    excessGuestSmsBookingIds: await listIds(database, EXCESS_GUEST_SMS_QUERY),
     // A repeated form submission starts a new attempt if reconciliation has declined the previous one.
     attemptedPaymentIds: await listIds(
       database,

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { createPaymentEndpoint, getPaymentEndpoint } from '@campus-ride/domain/payments/endpoints';
 import type { Payment, ReturnTarget } from '@campus-ride/domain/payments/schemas';
-import type { ChargeVerification } from '@campus-ride/server/features/payments/payment-gateway';
-import type { WebhookEvent, ChargeReturns } from '../../apps/server/src/features/payments/payment-gateway.ts';
+import type {
+  ChargeReturns,
+  ChargeVerification,
+  WebhookEvent,
+} from '@campus-ride/server/features/payments/payment-gateway';
 import { FAKE_APPROVAL_DELAY_MS } from '../../dev/server/fakes/fake-payment-gateway.ts';
 import { advanceClock } from './advance-clock.ts';
 import type { TestApp } from './create-test-app.ts';
@@ -85,12 +88,9 @@ export async function completeTestPayment(
   item: number | string,
   phone = '024 123 4567',
 ) {
-  const payment =
-    typeof item === 'number'
-      ? await createTestTopUp(rider, item)
-      : await rider.api.request(createPaymentEndpoint, {
-          body: { ...(await buildTestPassPurchase(app, item)), purpose: 'pass', returnTarget: 'native' },
-        });
+  const payment = await (typeof item === 'number'
+    ? createTestTopUp(rider, item)
+    : createTestPassPayment(app, rider, item));
   await completePaymentPage(app, payment.pageUrl, { phone });
   return { ...payment, reference: getLastChargeReference(app) };
 }

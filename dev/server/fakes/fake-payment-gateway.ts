@@ -5,18 +5,16 @@ import {
   PaymentGatewayError,
   type ChargeProgress,
   type ChargeRequest,
+  type ChargeReturns,
   type ChargeVerification,
   type PaymentGateway,
+  type TransferRequest,
+  type TransferState,
+  type TransferSubmission,
   type WebhookEvent,
   type WebhookRequest,
 } from '@campus-ride/server/features/payments/payment-gateway';
 import { z } from 'zod';
-import type {
-  ChargeReturns,
-  TransferRequest,
-  TransferSubmission,
-  TransferState,
-} from '../../../apps/server/src/features/payments/payment-gateway.ts';
 import {
   type FakeTransfer,
   FAKE_RECIPIENT_PHONES,
@@ -44,7 +42,7 @@ const LATE_APPROVAL_DELAY_MS = MINUTE_MS;
 const RETURN_DELAY_MS = MINUTE_MS;
 const FEE_RATIO = 0.0195;
 const BALANCE_PESEWAS = 1_000_000;
-const NO_RETURNS: ChargeReturns = { refundedPesewas: 0, lostDisputePesewas: 0, openDisputes: [] };
+const NO_RETURNS: ChargeReturns = { refundedPesewas: 0, lostDisputePesewas: 0, openDisputes: [], closedDisputeIds: [] };
 
 const webhookTypeSchema = z.enum(['charge', 'chargeReturn', 'transfer']).catch('charge');
 

@@ -111,12 +111,14 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
   MOBILE_MONEY_UNAVAILABLE: 'Mobile money isn’t available. You can pay your driver in cash.',
   PASS_UNAVAILABLE: 'You have no pass for this ride. Choose another way to pay.',
   PASS_PRICE_CHANGED: 'The price has changed, so nothing was charged. Check it and try again.',
+  PASS_PURCHASE_PENDING: 'You’re already paying for this pass. Approve that payment, or cancel it from Wallet.',
 
   AMOUNT_OUT_OF_RANGE: 'That amount is more than is available. Check it and try again.',
   NOTHING_TO_CORRECT: 'There’s nothing left to correct here.',
   PAYOUT_NUMBER_UNAVAILABLE: 'There’s no verified number to send this payout to yet.',
   DISPUTE_OPEN: 'This can’t be paid while a dispute is open.',
   DEBT_CLOSED: 'This has already been paid or waived.',
+  DEBT_UNRESOLVED: 'This closes by itself once an admin waives the debt, upholds it or records it as paid.',
   DEBT_LIMIT_REACHED: 'You have unpaid amounts. Pay or dispute them from Home to book again.',
   UNPAID_CASH_TOO_LATE: 'Unpaid cash can only be reported on the day of the trip. Contact your operator.',
 

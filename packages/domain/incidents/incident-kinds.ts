@@ -7,7 +7,7 @@ export const INCIDENT_KINDS = {
   problemReport: { title: 'Problem report', isUrgent: false },
   rideCheck: { title: 'Unanswered ride check', isUrgent: false },
   paymentDispute: { title: 'Payment dispute', isUrgent: false },
-  debtDispute: { title: 'Disputed cash debt', isUrgent: false },
+  debtDispute: { title: 'Disputed debt', isUrgent: false },
   lateCashConfirmation: { title: 'Late cash confirmation', isUrgent: false },
 } as const;
 

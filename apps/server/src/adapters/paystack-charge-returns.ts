@@ -62,5 +62,8 @@ export async function getChargeReturns(client: PaystackClient, reference: string
         amountPesewas: getDisputedAmount(dispute),
         dueAt: dispute.dueAt ?? null,
       })),
+    closedDisputeIds: disputes
+      .filter(({ status }) => CLOSED_DISPUTE_STATUSES.has(status))
+      .map((dispute) => String(dispute.id)),
   };
 }

@@ -22,6 +22,7 @@ const PROCESSING_STATUSES = new Set(['pending', 'processing', 'queued', 'ongoing
 /** The gateway is waiting for the payer, and keeps these statuses long after the prompt has expired. */
 const INCOMPLETE_STATUSES = new Set(['abandoned', 'ongoing']);
 const RATE_LIMITED_MESSAGE = 'Mobile money is busy right now. Try again in a minute.';
+const REVERSED_MESSAGE = 'The payment was reversed, so the money went back to your mobile money.';
 const UNSUPPORTED_STEP_MESSAGE = 'This account needs a step that we don’t support. Try another number or network.';
 
 const chargeSchema = z.object({
@@ -39,6 +40,8 @@ const paidChargeSchema = z.object({
 });
 
 function buildDecline(charge: z.infer<typeof chargeSchema>): { status: 'declined'; message: string | null } {
+  // The `gateway_response` of a reversed charge describes its earlier success.
+  if (charge.status === 'reversed') return { status: 'declined', message: REVERSED_MESSAGE };
   return { status: 'declined', message: charge.message ?? charge.gateway_response ?? null };
 }
 

@@ -123,7 +123,7 @@ describe('verifyCharge', () => {
   test.for([
     ['success', { status: 'succeeded', amountPesewas: 2050, currency: 'GHS', feePesewas: 0 }],
     ['failed', { status: 'declined', message: 'Reason' }],
-    ['reversed', { status: 'declined', message: 'Reason' }],
+    ['reversed', { status: 'declined', message: expect.stringContaining('went back') }],
     ['abandoned', { status: 'incomplete' }],
     ['timeout', { status: 'declined', message: 'Reason' }],
     ['ongoing', { status: 'incomplete' }],

@@ -1,7 +1,7 @@
 import type { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { runLedgerAudit } from '../features/money-management/ledger-audits.ts';
-import { listMismatchedReferences } from '../features/payments/queries.ts';
+import { listMismatchedReferences } from '../features/payment-records/queries.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
 async function printAudit(context: CoreContext): Promise<void> {

@@ -2,7 +2,7 @@ import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
 import type { CashCollection } from '@campus-ride/domain/dispatch/driver-state';
 import type { ReactElement } from 'react';
 import { formatUnpaidCashEffect } from '../earnings/format-unpaid-cash-effect';
-import { useCashAnswerMutation } from '../earnings/queries';
+import { useCashOutcomeMutation } from '../earnings/queries';
 import { useUnansweredCollections } from './unanswered-collections';
 
 interface UnpaidCashDialogProps {
@@ -13,7 +13,7 @@ interface UnpaidCashDialogProps {
 export function UnpaidCashDialog({ collection, onClose }: UnpaidCashDialogProps): ReactElement {
   const { bookingId, passengerName, cashDuePesewas, cashChargeIds } = collection;
   const { markAnswered } = useUnansweredCollections();
-  const unpaidMutation = useCashAnswerMutation(bookingId, 'unpaid');
+  const unpaidMutation = useCashOutcomeMutation(bookingId, 'unpaid');
 
   function reportUnpaidCash(): void {
     markAnswered(bookingId);

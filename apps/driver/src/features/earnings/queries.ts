@@ -32,14 +32,14 @@ export function useEarningsTripsQuery(
   );
 }
 
-/** The driver's answer about a trip's cash. Its variable is the ids of the charges. */
-export function useCashAnswerMutation(
+/** Records whether a trip's cash was paid. Its variable is the ids of the charges. */
+export function useCashOutcomeMutation(
   bookingId: string,
-  answer: 'received' | 'unpaid',
+  outcome: 'received' | 'unpaid',
 ): UseMutationResult<unknown, Error, string[]> {
   const api = useApi();
   const queryClient = useQueryClient();
-  const endpoint = answer === 'received' ? confirmCashReceivedEndpoint : reportUnpaidCashEndpoint;
+  const endpoint = outcome === 'received' ? confirmCashReceivedEndpoint : reportUnpaidCashEndpoint;
   return useMutation({
     mutationFn: (cashChargeIds) => api.request(endpoint, { params: { id: bookingId }, body: { cashChargeIds } }),
     onSuccess: () => refreshQueries(queryClient, ['earnings']),

@@ -7,11 +7,11 @@ import { Banner } from '@campus-ride/ui/components/states/banner';
 import { Text } from '@campus-ride/ui/components/text/text';
 import { type ReactElement, useState } from 'react';
 import { formatUnpaidCashEffect } from './format-unpaid-cash-effect';
-import { useCashAnswerMutation } from './queries';
+import { useCashOutcomeMutation } from './queries';
 
 export function TripCashActions({ trip, now }: { trip: EarningsTrip; now: Date }): ReactElement {
   const [isConfirmingUnpaid, setIsConfirmingUnpaid] = useState(false);
-  const receivedMutation = useCashAnswerMutation(trip.id, 'received');
+  const receivedMutation = useCashOutcomeMutation(trip.id, 'received');
   const { unconfirmedCashPesewas, unpaidCashPesewas, unconfirmedChargeIds, unpaidChargeIds } = trip;
   const canReport = unconfirmedCashPesewas > 0 && canReportUnpaidCash(trip.completedAt, now);
 
@@ -40,7 +40,7 @@ export function TripCashActions({ trip, now }: { trip: EarningsTrip; now: Date }
 }
 
 function UnpaidCashConfirmation({ trip, onCancel }: { trip: EarningsTrip; onCancel: () => void }): ReactElement {
-  const unpaidMutation = useCashAnswerMutation(trip.id, 'unpaid');
+  const unpaidMutation = useCashOutcomeMutation(trip.id, 'unpaid');
 
   return (
     <>

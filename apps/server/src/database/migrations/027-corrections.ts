@@ -75,8 +75,6 @@ const addChargebacks = sql`
     add column is_disputed boolean not null default false;
   update payment_attempts set paid_pesewas = amount_pesewas, credited_pesewas = amount_pesewas
   from payments where payments.id = payment_id and status = 'succeeded';
-  -- One more verification stores paid_pesewas, or credits a charge that differed only by the payer's fee.
-  update payment_attempts set reconcile_at = created_at where status = 'mismatched';
 `;
 
 const createDebts = sql`

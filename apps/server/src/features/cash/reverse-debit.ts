@@ -9,6 +9,7 @@ import { listCharges } from '../booking-records/queries.ts';
 import { markBookingChanged } from '../booking-records/update-booking.ts';
 import { buildCashFallback } from '../bookings/complete-booking.ts';
 import type { CampusScope } from '../campuses/campus-scope.ts';
+import { resolveMoneyIncident } from '../incident-records/resolve-money-incident.ts';
 import { creditRider } from '../refunds/credit-rider.ts';
 
 /** Returns the wallet debit of `charge` to its payer, and records that the driver collected the amount in cash. */
@@ -29,6 +30,11 @@ export async function reverseDebit(
     },
   });
   await updateCharge(transaction, charge, buildCashFallback(charge));
+  await resolveMoneyIncident(transaction, {
+    kind: 'lateCashConfirmation',
+    sourceId: charge.chargeId,
+    message: 'The debit was reversed.',
+  });
 }
 
 export function isWalletDebited({ status, remainderMethod, amountDuePesewas }: BookingChargeRow): boolean {

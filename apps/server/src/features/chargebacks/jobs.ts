@@ -1,6 +1,6 @@
 import { type JobWorker, defineScheduledWorker, HOURLY_CRON } from '../../jobs/job-worker.ts';
-import { reconcileOpenDisputes } from './reconcile-charge-returns.ts';
+import { reconcileUnresolvedCharges } from './reconcile-charge-returns.ts';
 
 export const chargebackWorkers: JobWorker[] = [
-  defineScheduledWorker('reconcile-open-disputes', HOURLY_CRON, reconcileOpenDisputes),
+  defineScheduledWorker('reconcile-unresolved-charges', HOURLY_CRON, reconcileUnresolvedCharges),
 ];

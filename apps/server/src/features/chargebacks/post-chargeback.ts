@@ -8,9 +8,10 @@ import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { notifyOfBalance } from '../ledger/notify-of-balance.ts';
 import { postLedgerTransaction } from '../ledger/post-ledger-transaction.ts';
 import { type StoredPassPurchase, addPassRefund, listPassPurchases } from '../pass-records/pass-purchases.ts';
+import { creditPassRefund } from '../passes/credit-pass-refund.ts';
 import { withdrawPass } from '../passes/withdraw-pass.ts';
 import { deductFromRefundDue } from '../refunds/refunds-due.ts';
-import { getWalletBalance } from '../wallet-records/queries.ts';
+import { getWalletBalance, lockWallet } from '../wallet-records/queries.ts';
 
 interface Chargeback {
   payment: PaymentRow;
@@ -20,15 +21,25 @@ interface Chargeback {
   isOperatorRefund: boolean;
 }
 
-/** Withdraws the pass, and returns the pesewas of `amountPesewas` that its unused rides or days cover. */
+/**
+ * Withdraws the pass, and returns the pesewas of `amountPesewas` that its unused rides or days cover. Any further
+ * unused value goes to the wallet, unless the holder forfeited the pass by deleting their account.
+ */
 async function recoverFromPass(
   transaction: TransactionContext,
   purchase: StoredPassPurchase,
   amountPesewas: number,
 ): Promise<number> {
-  const unusedPesewas = await withdrawPass(transaction, purchase);
-  const recoveredPesewas = Math.max(0, Math.min(amountPesewas, unusedPesewas - purchase.refundedPesewas));
-  await addPassRefund(transaction.database, purchase.id, recoveredPesewas);
+  const { database } = transaction;
+  const refundablePesewas = Math.max(0, (await withdrawPass(transaction, purchase)) - purchase.refundedPesewas);
+  const recoveredPesewas = Math.min(amountPesewas, refundablePesewas);
+  await addPassRefund(database, purchase.id, recoveredPesewas);
+
+  const excessPesewas = refundablePesewas - recoveredPesewas;
+  const { closedAt } = await lockWallet(database, purchase.userId);
+  if (excessPesewas > 0 && !closedAt) {
+    await creditPassRefund(transaction, purchase, { causeId: purchase.id, amountPesewas: excessPesewas });
+  }
   return recoveredPesewas;
 }
 
@@ -91,7 +102,7 @@ function describeRecovery(
   debtPesewas: number,
 ): string {
   const sentences = ['The money went back to the mobile money account.'];
-  if (purchase) sentences.push(`Your ${formatPassName(purchase.terms)} has ended.`);
+  if (purchase?.withdrawnAt === null) sentences.push(`Your ${formatPassName(purchase.terms)} has ended.`);
   if (walletPesewas > 0) sentences.push(`${formatCedis(walletPesewas)} was taken from your wallet.`);
   if (debtPesewas > 0) sentences.push(`You owe ${formatCedis(debtPesewas)} that was already spent.`);
   return sentences.join(' ');

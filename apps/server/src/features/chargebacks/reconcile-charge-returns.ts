@@ -1,38 +1,18 @@
-import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import { sql } from 'kysely';
 import type { AppContext } from '../../context.ts';
 import { type TransactionContext, runInTransaction } from '../../database/run-in-transaction.ts';
 import type { PaymentRow } from '../../database/tables/payments.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { lockCampus } from '../booking-records/lock-booking.ts';
-import { getResponsibleCampusId } from '../campuses/get-responsible-campus-id.ts';
-import { openIncident } from '../incident-records/open-incident.ts';
+import { findAttempt, getPayment } from '../payment-records/queries.ts';
 import { callGateway } from '../payments/call-gateway.ts';
 import { confirmPayment } from '../payments/confirm-payment.ts';
 import type { ChargeReturns } from '../payments/payment-gateway.ts';
-import { findAttempt, getPayment } from '../payments/queries.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
 import { postChargeback } from './post-chargeback.ts';
+import { syncDisputeIncidents } from './sync-dispute-incidents.ts';
 
 const RETURNED_MISMATCH_MESSAGE = 'The amount paid didn’t match, so it went back to your mobile money.';
-
-async function openDisputeIncidents(
-  transaction: TransactionContext,
-  payment: PaymentRow,
-  { openDisputes }: ChargeReturns,
-): Promise<void> {
-  for (const { id, amountPesewas, dueAt } of openDisputes) {
-    const deadlineText = dueAt ? ` by ${convertToCampusTime(dueAt).format('D MMM YYYY, h:mm a')}` : '';
-    await openIncident(transaction, {
-      kind: 'paymentDispute',
-      sourceId: id,
-      campusId: await getResponsibleCampusId(transaction.database, payment),
-      userIds: [payment.userId],
-      summary: `${formatCedis(amountPesewas)} of payment ${payment.supportReference} is disputed. Respond in Paystack${deadlineText}, or the dispute is lost.`,
-    });
-  }
-}
 
 async function applyChargeReturns(
   transaction: TransactionContext,
@@ -43,7 +23,7 @@ async function applyChargeReturns(
   const { database } = transaction;
   if (payment.passProduct) await lockCampus(database, payment.passProduct.campusId);
   await lockWallet(database, payment.userId);
-  await openDisputeIncidents(transaction, payment, returns);
+  await syncDisputeIncidents(transaction, payment, returns);
 
   const attemptUpdate = database.updateTable('paymentAttempts').where('reference', '=', reference);
   const { status, paidPesewas, creditedPesewas, returnedPesewas, chargedBackPesewas } = await attemptUpdate
@@ -80,23 +60,30 @@ async function applyChargeReturns(
 export async function reconcileChargeReturns(context: AppContext, reference: string): Promise<boolean> {
   const attempt = await findAttempt(context.database, reference);
   if (!attempt) return true;
-  // The event can precede that of the charge's success.
-  if (!(await confirmPayment(context, reference))) return false;
 
   const returns = await callGateway(context, (gateway) => gateway.getChargeReturns(reference));
   if (!returns) return false;
+  // The event can precede that of the charge's success. A credit follows the read, so that no gateway call can fail
+  // between the credit and its chargeback.
+  if (!(await confirmPayment(context, reference))) return false;
 
   const payment = await getPayment(context.database, attempt.paymentId, context.clock.now());
   await runInTransaction(context, (transaction) => applyChargeReturns(transaction, payment, reference, returns));
   return true;
 }
 
-/** A dispute blocks its payer's refund due, so its end must be found even if its webhook was lost. */
-export async function reconcileOpenDisputes(context: AppContext): Promise<void> {
+/**
+ * Rereads the charges whose outcome must not depend on a further webhook: disputed ones, mismatched ones, and those
+ * that were credited after their refund was stored.
+ */
+export async function reconcileUnresolvedCharges(context: AppContext): Promise<void> {
+  const isOverCredited = sql<boolean>`credited_pesewas - charged_back_pesewas > greatest(0, paid_pesewas - returned_pesewas)`;
   const attempts = await context.database
     .selectFrom('paymentAttempts')
     .select('reference')
-    .where('isDisputed', '=', true)
+    .where((builder) =>
+      builder.or([builder('isDisputed', '=', true), builder('status', '=', 'mismatched'), isOverCredited]),
+    )
     .execute();
   for (const { reference } of attempts) await reconcileChargeReturns(context, reference);
 }

@@ -8,6 +8,7 @@ import { getDriverId } from '../booking-records/get-driver-id.ts';
 import { lockCampusAndBooking } from '../booking-records/lock-booking.ts';
 import { markBookingChanged } from '../booking-records/update-booking.ts';
 import { markInvitesPaid } from '../group-records/queries.ts';
+import { resolveMoneyIncident } from '../incident-records/resolve-money-incident.ts';
 import { notifyDriverOfBalance } from '../ledger/notify-of-balance.ts';
 import { type WalletActivity, postLedgerTransaction } from '../ledger/post-ledger-transaction.ts';
 import { buildCashFareEntries } from './build-cash-fare-entries.ts';
@@ -101,6 +102,8 @@ async function markDebtClosed(
     .set({ status, closedAt: transaction.now })
     .where('id', '=', debt.id)
     .execute();
+  const message = status === 'paid' ? 'This amount has been paid.' : 'We cancelled this amount.';
+  await resolveMoneyIncident(transaction, { kind: 'debtDispute', sourceId: debt.id, message });
   publishResourceChange(transaction, debt.userId, 'wallet');
 }
 

@@ -5,6 +5,7 @@ import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { DebtRow } from '../../database/tables/corrections.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { type CampusScope, assertInScope } from '../campuses/campus-scope.ts';
+import { resolveMoneyIncident } from '../incident-records/resolve-money-incident.ts';
 import { notifyOfBalance } from '../ledger/notify-of-balance.ts';
 import { waiveLockedDebt, payLockedDebt } from './close-debt.ts';
 import { lockDebt } from './lock-debt.ts';
@@ -20,10 +21,12 @@ async function upholdDebt(transaction: TransactionContext, debt: DebtRow): Promi
   if (debt.status !== 'disputed') throw new ApiError('NOTHING_TO_CORRECT', `debt ${debt.id} is not disputed`);
 
   await transaction.database.updateTable('debts').set({ status: 'open' }).where('id', '=', debt.id).execute();
+  const message = 'We looked into your dispute, and the amount is still due.';
+  await resolveMoneyIncident(transaction, { kind: 'debtDispute', sourceId: debt.id, message });
   publishResourceChange(transaction, debt.userId, 'wallet');
   await notifyOfBalance(transaction, debt.userId, {
     title: `You still owe ${formatCedis(debt.amountPesewas)}`,
-    body: 'We looked into your dispute, and the amount is still due.',
+    body: message,
     target: { type: 'debts' },
   });
 }

@@ -11,10 +11,14 @@ export async function getDriverBalance(database: Database, driverId: string): Pr
 
 /** When drivers' balances began. Null if no fare, or none of `driverId`, was posted earlier. */
 export async function findCutoverTime(database: Database, driverId?: string): Promise<Date | null> {
-  const earlierCharges = database.selectFrom('settledCharges').select('bookingId').where('isBeforeCutover', '=', true);
   const cutover = await database.selectFrom('balanceCutover').select('cutoverAt').executeTakeFirst();
   if (!cutover || driverId === undefined) return cutover?.cutoverAt ?? null;
 
-  const earlierCharge = await earlierCharges.where('driverId', '=', driverId).limit(1).executeTakeFirst();
+  const earlierCharge = await database
+    .selectFrom('settledCharges')
+    .select('bookingId')
+    .where((builder) => builder.and({ driverId, isBeforeCutover: true }))
+    .limit(1)
+    .executeTakeFirst();
   return earlierCharge ? cutover.cutoverAt : null;
 }

@@ -54,7 +54,7 @@ export function describeTimelineEntry(entry: TimelineEntry): { title: string; de
     case 'reply':
       return { title: `${staffName} replied`, detail: message };
     case 'resolved':
-      return { title: `${staffName} resolved it`, detail: message };
+      return { title: staffName === null ? 'Resolved' : `${staffName} resolved it`, detail: message };
   }
 }
 

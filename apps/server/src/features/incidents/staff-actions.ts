@@ -76,6 +76,13 @@ export async function resolveIncident(
   const { database, now } = transaction;
   const incident = await lockIncident(database, incidentId);
   assertUnresolved(incident);
+  // Otherwise the debt would stay disputed, and so uncollected, with nothing in the queue.
+  if (incident.kind === 'debtDispute') {
+    throw new ApiError(
+      'DEBT_UNRESOLVED',
+      `incident ${incident.sequenceNumber} is resolved when debt ${incident.sourceId} is paid, waived or upheld`,
+    );
+  }
 
   await database
     .updateTable('incidents')

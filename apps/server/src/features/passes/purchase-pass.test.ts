@@ -1,8 +1,15 @@
 import { listPassProductsEndpoint, purchasePassEndpoint } from '@campus-ride/domain/passes/endpoints';
+import { cancelPaymentEndpoint } from '@campus-ride/domain/payments/endpoints';
 import { DAY_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import {
+  completeTestPayment,
+  createTestPassPayment,
+  FAKE_PAYER_PHONES,
+  submitPaymentDetails,
+} from '@campus-ride/test-support/payments';
 import { test as serverTest } from '@campus-ride/test-support/server-test';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import {
@@ -108,5 +115,59 @@ describe('a ride that was reserved on a bundle', () => {
     await grantTestPass(app, rider, { dayCount: 7 });
 
     expect((await fetchPasses(rider))[0]).toMatchObject({ reservedRideCount: 1 });
+  });
+});
+
+describe('while a mobile money payment for a bundle is pending', () => {
+  async function startPendingPayment(app: TestApp, rider: TestUser) {
+    const payment = await createTestPassPayment(app, rider, 'bundle-10');
+    await submitPaymentDetails(payment.pageUrl, { phone: FAKE_PAYER_PHONES.unanswered });
+    return payment;
+  }
+
+  test.for([
+    { method: 'wallet', startPurchase: purchaseProduct },
+    { method: 'mobile money', startPurchase: createTestPassPayment },
+  ])('a second purchase by $method is refused', async ({ startPurchase }, { app, rider }) => {
+    await startPendingPayment(app, rider);
+
+    await expect(startPurchase(app, rider, 'bundle-10')).rejects.toMatchObject({ code: 'PASS_PURCHASE_PENDING' });
+  });
+
+  test('another product can be bought', async ({ app, rider }) => {
+    await startPendingPayment(app, rider);
+
+    await purchaseProduct(app, rider, 'pass-7');
+
+    expect(await fetchPasses(rider)).toMatchObject([{ dayCount: 7 }]);
+  });
+
+  test('cancelling it allows a new purchase', async ({ app, rider }) => {
+    const { id } = await startPendingPayment(app, rider);
+    await rider.api.request(cancelPaymentEndpoint, { params: { id } });
+
+    await purchaseProduct(app, rider, 'bundle-10');
+
+    expect(await fetchPasses(rider)).toMatchObject([{ ridesLeft: 10 }]);
+  });
+});
+
+describe('after a new purchase of its product', () => {
+  test('the page of an unused payment starts no charge', async ({ app, rider }) => {
+    const { pageUrl } = await createTestPassPayment(app, rider, 'bundle-10');
+    await createTestPassPayment(app, rider, 'bundle-10');
+
+    await submitPaymentDetails(pageUrl);
+
+    expect(app.paymentGateway.charges).toEqual([]);
+  });
+
+  test('a declined payment cannot be retried', async ({ app, rider }) => {
+    const { pageUrl } = await completeTestPayment(app, rider, 'bundle-10', FAKE_PAYER_PHONES.declined);
+    await purchaseProduct(app, rider, 'bundle-10');
+
+    await submitPaymentDetails(pageUrl);
+
+    expect(app.paymentGateway.charges).toHaveLength(1);
   });
 });

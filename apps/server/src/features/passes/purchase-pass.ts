@@ -2,6 +2,7 @@ import type { PassPurchase } from '@campus-ride/domain/passes/schemas';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { claimRequestId } from '../../idempotency/request-outcomes.ts';
 import { hasLedgerTransaction, type LedgerCause } from '../ledger/post-ledger-transaction.ts';
+import { supersedePassPayments } from '../payment-records/supersede-pass-payments.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
 import { assertAvailableBalance } from '../wallet/available-balance.ts';
 import { getProductForPurchase } from './get-product-for-purchase.ts';
@@ -21,8 +22,8 @@ export async function purchasePass(
   if (await hasLedgerTransaction(database, cause)) return;
 
   const product = await getProductForPurchase(database, userId, purchase);
-  const { pricePesewas } = product;
-  await assertAvailableBalance(database, userId, pricePesewas);
+  await supersedePassPayments(transaction, userId, product.id);
+  await assertAvailableBalance(database, userId, product.pricePesewas);
 
   await sellPass(transaction, { cause, source: { account: 'wallet', ownerId: userId }, product });
 }

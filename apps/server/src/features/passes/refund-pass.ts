@@ -1,15 +1,13 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
-import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { CorrectionRow } from '../../database/tables/corrections.ts';
 import { lockCampus } from '../booking-records/lock-booking.ts';
 import { assertInScope } from '../campuses/campus-scope.ts';
 import { assertAmountInRange } from '../ledger/assert-amount-in-range.ts';
-import { getPassPurchase, addPassRefund } from '../pass-records/pass-purchases.ts';
+import { getPassPurchase } from '../pass-records/pass-purchases.ts';
 import { type CorrectionRequest, listReplayedCorrections, recordCorrection } from '../refunds/corrections.ts';
-import { creditRider } from '../refunds/credit-rider.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
+import { creditPassRefund } from './credit-pass-refund.ts';
 import { withdrawPass } from './withdraw-pass.ts';
 
 interface PassRefundRequest extends CorrectionRequest {
@@ -36,17 +34,6 @@ export async function refundPass(transaction: TransactionContext, request: PassR
   const amountPesewas = request.amountPesewas ?? unusedPesewas;
   assertAmountInRange(amountPesewas, purchase.pricePesewas, 'the price paid');
 
-  const passName = formatPassName(purchase.terms);
-  await addPassRefund(database, purchaseId, amountPesewas);
-  await creditRider(transaction, {
-    cause: { type: 'passRefund', causeId: id, userId },
-    campusId,
-    source: { account: 'passSales' },
-    activity: { type: 'refund', amountPesewas, description: `Refund for ${passName}` },
-    notification: {
-      title: `Your ${passName} was refunded`,
-      body: `${formatCedis(amountPesewas)} was added to your wallet.`,
-    },
-  });
+  await creditPassRefund(transaction, purchase, { causeId: id, amountPesewas });
   return recordCorrection(transaction, { ...subject, id, userId, amountPesewas, reason });
 }

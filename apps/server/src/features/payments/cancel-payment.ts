@@ -1,8 +1,9 @@
 import type { AppContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
+import { markPaymentCancelled } from '../payment-records/mark-payment-cancelled.ts';
+import { getPayment, type PaymentState } from '../payment-records/queries.ts';
 import { pollPayment } from './poll-payment.ts';
-import { getPayment, type PaymentState } from './queries.ts';
 import { hasAttemptsLeft } from './start-payment-attempt.ts';
 
 /** Stops waiting for `payment`. Its attempts are still reconciled, and a success outranks the cancellation. */
@@ -11,15 +12,8 @@ export async function cancelPayment(context: AppContext, payment: PaymentState):
   await pollPayment(context, payment);
 
   return runInTransaction(context, async (transaction) => {
-    const { database, now } = transaction;
-    await database
-      .updateTable('payments')
-      .set({ cancelledAt: now })
-      .where('id', '=', payment.id)
-      .where('cancelledAt', 'is', null)
-      .execute();
-    publishResourceChange(transaction, payment.userId, 'payments');
-    return getPayment(database, payment.id, now);
+    await markPaymentCancelled(transaction, payment);
+    return getPayment(transaction.database, payment.id, transaction.now);
   });
 }
 

@@ -4,12 +4,12 @@ import { runInTransaction, type TransactionContext } from '../../database/run-in
 import type { PaymentAttemptRow, PaymentRow } from '../../database/tables/payments.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { postGatewayFee } from '../ledger/post-gateway-fee.ts';
+import { findAttempt, getPayment } from '../payment-records/queries.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
 import { callGateway } from './call-gateway.ts';
 import { creditPayment } from './credit-payment.ts';
 import { notifyPaymentFailure } from './notify-payment-failure.ts';
 import { CURRENCY, type ChargeVerification, type ReceivedAmount } from './payment-gateway.ts';
-import { findAttempt, getPayment } from './queries.ts';
 import { saveChargeProgress } from './save-charge-progress.ts';
 
 /** A decline lets the payer start a second charge, so these statuses become one only after `timeoutMs`. */

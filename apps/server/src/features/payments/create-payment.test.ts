@@ -6,6 +6,7 @@ import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import {
   completePaymentPage,
+  createTestPassPayment,
   createTestTopUp,
   FAKE_PAYER_PHONES,
   fetchPayment,
@@ -14,7 +15,7 @@ import {
 } from '@campus-ride/test-support/payments';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
-import { buildTestPassPurchase, fetchBalance, fetchPasses } from '@campus-ride/test-support/wallet';
+import { fetchBalance, fetchPasses } from '@campus-ride/test-support/wallet';
 import { describe, expect } from 'vitest';
 
 const TOP_UP: PaymentRequest = { id: randomUUID(), purpose: 'topUp', amountPesewas: 2000, returnTarget: 'native' };
@@ -65,10 +66,7 @@ describe('top-up', () => {
 describe('pass purchase', () => {
   async function createPassPayment(app: TestApp, slug: string) {
     const rider = await createTestRider(app);
-    const purchase = await buildTestPassPurchase(app, slug);
-    const { pageUrl } = await rider.api.request(createPaymentEndpoint, {
-      body: { ...purchase, purpose: 'pass', returnTarget: 'native' },
-    });
+    const { pageUrl } = await createTestPassPayment(app, rider, slug);
     return { rider, pageUrl };
   }
 

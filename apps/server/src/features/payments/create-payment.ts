@@ -5,8 +5,9 @@ import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { enforceRateLimit, type RateLimit } from '../../rate-limits/consume-rate-limit.ts';
 import { getProductForPurchase } from '../passes/get-product-for-purchase.ts';
+import { findPayment, getPayment, type PaymentState } from '../payment-records/queries.ts';
+import { supersedePassPayments } from '../payment-records/supersede-pass-payments.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
-import { findPayment, getPayment, type PaymentState } from './queries.ts';
 
 export const PAYMENT_LIFETIME_MS = DAY_MS;
 
@@ -21,6 +22,7 @@ async function insertPayment(
   const { database, now } = transaction;
   await enforceRateLimit(database, PAYMENT_RATE_LIMIT, userId, now);
   const product = request.purpose === 'pass' ? await getProductForPurchase(database, userId, request) : null;
+  if (product) await supersedePassPayments(transaction, userId, product.id);
 
   await database
     .insertInto('payments')

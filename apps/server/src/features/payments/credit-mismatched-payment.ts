@@ -7,12 +7,12 @@ import type { PaymentAttemptRow } from '../../database/tables/payments.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { assertInScope } from '../campuses/campus-scope.ts';
 import { assertAmountInRange } from '../ledger/assert-amount-in-range.ts';
+import { findPayment } from '../payment-records/queries.ts';
 import { type CorrectionRequest, listReplayedCorrections, recordCorrection } from '../refunds/corrections.ts';
 import { creditRider } from '../refunds/credit-rider.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
 import { buildTopUpActivity } from './credit-payment.ts';
 import { CURRENCY } from './payment-gateway.ts';
-import { findPayment } from './queries.ts';
 
 interface PaymentCreditRequest extends CorrectionRequest {
   paymentId: string;

@@ -7,9 +7,9 @@ import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { postLedgerTransaction, type WalletActivity } from '../ledger/post-ledger-transaction.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 import { sellPass } from '../passes/sell-pass.ts';
+import { getPayment } from '../payment-records/queries.ts';
 import { recordRefundDue } from '../refunds/refunds-due.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
-import { getPayment } from './queries.ts';
 
 // By then the payer has probably left the payment page.
 const LATE_SUCCESS_THRESHOLD_MS = MINUTE_MS;

@@ -41,6 +41,7 @@ export interface ChargeReturns {
   refundedPesewas: number;
   lostDisputePesewas: number;
   openDisputes: { id: string; amountPesewas: number; dueAt: string | null }[];
+  closedDisputeIds: string[];
 }
 
 export interface TransferRequest {

@@ -1,6 +1,6 @@
 import type { Payment } from '@campus-ride/domain/payments/schemas';
 import type { AppConfig } from '../../context.ts';
-import { findDeclineReason, type PaymentState } from './queries.ts';
+import { findDeclineReason, type PaymentState } from '../payment-records/queries.ts';
 import { canStartAttempt } from './start-payment-attempt.ts';
 
 const NATIVE_URL_PREFIX = 'campusride://';

@@ -1,7 +1,7 @@
 import { addMilliseconds, SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '../../context.ts';
+import { getPayment, type PaymentState } from '../payment-records/queries.ts';
 import { confirmPayment } from './confirm-payment.ts';
-import { getPayment, type PaymentState } from './queries.ts';
 
 // Keeps one client from exhausting the gateway's rate limit, which all users share.
 const MIN_VERIFICATION_INTERVAL_MS = 2 * SECOND_MS;

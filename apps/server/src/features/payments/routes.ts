@@ -7,13 +7,13 @@ import {
 import type { AppContext } from '../../context.ts';
 import { runInTransaction } from '../../database/run-in-transaction.ts';
 import type { App } from '../../http/fastify-app.ts';
+import { getOwnPayment, listUnfinishedPayments } from '../payment-records/queries.ts';
 import { assertMobileMoneyAvailable } from './call-gateway.ts';
 import { cancelPayment } from './cancel-payment.ts';
 import { createPayment } from './create-payment.ts';
 import { registerPaymentPageRoutes } from './page-routes.ts';
 import { buildPaymentView } from './payment-view.ts';
 import { pollPayment } from './poll-payment.ts';
-import { getOwnPayment, listUnfinishedPayments } from './queries.ts';
 
 export function registerPaymentRoutes(app: App, context: AppContext): void {
   const { database, clock, config } = context;

@@ -6,9 +6,9 @@ import { MOBILE_MONEY_NAMES } from '@campus-ride/domain/wallet/mobile-money-netw
 import type { FastifyReply } from 'fastify';
 import type { AppConfig } from '../../context.ts';
 import { sendPage } from '../../pages/send-page.ts';
+import { findDeclineReason, type PaymentState } from '../payment-records/queries.ts';
 import { canAbandonAttempt } from './cancel-payment.ts';
 import { buildPagePath, buildReturnUrl } from './payment-view.ts';
-import { findDeclineReason, type PaymentState } from './queries.ts';
 import { canStartAttempt } from './start-payment-attempt.ts';
 
 /** What the payer submitted, with the text of each field's error. */

@@ -4,11 +4,11 @@ import { runInTransaction, type TransactionContext } from '../../database/run-in
 import type { PaymentRow } from '../../database/tables/payments.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { getProfile } from '../auth/queries.ts';
+import { getPayment, type PaymentState } from '../payment-records/queries.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
 import { callGateway } from './call-gateway.ts';
 import { PAYMENT_LIFETIME_MS } from './create-payment.ts';
 import type { ChargeRequest } from './payment-gateway.ts';
-import { getPayment, type PaymentState } from './queries.ts';
 import { saveChargeProgress } from './save-charge-progress.ts';
 
 type Payer = Pick<ChargeRequest, 'network' | 'phone'>;

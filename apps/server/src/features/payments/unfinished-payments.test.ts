@@ -3,6 +3,7 @@ import { deleteAccountEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { DAY_MS } from '@campus-ride/domain/time/durations';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
+import { runOperatorCommand } from '@campus-ride/test-support/operator';
 import {
   createTestTopUp,
   FAKE_PAYER_PHONES,
@@ -13,7 +14,7 @@ import {
 } from '@campus-ride/test-support/payments';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
-import { fetchBalance } from '@campus-ride/test-support/wallet';
+import { deleteTestAccount, fetchBalance } from '@campus-ride/test-support/wallet';
 import { describe, expect } from 'vitest';
 
 const SUCCESS = { status: 'succeeded', amountPesewas: 2000, currency: 'GHS', feePesewas: 39 } as const;
@@ -70,6 +71,30 @@ describe('an amount mismatch', () => {
     await reportChargeOutcome(app, MISMATCH);
 
     expect(await fetchNotifications(rider, 'paymentFailed')).toHaveLength(1);
+  });
+
+  test('stores no notification for a deleted account', async ({ app }) => {
+    app.context.logger.level = 'silent';
+    const { rider, payment } = await createPendingTopUp(app);
+    await rider.api.request(cancelPaymentEndpoint, { params: { id: payment.id } });
+    await deleteTestAccount(rider);
+
+    await reportChargeOutcome(app, MISMATCH);
+
+    expect(await app.context.database.selectFrom('notifications').selectAll().execute()).toEqual([]);
+  });
+
+  test('is listed for the operator after another attempt succeeds', async ({ app }) => {
+    app.context.logger.level = 'silent';
+    const { payment } = await createPendingTopUp(app);
+    const firstReference = getLastChargeReference(app);
+    await requestNumberChange(payment.pageUrl);
+    await submitPaymentDetails(payment.pageUrl);
+    await reportChargeOutcome(app, SUCCESS);
+
+    await reportChargeOutcome(app, MISMATCH, firstReference);
+
+    expect(await runOperatorCommand(app, ['payment', 'list', '--mismatched'])).toContain(firstReference);
   });
 });
 

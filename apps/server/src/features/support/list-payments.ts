@@ -17,7 +17,7 @@ interface PaymentFilter extends CampusScope, PageQuery {
   status?: PaymentAttemptRow['status'];
 }
 
-/** The payments that reached the gateway, newest first, each with its successful attempt or else its latest one. */
+/** The payments that reached the gateway, newest first, each with its mismatched, successful or latest attempt. */
 export async function listPayments(database: Database, filter: PaymentFilter): Promise<Page<PaymentListing>> {
   const { id, userId, status, cursor, limit } = filter;
   let query = database
@@ -29,7 +29,8 @@ export async function listPayments(database: Database, filter: PaymentFilter): P
           .selectFrom('paymentAttempts')
           .select(['reference', 'network', 'status', 'paidPesewas', 'returnedPesewas', 'isDisputed'])
           .whereRef('paymentId', '=', 'payments.id')
-          .orderBy(sql`status not in ('succeeded', 'mismatched')`)
+          .orderBy(sql`status <> 'mismatched'`)
+          .orderBy(sql`status <> 'succeeded'`)
           .orderBy('attemptNumber', 'desc')
           .limit(1)
           .as('attempt'),

@@ -68,8 +68,8 @@ export async function getOwnPayment(
   return payment;
 }
 
-/** The user's pending and declined payments, newest first. */
-export async function listUnfinishedPayments(database: Database, userId: string, now: Date): Promise<PaymentState[]> {
+/** The user's created, pending and declined payments, newest first. */
+export async function listOpenPayments(database: Database, userId: string, now: Date): Promise<PaymentState[]> {
   const rows = await database
     .selectFrom('payments')
     .selectAll()
@@ -88,7 +88,12 @@ export async function listUnfinishedPayments(database: Database, userId: string,
     .orderBy('expiresAt', 'desc')
     .execute();
   const payments = await Array.fromAsync(rows, (payment) => getPaymentState(database, payment, now));
-  return payments.filter(({ status }) => status === 'pending' || status === 'declined');
+  return payments.filter(({ status }) => status === 'created' || status === 'pending' || status === 'declined');
+}
+
+/** The user's pending and declined payments, newest first. */
+export async function listUnfinishedPayments(database: Database, userId: string, now: Date): Promise<PaymentState[]> {
+  return (await listOpenPayments(database, userId, now)).filter(({ status }) => status !== 'created');
 }
 
 export async function hasPendingPayment(database: Database, userId: string, now: Date): Promise<boolean> {
