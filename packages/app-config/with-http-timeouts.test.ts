@@ -19,12 +19,14 @@ async function applyPlugin(contents: string) {
   return result.modResults.contents;
 }
 
-test.each(['connectTimeout(10', 'readTimeout(15', 'writeTimeout(15', 'pingInterval(15'])(
-  'sets %s s) on the OkHttp client',
-  async (call) => {
-    expect(await applyPlugin(TEMPLATE_SOURCE)).toContain(`.${call}, TimeUnit.SECONDS)`);
-  },
-);
+test.each([
+  ['connectTimeout', 10],
+  ['readTimeout', 15],
+  ['writeTimeout', 15],
+  ['pingInterval', 15],
+])('sets the OkHttp client’s %s to %i s', async (setting, seconds) => {
+  expect(await applyPlugin(TEMPLATE_SOURCE)).toContain(`.${setting}(${seconds}, TimeUnit.SECONDS)`);
+});
 
 test('installs the client factory before React Native loads', async () => {
   expect(await applyPlugin(TEMPLATE_SOURCE)).toMatch(/setOkHttpClientFactory.+loadReactNative\(this\)/s);

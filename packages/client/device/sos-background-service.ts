@@ -36,17 +36,20 @@ function startHeadlessTask(): Promise<void> {
 function createAndroidService(): SosBackgroundService {
   let isStarted = false;
 
+  async function startWatch(listener: PositionListener): Promise<void> {
+    // `stop` can be called while `start` is still pending.
+    if (!(await canReadPosition()) || !isStarted) return;
+    await startPositionWatch('sos', {
+      intervalMs: POSITION_INTERVAL_MS,
+      onPosition: (position) => forwardPosition(position, listener),
+    });
+  }
+
   return {
     async start(listener): Promise<void> {
       isStarted = true;
       if (!BackgroundActions.isRunning()) await startHeadlessTask();
-      // `stop` can be called during either `await`.
-      if (!(await canReadPosition()) || !isStarted) return;
-
-      await startPositionWatch('sos', {
-        intervalMs: POSITION_INTERVAL_MS,
-        onPosition: (position) => forwardPosition(position, listener),
-      });
+      await startWatch(listener);
     },
     async stop(): Promise<void> {
       isStarted = false;

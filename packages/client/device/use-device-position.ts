@@ -5,7 +5,7 @@ import { useDeviceServices } from './use-device-services';
 import { useIsDeviceLocationOn } from './use-is-device-location-on';
 import { usePermission } from './use-permission';
 
-/** Follows the device while the calling screen is focused. Null without permission or a fix. Never prompts. */
+/** Follows the device while the calling screen is focused. Null while it cannot be located. Never prompts. */
 export function useDevicePosition(): Coordinates | null {
   const { location, errorReporter } = useDeviceServices();
   const isGranted = usePermission('location').status === 'granted';

@@ -5,7 +5,7 @@ import { ActionQueue } from './action-queue';
 import { OfferMonitor } from './offer-monitor';
 import { PositionReporter } from './position-reporter';
 
-/** The driver app's addition to `AppRuntime`. It also works outside React, in the background location task. */
+/** The driver app's addition to `AppRuntime`. It also works outside React, which Android can unmount. */
 interface DriverRuntime {
   actionQueue: ActionQueue;
   positionReporter: PositionReporter;
