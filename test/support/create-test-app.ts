@@ -2,7 +2,9 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Adapters, Clock } from '@campus-ride/server/context';
 import { closeCoreContext } from '@campus-ride/server/core-context';
 import type { Database } from '@campus-ride/server/database/schema';
+import { escalateIncidentJob } from '@campus-ride/server/features/incident-records/job-definitions';
 import { createRouterProvider } from '@campus-ride/server/features/routing/router-provider';
+import { sendUrgentSmsJob } from '@campus-ride/server/features/sms/job-definitions';
 import { WORKERS } from '@campus-ride/server/workers';
 import { TestClock } from 'pg-boss';
 import { FakeEmailSender } from '../../dev/server/fakes/fake-email-sender.ts';
@@ -89,7 +91,9 @@ export async function openTestAppFactory() {
 
   async function releaseReusableServer() {
     await reusableServer?.disconnectClients();
-    // Setting the time waits for the jobs in progress.
+    // NOTIFY starts these jobs without a test's request, and one in progress would send its SMS in the next test.
+    for (const { name } of [escalateIncidentJob, sendUrgentSmsJob]) await coreContext.jobQueue.drain(name);
+    // Setting the time waits for the job queue's statements, but not for its handlers.
     await jobClock.setTime(jobClock.now());
     // The server caches campuses and routers by version, which a restored database would repeat.
     const campuses = await listCampusVersions(coreContext.database);

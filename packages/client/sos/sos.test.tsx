@@ -161,6 +161,7 @@ describe('SOS screen', () => {
   test('sends the contact an SMS after "I’m safe"', async () => {
     const { app } = await renderTrip();
     await raiseSos();
+    await deliverQueuedSms(app);
 
     await markSafe();
 

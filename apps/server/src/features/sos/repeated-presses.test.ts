@@ -29,8 +29,9 @@ async function pressAndWait(app: TestApp, rider: TestUser, seconds: number) {
   return event;
 }
 
-function markSafe(app: TestApp, rider: TestUser, { id }: { id: string }) {
-  return reportTestSos(app, rider, { id, isMarkedSafe: true });
+async function markSafe(app: TestApp, rider: TestUser, { id }: { id: string }) {
+  await reportTestSos(app, rider, { id, isMarkedSafe: true });
+  await runDueJobs(app);
 }
 
 function saveContact(rider: TestUser, trustedContact: { name: string; phone: string }) {
@@ -107,7 +108,6 @@ describe('a new press', () => {
       const event = await pressAndWait(app, rider, 10);
       const endOutage = startSmsOutage(app);
       await markSafe(app, rider, event);
-      await runDueJobs(app);
 
       await reportTestSos(app, rider);
       endOutage();
@@ -171,7 +171,6 @@ describe('a burst of events whose triggeredAt values are minutes apart', () => {
       const event = await reportTestSos(app, rider, { triggeredAt, wasComposerOpened: true });
       await runDueJobs(app);
       if (isEachEnded) await markSafe(app, rider, event);
-      await runDueJobs(app);
     }
   }
 
