@@ -59,9 +59,7 @@ test('lists a debt dispute with the rider’s own text', async ({ app }) => {
 
   await rider.api.request(disputeDebtEndpoint, { params: { id: debt.id }, body: { reason: 'I paid in coins.' } });
 
-  expect(await fetchOwnReports(rider)).toMatchObject([
-    { title: 'Disputed cash debt', description: 'I paid in coins.' },
-  ]);
+  expect(await fetchOwnReports(rider)).toMatchObject([{ title: 'Disputed debt', description: 'I paid in coins.' }]);
 });
 
 test('continues after the cursor', async ({ app }) => {
