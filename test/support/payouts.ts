@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import {
   sendPayoutNumberCodeEndpoint,
   setPayoutNumberEndpoint,
@@ -10,7 +11,7 @@ import type { PayoutRequest } from '../../apps/server/src/features/payouts/open-
 import { payDriver } from '../../apps/server/src/features/payouts/pay-driver.ts';
 import { createTestBooking, completeTestRide } from './bookings.ts';
 import type { TestApp } from './create-test-app.ts';
-import type { TestDriver } from './drivers.ts';
+import { createTestDriver, type TestDriver } from './drivers.ts';
 import { createTestRider, type TestUser } from './users.ts';
 import { getLastSmsCode } from './verification-codes.ts';
 import { creditTestWallet } from './wallet.ts';
@@ -55,6 +56,15 @@ export async function completeWalletRide(app: TestApp, driver: TestDriver) {
   await creditTestWallet(app, rider, 2000);
   const booking = await createTestBooking(app, rider, { paymentMethod: 'wallet', isShared: false });
   return { rider, booking: await completeTestRide(app, booking, driver) };
+}
+
+/** An off-duty driver who has earned one wallet fare, and is paid to their sign-in number. */
+export async function createOwedDriver(app: TestApp, name: string) {
+  const driver = await createTestDriver(app, { name });
+  await storeTestPayoutNumber(app, driver, driver.phone);
+  await completeWalletRide(app, driver);
+  await driver.api.request(setDutyEndpoint, { body: { isOnDuty: false } });
+  return driver;
 }
 
 export function payTestDriver(

@@ -1,8 +1,12 @@
 import type { RouteObject } from 'react-router';
 import { AuditLogPage } from './features/audit-log/audit-log-page';
+import { DriverImportPage } from './features/drivers/driver-import-page';
+import { DriverPage } from './features/drivers/driver-page';
+import { DriversPage } from './features/drivers/drivers-page';
 import { IncidentPage } from './features/incidents/incident-page';
 import { IncidentsPage } from './features/incidents/incidents-page';
 import { LivePage } from './features/live/live-page';
+import { MoneyPage } from './features/money/money-page';
 import { RiderPage } from './features/riders/rider-page';
 import { RidersPage } from './features/riders/riders-page';
 import { RidePage } from './features/rides/ride-page';
@@ -23,11 +27,17 @@ const STAFF_ROUTES: RouteObject[] = [
   { path: 'rides/:id', element: <RidePage /> },
   { path: 'riders', element: <RidersPage /> },
   { path: 'riders/:id', element: <RiderPage /> },
+  { path: 'drivers', element: <DriversPage /> },
+  { path: 'drivers/:id', element: <DriverPage /> },
   { path: '*', element: <NotFoundPage /> },
 ];
 
 // prettier-ignore
 const ADMIN_ROUTES: RouteObject[] = [
+  { path: 'drivers/import', element: <DriverImportPage /> },
+  { path: 'money', element: <MoneyPage /> },
+  { path: 'reports', lazy: async () => ({ Component: (await import('./features/reports/reports-page')).ReportsPage }) },
+  { path: 'campus', lazy: async () => ({ Component: (await import('./features/campus/campus-page')).CampusPage }) },
   { path: 'staff', element: <StaffPage /> },
   { path: 'audit-log', element: <AuditLogPage /> },
 ];

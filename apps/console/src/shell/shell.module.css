@@ -49,3 +49,19 @@
   padding: 12px var(--page-padding);
   border-bottom: 1px solid var(--color-border);
 }
+
+@media print {
+  .shell {
+    height: auto;
+  }
+
+  .sidebar,
+  .topBar,
+  .skipLink {
+    display: none;
+  }
+
+  .page {
+    overflow: visible;
+  }
+}

@@ -2,6 +2,8 @@ import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
+import { recordAuditView } from '../features/audit-log/record-audit-entry.ts';
+import { getUser } from '../features/auth/queries.ts';
 import { resolveMismatchedPayment } from '../features/money-management/money-operations.ts';
 import { listPayments } from '../features/support/list-payments.ts';
 import { resolveReference } from '../features/support/resolve-reference.ts';
@@ -34,13 +36,15 @@ async function printPayments({ database }: CoreContext, { campus, mismatched }: 
   console.log(formatPaymentTable(items));
 }
 
-async function printPayment({ database }: CoreContext, payment: string): Promise<void> {
-  const { items } = await listPayments(database, {
-    id: await resolveReference(database, 'payments', payment),
-    limit: 1,
-  });
-  if (items.length === 0) throw new Error(`no charge was started for payment ${payment}`);
-  console.log(formatPaymentTable(items));
+async function printPayment(context: CoreContext, reference: string): Promise<void> {
+  const { database } = context;
+  const id = await resolveReference(database, 'payments', reference);
+  const [payment] = (await listPayments(database, { id, limit: 1 })).items;
+  if (!payment) throw new Error(`no charge was started for payment ${reference}`);
+
+  const payer = await getUser(database, payment.userId);
+  await recordAuditView(context, getCliActor(), { type: 'rider', id: payer.id }, payer.campusId);
+  console.log(formatPaymentTable([payment]));
 }
 
 async function runCreditCommand(

@@ -6,13 +6,14 @@ import {
   type RiderDetails,
 } from '@campus-ride/domain/console/riders';
 import { MAX_GOODWILL_PESEWAS } from '@campus-ride/domain/corrections/schemas';
-import { formatCedis, PESEWAS_PER_CEDI } from '@campus-ride/domain/money/format-cedis';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Radio, Stack } from '@mantine/core';
 import { useField } from '@mantine/form';
 import type { ReactElement } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { ActionDialog } from '../../components/action-dialog';
 import { CedisInput } from '../../components/cedis-input';
+import { formatAmountInput } from '../../components/format-numbers';
 import { useAmountField } from '../../components/use-amount-field';
 import type { AccountDialogProps } from './account-dialogs';
 
@@ -40,7 +41,7 @@ export function CreditDialog({ id, name, onClose }: AccountDialogProps): ReactEl
 
 export function PassRefundDialog({ purchase, onClose }: { purchase: PassPurchase; onClose: () => void }): ReactElement {
   const refundPass = useApiMutation(refundPassEndpoint);
-  const unusedCedis = (purchase.unusedPesewas / PESEWAS_PER_CEDI).toFixed(2);
+  const unusedCedis = formatAmountInput(purchase.unusedPesewas);
   const { inputProps, amountPesewas, validateAmount } = useAmountField(purchase.amountPesewas, unusedCedis);
 
   return (

@@ -9,7 +9,6 @@ import { markDeletedDriverPaid } from '../earnings/deleted-drivers.ts';
 import { creditMismatchedPayment } from '../payments/credit-mismatched-payment.ts';
 import { payDriver, recordManualPayout } from '../payouts/pay-driver.ts';
 import { markRefundPaid, payRefundDue } from '../payouts/pay-refund-due.ts';
-import { findPayout } from '../payouts/queries.ts';
 
 /** A repeat with the same `id` moves no more money, and adds no audit entry. */
 interface AmountRequest {
@@ -22,16 +21,15 @@ export async function settleDriverBalance(
   { method, ...settlement }: AmountRequest & { driverId: string; method: PayoutMethod },
   { actor, reason }: OperatorRequest,
 ): Promise<PayoutRow> {
-  const isReplay = (await findPayout(transaction.database, settlement.id)) !== undefined;
   const request = { ...settlement, campusIds: actor.campusIds };
   const payout = await (method === 'transfer'
     ? payDriver(transaction, request)
     : recordManualPayout(transaction, { ...request, method, note: reason }));
-  if (isReplay) return payout;
 
   const { campusId, userId, amountPesewas } = payout;
   await recordAuditEntry(transaction, actor, {
     action: method === 'transfer' ? 'payout.send' : 'payout.record',
+    requestId: payout.id,
     campusId,
     subject: { type: 'driver', id: userId },
     reason,
@@ -61,13 +59,7 @@ export async function resolveMismatchedPayment(
   { actor, reason }: Required<OperatorRequest>,
 ): Promise<CorrectionRow> {
   const { database } = transaction;
-  const storedCorrection = await database
-    .selectFrom('corrections')
-    .select('id')
-    .where('id', '=', credit.id)
-    .executeTakeFirst();
   const correction = await creditMismatchedPayment(transaction, { ...credit, campusIds: actor.campusIds, reason });
-  if (storedCorrection) return correction;
 
   const { campusId, supportReference } = await database
     .selectFrom('payments')
@@ -76,6 +68,7 @@ export async function resolveMismatchedPayment(
     .executeTakeFirstOrThrow();
   await recordAuditEntry(transaction, actor, {
     action: 'payment.credit',
+    requestId: credit.id,
     campusId,
     subject: { type: 'rider', id: correction.userId },
     reason,
@@ -89,13 +82,12 @@ export async function sendRefundDue(
   transfer: { id: string; refundId: string; network: MobileMoneyNetwork },
   { actor, reason }: OperatorRequest,
 ): Promise<PayoutRow> {
-  const isReplay = (await findPayout(transaction.database, transfer.id)) !== undefined;
   const payout = await payRefundDue(transaction, { ...transfer, campusIds: actor.campusIds });
-  if (isReplay) return payout;
 
   const { campusId, userId, amountPesewas } = payout;
   await recordAuditEntry(transaction, actor, {
     action: 'refundDue.send',
+    requestId: payout.id,
     campusId,
     subject: { type: 'rider', id: userId },
     reason,

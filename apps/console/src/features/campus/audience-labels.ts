@@ -1,0 +1,3 @@
+import type { Audience } from '@campus-ride/domain/announcements/schemas';
+
+export const AUDIENCE_LABELS: Record<Audience, string> = { everyone: 'Everyone', riders: 'Riders', drivers: 'Drivers' };
