@@ -5,7 +5,13 @@ import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
 import { openRiderApp } from '@campus-ride/test-support/browser/open-app';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { createTestDriver, startTestTrip } from '@campus-ride/test-support/drivers';
+import { createRideWithPhoto } from '@campus-ride/test-support/driver-appearance';
+import {
+  arriveAtTestPickup,
+  createTestDriver,
+  pickUpTestRider,
+  startTestTrip,
+} from '@campus-ride/test-support/drivers';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
 import { expect, type Page } from '@playwright/test';
@@ -51,4 +57,16 @@ test('report-problem', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Report a problem' }).click();
   await page.getByLabel('What happened?').fill('I left a blue umbrella on the back seat.');
   await captureScreen(page, 'report-problem');
+});
+
+test('receipt-low-rating', async ({ app, page }) => {
+  const { rider, driver, booking, path } = await createRideWithPhoto(app);
+  await arriveAtTestPickup(driver, booking);
+  await pickUpTestRider(driver, booking);
+  await dropOffTestRider(driver, booking);
+  await openRiderApp(page, rider, path);
+  await page.getByRole('radio', { name: '2 stars' }).click();
+  await page.getByRole('radio', { name: 'Late pickup' }).click();
+  await expect(page.getByRole('radio', { name: 'Late pickup' })).toBeChecked();
+  await captureScreen(page, 'receipt-low-rating');
 });

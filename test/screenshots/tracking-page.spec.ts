@@ -4,6 +4,7 @@ import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { dropOffTestRider } from '@campus-ride/test-support/bookings';
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
+import { createRideWithPhoto } from '@campus-ride/test-support/driver-appearance';
 import { createTestFix } from '@campus-ride/test-support/drivers';
 import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
 import {
@@ -50,4 +51,11 @@ test('tracking-page-expired', async ({ page }) => {
 
   await expect(page.getByRole('heading', { name: 'This link has expired' })).toBeVisible();
   await captureScreen(page, 'tracking-page-expired');
+});
+
+test('tracking-page-photo', async ({ app, page }) => {
+  const { rider, booking } = await createRideWithPhoto(app);
+  await page.goto(await shareTestRide(rider, booking));
+  await expect(page.getByAltText('Photo of Kwame')).toHaveJSProperty('naturalWidth', 160);
+  await captureScreen(page, 'tracking-page-photo');
 });

@@ -24,6 +24,7 @@ const CHANNEL_TEXTS = {
 interface CodeFormScreenProps extends CodeFormOptions {
   channel: keyof typeof CHANNEL_TEXTS;
   resendAt: string;
+  headerAction?: ReactNode;
   progressIndicator?: ReactNode;
   formatError?: (error: Error) => string;
   /** Returns to the screen that asks for the recipient. */
@@ -43,7 +44,7 @@ export function CodeFormScreen(props: CodeFormScreenProps): ReactElement {
   const button = <Button label={buttonLabel} isLoading={verifyMutation.isPending} onPress={() => verifyCode(code)} />;
 
   return (
-    <Screen navigation="back" onNavigate={onBack} footer={hasButton && button}>
+    <Screen navigation="back" onNavigate={onBack} headerAction={props.headerAction} footer={hasButton && button}>
       {props.progressIndicator}
       <FormHeading title={title}>
         Enter the {VERIFICATION_CODE_LENGTH}-digit code we sent to{'\n'}

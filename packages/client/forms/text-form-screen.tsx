@@ -22,6 +22,7 @@ interface TextFormScreenProps {
   onBack?: () => void;
   /** Asks before going back with an unsaved value. */
   confirmsDiscard?: boolean;
+  headerAction?: ReactNode;
   secondaryAction?: ReactNode;
 }
 
@@ -49,7 +50,7 @@ export function TextFormScreen(props: TextFormScreenProps): ReactElement {
   );
 
   return (
-    <Screen navigation={onBack && 'back'} onNavigate={onBack} footer={footer}>
+    <Screen navigation={onBack && 'back'} onNavigate={onBack} headerAction={props.headerAction} footer={footer}>
       {props.heading}
       <TextField
         {...inputProps}

@@ -86,7 +86,7 @@ function ReportSentScreen(): ReactElement {
       <EmptyState
         illustration="safety"
         title="Report sent"
-        message="The campus operator has it, and can reach you on the number in your account."
+        message="The campus operator has it, and can reach you on the number in your account. Replies show in Account, under Help."
       />
     </Screen>
   );

@@ -5,6 +5,7 @@ import type { SentCode } from '../forms/request-code';
 import { formatSignInError } from './format-sign-in-error';
 import { useSendEmailCodeMutation, useVerifyEmailCodeMutation } from './queries';
 import { returnToStep } from './return-to-step';
+import { SignInHelpButton } from './sign-in-help-button';
 import { getStepPath } from './sign-in-progress';
 import { SignInProgressBar } from './sign-in-progress-bar';
 
@@ -21,6 +22,7 @@ export function EmailCodeScreen({ sentCode }: { sentCode: SentCode }): ReactElem
       resendMutation={resendMutation}
       verifyMutation={verifyMutation}
       formatError={formatSignInError}
+      headerAction={<SignInHelpButton />}
       // The code is single use, so this screen leaves the history.
       onVerified={() => router.replace(getStepPath('phone'))}
       onBack={() => returnToStep('email')}

@@ -7,6 +7,7 @@ import { useAppRuntime } from '../runtime/app-runtime-context';
 import { formatSignInError } from './format-sign-in-error';
 import { useSendEmailCodeMutation } from './queries';
 import { returnToStep } from './return-to-step';
+import { SignInHelpButton } from './sign-in-help-button';
 import { getStepPath, SIGN_IN_PROGRESS } from './sign-in-progress';
 import { SignInProgressBar } from './sign-in-progress-bar';
 
@@ -30,6 +31,7 @@ export function EmailScreen({ initialEmail }: { initialEmail: string | undefined
       submitLabel="Email me a code"
       mutation={sendCodeMutation}
       formatError={formatSignInError}
+      headerAction={<SignInHelpButton />}
       onSubmit={(email) => sendCodeMutation.mutate(email, { onSuccess: () => router.push(getStepPath('email-code')) })}
       onBack={() => returnToStep('welcome')}
     />

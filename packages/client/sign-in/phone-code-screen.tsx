@@ -5,6 +5,7 @@ import type { SentCode } from '../forms/request-code';
 import { formatSignInError } from './format-sign-in-error';
 import { useSendPhoneCodeMutation, useVerifyPhoneCodeMutation } from './queries';
 import { returnToStep } from './return-to-step';
+import { SignInHelpButton } from './sign-in-help-button';
 import { SignInProgressBar } from './sign-in-progress-bar';
 
 export function PhoneCodeScreen({ signInToken, sentCode }: { signInToken: string; sentCode: SentCode }): ReactElement {
@@ -20,6 +21,7 @@ export function PhoneCodeScreen({ signInToken, sentCode }: { signInToken: string
       resendMutation={resendMutation}
       verifyMutation={verifyMutation}
       formatError={formatSignInError}
+      headerAction={<SignInHelpButton />}
       onBack={() => returnToStep('phone')}
     />
   );

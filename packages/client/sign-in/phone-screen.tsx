@@ -8,6 +8,7 @@ import { TextFormScreen } from '../forms/text-form-screen';
 import { formatSignInError } from './format-sign-in-error';
 import { useSendPhoneCodeMutation } from './queries';
 import { returnToStep } from './return-to-step';
+import { SignInHelpButton } from './sign-in-help-button';
 import { getStepPath } from './sign-in-progress';
 import { SignInProgressBar } from './sign-in-progress-bar';
 
@@ -46,6 +47,8 @@ export function PhoneScreen({ email, emailVerification, initialPhone }: PhoneScr
       submitLabel="Text me a code"
       mutation={sendCodeMutation}
       formatError={formatSignInError}
+      headerAction={<SignInHelpButton />}
+      secondaryAction={phoneSuffix !== null && <SignInHelpButton label="I’ve lost that number" />}
       onSubmit={(phone) => sendCodeMutation.mutate(phone, { onSuccess: () => router.push(getStepPath('phone-code')) })}
       onBack={() => returnToStep('email')}
     />

@@ -5,6 +5,7 @@ import { EmailCodeScreen } from './email-code-screen';
 import { EmailScreen } from './email-screen';
 import { PhoneCodeScreen } from './phone-code-screen';
 import { PhoneScreen } from './phone-screen';
+import { SignInHelpScreen } from './sign-in-help-screen';
 import { getCurrentStep, getStepPath, SIGN_IN_PROGRESS } from './sign-in-progress';
 import { WelcomeScreen, type WelcomeContent } from './welcome-screen';
 
@@ -15,6 +16,7 @@ export function SignInScreen({ welcomeContent }: { welcomeContent: WelcomeConten
   const { emailCode, emailVerification, phoneCode } = progress;
 
   if (step === 'welcome') return <WelcomeScreen {...welcomeContent} />;
+  if (step === 'help') return <SignInHelpScreen email={emailCode?.recipient} />;
   if (step === 'email') return <EmailScreen initialEmail={emailCode?.recipient} />;
   if (step === 'email-code' && emailCode) return <EmailCodeScreen sentCode={emailCode} />;
   if (step === 'phone' && emailCode && emailVerification) {

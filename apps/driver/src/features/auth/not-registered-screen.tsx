@@ -1,3 +1,4 @@
+import { OperatorContact } from '@campus-ride/client/operator/operator-contact';
 import { useProfileQuery } from '@campus-ride/client/profile/queries';
 import { SignOutButton } from '@campus-ride/client/session/sign-out-button';
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
@@ -30,6 +31,7 @@ export function NotRegisteredScreen({ onRetry }: { onRetry: () => void }): React
           <DetailRow variant="muted" label="Phone" value={formatPhoneNumber(profile.phone)} />
         </Card>
       )}
+      <OperatorContact smsText={profile && `About driving for Campus Ride as ${profile.email}: `} />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useDriverRuntime } from '../../runtime/driver-runtime';
 
 /** Leaving any other screen could discard what the driver has typed. */
-const PATHS_WITHOUT_INPUT = ['/', '/earnings', '/account', '/account/notifications', '/safety'];
+const PATHS_WITHOUT_INPUT = ['/', '/earnings', '/account', '/account/help', '/account/notifications', '/safety'];
 
 /**
  * Opens the Drive tab for each offer, or else asks the caller to show an `OfferBar` over the current screen. During an

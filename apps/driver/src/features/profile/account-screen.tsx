@@ -1,4 +1,5 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import { HelpLinkRow } from '@campus-ride/client/help/help-link-row';
 import { NotificationsLinkRow } from '@campus-ride/client/notifications/notifications-link-row';
 import { useProfile } from '@campus-ride/client/profile/use-profile';
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
@@ -15,7 +16,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDriverState } from '../driver-state/use-driver-state';
 import { DriverCard } from './driver-card';
-import { OperatorRow } from './operator-row';
 
 export function AccountScreen(): ReactElement {
   const { email, phone } = useProfile();
@@ -34,7 +34,7 @@ export function AccountScreen(): ReactElement {
       <View>
         <SafetyLinkRow />
         <NotificationsLinkRow appName="driver" />
-        <OperatorRow />
+        <HelpLinkRow />
         <SaveDataRow />
       </View>
       {isOnDuty ? (

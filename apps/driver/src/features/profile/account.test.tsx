@@ -68,3 +68,13 @@ test('shows the not-found screen for an unknown link', async () => {
 
   expect(await screen.findByText('We can’t find that page')).toBeOnTheScreen();
 });
+
+test('starts an SMS to the operator with the plate', async () => {
+  const app = await startTestApp();
+  const device = await renderDriverApp(app, { user: await createTestDriver(app), path: '/account' });
+
+  await pressButton(/^Help/);
+  await pressButton(/^Text the operator/);
+
+  expect(device.smsComposer.messages).toEqual([{ phone: '+233240000000', text: 'Driver of AS 4821-24: ' }]);
+});

@@ -1,10 +1,11 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import type { FakeDevice } from '@campus-ride/test-support/native/fake-device';
 import { advanceAppTime, enterText, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
-import { startSmsOutage } from '@campus-ride/test-support/safety';
+import { OPERATOR_PHONE, startSmsOutage } from '@campus-ride/test-support/safety';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { createIncorrectCode, getLastEmailCode, getLastSmsCode } from '@campus-ride/test-support/verification-codes';
 import { act, screen } from '@testing-library/react-native';
@@ -274,4 +275,55 @@ test('does not blame the number when the SMS gateway is down', async () => {
   await submitPhone();
 
   expect(await screen.findByText('We couldn’t send the code just now. Try again in a moment.')).toBeVisible();
+});
+
+describe('help', () => {
+  async function expectSmsToOperator(device: FakeDevice) {
+    await pressButton(/^Text the operator/);
+    expect(device.smsComposer.messages).toEqual([{ phone: OPERATOR_PHONE, text: expect.stringContaining(EMAIL) }]);
+  }
+
+  test('reaches the operator after a lost SIM', async () => {
+    await createTestRider(app, { email: EMAIL });
+    const device = await renderRiderApp(app);
+    await enterText('Email code', await requestEmailCode());
+
+    await pressButton('I’ve lost that number');
+
+    await expectSmsToOperator(device);
+  });
+
+  test('reaches the operator when the number is in use', async () => {
+    await createTestRider(app, { phone: PHONE });
+    const device = await renderRiderApp(app);
+    await verifyEmailAndPhone();
+    await screen.findByText('That number belongs to another account.');
+
+    await pressButton('Get help');
+
+    await expectSmsToOperator(device);
+  });
+
+  test('reaches the operator when the account is suspended', async () => {
+    await createTestRider(app, { email: EMAIL, phone: PHONE });
+    await app.context.database.updateTable('users').set({ suspendedAt: app.context.clock.now() }).execute();
+    const device = await renderRiderApp(app);
+    await enterText('Email code', await requestEmailCode());
+    await submitPhone();
+    await screen.findByText(/^This account is suspended/);
+
+    await pressButton('Get help');
+
+    await expectSmsToOperator(device);
+  });
+
+  test('returns to the same step', async () => {
+    await renderRiderApp(app);
+    await requestEmailCode();
+
+    await pressButton('Get help');
+    await pressButton('Back');
+
+    expect(screen.getByText('Check your email')).toBeVisible();
+  });
 });

@@ -1,4 +1,5 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import { HelpLinkRow } from '@campus-ride/client/help/help-link-row';
 import { NotificationsLinkRow } from '@campus-ride/client/notifications/notifications-link-row';
 import { useProfile } from '@campus-ride/client/profile/use-profile';
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
@@ -33,6 +34,7 @@ export function AccountScreen(): ReactElement {
         <NotificationsLinkRow appName="rider" />
         <LinkRow href="/account/campus" icon={GraduationCap} title="Campus" subtitle={campus.name} />
         <LinkRow href="/account/phone" icon={Smartphone} title="Phone" subtitle={formatPhoneNumber(phone)} />
+        <HelpLinkRow />
         <SaveDataRow />
       </View>
       <SignOutButton variant="secondary" />

@@ -1,6 +1,6 @@
 import { getProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
-import { createTestBooking } from '@campus-ride/test-support/bookings';
+import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createUnpaidRide } from '@campus-ride/test-support/debts';
@@ -9,10 +9,12 @@ import { FakeNetwork } from '@campus-ride/test-support/native/fake-network';
 import { advanceAppTime, enterText, pressButton, pressControl } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
+import { createTestReport, replyToTestReport } from '@campus-ride/test-support/own-reports';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { getLastSmsCode } from '@campus-ride/test-support/verification-codes';
 import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 let app: TestApp;
 let rider: TestUser;
@@ -266,4 +268,47 @@ test('shows the not-found screen for an unknown link', async () => {
   await renderRiderApp(app, { user: rider, path: '/no-such-page' });
 
   expect(await screen.findByText('We can’t find that page')).toBeVisible();
+});
+
+describe('help', () => {
+  async function openHelp() {
+    await openAccount();
+    await pressButton(/^Help/);
+  }
+
+  test('dials the campus’s operator', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await openHelp();
+
+    await pressButton(/^Call the operator/);
+
+    expect(openUrl).toHaveBeenCalledWith('tel:+233240000000');
+  });
+
+  test('shows a reply that arrives while its report is open', async () => {
+    const report = await createTestReport(rider, await completeTestRide(app, await createTestBooking(app, rider)));
+    await openHelp();
+    await pressButton(/^Lost item/);
+
+    await replyToTestReport(app, report, 'It is at the office.');
+
+    expect(await screen.findByText('It is at the office.')).toBeVisible();
+  });
+
+  test('does not suggest a call on a server without a voice relay', async () => {
+    app.context.voiceRelay = null;
+    await openHelp();
+
+    await pressButton('I can’t find my driver');
+
+    expect(screen.getByText(/^Open your ride and message them/)).toBeVisible();
+  });
+
+  test('omits top-ups on a server without a payment gateway', async () => {
+    app.context.paymentGateway = null;
+
+    await openHelp();
+
+    expect(screen.queryByText('My top-up hasn’t arrived')).toBeNull();
+  });
 });

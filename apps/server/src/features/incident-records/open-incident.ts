@@ -1,6 +1,7 @@
 import { INCIDENT_KINDS } from '@campus-ride/domain/incidents/incident-kinds';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { IncidentRow } from '../../database/tables/incidents.ts';
+import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { addIncidentEvent } from './add-incident-event.ts';
 import { addIncidentUser } from './incident-people.ts';
 import { attachIncidentBooking } from './record-incident-ride.ts';
@@ -41,6 +42,7 @@ export async function openIncident(
   await addIncidentEvent(transaction, incident.id, { type: 'opened' });
   for (const userId of userIds) await addIncidentUser(database, incident.id, { userId, role: 'rider' });
   if (incident.bookingId !== null) await attachIncidentBooking(database, incident.id, incident.bookingId);
+  if (incident.reporterId !== null) publishResourceChange(transaction, incident.reporterId, 'reports');
   if (incident.isUrgent) await startEscalation(transaction, incident);
   return incident.id;
 }

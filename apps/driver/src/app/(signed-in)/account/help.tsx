@@ -1,0 +1,1 @@
+export { DriverHelpScreen as default } from '../../../features/help/driver-help-screen';

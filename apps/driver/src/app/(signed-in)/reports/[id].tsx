@@ -1,0 +1,1 @@
+export { OwnReportScreen as default } from '@campus-ride/client/reports/own-report-screen';

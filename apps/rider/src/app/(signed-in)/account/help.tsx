@@ -1,0 +1,1 @@
+export { RiderHelpScreen as default } from '../../../features/help/rider-help-screen';
