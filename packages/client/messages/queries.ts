@@ -1,7 +1,7 @@
 import { listMessagesEndpoint } from '@campus-ride/domain/messages/endpoints';
 import type { Message } from '@campus-ride/domain/messages/schemas';
 import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { refreshQueries } from '../query/refresh-queries';
+import { updateQueries } from '../query/refresh-queries';
 import { getPollingInterval } from '../realtime/get-polling-interval';
 import { useUserSocket } from '../realtime/user-socket';
 import { useApi } from '../runtime/use-api';
@@ -24,16 +24,9 @@ export function useMessagesQuery({ bookingId, rideId }: ConversationId): UseQuer
   });
 }
 
-/** Appends `message` once, and refetches the conversation only if it may lack others. */
+/** The sender receives `message` both in the response and on the socket. */
 export function cacheMessage(queryClient: QueryClient, bookingId: string, message: Message): void {
-  const queryKey = ['messages', bookingId];
-  const isIncomplete = queryClient
-    .getQueryCache()
-    .findAll({ queryKey })
-    .some(({ state }) => state.status !== 'success' || state.isInvalidated || state.fetchStatus !== 'idle');
-
-  queryClient.setQueriesData<Message[]>({ queryKey }, (messages = []) =>
+  updateQueries<Message[]>(queryClient, ['messages', bookingId], (messages = []) =>
     messages.some(({ id }) => id === message.id) ? messages : [...messages, message],
   );
-  if (isIncomplete) void refreshQueries(queryClient, queryKey);
 }

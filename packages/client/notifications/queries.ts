@@ -9,6 +9,7 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
@@ -16,11 +17,11 @@ import {
 import type { AppName } from '../device-types/device-services';
 import { useDeviceServices } from '../device/use-device-services';
 import { usePermission } from '../device/use-permission';
-import { usePagedQuery } from '../query/use-paged-query';
+import { updatePages, usePagedQuery } from '../query/use-paged-query';
 import { useApi } from '../runtime/use-api';
 import { isTargetForApp } from './notification-target';
 
-export const NOTIFICATIONS_QUERY_KEY = ['notifications'];
+const NOTIFICATIONS_QUERY_KEY = ['notifications'];
 
 export function useNotificationsQuery(appName: AppName): UseInfiniteQueryResult<Notification[]> {
   const api = useApi();
@@ -28,6 +29,12 @@ export function useNotificationsQuery(appName: AppName): UseInfiniteQueryResult<
     const page = await api.request(listNotificationsEndpoint, { querystring: { cursor } });
     return { ...page, items: page.items.filter(({ target }) => isTargetForApp(target, appName)) };
   });
+}
+
+export function cacheNotification(queryClient: QueryClient, notification: Notification): void {
+  updatePages<Notification>(queryClient, NOTIFICATIONS_QUERY_KEY, (items, pageIndex) =>
+    pageIndex > 0 || items.some(({ id }) => id === notification.id) ? items : [notification, ...items],
+  );
 }
 
 /** The variable is the id of the newest notification that the user has seen. */

@@ -1,11 +1,10 @@
 import { notificationTargetSchema } from '@campus-ride/domain/notifications/schemas';
 import { useEffect } from 'react';
 import type { AppName } from '../device-types/device-services';
-import { refreshQueries } from '../query/refresh-queries';
 import { useUserMessages, useUserSocket } from '../realtime/user-socket';
 import { useAppRuntime } from '../runtime/app-runtime-context';
-import { openTarget } from './notification-target';
-import { NOTIFICATIONS_QUERY_KEY } from './queries';
+import { isTargetForApp, openTarget } from './notification-target';
+import { cacheNotification } from './queries';
 import { useNotificationPrompt } from './use-notification-prompt';
 import { useShowNotification } from './use-show-notification';
 
@@ -21,8 +20,8 @@ export function useNotificationDelivery(appName: AppName): void {
   useNotificationPrompt();
 
   useUserMessages((message) => {
-    if (message.type !== 'notification') return;
-    void refreshQueries(queryClient, NOTIFICATIONS_QUERY_KEY);
+    if (message.type !== 'notification' || !isTargetForApp(message.notification.target, appName)) return;
+    cacheNotification(queryClient, message.notification);
     showNotification(message.notification);
   });
 

@@ -1,5 +1,12 @@
 import type { Page } from '@campus-ride/domain/api/pagination';
-import { useInfiniteQuery, type InfiniteData, type QueryKey, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryClient,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { updateQueries } from './refresh-queries';
 
 function listItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
@@ -25,4 +32,18 @@ export function usePagedQuery<Item>(
 /** For a list's `onEndReached`. */
 export function loadNextPage(query: UseInfiniteQueryResult): void {
   if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+}
+
+/** `updateQueries` for the items of each cached page. */
+export function updatePages<Item>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  updateItems: (items: Item[], pageIndex: number) => Item[],
+): void {
+  updateQueries<InfiniteData<Page<Item>>>(
+    queryClient,
+    queryKey,
+    (data) =>
+      data && { ...data, pages: data.pages.map((page, index) => ({ ...page, items: updateItems(page.items, index) })) },
+  );
 }

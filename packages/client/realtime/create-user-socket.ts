@@ -10,10 +10,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Unsubscribe } from '../device-types/device-services';
 import { refreshQueries } from '../query/refresh-queries';
 import { openSessionSocket, type SessionSocket, type SocketDependencies } from './open-session-socket';
+import { createResourceRefresher, type ResourceRefresher } from './resource-refresher';
 
 export type UserMessageListener = (message: UserServerMessage) => void;
 
-export interface UserSocket {
+export interface UserSocket extends Pick<ResourceRefresher, 'registerStream'> {
   isLive: StoreApi<boolean>;
   /** Keeps the socket open until the returned function is called. It closes after its last release. */
   retainConnection: () => Unsubscribe;
@@ -28,11 +29,12 @@ export interface UserSocket {
 export function createUserSocket(dependencies: SocketDependencies, queryClient: QueryClient): UserSocket {
   const isLiveStore = createStore(() => false);
   const listeners = new Set<UserMessageListener>();
+  const { handleChange, registerStream } = createResourceRefresher(queryClient);
   let socket: SessionSocket | null = null;
   let referenceCount = 0;
 
   function handleMessage(message: UserServerMessage): void {
-    if (message.type === 'changed') void refreshQueries(queryClient, [message.resource]);
+    if (message.type === 'changed') handleChange(message.resource, message.record);
     listeners.forEach((listener) => listener(message));
   }
 
@@ -52,6 +54,7 @@ export function createUserSocket(dependencies: SocketDependencies, queryClient: 
 
   return {
     isLive: isLiveStore,
+    registerStream,
     retainConnection(): Unsubscribe {
       referenceCount += 1;
       socket ??= openSessionSocket(dependencies, {

@@ -29,10 +29,14 @@ export const userResourceSchema = z.enum([
 ]);
 export type UserResource = z.infer<typeof userResourceSchema>;
 
+/** Identifies a changed record that also has a socket of its own. */
+const changedRecordSchema = z.object({ id: idSchema, version: z.int() });
+export type ChangedRecord = z.infer<typeof changedRecordSchema>;
+
 /** The first message is a heartbeat, which confirms that the socket is subscribed. */
 export const userServerMessageSchema = z.discriminatedUnion('type', [
   heartbeatMessageSchema,
-  z.object({ type: z.literal('changed'), resource: userResourceSchema }),
+  z.object({ type: z.literal('changed'), resource: userResourceSchema, record: changedRecordSchema.optional() }),
   z.object({ type: z.literal('notification'), notification: notificationSchema }),
   z.object({ type: z.literal('message'), target: messagesTargetSchema, message: messageSchema }),
   z.object({ type: z.literal('driverState'), state: driverStateSchema }),

@@ -1,4 +1,8 @@
-import { userServerMessageSchema, type UserResource } from '@campus-ride/domain/user-socket/socket-messages';
+import {
+  userServerMessageSchema,
+  type ChangedRecord,
+  type UserResource,
+} from '@campus-ride/domain/user-socket/socket-messages';
 import type { TransactionContext } from '../database/run-in-transaction.ts';
 import { defineTopic } from './topic.ts';
 
@@ -6,8 +10,13 @@ import { defineTopic } from './topic.ts';
 export const userMessageTopic = defineTopic('userMessage', userServerMessageSchema);
 
 /** Makes the user's open apps refetch `resource`. */
-export function publishResourceChange(transaction: TransactionContext, userId: string, resource: UserResource): void {
-  transaction.publishAfterCommit(userMessageTopic, userId, { type: 'changed', resource });
+export function publishResourceChange(
+  transaction: TransactionContext,
+  userId: string,
+  resource: UserResource,
+  record?: ChangedRecord,
+): void {
+  transaction.publishAfterCommit(userMessageTopic, userId, { type: 'changed', resource, record });
 }
 
 /** Every `/user` socket also subscribes to this event id. */

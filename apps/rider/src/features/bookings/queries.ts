@@ -4,6 +4,7 @@ import { usePagedQuery } from '@campus-ride/client/query/use-paged-query';
 import { getPollingInterval } from '@campus-ride/client/realtime/get-polling-interval';
 import { useSocket } from '@campus-ride/client/realtime/use-socket';
 import { useUserSocket } from '@campus-ride/client/realtime/user-socket';
+import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
 import { useApi } from '@campus-ride/client/runtime/use-api';
 import type { Page } from '@campus-ride/domain/api/pagination';
 import {
@@ -31,6 +32,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import {
   applyBookingChange,
   BOOKING_LISTS_KEY,
@@ -38,6 +40,7 @@ import {
   findCachedBooking,
   findListedBooking,
   getBookingKey,
+  RECENT_BOOKINGS_KEY,
   selectNewestBooking,
 } from './booking-cache';
 
@@ -80,7 +83,7 @@ export function useRecentBookingsQuery(): UseQueryResult<Booking[]> {
   const { isLive } = useUserSocket();
 
   return useQuery({
-    queryKey: ['bookings', 'recent'],
+    queryKey: RECENT_BOOKINGS_KEY,
     queryFn: async () => {
       const bookings = await api.request(listRecentBookingsEndpoint, {});
       for (const booking of bookings) cacheBooking(queryClient, booking);
@@ -93,27 +96,31 @@ export function useRecentBookingsQuery(): UseQueryResult<Booking[]> {
 
 /** Stays current through `/booking/{id}`, and by polling while that socket is down. */
 export function useLiveBookingQuery(bookingId: string): UseQueryResult<Booking> {
-  const api = useApi();
-  const queryClient = useQueryClient();
+  const { api, queryClient, userSocket } = useAppRuntime();
   const queryKey = getBookingKey(bookingId);
 
   const { isLive } = useSocket({
     path: `/booking/${bookingId}`,
     messageSchema: bookingServerMessageSchema,
     onMessage: (message) => {
-      if (message.type === 'snapshot') cacheBooking(queryClient, message.booking);
+      if (message.type === 'snapshot') applyBookingChange(queryClient, message.booking);
       else if (message.version !== findCachedBooking(queryClient, bookingId)?.version)
         void refreshQueries(queryClient, queryKey);
     },
   });
 
+  useEffect(() => {
+    if (!isLive) return undefined;
+    return userSocket.registerStream(bookingId, () => findCachedBooking(queryClient, bookingId)?.version ?? 0);
+  }, [isLive, bookingId, queryClient, userSocket]);
+
   return useQuery({
     queryKey,
     queryFn: async () => {
       const booking = await api.request(getBookingEndpoint, { params: { id: bookingId } });
-      // If `/user` is down too, the lists have missed this change.
+      // The lists have missed this change if no socket delivered it.
       const listedVersion = findListedBooking(queryClient, bookingId)?.version ?? booking.version;
-      if (listedVersion < booking.version) void refreshQueries(queryClient, BOOKING_LISTS_KEY);
+      if (listedVersion < booking.version) void refreshQueries(queryClient, ['bookings']);
       return selectNewestBooking(queryClient, booking);
     },
     initialData: () => findListedBooking(queryClient, bookingId),

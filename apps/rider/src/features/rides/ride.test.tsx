@@ -14,6 +14,7 @@ import {
 } from '@campus-ride/test-support/drivers';
 import { parkTestCar } from '@campus-ride/test-support/driving';
 import { sendTestMessage } from '@campus-ride/test-support/messages';
+import { waitUntilAppIdle } from '@campus-ride/test-support/native/app-activity';
 import { holdSosButton } from '@campus-ride/test-support/native/hold-sos-button';
 import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
@@ -374,4 +375,44 @@ test('keeps the booked time of a scheduled ride while the car approaches', async
   const { subtitle } = describeRide({ ...booking, scheduledFor: '2027-01-11T09:50:00.000Z' }, undefined);
 
   expect(subtitle).toMatch(/^Booked for 9:50\sam · Meet at Unity Hall/);
+});
+
+describe('lists behind the ride screen', () => {
+  /** Home opens the ride in progress, and stays mounted below it. */
+  async function pickUpFromHome() {
+    const ride = await createMatchedRide(app);
+    const { network } = await openRide(app, { ...ride, path: '/' });
+    await screen.findByText('Tell Kwame your pickup code');
+    await waitUntilAppIdle();
+    network.requests.length = 0;
+
+    await arriveAtTestPickup(ride.driver, ride.booking);
+    await pickUpTestRider(ride.driver, ride.booking);
+    await screen.findByText(/^Heading to Main Library/);
+    await waitUntilAppIdle();
+    return { ...ride, network };
+  }
+
+  test('are not refetched for a change that a socket delivers', async () => {
+    const { network } = await pickUpFromHome();
+
+    expect(network.requests.filter((request) => /upcoming|recent|notifications/.test(request))).toEqual([]);
+  });
+
+  test('show that change after Back', async () => {
+    await pickUpFromHome();
+
+    await pressButton('Back');
+
+    expect(screen.getByText('To Main Library')).toBeVisible();
+  });
+
+  test('no longer show the ride once it has ended', async () => {
+    const { driver, booking } = await pickUpFromHome();
+
+    await dropOffTestRider(driver, booking);
+    await pressButton('Done');
+
+    expect(screen.queryByText('To Main Library')).toBeNull();
+  });
 });

@@ -25,7 +25,8 @@ export async function updateBooking(
     .executeTakeFirstOrThrow();
 
   transaction.publishAfterCommit(bookingChangedTopic, bookingId, { version: booking.version });
-  for (const payerId of payerIds) publishResourceChange(transaction, payerId, 'bookings');
+  const record = { id: bookingId, version: booking.version };
+  for (const payerId of payerIds) publishResourceChange(transaction, payerId, 'bookings', record);
   return booking;
 }
 
