@@ -9,6 +9,7 @@ import {
 } from '@campus-ride/domain/console/incidents';
 import { getTestStop } from '@campus-ride/test-support/bookings';
 import { getLatestIncident, reportTestProblem } from '@campus-ride/test-support/incidents';
+import { sendTestMessage } from '@campus-ride/test-support/messages';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { createRideOnTrip, reportTestSos } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
@@ -93,6 +94,17 @@ test("a record's timeline runs from the booking to the latest note", async ({ ap
     { title: 'Booked' },
     { title: 'Note from Efua', detail: 'Spoke to Ama.' },
   ]);
+});
+
+test("a record's timeline has the ride's messages", async ({ app }) => {
+  const { api, params, driver, booking } = await openSosIncident(app);
+
+  await sendTestMessage(app, driver, booking, { text: 'Short cut' });
+
+  const { timeline } = await api.request(getIncidentRecordEndpoint, { params });
+  expect(timeline).toContainEqual(
+    expect.objectContaining({ title: 'Message from Kwame Mensah (driver)', detail: 'Short cut' }),
+  );
 });
 
 test.for([replyToIncidentEndpoint, resolveIncidentEndpoint])(

@@ -1,3 +1,4 @@
+import { formatRating } from '@campus-ride/domain/bookings/rating';
 import type { BookingDetails, PayerCharge, SmsStatusView } from '@campus-ride/domain/console/bookings';
 import type { Person } from '@campus-ride/domain/console/records';
 import { formatVehicle } from '@campus-ride/domain/drivers/format-vehicle';
@@ -9,7 +10,7 @@ import { loadBookingSummary } from './booking-summaries.ts';
 import { listBookingTimeline } from './booking-timeline.ts';
 import type { BookingRecord } from './get-booking-record.ts';
 import { listBookingIncidents } from './incident-summaries.ts';
-import { buildCorrectionView, buildPositionView } from './record-views.ts';
+import { buildCorrectionView, buildPositionView, buildTimelineItem, sortTimeline } from './record-views.ts';
 import { DELETED_ACCOUNT_NAME } from './user-names.ts';
 
 async function listPeople(database: Database, { booking, charges, driver }: BookingRecord): Promise<Person[]> {
@@ -73,13 +74,16 @@ export async function getBookingDetails(database: Database, record: BookingRecor
   const trackStartAt = booking.searchStartedAt ?? booking.createdAt;
   const positions = await listCarPositions(database, booking);
   const carTrack = positions.filter((position) => position.recordedAt >= trackStartAt || position === positions.at(-1));
+  const ratingItems = record.ratings.map((rating) =>
+    buildTimelineItem(rating.createdAt, { title: 'Rated', detail: formatRating(rating) }),
+  );
 
   return {
     booking: await loadBookingSummary(database, booking),
     isShared: booking.isShared,
     routePolyline: booking.routePolyline,
     carTrack: carTrack.map(buildPositionView),
-    timeline: await listBookingTimeline(database, booking),
+    timeline: sortTimeline([...(await listBookingTimeline(database, booking)), ...ratingItems]),
     people: await listPeople(database, record),
     smsStatuses: await listSmsStatuses(database, booking.id),
     charges: record.charges.map(buildChargeView),

@@ -22,7 +22,7 @@ export interface BookingRecord {
   earnings: { grossPesewas: number; commissionPesewas: number };
   corrections: CorrectionRow[];
   debts: DebtRow[];
-  ratings: Rating[];
+  ratings: (Rating & { createdAt: Date })[];
 }
 
 /** What staff may see of a booking: everything but its pickup code and the labels of its pins. */
@@ -70,7 +70,7 @@ export async function getBookingRecord(
       .executeTakeFirstOrThrow(),
     ratings: await database
       .selectFrom('bookingRatings')
-      .select(['starCount', 'reason'])
+      .select(['starCount', 'reason', 'createdAt'])
       .where('bookingId', '=', bookingId)
       .orderBy('createdAt')
       .execute(),

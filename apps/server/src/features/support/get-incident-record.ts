@@ -7,7 +7,7 @@ import type { IncidentPersonRow, IncidentRow } from '../../database/tables/incid
 import { getBooking } from '../booking-records/queries.ts';
 import { buildScopeFilter, type CampusScope } from '../campuses/campus-scope.ts';
 import type { TimelineEntry } from '../incident-records/incident-timeline.ts';
-import { describePerson, describeTimelineEntry } from '../incidents/describe-incident.ts';
+import { describePerson, describeTimelineEntry, formatMessageSender } from '../incidents/describe-incident.ts';
 import { findReachableReporter } from '../incidents/notify-reporter.ts';
 import { getIncidentDetails } from '../incidents/queries.ts';
 import { loadBookingSummary } from './booking-summaries.ts';
@@ -41,13 +41,19 @@ export async function getIncidentRecord(
     .where('id', '=', incidentId)
     .where(buildScopeFilter(scope, 'campusId'))
     .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', `incident ${incidentId} does not exist`));
-  const { people, timeline, carTrack, reporterTrack } = await getIncidentDetails(database, incident);
+  const { people, timeline, messages, carTrack, reporterTrack } = await getIncidentDetails(database, incident);
   const booking = incident.bookingId ? await getBooking(database, incident.bookingId) : null;
   const reporter = await findReachableReporter(database, incident);
   const incidentItems = timeline.map((entry) =>
     buildTimelineItem(entry.createdAt, {
       ...describeTimelineEntry(entry),
       severity: classifySeverity(incident, entry),
+    }),
+  );
+  const messageItems = messages.map((message) =>
+    buildTimelineItem(message.writtenAt, {
+      title: `Message from ${formatMessageSender(message)}`,
+      detail: message.text,
     }),
   );
 
@@ -58,7 +64,11 @@ export async function getIncidentRecord(
     lastPosition: await describeLastPosition(database, incident),
     carTrack: carTrack.map(buildPositionView),
     reporterTrack: reporterTrack.map(buildPositionView),
-    timeline: sortTimeline([...(booking ? await listTripTimeline(database, booking) : []), ...incidentItems]),
+    timeline: sortTimeline([
+      ...(booking ? await listTripTimeline(database, booking) : []),
+      ...messageItems,
+      ...incidentItems,
+    ]),
     people: people.map(buildPerson),
   };
 }
