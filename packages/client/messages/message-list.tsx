@@ -45,7 +45,8 @@ function ListHeader({ conversation: { query, messages } }: { conversation: Conve
   if (query.isLoading) return <ListSkeleton accessibilityLabel="Loading messages" rowCount={2} />;
   if (!query.data)
     return <Banner title="Earlier messages haven’t loaded. Try again" onPress={() => void query.refetch()} />;
-  if (messages.length === 0) return <EmptyState illustration="ride" title="No messages yet" message={PRIVACY_NOTE} />;
+  if (messages.length === 0)
+    return <EmptyState illustration="notifications" title="No messages yet" message={PRIVACY_NOTE} />;
   return (
     <Text variant="caption" color="textSecondary" align="center" style={styles.note}>
       {PRIVACY_NOTE}

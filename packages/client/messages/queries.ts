@@ -19,6 +19,7 @@ export function useMessagesQuery({ bookingId, rideId }: ConversationId): UseQuer
   return useQuery({
     queryKey: ['messages', bookingId, rideId],
     queryFn: () => api.request(listMessagesEndpoint, { params: { id: bookingId } }),
+    staleTime: 0,
     refetchInterval: getPollingInterval(isLive),
     meta: { isPersisted: false },
   });

@@ -20,7 +20,8 @@ function listTargets({ waypoints, waitingSuggestion }: DriverState, offer: Offer
 }
 
 export function DriveMap({ padding, offer }: Pick<MapContentProps, 'padding'> & { offer: Offer | null }): ReactElement {
-  const targets = listTargets(useDriverState(), offer);
+  const state = useDriverState();
+  const targets = listTargets(state, offer);
   const [nextTarget, ...laterTargets] = targets;
   const currentLeg = nextTarget && !nextTarget.arrivedAt ? nextTarget.leg : null;
   const carPosition = useCarPosition();
@@ -41,7 +42,9 @@ export function DriveMap({ padding, offer }: Pick<MapContentProps, 'padding'> & 
       padding={padding}
       cameraKey={`${offer?.id ?? ''}:${targets.length}`}
       cameraPoints={cameraPoints}
-      cars={carPosition ? [{ markerId: 'ownCar', ...carPosition, route: carRoute }] : []}
+      cars={
+        carPosition ? [{ markerId: 'ownCar', colorName: state.vehicle.color, ...carPosition, route: carRoute }] : []
+      }
       waypoints={waypoints}
       routes={laterTargets.flatMap(({ leg }) => leg ?? [])}
     />

@@ -3,9 +3,12 @@ import type { ReactElement } from 'react';
 import { useDriverState } from '../driver-state/use-driver-state';
 
 export function UnreadMessageBanners(): ReactElement[] {
-  const bookingIds = new Set(useDriverState().waypoints.map(({ bookingId }) => bookingId));
+  const { waypoints } = useDriverState();
+  const nextWaypoints = waypoints.filter(
+    (waypoint) => waypoint === waypoints.find(({ bookingId }) => bookingId === waypoint.bookingId),
+  );
 
-  return [...bookingIds].map((bookingId) => (
-    <UnreadMessageBanner key={bookingId} bookingId={bookingId} rideId={null} />
+  return nextWaypoints.map(({ bookingId, kind }) => (
+    <UnreadMessageBanner key={bookingId} bookingId={bookingId} rideId={null} isPickedUp={kind === 'dropOff'} />
   ));
 }

@@ -7,5 +7,7 @@ export function UnreadMessageBanners(): ReactElement[] {
 
   return bookings
     .filter(({ driver }) => driver !== null)
-    .map(({ id, rideId }) => <UnreadMessageBanner key={id} bookingId={id} rideId={rideId} />);
+    .map(({ id, rideId, status }) => (
+      <UnreadMessageBanner key={id} bookingId={id} rideId={rideId} isPickedUp={status === 'onTrip'} />
+    ));
 }

@@ -50,7 +50,9 @@ export function RideScreen({ booking }: { booking: Booking }): ReactElement {
       <RideCheckCard booking={booking} getCarPosition={getCarPosition} />
       <RideDetails booking={booking} />
       <MissedCallBanners peerRole="driver" />
-      {booking.driver && <UnreadMessageBanner bookingId={booking.id} rideId={booking.rideId} />}
+      {booking.driver && (
+        <UnreadMessageBanner bookingId={booking.id} rideId={booking.rideId} isPickedUp={booking.status === 'onTrip'} />
+      )}
       <ExpectedCashBanner booking={booking} />
       <GuestContact booking={booking} />
       <TapGuard resetKey={getBookingPhase(booking)}>

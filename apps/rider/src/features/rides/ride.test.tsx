@@ -345,6 +345,17 @@ describe('messages', () => {
     expect(device.notifications.shownNotifications).toMatchObject([{ title: 'Kwame', body: 'Stuck in traffic' }]);
   });
 
+  test('removes the banner of an earlier message at the pickup', async () => {
+    const { driver, booking } = await receiveMessage();
+
+    await arriveAtTestPickup(driver, booking);
+    await pickUpTestRider(driver, booking);
+    await screen.findByText(/^Heading to Main Library/);
+    await waitUntilAppIdle();
+
+    expect(screen.queryByText('Stuck in traffic')).toBeNull();
+  });
+
   test('removes the banner of a message that has been opened', async () => {
     await receiveMessage();
 
