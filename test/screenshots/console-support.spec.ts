@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { refundFareEndpoint } from '@campus-ride/domain/console/bookings';
 import { addIncidentNoteEndpoint } from '@campus-ride/domain/console/incidents';
 import { creditRiderEndpoint, getRiderDetailsEndpoint } from '@campus-ride/domain/console/riders';
-import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
+import { completeTestRide, createTestBooking, getTestStop } from '@campus-ride/test-support/bookings';
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
 import { createBusyCampus, createRiderHistory, createSosScene } from '@campus-ride/test-support/browser/console-scenes';
 import { DESKTOP_VIEWPORT, openConsole, PHONE_VIEWPORT } from '@campus-ride/test-support/browser/console-test';
+import { createTestDriver } from '@campus-ride/test-support/drivers';
 import { acknowledgeLatestIncident, reportTestProblem } from '@campus-ride/test-support/incidents';
-import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
+import { createMatchedRide, createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
 import { createTestStaff, sendStaffAction } from '@campus-ride/test-support/staff';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { expect } from '@playwright/test';
@@ -56,6 +57,36 @@ test('console-live-empty', async ({ app, page }) => {
 
   await expect(page.getByText('No rides right now')).toBeVisible();
   await captureScreen(page, 'console-live-empty');
+});
+
+test('console-offer', async ({ app, page }) => {
+  await createTestDriver(app);
+  await createTestDriver(app, { name: 'Yaw Ofori', position: await getTestStop(app, 'Main Library') });
+  await createRequestedRide(app);
+  await openConsole(page, await createTestStaff(app));
+
+  await page.getByRole('button', { name: 'Actions for Ama Owusu' }).click();
+  await page.getByRole('menuitem', { name: 'Offer to…' }).click();
+  await page.getByRole('radio', { name: 'Yaw Ofori' }).check();
+
+  await captureScreen(page, 'console-offer');
+});
+
+test('console-small-menu', async ({ app, page }) => {
+  await openConsole(page, await createTestStaff(app), '/staff', PHONE_VIEWPORT);
+
+  await page.getByRole('button', { name: 'Menu' }).click();
+
+  await expect(page.getByRole('link', { name: 'Audit log' })).toBeVisible();
+  await captureScreen(page, 'console-small-menu');
+});
+
+test('console-small-search', async ({ app, page }) => {
+  await createMatchedRide(app);
+  await openConsole(page, await createTestStaff(app), '/search?query=ama', PHONE_VIEWPORT);
+
+  await expect(page.getByRole('list', { name: 'Rides' })).toBeVisible();
+  await captureScreen(page, 'console-small-search');
 });
 
 test('console-offline', async ({ app, page, context }) => {

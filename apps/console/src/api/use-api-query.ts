@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@campus-ride/client/errors/classify-error';
 import type { Endpoint, EndpointResponse } from '@campus-ride/domain/api/endpoint';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
@@ -7,8 +8,17 @@ interface ApiQueryOptions<Data> extends Omit<UseQueryOptions<Data>, 'queryKey' |
   timeoutMs?: number;
 }
 
-/** Keeps data fresh within 5 s. The timeout is short because a pending request holds back the next poll. */
-export const LIVE_QUERY_OPTIONS = { refetchInterval: 3 * SECOND_MS, timeoutMs: 8 * SECOND_MS, retry: false };
+export const LIVE_POLL_INTERVAL_MS = 3 * SECOND_MS;
+
+/** A missing record is not polled, since each poll would replace its error with the loading state. */
+function getPollInterval({ state }: { state: { error: Error | null } }): number | false {
+  return hasErrorCode(state.error, 'NOT_FOUND') || hasErrorCode(state.error, 'INVALID_REQUEST')
+    ? false
+    : LIVE_POLL_INTERVAL_MS;
+}
+
+/** Keeps data fresh within 5 s. The timeout is short because a pending request delays the next poll. */
+export const LIVE_QUERY_OPTIONS = { refetchInterval: getPollInterval, timeoutMs: 8 * SECOND_MS, retry: false };
 
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,

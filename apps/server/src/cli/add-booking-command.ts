@@ -6,12 +6,18 @@ import { getCliActor } from './get-cli-actor.ts';
 import { createReasonOption, createReferenceArgument } from './money-options.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
+type BookingCommandHandler<Options> = (
+  context: CoreContext,
+  request: BookingActionRequest,
+  options: Options,
+) => Promise<void>;
+
 /** Adds a command that changes the booking in its argument, and takes `--reason` for the audit log. */
 export function addBookingCommand<Options>(
   group: Command,
   runWithContext: RunWithContext,
   name: string,
-  runCommand: (context: CoreContext, request: BookingActionRequest, options: Options) => Promise<void>,
+  runCommand: BookingCommandHandler<Options>,
 ): Command {
   return group
     .command(name)

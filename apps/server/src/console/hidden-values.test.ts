@@ -58,7 +58,7 @@ async function fetchVisibleText(app, { rider, booking, pastBooking, incident }) 
 test('staff see no pin label', async ({ app }) => {
   const records = await createRecords(app);
 
-  expect(await fetchVisibleText(app, records)).not.toContain(records.booking.pickup.name);
+  expect(await fetchVisibleText(app, records)).not.toContain(PIN_LABEL);
 });
 
 test('staff see no pickup code', async ({ app }) => {

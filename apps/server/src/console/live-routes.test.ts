@@ -16,6 +16,7 @@ import {
   createTestDriver,
   fetchTestDriverState,
 } from '@campus-ride/test-support/drivers';
+import { runOperatorCommand } from '@campus-ride/test-support/operator';
 import { createMatchedRide, createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
 import { createRideOnTrip } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
@@ -102,6 +103,27 @@ describe('offering a booking', () => {
     await sendStaffAction(app, offerBookingEndpoint, booking, { driverId: farDriver.id });
 
     expect((await fetchTestDriverState(farDriver)).offer).not.toBeNull();
+  });
+});
+
+describe('the CLI', () => {
+  test('"booking offer" gives the offer to the named driver', async ({ app }) => {
+    await createTestDriver(app);
+    const farDriver = await createFarDriver(app);
+    const { booking } = await createRequestedRide(app);
+
+    await runOperatorCommand(app, ['booking', 'offer', booking.id, '--driver', farDriver.phone]);
+
+    expect((await fetchTestDriverState(farDriver)).offer).not.toBeNull();
+  });
+
+  test('"booking start" starts the trip', async ({ app }) => {
+    const { rider, driver, booking } = await createMatchedRide(app);
+    await arriveAtTestPickup(driver, booking);
+
+    await runOperatorCommand(app, ['booking', 'start', booking.supportReference]);
+
+    expect(await fetchBooking(rider, booking)).toMatchObject({ status: 'onTrip', isStartedByStaff: true });
   });
 });
 

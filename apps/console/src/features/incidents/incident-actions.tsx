@@ -1,10 +1,11 @@
 import { resolveIncidentEndpoint, type IncidentRecord } from '@campus-ride/domain/console/incidents';
 import { MAX_INCIDENT_MESSAGE_LENGTH } from '@campus-ride/domain/incidents/schemas';
 import { Button } from '@mantine/core';
-import { Check } from 'lucide-react';
+import { Ban, Check } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { ActionDialog } from '../../components/action-dialog';
+import { SuspendDriverDialog } from '../drivers/suspend-driver-dialog';
 import { useAcknowledgement } from '../incident-status/use-acknowledgement';
 
 function ResolveDialog({ incident, reporterName, onClose }: IncidentRecord & { onClose: () => void }): ReactElement {
@@ -31,9 +32,15 @@ export function IncidentActions(record: IncidentRecord): ReactElement {
   const [dialog, setDialog] = useState<'resolve' | 'suspend' | null>(null);
   const { acknowledgeIncident, isPending } = useAcknowledgement();
   const closeDialog = (): void => setDialog(null);
+  const driver = record.people.findLast(({ account }) => account?.type === 'driver');
 
   return (
     <>
+      {driver && (
+        <Button variant="default" leftSection={<Ban size={16} />} onClick={() => setDialog('suspend')}>
+          Suspend driver
+        </Button>
+      )}
       {status !== 'resolved' && (
         <Button
           variant={status === 'open' ? 'default' : 'filled'}
@@ -47,6 +54,9 @@ export function IncidentActions(record: IncidentRecord): ReactElement {
         <Button loading={isPending} onClick={() => acknowledgeIncident(id)}>
           Acknowledge
         </Button>
+      )}
+      {dialog === 'suspend' && driver?.account && (
+        <SuspendDriverDialog driver={{ id: driver.account.id, name: driver.name }} onClose={closeDialog} />
       )}
       {dialog === 'resolve' && <ResolveDialog {...record} onClose={closeDialog} />}
     </>

@@ -3,7 +3,7 @@ import { SegmentedControl } from '@mantine/core';
 import { ShieldCheck } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { requestApi } from '../../api/request-api';
-import { LIVE_QUERY_OPTIONS } from '../../api/use-api-query';
+import { LIVE_POLL_INTERVAL_MS } from '../../api/use-api-query';
 import { usePagedQuery } from '../../api/use-paged-query';
 import { EmptyState } from '../../components/empty-state';
 import { LoadMoreButton } from '../../components/load-more-button';
@@ -40,7 +40,7 @@ export function IncidentsPage(): ReactElement {
   const incidentsQuery = usePagedQuery(
     [listIncidentQueueEndpoint.url, params, state],
     (cursor) => requestApi(listIncidentQueueEndpoint, { params, querystring: { state, cursor } }),
-    state === 'unresolved' && LIVE_QUERY_OPTIONS.refetchInterval,
+    state === 'unresolved' && LIVE_POLL_INTERVAL_MS,
   );
   const { heading, ...emptyTexts } = TEXTS_BY_STATE[state];
 

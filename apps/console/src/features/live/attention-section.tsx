@@ -5,7 +5,9 @@ import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { Button, Title } from '@mantine/core';
 import { Check, Clock, Hourglass, MessageSquareX, Pause, Search, Siren, WifiOff, type LucideIcon } from 'lucide-react';
 import type { ReactElement } from 'react';
+import { ErrorAlert } from '../../components/error-alert';
 import { formatDuration } from '../../components/format-duration';
+import { formatTimestamp } from '../../components/format-timestamp';
 import { ListRow, RowList } from '../../components/list-row';
 import { ToneIcon } from '../../components/tone-icon';
 import { describeIncidentStatus } from '../incident-status/describe-incident-status';
@@ -62,12 +64,18 @@ function AttentionRow({
   );
 }
 
-export function AttentionSection({ state, incidents, onSelectAction }: LivePanelProps): ReactElement {
+export function AttentionSection({
+  state,
+  incidents,
+  isStale,
+  onSelectAction,
+}: LivePanelProps & { isStale: boolean }): ReactElement {
   const items = listAttentionItems(state);
 
   return (
     <>
       <Title order={2}>Needs attention</Title>
+      {isStale && <ErrorAlert message={`Not live. Last updated: ${formatTimestamp(state.generatedAt)}.`} />}
       <RowList label="Needs attention">
         {incidents.map((incident) => (
           <ListRow
@@ -81,7 +89,7 @@ export function AttentionSection({ state, incidents, onSelectAction }: LivePanel
         {items.map((item) => (
           <AttentionRow key={item.booking.id} item={item} onSelectAction={onSelectAction} />
         ))}
-        {incidents.length + items.length === 0 && (
+        {!isStale && incidents.length + items.length === 0 && (
           <ListRow
             leading={<ToneIcon icon={Check} tone="primary" />}
             title="All clear"

@@ -2,8 +2,6 @@ import { getLiveStateEndpoint, type LiveState } from '@campus-ride/domain/consol
 import { VisuallyHidden } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { LIVE_QUERY_OPTIONS, useApiQuery } from '../../api/use-api-query';
-import { ErrorAlert } from '../../components/error-alert';
-import { formatTimestamp } from '../../components/format-timestamp';
 import { usePageTitle } from '../../components/page';
 import { QueryState } from '../../components/query-state';
 import { useCampus } from '../../session/session-context';
@@ -27,8 +25,7 @@ function LiveContent({ state, isStale }: { state: LiveState; isStale: boolean })
       <VisuallyHidden component="h1">Live</VisuallyHidden>
       <div className={classes.panel}>
         <div className={classes.attention}>
-          {isStale && <ErrorAlert message={`Not live. Last updated: ${formatTimestamp(state.generatedAt)}.`} />}
-          <AttentionSection state={state} incidents={incidents} onSelectAction={setSelection} />
+          <AttentionSection state={state} incidents={incidents} isStale={isStale} onSelectAction={setSelection} />
         </div>
         <div className={classes.lists}>
           <LiveLists state={state} incidents={incidents} onSelectAction={setSelection} />

@@ -3,8 +3,10 @@ import { useHotkeys } from '@mantine/hooks';
 import { Search } from 'lucide-react';
 import { useRef, type ReactElement, type SubmitEvent } from 'react';
 import { createSearchParams, useNavigate, useSearchParams } from 'react-router';
+import { useIsPhone } from '../../components/use-is-phone';
 
 export function SearchField(): ReactElement {
+  const isPhone = useIsPhone();
   const navigate = useNavigate();
   const [searchParams] = useSearchParams();
   const inputRef = useRef<HTMLInputElement>(null);
@@ -23,7 +25,7 @@ export function SearchField(): ReactElement {
         type="search"
         aria-label="Search"
         aria-keyshortcuts="/"
-        placeholder="Name, phone, email, plate or reference"
+        placeholder={isPhone ? 'Search' : 'Name, phone, email, plate or reference'}
         defaultValue={searchParams.get('query') ?? ''}
         variant="filled"
         maw={420}
