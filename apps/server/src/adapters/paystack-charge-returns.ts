@@ -26,6 +26,9 @@ const disputeSchema = z.object({
   dueAt: z.string().nullish(),
 });
 
+type Refund = z.infer<typeof refundSchema>;
+type Dispute = z.infer<typeof disputeSchema>;
+
 async function listRecords<Item>(
   client: PaystackClient,
   resource: 'refund' | 'dispute',
@@ -36,8 +39,17 @@ async function listRecords<Item>(
   return parseResponseData(`list ${resource}`, response, z.array(itemSchema));
 }
 
-function getDisputedAmount(dispute: z.infer<typeof disputeSchema>): number {
+function getDisputedAmount(dispute: Dispute): number {
   return dispute.refund_amount ?? dispute.transaction.amount;
+}
+
+/** Paystack does not document that a lost dispute's refund names it, so one of the same amount also counts as its refund. */
+function omitDisputeRefunds(refunds: Refund[], dispute: Dispute): Refund[] {
+  const otherRefunds = refunds.filter((refund) => refund.dispute !== dispute.id);
+  if (otherRefunds.length < refunds.length) return otherRefunds;
+
+  const matchingRefund = refunds.find((refund) => !refund.dispute && refund.amount === getDisputedAmount(dispute));
+  return refunds.filter((refund) => refund !== matchingRefund);
 }
 
 export async function getChargeReturns(client: PaystackClient, reference: string): Promise<ChargeReturns> {
@@ -49,11 +61,10 @@ export async function getChargeReturns(client: PaystackClient, reference: string
   );
 
   const lostDisputes = disputes.filter(({ resolution }) => LOST_RESOLUTIONS.has(resolution ?? ''));
-  const processedRefunds = refunds.filter(
-    (refund) => refund.status === 'processed' && !lostDisputes.some((dispute) => dispute.id === refund.dispute),
-  );
+  const processedRefunds = refunds.filter(({ status }) => status === 'processed');
+  const undisputedRefunds = lostDisputes.reduce(omitDisputeRefunds, processedRefunds);
   return {
-    refundedPesewas: processedRefunds.reduce((sum, refund) => sum + refund.amount, 0),
+    refundedPesewas: undisputedRefunds.reduce((sum, refund) => sum + refund.amount, 0),
     lostDisputePesewas: lostDisputes.reduce((sum, dispute) => sum + getDisputedAmount(dispute), 0),
     openDisputes: disputes
       .filter(({ status }) => !CLOSED_DISPUTE_STATUSES.has(status))
