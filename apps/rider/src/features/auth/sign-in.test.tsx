@@ -63,6 +63,18 @@ test('takes a new rider through the first run to Home', async () => {
   expect(await screen.findByRole('tab', { name: 'Account' })).toBeVisible();
 });
 
+test('asks a new rider for their university email when no campus allows their domain', async () => {
+  await app.context.database
+    .updateTable('campuses')
+    .set({ allowedEmailDomains: ['ug.edu.gh'] })
+    .execute();
+  await renderRiderApp(app);
+
+  await enterText('Email code', await requestEmailCode());
+
+  expect(await screen.findByText(/New riders sign up with their university email/)).toBeVisible();
+});
+
 test('takes a returning rider straight to Home', async () => {
   await createTestRider(app, { email: EMAIL, phone: PHONE });
   await renderRiderApp(app);

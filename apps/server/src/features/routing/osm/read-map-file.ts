@@ -8,7 +8,7 @@ import { parseOsmXml } from './parse-osm-xml.ts';
 // The whole map is held in memory, so a country's extract would exhaust the heap.
 const MAX_MEGABYTES_BY_FORMAT = { PBF: 20, XML: 200 };
 
-export interface MapFile {
+interface MapFile {
   osmData: OsmData;
   roadNetwork: RoadNetwork;
 }
