@@ -7,6 +7,7 @@ import { IncidentPage } from './features/incidents/incident-page';
 import { IncidentsPage } from './features/incidents/incidents-page';
 import { LivePage } from './features/live/live-page';
 import { MoneyPage } from './features/money/money-page';
+import { NewBookingPage } from './features/new-booking/new-booking-page';
 import { RiderPage } from './features/riders/rider-page';
 import { RidersPage } from './features/riders/riders-page';
 import { RidePage } from './features/rides/ride-page';
@@ -22,6 +23,7 @@ const STAFF_ROUTES: RouteObject[] = [
   { index: true, element: <LivePage /> },
   { path: 'incidents', element: <IncidentsPage /> },
   { path: 'incidents/:id', element: <IncidentPage /> },
+  { path: 'new-booking', element: <NewBookingPage /> },
   { path: 'search', element: <SearchPage /> },
   { path: 'rides', element: <RidesPage /> },
   { path: 'rides/:id', element: <RidePage /> },

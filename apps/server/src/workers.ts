@@ -21,6 +21,7 @@ import { roadClosureWorkers } from './features/road-closures/jobs.ts';
 import { routineWorkers } from './features/routines/jobs.ts';
 import { smsWorkers } from './features/sms/jobs.ts';
 import { sosWorkers } from './features/sos/jobs.ts';
+import { staffBookingWorkers } from './features/staff-bookings/jobs.ts';
 import { trackingWorkers } from './features/tracking/jobs.ts';
 import { idempotencyWorkers } from './idempotency/jobs.ts';
 import type { JobWorker } from './jobs/job-worker.ts';
@@ -52,6 +53,7 @@ export const WORKERS: JobWorker[] = [
   ...routineWorkers,
   ...smsWorkers,
   ...sosWorkers,
+  ...staffBookingWorkers,
   ...trackingWorkers,
   ...rateLimitWorkers,
   ...retiredWorkers,

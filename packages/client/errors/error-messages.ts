@@ -60,6 +60,9 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
 
   SAME_PICKUP_AND_DROP_OFF: 'Your pickup and destination are the same place. Change one of them.',
   NO_ROUTE: 'No road connects these two places. Choose a different stop.',
+  PICKUP_NOT_OFF_CAMPUS: 'That point is on campus. Choose one outside the boundary, or book from a stop.',
+  PICKUP_FAR_FROM_CAMPUS: 'That point is too far from campus. Check its coordinates.',
+  OFF_CAMPUS_GROUP_TOO_SMALL: 'That’s too few seats for an off-campus pickup.',
   PICKUP_ROAD_CLOSED: 'The road to your pickup is closed at this time. Choose another pickup or time.',
   DROP_OFF_ROAD_CLOSED: 'The road to your destination is closed at this time. Choose another destination or time.',
   ROUTER_UNAVAILABLE: 'We can’t work out your route and fare right now. Try again in a moment.',

@@ -36,6 +36,7 @@ export const listCampusBookingsEndpoint = {
 const payerChargeSchema = z.object({
   userId: idSchema,
   payerName: z.string(),
+  hasAccount: z.boolean(),
   status: chargeStatusSchema,
   remainderMethod: remainderMethodSchema,
   passCoverPesewas: z.int(),

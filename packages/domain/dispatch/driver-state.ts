@@ -16,7 +16,13 @@ export const MISSED_OFFERS_MESSAGE = `You missed ${MAX_MISSED_OFFER_COUNT} ride 
 const namedLocationSchema = coordinatesSchema.extend({ name: z.string() });
 
 /** Fields of this type are null when no route is available. */
-const routeLegSchema = z.object({ distanceMeters: z.int(), durationSeconds: z.int(), polyline: z.string() });
+const routeLegSchema = z.object({
+  distanceMeters: z.int(),
+  durationSeconds: z.int(),
+  polyline: z.string(),
+  /** Part of `polyline` is a straight line beyond the mapped roads, so the distance and duration are rough. */
+  hasUnmappedPart: z.boolean().default(false),
+});
 export type RouteLeg = z.infer<typeof routeLegSchema>;
 
 const offerSchema = z.object({
@@ -51,6 +57,8 @@ const driverWaypointSchema = z.object({
   /** The first name of the rider, or of the guest on a guest booking. */
   passengerName: z.string(),
   isGuest: z.boolean(),
+  /** Staff booked for a guest who has no account, so no app receives a call or a message. */
+  isAccountless: z.boolean().default(false),
   /** Null on a drop-off. */
   pickupNote: z.string().nullable().default(null),
   seatCount: z.int(),

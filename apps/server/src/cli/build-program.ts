@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { addAnnouncementCommands } from './announcement-commands.ts';
 import { addAuditCommands } from './audit-commands.ts';
 import { addBookingCommands } from './booking-commands.ts';
+import { addBookingCreateCommand } from './booking-create-command.ts';
 import { addCampusCommands } from './campus-commands.ts';
 import { addClosureCommands } from './closure-commands.ts';
 import { addDebtCommands } from './debt-commands.ts';
@@ -37,7 +38,9 @@ export function buildProgram(runWithContext: RunWithContext): Command {
   addDriverCommands(driverGroup, runWithContext);
   addStatementCommands(driverGroup, runWithContext);
 
-  addBookingCommands(program.command('booking').description('find, end and refund bookings'), runWithContext);
+  const bookingGroup = program.command('booking').description('create, find, end and refund bookings');
+  addBookingCreateCommand(bookingGroup, runWithContext);
+  addBookingCommands(bookingGroup, runWithContext);
 
   addUserCommands(
     program.command('user').description('find, credit and suspend accounts, and reset their sign-in details'),

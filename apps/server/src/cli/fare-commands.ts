@@ -22,7 +22,7 @@ function printRefunds({ refunds, unconfirmedPayerIds }: BookingRefundResult): vo
     const bundleText = isBundleRideRestored ? ' and one bundle ride' : '';
     console.log(
       isWalletClosed
-        ? `Recorded ${formatCedis(amountPesewas)} as due to deleted user ${userId}. "refund list" shows how to pay it.`
+        ? `Recorded ${formatCedis(amountPesewas)} as due to user ${userId}, who has no account. "refund list" shows how to pay it.`
         : `Refunded ${formatCedis(amountPesewas)}${bundleText} to user ${userId}.`,
     );
   }

@@ -47,8 +47,6 @@ export function createReasonOption(): Option {
   return new Option('--reason <text>', 'stored for staff, and not shown to the rider').argParser(parseReasonArgument);
 }
 
-export function createIdOption(): Option {
-  return new Option('--id <uuid>', 'a repeat with the same id moves no more money')
-    .argParser(parseIdArgument)
-    .default(randomUUID(), 'a new id');
+export function createIdOption(description = 'a repeat with the same id moves no more money'): Option {
+  return new Option('--id <uuid>', description).argParser(parseIdArgument).default(randomUUID(), 'a new id');
 }

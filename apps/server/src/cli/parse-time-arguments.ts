@@ -9,10 +9,11 @@ export const END_ARGUMENT_DESCRIPTION = '"YYYY-MM-DD HH:mm" in Ghana time; a dat
 
 const DATE_AND_TIME_PATTERN = /^([^T ]*)[T ]?(.*?)Z?$/;
 
-function parseDateAndTime(text: string, defaultOffsetMs: number): Date {
-  const [, dateText = '', timeText] = DATE_AND_TIME_PATTERN.exec(text.trim()) ?? [];
+/** A date alone is read as its start plus `defaultOffsetMs`, and is refused if that is null. */
+function parseDateAndTime(text: string, defaultOffsetMs: number | null): Date {
+  const [, dateText = '', timeText = ''] = DATE_AND_TIME_PATTERN.exec(text.trim()) ?? [];
   const day = parseDateArgument(dateText);
-  if (!timeText) return addMilliseconds(day, defaultOffsetMs);
+  if (!timeText && defaultOffsetMs !== null) return addMilliseconds(day, defaultOffsetMs);
 
   const timeOfDay = parseTimeOfDay(timeText);
   if (!timeOfDay) throw new InvalidArgumentError('Expected a time such as 18:30 or 6:30pm after the date.');
@@ -21,6 +22,10 @@ function parseDateAndTime(text: string, defaultOffsetMs: number): Date {
 
 export function parseStartArgument(text: string): Date {
   return parseDateAndTime(text, 0);
+}
+
+export function parsePickupTimeArgument(text: string): Date {
+  return parseDateAndTime(text, null);
 }
 
 /** Returns an exclusive end. */

@@ -18,7 +18,7 @@ export async function printUser(context: CoreContext, userId: string): Promise<v
       ['User', user.id],
       [
         ['Name', user.name],
-        ['Email', user.email ?? 'account deleted'],
+        ['Email', user.email ?? (user.name === null ? 'account deleted' : 'no account')],
         ['Phone', user.phone && formatPhoneNumber(user.phone)],
         ['Joined', formatTimestamp(user.createdAt)],
         ['Suspended', user.suspendedAt && formatTimestamp(user.suspendedAt)],

@@ -45,7 +45,7 @@ async function printUnpaidDrivers({ database }: CoreContext): Promise<void> {
 export function addRefundCommands(group: Command, runWithContext: RunWithContext): void {
   group
     .command('list')
-    .description('list the money owed to users who deleted their account, net of debts and goodwill')
+    .description('list the money owed to people who have no account, net of debts and goodwill')
     .action(() =>
       runWithContext(async (context) => {
         await printRefundsDue(context);

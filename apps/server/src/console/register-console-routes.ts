@@ -11,6 +11,7 @@ import { registerMoneyRoutes } from './money-routes.ts';
 import { registerReportRoutes } from './report-routes.ts';
 import { registerRiderRoutes } from './rider-routes.ts';
 import { registerSessionRoutes } from './session-routes.ts';
+import { registerStaffBookingRoutes } from './staff-booking-routes.ts';
 import { registerStaffRoutes } from './staff-routes.ts';
 
 export function registerConsoleRoutes(app: App, context: AppContext): void {
@@ -25,5 +26,6 @@ export function registerConsoleRoutes(app: App, context: AppContext): void {
   registerReportRoutes(app, context);
   registerRiderRoutes(app, context);
   registerSessionRoutes(app, context);
+  registerStaffBookingRoutes(app, context);
   registerStaffRoutes(app, context);
 }

@@ -22,6 +22,7 @@ import type { SavedTripTables } from './tables/saved-trips.ts';
 import type { ServiceCalendarTables } from './tables/service-calendar.ts';
 import type { SmsTables } from './tables/sms.ts';
 import type { SosTables } from './tables/sos.ts';
+import type { StaffBookingTables } from './tables/staff-bookings.ts';
 import type { StaffTables } from './tables/staff.ts';
 import type { TrackingTables } from './tables/tracking.ts';
 import type { WalletTables } from './tables/wallet.ts';
@@ -51,6 +52,7 @@ export interface Tables
     ServiceCalendarTables,
     SmsTables,
     SosTables,
+    StaffBookingTables,
     StaffTables,
     TrackingTables,
     WalletTables {}

@@ -94,7 +94,10 @@ function RiderSections(details: RiderDetails): ReactElement {
 
 function RiderRecord(details: RiderDetails): ReactElement {
   const { account } = details;
-  const facts = [account.email, `Joined ${convertToCampusTime(account.createdAt).format('D MMM YYYY')}`];
+  const facts = [
+    account.email ?? (account.phone && 'Books by phone, without an account'),
+    `Joined ${convertToCampusTime(account.createdAt).format('D MMM YYYY')}`,
+  ];
 
   return (
     <Page

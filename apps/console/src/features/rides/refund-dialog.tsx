@@ -25,6 +25,9 @@ export function RefundDialog({ booking, charge, onClose }: ChargeDialogProps): R
   const isPartial = extent === 'partial';
   const amountPesewas = isPartial ? amountField.amountPesewas : undefined;
   const shownPesewas = amountPesewas ?? refundablePesewas;
+  const destinationText = charge.hasAccount
+    ? 'The money goes to their wallet.'
+    : 'They have no account, so an admin pays it from Refunds due.';
   const bundleText = charge.passCoverPesewas > 0 ? ' A full refund also returns a ride that a bundle covered.' : '';
   const extentOptions = [
     { value: 'full', label: `In full, ${formatCedis(refundablePesewas)}` },
@@ -34,7 +37,7 @@ export function RefundDialog({ booking, charge, onClose }: ChargeDialogProps): R
   return (
     <ActionDialog
       title={`Refund ${charge.payerName}`}
-      description={`For ride ${booking.supportReference}. The money goes to their wallet.${bundleText}`}
+      description={`For ride ${booking.supportReference}. ${destinationText}${bundleText}`}
       confirmLabel={shownPesewas > 0 ? `Refund ${formatCedis(shownPesewas)}` : 'Refund'}
       successMessage={`Refunded ${charge.payerName}.`}
       validateFields={() => !isPartial || amountField.validateAmount()}

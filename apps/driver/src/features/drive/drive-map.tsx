@@ -27,9 +27,13 @@ export function DriveMap({ padding, offer }: Pick<MapContentProps, 'padding'> & 
   const carPosition = useCarPosition();
   const progress = useLegProgress(currentLeg);
 
-  const carRoute = currentLeg ? { polyline: currentLeg.polyline, isDotted: offer !== null } : undefined;
+  const hasUnmappedPart = currentLeg?.hasUnmappedPart === true;
+  const carRoute = currentLeg
+    ? { polyline: currentLeg.polyline, isDotted: offer !== null || hasUnmappedPart }
+    : undefined;
+  const etaLabel = progress && !hasUnmappedPart ? formatEta(progress.etaSeconds) : null;
   const waypoints = targets.map(({ kind, location: { lat, lng, name } }, index): MapWaypoint => {
-    if (index === 0) return { kind, lat, lng, name, etaLabel: progress && formatEta(progress.etaSeconds) };
+    if (index === 0) return { kind, lat, lng, name, etaLabel };
     return offer ? { kind, lat, lng, name } : { kind, lat, lng, sequenceNumber: index + 1 };
   });
 
@@ -46,7 +50,7 @@ export function DriveMap({ padding, offer }: Pick<MapContentProps, 'padding'> & 
         carPosition ? [{ markerId: 'ownCar', colorName: state.vehicle.color, ...carPosition, route: carRoute }] : []
       }
       waypoints={waypoints}
-      routes={laterTargets.flatMap(({ leg }) => leg ?? [])}
+      routes={laterTargets.flatMap(({ leg }) => (leg ? { polyline: leg.polyline, isDotted: leg.hasUnmappedPart } : []))}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
-import type { Offer } from '@campus-ride/domain/dispatch/driver-state';
+import type { Offer, RouteLeg } from '@campus-ride/domain/dispatch/driver-state';
 import { formatDistance } from '@campus-ride/domain/fares/format-distance';
 import { formatRideOptions } from '@campus-ride/domain/fares/format-ride-options';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
@@ -62,12 +62,21 @@ export function OfferPanel({ offer }: { offer: Offer }): ReactElement {
       <Divider />
       <RouteSummary
         pickupName={offer.pickup.name}
-        pickupDetail={offer.pickupLeg && `${formatEta(offer.pickupLeg.durationSeconds)} away`}
+        pickupDetail={offer.pickupLeg && formatPickupDetail(offer.pickupLeg)}
         dropOffName={offer.dropOff.name}
-        dropOffDetail={`${formatDistance(offer.tripDistanceMeters, shortMaxMeters)} trip`}
+        dropOffDetail={formatTripDetail(offer, shortMaxMeters)}
       />
     </>
   );
+}
+
+function formatPickupDetail({ durationSeconds, hasUnmappedPart }: RouteLeg): string {
+  return hasUnmappedPart ? `Roughly ${formatEta(durationSeconds)} away` : `${formatEta(durationSeconds)} away`;
+}
+
+function formatTripDetail({ tripLeg, tripDistanceMeters }: Offer, shortMaxMeters: number): string {
+  const distance = formatDistance(tripDistanceMeters, shortMaxMeters);
+  return tripLeg?.hasUnmappedPart ? `Roughly ${distance}, from off campus` : `${distance} trip`;
 }
 
 const styles = StyleSheet.create({

@@ -25,7 +25,7 @@ function measureProgress(leg: RouteLeg, carPosition: Coordinates): LegProgress {
   return { remainingPath, etaSeconds: leg.durationSeconds * remainingFraction, isOffRoute };
 }
 
-/** Follows the car along `leg`, and requests a new route when the car leaves it. */
+/** Follows the car along `leg`, and requests a new route when the car leaves it, or while part of it is unmapped. */
 export function useLegProgress(leg: RouteLeg | null): LegProgress | null {
   const runtime = useAppRuntime();
   const legOrigin = useDriverState().position;
@@ -33,7 +33,8 @@ export function useLegProgress(leg: RouteLeg | null): LegProgress | null {
 
   const progress = leg && carPosition && measureProgress(leg, carPosition);
   const movementMeters = legOrigin && carPosition ? calculateDistanceMeters(legOrigin, carPosition) : 0;
-  const needsNewRoute = progress?.isOffRoute === true && movementMeters > MIN_REROUTE_MOVEMENT_METERS;
+  const isRouteStale = progress?.isOffRoute === true || leg?.hasUnmappedPart === true;
+  const needsNewRoute = isRouteStale && movementMeters > MIN_REROUTE_MOVEMENT_METERS;
 
   useEffect(() => {
     if (!needsNewRoute) return undefined;

@@ -1,4 +1,3 @@
-import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import { openMessages } from '@campus-ride/client/messages/message-routes';
 import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
 import { ListRow } from '@campus-ride/ui/components/containers/list-row';
@@ -40,12 +39,11 @@ export function ProblemMenu({ waypoint, onClose }: WaypointDialogProps): ReactEl
 
 /** The controls of a waypoint that is not the next one. */
 export function WaypointMenu({ waypoint, onClose }: WaypointDialogProps): ReactElement {
-  const { hasCalls } = useFeatures();
-  const { label, callPassenger } = usePassengerCall(waypoint);
+  const call = usePassengerCall(waypoint);
 
   function closeAndCall(): void {
     onClose();
-    callPassenger();
+    call?.callPassenger();
   }
 
   function closeAndOpenMessages(): void {
@@ -60,13 +58,15 @@ export function WaypointMenu({ waypoint, onClose }: WaypointDialogProps): ReactE
       onClose={onClose}
     >
       <View>
-        {hasCalls && <ListRow hasDivider icon={Phone} title={label} onPress={closeAndCall} />}
-        <ListRow
-          hasDivider
-          icon={MessageCircle}
-          title={`Message ${formatPeerName(waypoint)}`}
-          onPress={closeAndOpenMessages}
-        />
+        {call && <ListRow hasDivider icon={Phone} title={call.label} onPress={closeAndCall} />}
+        {!waypoint.isAccountless && (
+          <ListRow
+            hasDivider
+            icon={MessageCircle}
+            title={`Message ${formatPeerName(waypoint)}`}
+            onPress={closeAndOpenMessages}
+          />
+        )}
         <ReleasePassengerRow waypoint={waypoint} />
       </View>
     </ModalSheet>

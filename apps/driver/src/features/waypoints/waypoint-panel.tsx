@@ -1,4 +1,3 @@
-import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import type { DriverWaypoint } from '@campus-ride/domain/dispatch/driver-state';
 import { formatCount } from '@campus-ride/domain/text/format-count';
 import { formatTime } from '@campus-ride/domain/time/campus-time';
@@ -20,6 +19,7 @@ import { MessageShortcuts } from '../messages/message-shortcuts';
 import { NavigateButton } from '../position/navigate-button';
 import { LaterWaypointList } from './later-waypoint-list';
 import { StallBanner } from './stall-banner';
+import { UnmappedRouteBanner } from './unmapped-route-banner';
 import { useIsPickupTimedOut } from './use-is-pickup-timed-out';
 import { usePassengerCall } from './use-passenger-call';
 import { WaitTimer } from './wait-timer';
@@ -44,9 +44,10 @@ export function WaypointPanel({ waypoint }: { waypoint: DriverWaypoint }): React
     <>
       <StallBanner />
       <WaypointHeader waypoint={waypoint} />
+      <UnmappedRouteBanner waypoint={waypoint} />
       {pickupNote !== null && <Banner icon={MapPin} title={pickupNote} message="Pickup note" />}
       {arrivedAt !== null && <WaitTimer arrivedAt={arrivedAt} noShowAllowedAt={noShowAllowedAt} />}
-      {kind === 'pickup' && <MessageShortcuts waypoint={waypoint} />}
+      {kind === 'pickup' && !waypoint.isAccountless && <MessageShortcuts waypoint={waypoint} />}
       {kind === 'dropOff' && <PaymentBanner waypoint={waypoint} />}
       <LaterWaypointList />
     </>
@@ -56,7 +57,6 @@ export function WaypointPanel({ waypoint }: { waypoint: DriverWaypoint }): React
 function WaypointHeader({ waypoint }: { waypoint: DriverWaypoint }): ReactElement {
   const { location, kind, seatCount, scheduledFor } = waypoint;
   const action = formatWaypointAction(waypoint);
-  const { hasCalls } = useFeatures();
   const call = usePassengerCall(waypoint);
   const isStacked = useLayout().isTextLarge || hasLongStopName(waypoint);
   const title = (
@@ -75,7 +75,7 @@ function WaypointHeader({ waypoint }: { waypoint: DriverWaypoint }): ReactElemen
           {!isStacked && title}
           {kind === 'pickup' && scheduledFor !== null && <Badge label={`Booked for ${formatTime(scheduledFor)}`} />}
         </View>
-        {hasCalls && (
+        {call && (
           <IconButton icon={Phone} variant="filled" accessibilityLabel={call.label} onPress={call.callPassenger} />
         )}
         <NavigateButton destination={location} />

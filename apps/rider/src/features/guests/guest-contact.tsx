@@ -3,21 +3,16 @@ import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { IconButton } from '@campus-ride/ui/components/buttons/icon-button';
 import { ListRow } from '@campus-ride/ui/components/containers/list-row';
-import { useToast } from '@campus-ride/ui/components/states/toast';
 import { Avatar } from '@campus-ride/ui/components/symbols/avatar';
+import { useDialer } from '@campus-ride/ui/feedback/use-dialer';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { GuestSmsBanner } from './guest-sms-banner';
 
 /** The guest's name and number. Renders nothing unless `booking` is for a guest. */
 export function GuestContact({ booking }: { booking: Booking }): ReactElement | null {
-  const showToast = useToast();
+  const callGuest = useDialer();
   const { guest, status } = booking;
-
-  function callGuest(phone: string): void {
-    Linking.openURL(`tel:${phone}`).catch(() => showToast('This device can’t make calls.'));
-  }
 
   if (!guest) return null;
   return (

@@ -10,6 +10,8 @@ interface UsersTable {
   phone: string | null;
   name: string | null;
   campusId: string | null;
+  /** Set, in place of `email` and `phone`, for a passenger without an account for whom staff have booked. */
+  accountlessPhone: string | null;
   isEmailVerified: Generated<boolean>;
   isPhoneVerified: Generated<boolean>;
   trustedContactName: string | null;

@@ -8,6 +8,7 @@ export async function eraseIdentity(transaction: TransactionContext, userId: str
     .set({
       email: null,
       phone: null,
+      accountlessPhone: null,
       name: null,
       campusId: null,
       trustedContactName: null,

@@ -21,7 +21,7 @@ import { openBooking } from './open-booking.ts';
 // Cancellation is free, so nothing else stops a loop that books and cancels before a driver accepts.
 const BOOKING_RATE_LIMIT: RateLimit = { name: 'bookings', maxCount: 300, windowMs: DAY_MS };
 
-function assertExpectedFare({ farePesewas }: Fare, expectedFarePesewas: number): void {
+export function assertExpectedFare({ farePesewas }: Pick<Fare, 'farePesewas'>, expectedFarePesewas: number): void {
   if (farePesewas === expectedFarePesewas) return;
   throw new ApiError('FARE_CHANGED', `farePesewas is ${farePesewas}, expected ${expectedFarePesewas}`, { farePesewas });
 }

@@ -29,6 +29,7 @@ export interface DriverBooking
     >,
     CashDue {
   passengerName: string;
+  isAccountless: boolean;
   pickupNote: string | null;
 }
 
@@ -80,6 +81,7 @@ export async function getDriverBookingMap(
     .selectFrom('bookings')
     .innerJoin('users', 'users.id', 'bookings.riderId')
     .select(['bookings.id', 'pickup', 'dropOff', 'seatCount', 'isShared', 'farePesewas', 'distanceMeters'])
+    .select((builder) => builder('accountlessPhone', 'is not', null).$castTo<boolean>().as('isAccountless'))
     .select([
       'scheduledFor',
       'guestName',

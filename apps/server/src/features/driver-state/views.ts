@@ -21,6 +21,7 @@ export function buildRouteLeg(router: Router, from: Coordinates | undefined, to:
     distanceMeters: route.distanceMeters,
     durationSeconds: Math.round(route.durationSeconds),
     polyline: encodePolyline(route.geometry),
+    hasUnmappedPart: route.hasUnmappedPart === true,
   };
 }
 
@@ -58,6 +59,7 @@ export function buildWaypoint(waypoint: StoredWaypoint, booking: DriverBooking, 
     location: buildNamedLocation(waypoint.location),
     passengerName: booking.passengerName,
     isGuest: booking.guestName !== null,
+    isAccountless: booking.isAccountless,
     pickupNote: isPickup ? booking.pickupNote : null,
     seatCount: booking.seatCount,
     cashDuePesewas: booking.cashDuePesewas,

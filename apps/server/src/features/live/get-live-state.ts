@@ -12,17 +12,20 @@ import type { Vehicle } from '../ranking/assignment.ts';
 import { listVehicles } from '../ranking/fleet.ts';
 import { getPlanningContext } from '../ranking/planning-context.ts';
 import { calculateSchedule } from '../rides/ride-plan.ts';
+import { isUnmapped } from '../routing/add-unmapped-legs.ts';
 import type { Router } from '../routing/router.ts';
 import { loadBookingSummaries } from '../support/booking-summaries.ts';
 
-/** Maps each booking id to the seconds until its pickup. */
+/** Maps each booking id to the seconds until its pickup, unless the way there leaves the mapped roads. */
 function calculatePickupEtas(router: Router, vehicles: Vehicle[]): Map<string, number> {
   const etaByBookingId = new Map<string, number>();
   for (const { position, waypoints } of vehicles) {
     const schedule = calculateSchedule(router, position, waypoints);
     waypoints.forEach(({ bookingId, kind }, index) => {
       const etaSeconds = schedule[index] ?? Infinity;
-      if (kind === 'pickup' && Number.isFinite(etaSeconds)) etaByBookingId.set(bookingId, Math.round(etaSeconds));
+      const isMapped = ![{ position }, ...waypoints.slice(0, index + 1)].some((point) => isUnmapped(point.position));
+      if (kind === 'pickup' && isMapped && Number.isFinite(etaSeconds))
+        etaByBookingId.set(bookingId, Math.round(etaSeconds));
     });
   }
   return etaByBookingId;

@@ -57,9 +57,9 @@ export async function changeAccount(
     .selectFrom('users')
     .selectAll()
     .where('id', '=', userId)
-    .where('deletedAt', 'is', null)
+    .where('email', 'is not', null)
     .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', `user ${userId} is deleted`));
+    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', `user ${userId} is deleted or accountless`));
   if (isApplied(user, change)) return;
 
   await applyChange(transaction, userId, change);

@@ -35,17 +35,19 @@ export function assertValidPinPosition(
   }
 }
 
+export function getStopLocation(campus: Campus, stopId: string): TripLocation {
+  const stop = campus.stops.find(({ id }) => id === stopId);
+  if (!stop) throw new ApiError('STOP_UNAVAILABLE', `stop ${stopId} is not active on campus ${campus.id}`);
+  return createStopLocation(stop);
+}
+
 /** A `pinId` that is deleted, or is another user's, resolves as an unsaved pin at the reference's coordinates. */
 export async function resolveLocation(
   database: Database,
   { campus, router, userId }: { campus: Campus; router: Router; userId: string },
   reference: LocationReference,
 ): Promise<ResolvedLocation> {
-  if (reference.kind === 'stop') {
-    const stop = campus.stops.find(({ id }) => id === reference.stopId);
-    if (!stop) throw new ApiError('STOP_UNAVAILABLE', `stop ${reference.stopId} is not active on campus ${campus.id}`);
-    return { location: createStopLocation(stop), privateLabel: null };
-  }
+  if (reference.kind === 'stop') return { location: getStopLocation(campus, reference.stopId), privateLabel: null };
 
   assertValidPinPosition(campus, router, reference);
   const pin = reference.pinId ? await findPin(database, userId, reference.pinId) : undefined;

@@ -45,27 +45,41 @@ async function getTripRoute(router: Router, pickup: TripLocation, dropOff: TripL
   return route;
 }
 
-export async function quoteTrip(
-  { database, routerProvider }: QuoteContext,
-  { campus, userId }: { campus: Campus; userId: string },
-  request: TimedTrip,
+/** Routes and prices locations that are already validated. */
+export async function quoteLocations(
+  { routerProvider }: QuoteContext,
+  campus: Campus,
+  locations: TripLocations,
+  pickupAt: TimedTrip['pickupAt'],
 ): Promise<QuotedTrip> {
-  assertCampusLive(campus);
-
-  const router = await callRouter(() => routerProvider.getRouter(campus, null));
-  const pickup = await resolveLocation(database, { campus, router, userId }, request.pickup);
-  const dropOff = await resolveLocation(database, { campus, router, userId }, request.dropOff);
-  const pickupTimeRouter = await callRouter(() => routerProvider.getRouter(campus, request.pickupAt));
-  const route = await getTripRoute(pickupTimeRouter, pickup.location, dropOff.location);
+  const router = await callRouter(() => routerProvider.getRouter(campus, pickupAt));
+  const route = await getTripRoute(router, locations.pickup, locations.dropOff);
 
   return {
-    pickup: pickup.location,
-    pickupLabel: pickup.privateLabel,
-    dropOff: dropOff.location,
-    dropOffLabel: dropOff.privateLabel,
+    ...locations,
     distanceMeters: route.distanceMeters,
     durationSeconds: Math.round(route.durationSeconds),
     routePolyline: encodePolyline(route.geometry),
     tariff: selectTariff(campus, route.distanceMeters),
   };
+}
+
+export async function quoteTrip(
+  context: QuoteContext,
+  { campus, userId }: { campus: Campus; userId: string },
+  request: TimedTrip,
+): Promise<QuotedTrip> {
+  const { database, routerProvider } = context;
+  assertCampusLive(campus);
+
+  const router = await callRouter(() => routerProvider.getRouter(campus, null));
+  const pickup = await resolveLocation(database, { campus, router, userId }, request.pickup);
+  const dropOff = await resolveLocation(database, { campus, router, userId }, request.dropOff);
+  const locations = {
+    pickup: pickup.location,
+    pickupLabel: pickup.privateLabel,
+    dropOff: dropOff.location,
+    dropOffLabel: dropOff.privateLabel,
+  };
+  return quoteLocations(context, campus, locations, request.pickupAt);
 }

@@ -7,7 +7,7 @@ import { listCampusWaypoints, type StoredWaypoint } from '../rides/queries.ts';
 import type { RideRequest, Vehicle } from './assignment.ts';
 import type { PlanningContext } from './planning-context.ts';
 
-// Travel times ignore the distance to the road network, so a car farther from it than this is not dispatched.
+// Travel times beyond the mapped roads are rough, so an idle car farther from them than this is not dispatched.
 const MAX_SNAP_DISTANCE_METERS = 1000;
 
 interface RequestedTrip extends Pick<BookingRow, 'id' | 'seatCount' | 'isShared' | 'scheduledFor'> {
@@ -60,5 +60,7 @@ export async function listVehicles(database: Database, planning: PlanningContext
   const waypointsByDriverId = Map.groupBy(waypoints, (waypoint) => waypoint.driverId);
   return drivers
     .map((driver) => createVehicle(planning, driver, waypointsByDriverId.get(driver.driverId) ?? []))
-    .filter((vehicle) => vehicle.position.snapDistanceMeters <= MAX_SNAP_DISTANCE_METERS);
+    .filter(
+      (vehicle) => vehicle.waypoints.length > 0 || vehicle.position.snapDistanceMeters <= MAX_SNAP_DISTANCE_METERS,
+    );
 }

@@ -1,13 +1,17 @@
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import type { RefundDueRow } from '../../database/tables/wallet.ts';
+import { getUser } from '../auth/queries.ts';
 import { type NewRefundDue, recordRefundDue } from './refunds-due.ts';
 
 /** A deleted account's number is stored only while one of its refunds is unpaid. */
-function findPayoutPhone(
+async function findPayoutPhone(
   database: Database,
   userId: string,
 ): Promise<Pick<RefundDueRow, 'payoutPhone' | 'isPhoneVerified'> | undefined> {
+  const { accountlessPhone } = await getUser(database, userId);
+  if (accountlessPhone !== null) return { payoutPhone: accountlessPhone, isPhoneVerified: false };
+
   return database
     .selectFrom('refundsDue')
     .select(['payoutPhone', 'isPhoneVerified'])
@@ -29,7 +33,7 @@ async function findLargestTopUpReference(database: Database, userId: string): Pr
   return topUp?.causeId ?? null;
 }
 
-/** Records money that became due after account deletion, with whatever is still known about how to pay it. */
+/** Records money that became due to a user whose wallet is closed, with whatever is still known about how to pay it. */
 export async function recordLateRefundDue(transaction: TransactionContext, refund: NewRefundDue): Promise<void> {
   const { userId } = refund.cause;
   const phone = await findPayoutPhone(transaction.database, userId);

@@ -1,7 +1,10 @@
+import { isOnCampus } from '@campus-ride/domain/campuses/is-on-campus';
+import type { Boundary } from '@campus-ride/domain/campuses/schemas';
+import { isAccurateFix } from '@campus-ride/domain/drivers/is-accurate-fix';
 import { decodePolyline } from '@campus-ride/domain/geometry/polyline';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
-import type { RideCheckRow } from '../../database/tables/rides.ts';
+import type { RideCheckRow, RidePosition } from '../../database/tables/rides.ts';
 import { getCampus } from '../campuses/get-campus.ts';
 import { openRideCheck } from '../ride-checks/open-ride-check.ts';
 import { listRideChecks } from '../ride-checks/queries.ts';
@@ -18,6 +21,14 @@ function isCoveredByCheck({ reason, startedAt }: Anomaly, check: RideCheckRow): 
   return check.answeredAt === null || (isConcurrent && (check.reason === reason || reason === 'delay'));
 }
 
+/** The checks of a trip from off campus start when its car enters the campus. */
+function listCheckedPositions(tripPositions: RidePosition[], booking: BookingRow, boundary: Boundary): RidePosition[] {
+  if (isOnCampus(boundary, booking.pickup)) return tripPositions;
+
+  const entryIndex = tripPositions.findIndex((position) => isAccurateFix(position) && isOnCampus(boundary, position));
+  return entryIndex === -1 ? [] : tripPositions.slice(entryIndex);
+}
+
 async function listTripAnomalies(
   { database }: TransactionContext,
   snapshot: RideSnapshot,
@@ -29,10 +40,11 @@ async function listTripAnomalies(
   const locations = await listWaypointLocations(database, ride.id, boardedAt);
   // A route from the car's own position would follow the car wherever it went.
   const legPaths = locations.map((location) => router.route(location, nextWaypoint.location)?.geometry ?? []);
+  const tripPositions = snapshot.positions.filter(({ recordedAt }) => recordedAt >= boardedAt);
 
   return detectAnomalies({
     ...snapshot,
-    positions: snapshot.positions.filter(({ recordedAt }) => recordedAt >= boardedAt),
+    positions: listCheckedPositions(tripPositions, booking, boundary),
     waypointPoints: locations.map((location) => router.snapToRoad(location)),
     routePaths: [decodePolyline(booking.routePolyline), ...legPaths],
     boundary,

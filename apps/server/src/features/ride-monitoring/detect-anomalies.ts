@@ -1,4 +1,5 @@
 import { isOnCampus } from '@campus-ride/domain/campuses/is-on-campus';
+import { listBoundaryRings } from '@campus-ride/domain/campuses/list-boundary-rings';
 import type { Boundary } from '@campus-ride/domain/campuses/schemas';
 import { isNearWaypoint } from '@campus-ride/domain/drivers/action-report';
 import { calculateDistanceMeters, type Coordinates } from '@campus-ride/domain/geometry/coordinates';
@@ -33,8 +34,7 @@ function findRunStart(positions: RidePosition[], predicate: (position: RidePosit
 }
 
 function findDeviationStart({ positions, boundary, routePaths }: Trip): Date | undefined {
-  const boundaryRings = boundary.coordinates.flat().map((ring) => ring.map(([lng, lat]) => ({ lat, lng })));
-  const paths = [...boundaryRings, ...routePaths];
+  const paths = [...listBoundaryRings(boundary), ...routePaths];
   return findRunStart(
     positions,
     (position) =>

@@ -6,6 +6,7 @@ import type { RidePosition } from '../../database/tables/rides.ts';
 import { planWaypoint } from '../rides/plan-waypoint.ts';
 import type { StoredWaypoint } from '../rides/queries.ts';
 import { calculateSchedule } from '../rides/ride-plan.ts';
+import { isUnmapped } from '../routing/add-unmapped-legs.ts';
 import type { RideSnapshot } from './ride-snapshot.ts';
 import { MIN_MOVEMENT_METERS, smoothPositions } from './smooth-positions.ts';
 
@@ -16,16 +17,21 @@ interface Stall {
   drivingSeconds: number;
 }
 
-/** Progress is a movement that brings the car nearer by road to its next waypoint than it has been on this leg. */
+/**
+ * Progress is a movement that brings the car nearer by road to its next waypoint than it has been on this leg. The way
+ * to or from a point beyond the mapped roads is unknown, so there any movement is progress.
+ */
 function findLastProgressTime(snapshot: RideSnapshot, legPositions: RidePosition[]): Date {
-  const { legStartedAt, getSecondsToNextWaypoint } = snapshot;
+  const { router, nextWaypoint, legStartedAt, getSecondsToNextWaypoint } = snapshot;
   let progressTime = legStartedAt;
   let nearest: RidePosition | undefined;
 
   for (const position of legPositions) {
     nearest ??= position;
-    const hasMoved = calculateDistanceMeters(nearest, position) >= MIN_MOVEMENT_METERS;
-    if (hasMoved && getSecondsToNextWaypoint(position) < getSecondsToNextWaypoint(nearest)) {
+    if (calculateDistanceMeters(nearest, position) < MIN_MOVEMENT_METERS) continue;
+
+    const isRouteUnknown = [nearest, nextWaypoint.location].some((point) => isUnmapped(router.snapToRoad(point)));
+    if (isRouteUnknown || getSecondsToNextWaypoint(position) < getSecondsToNextWaypoint(nearest)) {
       nearest = position;
       progressTime = position.recordedAt;
     }

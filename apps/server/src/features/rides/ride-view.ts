@@ -7,6 +7,7 @@ import type { CoreContext } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import { getRoutingTime } from '../booking-records/booking-times.ts';
 import { buildCarPosition } from '../drivers/position-queries.ts';
+import { isUnmapped } from '../routing/add-unmapped-legs.ts';
 import type { Router } from '../routing/router.ts';
 import { planWaypoint } from './plan-waypoint.ts';
 import { listDriverWaypoints, type StoredWaypoint } from './queries.ts';
@@ -96,13 +97,17 @@ export async function getRideViewSource(
   return source;
 }
 
+/** Returns null if there is no route, or if part of it is beyond the mapped roads. */
 export function calculateEtaSeconds(source: RideViewSource, now: Date): number | null {
   const { router, position, precedingWaypoints, target } = source;
   // The ETA is the car's arrival, which may be before the booked time.
   const waypoints = [...precedingWaypoints, { ...target, scheduledFor: null }].map((waypoint) =>
     planWaypoint(waypoint, router, now),
   );
-  const etaSeconds = calculateSchedule(router, router.snapToRoad(position), waypoints).at(-1) ?? Infinity;
+  const carPosition = router.snapToRoad(position);
+  if (isUnmapped(carPosition) || waypoints.some((waypoint) => isUnmapped(waypoint.position))) return null;
+
+  const etaSeconds = calculateSchedule(router, carPosition, waypoints).at(-1) ?? Infinity;
   return Number.isFinite(etaSeconds) ? Math.round(etaSeconds) : null;
 }
 

@@ -1,3 +1,4 @@
+import type { Boundary } from '@campus-ride/domain/campuses/schemas';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import type { Database } from '../../database/schema.ts';
 import type { RoadClosureRow } from '../../database/tables/road-closures.ts';
@@ -8,14 +9,16 @@ type ClosedStretch = Pick<RoadClosureRow, 'path' | 'startsAt' | 'endsAt'>;
 /** What a campus's routers are built from. Each change to it raises the campus's version. */
 export interface CampusRoads {
   network: RoadNetwork;
+  boundary: Boundary;
   stops: Coordinates[];
   closures: ClosedStretch[];
 }
 
 export async function getCampusRoads(database: Database, campusId: string): Promise<CampusRoads> {
-  const { network } = await database
+  const { network, boundary } = await database
     .selectFrom('roadNetworks')
-    .select('network')
+    .innerJoin('campuses', 'campuses.id', 'campusId')
+    .select(['network', 'boundary'])
     .where('campusId', '=', campusId)
     .executeTakeFirstOrThrow();
   const stops = await database
@@ -29,5 +32,5 @@ export async function getCampusRoads(database: Database, campusId: string): Prom
     .select(['path', 'startsAt', 'endsAt'])
     .where('campusId', '=', campusId)
     .execute();
-  return { network, stops, closures };
+  return { network, boundary, stops, closures };
 }

@@ -1,11 +1,11 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
-import { z } from 'zod';
 import {
   LATITUDE_HEADERS,
   latitudeCellSchema,
   LONGITUDE_HEADERS,
   longitudeCellSchema,
-} from '../../input-files/degrees-schema.ts';
+} from '@campus-ride/domain/geometry/degrees-schema';
+import { z } from 'zod';
 import { InputFileError } from '../../input-files/input-file.ts';
 import { readCsvFile, type CsvColumn } from '../../input-files/read-csv-file.ts';
 

@@ -15,12 +15,20 @@ const BLOCK: TestMap = {
 };
 const WEST_END = createPoint(-500, 0);
 const EAST_END = createPoint(900, 0);
+const BOUNDARY_POINTS = [
+  createPoint(-9000, -3000),
+  createPoint(9000, -3000),
+  createPoint(0, 9000),
+  createPoint(-9000, -3000),
+];
+const BOUNDARY = { type: 'MultiPolygon', coordinates: [[BOUNDARY_POINTS.map(({ lat, lng }) => [lng, lat])]] };
 const PERIOD = { startsAt: new Date('2027-01-11T10:00:00Z'), endsAt: new Date('2027-01-11T12:00:00Z') };
 
 /** Closes each range of the bottom road, in metres east of node 1. */
 function createSelector(closedRanges: number[][], { map = BLOCK, stops = [WEST_END] } = {}) {
   return createRouterSelector({
     network: buildRoadNetwork(parseOsmXml(formatOsmXml(map))),
+    boundary: BOUNDARY,
     stops,
     closures: closedRanges.map((range) => ({ ...PERIOD, path: range.map((eastMeters) => createPoint(eastMeters, 0)) })),
   });

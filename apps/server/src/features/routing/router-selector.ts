@@ -1,5 +1,6 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { LRUCache } from 'lru-cache';
+import { addUnmappedLegs } from './add-unmapped-legs.ts';
 import type { CampusRoads } from './campus-roads.ts';
 import { closeRoads } from './close-roads.ts';
 import { createRouter } from './create-router.ts';
@@ -16,18 +17,19 @@ export type RouterSelector = (time: Date | null) => Router;
 function createClosureRouter(roads: CampusRoads, baseRouter: Router, closedPaths: Coordinates[][]): Router {
   const router = createRouter(closeRoads(roads.network, closedPaths, roads.stops));
   return {
-    ...router,
+    ...addUnmappedLegs(router, roads),
     isCutOff: (point) => router.snapToRoad(baseRouter.snapToRoad(point)).snapDistanceMeters > MAX_DISPLACEMENT_METERS,
   };
 }
 
 export function createRouterSelector(roads: CampusRoads): RouterSelector {
   const baseRouter = createRouter(roads.network);
+  const openRouter = addUnmappedLegs(baseRouter, roads);
   const closureRouterCache = new LRUCache<string, Router>({ max: MAX_CLOSURE_ROUTER_COUNT });
 
   return (time) => {
     const closures = roads.closures.filter(({ startsAt, endsAt }) => time && startsAt <= time && time < endsAt);
-    if (closures.length === 0) return baseRouter;
+    if (closures.length === 0) return openRouter;
 
     const cacheKey = closures.map((closure) => roads.closures.indexOf(closure)).join();
     const closedPaths = closures.map((closure) => closure.path);

@@ -25,7 +25,8 @@ export function selectAccounts(
 
   return database
     .selectFrom('users')
-    .select(['id', 'name', 'email', 'phone', 'createdAt', 'suspendedAt'])
+    .select(['id', 'name', 'email', 'createdAt', 'suspendedAt'])
+    .select((builder) => builder.fn.coalesce('phone', 'accountlessPhone').as('phone'))
     .select([campusId.as('campusId'), sql<string | null>`(select plate ${driverRow})`.as('plate')])
     .where(sql<boolean>`(${isRiderInScope} or exists (select ${driverRow}))`);
 }

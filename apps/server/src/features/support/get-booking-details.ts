@@ -57,6 +57,7 @@ function buildChargeView(charge: BookingRecord['charges'][number]): PayerCharge 
   return {
     userId: charge.userId,
     payerName: charge.name ?? DELETED_ACCOUNT_NAME,
+    hasAccount: charge.email !== null,
     status: charge.status,
     remainderMethod: charge.remainderMethod,
     passCoverPesewas: charge.passCoverPesewas,

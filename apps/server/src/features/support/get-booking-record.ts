@@ -9,7 +9,7 @@ import { getBooking } from '../booking-records/queries.ts';
 import { type CampusScope, assertInScope } from '../campuses/campus-scope.ts';
 import { listCorrections } from '../refunds/corrections.ts';
 
-interface PayerCharge extends BookingChargeRow, Pick<UserRow, 'name' | 'phone'> {}
+interface PayerCharge extends BookingChargeRow, Pick<UserRow, 'name' | 'phone' | 'email'> {}
 
 export type StaffBookingRow = Omit<BookingRow, 'pickupCode' | 'pickupLabel' | 'dropOffLabel'>;
 
@@ -56,7 +56,7 @@ export async function getBookingRecord(
       .selectFrom('bookingCharges')
       .innerJoin('users', 'users.id', 'userId')
       .selectAll('bookingCharges')
-      .select(['name', 'phone'])
+      .select(['name', 'phone', 'email'])
       .where('bookingId', '=', bookingId)
       .orderBy('name')
       .execute(),

@@ -48,7 +48,8 @@ function parseSearchTerms(query: string): SearchTerms {
 function searchAccounts(database: Database, terms: SearchTerms, scope: CampusScope): Promise<ScopedAccount[]> {
   const matchingIds = sql<string>`(
     select id from users
-    where phone = ${terms.phone} or email = ${terms.email} or name_vector @@ build_name_query(${terms.name})
+    where phone = ${terms.phone} or accountless_phone = ${terms.phone} or email = ${terms.email}
+      or name_vector @@ build_name_query(${terms.name})
     union select user_id from drivers
     where strpos(regexp_replace(upper(plate), '[^A-Z0-9]', '', 'g'), ${terms.plateKey}) > 0
   )`;

@@ -1,12 +1,12 @@
 import { splitAliases, stopDetailsSchema } from '@campus-ride/domain/campus-config/schemas';
 import { stopCategorySchema, type StopCategory } from '@campus-ride/domain/campuses/schemas';
-import { z } from 'zod';
 import {
   LATITUDE_HEADERS,
   latitudeCellSchema,
   LONGITUDE_HEADERS,
   longitudeCellSchema,
-} from '../../../input-files/degrees-schema.ts';
+} from '@campus-ride/domain/geometry/degrees-schema';
+import { z } from 'zod';
 import { InputFileError, type FileProblem } from '../../../input-files/input-file.ts';
 import { readCsvFile, type CsvColumn, type CsvTable } from '../../../input-files/read-csv-file.ts';
 import { requiredCellSchema, utf8CellSchema } from '../../../input-files/text-cell-schema.ts';
