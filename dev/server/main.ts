@@ -15,10 +15,13 @@ import { DRIVER_PORT, listNetworkAddresses, OUTBOX_PORT, RIDER_PORT, SERVER_PORT
 import { ensureDevelopmentDatabase } from '../postgres-server.ts';
 import { createFakeAdapters } from './create-fake-adapters.ts';
 import { seedDemoAccounts } from './demo/seed-demo-accounts.ts';
+import { seedCampusHistory } from './history/seed-campus-history.ts';
 import { importDevelopmentCampus } from './import-development-campus.ts';
 import { startOutbox } from './outbox.ts';
 import { printInstructions } from './print-instructions.ts';
-import { startSimulatedDrivers } from './simulated-drivers/start-simulated-drivers.ts';
+import { createSimulatedFleet } from './simulated-drivers/simulated-fleet.ts';
+import { createSimulatedRiders, parseSimulatedRiderCount } from './simulated-riders.ts';
+import { startSimulation } from './start-simulation.ts';
 
 const POOL_SIZE = 8;
 const SAMPLE_CAMPUS_DIRECTORY = path.join(import.meta.dirname, '../sample-campus');
@@ -41,6 +44,7 @@ const config: AppConfig = {
 };
 
 const databaseUrl = await exitOnError(ensureDevelopmentDatabase);
+const simulatedRiderCount = await exitOnError(() => parseSimulatedRiderCount(process.env.SIMULATED_RIDER_COUNT));
 const coreContext = await openCoreContext({ databaseUrl, poolSize: POOL_SIZE, logger: createLogger('warn') });
 const outbox = await exitOnError(() => startOutbox(OUTBOX_PORT));
 const context = { ...coreContext, ...createFakeAdapters(coreContext, outbox), config };
@@ -51,12 +55,14 @@ const campus = await getCampus(context.database, campusId);
 
 await createQueues(context.jobQueue, WORKERS);
 const demoAccounts = await exitOnError(() => seedDemoAccounts(context, campus));
+await exitOnError(() => seedCampusHistory(context, campus, demoAccounts.admin));
 
 await exitOnError(() => startServer(context, { host: '0.0.0.0', port: SERVER_PORT }));
-await startSimulatedDrivers({
-  context,
-  campusId,
+const simulation = { context, campusId, serverUrl: `http://127.0.0.1:${SERVER_PORT}` };
+const fleet = await createSimulatedFleet({
+  ...simulation,
   getPickupCode: async (bookingId) => (await getBooking(context.database, bookingId)).pickupCode,
-  serverUrl: `http://127.0.0.1:${SERVER_PORT}`,
 });
+startSimulation(fleet, context.logger);
+startSimulation(await createSimulatedRiders({ ...simulation, riderCount: simulatedRiderCount }), context.logger);
 printInstructions(campus.name, publicHost, demoAccounts);

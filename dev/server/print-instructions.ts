@@ -26,6 +26,7 @@ Campus Ride is running on ${campusName}.
   Demo rider     ${formatAccount(accounts.rider)}
   Demo invitee   ${formatAccount(accounts.invitee)}
   Demo driver    ${formatAccount(accounts.driver)}
+  Demo admin     ${formatAccount(accounts.admin)}
   Mobile money   any number approves, but: ${formatOutcomes(FAKE_PAYER_PHONES)}
   Payouts        any number is paid, but: ${formatOutcomes(FAKE_RECIPIENT_PHONES)}
 `);

@@ -32,6 +32,12 @@ test("uses the account that has taken the demo rider's phone", async ({ app }) =
   expect(await seedAccounts(app)).toMatchObject({ rider: { email: 'developer@example.com' } });
 });
 
+test('keeps the demo admin at a second start', async ({ app }) => {
+  const { admin } = await seedAccounts(app);
+
+  expect(await seedAccounts(app)).toMatchObject({ admin: { id: admin.id, role: 'admin' } });
+});
+
 test('says how to make a campus live', async ({ app }) => {
   await importTestCampus(app, { isLive: false });
 

@@ -1,4 +1,5 @@
 import type { Campus } from '@campus-ride/domain/campuses/schemas';
+import type { StaffMember } from '@campus-ride/domain/console/staff';
 import type { Profile } from '@campus-ride/domain/profile/schemas';
 import type { AppContext } from '@campus-ride/server/context';
 import { runInTransaction } from '@campus-ride/server/database/run-in-transaction';
@@ -6,6 +7,7 @@ import { findUserByEmail, findUserByPhone, getProfile } from '@campus-ride/serve
 import { endDriverDuty } from '@campus-ride/server/features/driver-actions/driver-duty';
 import { isActiveDriver } from '@campus-ride/server/features/drivers/queries';
 import { registerDriver } from '@campus-ride/server/features/operator/register-driver';
+import { seedDemoAdmin } from './seed-demo-admin.ts';
 import { seedDemoHistory } from './seed-demo-history.ts';
 
 const DEMO_RIDER = { name: 'Ama Owusu', email: 'ama@example.edu.gh', phone: '+233241234567' };
@@ -16,7 +18,9 @@ const DEMO_VEHICLE = { vehicleModel: 'Toyota Corolla', vehicleColor: 'Silver', p
 
 type DemoIdentity = typeof DEMO_RIDER;
 
-export type DemoAccounts = Record<'rider' | 'invitee' | 'driver', Profile>;
+export interface DemoAccounts extends Record<'rider' | 'invitee' | 'driver', Profile> {
+  admin: StaffMember;
+}
 
 /** A developer may have changed the account's phone, or deleted the account and used its phone for another. */
 async function findAccountId({ database }: AppContext, { email, phone }: DemoIdentity): Promise<string | undefined> {
@@ -57,5 +61,5 @@ export async function seedDemoAccounts(context: AppContext, campus: Campus): Pro
   const driver = await saveDriver(context, campus.id);
 
   if (isNewRider) await seedDemoHistory(context, { campus, riderId: rider.id, driverId: driver.id });
-  return { rider, invitee, driver };
+  return { rider, invitee, driver, admin: await seedDemoAdmin(context, campus.id) };
 }

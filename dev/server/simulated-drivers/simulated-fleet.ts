@@ -6,7 +6,9 @@ import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
 import { findDriverPosition, listOnlineDrivers } from '@campus-ride/server/features/drivers/position-queries';
 import { registerDriver } from '@campus-ride/server/features/operator/register-driver';
 import { SimulatedCar } from '../../simulated-car.ts';
+import { createSignInDetails } from '../fictional-people.ts';
 import { createHttpClient } from '../http-client.ts';
+import type { Simulation, SimulationOptions } from '../start-simulation.ts';
 import { SimulatedDriver, type GetPickupCode } from './simulated-driver.ts';
 
 // Long enough for the rider to see the arrival screen and the pickup code.
@@ -21,22 +23,17 @@ const DRIVER_PROFILES = [
   { name: 'Selorm Agbeko', vehicleModel: 'Nissan March', vehicleColor: 'Black', plate: 'GN 5186-24' },
 ];
 
-export interface SimulatedFleetOptions {
-  context: AppContext;
-  serverUrl: string;
-  campusId: string;
+interface SimulatedFleetOptions extends SimulationOptions {
   /** A simulated driver cannot ask the rider for the code, and the driver API never returns it. */
   getPickupCode: GetPickupCode;
 }
 
-export interface SimulatedFleet {
-  runStep(elapsedMs: number): Promise<void>;
-}
-
-/** A development database can hold several campuses, each with drivers of its own. */
-function createSignInDetails(campusId: string, index: number): { email: string; phone: string } {
-  const campusNumber = String(parseInt(campusId.slice(0, 4), 16)).padStart(6, '0');
-  return { email: `simulated-driver-${campusNumber}${index}@example.com`, phone: `+23327${campusNumber}${index}` };
+/** Returns the ids of the campus's simulated drivers, and registers any that is missing. */
+export function ensureSimulatedDrivers(context: AppContext, campusId: string): Promise<string[]> {
+  return Array.fromAsync(DRIVER_PROFILES, async (profile, index) => {
+    const details = { ...profile, ...createSignInDetails('simulated-driver', campusId, index), campusId };
+    return (await findUserByEmail(context.database, details.email))?.id ?? registerDriver(context, details);
+  });
 }
 
 async function createDrivers(options: SimulatedFleetOptions): Promise<Map<string, SimulatedDriver>> {
@@ -46,12 +43,10 @@ async function createDrivers(options: SimulatedFleetOptions): Promise<Map<string
   const router = await context.routerProvider.getRouter(campus, clock.now());
 
   const driverById = new Map<string, SimulatedDriver>();
-  for (const [index, profile] of DRIVER_PROFILES.entries()) {
+  for (const [index, driverId] of (await ensureSimulatedDrivers(context, campusId)).entries()) {
     const stop = campus.stops[Math.floor((index * campus.stops.length) / DRIVER_PROFILES.length)];
     if (!stop) throw new Error(`campus ${campusId} has no stops`);
 
-    const details = { ...profile, ...createSignInDetails(campusId, index), campusId };
-    const driverId = (await findUserByEmail(database, details.email))?.id ?? (await registerDriver(context, details));
     const api = createHttpClient(serverUrl, await createSession(context, driverId));
     const car = new SimulatedCar((await findDriverPosition(database, driverId)) ?? router.snapToRoad(stop));
     car.alignWithPath(router.snapToRoad(car.getFix(clock.now())).arcPositions[0]?.arc.points ?? []);
@@ -64,7 +59,7 @@ async function createDrivers(options: SimulatedFleetOptions): Promise<Map<string
 }
 
 /** While a person is on duty, the simulated drivers finish their trips and go off duty, so the person gets every offer. */
-export async function createSimulatedFleet(options: SimulatedFleetOptions): Promise<SimulatedFleet> {
+export async function createSimulatedFleet(options: SimulatedFleetOptions): Promise<Simulation> {
   const { database, clock, logger } = options.context;
   const driverById = await createDrivers(options);
 
