@@ -1,10 +1,10 @@
-import { runLedgerAudit } from '@campus-ride/server/features/money-management/ledger-audits';
 import type { Campus } from '@campus-ride/domain/campuses/schemas';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '@campus-ride/server/context';
 import { runInTransaction, type TransactionContext } from '@campus-ride/server/database/run-in-transaction';
 import { addAnnouncement } from '@campus-ride/server/features/announcements/announcements';
 import { recordAuditEntry, type AuditActor } from '@campus-ride/server/features/audit-log/record-audit-entry';
+import { runLedgerAudit } from '@campus-ride/server/features/money-management/ledger-audits';
 import { deleteAccount } from '@campus-ride/server/features/profile/delete-account';
 import { quoteLocations, type QuotedTrip } from '@campus-ride/server/features/quotes/quote-trip';
 import { range } from 'd3-array';

@@ -1,7 +1,7 @@
-import type { FormErrors } from '@mantine/form';
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import { createStaffBookingEndpoint, type StaffBooking } from '@campus-ride/domain/console/staff-bookings';
 import { Box, Button, Flex, SimpleGrid, Stack, TextInput } from '@mantine/core';
+import type { FormErrors } from '@mantine/form';
 import { useState, type ReactElement } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { ErrorAlert } from '../../components/error-alert';
@@ -58,11 +58,13 @@ export function BookingEditor({ onBooked }: { onBooked: (booking: StaffBooking) 
           <TripSection form={form} />
           <Section>
             <FareSummary quoteQuery={quoteQuery} />
-                        {createBooking.error && <ErrorAlert message={getBookingErrorMessage(createBooking.error)} />}
-            <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm"><TextInput label="Reason, for the audit log" autoComplete="off" {...form.getInputProps('reason')} />
-<Button type="submit" mt="auto" loading={createBooking.isPending}>
-              {quote && quote.cars.length > 1 ? `Book ${quote.cars.length} cars` : 'Book the ride'}
-            </Button></SimpleGrid>
+            {createBooking.error && <ErrorAlert message={getBookingErrorMessage(createBooking.error)} />}
+            <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm">
+              <TextInput label="Reason, for the audit log" autoComplete="off" {...form.getInputProps('reason')} />
+              <Button type="submit" mt="auto" loading={createBooking.isPending}>
+                {quote && quote.cars.length > 1 ? `Book ${quote.cars.length} cars` : 'Book the ride'}
+              </Button>
+            </SimpleGrid>
           </Section>
         </Stack>
       </Box>
