@@ -15,6 +15,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     create unique index on users (accountless_phone, campus_id);
 
+    drop index bookings_with_guest;
+    create index bookings_with_guest on bookings (campus_id, created_at) where guest_name is not null;
+
     create table staff_bookings (
       booking_id uuid primary key references bookings,
       request_id uuid not null,

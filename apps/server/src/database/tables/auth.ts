@@ -2,7 +2,7 @@ import type { Generated, Selectable } from 'kysely';
 
 /**
  * `email` and `phone` are null after deletion, when the row remains for the ledger's references. `phone` is also null
- * for a suspended account whose recycled number was released.
+ * for a suspended account whose recycled number was released. An accountless user has neither.
  */
 interface UsersTable {
   id: Generated<string>;

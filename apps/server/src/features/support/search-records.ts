@@ -13,7 +13,7 @@ import { buildRecentBookingIds } from './get-user-record.ts';
 
 const MIN_PLATE_KEY_LENGTH = 3;
 
-// Matches for a common name grow with the history, so only this many of the newest guest bookings are searched by name.
+// Matches for a common name grow with the history, so only this many of a campus's newest guests are searched by name.
 const GUEST_NAME_SCAN_COUNT = 500;
 
 /** Each way in which a query can be read. Null stands for a reading that does not apply, and matches no row. */
@@ -51,7 +51,8 @@ function searchAccounts(database: Database, terms: SearchTerms, scope: CampusSco
     where phone = ${terms.phone} or accountless_phone = ${terms.phone} or email = ${terms.email}
       or name_vector @@ build_name_query(${terms.name})
     union select user_id from drivers
-    where strpos(regexp_replace(upper(plate), '[^A-Z0-9]', '', 'g'), ${terms.plateKey}) > 0
+    where ${buildScopeFilter(scope, 'campusId')}
+      and strpos(regexp_replace(upper(plate), '[^A-Z0-9]', '', 'g'), ${terms.plateKey}) > 0
   )`;
   return selectAccounts(database, scope)
     .where('id', 'in', matchingIds)
@@ -69,10 +70,11 @@ function buildMatchingBookingIds({ reference, phone, name }: SearchTerms, scope:
       select id from bookings where guest_phone = ${phone} and ${isInScope}
       order by created_at desc limit ${MAX_SEARCH_RESULT_COUNT}
     )
-    union select id from (
-      select id, guest_name from bookings where guest_name is not null and ${isInScope}
+    union select guest_bookings.id from campuses, lateral (
+      select id, guest_name from bookings where guest_name is not null and campus_id = campuses.id
       order by created_at desc limit ${GUEST_NAME_SCAN_COUNT}
-    ) as guest_bookings where build_name_vector(guest_name) @@ build_name_query(${name})
+    ) as guest_bookings
+    where ${buildScopeFilter(scope, 'campuses.id')} and build_name_vector(guest_name) @@ build_name_query(${name})
   `;
 }
 
