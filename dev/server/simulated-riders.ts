@@ -1,10 +1,11 @@
+import { acknowledgeNotifications } from '@campus-ride/server/features/notifications/fallback-sms';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { createSession } from '@campus-ride/server/features/auth/sessions';
 import { listOpenBookings } from '@campus-ride/server/features/booking-records/queries';
 import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
 import { range } from 'd3-array';
 import { z } from 'zod';
-import { bookTrip, generateTrip } from '../../bench/load/book-trip.ts';
+import { bookTrip, generateTrip } from './book-trip.ts';
 import { createSignInDetails, generateName } from './fictional-people.ts';
 import { createHttpClient, type HttpClient } from './http-client.ts';
 import type { Simulation, SimulationOptions } from './start-simulation.ts';
@@ -52,6 +53,8 @@ export async function createSimulatedRiders(options: SimulationOptions & { rider
   }
 
   async function runStep(elapsedMs: number): Promise<void> {
+    // Fallback SMS would otherwise bury the sign-in codes in the terminal and the outbox.
+    for (const { id } of riders) await acknowledgeNotifications(database, id);
     await Promise.all(riders.filter(() => Math.random() < elapsedMs / MEAN_BOOKING_DELAY_MS).map(bookNextRide));
   }
   return { runStep };

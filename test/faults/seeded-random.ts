@@ -1,5 +1,5 @@
 import { randomInt, randomLcg } from 'd3-random';
-import { chooseRandomItem, type RandomSource } from '../../bench/choose-random-item.ts';
+import { chooseRandomItem, type RandomSource } from '../../dev/choose-random-item.ts';
 
 export class SeededRandom {
   readonly #source: RandomSource;

@@ -7,7 +7,7 @@ import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@campus-
 import { SEARCH_TIMEOUT_MS } from '@campus-ride/server/features/offers/driver-search';
 import type { QuotedTrip } from '@campus-ride/server/features/quotes/quote-trip';
 import { range } from 'd3-array';
-import { chooseRandomItem, type RandomSource } from '../../../bench/choose-random-item.ts';
+import { chooseRandomItem, type RandomSource } from '../../choose-random-item.ts';
 
 export const HISTORY_DAY_COUNT = 30;
 const WEEKDAY_RIDE_COUNT = 17;

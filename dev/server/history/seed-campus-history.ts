@@ -9,8 +9,8 @@ import { deleteAccount } from '@campus-ride/server/features/profile/delete-accou
 import { quoteLocations, type QuotedTrip } from '@campus-ride/server/features/quotes/quote-trip';
 import { range } from 'd3-array';
 import { randomLcg } from 'd3-random';
-import type { RandomSource } from '../../../bench/choose-random-item.ts';
-import { generateTrip } from '../../../bench/load/book-trip.ts';
+import type { RandomSource } from '../../choose-random-item.ts';
+import { generateTrip } from '../book-trip.ts';
 import { createSignInDetails, generateName } from '../fictional-people.ts';
 import { ensureSimulatedDrivers } from '../simulated-drivers/simulated-fleet.ts';
 import { generatePastRides, HISTORY_DAY_COUNT } from './generate-past-rides.ts';
