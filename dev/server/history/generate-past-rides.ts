@@ -111,10 +111,10 @@ function generateRide(source: HistorySource, requestedAt: Date): PastRide {
   };
 }
 
-/** The rides that ended in the `HISTORY_DAY_COUNT` days before `now`, in that order. */
+/** The rides that ended on the last `HISTORY_DAY_COUNT` days up to `now`, earliest first. */
 export function generatePastRides(source: HistorySource, now: Date): PastRide[] {
   const { random } = source;
-  const requestTimes = range(-HISTORY_DAY_COUNT, 1).flatMap((dayOffset) => {
+  const requestTimes = range(1 - HISTORY_DAY_COUNT, 1).flatMap((dayOffset) => {
     const day = addMilliseconds(getStartOfDay(now), dayOffset * DAY_MS);
     const meanRideCount = getIsoWeekday(day) <= LAST_ISO_WEEKDAY ? WEEKDAY_RIDE_COUNT : WEEKEND_RIDE_COUNT;
     return range(meanRideCount * (0.75 + random() / 2)).map(() =>
