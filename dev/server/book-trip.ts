@@ -7,8 +7,8 @@ import { createStopLocation, type TripLocation } from '@campus-ride/domain/campu
 import { estimatePickupEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { listNearbyCarsEndpoint } from '@campus-ride/domain/drivers/endpoints';
 import { calculateFare } from '@campus-ride/domain/fares/calculate-fare';
-import type { HttpClient } from './http-client.ts';
 import { chooseRandomItem, type RandomSource } from '../choose-random-item.ts';
+import type { HttpClient } from './http-client.ts';
 
 export interface Trip extends Pick<BookingRequest, 'campusId' | 'seatCount' | 'isShared' | 'paymentMethod'> {
   pickup: TripLocation;

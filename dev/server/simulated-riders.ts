@@ -1,8 +1,8 @@
-import { acknowledgeNotifications } from '@campus-ride/server/features/notifications/fallback-sms';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { createSession } from '@campus-ride/server/features/auth/sessions';
 import { listOpenBookings } from '@campus-ride/server/features/booking-records/queries';
 import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
+import { acknowledgeNotifications } from '@campus-ride/server/features/notifications/fallback-sms';
 import { range } from 'd3-array';
 import { z } from 'zod';
 import { bookTrip, generateTrip } from './book-trip.ts';

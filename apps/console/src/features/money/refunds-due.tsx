@@ -67,7 +67,10 @@ export function RefundsDue(): ReactElement {
   }
 
   return (
-    <Section title="Refunds due" description="Owed to people who deleted their account or never had one, less their debts and goodwill credit">
+    <Section
+      title="Refunds due"
+      description="Owed to people who deleted their account or never had one, less their debts and goodwill credit"
+    >
       <QueryState query={refundsQuery}>
         {(refunds) => (
           <DataTable
