@@ -5,6 +5,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { UnreadableSosSheet } from '../app-update/unreadable-sos-sheet';
 import { UpdateGate } from '../app-update/update-gate';
+import { useServiceWorker } from '../app-update/use-service-worker';
 import { useDeploymentQuery } from '../deployment/queries';
 import { useRequestResolution } from '../idempotency/use-request-resolution';
 import { useUnobservedFailureToast } from '../query/use-unobserved-failure-toast';
@@ -58,6 +59,7 @@ function BackgroundSync(): null {
   useSosSync();
   // Loaded at launch, so that it is stored before a screen needs it offline.
   useDeploymentQuery();
+  useServiceWorker();
   usePushUnregistration();
   useSessionRevocation();
   useRequestResolution();

@@ -1,3 +1,4 @@
+import { SafeAreaRoot } from './safe-area-root';
 import { DarkTheme, DefaultTheme, ThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
@@ -14,8 +15,16 @@ import { WindowInsetsContext } from './window-insets';
 const lightNavigationTheme = createNavigationTheme(DefaultTheme, lightColors);
 const darkNavigationTheme = createNavigationTheme(DarkTheme, darkColors);
 
-/** Mounted once in the root layout. expo-router supplies the safe area provider above it. */
+/** Mounted once in the root layout. */
 export function UiProvider({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <SafeAreaRoot>
+      <ThemedRoot>{children}</ThemedRoot>
+    </SafeAreaRoot>
+  );
+}
+
+function ThemedRoot({ children }: { children: ReactNode }): ReactElement {
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
 

@@ -27,7 +27,11 @@ export async function registerWebApp(app: App, { basePath, directory }: WebApp):
         wildcard: false,
         preCompressed: true,
         cacheControl: false,
-        setHeaders: setCacheControl,
+        setHeaders(reply, filePath) {
+          setCacheControl(reply, filePath);
+          // By default the widest scope of /driver/service-worker.js is /driver/, which excludes /driver itself.
+          if (path.basename(filePath).startsWith('service-worker.js')) reply.header('service-worker-allowed', basePath);
+        },
       });
       for (const url of ['/', '/*']) {
         scope.get(url, (request, reply) =>
