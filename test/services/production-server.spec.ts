@@ -1,37 +1,16 @@
-import { spawn, spawnSync, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
-import path from 'node:path';
-import { createInterface } from 'node:readline';
+import { spawnSync } from 'node:child_process';
 import { PRODUCTION_SETTINGS } from '@campus-ride/test-support/production-settings';
 import { createTestDatabase } from '@campus-ride/test-support/test-database';
 import { test as baseTest, expect } from '@playwright/test';
-
-const ENTRY_POINT = path.join(import.meta.dirname, '../../apps/server/src/main.ts');
-
-function waitForServerUrl(serverProcess: ChildProcess) {
-  return new Promise((resolve, reject) => {
-    serverProcess.once('exit', (exitCode) => reject(new Error(`the server exited with code ${exitCode}`)));
-    createInterface({ input: serverProcess.stdout }).on('line', (line) => {
-      const [, url] = /Server listening at ([^"]+)/.exec(line) ?? [];
-      if (url) resolve(url);
-    });
-  });
-}
+import { ENTRY_POINT, startProductionServer } from './production-server.ts';
 
 const test = baseTest.extend({
   server: async ({}, provideFixture) => {
-    const database = await createTestDatabase();
-    const environment = { ...PRODUCTION_SETTINGS, DATABASE_URL: database.url };
-    const serverProcess = spawn(process.execPath, [ENTRY_POINT], {
-      env: environment,
-      stdio: ['ignore', 'pipe', 'inherit'],
-    });
-    const exitCode = once(serverProcess, 'exit').then(([code]) => code);
-
-    await provideFixture({ serverProcess, environment, exitCode, url: await waitForServerUrl(serverProcess) });
-    serverProcess.kill('SIGKILL');
-    await exitCode;
-    await database.drop();
+    await using teardown = new AsyncDisposableStack();
+    const database = teardown.adopt(await createTestDatabase(), ({ drop }) => drop());
+    await provideFixture(
+      teardown.use(await startProductionServer({ ...PRODUCTION_SETTINGS, DATABASE_URL: database.url })),
+    );
   },
 });
 

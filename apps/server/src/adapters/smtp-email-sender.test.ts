@@ -1,35 +1,21 @@
-import { once } from 'node:events';
 import { sendEmailCodeEndpoint } from '@campus-ride/domain/auth/endpoints';
 import { test } from '@campus-ride/test-support/server-test';
 import { submitEmailCode } from '@campus-ride/test-support/sign-in';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { startSmtpListener } from '@campus-ride/test-support/smtp-listener';
 import { expect, onTestFinished } from 'vitest';
 import { createSmtpEmailSender } from './smtp-email-sender.ts';
 
 const FROM = 'Campus Ride <codes@rides.example>';
 const MESSAGE = { to: 'ama@example.edu.gh', subject: 'Akwaaba', text: 'GH₵7' };
 
-async function startSmtpListener(options = {}) {
-  const mails = [];
-  const smtpServer = new SMTPServer({
-    authOptional: true,
-    disableReverseLookup: true,
-    disabledCommands: ['STARTTLS'],
-    async onData(stream, _session, callback) {
-      mails.push(await simpleParser(stream));
-      callback();
-    },
-    ...options,
-  });
-  onTestFinished(() => smtpServer.close());
-  const listener = smtpServer.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  return { mails, sender: createSmtpEmailSender({ url: `smtp://127.0.0.1:${listener.address().port}`, from: FROM }) };
+async function createSender(listenerOptions = {}) {
+  const listener = await startSmtpListener(listenerOptions);
+  onTestFinished(listener[Symbol.dispose]);
+  return { mails: listener.mails, sender: createSmtpEmailSender({ url: listener.url, from: FROM }) };
 }
 
 test('delivers a message over SMTP', async () => {
-  const { mails, sender } = await startSmtpListener();
+  const { mails, sender } = await createSender();
 
   await sender.send(MESSAGE);
 
@@ -39,7 +25,7 @@ test('delivers a message over SMTP', async () => {
 });
 
 test('delivers a code that completes the email step', async ({ app }) => {
-  const { mails, sender } = await startSmtpListener();
+  const { mails, sender } = await createSender();
   app.context.emailSender = sender;
 
   await app.api.request(sendEmailCodeEndpoint, { body: { email: MESSAGE.to } });
@@ -49,7 +35,7 @@ test('delivers a code that completes the email step', async ({ app }) => {
 });
 
 test('reports a refused recipient without quoting the address', async () => {
-  const { sender } = await startSmtpListener({
+  const { sender } = await createSender({
     onRcptTo: ({ address }, _session, callback) => callback(new Error(`${address} has no mailbox`)),
   });
 
