@@ -10,6 +10,7 @@ export default buildAppConfig(
     microphonePermissionText: 'Your microphone is used only while you’re on a call with your driver.',
     locationPermissionText:
       'Your location finds your nearest stop and lets you drop a pin. During an SOS it’s shared even if your phone is locked.',
+    extraPrivacyDataTypes: ['PurchaseHistory'],
     extraPlugins: [
       [
         'expo-contacts',

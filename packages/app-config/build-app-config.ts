@@ -1,5 +1,6 @@
 import { APP_VERSION } from '@campus-ride/domain/api/app-version';
 import type { ExpoConfig } from 'expo/config';
+import { buildPrivacyManifest } from './build-privacy-manifest.ts';
 import { withBackgroundExecution } from './with-background-execution.ts';
 import { withHttpTimeouts } from './with-http-timeouts.ts';
 
@@ -17,6 +18,8 @@ interface AppDefinition {
   webBaseUrl?: string;
   microphonePermissionText: string;
   locationPermissionText: string;
+  /** Apple's names for the data that only this app collects. */
+  extraPrivacyDataTypes?: string[];
   /** Paths of the sounds that the app's notification channels name. Android allows no hyphen in a file name. */
   notificationSounds?: string[];
   extraPlugins: Plugins;
@@ -119,6 +122,7 @@ export function buildAppConfig(app: AppDefinition, environment: Environment): Ex
       bundleIdentifier: app.identifier,
       // Apple assigns the app's own address when its store listing is created.
       appStoreUrl: environment.APP_STORE_URL ?? 'https://apps.apple.com',
+      privacyManifests: buildPrivacyManifest(app.extraPrivacyDataTypes ?? []),
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         // The development server uses plain HTTP.

@@ -28,6 +28,7 @@ const READ_ONLY_ROUTES = [
   'POST /api/locations/distances',
   'POST /api/locations/resolve',
   'POST /api/pickup-estimates',
+  'POST /api/profile/data-export-link',
   'POST /api/quotes',
 ];
 

@@ -128,3 +128,10 @@ test('pass-purchase', async ({ app, page }) => {
   await page.getByText('Balance GH₵13').waitFor();
   await captureScreen(page, 'pass-purchase');
 });
+
+test('wallet-cash-only', async ({ app, page }) => {
+  app.context.paymentGateway = null;
+  await openRiderApp(page, await createTestRider(app), '/wallet');
+  await page.getByText('For now, you pay your driver in cash at drop-off.').waitFor();
+  await captureScreen(page, 'wallet-cash-only');
+});

@@ -6,6 +6,7 @@ import { registerAuthRoutes } from './features/auth/routes.ts';
 import { registerBookingRoutes } from './features/bookings/routes.ts';
 import { registerCallRoutes } from './features/calls/routes.ts';
 import { registerCampusRoutes } from './features/campuses/routes.ts';
+import { registerDataExportRoutes } from './features/data-export/routes.ts';
 import { registerDebtRoutes } from './features/debts/routes.ts';
 import { registerDeploymentRoutes } from './features/deployment/routes.ts';
 import { registerDriverActionRoutes } from './features/driver-actions/routes.ts';
@@ -15,6 +16,7 @@ import { registerEarningsRoutes } from './features/earnings/routes.ts';
 import { registerGatewayWebhookRoutes } from './features/gateway-webhooks/routes.ts';
 import { registerGroupRoutes } from './features/groups/routes.ts';
 import { registerIncidentRoutes } from './features/incidents/routes.ts';
+import { registerLegalPageRoutes } from './features/legal-pages/routes.ts';
 import { registerMessageRoutes } from './features/messages/routes.ts';
 import { registerNotificationRoutes } from './features/notifications/routes.ts';
 import { registerPassRoutes } from './features/passes/routes.ts';
@@ -52,6 +54,7 @@ const FEATURE_REGISTRARS: ((app: App, context: AppContext) => Promise<void> | vo
   registerCallRoutes,
   registerCampusRoutes,
   registerConsoleRoutes,
+  registerDataExportRoutes,
   registerDebtRoutes,
   registerDeploymentRoutes,
   registerDriverActionRoutes,
@@ -62,6 +65,7 @@ const FEATURE_REGISTRARS: ((app: App, context: AppContext) => Promise<void> | vo
   registerGroupRoutes,
   registerIdempotencyRoutes,
   registerIncidentRoutes,
+  registerLegalPageRoutes,
   registerMessageRoutes,
   registerNotificationRoutes,
   registerPassRoutes,

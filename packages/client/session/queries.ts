@@ -2,18 +2,16 @@ import { signOutEndpoint } from '@campus-ride/domain/auth/endpoints';
 import { readSessionId } from '@campus-ride/domain/credentials/session-token';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { NetworkError } from '../api/network-error';
 import type { AppRuntime } from '../runtime/app-runtime';
 import { useAppRuntime } from '../runtime/app-runtime-context';
+import { flushOutboxes } from './flush-outboxes';
 import { UNREVOKED_SESSION_IDS } from './unrevoked-sessions';
 import { HAS_STALE_PUSH_TOKEN } from './use-push-unregistration';
 
 const SIGN_OUT_TIMEOUT_MS = 5 * SECOND_MS;
 
 async function signOut({ api, session, localStore, outboxes }: AppRuntime): Promise<void> {
-  for (const flushOutbox of outboxes) {
-    if (!(await flushOutbox())) throw new NetworkError('stored updates could not be sent before sign-out');
-  }
+  await flushOutboxes(outboxes);
 
   const token = session.getToken();
   if (token === null) return;

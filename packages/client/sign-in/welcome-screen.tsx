@@ -7,6 +7,7 @@ import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { LegalLinks } from '../privacy/legal-links';
 import { getStepPath } from './sign-in-progress';
 
 export interface WelcomeContent {
@@ -21,7 +22,12 @@ export function WelcomeScreen({ appName, headline, benefits }: WelcomeContent): 
   return (
     <HeroLayout
       appName={appName}
-      footer={<Button label="Continue with email" onPress={() => router.navigate(getStepPath('email'))} />}
+      footer={
+        <>
+          <Button label="Continue with email" onPress={() => router.navigate(getStepPath('email'))} />
+          <LegalLinks />
+        </>
+      }
     >
       <Text role="heading" variant="title">
         {headline}

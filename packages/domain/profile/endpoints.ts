@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { emptyResponseSchema, type Endpoint } from '../api/endpoint.ts';
 import { codeSentSchema, codeSubmissionSchema } from '../credentials/schemas.ts';
 import { phoneSchema } from '../phone/phone-number.ts';
-import { accountDeletionRequestSchema, profileSchema, profileUpdateSchema } from './schemas.ts';
+import { accountDeletionRequestSchema, deletionPreviewSchema, profileSchema, profileUpdateSchema } from './schemas.ts';
 
 export const getProfileEndpoint = {
   method: 'GET',
@@ -26,6 +26,12 @@ export const changePhoneEndpoint = {
   method: 'PUT',
   url: '/api/profile/phone',
   schema: { body: codeSubmissionSchema.extend({ phone: phoneSchema }), response: { 200: profileSchema } },
+} as const satisfies Endpoint;
+
+export const getDeletionPreviewEndpoint = {
+  method: 'GET',
+  url: '/api/profile/deletion-preview',
+  schema: { response: { 200: deletionPreviewSchema } },
 } as const satisfies Endpoint;
 
 export const deleteAccountEndpoint = {

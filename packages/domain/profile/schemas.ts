@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../api/endpoint.ts';
+import { passSchema } from '../passes/schemas.ts';
 import { internationalPhoneSchema, phoneSchema } from '../phone/phone-number.ts';
 import { nameSchema } from '../text/text-schema.ts';
 
@@ -21,6 +22,18 @@ export const profileUpdateSchema = z
   .object({ name: nameSchema, campusId: idSchema, trustedContact: trustedContactSchema.nullable() })
   .partial();
 export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
+
+export const deletionPreviewSchema = z.object({
+  /** The sign-in number, which receives any money unless the request names another. */
+  phone: z.string(),
+  walletBalancePesewas: z.int(),
+  /** The wallet balance less goodwill and debts. */
+  refundPesewas: z.int(),
+  passes: z.array(passSchema),
+  /** Null unless the user was ever registered as a driver. Negative if they owe the operator. */
+  driverBalancePesewas: z.int().nullable(),
+});
+export type DeletionPreview = z.infer<typeof deletionPreviewSchema>;
 
 export const accountDeletionRequestSchema = z.object({
   /** The wallet balance that the user was shown. It becomes a refund due. */

@@ -1,4 +1,3 @@
-import { SafeAreaRoot } from './safe-area-root';
 import { DarkTheme, DefaultTheme, ThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
@@ -10,6 +9,7 @@ import { DocumentStyles } from '../theme/document-styles';
 import { useTheme } from '../theme/use-theme';
 import { GestureRootView } from './gesture-root-view';
 import { KeyboardProvider } from './keyboard-views';
+import { SafeAreaRoot } from './safe-area-root';
 import { WindowInsetsContext } from './window-insets';
 
 const lightNavigationTheme = createNavigationTheme(DefaultTheme, lightColors);

@@ -4,7 +4,7 @@ import type { JobDefinition } from './job-definition.ts';
 import type { JobWorker } from './job-worker.ts';
 
 const JOB_TIMEOUT_SECONDS = 30;
-const COMPLETED_JOB_RETENTION_SECONDS = 3600;
+export const COMPLETED_JOB_RETENTION_SECONDS = 3600;
 const DEFAULT_RETRY_OPTIONS = { retryLimit: 12, retryDelay: 1, retryBackoff: true };
 
 /** Sets every option, because `updateQueue` keeps the stored value of one that is omitted. */

@@ -1,4 +1,6 @@
 import { OperatorContact } from '@campus-ride/client/operator/operator-contact';
+import { DeleteAccountScreen } from '@campus-ride/client/account-deletion/delete-account-screen';
+import { DownloadDataRow } from '@campus-ride/client/privacy/download-data-row';
 import { useProfileQuery } from '@campus-ride/client/profile/queries';
 import { SignOutButton } from '@campus-ride/client/session/sign-out-button';
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
@@ -7,10 +9,11 @@ import { Card } from '@campus-ride/ui/components/containers/card';
 import { DetailRow } from '@campus-ride/ui/components/containers/detail-row';
 import { EmptyState } from '@campus-ride/ui/components/states/empty-state';
 import { Screen } from '@campus-ride/ui/layout/screen';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 export function NotRegisteredScreen({ onRetry }: { onRetry: () => void }): ReactElement {
   const profile = useProfileQuery().data;
+  const [isDeleting, setIsDeleting] = useState(false);
   const footer = (
     <>
       <Button label="Check again" onPress={onRetry} />
@@ -18,6 +21,7 @@ export function NotRegisteredScreen({ onRetry }: { onRetry: () => void }): React
     </>
   );
 
+  if (isDeleting) return <DeleteAccountScreen onBack={() => setIsDeleting(false)} />;
   return (
     <Screen title="Campus Ride Driver" footer={footer}>
       <EmptyState
@@ -32,6 +36,8 @@ export function NotRegisteredScreen({ onRetry }: { onRetry: () => void }): React
         </Card>
       )}
       <OperatorContact smsText={profile && `About driving for Campus Ride as ${profile.email}: `} />
+      <DownloadDataRow />
+      <Button label="Delete account" variant="dangerText" onPress={() => setIsDeleting(true)} />
     </Screen>
   );
 }

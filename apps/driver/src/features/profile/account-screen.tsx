@@ -1,6 +1,8 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { HelpLinkRow } from '@campus-ride/client/help/help-link-row';
 import { NotificationsLinkRow } from '@campus-ride/client/notifications/notifications-link-row';
+import { DownloadDataRow } from '@campus-ride/client/privacy/download-data-row';
+import { LegalLinks } from '@campus-ride/client/privacy/legal-links';
 import { useProfile } from '@campus-ride/client/profile/use-profile';
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { SignOutButton } from '@campus-ride/client/session/sign-out-button';
@@ -35,6 +37,7 @@ export function AccountScreen(): ReactElement {
         <SafetyLinkRow />
         <NotificationsLinkRow appName="driver" />
         <HelpLinkRow />
+        <DownloadDataRow hasDivider />
         <SaveDataRow />
       </View>
       {isOnDuty ? (
@@ -42,6 +45,8 @@ export function AccountScreen(): ReactElement {
       ) : (
         <SignOutButton variant="secondary" />
       )}
+      <Button label="Delete account" variant="dangerText" onPress={() => router.navigate('/account/delete')} />
+      <LegalLinks />
     </Screen>
   );
 }

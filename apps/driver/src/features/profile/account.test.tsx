@@ -1,7 +1,11 @@
+import { listUnpaidDeletedDrivers } from '@campus-ride/server/features/earnings/deleted-drivers';
+import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
-import { pressButton } from '@campus-ride/test-support/native/interactions';
+import { enterText, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
+import { completeWalletRide, setTestCommission } from '@campus-ride/test-support/payouts';
+import { createTestRider } from '@campus-ride/test-support/users';
 import { act, screen } from '@testing-library/react-native';
 
 test('shows the registered car', async () => {
@@ -77,4 +81,45 @@ test('starts an SMS to the operator with the plate', async () => {
   await pressButton(/^Text the operator/);
 
   expect(device.smsComposer.messages).toEqual([{ phone: '+233240000000', text: 'Driver of AS 4821-24: ' }]);
+});
+
+describe('account deletion', () => {
+  test('keeps the number to which the balance is owed', async () => {
+    const app = await startTestApp();
+    const driver = await createTestDriver(app);
+    await completeWalletRide(app, driver);
+    await renderDriverApp(app, { user: driver, path: '/account' });
+    await pressButton('Delete account');
+    await screen.findByText('You’re owed GH₵14 for driving');
+    await enterText('Send the money to', '020 765 4321');
+
+    await pressButton('Delete my account');
+    await screen.findByText('The operator will pay your GH₵14 for driving to 020 765 4321.');
+    await pressButton('Yes, delete it');
+
+    await screen.findByText('Your account has been deleted');
+    expect(await listUnpaidDeletedDrivers(app.context.database)).toMatchObject([{ payoutPhone: '+233207654321' }]);
+  });
+
+  test('says that commission on cash is still owed', async () => {
+    const app = await startTestApp();
+    await setTestCommission(app, 10);
+    const driver = await createTestDriver(app);
+    await completeTestRide(app, await createTestBooking(app, await createTestRider(app)), driver);
+
+    await renderDriverApp(app, { user: driver, path: '/account/delete' });
+
+    expect(await screen.findByText('You owe the operator GH₵0.80')).toBeOnTheScreen();
+  });
+
+  test('is available to a user who is not registered to drive', async () => {
+    const app = await startTestApp();
+    await renderDriverApp(app, { user: await createTestRider(app) });
+
+    await pressButton('Delete account');
+    await pressButton('Delete my account');
+    await pressButton('Yes, delete it');
+
+    expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
+  });
 });

@@ -1,6 +1,8 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { HelpLinkRow } from '@campus-ride/client/help/help-link-row';
 import { NotificationsLinkRow } from '@campus-ride/client/notifications/notifications-link-row';
+import { DownloadDataRow } from '@campus-ride/client/privacy/download-data-row';
+import { LegalLinks } from '@campus-ride/client/privacy/legal-links';
 import { useProfile } from '@campus-ride/client/profile/use-profile';
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { SignOutButton } from '@campus-ride/client/session/sign-out-button';
@@ -35,10 +37,12 @@ export function AccountScreen(): ReactElement {
         <LinkRow href="/account/campus" icon={GraduationCap} title="Campus" subtitle={campus.name} />
         <LinkRow href="/account/phone" icon={Smartphone} title="Phone" subtitle={formatPhoneNumber(phone)} />
         <HelpLinkRow />
+        <DownloadDataRow hasDivider />
         <SaveDataRow />
       </View>
       <SignOutButton variant="secondary" />
       <Button label="Delete account" variant="dangerText" onPress={() => router.navigate('/account/delete')} />
+      <LegalLinks />
     </Screen>
   );
 }

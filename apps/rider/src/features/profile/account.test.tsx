@@ -188,6 +188,30 @@ describe('sign-out', () => {
   });
 });
 
+describe('privacy', () => {
+  test('Download my data opens the rider’s file in the browser', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await openAccount();
+
+    await pressButton(/^Download my data/);
+
+    const response = await app.fastify.inject(openUrl.mock.lastCall[0]);
+    expect(response.json().data.users).toMatchObject([{ email: 'ama@example.edu.gh' }]);
+  });
+
+  test.each([
+    ['Account', openAccount],
+    ['sign-in', () => renderRiderApp(app, {})],
+  ])('%s links to the privacy page', async (_screenName, openScreen) => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockClear().mockResolvedValue(true);
+    await openScreen();
+
+    await pressControl('link', 'Privacy');
+
+    expect(openUrl).toHaveBeenCalledWith(`${app.url}/privacy`);
+  });
+});
+
 describe('account deletion', () => {
   async function confirmDeletion() {
     await pressButton('Delete my account');

@@ -3,13 +3,7 @@ import { useIdempotentMutation } from '@campus-ride/client/idempotency/use-idemp
 import { PROFILE_QUERY_KEY } from '@campus-ride/client/profile/queries';
 import { useAppRuntime } from '@campus-ride/client/runtime/app-runtime-context';
 import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
-import {
-  changePhoneEndpoint,
-  deleteAccountEndpoint,
-  sendPhoneChangeCodeEndpoint,
-} from '@campus-ride/domain/profile/endpoints';
-import type { AccountDeletionRequest } from '@campus-ride/domain/profile/schemas';
-import { useToast } from '@campus-ride/ui/components/states/toast';
+import { changePhoneEndpoint, sendPhoneChangeCodeEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { PENDING_PHONE_CHANGE } from './pending-phone-change';
 
@@ -30,24 +24,5 @@ export function useChangePhoneMutation(phone: string): UseMutationResult<unknown
     subject: 'Your change of number',
     sendRequest: (code: string, requestId) => api.request(changePhoneEndpoint, { body: { phone, code, requestId } }),
     onSuccess: (profile) => queryClient.setQueryData(PROFILE_QUERY_KEY, profile),
-  });
-}
-
-export function useDeleteAccountMutation(): UseMutationResult<unknown, Error, AccountDeletionRequest> {
-  const { api, session, queryClient } = useAppRuntime();
-  const showToast = useToast();
-  return useIdempotentMutation({
-    operation: 'deleteAccount',
-    subject: 'Your account deletion',
-    endsSession: true,
-    sendRequest: (request, requestId) => api.request(deleteAccountEndpoint, { body: { ...request, requestId } }),
-    // A deleted account has no session to replay the request with.
-    replayRequest: () => Promise.resolve({}),
-    onSuccess() {
-      session.end();
-      showToast('Your account has been deleted');
-    },
-    // The server refuses if the balance differs from the one on screen.
-    onError: () => void queryClient.invalidateQueries({ queryKey: ['wallet'] }),
   });
 }

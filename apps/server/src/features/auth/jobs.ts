@@ -3,7 +3,7 @@ import type { AppContext } from '../../context.ts';
 import { defineScheduledWorker, HOURLY_CRON, type JobWorker } from '../../jobs/job-worker.ts';
 import { UNVERIFIED_CODE_WINDOW_MS } from './unverified-code-limits.ts';
 
-const CHALLENGE_RETENTION_MS = DAY_MS;
+export const CHALLENGE_RETENTION_MS = DAY_MS;
 
 async function deleteExpiredCodes({ database, clock }: AppContext): Promise<void> {
   const now = clock.now();

@@ -6,7 +6,7 @@ import { endCalls } from '../call-records/end-calls.ts';
 import { endUnansweredCallJob } from './job-definitions.ts';
 import { recordMissedCall } from './missed-calls.ts';
 
-const CALL_RETENTION_MS = 7 * DAY_MS;
+export const CALL_RETENTION_MS = 7 * DAY_MS;
 
 function endUnansweredCall(context: CoreContext, { callId }: { callId: string }): Promise<void> {
   return runInTransaction(context, async (transaction) => {

@@ -5,7 +5,7 @@ import { sendFallbackSms } from './fallback-sms.ts';
 import { checkPushReceiptJob, sendFallbackSmsJob, sendPushJob } from './job-definitions.ts';
 import { checkPushReceipt, sendPush } from './send-push.ts';
 
-const NOTIFICATION_RETENTION_MS = 90 * DAY_MS;
+export const NOTIFICATION_RETENTION_MS = 90 * DAY_MS;
 
 async function deleteExpiredNotifications({ database, clock }: AppContext): Promise<void> {
   await database

@@ -7,11 +7,11 @@ import { continueSearch, warnUnmatchedRider } from './driver-search.ts';
 import { continueSearchJob, rankWaitingBookingsJob, warnUnmatchedRiderJob } from './job-definitions.ts';
 import { rankWaitingBookings } from './offer-bookings.ts';
 
-const RETENTION_MS = DAY_MS;
+export const DISPATCH_RETENTION_MS = DAY_MS;
 
 /** The last position of a car with an active ride is kept, because the operator may need it to find the car. */
 async function deleteExpiredRecords({ database, clock }: CoreContext): Promise<void> {
-  const cutoff = addMilliseconds(clock.now(), -RETENTION_MS);
+  const cutoff = addMilliseconds(clock.now(), -DISPATCH_RETENTION_MS);
   const busyDriverIds = database.selectFrom('rides').select('driverId').where('endedAt', 'is', null);
 
   await database

@@ -1,6 +1,7 @@
 import {
   changePhoneEndpoint,
   deleteAccountEndpoint,
+  getDeletionPreviewEndpoint,
   getProfileEndpoint,
   sendPhoneChangeCodeEndpoint,
   updateProfileEndpoint,
@@ -10,6 +11,7 @@ import type { App } from '../../http/fastify-app.ts';
 import { getProfile } from '../auth/queries.ts';
 import { changePhone, sendPhoneChangeCode } from './change-phone.ts';
 import { deleteAccount } from './delete-account.ts';
+import { previewDeletion } from './preview-deletion.ts';
 import { updateProfile } from './update-profile.ts';
 
 export function registerProfileRoutes(app: App, context: AppContext): void {
@@ -23,6 +25,7 @@ export function registerProfileRoutes(app: App, context: AppContext): void {
     ...changePhoneEndpoint,
     handler: ({ user, body }) => changePhone(context, user.id, body.phone, body),
   });
+  app.route({ ...getDeletionPreviewEndpoint, handler: ({ user }) => previewDeletion(context, user.id) });
   app.route({
     ...deleteAccountEndpoint,
     handler: async ({ user, body }) => {

@@ -8,21 +8,21 @@ import { recordDeliveryReport } from './record-delivery-report.ts';
 import { sendQueuedSms } from './send-queued-sms.ts';
 import { sendUrgentSms } from './send-urgent-sms.ts';
 
-const MESSAGE_RETENTION_MS = 30 * DAY_MS;
+export const SMS_RETENTION_MS = 30 * DAY_MS;
 
 /** The status of an urgent message is part of its incident, and is kept as long. */
 async function deleteExpiredMessages({ database, clock }: AppContext): Promise<void> {
   const now = clock.now();
   await database
     .deleteFrom('smsMessages')
-    .where('createdAt', '<=', addMilliseconds(now, -MESSAGE_RETENTION_MS))
+    .where('createdAt', '<=', addMilliseconds(now, -SMS_RETENTION_MS))
     .where((builder) =>
       builder('purpose', 'not in', URGENT_PURPOSES).or('createdAt', '<=', addMilliseconds(now, -INCIDENT_RETENTION_MS)),
     )
     .execute();
   await database
     .deleteFrom('smsGatewayMessages')
-    .where('createdAt', '<=', addMilliseconds(now, -MESSAGE_RETENTION_MS))
+    .where('createdAt', '<=', addMilliseconds(now, -SMS_RETENTION_MS))
     .execute();
 }
 

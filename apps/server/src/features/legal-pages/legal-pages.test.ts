@@ -1,0 +1,38 @@
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { test } from '@campus-ride/test-support/server-test';
+import { expect } from 'vitest';
+
+const PAGE_PATHS = ['/privacy', '/terms', '/delete-account'];
+
+async function fetchPageText(app: TestApp, path: string) {
+  const { body } = await app.fastify.inject(path);
+  return body.replaceAll(/<[^>]+>/g, ' ').replaceAll(/\s+/g, ' ');
+}
+
+test.for(PAGE_PATHS)('%s shows the operator’s contact without a session', async (path, { app }) => {
+  app.context.config.operator = { name: '<Legon> & Co', phone: '+233207654321', email: 'help@legon.example' };
+
+  expect(await fetchPageText(app, path)).toContain('Contact &lt;Legon&gt; &amp; Co 020 765 4321 help@legon.example');
+});
+
+test.for(PAGE_PATHS)('%s has a value for every placeholder', async (path, { app }) => {
+  expect(await fetchPageText(app, path)).not.toMatch(/undefined|null|NaN/);
+});
+
+test.for(['The car’s route 30 days', 'SOS and incidents 365 days', 'Notifications 90 days', 'for about 1 hour after'])(
+  'the privacy page states "%s"',
+  async (expected, { app }) => {
+    expect(await fetchPageText(app, '/privacy')).toContain(expected);
+  },
+);
+
+test.for([
+  ['Paystack', 'paymentGateway'],
+  ['microphone', 'voiceRelay'],
+])('the privacy page mentions %s only with a %s', async ([term, adapterName], { app }) => {
+  expect(await fetchPageText(app, '/privacy')).toContain(term);
+
+  app.context[adapterName] = null;
+
+  expect(await fetchPageText(app, '/privacy')).not.toContain(term);
+});
