@@ -50,6 +50,8 @@ test('a second visit transfers under 20 KB before Home shows', async ({ app, pag
   await page.goto('about:blank');
   // A day later, every stored query is stale.
   await page.clock.setSystemTime(Date.now() + DAY_MS);
+  // A live socket refetches every query again. Only the machine's speed decides whether that precedes Home.
+  await page.routeWebSocket(/\/user/, (socket) => socket.close());
   const firstVisitBytes = getTransferredBytes();
 
   await page.goto('/');

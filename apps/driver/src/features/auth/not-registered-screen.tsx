@@ -1,5 +1,5 @@
-import { OperatorContact } from '@campus-ride/client/operator/operator-contact';
 import { DeleteAccountScreen } from '@campus-ride/client/account-deletion/delete-account-screen';
+import { OperatorContact } from '@campus-ride/client/operator/operator-contact';
 import { DownloadDataRow } from '@campus-ride/client/privacy/download-data-row';
 import { useProfileQuery } from '@campus-ride/client/profile/queries';
 import { SignOutButton } from '@campus-ride/client/session/sign-out-button';

@@ -35,7 +35,7 @@ const OMITTED_TABLES = {
     'smsGatewayMessages',
     'ledgerAudits',
   ],
-  dispatchStateOfExportedBookings: ['bookingGroups', 'driverSearches', 'waypoints'],
+  dispatchStateOfExportedBookings: ['bookingGroups', 'driverSearches', 'staffBookings', 'waypoints'],
   joinedToLedgerEntries: ['ledgerTransactions'],
   createdAfterAccountDeletion: ['refundsDue'],
 };

@@ -10,6 +10,7 @@ import { NOTIFICATION_RETENTION_MS } from '../notifications/jobs.ts';
 import { DISPATCH_RETENTION_MS } from '../offers/jobs.ts';
 import { POSITION_RETENTION_MS } from '../rides/position-history.ts';
 import { SMS_RETENTION_MS } from '../sms/jobs.ts';
+import { ACCOUNTLESS_RETENTION_MS } from '../staff-bookings/jobs.ts';
 import { LINK_LIFETIME_AFTER_RIDE_MS } from '../tracking/tracking-links.ts';
 
 function formatPeriod(durationMs: number): string {
@@ -20,6 +21,7 @@ function formatPeriod(durationMs: number): string {
 
 /** The pages state no period of their own, so they change with the jobs that delete the data. */
 export const RETENTION_PERIODS = {
+  accountlessUsers: formatPeriod(ACCOUNTLESS_RETENTION_MS),
   calls: formatPeriod(CALL_RETENTION_MS),
   codes: formatPeriod(CHALLENGE_RETENTION_MS),
   incidents: formatPeriod(INCIDENT_RETENTION_MS),

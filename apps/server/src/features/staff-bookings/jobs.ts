@@ -4,11 +4,11 @@ import type { CoreContext } from '../../context.ts';
 import { defineScheduledWorker, HOURLY_CRON, type JobWorker } from '../../jobs/job-worker.ts';
 import { deleteAccount } from '../profile/delete-account.ts';
 
-const RETENTION_MS = 90 * DAY_MS;
+export const ACCOUNTLESS_RETENTION_MS = 90 * DAY_MS;
 
-/** An accountless user cannot delete their own data, so it is erased `RETENTION_MS` after their last ride. */
+/** An accountless user cannot delete their own data, so it is erased once their last ride is past retention. */
 export async function eraseInactiveAccountlessUsers(context: CoreContext): Promise<void> {
-  const cutoff = addMilliseconds(context.clock.now(), -RETENTION_MS);
+  const cutoff = addMilliseconds(context.clock.now(), -ACCOUNTLESS_RETENTION_MS);
   const users = await context.database
     .selectFrom('users')
     .select(['id', 'accountlessPhone'])
