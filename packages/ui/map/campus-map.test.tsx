@@ -118,10 +118,16 @@ describe('by platform', () => {
     expect(screen.getByTestId('map-view')).toHaveProp('mapType', expected);
   });
 
-  test('draws a car as a child view only on Apple Maps', async () => {
+  test('draws the standard taxi as a child view only on Apple Maps', async () => {
     await render(<CampusMap {...DEFAULT_PROPS} cars={[CAR]} />);
 
     expect(screen.getByTestId('car-marker').children).toHaveLength(Platform.select({ android: 0, ios: 1 }));
+  });
+
+  test('draws a car of a known colour as a child view on both maps', async () => {
+    await render(<CampusMap {...DEFAULT_PROPS} cars={[{ ...CAR, colorName: 'Red' }]} />);
+
+    expect(screen.getByTestId('car-marker').children).toHaveLength(1);
   });
 
   test('draws the search pulse as map circles only on Google Maps', async () => {

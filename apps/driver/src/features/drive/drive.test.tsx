@@ -1,6 +1,7 @@
 import { getIncomingCallEndpoint } from '@campus-ride/domain/calls/endpoints';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
-import { endBooking } from '@campus-ride/server/features/operator/end-booking';
+import { runInTransaction } from '@campus-ride/server/database/run-in-transaction';
+import { cancelAnyBooking } from '@campus-ride/server/features/operator/end-booking';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import {
   cancelTestBooking,
@@ -330,7 +331,9 @@ describe('a drop-off', () => {
   test('says that the operator ended the trip', async () => {
     const { app, booking } = await renderBooking('onTrip');
 
-    await endBooking(app.context, booking.id, 'cancelled');
+    await runInTransaction(app.context, (transaction) =>
+      cancelAnyBooking(transaction, { bookingId: booking.id, actor: { id: null, name: 'Efua' }, reason: 'Stuck trip' }),
+    );
 
     expect(await screen.findByText('The operator ended Ama’s trip')).toBeOnTheScreen();
   });
