@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sendPhoneCodeEndpoint } from '@campus-ride/domain/auth/endpoints';
 import {
   endStaffSessionEndpoint,
@@ -102,4 +103,13 @@ test('signing out revokes the session', async ({ app }) => {
   await api.request(endStaffSessionEndpoint, {});
 
   await expect(api.request(getStaffSessionEndpoint, {})).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
+});
+
+test('refuses a replayed sign-in once its session is revoked', async ({ app }) => {
+  const body = { ...(await requestStaffPhoneCode(app, await createTestStaff(app))), requestId: randomUUID() };
+  const { sessionToken } = await app.api.request(verifyStaffPhoneCodeEndpoint, { body });
+
+  await createHttpClient(app.url, sessionToken).request(endStaffSessionEndpoint, {});
+
+  await expect(app.api.request(verifyStaffPhoneCodeEndpoint, { body })).rejects.toMatchObject({ code: 'CODE_EXPIRED' });
 });

@@ -4,6 +4,7 @@ import type { CodeSubmission } from '@campus-ride/domain/credentials/schemas';
 import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import type { AppContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
+import type { Database } from '../../database/schema.ts';
 import type { VerificationChallengeRow, VerificationCodeRow } from '../../database/tables/auth.ts';
 import { claimRequestId } from '../../idempotency/request-outcomes.ts';
 import { calculateHmac, createLockedError, lockChallenge, type VerificationTarget } from './verification-challenge.ts';
@@ -82,4 +83,9 @@ export async function consumeCode(
   });
   if (result instanceof ApiError) throw result;
   return result;
+}
+
+/** A session has the id of its sign-in code. A replay of that code would otherwise restore a revoked session. */
+export async function deleteSignInCode(database: Database, sessionId: string): Promise<void> {
+  await database.deleteFrom('verificationCodes').where('id', '=', sessionId).execute();
 }

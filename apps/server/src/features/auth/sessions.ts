@@ -8,6 +8,7 @@ import { createBatchedQuery } from '../../database/batch-query.ts';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import { defineTopic } from '../../realtime/topic.ts';
+import { deleteSignInCode } from './consume-code.ts';
 import { signToken, verifyToken } from './tokens.ts';
 
 export interface AuthenticatedUser {
@@ -82,6 +83,7 @@ export async function authenticateSession(
 
 export async function revokeSession(transaction: TransactionContext, sessionId: string): Promise<void> {
   await transaction.database.deleteFrom('sessions').where('id', '=', sessionId).execute();
+  await deleteSignInCode(transaction.database, sessionId);
   transaction.publishAfterCommit(sessionRevokedTopic, sessionId, null);
 }
 
@@ -99,8 +101,12 @@ export async function revokeAllSessions(transaction: TransactionContext, userId:
   for (const session of await listSessions(transaction, userId)) await revokeSession(transaction, session.id);
 }
 
-/** Call before creating a session. Sessions do not expire, so those of abandoned devices would accumulate. */
-export async function revokeExcessSessions(transaction: TransactionContext, userId: string): Promise<void> {
-  const sessions = await listSessions(transaction, userId);
+/** Leaves room for `newSessionId`. Sessions do not expire, so those of abandoned devices would accumulate. */
+export async function revokeExcessSessions(
+  transaction: TransactionContext,
+  userId: string,
+  newSessionId: string,
+): Promise<void> {
+  const sessions = (await listSessions(transaction, userId)).filter(({ id }) => id !== newSessionId);
   for (const session of sessions.slice(MAX_SESSIONS_PER_USER - 1)) await revokeSession(transaction, session.id);
 }

@@ -1,4 +1,6 @@
-import { sendPhoneCodeEndpoint, verifyPhoneCodeEndpoint } from '@campus-ride/domain/auth/endpoints';
+import { randomUUID } from 'node:crypto';
+import { sendPhoneCodeEndpoint, signOutEndpoint, verifyPhoneCodeEndpoint } from '@campus-ride/domain/auth/endpoints';
+import { readSessionId } from '@campus-ride/domain/credentials/session-token';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
@@ -14,6 +16,7 @@ import { createTestIdentity, createTestRider } from '@campus-ride/test-support/u
 import { createIncorrectCode } from '@campus-ride/test-support/verification-codes';
 import { createDecoder } from 'fast-jwt';
 import { expect } from 'vitest';
+import { createSession } from './sessions.ts';
 
 const IDENTITY = { email: 'ama@example.edu.gh', phone: '+233241234567' };
 
@@ -121,4 +124,23 @@ test('signs in 500 students who share one IP address', async ({ app }) => {
   }
 
   expect(userIds.size).toBe(500);
+});
+
+test('refuses a replayed sign-in once its session is revoked', async ({ app }) => {
+  const body = { ...(await requestPhoneCode(app, IDENTITY)), requestId: randomUUID() };
+  const { sessionToken } = await submitPhoneCode(app, body);
+
+  await app.api.request(signOutEndpoint, { params: { id: readSessionId(sessionToken) } });
+
+  await expect(submitPhoneCode(app, body)).rejects.toMatchObject({ code: 'CODE_EXPIRED' });
+});
+
+test('revokes no other session when the tenth sign-in is replayed', async ({ app }) => {
+  const body = { ...(await requestPhoneCode(app, IDENTITY)), requestId: randomUUID() };
+  const { profile } = await submitPhoneCode(app, body);
+  await Promise.all(Array.from({ length: 9 }, () => createSession(app.context, profile.id)));
+
+  await submitPhoneCode(app, body);
+
+  expect(await app.context.database.selectFrom('sessions').select('id').execute()).toHaveLength(10);
 });

@@ -78,7 +78,7 @@ export async function completeSignIn(
     .executeTakeFirstOrThrow()
     .catch(rethrowPhoneConflict);
 
-  await runInTransaction(context, (transaction) => revokeExcessSessions(transaction, user.id));
+  await runInTransaction(context, (transaction) => revokeExcessSessions(transaction, user.id, codeId));
   // The session takes the code's id, so a replay creates no second one.
   const sessionToken = await createSession(context, user.id, codeId);
   return { sessionToken, profile: await getProfile(context.database, user.id) };

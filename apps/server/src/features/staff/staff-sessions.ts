@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { AppContext } from '../../context.ts';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
+import { deleteSignInCode } from '../auth/consume-code.ts';
 import { signToken, verifyToken } from '../auth/tokens.ts';
 import { staffCampusIdsExpression } from './queries.ts';
 
@@ -63,8 +64,10 @@ export async function authenticateStaffSession(
 
 export async function revokeStaffSession(database: Database, sessionId: string): Promise<void> {
   await database.deleteFrom('staffSessions').where('id', '=', sessionId).execute();
+  await deleteSignInCode(database, sessionId);
 }
 
 export async function revokeAllStaffSessions(database: Database, staffId: string): Promise<void> {
-  await database.deleteFrom('staffSessions').where('staffId', '=', staffId).execute();
+  const sessions = await database.selectFrom('staffSessions').select('id').where('staffId', '=', staffId).execute();
+  for (const session of sessions) await revokeStaffSession(database, session.id);
 }
