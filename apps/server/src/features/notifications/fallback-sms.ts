@@ -1,5 +1,6 @@
-import { TIME_CRITICAL_KINDS } from '@campus-ride/domain/notifications/schemas';
+import { TIME_CRITICAL_KINDS, type NotificationKind } from '@campus-ride/domain/notifications/schemas';
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
+import { sql } from 'kysely';
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
@@ -34,16 +35,39 @@ export async function acknowledgeNotifications(
   await (notificationId ? update.where('id', '=', notificationId) : update).execute();
 }
 
-/** True if the notification announces a car, but the booking has since been picked up, ended or lost its driver. */
-async function isPickupOver(
-  database: Database,
-  { kind, target }: Pick<NotificationRow, 'kind' | 'target'>,
-): Promise<boolean> {
-  const isAboutPickup = kind === 'driverArriving' || kind === 'driverArrived';
-  if (!isAboutPickup || target.type !== 'booking') return false;
+type PendingNotification = Pick<NotificationRow, 'userId' | 'sequenceNumber' | 'kind' | 'target'>;
 
-  const booking = await database.selectFrom('bookings').select('status').where('id', '=', target.id).executeTakeFirst();
-  return booking?.status !== 'driverArriving' && booking?.status !== 'matched';
+/** True if the user has a later notification of `kind` with the same target. */
+async function isFollowedBy(
+  database: Database,
+  { userId, sequenceNumber, target }: PendingNotification,
+  kind: NotificationKind,
+): Promise<boolean> {
+  const laterNotification = await database
+    .selectFrom('notifications')
+    .select('id')
+    .where((builder) => builder.and({ userId, kind }))
+    .where('sequenceNumber', '>', sequenceNumber)
+    .where(sql<boolean>`target = ${JSON.stringify(target)}::jsonb`)
+    .executeTakeFirst();
+  return laterNotification !== undefined;
+}
+
+/** True if the notification names a car that is no longer coming, or a share that no longer awaits confirmation. */
+async function isOutdated(database: Database, notification: PendingNotification): Promise<boolean> {
+  const { kind, target } = notification;
+  if (target.type !== 'booking') return false;
+
+  const booking = await database
+    .selectFrom('bookings')
+    .select(['status', 'isAwaitingGroup'])
+    .where('id', '=', target.id)
+    .executeTakeFirst();
+  if (kind === 'requote') return !booking?.isAwaitingGroup || isFollowedBy(database, notification, 'requote');
+  if (kind !== 'driverArriving' && kind !== 'driverArrived') return false;
+
+  const isAwaitingCar = booking?.status === 'driverArriving' || booking?.status === 'matched';
+  return !isAwaitingCar || isFollowedBy(database, notification, 'rematching');
 }
 
 export async function sendFallbackSms(
@@ -60,9 +84,9 @@ export async function sendFallbackSms(
       .where('notifications.id', '=', notificationId)
       .where('isDelivered', '=', false)
       .where('notifications.createdAt', '>', addMilliseconds(now, -MAX_NOTIFICATION_AGE_MS))
-      .returning(['userId', 'kind', 'title', 'body', 'target', 'phone'])
+      .returning(['userId', 'notifications.sequenceNumber', 'kind', 'title', 'body', 'target', 'phone'])
       .executeTakeFirst();
-    if (!notification?.phone || (await isPickupOver(database, notification))) return;
+    if (!notification?.phone || (await isOutdated(database, notification))) return;
 
     const { userId, title, body, target, phone } = notification;
     const headline = title.endsWith('?') ? title : `${title}.`;
