@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import { addMilliseconds, SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
@@ -77,9 +77,9 @@ function selectAssignment(ranking: Assignment[], previousOffers: OfferRow[], now
 
 /**
  * Gives each of one campus's `bookings` in turn its best car that has no open offer, and each car at most one booking.
- * It stores nothing.
+ * It stores nothing. It leaves the event loop idle for `pauseMs` after each ranking.
  */
-export async function matchBookings(source: PlanningSource, bookings: BookingRow[]): Promise<Match[]> {
+export async function matchBookings(source: PlanningSource, bookings: BookingRow[], pauseMs = 0): Promise<Match[]> {
   if (bookings.length === 0) return [];
 
   const { database, now } = source;
@@ -92,8 +92,6 @@ export async function matchBookings(source: PlanningSource, bookings: BookingRow
 
   const matches: Match[] = [];
   for (const booking of bookings) {
-    // Ranking hundreds of bookings at once would block the event loop.
-    await setImmediate();
     const { planning, vehicles } = await loadFleet(booking);
     // A driver's account can also book rides.
     const payerIds = payersByBookingId.get(booking.id)?.map((payer) => payer.userId) ?? [];
@@ -104,6 +102,7 @@ export async function matchBookings(source: PlanningSource, bookings: BookingRow
     if (candidates.length === 0) continue;
 
     const ranking = rankAssignments(createRideRequest(planning, booking), candidates, planning);
+    if (pauseMs > 0) await setTimeout(pauseMs);
     const assignment = selectAssignment(ranking, offersByBookingId.get(booking.id) ?? [], now);
     if (!assignment) continue;
 

@@ -14,6 +14,8 @@ import { enqueueOfferPush } from './notifications.ts';
 
 // Cars move, so the bookings that have no feasible car are ranked again at this interval.
 const RANKING_PASS_INTERVAL_MS = 5 * SECOND_MS;
+// Without a pause, each query of a concurrent request would wait for one of the pass's hundreds of rankings.
+const RANKING_PASS_PAUSE_MS = 2;
 // Bounds the time for which one driver action holds the campus lock. Later bookings wait for the ranking pass.
 const MAX_BOOKINGS_PER_DRIVER_ACTION = 10;
 
@@ -103,7 +105,8 @@ export async function offerWaitingBookings(transaction: TransactionContext, camp
  */
 export async function rankWaitingBookings(context: CoreContext, campusId: string): Promise<void> {
   const source = { ...context, now: context.clock.now() };
-  const matches = await matchBookings(source, await selectWaitingBookings(source, campusId).execute());
+  const waitingBookings = await selectWaitingBookings(source, campusId).execute();
+  const matches = await matchBookings(source, waitingBookings, RANKING_PASS_PAUSE_MS);
   const matchedIds = matches.map(({ booking }) => booking.id);
 
   await runInTransaction(context, async (transaction) => {

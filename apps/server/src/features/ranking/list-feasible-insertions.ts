@@ -174,9 +174,12 @@ export function listFeasibleInsertions(
   const insertions: Assignment[] = [];
   for (let pickupIndex = getFirstPickupIndex(request, vehicle); pickupIndex <= currentLegs.length; pickupIndex += 1) {
     const previous = currentLegs.at(pickupIndex)?.start ?? currentEnd;
+    const hasSeats = previous.occupiedSeatCount + getSeatChange(request.pickup) <= vehicle.seatCapacity;
+    if (!hasSeats || previous.departureSeconds > maxPickupSeconds) continue;
+
     const legSeconds = router.getDurationSeconds(previous.position, request.pickup.position);
     const pickup = visitWaypoint(previous, request.pickup, legSeconds);
-    if (pickup.arrivalSeconds > maxPickupSeconds || pickup.occupiedSeatCount > vehicle.seatCapacity) continue;
+    if (pickup.arrivalSeconds > maxPickupSeconds) continue;
 
     insertions.push(...listDropOffInsertions(search, pickup, pickupIndex));
   }
