@@ -1,3 +1,4 @@
+import { createCampusDirectoryWithSettings } from '@campus-ride/test-support/campus-directory';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
 import { requestTestRide } from '@campus-ride/test-support/pooling';
 import { fetchPickupTimes, TUESDAY_RIDE_AT } from '@campus-ride/test-support/routine-occurrences';
@@ -33,6 +34,13 @@ describe('campus hours', () => {
   test('names a rule that it cannot parse', async ({ app }) => {
     await expect(runOperatorCommand(app, ['campus', 'hours', 'sample', 'Mon 6-10'])).rejects.toThrow('"Mon 6-10"');
   });
+});
+
+test('campus import lists the bookings outside the new hours', async ({ app }) => {
+  const { booking } = await requestTestRide(app, { scheduledFor: TUESDAY_RIDE_AT });
+  const directory = await createCampusDirectoryWithSettings({ serviceHours: ['Daily 08:00-22:00'] });
+
+  expect(await runOperatorCommand(app, ['campus', 'import', directory])).toContain(booking.id);
 });
 
 test.for([

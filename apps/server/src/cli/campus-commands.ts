@@ -15,6 +15,7 @@ import { buildCliRequest, createAuditReasonOption, type ReasonOptions } from './
 import { formatTable } from './format-table.ts';
 import { getCliActor } from './get-cli-actor.ts';
 import type { RunWithContext } from './run-with-context.ts';
+import { printKeptBookings } from './service-settings-commands.ts';
 
 const DIRECTORY_DESCRIPTION = 'holds campus.json, boundary.geojson, stops.csv, and map.osm or map.osm.pbf';
 
@@ -55,7 +56,7 @@ async function runImportCommand(
   const directory = await readCampusDirectory(directoryPath, (slug) => findRoadNetwork(context.database, slug));
   printWarnings(directory.warnings);
 
-  const { campusId, summary, risks, overwrittenEdits } = await runInTransaction(context, (transaction) =>
+  const { campusId, summary, risks, overwrittenEdits, keptBookings } = await runInTransaction(context, (transaction) =>
     runCampusImport(transaction, directory, { ...buildCliRequest(options), isConfirmed: options.yes }),
   );
   console.log(summary.length === 0 ? 'No changes.' : formatList('Changes:', summary));
@@ -70,6 +71,7 @@ async function runImportCommand(
   printWarnings(risks);
   const { name, version, isLive, stops } = await getCampus(context.database, campusId);
   console.log(`Imported ${name} as version ${version} (${isLive ? 'live' : 'not live'}). Stops: ${stops.length}.`);
+  printKeptBookings(keptBookings, context.clock.now());
 }
 
 async function runExportCommand(

@@ -4,6 +4,7 @@ import { WEEKDAY_NAMES } from '@campus-ride/domain/time/calendar-dates';
 import { InvalidArgumentError, type Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
+import type { BookingRow } from '../database/tables/bookings.ts';
 import { getServiceCalendar } from '../features/calendar-records/get-service-calendar.ts';
 import { getPickupCapacity } from '../features/calendar-records/pickup-capacity.ts';
 import { editCampusConfig } from '../features/campus-management/edit-campus-config.ts';
@@ -45,6 +46,12 @@ function formatServiceHours(serviceHours: ServicePeriod[]): string {
   return formatTable(['Day', 'Hours'], rows);
 }
 
+export function printKeptBookings(keptBookings: BookingRow[], now: Date): void {
+  if (keptBookings.length === 0) return;
+  console.log('These bookings are outside the new hours and are kept. "booking end" cancels one.');
+  console.log(formatPickupTable(keptBookings, now));
+}
+
 async function runHoursCommand(
   context: CoreContext,
   slug: string,
@@ -61,9 +68,7 @@ async function runHoursCommand(
         );
 
   console.log(formatServiceHours((await getServiceCalendar(context.database, campusId, now)).serviceHours));
-  if (keptBookings.length === 0) return;
-  console.log('These bookings are outside the new hours and are kept. "booking end" cancels one.');
-  console.log(formatPickupTable(keptBookings, now));
+  printKeptBookings(keptBookings, now);
 }
 
 async function runCapacityCommand(

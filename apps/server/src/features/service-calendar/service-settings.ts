@@ -8,6 +8,15 @@ import { selectBookingsAwaitingPickup } from '../booking-records/awaiting-pickup
 import { getPickupTime } from '../booking-records/booking-times.ts';
 import { lockCampus } from '../booking-records/lock-booking.ts';
 
+export async function listBookingsOutsideHours(
+  database: Database,
+  campusId: string,
+  serviceHours: ServicePeriod[],
+): Promise<BookingRow[]> {
+  const bookings = await selectBookingsAwaitingPickup(database).where('campusId', '=', campusId).execute();
+  return bookings.filter((booking) => !isServiceOpen({ serviceHours, closures: [] }, getPickupTime(booking)));
+}
+
 /** Cancels nothing. Returns the bookings that are outside the new hours, for which the operator must find a car. */
 export async function setServiceHours(
   transaction: TransactionContext,
@@ -22,9 +31,7 @@ export async function setServiceHours(
     .where('id', '=', campusId)
     .execute();
   broadcastResourceChange(transaction, 'serviceCalendar');
-
-  const bookings = await selectBookingsAwaitingPickup(database).where('campusId', '=', campusId).execute();
-  return bookings.filter((booking) => !isServiceOpen({ serviceHours, closures: [] }, getPickupTime(booking)));
+  return listBookingsOutsideHours(database, campusId, serviceHours);
 }
 
 /** A null `pickupCapacity` selects the default. Existing bookings and routines are kept, even above the capacity. */
