@@ -49,7 +49,7 @@ const MEMBER_CANCELLATION_TEXTS: Record<OpenEnum<CancellationReason>, OutcomeTex
   earlierRide: { title: 'Group ride cancelled', message: 'Someone’s earlier ride hadn’t ended by the pickup time.' },
 };
 
-function describeOutcome({ cancellationReason, viewerRole, isArrivalVerified }: Booking): OutcomeText {
+export function describeOutcome({ cancellationReason, viewerRole, isArrivalVerified }: Booking): OutcomeText {
   if (cancellationReason === 'noShow' && !isArrivalVerified) return UNVERIFIED_NO_SHOW_TEXT;
   if (cancellationReason === null) return NO_DRIVER_TEXT;
   return (viewerRole === 'member' ? MEMBER_CANCELLATION_TEXTS : CANCELLATION_TEXTS)[cancellationReason];

@@ -5,6 +5,7 @@ import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
 import {
+  completePaymentPage,
   createTestTopUp,
   FAKE_PAYER_PHONES,
   getLastChargeReference,
@@ -33,6 +34,17 @@ async function fetchUnfinishedPayments(rider: TestUser) {
 }
 
 describe('a decline', () => {
+  test('of the fifth attempt allows no retry', async ({ app }) => {
+    const rider = await createTestRider(app);
+    const { pageUrl } = await createTestTopUp(rider, 2000);
+
+    for (let count = 0; count < 5; count += 1) {
+      await completePaymentPage(app, pageUrl, { phone: FAKE_PAYER_PHONES.declined });
+    }
+
+    expect(await fetchUnfinishedPayments(rider)).toMatchObject([{ status: 'declined', canStartAttempt: false }]);
+  });
+
   test('stays listed with its reason', async ({ app }) => {
     const { rider } = await createPendingTopUp(app);
 

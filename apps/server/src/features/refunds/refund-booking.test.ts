@@ -1,5 +1,5 @@
 import { deleteAccountEndpoint } from '@campus-ride/domain/profile/endpoints';
-import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
+import { completeTestRide, createTestBooking, fetchBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { acceptTestInvite, createTestGroup } from '@campus-ride/test-support/groups';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
@@ -26,6 +26,16 @@ test('returns a wallet fare to the wallet', async ({ app }) => {
   await runRefundCommand(app, booking);
 
   expect(await fetchBalance(rider)).toBe(2000);
+});
+
+test('shows the refund on the booking', async ({ app }) => {
+  const rider = await createTestRider(app);
+  await creditTestWallet(app, rider, 2000);
+  const booking = await completeTestRide(app, await createTestBooking(app, rider, { paymentMethod: 'wallet' }));
+
+  await runRefundCommand(app, booking);
+
+  expect((await fetchBooking(rider, booking)).charge).toMatchObject({ refundedPesewas: 700, isRefunded: true });
 });
 
 test('refunds a booking once', async ({ app }) => {
