@@ -56,6 +56,7 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
   LAST_STOP_REQUIRED: 'A campus needs at least one stop. Add another first.',
   PIN_OFF_CAMPUS: 'Pins must be on campus',
   PIN_FAR_FROM_ROAD: `A car can’t get there. Move the pin to within ${MAX_ROAD_DISTANCE_METERS} m of a road.`,
+  PIN_TOO_CLOSE: 'Your pickup and destination are too close together. Change one of them.',
   PIN_LIMIT_REACHED: `You can save up to ${MAX_PIN_COUNT} pins. Delete one first.`,
 
   SAME_PICKUP_AND_DROP_OFF: 'Your pickup and destination are the same place. Change one of them.',

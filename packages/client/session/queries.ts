@@ -27,7 +27,7 @@ async function signOut({ api, session, localStore, outboxes }: AppRuntime): Prom
   localStore.write(HAS_STALE_PUSH_TOKEN, true);
 }
 
-/** Fails only if an SOS alert or a driver's action would be lost. Otherwise it also works offline. */
+/** Fails only if an SOS event or a driver's action would be lost. Otherwise it also works offline. */
 export function useSignOutMutation(): UseMutationResult<void, Error, void> {
   const runtime = useAppRuntime();
   return useMutation({ mutationFn: () => signOut(runtime) });

@@ -5,6 +5,8 @@ import type { Stop } from './schemas.ts';
 
 /** The farthest that a stop or a pin may be from a road. */
 export const MAX_ROAD_DISTANCE_METERS = 150;
+/** The least straight-line distance from a pin to the other end of its trip. */
+export const MIN_PIN_TRIP_METERS = 100;
 
 const stopReferenceSchema = z.object({ kind: z.literal('stop'), stopId: idSchema });
 

@@ -49,6 +49,8 @@ const routineDateStatusSchema = z.enum([
   'dispatched',
   'skipped',
   'closed',
+  /** A road closure cuts off its pickup or its drop-off. */
+  'roadClosed',
   'tooSoon',
   /** The rider has another pickup close to it. */
   'conflict',

@@ -1,9 +1,7 @@
 import { findNearestStop } from '@campus-ride/domain/campuses/find-nearest-stop';
 import type { Stop } from '@campus-ride/domain/campuses/schemas';
-import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
+import { MIN_PIN_TRIP_METERS, type TripLocation } from '@campus-ride/domain/campuses/trip-location';
 import { calculateDistanceMeters, type Coordinates } from '@campus-ride/domain/geometry/coordinates';
-
-const MIN_TRIP_DISTANCE_METERS = 100;
 
 /** A pin starts at the rider and the pickup at their nearest stop, so at any distance those two defaults are no trip. */
 export function isTooClose(
@@ -11,7 +9,7 @@ export function isTooClose(
   oppositeLocation: TripLocation,
   stops: Stop[],
 ): boolean {
-  if (calculateDistanceMeters(pin.position, oppositeLocation) < MIN_TRIP_DISTANCE_METERS) return true;
+  if (calculateDistanceMeters(pin.position, oppositeLocation) < MIN_PIN_TRIP_METERS) return true;
   const isNearestStop =
     oppositeLocation.kind === 'stop' && findNearestStop(stops, pin.position)?.id === oppositeLocation.stopId;
   return pin.isAtDefault && isNearestStop;

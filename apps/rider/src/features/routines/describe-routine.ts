@@ -18,6 +18,7 @@ export const DATE_STATUS_DESCRIPTIONS: Record<RoutineDate['status'], DateStatusD
   dispatched: { label: 'We’re getting your car', tone: 'primary', action: 'Skip' },
   skipped: { label: 'Skipped', tone: 'neutral', action: 'Undo' },
   closed: { label: 'No ride: Campus Ride is closed', tone: 'warning', action: null },
+  roadClosed: { label: 'No ride: the road is closed', tone: 'warning', action: null },
   tooSoon: { label: 'Too soon to book ahead. Book a ride now instead.', tone: 'warning', action: null },
   conflict: { label: 'Clashes with another of your pickups', tone: 'warning', action: 'Skip' },
   notBooked: { label: 'Not booked', tone: 'warning', action: 'Book' },

@@ -2,7 +2,7 @@ import {
   listDriverAnnouncementsEndpoint,
   listRiderAnnouncementsEndpoint,
 } from '@campus-ride/domain/announcements/endpoints';
-import { MINUTE_MS } from '@campus-ride/domain/time/durations';
+import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
@@ -70,4 +70,16 @@ test('pushes once when the job runs twice', async ({ app }) => {
   await advanceClock(app, MINUTE_MS);
 
   expect(app.pushSender.messages).toHaveLength(1);
+});
+
+test('pushes to 51 riders in batches of 50, 2 seconds apart', async ({ app }) => {
+  await Promise.all(Array.from({ length: 51 }, async () => registerTestPushToken(await createTestRider(app), 'rider')));
+  await addTestAnnouncement(app, { isPushed: true });
+
+  await advanceClock(app, SECOND_MS);
+  const firstBatchSize = app.pushSender.messages.length;
+  await advanceClock(app, 2 * SECOND_MS);
+
+  const tokens = app.pushSender.messages.map(({ token }) => token);
+  expect([firstBatchSize, tokens.length, new Set(tokens).size]).toEqual([50, 51, 51]);
 });

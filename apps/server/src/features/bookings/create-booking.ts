@@ -12,6 +12,7 @@ import { findBooking } from '../booking-records/queries.ts';
 import { assertPickupTime } from '../calendar-records/assert-pickup-time.ts';
 import { getCampus } from '../campuses/get-campus.ts';
 import { assertBelowDebtLimit } from '../debt-records/queries.ts';
+import { assertPinDistance } from '../quotes/assert-pin-distance.ts';
 import { quoteTrip } from '../quotes/quote-trip.ts';
 import { assertBelowGuestLimit, assertCanBook, assertNoOverlap } from './booking-limits.ts';
 import { getBookingView } from './booking-view.ts';
@@ -48,6 +49,7 @@ export async function createBooking(context: CoreContext, riderId: string, reque
       { campus, userId: riderId },
       { ...request, pickupAt: scheduledFor ?? now },
     );
+    assertPinDistance(trip);
     const fare = calculateFare(trip.tariff, { ...request, leadTimeMs: calculateLeadTimeMs(scheduledFor, now) });
     await enforceRateLimit(database, BOOKING_RATE_LIMIT, riderId, now);
     assertExpectedFare(fare, request.expectedFarePesewas);

@@ -11,8 +11,8 @@ import { declineInvite } from '../groups/group-invites.ts';
 
 /**
  * Cancels the user's bookings before pickup and leaves their undispatched groups. For `accountDeleted`, a booking in
- * progress throws ACCOUNT_HAS_ACTIVE_RIDE instead. A driver's campus is locked with the others, so that the caller can
- * end their duty without taking a campus lock out of order.
+ * progress throws ACCOUNT_HAS_ACTIVE_RIDE instead. The campuses of their routines and their car are locked with the
+ * others, so that the caller can pause routines and end their duty without taking a campus lock out of order.
  */
 export async function cancelFutureBookings(
   transaction: TransactionContext,
@@ -23,7 +23,10 @@ export async function cancelFutureBookings(
   await lockUser(transaction, userId);
   const invites = await listReceivedInvites(database, userId, ['pending', 'accepted']);
   const drivers = await database.selectFrom('drivers').select('campusId').where('userId', '=', userId).execute();
-  const campusIds = [...invites, ...drivers, ...(await listOpenBookings(database, userId))].map((row) => row.campusId);
+  const routines = await database.selectFrom('routines').select('campusId').where('riderId', '=', userId).execute();
+  const campusIds = [...invites, ...drivers, ...routines, ...(await listOpenBookings(database, userId))].map(
+    (row) => row.campusId,
+  );
   await lockCampuses(database, campusIds);
 
   // Dispatch may have started before the campus locks were granted, so the first read may be stale.

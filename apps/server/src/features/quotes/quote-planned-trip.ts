@@ -6,14 +6,14 @@ import {
 } from '@campus-ride/domain/bookings/trip-schemas';
 import type { Campus } from '@campus-ride/domain/campuses/schemas';
 import type { CoreContext } from '../../context.ts';
-import { quoteTrip } from './quote-trip.ts';
+import { quoteTrip, type QuotedTrip } from './quote-trip.ts';
 
 /** A trip that a road closure cuts off gets its usual prices, which the rider needs in order to choose another time. */
 export async function quotePlannedTrip(
   context: CoreContext,
   owner: { campus: Campus; userId: string },
   { pickup, dropOff, scheduledFor, isRoutine }: QuoteRequest,
-): Promise<QuoteResponse> {
+): Promise<QuoteResponse & QuotedTrip> {
   const pickupAt = isRoutine ? null : new Date(scheduledFor ?? context.clock.now());
   try {
     return { ...(await quoteTrip(context, owner, { pickup, dropOff, pickupAt })), roadClosureError: null };

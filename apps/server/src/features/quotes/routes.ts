@@ -2,6 +2,7 @@ import { quoteTripEndpoint } from '@campus-ride/domain/bookings/endpoints';
 import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
 import { createCampusCache } from '../campuses/campus-cache.ts';
+import { assertPinDistance } from './assert-pin-distance.ts';
 import { quotePlannedTrip } from './quote-planned-trip.ts';
 
 export function registerQuoteRoutes(app: App, context: AppContext): void {
@@ -11,7 +12,9 @@ export function registerQuoteRoutes(app: App, context: AppContext): void {
     ...quoteTripEndpoint,
     handler: async ({ user, body }) => {
       const campus = await campusCache.getCampus(body.campusId, user);
-      return quotePlannedTrip(context, { campus, userId: user.id }, body);
+      const quote = await quotePlannedTrip(context, { campus, userId: user.id }, body);
+      assertPinDistance(quote);
+      return quote;
     },
   });
 }

@@ -1,5 +1,5 @@
 import { quoteTripEndpoint } from '@campus-ride/domain/bookings/endpoints';
-import { HOUR_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { buildTestTrip, fetchBooking, getTestStop, type TestTripOptions } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
@@ -12,6 +12,8 @@ import {
   FARM_STRETCH,
   UNITY_HALL_STRETCH,
 } from '@campus-ride/test-support/road-closures';
+import { fetchPickupTimes, TUESDAY_RIDE_AT } from '@campus-ride/test-support/routine-occurrences';
+import { saveTestRoutine } from '@campus-ride/test-support/routines';
 import { test } from '@campus-ride/test-support/server-test';
 import { SAMPLE_CAMPUS_DIRECTORY } from '@campus-ride/test-support/test-database';
 import { createTestRider } from '@campus-ride/test-support/users';
@@ -162,6 +164,18 @@ test('reopens the road when its closure is ended', async ({ app }) => {
   await endClosure(app, closure);
 
   expect(await fetchQuote(app, { dropOff: 'Livestock Farm' })).toMatchObject({ roadClosureError: null });
+});
+
+test("books a routine's cancelled ride again when the closure is ended", async ({ app }) => {
+  const rider = await createTestRider(app);
+  await saveTestRoutine(app, rider, { dropOff: 'Livestock Farm' });
+  const closure = await closeTestRoad(app, FARM_STRETCH, 21 * HOUR_MS);
+  expect(closure.cancelledBookings).toHaveLength(1);
+
+  await endClosure(app, closure);
+  await advanceClock(app, MINUTE_MS);
+
+  expect(await fetchPickupTimes(rider)).toEqual([TUESDAY_RIDE_AT]);
 });
 
 test('keeps a closure when the map is imported again', async ({ app }) => {

@@ -5,6 +5,7 @@ import { addMilliseconds, WEEK_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { RoutineRow } from '../../database/tables/routines.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
+import { lockCampus } from '../booking-records/lock-booking.ts';
 import { bookOccurrence } from './book-occurrence.ts';
 import { notifyOccurrenceMissed } from './notifications.ts';
 import { listUnrecordedOccurrences, recordOccurrence } from './occurrences.ts';
@@ -34,6 +35,8 @@ export async function bookDueOccurrences(transaction: TransactionContext, locked
   const { database, now } = transaction;
   if (lockedRoutine.status !== 'active') return;
 
+  // Otherwise this run could overwrite the `nextRunAt` that `reopenClosedDates` sets, and lose a reopened date.
+  await lockCampus(database, lockedRoutine.campusId);
   const requestedAt = getRequestTime(lockedRoutine, now);
   const range = {
     from: addMilliseconds(requestedAt, MIN_LEAD_TIME_MS),

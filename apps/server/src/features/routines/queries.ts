@@ -4,6 +4,7 @@ import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { RoutineRow } from '../../database/tables/routines.ts';
 import { lockUser } from '../auth/queries.ts';
+import { lockCampuses } from '../booking-records/lock-booking.ts';
 
 export interface RoutineKey {
   routineId: string;
@@ -51,4 +52,17 @@ export function listUpcomingRoutineBookings(database: Database, routineId: strin
     .where('pickedUpAt', 'is', null)
     .orderBy('scheduledFor')
     .execute();
+}
+
+/**
+ * Locks every campus that a change to the routine can touch, in one ordered step. A ride that the rider kept when the
+ * routine moved is on another campus than the routine.
+ */
+export async function lockRoutineCampuses(
+  { database }: TransactionContext,
+  lockedRoutine: RoutineRow,
+  newCampusId: string = lockedRoutine.campusId,
+): Promise<void> {
+  const bookings = await listUpcomingRoutineBookings(database, lockedRoutine.id);
+  await lockCampuses(database, [newCampusId, lockedRoutine.campusId, ...bookings.map(({ campusId }) => campusId)]);
 }

@@ -9,6 +9,7 @@ import { isSameSlot } from '@campus-ride/domain/service-calendar/slots';
 import { isSameDate, type TimeRange } from '@campus-ride/domain/time/calendar-dates';
 import { addMilliseconds, WEEK_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { RoutineRow } from '../../database/tables/routines.ts';
 import { getPickupTime } from '../booking-records/booking-times.ts';
 import { lockCampus } from '../booking-records/lock-booking.ts';
 import { getServiceCalendar } from '../calendar-records/get-service-calendar.ts';
@@ -36,6 +37,10 @@ async function listReservedTimes(
   return [...bookedTimes, ...(await listUnrecordedOccurrences(database, routine, getReservationRange(now)))];
 }
 
+function hasTimeInSlot(times: Date[], slotTime: Date): boolean {
+  return times.some((time) => isSameSlot(time, slotTime));
+}
+
 /** Throws if one of `rideTimes` is full, or if all of them are closed. */
 function assertTimesAvailable(availability: PickupAvailability, rideTimes: Date[]): void {
   const findError = (rideAt: Date): PickupTimeError | null =>
@@ -60,25 +65,30 @@ function assertTimesAvailable(availability: PickupAvailability, rideTimes: Date[
 
 /**
  * Runs `changeRoutine` under the campus lock, and throws unless the slots that it newly reserves are available. Slots
- * that the routine held before are honoured, even above the capacity.
+ * that the routine held before are honoured, even above the capacity. `campusId` and `time` are its new values.
  */
 export async function runWithCapacityCheck(
   transaction: TransactionContext,
-  { campusId, ...routineKey }: RoutineKey & { campusId: string },
+  { campusId, time, ...routineKey }: RoutineKey & Pick<RoutineRow, 'campusId' | 'time'>,
   changeRoutine: () => Promise<void>,
 ): Promise<void> {
   const { database, now } = transaction;
   await lockCampus(database, campusId);
   const { serviceHours } = await getServiceCalendar(database, campusId, now);
-  const fullSlots = await listFullSlots(database, campusId, getReservationRange(now));
+  const range = getReservationRange(now);
+  const fullSlots = await listFullSlots(database, campusId, range, time);
   const previousTimes = await listReservedTimes(transaction, routineKey, campusId);
 
   await changeRoutine();
 
   const reservedTimes = await listReservedTimes(transaction, routineKey, campusId);
-  const newTimes = reservedTimes.filter(
-    (time) => !previousTimes.some((previousTime) => isSameSlot(previousTime, time)),
-  );
+  const newTimes = reservedTimes.filter((reservedTime) => !hasTimeInSlot(previousTimes, reservedTime));
+
+  // Counting every slot is slow with thousands of routines, and only a refusal needs it, for its alternative times.
+  if (fullSlots.some((slot) => hasTimeInSlot(newTimes, new Date(slot)))) {
+    const fullSlotsAfterChange = await listFullSlots(database, campusId, range);
+    fullSlots.push(...fullSlotsAfterChange.filter((slot) => !hasTimeInSlot(newTimes, new Date(slot))));
+  }
   // A routine outlasts a closure, so it needs capacity on closed dates too.
   assertTimesAvailable({ serviceHours, closures: [], fullSlots }, newTimes);
 }

@@ -8,7 +8,7 @@ import { getPickupTime } from '../booking-records/booking-times.ts';
 import { lockCampus } from '../booking-records/lock-booking.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 import { applyBookedRideAction, lockUndispatchedBookings } from './booked-rides.ts';
-import { listUpcomingRoutineBookings, lockRoutine, type RoutineKey } from './queries.ts';
+import { listUpcomingRoutineBookings, lockRoutine, lockRoutineCampuses, type RoutineKey } from './queries.ts';
 import { isRetriedAfterChange, reopenOccurrences } from './reopen-occurrences.ts';
 import { runWithCapacityCheck } from './reserve-capacity.ts';
 
@@ -48,13 +48,18 @@ export async function setRoutineStatus(
   if (routine.status === status) return;
 
   if (status === 'paused') {
+    await lockRoutineCampuses(transaction, routine);
     await updateStatus(transaction, routine, status);
     await applyBookedRideAction(transaction, await lockUndispatchedBookings(transaction, routine.id), bookedRideAction);
     return;
   }
-  await runWithCapacityCheck(transaction, { ...routineKey, campusId: routine.campusId }, async () => {
-    await reopenOccurrences(transaction, await updateStatus(transaction, routine, status), isRetriedAfterChange);
-  });
+  await runWithCapacityCheck(
+    transaction,
+    { ...routineKey, campusId: routine.campusId, time: routine.time },
+    async () => {
+      await reopenOccurrences(transaction, await updateStatus(transaction, routine, status), isRetriedAfterChange);
+    },
+  );
 }
 
 function describeKeptRide(booking: BookingRow): string {

@@ -1,6 +1,8 @@
 import { listRoutinesEndpoint } from '@campus-ride/domain/routines/endpoints';
+import { HOUR_MS } from '@campus-ride/domain/time/durations';
 import { createTestBooking } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
+import { closeTestRoad, FARM_STRETCH } from '@campus-ride/test-support/road-closures';
 import { advanceClockTo, TUESDAY_RIDE_AT, WEDNESDAY_RIDE_AT } from '@campus-ride/test-support/routine-occurrences';
 import { saveTestRoutine, setTestRoutineStatus, skipTestRide } from '@campus-ride/test-support/routines';
 import { test } from '@campus-ride/test-support/server-test';
@@ -35,6 +37,14 @@ describe("a routine's dates", () => {
     const routine = await saveTestRoutine(app, await createTestRider(app));
 
     expect(routine.dates).toContainEqual({ rideAt: WEDNESDAY_RIDE_AT, status: 'closed' });
+  });
+
+  test('show a road closure that cuts off the destination', async ({ app }) => {
+    await closeTestRoad(app, FARM_STRETCH, 45 * HOUR_MS);
+
+    const { dates } = await saveTestRoutine(app, await createTestRider(app), { dropOff: 'Livestock Farm' });
+
+    expect(dates.filter(({ status }) => status === 'roadClosed')).toMatchObject([{ rideAt: WEDNESDAY_RIDE_AT }]);
   });
 
   test('show a conflict with a booking before the date is due', async ({ app }) => {

@@ -20,8 +20,23 @@ import { getRiderSchedule, listRoutineDates, type RiderSchedule } from './routin
 
 const RIDE_STATUSES: RoutineDate['status'][] = ['planned', 'booked', 'dispatched'];
 
+function isBookable({ status }: RoutineDate): boolean {
+  return status === 'planned' || status === 'notBooked';
+}
+
 function markUnavailable(date: RoutineDate): RoutineDate {
-  return date.status === 'planned' || date.status === 'notBooked' ? { ...date, status: 'unavailable' } : date;
+  return isBookable(date) ? { ...date, status: 'unavailable' } : date;
+}
+
+async function markRoadClosure(
+  { routerProvider }: CoreContext,
+  campus: Campus,
+  { pickup, dropOff }: Pick<Routine, 'pickup' | 'dropOff'>,
+  date: RoutineDate,
+): Promise<RoutineDate> {
+  if (!isBookable(date)) return date;
+  const router = await routerProvider.getRouter(campus, new Date(date.rideAt));
+  return router.isCutOff(pickup) || router.isCutOff(dropOff) ? { ...date, status: 'roadClosed' } : date;
 }
 
 async function getBookedPayment(database: Database, routine: RoutineRow, bookingId: string): Promise<RoutinePayment> {
@@ -54,7 +69,9 @@ async function buildRoutineView(
   const { database, clock } = context;
   const { pickup, dropOff, tariff } = await quoteStoredTrip(context, { campus, userId: routine.riderId }, routine);
   const scheduledDates = await listRoutineDates(database, routine, schedule);
-  const dates = tariff ? scheduledDates : scheduledDates.map(markUnavailable);
+  const dates = tariff
+    ? await Promise.all(scheduledDates.map((date) => markRoadClosure(context, campus, { pickup, dropOff }, date)))
+    : scheduledDates.map(markUnavailable);
   const nextRideAt = dates.find(({ status }) => RIDE_STATUSES.includes(status))?.rideAt ?? null;
 
   // A dispatched booking can have the routine's earlier settings, and its own screen shows how it is paid.

@@ -7,13 +7,13 @@ import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { RoutineRow } from '../../database/tables/routines.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { lockUser } from '../auth/queries.ts';
-import { lockCampuses } from '../booking-records/lock-booking.ts';
 import { assertCanBook } from '../bookings/booking-limits.ts';
 import { getCampus } from '../campuses/get-campus.ts';
+import { assertPinDistance } from '../quotes/assert-pin-distance.ts';
 import { quoteTrip } from '../quotes/quote-trip.ts';
 import { applyRoutineEdit, hasSameOptions } from './apply-routine-edit.ts';
 import { applyBookedRideAction } from './booked-rides.ts';
-import { listRoutines, type RoutineKey } from './queries.ts';
+import { listRoutines, lockRoutineCampuses, type RoutineKey } from './queries.ts';
 import { isRetriedAfterChange, reopenOccurrences } from './reopen-occurrences.ts';
 import { runWithCapacityCheck } from './reserve-capacity.ts';
 
@@ -36,6 +36,7 @@ async function upsertRoutine(
 ): Promise<RoutineRow> {
   const campus = await getCampus(transaction.database, request.campusId);
   const trip = await quoteTrip(transaction, { campus, userId: riderId }, { ...request, pickupAt: null });
+  assertPinDistance(trip);
   const settings = { ...request, pickup: JSON.stringify(trip.pickup), dropOff: JSON.stringify(trip.dropOff) };
 
   return transaction.database
@@ -60,16 +61,20 @@ export async function saveRoutine(
 
   assertHasOccurrence(request, transaction.now);
   if (previousRoutine) {
-    await lockCampuses(transaction.database, [previousRoutine.campusId, request.campusId]);
+    await lockRoutineCampuses(transaction, previousRoutine, request.campusId);
   } else if (routines.length >= MAX_ROUTINE_COUNT) {
     throw new ApiError('ROUTINE_LIMIT_REACHED', `user ${riderId} has ${routines.length} routines`);
   }
 
-  await runWithCapacityCheck(transaction, { ...routineKey, campusId: request.campusId }, async () => {
-    const routine = await upsertRoutine(transaction, routineKey, request);
-    const unchangedBookings = previousRoutine ? await applyRoutineEdit(transaction, previousRoutine, routine) : [];
-    await reopenOccurrences(transaction, routine, isRetriedAfterChange);
-    await applyBookedRideAction(transaction, unchangedBookings, bookedRideAction);
-  });
+  await runWithCapacityCheck(
+    transaction,
+    { ...routineKey, campusId: request.campusId, time: request.time },
+    async () => {
+      const routine = await upsertRoutine(transaction, routineKey, request);
+      const unchangedBookings = previousRoutine ? await applyRoutineEdit(transaction, previousRoutine, routine) : [];
+      await reopenOccurrences(transaction, routine, isRetriedAfterChange);
+      await applyBookedRideAction(transaction, unchangedBookings, bookedRideAction);
+    },
+  );
   publishResourceChange(transaction, riderId, 'routines');
 }

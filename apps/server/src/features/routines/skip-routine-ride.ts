@@ -52,7 +52,7 @@ export async function restoreRoutineRide(
   const isRestored = ({ date, outcome, cancellationReason }: RecordedOccurrence): boolean =>
     date === formatOccurrenceDate(rideAt) && (outcome !== 'booked' || cancellationReason !== null);
 
-  await runWithCapacityCheck(transaction, { ...routineKey, campusId: routine.campusId }, () =>
+  await runWithCapacityCheck(transaction, { ...routineKey, campusId: routine.campusId, time: routine.time }, () =>
     reopenOccurrences(transaction, routine, isRestored),
   );
 }

@@ -6,6 +6,7 @@ import { runInTransaction } from '../../database/run-in-transaction.ts';
 import { lockUser } from '../auth/queries.ts';
 import { buildOwnerLocations } from '../booking-records/location-views.ts';
 import { getCampus } from '../campuses/get-campus.ts';
+import { assertPinDistance } from '../quotes/assert-pin-distance.ts';
 import { quoteTrip } from '../quotes/quote-trip.ts';
 import { listSavedTrips } from './queries.ts';
 
@@ -21,6 +22,7 @@ export function saveTrip(context: CoreContext, ownerId: string, request: SavedTr
 
     const campus = await getCampus(transaction.database, request.campusId);
     const trip = await quoteTrip(transaction, { campus, userId: ownerId }, { ...request, pickupAt: null });
+    assertPinDistance(trip);
     await transaction.database
       .insertInto('savedTrips')
       .values({
