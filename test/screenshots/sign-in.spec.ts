@@ -9,6 +9,7 @@ import {
   verifyEmail,
   verifyEmailAndPhone,
 } from '@campus-ride/test-support/browser/sign-in-steps';
+import { setTestServiceHours } from '@campus-ride/test-support/service-calendar';
 import { createIncorrectCode } from '@campus-ride/test-support/verification-codes';
 import { expect, type Page } from '@playwright/test';
 
@@ -88,8 +89,18 @@ test('name', async ({ app, page }) => {
 });
 
 test('campus-picker', async ({ app, page }) => {
+  await setTestServiceHours(app, 'Mon-Fri 06:00-22:00', 'Sat,Sun 08:00-20:00');
   await verifyEmailAndPhone(app, page);
   await submitName(page);
   await expect(page.getByRole('radio')).toBeChecked();
+  await expect(page.getByText('From GH₵7')).toBeVisible();
   await captureScreen(page, 'campus-picker');
+});
+
+test('campus-picker-details-failed', async ({ app, page }) => {
+  await page.route('**/service-calendar', (route) => route.abort());
+  await verifyEmailAndPhone(app, page);
+  await submitName(page);
+  await expect(page.getByText('Hours and fares didn’t load')).toBeVisible();
+  await captureScreen(page, 'campus-picker-details-failed');
 });

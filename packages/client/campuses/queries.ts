@@ -7,6 +7,7 @@ import {
   useQuery,
   useQueryClient,
   type QueryExecuteOptions,
+  type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -38,6 +39,10 @@ export function useCampusQuery(campusId: string): UseQueryResult<Campus> {
   return useQuery(getCampusQueryOptions(useApi(), campusId));
 }
 
+function isValidOnCampus([resource, id]: QueryKey, campusId: string): boolean {
+  return CAMPUS_INDEPENDENT_RESOURCES.has(resource) || (resource === 'campusMaps' && id === campusId);
+}
+
 export function useSelectCampusMutation(): UseMutationResult<Profile, Error, string> {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -47,10 +52,10 @@ export function useSelectCampusMutation(): UseMutationResult<Profile, Error, str
       await queryClient.query({ ...getCampusQueryOptions(api, campusId), networkMode: 'always' });
       return api.request(updateProfileEndpoint, { body: { campusId } });
     },
-    onSuccess(profile) {
+    onSuccess(profile, campusId) {
       queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
       // Pins, saved trips, passes and prices belong to the previous campus.
-      void queryClient.resetQueries({ predicate: ({ queryKey }) => !CAMPUS_INDEPENDENT_RESOURCES.has(queryKey[0]) });
+      void queryClient.resetQueries({ predicate: ({ queryKey }) => !isValidOnCampus(queryKey, campusId) });
     },
   });
 }

@@ -3,22 +3,17 @@ import { decodePolyline } from '@campus-ride/domain/geometry/polyline';
 import { MapPin } from '@campus-ride/ui/illustrations/scenery';
 import { fitCamera } from '@campus-ride/ui/map/camera/fit-camera';
 import { projectPath, type ScreenPoint } from '@campus-ride/ui/map/camera/projection';
-import { MapAttribution } from '@campus-ride/ui/map/map-attribution';
-import { formatPathData, formatPoint, formatVisibleShapes } from '@campus-ride/ui/map/svg-path-data';
-import { size } from '@campus-ride/ui/theme/tokens';
+import { formatPathData, formatPoint } from '@campus-ride/ui/map/svg-path-data';
 import { useTheme } from '@campus-ride/ui/theme/use-theme';
-import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import Svg, { Circle, G, Path } from 'react-native-svg';
-import { useCampusMapQuery } from '../campuses/queries';
+import type { ReactElement } from 'react';
+import { Circle, G, Path } from 'react-native-svg';
 import { useCampus } from '../campuses/use-campus';
+import { MapDrawing } from './map-drawing';
 
-// The drawing is as wide as the widest card and is cropped, so its content must fit the narrowest card.
-const DRAWING_WIDTH = size.contentColumn;
+// A card crops the drawing, so its content must fit the narrowest card.
 const FITTED_WIDTH = 280;
 const SINGLE_PIN_ZOOM = 15;
 const PIN_HEIGHT = 28;
-const ROAD_WIDTHS = { service: 0.6, minor: 1.6, major: 3 };
 
 interface MapPreviewProps {
   height: number;
@@ -27,14 +22,14 @@ interface MapPreviewProps {
   sosPosition?: Coordinates;
 }
 
-/** A static drawing, since a native map view is too costly for a list. */
+/** A drawing of the user's campus, fitted to a route, to pins or to an SOS position. */
 export function MapPreview({
   height,
   routePolyline = '',
   pins = [],
   sosPosition,
 }: MapPreviewProps): ReactElement | null {
-  const { colors } = useTheme();
+  const campus = useCampus();
   const route = decodePolyline(routePolyline);
   const sosPositions = sosPosition ? [sosPosition] : [];
   const points = [...route, ...pins, ...sosPositions];
@@ -43,54 +38,19 @@ export function MapPreview({
 
   const fittedSize = { width: FITTED_WIDTH, height: pins.length > 0 ? height - PIN_HEIGHT : height };
   const camera = fitCamera(points, fittedSize, SINGLE_PIN_ZOOM);
-  const viewBox = `${-DRAWING_WIDTH / 2} ${-height / 2} ${DRAWING_WIDTH} ${height}`;
 
   return (
-    <View aria-hidden style={{ backgroundColor: colors.mapLand }}>
-      <Svg width="100%" height={height} viewBox={viewBox} preserveAspectRatio="xMidYMid slice">
-        <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-          <CampusShapes {...camera.center} zoom={camera.zoom} height={height} />
-          <RouteShape points={projectPath(camera, route)} />
-          {projectPath(camera, pins).map((point, index) => (
-            <MapPin key={index} transform={`translate(${formatPoint(point)}) scale(0.4)`} />
-          ))}
-          {projectPath(camera, sosPositions).map((point, index) => (
-            <SosMarker key={index} point={point} />
-          ))}
-        </G>
-      </Svg>
-      <MapAttribution />
-    </View>
+    <MapDrawing campus={campus} camera={camera} height={height}>
+      <RouteShape points={projectPath(camera, route)} />
+      {projectPath(camera, pins).map((point, index) => (
+        <MapPin key={index} transform={`translate(${formatPoint(point)}) scale(0.4)`} />
+      ))}
+      {projectPath(camera, sosPositions).map((point, index) => (
+        <SosMarker key={index} point={point} />
+      ))}
+    </MapDrawing>
   );
 }
-
-interface CampusShapesProps extends Coordinates {
-  zoom: number;
-  height: number;
-}
-
-/** Memoised on the camera's numbers, because it decodes every road of the campus. */
-const CampusShapes = memo(function CampusShapes({ zoom, height, ...center }: CampusShapesProps) {
-  const { colors } = useTheme();
-  const mapData = useCampusMapQuery(useCampus()).data;
-
-  function formatLayer(polylines: string[]): string {
-    return formatVisibleShapes(polylines, { center, zoom }, { width: DRAWING_WIDTH, height });
-  }
-
-  if (!mapData) return null;
-  return (
-    <>
-      <Path d={formatLayer(mapData.parks)} fill={colors.mapPark} />
-      <Path d={formatLayer(mapData.water)} fill={colors.mapWater} />
-      <Path d={formatLayer(mapData.buildings)} fill={colors.mapBuilding} />
-      {Object.entries(ROAD_WIDTHS).map(([kind, width]) => {
-        const polylines = mapData.roads.filter((road) => road.kind === kind).map((road) => road.polyline);
-        return <Path key={kind} d={formatLayer(polylines)} stroke={colors.mapRoad} strokeWidth={width} />;
-      })}
-    </>
-  );
-});
 
 function RouteShape({ points }: { points: ScreenPoint[] }): ReactElement | null {
   const { colors } = useTheme();

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { findFirstBookableTime, findPickupTimeRefusal, listNearestFreeTimes } from './alternative-times.ts';
+import { describeServiceHours } from './describe-service-hours.ts';
 import { formatOpeningTime } from './format-opening-time.ts';
 import { findClosingTime, getNextOpenTime } from './opening-times.ts';
 import { serviceHoursRulesSchema } from './parse-service-hours.ts';
@@ -114,4 +115,35 @@ describe('a service hours rule', () => {
       expect(() => serviceHoursRulesSchema.parse([rule])).toThrow('must be days and times');
     },
   );
+});
+
+describe('describeServiceHours', () => {
+  function describeRules(...rules: string[]) {
+    return describeServiceHours(serviceHoursRulesSchema.parse(rules));
+  }
+
+  test('describes a campus without rules as always open', () => {
+    expect(describeRules()).toEqual([{ days: 'Every day', times: 'Open 24 hours' }]);
+  });
+
+  test.for([
+    ['Daily 06:00-22:00', 'Every day', '6:00 am – 10:00 pm'],
+    ['Mon-Fri 00:00-24:00', 'Monday to Friday', 'Open 24 hours'],
+    ['Sat,Sun 18:30-02:00', 'Saturday and Sunday', '6:30 pm – 2:00 am'],
+    ['Mon,Wed,Fri 06:00-12:00', 'Monday, Wednesday, Friday', '6:00 am – 12:00 pm'],
+  ])('describes %s', ([rule, days, times]) => {
+    expect(describeRules(rule)).toEqual([{ days, times }]);
+  });
+
+  test('lists the periods of one day in time order', () => {
+    expect(describeRules('Mon 16:00-20:00', 'Mon 06:00-10:00')).toEqual([
+      { days: 'Monday', times: '6:00 am – 10:00 am, 4:00 pm – 8:00 pm' },
+    ]);
+  });
+
+  test('orders entries by their first weekday', () => {
+    const entries = describeRules('Sun 05:00-12:00', 'Mon-Sat 06:00-22:00');
+
+    expect(entries.map(({ days }) => days)).toEqual(['Monday to Saturday', 'Sunday']);
+  });
 });

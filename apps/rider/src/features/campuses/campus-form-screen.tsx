@@ -16,6 +16,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import School from 'lucide-react-native/icons/school';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CampusDetails } from './campus-details';
 
 interface CampusFormScreenProps {
   heading: ReactNode;
@@ -86,14 +87,18 @@ function CampusList({ query, selectedId, onSelect }: CampusListProps): ReactElem
     <View role="radiogroup" aria-label="Campus" style={styles.list}>
       {query.data.map(({ id, name, stopCount }) => (
         <Card key={id} style={styles.card}>
-          <ListRow
-            icon={School}
-            iconTone={id === selectedId ? 'primary' : 'neutral'}
-            title={name}
-            subtitle={formatCount(stopCount, 'stop')}
-            isSelected={id === selectedId}
-            onPress={() => onSelect(id)}
-          />
+          <View style={styles.row}>
+            <ListRow
+              icon={School}
+              iconTone={id === selectedId ? 'primary' : 'neutral'}
+              title={name}
+              subtitle={formatCount(stopCount, 'stop')}
+              isSelected={id === selectedId}
+              onPress={() => onSelect(id)}
+            />
+          </View>
+          {/* Only the selected campus is downloaded. */}
+          {id === selectedId && <CampusDetails campusId={id} />}
         </Card>
       ))}
     </View>
@@ -102,5 +107,6 @@ function CampusList({ query, selectedId, onSelect }: CampusListProps): ReactElem
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
-  card: { paddingVertical: spacing.xs },
+  card: { gap: 0, padding: 0, overflow: 'hidden' },
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

@@ -10,6 +10,7 @@ import { advanceAppTime, enterText, pressButton, pressControl } from '@campus-ri
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { createTestReport, replyToTestReport } from '@campus-ride/test-support/own-reports';
+import { setTestServiceHours } from '@campus-ride/test-support/service-calendar';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { getLastSmsCode } from '@campus-ride/test-support/verification-codes';
 import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
@@ -107,6 +108,15 @@ describe('profile', () => {
     await pressButton('Save campus');
 
     expect(await screen.findByRole('button', { name: 'Campus, North Campus' })).toBeVisible();
+  });
+
+  test('shows the hours of the selected campus', async () => {
+    await setTestServiceHours(app, 'Mon-Fri 06:00-22:00');
+    await openAccount();
+
+    await pressButton(/^Campus/);
+
+    expect(await screen.findByText('6:00 am – 10:00 pm')).toBeVisible();
   });
 
   test('remembers Save data after a restart', async () => {

@@ -2,19 +2,21 @@ import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { useApi } from '@campus-ride/client/runtime/use-api';
 import { getServiceCalendarEndpoint, listFullSlotsEndpoint } from '@campus-ride/domain/service-calendar/endpoints';
 import type { PickupAvailability, ServiceCalendar } from '@campus-ride/domain/service-calendar/schemas';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 const ALWAYS_OPEN: ServiceCalendar = { serviceHours: [], closures: [] };
 
+export function useServiceCalendarQuery(campusId: string): UseQueryResult<ServiceCalendar> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['serviceCalendar', campusId],
+    queryFn: () => api.request(getServiceCalendarEndpoint, { params: { id: campusId } }),
+  });
+}
+
 /** Until the calendar has loaded no time is shown as closed, and the server refuses one that is. */
 export function useServiceCalendar(): ServiceCalendar {
-  const api = useApi();
-  const { id } = useCampus();
-  const { data: calendar = ALWAYS_OPEN } = useQuery({
-    queryKey: ['serviceCalendar', id],
-    queryFn: () => api.request(getServiceCalendarEndpoint, { params: { id } }),
-  });
-  return calendar;
+  return useServiceCalendarQuery(useCampus().id).data ?? ALWAYS_OPEN;
 }
 
 /** A ride now uses no capacity, so the full slots are fetched only when `isScheduling`. */
