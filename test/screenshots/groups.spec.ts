@@ -71,6 +71,7 @@ test('group-late-member', async ({ app, page }) => {
 
 test('group-requote', async ({ app, page }) => {
   const organiser = await createTestRider(app);
+  await creditTestWallet(app, organiser, 2000);
   const { booking, esi, yaw } = await createTestGroup(app, organiser, { ...EVENING_TRIP, paymentMethod: 'wallet' });
   await Promise.all([acceptTestInvite(esi), declineTestInvite(yaw)]);
   await openRiderApp(page, organiser, `/bookings/${booking.id}`);

@@ -7,6 +7,9 @@ import { Headline } from '@campus-ride/ui/components/text/headline';
 import { RouteSummary } from '@campus-ride/ui/components/trips/route-summary';
 import type { ReactElement, ReactNode } from 'react';
 import { RouteCard } from '../bookings/route-card';
+import { RouteCaption } from './route-caption';
+
+const MAP_HEIGHT = 172;
 
 interface GroupTripProps {
   trip: Pick<Booking, 'pickup' | 'dropOff' | 'scheduledFor'> & { routePolyline?: string };
@@ -27,8 +30,12 @@ export function GroupTrip({ trip, subtitle, banner }: GroupTripProps): ReactElem
         subtitle={subtitle}
       />
       {banner}
-      <RouteCard routePolyline={trip.routePolyline} mapHeight={100}>
-        <RouteSummary pickupName={trip.pickup.name} dropOffName={trip.dropOff.name} />
+      <RouteCard routePolyline={trip.routePolyline} mapHeight={MAP_HEIGHT}>
+        {trip.routePolyline ? (
+          <RouteCaption trip={trip} />
+        ) : (
+          <RouteSummary pickupName={trip.pickup.name} dropOffName={trip.dropOff.name} />
+        )}
       </RouteCard>
     </>
   );
