@@ -3,6 +3,7 @@ import { createTestBooking, getTestStop } from '@campus-ride/test-support/bookin
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
 import { openRiderApp, SMALL_VIEWPORT, WIDE_VIEWPORT } from '@campus-ride/test-support/browser/open-app';
+import { saveTestStop } from '@campus-ride/test-support/campus-edits';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
@@ -84,6 +85,17 @@ test('options-displaced-ride', async ({ app, page }) => {
   await selectPaymentMethod(page, /^Wallet/);
   await expect(page.getByText('Another ride needs this money')).toBeVisible();
   await captureScreen(page, 'options-displaced-ride');
+
+  const paymentBox = await page.getByRole('button', { name: /^Payment:/ }).boundingBox();
+  const warningBox = await page.getByText('Another ride needs this money').boundingBox();
+  expect(warningBox.y - (paymentBox.y + paymentBox.height)).toBeLessThan(40);
+});
+
+test('options-long-stop-name', async ({ app, page }) => {
+  const name = 'Noguchi Memorial Institute for Medical Research';
+  await saveTestStop(app, 'Main Library', { name });
+  await openTripOptions(app, page, { dropOff: name });
+  await captureScreen(page, 'options-long-stop-name');
 });
 
 test('options-pass', async ({ app, page }) => {

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, screenPadding, shadow, spacing } from '../theme/tokens';
 import { useLayout } from '../theme/use-layout';
@@ -16,6 +16,10 @@ const MAP_ATTRIBUTION_HEIGHT = 26;
 const SNAP_POINTS = [COLLAPSED_HEIGHT];
 const COLLAPSED_INDEX = 0;
 const EXPANDED_INDEX = 1;
+
+// Over-drag pads the sheet beyond its container's bottom edge. A browser scrolls that padding into view when it
+// restores the focus to a control while the footer grows.
+const OVER_DRAG_PROPS = Platform.OS === 'web' ? { enableOverDrag: false, overDragResistanceFactor: 0 } : {};
 
 interface MapSheetProps {
   /** The height at the top of the layout that the map's controls occupy. */
@@ -62,6 +66,7 @@ export function MapSheet({
     <>
       <View style={styles.container} onLayout={(event) => setContainerHeight(event.nativeEvent.layout.height)}>
         <BottomSheet
+          {...OVER_DRAG_PROPS}
           ref={sheetRef}
           // By default the sheet exposes all of its content to screen readers as one slider.
           accessible={false}

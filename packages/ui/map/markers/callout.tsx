@@ -54,5 +54,6 @@ const styles = StyleSheet.create({
     boxShadow: shadow.floating,
   },
   prefix: { alignSelf: 'stretch', justifyContent: 'center' },
-  text: { maxWidth: 170, paddingHorizontal: 10, paddingVertical: spacing.xs, fontSize: 13, lineHeight: 15 },
+  // A browser draws the line after `numberOfLines` into vertical padding, so the spacing is a margin.
+  text: { maxWidth: 170, paddingHorizontal: 10, marginVertical: spacing.xs, fontSize: 13, lineHeight: 15 },
 });

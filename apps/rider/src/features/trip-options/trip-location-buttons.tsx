@@ -43,8 +43,14 @@ export function TripLocationButtons({ trip, onPress }: TripLocationButtonsProps)
 
 const styles = StyleSheet.create({
   // The touch targets overlap the gaps above and below.
-  row: { flexDirection: 'row', gap: spacing.md, marginTop: -spacing.xs, marginBottom: -spacing.md },
-  shortRow: { marginTop: -spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+  },
+  shortRow: { flexWrap: 'nowrap', marginTop: -spacing.md },
   button: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: labelGap, minHeight: size.minTouchTarget },
   name: { flexShrink: 1 },
 });
