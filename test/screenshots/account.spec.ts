@@ -4,7 +4,7 @@ import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
-import { openRiderApp, SMALL_VIEWPORT } from '@campus-ride/test-support/browser/open-app';
+import { openRiderApp, SMALL_VIEWPORT, WIDE_VIEWPORT } from '@campus-ride/test-support/browser/open-app';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { saveTestRoutine } from '@campus-ride/test-support/routines';
 import { createTestRider } from '@campus-ride/test-support/users';
@@ -21,6 +21,13 @@ test('profile', async ({ app, page }) => {
   await openRiderApp(page, await createTestRider(app, RIDER_OPTIONS), '/account');
   await expect(page.getByText('Ama Owusu')).toBeVisible();
   await captureScreen(page, 'profile');
+});
+
+test('wide-account', async ({ app, page }) => {
+  await page.setViewportSize(WIDE_VIEWPORT);
+  await openRiderApp(page, await createTestRider(app, RIDER_OPTIONS), '/account');
+  await expect(page.getByRole('button', { name: 'Delete account' })).toBeInViewport();
+  await captureScreen(page, 'wide-account');
 });
 
 test('small-profile', async ({ app, page }) => {

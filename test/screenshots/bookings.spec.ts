@@ -3,7 +3,7 @@ import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { cancelTestBooking, completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
-import { openRiderApp } from '@campus-ride/test-support/browser/open-app';
+import { openRiderApp, WIDE_VIEWPORT } from '@campus-ride/test-support/browser/open-app';
 import { createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { expect } from '@playwright/test';
@@ -54,6 +54,28 @@ test('bookings-past', async ({ app, page }) => {
   await openRiderApp(page, rider, '/rides?tab=past');
   await expect(page.getByRole('button', { name: /^Botanic Garden/ })).toBeVisible();
   await captureScreen(page, 'bookings-past');
+});
+
+test('wide-rides', async ({ app, page }) => {
+  const rider = await createTestRider(app);
+  for (const dropOff of ['Botanic Garden', 'Engineering', 'Central Market']) {
+    await completeTestRide(app, await createTestBooking(app, rider, { dropOff }));
+    await advanceClock(app, 1532 * MINUTE_MS);
+  }
+  await createTestBooking(app, rider, { scheduledFor: '2027-01-15T07:30:00.000Z' });
+  await page.setViewportSize(WIDE_VIEWPORT);
+  await openRiderApp(page, rider, '/rides');
+  await expect(page.getByText('Tomorrow, 7:30 am')).toBeInViewport();
+  await expect(page.getByRole('button', { name: /^Botanic Garden/ })).toBeInViewport();
+  await captureScreen(page, 'wide-rides');
+});
+
+test('wide-routines-empty', async ({ app, page }) => {
+  await page.setViewportSize(WIDE_VIEWPORT);
+  await openRiderApp(page, await createTestRider(app), '/rides?tab=routines');
+  await expect(page.getByText('No routines yet')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'New routine' })).toBeVisible();
+  await captureScreen(page, 'wide-routines-empty');
 });
 
 test('bookings-error', async ({ app, page }) => {

@@ -15,6 +15,7 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** Set to false when `children` is a virtualised list, which scrolls and pads itself. */
   isScrollable?: boolean;
+  maxWidth?: number;
   /** Enables pull to refresh. The indicator shows until the promise settles. */
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
@@ -23,6 +24,7 @@ interface ScreenProps extends ScreenHeaderProps {
 export function Screen({
   footer,
   isScrollable = true,
+  maxWidth = size.contentColumn,
   onRefresh,
   children,
   ...headerProps
@@ -33,6 +35,7 @@ export function Screen({
   const { isOverflowing, scrollViewProps } = useScrollOverflow();
   const isFooterInline = useLayout().isWide && Boolean(footer);
   const refreshProps = usePullToRefresh(onRefresh);
+  const columnStyle = [styles.column, { maxWidth }];
   const backgroundStyle = { backgroundColor: colors.background };
   const safeAreaStyle = {
     paddingTop: insets.top,
@@ -44,7 +47,7 @@ export function Screen({
 
   return (
     <View role="main" style={[styles.fill, backgroundStyle, safeAreaStyle]}>
-      <View style={styles.column}>
+      <View style={columnStyle}>
         <ScreenHeader {...headerProps} />
       </View>
       {isScrollable ? (
@@ -54,16 +57,16 @@ export function Screen({
           keyboardShouldPersistTaps="handled"
           refreshControl={hasRefreshControl ? <RefreshControl {...refreshProps} /> : undefined}
           style={isFooterInline ? styles.fitContent : styles.fill}
-          contentContainerStyle={[styles.column, styles.content]}
+          contentContainerStyle={[columnStyle, styles.content]}
         >
           {children}
         </KeyboardAwareScrollView>
       ) : (
-        <View style={[styles.fill, styles.column]}>{children}</View>
+        <View style={[styles.fill, columnStyle]}>{children}</View>
       )}
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }} style={backgroundStyle}>
-          <View style={styles.column} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+          <View style={columnStyle} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
             <Footer hasDivider={isScrollable && isOverflowing}>{footer}</Footer>
           </View>
         </KeyboardStickyView>
@@ -75,7 +78,7 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   fitContent: { flexGrow: 0 },
-  column: { width: '100%', maxWidth: size.contentColumn, alignSelf: 'center' },
+  column: { width: '100%', alignSelf: 'center' },
   content: {
     flexGrow: 1,
     gap: spacing.lg,

@@ -7,9 +7,11 @@ import { EmptyState } from '@campus-ride/ui/components/states/empty-state';
 import { ListSkeleton } from '@campus-ride/ui/components/states/list-skeleton';
 import { SectionHeader } from '@campus-ride/ui/components/text/section-header';
 import { Screen } from '@campus-ride/ui/layout/screen';
+import { ScrollColumn, TwoColumnScreen } from '@campus-ride/ui/layout/two-column-screen';
 import { spacing } from '@campus-ride/ui/theme/tokens';
+import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import { useQueryClient } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivePasses } from '../passes/active-passes';
 import { refreshMoneyQueries, useUnfinishedPaymentsQuery } from '../payments/queries';
@@ -19,6 +21,27 @@ import { BalanceCard } from './balance-card';
 import { TransactionRow } from './transaction-row';
 
 export function WalletScreen(): ReactElement {
+  const { isWide } = useLayout();
+  const summary = (
+    <>
+      <ConnectionBanner detail="Your balance may have changed." />
+      <BalanceCard />
+      <ActivePasses />
+    </>
+  );
+
+  if (isWide) {
+    return <TwoColumnScreen title="Wallet" left={<ScrollColumn>{summary}</ScrollColumn>} right={<ActivityList />} />;
+  }
+  return (
+    <Screen title="Wallet" isScrollable={false}>
+      <ActivityList summary={summary} />
+    </Screen>
+  );
+}
+
+/** `summary` precedes the list and scrolls with it. */
+function ActivityList({ summary }: { summary?: ReactNode }): ReactElement {
   const queryClient = useQueryClient();
   const { hasMobileMoney } = useFeatures();
   const now = useServerTime(MINUTE_MS);
@@ -29,9 +52,7 @@ export function WalletScreen(): ReactElement {
   const header = (
     <>
       <View style={styles.sections}>
-        <ConnectionBanner detail="Your balance may have changed." />
-        <BalanceCard />
-        <ActivePasses />
+        {summary}
         <SectionHeader title="Activity" />
       </View>
       {unfinishedPayments.map((payment) => (
@@ -41,30 +62,28 @@ export function WalletScreen(): ReactElement {
   );
 
   return (
-    <Screen title="Wallet" isScrollable={false}>
-      <PagedList
-        query={transactionsQuery}
-        header={header}
-        renderItem={(item) => <TransactionRow transaction={item} now={now} hasDivider={item !== lastTransaction} />}
-        skeleton={<ListSkeleton accessibilityLabel="Loading activity" rowCount={3} />}
-        emptyState={
-          unfinishedPayments.length > 0 ? (
-            <View />
-          ) : (
-            <EmptyState
-              illustration="wallet"
-              title="No activity yet"
-              message={
-                hasMobileMoney
-                  ? 'Top up with mobile money and ride without counting change.'
-                  : 'For now, you pay your driver in cash at drop-off.'
-              }
-            />
-          )
-        }
-        onRefresh={() => refreshMoneyQueries(queryClient)}
-      />
-    </Screen>
+    <PagedList
+      query={transactionsQuery}
+      header={header}
+      renderItem={(item) => <TransactionRow transaction={item} now={now} hasDivider={item !== lastTransaction} />}
+      skeleton={<ListSkeleton accessibilityLabel="Loading activity" rowCount={3} />}
+      emptyState={
+        unfinishedPayments.length > 0 ? (
+          <View />
+        ) : (
+          <EmptyState
+            illustration="wallet"
+            title="No activity yet"
+            message={
+              hasMobileMoney
+                ? 'Top up with mobile money and ride without counting change.'
+                : 'For now, you pay your driver in cash at drop-off.'
+            }
+          />
+        )
+      }
+      onRefresh={() => refreshMoneyQueries(queryClient)}
+    />
   );
 }
 
