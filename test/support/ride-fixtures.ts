@@ -1,3 +1,4 @@
+import { cancelAssignmentEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { fetchBooking, getTestStop, type TestBookingOptions } from './bookings.ts';
 import type { TestApp } from './create-test-app.ts';
 import { acceptTestOffer, createTestDriver, startTestTrip } from './drivers.ts';
@@ -15,6 +16,18 @@ export async function createMatchedRide(app: TestApp, options?: TestBookingOptio
   const { rider, booking, path } = await createRequestedRide(app, options);
   await acceptTestOffer(app, driver);
   return { rider, driver, booking: await fetchBooking(rider, booking), path };
+}
+
+/** The ride's driver cancels, and the returned driver accepts. */
+export async function replaceTestDriver(
+  app: TestApp,
+  { driver, booking }: Awaited<ReturnType<typeof createMatchedRide>>,
+  { name = 'Yaw Boateng' } = {},
+) {
+  const nextDriver = await createTestDriver(app, { name });
+  await driver.api.request(cancelAssignmentEndpoint, { params: { id: booking.id } });
+  await acceptTestOffer(app, nextDriver);
+  return nextDriver;
 }
 
 /** Kwame has accepted while carrying another rider, who gets out first at Great Hall. */

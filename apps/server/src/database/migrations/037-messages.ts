@@ -24,6 +24,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       incident_id uuid not null references incidents on delete cascade,
       sequence_number bigint not null,
       kind text not null,
+      sender_id uuid not null,
       sender_role text not null,
       sender_name text,
       text text not null,

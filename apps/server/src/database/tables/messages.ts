@@ -17,7 +17,7 @@ export type BookingMessageRow = Selectable<BookingMessagesTable>;
 /** A copy of a message, which outlives its expiry and the deletion of the account. */
 export interface IncidentMessage extends Pick<
   BookingMessageRow,
-  'sequenceNumber' | 'kind' | 'senderRole' | 'text' | 'writtenAt'
+  'sequenceNumber' | 'kind' | 'senderId' | 'senderRole' | 'text' | 'writtenAt'
 > {
   senderName: string | null;
 }

@@ -3,8 +3,9 @@ import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { createTestBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
+import { sendTestMessage } from '@campus-ride/test-support/messages';
 import { completeWalletRide } from '@campus-ride/test-support/payouts';
-import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
+import { createMatchedRide, replaceTestDriver } from '@campus-ride/test-support/ride-fixtures';
 import { test } from '@campus-ride/test-support/server-test';
 import { signOutTestUser } from '@campus-ride/test-support/sign-in';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
@@ -55,6 +56,13 @@ async function listTableNames(app: TestApp) {
     .map(({ name }) => name.replaceAll(/_(\w)/g, (_match, letter) => letter.toUpperCase()));
 }
 
+function openSafetyReport(app: TestApp, reporter: TestUser, booking: { id: string }) {
+  const report = { kind: 'safetyReport', sourceId: 'report', summary: 'Unsafe ride', campusId: app.campusId } as const;
+  return runInTransaction(app.context, (transaction) =>
+    openIncident(transaction, { ...report, bookingId: booking.id, reporterId: reporter.id }),
+  );
+}
+
 describe('content', () => {
   test('covers every table that is not omitted for a stated reason', async ({ app }) => {
     const data = await downloadData(app, await createTestRider(app));
@@ -103,12 +111,19 @@ describe('content', () => {
 
   test('does not reveal an incident to the person it is about', async ({ app }) => {
     const { rider, driver, booking } = await createMatchedRide(app);
-    const report = { kind: 'safetyReport', sourceId: 'report', summary: 'Unsafe driving', campusId: app.campusId };
-    const incidentId = await runInTransaction(app.context, (transaction) =>
-      openIncident(transaction, { ...report, bookingId: booking.id, reporterId: rider.id }),
-    );
+    const incidentId = await openSafetyReport(app, rider, booking);
 
     expect(JSON.stringify(await downloadData(app, driver))).not.toContain(incidentId);
+  });
+
+  test('omits an incident’s messages from a previous driver with the same name', async ({ app }) => {
+    const ride = await createMatchedRide(app);
+    await sendTestMessage(app, ride.driver, ride.booking, { text: 'I have a flat tyre' });
+    const nextDriver = await replaceTestDriver(app, ride, { name: 'Kwame Mensah' });
+    await sendTestMessage(app, nextDriver, ride.booking, { text: 'On my way' });
+    await openSafetyReport(app, nextDriver, ride.booking);
+
+    expect((await downloadData(app, nextDriver)).incidentMessages).toMatchObject([{ text: 'On my way' }]);
   });
 });
 

@@ -30,11 +30,9 @@ export function buildSafetyQueries(database: Database, userId: string): ExportQu
       .where('source', '=', 'reporter'),
     incidentMessages: database
       .selectFrom('incidentMessages')
-      .innerJoin('incidentPeople', 'incidentPeople.incidentId', 'incidentMessages.incidentId')
-      .select(['incidentMessages.incidentId', 'text', 'writtenAt'])
-      .where('incidentMessages.incidentId', 'in', incidentIds)
-      .where('userId', '=', userId)
-      .whereRef('senderName', '=', 'name'),
+      .select(['incidentId', 'text', 'writtenAt'])
+      .where('incidentId', 'in', incidentIds)
+      .where('senderId', '=', userId),
     incidentEvents: database
       .selectFrom('incidentEvents')
       .select(['incidentId', 'message', 'createdAt'])

@@ -6,7 +6,8 @@ function listBookingMessages(database: Database, bookingId: string): Promise<Inc
   return database
     .selectFrom('bookingMessages')
     .innerJoin('users', 'users.id', 'senderId')
-    .select(['bookingMessages.sequenceNumber', 'kind', 'senderRole', 'name as senderName', 'text', 'writtenAt'])
+    .select(['bookingMessages.sequenceNumber', 'kind', 'senderId', 'senderRole', 'text', 'writtenAt'])
+    .select('name as senderName')
     .where('bookingId', '=', bookingId)
     .orderBy('bookingMessages.sequenceNumber')
     .execute();
@@ -30,7 +31,7 @@ export async function listIncidentMessages(
 ): Promise<IncidentMessage[]> {
   const copies = await database
     .selectFrom('incidentMessages')
-    .select(['sequenceNumber', 'kind', 'senderRole', 'senderName', 'text', 'writtenAt'])
+    .select(['sequenceNumber', 'kind', 'senderId', 'senderRole', 'senderName', 'text', 'writtenAt'])
     .where('incidentId', '=', id)
     .orderBy('sequenceNumber')
     .execute();
