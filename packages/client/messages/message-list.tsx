@@ -10,7 +10,8 @@ import { useIsConnected } from '../connection/use-connection-status';
 import { formatMessageStatus } from './format-message-status';
 import type { Conversation } from './use-conversation';
 
-const PRIVACY_NOTE = 'Your number stays hidden. Campus staff can read these messages after a report or a safety alert.';
+const PRIVACY_NOTE =
+  'Your number stays hidden. Campus staff can read these messages after a report, a safety alert or a payment problem.';
 
 export function MessageList({ conversation }: { conversation: Conversation }): ReactElement {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);

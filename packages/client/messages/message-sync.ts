@@ -4,7 +4,7 @@ import type { AppName } from '../device-types/device-services';
 import { useShowNotification } from '../notifications/use-show-notification';
 import { useUserMessages } from '../realtime/user-socket';
 import { getMessagesPath } from './message-routes';
-import { cacheMessage } from './queries';
+import { cacheSocketMessage } from './queries';
 import { useMessageOutbox } from './use-message-outbox';
 
 /** Sends and receives messages whichever screen is open. As a component, it does not re-render the stack. */
@@ -17,7 +17,7 @@ export function MessageSync({ appName }: { appName: AppName }): null {
   useUserMessages((socketMessage) => {
     if (socketMessage.type !== 'message') return;
     const { target, message } = socketMessage;
-    cacheMessage(queryClient, target.id, message);
+    cacheSocketMessage(queryClient, target.id, message);
 
     const isOnScreen = focusManager.isFocused() && pathname === getMessagesPath(target.id);
     if (message.isOwn || isOnScreen) return;

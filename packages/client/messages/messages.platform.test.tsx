@@ -2,12 +2,13 @@ import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { cancelTestBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { fetchMessageTexts, sendTestMessage } from '@campus-ride/test-support/messages';
+import { pauseAppClock } from '@campus-ride/test-support/native/app-clock';
 import type { FakeDevice } from '@campus-ride/test-support/native/fake-device';
 import { advanceAppTime, enterText, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { openRide } from '@campus-ride/test-support/native/ride-screen';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
-import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
+import { createMatchedRide, replaceTestDriver } from '@campus-ride/test-support/ride-fixtures';
 import { act, screen } from '@testing-library/react-native';
 
 let app: TestApp;
@@ -31,6 +32,10 @@ async function sendWithoutSignal() {
   return device;
 }
 
+function countSendRequests(network: FakeDevice['network']) {
+  return network.requests.filter((request) => /^POST .*messages$/.test(request)).length;
+}
+
 test('a message sent without signal arrives once', async () => {
   const { network } = await sendWithoutSignal();
 
@@ -38,7 +43,7 @@ test('a message sent without signal arrives once', async () => {
   await act(() => network.setMode('online'));
   await advanceAppTime(4 * SECOND_MS);
 
-  expect(network.requests.filter((request) => /^POST .*messages$/.test(request))).toHaveLength(2);
+  expect(countSendRequests(network)).toBe(2);
   expect(await fetchMessageTexts(ride.driver, ride.booking)).toEqual(['By the blue kiosk']);
   expect(screen.getByText(/^Sent · 9:41/)).toBeOnTheScreen();
 });
@@ -61,6 +66,21 @@ test('says that a message was not sent if the ride ended first', async () => {
   await act(() => network.setMode('online'));
 
   expect(await screen.findByText('Your message wasn’t sent. The ride has ended or changed driver.')).toBeOnTheScreen();
+});
+
+test('keeps a replayed message out of the conversation with a replacement driver', async () => {
+  const { network } = await openConversation();
+  pauseAppClock();
+  network.dropNextResponse('POST /api/bookings/:id/messages');
+  await pressButton('Send: I’m at the stop');
+  await act(() => replaceTestDriver(app, ride));
+  await advanceAppTime(SECOND_MS);
+  expect(countSendRequests(network)).toBe(1);
+
+  await advanceAppTime(3 * SECOND_MS);
+
+  expect(countSendRequests(network)).toBe(2);
+  expect(screen.getByText('No messages yet')).toBeOnTheScreen();
 });
 
 test('shows a message that was sent while the recipient had no signal', async () => {

@@ -9,7 +9,7 @@ import { getErrorMessage } from '../errors/get-error-message';
 import { reportUnexpectedError } from '../errors/report-unexpected-error';
 import { useAppRuntime } from '../runtime/app-runtime-context';
 import { useStoredValue } from '../runtime/use-stored-value';
-import { cacheMessage } from './queries';
+import { cacheSentMessage } from './queries';
 import { UNSENT_MESSAGES, type UnsentMessage } from './unsent-messages';
 
 const RETRY_INTERVAL_MS = 3 * SECOND_MS;
@@ -39,7 +39,8 @@ export function useMessageOutbox(): void {
 
   async function sendMessage({ bookingId, ...body }: UnsentMessage): Promise<void> {
     try {
-      cacheMessage(queryClient, bookingId, await api.request(sendMessageEndpoint, { params: { id: bookingId }, body }));
+      const message = await api.request(sendMessageEndpoint, { params: { id: bookingId }, body });
+      cacheSentMessage(queryClient, { bookingId, rideId: body.rideId }, message);
       removeMessage(body.id);
     } catch (error) {
       reportUnexpectedError(services.errorReporter, error);
