@@ -26,6 +26,16 @@ test.for(['The car’s route 30 days', 'SOS and incidents 365 days', 'Notificati
   },
 );
 
+test('the privacy page names the incidents that open without a report', async ({ app }) => {
+  expect(await fetchPageText(app, '/privacy')).toContain(
+    'a car off its route, a car out of contact, a dispute or cash confirmed late',
+  );
+});
+
+test('the deletion page states how long a plate stays in riders’ notifications', async ({ app }) => {
+  expect(await fetchPageText(app, '/delete-account')).toContain('notifications that riders already have, for 90 days');
+});
+
 test.for([
   ['Paystack', 'paymentGateway'],
   ['microphone', 'voiceRelay'],

@@ -6,6 +6,7 @@ import type { App } from '../../http/fastify-app.ts';
 import { createPageErrorHandler } from '../../http/handle-error.ts';
 import { sendPage } from '../../pages/send-page.ts';
 import { getDeployment } from '../deployment/get-deployment.ts';
+import { INCIDENT_CAUSES_TEXT } from './incident-causes.ts';
 import { RETENTION_PERIODS } from './retention-periods.ts';
 
 const PAGES = [
@@ -22,6 +23,7 @@ async function getPageData(context: AppContext, currentPath: string): Promise<ob
     pages: PAGES,
     operator: { ...operator, formattedPhone: operator.phone && formatPhoneNumber(operator.phone) },
     periods: RETENTION_PERIODS,
+    incidentCauses: INCIDENT_CAUSES_TEXT,
     emergencyNumber: EMERGENCY_NUMBER,
     riderWebUrl: context.config.riderWebUrl,
   };
