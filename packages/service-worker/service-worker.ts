@@ -12,7 +12,7 @@ declare const ROUTE_PATTERN: string;
 declare const PRECACHE_ENTRIES: PrecacheEntry[];
 
 const NAVIGATION_TIMEOUT_SECONDS = 3;
-// Room for the chunks and images of about two builds.
+// The number of lazy chunks and images in about two builds.
 const MAX_LAZY_ASSET_COUNT = 16;
 
 /** The URL of each of these files contains a content hash or a version. */

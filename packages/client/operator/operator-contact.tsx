@@ -3,6 +3,7 @@ import { ListRow } from '@campus-ride/ui/components/containers/list-row';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import { ListSkeleton } from '@campus-ride/ui/components/states/list-skeleton';
 import { useToast } from '@campus-ride/ui/components/states/toast';
+import { useDialer } from '@campus-ride/ui/feedback/use-dialer';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
@@ -47,13 +48,8 @@ export function OperatorContact({ campusPhone, smsText = '' }: OperatorContactPr
 function PhoneRows({ phone, smsText }: { phone: string; smsText: string }): ReactElement {
   const { smsComposer, errorReporter } = useDeviceServices();
   const showToast = useToast();
+  const dialNumber = useDialer();
   const formattedPhone = formatPhoneNumber(phone);
-
-  function openDialer(): void {
-    Linking.openURL(`tel:${phone}`).catch(() =>
-      showToast(`This device can’t make calls. Dial ${formattedPhone} on any phone.`),
-    );
-  }
 
   async function openComposer(): Promise<void> {
     const isOpened = await smsComposer.openComposer({ phone, text: smsText });
@@ -62,7 +58,13 @@ function PhoneRows({ phone, smsText }: { phone: string; smsText: string }): Reac
 
   return (
     <>
-      <ListRow {...ROW_PROPS} icon={Phone} title="Call the operator" subtitle={formattedPhone} onPress={openDialer} />
+      <ListRow
+        {...ROW_PROPS}
+        icon={Phone}
+        title="Call the operator"
+        subtitle={formattedPhone}
+        onPress={() => dialNumber(phone)}
+      />
       <ListRow
         {...ROW_PROPS}
         icon={MessageSquare}
