@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { rateBookingEndpoint } from '@campus-ride/domain/bookings/endpoints';
 import {
   cancelAnyBookingEndpoint,
   getBookingDetailsEndpoint,
@@ -72,6 +73,16 @@ describe('a ride', () => {
       'Picked up at Unity Hall',
       'Dropped off at Main Library',
     ]);
+  });
+
+  test('shows a rating with its reason', async ({ app }) => {
+    const { rider, booking } = await createRequestedRide(app);
+    const { id } = await completeTestRide(app, booking);
+
+    await rider.api.request(rateBookingEndpoint, { params: { id }, body: { starCount: 2, reason: 'latePickup' } });
+
+    const { timeline } = await fetchDetails(app, booking);
+    expect(timeline.at(-1)).toMatchObject({ title: 'Rated', detail: '2 stars: Late pickup' });
   });
 
   test("shows a staff member's action with its reason", async ({ app }) => {

@@ -82,6 +82,37 @@ describe('duty', () => {
     expect(await screen.findByText('You’re not registered to drive')).toBeOnTheScreen();
   });
 
+  test('dials the operator for an unregistered account', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    const app = await startTestApp();
+    await renderDriverApp(app, { user: await createTestRider(app) });
+
+    await pressButton(/^Call the operator/);
+
+    expect(openUrl).toHaveBeenCalledWith('tel:+233240000000');
+  });
+
+  test('shows the operator’s number on a device without a dialler', async () => {
+    jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('no activity handles tel:'));
+    const app = await startTestApp();
+    await renderDriverApp(app, { user: await createTestRider(app) });
+
+    await pressButton(/^Call the operator/);
+
+    expect(await screen.findByText('This device can’t make calls. Dial 024 000 0000 on any phone.')).toBeOnTheScreen();
+  });
+
+  test('starts an SMS to the operator with an unregistered account’s email', async () => {
+    const app = await startTestApp();
+    const device = await renderDriverApp(app, { user: await createTestRider(app, { email: 'ama@example.com' }) });
+
+    await pressButton(/^Text the operator/);
+
+    expect(device.smsComposer.messages).toEqual([
+      { phone: '+233240000000', text: 'About driving for Campus Ride as ama@example.com: ' },
+    ]);
+  });
+
   test('stops saying that it is looking for rides within 15 s of losing data', async () => {
     const { device } = await renderOnDutyDriver();
     device.network.setMode('unresponsive');

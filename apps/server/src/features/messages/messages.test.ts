@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { cancelAssignmentEndpoint } from '@campus-ride/domain/dispatch/endpoints';
 import { DAY_MS, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { cancelTestBooking, dropOffTestRider, fetchBooking } from '@campus-ride/test-support/bookings';
@@ -10,20 +9,13 @@ import { getLatestIncident, getLatestIncidentDetails, reportTestProblem } from '
 import { fetchMessageTexts, sendTestMessage, setTestPickupNote } from '@campus-ride/test-support/messages';
 import { registerTestPushToken } from '@campus-ride/test-support/notifications';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
-import { createMatchedRide, createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
+import { createMatchedRide, createRequestedRide, replaceTestDriver } from '@campus-ride/test-support/ride-fixtures';
 import { createRideOnTrip } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
 import { openUserSocket } from '@campus-ride/test-support/sockets';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { deleteTestAccount } from '@campus-ride/test-support/wallet';
 import { describe, expect } from 'vitest';
-
-async function replaceDriver(app: TestApp, { driver, booking }) {
-  const nextDriver = await createTestDriver(app, { plate: 'GR 1100-25' });
-  await driver.api.request(cancelAssignmentEndpoint, { params: { id: booking.id } });
-  await acceptTestOffer(app, nextDriver);
-  return nextDriver;
-}
 
 async function listPushes(app: TestApp) {
   await runDueJobs(app);
@@ -153,21 +145,21 @@ describe('participants', () => {
     const ride = await createMatchedRide(app);
     await sendTestMessage(app, ride.rider, ride.booking);
 
-    const nextDriver = await replaceDriver(app, ride);
+    const nextDriver = await replaceTestDriver(app, ride);
 
     expect(await fetchMessageTexts(nextDriver, ride.booking)).toEqual([]);
   });
 
   test('refuses a message that was written to the previous driver', async ({ app }) => {
     const ride = await createMatchedRide(app);
-    await replaceDriver(app, ride);
+    await replaceTestDriver(app, ride);
 
     await expect(sendTestMessage(app, ride.rider, ride.booking)).rejects.toMatchObject({ code: 'MESSAGE_NOT_ALLOWED' });
   });
 
   test('refuses the previous driver', async ({ app }) => {
     const ride = await createMatchedRide(app);
-    await replaceDriver(app, ride);
+    await replaceTestDriver(app, ride);
 
     await expect(fetchMessageTexts(ride.driver, ride.booking)).rejects.toMatchObject({ code: 'NOT_FOUND' });
   });
@@ -200,7 +192,7 @@ describe('pickup note', () => {
     const ride = await createMatchedRide(app);
     await setTestPickupNote(ride.rider, ride.booking, 'Back gate');
 
-    const nextDriver = await replaceDriver(app, ride);
+    const nextDriver = await replaceTestDriver(app, ride);
 
     expect((await fetchTestDriverState(nextDriver)).waypoints[0].pickupNote).toBe('Back gate');
   });
@@ -210,6 +202,24 @@ describe('pickup note', () => {
     await setTestPickupNote(rider, booking, 'Back gate');
 
     expect(await setTestPickupNote(rider, booking, null)).toMatchObject({ pickupNote: null });
+  });
+
+  async function createRideAtRateLimit(app: TestApp) {
+    const ride = await createRequestedRide(app);
+    for (let number = 1; number <= 10; number += 1) await setTestPickupNote(ride.rider, ride.booking, `Gate ${number}`);
+    return ride;
+  }
+
+  test('refuses the 11th change in 10 minutes', async ({ app }) => {
+    const { rider, booking } = await createRideAtRateLimit(app);
+
+    await expect(setTestPickupNote(rider, booking, 'Back gate')).rejects.toMatchObject({ code: 'RATE_LIMITED' });
+  });
+
+  test('accepts a replay of the 10th change', async ({ app }) => {
+    const { rider, booking } = await createRideAtRateLimit(app);
+
+    expect(await setTestPickupNote(rider, booking, 'Gate 10')).toMatchObject({ pickupNote: 'Gate 10' });
   });
 
   test('cannot change after the pickup', async ({ app }) => {
