@@ -5,11 +5,11 @@ import type { Database } from '../../database/schema.ts';
 import { formatFileProblems, InputFileError } from '../../input-files/input-file.ts';
 import type { CsvFile } from '../../input-files/read-csv-file.ts';
 import type { OperatorRequest } from '../audit-log/record-audit-entry.ts';
-import { lockCampus } from '../booking-records/lock-booking.ts';
 import type { CampusScope } from '../campuses/campus-scope.ts';
 import { parseDriversFile } from './parse-drivers-file.ts';
 import { formatDriverFields, planRegistration } from './plan-registration.ts';
 import { addOrUpdateDriver } from './save-driver.ts';
+import { updateDrivers } from './update-drivers.ts';
 
 interface DriversFile extends CsvFile {
   campusId: string;
@@ -52,16 +52,9 @@ export async function importDrivers(
   { campusId, preview }: { campusId: string; preview: DriverImport },
   request: OperatorRequest,
 ): Promise<void> {
-  const { database } = transaction;
   if (preview.problems.length > 0) throw new ApiError('INVALID_REQUEST', preview.problems.join('\n'));
   const { add: newRows = [], update: updatedRows = [] } = Object.groupBy(preview.rows, ({ action }) => action);
 
   for (const row of newRows) await addOrUpdateDriver(transaction, { ...row, campusId }, request);
-  if (updatedRows.length === 0) return;
-
-  // Dispatch also updates several drivers' rows, in another order. The campus lock prevents a deadlock with it.
-  const emails = updatedRows.map(({ email }) => email);
-  await database.selectFrom('users').select('id').where('email', 'in', emails).orderBy('id').forNoKeyUpdate().execute();
-  await lockCampus(database, campusId);
-  for (const row of updatedRows) await addOrUpdateDriver(transaction, { ...row, campusId }, request);
+  if (updatedRows.length > 0) await updateDrivers(transaction, { campusId, drivers: updatedRows }, request);
 }

@@ -22,20 +22,27 @@ interface SavedDriver extends DriverChange {
   driverId: string;
 }
 
+export async function saveAccountValues(
+  transaction: TransactionContext,
+  userId: string,
+  { name, campusId }: DriverValues,
+): Promise<void> {
+  await transaction.database.updateTable('users').set({ name, campusId }).where('id', '=', userId).execute();
+  publishResourceChange(transaction, userId, 'profile');
+}
+
 async function saveDriverValues(transaction: TransactionContext, userId: string, values: DriverValues): Promise<void> {
   const { database, now } = transaction;
-  const { name, campusId, vehicleModel, vehicleColor, plate, seatCapacity, licenseExpiresOn, insuranceExpiresOn } =
-    values;
+  const { campusId, vehicleModel, vehicleColor, plate, seatCapacity, licenseExpiresOn, insuranceExpiresOn } = values;
   const columns = { campusId, vehicleModel, vehicleColor, plate, seatCapacity, licenseExpiresOn, insuranceExpiresOn };
 
-  await database.updateTable('users').set({ name, campusId }).where('id', '=', userId).execute();
+  await saveAccountValues(transaction, userId, values);
   await database
     .insertInto('drivers')
     .values({ ...columns, userId, createdAt: now })
     .onConflict((conflict) => conflict.column('userId').doUpdateSet(columns))
     .execute();
   await markDriverChanged(transaction, userId);
-  publishResourceChange(transaction, userId, 'profile');
 }
 
 /** Returns the id of the account of `email`, if any. The driver's row lock keeps a duty period from starting. */
@@ -80,7 +87,7 @@ export async function saveRegistration(
   return { ...change, driverId };
 }
 
-async function recordDriverChange(
+export async function recordDriverChange(
   transaction: TransactionContext,
   driver: SavedDriver,
   { actor, reason }: OperatorRequest,
