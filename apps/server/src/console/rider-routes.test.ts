@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import {
+  creditRiderEndpoint,
   getRiderDetailsEndpoint,
   listRiderBookingsEndpoint,
   listRidersEndpoint,
@@ -9,8 +11,10 @@ import {
   suspendRiderEndpoint,
 } from '@campus-ride/domain/console/riders';
 import { purchasePassEndpoint } from '@campus-ride/domain/passes/endpoints';
+import { updateProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { HOUR_MS } from '@campus-ride/domain/time/durations';
 import { createTestBooking } from '@campus-ride/test-support/bookings';
+import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
 import { setTestPayoutNumber } from '@campus-ride/test-support/payouts';
 import { test } from '@campus-ride/test-support/server-test';
@@ -81,6 +85,41 @@ test('a deleted account cannot be given a phone', async ({ app }) => {
   const result = sendStaffAction(app, resetRiderPhoneEndpoint, driver, { phone: NEW_PHONE });
 
   await expect(result).rejects.toMatchObject({ code: 'NOT_FOUND' });
+});
+
+describe('after a user chooses another campus, its admin', () => {
+  async function moveToNewCampus(app, user) {
+    const campusId = await importTestCampus(app, { slug: 'north' });
+    await user.api.request(updateProfileEndpoint, { body: { campusId } });
+    return createTestStaff(app, { campusIds: [campusId] });
+  }
+
+  test("cannot reset the phone of the first campus's driver", async ({ app }) => {
+    const driver = await createTestDriver(app, { isOnDuty: false });
+    const { api } = await moveToNewCampus(app, driver);
+
+    const result = api.request(resetRiderPhoneEndpoint, {
+      params: { id: driver.id },
+      body: { phone: NEW_PHONE, reason: 'Lost SIM' },
+    });
+
+    await expect(result).rejects.toMatchObject({ code: 'STAFF_CHANGE_REFUSED' });
+  });
+
+  test("sees only their own campus's corrections", async ({ app }) => {
+    const rider = await createTestRider(app);
+    const params = { id: rider.id };
+    await sendStaffAction(app, creditRiderEndpoint, rider, { id: randomUUID(), amountPesewas: 500 });
+    const { api } = await moveToNewCampus(app, rider);
+    await api.request(creditRiderEndpoint, {
+      params,
+      body: { id: randomUUID(), amountPesewas: 200, reason: 'Late car' },
+    });
+
+    const { corrections } = await api.request(getRiderDetailsEndpoint, { params });
+
+    expect(corrections).toMatchObject([{ reason: 'Late car' }]);
+  });
 });
 
 describe('releasing a recycled number', () => {

@@ -1,7 +1,9 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { Database } from '../../database/schema.ts';
 import type { UserRow } from '../../database/tables/auth.ts';
 import { recordAuditEntry, type OperatorRequest } from '../audit-log/record-audit-entry.ts';
+import { isInScope, type CampusScope } from '../campuses/campus-scope.ts';
 import { getAccountInScope } from '../support/account-summaries.ts';
 import { releasePhone } from './release-phone.ts';
 import { resetEmail } from './reset-email.ts';
@@ -43,6 +45,17 @@ function applyChange(transaction: TransactionContext, userId: string, change: Ac
   }
 }
 
+/** A driver may ride on another campus, whose admins must not control the sign-in that their duty and payouts use. */
+async function assertDriverInScope(database: Database, userId: string, scope: CampusScope): Promise<void> {
+  const driver = await database
+    .selectFrom('drivers')
+    .select('campusId')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  if (!driver || isInScope(scope, driver.campusId)) return;
+  throw new ApiError('STAFF_CHANGE_REFUSED', `user ${userId} drives on a campus that is out of scope`);
+}
+
 /** Changes whether or how an account signs in, and records that in the audit log. A repeat succeeds. */
 export async function changeAccount(
   transaction: TransactionContext,
@@ -60,6 +73,7 @@ export async function changeAccount(
     .where('email', 'is not', null)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', `user ${userId} is deleted or accountless`));
+  await assertDriverInScope(database, userId, actor);
   if (isApplied(user, change)) return;
 
   await applyChange(transaction, userId, change);

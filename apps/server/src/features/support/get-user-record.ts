@@ -56,6 +56,22 @@ function listRecentBookings(database: Database, userId: string, scope: CampusSco
     .execute();
 }
 
+/** A correction stores no campus, so its audit entry supplies one. */
+async function listCorrectionsInScope(
+  database: Database,
+  userId: string,
+  scope: CampusScope,
+): Promise<CorrectionRow[]> {
+  const corrections = await listCorrections(database, { userId });
+  const hiddenEntries = await database
+    .selectFrom('auditEntries')
+    .select('requestId')
+    .where('requestId', '=', sql<string>`any(${corrections.map(({ id }) => id)})`)
+    .where(sql<boolean>`not (${buildScopeFilter(scope, 'campusId')})`)
+    .execute();
+  return corrections.filter(({ id }) => !hiddenEntries.some(({ requestId }) => requestId === id));
+}
+
 /** What staff may see of a user. Wallet activity is left out, because it names pins by their private labels. */
 export async function getUserRecord(
   { database, clock }: CoreContext,
@@ -93,6 +109,6 @@ export async function getUserRecord(
       .filter(({ campusId }) => isInScope(scope, campusId))
       .map((purchase) => ({ ...purchase, refundablePesewas: calculateUnusedPart(purchase, clock.now()).valuePesewas })),
     debts: await listOutstandingDebts(database, { campusIds: scope.campusIds, userId }),
-    corrections: await listCorrections(database, { userId }),
+    corrections: await listCorrectionsInScope(database, userId, scope),
   };
 }
