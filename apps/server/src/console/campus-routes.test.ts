@@ -12,7 +12,7 @@ import { getCampusConfigEndpoint, removeStopEndpoint } from '@campus-ride/domain
 import { updateProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { HOUR_MS, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
-import { getTestStop } from '@campus-ride/test-support/bookings';
+import { createTestBooking, getTestStop } from '@campus-ride/test-support/bookings';
 import {
   EDIT_REASON as reason,
   editTestCampus,
@@ -23,6 +23,7 @@ import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { requestTestRide } from '@campus-ride/test-support/pooling';
 import { closeTestRoad, FARM_STRETCH } from '@campus-ride/test-support/road-closures';
+import { saveTestRoutine } from '@campus-ride/test-support/routines';
 import { test } from '@campus-ride/test-support/server-test';
 import { addTestAnnouncement, addTestClosure } from '@campus-ride/test-support/service-calendar';
 import { completeEmailStep, signInThroughApi } from '@campus-ride/test-support/sign-in';
@@ -107,6 +108,23 @@ describe('allowed email domains', () => {
     await expect(selectCampus(await createTestRider(app, { campusId: null }), app.campusId)).rejects.toMatchObject({
       code: 'CAMPUS_EMAIL_REQUIRED',
     });
+  });
+
+  test.for([
+    ['a booking', createTestBooking],
+    ['a routine', saveTestRoutine],
+  ] as const)("refuse %s from another campus's rider", async ([, sendRequest], { app }) => {
+    const rider = await createTestRider(app, { campusId: await importTestCampus(app, { slug: 'north' }) });
+    await editTestCampus(app, RESTRICTION);
+
+    await expect(sendRequest(app, rider)).rejects.toMatchObject({ code: 'CAMPUS_EMAIL_REQUIRED' });
+  });
+
+  test('accept the first booking of a rider who had already chosen the campus', async ({ app }) => {
+    const rider = await createTestRider(app);
+    await editTestCampus(app, RESTRICTION);
+
+    expect(await createTestBooking(app, rider)).toMatchObject({ status: 'requested' });
   });
 
   test('let an earlier rider return to the campus', async ({ app }) => {

@@ -10,6 +10,7 @@ import { enforceRateLimit, type RateLimit } from '../../rate-limits/consume-rate
 import { lockUser } from '../auth/queries.ts';
 import { findBooking } from '../booking-records/queries.ts';
 import { assertPickupTime } from '../calendar-records/assert-pickup-time.ts';
+import { assertCampusJoinable } from '../campuses/email-domains.ts';
 import { getCampus } from '../campuses/get-campus.ts';
 import { assertBelowDebtLimit } from '../debt-records/queries.ts';
 import { assertPinDistance } from '../quotes/assert-pin-distance.ts';
@@ -31,7 +32,9 @@ export async function createBooking(context: CoreContext, riderId: string, reque
   await runInTransaction(context, async (transaction) => {
     const { database, now } = transaction;
     await claimRequestId(transaction, request.id);
-    assertCanBook(await lockUser(transaction, riderId));
+    const rider = await lockUser(transaction, riderId);
+    assertCanBook(rider);
+    await assertCampusJoinable(database, rider, request.campusId);
     const isReplay = (await findBooking(database, request.id))?.riderId === riderId;
     if (isReplay) return;
 

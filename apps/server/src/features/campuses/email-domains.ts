@@ -1,5 +1,7 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { Database } from '../../database/schema.ts';
+import type { UserRow } from '../../database/tables/auth.ts';
+import { createCampusNotFoundError } from './queries.ts';
 
 /** A domain also allows its subdomains. No domains allow any address. */
 function isEmailAllowed(email: string, allowedDomains: string[]): boolean {
@@ -32,18 +34,20 @@ export async function gainsCampusAccess(database: Database, previousEmail: strin
   return domainLists.some((domains) => isEmailAllowed(email, domains) && !isEmailAllowed(previousEmail, domains));
 }
 
-/** Only new riders are limited: a user who has booked on the campus, or drives there, may return to it. */
+/** Only new riders are limited: a user who has chosen the campus, has booked on it or drives there is allowed. */
 export async function assertCampusJoinable(
   database: Database,
-  user: { id: string; email: string },
+  user: Pick<UserRow, 'id' | 'email' | 'campusId'>,
   campusId: string,
 ): Promise<void> {
+  if (user.campusId === campusId) return;
+
   const { allowedEmailDomains } = await database
     .selectFrom('campuses')
     .select('allowedEmailDomains')
     .where('id', '=', campusId)
-    .executeTakeFirstOrThrow();
-  if (isEmailAllowed(user.email, allowedEmailDomains)) return;
+    .executeTakeFirstOrThrow(() => createCampusNotFoundError(campusId));
+  if (isEmailAllowed(user.email ?? '', allowedEmailDomains)) return;
 
   const knownCampuses = await database
     .selectFrom('bookings')

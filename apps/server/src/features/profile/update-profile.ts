@@ -30,9 +30,7 @@ export function updateProfile(context: CoreContext, userId: string, update: Prof
     if (update.campusId) await getLiveCampus(database, update.campusId);
     await lockUser(transaction, userId);
     const storedProfile = await getProfile(database, userId);
-    if (update.campusId && update.campusId !== storedProfile.campusId) {
-      await assertCampusJoinable(database, storedProfile, update.campusId);
-    }
+    if (update.campusId) await assertCampusJoinable(database, storedProfile, update.campusId);
     if (update.campusId) await pauseRoutinesOutsideCampus(transaction, userId, update.campusId);
 
     const profile = { ...storedProfile, ...update };

@@ -8,6 +8,7 @@ import type { RoutineRow } from '../../database/tables/routines.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { lockUser } from '../auth/queries.ts';
 import { assertCanBook } from '../bookings/booking-limits.ts';
+import { assertCampusJoinable } from '../campuses/email-domains.ts';
 import { getCampus } from '../campuses/get-campus.ts';
 import { assertPinDistance } from '../quotes/assert-pin-distance.ts';
 import { quoteTrip } from '../quotes/quote-trip.ts';
@@ -54,7 +55,9 @@ export async function saveRoutine(
   { bookedRideAction, ...request }: RoutineRequest,
 ): Promise<void> {
   const { routineId, riderId } = routineKey;
-  assertCanBook(await lockUser(transaction, riderId));
+  const rider = await lockUser(transaction, riderId);
+  assertCanBook(rider);
+  await assertCampusJoinable(transaction.database, rider, request.campusId);
   const routines = await listRoutines(transaction.database, riderId);
   const previousRoutine = routines.find((routine) => routine.id === routineId);
   if (previousRoutine && isUnchanged(previousRoutine, request)) return;
