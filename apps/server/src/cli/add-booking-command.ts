@@ -2,8 +2,9 @@ import type { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import type { BookingActionRequest } from '../features/operator/record-booking-action.ts';
 import { resolveReference } from '../features/support/resolve-reference.ts';
+import { createAuditReasonOption } from './cli-request.ts';
 import { getCliActor } from './get-cli-actor.ts';
-import { createReasonOption, createReferenceArgument } from './money-options.ts';
+import { createReferenceArgument } from './money-options.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
 type BookingCommandHandler<Options> = (
@@ -22,7 +23,7 @@ export function addBookingCommand<Options>(
   return group
     .command(name)
     .addArgument(createReferenceArgument('booking'))
-    .addOption(createReasonOption())
+    .addOption(createAuditReasonOption())
     .action((booking: string, options: Options & { reason?: string }) =>
       runWithContext(async (context) => {
         const bookingId = await resolveReference(context.database, 'bookings', booking);

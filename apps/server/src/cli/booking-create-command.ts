@@ -13,9 +13,10 @@ import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
 import { getCampusBySlug } from '../features/campuses/get-campus.ts';
 import { createStaffBooking } from '../features/staff-bookings/create-staff-booking.ts';
+import { createAuditReasonOption } from './cli-request.ts';
 import { formatTable } from './format-table.ts';
 import { getCliActor } from './get-cli-actor.ts';
-import { createIdOption, createReasonOption } from './money-options.ts';
+import { createIdOption } from './money-options.ts';
 import { parseNameArgument, parsePhoneArgument } from './parse-arguments.ts';
 import { parseCoordinatesArgument } from './parse-coordinates-argument.ts';
 import { parsePickupTimeArgument } from './parse-time-arguments.ts';
@@ -103,7 +104,7 @@ export function addBookingCreateCommand(group: Command, runWithContext: RunWithC
     .option('--own-car', 'do not share a ride on campus')
     .option('--at <time>', '"YYYY-MM-DD HH:mm" in Ghana time (default: now)', parsePickupTimeArgument)
     .option('--no-account', 'ignore an account that has the number')
-    .addOption(createReasonOption())
+    .addOption(createAuditReasonOption())
     .addOption(createIdOption('a repeat with the same id books no more cars'))
     .action((campusSlug: string, options: CreateOptions) =>
       runWithContext((context) => runCreateCommand(context, campusSlug, options)),

@@ -5,10 +5,10 @@ import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
 import { listOutstandingDebts } from '../features/debt-records/queries.ts';
 import { resolveRiderDebt } from '../features/operator/correct-balance.ts';
+import { createAuditReasonOption } from './cli-request.ts';
 import { formatDebtTable } from './format-money-tables.ts';
 import { getCampusScope } from './get-campus-scope.ts';
 import { getCliActor } from './get-cli-actor.ts';
-import { createReasonOption } from './money-options.ts';
 import { parseIdArgument } from './parse-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
@@ -21,7 +21,7 @@ export function addDebtCommands(group: Command, runWithContext: RunWithContext):
     return group
       .command(name)
       .argument('<id>', 'as "debt list" shows it', parseIdArgument)
-      .addOption(createReasonOption().makeOptionMandatory());
+      .addOption(createAuditReasonOption().makeOptionMandatory());
   }
 
   async function runResolution(debtId: string, resolution: DebtResolution, reason: string): Promise<void> {

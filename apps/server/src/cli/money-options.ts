@@ -43,10 +43,6 @@ export function createAmountOption(description: string): Option {
   return new Option('--amount <cedis>', description).argParser(parseAmountArgument);
 }
 
-export function createReasonOption(): Option {
-  return new Option('--reason <text>', 'stored for staff, and not shown to the rider').argParser(parseReasonArgument);
-}
-
 export function createIdOption(description = 'a repeat with the same id moves no more money'): Option {
   return new Option('--id <uuid>', description).argParser(parseIdArgument).default(randomUUID(), 'a new id');
 }

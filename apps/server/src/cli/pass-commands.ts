@@ -3,8 +3,9 @@ import { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
 import { refundPassPurchase } from '../features/operator/correct-balance.ts';
+import { createAuditReasonOption } from './cli-request.ts';
 import { getCliActor } from './get-cli-actor.ts';
-import { type CorrectionOptions, createAmountOption, createReasonOption, createIdOption } from './money-options.ts';
+import { type CorrectionOptions, createAmountOption, createIdOption } from './money-options.ts';
 import { parseIdArgument } from './parse-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
@@ -25,7 +26,7 @@ export function addPassCommands(group: Command, runWithContext: RunWithContext):
     .description("withdraw a pass or bundle, and refund it to its holder's wallet")
     .argument('<purchase>', 'purchase id, as "user show" lists it', parseIdArgument)
     .addOption(createAmountOption('at most the price; defaults to the value of the unused rides or days'))
-    .addOption(createReasonOption().makeOptionMandatory())
+    .addOption(createAuditReasonOption().makeOptionMandatory())
     .addOption(createIdOption())
     .action((purchaseId: string, options: CorrectionOptions) =>
       runWithContext((context) => runRefundCommand(context, purchaseId, options)),

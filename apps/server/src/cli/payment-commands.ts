@@ -7,6 +7,7 @@ import { getUser } from '../features/auth/queries.ts';
 import { resolveMismatchedPayment } from '../features/money-management/money-operations.ts';
 import { listPayments } from '../features/support/list-payments.ts';
 import { resolveReference } from '../features/support/resolve-reference.ts';
+import { createAuditReasonOption } from './cli-request.ts';
 import { formatPaymentTable } from './format-money-tables.ts';
 import { getCampusScope } from './get-campus-scope.ts';
 import { getCliActor } from './get-cli-actor.ts';
@@ -14,7 +15,6 @@ import {
   type CorrectionOptions,
   createReferenceArgument,
   createAmountOption,
-  createReasonOption,
   createIdOption,
 } from './money-options.ts';
 import type { RunWithContext } from './run-with-context.ts';
@@ -78,7 +78,7 @@ export function addPaymentCommands(group: Command, runWithContext: RunWithContex
     .description("credit a mismatched payment to its payer's wallet")
     .addArgument(createReferenceArgument('payment'))
     .addOption(createAmountOption('at most, and by default, what the gateway received'))
-    .addOption(createReasonOption().makeOptionMandatory())
+    .addOption(createAuditReasonOption().makeOptionMandatory())
     .addOption(createIdOption())
     .action((payment: string, options: CorrectionOptions) =>
       runWithContext((context) => runCreditCommand(context, payment, options)),

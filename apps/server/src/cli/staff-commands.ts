@@ -7,9 +7,9 @@ import { runInTransaction } from '../database/run-in-transaction.ts';
 import { getCampusBySlug } from '../features/campuses/get-campus.ts';
 import { addStaff, removeStaff } from '../features/staff/manage-staff.ts';
 import { findStaffByEmail, listCampusesById, listStaff } from '../features/staff/queries.ts';
+import { createAuditReasonOption } from './cli-request.ts';
 import { formatTable } from './format-table.ts';
 import { getCliActor } from './get-cli-actor.ts';
-import { createReasonOption } from './money-options.ts';
 import { parseEmailArgument, parseNameArgument, parsePhoneArgument } from './parse-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
@@ -54,14 +54,14 @@ export function addStaffCommands(group: Command, runWithContext: RunWithContext)
     .requiredOption('--phone <phone>', 'receives the second sign-in code', parsePhoneArgument)
     .requiredOption('--campus <slugs...>', 'the campuses that they may operate')
     .addOption(new Option('--role <role>').choices(staffRoleSchema.options).makeOptionMandatory())
-    .addOption(createReasonOption())
+    .addOption(createAuditReasonOption())
     .action((options: AddOptions) => runWithContext((context) => runAddCommand(context, options)));
 
   group
     .command('remove')
     .description("end a person's access to the console")
     .argument('<email>', 'as "staff list" shows it', parseEmailArgument)
-    .addOption(createReasonOption())
+    .addOption(createAuditReasonOption())
     .action((email: string, { reason }: { reason?: string }) =>
       runWithContext((context) => runRemoveCommand(context, email, reason)),
     );

@@ -5,16 +5,13 @@ import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
 import { changeAccount, type AccountChange } from '../features/operator/change-account.ts';
 import { creditAccount } from '../features/operator/correct-balance.ts';
+import { createAuditReasonOption, type ReasonOptions } from './cli-request.ts';
 import { getAccount, resolveUserId } from './get-account.ts';
 import { getCliActor } from './get-cli-actor.ts';
-import { type CorrectionOptions, createAmountOption, createReasonOption, createIdOption } from './money-options.ts';
+import { type CorrectionOptions, createAmountOption, createIdOption } from './money-options.ts';
 import { parseAccountArgument, parseEmailArgument, parsePhoneArgument, parseUserArgument } from './parse-arguments.ts';
 import { printUser } from './print-user.ts';
 import type { RunWithContext } from './run-with-context.ts';
-
-interface ChangeOptions {
-  reason?: string;
-}
 
 function describeChange(label: string, change: AccountChange): string {
   switch (change.type) {
@@ -35,7 +32,7 @@ async function runChangeCommand(
   context: CoreContext,
   emailOrPhone: string,
   change: AccountChange,
-  { reason }: ChangeOptions,
+  { reason }: ReasonOptions,
 ): Promise<void> {
   const { id, label, suspendedAt } = await getAccount(context.database, emailOrPhone);
   if (change.type === 'reinstate' && !suspendedAt) {
@@ -65,35 +62,36 @@ function addAccountCommand(group: Command, name: string): Command {
 }
 
 function addChangeCommands(group: Command, runWithContext: RunWithContext): void {
-  const addChangeCommand = (name: string): Command => addAccountCommand(group, name).addOption(createReasonOption());
-  const runChange = (account: string, change: AccountChange, options: ChangeOptions): Promise<void> =>
+  const addChangeCommand = (name: string): Command =>
+    addAccountCommand(group, name).addOption(createAuditReasonOption());
+  const runChange = (account: string, change: AccountChange, options: ReasonOptions): Promise<void> =>
     runWithContext((context) => runChangeCommand(context, account, change, options));
 
   addChangeCommand('suspend')
     .description('sign an account out everywhere, cancel its rides before pickup and refuse its sign-in')
-    .action((account: string, options: ChangeOptions) => runChange(account, { type: 'suspend' }, options));
+    .action((account: string, options: ReasonOptions) => runChange(account, { type: 'suspend' }, options));
 
   addChangeCommand('reinstate')
     .description('let a suspended account sign in again')
-    .action((account: string, options: ChangeOptions) => runChange(account, { type: 'reinstate' }, options));
+    .action((account: string, options: ReasonOptions) => runChange(account, { type: 'reinstate' }, options));
 
   addChangeCommand('reset-phone')
     .argument('<phone>', 'the new mobile number', parsePhoneArgument)
     .description('replace the number of a user who lost their SIM')
-    .action((account: string, phone: string, options: ChangeOptions) =>
+    .action((account: string, phone: string, options: ReasonOptions) =>
       runChange(account, { type: 'resetPhone', phone }, options),
     );
 
   addChangeCommand('reset-email')
     .argument('<email>', 'the new email address', parseEmailArgument)
     .description('replace an email address that is mistyped or no longer works')
-    .action((account: string, email: string, options: ChangeOptions) =>
+    .action((account: string, email: string, options: ReasonOptions) =>
       runChange(account, { type: 'resetEmail', email }, options),
     );
 
   addChangeCommand('release-phone')
     .description("free an account's recycled number for its new holder, and suspend that account")
-    .action((account: string, options: ChangeOptions) => runChange(account, { type: 'releasePhone' }, options));
+    .action((account: string, options: ReasonOptions) => runChange(account, { type: 'releasePhone' }, options));
 }
 
 export function addUserCommands(group: Command, runWithContext: RunWithContext): void {
@@ -108,7 +106,7 @@ export function addUserCommands(group: Command, runWithContext: RunWithContext):
   addAccountCommand(group, 'credit')
     .description('give goodwill credit, which pays for rides and is never paid out')
     .addOption(createAmountOption('at most 100').makeOptionMandatory())
-    .addOption(createReasonOption().makeOptionMandatory())
+    .addOption(createAuditReasonOption().makeOptionMandatory())
     .addOption(createIdOption())
     .action((account: string, options: Required<CorrectionOptions>) =>
       runWithContext((context) => runCreditCommand(context, account, options)),
