@@ -1,6 +1,10 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { expect, type Page } from '@playwright/test';
 
+export function clickButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
 export async function confirmWithReason(page: Page, buttonName: string) {
   const dialog = page.getByRole('dialog');
   await dialog.getByLabel('Reason').fill('Agreed at the weekly meeting');

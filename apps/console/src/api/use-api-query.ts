@@ -17,8 +17,16 @@ function getPollInterval({ state }: { state: { error: Error | null } }): number 
     : LIVE_POLL_INTERVAL_MS;
 }
 
-/** Keeps data fresh within 5 s. The timeout is short because a pending request delays the next poll. */
-export const LIVE_QUERY_OPTIONS = { refetchInterval: getPollInterval, timeoutMs: 8 * SECOND_MS, retry: false };
+/**
+ * Keeps data fresh within 5 s, and never starts from an earlier visit's data. The timeout is short because a pending
+ * request delays the next poll.
+ */
+export const LIVE_QUERY_OPTIONS = {
+  refetchInterval: getPollInterval,
+  timeoutMs: 8 * SECOND_MS,
+  retry: false,
+  gcTime: 0,
+};
 
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,

@@ -1,5 +1,5 @@
 import { suspendDriverEndpoint } from '@campus-ride/domain/console/drivers';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { ActionDialog } from '../../components/action-dialog';
 
@@ -8,7 +8,9 @@ interface SuspendDriverDialogProps {
   onClose: () => void;
 }
 
-export function SuspendDriverDialog({ driver: { id, name }, onClose }: SuspendDriverDialogProps): ReactElement {
+export function SuspendDriverDialog({ driver, onClose }: SuspendDriverDialogProps): ReactElement {
+  // Read once, because a rematch can change an incident's driver while this dialog is open.
+  const [{ id, name }] = useState(driver);
   const suspendDriver = useApiMutation(suspendDriverEndpoint);
 
   return (

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Link, useParams } from 'react-router';
 import { useServerTime } from '../../api/server-clock';
 import { LIVE_QUERY_OPTIONS, useApiQuery } from '../../api/use-api-query';
+import type { PolledQuery } from '../../api/use-is-stale';
 import { formatAge } from '../../components/format-duration';
 import { formatTimestamp } from '../../components/format-timestamp';
 import { Page } from '../../components/page';
@@ -12,6 +13,7 @@ import { PeopleList } from '../../components/people-list';
 import { QueryState } from '../../components/query-state';
 import { RecordColumns } from '../../components/record-columns';
 import { Section } from '../../components/section';
+import { StaleNotice } from '../../components/stale-notice';
 import { StatusBadge } from '../../components/status-badge';
 import { Timeline } from '../../components/timeline';
 import { MapLine } from '../../map/map-line';
@@ -74,7 +76,7 @@ function IncidentMap({
   );
 }
 
-function IncidentDetails(record: IncidentRecord): ReactElement {
+function IncidentDetails({ record, query }: { record: IncidentRecord; query: PolledQuery }): ReactElement {
   const { incident, people, timeline, reporterName } = record;
   const badges = (
     <>
@@ -96,6 +98,7 @@ function IncidentDetails(record: IncidentRecord): ReactElement {
       subtitle={<IncidentSubtitle {...record} />}
       actions={<IncidentActions {...record} />}
     >
+      <StaleNotice query={query} />
       <RecordColumns aside={aside}>
         <IncidentFacts {...record} />
         <IncidentMap {...record} />
@@ -113,7 +116,7 @@ export function IncidentPage(): ReactElement {
 
   return (
     <QueryState query={recordQuery} isFullPage>
-      {(record) => <IncidentDetails {...record} />}
+      {(record) => <IncidentDetails record={record} query={recordQuery} />}
     </QueryState>
   );
 }

@@ -10,6 +10,7 @@ import { LoadMoreButton } from '../../components/load-more-button';
 import { Page } from '../../components/page';
 import { QueryState } from '../../components/query-state';
 import { Section } from '../../components/section';
+import { StaleNotice } from '../../components/stale-notice';
 import { useUrlFilter } from '../../components/use-url-filter';
 import { useCampus } from '../../session/session-context';
 import { IncidentList } from '../incident-status/incident-list';
@@ -49,6 +50,7 @@ export function IncidentsPage(): ReactElement {
       title="Incidents"
       actions={<SegmentedControl aria-label="Status" data={STATE_OPTIONS} value={state} onChange={setState} />}
     >
+      {state === 'unresolved' && incidentsQuery.data && <StaleNotice query={incidentsQuery} />}
       <QueryState query={incidentsQuery}>
         {(incidents) =>
           incidents.length === 0 ? (

@@ -5,10 +5,10 @@ import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { Button, Title } from '@mantine/core';
 import { Check, Clock, Hourglass, MessageSquareX, Pause, Search, Siren, WifiOff, type LucideIcon } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { ErrorAlert } from '../../components/error-alert';
+import { useIsStale, type PolledQuery } from '../../api/use-is-stale';
 import { formatDuration } from '../../components/format-duration';
-import { formatTimestamp } from '../../components/format-timestamp';
 import { ListRow, RowList } from '../../components/list-row';
+import { StaleNotice } from '../../components/stale-notice';
 import { ToneIcon } from '../../components/tone-icon';
 import { describeIncidentStatus } from '../incident-status/describe-incident-status';
 import {
@@ -67,15 +67,16 @@ function AttentionRow({
 export function AttentionSection({
   state,
   incidents,
-  isStale,
+  query,
   onSelectAction,
-}: LivePanelProps & { isStale: boolean }): ReactElement {
+}: LivePanelProps & { query: PolledQuery }): ReactElement {
+  const isStale = useIsStale(query);
   const items = listAttentionItems(state);
 
   return (
     <>
       <Title order={2}>Needs attention</Title>
-      {isStale && <ErrorAlert message={`Not live. Last updated: ${formatTimestamp(state.generatedAt)}.`} />}
+      <StaleNotice query={query} />
       <RowList label="Needs attention">
         {incidents.map((incident) => (
           <ListRow

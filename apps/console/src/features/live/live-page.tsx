@@ -2,6 +2,7 @@ import { getLiveStateEndpoint, type LiveState } from '@campus-ride/domain/consol
 import { VisuallyHidden } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { LIVE_QUERY_OPTIONS, useApiQuery } from '../../api/use-api-query';
+import { useIsStale, type PolledQuery } from '../../api/use-is-stale';
 import { usePageTitle } from '../../components/page';
 import { QueryState } from '../../components/query-state';
 import { useCampus } from '../../session/session-context';
@@ -14,7 +15,8 @@ import { LiveMap } from './live-map';
 import { LiveStatistics } from './live-statistics';
 import classes from './live.module.css';
 
-function LiveContent({ state, isStale }: { state: LiveState; isStale: boolean }): ReactElement {
+function LiveContent({ state, query }: { state: LiveState; query: PolledQuery }): ReactElement {
+  const isStale = useIsStale(query);
   const campus = useCampus();
   const incidents = useIncidentStatus().urgentIncidents.filter(({ campusId }) => campusId === campus.id);
   // Held here rather than in a row, which a poll can remove while its dialog is open.
@@ -25,7 +27,7 @@ function LiveContent({ state, isStale }: { state: LiveState; isStale: boolean })
       <VisuallyHidden component="h1">Live</VisuallyHidden>
       <div className={classes.panel}>
         <div className={classes.attention}>
-          <AttentionSection state={state} incidents={incidents} isStale={isStale} onSelectAction={setSelection} />
+          <AttentionSection state={state} incidents={incidents} query={query} onSelectAction={setSelection} />
         </div>
         <div className={classes.lists}>
           <LiveLists state={state} incidents={incidents} onSelectAction={setSelection} />
@@ -46,7 +48,7 @@ export function LivePage(): ReactElement {
 
   return (
     <QueryState query={liveQuery} isFullPage>
-      {(state) => <LiveContent state={state} isStale={liveQuery.isError} />}
+      {(state) => <LiveContent state={state} query={liveQuery} />}
     </QueryState>
   );
 }

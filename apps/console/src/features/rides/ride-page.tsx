@@ -5,12 +5,14 @@ import { Button } from '@mantine/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useParams } from 'react-router';
 import { LIVE_QUERY_OPTIONS, useApiQuery } from '../../api/use-api-query';
+import type { PolledQuery } from '../../api/use-is-stale';
 import { formatTimestamp } from '../../components/format-timestamp';
 import { Page } from '../../components/page';
 import { PeopleList } from '../../components/people-list';
 import { QueryState } from '../../components/query-state';
 import { RecordColumns } from '../../components/record-columns';
 import { Section } from '../../components/section';
+import { StaleNotice } from '../../components/stale-notice';
 import { StatusBadge } from '../../components/status-badge';
 import { Timeline } from '../../components/timeline';
 import { MapLine } from '../../map/map-line';
@@ -52,7 +54,7 @@ function RideSections(details: BookingDetails): ReactElement {
   );
 }
 
-function RideDetails(details: BookingDetails): ReactElement {
+function RideDetails({ details, query }: { details: BookingDetails; query: PolledQuery }): ReactElement {
   const { booking, isShared } = details;
   const [selection, setSelection] = useState<SelectedAction | null>(null);
   const facts = [
@@ -73,6 +75,7 @@ function RideDetails(details: BookingDetails): ReactElement {
       subtitle={facts.join(' · ')}
       actions={buttons.length > 0 && buttons}
     >
+      <StaleNotice query={query} />
       <RideSections {...details} />
       {selection && <BookingActionDialog {...selection} onClose={() => setSelection(null)} />}
     </Page>
@@ -85,7 +88,7 @@ export function RidePage(): ReactElement {
 
   return (
     <QueryState query={detailsQuery} isFullPage>
-      {(details) => <RideDetails {...details} />}
+      {(details) => <RideDetails details={details} query={detailsQuery} />}
     </QueryState>
   );
 }
