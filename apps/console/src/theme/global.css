@@ -1,7 +1,6 @@
 /* Mantine's styles are in a cascade layer, so the console's own rules win whatever their specificity. */
 @import '@mantine/core/styles.layer.css';
 @import '@mantine/charts/styles.layer.css';
-@import '@mantine/dates/styles.layer.css';
 @import '@mantine/notifications/styles.layer.css';
 @import '@fontsource-variable/inter/wght.css';
 

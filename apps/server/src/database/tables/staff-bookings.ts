@@ -1,5 +1,5 @@
 /** One row for each booking that staff made. The cars of one off-campus group share `requestId`. */
-export interface StaffBookingRow {
+interface StaffBookingRow {
   bookingId: string;
   requestId: string;
   carNumber: number;
