@@ -3,29 +3,30 @@ import { readdirSync } from 'node:fs';
 // In each list of layers, the lowest is first. A feature imports only from lower layers, so features form no cycle.
 
 const SERVER_LAYERS = [
-  ['call-records', 'earnings', 'routing', 'sms', 'wallet-records'],
+  ['call-records', 'deployment', 'earnings', 'payment-records', 'routing', 'sms', 'wallet-records'],
   ['campuses', 'notifications', 'pass-records'],
   ['audit-log', 'auth', 'debt-records', 'reports'],
-  ['drivers', 'pins', 'staff'],
+  ['data-export', 'drivers', 'pins', 'staff'],
   ['announcements', 'booking-records'],
-  ['calendar-records', 'calls', 'ledger', 'quotes', 'rides'],
+  ['calendar-records', 'calls', 'driver-management', 'ledger', 'quotes', 'rides'],
   ['driver-state', 'incident-records', 'ranking', 'refunds', 'saved-trips'],
-  ['ride-checks', 'support', 'user-socket', 'wallet'],
+  ['ride-checks', 'user-socket', 'wallet'],
   ['group-records', 'passes', 'tracking'],
   ['debts', 'incidents', 'offers', 'payments'],
   ['bookings', 'chargebacks', 'payouts', 'ride-monitoring', 'sos'],
-  ['cash', 'gateway-webhooks', 'groups', 'routines'],
-  ['driver-actions', 'service-calendar'],
-  ['profile', 'road-closures'],
-  ['operator'],
+  ['cash', 'gateway-webhooks', 'groups', 'messages', 'money-management', 'routines'],
+  ['driver-actions', 'service-calendar', 'support'],
+  ['live', 'profile', 'road-closures'],
+  ['campus-management', 'operator', 'staff-bookings'],
+  ['legal-pages'],
 ];
 
 const RIDER_LAYERS = [
-  ['auth', 'campuses', 'dismissals', 'drivers', 'off-campus', 'service-calendar', 'tracking', 'trip-plan'],
+  ['auth', 'dismissals', 'drivers', 'help', 'off-campus', 'profile', 'service-calendar', 'tracking', 'trip-plan'],
   ['bookings', 'pins'],
-  ['calls', 'guests', 'payments', 'ride-checks', 'stops'],
+  ['calls', 'campuses', 'guests', 'messages', 'payments', 'ride-checks', 'stops'],
   ['debts', 'passes'],
-  ['profile', 'wallet'],
+  ['wallet'],
   ['groups', 'routines', 'saved-trips'],
   ['action-items', 'receipts', 'trip-options'],
   ['home', 'rides'],
@@ -34,7 +35,7 @@ const RIDER_LAYERS = [
 
 const DRIVER_LAYERS = [
   ['auth', 'driver-state', 'payouts', 'reports'],
-  ['earnings', 'position', 'profile'],
+  ['earnings', 'help', 'messages', 'position', 'profile'],
   ['cash', 'duty', 'waypoints'],
   ['offers'],
   ['drive'],
