@@ -159,7 +159,8 @@ describe('sign-out', () => {
 
     await signOut();
 
-    expect(Object.keys(device.cache.readAll())).toEqual(['clockOffsetMs']);
+    // The deployment query is public, and the signed-out app fetches it again.
+    expect(Object.keys(device.cache.readAll())).toEqual(['clockOffsetMs', 'query.["deployment"]']);
   });
 
   test('unregisters from push when the server could not be told', async () => {
