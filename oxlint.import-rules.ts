@@ -42,6 +42,13 @@ const DRIVER_LAYERS = [
   ['navigation'],
 ];
 
+const CONSOLE_LAYERS = [
+  ['audit-log', 'campus', 'drivers', 'incident-status', 'money', 'new-booking', 'reports', 'sign-in', 'staff'],
+  ['rides'],
+  ['incidents', 'live', 'riders'],
+  ['search'],
+];
+
 const ALLOWED_WORKSPACE_IMPORTS = {
   'packages/domain': [],
   'packages/ui': ['packages/domain'],
@@ -102,4 +109,5 @@ export const importOverrides = [
   ...createLayerOverrides('apps/server', SERVER_LAYERS),
   ...createLayerOverrides('apps/rider', RIDER_LAYERS),
   ...createLayerOverrides('apps/driver', DRIVER_LAYERS),
+  ...createLayerOverrides('apps/console', CONSOLE_LAYERS),
 ];
