@@ -22,6 +22,7 @@ import { arrangeBooking, renderBooking } from '@campus-ride/test-support/native/
 import { advanceAppTime, enterText, pressButton } from '@campus-ride/test-support/native/interactions';
 import { confirmSlider, renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
+import { setTestCommission } from '@campus-ride/test-support/payouts';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -56,6 +57,16 @@ describe('an offer', () => {
 
     expect(await screen.findByRole('button', { name: 'Accept ride' })).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Mum')).toBeOnTheScreen();
+  });
+
+  test('shows the earnings after commission over a form', async () => {
+    const app = await startTestApp();
+    await setTestCommission(app, 15);
+    await renderDriverApp(app, { user: await createTestDriver(app), path: '/account/trusted-contact' });
+
+    await createTestBooking(app, await createTestRider(app));
+
+    expect(await screen.findByText('New ride · GH₵6.80')).toBeOnTheScreen();
   });
 
   test('minimises a call that would cover it', async () => {

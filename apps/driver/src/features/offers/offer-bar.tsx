@@ -24,7 +24,7 @@ export function OfferBar({ offer }: { offer: Offer }): ReactElement {
     <Card style={[styles.bar, { top: insets.top + spacing.md, backgroundColor: colors.background }]}>
       <View style={styles.header}>
         <View style={styles.summary}>
-          <Text variant="heading">New ride · {formatCedis(offer.farePesewas)}</Text>
+          <Text variant="heading">New ride · {formatCedis(offer.earningsPesewas)}</Text>
           <Text variant="caption" color="textSecondary">
             {offer.pickup.name} to {offer.dropOff.name}
           </Text>
