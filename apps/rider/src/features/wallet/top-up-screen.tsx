@@ -19,9 +19,9 @@ import { z } from 'zod';
 import { MOBILE_MONEY_OPTION } from '../payments/mobile-money-option';
 import { useCheckout } from '../payments/use-checkout';
 import { useWalletQuery } from '../payments/wallet-queries';
-import { AmountPresets, PRESET_AMOUNTS_PESEWAS } from './amount-presets';
+import { AmountPresets } from './amount-presets';
+import { suggestTopUpAmount } from './suggest-top-up-amount';
 
-const DEFAULT_AMOUNT_PESEWAS = 2000;
 const RANGE_TEXT = `${formatCedis(MIN_TOP_UP_PESEWAS)} to ${formatCedis(MAX_TOP_UP_PESEWAS)}`;
 
 const AMOUNT_FIELD: TextFieldDefinition = {
@@ -45,11 +45,8 @@ export function TopUpScreen(): ReactElement {
 
 function TopUpForm(): ReactElement {
   const { shortfallPesewas } = useLocalSearchParams<{ shortfallPesewas?: string }>();
-  const suggestedPesewas = PRESET_AMOUNTS_PESEWAS.find((preset) => preset >= Number(shortfallPesewas));
-  const { inputProps, submitForm } = useTextForm(
-    AMOUNT_FIELD,
-    formatAmountInput(suggestedPesewas ?? DEFAULT_AMOUNT_PESEWAS),
-  );
+  const suggestedPesewas = suggestTopUpAmount(Number(shortfallPesewas));
+  const { inputProps, submitForm } = useTextForm(AMOUNT_FIELD, formatAmountInput(suggestedPesewas));
   const { data: wallet } = useWalletQuery();
   const checkout = useCheckout();
   const isOnline = useIsOnline();

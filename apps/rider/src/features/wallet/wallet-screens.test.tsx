@@ -29,7 +29,17 @@ import { act, screen } from '@testing-library/react-native';
 import { PassCard } from '../passes/pass-card';
 import { CheckoutActions } from '../payments/checkout-actions';
 import { describePaymentStatus } from '../payments/describe-payment-status';
+import { suggestTopUpAmount } from './suggest-top-up-amount';
 import { TransactionRow } from './transaction-row';
+
+test.each([
+  ['is GH₵20 without a shortfall', NaN, 2000],
+  ['is the smallest preset that covers the shortfall', 2100, 5000],
+  ['covers a shortfall above the largest preset', 12_050, 12_100],
+  ['does not exceed the maximum top-up', 150_000, 100_000],
+])('the suggested top-up %s', (_title, shortfallPesewas, expectedPesewas) => {
+  expect(suggestTopUpAmount(shortfallPesewas)).toBe(expectedPesewas);
+});
 
 test('an unlimited pass shows when it ends', async () => {
   const pass = { kind: 'pass', campusId: VIEW_CAMPUS.id, dayCount: 7, expiresAt: '2027-01-18T09:41:00.000Z' };
