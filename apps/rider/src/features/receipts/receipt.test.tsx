@@ -16,12 +16,19 @@ import { selectRadio } from '@campus-ride/test-support/native/trip-options-scree
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { creditTestWallet, fetchBalance } from '@campus-ride/test-support/wallet';
 import { screen } from '@testing-library/react-native';
+import { formatDebtSummary } from '../debts/format-debt';
 import { composeReceiptText } from './compose-receipt-text';
 import { DriverRating } from './driver-rating';
 import { FareBreakdown } from './fare-breakdown';
 import { formatRefund } from './format-refund';
 import { ReceiptBanners } from './receipt-banners';
 import { ReceiptHeader } from './receipt-header';
+
+test('the total of two debts is not attributed to one ride', () => {
+  const debts = [{ destinationName: 'Main Library' }, { destinationName: 'Unity Hall' }];
+
+  expect(formatDebtSummary(debts)).toBe('2 unpaid amounts');
+});
 
 describe('the wording of a receipt', () => {
   test('says that staff started the trip', async () => {
