@@ -8,7 +8,7 @@ import { useServerTime } from '../time/use-server-time';
 import { useOpenSosEventQuery } from './queries';
 import { openSosScreen } from './sos-routes';
 import { buildServerView } from './sos-view';
-import { STORED_SOS_EVENTS } from './stored-sos-events';
+import { compareNewestFirst, STORED_SOS_EVENTS } from './stored-sos-events';
 
 /** Shows the user's open SOS, whichever of their devices raised it. */
 export function OpenSosBanner(): ReactElement | null {
@@ -17,9 +17,7 @@ export function OpenSosBanner(): ReactElement | null {
   const now = useServerTime(MINUTE_MS);
 
   const events = serverEvent ? [...storedEvents, buildServerView(serverEvent, storedEvents, now).event] : storedEvents;
-  const [event] = events
-    .filter(({ report }) => isSosOpen(report, now))
-    .sort((first, second) => Date.parse(second.report.triggeredAt) - Date.parse(first.report.triggeredAt));
+  const [event] = events.filter(({ report }) => isSosOpen(report, now)).sort(compareNewestFirst);
   if (!event) return null;
 
   return (

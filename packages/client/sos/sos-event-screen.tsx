@@ -11,7 +11,7 @@ import { useIsDeviceLocationOn } from '../device/use-is-device-location-on';
 import { CallEmergencyButton } from './call-emergency-button';
 import { describeSos, getContactName, needsComposer } from './describe-sos';
 import { MarkSafeButton } from './mark-safe-button';
-import { OpenMessagesButton } from './open-messages-button';
+import { OpenComposerButton } from './open-composer-button';
 import { SosLayout } from './sos-layout';
 import { SosLocationCard } from './sos-location-card';
 import { SosRecipients } from './sos-recipients';
@@ -30,7 +30,7 @@ export function SosEventScreen({ view, now }: { view: SosView; now: Date }): Rea
 
   const endedFooter = (
     <>
-      {!hasExpired && needsComposer(view) && <OpenMessagesButton event={event} />}
+      {!hasExpired && needsComposer(view) && <OpenComposerButton event={event} />}
       <Button label="Done" onPress={navigateBack} />
     </>
   );
@@ -56,7 +56,7 @@ function OpenSosActions({ view }: { view: SosView }): ReactElement {
       <ButtonRow>
         <MarkSafeButton event={event} contactName={getContactName(view)} />
         {needsComposer(view) ? (
-          <OpenMessagesButton event={event} />
+          <OpenComposerButton event={event} />
         ) : (
           <Button label={event.report.bookingId ? 'Back to ride' : 'Back'} variant="secondary" onPress={navigateBack} />
         )}

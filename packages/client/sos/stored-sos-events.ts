@@ -42,11 +42,13 @@ export function findStoredSosEvent(localStore: LocalStore, eventId: string): Sto
   return localStore.read(STORED_SOS_EVENTS).find(({ id }) => id === eventId);
 }
 
+export function compareNewestFirst(first: StoredSosEvent, second: StoredSosEvent): number {
+  return Date.parse(second.report.triggeredAt) - Date.parse(first.report.triggeredAt);
+}
+
 export function saveSosEvent(localStore: LocalStore, event: StoredSosEvent): void {
   const otherEvents = localStore.read(STORED_SOS_EVENTS).filter(({ id }) => id !== event.id);
-  const events = [event, ...otherEvents].sort(
-    (first, second) => Date.parse(second.report.triggeredAt) - Date.parse(first.report.triggeredAt),
-  );
+  const events = [event, ...otherEvents].sort(compareNewestFirst);
   localStore.write(STORED_SOS_EVENTS, events);
 }
 

@@ -16,7 +16,7 @@ interface UnansweredCollections {
   markAnswered: (bookingId: string) => void;
 }
 
-/** The cash that the driver was told to collect without signal, until they say whether they received it. */
+/** The collections shown while the action queue was deferred, until the driver confirms, postpones or denies each. */
 export function useUnansweredCollections(): UnansweredCollections {
   const [collections, setCollections] = useStoredValue(UNANSWERED_COLLECTIONS);
 
@@ -27,7 +27,7 @@ export function useUnansweredCollections(): UnansweredCollections {
   return { collections, markAnswered };
 }
 
-/** Stores `collection` as unanswered if it is shown without signal. */
+/** Stores `collection` as unanswered if it is shown while the action queue is deferred. */
 export function useStoreUnansweredCollection(collection: CashCollection): void {
   const [{ isDeferred }] = useStoredValue(QUEUED_ACTIONS);
   const [collections, setCollections] = useStoredValue(UNANSWERED_COLLECTIONS);

@@ -15,7 +15,7 @@ interface WithdrawnCashBannerProps {
   isHidden: boolean;
 }
 
-/** The signal can return, and show that a wallet paid, after the driver took the cash but before they confirmed it. */
+/** A reconnection can show that a wallet paid, after the driver took the cash but before they confirmed it. */
 export function WithdrawnCashBanners({ isHidden }: { isHidden: boolean }): ReactElement[] {
   const dueChargeIds = useDriverState().cashCollections.flatMap(({ cashChargeIds }) => cashChargeIds);
   const { collections } = useUnansweredCollections();

@@ -23,13 +23,13 @@ export function SyncBanners(): ReactElement {
   const [{ actions, isDeferred, hasServerError, refusalMessage }] = useStoredValue(QUEUED_ACTIONS);
   const connectionStatus = useConnectionStatus();
   const offlineTitle = connectionStatus === 'noData' ? 'No data. Check your bundle.' : 'No signal';
-  const hasNoSignal = connectionStatus !== 'connected' || (isDeferred && !hasServerError);
+  const isDisconnected = connectionStatus !== 'connected' || (isDeferred && !hasServerError);
   const offlineMessage = formatOfflineMessage(actions.length, useDriverState().waypoints[0]);
 
   return (
     <>
-      {hasNoSignal && <Banner tone="warning" icon={WifiOff} title={offlineTitle} message={offlineMessage} />}
-      {hasServerError && !hasNoSignal && (
+      {isDisconnected && <Banner tone="warning" icon={WifiOff} title={offlineTitle} message={offlineMessage} />}
+      {hasServerError && !isDisconnected && (
         <Banner
           tone="warning"
           icon={CloudAlert}

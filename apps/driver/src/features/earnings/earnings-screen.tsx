@@ -15,7 +15,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BalanceRow } from '../payouts/balance-row';
+import { BalanceBanner } from '../payouts/balance-banner';
 import { EarningsSummary } from './earnings-summary';
 import { useEarningsQuery, useEarningsTripsQuery } from './queries';
 import { TripRow } from './trip-row';
@@ -57,7 +57,7 @@ export function EarningsScreen(): ReactElement {
   if (!earnings) {
     return (
       <Screen title="Earnings">
-        <BalanceRow />
+        <BalanceBanner />
         {periodControl}
         {weekStepper}
         <QueryFallback query={earningsQuery} skeleton={<EarningsSkeleton />} />
@@ -74,7 +74,7 @@ export function EarningsScreen(): ReactElement {
         header={
           <View style={styles.header}>
             <ConnectionBanner />
-            <BalanceRow />
+            <BalanceBanner />
             {periodControl}
             <EarningsSummary earnings={earnings} period={period} trailing={weekStepper} />
           </View>

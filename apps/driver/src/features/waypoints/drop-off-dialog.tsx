@@ -7,7 +7,7 @@ import type { WaypointDialogProps } from './waypoint-dialog-context';
 export function DropOffDialog({ waypoint, onClose }: WaypointDialogProps): ReactElement {
   const { measureDistance, enqueueDropOff } = useWaypointActions(waypoint);
   // Measured once, so that the question does not change while the driver answers it.
-  const [{ proximity, sentence }] = useState(measureDistance);
+  const [{ proximity, distanceText }] = useState(measureDistance);
   const isEarly = proximity !== 'near';
   const { passengerName } = waypoint;
   const consequence = `The fare stays the same. We’ll record an early drop-off and ask ${passengerName} if everything is OK.`;
@@ -20,7 +20,7 @@ export function DropOffDialog({ waypoint, onClose }: WaypointDialogProps): React
   return (
     <ConfirmDialog
       title={isEarly ? `Did ${passengerName} ask to get out here?` : `Drop off ${passengerName} here?`}
-      message={isEarly ? `${sentence} ${consequence}` : sentence}
+      message={isEarly ? `${distanceText} ${consequence}` : distanceText}
       confirmLabel={isEarly ? `Yes, ${passengerName} asked` : 'Yes, drop off'}
       cancelLabel="Keep driving"
       isDestructive={false}

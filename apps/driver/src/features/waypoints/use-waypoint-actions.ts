@@ -9,7 +9,7 @@ import { useDriverRuntime } from '../../runtime/driver-runtime';
 interface WaypointDistance {
   proximity: WaypointProximity;
   /** For example `You’re 1.7 km from Unity Hall.` */
-  sentence: string;
+  distanceText: string;
 }
 
 interface WaypointActions {
@@ -29,11 +29,11 @@ export function useWaypointActions(waypoint: DriverWaypoint): WaypointActions {
       const position = positionReporter.findCurrentPosition();
       const roadPoint = getRoadPoint(waypoint);
       const proximity = getWaypointProximity(position, roadPoint);
-      if (!position || proximity === 'unknown') return { proximity, sentence: 'We can’t see where you are.' };
-      if (proximity === 'near') return { proximity, sentence: `You’re at ${location.name}.` };
+      if (!position || proximity === 'unknown') return { proximity, distanceText: 'We can’t see where you are.' };
+      if (proximity === 'near') return { proximity, distanceText: `You’re at ${location.name}.` };
 
       const distance = formatDistance(calculateDistanceMeters(position, roadPoint));
-      return { proximity, sentence: `You’re ${distance} from ${location.name}.` };
+      return { proximity, distanceText: `You’re ${distance} from ${location.name}.` };
     },
     enqueueArrival(): void {
       const position = positionReporter.findCurrentPosition();

@@ -44,8 +44,8 @@ function ArrivalSlider({ waypoint }: { waypoint: DriverWaypoint }): ReactElement
   const isSending = useIsSendingAction();
 
   function reportArrival(): void {
-    const { proximity, sentence } = measureDistance();
-    if (proximity === 'far') showToast(`${sentence} Slide when you get there.`);
+    const { proximity, distanceText } = measureDistance();
+    if (proximity === 'far') showToast(`${distanceText} Slide when you get there.`);
     else enqueueArrival();
   }
 

@@ -42,10 +42,7 @@ export function ExpectedCashBanners(): ReactElement[] {
 
   return bookings.flatMap((booking) => {
     const key = `expectedCash:${booking.id}`;
-    return isDismissed(key) ? (
-      []
-    ) : (
-      <ExpectedCashBanner key={key} booking={booking} onDismiss={() => dismissItem(key)} />
-    );
+    if (isDismissed(key)) return [];
+    return <ExpectedCashBanner key={key} booking={booking} onDismiss={() => dismissItem(key)} />;
   });
 }

@@ -6,7 +6,7 @@ import { describeBalance } from './describe-balance';
 import { useBalanceQuery } from './queries';
 
 /** The link from Earnings to the balance screen. */
-export function BalanceRow(): ReactElement {
+export function BalanceBanner(): ReactElement {
   const balance = useBalanceQuery().data;
   const description = balance && describeBalance(balance.balancePesewas);
 

@@ -7,11 +7,11 @@ import type { StoredSosEvent } from './stored-sos-events';
 import { useSosContext } from './use-sos-context';
 
 /** Opens the composer with the SOS, or with "I'm safe" once the event has ended. */
-export function OpenMessagesButton({ event }: { event: StoredSosEvent }): ReactElement {
+export function OpenComposerButton({ event }: { event: StoredSosEvent }): ReactElement {
   const sosContext = useSosContext();
   const showToast = useToast();
 
-  async function openMessages(): Promise<void> {
+  async function handlePress(): Promise<void> {
     const openComposer = event.report.isMarkedSafe ? openSafeComposer : openSosComposer;
     if (!(await openComposer(sosContext, event))) showToast('This device can’t send texts');
   }
@@ -22,7 +22,7 @@ export function OpenMessagesButton({ event }: { event: StoredSosEvent }): ReactE
       accessibilityLabel="Open Messages"
       icon={MessageSquare}
       variant="secondary"
-      onPress={() => void openMessages()}
+      onPress={() => void handlePress()}
     />
   );
 }
