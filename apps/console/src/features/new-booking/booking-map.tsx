@@ -2,14 +2,15 @@ import { listBoundaryRings } from '@campus-ride/domain/campuses/list-boundary-ri
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { parseCoordinates } from '@campus-ride/domain/geometry/parse-coordinates';
 import { decodePolyline } from '@campus-ride/domain/geometry/polyline';
-import { useMap } from '@campus-ride/ui/map/web/map-context';
-import { LngLatBounds } from 'maplibre-gl';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { lazy, Suspense, useMemo, type ReactElement } from 'react';
 import { CampusMap } from '../../map/campus-map';
 import { MapLine } from '../../map/map-line';
 import { WaypointMarker } from '../../map/markers';
 import { useCampus } from '../../session/session-context';
 import type { BookingForm } from './booking-form';
+
+// A static import would put MapLibre in the main bundle.
+const RouteCamera = lazy(async () => ({ default: (await import('./route-camera')).RouteCamera }));
 
 /** About a metre. */
 const COORDINATE_DECIMAL_COUNT = 5;
@@ -41,21 +42,9 @@ export function BookingMap({ form, routePolyline = '' }: { form: BookingForm; ro
       {routePath.length > 0 && <MapLine path={routePath} />}
       {pickup && <WaypointMarker kind="pickup" position={pickup} title="Pickup" />}
       {dropOff && <WaypointMarker kind="dropOff" position={dropOff} title={dropOff.name} />}
-      <RouteCamera path={routePath} />
+      <Suspense>
+        <RouteCamera path={routePath} />
+      </Suspense>
     </CampusMap>
   );
-}
-
-/** Moves the camera only if part of `path` is out of view. */
-function RouteCamera({ path }: { path: Coordinates[] }): null {
-  const map = useMap();
-
-  useEffect(() => {
-    if (path.every((point) => map.getBounds().contains(point))) return;
-    const bounds = new LngLatBounds();
-    for (const point of path) bounds.extend(point);
-    map.fitBounds(bounds, { padding: 60, animate: false });
-  }, [map, path]);
-
-  return null;
 }
