@@ -4,7 +4,7 @@ import { createPageSchema, pageQuerySchema } from '../api/pagination.ts';
 import { chargeStatusSchema } from '../bookings/schemas.ts';
 import { refundBearerSchema } from '../corrections/schemas.ts';
 import { pesewasSchema, remainderMethodSchema } from '../fares/schemas.ts';
-import { campusParamsSchema, reasonBodySchema } from './common.ts';
+import { campusParamsSchema, idempotentBodySchema, reasonBodySchema } from './common.ts';
 import {
   bookingSummarySchema,
   correctionSchema,
@@ -137,8 +137,7 @@ export const refundFareEndpoint = {
   url: '/api/console/bookings/:id/refunds',
   schema: {
     ...bookingAction.schema,
-    body: reasonBodySchema.extend({
-      id: idSchema,
+    body: idempotentBodySchema.extend({
       payerId: idSchema,
       amountPesewas: pesewasSchema.optional(),
       borneBy: refundBearerSchema,
@@ -150,11 +149,12 @@ export const confirmFareCashEndpoint = {
   ...bookingAction,
   url: '/api/console/bookings/:id/confirm-cash',
   config: { access: 'admin' },
+  schema: { ...bookingAction.schema, body: idempotentBodySchema },
 } as const satisfies Endpoint;
 
 export const reverseFareDebitEndpoint = {
   ...bookingAction,
   url: '/api/console/bookings/:id/reverse-debit',
   config: { access: 'admin' },
-  schema: { ...bookingAction.schema, body: reasonBodySchema.extend({ payerId: idSchema }) },
+  schema: { ...bookingAction.schema, body: idempotentBodySchema.extend({ payerId: idSchema }) },
 } as const satisfies Endpoint;

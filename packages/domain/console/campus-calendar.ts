@@ -5,7 +5,7 @@ import { coordinatesSchema } from '../geometry/coordinates.ts';
 import { closureMessageSchema, closureSchema } from '../service-calendar/schemas.ts';
 import { enteredTimestampSchema } from '../time/date-schemas.ts';
 import { affectedBookingsSchema, campusRecordParamsSchema } from './campus-settings.ts';
-import { campusParamsSchema, reasonBodySchema } from './common.ts';
+import { campusParamsSchema, idempotentBodySchema, reasonBodySchema } from './common.ts';
 
 const newClosureSchema = z.object({
   startsAt: enteredTimestampSchema,
@@ -73,7 +73,7 @@ export const addClosureEndpoint = {
   config: { access: 'admin' },
   schema: {
     params: campusParamsSchema,
-    body: newClosureSchema.extend(reasonBodySchema.shape),
+    body: newClosureSchema.extend(idempotentBodySchema.shape),
     response: { 200: emptyResponseSchema },
   },
 } as const satisfies Endpoint;
@@ -102,7 +102,7 @@ export const addRoadClosureEndpoint = {
   config: { access: 'admin' },
   schema: {
     params: campusParamsSchema,
-    body: newRoadClosureSchema.extend(reasonBodySchema.shape),
+    body: newRoadClosureSchema.extend(idempotentBodySchema.shape),
     response: { 200: emptyResponseSchema },
   },
 } as const satisfies Endpoint;

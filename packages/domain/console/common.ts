@@ -6,3 +6,6 @@ import { reasonSchema } from '../corrections/schemas.ts';
 export const campusParamsSchema = z.object({ campusId: idSchema });
 
 export const reasonBodySchema = z.object({ reason: reasonSchema });
+
+/** The client generates `id` and repeats it in each retry, so that the change is applied once. */
+export const idempotentBodySchema = reasonBodySchema.extend({ id: idSchema });

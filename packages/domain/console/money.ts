@@ -4,7 +4,7 @@ import { createPageSchema, pageQuerySchema } from '../api/pagination.ts';
 import { passTermsSchema } from '../passes/schemas.ts';
 import { payoutMethodSchema, payoutStatusSchema } from '../payouts/schemas.ts';
 import { mobileMoneyNetworkSchema } from '../wallet/mobile-money-network.ts';
-import { campusParamsSchema, reasonBodySchema } from './common.ts';
+import { campusParamsSchema, idempotentBodySchema } from './common.ts';
 
 const payoutOutcomeSchema = z.object({
   method: payoutMethodSchema,
@@ -93,7 +93,7 @@ const refundDueSchema = z.object({
 export type RefundDueListing = z.infer<typeof refundDueSchema>;
 
 /** A repeat with the same `id` moves no more money. */
-const amountRequestSchema = reasonBodySchema.extend({ id: idSchema, amountPesewas: z.int32().positive() });
+const amountRequestSchema = idempotentBodySchema.extend({ amountPesewas: z.int32().positive() });
 
 export const csvResponseSchema = z.object({ csv: z.string() });
 
@@ -188,7 +188,7 @@ export const sendRefundDueEndpoint = {
   config: { access: 'admin' },
   schema: {
     params: idParamsSchema,
-    body: reasonBodySchema.extend({ id: idSchema, network: mobileMoneyNetworkSchema }),
+    body: idempotentBodySchema.extend({ network: mobileMoneyNetworkSchema }),
     response: { 200: emptyResponseSchema },
   },
 } as const satisfies Endpoint;
@@ -197,5 +197,5 @@ export const markRefundPaidEndpoint = {
   method: 'POST',
   url: '/api/console/refunds-due/:id/mark-paid',
   config: { access: 'admin' },
-  schema: { params: idParamsSchema, body: reasonBodySchema, response: { 200: emptyResponseSchema } },
+  schema: { params: idParamsSchema, body: idempotentBodySchema, response: { 200: emptyResponseSchema } },
 } as const satisfies Endpoint;

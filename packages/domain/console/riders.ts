@@ -4,7 +4,7 @@ import { createPageSchema, pageQuerySchema } from '../api/pagination.ts';
 import { emailSchema } from '../credentials/schemas.ts';
 import { pesewasSchema } from '../fares/schemas.ts';
 import { phoneSchema } from '../phone/phone-number.ts';
-import { campusParamsSchema, reasonBodySchema } from './common.ts';
+import { campusParamsSchema, idempotentBodySchema, reasonBodySchema } from './common.ts';
 import { bookingSummarySchema, correctionSchema } from './records.ts';
 
 export const accountSummarySchema = z.object({
@@ -99,7 +99,7 @@ const adminAction = {
 /** A repeat with the same `id` moves no more money. */
 const creditSchema = {
   ...adminAction.schema,
-  body: reasonBodySchema.extend({ id: idSchema, amountPesewas: pesewasSchema }),
+  body: idempotentBodySchema.extend({ amountPesewas: pesewasSchema }),
 };
 
 export const creditRiderEndpoint = {
@@ -148,5 +148,5 @@ export type DebtResolution = z.infer<typeof debtResolutionSchema>;
 export const resolveDebtEndpoint = {
   ...adminAction,
   url: '/api/console/debts/:id/resolve',
-  schema: { ...adminAction.schema, body: reasonBodySchema.extend({ resolution: debtResolutionSchema }) },
+  schema: { ...adminAction.schema, body: idempotentBodySchema.extend({ resolution: debtResolutionSchema }) },
 } as const satisfies Endpoint;

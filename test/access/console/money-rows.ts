@@ -16,7 +16,7 @@ export const MONEY_ROWS: ConsoleRow[] = [
   ['POST /api/console/payments/:id/credit', 'admin', ({ payment }) => ({ id: payment.id, body: { id: randomUUID(), amountPesewas: 100, reason: REASON } })],
   ['GET /api/console/campuses/:campusId/refunds-due', 'admin'],
   ['POST /api/console/refunds-due/:id/send', 'admin', ({ refundDue }) => ({ id: refundDue.id, body: { id: randomUUID(), network: 'mtn', reason: REASON } })],
-  ['POST /api/console/refunds-due/:id/mark-paid', 'admin', ({ refundDue }) => ({ id: refundDue.id, body: { reason: REASON } })],
+  ['POST /api/console/refunds-due/:id/mark-paid', 'admin', ({ refundDue }) => ({ id: refundDue.id, body: { id: randomUUID(), reason: REASON } })],
   ['GET /api/console/campuses/:campusId/report', 'admin', () => ({ query: PERIOD })],
   ['GET /api/console/campuses/:campusId/report/csv', 'admin', () => ({ query: { ...PERIOD, by: 'stop' } })],
 ];

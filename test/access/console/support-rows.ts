@@ -35,8 +35,8 @@ export const SUPPORT_ROWS: ConsoleRow[] = [
   ['GET /api/console/campuses/:campusId/bookings', 'dispatcher', ({ booking }) => ({ query: { state: 'open', date: '2027-01-11', cursor: booking.id } })],
   ['GET /api/console/bookings/:id', 'dispatcher', ({ booking }) => ({ id: booking.id })],
   ['POST /api/console/bookings/:id/refunds', 'dispatcher', ({ pastBooking, owner }) => ({ id: pastBooking.id, body: { ...body, id: randomUUID(), payerId: owner.id, amountPesewas: 100, borneBy: 'operator' } })],
-  ['POST /api/console/bookings/:id/confirm-cash', 'admin', buildBookingInput],
-  ['POST /api/console/bookings/:id/reverse-debit', 'admin', ({ pastBooking, owner }) => ({ id: pastBooking.id, body: { ...body, payerId: owner.id } })],
+  ['POST /api/console/bookings/:id/confirm-cash', 'admin', ({ booking }) => ({ id: booking.id, body: { ...body, id: randomUUID() } })],
+  ['POST /api/console/bookings/:id/reverse-debit', 'admin', ({ pastBooking, owner }) => ({ id: pastBooking.id, body: { ...body, id: randomUUID(), payerId: owner.id } })],
 
   ['GET /api/console/campuses/:campusId/riders', 'dispatcher', ({ owner }) => ({ query: { state: 'all', cursor: owner.id } })],
   ['GET /api/console/riders/:id', 'dispatcher', ({ owner }) => ({ id: owner.id })],
@@ -48,5 +48,5 @@ export const SUPPORT_ROWS: ConsoleRow[] = [
   ['POST /api/console/riders/:id/reset-phone', 'admin', ({ owner }) => ({ id: owner.id, body: { ...body, phone: '+233207654321' } })],
   ['POST /api/console/riders/:id/reset-email', 'admin', ({ owner }) => ({ id: owner.id, body: { ...body, email: 'new@example.edu.gh' } })],
   ['POST /api/console/pass-purchases/:id/refund', 'admin', ({ storedPassPurchase }) => ({ id: storedPassPurchase.id, body: { ...body, id: randomUUID(), amountPesewas: 100 } })],
-  ['POST /api/console/debts/:id/resolve', 'admin', ({ debt }) => ({ id: debt.id, body: { ...body, resolution: 'waived' } })],
+  ['POST /api/console/debts/:id/resolve', 'admin', ({ debt }) => ({ id: debt.id, body: { ...body, id: randomUUID(), resolution: 'waived' } })],
 ];

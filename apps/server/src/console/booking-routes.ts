@@ -14,6 +14,7 @@ import { getBookingDetails } from '../features/support/get-booking-details.ts';
 import { getBookingRecord } from '../features/support/get-booking-record.ts';
 import type { App } from '../http/fastify-app.ts';
 import { runBookingAction } from './run-booking-action.ts';
+import { runChangeOnce } from './run-change-once.ts';
 
 export function registerBookingRecordRoutes(app: App, context: AppContext): void {
   const { database } = context;
@@ -39,9 +40,18 @@ export function registerBookingRecordRoutes(app: App, context: AppContext): void
           throw new ApiError('NOTHING_TO_CORRECT', `payer ${refundRequest.payerId} has paid nothing`);
       }),
   });
-  app.route({ ...confirmFareCashEndpoint, handler: (request) => runBookingAction(context, request, confirmFareCash) });
+  app.route({
+    ...confirmFareCashEndpoint,
+    handler: (request) =>
+      runChangeOnce(context, request, (transaction, operatorRequest) =>
+        confirmFareCash(transaction, { ...operatorRequest, bookingId: request.params.id }),
+      ),
+  });
   app.route({
     ...reverseFareDebitEndpoint,
-    handler: (request) => runBookingAction(context, request, reverseFareDebit),
+    handler: (request) =>
+      runChangeOnce(context, request, (transaction, operatorRequest) =>
+        reverseFareDebit(transaction, { ...request.body, ...operatorRequest, bookingId: request.params.id }),
+      ),
   });
 }

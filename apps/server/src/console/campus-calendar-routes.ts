@@ -26,6 +26,7 @@ import { listRoadClosures } from '../features/road-closures/road-closures.ts';
 import { previewClosure, type NewClosure } from '../features/service-calendar/closures.ts';
 import type { App } from '../http/fastify-app.ts';
 import { buildAffectedBookings } from './affected-bookings.ts';
+import { runChangeOnce } from './run-change-once.ts';
 import { runChange } from './run-change.ts';
 
 const REMOVALS = [
@@ -75,9 +76,9 @@ function registerClosureRoutes(app: App, context: AppContext): void {
 
   app.route({
     ...addClosureEndpoint,
-    handler: ({ staff: actor, params, body }) =>
-      runChange(context, (transaction) =>
-        closeService(transaction, buildClosure(params.campusId, body), { actor, reason: body.reason }),
+    handler: (request) =>
+      runChangeOnce(context, request, (transaction, operatorRequest) =>
+        closeService(transaction, buildClosure(request.params.campusId, request.body), operatorRequest),
       ),
   });
 
@@ -92,9 +93,11 @@ function registerClosureRoutes(app: App, context: AppContext): void {
 
   app.route({
     ...addRoadClosureEndpoint,
-    handler: ({ staff: actor, params, body }) => {
-      const closure = { ...buildClosure(params.campusId, body), ends: body.ends };
-      return runChange(context, (transaction) => closeRoad(transaction, closure, { actor, reason: body.reason }));
+    handler: (request) => {
+      const closure = { ...buildClosure(request.params.campusId, request.body), ends: request.body.ends };
+      return runChangeOnce(context, request, (transaction, operatorRequest) =>
+        closeRoad(transaction, closure, operatorRequest),
+      );
     },
   });
 }

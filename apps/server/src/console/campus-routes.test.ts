@@ -196,7 +196,7 @@ test('a closure previews the bookings that it would cancel', async ({ app }) => 
 test('a closure is audited with its cancellations', async ({ app }) => {
   await requestTestRide(app, { leadTimeMs: 3 * HOUR_MS });
 
-  await requestAsAdmin(app, addClosureEndpoint, { body: { ...CLOSURE, reason } });
+  await requestAsAdmin(app, addClosureEndpoint, { body: { ...CLOSURE, id: randomUUID(), reason } });
 
   expect(await listTestAuditEntries(app)).toMatchObject([{ action: 'closure.add', details: { cancelledBookings: 1 } }]);
 });

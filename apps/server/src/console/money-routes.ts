@@ -27,6 +27,7 @@ import { listPayouts } from '../features/payouts/queries.ts';
 import { listRefundsDue } from '../features/refunds/refunds-due.ts';
 import { listPayments } from '../features/support/list-payments.ts';
 import type { App } from '../http/fastify-app.ts';
+import { runChangeOnce } from './run-change-once.ts';
 import { runChange } from './run-change.ts';
 
 function serializeCreatedAt<Row extends { createdAt: Date }>(row: Row): Omit<Row, 'createdAt'> & { createdAt: string } {
@@ -121,8 +122,10 @@ function registerChangeRoutes(app: App, context: AppContext): void {
 
   app.route({
     ...markRefundPaidEndpoint,
-    handler: ({ staff: actor, params, body: { reason } }) =>
-      runChange(context, (transaction) => recordManualRefund(transaction, params.id, { actor, reason })),
+    handler: (request) =>
+      runChangeOnce(context, request, (transaction, operatorRequest) =>
+        recordManualRefund(transaction, request.params.id, operatorRequest),
+      ),
   });
 }
 

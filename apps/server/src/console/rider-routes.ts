@@ -22,6 +22,7 @@ import { listPayerBookings } from '../features/support/booking-summaries.ts';
 import { getRiderDetails } from '../features/support/get-rider-details.ts';
 import { searchRecords } from '../features/support/search-records.ts';
 import type { App } from '../http/fastify-app.ts';
+import { runChangeOnce } from './run-change-once.ts';
 import { runChange } from './run-change.ts';
 
 function registerReadRoutes(app: App, context: AppContext): void {
@@ -90,8 +91,10 @@ function registerBalanceRoutes(app: App, context: AppContext): void {
   });
   app.route({
     ...resolveDebtEndpoint,
-    handler: ({ staff: actor, params, body }) =>
-      runChange(context, (transaction) => resolveRiderDebt(transaction, { ...body, debtId: params.id, actor })),
+    handler: (request) =>
+      runChangeOnce(context, request, (transaction, operatorRequest) =>
+        resolveRiderDebt(transaction, { ...request.body, ...operatorRequest, debtId: request.params.id }),
+      ),
   });
 }
 

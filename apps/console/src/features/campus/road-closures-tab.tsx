@@ -86,7 +86,7 @@ function RoadClosureForm({ draft }: { draft: RoadClosureDraft }): ReactElement {
           confirmLabel="Close road"
           successMessage="Added the road closure."
           isDestructive
-          onConfirm={({ reason }) => saveClosure(reason)}
+          onConfirm={saveClosure}
           onClose={dialog.close}
         />
       )}

@@ -29,8 +29,8 @@ function ClosureDialog({ onClose }: { onClose: () => void }): ReactElement {
       successMessage="Added the closure."
       isDestructive
       validateFields={() => !form.validate().hasErrors && previewQuery.data !== undefined}
-      onConfirm={({ reason }) =>
-        addClosure.mutateAsync({ params, body: { ...period, message: form.values.message, reason } })
+      onConfirm={(request) =>
+        addClosure.mutateAsync({ params, body: { ...request, ...period, message: form.values.message } })
       }
       onClose={onClose}
     >

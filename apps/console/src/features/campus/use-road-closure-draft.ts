@@ -19,7 +19,7 @@ export interface RoadClosureDraft {
   previewQuery: UseQueryResult<RoadClosurePreview>;
   /** A third point starts a new stretch. */
   pickPoint: (point: Coordinates) => void;
-  saveClosure: (reason: string) => Promise<void>;
+  saveClosure: (request: { id: string; reason: string }) => Promise<void>;
   resetDraft: () => void;
 }
 
@@ -43,9 +43,9 @@ export function useRoadClosureDraft(): RoadClosureDraft {
     form.reset();
   }
 
-  async function saveClosure(reason: string): Promise<void> {
+  async function saveClosure(request: { id: string; reason: string }): Promise<void> {
     if (!body) throw new Error(`a road closure needs 2 points, received ${points.length}`);
-    await addClosure.mutateAsync({ params, body: { ...body, message: form.values.message, reason } });
+    await addClosure.mutateAsync({ params, body: { ...request, ...body, message: form.values.message } });
     resetDraft();
   }
 

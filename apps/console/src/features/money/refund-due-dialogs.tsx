@@ -60,7 +60,7 @@ export function ManualRefundDialog({ refund, onClose }: RefundDialogProps): Reac
       description="This sends nothing, and erases their number. Pay them first."
       confirmLabel="Record as paid"
       successMessage="Recorded the refund."
-      onConfirm={({ reason }) => markPaid.mutateAsync({ params: { id: refund.id }, body: { reason } })}
+      onConfirm={(body) => markPaid.mutateAsync({ params: { id: refund.id }, body })}
       onClose={onClose}
     />
   );

@@ -71,8 +71,8 @@ export function DebtDialog({ debt, onClose }: { debt: Debt; onClose: () => void 
       description={debt.disputeReason && `The rider says: “${debt.disputeReason}”`}
       confirmLabel="Resolve"
       successMessage="Your decision is recorded, and the rider is told."
-      onConfirm={({ reason }) =>
-        resolveDebt.mutateAsync({ params: { id: debt.id }, body: { resolution: field.getValue(), reason } })
+      onConfirm={(request) =>
+        resolveDebt.mutateAsync({ params: { id: debt.id }, body: { ...request, resolution: field.getValue() } })
       }
       onClose={onClose}
     >

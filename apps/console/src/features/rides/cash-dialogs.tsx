@@ -14,7 +14,7 @@ export function ConfirmCashDialog({ booking: { id }, onClose }: ChargeDialogProp
       description="All the cash still due for this ride, from every payer, is recorded as kept by the driver."
       confirmLabel="Record as paid"
       successMessage="The cash is recorded as paid."
-      onConfirm={({ reason }) => confirmCash.mutateAsync({ params: { id }, body: { reason } })}
+      onConfirm={(body) => confirmCash.mutateAsync({ params: { id }, body })}
       onClose={onClose}
     />
   );
@@ -30,7 +30,9 @@ export function ReverseDebitDialog({ booking: { id }, charge, onClose }: ChargeD
       description={`${amount} goes back to their wallet, and is recorded as cash that the driver kept.`}
       confirmLabel={`Return ${amount}`}
       successMessage={`Returned ${amount} to ${charge.payerName}.`}
-      onConfirm={({ reason }) => reverseDebit.mutateAsync({ params: { id }, body: { payerId: charge.userId, reason } })}
+      onConfirm={(request) =>
+        reverseDebit.mutateAsync({ params: { id }, body: { ...request, payerId: charge.userId } })
+      }
       onClose={onClose}
     />
   );

@@ -11,6 +11,8 @@ export interface AuditActor {
   /** The staff member's id, or null for an action outside the console. */
   id: string | null;
   name: string;
+  /** The default `requestId` of the entries recorded for this actor. */
+  requestId?: string;
 }
 
 /** Who asks for an operator's operation, within which campuses, and why. */
@@ -34,7 +36,7 @@ export interface NewAuditEntry {
 export async function recordAuditEntry(
   { database, now }: Pick<TransactionContext, 'database' | 'now'>,
   actor: AuditActor,
-  { action, campusId, subject, reason, details = {}, requestId }: NewAuditEntry,
+  { action, campusId, subject, reason, details = {}, requestId = actor.requestId }: NewAuditEntry,
 ): Promise<void> {
   await database
     .insertInto('auditEntries')
