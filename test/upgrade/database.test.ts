@@ -130,7 +130,7 @@ describe('rides that were in progress, once finished', () => {
     expect(booking).toMatchObject({ status: 'completed', charge: { status: 'paid', amountDuePesewas: 1400 } });
   });
 
-  test('are owed by balance, and earlier fares by statement, so that the two sum to what is owed', async () => {
+  test('are not owed by the statement that owes earlier fares', async () => {
     const driver = getReleasedUser(app, 'walletRideDriver');
 
     const statement = await buildDriverStatement(app.context.database, new Date('2027-01-01'), new Date('2027-02-01'));
@@ -139,6 +139,11 @@ describe('rides that were in progress, once finished', () => {
     expect(statement).toContainEqual(
       expect.objectContaining({ driverId: driver.id, walletPesewas: 2100, owedPesewas: 700 }),
     );
+  });
+
+  test('are owed by balance', async () => {
+    const driver = getReleasedUser(app, 'walletRideDriver');
+
     expect(await driver.api.request(getDriverBalanceEndpoint, {})).toMatchObject({
       balancePesewas: 1400,
       cutoverAt: expect.any(String),

@@ -184,7 +184,7 @@ describe('after account deletion, a gateway refund', () => {
   });
 });
 
-test('an open dispute is one incident, and moves no money', async ({ app, rider }) => {
+test('a repeated open dispute is one incident', async ({ app, rider }) => {
   const payment = await completeTestPayment(app, rider, 10_000);
   const returns = { openDisputes: [{ id: '358950', amountPesewas: 10_000, dueAt: '2027-01-12T18:00:00.000Z' }] };
 
@@ -194,6 +194,13 @@ test('an open dispute is one incident, and moves no money', async ({ app, rider 
   expect(await listStoredIncidents(app)).toMatchObject([
     { kind: 'paymentDispute', summary: expect.stringContaining('by 12 Jan 2027, 6:00 pm') },
   ]);
+});
+
+test('an open dispute moves no money', async ({ app, rider }) => {
+  const payment = await completeTestPayment(app, rider, 10_000);
+
+  await returnTestCharge(app, payment, { openDisputes: [{ id: '358950', amountPesewas: 10_000, dueAt: null }] });
+
   expect(await fetchBalance(rider)).toBe(10_000);
 });
 

@@ -150,7 +150,7 @@ describe('earnings', () => {
 });
 
 describe('driver export-statement', () => {
-  test('lists the fares that are in the balance, and owes none of them', async ({ completeRide, exportStatement }) => {
+  test('lists the fares that are in the balance', async ({ completeRide, exportStatement }) => {
     for (const paymentMethod of ['cash', 'wallet', 'pass'] as const) await completeRide({ paymentMethod });
 
     expect(await exportStatement('2027-01-11', '2027-01-11')).toMatchObject([
@@ -160,10 +160,15 @@ describe('driver export-statement', () => {
         fares_ghs: '23.00',
         wallet_fares_ghs: '7.00',
         pass_fares_ghs: '8.00',
-        owed_ghs: '0.00',
         flag: '',
       },
     ]);
+  });
+
+  test('owes none of the fares that are in the balance', async ({ completeRide, exportStatement }) => {
+    for (const paymentMethod of ['cash', 'wallet', 'pass'] as const) await completeRide({ paymentMethod });
+
+    expect(await exportStatement('2027-01-11', '2027-01-11')).toMatchObject([{ owed_ghs: '0.00' }]);
   });
 
   test('separates collected cash from unconfirmed cash', async ({ driver, completeRide, exportStatement }) => {

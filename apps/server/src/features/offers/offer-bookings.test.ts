@@ -99,7 +99,7 @@ test('offers a freed car to the booking that has waited longest', async ({ app }
   expect(offer?.bookingId).toBe(earlier.booking.id);
 });
 
-test('schedules one ranking pass, and no retry of their own, for all waiting bookings', async ({ app }) => {
+test('schedules a single job for all waiting bookings', async ({ app }) => {
   await requestTestRide(app);
   await advanceClock(app, SECOND_MS);
   await requestTestRide(app);
