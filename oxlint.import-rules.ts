@@ -8,7 +8,7 @@ const SERVER_LAYERS = [
   ['audit-log', 'auth', 'debt-records', 'reports'],
   ['data-export', 'drivers', 'pins', 'staff'],
   ['announcements', 'booking-records'],
-  ['calendar-records', 'calls', 'driver-management', 'ledger', 'quotes', 'rides'],
+  ['calendar-records', 'calls', 'ledger', 'quotes', 'rides'],
   ['driver-state', 'incident-records', 'ranking', 'refunds', 'saved-trips'],
   ['ride-checks', 'user-socket', 'wallet'],
   ['group-records', 'passes', 'tracking'],
@@ -16,7 +16,7 @@ const SERVER_LAYERS = [
   ['bookings', 'chargebacks', 'payouts', 'ride-monitoring', 'sos'],
   ['cash', 'gateway-webhooks', 'groups', 'messages', 'money-management', 'routines'],
   ['driver-actions', 'service-calendar', 'support'],
-  ['live', 'profile', 'road-closures'],
+  ['driver-management', 'live', 'profile', 'road-closures'],
   ['campus-management', 'operator', 'staff-bookings'],
   ['legal-pages'],
 ];

@@ -12,7 +12,7 @@ import {
 import { reportPositionEndpoint } from '@campus-ride/domain/drivers/endpoints';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { createSession } from '@campus-ride/server/features/auth/sessions';
-import { registerDriver } from '@campus-ride/server/features/operator/register-driver';
+import { registerDriver } from '@campus-ride/server/features/driver-management/register-driver';
 import { createTestPlate } from '@campus-ride/test-support/drivers';
 import { createTestIdentity } from '@campus-ride/test-support/users';
 import type { HttpClient } from '../../dev/server/http-client.ts';

@@ -12,7 +12,7 @@ import type { GpsFix } from '@campus-ride/domain/drivers/schemas';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import type { WaypointKind } from '@campus-ride/domain/rides/schemas';
 import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
-import { registerDriver } from '@campus-ride/server/features/operator/register-driver';
+import { registerDriver } from '@campus-ride/server/features/driver-management/register-driver';
 import type { TestApp } from './create-test-app.ts';
 import { createTestRider, type TestRiderOptions, type TestUser } from './users.ts';
 

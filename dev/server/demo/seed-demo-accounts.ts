@@ -5,8 +5,8 @@ import type { AppContext } from '@campus-ride/server/context';
 import { runInTransaction } from '@campus-ride/server/database/run-in-transaction';
 import { findUserByEmail, findUserByPhone, getProfile } from '@campus-ride/server/features/auth/queries';
 import { endDriverDuty } from '@campus-ride/server/features/driver-actions/driver-duty';
+import { registerDriver } from '@campus-ride/server/features/driver-management/register-driver';
 import { isActiveDriver } from '@campus-ride/server/features/drivers/queries';
-import { registerDriver } from '@campus-ride/server/features/operator/register-driver';
 import { seedDemoAdmin } from './seed-demo-admin.ts';
 import { seedDemoHistory } from './seed-demo-history.ts';
 

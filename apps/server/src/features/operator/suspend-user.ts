@@ -2,11 +2,11 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { getUser } from '../auth/queries.ts';
 import { revokeAllSessions } from '../auth/sessions.ts';
+import { suspendDriver } from '../driver-management/suspend-driver.ts';
 import { isActiveDriver } from '../drivers/queries.ts';
 import { cancelFutureBookings } from '../profile/cancel-future-bookings.ts';
 import { listRoutines } from '../routines/queries.ts';
 import { pauseRoutine } from '../routines/routine-status.ts';
-import { suspendDriver } from './suspend-driver.ts';
 
 /** A trip with the user aboard continues to its drop-off. */
 export async function suspendUser(transaction: TransactionContext, userId: string): Promise<void> {

@@ -2,8 +2,8 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { recordAuditEntry, type OperatorRequest } from '../audit-log/record-audit-entry.ts';
-import { lockDriverInScope } from '../driver-management/lock-driver.ts';
 import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
+import { lockDriverInScope } from './lock-driver.ts';
 import { suspendDriver } from './suspend-driver.ts';
 
 /** Does nothing if the driver is already suspended. */
