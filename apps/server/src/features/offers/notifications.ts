@@ -6,6 +6,7 @@ import { getPickupTime } from '../booking-records/booking-times.ts';
 import { DRIVER_CANCELLATION_REASONS } from '../booking-records/cancellation-reasons.ts';
 import { notifyPayers } from '../booking-records/notify-payers.ts';
 import { listPayerIds } from '../booking-records/queries.ts';
+import { getNetEarnings } from '../driver-state/queries.ts';
 import { getDriver } from '../drivers/queries.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 import { enqueuePush } from '../notifications/send-push.ts';
@@ -17,9 +18,10 @@ export async function enqueueOfferPush(
   offer: { driverId: string; expiresAt: Date },
 ): Promise<void> {
   const { dutySessionId } = await getDriver(transaction.database, offer.driverId);
+  const earningsPesewas = await getNetEarnings(transaction.database, booking.id);
   await enqueuePush(transaction, offer.driverId, {
     sessionId: dutySessionId,
-    ...formatOfferNotification(booking),
+    ...formatOfferNotification({ ...booking, earningsPesewas }),
     target: { type: 'drive' },
     channel: 'offers',
     expiresAt: offer.expiresAt,

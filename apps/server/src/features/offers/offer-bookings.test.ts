@@ -5,6 +5,7 @@ import { cancelTestBooking, dropOffTestRider } from '@campus-ride/test-support/b
 import { createTestDriver, fetchTestOffer, pickUpTestRider } from '@campus-ride/test-support/drivers';
 import { FakeRouter, installRouter } from '@campus-ride/test-support/fake-router';
 import { createTwoDrivers, listOfferedBookingIds } from '@campus-ride/test-support/offers';
+import { setTestCommission } from '@campus-ride/test-support/payouts';
 import { matchTestRide, requestTestRide } from '@campus-ride/test-support/pooling';
 import { test } from '@campus-ride/test-support/server-test';
 import { openTestSocket } from '@campus-ride/test-support/sockets';
@@ -58,6 +59,17 @@ test('pushes the offer to the driver app', async ({ app }) => {
   expect(app.pushSender.messages).toMatchObject([
     { title: 'New ride · GH₵8', body: 'Unity Hall to Main Library', ttlSeconds: 15 },
   ]);
+});
+
+test('pushes what the driver earns after commission', async ({ app }) => {
+  await setTestCommission(app, 15);
+  const driver = await createTestDriver(app);
+  await driver.api.request(registerPushTokenEndpoint, { body: { app: 'driver', token: 'ExpoPushToken[driver]' } });
+
+  await requestTestRide(app);
+  await runDueJobs(app);
+
+  expect(app.pushSender.messages).toMatchObject([{ title: 'New ride · GH₵6.80' }]);
 });
 
 test('gives a driver one open offer at a time', async ({ app }) => {
