@@ -79,7 +79,7 @@ export default {
   ],
   globalSetup: '<rootDir>/test/support/native/global-setup.mjs',
   globalTeardown: '<rootDir>/test/support/native/global-teardown.mjs',
-  // Each worker holds 12 database connections.
+  // Each worker holds up to 15 database connections.
   maxWorkers: Math.min(4, availableParallelism()),
   // On a cold cache, the first test of a worker also transforms the app.
   testTimeout: 300_000,

@@ -42,7 +42,7 @@ test('completes a 2.1 km cash ride in about two minutes', async ({ app }) => {
 
 test('goes off duty while a person is on duty', async ({ app }) => {
   const fleet = await startFleet(app);
-  const person = await createTestDriver(app);
+  const person = await createTestDriver(app, { plate: 'GR 2207-25' });
 
   await fleet.runStep(0);
 
@@ -50,7 +50,7 @@ test('goes off duty while a person is on duty', async ({ app }) => {
 });
 
 test('returns to duty when the person goes off duty', async ({ app }) => {
-  const person = await createTestDriver(app);
+  const person = await createTestDriver(app, { plate: 'GR 2207-25' });
   const fleet = await startFleet(app);
   await person.api.request(setDutyEndpoint, { body: { isOnDuty: false } });
 
