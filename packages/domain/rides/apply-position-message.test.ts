@@ -15,7 +15,7 @@ const RIDE: RideView = {
 };
 
 function createMessage(reportedAt: string): RidePositionMessage {
-  return { type: 'position', position: { lat: 2, lng: 2, headingDegrees: 90, reportedAt }, etaSeconds: 100 };
+  return { type: 'position', car: { position: { lat: 2, lng: 2, headingDegrees: 90, reportedAt }, etaSeconds: 100 } };
 }
 
 test('keeps the route when the message has none', () => {

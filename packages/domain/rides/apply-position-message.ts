@@ -2,12 +2,7 @@ import type { RidePositionMessage, RideView } from './schemas.ts';
 
 /** Returns `ride` unchanged when `message` is older than its position. */
 export function applyPositionMessage(ride: RideView, message: RidePositionMessage): RideView {
-  if (message.position.reportedAt < ride.position.reportedAt) return ride;
+  if (message.car.position.reportedAt < ride.position.reportedAt) return ride;
 
-  return {
-    ...ride,
-    position: message.position,
-    etaSeconds: message.etaSeconds,
-    routePolyline: message.routePolyline ?? ride.routePolyline,
-  };
+  return { ...ride, ...message.car, routePolyline: message.routePolyline ?? ride.routePolyline };
 }

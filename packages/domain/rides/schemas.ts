@@ -27,26 +27,28 @@ export const rideViewSchema = z.object({
 });
 export type RideView = z.infer<typeof rideViewSchema>;
 
-/** Position messages are the largest part of a rider's data usage, so the position is sent as an array. */
-export const compactPositionCodec = z.codec(z.tuple([z.number(), z.number(), z.int(), z.int()]), carPositionSchema, {
-  encode: ({ lat, lng, headingDegrees, reportedAt }): [number, number, number, number] => [
-    lat,
-    lng,
-    headingDegrees,
-    Date.parse(reportedAt),
-  ],
-  decode: ([lat, lng, headingDegrees, reportedAtMs]) => ({
-    lat,
-    lng,
-    headingDegrees,
-    reportedAt: new Date(reportedAtMs).toISOString(),
-  }),
-});
+/** Position messages are the largest part of a rider's data usage, so the position and ETA are sent as one array. */
+export const compactCarCodec = z.codec(
+  z.tuple([z.number(), z.number(), z.int(), z.int(), z.int().nullable()]),
+  rideViewSchema.pick({ position: true, etaSeconds: true }),
+  {
+    encode: ({ position, etaSeconds }): [number, number, number, number, number | null] => [
+      position.lat,
+      position.lng,
+      position.headingDegrees,
+      Date.parse(position.reportedAt),
+      etaSeconds,
+    ],
+    decode: ([lat, lng, headingDegrees, reportedAtMs, etaSeconds]) => ({
+      position: { lat, lng, headingDegrees, reportedAt: new Date(reportedAtMs).toISOString() },
+      etaSeconds,
+    }),
+  },
+);
 
 const ridePositionMessageSchema = z.object({
   type: z.literal('position'),
-  position: compactPositionCodec,
-  etaSeconds: z.int().nullable(),
+  car: compactCarCodec,
   /** Present only when the car has left the previous route. */
   routePolyline: z.string().optional(),
 });

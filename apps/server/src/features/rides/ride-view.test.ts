@@ -163,8 +163,7 @@ test('sends a position on the route to a socket of another server, without geome
 
   expect(await socket.waitForMessage('position')).toEqual({
     type: 'position',
-    position: [7.41394, -0.36661, 90, Date.parse('2027-01-11T09:41:00.000Z')],
-    etaSeconds: 0,
+    car: [7.41394, -0.36661, 90, Date.parse('2027-01-11T09:41:00.000Z'), 0],
   });
 });
 

@@ -2,7 +2,7 @@ import type { CarPosition } from '@campus-ride/domain/drivers/schemas';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { decodePolyline, encodePolyline } from '@campus-ride/domain/geometry/polyline';
 import { calculateRouteProgress } from '@campus-ride/domain/rides/route-progress';
-import { compactPositionCodec, type EncodedRideServerMessage } from '@campus-ride/domain/rides/schemas';
+import { compactCarCodec, type EncodedRideServerMessage } from '@campus-ride/domain/rides/schemas';
 import type { CoreContext } from '../../context.ts';
 import { createVersionQuery } from '../../realtime/create-version-query.ts';
 import type { SocketConnection } from '../../realtime/socket-connection.ts';
@@ -49,8 +49,7 @@ export async function streamRide(
     if (isOffRoute) sentPath = calculateVisiblePath(source);
     connection.send({
       type: 'position',
-      position: compactPositionCodec.encode(position),
-      etaSeconds: calculateEtaSeconds(source, context.clock.now()),
+      car: compactCarCodec.encode({ position, etaSeconds: calculateEtaSeconds(source, context.clock.now()) }),
       routePolyline: isOffRoute ? encodePolyline(sentPath) : undefined,
     });
   }
