@@ -5,7 +5,7 @@ import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { arrangeBooking } from '@campus-ride/test-support/native/drive-screen';
 import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
 import { holdSosButton } from '@campus-ride/test-support/native/hold-sos-button';
-import { enterText, pressButton } from '@campus-ride/test-support/native/interactions';
+import { pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
