@@ -7,7 +7,8 @@ import { BrandMark } from '@campus-ride/ui/illustrations/brand-mark';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { size } from '@campus-ride/ui/theme/tokens';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { ProfileContext } from '../profile/use-profile';
 import { StyleSheet, View } from 'react-native';
 import { useAppRuntime } from '../runtime/app-runtime-context';
 import { OpenSosBanner } from '../sos/open-sos-banner';
@@ -20,6 +21,8 @@ interface UpdateScreenProps {
 export function UpdateScreen({ sosButton, banners }: UpdateScreenProps): ReactElement {
   const { appUpdater } = useAppRuntime().services;
   const updateMutation = useMutation({ mutationFn: () => appUpdater.installUpdate() });
+  const profile = use(ProfileContext);
+  const canRaiseSos = Boolean(sosButton && profile?.trustedContact);
 
   const footer = (
     <>
@@ -28,7 +31,7 @@ export function UpdateScreen({ sosButton, banners }: UpdateScreenProps): ReactEl
       )}
       <Button label="Update now" isLoading={updateMutation.isPending} onPress={() => updateMutation.mutate()} />
       <Text variant="caption" color="textSecondary" align="center">
-        {sosButton ? 'SOS still works without the update.' : `In an emergency, call ${EMERGENCY_NUMBER}.`}
+        {canRaiseSos ? 'SOS still works without the update.' : `In an emergency, call ${EMERGENCY_NUMBER}.`}
       </Text>
     </>
   );

@@ -22,8 +22,8 @@ export function CallOverlay({ session, onDismiss }: CallOverlayProps): ReactElem
   const { call, phase, outcome } = state;
   const showToast = useToast();
   const isOnSosScreen = usePathname() === SOS_PATH;
-  const interruptionKey = isOnSosScreen ? SOS_PATH : use(CallInterruptionContext);
-  const [isMinimized, setIsMinimized] = useInterruptibleMinimizedState(interruptionKey);
+  const interruptionId = isOnSosScreen ? SOS_PATH : use(CallInterruptionContext);
+  const [isMinimized, setIsMinimized] = useInterruptibleMinimizedState(interruptionId);
   usePhaseEffects(session, phase);
 
   // These outcomes need no action, so they do not cover the map or the SOS button.
@@ -36,7 +36,7 @@ export function CallOverlay({ session, onDismiss }: CallOverlayProps): ReactElem
   if (outcome === null && isMinimized) {
     return <MinimizedCall state={state} isInHeader={isOnSosScreen} onPress={() => setIsMinimized(false)} />;
   }
-  if (interruptionKey !== null && outcome !== null) return null;
+  if (interruptionId !== null && outcome !== null) return null;
 
   const closeWindow = outcome === null ? (): void => setIsMinimized(true) : onDismiss;
   return (

@@ -6,7 +6,7 @@ import type { CallAudio, CallConnection } from '../device-types/call-media-types
 import { hasErrorCode } from '../errors/classify-error';
 import { reportUnexpectedError } from '../errors/report-unexpected-error';
 import type { AppRuntime } from '../runtime/app-runtime';
-import { getOutcome, type CallOutcome, type CallState } from './call-state';
+import { getCallOutcome, type CallOutcome, type CallState } from './call-state';
 
 /** One call on this device, from dialing or ringing until it ends. */
 export class CallSession {
@@ -58,7 +58,7 @@ export class CallSession {
   }
 
   /** Ends the call here, and reports `reason` to the other participant. */
-  endCall(reason: CallEndReason, outcome = getOutcome(this.store.getState().phase, reason)): void {
+  endCall(reason: CallEndReason, outcome = getCallOutcome(this.store.getState().phase, reason)): void {
     if (this.hasEnded()) return;
     this.#closeSession(outcome);
 
@@ -89,7 +89,7 @@ export class CallSession {
   handleMessage(message: Exclude<CallServerMessage, { type: 'callIncoming' }>): void {
     if (message.callId !== this.id) return;
     if (message.type === 'callEnded')
-      return this.#closeSession(getOutcome(this.store.getState().phase, message.reason));
+      return this.#closeSession(getCallOutcome(this.store.getState().phase, message.reason));
 
     this.#enqueueStep(async () => {
       const { phase } = this.store.getState();

@@ -44,7 +44,7 @@ export function createCallState(call: Call, phase: 'dialing' | 'incoming'): Call
 }
 
 /** What `reason` means to a user who did not end the call on this device. */
-export function getOutcome(phase: CallPhase, reason: CallEndReason): CallOutcome {
+export function getCallOutcome(phase: CallPhase, reason: CallEndReason): CallOutcome {
   if (phase !== 'incoming') return reason;
   return reason === 'declined' ? 'dismissed' : 'missed';
 }

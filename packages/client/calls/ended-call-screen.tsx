@@ -1,3 +1,4 @@
+import { useOpenSettings } from '../device/use-open-settings';
 import type { Call } from '@campus-ride/domain/calls/schemas';
 import { Icon } from '@campus-ride/ui/components/symbols/icon';
 import { Text } from '@campus-ride/ui/components/text/text';
@@ -9,7 +10,7 @@ import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import Settings from 'lucide-react-native/icons/settings';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { Linking, Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { getErrorMessage } from '../errors/get-error-message';
 import { CallControl } from './call-control';
 import { CallLayout } from './call-layout';
@@ -29,19 +30,20 @@ interface EndedCallScreenProps {
 export function EndedCallScreen(props: EndedCallScreenProps): ReactElement {
   const { call, outcome, onClose } = props;
   const startCall = useStartCall();
+  const openSettings = useOpenSettings();
   const { title, message } = describeOutcome(props);
   const isMicrophoneDenied = outcome === 'microphoneDenied';
 
-  function openSettings(): void {
+  function handleSettingsPress(): void {
     onClose();
-    void Linking.openSettings();
+    openSettings();
   }
 
   const controls = (
     <>
       <CallControl label="Close" icon={X} onPress={onClose} />
       {isMicrophoneDenied && HAS_SYSTEM_SETTINGS ? (
-        <CallControl label="Open Settings" icon={Settings} onPress={openSettings} />
+        <CallControl label="Open Settings" icon={Settings} onPress={handleSettingsPress} />
       ) : (
         <CallControl label={`Call ${call.peerName}`} icon={Phone} variant="answer" onPress={() => startCall(call)} />
       )}

@@ -41,7 +41,7 @@ export interface LocationService {
   /** Shows Android's dialog, or opens the system settings on iOS. */
   requestDeviceLocation(): Promise<void>;
   /** Does not wait for a GPS fix. Null without permission or a cached position within `maxAgeMs`. */
-  getLastKnownPosition(maxAgeMs?: number): Promise<Coordinates | null>;
+  getLastKnownPosition(maxAgeMs: number): Promise<Coordinates | null>;
   watchPosition(listener: (position: Coordinates) => void): Promise<Unsubscribe>;
 }
 

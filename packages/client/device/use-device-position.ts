@@ -1,9 +1,13 @@
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useDeviceServices } from './use-device-services';
 import { useIsDeviceLocationOn } from './use-is-device-location-on';
 import { usePermission } from './use-permission';
+
+// An older position would select a stop that the user has left.
+const MAX_CACHED_POSITION_AGE_MS = 5 * MINUTE_MS;
 
 /** Follows the device while the calling screen is focused. Null while it cannot be located. Never prompts. */
 export function useDevicePosition(): Coordinates | null {
@@ -17,7 +21,7 @@ export function useDevicePosition(): Coordinates | null {
       if (!canLocate) return undefined;
 
       location
-        .getLastKnownPosition()
+        .getLastKnownPosition(MAX_CACHED_POSITION_AGE_MS)
         .then((lastKnownPosition) => setPosition((currentPosition) => currentPosition ?? lastKnownPosition))
         .catch(errorReporter.reportError);
       const subscription = location.watchPosition(setPosition).catch(errorReporter.reportError);

@@ -1,9 +1,9 @@
+import { useRetryWhileOnline } from '../connection/use-retry-while-online';
 import type { ErrorCode } from '@campus-ride/domain/api/error-codes';
 import { sendMessageEndpoint } from '@campus-ride/domain/messages/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { useToast } from '@campus-ride/ui/components/states/toast';
-import { useEffect, useEffectEvent, useRef } from 'react';
-import { useConnectionStatus } from '../connection/use-connection-status';
+import { useRef } from 'react';
 import { hasErrorCode } from '../errors/classify-error';
 import { getErrorMessage } from '../errors/get-error-message';
 import { reportUnexpectedError } from '../errors/report-unexpected-error';
@@ -27,9 +27,7 @@ const REFUSAL_CODES: ErrorCode[] = [
 export function useMessageOutbox(): void {
   const { api, localStore, queryClient, services } = useAppRuntime();
   const showToast = useToast();
-  const connectionStatus = useConnectionStatus();
   const [[nextMessage]] = useStoredValue(UNSENT_MESSAGES);
-  const nextMessageId = nextMessage?.id;
   const inFlightIdsRef = useRef(new Set<string>());
 
   function removeMessage(messageId: string): void {
@@ -50,17 +48,10 @@ export function useMessageOutbox(): void {
     }
   }
 
-  const sendNextMessage = useEffectEvent(() => {
+  useRetryWhileOnline(nextMessage?.id, RETRY_INTERVAL_MS, (messageId) => {
     const inFlightIds = inFlightIdsRef.current;
-    if (!nextMessage || inFlightIds.has(nextMessage.id)) return;
-    inFlightIds.add(nextMessage.id);
-    void sendMessage(nextMessage).finally(() => inFlightIds.delete(nextMessage.id));
+    if (!nextMessage || inFlightIds.has(messageId)) return;
+    inFlightIds.add(messageId);
+    void sendMessage(nextMessage).finally(() => inFlightIds.delete(messageId));
   });
-
-  useEffect(() => {
-    if (nextMessageId === undefined || connectionStatus === 'offline') return undefined;
-    sendNextMessage();
-    const intervalId = setInterval(() => sendNextMessage(), RETRY_INTERVAL_MS);
-    return (): void => clearInterval(intervalId);
-  }, [nextMessageId, connectionStatus]);
 }

@@ -1,12 +1,14 @@
+import { useOpenSettings } from '../device/use-open-settings';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { usePermission } from '../device/use-permission';
 
 export function NotificationPermissionBanner(): ReactElement | null {
   const { status, requestPermission } = usePermission('notifications');
+  const openSettings = useOpenSettings();
 
   if (status === 'undetermined') {
     return (
@@ -25,7 +27,7 @@ export function NotificationPermissionBanner(): ReactElement | null {
         icon={BellOff}
         title="Notifications are off"
         message="Turn them on in Settings."
-        onPress={() => void Linking.openSettings()}
+        onPress={openSettings}
       />
     );
   }

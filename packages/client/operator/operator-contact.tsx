@@ -1,3 +1,4 @@
+import { useSmsComposer } from '../device/use-sms-composer';
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { ListRow } from '@campus-ride/ui/components/containers/list-row';
 import { Banner } from '@campus-ride/ui/components/states/banner';
@@ -10,7 +11,6 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
 import { useDeploymentQuery } from '../deployment/queries';
-import { useDeviceServices } from '../device/use-device-services';
 
 const ROW_PROPS = { hasChevron: true, hasDivider: true, iconTone: 'primary' } as const;
 
@@ -46,15 +46,9 @@ export function OperatorContact({ campusPhone, smsText = '' }: OperatorContactPr
 }
 
 function PhoneRows({ phone, smsText }: { phone: string; smsText: string }): ReactElement {
-  const { smsComposer, errorReporter } = useDeviceServices();
-  const showToast = useToast();
   const dialNumber = useDialer();
-  const formattedPhone = formatPhoneNumber(phone);
+  const openComposer = useSmsComposer();
 
-  async function openComposer(): Promise<void> {
-    const isOpened = await smsComposer.openComposer({ phone, text: smsText });
-    if (!isOpened) showToast(`Text the operator on ${formattedPhone}`);
-  }
 
   return (
     <>
@@ -62,7 +56,7 @@ function PhoneRows({ phone, smsText }: { phone: string; smsText: string }): Reac
         {...ROW_PROPS}
         icon={Phone}
         title="Call the operator"
-        subtitle={formattedPhone}
+        subtitle={formatPhoneNumber(phone)}
         onPress={() => dialNumber(phone)}
       />
       <ListRow
@@ -70,7 +64,7 @@ function PhoneRows({ phone, smsText }: { phone: string; smsText: string }): Reac
         icon={MessageSquare}
         title="Text the operator"
         subtitle="Works without data"
-        onPress={() => void openComposer().catch(errorReporter.reportError)}
+        onPress={() => openComposer(phone, smsText)}
       />
     </>
   );

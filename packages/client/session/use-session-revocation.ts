@@ -1,7 +1,6 @@
+import { useRetryWhileOnline } from '../connection/use-retry-while-online';
 import { signOutEndpoint } from '@campus-ride/domain/auth/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
-import { useEffect } from 'react';
-import { useConnectionStatus } from '../connection/use-connection-status';
 import { reportUnexpectedError } from '../errors/report-unexpected-error';
 import type { AppRuntime } from '../runtime/app-runtime';
 import { useAppRuntime } from '../runtime/app-runtime-context';
@@ -19,19 +18,9 @@ async function revokeSession({ api, localStore }: AppRuntime, id: string): Promi
 /** Completes offline sign-outs on the server. Mount it once. */
 export function useSessionRevocation(): void {
   const runtime = useAppRuntime();
-  const connectionStatus = useConnectionStatus();
-  const [[sessionId]] = useStoredValue(UNREVOKED_SESSION_IDS);
+  const [[nextSessionId]] = useStoredValue(UNREVOKED_SESSION_IDS);
 
-  useEffect(() => {
-    if (sessionId === undefined || connectionStatus === 'offline') return undefined;
-
-    const attemptRevocation = (): void => {
-      revokeSession(runtime, sessionId).catch((error: unknown) =>
-        reportUnexpectedError(runtime.services.errorReporter, error),
-      );
-    };
-    attemptRevocation();
-    const intervalId = setInterval(attemptRevocation, RETRY_INTERVAL_MS);
-    return (): void => clearInterval(intervalId);
-  }, [runtime, sessionId, connectionStatus]);
+  useRetryWhileOnline(nextSessionId, RETRY_INTERVAL_MS, (sessionId) => {
+    revokeSession(runtime, sessionId).catch((error: unknown) => reportUnexpectedError(runtime.services.errorReporter, error));
+  });
 }

@@ -1,9 +1,7 @@
+import { getPublicTripNames } from '../campuses/get-public-trip-names';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
-import type { Stop } from '@campus-ride/domain/campuses/schemas';
-import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
 import { formatVehicle } from '@campus-ride/domain/drivers/format-vehicle';
 import type { CarPosition } from '@campus-ride/domain/drivers/schemas';
-import { formatPublicPinName } from '@campus-ride/domain/pins/pin-location';
 import type { ReactElement } from 'react';
 import { useCampus } from '../campuses/use-campus';
 import type { SosSubject } from './raise-sos';
@@ -16,8 +14,8 @@ interface RiderSosButtonProps {
 }
 
 export function RiderSosButton({ booking, getCarPosition }: RiderSosButtonProps): ReactElement {
-  const { stops } = useCampus();
-  const { driver, pickup, dropOff } = booking;
+  const campus = useCampus();
+  const { driver } = booking;
 
   function getSubject(): SosSubject {
     return {
@@ -25,14 +23,10 @@ export function RiderSosButton({ booking, getCarPosition }: RiderSosButtonProps)
       bookingId: booking.id,
       position: booking.status === 'onTrip' && getCarPosition ? getCarPosition() : null,
       car: driver && { driverName: driver.name, vehicle: formatVehicle(driver.vehicle), plate: driver.vehicle.plate },
-      trip: { pickupName: getPublicName(stops, pickup), dropOffName: getPublicName(stops, dropOff) },
+      trip: getPublicTripNames(campus, booking),
     };
   }
 
   return <SosButton getSubject={getSubject} />;
 }
 
-/** The booker's view names a saved pin by its private label. */
-function getPublicName(stops: readonly Stop[], location: TripLocation): string {
-  return location.kind === 'pin' ? formatPublicPinName(stops, location) : location.name;
-}

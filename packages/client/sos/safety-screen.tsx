@@ -1,3 +1,4 @@
+import { useOfflineSosNote } from './use-offline-sos-note';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { SectionHeader } from '@campus-ride/ui/components/text/section-header';
 import { Screen } from '@campus-ride/ui/layout/screen';
@@ -21,6 +22,7 @@ function openContactForm(): void {
 
 export function SafetyScreen(): ReactElement {
   const { trustedContact } = useProfile();
+  const offlineSosNote = useOfflineSosNote();
   const queryClient = useQueryClient();
   const footer = (
     <>
@@ -31,7 +33,7 @@ export function SafetyScreen(): ReactElement {
 
   return (
     <Screen title="Safety" navigation="back" footer={footer} onRefresh={() => refreshQueries(queryClient, ['sos'])}>
-      <ConnectionBanner detail={trustedContact ? 'SOS still works by text.' : undefined} />
+      <ConnectionBanner detail={offlineSosNote} />
       {trustedContact ? <SosEnabledCard contact={trustedContact} onEdit={openContactForm} /> : <SosDisabledCard />}
       <View style={styles.explanation}>
         <SectionHeader title="How SOS works" />

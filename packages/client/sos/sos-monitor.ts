@@ -56,9 +56,7 @@ export function startSosMonitor(runtime: AppRuntime): Unsubscribe {
 
   const intervalId = setInterval(runCycle, SYNC_INTERVAL_MS);
   const subscriptions = [
-    runtime.localStore.jsonByKey.subscribe((jsonByKey, previousJsonByKey) => {
-      if (jsonByKey[STORED_SOS_EVENTS.key] !== previousJsonByKey[STORED_SOS_EVENTS.key]) updateService();
-    }),
+    runtime.localStore.watch(STORED_SOS_EVENTS, updateService),
     onlineManager.subscribe((isOnline) => {
       if (isOnline) void syncEvents();
     }),

@@ -14,8 +14,8 @@ export function usePullToRefresh(refresh: (() => Promise<unknown>) | undefined):
 
   useEffect(() => {
     if (!isRefreshing) return;
-    const timer = setTimeout(() => setIsRefreshing(false), INDICATOR_TIMEOUT_MS);
-    return (): void => clearTimeout(timer);
+    const timeoutId = setTimeout(() => setIsRefreshing(false), INDICATOR_TIMEOUT_MS);
+    return (): void => clearTimeout(timeoutId);
   }, [isRefreshing]);
 
   function handleRefresh(): void {

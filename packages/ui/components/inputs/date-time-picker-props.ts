@@ -4,7 +4,6 @@ export interface DateTimePickerProps {
   mode: 'date' | 'time';
   value: Date;
   onChange: (value: Date) => void;
-  /** The range of days offered when `mode` is `date`. The caller still validates the result. */
+  /** The first day offered when `mode` is `date`. The caller still validates the result. */
   minimumDate?: Date;
-  maximumDate?: Date;
 }

@@ -15,7 +15,6 @@ export function DateTimePicker({
   value,
   onChange,
   minimumDate,
-  maximumDate,
 }: DateTimePickerProps): ReactElement {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -38,7 +37,6 @@ export function DateTimePicker({
         required
         value={formatInputValues(value)[mode]}
         min={minimumDate && formatInputValues(minimumDate).date}
-        max={maximumDate && formatInputValues(maximumDate).date}
         onChange={(event) => handleChange(event.target.value)}
         onClick={mode === 'date' ? (event): void => event.currentTarget.showPicker() : undefined}
         onFocus={() => setIsFocused(true)}

@@ -26,8 +26,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
-    return (): void => clearTimeout(timer);
+    const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return (): void => clearTimeout(timeoutId);
   }, [toast]);
 
   return (

@@ -1,4 +1,4 @@
-import { useDeviceServices } from '@campus-ride/client/device/use-device-services';
+import { useOpenSettings } from '@campus-ride/client/device/use-open-settings';
 import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import type { StoredValue } from '@campus-ride/client/storage/local-store';
 import { Button } from '@campus-ride/ui/components/buttons/button';
@@ -6,7 +6,7 @@ import { Banner } from '@campus-ride/ui/components/states/banner';
 import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
 import BatteryWarning from 'lucide-react-native/icons/battery-warning';
 import { useState, type ReactElement } from 'react';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 
 const HAS_FINISHED_GUIDE: StoredValue<boolean> = {
@@ -17,13 +17,13 @@ const HAS_FINISHED_GUIDE: StoredValue<boolean> = {
 
 /** Guides a driver once to Android's battery setting. `isHidden` hides the banner, but leaves its open dialog. */
 export function BatteryGuide({ isHidden }: { isHidden: boolean }): ReactElement | null {
-  const { errorReporter } = useDeviceServices();
+  const openSettings = useOpenSettings();
   const [hasFinishedGuide, setHasFinishedGuide] = useStoredValue(HAS_FINISHED_GUIDE);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
-  function openSettings(): void {
+  function handleSettingsPress(): void {
     setHasFinishedGuide(true);
-    Linking.openSettings().catch(errorReporter.reportError);
+    openSettings();
   }
 
   if (Platform.OS !== 'android' || hasFinishedGuide) return null;
@@ -43,7 +43,7 @@ export function BatteryGuide({ isHidden }: { isHidden: boolean }): ReactElement 
           message="Your phone can close this app to save battery. In Settings, tap Battery, then choose Unrestricted or allow background activity."
           footer={
             <>
-              <Button label="Open Settings" onPress={openSettings} />
+              <Button label="Open Settings" onPress={handleSettingsPress} />
               <Button variant="secondary" label="Don’t show again" onPress={() => setHasFinishedGuide(true)} />
             </>
           }

@@ -1,3 +1,6 @@
+import { useServerTime } from '@campus-ride/client/time/use-server-time';
+import { isSameDate } from '@campus-ride/domain/time/calendar-dates';
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Chip } from '@campus-ride/ui/components/buttons/chip';
 import { router } from 'expo-router';
@@ -8,8 +11,10 @@ import { summarizePeriod } from './summarize-period';
 
 export function TodayEarningsChip(): ReactElement | null {
   const earnings = useEarningsQuery().data;
+  const now = useServerTime(MINUTE_MS);
 
-  if (!earnings) return null;
+  // The cached earnings can be those of an earlier day.
+  if (!earnings || !isSameDate(earnings.today, now)) return null;
   const { totalPesewas } = summarizePeriod(earnings, 'today');
   return (
     <Chip

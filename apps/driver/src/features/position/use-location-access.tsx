@@ -1,8 +1,9 @@
+import { useOpenSettings } from '@campus-ride/client/device/use-open-settings';
 import type { PermissionStatus } from '@campus-ride/client/device-types/device-services';
 import { usePermission } from '@campus-ride/client/device/use-permission';
 import { ConfirmDialog } from '@campus-ride/ui/layout/confirm-dialog';
 import { useState, type ReactNode } from 'react';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 interface LocationAccess {
   status: PermissionStatus | undefined;
@@ -14,13 +15,14 @@ interface LocationAccess {
 
 export function useLocationAccess(onGranted?: () => void): LocationAccess {
   const { status, requestPermission } = usePermission('location');
+  const openSettings = useOpenSettings();
   const [isDisclosureOpen, setIsDisclosureOpen] = useState(false);
 
   function requestAccess(): void {
     if (status === 'granted') onGranted?.();
     // A browser has no background location, and no settings that a page can open.
     else if (Platform.OS === 'web') requestPermission(onGranted);
-    else if (status === 'denied') void Linking.openSettings();
+    else if (status === 'denied') openSettings();
     else setIsDisclosureOpen(true);
   }
 

@@ -1,3 +1,4 @@
+import { isDutyDevice } from '../../runtime/is-duty-device';
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { HelpLinkRow } from '@campus-ride/client/help/help-link-row';
 import { NotificationsLinkRow } from '@campus-ride/client/notifications/notifications-link-row';
@@ -21,7 +22,7 @@ import { DriverCard } from './driver-card';
 
 export function AccountScreen(): ReactElement {
   const { email, phone } = useProfile();
-  const { isOnDuty } = useDriverState();
+  const driverState = useDriverState();
   const campus = useCampus();
 
   return (
@@ -40,7 +41,7 @@ export function AccountScreen(): ReactElement {
         <DownloadDataRow hasDivider />
         <SaveDataRow />
       </View>
-      {isOnDuty ? (
+      {isDutyDevice(driverState) ? (
         <Button variant="secondary" label="Go off duty to sign out" onPress={() => router.navigate('/')} />
       ) : (
         <SignOutButton variant="secondary" />

@@ -10,7 +10,7 @@ interface PassengerCall {
   callPassenger: () => void;
 }
 
-/** A passenger without an account has no app, so the office passes word on. Null if no call is possible. */
+/** A passenger without an account has no app, so the call goes to the operator. Null if no call is possible. */
 export function usePassengerCall(waypoint: DriverWaypoint): PassengerCall | null {
   const { hasCalls } = useFeatures();
   const { operatorSmsNumber } = useCampus();

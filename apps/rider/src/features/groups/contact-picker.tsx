@@ -1,5 +1,5 @@
+import { useOpenSettings } from '@campus-ride/client/device/use-open-settings';
 import type { ContactsService } from '@campus-ride/client/device-types/device-services';
-import { useDeviceServices } from '@campus-ride/client/device/use-device-services';
 import { formatPhoneNumber, parsePhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { ListRow } from '@campus-ride/ui/components/containers/list-row';
@@ -9,7 +9,7 @@ import { useMutation } from '@tanstack/react-query';
 import BookUser from 'lucide-react-native/icons/book-user';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
 type PickResult = { status: 'denied' | 'dismissed' } | { status: 'picked'; phones: string[] };
 
@@ -28,7 +28,7 @@ interface ContactPickerProps {
 }
 
 export function ContactPicker({ contacts, onPick }: ContactPickerProps): ReactElement {
-  const { errorReporter } = useDeviceServices();
+  const openSettings = useOpenSettings();
   const pickMutation = useMutation({
     mutationFn: () => pickContact(contacts),
     onSuccess: (result) => {
@@ -43,9 +43,9 @@ export function ContactPicker({ contacts, onPick }: ContactPickerProps): ReactEl
     onPick(phone);
   }
 
-  function openSettings(): void {
+  function handleSettingsPress(): void {
     pickMutation.reset();
-    Linking.openSettings().catch(errorReporter.reportError);
+    openSettings();
   }
 
   if (pickMutation.data?.status === 'denied') {
@@ -55,7 +55,7 @@ export function ContactPicker({ contacts, onPick }: ContactPickerProps): ReactEl
         icon={BookUser}
         title="Contacts are off"
         message="Add friends by number, or allow contacts in Settings."
-        onPress={openSettings}
+        onPress={handleSettingsPress}
       />
     );
   }

@@ -1,3 +1,4 @@
+import { useOfflineSosNote } from '@campus-ride/client/sos/use-offline-sos-note';
 import { AnnouncementBanners } from '@campus-ride/client/announcements/announcement-banners';
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
@@ -25,6 +26,7 @@ import { WhereToField } from './where-to-field';
 export function HomeScreen(): ReactElement {
   const { data: upcomingBookings = [] } = useBookingsQuery('upcoming');
   const { isWide } = useLayout();
+  const offlineSosNote = useOfflineSosNote();
   const [carCount, setCarCount] = useState<number>();
   const activeBooking = findActiveBooking(upcomingBookings);
   const nextBooking = upcomingBookings.find((booking) => booking !== activeBooking);
@@ -41,7 +43,7 @@ export function HomeScreen(): ReactElement {
       {activeBooking && <ActiveRideCard booking={activeBooking} />}
       <WhereToField />
       <ActionItems />
-      <ConnectionBanner detail={activeBooking ? 'SOS still works by text.' : 'Reconnect to book.'} />
+      <ConnectionBanner detail={activeBooking ? offlineSosNote : 'Reconnect to book.'} />
       {!activeBooking && <ServiceStatusBanner hasNoDrivers={carCount === 0} />}
       <AnnouncementBanners appName="rider" />
       {nextBooking && <UpcomingBookingBanner booking={nextBooking} />}

@@ -1,17 +1,15 @@
+import { useSmsComposer } from '@campus-ride/client/device/use-sms-composer';
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
-import { useDeviceServices } from '@campus-ride/client/device/use-device-services';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { formatCount } from '@campus-ride/domain/text/format-count';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { Card } from '@campus-ride/ui/components/containers/card';
 import { ListRow } from '@campus-ride/ui/components/containers/list-row';
-import { Banner } from '@campus-ride/ui/components/states/banner';
 import { Text } from '@campus-ride/ui/components/text/text';
 import { CarIllustration } from '@campus-ride/ui/illustrations/car-illustration';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { spacing } from '@campus-ride/ui/theme/tokens';
-import { useMutation } from '@tanstack/react-query';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Users from 'lucide-react-native/icons/users';
@@ -21,9 +19,13 @@ import { StyleSheet, View } from 'react-native';
 export function OffCampusScreen(): ReactElement {
   const { offCampus, operatorSmsNumber } = useCampus();
   const { seatPricePesewas, minSeatCount } = offCampus;
+  const openComposer = useSmsComposer();
+  const smsText = `Off-campus pickup request\nSeats: ${minSeatCount}\nFrom: \nTo: \nTime: `;
+
+  const footer = <Button label="Text the operator" icon={MessageSquareText} onPress={() => openComposer(operatorSmsNumber, smsText)} />;
 
   return (
-    <Screen title="Off-campus pickups" navigation="back" footer={<TextOperatorButton />}>
+    <Screen title="Off-campus pickups" navigation="back" footer={footer}>
       <Card variant="filled" style={styles.priceCard}>
         <CarIllustration width={168} passengerCount={2} />
         <View>
@@ -58,28 +60,6 @@ export function OffCampusScreen(): ReactElement {
   );
 }
 
-function TextOperatorButton(): ReactElement {
-  const { offCampus, operatorSmsNumber } = useCampus();
-  const { smsComposer } = useDeviceServices();
-  const text = `Off-campus pickup request\nSeats: ${offCampus.minSeatCount}\nFrom: \nTo: \nTime: `;
-  const composerMutation = useMutation({
-    mutationFn: () => smsComposer.openComposer({ phone: operatorSmsNumber, text }),
-  });
-  const hasFailed = composerMutation.isError || composerMutation.data === false;
-
-  return (
-    <>
-      {hasFailed && (
-        <Banner
-          tone="warning"
-          title="This device can’t send texts"
-          message={`Text ${formatPhoneNumber(operatorSmsNumber)} from a phone instead.`}
-        />
-      )}
-      <Button label="Text the operator" icon={MessageSquareText} onPress={() => composerMutation.mutate()} />
-    </>
-  );
-}
 
 const styles = StyleSheet.create({
   priceCard: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xxxl },

@@ -1,3 +1,4 @@
+import { useOfflineSosNote } from '@campus-ride/client/sos/use-offline-sos-note';
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import type { Booking, BookingDriver } from '@campus-ride/domain/bookings/schemas';
 import { formatVehicle } from '@campus-ride/domain/drivers/format-vehicle';
@@ -16,13 +17,14 @@ import { TripSummary } from './trip-summary';
 export function ActiveRideDetails({ booking, driver }: { booking: Booking; driver: BookingDriver }): ReactElement {
   const { isWide } = useLayout();
   const photoUrl = useDriverPhotoUrl(booking);
+  const offlineSosNote = useOfflineSosNote();
   const isOnTrip = booking.status === 'onTrip';
 
   return (
     <>
       <RideHeadline booking={booking} />
       <RideProgress booking={booking} />
-      <ConnectionBanner detail={booking.guest ? undefined : 'SOS still works by text.'} />
+      <ConnectionBanner detail={booking.guest ? undefined : offlineSosNote} />
       <EnterTransition>
         <DriverSummary
           name={driver.name}

@@ -33,6 +33,8 @@ import { ScheduledDetails } from './scheduled-details';
 export function RideScreen({ booking }: { booking: Booking }): ReactElement {
   useRideSubscription(booking);
   const getCarPosition = useGetCarPosition(booking);
+  const phase = getBookingPhase(booking);
+  const hasSosButton = booking.guest === null && phase !== 'scheduled';
 
   return (
     <MapSheetLayout
@@ -43,8 +45,8 @@ export function RideScreen({ booking }: { booking: Booking }): ReactElement {
         </CampusProvider>
       )}
       topLeft={<IconButton variant="floating" icon={ChevronDown} accessibilityLabel="Back" onPress={navigateBack} />}
-      topRight={<RideSosButton booking={booking} />}
-      expansionKey={booking.rideCheck?.id ?? getBookingPhase(booking)}
+      topRight={hasSosButton && <RiderSosButton booking={booking} getCarPosition={getCarPosition} />}
+      expansionKey={booking.rideCheck?.id ?? phase}
     >
       <OpenSosBanner />
       <RideCheckCard booking={booking} getCarPosition={getCarPosition} />
@@ -55,19 +57,13 @@ export function RideScreen({ booking }: { booking: Booking }): ReactElement {
       )}
       <ExpectedCashBanner booking={booking} />
       <GuestContact booking={booking} />
-      <TapGuard resetKey={getBookingPhase(booking)}>
+      <TapGuard resetKey={phase}>
         <RideActions booking={booking} />
       </TapGuard>
     </MapSheetLayout>
   );
 }
 
-function RideSosButton({ booking }: { booking: Booking }): ReactElement | null {
-  const getCarPosition = useGetCarPosition(booking);
-
-  if (booking.guest || getBookingPhase(booking) === 'scheduled') return null;
-  return <RiderSosButton booking={booking} getCarPosition={getCarPosition} />;
-}
 
 function RideDetails({ booking }: { booking: Booking }): ReactElement {
   if (booking.driver) return <ActiveRideDetails booking={booking} driver={booking.driver} />;

@@ -18,8 +18,7 @@ interface SavedTripRowProps {
 
 export function SavedTripRow({ trip, action, hasDivider }: SavedTripRowProps): ReactElement {
   const openTrip = useOpenSavedTrip(trip);
-  const { isNarrow } = useLayout();
-  const isStacked = useLayout().isTextLarge;
+  const { isNarrow, isTextLarge: isStacked } = useLayout();
   const options = trip.seatCount > 1 ? formatRideOptions(trip) : formatRideType(trip.isShared);
 
   return (

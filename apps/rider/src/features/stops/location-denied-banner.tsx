@@ -1,11 +1,11 @@
-import { useDeviceServices } from '@campus-ride/client/device/use-device-services';
+import { useOpenSettings } from '@campus-ride/client/device/use-open-settings';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactElement } from 'react';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 export function LocationDeniedBanner(): ReactElement {
-  const { errorReporter } = useDeviceServices();
+  const openSettings = useOpenSettings();
   const isWeb = Platform.OS === 'web';
 
   return (
@@ -14,7 +14,7 @@ export function LocationDeniedBanner(): ReactElement {
       icon={LocateOff}
       title="Location is off"
       message={`Choose a listed stop, or allow location in ${isWeb ? 'your browser' : 'Settings'} to use pins.`}
-      onPress={isWeb ? undefined : (): void => void Linking.openSettings().catch(errorReporter.reportError)}
+      onPress={isWeb ? undefined : openSettings}
     />
   );
 }
