@@ -1,4 +1,5 @@
 import { cancelAssignmentEndpoint } from '@campus-ride/domain/dispatch/endpoints';
+import { updateProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { cancelTestBooking, getTestStop } from '@campus-ride/test-support/bookings';
@@ -16,7 +17,7 @@ import {
   startTestTrip,
 } from '@campus-ride/test-support/drivers';
 import { createMatchedRide, createPooledRide, createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
-import { endTestCall, startTestCall } from '@campus-ride/test-support/safety';
+import { endTestCall, startTestCall, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
 import { reportFirstSms } from '@campus-ride/test-support/sms-reports';
 import type { TestUser } from '@campus-ride/test-support/users';
 import { expect, type Page } from '@playwright/test';
@@ -91,6 +92,7 @@ test('ride-on-trip', async ({ app, page }) => {
 test('ride-stale', async ({ app, page }) => {
   const ride = await createArrivedRide(app);
   await pickUpTestRider(ride.driver, ride.booking);
+  await ride.rider.api.request(updateProfileEndpoint, { body: { trustedContact: TRUSTED_CONTACT } });
   await advanceClock(app, 35 * SECOND_MS);
   await openRide(app, page, ride, 'On the way');
   await expect(page.getByText(/^Last seen/)).toBeVisible();

@@ -1,10 +1,16 @@
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
-import type { Campus } from '@campus-ride/domain/campuses/schemas';
 
 export type BookingChanges = Partial<Omit<Booking, 'charge'>> & { charge?: Partial<Booking['charge']> };
 
 export const VIEW_TIME = new Date('2027-01-11T09:41:00.000Z');
-export const VIEW_CAMPUS: Pick<Campus, 'id' | 'stops'> = { id: 'sample', stops: [] };
+export const VIEW_CAMPUS = {
+  id: 'sample',
+  name: 'Sample Campus',
+  shortMaxMeters: 3000,
+  operatorSmsNumber: '+233240000000',
+  offCampus: { seatPricePesewas: 1800, minSeatCount: 3 },
+  stops: [{ id: 'main-library', name: 'Main Library', lat: 7.424, lng: -0.356 }],
+};
 
 const TIMESTAMP = VIEW_TIME.toISOString();
 

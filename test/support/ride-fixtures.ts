@@ -1,7 +1,9 @@
 import { cancelAssignmentEndpoint } from '@campus-ride/domain/dispatch/endpoints';
+import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import { advanceClock } from './advance-clock.ts';
 import { fetchBooking, getTestStop, type TestBookingOptions } from './bookings.ts';
 import type { TestApp } from './create-test-app.ts';
-import { acceptTestOffer, createTestDriver, startTestTrip } from './drivers.ts';
+import { acceptTestOffer, createTestDriver, reportTestPosition, startTestTrip, type TestDriver } from './drivers.ts';
 import { requestTestRide } from './pooling.ts';
 
 /** A new rider's booking that no driver has accepted, with the rider app's path to it. */
@@ -39,4 +41,10 @@ export async function createPooledRide(app: TestApp) {
   const ride = await createRequestedRide(app);
   await acceptTestOffer(app, driver);
   return { ...ride, driver };
+}
+
+/** Moves a matched ride's car from Great Hall to within a minute of the pickup, at a plausible speed. */
+export async function approachTestPickup(app: TestApp, driver: TestDriver) {
+  await advanceClock(app, 50 * SECOND_MS);
+  await reportTestPosition(app, driver, await getTestStop(app, 'Nkabom Hostel'));
 }

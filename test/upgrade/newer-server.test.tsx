@@ -1,5 +1,6 @@
 import { DEFAULT_MIN_APP_VERSION } from '@campus-ride/domain/api/app-version';
 import { SERVER_TIME_HEADER } from '@campus-ride/domain/api/server-time';
+import { RiderUpdateScreen } from '@campus-ride/rider/src/features/navigation/rider-update-screen';
 import { cancelTestBooking, completeTestRide } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { arrangeBooking } from '@campus-ride/test-support/native/drive-screen';
@@ -8,6 +9,7 @@ import { holdSosButton } from '@campus-ride/test-support/native/hold-sos-button'
 import { pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
+import { renderSignedIn } from '@campus-ride/test-support/native/render-signed-in';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { createMatchedRide, createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
 import { createRideOnTrip, fetchSosEvents } from '@campus-ride/test-support/safety';
@@ -232,4 +234,10 @@ describe('below the minimum version', () => {
 
     expect(await screen.findByText('Time to update')).toBeOnTheScreen();
   });
+});
+
+test('the update screen does not say that SOS works without a trusted contact', async () => {
+  await renderSignedIn(<RiderUpdateScreen />);
+
+  expect(screen.getByText('In an emergency, call 112.')).toBeOnTheScreen();
 });

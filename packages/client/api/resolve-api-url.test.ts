@@ -1,8 +1,11 @@
 import Constants from 'expo-constants';
 import { resolveApiUrl } from './resolve-api-url';
 
-test('removes white space and a trailing slash', () => {
-  expect(resolveApiUrl(' https://rides.example.edu.gh/ ')).toBe('https://rides.example.edu.gh');
+test.each([
+  ['surrounding white space', ' https://rides.example.edu.gh '],
+  ['a trailing slash', 'https://rides.example.edu.gh/'],
+])('removes %s', (_description, configuredUrl) => {
+  expect(resolveApiUrl(configuredUrl)).toBe('https://rides.example.edu.gh');
 });
 
 test('replaces localhost with the bundler’s host in development', () => {

@@ -8,8 +8,8 @@ import { Screen } from '@campus-ride/ui/layout/screen';
 import { size } from '@campus-ride/ui/theme/tokens';
 import { useMutation } from '@tanstack/react-query';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { ProfileContext } from '../profile/use-profile';
 import { StyleSheet, View } from 'react-native';
+import { ProfileContext } from '../profile/use-profile';
 import { useAppRuntime } from '../runtime/app-runtime-context';
 import { OpenSosBanner } from '../sos/open-sos-banner';
 

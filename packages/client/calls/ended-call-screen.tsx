@@ -1,4 +1,3 @@
-import { useOpenSettings } from '../device/use-open-settings';
 import type { Call } from '@campus-ride/domain/calls/schemas';
 import { Icon } from '@campus-ride/ui/components/symbols/icon';
 import { Text } from '@campus-ride/ui/components/text/text';
@@ -11,6 +10,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { useOpenSettings } from '../device/use-open-settings';
 import { getErrorMessage } from '../errors/get-error-message';
 import { CallControl } from './call-control';
 import { CallLayout } from './call-layout';

@@ -69,7 +69,7 @@ describe.each([
     jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(GRANTED_PERMISSION);
     jest.mocked(Location.getLastKnownPositionAsync).mockResolvedValue(fix);
 
-    expect(await createLocationService().getLastKnownPosition()).toEqual(expectedPosition);
+    expect(await createLocationService().getLastKnownPosition(60_000)).toEqual(expectedPosition);
   });
 
   test(`reaches a position listener ${expectedCallCount} times`, async () => {

@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useDeviceServices } from './use-device-services';

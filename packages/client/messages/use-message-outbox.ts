@@ -1,9 +1,9 @@
-import { useRetryWhileOnline } from '../connection/use-retry-while-online';
 import type { ErrorCode } from '@campus-ride/domain/api/error-codes';
 import { sendMessageEndpoint } from '@campus-ride/domain/messages/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { useToast } from '@campus-ride/ui/components/states/toast';
 import { useRef } from 'react';
+import { useRetryWhileOnline } from '../connection/use-retry-while-online';
 import { hasErrorCode } from '../errors/classify-error';
 import { getErrorMessage } from '../errors/get-error-message';
 import { reportUnexpectedError } from '../errors/report-unexpected-error';

@@ -1,9 +1,9 @@
-import { useOpenSettings } from '../device/use-open-settings';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { useOpenSettings } from '../device/use-open-settings';
 import { usePermission } from '../device/use-permission';
 
 export function NotificationPermissionBanner(): ReactElement | null {
@@ -23,12 +23,7 @@ export function NotificationPermissionBanner(): ReactElement | null {
   }
   if (status === 'denied' && Platform.OS !== 'web') {
     return (
-      <Banner
-        icon={BellOff}
-        title="Notifications are off"
-        message="Turn them on in Settings."
-        onPress={openSettings}
-      />
+      <Banner icon={BellOff} title="Notifications are off" message="Turn them on in Settings." onPress={openSettings} />
     );
   }
   return null;

@@ -1,4 +1,3 @@
-import { useSmsComposer } from '../device/use-sms-composer';
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { ListRow } from '@campus-ride/ui/components/containers/list-row';
 import { Banner } from '@campus-ride/ui/components/states/banner';
@@ -11,6 +10,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
 import { useDeploymentQuery } from '../deployment/queries';
+import { useSmsComposer } from '../device/use-sms-composer';
 
 const ROW_PROPS = { hasChevron: true, hasDivider: true, iconTone: 'primary' } as const;
 
@@ -48,7 +48,6 @@ export function OperatorContact({ campusPhone, smsText = '' }: OperatorContactPr
 function PhoneRows({ phone, smsText }: { phone: string; smsText: string }): ReactElement {
   const dialNumber = useDialer();
   const openComposer = useSmsComposer();
-
 
   return (
     <>

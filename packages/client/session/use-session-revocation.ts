@@ -1,6 +1,6 @@
-import { useRetryWhileOnline } from '../connection/use-retry-while-online';
 import { signOutEndpoint } from '@campus-ride/domain/auth/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import { useRetryWhileOnline } from '../connection/use-retry-while-online';
 import { reportUnexpectedError } from '../errors/report-unexpected-error';
 import type { AppRuntime } from '../runtime/app-runtime';
 import { useAppRuntime } from '../runtime/app-runtime-context';
@@ -21,6 +21,8 @@ export function useSessionRevocation(): void {
   const [[nextSessionId]] = useStoredValue(UNREVOKED_SESSION_IDS);
 
   useRetryWhileOnline(nextSessionId, RETRY_INTERVAL_MS, (sessionId) => {
-    revokeSession(runtime, sessionId).catch((error: unknown) => reportUnexpectedError(runtime.services.errorReporter, error));
+    revokeSession(runtime, sessionId).catch((error: unknown) =>
+      reportUnexpectedError(runtime.services.errorReporter, error),
+    );
   });
 }

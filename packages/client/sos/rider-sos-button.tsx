@@ -1,8 +1,8 @@
-import { getPublicTripNames } from '../campuses/get-public-trip-names';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { formatVehicle } from '@campus-ride/domain/drivers/format-vehicle';
 import type { CarPosition } from '@campus-ride/domain/drivers/schemas';
 import type { ReactElement } from 'react';
+import { getPublicTripNames } from '../campuses/get-public-trip-names';
 import { useCampus } from '../campuses/use-campus';
 import type { SosSubject } from './raise-sos';
 import { SosButton } from './sos-button';
@@ -29,4 +29,3 @@ export function RiderSosButton({ booking, getCarPosition }: RiderSosButtonProps)
 
   return <SosButton getSubject={getSubject} />;
 }
-

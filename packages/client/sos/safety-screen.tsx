@@ -1,4 +1,3 @@
-import { useOfflineSosNote } from './use-offline-sos-note';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { SectionHeader } from '@campus-ride/ui/components/text/section-header';
 import { Screen } from '@campus-ride/ui/layout/screen';
@@ -15,6 +14,7 @@ import { SosExplanation } from './sos-explanation';
 import { SosHistory } from './sos-history';
 import { TRUSTED_CONTACT_PATH } from './sos-routes';
 import { SosDisabledCard, SosEnabledCard } from './sos-status-card';
+import { useOfflineSosNote } from './use-offline-sos-note';
 
 function openContactForm(): void {
   router.navigate(TRUSTED_CONTACT_PATH);

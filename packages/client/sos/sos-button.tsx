@@ -59,7 +59,11 @@ export function SosButton({ getSubject }: { getSubject: () => SosSubject }): Rea
   return (
     <Touchable
       accessibilityLabel="SOS"
-      accessibilityHint={sosContext.contact ? 'Texts your trusted contact and campus staff your location and ride details' : 'Needs a trusted contact'}
+      accessibilityHint={
+        sosContext.contact
+          ? 'Texts your trusted contact and campus staff your location and ride details'
+          : 'Needs a trusted contact'
+      }
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={sendSos}
       {...(sosContext.contact ? { onPressIn: startHold, onPressOut: releaseHold } : { onPress: sendSos })}

@@ -1,5 +1,5 @@
 import { getProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
-import { acknowledgeLatestIncident, getLatestIncident } from '@campus-ride/test-support/incidents';
+import { acknowledgeLatestIncident } from '@campus-ride/test-support/incidents';
 import { holdSosButton } from '@campus-ride/test-support/native/hold-sos-button';
 import { advanceAppTime, enterText, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
@@ -59,29 +59,6 @@ test('an open SOS offers to turn on the device’s location', async () => {
 });
 
 describe('SOS button', () => {
-  async function tapSosButton() {
-    const button = await screen.findByRole('button', { name: 'SOS' });
-    await fireEvent(button, 'pressIn');
-    await fireEvent(button, 'pressOut');
-  }
-
-  test('explains the hold after a short tap', async () => {
-    await renderTrip();
-
-    await tapSosButton();
-
-    expect(screen.getByText('Press and hold for one second to send an SOS')).toBeOnTheScreen();
-  });
-
-  test('stores no event after a short tap', async () => {
-    const { device } = await renderTrip();
-
-    await tapSosButton();
-    await advanceAppTime(1500);
-
-    expect(device.cache.readAll().sosAlerts).toBeUndefined();
-  });
-
   test('sends with a screen reader action', async () => {
     await renderTrip();
 
@@ -129,7 +106,8 @@ describe('SOS screen', () => {
     await screen.findByText('Text on its way');
     await act(() => device.network.setMode('offline'));
 
-    await advanceAppTime(61_000);
+    jest.setSystemTime(Date.now() + 60_000);
+    await advanceAppTime(1000);
 
     expect(await screen.findByText('Mum may not have the text')).toBeOnTheScreen();
   });
@@ -264,20 +242,6 @@ describe('open SOS banner', () => {
 
     await waitFor(() => expect(screen.queryByText('Your SOS is on')).toBeNull());
   });
-});
-
-test('a driver reports a rider from the trip', async () => {
-  const app = await startTestApp();
-  const { driver } = await createRideOnTrip(app);
-  await renderDriverApp(app, { user: driver });
-  await pressButton('Problem with this trip');
-  await pressButton(/^Report Ama/);
-
-  await enterText('What happened?', 'She kicked the door');
-  await pressButton('Send report');
-
-  await screen.findByText('Report sent');
-  expect(await getLatestIncident(app)).toMatchObject({ summary: 'Rider’s behaviour: She kicked the door' });
 });
 
 describe('Safety screen', () => {

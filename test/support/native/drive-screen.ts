@@ -1,5 +1,6 @@
-import { waitFor } from '@testing-library/react-native';
-import { createTestBooking, fetchBooking, type TestBookingOptions } from '../bookings.ts';
+import { screen, waitFor } from '@testing-library/react-native';
+import { advanceClock } from '../advance-clock.ts';
+import { createTestBooking, fetchBooking, getTestStop, type TestBookingOptions } from '../bookings.ts';
 import {
   acceptTestOffer,
   arriveAtTestPickup,
@@ -9,6 +10,7 @@ import {
 } from '../drivers.ts';
 import { createTestRider } from '../users.ts';
 import { creditTestWallet } from '../wallet.ts';
+import { createFakeDevice } from './fake-device';
 import { renderDriverApp } from './render-driver-app';
 import { startTestApp } from './start-test-app';
 
@@ -37,4 +39,21 @@ export async function renderBooking(...parameters: Parameters<typeof arrangeBook
   const context = await arrangeBooking(...parameters);
   const device = await renderDriverApp(context.app, { user: context.driver });
   return { ...context, device };
+}
+
+export async function renderOffDutyDriver(baseDevice = createFakeDevice()) {
+  const app = await startTestApp();
+  const driver = await createTestDriver(app, { isOnDuty: false });
+  return { driver, device: await renderDriverApp(app, { user: driver, device: baseDevice }) };
+}
+
+export async function renderOnDutyDriver() {
+  const app = await startTestApp();
+  const driver = await createTestDriver(app);
+  // The server discards a fix that is older than the one with which the driver went on duty.
+  await advanceClock(app, 5000);
+  const device = await renderDriverApp(app, { user: driver });
+  await screen.findByText('Looking for rides');
+  await waitFor(() => expect(device.locationTracker.isStarted).toBe(true));
+  return { app, driver, device, unityHall: await getTestStop(app, 'Unity Hall') };
 }

@@ -8,10 +8,12 @@ export class FakeLocation implements LocationService {
   /** The device's location switch. */
   isOn = true;
   #position: Coordinates | null = null;
+  #positionAgeMs = 0;
   readonly #listeners = new Set<(position: Coordinates) => void>();
 
-  setPosition({ lat, lng }: Coordinates) {
+  setPosition({ lat, lng }: Coordinates, { ageMs = 0 } = {}) {
     this.#position = { lat, lng };
+    this.#positionAgeMs = ageMs;
     this.#listeners.forEach((listener) => listener({ lat, lng }));
   }
 
@@ -33,8 +35,9 @@ export class FakeLocation implements LocationService {
     return Promise.resolve();
   }
 
-  getLastKnownPosition() {
-    return Promise.resolve(this.permission === 'granted' ? this.#position : null);
+  getLastKnownPosition(maxAgeMs: number) {
+    const isUsable = this.permission === 'granted' && this.#positionAgeMs <= maxAgeMs;
+    return Promise.resolve(isUsable ? this.#position : null);
   }
 
   watchPosition(listener: (position: Coordinates) => void) {

@@ -9,13 +9,7 @@ import type { DateTimePickerProps } from './date-time-picker-props';
 import { formatPickerValue } from './format-picker-value';
 
 /** The browser's input is transparent until focused, because its own format may put the month before the day. */
-export function DateTimePicker({
-  label,
-  mode,
-  value,
-  onChange,
-  minimumDate,
-}: DateTimePickerProps): ReactElement {
+export function DateTimePicker({ label, mode, value, onChange, minimumDate }: DateTimePickerProps): ReactElement {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
 

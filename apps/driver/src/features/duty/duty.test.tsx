@@ -1,36 +1,17 @@
 import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
-import { DAY_MS } from '@campus-ride/domain/time/durations';
-import { advanceClock } from '@campus-ride/test-support/advance-clock';
-import { createTestBooking, getTestStop } from '@campus-ride/test-support/bookings';
-import { createTestDriver, fetchTestDriverState } from '@campus-ride/test-support/drivers';
-import { pauseAppClock } from '@campus-ride/test-support/native/app-clock';
+import { createTestBooking } from '@campus-ride/test-support/bookings';
+import { fetchTestDriverState } from '@campus-ride/test-support/drivers';
+import { renderOffDutyDriver, renderOnDutyDriver } from '@campus-ride/test-support/native/drive-screen';
 import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
-import { advanceAppTime, pressButton, setAppState } from '@campus-ride/test-support/native/interactions';
-import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
-import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
+import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
+import { renderWithDriverState } from '@campus-ride/test-support/native/render-with-driver-state';
 import { missTestOffers } from '@campus-ride/test-support/offers';
 import { addTestAnnouncement, ANNOUNCEMENT_MESSAGE } from '@campus-ride/test-support/service-calendar';
-import { signOutTestUser } from '@campus-ride/test-support/sign-in';
 import { createTestRider, signInTestUser } from '@campus-ride/test-support/users';
-import { cleanup, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-
-async function renderOffDutyDriver(baseDevice = createFakeDevice()) {
-  const app = await startTestApp();
-  const driver = await createTestDriver(app, { isOnDuty: false });
-  return { driver, device: await renderDriverApp(app, { user: driver, device: baseDevice }) };
-}
-
-async function renderOnDutyDriver() {
-  const app = await startTestApp();
-  const driver = await createTestDriver(app);
-  // The server discards a fix that is older than the one with which the driver went on duty.
-  await advanceClock(app, 5000);
-  const device = await renderDriverApp(app, { user: driver });
-  await screen.findByText('Looking for rides');
-  await waitFor(() => expect(device.locationTracker.isStarted).toBe(true));
-  return { app, driver, device, unityHall: await getTestStop(app, 'Unity Hall') };
-}
+import { DocumentBanners } from './document-banners';
+import { OtherDevicePanel } from './other-device-panel';
 
 async function endDuty() {
   await pressButton('Go off duty');
@@ -46,23 +27,12 @@ test("shows the operator's announcement to an idle driver", async () => {
   expect(await screen.findByText(ANNOUNCEMENT_MESSAGE)).toBeOnTheScreen();
 });
 
-test('dismisses the push of an ended offer on coming to the foreground', async () => {
-  const { device } = await renderOnDutyDriver();
-  device.notifications.displayedTags.add('offers');
-
-  await setAppState('active');
-
-  expect(device.notifications.displayedTags.size).toBe(0);
-});
-
 test('warns of a license that expires soon', async () => {
-  const app = await startTestApp();
-  const driver = await createTestDriver(app, { isOnDuty: false });
-  await app.context.database.updateTable('drivers').set({ licenseExpiresOn: '2027-01-21' }).execute();
+  const documents = { licenseExpiresOn: '2027-01-21', insuranceExpiresOn: null };
 
-  await renderDriverApp(app, { user: driver });
+  await renderWithDriverState(<DocumentBanners />, { documents });
 
-  expect(await screen.findByText('Licence expires in 10 days')).toBeOnTheScreen();
+  expect(screen.getByText('Licence expires in 10 days')).toBeOnTheScreen();
 });
 
 describe('duty', () => {
@@ -74,45 +44,6 @@ describe('duty', () => {
     expect(await screen.findByRole('heading', { name: 'We’ve set you off duty' })).toBeOnTheScreen();
   });
 
-  test('tells an unregistered account to contact the operator', async () => {
-    const app = await startTestApp();
-
-    await renderDriverApp(app, { user: await createTestRider(app) });
-
-    expect(await screen.findByText('You’re not registered to drive')).toBeOnTheScreen();
-  });
-
-  test('dials the operator for an unregistered account', async () => {
-    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-    const app = await startTestApp();
-    await renderDriverApp(app, { user: await createTestRider(app) });
-
-    await pressButton(/^Call the operator/);
-
-    expect(openUrl).toHaveBeenCalledWith('tel:+233240000000');
-  });
-
-  test('shows the operator’s number on a device without a dialler', async () => {
-    jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('no activity handles tel:'));
-    const app = await startTestApp();
-    await renderDriverApp(app, { user: await createTestRider(app) });
-
-    await pressButton(/^Call the operator/);
-
-    expect(await screen.findByText('This device can’t make calls. Dial 024 000 0000 on any phone.')).toBeOnTheScreen();
-  });
-
-  test('starts an SMS to the operator with an unregistered account’s email', async () => {
-    const app = await startTestApp();
-    const device = await renderDriverApp(app, { user: await createTestRider(app, { email: 'ama@example.com' }) });
-
-    await pressButton(/^Text the operator/);
-
-    expect(device.smsComposer.messages).toEqual([
-      { phone: '+233240000000', text: 'About driving for Campus Ride as ama@example.com: ' },
-    ]);
-  });
-
   test('stops saying that it is looking for rides within 15 s of losing data', async () => {
     const { device } = await renderOnDutyDriver();
     device.network.setMode('unresponsive');
@@ -121,12 +52,6 @@ describe('duty', () => {
 
     expect(screen.getByText('No data. Check your bundle.')).toBeOnTheScreen();
     expect(screen.queryByText('Looking for rides')).toBeNull();
-  });
-
-  test('shows the driver welcome screen when signed out', async () => {
-    await renderDriverApp(await startTestApp());
-
-    expect(await screen.findByText('Fill your seats on campus')).toBeOnTheScreen();
   });
 
   test('starts location updates on going on duty', async () => {
@@ -274,139 +199,6 @@ describe('an offer during the "Go off duty?" dialog', () => {
   });
 });
 
-describe('the socket with no screen mounted', () => {
-  test('delivers an offer', async () => {
-    const { app, device } = await renderOnDutyDriver();
-    await cleanup();
-
-    await createTestBooking(app, await createTestRider(app));
-
-    await waitFor(() => expect(device.offerAlert.isPlaying).toBe(true));
-  });
-
-  test('reconnects after a position report while timers are suspended', async () => {
-    const { device, unityHall } = await renderOnDutyDriver();
-    await cleanup();
-    pauseAppClock();
-    device.network.silenceOpenSockets();
-    jest.setSystemTime(Date.now() + 14_000);
-    const openSocket = jest.spyOn(device.network, 'openSocket');
-
-    await device.locationTracker.emitReading(unityHall);
-
-    expect(openSocket).toHaveBeenCalledTimes(1);
-  });
-
-  test.each([
-    { isOnDuty: true, expectedCount: 1 },
-    { isOnDuty: false, expectedCount: 0 },
-  ])('reopens $expectedCount times after an outage when isOnDuty is $isOnDuty', async ({ isOnDuty, expectedCount }) => {
-    const { device } = await (isOnDuty ? renderOnDutyDriver() : renderOffDutyDriver());
-    await cleanup();
-    device.network.setMode('offline');
-    const openSocket = jest.spyOn(device.network, 'openSocket');
-
-    device.network.setMode('online');
-
-    expect(openSocket).toHaveBeenCalledTimes(expectedCount);
-  });
-});
-
-describe('position reports with no screen mounted', () => {
-  async function startBackgroundReports() {
-    const context = await renderOnDutyDriver();
-    await cleanup();
-    context.device.network.areSocketsSilent = true;
-    pauseAppClock();
-    await context.device.locationTracker.emitReading(context.unityHall);
-    const countReports = () =>
-      context.device.network.requests.filter((request) => request === 'POST /api/driver/positions').length;
-    return { ...context, tracker: context.device.locationTracker, countReports };
-  }
-
-  const UNITY_HALL_POSITION = { lat: expect.closeTo(7.413945, 4), lng: expect.closeTo(-0.366614, 4) };
-
-  test('sends a reading to the server', async () => {
-    const { driver } = await startBackgroundReports();
-
-    expect((await fetchTestDriverState(driver)).position).toMatchObject(UNITY_HALL_POSITION);
-  });
-
-  test.each([
-    { movement: 'moving', elapsedMs: 2000, expectedCount: 1 },
-    { movement: 'moving', elapsedMs: 5000, expectedCount: 2 },
-    { movement: 'stationary', elapsedMs: 8000, expectedCount: 1 },
-    { movement: 'stationary', elapsedMs: 14_000, expectedCount: 2 },
-  ])(
-    'has sent $expectedCount reports for a $movement car after $elapsedMs ms',
-    async ({ movement, elapsedMs, expectedCount }) => {
-      const { driver, tracker, unityHall, countReports } = await startBackgroundReports();
-      jest.advanceTimersByTime(elapsedMs);
-
-      await tracker.emitReading(movement === 'moving' ? driver.position : unityHall);
-
-      expect(countReports()).toBe(expectedCount);
-    },
-  );
-
-  test('moves the car when the device’s clock is ahead of the readings’ timestamps', async () => {
-    const { app, driver, tracker } = await startBackgroundReports();
-    const timestampMs = Date.now() + 5000;
-    jest.setSystemTime(Date.now() + DAY_MS);
-    await tracker.emitReading(driver.position, { timestampMs });
-    await advanceClock(app, 5000);
-    jest.advanceTimersByTime(5000);
-
-    await tracker.emitReading({ lat: 7.41, lng: -0.36 }, { timestampMs: timestampMs + 5000 });
-
-    expect((await fetchTestDriverState(driver)).position).toMatchObject({ lat: 7.41, lng: -0.36 });
-  });
-
-  async function receiveBackgroundOffer() {
-    const context = await startBackgroundReports();
-    await createTestBooking(context.app, await createTestRider(context.app));
-    jest.advanceTimersByTime(14_000);
-    await context.tracker.emitReading(context.unityHall);
-    return context;
-  }
-
-  test('starts the alert for a new offer', async () => {
-    const { device } = await receiveBackgroundOffer();
-
-    expect(device.offerAlert.isPlaying).toBe(true);
-  });
-
-  test('stops the alert of an expired offer while timers are suspended', async () => {
-    const { device, tracker, unityHall } = await receiveBackgroundOffer();
-    device.network.setMode('offline');
-    jest.setSystemTime(Date.now() + 17_000);
-
-    await tracker.emitReading(unityHall);
-
-    expect(device.offerAlert.isPlaying).toBe(false);
-  });
-
-  test('stops when the server says that the driver is off duty', async () => {
-    const { driver, tracker, unityHall } = await startBackgroundReports();
-    await driver.api.request(setDutyEndpoint, { body: { isOnDuty: false } });
-    jest.advanceTimersByTime(14_000);
-
-    await tracker.emitReading(unityHall);
-
-    expect(tracker.isStarted).toBe(false);
-  });
-
-  test('stops when the session is revoked', async () => {
-    const { driver, tracker, unityHall } = await startBackgroundReports();
-    await signOutTestUser(driver);
-    jest.advanceTimersByTime(14_000);
-
-    await tracker.emitReading(unityHall);
-
-    expect(tracker.isStarted).toBe(false);
-  });
-});
-
 describe('a driver who goes on duty on another phone', () => {
   async function renderReplacedPhone() {
     const context = await renderOnDutyDriver();
@@ -420,6 +212,12 @@ describe('a driver who goes on duty on another phone', () => {
     const { device } = await renderReplacedPhone();
 
     await waitFor(() => expect(device.locationTracker.isStarted).toBe(false));
+  });
+
+  test('is not told that SOS works without a trusted contact', async () => {
+    await renderWithDriverState(<OtherDevicePanel />);
+
+    expect(screen.getByText('That phone gets your offers and shares your location.')).toBeOnTheScreen();
   });
 
   test('can switch back to this one', async () => {

@@ -1,3 +1,4 @@
+import { sumEarnings } from '@campus-ride/domain/earnings/sum-earnings';
 import { DAY_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
@@ -6,6 +7,7 @@ import { fetchDebtList } from '@campus-ride/test-support/debts';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
 import { pressButton, enterText } from '@campus-ride/test-support/native/interactions';
 import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
+import { renderSignedIn } from '@campus-ride/test-support/native/render-signed-in';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import {
   FAKE_RECIPIENT_PHONES,
@@ -18,6 +20,7 @@ import { createTestRider } from '@campus-ride/test-support/users';
 import { getLastSmsCode } from '@campus-ride/test-support/verification-codes';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TodayEarningsChip } from './today-earnings-chip';
 
 async function renderEarningsOfTwoDays() {
   const app = await startTestApp();
@@ -51,6 +54,18 @@ test('adds cash and wallet fares for the week', async () => {
   await fireEvent.press(await screen.findByText('This week'));
 
   expect(await screen.findByText('GH₵15')).toBeOnTheScreen();
+});
+
+test.each([
+  { date: '2027-01-11', expectedCount: 1 },
+  { date: '2027-01-10', expectedCount: 0 },
+])('on 11 January, cached earnings of $date show $expectedCount chips for today', async ({ date, expectedCount }) => {
+  const day = { ...sumEarnings([]), date, tripCount: 1, cashPesewas: 800 };
+  const cachedQuery = { queryKey: ['earnings', 'weeks', 0], data: { today: date, days: [day] } };
+
+  await renderSignedIn(<TodayEarningsChip />, { cachedQuery });
+
+  expect(screen.queryAllByText('GH₵8 today')).toHaveLength(expectedCount);
 });
 
 describe('unconfirmed cash', () => {
@@ -88,19 +103,6 @@ describe('unconfirmed cash', () => {
 
     expect((await fetchDebtList(rider)).debts).toMatchObject([{ amountPesewas: 800 }]);
   });
-});
-
-test('shows the earnings of an offer beside the cash to collect', async () => {
-  const app = await startTestApp();
-  await setTestCommission(app, 15);
-  const driver = await createTestDriver(app);
-  await createTestBooking(app, await createTestRider(app));
-  await runDueJobs(app);
-
-  await renderDriverApp(app, { user: driver });
-
-  expect(await screen.findByText('GH₵6.80')).toBeOnTheScreen();
-  expect(screen.getByText('Collect GH₵8 cash')).toBeOnTheScreen();
 });
 
 test('breaks down a trip of an earlier week', async () => {

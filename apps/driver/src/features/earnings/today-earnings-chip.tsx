@@ -1,7 +1,7 @@
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
+import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { isSameDate } from '@campus-ride/domain/time/calendar-dates';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
-import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Chip } from '@campus-ride/ui/components/buttons/chip';
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';

@@ -1,5 +1,5 @@
-import { useOpenSettings } from '@campus-ride/client/device/use-open-settings';
 import type { PermissionStatus } from '@campus-ride/client/device-types/device-services';
+import { useOpenSettings } from '@campus-ride/client/device/use-open-settings';
 import { usePermission } from '@campus-ride/client/device/use-permission';
 import { ConfirmDialog } from '@campus-ride/ui/layout/confirm-dialog';
 import { useState, type ReactNode } from 'react';

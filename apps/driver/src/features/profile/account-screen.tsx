@@ -1,4 +1,3 @@
-import { isDutyDevice } from '../../runtime/is-duty-device';
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
 import { HelpLinkRow } from '@campus-ride/client/help/help-link-row';
 import { NotificationsLinkRow } from '@campus-ride/client/notifications/notifications-link-row';
@@ -17,6 +16,7 @@ import { Screen } from '@campus-ride/ui/layout/screen';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { isDutyDevice } from '../../runtime/is-duty-device';
 import { useDriverState } from '../driver-state/use-driver-state';
 import { DriverCard } from './driver-card';
 

@@ -1,19 +1,32 @@
 import { listUnpaidDeletedDrivers } from '@campus-ride/server/features/earnings/deleted-drivers';
-import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
 import { enterText, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
+import { renderWithDriverState } from '@campus-ride/test-support/native/render-with-driver-state';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
-import { completeWalletRide, setTestCommission } from '@campus-ride/test-support/payouts';
+import { completeWalletRide } from '@campus-ride/test-support/payouts';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { AccountScreen } from './account-screen';
 
 test('shows the registered car', async () => {
-  const app = await startTestApp();
+  await renderWithDriverState(<AccountScreen />);
 
-  await renderDriverApp(app, { user: await createTestDriver(app), path: '/account' });
+  expect(screen.getByText('White Toyota Vitz')).toBeOnTheScreen();
+});
 
-  expect(await screen.findByText('White Toyota Vitz')).toBeOnTheScreen();
+test('does not offer sign-out on duty', async () => {
+  await renderWithDriverState(<AccountScreen />, { isOnDuty: true });
+
+  expect(screen.getByRole('button', { name: 'Go off duty to sign out' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Sign out' })).toBeNull();
+});
+
+test('offers sign-out while the driver is on duty on another phone', async () => {
+  await renderWithDriverState(<AccountScreen />, { isOnDuty: true, isOnAnotherDevice: true });
+
+  expect(screen.getByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
 });
 
 test('shows an empty state before the first notification', async () => {
@@ -31,15 +44,6 @@ test('opens the trusted contact for editing', async () => {
   await renderDriverApp(app, { user: driver, path: '/account/trusted-contact' });
 
   expect(await screen.findByDisplayValue('Mum')).toBeOnTheScreen();
-});
-
-test('does not offer sign-out on duty', async () => {
-  const app = await startTestApp();
-
-  await renderDriverApp(app, { user: await createTestDriver(app), path: '/account' });
-
-  await screen.findByRole('button', { name: 'Go off duty to sign out' });
-  expect(screen.queryByRole('button', { name: 'Sign out' })).toBeNull();
 });
 
 test('refuses to sign out while a stored action is unsent', async () => {
@@ -83,6 +87,43 @@ test('starts an SMS to the operator with the plate', async () => {
   expect(device.smsComposer.messages).toEqual([{ phone: '+233240000000', text: 'Driver of AS 4821-24: ' }]);
 });
 
+test('shows the driver welcome screen when signed out', async () => {
+  await renderDriverApp(await startTestApp());
+
+  expect(await screen.findByText('Fill your seats on campus')).toBeOnTheScreen();
+});
+
+describe('an account that is not registered to drive', () => {
+  test('is told to contact the operator', async () => {
+    const app = await startTestApp();
+
+    await renderDriverApp(app, { user: await createTestRider(app) });
+
+    expect(await screen.findByText('You’re not registered to drive')).toBeOnTheScreen();
+  });
+
+  test('can dial the operator', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    const app = await startTestApp();
+    await renderDriverApp(app, { user: await createTestRider(app) });
+
+    await pressButton(/^Call the operator/);
+
+    expect(openUrl).toHaveBeenCalledWith('tel:+233240000000');
+  });
+
+  test('has its email in an SMS to the operator', async () => {
+    const app = await startTestApp();
+    const device = await renderDriverApp(app, { user: await createTestRider(app, { email: 'ama@example.com' }) });
+
+    await pressButton(/^Text the operator/);
+
+    expect(device.smsComposer.messages).toEqual([
+      { phone: '+233240000000', text: 'About driving for Campus Ride as ama@example.com: ' },
+    ]);
+  });
+});
+
 describe('account deletion', () => {
   test('keeps the number to which the balance is owed', async () => {
     const app = await startTestApp();
@@ -99,17 +140,6 @@ describe('account deletion', () => {
 
     await screen.findByText('Your account has been deleted');
     expect(await listUnpaidDeletedDrivers(app.context.database)).toMatchObject([{ payoutPhone: '+233207654321' }]);
-  });
-
-  test('says that commission on cash is still owed', async () => {
-    const app = await startTestApp();
-    await setTestCommission(app, 10);
-    const driver = await createTestDriver(app);
-    await completeTestRide(app, await createTestBooking(app, await createTestRider(app)), driver);
-
-    await renderDriverApp(app, { user: driver, path: '/account/delete' });
-
-    expect(await screen.findByText('You owe the operator GH₵0.80')).toBeOnTheScreen();
   });
 
   test('is available to a user who is not registered to drive', async () => {

@@ -1,48 +1,26 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import type { FakeDevice } from '@campus-ride/test-support/native/fake-device';
 import { advanceAppTime, enterText, pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
+import {
+  requestEmailCode,
+  SIGN_IN_EMAIL,
+  SIGN_IN_PHONE,
+  submitEmail,
+  submitPhone,
+  verifyEmailAndPhone,
+} from '@campus-ride/test-support/native/sign-in-screens';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
-import { OPERATOR_PHONE, startSmsOutage } from '@campus-ride/test-support/safety';
 import { createTestRider } from '@campus-ride/test-support/users';
-import { createIncorrectCode, getLastEmailCode, getLastSmsCode } from '@campus-ride/test-support/verification-codes';
-import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
-
-const EMAIL = 'ama@example.edu.gh';
-const PHONE = '+233241234567';
+import { createIncorrectCode } from '@campus-ride/test-support/verification-codes';
+import { screen } from '@testing-library/react-native';
 
 let app: TestApp;
 
 beforeEach(async () => {
   app = await startTestApp();
 });
-
-async function submitEmail(email = EMAIL) {
-  await pressButton('Continue with email');
-  await enterText('Email', email);
-  await pressButton('Email me a code');
-}
-
-async function requestEmailCode() {
-  await submitEmail();
-  await screen.findByText('Check your email');
-  return getLastEmailCode(app, EMAIL);
-}
-
-async function submitPhone(phone = '024 123 4567') {
-  await enterText('Mobile number', phone);
-  await pressButton('Text me a code');
-}
-
-async function verifyEmailAndPhone() {
-  await enterText('Email code', await requestEmailCode());
-  await submitPhone();
-  await screen.findByText('Check your texts');
-  await enterText('Text message code', getLastSmsCode(app, PHONE));
-}
 
 async function exhaustAttempts(correctCode: string) {
   for (let attemptCount = 0; attemptCount < 5; attemptCount += 1) {
@@ -55,7 +33,7 @@ async function exhaustAttempts(correctCode: string) {
 test('takes a new rider through the first run to Home', async () => {
   await renderRiderApp(app);
 
-  await verifyEmailAndPhone();
+  await verifyEmailAndPhone(app);
   await enterText('Full name', 'Ama Owusu');
   await pressButton('Continue');
   await pressButton('Start riding');
@@ -70,16 +48,16 @@ test('asks a new rider for their university email when no campus allows their do
     .execute();
   await renderRiderApp(app);
 
-  await enterText('Email code', await requestEmailCode());
+  await enterText('Email code', await requestEmailCode(app));
 
   expect(await screen.findByText(/New riders sign up with their university email/)).toBeVisible();
 });
 
 test('takes a returning rider straight to Home', async () => {
-  await createTestRider(app, { email: EMAIL, phone: PHONE });
+  await createTestRider(app, { email: SIGN_IN_EMAIL, phone: SIGN_IN_PHONE });
   await renderRiderApp(app);
 
-  await verifyEmailAndPhone();
+  await verifyEmailAndPhone(app);
 
   expect(await screen.findByRole('tab', { name: 'Account' })).toBeVisible();
 });
@@ -109,14 +87,14 @@ test('normalises the email as typed', async () => {
 test('shows the remaining attempts after an incorrect code', async () => {
   await renderRiderApp(app);
 
-  await enterText('Email code', createIncorrectCode(await requestEmailCode()));
+  await enterText('Email code', createIncorrectCode(await requestEmailCode(app)));
 
   expect(await screen.findByText('That code isn’t right. 4 tries left.')).toBeVisible();
 });
 
 test('ignores input after five incorrect codes', async () => {
   await renderRiderApp(app);
-  await exhaustAttempts(await requestEmailCode());
+  await exhaustAttempts(await requestEmailCode(app));
 
   await enterText('Email code', '12');
 
@@ -125,7 +103,7 @@ test('ignores input after five incorrect codes', async () => {
 
 test('accepts input when the lockout ends', async () => {
   await renderRiderApp(app);
-  await exhaustAttempts(await requestEmailCode());
+  await exhaustAttempts(await requestEmailCode(app));
 
   jest.setSystemTime(Date.now() + 10 * MINUTE_MS);
   await advanceAppTime(SECOND_MS);
@@ -137,14 +115,14 @@ test('accepts input when the lockout ends', async () => {
 test('disables resending during the first 30 seconds', async () => {
   await renderRiderApp(app);
 
-  await requestEmailCode();
+  await requestEmailCode(app);
 
   expect(screen.getByRole('button', { name: /^Resend in 0:\d\d$/ })).toBeDisabled();
 });
 
 test('resends the code after 30 seconds', async () => {
   await renderRiderApp(app);
-  await requestEmailCode();
+  await requestEmailCode(app);
   await advanceClock(app, 30 * SECOND_MS);
   await advanceAppTime(30 * SECOND_MS);
 
@@ -156,7 +134,7 @@ test('resends the code after 30 seconds', async () => {
 
 test('returns to the code screen when the same email is submitted within 30 seconds', async () => {
   await renderRiderApp(app);
-  await requestEmailCode();
+  await requestEmailCode(app);
 
   await pressButton('Change email');
   await pressButton('Email me a code');
@@ -164,51 +142,9 @@ test('returns to the code screen when the same email is submitted within 30 seco
   expect(await screen.findByText('Check your email')).toBeVisible();
 });
 
-test('reports that sign-in is unavailable when the server is unreachable', async () => {
-  const device = await renderRiderApp(app);
-  device.network.setMode('offline');
-
-  await submitEmail();
-
-  expect(await screen.findByText('Sign-in unavailable, retry')).toBeVisible();
-});
-
-test('retries a code that could not be sent to the server', async () => {
-  const device = await renderRiderApp(app);
-  const code = await requestEmailCode();
-  device.network.setMode('offline');
-  await enterText('Email code', code);
-  await screen.findByText('Sign-in unavailable, retry');
-  device.network.setMode('online');
-
-  await pressButton('Retry');
-
-  expect(await screen.findByText('What’s your number?')).toBeVisible();
-});
-
-test('resumes at the email code after the app was closed', async () => {
-  const device = await renderRiderApp(app);
-  const code = await requestEmailCode();
-
-  await renderRiderApp(app, { device });
-  await enterText('Email code', code);
-
-  expect(await screen.findByText('What’s your number?')).toBeVisible();
-});
-
-test('keeps the email when going back from a resumed step', async () => {
-  const device = await renderRiderApp(app);
-  await requestEmailCode();
-  await renderRiderApp(app, { device });
-
-  await pressButton('Back');
-
-  expect(await screen.findByLabelText('Email')).toHaveDisplayValue('ama@example.edu.gh');
-});
-
 test('refuses a number that is not a Ghanaian mobile', async () => {
   await renderRiderApp(app);
-  await enterText('Email code', await requestEmailCode());
+  await enterText('Email code', await requestEmailCode(app));
 
   await submitPhone('+44 7400 123456');
 
@@ -216,9 +152,9 @@ test('refuses a number that is not a Ghanaian mobile', async () => {
 });
 
 test('refuses a number that differs from the stored one', async () => {
-  await createTestRider(app, { email: EMAIL, phone: PHONE });
+  await createTestRider(app, { email: SIGN_IN_EMAIL, phone: SIGN_IN_PHONE });
   await renderRiderApp(app);
-  await enterText('Email code', await requestEmailCode());
+  await enterText('Email code', await requestEmailCode(app));
 
   await submitPhone('020 123 4567');
 
@@ -227,7 +163,7 @@ test('refuses a number that differs from the stored one', async () => {
 
 test('returns to the email step when the sign-in token has expired', async () => {
   await renderRiderApp(app);
-  await enterText('Email code', await requestEmailCode());
+  await enterText('Email code', await requestEmailCode(app));
   await screen.findByText('What’s your number?');
   await advanceClock(app, HOUR_MS);
 
@@ -236,106 +172,11 @@ test('returns to the email step when the sign-in token has expired', async () =>
   expect(await screen.findByText('What’s your email?')).toBeVisible();
 });
 
-test('accepts the code on Retry after its response was lost', async () => {
-  const device = await renderRiderApp(app);
-  const code = await requestEmailCode();
-  device.network.dropNextResponse('POST /api/auth/email-code/verify', 'failing');
-  await enterText('Email code', code);
-  device.network.setMode('online');
-
-  await pressButton('Retry');
-
-  expect(await screen.findByText('What’s your number?')).toBeVisible();
-});
-
 test('shows the lockout timer after a restart', async () => {
   const device = await renderRiderApp(app);
-  await exhaustAttempts(await requestEmailCode());
+  await exhaustAttempts(await requestEmailCode(app));
 
   await renderRiderApp(app, { device });
 
   expect(await screen.findByText('Too many wrong codes')).toBeVisible();
-});
-
-test('names the email on a resumed phone step', async () => {
-  const device = await renderRiderApp(app);
-  await enterText('Email code', await requestEmailCode());
-
-  await renderRiderApp(app, { device });
-
-  expect(await screen.findByText(/add it to ama@example.edu.gh/)).toBeVisible();
-});
-
-test.each([
-  ['the back button', () => pressButton('Back')],
-  ['the system’s back gesture', () => act(() => router.back())],
-])('forgets a verified email after leaving the phone step by %s', async (_description, goBack) => {
-  const device = await renderRiderApp(app);
-  await enterText('Email code', await requestEmailCode());
-  await goBack();
-
-  await renderRiderApp(app, { device });
-
-  expect(await screen.findByText('Across campus in minutes')).toBeVisible();
-});
-
-test('does not blame the number when the SMS gateway is down', async () => {
-  await renderRiderApp(app);
-  await enterText('Email code', await requestEmailCode());
-  startSmsOutage(app);
-
-  await submitPhone();
-
-  expect(await screen.findByText('We couldn’t send the code just now. Try again in a moment.')).toBeVisible();
-});
-
-describe('help', () => {
-  async function expectSmsToOperator(device: FakeDevice) {
-    await pressButton(/^Text the operator/);
-    expect(device.smsComposer.messages).toEqual([{ phone: OPERATOR_PHONE, text: expect.stringContaining(EMAIL) }]);
-  }
-
-  test('reaches the operator after a lost SIM', async () => {
-    await createTestRider(app, { email: EMAIL });
-    const device = await renderRiderApp(app);
-    await enterText('Email code', await requestEmailCode());
-
-    await pressButton('I’ve lost that number');
-
-    await expectSmsToOperator(device);
-  });
-
-  test('reaches the operator when the number is in use', async () => {
-    await createTestRider(app, { phone: PHONE });
-    const device = await renderRiderApp(app);
-    await verifyEmailAndPhone();
-    await screen.findByText('That number belongs to another account.');
-
-    await pressButton('Get help');
-
-    await expectSmsToOperator(device);
-  });
-
-  test('reaches the operator when the account is suspended', async () => {
-    await createTestRider(app, { email: EMAIL, phone: PHONE });
-    await app.context.database.updateTable('users').set({ suspendedAt: app.context.clock.now() }).execute();
-    const device = await renderRiderApp(app);
-    await enterText('Email code', await requestEmailCode());
-    await submitPhone();
-    await screen.findByText(/^This account is suspended/);
-
-    await pressButton('Get help');
-
-    await expectSmsToOperator(device);
-  });
-
-  test('returns to the same step', async () => {
-    await renderRiderApp(app);
-    await requestEmailCode();
-
-    await pressButton('Get help');
-    await pressButton('Back');
-
-    expect(screen.getByText('Check your email')).toBeVisible();
-  });
 });

@@ -1,5 +1,5 @@
-import { useOpenSettings } from '@campus-ride/client/device/use-open-settings';
 import type { ContactsService } from '@campus-ride/client/device-types/device-services';
+import { useOpenSettings } from '@campus-ride/client/device/use-open-settings';
 import { formatPhoneNumber, parsePhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { ListRow } from '@campus-ride/ui/components/containers/list-row';

@@ -1,6 +1,6 @@
 import { getPublicTripNames } from '@campus-ride/client/campuses/get-public-trip-names';
-import type { Campus } from '@campus-ride/domain/campuses/schemas';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import type { Campus } from '@campus-ride/domain/campuses/schemas';
 import { formatVehicle } from '@campus-ride/domain/drivers/format-vehicle';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
@@ -20,4 +20,3 @@ export function composeGuestSms(campus: Campus, booking: Booking): string {
   ];
   return sentences.filter(Boolean).join(' ');
 }
-

@@ -1,6 +1,5 @@
-import { useSmsComposer } from '@campus-ride/client/device/use-sms-composer';
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
-import { composeGuestSms } from './compose-guest-sms';
+import { useSmsComposer } from '@campus-ride/client/device/use-sms-composer';
 import type { Booking, Guest } from '@campus-ride/domain/bookings/schemas';
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { convertToGsm7 } from '@campus-ride/domain/text/convert-to-gsm7';
@@ -9,7 +8,7 @@ import { ActionBanner } from '@campus-ride/ui/components/states/action-banner';
 import MessageSquareX from 'lucide-react-native/icons/message-square-x';
 import type { ReactElement } from 'react';
 import { useBookingsQuery } from '../bookings/queries';
-
+import { composeGuestSms } from './compose-guest-sms';
 
 /** Lets the booker send the details from their own phone. Renders nothing unless the guest's last SMS failed. */
 export function GuestSmsBanner({ booking, guest }: { booking: Booking; guest: Guest }): ReactElement | null {

@@ -1,5 +1,5 @@
-import { useSmsComposer } from '@campus-ride/client/device/use-sms-composer';
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import { useSmsComposer } from '@campus-ride/client/device/use-sms-composer';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { formatCount } from '@campus-ride/domain/text/format-count';
@@ -22,7 +22,13 @@ export function OffCampusScreen(): ReactElement {
   const openComposer = useSmsComposer();
   const smsText = `Off-campus pickup request\nSeats: ${minSeatCount}\nFrom: \nTo: \nTime: `;
 
-  const footer = <Button label="Text the operator" icon={MessageSquareText} onPress={() => openComposer(operatorSmsNumber, smsText)} />;
+  const footer = (
+    <Button
+      label="Text the operator"
+      icon={MessageSquareText}
+      onPress={() => openComposer(operatorSmsNumber, smsText)}
+    />
+  );
 
   return (
     <Screen title="Off-campus pickups" navigation="back" footer={footer}>
@@ -59,7 +65,6 @@ export function OffCampusScreen(): ReactElement {
     </Screen>
   );
 }
-
 
 const styles = StyleSheet.create({
   priceCard: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xxxl },

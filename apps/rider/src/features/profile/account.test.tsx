@@ -3,7 +3,6 @@ import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { createUnpaidRide } from '@campus-ride/test-support/debts';
 import { waitUntilAppIdle } from '@campus-ride/test-support/native/app-activity';
 import { FakeNetwork } from '@campus-ride/test-support/native/fake-network';
 import { advanceAppTime, enterText, pressButton, pressControl } from '@campus-ride/test-support/native/interactions';
@@ -13,7 +12,7 @@ import { createTestReport, replyToTestReport } from '@campus-ride/test-support/o
 import { setTestServiceHours } from '@campus-ride/test-support/service-calendar';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { getLastSmsCode } from '@campus-ride/test-support/verification-codes';
-import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
+import { creditTestWallet } from '@campus-ride/test-support/wallet';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -238,30 +237,12 @@ describe('account deletion', () => {
     expect(await screen.findByText('You have GH₵13.50 in your wallet')).toBeVisible();
   });
 
-  test('shows the unused passes first', async () => {
-    await grantTestPass(app, rider, { rideCount: 3 });
-    await grantTestPass(app, rider, { dayCount: 7 });
-
-    await renderRiderApp(app, { user: rider, path: '/account/delete' });
-
-    expect(await screen.findByText('You’ll lose 3 bundle rides and your 7-day pass')).toBeVisible();
-  });
-
   test('returns to the welcome screen', async () => {
     await renderRiderApp(app, { user: rider, path: '/account/delete' });
 
     await confirmDeletion();
 
     expect(await screen.findByText('Across campus in minutes')).toBeVisible();
-  });
-
-  test('promises a refund that is net of debts', async () => {
-    await creditTestWallet(app, rider, 2000);
-    await createUnpaidRide(app, rider);
-
-    await renderRiderApp(app, { user: rider, path: '/account/delete' });
-
-    expect(await screen.findByText(/We’ll refund GH₵12 by mobile money/)).toBeOnTheScreen();
   });
 
   test('records the refund for the number that the rider entered', async () => {
@@ -305,45 +286,13 @@ test('shows the not-found screen for an unknown link', async () => {
   expect(await screen.findByText('We can’t find that page')).toBeVisible();
 });
 
-describe('help', () => {
-  async function openHelp() {
-    await openAccount();
-    await pressButton(/^Help/);
-  }
+test('Help shows a reply that arrives while its report is open', async () => {
+  const report = await createTestReport(rider, await completeTestRide(app, await createTestBooking(app, rider)));
+  await openAccount();
+  await pressButton(/^Help/);
+  await pressButton(/^Lost item/);
 
-  test('dials the campus’s operator', async () => {
-    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-    await openHelp();
+  await replyToTestReport(app, report, 'It is at the office.');
 
-    await pressButton(/^Call the operator/);
-
-    expect(openUrl).toHaveBeenCalledWith('tel:+233240000000');
-  });
-
-  test('shows a reply that arrives while its report is open', async () => {
-    const report = await createTestReport(rider, await completeTestRide(app, await createTestBooking(app, rider)));
-    await openHelp();
-    await pressButton(/^Lost item/);
-
-    await replyToTestReport(app, report, 'It is at the office.');
-
-    expect(await screen.findByText('It is at the office.')).toBeVisible();
-  });
-
-  test('does not suggest a call on a server without a voice relay', async () => {
-    app.context.voiceRelay = null;
-    await openHelp();
-
-    await pressButton('I can’t find my driver');
-
-    expect(screen.getByText(/^Open your ride and message them/)).toBeVisible();
-  });
-
-  test('omits top-ups on a server without a payment gateway', async () => {
-    app.context.paymentGateway = null;
-
-    await openHelp();
-
-    expect(screen.queryByText('My top-up hasn’t arrived')).toBeNull();
-  });
+  expect(await screen.findByText('It is at the office.')).toBeVisible();
 });

@@ -1,5 +1,5 @@
-import { useOfflineSosNote } from '@campus-ride/client/sos/use-offline-sos-note';
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
+import { useOfflineSosNote } from '@campus-ride/client/sos/use-offline-sos-note';
 import type { Booking, BookingDriver } from '@campus-ride/domain/bookings/schemas';
 import { formatVehicle } from '@campus-ride/domain/drivers/format-vehicle';
 import { Divider } from '@campus-ride/ui/components/containers/divider';

@@ -64,7 +64,6 @@ export function RideScreen({ booking }: { booking: Booking }): ReactElement {
   );
 }
 
-
 function RideDetails({ booking }: { booking: Booking }): ReactElement {
   if (booking.driver) return <ActiveRideDetails booking={booking} driver={booking.driver} />;
   if (getBookingPhase(booking) === 'scheduled') return <ScheduledDetails booking={booking} />;

@@ -1,10 +1,16 @@
-import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { fetchUpcomingBookings } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { advanceAppTime, pressButton, pressControl } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
-import { findBookButton, openTripOptions, selectRadio } from '@campus-ride/test-support/native/trip-options-screen';
+import {
+  enterPickupTime,
+  findBookButton,
+  openTripOptions,
+  selectRadio,
+} from '@campus-ride/test-support/native/trip-options-screen';
+import { closeTestRoad, FARM_STRETCH, UNITY_HALL_STRETCH } from '@campus-ride/test-support/road-closures';
 import {
   addTestAnnouncement,
   addTestClosure,
@@ -83,7 +89,7 @@ test('Trip options offers the nearest free time when the chosen one fills first'
 });
 
 describe('the book-ahead sheet', () => {
-  test('labels each time with its price or its obstacle', async () => {
+  test('labels each time with its price or the reason that it is unavailable', async () => {
     await addTestClosure(app, '2027-01-11T11:00Z', '2027-01-11T11:15Z');
     await fillTestSlots(app, '2027-01-11T10:30:00Z');
 
@@ -126,5 +132,42 @@ describe('the book-ahead sheet', () => {
     await pressButton('Close');
 
     expect(screen.getByLabelText('Pickup time: Now')).toBeOnTheScreen();
+  });
+});
+
+test('a phone in Los Angeles time that is 40 minutes slow books Monday 00:30 in Accra', async () => {
+  // The pickup is 100 minutes ahead. By the phone's clock it would be 140, which earns a discount.
+  const serverTimeMs = Date.parse('2027-01-17T22:50Z');
+  await app.jobClock.setTime(serverTimeMs);
+  jest.setSystemTime(serverTimeMs - 40 * MINUTE_MS);
+  await openTripOptions(app, { rider });
+
+  await enterPickupTime('2027-01-18T00:30', 'America/Los_Angeles');
+  await pressButton('Set time');
+  await pressButton('Book · GH₵8');
+  await screen.findByRole('heading', { name: 'Tomorrow, 12:30 am' });
+
+  expect(await fetchUpcomingBookings(rider)).toMatchObject([{ scheduledFor: '2027-01-18T00:30:00.000Z' }]);
+});
+
+describe('road closures', () => {
+  test('disables Book under a banner when the destination is cut off', async () => {
+    await closeTestRoad(app, FARM_STRETCH);
+
+    await openTripOptions(app, { rider, dropOff: 'Livestock Farm' });
+
+    expect(await screen.findByText(/^The road to your destination is closed/)).toBeOnTheScreen();
+    expect(await findBookButton('GH₵15')).toBeDisabled();
+  });
+
+  test('prices the trip again for a pickup time during a closure', async () => {
+    await closeTestRoad(app, UNITY_HALL_STRETCH, 60 * MINUTE_MS);
+    await openTripOptions(app, { rider, dropOff: 'Lakeside Hostel' });
+    await findBookButton('GH₵8');
+
+    await enterPickupTime('2027-01-11T11:00');
+    await pressButton('Set time');
+
+    expect(await findBookButton('GH₵15')).toBeEnabled();
   });
 });

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@campus-ride/domain/time/durations';
 import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
 import { advanceAppTime, enterText, pressButton } from '@campus-ride/test-support/native/interactions';
@@ -50,6 +51,15 @@ describe('the default pickup', () => {
     await chooseLocation('Destination', 'Main Library');
 
     expect(await screen.findByPlaceholderText('Where from?')).toBeOnTheScreen();
+  });
+
+  test('is not set from a position that was cached an hour ago', async () => {
+    const device = createFakeDevice();
+    device.location.setPosition(SAMPLE_POSITIONS.nearUnityHall, { ageMs: HOUR_MS });
+
+    await openStopChooser(device);
+
+    expect(screen.getByRole('button', { name: 'Pickup: Where from?' })).toBeOnTheScreen();
   });
 
   test('is cleared when it is chosen as the destination', async () => {

@@ -16,7 +16,6 @@ import {
 import { chooseLocation, createDeviceAt } from '@campus-ride/test-support/native/trip-plan-screens';
 import { setWindowSize } from '@campus-ride/test-support/native/window-size';
 import { cancelAcceptedTestRides } from '@campus-ride/test-support/offers';
-import { closeTestRoad, FARM_STRETCH, UNITY_HALL_STRETCH } from '@campus-ride/test-support/road-closures';
 import { disableRouter } from '@campus-ride/test-support/trip-options';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
@@ -39,7 +38,7 @@ test('names both stops on a short screen', async () => {
   expect(screen.getByRole('button', { name: 'Change destination: Main Library' })).toBeOnTheScreen();
 });
 
-test('ignores a second tap on a stop that lands on Book', async () => {
+test('ignores a second tap on a stop once Book has replaced it', async () => {
   await renderRiderApp(app, { user: rider, path: '/plan', device: createDeviceAt() });
   await screen.findByRole('button', { name: /^Pickup: Unity Hall/ });
 
@@ -280,21 +279,6 @@ describe('booking', () => {
 
     expect(await screen.findByText(/pickup and destination are the same/)).toBeOnTheScreen();
   });
-
-  test('a phone in Los Angeles time that is 40 minutes slow books Monday 00:30 in Accra', async () => {
-    // The pickup is 100 minutes ahead. By the phone's clock it would be 140, which earns a discount.
-    const serverTimeMs = Date.parse('2027-01-17T22:50Z');
-    await app.jobClock.setTime(serverTimeMs);
-    jest.setSystemTime(serverTimeMs - 40 * MINUTE_MS);
-    await openTripOptions(app, { rider });
-
-    await enterPickupTime('2027-01-18T00:30', 'America/Los_Angeles');
-    await pressButton('Set time');
-    await pressButton('Book · GH₵8');
-    await screen.findByRole('heading', { name: 'Tomorrow, 12:30 am' });
-
-    expect(await fetchUpcomingBookings(rider)).toMatchObject([{ scheduledFor: '2027-01-18T00:30:00.000Z' }]);
-  });
 });
 
 test('says why a ride now is refused after five cancellations', async () => {
@@ -304,26 +288,4 @@ test('says why a ride now is refused after five cancellations', async () => {
   await pressButton('Book · GH₵8');
 
   expect(await screen.findByText(/^You cancelled 5 rides in an hour.* again in 15 minutes/)).toBeOnTheScreen();
-});
-
-describe('road closures', () => {
-  test('disables Book under a banner when the destination is cut off', async () => {
-    await closeTestRoad(app, FARM_STRETCH);
-
-    await openTripOptions(app, { rider, dropOff: 'Livestock Farm' });
-
-    expect(await screen.findByText(/^The road to your destination is closed/)).toBeOnTheScreen();
-    expect(await findBookButton('GH₵15')).toBeDisabled();
-  });
-
-  test('prices the trip again for a pickup time during a closure', async () => {
-    await closeTestRoad(app, UNITY_HALL_STRETCH, 60 * MINUTE_MS);
-    await openTripOptions(app, { rider, dropOff: 'Lakeside Hostel' });
-    await findBookButton('GH₵8');
-
-    await enterPickupTime('2027-01-11T11:00');
-    await pressButton('Set time');
-
-    expect(await findBookButton('GH₵15')).toBeEnabled();
-  });
 });

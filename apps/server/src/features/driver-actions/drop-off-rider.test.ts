@@ -77,6 +77,15 @@ describe('a drop-off with no fix', () => {
     expect(await listRideCheckReasons(app, trip.booking)).toEqual(['unverifiedDropOff']);
   });
 
+  test('is recorded as unverified', async ({ app }) => {
+    const trip = await createRideOnTrip(app);
+    await advanceClock(app, 31 * SECOND_MS);
+
+    await reportDropOff(trip);
+
+    expect(await fetchBooking(trip.rider, trip.booking)).toMatchObject({ dropOffOutcome: 'unverified' });
+  });
+
   test('does not tell the shared link that the rider arrived', async ({ app }) => {
     const trip = await createRideOnTrip(app);
     const link = await shareTestRide(trip.rider, trip.booking);

@@ -134,3 +134,10 @@ test('removes the suggestion when the driver accepts a booking', async ({ app })
 
   expect(await fetchTestDriverState(driver)).toMatchObject({ waitingSuggestion: null });
 });
+
+test('includes the expiry date of the license', async ({ app }) => {
+  const driver = await createTestDriver(app);
+  await app.context.database.updateTable('drivers').set({ licenseExpiresOn: '2027-01-21' }).execute();
+
+  expect((await fetchTestDriverState(driver)).documents).toMatchObject({ licenseExpiresOn: '2027-01-21' });
+});

@@ -31,6 +31,12 @@ describe("a routine's dates", () => {
     expect(routine.dates).toContainEqual({ rideAt, status: 'skipped' });
   });
 
+  test('show a first ride that is too soon to book', async ({ app }) => {
+    const routine = await saveTestRoutine(app, await createTestRider(app), { time: '10:00' });
+
+    expect(routine.dates[0]).toEqual({ rideAt: '2027-01-11T10:00:00.000Z', status: 'tooSoon' });
+  });
+
   test('show a closure', async ({ app }) => {
     await addTestClosure(app, '2027-01-13', '2027-01-14');
 
