@@ -55,6 +55,7 @@ export const groupInviteSchema = z.object({
   id: idSchema,
   status: createOpenEnumSchema(inviteStatusSchema),
   ...tripSchema.shape,
+  routePolyline: z.string(),
   tariff: tariffSchema,
   scheduledFor: timestampSchema.nullable(),
   sharePesewas: z.int(),

@@ -4,7 +4,6 @@ import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { Headline } from '@campus-ride/ui/components/text/headline';
-import { RouteSummary } from '@campus-ride/ui/components/trips/route-summary';
 import type { ReactElement, ReactNode } from 'react';
 import { RouteCard } from '../bookings/route-card';
 import { RouteCaption } from './route-caption';
@@ -12,7 +11,7 @@ import { RouteCaption } from './route-caption';
 const MAP_HEIGHT = 172;
 
 interface GroupTripProps {
-  trip: Pick<Booking, 'pickup' | 'dropOff' | 'scheduledFor'> & { routePolyline?: string };
+  trip: Pick<Booking, 'pickup' | 'dropOff' | 'scheduledFor' | 'routePolyline'>;
   subtitle?: string;
   /** Precedes the route, so that it is visible without scrolling on a small phone. */
   banner: ReactNode;
@@ -31,11 +30,7 @@ export function GroupTrip({ trip, subtitle, banner }: GroupTripProps): ReactElem
       />
       {banner}
       <RouteCard routePolyline={trip.routePolyline} mapHeight={MAP_HEIGHT}>
-        {trip.routePolyline ? (
-          <RouteCaption trip={trip} />
-        ) : (
-          <RouteSummary pickupName={trip.pickup.name} dropOffName={trip.dropOff.name} />
-        )}
+        <RouteCaption trip={trip} />
       </RouteCard>
     </>
   );

@@ -77,6 +77,14 @@ describe('invite', () => {
     ]);
   });
 
+  test("includes the booking's route", async ({ app }) => {
+    const { booking, esi } = await createTestGroup(app, await createTestRider(app));
+
+    const [invite] = await esi.api.request(listGroupInvitesEndpoint, {});
+
+    expect(invite.routePolyline).toBe(booking.routePolyline);
+  });
+
   test("never shows the label of the organiser's pin", async ({ app }) => {
     const organiser = await createTestRider(app);
     const pickup = await createTestPinLocation(app, organiser, 'My room');

@@ -55,7 +55,7 @@ async function buildGroupView(
 async function buildInviteView(database: Database, invite: GroupInviteRow): Promise<GroupInvite> {
   const booking = await getBooking(database, invite.bookingId);
   const group = await getGroup(database, invite.bookingId);
-  const { campusId, seatCount, isShared, tariff } = booking;
+  const { campusId, seatCount, isShared, routePolyline, tariff } = booking;
 
   return {
     id: invite.id,
@@ -64,6 +64,7 @@ async function buildInviteView(database: Database, invite: GroupInviteRow): Prom
     ...buildMemberLocations(booking),
     seatCount,
     isShared,
+    routePolyline,
     tariff,
     scheduledFor: booking.scheduledFor?.toISOString() ?? null,
     sharePesewas: invite.sharePesewas,
