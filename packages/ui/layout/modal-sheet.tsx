@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   title: { flex: 1, paddingVertical: spacing.md },
-  content: { gap: spacing.lg, paddingHorizontal: screenPadding, paddingBottom: spacing.md },
+  content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: screenPadding, paddingBottom: spacing.md },
   contentWithoutFooter: { paddingBottom: spacing.xl },
 });

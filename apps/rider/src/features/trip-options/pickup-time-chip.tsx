@@ -1,4 +1,4 @@
-import type { Tariff } from '@campus-ride/domain/fares/schemas';
+import type { Quote } from '@campus-ride/domain/bookings/trip-schemas';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
 import { Chip } from '@campus-ride/ui/components/buttons/chip';
 import Clock from 'lucide-react-native/icons/clock';
@@ -8,11 +8,11 @@ import type { BookingDraft } from './use-booking-draft';
 
 interface PickupTimeChipProps {
   draft: BookingDraft;
-  tariff: Tariff;
+  quote: Quote;
   isInitiallyOpen: boolean;
 }
 
-export function PickupTimeChip({ draft, tariff, isInitiallyOpen }: PickupTimeChipProps): ReactElement {
+export function PickupTimeChip({ draft, quote, isInitiallyOpen }: PickupTimeChipProps): ReactElement {
   const [sheetOpener, setSheetOpener] = useState<'later' | 'chip' | null>(
     isInitiallyOpen && draft.scheduledFor === null ? 'later' : null,
   );
@@ -30,7 +30,7 @@ export function PickupTimeChip({ draft, tariff, isInitiallyOpen }: PickupTimeChi
       {sheetOpener && (
         <PickupTimeSheet
           draft={draft}
-          tariff={tariff}
+          quote={quote}
           isBookingAhead={sheetOpener === 'later'}
           onClose={() => setSheetOpener(null)}
         />

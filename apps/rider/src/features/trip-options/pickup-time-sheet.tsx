@@ -1,3 +1,4 @@
+import type { Quote } from '@campus-ride/domain/bookings/trip-schemas';
 import type { Tariff } from '@campus-ride/domain/fares/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { findPickupTimeRefusal } from '@campus-ride/domain/service-calendar/alternative-times';
@@ -14,6 +15,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatLeadTime } from '../bookings/format-lead-time';
 import { usePickupAvailability } from '../service-calendar/queries';
 import { suggestPickupTime } from '../service-calendar/suggest-pickup-time';
+import { ExpandingRouteMap } from './expanding-route-map';
 import { PickupDayRow } from './pickup-day-row';
 import { PickupTimeBanner } from './pickup-time-banner';
 import { PickupTimeGrid } from './pickup-time-grid';
@@ -21,14 +23,15 @@ import type { BookingDraft } from './use-booking-draft';
 
 interface PickupTimeSheetProps {
   draft: BookingDraft;
-  tariff: Tariff;
+  quote: Quote;
   /** The rider asked for a later ride, so dismissing the sheet keeps the suggested time and not a ride now. */
   isBookingAhead: boolean;
   onClose: () => void;
 }
 
-export function PickupTimeSheet({ draft, tariff, isBookingAhead, onClose }: PickupTimeSheetProps): ReactElement {
+export function PickupTimeSheet({ draft, quote, isBookingAhead, onClose }: PickupTimeSheetProps): ReactElement {
   const { now } = draft;
+  const { tariff, routePolyline } = quote;
   const availability = usePickupAvailability({ isScheduling: true });
   const value =
     draft.scheduledFor ?? suggestPickupTime(availability, now) ?? getSlotStart(addMilliseconds(now, HOUR_MS));
@@ -72,6 +75,7 @@ export function PickupTimeSheet({ draft, tariff, isBookingAhead, onClose }: Pick
           Ghana time. {describeDiscount(tariff)}
         </Text>
       </View>
+      <ExpandingRouteMap routePolyline={routePolyline} />
     </ModalSheet>
   );
 }

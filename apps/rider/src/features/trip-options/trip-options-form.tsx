@@ -59,7 +59,7 @@ export function TripOptionsForm({
         {!isShort && <Divider />}
         <View style={styles.chips}>
           <SeatControl draft={draft} />
-          <PickupTimeChip draft={draft} tariff={tariff} isInitiallyOpen={isBookingAhead} />
+          <PickupTimeChip draft={draft} quote={quote} isInitiallyOpen={isBookingAhead} />
         </View>
       </View>
       <View style={styles.payment}>
