@@ -89,7 +89,6 @@ for (const [id, path, viewport] of [
     const organiser = await createTestRider(app, { name: 'Abena Osei' });
     await createTestGroup(app, organiser, { scheduledFor: '2027-01-12T07:30:00.000Z', inviteeIds: [rider.id] });
     await createNearbyCars(app);
-    await setBrowserPosition(page, SAMPLE_POSITIONS.nearGreatHall);
     await openRiderApp(page, rider, path);
     for (const text of ['Your share is now', 'Abena invited you', 'Pay GH₵8 in cash'])
       await page.getByText(text).waitFor();

@@ -10,6 +10,8 @@ import type { Camera, Size } from './projection';
 
 const DEFAULT_ZOOM = 14.8;
 const PIN_ZOOM = 15.6;
+// Below this zoom, the markers of cars on different streets overlap.
+const MIN_OVERVIEW_ZOOM = 13.6;
 
 interface MapCamera {
   /** The same object until the framing changes. */
@@ -25,17 +27,21 @@ function selectCentralStops(stops: readonly Stop[]): Stop[] {
   return sortByDistance(stops, calculateCentroid(stops)).slice(0, Math.ceil(stops.length / 2));
 }
 
-function selectCameraPoints(props: CampusMapProps): readonly Coordinates[] {
-  const { cameraPoints, waypoints = [], campus } = props;
+function calculateCamera(props: CampusMapProps, visibleSize: Size): Camera {
+  const { cameraPoints, waypoints = [], campus, pin } = props;
   const points = cameraPoints ?? [...waypoints, ...listRoutePaths(props).flat()];
-  return points.length > 0 ? points : selectCentralStops(campus.stops);
+  const singlePointZoom = pin ? PIN_ZOOM : DEFAULT_ZOOM;
+  if (points.length > 0) return fitCamera(points, visibleSize, singlePointZoom);
+
+  const { center, zoom } = fitCamera(selectCentralStops(campus.stops), visibleSize, singlePointZoom);
+  return { center, zoom: Math.max(zoom, MIN_OVERVIEW_ZOOM) };
 }
 
 export function useMapCamera(props: CampusMapProps, visibleSize: Size): MapCamera {
-  const { cameraKey = '', pin } = props;
+  const { cameraKey = '' } = props;
   const [cameraKeyAtGesture, setCameraKeyAtGesture] = useState<string | number | null>(null);
 
-  const { center, zoom } = fitCamera(selectCameraPoints(props), visibleSize, pin ? PIN_ZOOM : DEFAULT_ZOOM);
+  const { center, zoom } = calculateCamera(props, visibleSize);
   const { lat, lng } = center;
   const camera = useMemo(() => ({ center: { lat, lng }, zoom }), [lat, lng, zoom]);
 
