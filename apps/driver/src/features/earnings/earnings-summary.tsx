@@ -15,7 +15,7 @@ import { WeekChart } from './week-chart';
 interface EarningsSummaryProps {
   earnings: Earnings;
   period: EarningsPeriod;
-  /** Shown beside the total. */
+  /** Shown beside the date, because the total can need the whole width. */
   trailing?: ReactNode;
 }
 
@@ -26,14 +26,14 @@ export function EarningsSummary({ earnings, period, trailing }: EarningsSummaryP
 
   return (
     <>
-      <View style={styles.header}>
-        <View style={styles.total}>
-          <Text variant="caption" color="textSecondary">
+      <View>
+        <View style={styles.dateRow}>
+          <Text color="textSecondary" style={styles.date}>
             {dateLabel} · {formatCount(tripCount, 'trip')}
           </Text>
-          <Text variant="display">{formatCedis(totalPesewas)}</Text>
+          {trailing}
         </View>
-        {trailing}
+        <Text variant="display">{formatCedis(totalPesewas)}</Text>
       </View>
       {hasTrips && period === 'week' && <WeekChart earnings={earnings} />}
       {hasTrips && (
@@ -53,6 +53,6 @@ export function EarningsSummary({ earnings, period, trailing }: EarningsSummaryP
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  total: { flexGrow: 1 },
+  dateRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  date: { flex: 1 },
 });
