@@ -4,7 +4,7 @@ import { Footer } from '@campus-ride/ui/layout/footer';
 import { KeyboardResizeView } from '@campus-ride/ui/layout/keyboard-resize-view';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { screenPadding, spacing } from '@campus-ride/ui/theme/tokens';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { DiscardChangesGuard } from '../forms/discard-changes-guard';
 import { ConnectionBanner } from '../query/connection-banner';
@@ -16,10 +16,12 @@ import { useConversation } from './use-conversation';
 
 interface ConversationScreenProps extends ConversationId {
   title: string;
+  /** Identifies the other party. It scrolls with the messages, so that the keyboard leaves room for them. */
+  peerCard?: ReactNode;
   presets: string[];
 }
 
-export function ConversationScreen({ title, presets, ...conversationId }: ConversationScreenProps): ReactElement {
+export function ConversationScreen({ title, peerCard, presets, ...conversationId }: ConversationScreenProps): ReactElement {
   const conversation = useConversation(conversationId);
   const [draft, setDraft] = useState('');
   const text = messageTextSchema.safeParse(draft).data;
@@ -34,7 +36,7 @@ export function ConversationScreen({ title, presets, ...conversationId }: Conver
   return (
     <KeyboardResizeView>
       <Screen navigation="back" title={title} isScrollable={false}>
-        <MessageList conversation={conversation} />
+        <MessageList conversation={conversation} peerCard={peerCard} />
         <Footer>
           <ConnectionBanner detail="Your messages will go when you’re back." />
           <ScrollView

@@ -4,7 +4,7 @@ import { EmptyState } from '@campus-ride/ui/components/states/empty-state';
 import { ListSkeleton } from '@campus-ride/ui/components/states/list-skeleton';
 import { Text } from '@campus-ride/ui/components/text/text';
 import { screenPadding, spacing } from '@campus-ride/ui/theme/tokens';
-import { useRef, type ComponentRef, type ReactElement } from 'react';
+import { useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useIsConnected } from '../connection/use-connection-status';
 import { formatMessageStatus } from './format-message-status';
@@ -13,7 +13,12 @@ import type { Conversation } from './use-conversation';
 const PRIVACY_NOTE =
   'Your number stays hidden. Campus staff can read these messages after a report, a safety alert or a payment problem.';
 
-export function MessageList({ conversation }: { conversation: Conversation }): ReactElement {
+interface MessageListProps {
+  conversation: Conversation;
+  peerCard: ReactNode;
+}
+
+export function MessageList({ conversation, peerCard }: MessageListProps): ReactElement {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const isConnected = useIsConnected();
   const scrollToEnd = (): void => scrollViewRef.current?.scrollToEnd({ animated: false });
@@ -29,6 +34,7 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
       onContentSizeChange={scrollToEnd}
       onLayout={scrollToEnd}
     >
+      {peerCard}
       <ListHeader conversation={conversation} />
       {conversation.messages.map((message) => (
         <MessageBubble

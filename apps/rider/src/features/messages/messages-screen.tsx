@@ -2,10 +2,12 @@ import { ClosedConversationScreen } from '@campus-ride/client/messages/closed-co
 import { ConversationScreen } from '@campus-ride/client/messages/conversation-screen';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
+import { Card } from '@campus-ride/ui/components/containers/card';
 import { ListSkeleton } from '@campus-ride/ui/components/states/list-skeleton';
 import { Screen } from '@campus-ride/ui/layout/screen';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { BookingDriverSummary } from '../bookings/booking-driver-summary';
 import { formatDriverName } from '../bookings/format-booking';
 import { useBookingsQuery } from '../bookings/queries';
 
@@ -25,6 +27,7 @@ export function MessagesScreen(): ReactElement {
         bookingId={booking.id}
         rideId={booking.rideId}
         title={formatDriverName(booking)}
+        peerCard={<Card><BookingDriverSummary booking={booking} driver={booking.driver} /></Card>}
         presets={listPresets(booking)}
       />
     );
