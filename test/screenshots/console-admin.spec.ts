@@ -7,7 +7,7 @@ import { clickMapPoints, confirmWithReason } from '@campus-ride/test-support/bro
 import { openConsole, PHONE_VIEWPORT } from '@campus-ride/test-support/browser/console-test';
 import { editTestCampus, saveTestStop } from '@campus-ride/test-support/campus-edits';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { createTestPhoto, DRIVERS_CSV } from '@campus-ride/test-support/driver-files';
+import { DRIVERS_CSV } from '@campus-ride/test-support/driver-files';
 import { completeTestPayment, FAKE_PAYER_PHONES } from '@campus-ride/test-support/payments';
 import {
   createOwedDriver,
@@ -67,9 +67,7 @@ test('console-drivers, console-driver', async ({ app, page }) => {
 
   await page.getByRole('link', { name: 'Kwame Mensah' }).click();
   await clickButton(page, 'Add photo');
-  await page
-    .locator('input[type=file]')
-    .setInputFiles({ name: 'kwame.jpg', mimeType: 'image/jpeg', buffer: await createTestPhoto() });
+  await page.locator('input[type=file]').setInputFiles('test/support/driver-portrait.png');
   await confirmWithReason(page, 'Upload');
   await clickButton(page, 'Edit');
   await page.getByLabel('Number plate').fill('gt 6052 23');

@@ -1,4 +1,5 @@
 import { offerBookingEndpoint } from '@campus-ride/domain/console/bookings';
+import { calculateBearingDegrees, type Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { decodePolyline } from '@campus-ride/domain/geometry/polyline';
 import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '../advance-clock.ts';
@@ -12,7 +13,7 @@ import { deliverQueuedSms, reportTestSos, TRUSTED_CONTACT } from '../safety.ts';
 import { sendStaffAction } from '../staff.ts';
 import { createTestRider, type TestUser } from '../users.ts';
 
-const TRACK_POINT_COUNT = 12;
+const MIN_CORNER_DEGREES = 45;
 
 // prettier-ignore
 const BUSY_RIDES = [
@@ -26,6 +27,15 @@ function createNamedRider(app: TestApp) {
   return createTestRider(app, { email: 'ama@example.edu.gh', phone: '+233241234567', trustedContact: TRUSTED_CONTACT });
 }
 
+/** The points at which `route` turns, and its last point. */
+function listCorners(route: Coordinates[]) {
+  const corners = route.slice(1, -1).filter((point, index) => {
+    const turnDegrees = Math.abs(calculateBearingDegrees(route[index], point) - calculateBearingDegrees(point, route[index + 2]));
+    return Math.min(turnDegrees, 360 - turnDegrees) >= MIN_CORNER_DEGREES;
+  });
+  return [...corners, route.at(-1)];
+}
+
 /** Kwame drives `rider` along `routeFraction` of the route from Unity Hall to Main Library. */
 async function driveAlongRoute(app: TestApp, rider: TestUser, routeFraction: number) {
   const booking = await createTestBooking(app, rider, { paymentMethod: 'wallet', isShared: false });
@@ -33,12 +43,8 @@ async function driveAlongRoute(app: TestApp, rider: TestUser, routeFraction: num
   const driver = await createTestDriver(app, { position: booking.pickup, phone: '+233271234567' });
   await startTestTrip(app, driver, booking);
 
-  const route = decodePolyline(booking.routePolyline);
-  const track = Array.from(
-    { length: TRACK_POINT_COUNT * routeFraction },
-    (_, index) => route[Math.floor(((index + 1) / TRACK_POINT_COUNT) * (route.length - 1))],
-  );
-  await driveTestCar(app, driver, track);
+  const corners = listCorners(decodePolyline(booking.routePolyline));
+  await driveTestCar(app, driver, corners.slice(0, Math.ceil(corners.length * routeFraction)));
   return { driver, booking };
 }
 

@@ -18,6 +18,7 @@
 
 body {
   overflow-wrap: break-word;
+  text-wrap-style: pretty;
 }
 
 h1 {

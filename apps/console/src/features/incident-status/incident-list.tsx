@@ -12,12 +12,12 @@ import { describeIncidentStatus } from './describe-incident-status';
 function IncidentRow({ incident }: { incident: IncidentSummary }): ReactElement {
   const isPhone = useIsPhone();
   const status = describeIncidentStatus(incident);
-  const timeAndStatus = (
+  const statusAndTime = (
     <>
-      <Text span c="dimmed" mr="xs">
+      <StatusBadge {...status} />
+      <Text span c="dimmed" ml="xs">
         {formatTimestamp(incident.createdAt)}
       </Text>
-      <StatusBadge {...status} />
     </>
   );
   const subtitle = (
@@ -25,7 +25,7 @@ function IncidentRow({ incident }: { incident: IncidentSummary }): ReactElement 
       <Text span lineClamp={2}>
         {incident.summary}
       </Text>
-      {isPhone && timeAndStatus}
+      {isPhone && statusAndTime}
     </>
   );
 
@@ -35,7 +35,7 @@ function IncidentRow({ incident }: { incident: IncidentSummary }): ReactElement 
       title={incident.title}
       subtitle={subtitle}
       path={`/incidents/${incident.id}`}
-      trailing={!isPhone && timeAndStatus}
+      trailing={!isPhone && statusAndTime}
     />
   );
 }

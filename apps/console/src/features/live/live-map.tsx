@@ -10,7 +10,7 @@ export function LiveMap({ state, incidents }: { state: LiveState; incidents: Urg
   const waitingBookings = state.activeBookings.filter(({ status }) => status !== 'onTrip');
 
   return (
-    <CampusMap label="Map of cars and waiting riders" height={{ base: 280, sm: '100%' }} hasFrame={false}>
+    <CampusMap label="Map of cars and waiting riders" height={{ base: 400, sm: '100%' }} hasFrame={false}>
       {incidents.map(
         ({ id, title, lastPosition }) =>
           lastPosition && (
