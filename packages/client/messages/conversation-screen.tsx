@@ -21,7 +21,12 @@ interface ConversationScreenProps extends ConversationId {
   presets: string[];
 }
 
-export function ConversationScreen({ title, peerCard, presets, ...conversationId }: ConversationScreenProps): ReactElement {
+export function ConversationScreen({
+  title,
+  peerCard,
+  presets,
+  ...conversationId
+}: ConversationScreenProps): ReactElement {
   const conversation = useConversation(conversationId);
   const [draft, setDraft] = useState('');
   const text = messageTextSchema.safeParse(draft).data;

@@ -30,7 +30,9 @@ function createNamedRider(app: TestApp) {
 /** The points at which `route` turns, and its last point. */
 function listCorners(route: Coordinates[]) {
   const corners = route.slice(1, -1).filter((point, index) => {
-    const turnDegrees = Math.abs(calculateBearingDegrees(route[index], point) - calculateBearingDegrees(point, route[index + 2]));
+    const turnDegrees = Math.abs(
+      calculateBearingDegrees(route[index], point) - calculateBearingDegrees(point, route[index + 2]),
+    );
     return Math.min(turnDegrees, 360 - turnDegrees) >= MIN_CORNER_DEGREES;
   });
   return [...corners, route.at(-1)];

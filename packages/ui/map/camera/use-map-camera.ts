@@ -1,6 +1,5 @@
 import type { Stop } from '@campus-ride/domain/campuses/schemas';
 import { calculateCentroid } from '@campus-ride/domain/geometry/calculate-centroid';
-import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { sortByDistance } from '@campus-ride/domain/geometry/sort-by-distance';
 import { useMemo, useState } from 'react';
 import type { CampusMapProps } from '../campus-map-props';

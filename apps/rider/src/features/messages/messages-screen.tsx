@@ -27,7 +27,11 @@ export function MessagesScreen(): ReactElement {
         bookingId={booking.id}
         rideId={booking.rideId}
         title={formatDriverName(booking)}
-        peerCard={<Card><BookingDriverSummary booking={booking} driver={booking.driver} /></Card>}
+        peerCard={
+          <Card>
+            <BookingDriverSummary booking={booking} driver={booking.driver} />
+          </Card>
+        }
         presets={listPresets(booking)}
       />
     );

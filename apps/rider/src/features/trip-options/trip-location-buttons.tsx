@@ -51,6 +51,13 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.md,
   },
   shortRow: { flexWrap: 'nowrap', marginTop: -spacing.md },
-  button: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: labelGap, minHeight: size.minTouchTarget, paddingVertical: spacing.md },
+  button: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: labelGap,
+    minHeight: size.minTouchTarget,
+    paddingVertical: spacing.md,
+  },
   name: { flexShrink: 1 },
 });
