@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { screenPadding, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
+import { useBlockTapsOnUnmount } from './tap-blocker';
 
 interface FooterProps {
   /** Marks the edge under which content scrolls. */
@@ -11,6 +12,7 @@ interface FooterProps {
 
 export function Footer({ hasDivider = false, children }: FooterProps): ReactElement {
   const { colors } = useTheme();
+  useBlockTapsOnUnmount();
   return <View style={[styles.footer, hasDivider && { borderTopColor: colors.border }]}>{children}</View>;
 }
 

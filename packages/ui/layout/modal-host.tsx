@@ -5,6 +5,7 @@ import { noOutline } from '../theme/tokens';
 import { useLayout } from '../theme/use-layout';
 import { useTheme } from '../theme/use-theme';
 import { KeyboardAvoidingView } from './keyboard-views';
+import { TapBlocker, useBlockTapsOnUnmount } from './tap-blocker';
 
 // Android shows a modal's window as not focusable, and React Native has no event for when it gains focus.
 const WINDOW_FOCUS_DELAY_MS = 200;
@@ -29,6 +30,7 @@ export function ModalHost({ accessibilityLabel, onClose, children }: ModalHostPr
   const { isWide } = useLayout();
   const overlay = use(ModalOverlayContext);
   const [canShowKeyboard, setCanShowKeyboard] = useState(Platform.OS !== 'android');
+  useBlockTapsOnUnmount();
 
   if (use(IsHostedContext)) return children;
   return (
@@ -50,6 +52,7 @@ export function ModalHost({ accessibilityLabel, onClose, children }: ModalHostPr
         <IsHostedContext value>
           <CanShowKeyboardContext value={canShowKeyboard}>{children}</CanShowKeyboardContext>
         </IsHostedContext>
+        <TapBlocker />
         {overlay}
       </KeyboardAvoidingView>
     </Modal>

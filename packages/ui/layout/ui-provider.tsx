@@ -10,6 +10,7 @@ import { useTheme } from '../theme/use-theme';
 import { GestureRootView } from './gesture-root-view';
 import { KeyboardProvider } from './keyboard-views';
 import { SafeAreaRoot } from './safe-area-root';
+import { TapBlockerProvider } from './tap-blocker';
 import { WindowInsetsContext } from './window-insets';
 
 const lightNavigationTheme = createNavigationTheme(DefaultTheme, lightColors);
@@ -35,7 +36,9 @@ function ThemedRoot({ children }: { children: ReactNode }): ReactElement {
           <StatusBar style="auto" />
           <DocumentStyles />
           <WindowInsetsContext value={insets}>
-            <ToastProvider>{children}</ToastProvider>
+            <ToastProvider>
+              <TapBlockerProvider>{children}</TapBlockerProvider>
+            </ToastProvider>
           </WindowInsetsContext>
         </KeyboardProvider>
       </ThemeProvider>
