@@ -63,7 +63,7 @@ export function TextFormScreen(props: TextFormScreenProps): ReactElement {
       />
       {mutation.error && canRetry && <Banner tone="danger" title={formatError(mutation.error)} />}
       {props.confirmsDiscard && (
-        <DiscardChangesGuard hasChanges={isDirty && !mutation.isPending && !mutation.isSuccess} />
+        <DiscardChangesGuard hasChanges={isDirty && !mutation.isPending && !mutation.isSuccess} mutation={mutation} />
       )}
     </Screen>
   );

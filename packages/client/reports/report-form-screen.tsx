@@ -75,7 +75,7 @@ export function ReportFormScreen<Category extends ReportCategory>({
         ))}
       </View>
       <TextField {...inputProps} hint={hintByCategory[category]} />
-      <DiscardChangesGuard hasChanges={isDirty} />
+      <DiscardChangesGuard hasChanges={isDirty} mutation={reportMutation} />
     </Screen>
   );
 }

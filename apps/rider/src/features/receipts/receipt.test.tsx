@@ -215,6 +215,18 @@ describe('the receipt screen', () => {
       expect(await screen.findByText('Tell us what happened.')).toBeOnTheScreen();
     });
 
+    test('does not offer to discard a report that is being sent', async () => {
+      const { device } = await openReceipt();
+      await pressButton('Report a problem');
+      await enterText('What happened?', 'I left a blue umbrella.');
+      device.network.setMode('unresponsive');
+      await pressButton('Send report');
+
+      await pressButton('Back');
+
+      expect(await screen.findByText('Leave before it’s confirmed?')).toBeOnTheScreen();
+    });
+
     test('asks before discarding typed text', async () => {
       await openReceipt();
       await pressButton('Report a problem');

@@ -15,6 +15,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { usePaymentSources } from '../wallet/use-payment-sources';
 import { DeleteRoutineButton } from './delete-routine-button';
 import { describeSavedRoutine } from './describe-routine';
+import { useSaveRoutineMutation } from './queries';
 import { RoutineRideFields } from './routine-ride-fields';
 import { openRoutineDates } from './routine-routes';
 import { RoutineScheduleFields } from './routine-schedule-fields';
@@ -30,6 +31,7 @@ export function RoutineEditor({ routine }: { routine: Routine | null }): ReactEl
   const draft = useRoutineDraft(routine);
   const sources = usePaymentSources({ campusId: draft.trip?.campusId ?? campus.id, pickupAt: now });
   const [routineId] = useState(() => routine?.id ?? randomUUID());
+  const saveMutation = useSaveRoutineMutation(routineId);
   const [isFinished, setIsFinished] = useState(false);
 
   // Navigating in an effect lets the guard see first that nothing is left to discard.
@@ -44,7 +46,7 @@ export function RoutineEditor({ routine }: { routine: Routine | null }): ReactEl
 
   const footer = draft.trip ? (
     <SaveRoutineFooter
-      routineId={routineId}
+      saveMutation={saveMutation}
       trip={draft.trip}
       settings={draft.settings}
       sources={sources}
@@ -69,7 +71,7 @@ export function RoutineEditor({ routine }: { routine: Routine | null }): ReactEl
       <RoutineTripField trip={draft.trip} onPress={draft.openStopChooser} />
       <RoutineScheduleFields draft={draft} now={now} />
       <RoutineRideFields draft={draft} sources={sources} />
-      <DiscardChangesGuard hasChanges={draft.hasChanges && !isFinished} />
+      <DiscardChangesGuard hasChanges={draft.hasChanges && !isFinished} mutation={saveMutation} />
     </Screen>
   );
 }

@@ -204,6 +204,17 @@ describe('the editor', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  test('does not offer to discard a change whose response was lost', async () => {
+    const { device } = await openEditor();
+    await pressControl('checkbox', 'Sunday');
+    device.network.dropNextResponse('PUT /api/routines/:id');
+    await pressButton(/^Save/);
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Leave before it’s confirmed?')).toBeOnTheScreen();
+  });
+
   test('asks before a change loses the booked ride', async () => {
     const { rider } = await openEditor();
     await pressControl('checkbox', 'Tuesday');

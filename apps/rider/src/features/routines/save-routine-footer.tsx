@@ -3,18 +3,18 @@ import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import { getRemainderMethod } from '@campus-ride/domain/fares/get-remainder-method';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import { ROUTINE_LEAD_TIME_MS, type BookedRideAction, type Routine } from '@campus-ride/domain/routines/schemas';
+import { ROUTINE_LEAD_TIME_MS, type BookedRideAction, type Routine, type RoutineRequest } from '@campus-ride/domain/routines/schemas';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { Banner } from '@campus-ride/ui/components/states/banner';
+import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useQuoteQuery } from '../bookings/queries';
 import { priceTrip, type PaymentSources, type TripPrice } from '../payments/price-trip';
 import { BookedRideDialog, listBookedRideTimes } from './booked-ride-dialog';
-import { useSaveRoutineMutation } from './queries';
 import type { RoutineSettings, RoutineTrip } from './use-routine-draft';
 
 interface SaveRoutineFooterProps {
-  routineId: string;
+  saveMutation: UseMutationResult<Routine, Error, RoutineRequest>;
   trip: RoutineTrip;
   settings: RoutineSettings;
   sources: PaymentSources;
@@ -31,7 +31,7 @@ function isBalanceTooLow({ choice, amountDuePesewas }: TripPrice, { wallet }: Pa
 }
 
 export function SaveRoutineFooter({
-  routineId,
+  saveMutation,
   trip,
   settings,
   sources,
@@ -41,7 +41,6 @@ export function SaveRoutineFooter({
   const { hasMobileMoney } = useFeatures();
   const { data, isPlaceholderData, error: quoteError } = useQuoteQuery({ ...trip, isRoutine: true });
   const quote = isPlaceholderData ? undefined : data;
-  const saveMutation = useSaveRoutineMutation(routineId);
   const price = quote && priceTrip(quote.tariff, { ...settings, leadTimeMs: ROUTINE_LEAD_TIME_MS }, settings, sources);
   const error = saveMutation.error ?? quoteError;
   const bookedRideTimesMs = listBookedRideTimes(error);
