@@ -1,7 +1,9 @@
+import { useToast } from '@campus-ride/ui/components/states/toast';
 import { hashKey, useMutation, type UseMutationOptions, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { UnknownOutcomeError } from '../api/unknown-outcome-error';
 import { useAppRuntime } from '../runtime/app-runtime-context';
+import { formatRequestOutcome } from './format-request-outcome';
 import type { UnresolvedRequest } from './unresolved-requests';
 
 interface IdempotentMutationOptions<Result, Variables>
@@ -30,15 +32,28 @@ export function useIdempotentMutation<Result, Variables = void>({
   ...mutationOptions
 }: IdempotentMutationOptions<Result, Variables>): UseMutationResult<Result, Error, Variables> {
   const { requestTracker } = useAppRuntime();
+  const showToast = useToast();
   const repeatMutationRef = useRef<() => void>(null);
+  const isMountedRef = useRef(false);
   const mutation = useMutation({
     ...mutationOptions,
-    mutationFn: (variables: Variables) =>
-      requestTracker.sendRequest(
+    async mutationFn(variables: Variables) {
+      const result = await requestTracker.sendRequest(
         { operation, subject, endsSession, inputHash: hashKey([variables]) },
         { send: (id) => sendRequest(variables, id), replay: (id) => replayRequest(variables, id) },
-      ),
+      );
+      // A user who left while the request was pending may believe that leaving stopped it.
+      if (!isMountedRef.current && subject !== null) showToast(formatRequestOutcome(subject, true));
+      return result;
+    },
   });
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return (): void => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   const unresolvedId = mutation.error instanceof UnknownOutcomeError ? mutation.error.requestId : null;
   const handleOutcome = useEffectEvent((isApplied: boolean) => {

@@ -7,6 +7,7 @@ import { reportUnexpectedError } from '../errors/report-unexpected-error';
 import { refreshQueries } from '../query/refresh-queries';
 import { useAppRuntime } from '../runtime/app-runtime-context';
 import { useStoredValue } from '../runtime/use-stored-value';
+import { formatRequestOutcome } from './format-request-outcome';
 import { UNRESOLVED_REQUESTS } from './unresolved-requests';
 
 const RESOLUTION_INTERVAL_MS = 3 * SECOND_MS;
@@ -23,7 +24,7 @@ export function useRequestResolution(): void {
     if (!hasRequests || connectionStatus === 'offline') return undefined;
 
     function announceOutcome(subject: string, isApplied: boolean): void {
-      showToast(isApplied ? `${subject} went through.` : `${subject} didn’t go through.`);
+      showToast(formatRequestOutcome(subject, isApplied));
       if (isApplied) void refreshQueries(queryClient, []);
     }
 

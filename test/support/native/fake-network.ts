@@ -47,6 +47,7 @@ export class FakeNetwork implements NetworkService {
   #socketGeneration = 0;
   readonly #connectivityListeners = new Set<(isOnline: boolean) => void>();
   readonly #modeAfterDropByRequest = new Map<string, NetworkMode>();
+  readonly #releaseByRequest = new Map<string, Promise<void>>();
 
   setMode(mode: NetworkMode) {
     this.#mode = mode;
@@ -59,6 +60,13 @@ export class FakeNetwork implements NetworkService {
    */
   dropNextResponse(request: string, nextMode: NetworkMode = 'online') {
     this.#modeAfterDropByRequest.set(request, nextMode);
+  }
+
+  /** Keeps `request`, such as `POST /api/bookings`, from the server until the returned function is called. */
+  holdRequest(request: string) {
+    const { promise, resolve } = Promise.withResolvers<void>();
+    this.#releaseByRequest.set(request, promise);
+    return resolve;
   }
 
   /** Like `areSocketsSilent`, but permanent, and only for the sockets that are open now. */
@@ -76,6 +84,7 @@ export class FakeNetwork implements NetworkService {
     if (this.#mode === 'offline' || this.#mode === 'failing') throw new TypeError(`network is ${this.#mode}`);
     if (findMatchingRequest(this.failingRequests, request)) throw new TypeError(`${request} is in failingRequests`);
     if (this.#mode === 'unresponsive') return rejectOnAbort(options.signal);
+    if (this.#releaseByRequest.has(request)) await this.#releaseByRequest.get(request);
 
     const response = await trackRoundTrip(fetchWholeResponse(url, options));
     const droppedRequest = findMatchingRequest(this.#modeAfterDropByRequest.keys(), request);

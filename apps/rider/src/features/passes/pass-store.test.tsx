@@ -43,6 +43,19 @@ test('pays from the wallet when the balance covers the price', async () => {
   expect(await fetchBalance(rider)).toBe(500);
 });
 
+test('announces a wallet purchase that succeeds after its sheet was closed', async () => {
+  await creditTestWallet(app, rider, 7000);
+  const device = await openPassStore();
+  const releaseRequest = device.network.holdRequest('POST /api/passes');
+  await pressButton(/^10-ride bundle/);
+  await pressButton('Pay GH₵65');
+  await pressButton('Close');
+
+  releaseRequest();
+
+  expect(await screen.findByText('Your pass purchase went through.')).toBeOnTheScreen();
+});
+
 test('pays on the payment page when the balance is too low', async () => {
   await openPassStore();
   await pressButton(/^7-day pass/);

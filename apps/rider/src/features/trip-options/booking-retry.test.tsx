@@ -45,6 +45,17 @@ test('opens the booking when only its response is lost', async () => {
   expect(await screen.findByRole('heading', { name: 'Finding your ride' })).toBeOnTheScreen();
 });
 
+test('announces a booking that succeeds after the rider has gone back', async () => {
+  const { device } = await openTripOptions(app, { rider });
+  const releaseRequest = device.network.holdRequest(BOOKING_REQUEST);
+  await pressButton('Book · GH₵8');
+  await pressButton('Back');
+
+  releaseRequest();
+
+  expect(await screen.findByText('Your earlier booking went through.')).toBeOnTheScreen();
+});
+
 test('reports failure when the server confirms that the request never arrived', async () => {
   const { device } = await openTripOptions(app, { rider });
   device.network.failingRequests.add(BOOKING_REQUEST);

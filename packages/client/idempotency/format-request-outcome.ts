@@ -1,0 +1,3 @@
+export function formatRequestOutcome(subject: string, isApplied: boolean): string {
+  return isApplied ? `${subject} went through.` : `${subject} didn’t go through.`;
+}
