@@ -1,6 +1,5 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import { REQUEST_OUTCOME_RETENTION_MS, resolveRequestEndpoint } from '@campus-ride/domain/idempotency/endpoints';
-import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { randomUUID } from 'expo-crypto';
 import type { ApiClient } from '../api/api-client';
 import { NetworkError } from '../api/network-error';
@@ -10,9 +9,8 @@ import type { ConnectionMonitor } from '../connection/connection-monitor';
 import type { Unsubscribe } from '../device-types/device-services';
 import { hasErrorCode, isTransientError } from '../errors/classify-error';
 import type { LocalStore } from '../storage/local-store';
+import { RESOLUTION_TIMEOUT_MS } from './recover-lost-response';
 import { UNRESOLVED_REQUESTS, type UnresolvedRequest } from './unresolved-requests';
-
-const RESOLUTION_TIMEOUT_MS = 5 * SECOND_MS;
 
 type RequestDescription = Omit<UnresolvedRequest, 'id' | 'sentAtMs'>;
 type OutcomeListener = (isApplied: boolean) => void;

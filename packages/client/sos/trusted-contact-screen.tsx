@@ -65,7 +65,10 @@ export function TrustedContactScreen(): ReactElement {
       />
       {updateMutation.error && <Banner tone="danger" title={getErrorMessage(updateMutation.error)} />}
       {!form.isDirty && <RemoveContactButton />}
-      <DiscardChangesGuard hasChanges={form.isDirty && !updateMutation.isPending && !updateMutation.isSuccess} mutation={updateMutation} />
+      <DiscardChangesGuard
+        hasChanges={form.isDirty && !updateMutation.isPending && !updateMutation.isSuccess}
+        mutation={updateMutation}
+      />
     </Screen>
   );
 }

@@ -64,7 +64,7 @@ export class FakeNetwork implements NetworkService {
 
   /** Keeps `request`, such as `POST /api/bookings`, from the server until the returned function is called. */
   holdRequest(request: string) {
-    const { promise, resolve } = Promise.withResolvers<void>();
+    const { promise, resolve }: PromiseWithResolvers<void> = Promise.withResolvers();
     this.#releaseByRequest.set(request, promise);
     return resolve;
   }

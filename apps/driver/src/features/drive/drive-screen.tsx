@@ -37,9 +37,9 @@ function renderStep(step: DriveStep, openDialog: () => void): Record<'topLeft' |
   switch (step.kind) {
     case 'offer':
       return {
-        topLeft: <DeclineOfferChip offerId={step.offer.id} />,
+        topLeft: <DeclineOfferChip offer={step.offer} />,
         panel: <OfferPanel offer={step.offer} />,
-        footer: <AcceptOfferButton offerId={step.offer.id} />,
+        footer: <AcceptOfferButton offer={step.offer} />,
       };
     case 'cash':
       return {

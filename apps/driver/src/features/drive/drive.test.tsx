@@ -87,6 +87,25 @@ describe('an offer', () => {
     await waitForBooking({ status: 'driverArriving' });
   });
 
+  test('shows no failure when only the response to an accept is lost', async () => {
+    const { device } = await renderBooking('offered');
+    device.network.dropNextResponse('POST /api/driver/offers/:id/accept');
+
+    await pressButton('Accept');
+
+    await screen.findByText('Slide when you arrive');
+    expect(screen.queryByText(/couldn’t reach Campus Ride/)).toBeNull();
+  });
+
+  test('shows the failure of an accept that did not reach the server', async () => {
+    const { device } = await renderBooking('offered');
+    device.network.failingRequests.add('POST /api/driver/offers/:id/accept');
+
+    await pressButton('Accept');
+
+    expect(await screen.findByText(/couldn’t reach Campus Ride/)).toBeOnTheScreen();
+  });
+
   test('stops the alert when declined', async () => {
     const { device } = await renderBooking('offered');
 

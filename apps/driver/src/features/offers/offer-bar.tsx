@@ -38,13 +38,13 @@ export function OfferBar({ offer }: { offer: Offer }): ReactElement {
             variant="secondary"
             label="Decline ride"
             isLoading={declineMutation.isPending}
-            onPress={() => declineMutation.mutate(offer.id)}
+            onPress={() => declineMutation.mutate(offer)}
           />
           <Button
             size="compact"
             label="Accept ride"
             isLoading={acceptMutation.isPending}
-            onPress={() => acceptMutation.mutate(offer.id)}
+            onPress={() => acceptMutation.mutate(offer)}
           />
         </ButtonRow>
       </TapGuard>

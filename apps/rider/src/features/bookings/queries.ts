@@ -1,3 +1,4 @@
+import { recoverLostResponse } from '@campus-ride/client/idempotency/recover-lost-response';
 import { useIdempotentMutation } from '@campus-ride/client/idempotency/use-idempotent-mutation';
 import { refreshQueries } from '@campus-ride/client/query/refresh-queries';
 import { usePagedQuery } from '@campus-ride/client/query/use-paged-query';
@@ -133,7 +134,11 @@ export function useCancelBookingMutation(bookingId: string): UseMutationResult<B
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () => api.request(cancelBookingEndpoint, { params: { id: bookingId } }),
+    mutationFn: () =>
+      recoverLostResponse(api.request(cancelBookingEndpoint, { params: { id: bookingId } }), {
+        fetchRecord: (options) => api.request(getBookingEndpoint, { params: { id: bookingId } }, options),
+        isApplied: ({ status }) => status === 'cancelled',
+      }),
     onSuccess: (booking) => applyBookingChange(queryClient, booking),
   });
 }

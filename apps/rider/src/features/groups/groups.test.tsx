@@ -106,9 +106,9 @@ describe('organiser', () => {
 describe('invitee', () => {
   async function openInvite() {
     const group = await arrangeGroup();
-    await renderRiderApp(app, { user: group.esi, path: `/invites/${group.esi.inviteId}` });
+    const device = await renderRiderApp(app, { user: group.esi, path: `/invites/${group.esi.inviteId}` });
     await screen.findByText('Your share is GH₵4');
-    return group;
+    return { ...group, device };
   }
 
   test('sees the most that the share can become', async () => {
@@ -144,6 +144,16 @@ describe('invitee', () => {
 
     await screen.findByText('Invite declined');
     expect((await fetchGroup(organiser, booking)).members[0]?.status).toBe('declined');
+  });
+
+  test('is told of a decline whose response was lost', async () => {
+    const { device } = await openInvite();
+    await pressButton('Decline');
+    device.network.dropNextResponse('POST /api/group-invites/:id/decline');
+
+    await pressButton('Yes, decline');
+
+    expect(await screen.findByText('Invite declined')).toBeOnTheScreen();
   });
 
   test('sees the invite expire', async () => {

@@ -1,3 +1,4 @@
+import { recoverLostResponse } from '@campus-ride/client/idempotency/recover-lost-response';
 import { refreshQueries } from '@campus-ride/client/query/refresh-queries';
 import { getPollingInterval } from '@campus-ride/client/realtime/get-polling-interval';
 import { useUserSocket } from '@campus-ride/client/realtime/user-socket';
@@ -80,11 +81,17 @@ export function useLookUpInviteeMutation(): UseMutationResult<Invitee, Error, st
 
 function useGroupMutation<Variables>(
   bookingId: string,
-  mutationFn: (variables: Variables) => Promise<Group>,
+  sendRequest: (variables: Variables) => Promise<Group>,
+  isApplied: (group: Group) => boolean,
 ): UseMutationResult<Group, Error, Variables> {
+  const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn,
+    mutationFn: (variables: Variables) =>
+      recoverLostResponse(sendRequest(variables), {
+        fetchRecord: (options) => api.request(getGroupEndpoint, { params: { id: bookingId } }, options),
+        isApplied,
+      }),
     onSuccess: (group) => queryClient.setQueriesData({ queryKey: ['groups', bookingId] }, group),
     // While `/booking/{id}` is down, the screen would otherwise wait for the next poll.
     onSettled: () => void refreshQueries(queryClient, getBookingKey(bookingId)),
@@ -93,23 +100,41 @@ function useGroupMutation<Variables>(
 
 export function useDropAwaitedMembersMutation(bookingId: string): UseMutationResult<Group, Error, void> {
   const api = useApi();
-  return useGroupMutation(bookingId, () => api.request(dropAwaitedMembersEndpoint, { params: { id: bookingId } }));
+  return useGroupMutation(
+    bookingId,
+    () => api.request(dropAwaitedMembersEndpoint, { params: { id: bookingId } }),
+    ({ requote }) => requote !== null,
+  );
 }
 
 export function useConfirmRequoteMutation(bookingId: string): UseMutationResult<Group, Error, number> {
   const api = useApi();
-  return useGroupMutation(bookingId, (expectedSharePesewas) =>
-    api.request(confirmGroupRequoteEndpoint, { params: { id: bookingId }, body: { expectedSharePesewas } }),
+  return useGroupMutation(
+    bookingId,
+    (expectedSharePesewas) =>
+      api.request(confirmGroupRequoteEndpoint, { params: { id: bookingId }, body: { expectedSharePesewas } }),
+    ({ requote }) => requote === null,
   );
 }
 
+interface InviteMutationOptions<Variables> {
+  sendRequest: (variables: Variables) => Promise<GroupInvite>;
+  appliedStatuses: GroupInvite['status'][];
+  onAnswered?: () => void;
+}
+
 function useInviteMutation<Variables>(
-  mutationFn: (variables: Variables) => Promise<GroupInvite>,
-  onAnswered?: () => void,
+  inviteId: string,
+  { sendRequest, appliedStatuses, onAnswered }: InviteMutationOptions<Variables>,
 ): UseMutationResult<GroupInvite, Error, Variables> {
+  const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn,
+    mutationFn: (variables: Variables) =>
+      recoverLostResponse(sendRequest(variables), {
+        fetchRecord: (options) => api.request(getGroupInviteEndpoint, { params: { id: inviteId } }, options),
+        isApplied: ({ status }) => appliedStatuses.includes(status),
+      }),
     onSuccess: (invite) => {
       onAnswered?.();
       queryClient.setQueryData(['groupInvites', 'detail', invite.id], invite);
@@ -121,7 +146,10 @@ function useInviteMutation<Variables>(
 
 export function useAcceptInviteMutation(inviteId: string): UseMutationResult<GroupInvite, Error, PaymentChoice> {
   const api = useApi();
-  return useInviteMutation((body) => api.request(acceptGroupInviteEndpoint, { params: { id: inviteId }, body }));
+  return useInviteMutation(inviteId, {
+    sendRequest: (body) => api.request(acceptGroupInviteEndpoint, { params: { id: inviteId }, body }),
+    appliedStatuses: ['accepted'],
+  });
 }
 
 /** `onDeclined` runs even if the caller has unmounted, as it does when a withdrawal ends access to the booking. */
@@ -130,5 +158,9 @@ export function useDeclineInviteMutation(
   onDeclined: () => void,
 ): UseMutationResult<GroupInvite, Error, void> {
   const api = useApi();
-  return useInviteMutation(() => api.request(declineGroupInviteEndpoint, { params: { id: inviteId } }), onDeclined);
+  return useInviteMutation(inviteId, {
+    sendRequest: () => api.request(declineGroupInviteEndpoint, { params: { id: inviteId } }),
+    appliedStatuses: ['declined', 'withdrawn'],
+    onAnswered: onDeclined,
+  });
 }

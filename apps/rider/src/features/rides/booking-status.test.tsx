@@ -167,6 +167,17 @@ describe('the booking screen', () => {
       expect(await screen.findByText(/couldn’t reach Campus Ride/)).toBeOnTheScreen();
     });
 
+    test('shows no failure when only the response is lost', async () => {
+      const device = await openRide(app, await createMatchedRide(app));
+      await pressButton('Cancel ride');
+      device.network.dropNextResponse('POST /api/bookings/:id/cancel');
+
+      await pressButton('Yes, cancel');
+
+      await findHeadline('Ride cancelled');
+      expect(screen.queryByText(/couldn’t reach Campus Ride/)).toBeNull();
+    });
+
     test('hides Cancel after pickup', async () => {
       const ride = await createMatchedRide(app);
       await arriveAtTestPickup(ride.driver, ride.booking);

@@ -3,7 +3,12 @@ import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import { getRemainderMethod } from '@campus-ride/domain/fares/get-remainder-method';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
-import { ROUTINE_LEAD_TIME_MS, type BookedRideAction, type Routine, type RoutineRequest } from '@campus-ride/domain/routines/schemas';
+import {
+  ROUTINE_LEAD_TIME_MS,
+  type BookedRideAction,
+  type Routine,
+  type RoutineRequest,
+} from '@campus-ride/domain/routines/schemas';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import type { UseMutationResult } from '@tanstack/react-query';
