@@ -5,7 +5,9 @@ import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { createLogger } from '@campus-ride/server/create-logger';
 import { connectDatabase } from '@campus-ride/server/database/connect-database';
 import { migrateDatabase } from '@campus-ride/server/database/migrate-database';
+import { buildDriverStatement } from '@campus-ride/server/features/earnings/build-driver-statement';
 import { auditLedger } from '@campus-ride/server/features/ledger/audit-ledger';
+import { getUserRecord } from '@campus-ride/server/features/support/get-user-record';
 import { dropOffTestRider, fetchBooking, getTestStop } from '@campus-ride/test-support/bookings';
 import { confirmTestCash, fetchShownCash } from '@campus-ride/test-support/cash';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
@@ -20,8 +22,6 @@ import {
 } from '@campus-ride/test-support/upgraded-app';
 import { fetchBalance, fetchPasses } from '@campus-ride/test-support/wallet';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { buildDriverStatement } from '../../apps/server/src/features/earnings/build-driver-statement.ts';
-import { getUserRecord } from '../../apps/server/src/features/support/get-user-record.ts';
 
 async function countRowsByTable(databaseUrl: string) {
   const tables = await queryDatabase(databaseUrl, `select tablename from pg_tables where schemaname = 'public'`);
