@@ -212,6 +212,15 @@ test('a repeated announcement is posted once', async ({ app }) => {
   ]);
 });
 
+test('a repeated announcement with another message is refused', async ({ app }) => {
+  const body = { ...CLOSURE, id: randomUUID(), audience: 'riders', isPushed: false, reason };
+  await requestAsAdmin(app, addAnnouncementEndpoint, { body });
+
+  const result = requestAsAdmin(app, addAnnouncementEndpoint, { body: { ...body, message: 'Matriculation' } });
+
+  await expect(result).rejects.toMatchObject({ code: 'ID_CONFLICT' });
+});
+
 describe.for([
   ['closures', removeClosureEndpoint, (app) => addTestClosure(app, CLOSURE.startsAt, CLOSURE.endsAt)],
   ['roadClosures', endRoadClosureEndpoint, (app) => closeTestRoad(app, FARM_STRETCH)],

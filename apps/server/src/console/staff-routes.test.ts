@@ -41,6 +41,16 @@ test('a repeated request adds one staff member', async ({ app }) => {
   expect(members).toMatchObject([{ name: 'Efua Asare' }, { name: 'Kwesi', role: 'dispatcher' }]);
 });
 
+test('a repeated request with another role is refused', async ({ app }) => {
+  const { api } = await createTestStaff(app);
+  const body = buildNewStaff(app);
+  await api.request(addStaffEndpoint, { body: { ...body, role: 'admin' } });
+
+  const result = api.request(addStaffEndpoint, { body: { ...body, role: 'dispatcher' } });
+
+  await expect(result).rejects.toMatchObject({ code: 'ID_CONFLICT' });
+});
+
 test("refuses another staff member's email", async ({ app }) => {
   const { api, email } = await createTestStaff(app);
 

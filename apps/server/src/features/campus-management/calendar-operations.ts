@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { AuditDetails } from '@campus-ride/domain/console/audit-log';
 import { formatDateAndTime } from '@campus-ride/domain/time/campus-time';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
@@ -55,7 +57,7 @@ export async function closeRoad(
   return result;
 }
 
-/** A repeat with the same id changes nothing. */
+/** A repeat changes nothing. Throws ID_CONFLICT if `announcement.id` is stored with other details. */
 export async function postAnnouncement(
   transaction: TransactionContext,
   announcement: Required<NewAnnouncement>,
@@ -64,7 +66,13 @@ export async function postAnnouncement(
   const { database } = transaction;
   const { id, campusId, audience, message, endsAt } = announcement;
   await lockCampus(database, campusId);
-  if (await database.selectFrom('announcements').select('id').where('id', '=', id).executeTakeFirst()) return;
+  const storedAnnouncement = await database
+    .selectFrom('announcements')
+    .select(['campusId', 'audience', 'message', 'endsAt'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (isDeepStrictEqual(storedAnnouncement, { campusId, audience, message, endsAt })) return;
+  if (storedAnnouncement) throw new ApiError('ID_CONFLICT', `id ${id} belongs to an announcement with other details`);
 
   await addAnnouncement(transaction, announcement);
   const details = { audience, message, until: formatDateAndTime(endsAt) };

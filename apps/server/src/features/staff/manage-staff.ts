@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { StaffMember } from '@campus-ride/domain/console/staff';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
@@ -63,7 +64,13 @@ async function recordForEachCampus(
   }
 }
 
-/** A repeat with the same `staff.id` and `staff.email` changes nothing. */
+async function isAlreadyStored({ database }: TransactionContext, staff: StaffMember): Promise<boolean> {
+  const { id, name, email, phone, role } = staff;
+  const campusIds = [...new Set(staff.campusIds)].toSorted();
+  return isDeepStrictEqual(await findStaffByEmail(database, email), { id, name, email, phone, role, campusIds });
+}
+
+/** A repeat changes nothing. Throws ID_CONFLICT if `staff.id` is stored with other details. */
 export async function addStaff(
   transaction: TransactionContext,
   staff: StaffMember,
@@ -80,8 +87,8 @@ export async function addStaff(
     .returning('id')
     .executeTakeFirst();
   if (!insertedStaff) {
-    if ((await findStaffByEmail(database, email))?.id === id) return;
-    throw new ApiError('ID_CONFLICT', `id ${id} belongs to another staff member`);
+    if (await isAlreadyStored(transaction, staff)) return;
+    throw new ApiError('ID_CONFLICT', `id ${id} belongs to a staff member with other details`);
   }
 
   await saveStaffCampuses(transaction, staff);
