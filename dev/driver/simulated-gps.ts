@@ -23,7 +23,7 @@ export const simulatedLocationService: LocationService = {
   watchPosition: () => Promise.resolve<Unsubscribe>(() => undefined),
 };
 
-async function findStartPosition({ api }: AppRuntime, state: DriverState): Promise<Coordinates> {
+async function getStartPosition({ api }: AppRuntime, state: DriverState): Promise<Coordinates> {
   if (state.position) return state.position;
   const { stops } = await api.request(getCampusEndpoint, { params: { id: state.campusId } });
   const centroid = calculateCentroid(stops);
@@ -40,7 +40,7 @@ export function createSimulatedLocationTracker(runtime: AppRuntime): LocationTra
     const state = getCachedDriverState(runtime);
     if (!state) return;
 
-    car ??= new SimulatedCar(await findStartPosition(runtime, state));
+    car ??= new SimulatedCar(await getStartPosition(runtime, state));
     car.followRoute(state);
     car.drive(READING_INTERVAL_MS);
     const { recordedAt, ...position } = car.getFix(new Date());

@@ -10,6 +10,7 @@ import { runInTransaction } from '@campus-ride/server/database/run-in-transactio
 import { createSession } from '@campus-ride/server/features/auth/sessions';
 import { eraseNotifications } from '@campus-ride/server/features/notifications/erase-user-data';
 import { TestClock } from 'pg-boss';
+import type { Trip } from '../book-trip.ts';
 import { createHttpClient } from '../http-client.ts';
 import { seedTopUp } from '../seed-top-up.ts';
 import { completeDemoRide, type DemoClients } from './complete-demo-ride.ts';
@@ -32,12 +33,13 @@ async function seedTrips(clients: DemoClients, { id: campusId, stops }: Campus):
     const destination = stops.find((stop) => stop.category === category);
     if (!residence || !destination) continue;
 
-    const trip = {
+    const trip: Trip = {
       campusId,
       pickup: createStopLocation(residence),
       dropOff: createStopLocation(destination),
       seatCount: 1,
       isShared: true,
+      paymentMethod: 'wallet',
     };
     await clients.clock.setTime(clients.clock.now() + DAY_MS);
     await completeDemoRide(clients, trip);

@@ -92,7 +92,7 @@ export class FakePaymentGateway implements PaymentGateway {
   }
 
   async startCharge(request: ChargeRequest): Promise<ChargeProgress> {
-    await this.#checkAvailability();
+    await this.#assertAvailable();
     const charge: FakeCharge = {
       ...request,
       outcome: selectOutcome(request),
@@ -109,26 +109,26 @@ export class FakePaymentGateway implements PaymentGateway {
   }
 
   async submitCode(reference: string, code: string): Promise<ChargeProgress | { status: 'codeRejected' }> {
-    await this.#checkAvailability();
+    await this.#assertAvailable();
     const charge = this.#findCharge(reference);
     return charge && code === FAKE_PAYMENT_CODE ? this.#requestApproval(charge) : { status: 'codeRejected' };
   }
 
   async verifyCharge(reference: string): Promise<ChargeVerification> {
-    await this.#checkAvailability();
+    await this.#assertAvailable();
     const charge = this.#findCharge(reference);
     if (!charge) return { status: 'notFound' };
     return this.#clock.now().getTime() >= charge.outcomeAtMs ? charge.outcome : { status: 'pending' };
   }
 
   async getChargeReturns(reference: string): Promise<ChargeReturns> {
-    await this.#checkAvailability();
+    await this.#assertAvailable();
     return this.#findCharge(reference)?.returns ?? NO_RETURNS;
   }
 
   /** A repeated reference is stored again, so that `transfers` shows every request that was accepted. */
   async startTransfer(request: TransferRequest): Promise<TransferSubmission> {
-    await this.#checkAvailability();
+    await this.#assertAvailable();
     const { reference, phone } = request;
     if (phone === FAKE_RECIPIENT_PHONES.rejected) return { status: 'rejected', message: 'Account number is invalid' };
 
@@ -139,14 +139,14 @@ export class FakePaymentGateway implements PaymentGateway {
   }
 
   async verifyTransfer(reference: string): Promise<TransferState | null> {
-    await this.#checkAvailability();
+    await this.#assertAvailable();
     const transfer = this.transfers.find((candidate) => candidate.reference === reference);
     if (!transfer) return null;
     return this.#clock.now().getTime() >= transfer.finalAtMs ? transfer.finalState : transfer.firstState;
   }
 
   async getBalance(): Promise<number> {
-    await this.#checkAvailability();
+    await this.#assertAvailable();
     return BALANCE_PESEWAS;
   }
 
@@ -184,7 +184,7 @@ export class FakePaymentGateway implements PaymentGateway {
     return charge;
   }
 
-  #checkAvailability(): Promise<void> {
+  #assertAvailable(): Promise<void> {
     return this.isAvailable ? Promise.resolve() : Promise.reject(new PaymentGatewayError('gateway is unavailable'));
   }
 }

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
-import type { TransferState, TransferRequest } from '../../../apps/server/src/features/payments/payment-gateway.ts';
+import type { TransferRequest, TransferState } from '@campus-ride/server/features/payments/payment-gateway';
 
 /** The payout number selects the outcome. Any other number is paid at once. */
 export const FAKE_RECIPIENT_PHONES = {

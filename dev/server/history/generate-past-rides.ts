@@ -58,9 +58,9 @@ interface HistorySource {
 }
 
 function chooseStatus(random: RandomSource): PastRide['status'] {
-  const value = random();
-  if (value < UNSERVED_SHARE) return 'noDriver';
-  return value < UNSERVED_SHARE + CANCELLED_SHARE ? 'cancelled' : 'completed';
+  const statusSample = random();
+  if (statusSample < UNSERVED_SHARE) return 'noDriver';
+  return statusSample < UNSERVED_SHARE + CANCELLED_SHARE ? 'cancelled' : 'completed';
 }
 
 function generateBookings({ riderIds, random }: HistorySource, trip: QuotedTrip, leadTimeMs: number): PastBooking[] {
