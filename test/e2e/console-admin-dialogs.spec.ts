@@ -1,15 +1,21 @@
 import { suspendDriverEndpoint } from '@campus-ride/domain/console/drivers';
 import { suspendRiderEndpoint } from '@campus-ride/domain/console/riders';
+import { runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { clickButton, confirmWithReason } from '@campus-ride/test-support/browser/console-steps';
 import { openAsAdmin } from '@campus-ride/test-support/browser/console-test';
 import { createUnpaidRide } from '@campus-ride/test-support/debts';
+import { createTestPhoto } from '@campus-ride/test-support/driver-files';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
 import { completeTestPayment } from '@campus-ride/test-support/payments';
+import { createOwedDriver, payTestDriver } from '@campus-ride/test-support/payouts';
+import { requestTestRide } from '@campus-ride/test-support/pooling';
 import { createTestStaff, sendStaffAction } from '@campus-ride/test-support/staff';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { fetchBalance } from '@campus-ride/test-support/wallet';
 import { expect, type Page } from '@playwright/test';
+
+const NGINX_MAX_BODY_BYTES = 1024 * 1024;
 
 /** The server applies the first submission, whose response does not arrive. */
 async function confirmAfterLostResponse(page: Page, urlPattern: string, buttonName: string) {
@@ -36,6 +42,18 @@ test.describe('a rider', () => {
     await confirmAfterLostResponse(page, '**/credits', 'Give credit');
 
     expect(await fetchBalance(rider)).toBe(450);
+  });
+
+  test('shows a credit once a failed refetch can succeed', async ({ app, page }) => {
+    await openAsAdmin(app, page, `/riders/${(await createTestRider(app)).id}`);
+    await clickButton(page, 'Give credit');
+    // The refetch and its one retry.
+    await page.route('**/api/console/riders/*', (route) => route.abort(), { times: 2 });
+
+    await page.getByLabel('Amount').fill('4.50');
+    await confirmWithReason(page, 'Give credit');
+
+    await expect(page.getByText('Includes GH₵4.50 of goodwill credit')).toBeVisible();
   });
 
   test('has a pass refunded once after a lost response', async ({ app, page }) => {
@@ -129,6 +147,42 @@ test.describe('a driver', () => {
 
     await expect(page.getByText('Off duty', { exact: true })).toBeVisible();
   });
+
+  test("gets a camera's photo through a proxy with nginx's default body limit", async ({ app, page }) => {
+    await page.route('**/photo', (route) =>
+      route.request().postDataBuffer().length > NGINX_MAX_BODY_BYTES
+        ? route.fulfill({ status: 413 })
+        : route.continue(),
+    );
+    const buffer = await createTestPhoto({ width: 2400, height: 1800 });
+    await openAsAdmin(app, page, `/drivers/${(await createTestDriver(app)).id}`);
+
+    await clickButton(page, 'Add photo');
+    await page.locator('input[type=file]').setInputFiles({ name: 'kwame.jpg', mimeType: 'image/jpeg', buffer });
+    await confirmWithReason(page, 'Upload');
+
+    await expect(page.getByText('Their riders see this photo.')).toBeVisible();
+  });
+});
+
+test('the payout history follows a pending payout to its outcome', async ({ app, page }) => {
+  await payTestDriver(app, await createOwedDriver(app, 'Abena Boateng'));
+  await openAsAdmin(app, page, '/money?tab=history');
+  await page.getByText('Sending').waitFor();
+
+  await runDueJobs(app);
+
+  await expect(page.getByRole('row', { name: 'Abena Boateng' })).toContainText('Paid');
+});
+
+test("a closure's preview counts a ride that is booked while it is open", async ({ app, page }) => {
+  await openAsAdmin(app, page, '/campus?tab=hours');
+  await clickButton(page, 'Add closure');
+  await page.getByText('This cancels 0').waitFor();
+
+  await requestTestRide(app);
+
+  await expect(page.getByText('This cancels 1 booked ride.')).toBeVisible();
 });
 
 test('the service is closed for a period', async ({ app, page }) => {

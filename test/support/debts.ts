@@ -5,7 +5,7 @@ import {
   disputeDebtEndpoint,
 } from '@campus-ride/domain/debts/endpoints';
 import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
-import { getDebt } from '../../apps/server/src/features/debt-records/queries.ts';
+import { getDebt } from '@campus-ride/server/features/debt-records/queries';
 import { type TestBookingOptions, completeTestRide, createTestBooking } from './bookings.ts';
 import { type ShownCash, fetchShownCash } from './cash.ts';
 import type { TestApp } from './create-test-app.ts';

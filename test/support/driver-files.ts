@@ -7,11 +7,10 @@ export const DRIVERS_CSV = [
 ].join('\n');
 
 /** A landscape JPEG whose EXIF data names its camera. */
-export function createTestPhoto() {
+export function createTestPhoto(size = { width: 800, height: 600 }) {
   return sharp({
     create: {
-      width: 800,
-      height: 600,
+      ...size,
       channels: 3,
       background: 'gray',
       noise: { type: 'gaussian', mean: 128, sigma: 30 },

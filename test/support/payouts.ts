@@ -6,9 +6,9 @@ import {
   getDriverBalanceEndpoint,
   listPayoutsEndpoint,
 } from '@campus-ride/domain/payouts/endpoints';
-import { runInTransaction } from '../../apps/server/src/database/run-in-transaction.ts';
-import type { PayoutRequest } from '../../apps/server/src/features/payouts/open-payout.ts';
-import { payDriver } from '../../apps/server/src/features/payouts/pay-driver.ts';
+import { runInTransaction } from '@campus-ride/server/database/run-in-transaction';
+import type { PayoutRequest } from '@campus-ride/server/features/payouts/open-payout';
+import { payDriver } from '@campus-ride/server/features/payouts/pay-driver';
 import { createTestBooking, completeTestRide } from './bookings.ts';
 import type { TestApp } from './create-test-app.ts';
 import { createTestDriver, type TestDriver } from './drivers.ts';

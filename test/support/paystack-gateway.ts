@@ -1,5 +1,5 @@
+import { createPaystackPaymentGateway } from '@campus-ride/server/adapters/paystack-payment-gateway';
 import { onTestFinished } from 'vitest';
-import { createPaystackPaymentGateway } from '../../apps/server/src/adapters/paystack-payment-gateway.ts';
 import { startScriptedPaystackServer, PAYSTACK_SECRET_KEY } from './paystack-server.ts';
 
 /** The real adapter, on a local server that sends `responses` in order. */

@@ -63,7 +63,15 @@ const paymentStatusSchema = z.enum([
   'succeeded',
 ]);
 
-const paymentListingSchema = z.object({
+export const paymentOutcomeSchema = z.object({
+  status: paymentStatusSchema,
+  paidPesewas: z.int().nullable(),
+  returnedPesewas: z.int(),
+  isDisputed: z.boolean(),
+});
+export type PaymentOutcome = z.infer<typeof paymentOutcomeSchema>;
+
+const paymentListingSchema = paymentOutcomeSchema.extend({
   id: idSchema,
   supportReference: z.string(),
   userId: idSchema,
@@ -71,10 +79,6 @@ const paymentListingSchema = z.object({
   amountPesewas: z.int(),
   passProduct: passTermsSchema.nullable(),
   network: mobileMoneyNetworkSchema,
-  status: paymentStatusSchema,
-  paidPesewas: z.int().nullable(),
-  returnedPesewas: z.int(),
-  isDisputed: z.boolean(),
   createdAt: timestampSchema,
 });
 export type PaymentListing = z.infer<typeof paymentListingSchema>;

@@ -5,6 +5,7 @@ import { emailSchema } from '../credentials/schemas.ts';
 import { pesewasSchema } from '../fares/schemas.ts';
 import { phoneSchema } from '../phone/phone-number.ts';
 import { campusParamsSchema, idempotentBodySchema, reasonBodySchema } from './common.ts';
+import { paymentOutcomeSchema } from './money.ts';
 import { bookingSummarySchema, correctionSchema } from './records.ts';
 
 export const accountSummarySchema = z.object({
@@ -44,12 +45,7 @@ const riderDetailsSchema = z.object({
   goodwillPesewas: z.int(),
   /** The newest entries. Their descriptions are left out, because they can hold pin labels. */
   walletActivity: z.array(moneyItemSchema.extend({ label: z.string(), bookingId: idSchema.nullable() })),
-  payments: z.array(
-    moneyItemSchema.extend({
-      supportReference: z.string(),
-      status: z.enum(['processing', 'awaitingApproval', 'awaitingCode', 'declined', 'mismatched', 'succeeded']),
-    }),
-  ),
+  payments: z.array(moneyItemSchema.extend({ supportReference: z.string(), ...paymentOutcomeSchema.shape })),
   passPurchases: z.array(
     moneyItemSchema.extend({
       name: z.string(),

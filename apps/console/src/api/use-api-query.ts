@@ -1,7 +1,7 @@
 import { hasErrorCode } from '@campus-ride/client/errors/classify-error';
 import type { Endpoint, EndpointResponse } from '@campus-ride/domain/api/endpoint';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
-import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { requestApi, type ApiInput } from './request-api';
 
 interface ApiQueryOptions<Data> extends Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'> {
@@ -28,14 +28,15 @@ export const LIVE_QUERY_OPTIONS = {
   gcTime: 0,
 };
 
+/** The query is disabled while `input` is null. */
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,
-  input: ApiInput<E>,
+  input: ApiInput<E> | null,
   { timeoutMs, ...options }: ApiQueryOptions<EndpointResponse<E>> = {},
 ): UseQueryResult<EndpointResponse<E>> {
   return useQuery({
     queryKey: [endpoint.url, input],
-    queryFn: () => requestApi(endpoint, input, timeoutMs),
+    queryFn: input ? (): Promise<EndpointResponse<E>> => requestApi(endpoint, input, timeoutMs) : skipToken,
     ...options,
   });
 }

@@ -1,24 +1,22 @@
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { EMPTY_STYLE } from '@campus-ride/ui/map/web/add-campus-shapes';
 import { ZOOM_RANGE } from '@campus-ride/ui/map/web/campus-layers';
-import { LngLatBounds, Map as MapLibreMap, NavigationControl, setWorkerUrl } from 'maplibre-gl';
+import { Map as MapLibreMap, NavigationControl, setWorkerUrl } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?url';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
+import { createBounds } from './create-bounds';
 
 const FIT_OPTIONS = { padding: 40, maxZoom: 16 };
 
 setWorkerUrl(workerUrl);
 
 function createMap(container: HTMLElement, label: string, fitPoints: Coordinates[]): MapLibreMap {
-  const bounds = new LngLatBounds();
-  for (const { lat, lng } of fitPoints) bounds.extend([lng, lat]);
-
   const map = new MapLibreMap({
     container,
     style: EMPTY_STYLE,
     ...ZOOM_RANGE,
-    bounds,
+    bounds: createBounds(fitPoints),
     fitBoundsOptions: FIT_OPTIONS,
     locale: { 'Map.Title': label },
     attributionControl: false,

@@ -20,6 +20,10 @@ export function useStaff(): SignedInStaff {
   return useSession().staff;
 }
 
+export function useIsAdmin(): boolean {
+  return useStaff().role === 'admin';
+}
+
 /** The campus that the switcher has selected. */
 export function useCampus(): Campus {
   return useSession().campus;

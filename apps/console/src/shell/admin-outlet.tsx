@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { Outlet } from 'react-router';
 import { EmptyState } from '../components/empty-state';
 import { Page } from '../components/page';
-import { useStaff } from '../session/session-context';
+import { useIsAdmin } from '../session/session-context';
 
 export function AdminOutlet(): ReactElement {
-  if (useStaff().role === 'admin') return <Outlet />;
+  if (useIsAdmin()) return <Outlet />;
 
   return (
     <Page title="Admins only">

@@ -11,12 +11,13 @@ import { StatusBadge, type Status } from '../components/status-badge';
 import { useCampus } from '../session/session-context';
 
 function describeOpening(calendar: ServiceCalendar, now: Date): Status {
-  const formatLimit = (time: Date): string => (isSameDate(time, now) ? formatTime(time) : formatDateAndTime(time));
+  const formatOpeningTime = (time: Date): string =>
+    isSameDate(time, now) ? formatTime(time) : formatDateAndTime(time);
   const opensAt = getNextOpenTime(calendar, now);
-  if (opensAt > now) return { label: `Closed until ${formatLimit(opensAt)}`, tone: 'warning' };
+  if (opensAt > now) return { label: `Closed until ${formatOpeningTime(opensAt)}`, tone: 'warning' };
 
   const closesAt = findClosingTime(calendar, now);
-  return { label: closesAt ? `Open until ${formatLimit(closesAt)}` : 'Open all day', tone: 'primary' };
+  return { label: closesAt ? `Open until ${formatOpeningTime(closesAt)}` : 'Open all day', tone: 'primary' };
 }
 
 export function OpeningBadge(): ReactElement | null {
@@ -28,6 +29,6 @@ export function OpeningBadge(): ReactElement | null {
     { refetchInterval: MINUTE_MS },
   );
 
-  if (!isLive) return <StatusBadge label="Not live" tone="warning" />;
+  if (!isLive) return <StatusBadge label="Not taking bookings" tone="warning" />;
   return calendar ? <StatusBadge {...describeOpening(calendar, now)} /> : null;
 }

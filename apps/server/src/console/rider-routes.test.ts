@@ -16,6 +16,7 @@ import { HOUR_MS } from '@campus-ride/domain/time/durations';
 import { createTestBooking } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
+import { completeTestPayment, returnTestCharge } from '@campus-ride/test-support/payments';
 import { setTestPayoutNumber } from '@campus-ride/test-support/payouts';
 import { test } from '@campus-ride/test-support/server-test';
 import { signInThroughApi } from '@campus-ride/test-support/sign-in';
@@ -43,6 +44,15 @@ test("a rider's record shows a pass bought from the wallet", async ({ app }) => 
     walletActivity: [{ label: 'Pass purchase' }, { label: 'Top-up' }],
     passPurchases: [{ unusedPesewas: body.expectedPricePesewas }],
   });
+});
+
+test("a rider's record shows that the gateway refunded a payment", async ({ app }) => {
+  const rider = await createTestRider(app);
+  const payment = await completeTestPayment(app, rider, 2000);
+
+  await returnTestCharge(app, payment, { refundedPesewas: 2000 });
+
+  expect(await fetchDetails(app, rider)).toMatchObject({ payments: [{ returnedPesewas: 2000 }] });
 });
 
 test("a rider's bookings are listed latest first", async ({ app }) => {

@@ -7,12 +7,12 @@ import { Megaphone } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { ActionDialog } from '../../components/action-dialog';
+import { buildDateTimeValue, convertToTimestamp, validateEndTime } from '../../components/date-time-field';
+import { validateWith } from '../../components/field-rules';
 import { Section } from '../../components/section';
-import { validateWith } from '../../components/validate-with';
 import { useCampus } from '../../session/session-context';
 import { AUDIENCE_LABELS } from './audience-labels';
 import { CalendarList } from './calendar-list';
-import { buildDateTimeValue, convertToTimestamp, validateEndTime } from './date-time-field';
 
 const DEFAULT_HOUR_COUNT = 24;
 

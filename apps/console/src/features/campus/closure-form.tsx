@@ -3,8 +3,13 @@ import { closureMessageSchema } from '@campus-ride/domain/service-calendar/schem
 import { TextInput } from '@mantine/core';
 import { useForm, type UseFormReturnType } from '@mantine/form';
 import type { ReactElement } from 'react';
-import { validateWith } from '../../components/validate-with';
-import { buildDateTimeValue, convertToTimestamp, validateDateTime, validateEndTime } from './date-time-field';
+import {
+  buildDateTimeValue,
+  convertToTimestamp,
+  validateDateTime,
+  validateEndTime,
+} from '../../components/date-time-field';
+import { validateWith } from '../../components/field-rules';
 
 const DEFAULT_HOUR_COUNT = 4;
 

@@ -4,15 +4,14 @@ import {
   type CampusConfig,
   type ConfigEdit,
 } from '@campus-ride/domain/campus-config/schemas';
-import { formatPhoneNumber, parsePhoneNumber, phoneSchema } from '@campus-ride/domain/phone/phone-number';
-import { nameSchema } from '@campus-ride/domain/text/text-schema';
+import { formatPhoneNumber, parsePhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { Button, Checkbox, Flex, Group, SimpleGrid, Text, TextInput } from '@mantine/core';
 import { useForm, type UseFormReturnType } from '@mantine/form';
 import { ArrowUp, Plus, Trash2 } from 'lucide-react';
 import type { ReactElement } from 'react';
+import { validateName, validatePhone, validateWith } from '../../components/field-rules';
 import { RecordColumns } from '../../components/record-columns';
 import { Section } from '../../components/section';
-import { validateWith } from '../../components/validate-with';
 import { IconButton } from './icon-button';
 import { SaveBar } from './save-bar';
 
@@ -21,7 +20,6 @@ interface GeneralValues extends Pick<CampusConfig, 'name' | 'live' | 'operatorSm
 }
 
 const { shape } = campusConfigSchema;
-const validatePhone = validateWith(phoneSchema, 'Enter a Ghanaian mobile number.');
 const validateDomains = validateWith(
   shape.allowedEmailDomains,
   'Enter domains like ug.edu.gh, with commas between them.',
@@ -103,7 +101,7 @@ export function GeneralTab({ config }: { config: CampusConfig }): ReactElement {
     validate: {
       name: validateWith(shape.name, 'Enter the campus’s name.'),
       operatorSmsNumber: validatePhone,
-      onCall: { name: validateWith(nameSchema, 'Enter their name.'), phone: validateContactPhone },
+      onCall: { name: validateName, phone: validateContactPhone },
       emailDomains: (text) => validateDomains(splitDomains(text)),
     },
   });

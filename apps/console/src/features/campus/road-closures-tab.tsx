@@ -59,8 +59,14 @@ function RoadClosureForm({ draft }: { draft: RoadClosureDraft }): ReactElement {
   const { form, points, previewQuery, saveClosure, resetDraft } = draft;
   const [isConfirming, dialog] = useDisclosure();
 
+  function openConfirmation(): void {
+    // Rides may have been booked since the preview, which routes every pair of stops and so is too costly to poll.
+    void previewQuery.refetch();
+    dialog.open();
+  }
+
   return (
-    <form noValidate onSubmit={form.onSubmit(() => dialog.open())}>
+    <form noValidate onSubmit={form.onSubmit(openConfirmation)}>
       <Section title="Close a road" description={INSTRUCTIONS[points.length]}>
         <ClosureFields form={form} />
         {previewQuery.isEnabled && <ClosureEffects previewQuery={previewQuery} />}

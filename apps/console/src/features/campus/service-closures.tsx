@@ -5,7 +5,7 @@ import { useDisclosure } from '@mantine/hooks';
 import { Plus } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
-import { useApiQuery } from '../../api/use-api-query';
+import { LIVE_QUERY_OPTIONS, useApiQuery } from '../../api/use-api-query';
 import { ActionDialog } from '../../components/action-dialog';
 import { QueryState } from '../../components/query-state';
 import { Section } from '../../components/section';
@@ -18,7 +18,8 @@ function ClosureDialog({ onClose }: { onClose: () => void }): ReactElement {
   const params = { campusId: useCampus().id };
   const { form, period, isPeriodValid } = useClosureForm();
   const addClosure = useApiMutation(addClosureEndpoint);
-  const previewQuery = useApiQuery(previewClosureEndpoint, { params, body: period }, { enabled: isPeriodValid });
+  const previewInput = isPeriodValid ? { params, body: period } : null;
+  const previewQuery = useApiQuery(previewClosureEndpoint, previewInput, LIVE_QUERY_OPTIONS);
 
   return (
     <ActionDialog

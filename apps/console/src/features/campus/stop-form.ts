@@ -7,7 +7,7 @@ import {
 import type { Stop, StopCategory } from '@campus-ride/domain/campuses/schemas';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { useForm, type UseFormReturnType } from '@mantine/form';
-import { validateWith } from '../../components/validate-with';
+import { validateWith } from '../../components/field-rules';
 import { parseNumber, validateNumberWith } from './number-fields';
 
 /** About 10 cm. */

@@ -4,10 +4,10 @@ import {
   type RoadClosurePreview,
 } from '@campus-ride/domain/console/campus-calendar';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { requestApi } from '../../api/request-api';
 import { useApiMutation } from '../../api/use-api-mutation';
+import { useApiQuery } from '../../api/use-api-query';
 import { useCampus } from '../../session/session-context';
 import { useClosureForm, type ClosureForm } from './closure-form';
 
@@ -29,14 +29,7 @@ export function useRoadClosureDraft(): RoadClosureDraft {
   const addClosure = useApiMutation(addRoadClosureEndpoint);
   const [points, setPoints] = useState<[] | [Coordinates] | [Coordinates, Coordinates]>([]);
   const body = points.length === 2 ? { ...period, ends: points } : null;
-
-  const previewQuery = useQuery({
-    queryKey: [previewRoadClosureEndpoint.url, params, body],
-    queryFn:
-      body && isPeriodValid
-        ? (): Promise<RoadClosurePreview> => requestApi(previewRoadClosureEndpoint, { params, body })
-        : skipToken,
-  });
+  const previewQuery = useApiQuery(previewRoadClosureEndpoint, body && isPeriodValid ? { params, body } : null);
 
   function resetDraft(): void {
     setPoints([]);

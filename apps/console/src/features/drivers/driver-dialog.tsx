@@ -15,7 +15,7 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { ActionDialog } from '../../components/action-dialog';
-import { validateWith } from '../../components/validate-with';
+import { validateEmail, validateName, validatePhone, validateWith } from '../../components/field-rules';
 import { useCampus } from '../../session/session-context';
 
 type DriverValues = Record<keyof NewDriver, string>;
@@ -38,10 +38,10 @@ function useDriverForm(driver: DriverRecord | undefined): UseFormReturnType<Driv
       insuranceExpiresOn: driver?.insuranceExpiresOn ?? '',
     },
     validate: {
-      name: validateWith(shape.name, 'Enter their name.'),
+      name: validateName,
       ...(!driver && {
-        email: validateWith(shape.email, 'Enter an email address.'),
-        phone: validateWith(shape.phone, 'Enter a Ghanaian mobile number.'),
+        email: validateEmail,
+        phone: validatePhone,
       }),
       vehicleModel: validateWith(shape.vehicleModel, 'Enter the make and model, like Toyota Vitz.'),
       vehicleColor: validateWith(shape.vehicleColor, 'Enter the colour.'),

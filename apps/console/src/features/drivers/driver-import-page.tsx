@@ -13,15 +13,16 @@ import { Page } from '../../components/page';
 import { Section } from '../../components/section';
 import { useCampus } from '../../session/session-context';
 import { ImportPreview, type PreviewedFile } from './import-preview';
-import { formatMegabytes, readFileBase64 } from './uploads';
+import { readBase64 } from './read-base64';
 
+const BYTES_PER_MEGABYTE = 1_000_000;
 const TEMPLATE_URL = `data:text/csv,${encodeURIComponent('Name,Email,Phone,Vehicle,Colour,Plate,Seats,Licence expiry,Insurance expiry\n')}`;
-const SIZE_MESSAGE = `Choose a CSV file of up to ${formatMegabytes(MAX_DRIVERS_FILE_BYTES)}.`;
+const SIZE_MESSAGE = `Choose a CSV file of up to ${MAX_DRIVERS_FILE_BYTES / BYTES_PER_MEGABYTE} MB.`;
 
 async function fetchPreview(campusId: string, selectedFile: File): Promise<PreviewedFile> {
   const { name: fileName, size } = selectedFile;
   if (size > MAX_DRIVERS_FILE_BYTES) throw new ApiError('PAYLOAD_TOO_LARGE', `the file has ${size} bytes`);
-  const file = { fileName, contentBase64: await readFileBase64(selectedFile) };
+  const file = { fileName, contentBase64: await readBase64(selectedFile) };
   return { file, preview: await requestApi(previewDriverImportEndpoint, { params: { campusId }, body: file }) };
 }
 

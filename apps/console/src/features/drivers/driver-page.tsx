@@ -6,12 +6,13 @@ import type { ReactElement } from 'react';
 import { Link, useParams } from 'react-router';
 import { useApiQuery } from '../../api/use-api-query';
 import { FactList } from '../../components/fact-list';
+import { formatFullDate } from '../../components/format-timestamp';
 import { Page } from '../../components/page';
 import { QueryState } from '../../components/query-state';
 import { RecordColumns } from '../../components/record-columns';
 import { Section } from '../../components/section';
 import { StatCard } from '../../components/stat-card';
-import { useStaff } from '../../session/session-context';
+import { useIsAdmin } from '../../session/session-context';
 import { DriverActions } from './driver-actions';
 import { DriverPhoto } from './driver-photo';
 import { DriverBadges } from './driver-summary';
@@ -51,7 +52,7 @@ function DriverFigures({ driver }: { driver: DriverRecord }): ReactElement {
 }
 
 function DriverAccount({ driver }: { driver: DriverRecord }): ReactElement {
-  const { role } = useStaff();
+  const isAdmin = useIsAdmin();
 
   return (
     <Section title="Account">
@@ -59,14 +60,14 @@ function DriverAccount({ driver }: { driver: DriverRecord }): ReactElement {
         facts={[
           { label: 'Email', value: driver.email },
           { label: 'Phone', value: driver.phone && formatPhoneNumber(driver.phone) },
-          { label: 'Driver since', value: formatOptionalDate(driver.createdAt) },
+          { label: 'Driver since', value: formatFullDate(driver.createdAt) },
         ]}
       />
       <Group>
         <Anchor component={Link} to={`/riders/${driver.id}`}>
           Open account
         </Anchor>
-        {role === 'admin' && (
+        {isAdmin && (
           <Anchor component={Link} to={`/audit-log?subjectId=${driver.id}`}>
             See changes
           </Anchor>
@@ -76,9 +77,9 @@ function DriverAccount({ driver }: { driver: DriverRecord }): ReactElement {
   );
 }
 
-function DriverRecordView({ driver }: { driver: DriverRecord }): ReactElement {
+function DriverContent({ driver }: { driver: DriverRecord }): ReactElement {
   const isDeleted = driver.status === 'deleted';
-  const isEditable = useStaff().role === 'admin' && !isDeleted;
+  const isEditable = useIsAdmin() && !isDeleted;
 
   return (
     <Page
@@ -125,7 +126,7 @@ export function DriverPage(): ReactElement {
   const driverQuery = useApiQuery(getDriverRecordEndpoint, { params: { id } });
   return (
     <QueryState query={driverQuery} isFullPage>
-      {(driver) => <DriverRecordView driver={driver} />}
+      {(driver) => <DriverContent driver={driver} />}
     </QueryState>
   );
 }

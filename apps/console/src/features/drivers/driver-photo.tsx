@@ -1,5 +1,4 @@
 import {
-  MAX_PHOTO_BYTES,
   removeDriverPhotoEndpoint,
   setDriverPhotoEndpoint,
   type DriverRecord,
@@ -10,8 +9,9 @@ import { useState, type ReactElement } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { ActionDialog } from '../../components/action-dialog';
 import { Section } from '../../components/section';
+import { downscalePhoto } from './downscale-photo';
 import { DriverAvatar } from './driver-summary';
-import { formatMegabytes, readFileBase64 } from './uploads';
+import { readBase64 } from './read-base64';
 
 function PhotoDialog({ driver, onClose }: { driver: DriverRecord; onClose: () => void }): ReactElement {
   const setPhoto = useApiMutation(setDriverPhotoEndpoint);
@@ -19,17 +19,14 @@ function PhotoDialog({ driver, onClose }: { driver: DriverRecord; onClose: () =>
   const file = field.getValue();
 
   function validateFile(): boolean {
-    const isValid = file !== null && file.size <= MAX_PHOTO_BYTES;
-    if (!isValid) field.setError(`Choose a picture of up to ${formatMegabytes(MAX_PHOTO_BYTES)}.`);
-    return isValid;
+    if (!file) field.setError('Choose a picture.');
+    return file !== null;
   }
 
   async function uploadPhoto({ reason }: { reason: string }): Promise<void> {
-    if (file)
-      await setPhoto.mutateAsync({
-        params: { id: driver.id },
-        body: { contentBase64: await readFileBase64(file), reason },
-      });
+    if (!file) throw new Error('file must not be null after validateFile');
+    const contentBase64 = await readBase64(await downscalePhoto(file));
+    await setPhoto.mutateAsync({ params: { id: driver.id }, body: { contentBase64, reason } });
   }
 
   return (

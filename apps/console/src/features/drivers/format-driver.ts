@@ -1,8 +1,8 @@
 import type { DriverDetails, DriverRecord } from '@campus-ride/domain/console/drivers';
 import { calculatePercent } from '@campus-ride/domain/console/reports';
 import { formatVehicle } from '@campus-ride/domain/drivers/format-vehicle';
-import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import { formatPercent } from '../../components/format-numbers';
+import { formatFullDate } from '../../components/format-timestamp';
 
 export function formatDriverVehicle(driver: Pick<DriverDetails, 'vehicleColor' | 'vehicleModel'>): string {
   return formatVehicle({ color: driver.vehicleColor, model: driver.vehicleModel });
@@ -21,5 +21,5 @@ export function formatUnpaidCashRate({ unpaidCashClaimCount, cashFareCount }: Dr
 }
 
 export function formatOptionalDate(date: string | null | undefined): string | null {
-  return date ? convertToCampusTime(date).format('D MMM YYYY') : null;
+  return date ? formatFullDate(date) : null;
 }

@@ -67,7 +67,7 @@ export function ImportPreview({ file, preview: { rows, problems, warnings } }: P
   const [isConfirming, dialog] = useDisclosure();
   const countRows = (action: ImportRow['action']): number => rows.filter((row) => row.action === action).length;
   const changeCount = countRows('add') + countRows('update');
-  const driverCount = formatCount(changeCount, 'driver');
+  const driverCountText = formatCount(changeCount, 'driver');
 
   async function saveDrivers({ reason }: { reason: string }): Promise<void> {
     await importDrivers.mutateAsync({ params: { campusId }, body: { ...file, reason } });
@@ -97,12 +97,12 @@ export function ImportPreview({ file, preview: { rows, problems, warnings } }: P
         }
       >
         <Button disabled={problems.length > 0 || changeCount === 0} onClick={dialog.open}>
-          Import {driverCount}
+          Import {driverCountText}
         </Button>
       </ActionBar>
       {isConfirming && (
         <ActionDialog
-          title={`Import ${driverCount}?`}
+          title={`Import ${driverCountText}?`}
           description="Drivers who aren’t in the file stay as they are, and so does any suspension."
           confirmLabel="Import"
           successMessage="Imported the drivers."

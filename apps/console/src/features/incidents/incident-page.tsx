@@ -19,7 +19,7 @@ import { Timeline } from '../../components/timeline';
 import { MapLine } from '../../map/map-line';
 import { IncidentMarker } from '../../map/markers';
 import { describeIncidentStatus } from '../incident-status/describe-incident-status';
-import { describeBookingStatus, formatTrip } from '../rides/booking-status';
+import { describeBookingStatus, formatTrip } from '../rides/describe-booking';
 import { TripMap } from '../rides/trip-map';
 import { IncidentActions } from './incident-actions';
 import { MessageForm } from './message-form';
@@ -76,7 +76,7 @@ function IncidentMap({
   );
 }
 
-function IncidentDetails({ record, query }: { record: IncidentRecord; query: PolledQuery }): ReactElement {
+function IncidentContent({ record, query }: { record: IncidentRecord; query: PolledQuery }): ReactElement {
   const { incident, people, timeline, reporterName } = record;
   const badges = (
     <>
@@ -116,7 +116,7 @@ export function IncidentPage(): ReactElement {
 
   return (
     <QueryState query={recordQuery} isFullPage>
-      {(record) => <IncidentDetails record={record} query={recordQuery} />}
+      {(record) => <IncidentContent record={record} query={recordQuery} />}
     </QueryState>
   );
 }

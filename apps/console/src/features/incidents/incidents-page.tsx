@@ -3,7 +3,6 @@ import { SegmentedControl } from '@mantine/core';
 import { ShieldCheck } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { requestApi } from '../../api/request-api';
-import { LIVE_POLL_INTERVAL_MS } from '../../api/use-api-query';
 import { usePagedQuery } from '../../api/use-paged-query';
 import { EmptyState } from '../../components/empty-state';
 import { LoadMoreButton } from '../../components/load-more-button';
@@ -22,7 +21,7 @@ const STATE_OPTIONS = [
   { value: 'resolved', label: 'Resolved' },
 ];
 
-const TEXTS_BY_STATE = {
+const WORDING_BY_STATE = {
   unresolved: {
     heading: 'Urgent first, then newest',
     title: 'Nothing is open',
@@ -41,9 +40,9 @@ export function IncidentsPage(): ReactElement {
   const incidentsQuery = usePagedQuery(
     [listIncidentQueueEndpoint.url, params, state],
     (cursor) => requestApi(listIncidentQueueEndpoint, { params, querystring: { state, cursor } }),
-    state === 'unresolved' && LIVE_POLL_INTERVAL_MS,
+    () => state === 'unresolved',
   );
-  const { heading, ...emptyTexts } = TEXTS_BY_STATE[state];
+  const { heading, ...emptyWording } = WORDING_BY_STATE[state];
 
   return (
     <Page
@@ -54,7 +53,7 @@ export function IncidentsPage(): ReactElement {
       <QueryState query={incidentsQuery}>
         {(incidents) =>
           incidents.length === 0 ? (
-            <EmptyState icon={ShieldCheck} {...emptyTexts} />
+            <EmptyState icon={ShieldCheck} {...emptyWording} />
           ) : (
             <Section title={heading}>
               <IncidentList incidents={incidents} />

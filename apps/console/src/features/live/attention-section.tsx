@@ -17,7 +17,7 @@ import {
   type BookingAction,
   type SelectedAction,
 } from '../rides/booking-actions';
-import { formatTrip } from '../rides/booking-status';
+import { formatTrip } from '../rides/describe-booking';
 
 export interface LivePanelProps {
   state: LiveState;

@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/empty-state';
 import { RowList } from '../../components/list-row';
 import type { Status } from '../../components/status-badge';
 import { useUrlFilter } from '../../components/use-url-filter';
-import { describeBookingStatus } from '../rides/booking-status';
+import { describeBookingStatus } from '../rides/describe-booking';
 import type { LivePanelProps } from './attention-section';
 import { BookingRow, CarRow } from './live-rows';
 

@@ -7,7 +7,7 @@ import { InitialsAvatar } from '../../components/initials-avatar';
 import { ListRow } from '../../components/list-row';
 import { StatusBadge, type Status } from '../../components/status-badge';
 import { BOOKING_ACTION_LABELS, listBookingActions, type SelectedAction } from '../rides/booking-actions';
-import { formatTrip } from '../rides/booking-status';
+import { formatTrip } from '../rides/describe-booking';
 
 interface BookingRowProps {
   booking: BookingSummary;

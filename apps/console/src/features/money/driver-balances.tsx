@@ -12,7 +12,7 @@ import { Section } from '../../components/section';
 import { StatusBadge } from '../../components/status-badge';
 import { useCsvDownload } from '../../components/use-csv-download';
 import { useCampus } from '../../session/session-context';
-import { describeBalanceStatus, getDriverName } from './balance-status';
+import { describeBalanceStatus, getDriverName } from './driver-totals';
 import { PayoutBar } from './payout-bar';
 
 /** Without the currency and with two decimals, so that a column's digits align. */
@@ -105,7 +105,7 @@ export function DriverBalances({ drivers }: { drivers: DriverTotals[] }): ReactE
           emptyState={EMPTY_STATE}
         />
       </Section>
-      <PayoutBar drivers={selectedDrivers} onSettled={() => setSelectedIds([])} />
+      <PayoutBar drivers={selectedDrivers} onSuccess={() => setSelectedIds([])} />
     </>
   );
 }

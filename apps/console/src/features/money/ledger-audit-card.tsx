@@ -1,21 +1,18 @@
 import { getLedgerAuditEndpoint, startLedgerAuditEndpoint, type LedgerAudit } from '@campus-ride/domain/console/money';
 import { formatCount } from '@campus-ride/domain/text/format-count';
-import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { Anchor, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { notifications } from '@mantine/notifications';
 import { useState, type ReactElement } from 'react';
 import { getChangeErrorMessage } from '../../api/get-error-message';
 import { useApiMutation } from '../../api/use-api-mutation';
-import { useApiQuery } from '../../api/use-api-query';
+import { LIVE_POLL_INTERVAL_MS, useApiQuery } from '../../api/use-api-query';
 import { Dialog } from '../../components/dialog';
 import { formatTimestamp } from '../../components/format-timestamp';
 import { NoticeList } from '../../components/notice-list';
 import { StatCard } from '../../components/stat-card';
 import type { Status } from '../../components/status-badge';
 import { useCampus } from '../../session/session-context';
-
-const POLL_INTERVAL_MS = 2 * SECOND_MS;
 
 function describeAudit(audit: LedgerAudit | null | undefined, isError: boolean): Status {
   if (audit === undefined) return { label: isError ? 'Didn’t load' : '…' };
@@ -29,13 +26,13 @@ export function LedgerAuditCard(): ReactElement {
   const startAudit = useApiMutation(startLedgerAuditEndpoint);
   const [isOpen, dialog] = useDisclosure();
   // A requested audit is pending for as long as the latest result is the one from before the request.
-  const [request, setRequest] = useState<{ previousNumber?: string }>();
-  const isPending = (latest?: LedgerAudit | null): boolean =>
-    request !== undefined && request.previousNumber === latest?.sequenceNumber;
+  const [request, setRequest] = useState<{ previousSequenceNumber?: string }>();
+  const isAuditPending = (latestAudit?: LedgerAudit | null): boolean =>
+    request !== undefined && request.previousSequenceNumber === latestAudit?.sequenceNumber;
   const { data, isError } = useApiQuery(
     getLedgerAuditEndpoint,
     { params },
-    { refetchInterval: ({ state }) => (isPending(state.data?.audit) ? POLL_INTERVAL_MS : false) },
+    { refetchInterval: ({ state }) => (isAuditPending(state.data?.audit) ? LIVE_POLL_INTERVAL_MS : false) },
   );
   const audit = data?.audit;
   const { label, tone } = describeAudit(audit, isError);
@@ -44,7 +41,7 @@ export function LedgerAuditCard(): ReactElement {
     startAudit.mutate(
       { params },
       {
-        onSuccess: () => setRequest({ previousNumber: audit?.sequenceNumber }),
+        onSuccess: () => setRequest({ previousSequenceNumber: audit?.sequenceNumber }),
         onError: (error) => notifications.show({ color: 'danger', message: getChangeErrorMessage(error) }),
       },
     );
@@ -54,7 +51,7 @@ export function LedgerAuditCard(): ReactElement {
     <>
       {audit ? formatTimestamp(audit.checkedAt) : 'Runs each night'}
       {' · '}
-      {isPending(audit) ? (
+      {isAuditPending(audit) ? (
         'Checking…'
       ) : (
         <Anchor component="button" inherit onClick={requestAudit}>

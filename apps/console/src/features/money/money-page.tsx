@@ -1,25 +1,22 @@
 import { getMoneyOverviewEndpoint, type MoneyOverview } from '@campus-ride/domain/console/money';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatCount } from '@campus-ride/domain/text/format-count';
-import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { SimpleGrid } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { useApiQuery } from '../../api/use-api-query';
+import { LIVE_POLL_INTERVAL_MS, useApiQuery } from '../../api/use-api-query';
 import { Page } from '../../components/page';
 import { PageTabs } from '../../components/page-tabs';
 import { QueryState } from '../../components/query-state';
 import { StatCard } from '../../components/stat-card';
 import { useUrlFilter } from '../../components/use-url-filter';
 import { useCampus } from '../../session/session-context';
-import { sumDriverTotals } from './balance-status';
 import { DriverBalances } from './driver-balances';
+import { sumDriverTotals } from './driver-totals';
 import { LedgerAuditCard } from './ledger-audit-card';
 import { PaymentList } from './payment-list';
 import { PayoutHistory } from './payout-history';
 import { RefundsDue } from './refunds-due';
-
-const PENDING_PAYOUT_POLL_MS = 3 * SECOND_MS;
 
 const tabSchema = z.enum(['payouts', 'history', 'payments', 'refunds']).catch('payouts');
 const TABS = {
@@ -61,7 +58,7 @@ export function MoneyPage(): ReactElement {
     { params: { campusId: useCampus().id } },
     {
       refetchInterval: ({ state }) =>
-        state.data?.drivers.some(({ lastPayout }) => lastPayout?.status === 'pending') ? PENDING_PAYOUT_POLL_MS : false,
+        state.data?.drivers.some(({ lastPayout }) => lastPayout?.status === 'pending') ? LIVE_POLL_INTERVAL_MS : false,
     },
   );
 

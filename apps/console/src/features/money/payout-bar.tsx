@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useApiQuery } from '../../api/use-api-query';
 import { ActionBar } from '../../components/action-bar';
 import { useCampus } from '../../session/session-context';
-import { hasUsablePayoutNumber, sumDriverTotals } from './balance-status';
+import { hasUsablePayoutNumber, sumDriverTotals } from './driver-totals';
 import { PayoutDialog } from './payout-dialog';
 import { useHasMobileMoney } from './use-has-mobile-money';
 
@@ -23,7 +23,7 @@ function GatewayBalance({ transferPesewas }: { transferPesewas: number }): strin
 }
 
 /** `drivers` are the selected ones. */
-export function PayoutBar({ drivers, onSettled }: { drivers: DriverTotals[]; onSettled: () => void }): ReactElement {
+export function PayoutBar({ drivers, onSuccess }: { drivers: DriverTotals[]; onSuccess: () => void }): ReactElement {
   const hasMobileMoney = useHasMobileMoney();
   const [method, setMethod] = useState<PayoutMethod | null>(null);
   const owedDrivers = drivers.filter(({ balancePesewas }) => balancePesewas > 0);
@@ -56,7 +56,7 @@ export function PayoutBar({ drivers, onSettled }: { drivers: DriverTotals[]; onS
         <PayoutDialog
           method={method}
           drivers={driversByMethod[method]}
-          onSettled={onSettled}
+          onSuccess={onSuccess}
           onClose={() => setMethod(null)}
         />
       )}

@@ -14,7 +14,7 @@ import { requestApi } from '../../api/request-api';
 import { ActionDialog } from '../../components/action-dialog';
 import { CedisInput } from '../../components/cedis-input';
 import { formatAmountInput } from '../../components/format-numbers';
-import { getDriverName } from './balance-status';
+import { getDriverName } from './driver-totals';
 
 const WORDING_BY_METHOD = {
   transfer: {
@@ -50,7 +50,7 @@ interface PayoutDialogProps {
   method: PayoutMethod;
   /** Read once, so that a ride which ends meanwhile cannot change what staff confirm. */
   drivers: DriverTotals[];
-  onSettled: () => void;
+  onSuccess: () => void;
   onClose: () => void;
 }
 
@@ -68,7 +68,7 @@ function validateDraft(draft: PayoutDraft): string | null {
   return amountPesewas > 0 && amountPesewas <= maxPesewas ? null : `Enter up to ${formatCedis(maxPesewas)}.`;
 }
 
-export function PayoutDialog({ method, drivers, onSettled, onClose }: PayoutDialogProps): ReactElement {
+export function PayoutDialog({ method, drivers, onSuccess, onClose }: PayoutDialogProps): ReactElement {
   const form = useForm<{ drafts: PayoutDraft[] }>({
     initialValues: { drafts: drivers.map(createDraft) },
     validate: (values) =>
@@ -94,7 +94,7 @@ export function PayoutDialog({ method, drivers, onSettled, onClose }: PayoutDial
       }
     }
     if (refusal) throw refusal;
-    onSettled();
+    onSuccess();
   }
 
   return (

@@ -39,8 +39,10 @@ const EMPTY_STATE = <EmptyState icon={Banknote} title="No payouts yet" message="
 
 export function PayoutHistory(): ReactElement {
   const params = { campusId: useCampus().id };
-  const payoutsQuery = usePagedQuery([listCampusPayoutsEndpoint.url, params], (cursor) =>
-    requestApi(listCampusPayoutsEndpoint, { params, querystring: { cursor } }),
+  const payoutsQuery = usePagedQuery(
+    [listCampusPayoutsEndpoint.url, params],
+    (cursor) => requestApi(listCampusPayoutsEndpoint, { params, querystring: { cursor } }),
+    (payouts) => payouts.some(({ status }) => status === 'pending'),
   );
 
   return (

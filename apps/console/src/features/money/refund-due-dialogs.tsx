@@ -11,7 +11,7 @@ import { useForm } from '@mantine/form';
 import type { ReactElement } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { ActionDialog } from '../../components/action-dialog';
-import { validateWith } from '../../components/validate-with';
+import { validateWith } from '../../components/field-rules';
 
 interface RefundDialogProps {
   refund: RefundDueListing;

@@ -4,7 +4,7 @@ import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { Button, Group } from '@mantine/core';
 import { CircleCheck } from 'lucide-react';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useApiQuery } from '../../api/use-api-query';
+import { LIVE_POLL_INTERVAL_MS, useApiQuery } from '../../api/use-api-query';
 import { DataTable, type Column } from '../../components/data-table';
 import { EmptyState } from '../../components/empty-state';
 import { formatTimestamp } from '../../components/format-timestamp';
@@ -48,7 +48,11 @@ const EMPTY_STATE = (
 
 export function RefundsDue(): ReactElement {
   const hasMobileMoney = useHasMobileMoney();
-  const refundsQuery = useApiQuery(listRefundsDueEndpoint, { params: { campusId: useCampus().id } });
+  const refundsQuery = useApiQuery(
+    listRefundsDueEndpoint,
+    { params: { campusId: useCampus().id } },
+    { refetchInterval: ({ state }) => (state.data?.some(({ payoutId }) => payoutId) ? LIVE_POLL_INTERVAL_MS : false) },
+  );
   const [dialog, setDialog] = useState<{ kind: 'send' | 'manual'; refund: RefundDueListing } | null>(null);
   const closeDialog = (): void => setDialog(null);
 

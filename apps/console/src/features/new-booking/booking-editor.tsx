@@ -1,9 +1,14 @@
-import { ApiError } from '@campus-ride/domain/api/api-error';
-import { createStaffBookingEndpoint, type StaffBooking } from '@campus-ride/domain/console/staff-bookings';
+import { hasErrorCode } from '@campus-ride/client/errors/classify-error';
+import {
+  createStaffBookingEndpoint,
+  quoteStaffTripEndpoint,
+  type StaffBooking,
+} from '@campus-ride/domain/console/staff-bookings';
 import { Box, Button, Flex, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import type { FormErrors } from '@mantine/form';
 import { useState, type ReactElement } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
+import { useApiQuery } from '../../api/use-api-query';
 import { ErrorAlert } from '../../components/error-alert';
 import { Section } from '../../components/section';
 import { useCampus } from '../../session/session-context';
@@ -13,20 +18,20 @@ import { FareSummary } from './fare-summary';
 import { getBookingErrorMessage } from './get-booking-error-message';
 import { PassengerSection } from './passenger-section';
 import { TripSection } from './trip-section';
-import { useQuote } from './use-quote';
 
 export function BookingEditor({ onBooked }: { onBooked: (booking: StaffBooking) => void }): ReactElement {
   const campus = useCampus();
+  const params = { campusId: campus.id };
   const form = useBookingForm(campus);
-  // Every try sends the same id, so one whose response was lost is not booked twice.
+  // Every attempt sends the same id, so one whose response was lost is not booked twice.
   const [requestId, setRequestId] = useState(() => crypto.randomUUID());
   const trip = buildTrip(form.values);
-  const quoteQuery = useQuote(trip);
+  const quoteQuery = useApiQuery(quoteStaffTripEndpoint, trip && { params, body: trip });
   const quote = quoteQuery.data;
   const createBooking = useApiMutation(createStaffBookingEndpoint);
 
   function handleError(error: Error): void {
-    if (error instanceof ApiError && error.code === 'ID_CONFLICT') setRequestId(crypto.randomUUID());
+    if (hasErrorCode(error, 'ID_CONFLICT')) setRequestId(crypto.randomUUID());
   }
 
   function focusFirstError(errors: FormErrors): void {
@@ -47,7 +52,7 @@ export function BookingEditor({ onBooked }: { onBooked: (booking: StaffBooking) 
       reason,
       expectedFarePesewas: quote.farePesewas,
     };
-    createBooking.mutate({ params: { campusId: campus.id }, body }, { onSuccess: onBooked, onError: handleError });
+    createBooking.mutate({ params, body }, { onSuccess: onBooked, onError: handleError });
   }
 
   return (

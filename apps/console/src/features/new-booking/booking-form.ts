@@ -7,10 +7,10 @@ import {
 import { reasonSchema } from '@campus-ride/domain/corrections/schemas';
 import { MAX_SEAT_COUNT } from '@campus-ride/domain/fares/schemas';
 import { parseCoordinates } from '@campus-ride/domain/geometry/parse-coordinates';
-import { phoneSchema } from '@campus-ride/domain/phone/phone-number';
 import { nameSchema } from '@campus-ride/domain/text/text-schema';
 import { useForm, type UseFormReturnType } from '@mantine/form';
-import { validateWith } from '../../components/validate-with';
+import { convertToTimestamp, validateDateTime } from '../../components/date-time-field';
+import { validateName, validatePhone, validateWith } from '../../components/field-rules';
 
 export interface BookingValues {
   phone: string;
@@ -25,7 +25,7 @@ export interface BookingValues {
   seatCount: number | string;
   isOwnCar: boolean;
   timing: 'now' | 'scheduled';
-  /** `YYYY-MM-DDTHH:mm` in campus time, which is UTC. */
+  /** The value of a `datetime-local` field. */
   pickupTime: string;
   reason: string;
 }
@@ -63,8 +63,8 @@ export function useBookingForm(campus: Campus): BookingForm {
   return useForm<BookingValues>({
     initialValues: INITIAL_VALUES,
     validate: {
-      phone: validateWith(phoneSchema, 'Enter a Ghanaian mobile number.'),
-      name: validateWith(nameSchema, 'Enter their name.'),
+      phone: validatePhone,
+      name: validateName,
       pickupStopId: (stopId, { pickupKind }) => pickupKind === 'stop' && !stopId && 'Choose a stop.',
       pickupName: (name, { pickupKind }) => pickupKind === 'offCampus' && validatePickupName(name),
       pickupCoordinates: (text, { pickupKind }) =>
@@ -76,7 +76,7 @@ export function useBookingForm(campus: Campus): BookingForm {
         const { min, max } = getSeatRange(campus, pickupKind);
         return (Number(seatCount) < min || Number(seatCount) > max) && `Enter ${min} to ${max} seats.`;
       },
-      pickupTime: (time, { timing }) => timing === 'scheduled' && !time && 'Enter a date and a time.',
+      pickupTime: (time, { timing }) => timing === 'scheduled' && validateDateTime(time),
       reason: validateWith(reasonSchema, 'Say how they asked.'),
     },
   });
@@ -94,7 +94,7 @@ export function buildTrip(values: BookingValues): StaffTrip | null {
     dropOffStopId: values.dropOffStopId,
     seatCount: Number(values.seatCount),
     isShared: !values.isOwnCar,
-    scheduledFor: values.timing === 'now' ? null : `${values.pickupTime}:00.000Z`,
+    scheduledFor: values.timing === 'now' ? null : convertToTimestamp(values.pickupTime),
   });
   return trip;
 }

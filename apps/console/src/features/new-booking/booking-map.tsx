@@ -10,7 +10,7 @@ import { useCampus } from '../../session/session-context';
 import type { BookingForm } from './booking-form';
 
 // A static import would put MapLibre in the main bundle.
-const RouteCamera = lazy(async () => ({ default: (await import('./route-camera')).RouteCamera }));
+const RouteCamera = lazy(async () => ({ default: (await import('../../map/route-camera')).RouteCamera }));
 
 /** About a metre. */
 const COORDINATE_DECIMAL_COUNT = 5;

@@ -15,12 +15,9 @@ function describeDelivery(accountName: string | null | undefined, isAccountIgnor
 }
 
 export function PassengerSection({ form }: { form: BookingForm }): ReactElement {
-  const phone = parsePhoneNumber(form.values.phone) ?? '';
-  const lookupQuery = useApiQuery(
-    lookUpPassengerEndpoint,
-    { params: { campusId: useCampus().id }, body: { phone } },
-    { enabled: phone !== '' },
-  );
+  const params = { campusId: useCampus().id };
+  const phone = parsePhoneNumber(form.values.phone);
+  const lookupQuery = useApiQuery(lookUpPassengerEndpoint, phone ? { params, body: { phone } } : null);
   const accountName = lookupQuery.data?.accountName;
   form.watch('phone', () => form.setFieldValue('isAccountIgnored', false));
 

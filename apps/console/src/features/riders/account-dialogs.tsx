@@ -5,14 +5,12 @@ import {
   resetRiderPhoneEndpoint,
   suspendRiderEndpoint,
 } from '@campus-ride/domain/console/riders';
-import { emailSchema } from '@campus-ride/domain/credentials/schemas';
-import { phoneSchema } from '@campus-ride/domain/phone/phone-number';
 import { TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { ReactElement } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { ActionDialog } from '../../components/action-dialog';
-import { validateWith } from '../../components/validate-with';
+import { validateEmail, validatePhone } from '../../components/field-rules';
 
 export interface AccountDialogProps {
   id: string;
@@ -74,7 +72,7 @@ export function ResetPhoneDialog({ id, name, onClose }: AccountDialogProps): Rea
   const resetPhone = useApiMutation(resetRiderPhoneEndpoint);
   const form = useForm({
     initialValues: { phone: '' },
-    validate: { phone: validateWith(phoneSchema, 'Enter a Ghanaian mobile number.') },
+    validate: { phone: validatePhone },
   });
 
   return (
@@ -102,7 +100,7 @@ export function ResetEmailDialog({ id, name, onClose }: AccountDialogProps): Rea
   const resetEmail = useApiMutation(resetRiderEmailEndpoint);
   const form = useForm({
     initialValues: { email: '' },
-    validate: { email: validateWith(emailSchema, 'Enter an email address.') },
+    validate: { email: validateEmail },
   });
 
   return (

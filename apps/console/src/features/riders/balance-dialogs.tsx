@@ -20,7 +20,7 @@ import type { AccountDialogProps } from './account-dialogs';
 export type PassPurchase = RiderDetails['passPurchases'][number];
 export type Debt = RiderDetails['debts'][number];
 
-export function CreditDialog({ id, name, onClose }: AccountDialogProps): ReactElement {
+export function GoodwillDialog({ id, name, onClose }: AccountDialogProps): ReactElement {
   const creditRider = useApiMutation(creditRiderEndpoint);
   const { inputProps, amountPesewas, validateAmount } = useAmountField(MAX_GOODWILL_PESEWAS);
 

@@ -11,10 +11,10 @@ import {
   SuspendDialog,
 } from './account-dialogs';
 import { formatAccountName } from './account-table';
-import { CreditDialog } from './balance-dialogs';
+import { GoodwillDialog } from './balance-dialogs';
 
 const DIALOG_BY_ACTION = {
-  credit: CreditDialog,
+  credit: GoodwillDialog,
   resetPhone: ResetPhoneDialog,
   resetEmail: ResetEmailDialog,
   releasePhone: ReleasePhoneDialog,

@@ -6,7 +6,6 @@ import {
 } from '@campus-ride/domain/console/riders';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { sumAmounts } from '@campus-ride/domain/money/sum-amounts';
-import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import { Button, SimpleGrid, Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { Link, useParams } from 'react-router';
@@ -15,6 +14,7 @@ import { useApiQuery } from '../../api/use-api-query';
 import { usePagedQuery } from '../../api/use-paged-query';
 import { CallButton } from '../../components/call-button';
 import { CorrectionList } from '../../components/correction-list';
+import { formatFullDate } from '../../components/format-timestamp';
 import { LoadMoreButton } from '../../components/load-more-button';
 import { Page } from '../../components/page';
 import { QueryState } from '../../components/query-state';
@@ -22,7 +22,7 @@ import { RecordColumns } from '../../components/record-columns';
 import { Section } from '../../components/section';
 import { StatCard } from '../../components/stat-card';
 import { StatusBadge } from '../../components/status-badge';
-import { useStaff } from '../../session/session-context';
+import { useIsAdmin } from '../../session/session-context';
 import { BookingTable } from '../rides/booking-table';
 import { formatAccountName } from './account-table';
 import { RiderActions } from './rider-actions';
@@ -46,7 +46,7 @@ function RidesSection({ riderId }: { riderId: string }): ReactElement {
 }
 
 function HeaderActions({ account }: { account: AccountSummary }): ReactElement {
-  const isAdmin = useStaff().role === 'admin';
+  const isAdmin = useIsAdmin();
 
   return (
     <>
@@ -92,11 +92,11 @@ function RiderSections(details: RiderDetails): ReactElement {
   );
 }
 
-function RiderRecord(details: RiderDetails): ReactElement {
+function RiderContent(details: RiderDetails): ReactElement {
   const { account } = details;
   const facts = [
     account.email ?? (account.phone && 'Books by phone, without an account'),
-    `Joined ${convertToCampusTime(account.createdAt).format('D MMM YYYY')}`,
+    `Joined ${formatFullDate(account.createdAt)}`,
   ];
 
   return (
@@ -121,7 +121,7 @@ export function RiderPage(): ReactElement {
 
   return (
     <QueryState query={detailsQuery} isFullPage>
-      {(details) => <RiderRecord {...details} />}
+      {(details) => <RiderContent {...details} />}
     </QueryState>
   );
 }

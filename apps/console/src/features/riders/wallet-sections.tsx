@@ -7,20 +7,10 @@ import { useState, type ReactElement } from 'react';
 import { formatTimestamp } from '../../components/format-timestamp';
 import { ListRow, RowList } from '../../components/list-row';
 import { Section } from '../../components/section';
-import { StatusBadge, type Status } from '../../components/status-badge';
-import { useStaff } from '../../session/session-context';
+import { StatusBadge } from '../../components/status-badge';
+import { useIsAdmin } from '../../session/session-context';
+import { describePaymentStatus } from '../money/payment-outcome';
 import { DebtDialog, PassRefundDialog, type Debt, type PassPurchase } from './balance-dialogs';
-
-const PENDING_STATUS: Status = { label: 'Not confirmed', tone: 'warning' };
-
-const PAYMENT_STATUSES: Record<RiderDetails['payments'][number]['status'], Status> = {
-  processing: PENDING_STATUS,
-  awaitingApproval: PENDING_STATUS,
-  awaitingCode: PENDING_STATUS,
-  declined: { label: 'Declined' },
-  mismatched: { label: 'Wrong amount', tone: 'danger' },
-  succeeded: { label: 'Paid', tone: 'primary' },
-};
 
 export function WalletActivitySection({ walletActivity }: RiderDetails): ReactElement {
   return (
@@ -49,12 +39,12 @@ export function PaymentsSection({ payments }: RiderDetails): ReactElement {
   return (
     <Section title="Mobile money payments" description={payments.length === 0 && 'None yet.'}>
       <RowList label="Mobile money payments">
-        {payments.map(({ id, supportReference, amountPesewas, status, createdAt }) => (
+        {payments.map(({ id, supportReference, amountPesewas, createdAt, ...outcome }) => (
           <ListRow
             key={id}
             title={formatCedis(amountPesewas)}
             subtitle={`${formatTimestamp(createdAt)} · ${supportReference}`}
-            trailing={<StatusBadge {...PAYMENT_STATUSES[status]} />}
+            trailing={<StatusBadge {...describePaymentStatus(outcome)} />}
           />
         ))}
       </RowList>
@@ -69,7 +59,7 @@ function describeRemainder({ isWithdrawn, unusedPesewas, ridesLeft, expiresAt }:
 }
 
 export function PassesSection({ passPurchases }: RiderDetails): ReactElement {
-  const isAdmin = useStaff().role === 'admin';
+  const isAdmin = useIsAdmin();
   const [selectedPurchase, setSelectedPurchase] = useState<PassPurchase | null>(null);
 
   return (
@@ -97,7 +87,7 @@ export function PassesSection({ passPurchases }: RiderDetails): ReactElement {
 }
 
 export function DebtsSection({ debts }: RiderDetails): ReactElement {
-  const isAdmin = useStaff().role === 'admin';
+  const isAdmin = useIsAdmin();
   const [selectedDebt, setSelectedDebt] = useState<Debt | null>(null);
 
   return (

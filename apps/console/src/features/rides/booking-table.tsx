@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { DataTable, type Column } from '../../components/data-table';
 import { formatTimestamp } from '../../components/format-timestamp';
 import { StatusBadge } from '../../components/status-badge';
-import { describeBookingStatus, formatTrip } from './booking-status';
+import { describeBookingStatus, formatTrip } from './describe-booking';
 
 const PEOPLE_COLUMNS: Column<BookingSummary>[] = [
   { header: 'Rider', renderCell: ({ passengerName }) => passengerName },

@@ -6,7 +6,7 @@ import { CorrectionList } from '../../components/correction-list';
 import { FactList } from '../../components/fact-list';
 import { Section } from '../../components/section';
 import { StatusBadge, type Status } from '../../components/status-badge';
-import { useStaff } from '../../session/session-context';
+import { useIsAdmin } from '../../session/session-context';
 import { ConfirmCashDialog, ReverseDebitDialog } from './cash-dialogs';
 import { RefundDialog } from './refund-dialog';
 
@@ -45,7 +45,7 @@ function ChargeSummary({
   onSelect: (action: ChargeAction) => void;
 }): ReactElement {
   const { payerName, status, remainderMethod, passCoverPesewas, amountDuePesewas, refundedPesewas } = charge;
-  const actions = listChargeActions(charge, useStaff().role === 'admin');
+  const actions = listChargeActions(charge, useIsAdmin());
   const facts = [
     { label: 'Pass', value: passCoverPesewas > 0 && formatCedis(passCoverPesewas) },
     { label: remainderMethod === 'wallet' ? 'Wallet' : 'Cash', value: formatCedis(amountDuePesewas) },

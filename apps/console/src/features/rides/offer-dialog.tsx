@@ -12,7 +12,7 @@ import { useApiMutation } from '../../api/use-api-mutation';
 import { LIVE_QUERY_OPTIONS, useApiQuery } from '../../api/use-api-query';
 import { ActionDialog } from '../../components/action-dialog';
 import { QueryState } from '../../components/query-state';
-import { formatTrip } from './booking-status';
+import { formatTrip } from './describe-booking';
 
 function DriverOptions({ drivers }: { drivers: CandidateDriver[] }): ReactElement {
   if (drivers.length === 0)

@@ -19,7 +19,7 @@ import { MapLine } from '../../map/map-line';
 import { IncidentList } from '../incident-status/incident-list';
 import { BookingActionDialog } from './booking-action-dialog';
 import { BOOKING_ACTION_LABELS, listBookingActions, type SelectedAction } from './booking-actions';
-import { describeBookingStatus, formatTrip } from './booking-status';
+import { describeBookingStatus, formatTrip } from './describe-booking';
 import { MoneySection } from './money-section';
 import { SmsSection } from './sms-section';
 import { TripMap } from './trip-map';
@@ -54,7 +54,7 @@ function RideSections(details: BookingDetails): ReactElement {
   );
 }
 
-function RideDetails({ details, query }: { details: BookingDetails; query: PolledQuery }): ReactElement {
+function RideContent({ details, query }: { details: BookingDetails; query: PolledQuery }): ReactElement {
   const { booking, isShared } = details;
   const [selection, setSelection] = useState<SelectedAction | null>(null);
   const facts = [
@@ -88,7 +88,7 @@ export function RidePage(): ReactElement {
 
   return (
     <QueryState query={detailsQuery} isFullPage>
-      {(details) => <RideDetails details={details} query={detailsQuery} />}
+      {(details) => <RideContent details={details} query={detailsQuery} />}
     </QueryState>
   );
 }

@@ -71,8 +71,8 @@ function ResultSections({ accounts, bookings, payments }: SearchResults): ReactE
 
 export function SearchPage(): ReactElement {
   const [searchParams] = useSearchParams();
-  const query = searchQuerySchema.safeParse(searchParams.get('query')).data ?? '';
-  const resultsQuery = useApiQuery(searchRecordsEndpoint, { querystring: { query } }, { enabled: query !== '' });
+  const query = searchQuerySchema.safeParse(searchParams.get('query')).data;
+  const resultsQuery = useApiQuery(searchRecordsEndpoint, query ? { querystring: { query } } : null);
 
   return (
     <Page title="Search" subtitle={query && `Results for “${query}”`}>

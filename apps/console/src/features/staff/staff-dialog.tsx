@@ -10,17 +10,15 @@ import { useForm, type UseFormReturnType } from '@mantine/form';
 import type { ReactElement } from 'react';
 import { useApiMutation } from '../../api/use-api-mutation';
 import { ActionDialog } from '../../components/action-dialog';
-import { validateWith } from '../../components/validate-with';
+import { validateEmail, validateName, validatePhone, validateWith } from '../../components/field-rules';
 import { useCampus, useStaff } from '../../session/session-context';
 import { ROLE_LABELS } from './role-labels';
 
-const { shape } = staffDetailsSchema;
-
 const VALIDATION_RULES = {
-  name: validateWith(shape.name, 'Enter their name.'),
-  email: validateWith(shape.email, 'Enter an email address.'),
-  phone: validateWith(shape.phone, 'Enter a Ghanaian mobile number.'),
-  campusIds: validateWith(shape.campusIds, 'Choose at least one campus.'),
+  name: validateName,
+  email: validateEmail,
+  phone: validatePhone,
+  campusIds: validateWith(staffDetailsSchema.shape.campusIds, 'Choose at least one campus.'),
 };
 
 function StaffFields({ form }: { form: UseFormReturnType<StaffDetails> }): ReactElement {

@@ -45,13 +45,7 @@ export async function getRiderDetails(
     balancePesewas: record.balancePesewas,
     goodwillPesewas: record.goodwillPesewas,
     walletActivity: await listWalletActivity(context.database, account.id),
-    payments: record.payments.map(({ id, amountPesewas, supportReference, status, createdAt }) => ({
-      id,
-      amountPesewas,
-      supportReference,
-      status,
-      createdAt: createdAt.toISOString(),
-    })),
+    payments: record.payments.map((payment) => ({ ...payment, createdAt: payment.createdAt.toISOString() })),
     passPurchases: record.passPurchases.map((purchase) => ({
       id: purchase.id,
       name: formatPassName(purchase.terms),

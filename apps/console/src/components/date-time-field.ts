@@ -1,6 +1,6 @@
 import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import { enteredTimestampSchema } from '@campus-ride/domain/time/date-schemas';
-import { getServerTime } from '../../api/server-clock';
+import { getServerTime } from '../api/server-clock';
 
 /** The value of a `datetime-local` field, in campus time, `hourCount` hours from now. */
 export function buildDateTimeValue(hourCount: number): string {
