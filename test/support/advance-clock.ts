@@ -39,3 +39,7 @@ export async function advanceClock(app: TestApp, durationMs: number) {
   for (const worker of CRON_WORKERS) await worker.handleJob(app.context, {});
   await runDueJobs(app);
 }
+
+export function advanceClockTo(app: TestApp, timestamp: string) {
+  return advanceClock(app, Date.parse(timestamp) - app.jobClock.now());
+}

@@ -2,7 +2,7 @@ import { confirmCashReceivedEndpoint } from '@campus-ride/domain/bookings/driver
 import type { CashCollection } from '@campus-ride/domain/dispatch/driver-state';
 import { dropOffTestRider } from './bookings.ts';
 import type { TestApp } from './create-test-app.ts';
-import { createTrip } from './driver-action-fixtures.ts';
+import { createPickedUpRide } from './driver-action-fixtures.ts';
 import { fetchTestDriverState, type TestDriver } from './drivers.ts';
 import { creditTestWallet } from './wallet.ts';
 
@@ -22,7 +22,7 @@ export function confirmTestCash(driver: TestDriver, { bookingId, cashChargeIds }
 
 /** The driver was told to collect a wallet fare of 1400 in cash. The rider has since raised their balance to 2000. */
 export async function createToppedUpTrip(app: TestApp) {
-  const trip = await createTrip(app, { isShared: false, paymentMethod: 'wallet' });
+  const trip = await createPickedUpRide(app, { isShared: false, paymentMethod: 'wallet' });
   const shownCash = await fetchShownCash(trip.driver);
   await creditTestWallet(app, trip.rider, 1000);
   return { ...trip, shownCash };

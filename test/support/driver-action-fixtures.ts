@@ -22,7 +22,7 @@ export async function createArrival(app: TestApp, options: TestBookingOptions = 
   return { rider, driver, booking, params: { id: booking.id } };
 }
 
-export async function createTrip(app: TestApp, options?: TestBookingOptions) {
+export async function createPickedUpRide(app: TestApp, options?: TestBookingOptions) {
   const fixture = await createArrival(app, options);
   await pickUpTestRider(fixture.driver, fixture.booking);
   return fixture;

@@ -47,3 +47,13 @@ export class FakeRouter implements Router {
 export function installRouter(app: TestApp, router: Router) {
   app.context.routerProvider = { getRouter: () => Promise.resolve(router) };
 }
+
+/** Returns a function that makes the router available again. */
+export function disableRouter(app: TestApp) {
+  const { routerProvider } = app.context;
+  app.context.logger.level = 'silent';
+  app.context.routerProvider = { getRouter: () => Promise.reject(new Error('router is unavailable')) };
+  return () => {
+    app.context.routerProvider = routerProvider;
+  };
+}

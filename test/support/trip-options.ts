@@ -7,13 +7,3 @@ export async function buildOptionsPath(app: TestApp, { pickup = 'Unity Hall', dr
   const stopIds = new Map(stops.map((stop) => [stop.name, stop.id]));
   return `/options?pickup=${stopIds.get(pickup)}&dropOff=${stopIds.get(dropOff)}`;
 }
-
-/** Returns a function that makes the router available again. */
-export function disableRouter(app: TestApp) {
-  const { routerProvider } = app.context;
-  app.context.logger.level = 'silent';
-  app.context.routerProvider = { getRouter: () => Promise.reject(new Error('router is unavailable')) };
-  return () => {
-    app.context.routerProvider = routerProvider;
-  };
-}

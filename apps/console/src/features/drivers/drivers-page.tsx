@@ -13,7 +13,7 @@ import { EmptyState } from '../../components/empty-state';
 import { Page } from '../../components/page';
 import { QueryState } from '../../components/query-state';
 import { Section } from '../../components/section';
-import { useCampus, useStaff } from '../../session/session-context';
+import { useCampus, useIsAdmin } from '../../session/session-context';
 import { DriverDialog } from './driver-dialog';
 import { DriverAvatar, DriverBadges } from './driver-summary';
 import { formatAcceptanceRate, formatDriverVehicle, formatRating, formatUnpaidCashRate } from './format-driver';
@@ -68,7 +68,7 @@ export function DriversPage(): ReactElement {
   const driversQuery = useApiQuery(listDriversEndpoint, { params: { campusId: useCampus().id } });
   const [isAdding, addDialog] = useDisclosure();
 
-  const actions = useStaff().role === 'admin' && (
+  const actions = useIsAdmin() && (
     <>
       <Button component={Link} to="/drivers/import" variant="default" leftSection={<Upload size={16} />}>
         Import CSV

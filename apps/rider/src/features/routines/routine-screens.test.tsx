@@ -1,5 +1,6 @@
 import { listRoutinesEndpoint } from '@campus-ride/domain/routines/endpoints';
 import type { RoutineStatus } from '@campus-ride/domain/routines/schemas';
+import { advanceClockTo } from '@campus-ride/test-support/advance-clock';
 import { createTestBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { pickDateTime } from '@campus-ride/test-support/native/date-time-picker';
@@ -8,7 +9,7 @@ import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-ap
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { selectPaymentMethod } from '@campus-ride/test-support/native/trip-options-screen';
 import { chooseLocation } from '@campus-ride/test-support/native/trip-plan-screens';
-import { advanceClockTo, fetchPickupTimes, TUESDAY_RIDE_AT } from '@campus-ride/test-support/routine-occurrences';
+import { fetchPickupTimes, TUESDAY_RIDE_AT } from '@campus-ride/test-support/routine-occurrences';
 import { saveTestRoutine, setTestRoutineStatus } from '@campus-ride/test-support/routines';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { grantTestPass } from '@campus-ride/test-support/wallet';

@@ -3,6 +3,7 @@ import { createTestBooking, fetchUpcomingBookings } from '@campus-ride/test-supp
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
+import { disableRouter } from '@campus-ride/test-support/fake-router';
 import { pressButton } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
@@ -16,7 +17,6 @@ import {
 import { chooseLocation, createDeviceAt } from '@campus-ride/test-support/native/trip-plan-screens';
 import { setWindowSize } from '@campus-ride/test-support/native/window-size';
 import { cancelAcceptedTestRides } from '@campus-ride/test-support/offers';
-import { disableRouter } from '@campus-ride/test-support/trip-options';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
 import { creditTestWallet, grantTestPass } from '@campus-ride/test-support/wallet';
 import { screen } from '@testing-library/react-native';

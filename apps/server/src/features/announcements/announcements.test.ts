@@ -3,11 +3,10 @@ import {
   listRiderAnnouncementsEndpoint,
 } from '@campus-ride/domain/announcements/endpoints';
 import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
-import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { advanceClock, advanceClockTo } from '@campus-ride/test-support/advance-clock';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
 import { registerTestPushToken } from '@campus-ride/test-support/notifications';
-import { advanceClockTo } from '@campus-ride/test-support/routine-occurrences';
 import { test } from '@campus-ride/test-support/server-test';
 import { addTestAnnouncement } from '@campus-ride/test-support/service-calendar';
 import { createTestRider } from '@campus-ride/test-support/users';

@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { dropOffTestRider, fetchBooking } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
-import { createArrival, createTrip } from '@campus-ride/test-support/driver-action-fixtures';
+import { createArrival, createPickedUpRide } from '@campus-ride/test-support/driver-action-fixtures';
 import { fetchTestDriverState } from '@campus-ride/test-support/drivers';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { test } from '@campus-ride/test-support/server-test';
@@ -20,7 +20,7 @@ describe('drop-off', () => {
   });
 
   test('debits once when it is replayed', async ({ app }) => {
-    const { rider, driver, booking } = await createTrip(app, { paymentMethod: 'wallet' });
+    const { rider, driver, booking } = await createPickedUpRide(app, { paymentMethod: 'wallet' });
     await creditTestWallet(app, rider, 2000);
 
     await Promise.all([dropOffTestRider(driver, booking), dropOffTestRider(driver, booking)]);
@@ -30,7 +30,7 @@ describe('drop-off', () => {
   });
 
   test("publishes the change to the driver's earnings", async ({ app }) => {
-    const { driver, booking } = await createTrip(app);
+    const { driver, booking } = await createPickedUpRide(app);
     const socket = await openUserSocket(app, driver);
 
     await dropOffTestRider(driver, booking);
@@ -39,7 +39,7 @@ describe('drop-off', () => {
   });
 
   test('charges the stored fare after the fare table changed', async ({ app }) => {
-    const { driver, booking } = await createTrip(app);
+    const { driver, booking } = await createPickedUpRide(app);
     await importTestCampus(app, { shortSharedSoloPesewas: 900 });
 
     const driverState = await dropOffTestRider(driver, booking);
@@ -48,7 +48,7 @@ describe('drop-off', () => {
   });
 
   test('debits the wallet for the part that a pass does not cover', async ({ app }) => {
-    const { rider, driver, booking } = await createTrip(app, {
+    const { rider, driver, booking } = await createPickedUpRide(app, {
       seatCount: 2,
       paymentMethod: 'pass',
       remainderMethod: 'wallet',
@@ -65,7 +65,7 @@ describe('drop-off', () => {
   });
 
   test('honours a pass that expired after the booked pickup time', async ({ app }) => {
-    const { rider, driver, booking } = await createTrip(app, {
+    const { rider, driver, booking } = await createPickedUpRide(app, {
       paymentMethod: 'pass',
       leadTimeMs: DAY_MS - MINUTE_MS,
     });
@@ -79,13 +79,13 @@ describe('drop-off', () => {
 
 describe('wallet balance below the fare', () => {
   test('sends the driver the expected cash at pickup', async ({ app }) => {
-    const { driver } = await createTrip(app, OWN_CAR_BY_WALLET);
+    const { driver } = await createPickedUpRide(app, OWN_CAR_BY_WALLET);
 
     expect((await fetchTestDriverState(driver)).waypoints).toMatchObject([{ cashDuePesewas: 1400 }]);
   });
 
   test("raises the version of the driver's state after a top-up", async ({ app }) => {
-    const { rider, driver } = await createTrip(app, OWN_CAR_BY_WALLET);
+    const { rider, driver } = await createPickedUpRide(app, OWN_CAR_BY_WALLET);
     const { version } = await fetchTestDriverState(driver);
 
     await creditTestWallet(app, rider, 1000);
@@ -98,7 +98,7 @@ describe('wallet balance below the fare', () => {
   });
 
   test('has the driver collect the whole fare', async ({ app }) => {
-    const { driver, booking } = await createTrip(app, OWN_CAR_BY_WALLET);
+    const { driver, booking } = await createPickedUpRide(app, OWN_CAR_BY_WALLET);
 
     const driverState = await dropOffTestRider(driver, booking);
 
@@ -106,7 +106,7 @@ describe('wallet balance below the fare', () => {
   });
 
   test("changes the rider's charge to cash", async ({ app }) => {
-    const { rider, driver, booking } = await createTrip(app, OWN_CAR_BY_WALLET);
+    const { rider, driver, booking } = await createPickedUpRide(app, OWN_CAR_BY_WALLET);
 
     await dropOffTestRider(driver, booking);
 
@@ -118,7 +118,7 @@ describe('wallet balance below the fare', () => {
   });
 
   test('leaves the balance unchanged', async ({ app }) => {
-    const { rider, driver, booking } = await createTrip(app, OWN_CAR_BY_WALLET);
+    const { rider, driver, booking } = await createPickedUpRide(app, OWN_CAR_BY_WALLET);
 
     await dropOffTestRider(driver, booking);
 
@@ -126,7 +126,7 @@ describe('wallet balance below the fare', () => {
   });
 
   test('notifies the rider', async ({ app }) => {
-    const { rider, driver, booking } = await createTrip(app, OWN_CAR_BY_WALLET);
+    const { rider, driver, booking } = await createPickedUpRide(app, OWN_CAR_BY_WALLET);
 
     await dropOffTestRider(driver, booking);
 

@@ -12,7 +12,7 @@ import {
   fetchShownCash,
 } from '@campus-ride/test-support/cash';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { createTrip } from '@campus-ride/test-support/driver-action-fixtures';
+import { createPickedUpRide } from '@campus-ride/test-support/driver-action-fixtures';
 import { createTestDriver, startTestTrip } from '@campus-ride/test-support/drivers';
 import { acceptTestInvite, createTestGroup } from '@campus-ride/test-support/groups';
 import { listStoredIncidents } from '@campus-ride/test-support/incidents';
@@ -34,7 +34,7 @@ import { listRefundsDue } from '../refunds/refunds-due.ts';
 
 describe('a cash confirmation', () => {
   test('marks the charge as paid', async ({ app }) => {
-    const { rider, driver, booking } = await createTrip(app);
+    const { rider, driver, booking } = await createPickedUpRide(app);
     await dropOffTestRider(driver, booking);
 
     await confirmTestCash(driver, await fetchShownCash(driver));
@@ -43,7 +43,7 @@ describe('a cash confirmation', () => {
   });
 
   test('is refused for a booking that the operator cancelled', async ({ app }) => {
-    const { driver, booking } = await createTrip(app);
+    const { driver, booking } = await createPickedUpRide(app);
     const shownCash = await fetchShownCash(driver);
     await runOperatorCommand(app, ['booking', 'end', booking.id]);
 
@@ -62,7 +62,7 @@ describe('a cash confirmation', () => {
   });
 
   test('can come from the operator', async ({ app }) => {
-    const { rider, driver, booking } = await createTrip(app);
+    const { rider, driver, booking } = await createPickedUpRide(app);
     await dropOffTestRider(driver, booking);
 
     await runOperatorCommand(app, ['booking', 'confirm-cash', booking.id]);

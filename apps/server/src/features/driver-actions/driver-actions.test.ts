@@ -2,7 +2,7 @@ import { reportBreakdownEndpoint, reportNoShowEndpoint } from '@campus-ride/doma
 import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { cancelTestBooking, createTestBooking, fetchBooking } from '@campus-ride/test-support/bookings';
-import { createArrival, createTrip } from '@campus-ride/test-support/driver-action-fixtures';
+import { createArrival, createPickedUpRide } from '@campus-ride/test-support/driver-action-fixtures';
 import { acceptTestOffer, startTestDuty } from '@campus-ride/test-support/drivers';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
@@ -29,7 +29,7 @@ describe('no-show', () => {
   });
 
   test('is refused after pickup', async ({ app }) => {
-    const { driver, params } = await createTrip(app);
+    const { driver, params } = await createPickedUpRide(app);
     await advanceClock(app, 3 * MINUTE_MS);
 
     await expect(driver.api.request(reportNoShowEndpoint, { params })).rejects.toMatchObject({
@@ -52,7 +52,7 @@ describe('no-show', () => {
 
 describe('breakdown', () => {
   test('ends the trip at no charge', async ({ app }) => {
-    const { rider, driver, booking, params } = await createTrip(app, { paymentMethod: 'wallet' });
+    const { rider, driver, booking, params } = await createPickedUpRide(app, { paymentMethod: 'wallet' });
 
     await driver.api.request(reportBreakdownEndpoint, { params });
 
@@ -64,7 +64,7 @@ describe('breakdown', () => {
   });
 
   test('dispatches a waiting rider again', async ({ app }) => {
-    const { driver, params } = await createTrip(app);
+    const { driver, params } = await createPickedUpRide(app);
     const waitingRider = await createTestRider(app);
     const waitingBooking = await createTestBooking(app, waitingRider, { pickup: 'Great Hall' });
     await acceptTestOffer(app, driver);
@@ -75,7 +75,7 @@ describe('breakdown', () => {
   });
 
   test('ends the trip when the booking that it names has been cancelled', async ({ app }) => {
-    const { rider, driver, booking } = await createTrip(app);
+    const { rider, driver, booking } = await createPickedUpRide(app);
     const waitingRider = await createTestRider(app);
     const waitingBooking = await createTestBooking(app, waitingRider, { pickup: 'Great Hall' });
     await acceptTestOffer(app, driver);
@@ -101,7 +101,7 @@ describe('breakdown', () => {
   });
 
   test('has no effect when it is replayed after the driver resumed duty', async ({ app }) => {
-    const { driver, params } = await createTrip(app);
+    const { driver, params } = await createPickedUpRide(app);
     await driver.api.request(reportBreakdownEndpoint, { params });
     await startTestDuty(app, driver);
 

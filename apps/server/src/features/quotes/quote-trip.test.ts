@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { createBookingEndpoint, quoteTripEndpoint } from '@campus-ride/domain/bookings/endpoints';
 import { formatDistance } from '@campus-ride/domain/fares/format-distance';
+import { advanceClockTo } from '@campus-ride/test-support/advance-clock';
 import { buildTestTrip, getTestStop, type TestTripOptions } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { FakeRouter, installRouter } from '@campus-ride/test-support/fake-router';
-import { advanceClockTo, fetchPickupTimes, WEDNESDAY_RIDE_AT } from '@campus-ride/test-support/routine-occurrences';
+import { disableRouter, FakeRouter, installRouter } from '@campus-ride/test-support/fake-router';
+import { fetchPickupTimes, WEDNESDAY_RIDE_AT } from '@campus-ride/test-support/routine-occurrences';
 import { saveTestRoutine } from '@campus-ride/test-support/routines';
 import { test } from '@campus-ride/test-support/server-test';
-import { disableRouter } from '@campus-ride/test-support/trip-options';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { describe, expect } from 'vitest';
 

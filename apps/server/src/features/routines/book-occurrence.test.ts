@@ -1,11 +1,11 @@
 import { deletePinEndpoint } from '@campus-ride/domain/pins/endpoints';
 import { DAY_MS } from '@campus-ride/domain/time/durations';
-import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
+import { advanceClock, advanceClockTo, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { createTestBooking, createTestPinLocation, fetchUpcomingBookings } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import { createUnpaidRide } from '@campus-ride/test-support/debts';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
-import { advanceClockTo, fetchPickupTimes, WEDNESDAY_RIDE_AT } from '@campus-ride/test-support/routine-occurrences';
+import { fetchPickupTimes, WEDNESDAY_RIDE_AT } from '@campus-ride/test-support/routine-occurrences';
 import { saveTestRoutine } from '@campus-ride/test-support/routines';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';

@@ -1,9 +1,10 @@
 import { listRoutinesEndpoint } from '@campus-ride/domain/routines/endpoints';
 import { HOUR_MS } from '@campus-ride/domain/time/durations';
+import { advanceClockTo } from '@campus-ride/test-support/advance-clock';
 import { createTestBooking } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import { closeTestRoad, FARM_STRETCH } from '@campus-ride/test-support/road-closures';
-import { advanceClockTo, TUESDAY_RIDE_AT, WEDNESDAY_RIDE_AT } from '@campus-ride/test-support/routine-occurrences';
+import { TUESDAY_RIDE_AT, WEDNESDAY_RIDE_AT } from '@campus-ride/test-support/routine-occurrences';
 import { saveTestRoutine, setTestRoutineStatus, skipTestRide } from '@campus-ride/test-support/routines';
 import { test } from '@campus-ride/test-support/server-test';
 import { addTestClosure } from '@campus-ride/test-support/service-calendar';

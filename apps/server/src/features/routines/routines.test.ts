@@ -5,7 +5,7 @@ import {
   skipRoutineRideEndpoint,
 } from '@campus-ride/domain/routines/endpoints';
 import { DAY_MS, MINUTE_MS } from '@campus-ride/domain/time/durations';
-import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
+import { advanceClock, advanceClockTo, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import {
   cancelTestBooking,
   completeTestRide,
@@ -19,12 +19,7 @@ import {
   createTestDriver,
   fetchTestOffer,
 } from '@campus-ride/test-support/drivers';
-import {
-  advanceClockTo,
-  fetchPickupTimes,
-  TUESDAY_RIDE_AT,
-  WEDNESDAY_RIDE_AT,
-} from '@campus-ride/test-support/routine-occurrences';
+import { fetchPickupTimes, TUESDAY_RIDE_AT, WEDNESDAY_RIDE_AT } from '@campus-ride/test-support/routine-occurrences';
 import {
   restoreTestRide,
   saveTestRoutine,
