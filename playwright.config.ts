@@ -2,6 +2,21 @@ import { loadEnvironmentFile } from '@campus-ride/server/load-environment-file';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/prerequisites/find-chromium.ts';
 
+const DISABLED_FEATURES = [
+  // Chromium renders its address bar's popups for each new context, which takes a second of CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // The argument replaces Playwright's own. These are its entries for navigation, contexts and background requests.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  'AimEnabled',
+  'MediaRouter',
+];
+
 loadEnvironmentFile();
 
 export default defineConfig({
@@ -23,7 +38,11 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--use-fake-device-for-media-stream', '--allow-loopback-in-peer-connection'],
+      args: [
+        '--use-fake-device-for-media-stream',
+        '--allow-loopback-in-peer-connection',
+        `--disable-features=${DISABLED_FEATURES.join(',')}`,
+      ],
     },
   },
   projects: [
