@@ -24,7 +24,7 @@ interface NewTransfer extends Pick<PayoutRow, 'id' | 'userId' | 'campusId' | 're
 /** Returns the payout that an earlier request with this id stored. Throws ID_CONFLICT if that request differed. */
 export async function findReplayedPayout(
   database: Database,
-  { id, amountPesewas }: PayoutRequest,
+  { id, amountPesewas, network }: PayoutRequest & { network?: MobileMoneyNetwork },
   { userId, refundDueId, method }: PayoutSubject,
 ): Promise<PayoutRow | undefined> {
   const payout = await findPayout(database, id);
@@ -32,8 +32,9 @@ export async function findReplayedPayout(
 
   const isSameSubject = payout.userId === userId && payout.refundDueId === refundDueId && payout.method === method;
   const isSameAmount = amountPesewas === undefined || payout.amountPesewas === amountPesewas;
-  if (!isSameSubject || !isSameAmount) throw new ApiError('ID_CONFLICT', `payout id ${id} is in use`);
-  return payout;
+  const isSameNetwork = network === undefined || payout.network === network;
+  if (isSameSubject && isSameAmount && isSameNetwork) return payout;
+  throw new ApiError('ID_CONFLICT', `payout id ${id} is in use`);
 }
 
 /** The account that a transfer is paid from, and that a failed one returns to. */

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { sendRefundDueEndpoint } from '@campus-ride/domain/console/money';
 import { runDueJobs, advanceClock } from '@campus-ride/test-support/advance-clock';
 import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
@@ -6,6 +8,7 @@ import { runOperatorCommand } from '@campus-ride/test-support/operator';
 import { completeTestPayment, returnTestCharge, sendTestWebhook } from '@campus-ride/test-support/payments';
 import { FAKE_RECIPIENT_PHONES, FAKE_TRANSFER_DELAY_MS, fetchDriverBalance } from '@campus-ride/test-support/payouts';
 import { test } from '@campus-ride/test-support/server-test';
+import { sendStaffAction } from '@campus-ride/test-support/staff';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { deleteTestAccount, creditTestWallet } from '@campus-ride/test-support/wallet';
 import { expect } from 'vitest';
@@ -54,6 +57,17 @@ test('is refused while its transfer is pending', async ({ app }) => {
   await sendRefundDue(app);
 
   await expect(sendRefundDue(app)).rejects.toThrow('is being paid');
+});
+
+test('refuses a used id with another network', async ({ app }) => {
+  await deleteTestAccount((await createFundedRider(app)).rider);
+  const [refund] = await listRefundsDue(app.context.database);
+  const id = randomUUID();
+  await sendStaffAction(app, sendRefundDueEndpoint, refund, { id, network: 'mtn' });
+
+  const result = sendStaffAction(app, sendRefundDueEndpoint, refund, { id, network: 'telecel' });
+
+  await expect(result).rejects.toMatchObject({ code: 'ID_CONFLICT' });
 });
 
 test('is refused during a payment dispute', async ({ app }) => {

@@ -82,12 +82,16 @@ describe('a partial refund', () => {
     expect(await fetchBalance(rider)).toBe(1000);
   });
 
-  test('refuses a used id with another amount', async ({ app }) => {
+  test.for([
+    ['another amount', ['--amount=5']],
+    ['another bearer', ['--amount=4', '--borne-by=driver']],
+    ['the whole fare', []],
+  ])('refuses a used id with %s', async ([, options], { app }) => {
     const { refundRide } = await createPaidRide(app);
     const idOption = `--id=${randomUUID()}`;
     await refundRide('--amount=4', idOption);
 
-    await expect(refundRide('--amount=5', idOption)).rejects.toMatchObject({ code: 'ID_CONFLICT' });
+    await expect(refundRide(...options, idOption)).rejects.toMatchObject({ code: 'ID_CONFLICT' });
   });
 
   test('is deducted from a later full refund', async ({ app }) => {
@@ -105,17 +109,31 @@ describe('a partial refund', () => {
     );
   });
 
-  test('of a group goes to the named payer alone', async ({ app }) => {
+  async function createPaidGroupRide(app: TestApp) {
     const organiser = await createTestRider(app);
     const { booking, esi, yaw } = await createTestGroup(app, organiser);
     await acceptTestInvite(esi);
     await acceptTestInvite(yaw);
     await completeTestRide(app, booking);
     await runOperatorCommand(app, ['booking', 'confirm-cash', booking.id]);
+    const refundRide = (...options: string[]) => runCorrection(app, 'booking', 'refund', booking.id, ...options);
+    return { organiser, esi, yaw, refundRide };
+  }
 
-    await runCorrection(app, 'booking', 'refund', booking.id, '--amount=2', `--payer=${esi.phone}`);
+  test('of a group goes to the named payer alone', async ({ app }) => {
+    const { organiser, esi, yaw, refundRide } = await createPaidGroupRide(app);
+
+    await refundRide('--amount=2', `--payer=${esi.phone}`);
 
     expect(await Promise.all([organiser, esi, yaw].map(fetchBalance))).toEqual([0, 200, 0]);
+  });
+
+  test('of a group refuses a used id with another payer', async ({ app }) => {
+    const { esi, yaw, refundRide } = await createPaidGroupRide(app);
+    const options = ['--amount=2', `--id=${randomUUID()}`];
+    await refundRide(...options, `--payer=${esi.phone}`);
+
+    await expect(refundRide(...options, `--payer=${yaw.phone}`)).rejects.toMatchObject({ code: 'ID_CONFLICT' });
   });
 });
 

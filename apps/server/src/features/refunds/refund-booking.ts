@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow, BookingChargeRow } from '../../database/tables/bookings.ts';
+import type { CorrectionRow } from '../../database/tables/corrections.ts';
 import { lockBookingInScope } from '../booking-records/lock-booking.ts';
 import { listCharges } from '../booking-records/queries.ts';
 import { markBookingChanged } from '../booking-records/update-booking.ts';
@@ -53,6 +54,14 @@ async function refundCharges(
   await markBookingChanged(transaction, booking.id);
 }
 
+/** Covers what `listReplayedCorrections` does not: the payer, the bearer, and whether the refund was of the whole fare. */
+function isSameRefund(correction: CorrectionRow, request: BookingRefundRequest, charges: BookingChargeRow[]): boolean {
+  const charge = charges.find(({ userId }) => userId === correction.userId);
+  const borneBy = correction.driverId === null ? 'operator' : 'driver';
+  if (!charge || borneBy !== request.borneBy) return false;
+  return request.amountPesewas !== undefined || charge.refundedAt !== null;
+}
+
 function listRefunds(database: Database, correctionId: string): Promise<Refund[]> {
   return database
     .selectFrom('corrections')
@@ -90,6 +99,9 @@ export async function refundBooking(
     kind: 'fareRefund',
     subjectId: bookingId,
   });
+  if (!storedCorrections.every((correction) => isSameRefund(correction, request, charges))) {
+    throw new ApiError('ID_CONFLICT', `correction id ${request.id} belongs to a refund with other details`);
+  }
   if (storedCorrections.length === 0) await refundCharges(transaction, request, booking, charges);
 
   const unconfirmedCharges = charges.filter(({ status }) => status === 'cashDue' || status === 'unpaid');
