@@ -13,10 +13,9 @@ import { parseIdArgument } from './parse-arguments.ts';
 import { printTransfer } from './payout-commands.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
-function formatRefundStatus({ payoutId, isDisputed, payablePesewas, isPhoneVerified }: RefundDue): string {
+function formatRefundStatus({ payoutId, isDisputed, isPhoneVerified }: RefundDue): string {
   if (payoutId) return 'being sent';
   if (isDisputed) return 'disputed: do not pay';
-  if (payablePesewas <= 0) return 'used by debts or goodwill';
   return isPhoneVerified ? 'ready to send' : 'number unverified: pay by hand';
 }
 

@@ -72,6 +72,10 @@ interface LedgerTransactionsTable {
   campusId: string | null;
   /** True if it was posted before drivers had balances. A driver is then owed it by statement alone. */
   isBeforeCutover: boolean;
+  /** The part of the wallet's debit that goodwill paid. */
+  spentGoodwillPesewas: Generated<number>;
+  /** The part of the user's credit that is goodwill. */
+  creditedGoodwillPesewas: Generated<number>;
   createdAt: Date;
 }
 
@@ -106,8 +110,6 @@ interface RefundsDueTable {
   gatewayReference: string | null;
   /** True if `payoutPhone` was the account's sign-in number. */
   isPhoneVerified: Generated<boolean>;
-  /** The part of `amountPesewas` that is goodwill and has not been deducted yet. */
-  goodwillPesewas: Generated<number>;
   /** The part of `amountPesewas` that chargebacks, debts and goodwill have used. */
   deductedPesewas: Generated<number>;
   /** The transfer that is pending or that paid the refund. */

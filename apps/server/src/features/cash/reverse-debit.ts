@@ -11,6 +11,7 @@ import { buildCashFallback } from '../bookings/complete-booking.ts';
 import type { CampusScope } from '../campuses/campus-scope.ts';
 import { resolveMoneyIncident } from '../incident-records/resolve-money-incident.ts';
 import { creditRider } from '../refunds/credit-rider.ts';
+import { getRefundedGoodwill } from '../refunds/get-refunded-goodwill.ts';
 
 /** Returns the wallet debit of `charge` to its payer, and records that the driver collected the amount in cash. */
 export async function reverseDebit(
@@ -24,6 +25,7 @@ export async function reverseDebit(
     campusId: booking.campusId,
     source: { account: 'driverCash', ownerId: getDriverId(booking) },
     activity: { type: 'refund', amountPesewas, description: 'Fare returned: paid in cash', bookingId },
+    goodwillPesewas: await getRefundedGoodwill(transaction.database, { userId, subjectId: bookingId, amountPesewas }),
     notification: {
       title: `${formatCedis(amountPesewas)} is back in your wallet`,
       body: 'The driver was paid in cash, so we returned the fare.',

@@ -10,7 +10,7 @@ import { postLedgerTransaction } from '../ledger/post-ledger-transaction.ts';
 import { type StoredPassPurchase, addPassRefund, listPassPurchases } from '../pass-records/pass-purchases.ts';
 import { creditPassRefund } from '../passes/credit-pass-refund.ts';
 import { withdrawPass } from '../passes/withdraw-pass.ts';
-import { deductFromRefundDue } from '../refunds/refunds-due.ts';
+import { deductFromRefundDue } from '../refunds/refund-due-changes.ts';
 import { getWalletBalance, lockWallet } from '../wallet-records/queries.ts';
 
 interface Chargeback {

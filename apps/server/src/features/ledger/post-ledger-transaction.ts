@@ -33,6 +33,8 @@ interface LedgerPosting {
   campusId?: string | null;
   /** Must sum to zero. Entries of 0 are omitted. */
   entries: LedgerEntry[];
+  /** The part of the credit to `cause.userId` that is goodwill. */
+  creditedGoodwillPesewas?: number;
   /** The row that the rider sees in the wallet. Omitted if its amount is 0. */
   activity?: WalletActivity;
 }
@@ -54,19 +56,26 @@ function selectUserCampusId(userId: string): RawBuilder<string | null> {
   )`;
 }
 
+/** A debit spends the rider's own money first, so goodwill pays only what that does not cover. */
+function selectSpentGoodwill(userId: string, walletChangePesewas: number): RawBuilder<number> {
+  return sql`(
+    select greatest(0, goodwill_pesewas - (balance_pesewas + ${walletChangePesewas})) from wallets where user_id = ${userId}
+  )`;
+}
+
 async function updateWalletBalance(
   transaction: TransactionContext,
   userId: string,
-  entries: LedgerEntry[],
+  changePesewas: number,
+  creditedGoodwillPesewas: number,
 ): Promise<void> {
-  const walletEntry = entries.find(({ account }) => account === 'wallet');
-  if (!walletEntry) return;
+  if (changePesewas === 0) return;
 
-  const goodwillPesewas = -(entries.find(({ account }) => account === 'goodwill')?.amountPesewas ?? 0);
-  const balancePesewas = sql<number>`balance_pesewas + ${walletEntry.amountPesewas}`;
+  const balancePesewas = sql<number>`balance_pesewas + ${changePesewas}`;
+  const goodwillPesewas = sql<number>`least(goodwill_pesewas + ${creditedGoodwillPesewas}, ${balancePesewas})`;
   await transaction.database
     .updateTable('wallets')
-    .set({ balancePesewas, goodwillPesewas: sql`least(goodwill_pesewas + ${goodwillPesewas}, ${balancePesewas})` })
+    .set({ balancePesewas, goodwillPesewas })
     .where('userId', '=', userId)
     .execute();
   await refreshExpectedCash(transaction, userId);
@@ -96,10 +105,11 @@ async function updateDriverBalance(transaction: TransactionContext, entries: Led
  */
 export async function postLedgerTransaction(
   transaction: TransactionContext,
-  { cause, campusId, entries, activity }: LedgerPosting,
+  { cause, campusId, entries, creditedGoodwillPesewas = 0, activity }: LedgerPosting,
 ): Promise<string> {
   const { database, now } = transaction;
   const nonZeroEntries = entries.filter((entry) => entry.amountPesewas !== 0);
+  const walletChangePesewas = sumAmounts(entries.filter(({ account }) => account === 'wallet'));
 
   const { id } = await database
     .insertInto('ledgerTransactions')
@@ -107,6 +117,8 @@ export async function postLedgerTransaction(
       ...cause,
       campusId: campusId ?? selectUserCampusId(cause.userId),
       isBeforeCutover: false,
+      spentGoodwillPesewas: selectSpentGoodwill(cause.userId, walletChangePesewas),
+      creditedGoodwillPesewas,
       createdAt: now,
     })
     .returning('id')
@@ -115,7 +127,7 @@ export async function postLedgerTransaction(
     .insertInto('ledgerEntries')
     .values(nonZeroEntries.map((entry) => ({ ...entry, transactionId: id })))
     .execute();
-  await updateWalletBalance(transaction, cause.userId, nonZeroEntries);
+  await updateWalletBalance(transaction, cause.userId, walletChangePesewas, creditedGoodwillPesewas);
   await updateDriverBalance(transaction, nonZeroEntries);
 
   if (activity && activity.amountPesewas !== 0) {

@@ -3,6 +3,7 @@ import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { addPassRefund, type StoredPassPurchase } from '../pass-records/pass-purchases.ts';
 import { creditRider } from '../refunds/credit-rider.ts';
+import { getRefundedGoodwill } from '../refunds/get-refunded-goodwill.ts';
 
 /** Returns `amountPesewas` of a withdrawn purchase's price to its holder. */
 export async function creditPassRefund(
@@ -17,6 +18,7 @@ export async function creditPassRefund(
     campusId,
     source: { account: 'passSales' },
     activity: { type: 'refund', amountPesewas, description: `Refund for ${passName}` },
+    goodwillPesewas: await getRefundedGoodwill(transaction.database, { userId, subjectId: id, amountPesewas }),
     notification: {
       title: `Your ${passName} was refunded`,
       body: `${formatCedis(amountPesewas)} was added to your wallet.`,

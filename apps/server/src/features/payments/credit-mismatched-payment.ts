@@ -79,6 +79,7 @@ export async function creditMismatchedPayment(
     campusId,
     source: { account: 'gateway' },
     activity: buildTopUpActivity(amountPesewas, network),
+    goodwillPesewas: 0,
     notification: { title: 'Payment received', body: formatPaymentSuccess(amountPesewas, null) },
   });
   publishResourceChange(transaction, userId, 'payments');

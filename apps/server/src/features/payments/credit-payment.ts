@@ -8,7 +8,7 @@ import { postLedgerTransaction, type WalletActivity } from '../ledger/post-ledge
 import { notifyUser } from '../notifications/notify-user.ts';
 import { sellPass } from '../passes/sell-pass.ts';
 import { getPayment } from '../payment-records/queries.ts';
-import { recordRefundDue } from '../refunds/refunds-due.ts';
+import { recordRefundDue } from '../refunds/refund-due-changes.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
 
 // By then the payer has probably left the payment page.

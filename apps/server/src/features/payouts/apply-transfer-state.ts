@@ -7,7 +7,8 @@ import { postGatewayFee } from '../ledger/post-gateway-fee.ts';
 import { type LedgerEntry, postLedgerTransaction } from '../ledger/post-ledger-transaction.ts';
 import type { TransferState } from '../payments/payment-gateway.ts';
 import { recordLateRefundDue } from '../refunds/record-late-refund-due.ts';
-import { listRefundsDue, deductFromRefundDue, closeRefundDue } from '../refunds/refunds-due.ts';
+import { closeRefundDue, deductFromRefundDue } from '../refunds/refund-due-changes.ts';
+import { listUnpaidRefunds } from '../refunds/refunds-due.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
 import { getPayoutSource, isUnattempted } from './open-payout.ts';
 import { findPayout } from './queries.ts';
@@ -26,8 +27,8 @@ async function reclaimReturnedAmount(transaction: TransactionContext, payout: Pa
   const { refundDueId, amountPesewas } = payout;
   if (!refundDueId) return [{ ...getPayoutSource(payout), amountPesewas: -amountPesewas }];
 
-  const [refund] = await listRefundsDue(transaction.database, { id: refundDueId });
-  const remainingPesewas = refund && !refund.payoutId ? refund.amountPesewas - refund.deductedPesewas : 0;
+  const [refund] = await listUnpaidRefunds(transaction.database, { id: refundDueId });
+  const remainingPesewas = refund && !refund.payoutId ? refund.remainingPesewas : 0;
   await deductFromRefundDue(transaction, refundDueId, remainingPesewas);
   return [
     { account: 'refundsDue', amountPesewas: -remainingPesewas },

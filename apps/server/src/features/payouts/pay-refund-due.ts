@@ -1,16 +1,14 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
-import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { MobileMoneyNetwork } from '@campus-ride/domain/wallet/mobile-money-network';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { DatabaseTransaction, Database } from '../../database/schema.ts';
 import type { PayoutRow } from '../../database/tables/payouts.ts';
-import { lockCampuses } from '../booking-records/lock-booking.ts';
 import { type CampusScope, assertInScope } from '../campuses/campus-scope.ts';
-import { listOutstandingDebts } from '../debt-records/queries.ts';
-import { payLockedDebt } from '../debts/close-debt.ts';
+import { lockUserDebts } from '../debts/lock-debt.ts';
+import { payDebtsFromRefunds } from '../debts/pay-debts-from-refunds.ts';
 import { postLedgerTransaction } from '../ledger/post-ledger-transaction.ts';
-import { type RefundDue, listRefundsDue, deductFromRefundDue, closeRefundDue } from '../refunds/refunds-due.ts';
-import { lockWallet } from '../wallet-records/queries.ts';
+import { closeRefundDue } from '../refunds/refund-due-changes.ts';
+import { type RefundDue, listRefundsDue } from '../refunds/refunds-due.ts';
 import { type PayoutRequest, findReplayedPayout, openTransfer } from './open-payout.ts';
 
 interface RefundSelection extends CampusScope {
@@ -22,7 +20,7 @@ interface RefundTransferRequest extends RefundSelection, Pick<PayoutRequest, 'id
   network: MobileMoneyNetwork;
 }
 
-/** Locks the campuses of the user's debts, and then their wallet. Returns the user's id. */
+/** Takes the locks of `lockUserDebts`, and returns the user's id. */
 async function lockRefundDue(database: DatabaseTransaction, selection: RefundSelection): Promise<string> {
   const { refundId } = selection;
   const { userId, campusId } = await database
@@ -32,49 +30,20 @@ async function lockRefundDue(database: DatabaseTransaction, selection: RefundSel
     .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', `refund ${refundId} does not exist`));
   assertInScope(selection, campusId, `refund ${refundId}`);
 
-  const debts = await listOutstandingDebts(database, { userId });
-  await lockCampuses(
-    database,
-    debts.flatMap((debt) => debt.campusId ?? []),
-  );
-  await lockWallet(database, userId);
+  await lockUserDebts(database, userId);
   return userId;
 }
 
 async function getPayableRefund(database: Database, refundId: string): Promise<RefundDue> {
   const [refund] = await listRefundsDue(database, { id: refundId });
-  if (!refund) throw new ApiError('NOT_FOUND', `no unpaid refund has id ${refundId}`);
+  if (!refund) throw new ApiError('NOT_FOUND', `no unpaid refund has id ${refundId}, or debts use it up`);
   if (refund.payoutId)
     throw new ApiError('NOTHING_TO_CORRECT', `refund ${refundId} is being paid by payout ${refund.payoutId}`);
   if (refund.isDisputed) throw new ApiError('DISPUTE_OPEN', `user ${refund.userId} disputes a payment or a debt`);
-  if (refund.payablePesewas < 0) {
-    const message = `debts of ${formatCedis(refund.debtPesewas)} exceed refund ${refundId}; resolve them first`;
-    throw new ApiError('AMOUNT_OUT_OF_RANGE', message);
-  }
   return refund;
 }
 
-async function deductGoodwillAndDebts(transaction: TransactionContext, refund: RefundDue): Promise<void> {
-  const { database } = transaction;
-  const { id, userId, campusId, goodwillPesewas, debtPesewas } = refund;
-  for (const debt of await listOutstandingDebts(database, { userId }))
-    await payLockedDebt(transaction, debt, 'refundsDue');
-
-  if (goodwillPesewas > 0) {
-    await postLedgerTransaction(transaction, {
-      cause: { type: 'goodwillReversal', causeId: id, userId },
-      campusId,
-      entries: [
-        { account: 'refundsDue', amountPesewas: -goodwillPesewas },
-        { account: 'goodwill', amountPesewas: goodwillPesewas },
-      ],
-    });
-    await database.updateTable('refundsDue').set({ goodwillPesewas: 0 }).where('id', '=', id).execute();
-  }
-  await deductFromRefundDue(transaction, id, goodwillPesewas + debtPesewas);
-}
-
-/** Starts a transfer of a refund due, net of debts and goodwill, to the number that the account signed in with. */
+/** Starts a transfer of a refund due, net of debts, to the number that the account signed in with. */
 export async function payRefundDue(
   transaction: TransactionContext,
   request: RefundTransferRequest,
@@ -90,34 +59,29 @@ export async function payRefundDue(
   if (phone === null || !refund.isPhoneVerified) {
     throw new ApiError('PAYOUT_NUMBER_UNAVAILABLE', `refund ${refundDueId} has no verified number; pay it by hand`);
   }
-  if (amountPesewas === 0) {
-    throw new ApiError('AMOUNT_OUT_OF_RANGE', `refund ${refundDueId} is 0 net of debts and goodwill; mark it as paid`);
-  }
 
-  await deductGoodwillAndDebts(transaction, refund);
+  await payDebtsFromRefunds(transaction, userId);
   const payout = await openTransfer(transaction, { id, userId, campusId, refundDueId, amountPesewas, phone, network });
   await database.updateTable('refundsDue').set({ payoutId: id }).where('id', '=', refundDueId).execute();
   return payout;
 }
 
-/** Records that the operator paid a refund due by hand, net of debts and goodwill. Returns the amount in pesewas. */
+/** Records that the operator paid a refund due by hand, net of debts. Returns the amount in pesewas. */
 export async function markRefundPaid(transaction: TransactionContext, selection: RefundSelection): Promise<number> {
   const { refundId } = selection;
   const userId = await lockRefundDue(transaction.database, selection);
   const refund = await getPayableRefund(transaction.database, refundId);
   const { campusId, payablePesewas: amountPesewas } = refund;
 
-  await deductGoodwillAndDebts(transaction, refund);
-  if (amountPesewas > 0) {
-    await postLedgerTransaction(transaction, {
-      cause: { type: 'payout', causeId: refundId, userId },
-      campusId,
-      entries: [
-        { account: 'refundsDue', amountPesewas: -amountPesewas },
-        { account: 'payouts', amountPesewas },
-      ],
-    });
-  }
+  await payDebtsFromRefunds(transaction, userId);
+  await postLedgerTransaction(transaction, {
+    cause: { type: 'payout', causeId: refundId, userId },
+    campusId,
+    entries: [
+      { account: 'refundsDue', amountPesewas: -amountPesewas },
+      { account: 'payouts', amountPesewas },
+    ],
+  });
   await closeRefundDue(transaction, refundId);
   return amountPesewas;
 }

@@ -39,6 +39,7 @@ export async function creditGoodwill(
     campusId,
     source: { account: 'goodwill' },
     activity: { type: 'goodwill', amountPesewas, description: 'Credit from Campus Ride' },
+    goodwillPesewas: amountPesewas,
     notification: {
       title: `You have ${formatCedis(amountPesewas)} of ride credit`,
       body: 'We added it to your wallet. Use it for rides or passes.',

@@ -16,20 +16,22 @@ interface RiderCredit {
   source: Omit<LedgerEntry, 'amountPesewas'>;
   /** Its `amountPesewas` is the amount of the credit. */
   activity: WalletActivity;
+  /** The part of the credit that is never paid out. */
+  goodwillPesewas: number;
   notification: Pick<NotificationContent, 'title' | 'body'>;
 }
 
 /** Credits the wallet of `cause.userId` and notifies them, or records a refund due if that wallet is closed. */
 export async function creditRider(
   transaction: TransactionContext,
-  { cause, campusId, source, activity, notification }: RiderCredit,
+  { cause, campusId, source, activity, goodwillPesewas, notification }: RiderCredit,
 ): Promise<void> {
   const { database } = transaction;
   const { userId } = cause;
   const { amountPesewas, bookingId } = activity;
 
   if ((await lockWallet(database, userId)).closedAt) {
-    return recordLateRefundDue(transaction, { cause, campusId, source, amountPesewas });
+    return recordLateRefundDue(transaction, { cause, campusId, source, amountPesewas, goodwillPesewas });
   }
 
   await postLedgerTransaction(transaction, {
@@ -39,6 +41,7 @@ export async function creditRider(
       { ...source, amountPesewas: -amountPesewas },
       { account: 'wallet', ownerId: userId, amountPesewas },
     ],
+    creditedGoodwillPesewas: goodwillPesewas,
     activity,
   });
   await notifyUser(transaction, userId, {

@@ -2,7 +2,7 @@ import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
 import type { RefundDueRow } from '../../database/tables/wallet.ts';
 import { getUser } from '../auth/queries.ts';
-import { type NewRefundDue, recordRefundDue } from './refunds-due.ts';
+import { type NewRefundDue, recordRefundDue } from './refund-due-changes.ts';
 
 /** A deleted account's number is stored only while one of its refunds is unpaid. */
 async function findPayoutPhone(

@@ -10,6 +10,7 @@ import { restoreBundleRide } from '../pass-records/pass-reservations.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
 import { type CorrectionRequest, recordCorrection } from './corrections.ts';
 import { creditRider } from './credit-rider.ts';
+import { getRefundedGoodwill } from './get-refunded-goodwill.ts';
 
 interface ChargeRefund extends CorrectionRequest {
   booking: BookingRow;
@@ -26,10 +27,11 @@ async function postRefund(
   amountPesewas: number,
   isBundleRideRestored: boolean,
 ): Promise<void> {
+  const { userId } = charge;
   const amount = formatCedis(amountPesewas);
   const walletText = `${amount} was added to your wallet.`;
   await creditRider(transaction, {
-    cause: { type: 'refund', causeId: id, userId: charge.userId },
+    cause: { type: 'refund', causeId: id, userId },
     campusId: booking.campusId,
     source: driverId ? { account: 'driverRefunds', ownerId: driverId } : { account: 'refundExpense' },
     activity: {
@@ -38,6 +40,7 @@ async function postRefund(
       description: `Refund for ${booking.dropOff.name}`,
       bookingId: booking.id,
     },
+    goodwillPesewas: await getRefundedGoodwill(transaction.database, { userId, subjectId: booking.id, amountPesewas }),
     notification: {
       title: amountPesewas < charge.amountDuePesewas ? 'Part of your fare was refunded' : 'Your ride was refunded',
       body: isBundleRideRestored ? `${walletText} ${BUNDLE_RIDE_TEXT}` : walletText,

@@ -1,7 +1,7 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { getUser } from '../auth/queries.ts';
-import { recordRefundDue } from '../refunds/refunds-due.ts';
+import { recordRefundDue } from '../refunds/refund-due-changes.ts';
 import { lockWallet } from '../wallet-records/queries.ts';
 
 interface WalletClosure {
