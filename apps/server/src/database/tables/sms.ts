@@ -15,6 +15,10 @@ interface SmsMessagesTable {
   status: SmsStatus;
   /** Counted for urgent messages only. */
   failedAttemptCount: Generated<number>;
+  /** When the latest attempt started. Null again once an urgent message's attempt has failed. */
+  attemptStartedAt: Date | null;
+  /** True while the status is `failed` by cancellation. An attempt that had already started may still succeed. */
+  isCancelled: Generated<boolean>;
   /** Set while this message waits for the gateway to accept that one. */
   precedingSmsId: string | null;
   createdAt: Date;

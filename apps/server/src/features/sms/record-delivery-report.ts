@@ -1,6 +1,6 @@
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
-import type { SmsStatus } from '../../database/tables/sms.ts';
+import type { SmsMessageRow, SmsStatus } from '../../database/tables/sms.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { applyGuestSmsReportJob, selectSendJob } from './job-definitions.ts';
 import type { DeliveryReport } from './sms-sender.ts';
@@ -30,34 +30,40 @@ async function releaseFollowingSms(
   }
 }
 
-async function replaceStatus(
+async function propagateStatus(
   transaction: TransactionContext,
   report: DeliveryReport,
-  replaceableStatuses: SmsStatus[],
+  { accountId, purpose }: Pick<SmsMessageRow, 'accountId' | 'purpose'>,
 ): Promise<void> {
-  const message = await transaction.database
-    .updateTable('smsMessages')
-    .set({ status: report.status, text: null, updatedAt: transaction.now })
-    .where('id', '=', report.messageId)
-    .where('status', 'in', replaceableStatuses)
-    .returning(['accountId', 'purpose'])
-    .executeTakeFirst();
-  if (!message) return;
-
   await releaseFollowingSms(transaction, report);
-  if (message.purpose === 'sos' && message.accountId) publishResourceChange(transaction, message.accountId, 'sos');
-  if (message.purpose === 'guest' && report.status !== 'sent') {
+  if (purpose === 'sos' && accountId) publishResourceChange(transaction, accountId, 'sos');
+  if (purpose === 'guest' && report.status !== 'sent') {
     await transaction.enqueueJob(applyGuestSmsReportJob, { messageId: report.messageId });
   }
 }
 
-/** Marks the message as failed, unless the gateway has already accepted it. */
-export function cancelQueuedSms(transaction: TransactionContext, messageId: string): Promise<void> {
-  return replaceStatus(transaction, { messageId, status: 'failed' }, ['queued']);
+/** Marks the message as failed, unless the gateway has already accepted it. No further attempt starts. */
+export async function cancelQueuedSms(transaction: TransactionContext, messageId: string): Promise<void> {
+  const message = await transaction.database
+    .updateTable('smsMessages')
+    .set({ status: 'failed', isCancelled: true, text: null, updatedAt: transaction.now })
+    .where('id', '=', messageId)
+    .where('status', '=', 'queued')
+    .returning(['accountId', 'purpose'])
+    .executeTakeFirst();
+  if (message) await propagateStatus(transaction, { messageId, status: 'failed' }, message);
 }
 
+/** Any report replaces a cancellation, which cannot stop an attempt in progress. */
 export function recordDeliveryReport(context: CoreContext, report: DeliveryReport): Promise<void> {
-  return runInTransaction(context, (transaction) =>
-    replaceStatus(transaction, report, REPLACEABLE_STATUSES[report.status]),
-  );
+  return runInTransaction(context, async (transaction) => {
+    const message = await transaction.database
+      .updateTable('smsMessages')
+      .set({ status: report.status, isCancelled: false, text: null, updatedAt: transaction.now })
+      .where('id', '=', report.messageId)
+      .where((builder) => builder('status', 'in', REPLACEABLE_STATUSES[report.status]).or('isCancelled', '=', true))
+      .returning(['accountId', 'purpose'])
+      .executeTakeFirst();
+    if (message) await propagateStatus(transaction, report, message);
+  });
 }

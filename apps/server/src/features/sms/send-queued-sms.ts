@@ -9,10 +9,11 @@ const MAX_QUEUE_TIME_MS = HOUR_MS;
 
 export async function sendQueuedSms(context: AppContext, { messageId }: { messageId: string }): Promise<void> {
   const message = await context.database
-    .selectFrom('smsMessages')
-    .select(['recipient', 'text', 'purpose', 'createdAt'])
+    .updateTable('smsMessages')
+    .set({ attemptStartedAt: context.clock.now() })
     .where('id', '=', messageId)
     .where('status', '=', 'queued')
+    .returning(['recipient', 'text', 'purpose', 'createdAt'])
     .executeTakeFirst();
   if (!message?.text) return;
 

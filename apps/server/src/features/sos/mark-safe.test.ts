@@ -103,6 +103,18 @@ describe('"I’m safe"', () => {
     expect((await listSmsTexts(app, TRUSTED_CONTACT.phone)).at(-1)).toBe(SAFE_SMS);
   });
 
+  test('replaces an earlier one that a deferred press cancelled', async ({ app, rider }) => {
+    const firstEvent = await pressAndWait(app, rider, 10);
+    const endOutage = startSmsOutage(app);
+    await markSafe(app, rider, firstEvent);
+    const deferredEvent = await reportTestSos(app, rider);
+    endOutage();
+
+    await markSafe(app, rider, deferredEvent);
+
+    expect((await listSmsTexts(app, TRUSTED_CONTACT.phone)).at(-1)).toBe(SAFE_SMS);
+  });
+
   test('is not undone by an earlier report that arrives late', async ({ app, rider }) => {
     const { id } = await reportTestSos(app, rider, { isMarkedSafe: true });
 

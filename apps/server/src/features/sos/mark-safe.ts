@@ -1,10 +1,12 @@
 import { composeSafeSms } from '@campus-ride/domain/sos/sos-sms';
 import { addMilliseconds } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import type { Database } from '../../database/schema.ts';
+import type { SmsMessageRow } from '../../database/tables/sms.ts';
 import type { SosEventRow } from '../../database/tables/sos.ts';
 import { getProfile } from '../auth/queries.ts';
 import { hasSmsFailed } from '../sms/queries.ts';
-import { cancelContactRetries } from './cancel-contact-sms.ts';
+import { cancelContactSms } from './cancel-contact-sms.ts';
 import { enqueueContactSms } from './enqueue-contact-sms.ts';
 import { findEventCar } from './find-event-car.ts';
 import { MIN_RESEND_INTERVAL_MS } from './notify-contact.ts';
@@ -26,20 +28,27 @@ async function endSosEvent({ database, now }: TransactionContext, event: SosEven
     .execute();
 }
 
-async function findRecentSafeSmsId(
-  { database, now }: TransactionContext,
-  actorId: string,
-  phone: string,
-): Promise<string | undefined> {
-  const messages = await database
+function findLastSafeSms(database: Database, actorId: string, phone: string): Promise<SmsMessageRow | undefined> {
+  return database
     .selectFrom('sosEvents')
     .innerJoin('smsMessages', 'smsMessages.id', 'sosEvents.safeSmsId')
     .selectAll('smsMessages')
     .where('actorId', '=', actorId)
     .where('recipient', '=', phone)
-    .where('createdAt', '>', addMilliseconds(now, -MIN_RESEND_INTERVAL_MS))
-    .execute();
-  return messages.find((message) => !hasSmsFailed(message))?.id;
+    .orderBy('smsMessages.createdAt', 'desc')
+    .orderBy('sequenceNumber', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+function isRecentlySent(message: SmsMessageRow, now: Date): boolean {
+  return !hasSmsFailed(message) && message.createdAt > addMilliseconds(now, -MIN_RESEND_INTERVAL_MS);
+}
+
+async function enqueueSafeSms(transaction: TransactionContext, actorId: string, phone: string): Promise<string | null> {
+  const text = composeSafeSms(await getProfile(transaction.database, actorId));
+  await cancelContactSms(transaction, actorId, phone);
+  return enqueueContactSms(transaction, { accountId: actorId, to: phone, text });
 }
 
 /** `events` are the ended events that name the contact at `phone`. A contact who heard of none is sent nothing. */
@@ -49,15 +58,16 @@ async function notifyContactOfSafety(
   phone: string,
   events: SosEventRow[],
 ): Promise<void> {
-  const { database } = transaction;
+  const { database, now } = transaction;
+  const lastSafeSms = await findLastSafeSms(database, actorId, phone);
   const hasServerSms = events.some(({ contactSmsId }) => contactSmsId !== null);
-  if (!hasServerSms && !events.some(({ wasComposerOpened }) => wasComposerOpened)) return;
+  // A press cancels the queued "I'm safe" of the previous SOS, of which the contact did hear.
+  const isAlerted = hasServerSms || lastSafeSms?.isCancelled || events.some((event) => event.wasComposerOpened);
+  if (!isAlerted) return;
 
   // The rate of the server's SOS messages bounds that of their endings. Nothing else bounds the others.
-  const recentSmsId = hasServerSms ? undefined : await findRecentSafeSmsId(transaction, actorId, phone);
-  const text = composeSafeSms(await getProfile(database, actorId));
-  await cancelContactRetries(transaction, actorId, phone);
-  const safeSmsId = recentSmsId ?? (await enqueueContactSms(transaction, { accountId: actorId, to: phone, text }));
+  const isRepeat = !hasServerSms && lastSafeSms !== undefined && isRecentlySent(lastSafeSms, now);
+  const safeSmsId = isRepeat ? lastSafeSms.id : await enqueueSafeSms(transaction, actorId, phone);
 
   const eventIds = events.map(({ id }) => id);
   await database.updateTable('sosEvents').set({ safeSmsId }).where('id', 'in', eventIds).execute();
