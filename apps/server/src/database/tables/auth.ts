@@ -45,7 +45,7 @@ interface VerificationCodesTable {
   codeHmac: string;
   /** Set once the code is verified. Only a replay of that request may present the code again. */
   consumedByRequestId: string | null;
-  /** Set while an SMS code for a new account is unverified. */
+  /** Set for an SMS code for a new account, until another code to its recipient is verified. */
   signUpIpHmac: string | null;
   createdAt: Date;
   expiresAt: Date;

@@ -14,6 +14,7 @@ import { describe, expect } from 'vitest';
 import { listOnCallContacts } from '../campuses/on-call-contacts.ts';
 import { normalizeMailbox } from './normalize-mailbox.ts';
 import { sendSignInPhoneCode } from './sign-in.ts';
+import { calculateHmac } from './verification-challenge.ts';
 
 const RATE_LIMITED = { code: 'RATE_LIMITED' };
 
@@ -67,19 +68,63 @@ describe('one mailbox', () => {
   });
 });
 
+/** Runs `signUp` once, and copies its code so that `count` are stored for one IP address. */
+async function storeSignUpCodes(app: TestApp, count: number, signUp = requestPhoneCode) {
+  const { database, config } = app.context;
+  const identity = createTestIdentity();
+  await signUp(app, identity);
+  const code = await database
+    .selectFrom('verificationCodes')
+    .selectAll()
+    .where('recipientHmac', '=', calculateHmac(config.secret, [identity.phone]))
+    .executeTakeFirstOrThrow();
+  await database
+    .insertInto('verificationCodes')
+    .values(Array.from({ length: count - 1 }, () => ({ ...code, id: undefined })))
+    .execute();
+}
+
+describe('a burst of unexpired codes', () => {
+  test('from one IP address may reach 200', async ({ app }) => {
+    await storeSignUpCodes(app, 199);
+
+    await expect(requestPhoneCode(app, createTestIdentity())).resolves.toHaveProperty('code');
+  });
+
+  test('from one IP address stops at 200', async ({ app }) => {
+    await storeSignUpCodes(app, 200);
+
+    await expect(requestPhoneCode(app, createTestIdentity())).rejects.toMatchObject({
+      ...RATE_LIMITED,
+      details: { retryAfterSeconds: 30 },
+    });
+  });
+
+  test('may exceed 200 by the number of verified codes', async ({ app }) => {
+    await storeSignUpCodes(app, 50, signInThroughApi);
+    await storeSignUpCodes(app, 249);
+
+    await expect(requestPhoneCode(app, createTestIdentity())).resolves.toHaveProperty('code');
+  });
+
+  test('of concurrent requests stops at twice the server-wide limit', async ({ app }) => {
+    app.context.config.maxUnverifiedCodesPerHour = 2;
+    app.context.logger.level = 'silent';
+    const identities = Array.from({ length: 8 }, () => createTestIdentity());
+    const bodies = await Array.fromAsync(identities, async ({ email, phone }) => ({
+      phone,
+      signInToken: (await completeEmailStep(app, email)).signInToken,
+    }));
+
+    await Promise.allSettled(bodies.map((body) => app.api.request(sendPhoneCodeEndpoint, { body })));
+
+    expect(app.smsSender.messages.filter(({ text }) => text.includes('is your Campus Ride code'))).toHaveLength(4);
+  });
+});
+
 describe('after 100 codes from one IP address expired unverified', () => {
   async function reachAddressLimit(app: TestApp) {
-    const { database } = app.context;
-    await requestPhoneCode(app, createTestIdentity());
-    const code = await database
-      .selectFrom('verificationCodes')
-      .selectAll()
-      .where('signUpIpHmac', 'is not', null)
-      .executeTakeFirstOrThrow();
-    await database
-      .insertInto('verificationCodes')
-      .values(Array.from({ length: 99 }, () => ({ ...code, id: undefined })))
-      .execute();
+    await storeSignUpCodes(app, 100);
     await advanceClock(app, 10 * MINUTE_MS);
   }
 

@@ -4,6 +4,7 @@ import { addMilliseconds, calculateSecondsUntil, MINUTE_MS, SECOND_MS } from '@c
 import type { AppContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import { generateNumericCode } from './generate-numeric-code.ts';
+import { checkUnverifiedCodeLimits } from './unverified-code-limits.ts';
 import { calculateHmac, lockChallenge, type VerificationTarget } from './verification-challenge.ts';
 
 export const CODE_LIFETIME_MINUTES = 10;
@@ -34,16 +35,20 @@ async function assertResendAllowed(
   });
 }
 
-/** Returns the id of the stored code. */
+/** Returns the id of the stored code, or an error to throw after the commit. */
 async function storeCode(
+  context: AppContext,
   transaction: TransactionContext,
-  secret: string,
   target: VerificationTarget,
   code: string,
-): Promise<string> {
+): Promise<string | ApiError> {
+  const { secret } = context.config;
+  const { signUpIpHmac } = target;
   const challenge = await lockChallenge(transaction, secret, target);
   const recipientHmac = calculateHmac(secret, [target.recipient]);
   await assertResendAllowed(transaction, challenge.key, recipientHmac);
+  const limitError = signUpIpHmac ? await checkUnverifiedCodeLimits(context, transaction, signUpIpHmac) : null;
+  if (limitError) return limitError;
 
   const storedCode = await transaction.database
     .insertInto('verificationCodes')
@@ -51,7 +56,7 @@ async function storeCode(
       challengeKey: challenge.key,
       recipientHmac,
       codeHmac: calculateHmac(secret, [target.recipient, code]),
-      signUpIpHmac: target.signUpIpHmac,
+      signUpIpHmac,
       createdAt: transaction.now,
       expiresAt: addMilliseconds(transaction.now, CODE_LIFETIME_MINUTES * MINUTE_MS),
     })
@@ -67,9 +72,8 @@ export async function sendCode(
   deliverCode: (code: string) => Promise<void>,
 ): Promise<CodeSent> {
   const code = generateNumericCode(VERIFICATION_CODE_LENGTH);
-  const codeId = await runInTransaction(context, (transaction) =>
-    storeCode(transaction, context.config.secret, target, code),
-  );
+  const codeId = await runInTransaction(context, (transaction) => storeCode(context, transaction, target, code));
+  if (codeId instanceof ApiError) throw codeId;
 
   try {
     await deliverCode(code);

@@ -12,7 +12,6 @@ import { rethrowPhoneConflict } from './rethrow-phone-conflict.ts';
 import { sendPhoneCode } from './send-phone-code.ts';
 import { createSession, revokeExcessSessions } from './sessions.ts';
 import { createSignInToken, getVerifiedEmail } from './sign-in-token.ts';
-import { enforceUnverifiedCodeLimits } from './unverified-code-limits.ts';
 import { calculateHmac } from './verification-challenge.ts';
 
 export const PHONE_SUFFIX_LENGTH = 2;
@@ -54,7 +53,6 @@ export async function sendSignInPhoneCode(
   if (user) return sendPhoneCode(context, { accountEmail: email, recipient: phone });
 
   const signUpIpHmac = calculateHmac(context.config.secret, [ipAddress]);
-  await enforceUnverifiedCodeLimits(context, signUpIpHmac);
   return sendPhoneCode(context, { accountEmail: email, recipient: phone, signUpIpHmac });
 }
 
