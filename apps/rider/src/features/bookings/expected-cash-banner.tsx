@@ -1,10 +1,12 @@
 import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { IconButton } from '@campus-ride/ui/components/buttons/icon-button';
 import { ActionBanner } from '@campus-ride/ui/components/states/action-banner';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useDismissals } from '../dismissals/use-dismissals';
 import { formatRideSubject } from './format-booking';
@@ -23,7 +25,12 @@ export function ExpectedCashBanner({ booking, onDismiss }: ExpectedCashBannerPro
   const message = `${formatRideSubject(booking)} will be ${formatCedis(amountDuePesewas)} in cash`;
 
   if (!isCashExpected) return null;
-  if (!hasMobileMoney) return <Banner tone="warning" icon={Banknote} title={title} message={message} />;
+  if (!hasMobileMoney) {
+    const dismissButton = onDismiss && (
+      <IconButton icon={X} color="warning" accessibilityLabel={`Dismiss: ${title}`} onPress={onDismiss} />
+    );
+    return <Banner tone="warning" icon={Banknote} title={title} message={message} trailing={dismissButton} />;
+  }
   return (
     <ActionBanner
       icon={Banknote}

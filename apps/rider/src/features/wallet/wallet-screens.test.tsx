@@ -1,5 +1,5 @@
 import { CampusContext } from '@campus-ride/client/campuses/use-campus';
-import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { VIEW_CAMPUS, VIEW_TIME } from '@campus-ride/test-support/booking-views';
 import { completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
@@ -262,6 +262,15 @@ describe('the wallet screens', () => {
       expect(
         await screen.findByText('Passes are paid from your wallet, and there isn’t enough in it.'),
       ).toBeOnTheScreen();
+    });
+
+    test('the low-wallet banner can be dismissed', async () => {
+      await createTestBooking(app, rider, { paymentMethod: 'wallet', leadTimeMs: 3 * HOUR_MS });
+      await openScreen('/');
+
+      await pressButton('Dismiss: Your wallet is too low');
+
+      expect(screen.queryByText('Your wallet is too low')).toBeNull();
     });
 
     test('a debt is to be paid to the operator', async () => {
