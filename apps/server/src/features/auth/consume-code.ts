@@ -45,7 +45,11 @@ async function markCodeConsumed(
   const codesUpdate = database.updateTable('verificationCodes').where('challengeKey', '=', challengeKey);
   await codesUpdate.set({ consumedByRequestId: requestId }).where('id', '=', id).execute();
   await codesUpdate.set({ expiresAt: now }).where('id', '!=', id).where('expiresAt', '>', now).execute();
-  await codesUpdate.set({ signUpIpHmac: null }).where('id', '!=', id).where('recipientHmac', '=', recipientHmac).execute();
+  await codesUpdate
+    .set({ signUpIpHmac: null })
+    .where('id', '!=', id)
+    .where('recipientHmac', '=', recipientHmac)
+    .execute();
 }
 
 /**

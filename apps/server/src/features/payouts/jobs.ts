@@ -1,4 +1,10 @@
-import { type JobWorker, defineWorker, defineScheduledWorker, EVERY_MINUTE_CRON, HOURLY_CRON } from '../../jobs/job-worker.ts';
+import {
+  type JobWorker,
+  defineWorker,
+  defineScheduledWorker,
+  EVERY_MINUTE_CRON,
+  HOURLY_CRON,
+} from '../../jobs/job-worker.ts';
 import { settleUnpayableRefunds } from '../debts/pay-debts-from-refunds.ts';
 import { sendPayoutJob } from './job-definitions.ts';
 import { sendPayout, reconcilePayouts } from './send-payout.ts';

@@ -20,7 +20,9 @@ export async function getRefundedGoodwill(
   const { unrefundedPesewas } = await database
     .selectFrom('ledgerTransactions')
     .select(
-      sql<number>`coalesce(sum(spent_goodwill_pesewas - credited_goodwill_pesewas), 0)::integer`.as('unrefundedPesewas'),
+      sql<number>`coalesce(sum(spent_goodwill_pesewas - credited_goodwill_pesewas), 0)::integer`.as(
+        'unrefundedPesewas',
+      ),
     )
     .where('userId', '=', userId)
     // A purchase has the id of its posting. A booking is the cause of its debits, and a correction that of a refund.

@@ -2,7 +2,9 @@ import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { RefundDueRow } from '../../database/tables/wallet.ts';
 import { type LedgerCause, type LedgerEntry, postLedgerTransaction } from '../ledger/post-ledger-transaction.ts';
 
-export interface NewRefundDue extends Partial<Pick<RefundDueRow, 'payoutPhone' | 'isPhoneVerified' | 'gatewayReference'>> {
+export interface NewRefundDue extends Partial<
+  Pick<RefundDueRow, 'payoutPhone' | 'isPhoneVerified' | 'gatewayReference'>
+> {
   cause: LedgerCause;
   campusId?: string | null;
   /** The account that the money comes from. */

@@ -97,7 +97,11 @@ test('a new press follows an "I’m safe" in flight', async ({ app, rider }) => 
 
 test('a new press waits at most 10 s for an interrupted attempt', async ({ app, rider }) => {
   await markSafe(app, rider, await pressAndWait(app, rider, 60));
-  const interruptedAttempt = { status: 'failed', isCancelled: true, attemptStartedAt: app.context.clock.now() } as const;
+  const interruptedAttempt = {
+    status: 'failed',
+    isCancelled: true,
+    attemptStartedAt: app.context.clock.now(),
+  } as const;
   await app.context.database.updateTable('smsMessages').set(interruptedAttempt).execute();
 
   await reportTestSos(app, rider);
