@@ -1,3 +1,5 @@
+import { DAY_MS } from '@campus-ride/domain/time/durations';
+import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createUnpaidRide } from '@campus-ride/test-support/debts';
@@ -129,6 +131,15 @@ describe("a driver's record", () => {
       offerCount: 2,
       acceptedOfferCount: 1,
     });
+  });
+
+  test('still counts an offer after 29 days', async ({ app }) => {
+    const driver = await createTestDriver(app);
+    await completeWalletRide(app, driver);
+
+    await advanceClock(app, 29 * DAY_MS);
+
+    expect(await (await createDriverAdmin(app)).fetchDriver(driver)).toMatchObject({ acceptedOfferCount: 1 });
   });
 
   test('counts claims of unpaid cash', async ({ app }) => {

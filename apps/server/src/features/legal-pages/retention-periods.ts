@@ -6,9 +6,10 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/
 import { COMPLETED_JOB_RETENTION_SECONDS } from '../../jobs/create-queues.ts';
 import { CHALLENGE_RETENTION_MS } from '../auth/jobs.ts';
 import { CALL_RETENTION_MS } from '../calls/jobs.ts';
+import { DRIVER_POSITION_RETENTION_MS } from '../drivers/delete-expired-positions.ts';
 import { NOTIFICATION_RETENTION_MS } from '../notifications/jobs.ts';
-import { DISPATCH_RETENTION_MS } from '../offers/jobs.ts';
-import { POSITION_RETENTION_MS } from '../rides/position-history.ts';
+import { OFFER_RETENTION_MS } from '../offers/jobs.ts';
+import { RIDE_POSITION_RETENTION_MS } from '../rides/position-history.ts';
 import { SMS_RETENTION_MS } from '../sms/jobs.ts';
 import { ACCOUNTLESS_RETENTION_MS } from '../staff-bookings/jobs.ts';
 import { LINK_LIFETIME_AFTER_RIDE_MS } from '../tracking/tracking-links.ts';
@@ -24,12 +25,13 @@ export const RETENTION_PERIODS = {
   accountlessUsers: formatPeriod(ACCOUNTLESS_RETENTION_MS),
   calls: formatPeriod(CALL_RETENTION_MS),
   codes: formatPeriod(CHALLENGE_RETENTION_MS),
+  driverPositions: formatPeriod(DRIVER_POSITION_RETENTION_MS),
   incidents: formatPeriod(INCIDENT_RETENTION_MS),
   jobs: formatPeriod(COMPLETED_JOB_RETENTION_SECONDS * SECOND_MS),
   messages: formatCount(MESSAGE_RETENTION_DAYS, 'day'),
   notifications: formatPeriod(NOTIFICATION_RETENTION_MS),
-  offers: formatPeriod(DISPATCH_RETENTION_MS),
-  positions: formatPeriod(POSITION_RETENTION_MS),
+  offers: formatPeriod(OFFER_RETENTION_MS),
+  ridePositions: formatPeriod(RIDE_POSITION_RETENTION_MS),
   sms: formatPeriod(SMS_RETENTION_MS),
   sosLinks: formatPeriod(SOS_LINK_LIFETIME_MS),
   trackingLinks: formatPeriod(LINK_LIFETIME_AFTER_RIDE_MS),

@@ -1,13 +1,15 @@
 import { setDutyEndpoint } from '@campus-ride/domain/dispatch/endpoints';
-import { SECOND_MS } from '@campus-ride/domain/time/durations';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { cancelTestBooking, fetchBooking, getTestStop } from '@campus-ride/test-support/bookings';
-import { createTestDriver } from '@campus-ride/test-support/drivers';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { createTestDriver, fetchTestOffer } from '@campus-ride/test-support/drivers';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { createTwoDrivers, declineTestOffer, listOfferedBookingIds } from '@campus-ride/test-support/offers';
 import { matchTestRide, requestTestRide } from '@campus-ride/test-support/pooling';
 import { test } from '@campus-ride/test-support/server-test';
-import { expect } from 'vitest';
+import { deleteTestAccount } from '@campus-ride/test-support/wallet';
+import { describe, expect } from 'vitest';
 
 test('keeps an offer open at 14 s', async ({ app }) => {
   const { nearDriver, farDriver } = await createTwoDrivers(app);
@@ -123,4 +125,30 @@ test('notifies the rider that there is no driver', async ({ app }) => {
   await advanceClock(app, 90 * SECOND_MS);
 
   expect(await fetchNotifications(rider, 'noDriver')).toMatchObject([{ title: 'No drivers nearby' }]);
+});
+
+describe('a closed offer', () => {
+  async function createWithdrawnOffer(app: TestApp) {
+    const driver = await createTestDriver(app);
+    const { rider, booking } = await requestTestRide(app);
+    const offer = await fetchTestOffer(driver);
+    await cancelTestBooking(rider, booking);
+    return { driver, offerQuery: app.context.database.selectFrom('offers').select('id').where('id', '=', offer.id) };
+  }
+
+  test('is deleted once it is over 30 days old', async ({ app }) => {
+    const { offerQuery } = await createWithdrawnOffer(app);
+
+    await advanceClock(app, 30 * DAY_MS + MINUTE_MS);
+
+    expect(await offerQuery.execute()).toEqual([]);
+  });
+
+  test("is erased with its driver's account", async ({ app }) => {
+    const { driver, offerQuery } = await createWithdrawnOffer(app);
+
+    await deleteTestAccount(driver);
+
+    expect(await offerQuery.execute()).toEqual([]);
+  });
 });

@@ -16,6 +16,7 @@ import { eraseInviteNotifications } from '../group-records/erase-user-data.ts';
 import { keepIncidentRecords } from '../incidents/keep-incident-records.ts';
 import { eraseMessages } from '../messages/erase-user-data.ts';
 import { eraseNotifications } from '../notifications/erase-user-data.ts';
+import { eraseOffers } from '../offers/erase-user-data.ts';
 import { hasPendingPayment } from '../payment-records/queries.ts';
 import { erasePaymentPhones } from '../payments/erase-user-data.ts';
 import { erasePayoutNumbers } from '../payouts/erase-user-data.ts';
@@ -32,13 +33,14 @@ import { eraseWalletActivity } from '../wallet-records/erase-user-data.ts';
 import { closeWallet } from '../wallet/close-wallet.ts';
 import { cancelFutureBookings } from './cancel-future-bookings.ts';
 
-/** Highest layer first. */
+/** `keepIncidentRecords` copies what the operations after it erase. */
 const ERASE_OPERATIONS = [
   eraseSosDetails,
   keepIncidentRecords,
   eraseTrackingLinks,
   eraseCalls,
   eraseMessages,
+  eraseOffers,
   eraseInviteNotifications,
   eraseSavedTrips,
   eraseRidePlates,

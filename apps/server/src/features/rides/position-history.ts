@@ -3,7 +3,7 @@ import type { CoreContext } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import type { RidePosition } from '../../database/tables/rides.ts';
 
-export const POSITION_RETENTION_MS = 30 * DAY_MS;
+export const RIDE_POSITION_RETENTION_MS = 30 * DAY_MS;
 
 /** Oldest first. */
 export function listRidePositions(database: Database, rideId: string, since = new Date(0)): Promise<RidePosition[]> {
@@ -29,6 +29,6 @@ export function findRidePosition(database: Database, rideId: string, time: Date)
 }
 
 export async function deleteExpiredRidePositions({ database, clock }: CoreContext): Promise<void> {
-  const cutoff = addMilliseconds(clock.now(), -POSITION_RETENTION_MS);
+  const cutoff = addMilliseconds(clock.now(), -RIDE_POSITION_RETENTION_MS);
   await database.deleteFrom('ridePositions').where('recordedAt', '<=', cutoff).execute();
 }
