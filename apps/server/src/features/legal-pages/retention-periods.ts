@@ -11,7 +11,7 @@ import { NOTIFICATION_RETENTION_MS } from '../notifications/jobs.ts';
 import { OFFER_RETENTION_MS } from '../offers/jobs.ts';
 import { RIDE_POSITION_RETENTION_MS } from '../rides/position-history.ts';
 import { SMS_RETENTION_MS } from '../sms/jobs.ts';
-import { ACCOUNTLESS_RETENTION_MS } from '../staff-bookings/jobs.ts';
+import { ACCOUNTLESS_RETENTION_MS } from '../staff-bookings/erase-accountless-users.ts';
 import { LINK_LIFETIME_AFTER_RIDE_MS } from '../tracking/tracking-links.ts';
 
 function formatPeriod(durationMs: number): string {

@@ -1,7 +1,7 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { AccountDeletionRequest } from '@campus-ride/domain/profile/schemas';
 import type { CoreContext } from '../../context.ts';
-import { runInTransaction } from '../../database/run-in-transaction.ts';
+import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import { claimRequestId } from '../../idempotency/request-outcomes.ts';
 import { eraseIdentity } from '../auth/erase-user-data.ts';
 import { getProfile, lockUser } from '../auth/queries.ts';
@@ -57,29 +57,38 @@ const ERASE_OPERATIONS = [
   eraseSmsMessages,
 ];
 
+/** The caller holds `lockUser`. */
+export async function deleteLockedAccount(
+  transaction: TransactionContext,
+  userId: string,
+  request: AccountDeletionRequest,
+): Promise<void> {
+  const { database, now } = transaction;
+  if (await findActiveRide(database, userId)) {
+    throw new ApiError('ACCOUNT_HAS_ACTIVE_RIDE', `user ${userId} is driving a ride`);
+  }
+
+  // These lock bookings, so they precede the wallet's lock.
+  await cancelFutureBookings(transaction, userId, 'accountDeleted');
+  if (await isActiveDriver(database, userId)) await endDriverDuty(transaction, userId);
+  await eraseRoutines(transaction, userId);
+  await eraseBookings(transaction, userId);
+
+  const payoutPhone = request.payoutPhone ?? (await getProfile(database, userId)).phone;
+  await closeWallet(transaction, { userId, payoutPhone, expectedBalancePesewas: request.expectedBalancePesewas });
+  // The wallet's lock excludes a charge that is starting, so this check follows it.
+  if (await hasPendingPayment(database, userId, now)) {
+    throw new ApiError('ACCOUNT_HAS_PENDING_PAYMENT', `user ${userId} has a pending payment`);
+  }
+
+  await saveDriverPayoutPhone(database, userId, payoutPhone);
+  for (const eraseData of ERASE_OPERATIONS) await eraseData(transaction, userId);
+}
+
 export function deleteAccount(context: CoreContext, userId: string, request: AccountDeletionRequest): Promise<void> {
   return runInTransaction(context, async (transaction) => {
-    const { database, now } = transaction;
     if (request.requestId) await claimRequestId(transaction, request.requestId);
     await lockUser(transaction, userId);
-    if (await findActiveRide(database, userId)) {
-      throw new ApiError('ACCOUNT_HAS_ACTIVE_RIDE', `user ${userId} is driving a ride`);
-    }
-
-    // These lock bookings, so they precede the wallet's lock.
-    await cancelFutureBookings(transaction, userId, 'accountDeleted');
-    if (await isActiveDriver(database, userId)) await endDriverDuty(transaction, userId);
-    await eraseRoutines(transaction, userId);
-    await eraseBookings(transaction, userId);
-
-    const payoutPhone = request.payoutPhone ?? (await getProfile(database, userId)).phone;
-    await closeWallet(transaction, { userId, payoutPhone, expectedBalancePesewas: request.expectedBalancePesewas });
-    // The wallet's lock excludes a charge that is starting, so this check follows it.
-    if (await hasPendingPayment(database, userId, now)) {
-      throw new ApiError('ACCOUNT_HAS_PENDING_PAYMENT', `user ${userId} has a pending payment`);
-    }
-
-    await saveDriverPayoutPhone(database, userId, payoutPhone);
-    for (const eraseData of ERASE_OPERATIONS) await eraseData(transaction, userId);
+    await deleteLockedAccount(transaction, userId, request);
   });
 }
