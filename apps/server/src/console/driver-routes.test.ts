@@ -1,3 +1,4 @@
+import { getProfileEndpoint, updateProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { DAY_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
@@ -62,6 +63,16 @@ describe('editing a driver', () => {
     await (await createDriverAdmin(app)).editDriver(driver, { seatCapacity: 6 });
 
     expect(await fetchTestDriverState(driver)).toMatchObject({ vehicle: { seatCapacity: 6 } });
+  });
+
+  test('keeps the other campus that they chose as a rider', async ({ app }) => {
+    const driver = await createTestDriver(app, { isOnDuty: false });
+    const campusId = await importTestCampus(app, { slug: 'north' });
+    await driver.api.request(updateProfileEndpoint, { body: { campusId } });
+
+    await (await createDriverAdmin(app)).editDriver(driver, { vehicleColor: 'Red' });
+
+    expect(await driver.api.request(getProfileEndpoint, {})).toMatchObject({ campusId });
   });
 
   test('refuses an invalid plate', async ({ app }) => {

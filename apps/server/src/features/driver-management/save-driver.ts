@@ -14,7 +14,6 @@ import {
   planRegistration,
   type DriverChange,
   type DriverRegistration,
-  type DriverValues,
 } from './plan-registration.ts';
 
 interface SavedDriver extends DriverChange {
@@ -22,21 +21,25 @@ interface SavedDriver extends DriverChange {
   driverId: string;
 }
 
+/** A driver can ride on another campus, so the account's campus changes only with the one that they drive on. */
 export async function saveAccountValues(
   transaction: TransactionContext,
   userId: string,
-  { name, campusId }: DriverValues,
+  { action, values, changedFields }: DriverChange,
 ): Promise<void> {
-  await transaction.database.updateTable('users').set({ name, campusId }).where('id', '=', userId).execute();
+  const isCampusChanged = action === 'add' || changedFields.includes('campusId');
+  const columns = { name: values.name, campusId: isCampusChanged ? values.campusId : undefined };
+  await transaction.database.updateTable('users').set(columns).where('id', '=', userId).execute();
   publishResourceChange(transaction, userId, 'profile');
 }
 
-async function saveDriverValues(transaction: TransactionContext, userId: string, values: DriverValues): Promise<void> {
+async function saveDriverChange(transaction: TransactionContext, userId: string, change: DriverChange): Promise<void> {
   const { database, now } = transaction;
-  const { campusId, vehicleModel, vehicleColor, plate, seatCapacity, licenseExpiresOn, insuranceExpiresOn } = values;
+  const { campusId, vehicleModel, vehicleColor, plate, seatCapacity, licenseExpiresOn, insuranceExpiresOn } =
+    change.values;
   const columns = { campusId, vehicleModel, vehicleColor, plate, seatCapacity, licenseExpiresOn, insuranceExpiresOn };
 
-  await saveAccountValues(transaction, userId, values);
+  await saveAccountValues(transaction, userId, change);
   await database
     .insertInto('drivers')
     .values({ ...columns, userId, createdAt: now })
@@ -83,7 +86,7 @@ export async function saveRegistration(
   const userId = await lockAccountAndDriver(transaction, registration.email);
   const change = await planRegistration(transaction.database, registration, scope);
   const driverId = userId ?? (await createAccount(transaction, registration));
-  if (change.action !== 'none') await saveDriverValues(transaction, driverId, change.values);
+  if (change.action !== 'none') await saveDriverChange(transaction, driverId, change);
   return { ...change, driverId };
 }
 
@@ -134,7 +137,7 @@ export async function editDriver(
   const change = planDriverChange(driver, { ...details, campusId: driver.campusId });
   if (change.action === 'none') return;
 
-  await saveDriverValues(transaction, driverId, change.values);
+  await saveDriverChange(transaction, driverId, change);
   await recordDriverChange(transaction, { ...change, driverId }, request);
 }
 

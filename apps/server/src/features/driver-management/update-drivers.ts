@@ -87,7 +87,7 @@ export async function updateDrivers(
     const change = await planRegistration(database, { ...driver, campusId }, request.actor);
     if (!driverId || change.action === 'add') throw new ApiError('NOT_FOUND', 'a driver was deleted after the preview');
 
-    await saveAccountValues(transaction, driverId, change.values);
+    await saveAccountValues(transaction, driverId, change);
     await recordDriverChange(transaction, { ...change, driverId }, request);
     valuesByDriverId.set(driverId, change.values);
   }
