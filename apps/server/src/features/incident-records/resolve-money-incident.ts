@@ -1,5 +1,6 @@
 import type { IncidentKind } from '@campus-ride/domain/incidents/incident-kinds';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
+import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { addIncidentEvent } from './add-incident-event.ts';
 
 interface MoneyIncidentResolution {
@@ -20,7 +21,10 @@ export async function resolveMoneyIncident(
     .set({ status: 'resolved', resolvedAt: transaction.now })
     .where((builder) => builder.and({ kind, sourceId }))
     .where('status', '!=', 'resolved')
-    .returning('id')
+    .returning(['id', 'reporterId'])
     .executeTakeFirst();
-  if (incident) await addIncidentEvent(transaction, incident.id, { type: 'resolved', message });
+  if (!incident) return;
+
+  await addIncidentEvent(transaction, incident.id, { type: 'resolved', message });
+  if (incident.reporterId !== null) publishResourceChange(transaction, incident.reporterId, 'reports');
 }

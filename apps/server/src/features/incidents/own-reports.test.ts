@@ -1,15 +1,17 @@
 import { disputeDebtEndpoint } from '@campus-ride/domain/debts/endpoints';
 import { listOwnReportsEndpoint } from '@campus-ride/domain/incidents/endpoints';
-import { createUnpaidRide } from '@campus-ride/test-support/debts';
-import { resolveLatestIncident } from '@campus-ride/test-support/incidents';
+import type { TestApp } from '@campus-ride/test-support/create-test-app';
+import { createUnpaidRide, disputeTestDebt } from '@campus-ride/test-support/debts';
+import { acknowledgeLatestIncident, resolveLatestIncident } from '@campus-ride/test-support/incidents';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
 import { createTestReport, fetchOwnReports, replyToTestReport } from '@campus-ride/test-support/own-reports';
 import { createMatchedRide, createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
 import { reportTestSos } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
-import { createTestRider } from '@campus-ride/test-support/users';
-import { expect } from 'vitest';
+import { openUserSocket } from '@campus-ride/test-support/sockets';
+import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
+import { describe, expect } from 'vitest';
 
 test('lists the replies, ending with the resolution', async ({ app }) => {
   const { rider, booking } = await createRequestedRide(app);
@@ -81,4 +83,32 @@ test('the notification of a reply targets the report', async ({ app }) => {
   expect(await fetchNotifications(rider, 'incidentUpdate')).toMatchObject([
     { target: { type: 'report', id: report.id } },
   ]);
+});
+
+describe('an open app is told to refetch', () => {
+  async function openReportsSocket(app: TestApp, rider: TestUser) {
+    const socket = await openUserSocket(app, rider);
+    return { waitForChange: () => socket.waitForMessage('changed', ({ resource }) => resource === 'reports') };
+  }
+
+  test('when a report that is not urgent is acknowledged', async ({ app }) => {
+    const { rider, booking } = await createRequestedRide(app);
+    await createTestReport(rider, booking);
+    const { waitForChange } = await openReportsSocket(app, rider);
+
+    await acknowledgeLatestIncident(app);
+
+    expect(await waitForChange()).toEqual({ type: 'changed', resource: 'reports' });
+  });
+
+  test('when a disputed debt is waived', async ({ app }) => {
+    const rider = await createTestRider(app);
+    const { debt } = await createUnpaidRide(app, rider);
+    await disputeTestDebt(rider, debt);
+    const { waitForChange } = await openReportsSocket(app, rider);
+
+    await runOperatorCommand(app, ['debt', 'waive', debt.id, '--reason', 'The driver agrees']);
+
+    expect(await waitForChange()).toEqual({ type: 'changed', resource: 'reports' });
+  });
 });

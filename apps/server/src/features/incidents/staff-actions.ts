@@ -1,6 +1,7 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { IncidentRow } from '../../database/tables/incidents.ts';
+import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { addIncidentEvent } from '../incident-records/add-incident-event.ts';
 import { getIncident, lockIncident } from '../incident-records/queries.ts';
 import { cancelStaffSms } from './incident-recipients.ts';
@@ -44,6 +45,8 @@ export async function acknowledgeIncident(
   await addIncidentEvent(transaction, incidentId, { type: 'acknowledged', staffName });
   if (incident.isUrgent) {
     await notifyReporter(transaction, incident, 'acknowledged', `${staffName} has seen it and may call you.`);
+  } else if (incident.reporterId !== null) {
+    publishResourceChange(transaction, incident.reporterId, 'reports');
   }
 }
 
