@@ -18,9 +18,10 @@ export async function cancelBookings(
   // Otherwise a car that one cancellation frees would be offered another of these bookings.
   for (const { id } of bookings.filter((booking) => booking.searchStartedAt)) await stopSearch(transaction, id);
 
-  for (const { id } of CANCELLATION_ORDER.flatMap((status) =>
+  const orderedBookings = CANCELLATION_ORDER.flatMap((status) =>
     bookings.filter((booking) => booking.status === status),
-  )) {
+  );
+  for (const { id } of orderedBookings) {
     const lockedBooking = await lockCampusAndBooking(transaction.database, id);
     await cancelLockedBooking(transaction, lockedBooking, { type: 'cancel', ...cancellation });
   }

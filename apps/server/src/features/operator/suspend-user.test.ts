@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@campus-ride/domain/time/durations';
-import { buildTestBookingRequest, dropOffTestRider } from '@campus-ride/test-support/bookings';
+import { buildTestBookingRequest, createTestBooking, dropOffTestRider } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { fetchTestDriverState } from '@campus-ride/test-support/drivers';
+import { acceptTestOffer, fetchTestDriverState } from '@campus-ride/test-support/drivers';
 import { acceptTestInvite, createTestGroup, fetchGroup } from '@campus-ride/test-support/groups';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
 import { createMatchedRide, createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
@@ -13,6 +13,7 @@ import { expect } from 'vitest';
 import { getBooking } from '../booking-records/queries.ts';
 import { createBooking } from '../bookings/create-booking.ts';
 import { listRoutines } from '../routines/queries.ts';
+import { getBookingRecord } from '../support/get-booking-record.ts';
 
 function suspendTestUser(app: TestApp, user: TestUser) {
   return runOperatorCommand(app, ['user', 'suspend', user.email]);
@@ -32,6 +33,17 @@ test('frees a driver who is driving to the pickup', async ({ app }) => {
   await suspendTestUser(app, rider);
 
   expect((await fetchTestDriverState(driver)).waypoints).toEqual([]);
+});
+
+test('does not send the driver on to a second pickup that it also cancels', async ({ app }) => {
+  const { rider, driver } = await createMatchedRide(app);
+  const { id } = await createTestBooking(app, rider, { guest: { name: 'Kofi Mensah', phone: '+233501112223' } });
+  await acceptTestOffer(app, driver);
+
+  await suspendTestUser(app, rider);
+
+  const { events } = await getBookingRecord(app.context.database, id);
+  expect(events.map(({ type }) => type)).toEqual(['create', 'match', 'cancel']);
 });
 
 test('lets a trip in progress complete', async ({ app }) => {

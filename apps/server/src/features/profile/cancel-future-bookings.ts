@@ -1,11 +1,10 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
-import { canTransition } from '@campus-ride/domain/bookings/booking-machine';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { lockUser } from '../auth/queries.ts';
 import { isInProgress } from '../booking-records/booking-times.ts';
 import { lockCampusAndBooking, lockCampuses } from '../booking-records/lock-booking.ts';
 import { listOpenBookings } from '../booking-records/queries.ts';
-import { cancelLockedBooking } from '../bookings/cancel-booking.ts';
+import { cancelBookings } from '../bookings/cancel-bookings.ts';
 import { listReceivedInvites } from '../group-records/queries.ts';
 import { declineInvite } from '../groups/group-invites.ts';
 
@@ -39,11 +38,8 @@ export async function cancelFutureBookings(
     const { searchStartedAt } = await lockCampusAndBooking(database, invite.bookingId);
     if (searchStartedAt === null) await declineInvite(transaction, { inviteId: invite.id, inviteeId: userId });
   }
-  for (const { id } of bookings.filter(({ riderId }) => riderId === userId)) {
-    // Cancelling one booking can change the status of another in the same car, so each is read again.
-    const booking = await lockCampusAndBooking(database, id);
-    if (canTransition(booking.status, 'cancel')) {
-      await cancelLockedBooking(transaction, booking, { type: 'cancel', reason });
-    }
-  }
+  const bookingsAwaitingPickup = bookings.filter(
+    ({ riderId, pickedUpAt }) => riderId === userId && pickedUpAt === null,
+  );
+  await cancelBookings(transaction, bookingsAwaitingPickup, { reason });
 }
