@@ -3,6 +3,7 @@ import { fetchTestDriverState } from '@campus-ride/test-support/drivers';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
 import { createRideOnTrip } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
+import { createTestStaffBooking } from '@campus-ride/test-support/staff-bookings';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { expect } from 'vitest';
 
@@ -12,6 +13,12 @@ test('booking list prints a booking in progress', async ({ app }) => {
   expect(await runOperatorCommand(app, ['booking', 'list'])).toContain(
     `${booking.id} │ ${booking.supportReference}   │ onTrip`,
   );
+});
+
+test('booking list prints the number of a passenger without an account', async ({ app }) => {
+  await createTestStaffBooking(app);
+
+  expect(await runOperatorCommand(app, ['booking', 'list'])).toContain('Yaa Darko, 050 111 2233');
 });
 
 test('booking end cancels a trip at no charge', async ({ app }) => {

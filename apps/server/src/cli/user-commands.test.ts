@@ -3,6 +3,7 @@ import { runOperatorCommand } from '@campus-ride/test-support/operator';
 import { test } from '@campus-ride/test-support/server-test';
 import { signInThroughApi } from '@campus-ride/test-support/sign-in';
 import { openUserSocket } from '@campus-ride/test-support/sockets';
+import { createTestStaffBooking } from '@campus-ride/test-support/staff-bookings';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { expect } from 'vitest';
 
@@ -84,4 +85,10 @@ test("user reset-email refuses another account's address", async ({ app }) => {
   const result = runOperatorCommand(app, ['user', 'reset-email', rider.email, otherRider.email]);
 
   await expect(result).rejects.toThrow('already has an account');
+});
+
+test('user show prints the number of a passenger without an account', async ({ app }) => {
+  const [{ riderId }] = await createTestStaffBooking(app);
+
+  expect(await runOperatorCommand(app, ['user', 'show', riderId])).toContain('050 111 2233');
 });

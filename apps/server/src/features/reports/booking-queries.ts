@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 
@@ -8,7 +9,7 @@ interface Contacts {
   driverPhone: string | null;
 }
 
-interface ProblemReportRow extends Contacts {
+interface ProblemReportListing extends Contacts {
   bookingId: string;
   category: string;
   description: string;
@@ -17,13 +18,13 @@ interface ProblemReportRow extends Contacts {
 
 const CONTACT_COLUMNS = [
   'rider.name as riderName',
-  'rider.phone as riderPhone',
+  sql<string | null>`coalesce(rider.phone, rider.accountless_phone)`.as('riderPhone'),
   'driver.name as driverName',
   'driver.phone as driverPhone',
 ] as const;
 
 /** Newest first. */
-export function listProblemReports(database: Database, since: Date): Promise<ProblemReportRow[]> {
+export function listProblemReports(database: Database, since: Date): Promise<ProblemReportListing[]> {
   return database
     .selectFrom('problemReports as reports')
     .innerJoin('bookings', 'bookings.id', 'reports.bookingId')

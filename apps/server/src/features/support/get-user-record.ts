@@ -1,16 +1,16 @@
-import { ApiError } from '@campus-ride/domain/api/api-error';
 import { sql, type RawBuilder } from 'kysely';
 import type { CoreContext } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
-import type { UserRow } from '../../database/tables/auth.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { CorrectionRow } from '../../database/tables/corrections.ts';
+import { pickupTimeExpression } from '../booking-records/awaiting-pickup.ts';
 import { type CampusScope, buildScopeFilter, isInScope } from '../campuses/campus-scope.ts';
 import { type DebtDetails, listOutstandingDebts } from '../debt-records/queries.ts';
 import { getDriverBalance } from '../earnings/driver-balance.ts';
 import { type StoredPassPurchase, listPassPurchases, calculateUnusedPart } from '../pass-records/pass-purchases.ts';
 import { listCorrections } from '../refunds/corrections.ts';
 import { getWalletBalance, getWalletGoodwill } from '../wallet-records/queries.ts';
+import { getAccountInScope, type ScopedAccount } from './account-summaries.ts';
 import { type PaymentListing, listPayments } from './list-payments.ts';
 
 export const RECENT_ITEM_COUNT = 20;
@@ -23,10 +23,10 @@ interface RecentBooking extends Pick<
 }
 
 interface UserRecord {
-  user: Pick<UserRow, 'id' | 'name' | 'email' | 'phone' | 'campusId' | 'createdAt' | 'suspendedAt'>;
+  user: ScopedAccount;
   balancePesewas: number;
   goodwillPesewas: number;
-  /** Null unless the user is a driver. */
+  /** Null unless the user drives on a campus in scope. */
   driverBalancePesewas: number | null;
   bookings: RecentBooking[];
   payments: PaymentListing[];
@@ -52,7 +52,7 @@ function listRecentBookings(database: Database, userId: string, scope: CampusSco
     .select(sql<RecentBooking['role']>`case when driver_id = ${userId} then 'driver' else 'rider' end`.as('role'))
     .where('id', 'in', buildRecentBookingIds(userId))
     .where(buildScopeFilter(scope, 'campusId'))
-    .orderBy(sql`coalesce(scheduled_for, created_at)`, 'desc')
+    .orderBy(pickupTimeExpression, 'desc')
     .execute();
 }
 
@@ -78,31 +78,14 @@ export async function getUserRecord(
   userId: string,
   scope: CampusScope = {},
 ): Promise<UserRecord> {
-  const { driverCampusId, ...user } = await database
-    .selectFrom('users')
-    .leftJoin('drivers', 'drivers.userId', 'users.id')
-    .select([
-      'id',
-      'name',
-      'email',
-      'phone',
-      'users.campusId',
-      'users.createdAt',
-      'users.suspendedAt',
-      'drivers.campusId as driverCampusId',
-    ])
-    .where('id', '=', userId)
-    .where((builder) =>
-      builder.or([buildScopeFilter(scope, 'users.campusId'), buildScopeFilter(scope, 'drivers.campusId')]),
-    )
-    .executeTakeFirstOrThrow(() => new ApiError('NOT_FOUND', `user ${userId} does not exist`));
+  const user = await getAccountInScope(database, userId, scope);
 
   const purchases = await listPassPurchases(database, { userId });
   return {
     user,
     balancePesewas: await getWalletBalance(database, userId),
     goodwillPesewas: await getWalletGoodwill(database, userId),
-    driverBalancePesewas: driverCampusId ? await getDriverBalance(database, userId) : null,
+    driverBalancePesewas: user.plate === null ? null : await getDriverBalance(database, userId),
     bookings: await listRecentBookings(database, userId, scope),
     payments: (await listPayments(database, { campusIds: scope.campusIds, userId, limit: RECENT_ITEM_COUNT })).items,
     passPurchases: purchases
