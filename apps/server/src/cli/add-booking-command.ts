@@ -2,9 +2,8 @@ import type { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import type { BookingActionRequest } from '../features/operator/record-booking-action.ts';
 import { resolveReference } from '../features/support/resolve-reference.ts';
-import { createAuditReasonOption } from './cli-request.ts';
-import { getCliActor } from './get-cli-actor.ts';
-import { createReferenceArgument } from './money-options.ts';
+import { createAuditReasonOption, getCliActor } from './cli-request.ts';
+import { createReferenceArgument } from './reference-argument.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
 type BookingCommandHandler<Options> = (

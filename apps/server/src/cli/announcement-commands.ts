@@ -8,11 +8,10 @@ import { listAnnouncements } from '../features/announcements/announcements.ts';
 import { postAnnouncement } from '../features/campus-management/calendar-operations.ts';
 import { getCampusBySlug } from '../features/campuses/get-campus.ts';
 import { buildCliRequest, createAuditReasonOption, type ReasonOptions } from './cli-request.ts';
-import { runEndCommand } from './end-calendar-record.ts';
 import { formatTable } from './format-table.ts';
-import { parseIdArgument } from './parse-arguments.ts';
-import { parseMessageArgument } from './parse-message-argument.ts';
+import { parseIdArgument, parseTextArgument } from './parse-arguments.ts';
 import { END_ARGUMENT_DESCRIPTION, parseEndArgument } from './parse-time-arguments.ts';
+import { runRemovalCommand } from './run-removal-command.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
 interface AddOptions extends ReasonOptions {
@@ -53,7 +52,7 @@ export function addAnnouncementCommands(group: Command, runWithContext: RunWithC
     .command('add')
     .description("show a message on the apps' home screens")
     .argument('<slug>', 'campus slug')
-    .requiredOption('--message <text>', 'the message', (text) => parseMessageArgument(announcementMessageSchema, text))
+    .requiredOption('--message <text>', 'the message', (text) => parseTextArgument(announcementMessageSchema, text))
     .requiredOption('--until <time>', END_ARGUMENT_DESCRIPTION, parseEndArgument)
     .addOption(new Option('--audience <audience>', 'who sees it').choices(audienceSchema.options).default('everyone'))
     .option('--push', 'also send it as a push notification', false)
@@ -73,7 +72,7 @@ export function addAnnouncementCommands(group: Command, runWithContext: RunWithC
     .addOption(createAuditReasonOption())
     .action(async (announcementId: string, options: ReasonOptions) => {
       await runWithContext((context) =>
-        runEndCommand(context, { table: 'announcements', id: announcementId }, options),
+        runRemovalCommand(context, { table: 'announcements', id: announcementId }, options),
       );
       console.log(`Removed announcement ${announcementId}.`);
     });

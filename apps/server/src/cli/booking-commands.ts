@@ -14,9 +14,9 @@ import { addFareCommands } from './fare-commands.ts';
 import { formatContact } from './format-contact.ts';
 import { formatTable } from './format-table.ts';
 import { getAccount } from './get-account.ts';
-import { createReferenceArgument } from './money-options.ts';
 import { parseAccountArgument } from './parse-arguments.ts';
 import { printBooking } from './print-booking.ts';
+import { createReferenceArgument } from './reference-argument.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
 async function printDispatchedBookings({ database, clock }: CoreContext): Promise<void> {

@@ -12,13 +12,12 @@ import { z } from 'zod';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
 import { getCampusBySlug } from '../features/campuses/get-campus.ts';
+import { createNameKey } from '../features/campuses/match-stops.ts';
 import { createStaffBooking } from '../features/staff-bookings/create-staff-booking.ts';
-import { createAuditReasonOption } from './cli-request.ts';
+import { createAuditReasonOption, getCliActor } from './cli-request.ts';
 import { formatTable } from './format-table.ts';
-import { getCliActor } from './get-cli-actor.ts';
 import { createIdOption } from './money-options.ts';
-import { parseNameArgument, parsePhoneArgument } from './parse-arguments.ts';
-import { parseCoordinatesArgument } from './parse-coordinates-argument.ts';
+import { parseCoordinatesArgument, parseNameArgument, parsePhoneArgument } from './parse-arguments.ts';
 import { parsePickupTimeArgument } from './parse-time-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
@@ -36,10 +35,8 @@ interface CreateOptions {
   reason?: string;
 }
 
-const STOP_NAME_COLLATOR = new Intl.Collator('en', { sensitivity: 'base', ignorePunctuation: true });
-
 function getStopId({ stops, name: campusName }: Campus, name: string): string {
-  const stop = stops.find((candidate) => STOP_NAME_COLLATOR.compare(candidate.name, name) === 0);
+  const stop = stops.find((candidate) => createNameKey(candidate.name) === createNameKey(name));
   if (!stop) throw new Error(`${campusName} has no stop named ${JSON.stringify(name)}`);
   return stop.id;
 }

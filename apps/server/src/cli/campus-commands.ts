@@ -11,11 +11,10 @@ import { runCampusImport } from '../features/campus-management/run-campus-import
 import { readCampusDirectory } from '../features/campuses/directory/read-campus-directory.ts';
 import { getCampus, getCampusBySlug } from '../features/campuses/get-campus.ts';
 import { findRoadNetwork } from '../features/campuses/queries.ts';
-import { buildCliRequest, createAuditReasonOption, type ReasonOptions } from './cli-request.ts';
+import { buildCliRequest, createAuditReasonOption, getCliActor, type ReasonOptions } from './cli-request.ts';
 import { formatTable } from './format-table.ts';
-import { getCliActor } from './get-cli-actor.ts';
+import { printKeptBookings } from './pickup-table.ts';
 import type { RunWithContext } from './run-with-context.ts';
-import { printKeptBookings } from './service-settings-commands.ts';
 
 const DIRECTORY_DESCRIPTION = 'holds campus.json, boundary.geojson, stops.csv, and map.osm or map.osm.pbf';
 

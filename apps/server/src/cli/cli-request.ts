@@ -1,7 +1,7 @@
+import { userInfo } from 'node:os';
 import { Option } from 'commander';
-import type { OperatorRequest } from '../features/audit-log/record-audit-entry.ts';
-import { getCliActor } from './get-cli-actor.ts';
-import { parseReasonArgument } from './money-options.ts';
+import type { AuditActor, OperatorRequest } from '../features/audit-log/record-audit-entry.ts';
+import { parseReasonArgument } from './parse-arguments.ts';
 
 export interface ReasonOptions {
   reason?: string;
@@ -9,6 +9,11 @@ export interface ReasonOptions {
 
 export function createAuditReasonOption(): Option {
   return new Option('--reason <text>', 'stored in the audit log').argParser(parseReasonArgument);
+}
+
+/** The audit log names the system user who ran a command. */
+export function getCliActor(): AuditActor {
+  return { id: null, name: `${userInfo().username} (CLI)` };
 }
 
 export function buildCliRequest({ reason }: ReasonOptions): OperatorRequest {

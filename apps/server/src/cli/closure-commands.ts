@@ -9,17 +9,16 @@ import { closeService } from '../features/campus-management/calendar-operations.
 import { getCampusBySlug } from '../features/campuses/get-campus.ts';
 import { previewClosure, type NewClosure } from '../features/service-calendar/closures.ts';
 import { buildCliRequest, createAuditReasonOption, type ReasonOptions } from './cli-request.ts';
-import { runEndCommand } from './end-calendar-record.ts';
-import { formatPickupTable } from './format-pickup-table.ts';
 import { formatTable } from './format-table.ts';
-import { parseIdArgument } from './parse-arguments.ts';
-import { parseMessageArgument } from './parse-message-argument.ts';
+import { parseIdArgument, parseTextArgument } from './parse-arguments.ts';
 import {
   END_ARGUMENT_DESCRIPTION,
   parseEndArgument,
   parseStartArgument,
   START_ARGUMENT_DESCRIPTION,
 } from './parse-time-arguments.ts';
+import { formatPickupTable } from './pickup-table.ts';
+import { runRemovalCommand } from './run-removal-command.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
 interface AddOptions extends ReasonOptions {
@@ -71,7 +70,7 @@ export function addClosureCommands(group: Command, runWithContext: RunWithContex
     .argument('<slug>', 'campus slug')
     .requiredOption('--from <time>', START_ARGUMENT_DESCRIPTION, parseStartArgument)
     .requiredOption('--to <time>', END_ARGUMENT_DESCRIPTION, parseEndArgument)
-    .requiredOption('--message <text>', 'shown to riders', (text) => parseMessageArgument(closureMessageSchema, text))
+    .requiredOption('--message <text>', 'shown to riders', (text) => parseTextArgument(closureMessageSchema, text))
     .option('--confirm', 'add the closure, cancel its bookings and notify their riders')
     .addOption(createAuditReasonOption())
     .action((slug: string, options: AddOptions) => runWithContext((context) => runAddCommand(context, slug, options)));
@@ -88,7 +87,9 @@ export function addClosureCommands(group: Command, runWithContext: RunWithContex
     .argument('<id>', 'as "closure list" shows it', parseIdArgument)
     .addOption(createAuditReasonOption())
     .action(async (closureId: string, options: ReasonOptions) => {
-      await runWithContext((context) => runEndCommand(context, { table: 'serviceClosures', id: closureId }, options));
+      await runWithContext((context) =>
+        runRemovalCommand(context, { table: 'serviceClosures', id: closureId }, options),
+      );
       console.log(`Removed closure ${closureId}.`);
     });
 }

@@ -5,10 +5,9 @@ import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
 import { listOutstandingDebts } from '../features/debt-records/queries.ts';
 import { resolveRiderDebt } from '../features/operator/correct-balance.ts';
-import { createAuditReasonOption } from './cli-request.ts';
+import { createAuditReasonOption, getCliActor } from './cli-request.ts';
 import { formatDebtTable } from './format-money-tables.ts';
 import { getCampusScope } from './get-campus-scope.ts';
-import { getCliActor } from './get-cli-actor.ts';
 import { parseIdArgument } from './parse-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
 

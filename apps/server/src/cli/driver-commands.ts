@@ -20,7 +20,7 @@ import { getAccount } from './get-account.ts';
 import { parseAccountArgument } from './parse-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
-function formatStatus(driver: DriverRow): string {
+function formatDriverStatus(driver: DriverRow): string {
   if (driver.suspendedAt) return 'suspended';
   return driver.onDutySince ? 'on duty' : 'off duty';
 }
@@ -36,7 +36,7 @@ async function printDrivers({ database, clock }: CoreContext, campusSlug: string
     formatVehicle({ color: driver.vehicleColor, model: driver.vehicleModel }),
     driver.plate,
     calculateAverageRating(driver),
-    formatStatus(driver),
+    formatDriverStatus(driver),
     listDocumentWarnings(driver, clock.now()).map(formatDocumentWarning).join(', '),
   ]);
   console.log(

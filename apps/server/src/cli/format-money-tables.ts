@@ -1,15 +1,10 @@
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
-import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import type { CorrectionRow } from '../database/tables/corrections.ts';
 import type { DebtDetails } from '../features/debt-records/queries.ts';
 import type { PaymentListing } from '../features/support/list-payments.ts';
 import { formatContact } from './format-contact.ts';
-import { formatTable } from './format-table.ts';
-
-export function formatTimestamp(time: Date): string {
-  return convertToCampusTime(time).format('YYYY-MM-DD HH:mm');
-}
+import { formatTable, formatTimestamp } from './format-table.ts';
 
 export function formatCorrectionTable(corrections: CorrectionRow[]): string {
   const rows = corrections.map((correction) => [

@@ -1,3 +1,4 @@
+import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
 import Table from 'cli-table3';
 
 type Cell = string | number | null;
@@ -11,4 +12,8 @@ export function formatTable(headers: string[], rows: Cell[][]): string {
   const table = new Table({ head: headers, style: { head: [], border: [], compact: true } });
   for (const row of rows) table.push(row.map(formatCell));
   return table.toString();
+}
+
+export function formatTimestamp(time: Date): string {
+  return convertToCampusTime(time).format('YYYY-MM-DD HH:mm');
 }

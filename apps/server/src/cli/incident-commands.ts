@@ -1,13 +1,13 @@
 import { userInfo } from 'node:os';
-import { incidentMessageSchema, MAX_INCIDENT_MESSAGE_LENGTH } from '@campus-ride/domain/incidents/schemas';
+import { incidentMessageSchema } from '@campus-ride/domain/incidents/schemas';
 import { InvalidArgumentError, type Command } from 'commander';
 import { z } from 'zod';
 import { runInTransaction } from '../database/run-in-transaction.ts';
 import { getIncidentByNumber } from '../features/incident-records/queries.ts';
 import { handleIncident, type IncidentAction } from '../features/incidents/handle-incident.ts';
 import { findReachableReporter } from '../features/incidents/notify-reporter.ts';
-import { getCliActor } from './get-cli-actor.ts';
-import { parseDateArgument, parseNameArgument } from './parse-arguments.ts';
+import { getCliActor } from './cli-request.ts';
+import { parseDateArgument, parseNameArgument, parseTextArgument } from './parse-arguments.ts';
 import { printIncident, printIncidentList } from './print-incidents.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
@@ -24,13 +24,11 @@ function parseIncidentNumber(text: string): number {
   return incidentNumber;
 }
 
-function parseMessage(text: string): string {
-  const { data: message } = incidentMessageSchema.safeParse(text);
-  if (!message) throw new InvalidArgumentError(`Expected 1 to ${MAX_INCIDENT_MESSAGE_LENGTH} characters.`);
-  return message;
+function parseMessageArgument(text: string): string {
+  return parseTextArgument(incidentMessageSchema, text);
 }
 
-function addStaffCommand(group: Command, name: string, description: string): Command {
+function addActionCommand(group: Command, name: string, description: string): Command {
   return group
     .command(name)
     .description(description)
@@ -38,7 +36,7 @@ function addStaffCommand(group: Command, name: string, description: string): Com
     .option('--by <name>', 'who is acting; defaults to your system user name', parseNameArgument);
 }
 
-function addStaffCommands(group: Command, runWithContext: RunWithContext): void {
+function addActionCommands(group: Command, runWithContext: RunWithContext): void {
   function runStaffAction(
     incidentNumber: number,
     { by: staffName = userInfo().username }: StaffOptions,
@@ -52,29 +50,29 @@ function addStaffCommands(group: Command, runWithContext: RunWithContext): void 
     });
   }
 
-  addStaffCommand(group, 'acknowledge', 'take an incident, which stops its SMS messages to the on-call list').action(
+  addActionCommand(group, 'acknowledge', 'take an incident, which stops its SMS messages to the on-call list').action(
     async (incidentNumber: number, options: StaffOptions) => {
       await runStaffAction(incidentNumber, options, { type: 'acknowledge' });
       console.log(`Incident ${incidentNumber} is acknowledged.`);
     },
   );
 
-  addStaffCommand(group, 'note', 'add a note that only staff see')
-    .argument('<message>', 'in quotes', parseMessage)
+  addActionCommand(group, 'note', 'add a note that only staff see')
+    .argument('<message>', 'in quotes', parseMessageArgument)
     .action(async (incidentNumber: number, message: string, options: StaffOptions) => {
       await runStaffAction(incidentNumber, options, { type: 'note', message });
       console.log(`Added the note to incident ${incidentNumber}.`);
     });
 
-  addStaffCommand(group, 'reply', 'send the reporter a message')
-    .argument('<message>', 'in quotes', parseMessage)
+  addActionCommand(group, 'reply', 'send the reporter a message')
+    .argument('<message>', 'in quotes', parseMessageArgument)
     .action(async (incidentNumber: number, message: string, options: StaffOptions) => {
       await runStaffAction(incidentNumber, options, { type: 'reply', message });
       console.log('Sent the message to the reporter.');
     });
 
-  addStaffCommand(group, 'resolve', 'close an incident, and expire its links')
-    .argument('<message>', 'in quotes; the reporter receives it', parseMessage)
+  addActionCommand(group, 'resolve', 'close an incident, and expire its links')
+    .argument('<message>', 'in quotes; the reporter receives it', parseMessageArgument)
     .action(async (incidentNumber: number, message: string, options: StaffOptions) => {
       const { hasReporter } = await runStaffAction(incidentNumber, options, { type: 'resolve', message });
       const outcome = hasReporter ? 'Sent the message to the reporter.' : 'It has no reporter to tell.';
@@ -98,5 +96,5 @@ export function addIncidentCommands(group: Command, runWithContext: RunWithConte
     .argument('<number>', 'as "incident list" shows it', parseIncidentNumber)
     .action((incidentNumber: number) => runWithContext((context) => printIncident(context, incidentNumber)));
 
-  addStaffCommands(group, runWithContext);
+  addActionCommands(group, runWithContext);
 }

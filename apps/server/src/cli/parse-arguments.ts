@@ -1,7 +1,10 @@
 import { idSchema } from '@campus-ride/domain/api/endpoint';
+import { reasonSchema } from '@campus-ride/domain/corrections/schemas';
 import { emailSchema } from '@campus-ride/domain/credentials/schemas';
+import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import { parseCoordinates } from '@campus-ride/domain/geometry/parse-coordinates';
 import { parsePhoneNumber } from '@campus-ride/domain/phone/phone-number';
-import { MAX_NAME_LENGTH, nameSchema } from '@campus-ride/domain/text/text-schema';
+import { nameSchema } from '@campus-ride/domain/text/text-schema';
 import { InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 
@@ -18,10 +21,19 @@ export function parseDateArgument(text: string): Date {
   return new Date(date);
 }
 
+/** `textSchema` is a result of `createTextSchema`. */
+export function parseTextArgument(textSchema: z.ZodString, text: string): string {
+  const { data: parsedText } = textSchema.safeParse(text);
+  if (!parsedText) throw new InvalidArgumentError(`Expected 1 to ${textSchema.maxLength} printable characters.`);
+  return parsedText;
+}
+
 export function parseNameArgument(text: string): string {
-  const { data: name } = nameSchema.safeParse(text);
-  if (!name) throw new InvalidArgumentError(`Expected 1 to ${MAX_NAME_LENGTH} characters.`);
-  return name;
+  return parseTextArgument(nameSchema, text);
+}
+
+export function parseReasonArgument(text: string): string {
+  return parseTextArgument(reasonSchema, text);
 }
 
 export function parseEmailArgument(text: string): string {
@@ -46,4 +58,10 @@ export function parseAccountArgument(text: string): string {
 /** Also accepts a user id, which is the only way to name a deleted account. */
 export function parseUserArgument(text: string): string {
   return idSchema.safeParse(text.trim()).data ?? parseAccountArgument(text);
+}
+
+export function parseCoordinatesArgument(text: string): Coordinates {
+  const coordinates = parseCoordinates(text);
+  if (!coordinates) throw new InvalidArgumentError('Expected "latitude, longitude", such as "5.6508, -0.1869".');
+  return coordinates;
 }

@@ -7,16 +7,11 @@ import { getUser } from '../features/auth/queries.ts';
 import { resolveMismatchedPayment } from '../features/money-management/money-operations.ts';
 import { listPayments } from '../features/support/list-payments.ts';
 import { resolveReference } from '../features/support/resolve-reference.ts';
-import { createAuditReasonOption } from './cli-request.ts';
+import { createAuditReasonOption, getCliActor } from './cli-request.ts';
 import { formatPaymentTable } from './format-money-tables.ts';
 import { getCampusScope } from './get-campus-scope.ts';
-import { getCliActor } from './get-cli-actor.ts';
-import {
-  type CorrectionOptions,
-  createReferenceArgument,
-  createAmountOption,
-  createIdOption,
-} from './money-options.ts';
+import { type CorrectionOptions, createAmountOption, createIdOption } from './money-options.ts';
+import { createReferenceArgument } from './reference-argument.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
 const LISTED_PAYMENT_COUNT = 50;

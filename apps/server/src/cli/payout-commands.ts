@@ -13,12 +13,11 @@ import { listDriverBalances } from '../features/payouts/list-driver-balances.ts'
 import { listPayouts } from '../features/payouts/queries.ts';
 import { sumWalletBalances } from '../features/reports/money-report.ts';
 import { buildCliRequest, createAuditReasonOption, type ReasonOptions } from './cli-request.ts';
-import { formatTimestamp } from './format-money-tables.ts';
-import { formatTable } from './format-table.ts';
+import { formatTable, formatTimestamp } from './format-table.ts';
 import { resolveUserId } from './get-account.ts';
 import { getCampusScope } from './get-campus-scope.ts';
-import { type MoneyOptions, createAmountOption, createIdOption, parseReasonArgument } from './money-options.ts';
-import { parseUserArgument } from './parse-arguments.ts';
+import { type MoneyOptions, createAmountOption, createIdOption } from './money-options.ts';
+import { parseReasonArgument, parseUserArgument } from './parse-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
 const LISTED_PAYOUT_COUNT = 50;

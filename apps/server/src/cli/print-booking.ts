@@ -5,10 +5,10 @@ import type { CoreContext } from '../context.ts';
 import { recordAuditView } from '../features/audit-log/record-audit-entry.ts';
 import { getPickupTime } from '../features/booking-records/booking-times.ts';
 import { getBookingRecord } from '../features/support/get-booking-record.ts';
+import { getCliActor } from './cli-request.ts';
 import { formatContact } from './format-contact.ts';
-import { formatTimestamp, formatCorrectionTable } from './format-money-tables.ts';
-import { formatTable } from './format-table.ts';
-import { getCliActor } from './get-cli-actor.ts';
+import { formatCorrectionTable } from './format-money-tables.ts';
+import { formatTable, formatTimestamp } from './format-table.ts';
 
 export async function printBooking(context: CoreContext, bookingId: string): Promise<void> {
   const { booking, driver, events, charges, earnings, ratings, corrections } = await getBookingRecord(

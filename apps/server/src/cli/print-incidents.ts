@@ -13,8 +13,8 @@ import {
   formatMessageSender,
 } from '../features/incidents/describe-incident.ts';
 import { getIncidentDetails, listIncidents } from '../features/incidents/queries.ts';
+import { getCliActor } from './cli-request.ts';
 import { formatTable } from './format-table.ts';
-import { getCliActor } from './get-cli-actor.ts';
 
 export async function printIncidentList(
   { database, clock }: CoreContext,

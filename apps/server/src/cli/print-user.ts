@@ -5,9 +5,9 @@ import type { CoreContext } from '../context.ts';
 import { recordAuditView } from '../features/audit-log/record-audit-entry.ts';
 import { getPickupTime } from '../features/booking-records/booking-times.ts';
 import { getUserRecord } from '../features/support/get-user-record.ts';
-import { formatTimestamp, formatPaymentTable, formatDebtTable, formatCorrectionTable } from './format-money-tables.ts';
-import { formatTable } from './format-table.ts';
-import { getCliActor } from './get-cli-actor.ts';
+import { getCliActor } from './cli-request.ts';
+import { formatPaymentTable, formatDebtTable, formatCorrectionTable } from './format-money-tables.ts';
+import { formatTable, formatTimestamp } from './format-table.ts';
 
 export async function printUser(context: CoreContext, userId: string): Promise<void> {
   const record = await getUserRecord(context, userId);

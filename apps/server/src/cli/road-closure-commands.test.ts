@@ -5,7 +5,7 @@ import { requestTestRide } from '@campus-ride/test-support/pooling';
 import { closeTestRoad, FARM_STRETCH } from '@campus-ride/test-support/road-closures';
 import { test } from '@campus-ride/test-support/server-test';
 import { expect } from 'vitest';
-import { parseCoordinatesArgument } from './parse-coordinates-argument.ts';
+import { parseCoordinatesArgument } from './parse-arguments.ts';
 
 const ADD_ARGUMENTS = [
   ['road-closure', 'add', 'sample'],

@@ -11,18 +11,16 @@ import type { NewRoadClosure } from '../features/road-closures/plan-road-closure
 import { previewRoadClosure } from '../features/road-closures/preview-road-closure.ts';
 import { listRoadClosures } from '../features/road-closures/road-closures.ts';
 import { buildCliRequest, createAuditReasonOption, type ReasonOptions } from './cli-request.ts';
-import { runEndCommand } from './end-calendar-record.ts';
-import { formatPickupTable } from './format-pickup-table.ts';
 import { formatTable } from './format-table.ts';
-import { parseIdArgument } from './parse-arguments.ts';
-import { parseCoordinatesArgument } from './parse-coordinates-argument.ts';
-import { parseMessageArgument } from './parse-message-argument.ts';
+import { parseCoordinatesArgument, parseIdArgument, parseTextArgument } from './parse-arguments.ts';
 import {
   END_ARGUMENT_DESCRIPTION,
   parseEndArgument,
   parseStartArgument,
   START_ARGUMENT_DESCRIPTION,
 } from './parse-time-arguments.ts';
+import { formatPickupTable } from './pickup-table.ts';
+import { runRemovalCommand } from './run-removal-command.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
 interface AddOptions extends ReasonOptions {
@@ -93,7 +91,7 @@ export function addRoadClosureCommands(group: Command, runWithContext: RunWithCo
     .requiredOption('--from <time>', START_ARGUMENT_DESCRIPTION, parseStartArgument)
     .requiredOption('--to <time>', END_ARGUMENT_DESCRIPTION, parseEndArgument)
     .requiredOption('--message <text>', 'sent to riders whose bookings are cancelled', (text) =>
-      parseMessageArgument(closureMessageSchema, text),
+      parseTextArgument(closureMessageSchema, text),
     )
     .option('--confirm', 'close the stretch, cancel the bookings that it cuts off and notify their riders')
     .addOption(createAuditReasonOption())
@@ -111,7 +109,7 @@ export function addRoadClosureCommands(group: Command, runWithContext: RunWithCo
     .argument('<id>', 'as "road-closure list" shows it', parseIdArgument)
     .addOption(createAuditReasonOption())
     .action(async (closureId: string, options: ReasonOptions) => {
-      await runWithContext((context) => runEndCommand(context, { table: 'roadClosures', id: closureId }, options));
+      await runWithContext((context) => runRemovalCommand(context, { table: 'roadClosures', id: closureId }, options));
       console.log(`Ended road closure ${closureId}.`);
     });
 }

@@ -4,14 +4,13 @@ import { WEEKDAY_NAMES } from '@campus-ride/domain/time/calendar-dates';
 import { InvalidArgumentError, type Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
-import type { BookingRow } from '../database/tables/bookings.ts';
 import { getServiceCalendar } from '../features/calendar-records/get-service-calendar.ts';
 import { getPickupCapacity } from '../features/calendar-records/pickup-capacity.ts';
 import { editCampusConfig } from '../features/campus-management/edit-campus-config.ts';
 import { getCampusBySlug } from '../features/campuses/get-campus.ts';
 import { buildCliRequest, createAuditReasonOption, type ReasonOptions } from './cli-request.ts';
-import { formatPickupTable } from './format-pickup-table.ts';
 import { formatTable } from './format-table.ts';
+import { printKeptBookings } from './pickup-table.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
 type CapacityArgument = number | 'default';
@@ -44,12 +43,6 @@ function formatServiceHours(serviceHours: ServicePeriod[]): string {
     return [name, periods.map(formatPeriod).join(', ') || 'Closed'];
   });
   return formatTable(['Day', 'Hours'], rows);
-}
-
-export function printKeptBookings(keptBookings: BookingRow[], now: Date): void {
-  if (keptBookings.length === 0) return;
-  console.log('These bookings are outside the new hours and are kept. "booking end" cancels one.');
-  console.log(formatPickupTable(keptBookings, now));
 }
 
 async function runHoursCommand(

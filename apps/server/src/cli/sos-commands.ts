@@ -4,9 +4,9 @@ import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
 import { recordAuditEntry } from '../features/audit-log/record-audit-entry.ts';
 import { listSosLog } from '../features/sos/sos-event-views.ts';
+import { getCliActor } from './cli-request.ts';
 import { formatContact } from './format-contact.ts';
 import { formatTable } from './format-table.ts';
-import { getCliActor } from './get-cli-actor.ts';
 import { parseDateArgument } from './parse-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
 

@@ -7,32 +7,29 @@ import { runInTransaction } from '../database/run-in-transaction.ts';
 import { getCampusBySlug } from '../features/campuses/get-campus.ts';
 import { addStaff, removeStaff } from '../features/staff/manage-staff.ts';
 import { findStaffByEmail, listCampusesById, listStaff } from '../features/staff/queries.ts';
-import { createAuditReasonOption } from './cli-request.ts';
+import { buildCliRequest, createAuditReasonOption, type ReasonOptions } from './cli-request.ts';
 import { formatTable } from './format-table.ts';
-import { getCliActor } from './get-cli-actor.ts';
 import { parseEmailArgument, parseNameArgument, parsePhoneArgument } from './parse-arguments.ts';
 import type { RunWithContext } from './run-with-context.ts';
 
-interface AddOptions extends Omit<StaffDetails, 'campusIds'> {
+interface AddOptions extends Omit<StaffDetails, 'campusIds'>, ReasonOptions {
   campus: string[];
-  reason?: string;
 }
 
 async function runAddCommand(context: CoreContext, { campus: slugs, reason, ...details }: AddOptions): Promise<void> {
   const campuses = await Promise.all(slugs.map((slug) => getCampusBySlug(context.database, slug)));
   const staff = { id: randomUUID(), ...details, campusIds: campuses.map(({ id }) => id) };
-  await runInTransaction(context, (transaction) => addStaff(transaction, staff, { actor: getCliActor(), reason }));
+  await runInTransaction(context, (transaction) => addStaff(transaction, staff, buildCliRequest({ reason })));
 
   console.log(`Added ${staff.name} as ${staff.role} of ${campuses.map(({ name }) => name).join(', ')}.`);
   console.log(`They sign in at /console with codes sent to ${staff.email} and ${formatPhoneNumber(staff.phone)}.`);
 }
 
-async function runRemoveCommand(context: CoreContext, email: string, reason: string | undefined): Promise<void> {
+async function runRemoveCommand(context: CoreContext, email: string, options: ReasonOptions): Promise<void> {
   const staff = await findStaffByEmail(context.database, email);
   if (!staff) throw new Error(`no staff member signs in with ${email}`);
 
-  const request = { actor: getCliActor(), reason };
-  await runInTransaction(context, (transaction) => removeStaff(transaction, staff.id, request));
+  await runInTransaction(context, (transaction) => removeStaff(transaction, staff.id, buildCliRequest(options)));
   console.log(`Removed ${staff.name}, who is signed out of the console.`);
 }
 
@@ -62,8 +59,8 @@ export function addStaffCommands(group: Command, runWithContext: RunWithContext)
     .description("end a person's access to the console")
     .argument('<email>', 'as "staff list" shows it', parseEmailArgument)
     .addOption(createAuditReasonOption())
-    .action((email: string, { reason }: { reason?: string }) =>
-      runWithContext((context) => runRemoveCommand(context, email, reason)),
+    .action((email: string, options: ReasonOptions) =>
+      runWithContext((context) => runRemoveCommand(context, email, options)),
     );
 
   group

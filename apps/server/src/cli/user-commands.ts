@@ -5,9 +5,8 @@ import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
 import { changeAccount, type AccountChange } from '../features/operator/change-account.ts';
 import { creditAccount } from '../features/operator/correct-balance.ts';
-import { createAuditReasonOption, type ReasonOptions } from './cli-request.ts';
+import { buildCliRequest, createAuditReasonOption, getCliActor, type ReasonOptions } from './cli-request.ts';
 import { getAccount, resolveUserId } from './get-account.ts';
-import { getCliActor } from './get-cli-actor.ts';
 import { type CorrectionOptions, createAmountOption, createIdOption } from './money-options.ts';
 import { parseAccountArgument, parseEmailArgument, parsePhoneArgument, parseUserArgument } from './parse-arguments.ts';
 import { printUser } from './print-user.ts';
@@ -32,16 +31,14 @@ async function runChangeCommand(
   context: CoreContext,
   emailOrPhone: string,
   change: AccountChange,
-  { reason }: ReasonOptions,
+  options: ReasonOptions,
 ): Promise<void> {
   const { id, label, suspendedAt } = await getAccount(context.database, emailOrPhone);
   if (change.type === 'reinstate' && !suspendedAt) {
     throw new Error(`the account of ${label} is not suspended; "driver reinstate" lifts a driver's suspension`);
   }
 
-  await runInTransaction(context, (transaction) =>
-    changeAccount(transaction, id, change, { actor: getCliActor(), reason }),
-  );
+  await runInTransaction(context, (transaction) => changeAccount(transaction, id, change, buildCliRequest(options)));
   console.log(describeChange(label, change));
 }
 

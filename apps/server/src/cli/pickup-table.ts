@@ -12,3 +12,9 @@ export function formatPickupTable(bookings: BookingRow[], now: Date): string {
   ]);
   return formatTable(['Booking', 'Status', 'Booked for', 'Trip'], rows);
 }
+
+export function printKeptBookings(keptBookings: BookingRow[], now: Date): void {
+  if (keptBookings.length === 0) return;
+  console.log('These bookings are outside the new hours and are kept. "booking end" cancels one.');
+  console.log(formatPickupTable(keptBookings, now));
+}

@@ -10,7 +10,7 @@ const RECORD_NAMES: Record<CalendarTable, string> = {
   announcements: 'announcement',
 };
 
-export async function runEndCommand(
+export async function runRemovalCommand(
   context: CoreContext,
   record: { table: CalendarTable; id: string },
   options: ReasonOptions,
