@@ -4,6 +4,7 @@ import { createPageSchema, pageQuerySchema } from '../api/pagination.ts';
 import { chargeStatusSchema } from '../bookings/schemas.ts';
 import { refundBearerSchema } from '../corrections/schemas.ts';
 import { pesewasSchema, remainderMethodSchema } from '../fares/schemas.ts';
+import { enteredDateSchema } from '../time/date-schemas.ts';
 import { campusParamsSchema, idempotentBodySchema, reasonBodySchema } from './common.ts';
 import {
   bookingSummarySchema,
@@ -17,7 +18,7 @@ import {
 const bookingListQuerySchema = pageQuerySchema.extend({
   state: z.enum(['ended', 'open', 'cancelled', 'noDriver']).default('ended'),
   /** The day on which a booking ended, or for `open`, the day of its pickup. */
-  date: z.iso.date().startsWith('2').optional(),
+  date: enteredDateSchema.optional(),
 });
 export type BookingListQuery = z.infer<typeof bookingListQuerySchema>;
 

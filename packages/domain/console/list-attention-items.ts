@@ -1,8 +1,8 @@
+import { PICKUP_TOLERANCE_SECONDS } from '../bookings/pickup-tolerance.ts';
 import { SECOND_MS, SECONDS_PER_MINUTE } from '../time/durations.ts';
 import type { LiveBooking, LiveCar, LiveState } from './live.ts';
 
 const SLOW_SEARCH_SECONDS = 30;
-const LATE_PICKUP_SECONDS = 3 * SECONDS_PER_MINUTE;
 const LONG_WAIT_SECONDS = 10 * SECONDS_PER_MINUTE;
 const RIDER_ABSENT_SECONDS = 2 * SECONDS_PER_MINUTE;
 
@@ -38,7 +38,7 @@ function findProblem(booking: LiveBooking, car: LiveCar | undefined, nowMs: numb
   if (booking.isDriverStalled) return { kind: 'driverStalled', durationSeconds: 0 };
 
   const waitSeconds = getAgeSeconds(booking.pickupAt);
-  const maxWaitSeconds = booking.isScheduled ? LATE_PICKUP_SECONDS : LONG_WAIT_SECONDS;
+  const maxWaitSeconds = booking.isScheduled ? PICKUP_TOLERANCE_SECONDS : LONG_WAIT_SECONDS;
   if (!booking.arrivedAt && waitSeconds > maxWaitSeconds) return { kind: 'latePickup', durationSeconds: waitSeconds };
   if (booking.hasGuestSmsFailed) return { kind: 'guestSmsFailed', durationSeconds: 0 };
 

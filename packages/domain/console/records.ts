@@ -1,10 +1,8 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/endpoint.ts';
 import { BOOKING_STATUSES } from '../bookings/booking-machine.ts';
+import { namedLocationSchema } from '../campuses/named-location.ts';
 import { coordinatesSchema } from '../geometry/coordinates.ts';
-
-/** A stop, or a pin under its public name. */
-const namedPointSchema = coordinatesSchema.extend({ name: z.string() });
 
 export const timedPositionSchema = coordinatesSchema.extend({ recordedAt: timestampSchema });
 export type TimedPositionView = z.infer<typeof timedPositionSchema>;
@@ -17,8 +15,8 @@ export const bookingSummarySchema = z.object({
   status: z.enum(BOOKING_STATUSES),
   passengerName: z.string(),
   seatCount: z.int(),
-  pickup: namedPointSchema,
-  dropOff: namedPointSchema,
+  pickup: namedLocationSchema,
+  dropOff: namedLocationSchema,
   farePesewas: z.int(),
   driver: z.object({ id: idSchema, name: z.string() }).nullable(),
   /** The booked time, which for a ride now is the time of booking. */

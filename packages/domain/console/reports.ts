@@ -1,13 +1,15 @@
 import { z } from 'zod';
 import type { Endpoint } from '../api/endpoint.ts';
+import { PICKUP_TOLERANCE_SECONDS } from '../bookings/pickup-tolerance.ts';
 import { convertToCampusTime } from '../time/campus-time.ts';
 import { enteredDateSchema } from '../time/date-schemas.ts';
+import { SECONDS_PER_MINUTE } from '../time/durations.ts';
 import { campusParamsSchema } from './common.ts';
 import { csvResponseSchema } from './money.ts';
 
 export const MAX_REPORT_YEAR_COUNT = 5;
 /** A booked ride is on time if the car arrives no later than this after its pickup time. */
-export const ON_TIME_MINUTES = 3;
+export const ON_TIME_MINUTES = PICKUP_TOLERANCE_SECONDS / SECONDS_PER_MINUTE;
 
 /** Both dates are included. */
 export const reportPeriodSchema = z
@@ -41,11 +43,15 @@ const rideFiguresSchema = z.object({
 export type RideFigures = z.infer<typeof rideFiguresSchema>;
 
 export const moneyFiguresSchema = z.object({
+  /** What riders paid for rides, by wallet or in cash. It excludes what passes covered, and unpaid cash. */
   farePesewas: z.int(),
+  /** The part of `farePesewas` that drivers kept, confirmed or not. */
   cashPesewas: z.int(),
   commissionPesewas: z.int(),
   passSalesPesewas: z.int(),
+  /** What drivers earned for pass seats, before commission. */
   passCostPesewas: z.int(),
+  /** Of fares and passes, whoever bears them. */
   refundPesewas: z.int(),
   goodwillPesewas: z.int(),
   chargebackPesewas: z.int(),

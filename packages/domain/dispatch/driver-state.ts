@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/endpoint.ts';
+import { namedLocationSchema } from '../campuses/named-location.ts';
 import { driverDocumentsSchema } from '../drivers/documents.ts';
 import { carPositionSchema, vehicleSchema } from '../drivers/schemas.ts';
 import { MAX_SEAT_COUNT } from '../fares/schemas.ts';
-import { coordinatesSchema } from '../geometry/coordinates.ts';
 import { waypointKindSchema } from '../rides/schemas.ts';
 import { SECOND_MS } from '../time/durations.ts';
 import { bookingRemovalSchema } from './booking-removal.ts';
@@ -11,9 +11,6 @@ import { bookingRemovalSchema } from './booking-removal.ts';
 export const OFFER_TIMEOUT_MS = 15 * SECOND_MS;
 export const MAX_MISSED_OFFER_COUNT = 3;
 export const MISSED_OFFERS_MESSAGE = `You missed ${MAX_MISSED_OFFER_COUNT} ride offers in a row. Go on duty when you’re ready to drive.`;
-
-/** `name` is never a pin's private label. */
-const namedLocationSchema = coordinatesSchema.extend({ name: z.string() });
 
 /** Fields of this type are null when no route is available. */
 const routeLegSchema = z.object({

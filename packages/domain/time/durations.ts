@@ -1,10 +1,11 @@
 export const SECONDS_PER_MINUTE = 60;
 export const MINUTES_PER_HOUR = 60;
+export const HOURS_PER_DAY = 24;
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = SECONDS_PER_MINUTE * SECOND_MS;
 export const HOUR_MS = MINUTES_PER_HOUR * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+export const DAY_MS = HOURS_PER_DAY * HOUR_MS;
 export const WEEK_MS = 7 * DAY_MS;
 
 export function addMilliseconds(date: Date, durationMs: number): Date {

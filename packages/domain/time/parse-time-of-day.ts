@@ -1,5 +1,6 @@
+import { HOURS_PER_DAY } from './durations.ts';
+
 const TIME_PATTERN = /^(\d{1,2})(?:[:.]([0-5]\d))? ?(am|pm)?$/;
-const HOURS_PER_DAY = 24;
 const HOURS_PER_HALF_DAY = 12;
 
 function convertTo24Hour(hour: number, meridiem: string | undefined): number | null {

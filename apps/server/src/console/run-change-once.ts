@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import { sql } from 'kysely';
 import type { CoreContext } from '../context.ts';
+import { acquireAdvisoryLock } from '../database/advisory-lock.ts';
 import type { TransactionContext } from '../database/run-in-transaction.ts';
 import type { OperatorRequest } from '../features/audit-log/record-audit-entry.ts';
 import type { AuthenticatedStaff } from '../features/staff/staff-sessions.ts';
@@ -33,7 +33,7 @@ export function runChangeOnce(
 
   return runChange(context, async (transaction) => {
     const { database } = transaction;
-    await sql`select pg_advisory_xact_lock(hashtextextended(${`change:${requestId}`}, 0))`.execute(database);
+    await acquireAdvisoryLock(database, 'change', requestId);
     const storedEntry = await database
       .selectFrom('auditEntries')
       .select('id')

@@ -1,16 +1,12 @@
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { acquireAdvisoryLock, buildAdvisoryLock } from '../../database/advisory-lock.ts';
 import type { DatabaseTransaction } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { type CampusScope, assertInScope } from '../campuses/campus-scope.ts';
 import { createBookingNotFoundError, type BookingAccess } from './queries.ts';
 
-function buildCampusLock(campusId: string | Expression<string>): RawBuilder<unknown> {
-  return sql`pg_advisory_xact_lock(hashtextextended('campus:' || ${campusId}::text, 0))`;
-}
-
-/** Held until the transaction ends, and re-entrant. The lock order is user, campus, booking, wallet. */
+/** Re-entrant. The lock order is user, campus, booking, wallet, driver balance. */
 export async function lockCampus(database: DatabaseTransaction, campusId: string): Promise<void> {
-  await database.selectNoFrom(buildCampusLock(campusId).as('lock')).execute();
+  await acquireAdvisoryLock(database, 'campus', campusId);
 }
 
 /** Locks in a fixed order, so that two transactions cannot deadlock. */
@@ -20,7 +16,7 @@ export async function lockCampuses(database: DatabaseTransaction, campusIds: str
 
 export async function lockCampusAndBooking(database: DatabaseTransaction, bookingId: string): Promise<BookingRow> {
   const bookingQuery = database.selectFrom('bookings').where('id', '=', bookingId);
-  await bookingQuery.select((builder) => buildCampusLock(builder.ref('campusId')).as('lock')).execute();
+  await bookingQuery.select((builder) => buildAdvisoryLock('campus', builder.ref('campusId')).as('lock')).execute();
 
   // A second statement, because the first one's snapshot predates its wait for the lock.
   return bookingQuery

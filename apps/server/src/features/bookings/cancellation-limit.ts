@@ -1,5 +1,6 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import { MAX_CANCELLATION_COUNT } from '@campus-ride/domain/bookings/cancellation-limit';
+import { PICKUP_TOLERANCE_SECONDS } from '@campus-ride/domain/bookings/pickup-tolerance';
 import {
   addMilliseconds,
   calculateSecondsUntil,
@@ -9,7 +10,6 @@ import {
 } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
-import { PICKUP_TOLERANCE_SECONDS } from '../rides/ride-plan.ts';
 
 const CANCELLATION_WINDOW_MS = HOUR_MS;
 const REFUSAL_DURATION_MS = 15 * MINUTE_MS;

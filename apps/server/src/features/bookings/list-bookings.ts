@@ -3,6 +3,7 @@ import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { addMilliseconds, HOUR_MS } from '@campus-ride/domain/time/durations';
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
+import { pickupTimeExpression } from '../booking-records/awaiting-pickup.ts';
 import { listBookingViews } from './booking-view.ts';
 
 const RECENT_PERIOD_MS = 12 * HOUR_MS;
@@ -23,17 +24,15 @@ export async function listUpcomingBookings(
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Booking>> {
-  const pickupTime = sql`coalesce(scheduled_for, created_at)`;
+  const cursorKey = sql`(select ${pickupTimeExpression}, id from bookings where id = ${cursor})`;
   const rows = await database
     .selectFrom('bookingCharges')
     .innerJoin('bookings', 'bookings.id', 'bookingCharges.bookingId')
     .select('id')
     .where('userId', '=', userId)
     .where('closedAt', 'is', null)
-    .$if(cursor !== undefined, (query) =>
-      query.where(sql<boolean>`(${pickupTime}, id) > (select ${pickupTime}, id from bookings where id = ${cursor})`),
-    )
-    .orderBy(pickupTime)
+    .$if(cursor !== undefined, (query) => query.where(sql`(${pickupTimeExpression}, id)`, '>', cursorKey))
+    .orderBy(pickupTimeExpression)
     .orderBy('id')
     .limit(limit + 1)
     .execute();

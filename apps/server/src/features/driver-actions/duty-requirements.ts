@@ -2,6 +2,7 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import { listDocumentWarnings } from '@campus-ride/domain/drivers/documents';
 import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { sql, type RawBuilder } from 'kysely';
+import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { DriverRow } from '../../database/tables/drivers.ts';
 import { findActiveRide } from '../rides/queries.ts';
@@ -29,7 +30,7 @@ function buildPlateKey(plate: string | RawBuilder<unknown>): RawBuilder<string> 
  */
 export async function claimVehicle({ database, now }: TransactionContext, driver: DriverRow): Promise<string[]> {
   const plateKey = buildPlateKey(driver.plate);
-  await sql`select pg_advisory_xact_lock(hashtextextended('vehicle:' || ${plateKey}, 0))`.execute(database);
+  await acquireAdvisoryLock(database, 'vehicle', plateKey);
 
   const otherDrivers = await database
     .selectFrom('drivers')

@@ -1,6 +1,7 @@
 import { isNearWaypoint, MAX_ACTION_FIX_AGE_MS, type ActionReport } from '@campus-ride/domain/drivers/action-report';
 import { isAccurateFix } from '@campus-ride/domain/drivers/is-accurate-fix';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
+import { clampTime } from '@campus-ride/domain/time/clamp-time';
 import { addMilliseconds } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
@@ -19,7 +20,7 @@ function getActionTime(booking: BookingRow, { isDeferred, performedAt }: ActionR
   if (!isDeferred || !performedAt) return now;
 
   const earliestTime = booking.pickedUpAt ?? booking.searchStartedAt ?? booking.createdAt;
-  return new Date(Math.min(Math.max(Date.parse(performedAt), earliestTime.getTime()), now.getTime()));
+  return clampTime(performedAt, { from: earliestTime, to: now });
 }
 
 /** The car's last reported position, if it is accurate and recent. */

@@ -1,3 +1,4 @@
+import { buildNamedLocation } from '@campus-ride/domain/campuses/named-location';
 import type { Stop } from '@campus-ride/domain/campuses/schemas';
 import type { DriverWaypoint, Offer, RouteLeg, WaitingSuggestion } from '@campus-ride/domain/dispatch/driver-state';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
@@ -7,12 +8,6 @@ import type { Router } from '../routing/router.ts';
 import type { DriverBooking, OpenOffer } from './queries.ts';
 
 const MIN_RELOCATION_METERS = 50;
-
-type NamedLocation = DriverWaypoint['location'];
-
-function buildNamedLocation({ name, lat, lng }: NamedLocation): NamedLocation {
-  return { name, lat, lng };
-}
 
 export function buildRouteLeg(router: Router, from: Coordinates | undefined, to: Coordinates): RouteLeg | null {
   const route = from && router.route(from, to);

@@ -1,5 +1,6 @@
 import { isAccurateFix } from '@campus-ride/domain/drivers/is-accurate-fix';
 import type { GpsFix } from '@campus-ride/domain/drivers/schemas';
+import { clampTime } from '@campus-ride/domain/time/clamp-time';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import type { DriverPositionRow } from '../../database/tables/drivers.ts';
@@ -23,7 +24,7 @@ function createPosition(driverId: string, fix: GpsFix, now: Date): NewPosition {
     headingDegrees: fix.headingDegrees === null ? null : Math.round(fix.headingDegrees) % 360,
     isAccurate: isAccurateFix(fix),
     // A fix dated in the future would make every later fix look outdated.
-    recordedAt: new Date(Math.min(Math.max(0, Date.parse(fix.recordedAt)), now.getTime())),
+    recordedAt: clampTime(fix.recordedAt, { from: new Date(0), to: now }),
     reportedAt: now,
   };
 }

@@ -1,5 +1,6 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { Message, MessageRequest } from '@campus-ride/domain/messages/schemas';
+import { clampTime } from '@campus-ride/domain/time/clamp-time';
 import type { CoreContext } from '../../context.ts';
 import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import type { Database } from '../../database/schema.ts';
@@ -31,10 +32,6 @@ function listSentMessages(database: Database, { bookingId, userId }: BookingAcce
     .execute();
 }
 
-function clampWrittenAt({ writtenAt }: MessageRequest, booking: BookingRow, now: Date): Date {
-  return new Date(Math.min(Math.max(Date.parse(writtenAt), booking.createdAt.getTime()), now.getTime()));
-}
-
 /** A replay returns the stored message, even after the booking has ended. */
 export function sendMessage(context: CoreContext, access: BookingAccess, request: MessageRequest): Promise<Message> {
   return runInTransaction(context, async (transaction) => {
@@ -55,7 +52,7 @@ export function sendMessage(context: CoreContext, access: BookingAccess, request
       throw new ApiError('MESSAGE_LIMIT_REACHED', `a sender may send ${MAX_MESSAGE_COUNT} messages in one booking`);
     }
 
-    const writtenAt = clampWrittenAt(request, booking, now);
+    const writtenAt = clampTime(request.writtenAt, { from: booking.createdAt, to: now });
     const row = await database
       .insertInto('bookingMessages')
       .values({ ...request, kind: 'message', bookingId, rideId, senderId, senderRole, writtenAt })

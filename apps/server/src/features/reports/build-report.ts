@@ -6,12 +6,11 @@ import {
   type RideFigures,
 } from '@campus-ride/domain/console/reports';
 import { convertToCampusTime } from '@campus-ride/domain/time/campus-time';
+import { HOURS_PER_DAY } from '@campus-ride/domain/time/durations';
 import type { Database } from '../../database/schema.ts';
 import { listStoredStops } from '../campuses/queries.ts';
 import { listMoneyReports } from './money-report.ts';
 import { countCompletedBookings, listRideFigures } from './ride-figures.ts';
-
-const HOURS_PER_DAY = 24;
 
 const NO_RIDES: RideFigures = {
   completedCount: 0,

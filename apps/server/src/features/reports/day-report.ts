@@ -1,6 +1,7 @@
 import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
+import { pickupTimeExpression } from '../booking-records/awaiting-pickup.ts';
 
 interface DayReport {
   campusId: string;
@@ -13,9 +14,9 @@ interface DayReport {
   p95WaitSeconds: number | null;
 }
 
-export const WAIT_SECONDS = sql`greatest(0, extract(epoch from coalesce(arrived_at, picked_up_at) - coalesce(scheduled_for, created_at)))`;
-const P95_WAIT_SECONDS = sql`percentile_disc(0.95) within group (order by ${WAIT_SECONDS})`;
-const COMPLETED_FILTER = sql`filter (where bookings.status = 'completed')`;
+export const waitSecondsExpression = sql`greatest(0, extract(epoch from coalesce(arrived_at, picked_up_at) - ${pickupTimeExpression}))`;
+const p95WaitExpression = sql`percentile_disc(0.95) within group (order by ${waitSecondsExpression})`;
+const completedFilter = sql`filter (where bookings.status = 'completed')`;
 
 /** One row for each campus, over the bookings that ended in the 24 hours from `dayStart`. */
 export function listDayReports(database: Database, dayStart: Date): Promise<DayReport[]> {
@@ -30,11 +31,11 @@ export function listDayReports(database: Database, dayStart: Date): Promise<DayR
     .select([
       'campuses.id as campusId',
       'campuses.slug as campusSlug',
-      sql<number>`(count(*) ${COMPLETED_FILTER})::integer`.as('completedCount'),
+      sql<number>`(count(*) ${completedFilter})::integer`.as('completedCount'),
       sql<number>`(count(*) filter (where status = 'cancelled'))::integer`.as('cancelledCount'),
       sql<number>`(count(*) filter (where status = 'noDriver'))::integer`.as('unservedCount'),
-      sql<number | null>`(avg(${WAIT_SECONDS}) ${COMPLETED_FILTER})::integer`.as('meanWaitSeconds'),
-      sql<number | null>`(${P95_WAIT_SECONDS} ${COMPLETED_FILTER})::integer`.as('p95WaitSeconds'),
+      sql<number | null>`(avg(${waitSecondsExpression}) ${completedFilter})::integer`.as('meanWaitSeconds'),
+      sql<number | null>`(${p95WaitExpression} ${completedFilter})::integer`.as('p95WaitSeconds'),
     ])
     .groupBy('campuses.id')
     .orderBy('campuses.slug')

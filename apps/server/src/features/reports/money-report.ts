@@ -1,27 +1,15 @@
+import type { MoneyFigures } from '@campus-ride/domain/console/reports';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import { type CampusScope, buildScopeFilter } from '../campuses/campus-scope.ts';
 
-interface MoneyReport {
+interface MoneyReport extends MoneyFigures {
   campusId: string;
   /** As `YYYY-MM-DD`. */
   date: string;
-  /** What riders paid for rides, by wallet or in cash. It excludes what passes covered, and unpaid cash. */
-  farePesewas: number;
-  /** The part of `farePesewas` that drivers kept, confirmed or not. */
-  cashPesewas: number;
-  commissionPesewas: number;
-  passSalesPesewas: number;
-  /** What drivers earned for pass seats, before commission. */
-  passCostPesewas: number;
-  /** Of fares and passes, whoever bears them. */
-  refundPesewas: number;
-  goodwillPesewas: number;
-  chargebackPesewas: number;
-  gatewayFeePesewas: number;
 }
 
-interface ReportPeriod extends CampusScope {
+interface ScopedPeriod extends CampusScope {
   startsAt: Date;
   endsAt: Date;
 }
@@ -31,7 +19,7 @@ function sumEntries(condition: RawBuilder<unknown>): RawBuilder<number> {
 }
 
 /** One row for each campus and day with a posting in [startsAt, endsAt). A correction counts on the day it is made. */
-export async function listMoneyReports(database: Database, period: ReportPeriod): Promise<MoneyReport[]> {
+export async function listMoneyReports(database: Database, period: ScopedPeriod): Promise<MoneyReport[]> {
   const isPassCost = sql`(account = 'passSales' and type = 'fare')`;
   const { rows } = await sql<MoneyReport>`
     select campus_id, to_char(day, 'YYYY-MM-DD') as date,

@@ -1,9 +1,10 @@
-import { ON_TIME_MINUTES, type RideFigures } from '@campus-ride/domain/console/reports';
+import { PICKUP_TOLERANCE_SECONDS } from '@campus-ride/domain/bookings/pickup-tolerance';
+import type { RideFigures } from '@campus-ride/domain/console/reports';
 import type { TimeRange } from '@campus-ride/domain/time/calendar-dates';
-import { SECONDS_PER_MINUTE } from '@campus-ride/domain/time/durations';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/schema.ts';
-import { WAIT_SECONDS } from './day-report.ts';
+import { pickupTimeExpression } from '../booking-records/awaiting-pickup.ts';
+import { waitSecondsExpression } from './day-report.ts';
 
 /** A dimension that `grouping` does not name is null. */
 interface RideFiguresRow extends RideFigures {
@@ -17,12 +18,12 @@ interface RideFiguresRow extends RideFigures {
 
 /** Each booking is reduced to fixed-width columns, which keeps the sorts of the grouping sets fast. */
 function selectBookingFacts(campusId: string, { from, to }: TimeRange): RawBuilder<unknown> {
-  const pickupTime = sql`coalesce(scheduled_for, created_at) at time zone 'UTC'`;
+  const pickupTime = sql`${pickupTimeExpression} at time zone 'UTC'`;
 
   return sql`
     select status = 'completed' as is_completed, status = 'noDriver' as is_unserved, scheduled_for is not null as is_scheduled,
       fare_pesewas, ride_id, picked_up_at, ended_at, (pickup ->> 'stopId')::uuid as stop_id,
-      ${WAIT_SECONDS}::integer as wait_seconds,
+      ${waitSecondsExpression}::integer as wait_seconds,
       date_part('day', ended_at - ${from}::timestamptz)::integer as day_index,
       date_part('isodow', ${pickupTime})::integer as weekday, date_part('hour', ${pickupTime})::integer as hour
     from bookings
@@ -54,7 +55,7 @@ export async function listRideFigures(
       ${countWhere(sql`is_unserved`)} as unserved_count,
       ${countWhere(sql`not (is_completed or is_unserved)`)} as cancelled_count,
       ${countWhere(sql`is_completed and is_scheduled`)} as scheduled_count,
-      ${countWhere(sql`is_completed and is_scheduled and wait_seconds <= ${ON_TIME_MINUTES * SECONDS_PER_MINUTE}`)} as on_time_count,
+      ${countWhere(sql`is_completed and is_scheduled and wait_seconds <= ${PICKUP_TOLERANCE_SECONDS}`)} as on_time_count,
       ${countWhere(sql`is_completed and is_pooled`)} as pooled_count,
       ${waitPercentiles}[1] as median_wait_seconds,
       ${waitPercentiles}[2] as p90_wait_seconds,

@@ -1,8 +1,9 @@
+import { PICKUP_TOLERANCE_SECONDS } from '@campus-ride/domain/bookings/pickup-tolerance';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { addMilliseconds, calculateSecondsUntil, SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { Router } from '../routing/router.ts';
 import type { StoredWaypoint } from './queries.ts';
-import { MAX_PICKUP_WAIT_SECONDS, PICKUP_TOLERANCE_SECONDS, type PlannedWaypoint } from './ride-plan.ts';
+import { MAX_PICKUP_WAIT_SECONDS, type PlannedWaypoint } from './ride-plan.ts';
 
 type UnplannedWaypoint = Omit<StoredWaypoint, 'rideId' | 'driverId' | 'location'> & { location: Coordinates };
 

@@ -3,8 +3,6 @@ import type { RoadPosition, Router } from '../routing/router.ts';
 
 export const WAYPOINT_DURATION_SECONDS = 30;
 export const MAX_PICKUP_WAIT_SECONDS = 10 * 60;
-/** A pickup is late when it is more than this after its promised time. */
-export const PICKUP_TOLERANCE_SECONDS = 3 * 60;
 
 /** A remaining waypoint. All times in a plan are seconds from now. */
 export interface PlannedWaypoint {

@@ -4,6 +4,7 @@ import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { RoutineRow } from '../../database/tables/routines.ts';
 import { lockUser } from '../auth/queries.ts';
+import { selectBookingsAwaitingPickup } from '../booking-records/awaiting-pickup.ts';
 import { lockCampuses } from '../booking-records/lock-booking.ts';
 
 export interface RoutineKey {
@@ -44,14 +45,7 @@ export function listRoutines(database: Database, riderId: string): Promise<Routi
 
 /** The routine's open bookings before pickup, earliest first. */
 export function listUpcomingRoutineBookings(database: Database, routineId: string): Promise<BookingRow[]> {
-  return database
-    .selectFrom('bookings')
-    .selectAll()
-    .where('routineId', '=', routineId)
-    .where('endedAt', 'is', null)
-    .where('pickedUpAt', 'is', null)
-    .orderBy('scheduledFor')
-    .execute();
+  return selectBookingsAwaitingPickup(database).where('routineId', '=', routineId).execute();
 }
 
 /**

@@ -10,7 +10,6 @@ import { addMilliseconds } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import type { RoutineRow } from '../../database/tables/routines.ts';
-import { listUnfundedBookingIds } from '../booking-records/open-wallet-charges.ts';
 import { getBookingView } from '../bookings/booking-view.ts';
 import { getCampus } from '../campuses/get-campus.ts';
 import { quoteStoredTrip } from '../quotes/quote-stored-trip.ts';
@@ -45,9 +44,8 @@ async function getBookedPayment(database: Database, routine: RoutineRow, booking
   if (routine.paymentMethod === 'pass' && paymentMethod === 'cash') {
     return { paymentMethod, amountDuePesewas, warning: 'noPass' };
   }
-  const isUnfunded = (await listUnfundedBookingIds(database, routine.riderId)).includes(bookingId);
   const isBookedAsCash = routine.paymentMethod === 'wallet' && paymentMethod === 'cash';
-  return { paymentMethod, amountDuePesewas, warning: isUnfunded || isBookedAsCash ? 'lowBalance' : null };
+  return { paymentMethod, amountDuePesewas, warning: charge.isCashExpected || isBookedAsCash ? 'lowBalance' : null };
 }
 
 function getPlannedPayment(

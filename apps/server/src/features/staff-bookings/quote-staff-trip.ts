@@ -13,7 +13,7 @@ import { MAX_SEAT_COUNT } from '@campus-ride/domain/fares/schemas';
 import { splitSeats } from '@campus-ride/domain/fares/split-seats';
 import { calculateDistanceMeters } from '@campus-ride/domain/geometry/coordinates';
 import type { Database } from '../../database/schema.ts';
-import { assertCampusLive, getCampus } from '../campuses/get-campus.ts';
+import { getLiveCampus } from '../campuses/get-campus.ts';
 import { getStopLocation } from '../pins/resolve-location.ts';
 import { quoteLocations, type QuoteContext, type QuotedTrip } from '../quotes/quote-trip.ts';
 
@@ -73,8 +73,7 @@ export async function quoteStaffTrip(
 ): Promise<QuotedStaffTrip> {
   const { database, now } = context;
   const { pickup, seatCount, isShared, scheduledFor } = request;
-  const campus = await getCampus(database, campusId);
-  assertCampusLive(campus);
+  const campus = await getLiveCampus(database, campusId);
 
   const locations = {
     pickup: pickup.kind === 'stop' ? getStopLocation(campus, pickup.stopId) : resolveOffCampusPickup(campus, pickup),

@@ -1,19 +1,15 @@
 import { buildPage, type Page, type PageQuery } from '@campus-ride/domain/api/pagination';
+import { buildNamedLocation } from '@campus-ride/domain/campuses/named-location';
 import type { BookingListQuery } from '@campus-ride/domain/console/bookings';
 import type { BookingSummary } from '@campus-ride/domain/console/records';
 import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
-import type { BookingRow } from '../../database/tables/bookings.ts';
 import { pickupTimeExpression } from '../booking-records/awaiting-pickup.ts';
 import { getPickupTime } from '../booking-records/booking-times.ts';
 import { buildScopeFilter, type CampusScope } from '../campuses/campus-scope.ts';
 import type { StaffBookingRow } from './get-booking-record.ts';
 import { loadUserNames, type UserNames } from './user-names.ts';
-
-function buildNamedPoint({ name, lat, lng }: BookingRow['pickup']): BookingSummary['pickup'] {
-  return { name, lat, lng };
-}
 
 function buildBookingSummary(booking: StaffBookingRow, { getName }: UserNames): BookingSummary {
   const isSearching = booking.status === 'requested' && booking.searchDeadlineAt !== null;
@@ -24,8 +20,8 @@ function buildBookingSummary(booking: StaffBookingRow, { getName }: UserNames): 
     status: booking.status,
     passengerName: booking.guestName ?? getName(booking.riderId),
     seatCount: booking.seatCount,
-    pickup: buildNamedPoint(booking.pickup),
-    dropOff: buildNamedPoint(booking.dropOff),
+    pickup: buildNamedLocation(booking.pickup),
+    dropOff: buildNamedLocation(booking.dropOff),
     farePesewas: booking.farePesewas,
     driver: booking.driverId ? { id: booking.driverId, name: getName(booking.driverId) } : null,
     pickupAt: getPickupTime(booking).toISOString(),

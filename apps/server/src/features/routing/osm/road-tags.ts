@@ -36,7 +36,7 @@ export function findRoadKind({ highway = '', area }: OsmTags): RoadKind | null {
 }
 
 /** Returns the value of the most specific key that is `keyPrefix` followed by a transport mode of cars. */
-function findCarTag(tags: OsmTags, keyPrefix = ''): string | undefined {
+export function findCarTag(tags: OsmTags, keyPrefix = ''): string | undefined {
   return CAR_TRANSPORT_MODES.map((mode) => tags[keyPrefix + mode]).find(Boolean);
 }
 

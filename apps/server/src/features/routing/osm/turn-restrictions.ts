@@ -1,5 +1,5 @@
 import type { OsmRelation } from './osm-data.ts';
-import { CAR_TRANSPORT_MODES } from './road-tags.ts';
+import { CAR_TRANSPORT_MODES, findCarTag } from './road-tags.ts';
 
 export interface TurnRestriction {
   /** `only_*` forbids every other turn; `no_*` forbids this turn. */
@@ -17,7 +17,7 @@ function listMemberIds(relation: OsmRelation, type: string, role: string): numbe
 /** Returns null unless `relation` is a via-node restriction that applies to cars. */
 export function parseTurnRestriction(relation: OsmRelation): TurnRestriction | null {
   const { tags } = relation;
-  const value = CAR_TRANSPORT_MODES.map((mode) => tags[`restriction:${mode}`]).find(Boolean) ?? tags.restriction ?? '';
+  const value = findCarTag(tags, 'restriction:') ?? tags.restriction ?? '';
   const isUnconditional = /^(no|only)_/.test(value) && !value.endsWith('_on_red');
   const areCarsExempt = tags.except?.split(';').some((mode) => CAR_TRANSPORT_MODES.includes(mode.trim()));
   const [viaNodeId] = listMemberIds(relation, 'node', 'via');
