@@ -4,7 +4,7 @@ import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
 import { getPickupTime } from '../features/booking-records/booking-times.ts';
 import { getBooking } from '../features/booking-records/queries.ts';
-import { offerBooking, rematchBooking, startTrip } from '../features/operator/dispatch-booking.ts';
+import { offerBookingToDriver, rematchBooking, startTrip } from '../features/operator/dispatch-booking.ts';
 import { cancelAnyBooking, completeTrip } from '../features/operator/end-booking.ts';
 import type { BookingActionRequest } from '../features/operator/record-booking-action.ts';
 import { listDispatchedBookings } from '../features/reports/booking-queries.ts';
@@ -61,7 +61,7 @@ async function runOfferCommand(
   options: { driver: string },
 ): Promise<void> {
   const { id: driverId, label } = await getAccount(context.database, options.driver);
-  await runInTransaction(context, (transaction) => offerBooking(transaction, { ...request, driverId }));
+  await runInTransaction(context, (transaction) => offerBookingToDriver(transaction, { ...request, driverId }));
   console.log(`Offered booking ${request.bookingId} to ${label}, who may decline it.`);
 }
 

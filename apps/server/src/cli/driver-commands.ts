@@ -8,7 +8,7 @@ import { runInTransaction } from '../database/run-in-transaction.ts';
 import type { DriverRow } from '../database/tables/drivers.ts';
 import { getCampusBySlug } from '../features/campuses/get-campus.ts';
 import { reinstateDriver, startDriverSuspension } from '../features/driver-management/driver-suspension.ts';
-import { setDriverPhoto } from '../features/driver-management/save-driver.ts';
+import { setDriverPhoto } from '../features/driver-management/set-driver-photo.ts';
 import { encodeDriverPhoto } from '../features/drivers/driver-photos.ts';
 import { isActiveDriver, listDrivers } from '../features/drivers/queries.ts';
 import { readInputFile } from '../input-files/input-file.ts';

@@ -18,7 +18,8 @@ import { recordAuditView } from '../features/audit-log/record-audit-entry.ts';
 import { getDriverRecord, listDriverRecords } from '../features/driver-management/driver-records.ts';
 import { reinstateDriver, startDriverSuspension } from '../features/driver-management/driver-suspension.ts';
 import { importDrivers, previewDriverImport } from '../features/driver-management/import-drivers.ts';
-import { addDriver, editDriver, setDriverPhoto } from '../features/driver-management/save-driver.ts';
+import { addDriver, editDriver } from '../features/driver-management/save-driver.ts';
+import { setDriverPhoto } from '../features/driver-management/set-driver-photo.ts';
 import { encodeDriverPhoto } from '../features/drivers/driver-photos.ts';
 import type { App } from '../http/fastify-app.ts';
 import type { CsvFile } from '../input-files/read-csv-file.ts';
@@ -115,7 +116,7 @@ function registerImportRoutes(app: App, context: AppContext): void {
   });
 }
 
-export function registerDriverRoutes(app: App, context: AppContext): void {
+export function registerDriverManagementRoutes(app: App, context: AppContext): void {
   registerRecordRoutes(app, context);
   registerPhotoRoutes(app, context);
   registerImportRoutes(app, context);

@@ -11,7 +11,7 @@ import type { AppContext } from '../context.ts';
 import { getServiceCalendar } from '../features/calendar-records/get-service-calendar.ts';
 import { getLiveState } from '../features/live/get-live-state.ts';
 import { listCandidateDrivers } from '../features/live/list-candidate-drivers.ts';
-import { offerBooking, rematchBooking, startTrip } from '../features/operator/dispatch-booking.ts';
+import { offerBookingToDriver, rematchBooking, startTrip } from '../features/operator/dispatch-booking.ts';
 import { cancelAnyBooking, completeTrip } from '../features/operator/end-booking.ts';
 import type { App } from '../http/fastify-app.ts';
 import { runBookingAction } from './run-booking-action.ts';
@@ -26,7 +26,10 @@ export function registerLiveRoutes(app: App, context: AppContext): void {
     ...listCandidateDriversEndpoint,
     handler: ({ staff, params }) => listCandidateDrivers(context, params.id, staff),
   });
-  app.route({ ...offerBookingEndpoint, handler: (request) => runBookingAction(context, request, offerBooking) });
+  app.route({
+    ...offerBookingEndpoint,
+    handler: (request) => runBookingAction(context, request, offerBookingToDriver),
+  });
   app.route({ ...rematchBookingEndpoint, handler: (request) => runBookingAction(context, request, rematchBooking) });
   app.route({ ...startTripEndpoint, handler: (request) => runBookingAction(context, request, startTrip) });
   app.route({ ...completeTripEndpoint, handler: (request) => runBookingAction(context, request, completeTrip) });

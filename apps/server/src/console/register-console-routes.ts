@@ -4,7 +4,7 @@ import { registerBookingRecordRoutes } from './booking-routes.ts';
 import { registerCampusCalendarRoutes } from './campus-calendar-routes.ts';
 import { registerCampusMapRoutes } from './campus-map-routes.ts';
 import { registerCampusSettingsRoutes } from './campus-settings-routes.ts';
-import { registerDriverRoutes } from './driver-routes.ts';
+import { registerDriverManagementRoutes } from './driver-routes.ts';
 import { registerIncidentQueueRoutes } from './incident-routes.ts';
 import { registerLiveRoutes } from './live-routes.ts';
 import { registerMoneyRoutes } from './money-routes.ts';
@@ -19,7 +19,7 @@ export function registerConsoleRoutes(app: App, context: AppContext): void {
   registerBookingRecordRoutes(app, context);
   registerCampusCalendarRoutes(app, context);
   registerCampusSettingsRoutes(app, context);
-  registerDriverRoutes(app, context);
+  registerDriverManagementRoutes(app, context);
   registerIncidentQueueRoutes(app, context);
   registerLiveRoutes(app, context);
   registerMoneyRoutes(app, context);

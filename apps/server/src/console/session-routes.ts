@@ -6,7 +6,7 @@ import {
   verifyStaffPhoneCodeEndpoint,
 } from '@campus-ride/domain/console/session';
 import type { AppContext } from '../context.ts';
-import { listCampusesById } from '../features/staff/queries.ts';
+import { listCampusesById } from '../features/campuses/queries.ts';
 import { revokeStaffSession } from '../features/staff/staff-sessions.ts';
 import { completeStaffSignIn, sendStaffPhoneCode, verifyStaffEmailCode } from '../features/staff/staff-sign-in.ts';
 import type { App } from '../http/fastify-app.ts';

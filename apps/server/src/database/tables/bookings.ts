@@ -9,7 +9,7 @@ import type { Generated, GeneratedAlways, JSONColumnType, Selectable } from 'kys
 export interface BookingsTable {
   id: string;
   supportReference: GeneratedAlways<string>;
-  /** The user who booked: the rider, a group's organiser or a guest's host. */
+  /** The booker, who is not the passenger of a guest booking. */
   riderId: string;
   campusId: string;
   status: Generated<BookingStatus>;

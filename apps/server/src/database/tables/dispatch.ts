@@ -12,7 +12,7 @@ interface OffersTable {
   id: Generated<string>;
   bookingId: string;
   driverId: string;
-  /** The server withdraws an open offer, and the driver cancels an accepted one. */
+  /** `withdrawn` is an open offer that the server ended. `cancelled` is an accepted one that must not be repeated. */
   status: Generated<'open' | 'accepted' | 'declined' | 'expired' | 'withdrawn' | 'cancelled'>;
   /** This and `expectedPickupAt` are null on offers that predate their columns. */
   createdAt: Date | null;

@@ -51,9 +51,8 @@ export async function editCampusConfig(
     broadcastCampusChange(transaction);
   }
   if (changes.length > 0) {
-    const editedKeys = sql<
-      string[]
-    >`array(select distinct unnest(edited_keys || ${changes.map(({ key }) => key)}::text[]))`;
+    const changedKeys = changes.map(({ key }) => key);
+    const editedKeys = sql<string[]>`array(select distinct unnest(edited_keys || ${changedKeys}::text[]))`;
     await database.updateTable('campuses').set({ editedKeys }).where('id', '=', campusId).execute();
     await recordAuditEntry(transaction, actor, {
       action: 'campus.edit',

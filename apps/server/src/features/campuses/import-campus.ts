@@ -21,9 +21,9 @@ async function saveMap(database: Database, campusId: string, { roadNetwork, map 
 
 /** An edit of a setting that campus.json omits stays marked. */
 async function clearEditedKeys(database: Database, campusId: string, importedKeys: string[]): Promise<void> {
-  const editedKeys = sql<
-    string[]
-  >`array(select key from unnest(edited_keys) as key where split_part(key, '.', 1) <> all(${importedKeys}))`;
+  const editedKeys = sql<string[]>`array(
+    select key from unnest(edited_keys) as key where split_part(key, '.', 1) <> all(${importedKeys})
+  )`;
   await database.updateTable('campuses').set({ editedKeys }).where('id', '=', campusId).execute();
 }
 

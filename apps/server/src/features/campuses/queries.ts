@@ -1,5 +1,5 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
-import type { CampusMapData, CampusSummary } from '@campus-ride/domain/campuses/schemas';
+import type { CampusMapData, CampusSummary, Stop } from '@campus-ride/domain/campuses/schemas';
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import type { StoredStop } from '../../database/tables/campuses.ts';
@@ -62,4 +62,21 @@ export async function raiseCampusVersion(database: Database, campusId: string): 
     .set((builder) => ({ version: builder('version', '+', 1) }))
     .where('id', '=', campusId)
     .execute();
+}
+
+/** Ordered by name. */
+export function listCampusesById(
+  database: Database,
+  campusIds: string[],
+): Promise<{ id: string; name: string; slug: string }[]> {
+  return database
+    .selectFrom('campuses')
+    .select(['id', 'name', 'slug'])
+    .where('id', '=', sql<string>`any(${campusIds})`)
+    .orderBy('name')
+    .execute();
+}
+
+export function getStop(database: Database, stopId: string): Promise<Stop> {
+  return database.selectFrom('stops').selectAll().where('id', '=', stopId).executeTakeFirstOrThrow();
 }

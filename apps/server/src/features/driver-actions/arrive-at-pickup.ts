@@ -2,8 +2,7 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import { calculateNoShowAllowedAt } from '@campus-ride/domain/bookings/no-show';
 import { MAX_WAYPOINT_DISTANCE_METERS, type ActionReport } from '@campus-ride/domain/drivers/action-report';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
-import type { CoreContext } from '../../context.ts';
-import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { updateBooking } from '../booking-records/update-booking.ts';
 import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
@@ -25,28 +24,26 @@ export async function assertAtPickup(
 
 /** Without a usable fix, the arrival is stored as the driver's unverified claim. */
 export async function arriveAtPickup(
-  context: CoreContext,
+  transaction: TransactionContext,
   driverId: string,
   bookingId: string,
   report: ActionReport,
 ): Promise<void> {
-  await runInTransaction(context, async (transaction) => {
-    const lockedBooking = await lockAssignedBooking(transaction, driverId, bookingId);
-    assertNoEarlierWaypoint(lockedBooking);
-    // An arrival that the app stored without signal can be replayed after the pickup or a cancellation.
-    if (lockedBooking.status !== 'driverArriving' || lockedBooking.arrivedAt) return;
+  const lockedBooking = await lockAssignedBooking(transaction, driverId, bookingId);
+  assertNoEarlierWaypoint(lockedBooking);
+  // An arrival that the app stored without signal can be replayed after the pickup or a cancellation.
+  if (lockedBooking.status !== 'driverArriving' || lockedBooking.arrivedAt) return;
 
-    const { performedAt, position } = await locateAction(transaction, driverId, lockedBooking, report);
-    if (position) await assertAtPickup(transaction, position, lockedBooking);
+  const { performedAt, position } = await locateAction(transaction, driverId, lockedBooking, report);
+  if (position) await assertAtPickup(transaction, position, lockedBooking);
 
-    const booking = await updateBooking(transaction, bookingId, {
-      arrivedAt: performedAt,
-      isArrivalVerified: position !== null,
-      // The rider is told only now, so their time to reach the car starts now.
-      noShowAllowedAt: calculateNoShowAllowedAt(transaction.now, lockedBooking.scheduledFor),
-      stallStatus: null,
-    });
-    await notifyDriverArrived(transaction, booking);
-    await markDriverChanged(transaction, driverId);
+  const booking = await updateBooking(transaction, bookingId, {
+    arrivedAt: performedAt,
+    isArrivalVerified: position !== null,
+    // The rider is told only now, so their time to reach the car starts now.
+    noShowAllowedAt: calculateNoShowAllowedAt(transaction.now, lockedBooking.scheduledFor),
+    stallStatus: null,
   });
+  await notifyDriverArrived(transaction, booking);
+  await markDriverChanged(transaction, driverId);
 }

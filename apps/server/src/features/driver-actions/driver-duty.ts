@@ -2,8 +2,7 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { DutyUpdate } from '@campus-ride/domain/dispatch/schemas';
 import type { GpsFix } from '@campus-ride/domain/drivers/schemas';
 import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
-import type { CoreContext } from '../../context.ts';
-import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
+import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { DriverRow } from '../../database/tables/drivers.ts';
 import { lockCampus, lockCampusAndBooking } from '../booking-records/lock-booking.ts';
 import { isOnAnotherDevice, type DriverSession } from '../drivers/duty-session.ts';
@@ -91,18 +90,16 @@ function isSuperseded(driver: DriverRow, sessionId: string, performedAt: string)
 }
 
 export async function setDuty(
-  context: CoreContext,
+  transaction: TransactionContext,
   { id: driverId, sessionId }: DriverSession,
   { isOnDuty, fix, performedAt }: DutyUpdate,
 ): Promise<void> {
-  await runInTransaction(context, async (transaction) => {
-    const driver = await lockDriver(transaction, driverId);
-    if (isOnDuty) return startDriverDuty(transaction, driver, sessionId, fix);
-    if (performedAt && isSuperseded(driver, sessionId, performedAt)) return;
+  const driver = await lockDriver(transaction, driverId);
+  if (isOnDuty) return startDriverDuty(transaction, driver, sessionId, fix);
+  if (performedAt && isSuperseded(driver, sessionId, performedAt)) return;
 
-    if (await findActiveRide(transaction.database, driverId)) {
-      throw new ApiError('DRIVER_HAS_ACTIVE_RIDE', `driver ${driverId} has waypoints remaining`);
-    }
-    return endDriverDuty(transaction, driverId);
-  });
+  if (await findActiveRide(transaction.database, driverId)) {
+    throw new ApiError('DRIVER_HAS_ACTIVE_RIDE', `driver ${driverId} has waypoints remaining`);
+  }
+  return endDriverDuty(transaction, driverId);
 }

@@ -15,7 +15,7 @@ import { findRidePosition } from '../rides/position-history.ts';
 import { isAtWaypoint, locateAction, type LocatedAction } from './locate-action.ts';
 import { lockAssignedBooking } from './lock-assigned-booking.ts';
 
-async function getOutcome(
+async function getDropOffOutcome(
   transaction: TransactionContext,
   booking: BookingRow,
   { position }: LocatedAction,
@@ -38,7 +38,7 @@ async function findEndPosition(
   return buildCarPosition({ ...lastPosition, headingDegrees: null, reportedAt: lastPosition.recordedAt });
 }
 
-async function buildDetails(
+async function getDropOffDetails(
   transaction: TransactionContext,
   booking: BookingRow,
   action: LocatedAction,
@@ -66,7 +66,7 @@ export async function dropOffRider(
   if (booking.endedAt !== null) return;
 
   const action = await locateAction(transaction, driverId, booking, report);
-  const outcome = await getOutcome(transaction, booking, action, report);
+  const outcome = await getDropOffOutcome(transaction, booking, action, report);
   // A deferred drop-off has already happened. Refusing it would lose its fare and leave the rider aboard.
   const needsConfirmation = outcome === 'early' && !report.isRequestedByRider && !report.isDeferred;
   if (needsConfirmation && booking.status === 'onTrip') {
@@ -76,10 +76,10 @@ export async function dropOffRider(
     );
   }
 
-  const details = await buildDetails(transaction, booking, action, outcome);
+  const details = await getDropOffDetails(transaction, booking, action, outcome);
   await completeLockedBooking(transaction, booking, report.cashChargeIds, details);
 
-  // A drop-off that was queued before an upgrade has no time or position, and is no cause for alarm.
+  // A drop-off that was queued before an upgrade never has a time or a position, so it opens no ride check.
   const isUndated = report.isDeferred && !report.performedAt;
   if (outcome === 'early') await openRideCheck(transaction, booking, 'earlyDropOff');
   if (outcome === 'unverified' && !isUndated) await openRideCheck(transaction, booking, 'unverifiedDropOff');

@@ -26,7 +26,7 @@ function buildPlateKey(plate: string | RawBuilder<unknown>): RawBuilder<string> 
 
 /**
  * Locks the driver's plate, and throws if another driver is using that car. Returns the ids of the car's idle drivers
- * whose phone has stopped reporting: the caller ends their duty, so that a dead phone cannot block the next shift.
+ * whose phone has stopped reporting: the caller ends their duty, so that an offline phone cannot block the next driver.
  */
 export async function claimVehicle({ database, now }: TransactionContext, driver: DriverRow): Promise<string[]> {
   const plateKey = buildPlateKey(driver.plate);

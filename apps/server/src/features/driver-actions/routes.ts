@@ -15,7 +15,7 @@ import {
   setDutyEndpoint,
 } from '@campus-ride/domain/dispatch/endpoints';
 import type { AppContext } from '../../context.ts';
-import { runInTransaction } from '../../database/run-in-transaction.ts';
+import { runInTransaction, type TransactionContext } from '../../database/run-in-transaction.ts';
 import type { App } from '../../http/fastify-app.ts';
 import { getDriverState } from '../driver-state/get-driver-state.ts';
 import type { DriverSession } from '../drivers/duty-session.ts';
@@ -33,57 +33,63 @@ import { reportUnpaidCash } from './report-unpaid-cash.ts';
 
 /** An action can be a late replay from the driver's offline queue, so each does nothing once its effect is obsolete. */
 export function registerDriverActionRoutes(app: App, context: AppContext): void {
-  async function getStateAfter(driver: DriverSession, action: Promise<unknown>): Promise<DriverState> {
-    await action;
+  async function runAction(
+    driver: DriverSession,
+    action: (transaction: TransactionContext) => Promise<void>,
+  ): Promise<DriverState> {
+    await runInTransaction(context, action);
     return getDriverState(context, driver);
   }
 
   app.route({
     ...setDutyEndpoint,
-    handler: ({ user, body }) => getStateAfter(user, setDuty(context, user, body)),
+    handler: ({ user, body }) => runAction(user, (transaction) => setDuty(transaction, user, body)),
   });
+
   app.route({
     ...acceptOfferEndpoint,
-    handler: ({ user, params }) => getStateAfter(user, acceptOffer(context, user, params.id)),
+    handler: async ({ user, params }) => {
+      await acceptOffer(context, user, params.id);
+      return getDriverState(context, user);
+    },
   });
+
   app.route({
     ...declineOfferEndpoint,
-    handler: ({ user, params }) => getStateAfter(user, declineOffer(context, user, params.id)),
+    handler: ({ user, params }) => runAction(user, (transaction) => declineOffer(transaction, user, params.id)),
   });
+
   app.route({
     ...cancelAssignmentEndpoint,
-    handler: ({ user, params }) => getStateAfter(user, cancelAssignment(context, user.id, params.id)),
+    handler: ({ user, params }) => runAction(user, (transaction) => cancelAssignment(transaction, user.id, params.id)),
   });
+
   app.route({
     ...arriveAtPickupEndpoint,
-    handler: ({ user, params, body }) => getStateAfter(user, arriveAtPickup(context, user.id, params.id, body ?? {})),
+    handler: ({ user, params, body }) =>
+      runAction(user, (transaction) => arriveAtPickup(transaction, user.id, params.id, body ?? {})),
   });
+
   app.route({
     ...pickUpRiderEndpoint,
-    handler: ({ user, params, body }) =>
-      getStateAfter(
-        user,
-        pickUpRider(context, { driverId: user.id, bookingId: params.id, pickupCode: body.pickupCode }),
-      ),
+    handler: async ({ user, params, body }) => {
+      await pickUpRider(context, { driverId: user.id, bookingId: params.id, pickupCode: body.pickupCode });
+      return getDriverState(context, user);
+    },
   });
+
   app.route({
     ...dropOffRiderEndpoint,
     handler: ({ user, params, body }) =>
-      getStateAfter(
-        user,
-        runInTransaction(context, (transaction) => dropOffRider(transaction, user.id, params.id, body ?? {})),
-      ),
+      runAction(user, (transaction) => dropOffRider(transaction, user.id, params.id, body ?? {})),
   });
+
   app.route({
     ...confirmCashReceivedEndpoint,
     handler: ({ user, params, body }) =>
-      getStateAfter(
-        user,
-        runInTransaction(context, (transaction) =>
-          confirmCashReceived(transaction, user.id, params.id, body.cashChargeIds),
-        ),
-      ),
+      runAction(user, (transaction) => confirmCashReceived(transaction, user.id, params.id, body.cashChargeIds)),
   });
+
   app.route({
     ...reportUnpaidCashEndpoint,
     handler: async ({ user, params, body }) => {
@@ -96,18 +102,11 @@ export function registerDriverActionRoutes(app: App, context: AppContext): void 
 
   app.route({
     ...reportNoShowEndpoint,
-    handler: ({ user, params }) =>
-      getStateAfter(
-        user,
-        runInTransaction(context, (transaction) => reportNoShow(transaction, user.id, params.id)),
-      ),
+    handler: ({ user, params }) => runAction(user, (transaction) => reportNoShow(transaction, user.id, params.id)),
   });
+
   app.route({
     ...reportBreakdownEndpoint,
-    handler: ({ user, params }) =>
-      getStateAfter(
-        user,
-        runInTransaction(context, (transaction) => reportBreakdown(transaction, user.id, params.id)),
-      ),
+    handler: ({ user, params }) => runAction(user, (transaction) => reportBreakdown(transaction, user.id, params.id)),
   });
 }

@@ -2,11 +2,19 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { recordAuditEntry, type OperatorRequest } from '../audit-log/record-audit-entry.ts';
+import { revokeAllSessions } from '../auth/sessions.ts';
+import { endDriverDuty } from '../driver-actions/driver-duty.ts';
 import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
 import { lockDriverInScope } from './lock-driver.ts';
-import { suspendDriver } from './suspend-driver.ts';
 
-/** Does nothing if the driver is already suspended. */
+/** The account can still sign in as a rider. Only `reinstateDriver` lifts the suspension. */
+export async function suspendDriver(transaction: TransactionContext, driverId: string): Promise<void> {
+  await endDriverDuty(transaction, driverId);
+  await markDriverChanged(transaction, driverId, { suspendedAt: transaction.now });
+  await revokeAllSessions(transaction, driverId);
+}
+
+/** An operator's audited `suspendDriver`. Does nothing if the driver is already suspended. */
 export async function startDriverSuspension(
   transaction: TransactionContext,
   id: string,

@@ -5,7 +5,6 @@ import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { recordAuditEntry, type OperatorRequest } from '../audit-log/record-audit-entry.ts';
 import { rethrowPhoneConflict } from '../auth/rethrow-phone-conflict.ts';
 import type { CampusScope } from '../campuses/campus-scope.ts';
-import { deleteDriverPhoto, saveDriverPhoto } from '../drivers/driver-photos.ts';
 import { markDriverChanged } from '../drivers/mark-driver-changed.ts';
 import { lockDriverInScope } from './lock-driver.ts';
 import {
@@ -139,23 +138,4 @@ export async function editDriver(
 
   await saveDriverChange(transaction, driverId, change);
   await recordDriverChange(transaction, { ...change, driverId }, request);
-}
-
-/** `content` is the result of `encodeDriverPhoto`, or null to remove the photo. */
-export async function setDriverPhoto(
-  transaction: TransactionContext,
-  { id, content }: { id: string; content: Buffer | null },
-  { actor, reason }: OperatorRequest,
-): Promise<void> {
-  const { database } = transaction;
-  const { campusId } = await lockDriverInScope(database, id, actor);
-  await (content ? saveDriverPhoto(database, id, content) : deleteDriverPhoto(database, id));
-  const details = { photo: content ? 'uploaded' : 'removed' };
-  await recordAuditEntry(transaction, actor, {
-    action: 'driver.edit',
-    campusId,
-    subject: { type: 'driver', id },
-    reason,
-    details,
-  });
 }

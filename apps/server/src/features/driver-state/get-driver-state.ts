@@ -4,19 +4,21 @@ import type { CoreContext } from '../../context.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { getRoutingTime } from '../booking-records/booking-times.ts';
 import { listUncollectedCash } from '../booking-records/cash-due.ts';
+import { getNetEarnings } from '../booking-records/get-net-earnings.ts';
+import { getStop } from '../campuses/queries.ts';
 import { isOnAnotherDevice, type DriverSession } from '../drivers/duty-session.ts';
 import { listBookingRemovals } from '../rides/booking-removals.ts';
 import { listDriverWaypoints } from '../rides/queries.ts';
 import { countOccupiedSeats } from '../rides/ride-plan.ts';
 import type { Router } from '../routing/router.ts';
-import { getDriverBookingMap, getDriverDetails, getStop, type DriverDetails, getNetEarnings } from './queries.ts';
+import { getDriverBookingMap, getDriverStateRow, type DriverStateRow } from './queries.ts';
 import { buildOffer, buildRouteLeg, buildWaitingSuggestion, buildWaypoint } from './views.ts';
 
 type Itinerary = Pick<DriverState, 'offer' | 'waypoints' | 'occupiedSeatCount' | 'waitingSuggestion'>;
 
 const EMPTY_ITINERARY: Itinerary = { offer: null, waypoints: [], occupiedSeatCount: 0, waitingSuggestion: null };
 
-async function getItinerary(context: CoreContext, driver: DriverDetails): Promise<Itinerary> {
+async function getItinerary(context: CoreContext, driver: DriverStateRow): Promise<Itinerary> {
   const { database } = context;
   const { offer, position } = driver;
   const waypoints = await listDriverWaypoints(database, driver.userId);
@@ -55,7 +57,7 @@ export async function getDriverState(
 ): Promise<DriverState> {
   const { database } = context;
   // The version is read first. A concurrent change can then make the rest newer than it, but never older.
-  const driver = await getDriverDetails(database, driverId);
+  const driver = await getDriverStateRow(database, driverId);
   const isOtherDevice = isOnAnotherDevice(driver, sessionId);
   const [itinerary, cashCollections, bookingRemovals] = await Promise.all([
     getItinerary(context, isOtherDevice ? { ...driver, offer: undefined } : driver),

@@ -1,13 +1,11 @@
-import type { Stop } from '@campus-ride/domain/campuses/schemas';
 import type { CarPosition } from '@campus-ride/domain/drivers/schemas';
-import { calculateNetEarnings } from '@campus-ride/domain/earnings/calculate-earnings';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import type { OfferRow } from '../../database/tables/dispatch.ts';
 import type { DriverRow } from '../../database/tables/drivers.ts';
 import { listExpectedCashCharges, sumCashDue, type CashDue } from '../booking-records/cash-due.ts';
-import { passengerNameSelection, getBooking, listCharges, pickupNoteSelection } from '../booking-records/queries.ts';
+import { passengerNameSelection, pickupNoteSelection } from '../booking-records/queries.ts';
 import { buildCarPosition } from '../drivers/position-queries.ts';
 
 /** The parts of a booking that its driver may see. */
@@ -35,13 +33,13 @@ export interface DriverBooking
 
 export type OpenOffer = Pick<OfferRow, 'id' | 'bookingId' | 'expiresAt'>;
 
-export interface DriverDetails extends DriverRow {
+export interface DriverStateRow extends DriverRow {
   campusVersion: number;
   position: CarPosition | undefined;
   offer: OpenOffer | undefined;
 }
 
-export async function getDriverDetails(database: Database, driverId: string): Promise<DriverDetails> {
+export async function getDriverStateRow(database: Database, driverId: string): Promise<DriverStateRow> {
   const { lat, lng, headingDegrees, reportedAt, offerId, bookingId, expiresAt, ...driver } = await database
     .selectFrom('drivers')
     .innerJoin('campuses', 'campuses.id', 'drivers.campusId')
@@ -60,14 +58,6 @@ export async function getDriverDetails(database: Database, driverId: string): Pr
     position: hasPosition ? buildCarPosition({ lat, lng, headingDegrees, reportedAt }) : undefined,
     offer: hasOffer ? { id: offerId, bookingId, expiresAt } : undefined,
   };
-}
-
-export async function getNetEarnings(database: Database, bookingId: string): Promise<number> {
-  return calculateNetEarnings(await getBooking(database, bookingId), await listCharges(database, bookingId));
-}
-
-export function getStop(database: Database, stopId: string): Promise<Stop> {
-  return database.selectFrom('stops').selectAll().where('id', '=', stopId).executeTakeFirstOrThrow();
 }
 
 export async function getDriverBookingMap(

@@ -15,8 +15,8 @@ import { recordOpenRides } from './record-open-rides.ts';
 
 /** The incident's SOS events, people, positions, messages and timeline are deleted with it. */
 async function deleteExpiredIncidents({ database, clock }: CoreContext): Promise<void> {
-  const cutoffTime = addMilliseconds(clock.now(), -INCIDENT_RETENTION_MS);
-  await database.deleteFrom('incidents').where('createdAt', '<=', cutoffTime).execute();
+  const cutoff = addMilliseconds(clock.now(), -INCIDENT_RETENTION_MS);
+  await database.deleteFrom('incidents').where('createdAt', '<=', cutoff).execute();
 }
 
 export const incidentWorkers: JobWorker[] = [

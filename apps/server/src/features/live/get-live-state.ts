@@ -14,7 +14,7 @@ import { getPlanningContext } from '../ranking/planning-context.ts';
 import { calculateSchedule } from '../rides/ride-plan.ts';
 import { isUnmapped } from '../routing/add-unmapped-legs.ts';
 import type { Router } from '../routing/router.ts';
-import { loadBookingSummaries } from '../support/booking-summaries.ts';
+import { listBookingSummaries } from '../support/booking-summaries.ts';
 
 /** Maps each booking id to the seconds until its pickup, unless the way there leaves the mapped roads. */
 function calculatePickupEtas(router: Router, vehicles: Vehicle[]): Map<string, number> {
@@ -107,7 +107,7 @@ export async function getLiveState(
     .orderBy(pickupTimeExpression)
     .orderBy('id')
     .execute();
-  const activeBookings = await loadBookingSummaries(database, bookings.filter(isInProgress));
+  const activeBookings = await listBookingSummaries(database, bookings.filter(isInProgress));
 
   return {
     generatedAt: now.toISOString(),
@@ -116,7 +116,7 @@ export async function getLiveState(
       ...booking,
       pickupEtaSeconds: etaByBookingId.get(booking.id) ?? null,
     })),
-    upcomingBookings: await loadBookingSummaries(
+    upcomingBookings: await listBookingSummaries(
       database,
       bookings.filter((booking) => !isInProgress(booking)),
     ),

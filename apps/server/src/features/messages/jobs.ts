@@ -5,8 +5,8 @@ import { defineScheduledWorker, HOURLY_CRON, type JobWorker } from '../../jobs/j
 
 /** An incident keeps its own copy of its booking's messages. */
 async function deleteExpiredMessages({ database, clock }: CoreContext): Promise<void> {
-  const cutoffTime = addMilliseconds(clock.now(), -MESSAGE_RETENTION_DAYS * DAY_MS);
-  await database.deleteFrom('bookingMessages').where('writtenAt', '<=', cutoffTime).execute();
+  const cutoff = addMilliseconds(clock.now(), -MESSAGE_RETENTION_DAYS * DAY_MS);
+  await database.deleteFrom('bookingMessages').where('writtenAt', '<=', cutoff).execute();
 }
 
 export const messageWorkers: JobWorker[] = [

@@ -8,7 +8,7 @@ import { startSearch } from './driver-search.ts';
 import { startScheduledSearchJob } from './job-definitions.ts';
 import { startScheduledSearch } from './start-scheduled-search.ts';
 
-/** The search for a pickup beyond the mapped roads starts earlier, by the time that a car needs out there. */
+/** The search for a pickup beyond the mapped roads starts earlier, by the travel time from them to it. */
 async function getDispatchLeadTimeMs(
   transaction: TransactionContext,
   { campusId, pickup }: BookingRow,

@@ -23,7 +23,10 @@ export async function rematchBooking(transaction: TransactionContext, request: D
 }
 
 /** Changes nothing if `driverId` has already accepted the booking. */
-export async function offerBooking(transaction: TransactionContext, request: DriverActionRequest): Promise<void> {
+export async function offerBookingToDriver(
+  transaction: TransactionContext,
+  request: DriverActionRequest,
+): Promise<void> {
   const booking = await lockBookingInScope(transaction.database, request.bookingId, request.actor);
   if (booking.driverId === request.driverId && booking.endedAt === null) return;
 

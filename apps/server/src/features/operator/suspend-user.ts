@@ -2,7 +2,7 @@ import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import { getUser } from '../auth/queries.ts';
 import { revokeAllSessions } from '../auth/sessions.ts';
-import { suspendDriver } from '../driver-management/suspend-driver.ts';
+import { suspendDriver } from '../driver-management/driver-suspension.ts';
 import { isActiveDriver } from '../drivers/queries.ts';
 import { cancelFutureBookings } from '../profile/cancel-future-bookings.ts';
 import { listRoutines } from '../routines/queries.ts';

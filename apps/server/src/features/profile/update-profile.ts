@@ -27,11 +27,14 @@ async function pauseRoutinesOutsideCampus(
 export function updateProfile(context: CoreContext, userId: string, update: ProfileUpdate): Promise<Profile> {
   return runInTransaction(context, async (transaction) => {
     const { database } = transaction;
-    if (update.campusId) await getLiveCampus(database, update.campusId);
+
     await lockUser(transaction, userId);
     const storedProfile = await getProfile(database, userId);
-    if (update.campusId) await assertCampusJoinable(database, storedProfile, update.campusId);
-    if (update.campusId) await pauseRoutinesOutsideCampus(transaction, userId, update.campusId);
+    if (update.campusId) {
+      await getLiveCampus(database, update.campusId);
+      await assertCampusJoinable(database, storedProfile, update.campusId);
+      await pauseRoutinesOutsideCampus(transaction, userId, update.campusId);
+    }
 
     const profile = { ...storedProfile, ...update };
     if (update.trustedContact) {

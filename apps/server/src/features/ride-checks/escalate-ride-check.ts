@@ -13,7 +13,7 @@ export const SUMMARY_BY_REASON: Record<RideCheckReason, string> = {
   unverifiedDropOff: 'The driver ended the trip with no GPS position',
 };
 
-/** Opens an incident unless the check has been answered. Only a deviation is urgent: the others are often just traffic. */
+/** Opens an incident unless the check has been answered. Only a deviation is urgent: the others are often caused by traffic. */
 export async function escalateRideCheck(transaction: TransactionContext, reference: RideCheckReference): Promise<void> {
   const { database } = transaction;
   const check = await lockRideCheck(database, reference);

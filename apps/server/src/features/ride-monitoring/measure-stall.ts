@@ -13,7 +13,7 @@ import { MIN_MOVEMENT_METERS, smoothPositions } from './smooth-positions.ts';
 interface Stall {
   /** Since when the car should have been approaching the pickup, and has not. It is in the future until that is due. */
   startedAt: Date;
-  /** The time to the pickup if the car set off now. */
+  /** The driving time from the car's position to the pickup. */
   drivingSeconds: number;
 }
 

@@ -16,7 +16,7 @@ function formatSmsFirstName(fullName: string, fallbackName: string): string {
   return smsName === null ? fallbackName : getFirstName(smsName);
 }
 
-async function describeDriver(
+async function getDriverWording(
   { database }: TransactionContext,
   booking: BookingRow,
 ): Promise<{ name: string; smsName: string; car: string }> {
@@ -30,7 +30,7 @@ async function describeDriver(
 }
 
 export async function notifyDriverAssigned(transaction: TransactionContext, booking: BookingRow): Promise<void> {
-  const { name, car } = await describeDriver(transaction, booking);
+  const { name, car } = await getDriverWording(transaction, booking);
   const ride = booking.guestName ? `the ride for ${getFirstName(booking.guestName)}` : 'your ride';
   await notifyPayers(transaction, booking.id, {
     kind: 'driverAssigned',
@@ -41,7 +41,7 @@ export async function notifyDriverAssigned(transaction: TransactionContext, book
 
 export async function notifyDriverArriving(transaction: TransactionContext, booking: BookingRow): Promise<void> {
   const { guestName, pickup, pickupCode } = booking;
-  const { name, smsName, car } = await describeDriver(transaction, booking);
+  const { name, smsName, car } = await getDriverWording(transaction, booking);
   const action = guestName ? `Picking up ${getFirstName(guestName)}` : 'Meet';
   const smsAction = guestName ? `Picking up ${formatSmsFirstName(guestName, 'your guest')}` : 'Meet';
   await notifyPayers(transaction, booking.id, {
@@ -53,7 +53,7 @@ export async function notifyDriverArriving(transaction: TransactionContext, book
 }
 
 export async function notifyDriverArrived(transaction: TransactionContext, booking: BookingRow): Promise<void> {
-  const { name, smsName, car } = await describeDriver(transaction, booking);
+  const { name, smsName, car } = await getDriverWording(transaction, booking);
   const body = `${booking.isArrivalVerified ? 'Waiting' : 'Look for the car'} at ${booking.pickup.name}. ${car}.`;
   await notifyPayers(transaction, booking.id, {
     kind: 'driverArrived',
@@ -64,7 +64,7 @@ export async function notifyDriverArrived(transaction: TransactionContext, booki
 }
 
 export async function notifyDriverStalled(transaction: TransactionContext, booking: BookingRow): Promise<void> {
-  const { name } = await describeDriver(transaction, booking);
+  const { name } = await getDriverWording(transaction, booking);
   await notifyPayers(transaction, booking.id, {
     kind: 'driverDelayed',
     title: formatDriverStall(name),

@@ -10,7 +10,7 @@ import type { Closure } from '@campus-ride/domain/service-calendar/schemas';
 import { formatDateAndTime } from '@campus-ride/domain/time/campus-time';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { RoutineRow } from '../../database/tables/routines.ts';
-import { getMessageDeadline } from '../booking-records/stale-pickups.ts';
+import { getNotificationDeadline } from '../booking-records/stale-pickups.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 import type { QuotedTrip } from '../quotes/quote-trip.ts';
 import type { OccurrencePrice } from './price-occurrence.ts';
@@ -35,7 +35,7 @@ async function notifyNotBooked(
     title: `Routine ride not booked: ${formatDateAndTime(rideAt)}`,
     body: explanation,
     target: { type: 'routines' },
-    pushExpiresAt: getMessageDeadline(rideAt),
+    pushExpiresAt: getNotificationDeadline(rideAt),
   });
 }
 

@@ -23,7 +23,7 @@ const EXPLANATION_BY_PAUSE_CAUSE = {
 
 type PauseCause = keyof typeof EXPLANATION_BY_PAUSE_CAUSE;
 
-async function updateStatus(
+async function updateRoutineStatus(
   transaction: TransactionContext,
   lockedRoutine: RoutineRow,
   status: RoutineStatus,
@@ -49,7 +49,7 @@ export async function setRoutineStatus(
 
   if (status === 'paused') {
     await lockRoutineCampuses(transaction, routine);
-    await updateStatus(transaction, routine, status);
+    await updateRoutineStatus(transaction, routine, status);
     await applyBookedRideAction(transaction, await lockUndispatchedBookings(transaction, routine.id), bookedRideAction);
     return;
   }
@@ -57,7 +57,11 @@ export async function setRoutineStatus(
     transaction,
     { ...routineKey, campusId: routine.campusId, time: routine.time },
     async () => {
-      await reopenOccurrences(transaction, await updateStatus(transaction, routine, status), isRetriedAfterChange);
+      await reopenOccurrences(
+        transaction,
+        await updateRoutineStatus(transaction, routine, status),
+        isRetriedAfterChange,
+      );
     },
   );
 }
@@ -74,7 +78,7 @@ export async function pauseRoutine(
 ): Promise<void> {
   if (lockedRoutine.status === 'paused') return;
 
-  await updateStatus(transaction, lockedRoutine, 'paused');
+  await updateRoutineStatus(transaction, lockedRoutine, 'paused');
   const keptBookings = await listUpcomingRoutineBookings(transaction.database, lockedRoutine.id);
   await notifyUser(transaction, lockedRoutine.riderId, {
     kind: 'routinePaused',

@@ -27,7 +27,7 @@ interface OpenPart {
   hasSourceEnd: boolean;
 }
 
-function mapClosedRanges(graph: RoadGraph, closedPaths: Coordinates[][]): Map<number, ClosedRange> {
+function calculateClosedRanges(graph: RoadGraph, closedPaths: Coordinates[][]): Map<number, ClosedRange> {
   const segmentIndex = createSegmentIndex(graph.projection, graph.edges);
   const segments = closedPaths.flatMap((path) => path.map((end, index) => ({ start: path[index - 1] ?? end, end })));
 
@@ -49,7 +49,7 @@ function mapClosedRanges(graph: RoadGraph, closedPaths: Coordinates[][]): Map<nu
 }
 
 export function listClosedRoadNames(network: RoadNetwork, closedPath: Coordinates[]): string[] {
-  const edgeIndexes = [...mapClosedRanges(buildRoadGraph(network), [closedPath]).keys()];
+  const edgeIndexes = [...calculateClosedRanges(buildRoadGraph(network), [closedPath]).keys()];
   return [...new Set(edgeIndexes.flatMap((edgeIndex) => network.edges[edgeIndex]?.name ?? []))];
 }
 
@@ -129,7 +129,7 @@ function extractComponentWithMostStops(network: RoadNetwork, stops: Coordinates[
 
 /** Returns the roads that cars can still reach and leave when `closedPaths` are closed in both directions. */
 export function closeRoads(network: RoadNetwork, closedPaths: Coordinates[][], stops: Coordinates[]): RoadNetwork {
-  const parts = listOpenParts(network.edges, mapClosedRanges(buildRoadGraph(network), closedPaths));
+  const parts = listOpenParts(network.edges, calculateClosedRanges(buildRoadGraph(network), closedPaths));
   if (parts.length === 0) throw new RangeError('closedPaths must leave at least one road open');
 
   const edges = parts.map((part) => part.edge);

@@ -25,16 +25,3 @@ export function listStaff(database: Database, { campusIds }: CampusScope): Promi
     .orderBy('name')
     .execute();
 }
-
-/** Ordered by name. */
-export function listCampusesById(
-  database: Database,
-  campusIds: string[],
-): Promise<{ id: string; name: string; slug: string }[]> {
-  return database
-    .selectFrom('campuses')
-    .select(['id', 'name', 'slug'])
-    .where('id', '=', sql<string>`any(${campusIds})`)
-    .orderBy('name')
-    .execute();
-}

@@ -19,9 +19,8 @@ export function selectAccounts(
 ): SelectQueryBuilder<Tables, 'users', ScopedAccount> {
   const isRiderInScope = buildScopeFilter(scope, 'users.campusId');
   const driverRow = sql`from drivers where user_id = users.id and ${buildScopeFilter(scope, 'drivers.campusId')}`;
-  const campusId = sql<
-    string | null
-  >`case when ${isRiderInScope} then campus_id else (select campus_id ${driverRow}) end`;
+  const driverCampusId = sql`(select campus_id ${driverRow})`;
+  const campusId = sql<string | null>`case when ${isRiderInScope} then campus_id else ${driverCampusId} end`;
 
   return database
     .selectFrom('users')

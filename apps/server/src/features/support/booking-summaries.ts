@@ -8,10 +8,10 @@ import type { Database } from '../../database/schema.ts';
 import { pickupTimeExpression } from '../booking-records/awaiting-pickup.ts';
 import { getPickupTime } from '../booking-records/booking-times.ts';
 import { buildScopeFilter, type CampusScope } from '../campuses/campus-scope.ts';
-import type { StaffBookingRow } from './get-booking-record.ts';
-import { loadUserNames, type UserNames } from './user-names.ts';
+import type { RedactedBookingRow } from './get-booking-record.ts';
+import { getUserNames, type UserNames } from './user-names.ts';
 
-function buildBookingSummary(booking: StaffBookingRow, { getName }: UserNames): BookingSummary {
+function buildBookingSummary(booking: RedactedBookingRow, { getName }: UserNames): BookingSummary {
   const isSearching = booking.status === 'requested' && booking.searchDeadlineAt !== null;
   return {
     id: booking.id,
@@ -34,13 +34,16 @@ function buildBookingSummary(booking: StaffBookingRow, { getName }: UserNames): 
   };
 }
 
-export async function loadBookingSummary(database: Database, booking: StaffBookingRow): Promise<BookingSummary> {
-  return buildBookingSummary(booking, await loadUserNames(database, [booking.riderId, booking.driverId]));
+export async function getBookingSummary(database: Database, booking: RedactedBookingRow): Promise<BookingSummary> {
+  return buildBookingSummary(booking, await getUserNames(database, [booking.riderId, booking.driverId]));
 }
 
-export async function loadBookingSummaries(database: Database, bookings: StaffBookingRow[]): Promise<BookingSummary[]> {
+export async function listBookingSummaries(
+  database: Database,
+  bookings: RedactedBookingRow[],
+): Promise<BookingSummary[]> {
   const userIds = bookings.flatMap(({ riderId, driverId }) => [riderId, driverId]);
-  const names = await loadUserNames(database, userIds);
+  const names = await getUserNames(database, userIds);
   return bookings.map((booking) => buildBookingSummary(booking, names));
 }
 
@@ -67,7 +70,7 @@ export async function listCampusBookings(
     const cursorKey = sql`(select ${time}, id from bookings where id = ${cursor})`;
     query = query.where(sql`(${time}, id)`, isOpen ? '>' : '<', cursorKey);
   }
-  return buildPage(await loadBookingSummaries(database, await query.execute()), limit);
+  return buildPage(await listBookingSummaries(database, await query.execute()), limit);
 }
 
 /** Latest pickup first. */
@@ -87,5 +90,5 @@ export async function listPayerBookings(
     .orderBy('id', 'desc')
     .limit(limit + 1)
     .execute();
-  return buildPage(await loadBookingSummaries(database, bookings), limit);
+  return buildPage(await listBookingSummaries(database, bookings), limit);
 }

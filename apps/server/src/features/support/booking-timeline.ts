@@ -4,7 +4,7 @@ import type { Database } from '../../database/schema.ts';
 import type { OfferRow } from '../../database/tables/dispatch.ts';
 import { listAuditEntries } from '../audit-log/list-audit-entries.ts';
 import { describeBookingEvent } from './describe-booking-event.ts';
-import type { StaffBookingRow } from './get-booking-record.ts';
+import type { RedactedBookingRow } from './get-booking-record.ts';
 import { buildTimelineItem, sortTimeline } from './record-views.ts';
 import { DELETED_ACCOUNT_NAME } from './user-names.ts';
 
@@ -28,12 +28,12 @@ const RIDE_CHECK_TITLES: Record<RideCheckReason, string> = {
   unverifiedDropOff: 'Ride check after the drop-off',
 };
 
-function listArrivalItems({ arrivedAt, isArrivalVerified }: StaffBookingRow): TimelineItem[] {
+function listArrivalItems({ arrivedAt, isArrivalVerified }: RedactedBookingRow): TimelineItem[] {
   const title = isArrivalVerified ? 'The car reached the pickup' : 'The driver said they had arrived';
   return arrivedAt ? [buildTimelineItem(arrivedAt, { title })] : [];
 }
 
-async function listEventItems(database: Database, booking: StaffBookingRow): Promise<TimelineItem[]> {
+async function listEventItems(database: Database, booking: RedactedBookingRow): Promise<TimelineItem[]> {
   const events = await database
     .selectFrom('bookingEvents')
     .leftJoin('users', 'users.id', 'driverId')
@@ -85,7 +85,7 @@ async function listStaffItems(database: Database, subjectId: string): Promise<Ti
 }
 
 /** The booking's changes of status and its ride checks, oldest first. */
-export async function listTripTimeline(database: Database, booking: StaffBookingRow): Promise<TimelineItem[]> {
+export async function listTripTimeline(database: Database, booking: RedactedBookingRow): Promise<TimelineItem[]> {
   return sortTimeline([
     ...(await listEventItems(database, booking)),
     ...(await listRideCheckItems(database, booking.id)),
@@ -93,7 +93,7 @@ export async function listTripTimeline(database: Database, booking: StaffBooking
 }
 
 /** Adds the offers that no driver accepted, and the actions of staff, to `listTripTimeline`. */
-export async function listBookingTimeline(database: Database, booking: StaffBookingRow): Promise<TimelineItem[]> {
+export async function listBookingTimeline(database: Database, booking: RedactedBookingRow): Promise<TimelineItem[]> {
   return sortTimeline([
     ...(await listTripTimeline(database, booking)),
     ...(await listOfferItems(database, booking.id)),

@@ -2,7 +2,7 @@ import type { BookingEventType } from '@campus-ride/domain/bookings/booking-mach
 import { formatEarlyDropOff } from '@campus-ride/domain/bookings/position-wording';
 import type { CancellationReason } from '@campus-ride/domain/bookings/schemas';
 import { formatDateAndTime } from '@campus-ride/domain/time/campus-time';
-import type { StaffBookingRow } from './get-booking-record.ts';
+import type { RedactedBookingRow } from './get-booking-record.ts';
 import type { TimelineText } from './record-views.ts';
 
 const CANCELLATION_DETAILS: Record<CancellationReason, string> = {
@@ -18,7 +18,7 @@ const CANCELLATION_DETAILS: Record<CancellationReason, string> = {
   operator: 'By staff',
 };
 
-function describeCompletion(booking: StaffBookingRow): TimelineText {
+function describeCompletion(booking: RedactedBookingRow): TimelineText {
   switch (booking.dropOffOutcome) {
     case 'atDestination':
       return { title: `Dropped off at ${booking.dropOff.name}` };
@@ -33,7 +33,7 @@ function describeCompletion(booking: StaffBookingRow): TimelineText {
 
 /** Returns null for an event that only reorders the car's waypoints. */
 export function describeBookingEvent(
-  booking: StaffBookingRow,
+  booking: RedactedBookingRow,
   type: BookingEventType | 'create',
   driverName: string,
 ): TimelineText | null {

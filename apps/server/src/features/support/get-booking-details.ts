@@ -6,7 +6,7 @@ import type { Database } from '../../database/schema.ts';
 import { isWalletDebited } from '../cash/reverse-debit.ts';
 import { listCarPositions } from '../incident-records/record-incident-ride.ts';
 import { describePerson } from '../incidents/describe-incident.ts';
-import { loadBookingSummary } from './booking-summaries.ts';
+import { getBookingSummary } from './booking-summaries.ts';
 import { listBookingTimeline } from './booking-timeline.ts';
 import type { BookingRecord } from './get-booking-record.ts';
 import { listBookingIncidents } from './incident-summaries.ts';
@@ -80,7 +80,7 @@ export async function getBookingDetails(database: Database, record: BookingRecor
   );
 
   return {
-    booking: await loadBookingSummary(database, booking),
+    booking: await getBookingSummary(database, booking),
     isShared: booking.isShared,
     routePolyline: booking.routePolyline,
     carTrack: carTrack.map(buildPositionView),

@@ -9,15 +9,15 @@ import { getBooking } from '../booking-records/queries.ts';
 import { type CampusScope, assertInScope } from '../campuses/campus-scope.ts';
 import { listCorrections } from '../refunds/corrections.ts';
 
-interface PayerCharge extends BookingChargeRow, Pick<UserRow, 'name' | 'phone' | 'email'> {}
+interface PayerChargeRow extends BookingChargeRow, Pick<UserRow, 'name' | 'phone' | 'email'> {}
 
-export type StaffBookingRow = Omit<BookingRow, 'pickupCode' | 'pickupLabel' | 'dropOffLabel'>;
+export type RedactedBookingRow = Omit<BookingRow, 'pickupCode' | 'pickupLabel' | 'dropOffLabel'>;
 
 export interface BookingRecord {
-  booking: StaffBookingRow;
+  booking: RedactedBookingRow;
   driver: Pick<UserRow, 'id' | 'name' | 'phone'> | undefined;
   events: { type: string; status: BookingStatus; createdAt: Date }[];
-  charges: PayerCharge[];
+  charges: PayerChargeRow[];
   /** Before `corrections`. Both are 0 until the ride is completed. */
   earnings: { grossPesewas: number; commissionPesewas: number };
   corrections: CorrectionRow[];

@@ -10,9 +10,9 @@ import type { TimelineEntry } from '../incident-records/incident-timeline.ts';
 import { describePerson, describeTimelineEntry, formatMessageSender } from '../incidents/describe-incident.ts';
 import { findReachableReporter } from '../incidents/notify-reporter.ts';
 import { getIncidentDetails } from '../incidents/queries.ts';
-import { loadBookingSummary } from './booking-summaries.ts';
+import { getBookingSummary } from './booking-summaries.ts';
 import { listTripTimeline } from './booking-timeline.ts';
-import { describeLastPosition } from './get-incident-status.ts';
+import { findLastPositionView } from './get-incident-status.ts';
 import { buildIncidentSummary, selectIncidentSummaries } from './incident-summaries.ts';
 import { buildPositionView, buildTimelineItem, sortTimeline } from './record-views.ts';
 
@@ -59,9 +59,9 @@ export async function getIncidentRecord(
 
   return {
     incident: buildIncidentSummary(incident),
-    booking: booking && (await loadBookingSummary(database, booking)),
+    booking: booking && (await getBookingSummary(database, booking)),
     reporterName: reporter ? buildPerson(reporter).name : null,
-    lastPosition: await describeLastPosition(database, incident),
+    lastPosition: await findLastPositionView(database, incident),
     carTrack: carTrack.map(buildPositionView),
     reporterTrack: reporterTrack.map(buildPositionView),
     timeline: sortTimeline([

@@ -9,7 +9,7 @@ import { findLastPosition } from '../incidents/queries.ts';
 import { buildIncidentSummary, selectIncidentSummaries } from './incident-summaries.ts';
 import { buildPositionView } from './record-views.ts';
 
-export async function describeLastPosition(database: Database, incident: IncidentRow): Promise<LastPosition> {
+export async function findLastPositionView(database: Database, incident: IncidentRow): Promise<LastPosition> {
   const position = await findLastPosition(database, incident);
   if (!position) return null;
 
@@ -33,7 +33,7 @@ export async function getIncidentStatus(database: Database, scope: CampusScope):
 
   const urgentIncidents = [];
   for (const row of urgentRows) {
-    urgentIncidents.push({ ...buildIncidentSummary(row), lastPosition: await describeLastPosition(database, row) });
+    urgentIncidents.push({ ...buildIncidentSummary(row), lastPosition: await findLastPositionView(database, row) });
   }
   return {
     urgentIncidents,

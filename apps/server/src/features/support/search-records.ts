@@ -8,7 +8,7 @@ import type { BookingRow } from '../../database/tables/bookings.ts';
 import { pickupTimeExpression } from '../booking-records/awaiting-pickup.ts';
 import { buildScopeFilter, type CampusScope } from '../campuses/campus-scope.ts';
 import { buildAccountSummary, selectAccounts, type ScopedAccount } from './account-summaries.ts';
-import { loadBookingSummaries } from './booking-summaries.ts';
+import { listBookingSummaries } from './booking-summaries.ts';
 import { buildRecentBookingIds } from './get-user-record.ts';
 
 const MIN_PLATE_KEY_LENGTH = 3;
@@ -120,7 +120,7 @@ export async function searchRecords(database: Database, query: string, scope: Ca
 
   return {
     accounts: accounts.map(buildAccountSummary),
-    bookings: await loadBookingSummaries(database, bookings),
+    bookings: await listBookingSummaries(database, bookings),
     payments: terms.reference ? await searchPayments(database, terms.reference, scope) : [],
   };
 }

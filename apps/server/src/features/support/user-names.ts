@@ -8,7 +8,7 @@ export interface UserNames {
   getName: (userId: string) => string;
 }
 
-export async function loadUserNames(database: Database, userIds: (string | null)[]): Promise<UserNames> {
+export async function getUserNames(database: Database, userIds: (string | null)[]): Promise<UserNames> {
   const users = await database
     .selectFrom('users')
     .select(['id', 'name'])

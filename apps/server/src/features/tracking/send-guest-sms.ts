@@ -5,15 +5,15 @@ import { runInTransaction, type TransactionContext } from '../../database/run-in
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { getPickupTime } from '../booking-records/booking-times.ts';
 import { lockCampusAndBooking } from '../booking-records/lock-booking.ts';
-import { getMessageDeadline } from '../booking-records/stale-pickups.ts';
+import { getNotificationDeadline } from '../booking-records/stale-pickups.ts';
 import { updateBooking } from '../booking-records/update-booking.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 import { enqueueSms } from '../sms/enqueue-sms.ts';
 import { composeGuestSms } from './compose-guest-sms.ts';
 import { buildTrackingUrl, upsertLink } from './tracking-links.ts';
 
-function isPastMessageDeadline(booking: BookingRow, now: Date): boolean {
-  return getMessageDeadline(getPickupTime(booking)) <= now;
+function isPastNotificationDeadline(booking: BookingRow, now: Date): boolean {
+  return getNotificationDeadline(getPickupTime(booking)) <= now;
 }
 
 async function saveGuestSmsOutcome(
@@ -25,7 +25,7 @@ async function saveGuestSmsOutcome(
   if (guestName === null || guestPhone === null || lockedBooking.hasGuestSmsFailed === hasFailed) return;
 
   await updateBooking(transaction, id, { hasGuestSmsFailed: hasFailed });
-  if (!hasFailed || isPastMessageDeadline(lockedBooking, transaction.now)) return;
+  if (!hasFailed || isPastNotificationDeadline(lockedBooking, transaction.now)) return;
 
   await notifyUser(transaction, riderId, {
     kind: 'guestSmsRefused',
@@ -40,7 +40,7 @@ export function sendGuestSms(context: AppContext, { bookingId }: { bookingId: st
     const { database } = transaction;
     const booking = await lockCampusAndBooking(database, bookingId);
     const { riderId, guestPhone } = booking;
-    if (guestPhone === null || isPastMessageDeadline(booking, transaction.now)) return;
+    if (guestPhone === null || isPastNotificationDeadline(booking, transaction.now)) return;
 
     const link = await upsertLink(database, 'guest', { bookingId, userId: riderId });
     const sms = await composeGuestSms(database, booking, {
