@@ -6,6 +6,7 @@ import { callWorkers } from './features/calls/jobs.ts';
 import { chargebackWorkers } from './features/chargebacks/jobs.ts';
 import { driverWorkers } from './features/drivers/jobs.ts';
 import { groupWorkers } from './features/groups/jobs.ts';
+import { guestSmsWorkers } from './features/guest-sms/jobs.ts';
 import { incidentWorkers } from './features/incidents/jobs.ts';
 import { messageWorkers } from './features/messages/jobs.ts';
 import { ledgerAuditWorkers } from './features/money-management/jobs.ts';
@@ -37,6 +38,7 @@ export const WORKERS: JobWorker[] = [
   ...chargebackWorkers,
   ...driverWorkers,
   ...groupWorkers.map(endStaleBookingsBefore),
+  ...guestSmsWorkers,
   ...incidentWorkers,
   ...idempotencyWorkers,
   ...messageWorkers,

@@ -1,11 +1,6 @@
 import { addMilliseconds } from '@campus-ride/domain/time/durations';
 import type { CoreContext } from '../../context.ts';
-import { defineScheduledWorker, defineWorker, HOURLY_CRON, type JobWorker } from '../../jobs/job-worker.ts';
-import { sendGuestSmsJob } from '../booking-records/job-definitions.ts';
-import { sendRideCheckSmsJob } from '../ride-checks/job-definitions.ts';
-import { applyGuestSmsReportJob } from '../sms/job-definitions.ts';
-import { sendRideCheckSms } from './guest-ride-check.ts';
-import { applyGuestSmsReport, sendGuestSms } from './send-guest-sms.ts';
+import { defineScheduledWorker, HOURLY_CRON, type JobWorker } from '../../jobs/job-worker.ts';
 import { LINK_LIFETIME_AFTER_RIDE_MS } from './tracking-links.ts';
 
 async function deleteExpiredLinks({ database, clock }: CoreContext): Promise<void> {
@@ -24,8 +19,5 @@ async function deleteExpiredLinks({ database, clock }: CoreContext): Promise<voi
 }
 
 export const trackingWorkers: JobWorker[] = [
-  defineWorker(sendGuestSmsJob, sendGuestSms),
-  defineWorker(applyGuestSmsReportJob, applyGuestSmsReport),
-  defineWorker(sendRideCheckSmsJob, sendRideCheckSms),
   defineScheduledWorker('delete-expired-tracking-links', HOURLY_CRON, deleteExpiredLinks),
 ];

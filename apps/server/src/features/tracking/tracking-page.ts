@@ -13,8 +13,8 @@ import { buildRideView, findRideViewSource } from '../rides/ride-view.ts';
 import { describeProgress, type RideProgress } from './describe-progress.ts';
 import { findCarAppearance } from './find-car-appearance.ts';
 import type { TrackedBooking } from './find-tracked-booking.ts';
-import { buildRideCheckView, type RideCheckView } from './guest-ride-check.ts';
 import { buildMapView, type MapMarker, type MapView } from './map-view.ts';
+import { buildRideCheckView, type RideCheckView } from './ride-check-view.ts';
 
 const STALE_POSITION_AGE_MS = 30 * SECOND_MS;
 

@@ -9,8 +9,8 @@ import { getNotificationDeadline } from '../booking-records/stale-pickups.ts';
 import { updateBooking } from '../booking-records/update-booking.ts';
 import { notifyUser } from '../notifications/notify-user.ts';
 import { enqueueSms } from '../sms/enqueue-sms.ts';
+import { buildTrackingUrl, upsertLink } from '../tracking/tracking-links.ts';
 import { composeGuestSms } from './compose-guest-sms.ts';
-import { buildTrackingUrl, upsertLink } from './tracking-links.ts';
 
 function isPastNotificationDeadline(booking: BookingRow, now: Date): boolean {
   return getNotificationDeadline(getPickupTime(booking)) <= now;
