@@ -7,7 +7,7 @@ export const REQUEST_OUTCOME_RETENTION_MS = 7 * DAY_MS;
 
 /**
  * Tells whether the request with the client-generated `id` was applied. The answer is final: if that request is still
- * on its way, it will fail with ID_CONFLICT. Public, because sign-in and account deletion leave no session to ask with.
+ * in flight, it will fail with ID_CONFLICT. Public, because sign-in and account deletion leave no session to ask with.
  */
 export const resolveRequestEndpoint = {
   method: 'POST',

@@ -77,7 +77,7 @@ test.for([
 });
 
 describe('findFirstBookableTime', () => {
-  test('passes over closed and full times', () => {
+  test('skips each time that is closed or full', () => {
     expect(findFirstBookableTime(AVAILABILITY, createTime('11T21:50'), NOW)).toEqual(createTime('12T06:15'));
   });
 

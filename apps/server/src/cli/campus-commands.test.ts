@@ -106,7 +106,7 @@ describe('campus import', () => {
     );
   });
 
-  test('forgets an edit that it has overwritten', async ({ app }) => {
+  test('clears the mark of an edit that it has overwritten', async ({ app }) => {
     await editTestCampus(app, { maxDetourMin: 5 });
     await runImport(app, await createCampusDirectory(), '--yes');
 

@@ -17,7 +17,7 @@ function runListCommand(app: TestApp) {
   return runOperatorCommand(app, ['road-closure', 'list', 'sample']);
 }
 
-test('road-closure add prints the stops and bookings that it would cut off', async ({ app }) => {
+test('road-closure add prints what it would cut off', async ({ app }) => {
   await requestTestRide(app, { dropOff: 'Livestock Farm', leadTimeMs: HOUR_MS });
 
   expect(await runOperatorCommand(app, ADD_ARGUMENTS)).toContain(

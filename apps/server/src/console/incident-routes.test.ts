@@ -25,7 +25,7 @@ async function openSosIncident(app) {
   return { ...ride, api, params: { id: (await getLatestIncident(app)).id } };
 }
 
-test('the status says who raised an SOS and where', async ({ app }) => {
+test('the status lists an SOS with its last position', async ({ app }) => {
   const { api } = await openSosIncident(app);
 
   const { urgentIncidents } = await api.request(getIncidentStatusEndpoint, {});

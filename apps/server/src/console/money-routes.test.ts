@@ -31,7 +31,7 @@ async function createAdmin(app: TestApp) {
   return { ...(await createTestStaff(app)), params: { campusId: app.campusId } };
 }
 
-test("lists each driver's week and balance", async ({ app }) => {
+test("totals a wallet ride in the week's overview", async ({ app }) => {
   const { api, params } = await createAdmin(app);
   await setTestCommission(app, 10);
   await completeWalletRide(app, await createTestDriver(app));

@@ -49,7 +49,7 @@ test('counts each outcome', async ({ app }) => {
   expect((await fetchReport(app)).totals).toMatchObject({ completedCount: 1, cancelledCount: 1, unservedCount: 1 });
 });
 
-test('groups a ride by day, hour and stop', async ({ app }) => {
+test('counts a ride in each grouping', async ({ app }) => {
   await completeWalletRide(app, await createTestDriver(app));
 
   const report = await fetchReport(app);

@@ -30,7 +30,7 @@ test('refuses to make an existing queue a singleton', async ({ app }) => {
   await expect(createQueues(jobQueue, [defineExampleWorker({ isSingleton: true })])).rejects.toThrow('rename the job');
 });
 
-test('leaves unchanged queues alone', async ({ app }) => {
+test('does not update an unchanged queue', async ({ app }) => {
   using updateQueue = vi.spyOn(app.context.jobQueue, 'updateQueue');
 
   await createQueues(app.context.jobQueue, WORKERS);

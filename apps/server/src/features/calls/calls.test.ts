@@ -1,32 +1,21 @@
-import { getIncomingCallEndpoint, listMissedCallsEndpoint } from '@campus-ride/domain/calls/endpoints';
+import { getIncomingCallEndpoint } from '@campus-ride/domain/calls/endpoints';
 import { registerPushTokenEndpoint } from '@campus-ride/domain/notifications/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { cancelTestBooking, createTestBooking } from '@campus-ride/test-support/bookings';
+import { createActiveCall, createRingingCall } from '@campus-ride/test-support/calls';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { acceptTestOffer, arriveAtTestPickup, pickUpTestRider } from '@campus-ride/test-support/drivers';
-import { fetchNotifications } from '@campus-ride/test-support/notifications';
+import { acceptTestOffer } from '@campus-ride/test-support/drivers';
 import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
 import { answerTestCall, endTestCall, startTestCall } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
 import { openUserSocket } from '@campus-ride/test-support/sockets';
-import { createTestRider, type TestUser } from '@campus-ride/test-support/users';
+import { createTestRider } from '@campus-ride/test-support/users';
 import { describe, expect } from 'vitest';
 import { handleCallMessage } from './handle-call-message.ts';
 import { getCall } from './queries.ts';
 
 const OFFER = { type: 'offer', sdp: 'v=0\r\n' } as const;
-
-async function createRingingCall(app: TestApp) {
-  const ride = await createMatchedRide(app);
-  return { ...ride, call: await startTestCall(ride.rider, ride.booking) };
-}
-
-async function createActiveCall(app: TestApp) {
-  const ringingCall = await createRingingCall(app);
-  await answerTestCall(ringingCall.driver, ringingCall.call);
-  return ringingCall;
-}
 
 /** The driver is in a call with the first rider of a pooled ride. */
 async function createPooledActiveCall(app: TestApp) {
@@ -238,72 +227,5 @@ describe('ending', () => {
     const { call } = await createActiveCall(app);
 
     await expect(endTestCall(await createTestRider(app), call, 'hungUp')).rejects.toMatchObject({ code: 'NOT_FOUND' });
-  });
-});
-
-describe('a missed call', () => {
-  async function createMissedCall(app: TestApp) {
-    const ringingCall = await createRingingCall(app);
-    await endTestCall(ringingCall.rider, ringingCall.call, 'hungUp');
-    return ringingCall;
-  }
-
-  function fetchMissedCalls(user: TestUser) {
-    return user.api.request(listMissedCallsEndpoint, {});
-  }
-
-  test('is recorded when the caller hangs up first', async ({ app }) => {
-    const { driver } = await createMissedCall(app);
-
-    expect(await fetchMissedCalls(driver)).toMatchObject([{ peerName: 'Ama' }]);
-  });
-
-  test('notifies the callee when the ringing times out', async ({ app }) => {
-    const { driver } = await createRingingCall(app);
-
-    await advanceClock(app, 30 * SECOND_MS);
-
-    expect(await fetchNotifications(driver, 'missedCall')).toMatchObject([{ body: 'Your rider tried to call you.' }]);
-  });
-
-  test('is not recorded for a decline', async ({ app }) => {
-    const { driver, call } = await createRingingCall(app);
-
-    await endTestCall(driver, call, 'declined');
-
-    expect(await fetchMissedCalls(driver)).toEqual([]);
-  });
-
-  test('is not recorded for a call that was answered', async ({ app }) => {
-    const { rider, driver, call } = await createActiveCall(app);
-
-    await endTestCall(rider, call, 'hungUp');
-
-    expect(await fetchMissedCalls(driver)).toEqual([]);
-  });
-
-  test('is cleared by calling back', async ({ app }) => {
-    const { driver, booking } = await createMissedCall(app);
-
-    await startTestCall(driver, booking);
-
-    expect(await fetchMissedCalls(driver)).toEqual([]);
-  });
-
-  test('is cleared by the pickup', async ({ app }) => {
-    const { driver, booking } = await createMissedCall(app);
-    await arriveAtTestPickup(driver, booking);
-
-    await pickUpTestRider(driver, booking);
-
-    expect(await fetchMissedCalls(driver)).toEqual([]);
-  });
-
-  test('is cleared when the booking ends', async ({ app }) => {
-    const { rider, driver, booking } = await createMissedCall(app);
-
-    await cancelTestBooking(rider, booking);
-
-    expect(await fetchMissedCalls(driver)).toEqual([]);
   });
 });

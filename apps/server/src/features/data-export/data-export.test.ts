@@ -71,7 +71,7 @@ describe('content', () => {
     expect(coveredNames.toSorted()).toEqual((await listTableNames(app)).toSorted());
   });
 
-  test('has a rider’s profile, rides and money', async ({ app }) => {
+  test('has the rows of a rider who has completed a ride', async ({ app }) => {
     const { rider } = await completeWalletRide(app, await createTestDriver(app));
 
     expect(await downloadData(app, rider)).toMatchObject({
@@ -90,7 +90,7 @@ describe('content', () => {
     ]);
   });
 
-  test('has a driver’s car and earnings', async ({ app }) => {
+  test('has the rows of a driver who has completed a ride', async ({ app }) => {
     const driver = await createTestDriver(app);
     await completeWalletRide(app, driver);
 

@@ -134,7 +134,7 @@ describe('a no-show', () => {
     await expect(reportNoShow(ride)).rejects.toMatchObject({ code: 'PICKUP_TOO_FAR' });
   });
 
-  test('is refused when the car left the pickup before its GPS went silent', async ({ app }) => {
+  test('is refused when the car left the pickup before its last fix', async ({ app }) => {
     const ride = await createArrival(app);
     await driveTestCar(app, ride.driver, ['Main Library']);
     await advanceClock(app, 3 * MINUTE_MS);
@@ -142,7 +142,7 @@ describe('a no-show', () => {
     await expect(reportNoShow(ride)).rejects.toMatchObject({ code: 'PICKUP_TOO_FAR' });
   });
 
-  test('is unverified when the GPS went silent at the pickup', async ({ app }) => {
+  test('is unverified when the fixes stopped at the pickup', async ({ app }) => {
     const ride = await createArrival(app);
     await advanceClock(app, 3 * MINUTE_MS);
 

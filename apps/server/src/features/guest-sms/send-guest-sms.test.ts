@@ -115,13 +115,13 @@ test('reports that no driver was found', async ({ app }) => {
   expect(await listSmsTexts(app, guest.phone)).toEqual([expect.stringContaining('found no driver')]);
 });
 
-test('stops a book-and-cancel loop at 12 texts', async ({ app }) => {
+test('stops a book-and-cancel loop at 12 SMS messages', async ({ app }) => {
   await runBookAndCancelLoop(app, 13);
 
   expect(await listSmsTexts(app, guest.phone)).toHaveLength(12);
 });
 
-test('tells the booker when a cap drops the text', async ({ app }) => {
+test('tells the booker when a cap drops the SMS', async ({ app }) => {
   const rider = await runBookAndCancelLoop(app, 13);
 
   expect(await fetchNotifications(rider, 'guestSmsRefused')).toMatchObject([{ title: 'We couldn’t text Kofi' }]);

@@ -141,7 +141,7 @@ describe('escalation', () => {
     expect(await countLinks(app)).toEqual([1, 1, 0]);
   });
 
-  test('passes a contact whose number the gateway refuses', async ({ app, rider }) => {
+  test('continues past a contact whose number the gateway refuses', async ({ app, rider }) => {
     app.context.logger.level = 'silent';
     app.smsSender.refusedRecipients.add(ON_CALL_CONTACTS[0].phone);
     await openUrgentIncident(app, rider);
@@ -172,7 +172,7 @@ describe('a gateway outage', () => {
     expect(await listSmsLinks(app, OPERATOR_PHONE)).toHaveLength(1);
   });
 
-  test('does not use up the hour of repeats', async ({ app, rider }) => {
+  test('does not count towards the hour of repeats', async ({ app, rider }) => {
     await raiseSosInOutage(app, rider, 70 * MINUTE_MS);
 
     await advanceClock(app, 2 * HOUR_MS);

@@ -15,7 +15,7 @@ import {
 } from '@campus-ride/test-support/incidents';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
-import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
+import { createMatchedRide, createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
 import { createRideOnTrip, listSmsTexts, OPERATOR_PHONE } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
 import type { TestUser } from '@campus-ride/test-support/users';
@@ -48,6 +48,16 @@ describe('a rider’s report', () => {
       isUrgent: false,
       escalationStartAt: null,
     });
+  });
+
+  test('is stored once for concurrent replays', async ({ app }) => {
+    const { rider, booking } = await createRequestedRide(app);
+    const report = { id: randomUUID(), category: 'lostItem', description: 'Blue bag' } as const;
+
+    await Promise.all([reportTestProblem(rider, booking, report), reportTestProblem(rider, booking, report)]);
+
+    const reports = await app.context.database.selectFrom('problemReports').select('description').execute();
+    expect(reports).toEqual([{ description: 'Blue bag' }]);
   });
 
   test('opens one incident when it is repeated', async ({ app }) => {

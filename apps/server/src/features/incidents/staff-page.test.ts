@@ -78,7 +78,7 @@ test('opening the link does not acknowledge', async ({ app, rider }) => {
   expect(await getLatestIncident(app)).toMatchObject({ status: 'open' });
 });
 
-test('Acknowledge shows the rider whose link it was', async ({ app, rider }) => {
+test('Acknowledge names the link’s recipient to the rider', async ({ app, rider }) => {
   const [, efuaLink] = await escalateToSecondContact(app, rider);
 
   await pressAcknowledge(efuaLink);

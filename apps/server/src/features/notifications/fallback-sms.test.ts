@@ -130,7 +130,7 @@ describe('an acknowledgement', () => {
 });
 
 describe('a ride', () => {
-  test('has the plate and the pickup code in its first SMS', async ({ app }) => {
+  test('has the pickup details in its first SMS', async ({ app }) => {
     const { rider, booking } = await createMatchedRide(app);
 
     expect(await listSmsAfter(app, rider)).toEqual([
@@ -138,7 +138,7 @@ describe('a ride', () => {
     ]);
   });
 
-  test('has both in the arrival SMS when that is the first', async ({ app }) => {
+  test('has the pickup details in the arrival SMS when that is the first', async ({ app }) => {
     const { rider, driver, booking } = await createMatchedRide(app);
     await acknowledgeNotifications(app.context.database, rider.id);
 

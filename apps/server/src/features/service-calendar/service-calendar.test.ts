@@ -68,7 +68,7 @@ describe('campus.json', () => {
     return context.database.selectFrom('campuses').select(['serviceHours', 'pickupCapacity']).executeTakeFirst();
   }
 
-  test('sets the hours and the capacity', async ({ app }) => {
+  test('stores the values that it sets', async ({ app }) => {
     const directory = await createCampusDirectoryWithSettings({
       serviceHours: ['Mon 06:00-02:00'],
       pickupCapacity: 40,
@@ -141,7 +141,7 @@ describe('a closure', () => {
     expect(await fetchBooking(rider, booking)).toMatchObject({ status: 'onTrip' });
   });
 
-  test('lets a routine carry on afterwards', async ({ app }) => {
+  test('lets a routine book the dates after it', async ({ app }) => {
     const rider = await createTestRider(app);
     await saveTestRoutine(app, rider);
     await addTestClosure(app, '2027-01-12', '2027-01-14');

@@ -13,7 +13,7 @@ import { getBookingRecord } from './get-booking-record.ts';
 import { getUserRecord } from './get-user-record.ts';
 import { listPayments } from './list-payments.ts';
 
-test('10,000 consecutive references are distinct and valid', async ({ app }) => {
+test('generates 10,000 distinct valid references', async ({ app }) => {
   const { rows } = await sql<{
     reference: string;
   }>`select generate_support_reference() as reference from generate_series(1, 10000)`.execute(app.context.database);
@@ -53,7 +53,7 @@ test('payment show finds a payment by its reference', async ({ app }) => {
   expect(await runOperatorCommand(app, ['payment', 'show', payment.supportReference])).toContain(payment.reference);
 });
 
-test("user show lists the account's rides, payments and passes", async ({ app }) => {
+test("user show lists the account's history", async ({ app }) => {
   const rider = await createTestRider(app);
   const payment = await completeTestPayment(app, rider, 'bundle-10');
   const booking = await completeTestRide(app, await createTestBooking(app, rider, { paymentMethod: 'pass' }));
