@@ -1,6 +1,7 @@
 import * as bookings from '@campus-ride/domain/bookings/endpoints';
 import * as groups from '@campus-ride/domain/groups/endpoints';
 import { resolveRequestEndpoint } from '@campus-ride/domain/idempotency/endpoints';
+import { reportProblemEndpoint } from '@campus-ride/domain/incidents/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { acceptTestInvite, createTestGroup, declineTestInvite } from '@campus-ride/test-support/groups';
 import { advanceAppTime, enterText, pressButton, pressControl } from '@campus-ride/test-support/native/interactions';
@@ -66,7 +67,7 @@ export const BOOKING_ROWS: LostResponseRow[] = [
     expectedRows: { table: 'drivers', where: { ratingCount: 1, ratingSum: 4 }, count: 1 },
   },
   {
-    endpoint: bookings.reportProblemEndpoint,
+    endpoint: reportProblemEndpoint,
     arrange: openReceipt,
     async act() {
       await pressButton('Report a problem');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { reportProblemEndpoint } from '@campus-ride/domain/bookings/endpoints';
-import type { ProblemReport } from '@campus-ride/domain/bookings/schemas';
+import { reportProblemEndpoint } from '@campus-ride/domain/incidents/endpoints';
+import type { ProblemReport } from '@campus-ride/domain/incidents/schemas';
 import { runInTransaction } from '@campus-ride/server/database/run-in-transaction';
 import { saveOnCallContacts } from '@campus-ride/server/features/campuses/on-call-contacts';
 import { getIncidentDetails } from '@campus-ride/server/features/incidents/queries';

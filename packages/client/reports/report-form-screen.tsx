@@ -1,5 +1,5 @@
-import { MAX_PROBLEM_DESCRIPTION_LENGTH, problemReportSchema } from '@campus-ride/domain/bookings/schemas';
 import { REPORT_CATEGORY_LABELS, type ReportCategory } from '@campus-ride/domain/incidents/report-category-labels';
+import { MAX_PROBLEM_DESCRIPTION_LENGTH, problemReportSchema } from '@campus-ride/domain/incidents/schemas';
 import { EMERGENCY_NUMBER } from '@campus-ride/domain/sos/schemas';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { Chip } from '@campus-ride/ui/components/buttons/chip';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { emptyResponseSchema, idParamsSchema, idSchema, type Endpoint } from '../api/endpoint.ts';
+import { idParamsSchema, idSchema, type Endpoint } from '../api/endpoint.ts';
 import { createPageSchema, pageQuerySchema } from '../api/pagination.ts';
 import { ratingSchema } from './rating.ts';
-import { bookingRequestSchema, bookingSchema, problemReportSchema } from './schemas.ts';
+import { bookingRequestSchema, bookingSchema } from './schemas.ts';
 import { quoteRequestSchema, quoteResponseSchema } from './trip-schemas.ts';
 
 /** Stores nothing. It is a POST because a pin's coordinates must not reach proxy logs. */
@@ -72,11 +72,4 @@ export const rateBookingEndpoint = {
   method: 'PUT',
   url: '/api/bookings/:id/rating',
   schema: { params: idParamsSchema, body: ratingSchema, response: { 200: bookingSchema } },
-} as const satisfies Endpoint;
-
-/** The client generates the report's `id`, so a replay stores one report. */
-export const reportProblemEndpoint = {
-  method: 'POST',
-  url: '/api/bookings/:id/problem-reports',
-  schema: { params: idParamsSchema, body: problemReportSchema, response: { 200: emptyResponseSchema } },
 } as const satisfies Endpoint;

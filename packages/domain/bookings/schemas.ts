@@ -12,12 +12,10 @@ import {
 } from '../fares/schemas.ts';
 import { phoneSchema } from '../phone/phone-number.ts';
 import { rideCheckSchema } from '../ride-checks/schemas.ts';
-import { createTextSchema, nameSchema } from '../text/text-schema.ts';
+import { nameSchema } from '../text/text-schema.ts';
 import { BOOKING_STATUSES } from './booking-machine.ts';
 import { ratingReasonSchema, starCountSchema } from './rating.ts';
 import { quoteSchema, tripRequestSchema, tripSchema } from './trip-schemas.ts';
-
-export const MAX_PROBLEM_DESCRIPTION_LENGTH = 1000;
 
 const bookingStatusSchema = z.enum(BOOKING_STATUSES);
 
@@ -176,13 +174,3 @@ export const bookingSchema = z.object({
   rideCheck: rideCheckSchema.nullable(),
 });
 export type Booking = z.infer<typeof bookingSchema>;
-
-export const problemCategorySchema = z.enum(['lostItem', 'fare', 'driver', 'safety', 'other']);
-export type ProblemCategory = z.infer<typeof problemCategorySchema>;
-
-export const problemReportSchema = z.object({
-  id: idSchema,
-  category: problemCategorySchema,
-  description: createTextSchema(MAX_PROBLEM_DESCRIPTION_LENGTH),
-});
-export type ProblemReport = z.infer<typeof problemReportSchema>;

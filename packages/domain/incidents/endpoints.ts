@@ -1,6 +1,13 @@
 import { emptyResponseSchema, idParamsSchema, type Endpoint } from '../api/endpoint.ts';
 import { createPageSchema, pageQuerySchema } from '../api/pagination.ts';
-import { ownReportSchema, riderReportSchema } from './schemas.ts';
+import { ownReportSchema, problemReportSchema, riderReportSchema } from './schemas.ts';
+
+/** The client generates the report's `id`, so a replay stores one report. */
+export const reportProblemEndpoint = {
+  method: 'POST',
+  url: '/api/bookings/:id/problem-reports',
+  schema: { params: idParamsSchema, body: problemReportSchema, response: { 200: emptyResponseSchema } },
+} as const satisfies Endpoint;
 
 export const reportRiderEndpoint = {
   method: 'POST',

@@ -1,5 +1,4 @@
-import type { ProblemCategory } from '../bookings/schemas.ts';
-import type { RiderReportCategory } from './schemas.ts';
+import type { ProblemCategory, RiderReportCategory } from './schemas.ts';
 
 export type ReportCategory = ProblemCategory | RiderReportCategory;
 

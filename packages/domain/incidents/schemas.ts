@@ -1,13 +1,23 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/endpoint.ts';
-import { problemReportSchema } from '../bookings/schemas.ts';
 import { createTextSchema } from '../text/text-schema.ts';
 
+export const MAX_PROBLEM_DESCRIPTION_LENGTH = 1000;
 // A reply is the body of a push, whose payload is limited to 4 KB.
 export const MAX_INCIDENT_MESSAGE_LENGTH = 800;
 
 /** A note, a reply or a resolution. */
 export const incidentMessageSchema = createTextSchema(MAX_INCIDENT_MESSAGE_LENGTH);
+
+export const problemCategorySchema = z.enum(['lostItem', 'fare', 'driver', 'safety', 'other']);
+export type ProblemCategory = z.infer<typeof problemCategorySchema>;
+
+export const problemReportSchema = z.object({
+  id: idSchema,
+  category: problemCategorySchema,
+  description: createTextSchema(MAX_PROBLEM_DESCRIPTION_LENGTH),
+});
+export type ProblemReport = z.infer<typeof problemReportSchema>;
 
 export const riderReportCategorySchema = z.enum(['behaviour', 'safety', 'damage', 'lostItem', 'other']);
 export type RiderReportCategory = z.infer<typeof riderReportCategorySchema>;

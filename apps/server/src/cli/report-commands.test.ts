@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { reportProblemEndpoint } from '@campus-ride/domain/bookings/endpoints';
+import { reportProblemEndpoint } from '@campus-ride/domain/incidents/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { cancelTestBooking, completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';

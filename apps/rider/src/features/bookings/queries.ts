@@ -17,12 +17,13 @@ import {
   listUpcomingBookingsEndpoint,
   quoteTripEndpoint,
   rateBookingEndpoint,
-  reportProblemEndpoint,
 } from '@campus-ride/domain/bookings/endpoints';
 import type { Rating } from '@campus-ride/domain/bookings/rating';
-import type { Booking, ProblemReport } from '@campus-ride/domain/bookings/schemas';
+import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { bookingServerMessageSchema } from '@campus-ride/domain/bookings/socket-messages';
 import type { QuoteRequest, QuoteResponse } from '@campus-ride/domain/bookings/trip-schemas';
+import { reportProblemEndpoint } from '@campus-ride/domain/incidents/endpoints';
+import type { ProblemReport } from '@campus-ride/domain/incidents/schemas';
 import {
   keepPreviousData,
   skipToken,

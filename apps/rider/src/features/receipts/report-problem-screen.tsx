@@ -1,7 +1,7 @@
 import { NotFoundScreen } from '@campus-ride/client/navigation/not-found-screen';
 import { ReportFormScreen, SAFETY_HINT } from '@campus-ride/client/reports/report-form-screen';
 import { idParamsSchema } from '@campus-ride/domain/api/endpoint';
-import { problemCategorySchema, type ProblemCategory } from '@campus-ride/domain/bookings/schemas';
+import { problemCategorySchema, type ProblemCategory } from '@campus-ride/domain/incidents/schemas';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useReportProblemMutation } from '../bookings/queries';

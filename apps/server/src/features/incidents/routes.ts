@@ -1,7 +1,7 @@
-import { reportProblemEndpoint } from '@campus-ride/domain/bookings/endpoints';
 import {
   getOwnReportEndpoint,
   listOwnReportsEndpoint,
+  reportProblemEndpoint,
   reportRiderEndpoint,
 } from '@campus-ride/domain/incidents/endpoints';
 import type { AppContext } from '../../context.ts';
