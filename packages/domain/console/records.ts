@@ -75,3 +75,6 @@ export const correctionSchema = z.object({
   createdAt: timestampSchema,
 });
 export type CorrectionView = z.infer<typeof correctionSchema>;
+
+/** Riders and drivers have a name from before their first booking, so only deletion leaves one without. */
+export const DELETED_ACCOUNT_NAME = 'Deleted account';

@@ -60,7 +60,7 @@ describe('a settings edit', () => {
     expect(await requestAsAdmin(app, getCampusConfigEndpoint)).toEqual({ ...config, ...edit });
   });
 
-  test('is audited with both values, but with no phone number', async ({ app }) => {
+  test('is audited with each value that is not personal', async ({ app }) => {
     await editTestCampus(app, { commissionPercent: 15, onCall: [{ name: 'Efua', phone: '+233241234567' }] });
 
     expect(await listTestAuditEntries(app)).toMatchObject([

@@ -1,4 +1,5 @@
 import type { DriverTotals } from '@campus-ride/domain/console/money';
+import { DELETED_ACCOUNT_NAME } from '@campus-ride/domain/console/records';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { getServerTime } from '../../api/server-clock';
 import { formatTimestamp } from '../../components/format-timestamp';
@@ -9,7 +10,7 @@ export function sumDriverTotals(drivers: DriverTotals[], field: keyof DriverTota
 }
 
 export function getDriverName({ name }: DriverTotals): string {
-  return name ?? 'Deleted account';
+  return name ?? DELETED_ACCOUNT_NAME;
 }
 
 export function hasUsablePayoutNumber({ usableAt }: DriverTotals): boolean {

@@ -1,4 +1,5 @@
 import { listCampusPaymentsEndpoint, type PaymentListing } from '@campus-ride/domain/console/money';
+import { DELETED_ACCOUNT_NAME } from '@campus-ride/domain/console/records';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
 import { MOBILE_MONEY_NAMES } from '@campus-ride/domain/wallet/mobile-money-network';
@@ -34,7 +35,7 @@ const COLUMNS: Column<PaymentListing>[] = [
     header: 'Payer',
     renderCell: ({ userId, payerName }) => (
       <Anchor component={Link} to={`/riders/${userId}`}>
-        {payerName ?? 'Deleted account'}
+        {payerName ?? DELETED_ACCOUNT_NAME}
       </Anchor>
     ),
   },

@@ -1,4 +1,5 @@
 import { listCampusPayoutsEndpoint, type PayoutListing } from '@campus-ride/domain/console/money';
+import { DELETED_ACCOUNT_NAME } from '@campus-ride/domain/console/records';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Banknote } from 'lucide-react';
 import type { ReactElement } from 'react';
@@ -26,7 +27,7 @@ const COLUMNS: Column<PayoutListing>[] = [
   {
     header: 'For',
     renderCell: ({ refundDueId, recipientName }) =>
-      refundDueId ? 'A refund due' : (recipientName ?? 'Deleted account'),
+      refundDueId ? 'A refund due' : (recipientName ?? DELETED_ACCOUNT_NAME),
   },
   { header: 'When', renderCell: ({ createdAt }) => formatTimestamp(createdAt) },
   { header: 'How', renderCell: ({ method }) => METHOD_LABELS[method] },

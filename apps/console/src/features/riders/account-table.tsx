@@ -1,3 +1,4 @@
+import { DELETED_ACCOUNT_NAME } from '@campus-ride/domain/console/records';
 import type { AccountSummary } from '@campus-ride/domain/console/riders';
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { formatDay } from '@campus-ride/domain/time/campus-time';
@@ -7,7 +8,7 @@ import { DataTable, type Column } from '../../components/data-table';
 import { StatusBadge, type Status } from '../../components/status-badge';
 
 export function formatAccountName({ name, email }: AccountSummary): string {
-  return name ?? email ?? 'Deleted account';
+  return name ?? email ?? DELETED_ACCOUNT_NAME;
 }
 
 function describeAccountStatus({ isSuspended, plate }: AccountSummary): Status {

@@ -1,6 +1,7 @@
 import { buildPage, type Page } from '@campus-ride/domain/api/pagination';
 import { AUDIT_ACTION_LABELS } from '@campus-ride/domain/console/audit-actions';
 import type { AuditEntry, AuditQuery } from '@campus-ride/domain/console/audit-log';
+import { DELETED_ACCOUNT_NAME } from '@campus-ride/domain/console/records';
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import { buildScopeFilter, type CampusScope } from '../campuses/campus-scope.ts';
@@ -38,7 +39,7 @@ export async function listAuditEntries(
     actionLabel: AUDIT_ACTION_LABELS[row.action],
     subject:
       row.subjectType && row.subjectId
-        ? { type: row.subjectType, id: row.subjectId, label: row.subjectLabel ?? 'Deleted account' }
+        ? { type: row.subjectType, id: row.subjectId, label: row.subjectLabel ?? DELETED_ACCOUNT_NAME }
         : null,
     reason: row.reason,
     details: row.details,

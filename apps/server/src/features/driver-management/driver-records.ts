@@ -1,5 +1,6 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import { DRIVER_RATE_DAY_COUNT, type DriverCounts, type DriverRecord } from '@campus-ride/domain/console/drivers';
+import { DELETED_ACCOUNT_NAME } from '@campus-ride/domain/console/records';
 import { calculateAverageRating } from '@campus-ride/domain/drivers/rating';
 import { addMilliseconds, DAY_MS } from '@campus-ride/domain/time/durations';
 import { sql, type RawBuilder } from 'kysely';
@@ -52,7 +53,7 @@ async function selectDriverRecords(
   return rows.map((row) => ({
     ...row,
     id: row.userId,
-    name: row.name ?? 'Deleted account',
+    name: row.name ?? DELETED_ACCOUNT_NAME,
     photoUrl: row.photo && formatPhotoDataUrl(row.photo),
     status: getDriverStatus(row),
     averageRating: calculateAverageRating(row),

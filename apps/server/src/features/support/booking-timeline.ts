@@ -1,4 +1,4 @@
-import type { TimelineItem } from '@campus-ride/domain/console/records';
+import { DELETED_ACCOUNT_NAME, type TimelineItem } from '@campus-ride/domain/console/records';
 import type { RideCheckReason } from '@campus-ride/domain/ride-checks/schemas';
 import type { Database } from '../../database/schema.ts';
 import type { OfferRow } from '../../database/tables/dispatch.ts';
@@ -6,7 +6,6 @@ import { listAuditEntries } from '../audit-log/list-audit-entries.ts';
 import { describeBookingEvent } from './describe-booking-event.ts';
 import type { RedactedBookingRow } from './get-booking-record.ts';
 import { buildTimelineItem, sortTimeline } from './record-views.ts';
-import { DELETED_ACCOUNT_NAME } from './user-names.ts';
 
 const MAX_STAFF_ACTION_COUNT = 100;
 

@@ -1,6 +1,6 @@
 import { formatRating } from '@campus-ride/domain/bookings/rating';
 import type { BookingDetails, PayerCharge, SmsStatusView } from '@campus-ride/domain/console/bookings';
-import type { Person } from '@campus-ride/domain/console/records';
+import { DELETED_ACCOUNT_NAME, type Person } from '@campus-ride/domain/console/records';
 import { formatVehicle } from '@campus-ride/domain/drivers/format-vehicle';
 import type { Database } from '../../database/schema.ts';
 import { isWalletDebited } from '../cash/reverse-debit.ts';
@@ -11,7 +11,6 @@ import { listBookingTimeline } from './booking-timeline.ts';
 import type { BookingRecord } from './get-booking-record.ts';
 import { listBookingIncidents } from './incident-summaries.ts';
 import { buildCorrectionView, buildPositionView, buildTimelineItem, sortTimeline } from './record-views.ts';
-import { DELETED_ACCOUNT_NAME } from './user-names.ts';
 
 async function listPeople(database: Database, { booking, charges, driver }: BookingRecord): Promise<Person[]> {
   const { guestName, guestPhone, rideId } = booking;

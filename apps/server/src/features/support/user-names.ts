@@ -1,8 +1,6 @@
+import { DELETED_ACCOUNT_NAME } from '@campus-ride/domain/console/records';
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
-
-/** Riders and drivers have a name from before their first booking, so only deletion leaves one without. */
-export const DELETED_ACCOUNT_NAME = 'Deleted account';
 
 export interface UserNames {
   getName: (userId: string) => string;
