@@ -89,8 +89,9 @@ export function applyConfigEdit(config: CampusConfig, edit: ConfigEdit): CampusC
 
 export function listConfigChanges(config: CampusConfig, edit: ConfigEdit): ConfigChange[] {
   const changeByKey = new Map<string, ConfigChange>();
-  for (const [key, label, before] of listSettings(config))
+  for (const [key, label, before] of listSettings(config)) {
     changeByKey.set(key, { key, label, before, after: NO_VALUE });
+  }
   for (const [key, label, after] of listSettings(applyConfigEdit(config, edit))) {
     changeByKey.set(key, { key, label, before: changeByKey.get(key)?.before ?? NO_VALUE, after });
   }

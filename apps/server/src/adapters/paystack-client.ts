@@ -39,8 +39,9 @@ export function parseResponseData<Data>(operation: string, response: PaystackRes
   if (response.statusCode >= 300) throw createResponseError(operation, response);
 
   const result = schema.safeParse(response.body.data);
-  if (!result.success)
+  if (!result.success) {
     throw new PaymentGatewayError(`Paystack ${operation} returned invalid data`, { cause: result.error });
+  }
   return result.data;
 }
 

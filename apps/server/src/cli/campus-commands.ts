@@ -93,8 +93,9 @@ async function runExportCommand(
     recordAuditEntry(transaction, getCliActor(), { action: 'campus.export', campusId }),
   );
   await mkdir(outputDirectory, { recursive: true });
-  for (const [fileName, content] of Object.entries(files))
+  for (const [fileName, content] of Object.entries(files)) {
     await writeFile(path.join(outputDirectory, fileName), content);
+  }
   console.log(`Wrote ${fileNames.join(', ')} to ${outputDirectory}.`);
   console.log('Importing it here keeps the stored map. For another database, add the map file.');
 }

@@ -46,8 +46,9 @@ export async function printUser(context: CoreContext, userId: string): Promise<v
   ]);
   if (bookingRows.length > 0) console.log(formatTable(['Booking', 'For', 'As', 'Trip', 'Fare', 'Status'], bookingRows));
   if (payments.length > 0) console.log(formatPaymentTable(payments));
-  if (purchaseRows.length > 0)
+  if (purchaseRows.length > 0) {
     console.log(formatTable(['Purchase', 'Bought', 'Pass', 'Price', 'Unused'], purchaseRows));
+  }
   if (debts.length > 0) console.log(formatDebtTable(debts));
   if (corrections.length > 0) console.log(formatCorrectionTable(corrections));
 }

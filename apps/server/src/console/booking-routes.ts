@@ -36,8 +36,9 @@ export function registerBookingRecordRoutes(app: App, context: AppContext): void
     handler: (request) =>
       runBookingAction(context, request, async (transaction, refundRequest) => {
         const { refunds } = await refundFare(transaction, refundRequest);
-        if (refunds.length === 0)
+        if (refunds.length === 0) {
           throw new ApiError('NOTHING_TO_CORRECT', `payer ${refundRequest.payerId} has paid nothing`);
+        }
       }),
   });
   app.route({

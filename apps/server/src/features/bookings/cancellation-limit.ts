@@ -35,8 +35,9 @@ export async function recordRiderCancellation(
 
   const isDriverLate =
     (arrivedAt ?? now) > addMilliseconds(offer.expectedPickupAt, PICKUP_TOLERANCE_SECONDS * SECOND_MS);
-  if (!isDriverLate)
+  if (!isDriverLate) {
     await database.updateTable('offers').set({ riderCancelledAt: now }).where('id', '=', offer.id).execute();
+  }
 }
 
 /** Only rides now are refused. */

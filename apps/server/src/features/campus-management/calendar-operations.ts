@@ -96,7 +96,8 @@ export async function endCalendarRecord(
   const { action, removeRecord } = REMOVAL_BY_TABLE[table];
   const { campusId, message, endsAt } = record;
   await removeRecord(transaction, id);
-  if (endsAt > transaction.now)
+  if (endsAt > transaction.now) {
     await recordAuditEntry(transaction, actor, { action, campusId, reason, details: { message } });
+  }
   return true;
 }

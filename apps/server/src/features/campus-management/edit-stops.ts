@@ -28,11 +28,13 @@ async function claimStopName(
   const storedStops = await listStoredStops(database, campusId);
   const storedStop = storedStops.find((stop) => stop.id === id);
   const nameOwner = storedStops.find((stop) => stop.nameKey === nameKey && stop.id !== id);
-  if (nameOwner?.isActive)
+  if (nameOwner?.isActive) {
     throw new ApiError('STOP_NAME_IN_USE', `stop ${nameOwner.id} has the name ${nameOwner.name}`);
+  }
 
-  if (storedStop && nameOwner)
+  if (storedStop && nameOwner) {
     await database.updateTable('stops').set({ nameKey: nameOwner.id }).where('id', '=', nameOwner.id).execute();
+  }
   return storedStop ?? nameOwner;
 }
 

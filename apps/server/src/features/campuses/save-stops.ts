@@ -17,11 +17,13 @@ export async function saveStops(database: Database, campusId: string, stops: Imp
     // A column that the file lacks may still hold an edit.
     const hasEveryColumn = stop.category !== undefined && stop.aliases !== undefined;
     const values = { ...stop, isActive: true, isEdited: storedStop?.isEdited === true && !hasEveryColumn };
-    if (storedStop) await database.updateTable('stops').set(values).where('id', '=', storedStop.id).execute();
-    else
+    if (storedStop) {
+      await database.updateTable('stops').set(values).where('id', '=', storedStop.id).execute();
+    } else {
       await database
         .insertInto('stops')
         .values({ ...values, campusId, category: stop.category ?? 'other' })
         .execute();
+    }
   }
 }

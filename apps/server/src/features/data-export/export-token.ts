@@ -17,8 +17,9 @@ export function createExportToken({ config, clock }: AppContext, sessionId: stri
 /** The token stays in the browser's history, so it ends after minutes, or with the session that requested it. */
 export async function getExportUserId({ config, clock, database }: AppContext, token: string): Promise<string> {
   const claims = verifyToken(config.secret, token, claimsSchema);
-  if (!claims || claims.expiresAt <= clock.now())
+  if (!claims || claims.expiresAt <= clock.now()) {
     throw new ApiError('UNAUTHENTICATED', 'export token is invalid or expired');
+  }
 
   const { userId } = await database
     .selectFrom('sessions')

@@ -53,8 +53,9 @@ async function startDriverDuty(
 
   if (!driver.onDutySince) {
     assertDocumentsValid(driver, now);
-    for (const timedOutDriverId of await claimVehicle(transaction, driver))
+    for (const timedOutDriverId of await claimVehicle(transaction, driver)) {
       await endDriverDuty(transaction, timedOutDriverId);
+    }
     // The previous duty period's position is outdated, and its marker id must not link the two periods.
     await database.deleteFrom('driverPositions').where('driverId', '=', driverId).execute();
   }

@@ -12,11 +12,12 @@ const ERROR_CODE_BY_DOCUMENT = { license: 'LICENSE_EXPIRED', insurance: 'INSURAN
 
 export function assertDocumentsValid(driver: DriverRow, now: Date): void {
   const expired = listDocumentWarnings(driver, now).find(({ isExpired }) => isExpired);
-  if (expired)
+  if (expired) {
     throw new ApiError(
       ERROR_CODE_BY_DOCUMENT[expired.kind],
       `the ${expired.kind} of driver ${driver.userId} has expired`,
     );
+  }
 }
 
 /** Plates that predate validation can differ in their separators. */

@@ -39,8 +39,9 @@ export async function reinstateDriver(
   { actor, reason }: OperatorRequest,
 ): Promise<void> {
   const { campusId, suspendedAt, accountSuspendedAt } = await lockDriverInScope(transaction.database, id, actor);
-  if (accountSuspendedAt)
+  if (accountSuspendedAt) {
     throw new ApiError('ACCOUNT_SUSPENDED', `the account of driver ${id} is suspended; reinstate it first`);
+  }
   if (!suspendedAt) return;
 
   await markDriverChanged(transaction, id, { suspendedAt: null });

@@ -83,8 +83,9 @@ function assertAccountUsable(user: UserRow, { email, phone }: NewDriver): void {
       `the account of ${email} has a different phone number; reset it if it is wrong`,
     );
   }
-  if (user.suspendedAt)
+  if (user.suspendedAt) {
     throw new ApiError('ACCOUNT_SUSPENDED', `the account of ${email} is suspended; reinstate it first`);
+  }
 }
 
 /** Throws if the registration cannot be saved, and stores nothing. */

@@ -55,8 +55,9 @@ async function lockAccountAndDriver({ database }: TransactionContext, email: str
     .where('email', '=', email)
     .forNoKeyUpdate()
     .executeTakeFirst();
-  if (user)
+  if (user) {
     await database.selectFrom('drivers').select('userId').where('userId', '=', user.id).forNoKeyUpdate().execute();
+  }
   return user?.id;
 }
 
@@ -122,8 +123,9 @@ export async function addDriver(
   request: OperatorRequest,
 ): Promise<string> {
   const { action, driverId } = await addOrUpdateDriver(transaction, registration, request);
-  if (action === 'update')
+  if (action === 'update') {
     throw new ApiError('DRIVER_ALREADY_REGISTERED', `user ${driverId} is a driver with other details`);
+  }
   return driverId;
 }
 

@@ -6,8 +6,9 @@ import { isActiveDriver } from './queries.ts';
 /** Requires the driver to be off duty. The row remains, without the plate that identifies its owner, because past rides reference it. */
 export async function eraseDriver(transaction: TransactionContext, userId: string): Promise<void> {
   const { database } = transaction;
-  if (await isActiveDriver(database, userId))
+  if (await isActiveDriver(database, userId)) {
     await markDriverChanged(transaction, userId, { suspendedAt: transaction.now });
+  }
 
   await database
     .updateTable('drivers')

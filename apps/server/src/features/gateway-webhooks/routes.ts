@@ -31,8 +31,9 @@ function registerWebhookRoute(scope: FastifyInstance, context: AppContext): void
 
     // An error status makes the gateway repeat the webhook, which can arrive after reconciliation has stopped.
     const isVerified = await HANDLER_BY_EVENT_TYPE[event.type](context, event.reference);
-    if (!isVerified)
+    if (!isVerified) {
       throw new ApiError('SERVICE_UNAVAILABLE', `verification of ${event.type} ${event.reference} failed`);
+    }
     return {};
   });
 }

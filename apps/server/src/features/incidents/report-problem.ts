@@ -43,8 +43,9 @@ async function openReportIncident(
     reporterId: userId,
     summary: `${REPORT_CATEGORY_LABELS[category]}: ${description}`,
   });
-  if (reporterRole === 'driver')
+  if (reporterRole === 'driver') {
     await addIncidentDriver(database, incidentId, userId, await getDriver(database, userId));
+  }
 }
 
 export function reportProblem(context: CoreContext, report: NewProblemReport): Promise<void> {

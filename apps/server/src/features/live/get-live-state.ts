@@ -24,8 +24,9 @@ function calculatePickupEtas(router: Router, vehicles: Vehicle[]): Map<string, n
     waypoints.forEach(({ bookingId, kind }, index) => {
       const etaSeconds = schedule[index] ?? Infinity;
       const isMapped = ![{ position }, ...waypoints.slice(0, index + 1)].some((point) => isUnmapped(point.position));
-      if (kind === 'pickup' && isMapped && Number.isFinite(etaSeconds))
+      if (kind === 'pickup' && isMapped && Number.isFinite(etaSeconds)) {
         etaByBookingId.set(bookingId, Math.round(etaSeconds));
+      }
     });
   }
   return etaByBookingId;

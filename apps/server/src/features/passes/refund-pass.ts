@@ -28,8 +28,9 @@ export async function refundPass(transaction: TransactionContext, request: PassR
   if (storedCorrection) return storedCorrection;
 
   const purchase = await getPassPurchase(database, purchaseId);
-  if (purchase.withdrawnAt)
+  if (purchase.withdrawnAt) {
     throw new ApiError('NOTHING_TO_CORRECT', `pass purchase ${purchaseId} is already withdrawn`);
+  }
   const unusedPesewas = await withdrawPass(transaction, purchase);
   const amountPesewas = request.amountPesewas ?? unusedPesewas;
   assertAmountInRange(amountPesewas, purchase.pricePesewas, 'the price paid');

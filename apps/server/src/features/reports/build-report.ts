@@ -38,8 +38,9 @@ const NO_MONEY: MoneyFigures = {
 
 function sumMoneyFigures(days: MoneyFigures[]): MoneyFigures {
   const totals = { ...NO_MONEY };
-  for (const field of moneyFiguresSchema.keyof().options)
+  for (const field of moneyFiguresSchema.keyof().options) {
     totals[field] = days.reduce((sum, day) => sum + day[field], 0);
+  }
   return totals;
 }
 

@@ -42,8 +42,9 @@ export async function createRoadClosure(
   const id = await saveRoadClosure(database, { ...closure, path: stretch.geometry });
   await cancelBookings(transaction, bookings, { reason: 'closure', explanation: closure.message });
   await raiseCampusVersion(database, campusId);
-  for (const startAfter of [startsAt, endsAt])
+  for (const startAfter of [startsAt, endsAt]) {
     await transaction.enqueueJob(refreshRoutesJob, { campusId }, { startAfter });
+  }
   return { id, cancelledBookings: bookings };
 }
 

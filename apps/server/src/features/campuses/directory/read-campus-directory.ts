@@ -41,8 +41,9 @@ async function readCampusMap(
   findStoredNetwork?: RoadNetworkFinder,
 ): Promise<{ roadNetwork: RoadNetwork; osmData: OsmData | null } | null> {
   const [filePath, secondFilePath] = MAP_FILE_NAMES.map((name) => path.join(directory, name)).filter(existsSync);
-  if (secondFilePath)
+  if (secondFilePath) {
     throw new InputFileError([{ filePath: directory, message: 'both map.osm and map.osm.pbf exist; remove one' }]);
+  }
   if (filePath) return readMapFile(filePath);
 
   // An invalid campus.json, which is reported itself, leaves it unknown whether a map is stored.
