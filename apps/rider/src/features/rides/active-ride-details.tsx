@@ -1,13 +1,11 @@
 import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { useOfflineSosNote } from '@campus-ride/client/sos/use-offline-sos-note';
 import type { Booking, BookingDriver } from '@campus-ride/domain/bookings/schemas';
-import { formatVehicle } from '@campus-ride/domain/drivers/format-vehicle';
 import { Divider } from '@campus-ride/ui/components/containers/divider';
 import { EnterTransition } from '@campus-ride/ui/components/containers/enter-transition';
-import { DriverSummary } from '@campus-ride/ui/components/trips/driver-summary';
 import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import type { ReactElement } from 'react';
-import { useDriverPhotoUrl } from '../bookings/queries';
+import { BookingDriverSummary } from '../bookings/booking-driver-summary';
 import { FareRow } from './fare-row';
 import { PickupCodeBanner } from './pickup-code-banner';
 import { RideHeadline } from './ride-headline';
@@ -16,7 +14,6 @@ import { TripSummary } from './trip-summary';
 
 export function ActiveRideDetails({ booking, driver }: { booking: Booking; driver: BookingDriver }): ReactElement {
   const { isWide } = useLayout();
-  const photoUrl = useDriverPhotoUrl(booking);
   const offlineSosNote = useOfflineSosNote();
   const isOnTrip = booking.status === 'onTrip';
 
@@ -26,14 +23,7 @@ export function ActiveRideDetails({ booking, driver }: { booking: Booking; drive
       <RideProgress booking={booking} />
       <ConnectionBanner detail={booking.guest ? undefined : offlineSosNote} />
       <EnterTransition>
-        <DriverSummary
-          name={driver.name}
-          rating={driver.averageRating}
-          vehicle={formatVehicle(driver.vehicle)}
-          plate={driver.vehicle.plate}
-          colorName={driver.vehicle.color}
-          photoUrl={photoUrl}
-        />
+        <BookingDriverSummary booking={booking} driver={driver} />
       </EnterTransition>
       {isOnTrip ? <Divider /> : <PickupCodeBanner booking={booking} />}
       {isWide ? <TripSummary booking={booking} /> : isOnTrip && <FareRow booking={booking} />}

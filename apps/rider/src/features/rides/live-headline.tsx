@@ -17,7 +17,7 @@ export function LiveHeadline({ title, subtitle, detail }: LiveHeadlineProps): Re
   return (
     <Headline
       title="Waiting for an update"
-      subtitle={[`Last we heard: ${title}`, detail].filter(Boolean).join(' · ')}
+      subtitle={[`Last we heard: ${title}`, detail].filter(Boolean).join('\n')}
     />
   );
 }

@@ -78,7 +78,7 @@ describe('an unreliable network', () => {
   test('shows no ETA 15 seconds after data stops', async () => {
     await openRideWithoutData(await createMatchedRide(app));
 
-    expect(screen.getByText('Last we heard: Kwame is on the way · Meet at Unity Hall')).toBeOnTheScreen();
+    expect(screen.getByText('Last we heard: Kwame is on the way\nMeet at Unity Hall')).toBeOnTheScreen();
     expect(screen.queryByText(/2 min/, { includeHiddenElements: true })).not.toBeOnTheScreen();
   });
 
