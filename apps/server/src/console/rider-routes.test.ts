@@ -55,6 +55,18 @@ test("a rider's record shows that the gateway refunded a payment", async ({ app 
   expect(await fetchDetails(app, rider)).toMatchObject({ payments: [{ returnedPesewas: 2000 }] });
 });
 
+test("a rider's wallet activity omits a pass bought by mobile money", async ({ app }) => {
+  const rider = await createTestRider(app);
+  await completeTestPayment(app, rider, 2000);
+
+  await completeTestPayment(app, rider, 'bundle-10');
+
+  expect(await fetchDetails(app, rider)).toMatchObject({
+    walletActivity: [{ amountPesewas: 2000 }],
+    passPurchases: [{ amountPesewas: 6500 }],
+  });
+});
+
 test("a rider's bookings are listed latest first", async ({ app }) => {
   const rider = await createTestRider(app);
   const firstBooking = await createTestBooking(app, rider);

@@ -15,9 +15,6 @@ export function LiveHeadline({ title, subtitle, detail }: LiveHeadlineProps): Re
 
   if (isConnected) return <Headline title={title} subtitle={subtitle} />;
   return (
-    <Headline
-      title="Waiting for an update"
-      subtitle={[`Last we heard: ${title}`, detail].filter(Boolean).join('\n')}
-    />
+    <Headline title="Waiting for an update" subtitle={[`Last we heard: ${title}`, detail].filter(Boolean).join('\n')} />
   );
 }

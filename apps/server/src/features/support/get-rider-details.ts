@@ -23,6 +23,8 @@ async function listWalletActivity(database: Database, userId: string): Promise<R
     .selectFrom('walletTransactions')
     .select(['id', 'type', 'amountPesewas', 'bookingId', 'createdAt'])
     .where('userId', '=', userId)
+    // A pass bought by mobile money does not change the balance. It is among the payments and the passes.
+    .where((builder) => builder('type', '!=', 'passPurchase').or('network', 'is', null))
     .orderBy('sequenceNumber', 'desc')
     .limit(RECENT_ITEM_COUNT)
     .execute();
