@@ -33,6 +33,16 @@ test.for([
   }
 });
 
+test('statements are not JIT-compiled', async () => {
+  const { url, drop } = await createTestDatabase();
+  onTestFinished(drop);
+  await using database = connectDatabase(url, 1, logger);
+
+  const { rows } = await sql`show jit`.execute(database);
+
+  expect(rows).toEqual([{ jit: 'off' }]);
+});
+
 test('migrations run without timeouts', async () => {
   const { url, drop } = await createTestDatabase();
   onTestFinished(drop);

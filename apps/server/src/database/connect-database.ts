@@ -42,6 +42,8 @@ export function connectDatabase(
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // JIT compiles a costly statement on every run, which takes longer than it saves. `options` would replace PGOPTIONS.
+    onConnect: (client): unknown => client.query('set jit = off'),
   });
 
   // An `error` event with no listener terminates the process. The pool listens only to its idle clients.
