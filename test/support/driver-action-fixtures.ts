@@ -9,7 +9,7 @@ import { creditTestWallet, grantTestPass } from './wallet.ts';
 const BALANCE_PESEWAS = 1000;
 
 /** The rider has `BALANCE_PESEWAS` and a one-day pass, and the driver has arrived at the pickup. */
-export async function createArrival(app: TestApp, options: TestBookingOptions = {}) {
+export async function createRideAtPickup(app: TestApp, options: TestBookingOptions = {}) {
   const rider = await createTestRider(app);
   await creditTestWallet(app, rider, BALANCE_PESEWAS);
   await grantTestPass(app, rider, { dayCount: 1 });
@@ -23,7 +23,7 @@ export async function createArrival(app: TestApp, options: TestBookingOptions = 
 }
 
 export async function createPickedUpRide(app: TestApp, options?: TestBookingOptions) {
-  const fixture = await createArrival(app, options);
+  const fixture = await createRideAtPickup(app, options);
   await pickUpTestRider(fixture.driver, fixture.booking);
   return fixture;
 }

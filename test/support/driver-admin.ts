@@ -14,9 +14,9 @@ import { buildDriversFileBody } from './driver-files.ts';
 import { createTestStaff } from './staff.ts';
 
 const reason = 'Checked in person';
-export const IDENTITY = { email: 'yaw@example.com', phone: '+233241234567' };
+export const NEW_DRIVER_IDENTITY = { email: 'yaw@example.com', phone: '+233241234567' };
 export const NEW_DRIVER = {
-  ...IDENTITY,
+  ...NEW_DRIVER_IDENTITY,
   name: 'Yaw Darko',
   vehicleModel: 'Kia Picanto',
   vehicleColor: 'Silver',

@@ -7,19 +7,19 @@ import { type TestUser } from './users.ts';
 
 export const SAFE_SMS = 'Ama Owusu says "I\'m safe" and has ended their Campus Ride SOS.';
 
-export async function pressAndWait(app: TestApp, rider: TestUser, seconds: number) {
+export async function pressSosAndAdvanceTime(app: TestApp, rider: TestUser, seconds: number) {
   const event = await reportTestSos(app, rider);
   await runDueJobs(app);
   await app.jobClock.setTime(app.jobClock.now() + seconds * SECOND_MS);
   return event;
 }
 
-export async function markSafe(app: TestApp, rider: TestUser, { id }: { id: string }) {
+export async function markTestSosSafe(app: TestApp, rider: TestUser, { id }: { id: string }) {
   await reportTestSos(app, rider, { id, isMarkedSafe: true });
   await runDueJobs(app);
 }
 
-export function saveContact(rider: TestUser, trustedContact: { name: string; phone: string }) {
+export function saveTestTrustedContact(rider: TestUser, trustedContact: { name: string; phone: string }) {
   return rider.api.request(updateProfileEndpoint, { body: { trustedContact } });
 }
 

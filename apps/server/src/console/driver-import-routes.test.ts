@@ -1,4 +1,4 @@
-import { createDriverAdmin, IDENTITY } from '@campus-ride/test-support/driver-admin';
+import { createDriverAdmin, NEW_DRIVER_IDENTITY } from '@campus-ride/test-support/driver-admin';
 import { DRIVERS_CSV } from '@campus-ride/test-support/driver-files';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
@@ -43,7 +43,7 @@ describe('an import', () => {
   });
 
   test("names a row whose phone number is another account's", async ({ app }) => {
-    await createTestRider(app, { phone: IDENTITY.phone });
+    await createTestRider(app, { phone: NEW_DRIVER_IDENTITY.phone });
 
     expect((await (await createDriverAdmin(app)).previewImport()).problems).toEqual([
       expect.stringContaining('row 2: the phone number belongs to'),

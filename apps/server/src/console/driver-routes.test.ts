@@ -4,7 +4,7 @@ import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createUnpaidRide } from '@campus-ride/test-support/debts';
-import { createDriverAdmin, IDENTITY, NEW_DRIVER, storePlate } from '@campus-ride/test-support/driver-admin';
+import { createDriverAdmin, NEW_DRIVER_IDENTITY, NEW_DRIVER, storePlate } from '@campus-ride/test-support/driver-admin';
 import { createTestPhoto } from '@campus-ride/test-support/driver-files';
 import { createTestDriver, fetchTestDriverState } from '@campus-ride/test-support/drivers';
 import { declineTestOffer } from '@campus-ride/test-support/offers';
@@ -46,7 +46,7 @@ describe('adding a driver', () => {
 
   test("cannot take another campus's driver", async ({ app }) => {
     await createTestDriver(app, {
-      ...IDENTITY,
+      ...NEW_DRIVER_IDENTITY,
       isOnDuty: false,
       campusId: await importTestCampus(app, { slug: 'north' }),
     });

@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { dropOffTestRider, fetchBooking } from '@campus-ride/test-support/bookings';
 import { importTestCampus } from '@campus-ride/test-support/campus-variants';
-import { createArrival, createPickedUpRide } from '@campus-ride/test-support/driver-action-fixtures';
+import { createRideAtPickup, createPickedUpRide } from '@campus-ride/test-support/driver-action-fixtures';
 import { fetchTestDriverState } from '@campus-ride/test-support/drivers';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { test } from '@campus-ride/test-support/server-test';
@@ -14,7 +14,7 @@ const OWN_CAR_BY_WALLET = { isShared: false, paymentMethod: 'wallet' } as const;
 
 describe('drop-off', () => {
   test('is refused before pickup', async ({ app }) => {
-    const { driver, booking } = await createArrival(app);
+    const { driver, booking } = await createRideAtPickup(app);
 
     await expect(dropOffTestRider(driver, booking)).rejects.toMatchObject({ code: 'BOOKING_STATUS_CONFLICT' });
   });

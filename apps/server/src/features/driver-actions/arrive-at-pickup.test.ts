@@ -4,7 +4,7 @@ import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { fetchBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { createArrival } from '@campus-ride/test-support/driver-action-fixtures';
+import { createRideAtPickup } from '@campus-ride/test-support/driver-action-fixtures';
 import { fetchWaypointPosition, reportTestPosition } from '@campus-ride/test-support/drivers';
 import { driveTestCar } from '@campus-ride/test-support/driving';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
@@ -114,7 +114,7 @@ describe('a deferred arrival', () => {
 
 describe('a no-show', () => {
   test('is verified while the car is at the pickup', async ({ app }) => {
-    const ride = await createArrival(app);
+    const ride = await createRideAtPickup(app);
     await advanceClock(app, 3 * MINUTE_MS);
     await reportTestPosition(app, ride.driver, ride.booking.pickup);
 
@@ -127,7 +127,7 @@ describe('a no-show', () => {
   });
 
   test('is refused after the car has left the pickup', async ({ app }) => {
-    const ride = await createArrival(app);
+    const ride = await createRideAtPickup(app);
     await advanceClock(app, 3 * MINUTE_MS);
     await reportTestPosition(app, ride.driver, ride.booking.dropOff);
 
@@ -135,7 +135,7 @@ describe('a no-show', () => {
   });
 
   test('is refused when the car left the pickup before its last fix', async ({ app }) => {
-    const ride = await createArrival(app);
+    const ride = await createRideAtPickup(app);
     await driveTestCar(app, ride.driver, ['Main Library']);
     await advanceClock(app, 3 * MINUTE_MS);
 
@@ -143,7 +143,7 @@ describe('a no-show', () => {
   });
 
   test('is unverified when the fixes stopped at the pickup', async ({ app }) => {
-    const ride = await createArrival(app);
+    const ride = await createRideAtPickup(app);
     await advanceClock(app, 3 * MINUTE_MS);
 
     await reportNoShow(ride);

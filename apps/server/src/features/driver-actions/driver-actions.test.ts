@@ -2,7 +2,7 @@ import { reportBreakdownEndpoint, reportNoShowEndpoint } from '@campus-ride/doma
 import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { cancelTestBooking, createTestBooking, fetchBooking } from '@campus-ride/test-support/bookings';
-import { createArrival, createPickedUpRide } from '@campus-ride/test-support/driver-action-fixtures';
+import { createRideAtPickup, createPickedUpRide } from '@campus-ride/test-support/driver-action-fixtures';
 import { acceptTestOffer, startTestDuty } from '@campus-ride/test-support/drivers';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
@@ -11,7 +11,7 @@ import { describe, expect } from 'vitest';
 
 describe('no-show', () => {
   test('is refused until 3 minutes after arrival', async ({ app }) => {
-    const { driver, params } = await createArrival(app);
+    const { driver, params } = await createRideAtPickup(app);
     await advanceClock(app, 179 * SECOND_MS);
 
     await expect(driver.api.request(reportNoShowEndpoint, { params })).rejects.toMatchObject({
@@ -20,7 +20,7 @@ describe('no-show', () => {
   });
 
   test('is refused before the booked time', async ({ app }) => {
-    const { driver, params } = await createArrival(app, { leadTimeMs: 30 * MINUTE_MS });
+    const { driver, params } = await createRideAtPickup(app, { leadTimeMs: 30 * MINUTE_MS });
     await advanceClock(app, 9 * MINUTE_MS);
 
     await expect(driver.api.request(reportNoShowEndpoint, { params })).rejects.toMatchObject({
@@ -38,7 +38,7 @@ describe('no-show', () => {
   });
 
   test('cancels the booking at no charge', async ({ app }) => {
-    const { rider, driver, booking, params } = await createArrival(app, { paymentMethod: 'wallet' });
+    const { rider, driver, booking, params } = await createRideAtPickup(app, { paymentMethod: 'wallet' });
     await advanceClock(app, 3 * MINUTE_MS);
 
     await driver.api.request(reportNoShowEndpoint, { params });
@@ -87,14 +87,14 @@ describe('breakdown', () => {
   });
 
   test('takes the driver off duty when their only booking has been cancelled', async ({ app }) => {
-    const { rider, driver, booking, params } = await createArrival(app);
+    const { rider, driver, booking, params } = await createRideAtPickup(app);
     await cancelTestBooking(rider, booking);
 
     expect(await driver.api.request(reportBreakdownEndpoint, { params })).toMatchObject({ isOnDuty: false });
   });
 
   test('accepts a replay that names a rider who was dispatched again', async ({ app }) => {
-    const { driver, params } = await createArrival(app);
+    const { driver, params } = await createRideAtPickup(app);
     const driverState = await driver.api.request(reportBreakdownEndpoint, { params });
 
     expect(await driver.api.request(reportBreakdownEndpoint, { params })).toEqual(driverState);

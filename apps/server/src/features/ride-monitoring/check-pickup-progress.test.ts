@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { fetchBooking, getTestStop } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { createArrival } from '@campus-ride/test-support/driver-action-fixtures';
+import { createRideAtPickup } from '@campus-ride/test-support/driver-action-fixtures';
 import {
   acceptTestOffer,
   createTestDriver,
@@ -101,7 +101,7 @@ test('matches again when a sooner car appears after the rider was told', async (
 });
 
 test('does not prompt a driver who waits at the pickup', async ({ app }) => {
-  const { driver } = await createArrival(app);
+  const { driver } = await createRideAtPickup(app);
 
   await parkTestCar(app, driver, 'Unity Hall', 4 * MINUTE_MS);
 
@@ -109,7 +109,7 @@ test('does not prompt a driver who waits at the pickup', async ({ app }) => {
 });
 
 test('prompts a driver who reported an arrival and is parked elsewhere', async ({ app }) => {
-  const { driver } = await createArrival(app);
+  const { driver } = await createRideAtPickup(app);
 
   await parkTestCar(app, driver, 'Great Hall', 3 * MINUTE_MS);
 

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { fetchSosEvents, listSmsTexts, reportTestSos, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
-import { markSafe, pressAndWait, SAFE_SMS } from '@campus-ride/test-support/sos-presses';
+import { markTestSosSafe, pressSosAndAdvanceTime, SAFE_SMS } from '@campus-ride/test-support/sos-presses';
 import { test } from '@campus-ride/test-support/sos-test';
 import type { TestUser } from '@campus-ride/test-support/users';
 import { describe, expect, vi } from 'vitest';
@@ -83,20 +83,20 @@ test('a link that the gateway accepts after "I’m safe" has the status sent', a
 });
 
 test('a new press follows an "I’m safe" in flight', async ({ app, rider }) => {
-  const event = await pressAndWait(app, rider, 60);
+  const event = await pressSosAndAdvanceTime(app, rider, 60);
   runDuringContactSms(app, 1, async () => {
     await reportTestSos(app, rider);
     await runSecondWorker(app);
   });
 
-  await markSafe(app, rider, event);
+  await markTestSosSafe(app, rider, event);
   await advanceClock(app, SECOND_MS);
 
   expect((await listSmsTexts(app, TRUSTED_CONTACT.phone)).slice(2)).toEqual([SAFE_SMS, LINK_SMS, DETAILS_SMS]);
 });
 
 test('a new press waits at most 10 s for an interrupted attempt', async ({ app, rider }) => {
-  await markSafe(app, rider, await pressAndWait(app, rider, 60));
+  await markTestSosSafe(app, rider, await pressSosAndAdvanceTime(app, rider, 60));
   const interruptedAttempt = {
     status: 'failed',
     isCancelled: true,

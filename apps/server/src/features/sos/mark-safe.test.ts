@@ -9,7 +9,13 @@ import {
   startSmsOutage,
   TRUSTED_CONTACT,
 } from '@campus-ride/test-support/safety';
-import { listSafeSmsTexts, markSafe, pressAndWait, SAFE_SMS, saveContact } from '@campus-ride/test-support/sos-presses';
+import {
+  listSafeSmsTexts,
+  markTestSosSafe,
+  pressSosAndAdvanceTime,
+  SAFE_SMS,
+  saveTestTrustedContact,
+} from '@campus-ride/test-support/sos-presses';
 import { test } from '@campus-ride/test-support/sos-test';
 import { describe, expect } from 'vitest';
 
@@ -17,9 +23,9 @@ const NEW_CONTACT = { name: 'Dad', phone: '+233244000222' };
 
 describe('"I’m safe"', () => {
   test('ends an earlier press', async ({ app, rider }) => {
-    await pressAndWait(app, rider, 61);
+    await pressSosAndAdvanceTime(app, rider, 61);
 
-    await markSafe(app, rider, await reportTestSos(app, rider));
+    await markTestSosSafe(app, rider, await reportTestSos(app, rider));
 
     expect(await fetchSosEvents(rider)).toMatchObject([{ isMarkedSafe: true }, { isMarkedSafe: true }]);
   });
@@ -41,43 +47,43 @@ describe('"I’m safe"', () => {
   });
 
   test('is sent to nobody while a later press is open', async ({ app, rider }) => {
-    const earlierEvent = await pressAndWait(app, rider, 61);
-    await pressAndWait(app, rider, 1);
+    const earlierEvent = await pressSosAndAdvanceTime(app, rider, 61);
+    await pressSosAndAdvanceTime(app, rider, 1);
 
-    await markSafe(app, rider, earlierEvent);
+    await markTestSosSafe(app, rider, earlierEvent);
     await runDueJobs(app);
 
     expect(app.smsSender.messages.filter(({ text }) => text.includes('safe'))).toEqual([]);
   });
 
   test('is sent to the contact once for several presses and reports', async ({ app, rider }) => {
-    const events = [await pressAndWait(app, rider, 61), await pressAndWait(app, rider, 1)];
+    const events = [await pressSosAndAdvanceTime(app, rider, 61), await pressSosAndAdvanceTime(app, rider, 1)];
 
-    for (const event of [events[1], events[0], events[1]]) await markSafe(app, rider, event);
+    for (const event of [events[1], events[0], events[1]]) await markTestSosSafe(app, rider, event);
 
     expect(await listSafeSmsTexts(app)).toEqual([SAFE_SMS]);
   });
 
   test('is sent to the contact who was alerted', async ({ app, rider }) => {
-    const event = await pressAndWait(app, rider, 1);
-    await saveContact(rider, NEW_CONTACT);
+    const event = await pressSosAndAdvanceTime(app, rider, 1);
+    await saveTestTrustedContact(rider, NEW_CONTACT);
 
-    await markSafe(app, rider, event);
+    await markTestSosSafe(app, rider, event);
 
     expect(await listSafeSmsTexts(app)).toEqual([SAFE_SMS]);
   });
 
   test('is sent to the staff who were alerted', async ({ app, rider }) => {
-    await markSafe(app, rider, await pressAndWait(app, rider, 1));
+    await markTestSosSafe(app, rider, await pressSosAndAdvanceTime(app, rider, 1));
 
     expect((await listSmsTexts(app, OPERATOR_PHONE)).at(-1)).toContain('024 123 4567), now marked safe.');
   });
 
   test('has the status failed when the gateway refuses every attempt', async ({ app, rider }) => {
-    const event = await pressAndWait(app, rider, 1);
+    const event = await pressSosAndAdvanceTime(app, rider, 1);
     startSmsOutage(app);
 
-    await markSafe(app, rider, event);
+    await markTestSosSafe(app, rider, event);
     await advanceClock(app, 2 * MINUTE_MS);
 
     expect(await fetchSosEvents(rider)).toMatchObject([{ safeSms: { status: 'failed' } }]);
@@ -85,32 +91,32 @@ describe('"I’m safe"', () => {
 
   test('is not followed by a retry of the SOS message', async ({ app, rider }) => {
     const endOutage = startSmsOutage(app);
-    const event = await pressAndWait(app, rider, 1);
+    const event = await pressSosAndAdvanceTime(app, rider, 1);
     endOutage();
 
-    await markSafe(app, rider, event);
+    await markTestSosSafe(app, rider, event);
     await advanceClock(app, 30 * SECOND_MS);
 
     expect(await listSmsTexts(app, TRUSTED_CONTACT.phone)).toEqual([SAFE_SMS]);
   });
 
   test('cancels a deferred SOS message', async ({ app, rider }) => {
-    await pressAndWait(app, rider, 30);
+    await pressSosAndAdvanceTime(app, rider, 30);
 
-    await markSafe(app, rider, await reportTestSos(app, rider));
+    await markTestSosSafe(app, rider, await reportTestSos(app, rider));
     await advanceClock(app, 30 * SECOND_MS);
 
     expect((await listSmsTexts(app, TRUSTED_CONTACT.phone)).at(-1)).toBe(SAFE_SMS);
   });
 
   test('replaces an earlier one that a deferred press cancelled', async ({ app, rider }) => {
-    const firstEvent = await pressAndWait(app, rider, 10);
+    const firstEvent = await pressSosAndAdvanceTime(app, rider, 10);
     const endOutage = startSmsOutage(app);
-    await markSafe(app, rider, firstEvent);
+    await markTestSosSafe(app, rider, firstEvent);
     const deferredEvent = await reportTestSos(app, rider);
     endOutage();
 
-    await markSafe(app, rider, deferredEvent);
+    await markTestSosSafe(app, rider, deferredEvent);
 
     expect((await listSmsTexts(app, TRUSTED_CONTACT.phone)).at(-1)).toBe(SAFE_SMS);
   });

@@ -12,7 +12,7 @@ import {
   startSmsOutage,
   TRUSTED_CONTACT,
 } from '@campus-ride/test-support/safety';
-import { markSafe, pressAndWait, saveContact } from '@campus-ride/test-support/sos-presses';
+import { markTestSosSafe, pressSosAndAdvanceTime, saveTestTrustedContact } from '@campus-ride/test-support/sos-presses';
 import { test } from '@campus-ride/test-support/sos-test';
 import { type TestUser } from '@campus-ride/test-support/users';
 import { describe, expect } from 'vitest';
@@ -26,7 +26,7 @@ describe('a new press', () => {
   ])(
     'has sent $expectedCount links when it is $seconds s after the first',
     async ({ seconds, expectedCount }, { app, rider }) => {
-      await pressAndWait(app, rider, seconds);
+      await pressSosAndAdvanceTime(app, rider, seconds);
 
       await reportTestSos(app, rider);
 
@@ -35,7 +35,7 @@ describe('a new press', () => {
   );
 
   test('within the minute is sent when the minute ends', async ({ app, rider }) => {
-    await pressAndWait(app, rider, 30);
+    await pressSosAndAdvanceTime(app, rider, 30);
     await reportTestSos(app, rider);
 
     await advanceClock(app, 30 * SECOND_MS);
@@ -44,7 +44,7 @@ describe('a new press', () => {
   });
 
   test('within the minute does not show the SMS of an ended SOS as its own', async ({ app, rider }) => {
-    await markSafe(app, rider, await pressAndWait(app, rider, 30));
+    await markTestSosSafe(app, rider, await pressSosAndAdvanceTime(app, rider, 30));
 
     const event = await reportTestSos(app, rider);
 
@@ -52,8 +52,8 @@ describe('a new press', () => {
   });
 
   test('within the minute has the status of the SMS that a later press causes', async ({ app, rider }) => {
-    await markSafe(app, rider, await pressAndWait(app, rider, 10));
-    const { id } = await pressAndWait(app, rider, 10);
+    await markTestSosSafe(app, rider, await pressSosAndAdvanceTime(app, rider, 10));
+    const { id } = await pressSosAndAdvanceTime(app, rider, 10);
     await reportTestSos(app, rider);
 
     await advanceClock(app, 40 * SECOND_MS);
@@ -62,9 +62,9 @@ describe('a new press', () => {
   });
 
   test('within the minute is sent although an earlier press arrives after it and ends', async ({ app, rider }) => {
-    await markSafe(app, rider, await pressAndWait(app, rider, 30));
+    await markTestSosSafe(app, rider, await pressSosAndAdvanceTime(app, rider, 30));
     await reportTestSos(app, rider);
-    await markSafe(app, rider, await reportTestSos(app, rider, { triggeredAt: '2027-01-11T09:41:20.000Z' }));
+    await markTestSosSafe(app, rider, await reportTestSos(app, rider, { triggeredAt: '2027-01-11T09:41:20.000Z' }));
 
     await advanceClock(app, 30 * SECOND_MS);
 
@@ -72,7 +72,7 @@ describe('a new press', () => {
   });
 
   test('does not show the SMS that staff received for an earlier press as its own', async ({ app, rider }) => {
-    await pressAndWait(app, rider, 30);
+    await pressSosAndAdvanceTime(app, rider, 30);
 
     const event = await reportTestSos(app, rider);
 
@@ -82,9 +82,9 @@ describe('a new press', () => {
   test.for([OPERATOR_PHONE, TRUSTED_CONTACT.phone])(
     'cancels an "I’m safe" to %s that an outage has delayed',
     async (phone, { app, rider }) => {
-      const event = await pressAndWait(app, rider, 10);
+      const event = await pressSosAndAdvanceTime(app, rider, 10);
       const endOutage = startSmsOutage(app);
-      await markSafe(app, rider, event);
+      await markTestSosSafe(app, rider, event);
 
       await reportTestSos(app, rider);
       endOutage();
@@ -96,7 +96,7 @@ describe('a new press', () => {
 
   test('is sent at once if the last SMS failed', async ({ app, rider }) => {
     const endOutage = startSmsOutage(app);
-    await pressAndWait(app, rider, 5);
+    await pressSosAndAdvanceTime(app, rider, 5);
     endOutage();
 
     await reportTestSos(app, rider);
@@ -105,7 +105,7 @@ describe('a new press', () => {
   });
 
   test('uses the current ride', async ({ app, rider }) => {
-    await pressAndWait(app, rider, 10);
+    await pressSosAndAdvanceTime(app, rider, 10);
     const booking = await createTestBooking(app, rider);
 
     const event = await reportTestSos(app, rider, { bookingId: booking.id });
@@ -114,8 +114,8 @@ describe('a new press', () => {
   });
 
   test('uses the current contact', async ({ app, rider }) => {
-    await pressAndWait(app, rider, 10);
-    await saveContact(rider, NEW_CONTACT);
+    await pressSosAndAdvanceTime(app, rider, 10);
+    await saveTestTrustedContact(rider, NEW_CONTACT);
 
     await reportTestSos(app, rider);
     await advanceClock(app, 50 * SECOND_MS);
@@ -124,7 +124,7 @@ describe('a new press', () => {
   });
 
   test('joins the unresolved incident', async ({ app, rider }) => {
-    await pressAndWait(app, rider, 61);
+    await pressSosAndAdvanceTime(app, rider, 61);
 
     await reportTestSos(app, rider);
 
@@ -132,7 +132,7 @@ describe('a new press', () => {
   });
 
   test('opens another incident after a resolution', async ({ app, rider }) => {
-    await pressAndWait(app, rider, 10);
+    await pressSosAndAdvanceTime(app, rider, 10);
     await resolveLatestIncident(app);
 
     await reportTestSos(app, rider);
@@ -147,7 +147,7 @@ describe('a burst of events whose triggeredAt values are minutes apart', () => {
       const triggeredAt = new Date(app.jobClock.now() - minutesAgo * MINUTE_MS).toISOString();
       const event = await reportTestSos(app, rider, { triggeredAt, wasComposerOpened: true });
       await runDueJobs(app);
-      if (isEachEnded) await markSafe(app, rider, event);
+      if (isEachEnded) await markTestSosSafe(app, rider, event);
     }
   }
 
