@@ -28,7 +28,7 @@ export async function createTestStaff(
 /** Sends a change of the record `id` as a new admin, with a default reason. */
 export async function sendStaffAction(app: TestApp, endpoint: Endpoint, { id }: { id: string }, body: object = {}) {
   const { api } = await createTestStaff(app);
-  return api.request(endpoint, { params: { id }, body: { reason: 'Asked by phone', ...body } });
+  return api.request(endpoint, { params: { id }, body: { id: randomUUID(), reason: 'Asked by phone', ...body } });
 }
 
 /** The stored audit entries, oldest first, without those that `createTestStaff` wrote. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { emptyResponseSchema, idSchema, timestampSchema, type Endpoint } from '../api/endpoint.ts';
 import { campusConfigSchema, configEditSchema, stopDetailsSchema } from '../campus-config/schemas.ts';
-import { campusParamsSchema, reasonBodySchema } from './common.ts';
+import { campusParamsSchema, idempotentBodySchema, reasonBodySchema } from './common.ts';
 
 export const campusRecordParamsSchema = campusParamsSchema.extend({ id: idSchema });
 
@@ -42,7 +42,7 @@ export const saveStopEndpoint = {
   config: { access: 'admin' },
   schema: {
     params: campusRecordParamsSchema,
-    body: stopDetailsSchema.extend(reasonBodySchema.shape),
+    body: stopDetailsSchema.extend(idempotentBodySchema.shape),
     response: { 200: emptyResponseSchema },
   },
 } as const satisfies Endpoint;

@@ -128,13 +128,13 @@ export const releaseRiderPhoneEndpoint = {
 export const resetRiderPhoneEndpoint = {
   ...adminAction,
   url: '/api/console/riders/:id/reset-phone',
-  schema: { ...adminAction.schema, body: reasonBodySchema.extend({ phone: phoneSchema }) },
+  schema: { ...adminAction.schema, body: idempotentBodySchema.extend({ phone: phoneSchema }) },
 } as const satisfies Endpoint;
 
 export const resetRiderEmailEndpoint = {
   ...adminAction,
   url: '/api/console/riders/:id/reset-email',
-  schema: { ...adminAction.schema, body: reasonBodySchema.extend({ email: emailSchema }) },
+  schema: { ...adminAction.schema, body: idempotentBodySchema.extend({ email: emailSchema }) },
 } as const satisfies Endpoint;
 
 /** `upheld` rejects the rider's dispute, so the debt is owed again. */

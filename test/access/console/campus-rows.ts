@@ -14,7 +14,7 @@ function buildRemovalInput() {
 export const CAMPUS_ROWS: ConsoleRow[] = [
   ['GET /api/console/campuses/:campusId/config', 'admin'],
   ['PATCH /api/console/campuses/:campusId/config', 'admin', () => ({ body: { pickupCapacity: 40, commissionPercent: 0, allowedEmailDomains: [], reason: REASON } })],
-  ['PUT /api/console/campuses/:campusId/stops/:id', 'admin', () => ({ id: randomUUID(), body: { ...STOP, reason: REASON } })],
+  ['PUT /api/console/campuses/:campusId/stops/:id', 'admin', () => ({ id: randomUUID(), body: { ...STOP, id: randomUUID(), reason: REASON } })],
   ['POST /api/console/campuses/:campusId/stops/:id/remove', 'admin', buildRemovalInput],
   ['GET /api/console/campuses/:campusId/calendar', 'admin'],
   ['POST /api/console/campuses/:campusId/closures/preview', 'admin', () => ({ body: CLOSURE })],

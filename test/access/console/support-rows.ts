@@ -45,8 +45,8 @@ export const SUPPORT_ROWS: ConsoleRow[] = [
   ['POST /api/console/riders/:id/suspend', 'admin', buildRiderInput],
   ['POST /api/console/riders/:id/reinstate', 'admin', buildRiderInput],
   ['POST /api/console/riders/:id/release-phone', 'admin', buildRiderInput],
-  ['POST /api/console/riders/:id/reset-phone', 'admin', ({ owner }) => ({ id: owner.id, body: { ...body, phone: '+233207654321' } })],
-  ['POST /api/console/riders/:id/reset-email', 'admin', ({ owner }) => ({ id: owner.id, body: { ...body, email: 'new@example.edu.gh' } })],
+  ['POST /api/console/riders/:id/reset-phone', 'admin', ({ owner }) => ({ id: owner.id, body: { ...body, id: randomUUID(), phone: '+233207654321' } })],
+  ['POST /api/console/riders/:id/reset-email', 'admin', ({ owner }) => ({ id: owner.id, body: { ...body, id: randomUUID(), email: 'new@example.edu.gh' } })],
   ['POST /api/console/pass-purchases/:id/refund', 'admin', ({ storedPassPurchase }) => ({ id: storedPassPurchase.id, body: { ...body, id: randomUUID(), amountPesewas: 100 } })],
   ['POST /api/console/debts/:id/resolve', 'admin', ({ debt }) => ({ id: debt.id, body: { ...body, id: randomUUID(), resolution: 'waived' } })],
 ];

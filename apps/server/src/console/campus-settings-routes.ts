@@ -1,3 +1,4 @@
+import { stopDetailsSchema } from '@campus-ride/domain/campus-config/schemas';
 import {
   editCampusConfigEndpoint,
   getCampusConfigEndpoint,
@@ -11,6 +12,7 @@ import { removeStop, saveStop } from '../features/campus-management/edit-stops.t
 import { getCampusConfig } from '../features/campus-management/get-campus-config.ts';
 import type { App } from '../http/fastify-app.ts';
 import { buildAffectedBookings } from './affected-bookings.ts';
+import { runChangeOnce } from './run-change-once.ts';
 import { runChange } from './run-change.ts';
 
 export function registerCampusSettingsRoutes(app: App, context: AppContext): void {
@@ -31,8 +33,12 @@ export function registerCampusSettingsRoutes(app: App, context: AppContext): voi
 
   app.route({
     ...saveStopEndpoint,
-    handler: ({ staff: actor, params, body: { reason, ...stop } }) =>
-      runChange(context, (transaction) => saveStop(transaction, { ...stop, ...params }, { actor, reason })),
+    handler: (request) => {
+      const stop = { ...stopDetailsSchema.parse(request.body), ...request.params };
+      return runChangeOnce(context, request, (transaction, operatorRequest) =>
+        saveStop(transaction, stop, operatorRequest),
+      );
+    },
   });
 
   app.route({

@@ -122,7 +122,7 @@ describe('after a user chooses another campus, its admin', () => {
 
     const result = api.request(resetRiderPhoneEndpoint, {
       params: { id: driver.id },
-      body: { phone: NEW_PHONE, reason: 'Lost SIM' },
+      body: { id: randomUUID(), phone: NEW_PHONE, reason: 'Lost SIM' },
     });
 
     await expect(result).rejects.toMatchObject({ code: 'STAFF_CHANGE_REFUSED' });

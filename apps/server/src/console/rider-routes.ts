@@ -70,11 +70,21 @@ function registerAccountRoutes(app: App, context: AppContext): void {
   });
   app.route({
     ...resetRiderPhoneEndpoint,
-    handler: (request) => runAccountChange(request, { type: 'resetPhone', phone: request.body.phone }),
+    handler: (request) => {
+      const change = { type: 'resetPhone', phone: request.body.phone } as const;
+      return runChangeOnce(context, request, (transaction, operatorRequest) =>
+        changeAccount(transaction, request.params.id, change, operatorRequest),
+      );
+    },
   });
   app.route({
     ...resetRiderEmailEndpoint,
-    handler: (request) => runAccountChange(request, { type: 'resetEmail', email: request.body.email }),
+    handler: (request) => {
+      const change = { type: 'resetEmail', email: request.body.email } as const;
+      return runChangeOnce(context, request, (transaction, operatorRequest) =>
+        changeAccount(transaction, request.params.id, change, operatorRequest),
+      );
+    },
   });
 }
 

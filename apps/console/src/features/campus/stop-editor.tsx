@@ -69,7 +69,7 @@ export function StopEditor({ form, stop, onClose }: StopEditorProps): ReactEleme
           successMessage={`Saved ${details.name}.`}
           onConfirm={({ id, reason }) =>
             saveStop
-              .mutateAsync({ params: { campusId, id: stop?.id ?? id }, body: { ...details, reason } })
+              .mutateAsync({ params: { campusId, id: stop?.id ?? id }, body: { ...details, id, reason } })
               .then(onClose)
           }
           onClose={closeDialog}

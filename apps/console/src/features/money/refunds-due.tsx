@@ -15,16 +15,10 @@ import { useCampus } from '../../session/session-context';
 import { ManualRefundDialog, SendRefundDialog } from './refund-due-dialogs';
 import { useHasMobileMoney } from './use-has-mobile-money';
 
-/** Returns null for a refund that can be paid now. */
-function describeRefundHold({ payoutId, isDisputed, payablePesewas }: RefundDueListing): Status | null {
+function describeRefund({ payoutId, isDisputed, isPhoneVerified }: RefundDueListing): Status {
   if (payoutId) return { label: 'Sending', tone: 'warning' };
   if (isDisputed) return { label: 'Disputed: don’t pay', tone: 'danger' };
-  return payablePesewas < 0 ? { label: 'Their debts are larger' } : null;
-}
-
-function describeRefund(refund: RefundDueListing): Status {
-  if (refund.payablePesewas === 0) return { label: 'Nothing left to pay' };
-  return { label: refund.isPhoneVerified ? 'Ready' : 'Pay by hand' };
+  return { label: isPhoneVerified ? 'Ready' : 'Pay by hand' };
 }
 
 const COLUMNS: Column<RefundDueListing>[] = [
@@ -32,10 +26,7 @@ const COLUMNS: Column<RefundDueListing>[] = [
   { header: 'Due since', renderCell: ({ createdAt }) => formatTimestamp(createdAt) },
   { header: 'Paystack reference', renderCell: ({ gatewayReference }) => gatewayReference },
   { header: 'Amount', isNumeric: true, renderCell: ({ payablePesewas }) => formatCedis(payablePesewas) },
-  {
-    header: 'Status',
-    renderCell: (refund) => <StatusBadge {...(describeRefundHold(refund) ?? describeRefund(refund))} />,
-  },
+  { header: 'Status', renderCell: (refund) => <StatusBadge {...describeRefund(refund)} /> },
 ];
 
 const EMPTY_STATE = (
@@ -57,8 +48,8 @@ export function RefundsDue(): ReactElement {
   const closeDialog = (): void => setDialog(null);
 
   function renderActions(refund: RefundDueListing): ReactNode {
-    if (describeRefundHold(refund)) return null;
-    const canSend = hasMobileMoney && refund.isPhoneVerified && refund.payablePesewas > 0;
+    if (refund.payoutId || refund.isDisputed) return null;
+    const canSend = hasMobileMoney && refund.isPhoneVerified;
 
     return (
       <Group gap="xs" justify="end" wrap="nowrap">

@@ -82,7 +82,7 @@ export function ResetPhoneDialog({ id, name, onClose }: AccountDialogProps): Rea
       confirmLabel="Reset number"
       successMessage="The number is reset."
       validateFields={() => !form.validate().hasErrors}
-      onConfirm={({ reason }) => resetPhone.mutateAsync({ params: { id }, body: { ...form.values, reason } })}
+      onConfirm={(request) => resetPhone.mutateAsync({ params: { id }, body: { ...form.values, ...request } })}
       onClose={onClose}
     >
       <TextInput
@@ -110,7 +110,7 @@ export function ResetEmailDialog({ id, name, onClose }: AccountDialogProps): Rea
       confirmLabel="Reset email"
       successMessage="The email is reset."
       validateFields={() => !form.validate().hasErrors}
-      onConfirm={({ reason }) => resetEmail.mutateAsync({ params: { id }, body: { ...form.values, reason } })}
+      onConfirm={(request) => resetEmail.mutateAsync({ params: { id }, body: { ...form.values, ...request } })}
       onClose={onClose}
     >
       <TextInput label="New email" type="email" autoComplete="off" data-autofocus {...form.getInputProps('email')} />

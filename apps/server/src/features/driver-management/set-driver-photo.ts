@@ -11,7 +11,9 @@ export async function setDriverPhoto(
 ): Promise<void> {
   const { database } = transaction;
   const { campusId } = await lockDriverInScope(database, id, actor);
-  await (content ? saveDriverPhoto(database, id, content) : deleteDriverPhoto(database, id));
+  const isChanged = await (content ? saveDriverPhoto(database, id, content) : deleteDriverPhoto(database, id));
+  if (!isChanged) return;
+
   const details = { photo: content ? 'uploaded' : 'removed' };
   await recordAuditEntry(transaction, actor, {
     action: 'driver.edit',

@@ -24,18 +24,27 @@ export async function encodeDriverPhoto(original: Buffer): Promise<Buffer> {
   }
 }
 
-/** `content` is the result of `encodeDriverPhoto`. */
-export async function saveDriverPhoto(database: Database, driverId: string, content: Buffer): Promise<void> {
+/** `content` is the result of `encodeDriverPhoto`. Returns false if the driver already has this photo. */
+export async function saveDriverPhoto(database: Database, driverId: string, content: Buffer): Promise<boolean> {
   const photo = { id: randomUUID(), content };
-  await database
+  const savedPhoto = await database
     .insertInto('driverPhotos')
     .values({ driverId, ...photo })
-    .onConflict((conflict) => conflict.column('driverId').doUpdateSet(photo))
-    .execute();
+    .onConflict((conflict) =>
+      conflict.column('driverId').doUpdateSet(photo).where('driverPhotos.content', '!=', content),
+    )
+    .returning('id')
+    .executeTakeFirst();
+  return savedPhoto !== undefined;
 }
 
-export async function deleteDriverPhoto(database: Database, driverId: string): Promise<void> {
-  await database.deleteFrom('driverPhotos').where('driverId', '=', driverId).execute();
+/** Returns false if the driver has no photo. */
+export async function deleteDriverPhoto(database: Database, driverId: string): Promise<boolean> {
+  const { numDeletedRows } = await database
+    .deleteFrom('driverPhotos')
+    .where('driverId', '=', driverId)
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0n;
 }
 
 export function formatPhotoDataUrl(content: Buffer): string {

@@ -5,6 +5,7 @@ import { updateBooking } from '../booking-records/update-booking.ts';
 import { boardRider } from '../driver-actions/pick-up-rider.ts';
 import { offerWaitingBookings } from '../offers/offer-bookings.ts';
 import { offerToDriver } from '../offers/offer-to-driver.ts';
+import { findOpenOffer } from '../offers/offers.ts';
 import { replaceDriver } from '../offers/rematch-bookings.ts';
 import { recordBookingAction, type BookingActionRequest } from './record-booking-action.ts';
 
@@ -22,13 +23,15 @@ export async function rematchBooking(transaction: TransactionContext, request: D
   await recordBookingAction(transaction, request, booking, { action: 'booking.rematch' });
 }
 
-/** Changes nothing if `driverId` has already accepted the booking. */
+/** Changes nothing if `driverId` already has the booking or its offer. */
 export async function offerBookingToDriver(
   transaction: TransactionContext,
   request: DriverActionRequest,
 ): Promise<void> {
   const booking = await lockBookingInScope(transaction.database, request.bookingId, request.actor);
   if (booking.driverId === request.driverId && booking.endedAt === null) return;
+  const openOffer = await findOpenOffer(transaction.database, 'bookingId', booking.id);
+  if (openOffer?.driverId === request.driverId) return;
 
   await offerToDriver(transaction, request);
   await recordBookingAction(transaction, request, booking, { action: 'booking.offer' });

@@ -95,7 +95,7 @@ export async function addStaff(
   await recordForEachCampus(transaction, request, staff, { action: 'staff.add', details: { role } });
 }
 
-/** A new email or phone ends the staff member's sessions. */
+/** A new email or phone ends the staff member's sessions. A repeat changes nothing. */
 export async function editStaff(
   transaction: TransactionContext,
   staff: StaffMember,
@@ -105,6 +105,7 @@ export async function editStaff(
   const storedStaff = await lockManagedStaff(transaction, id, request.actor);
   if (storedStaff.removedAt) throw new ApiError('NOT_FOUND', `staff member ${id} is removed`);
   await assertDetailsAllowed(transaction, staff, request.actor);
+  if (await isAlreadyStored(transaction, staff)) return;
 
   await transaction.database.updateTable('staff').set({ name, email, phone, role }).where('id', '=', id).execute();
   await saveStaffCampuses(transaction, staff);
