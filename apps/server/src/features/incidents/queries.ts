@@ -7,6 +7,7 @@ import { listIncidentPositions, type TimedPosition } from '../incident-records/i
 import { listTimelineEntries, type TimelineEntry } from '../incident-records/incident-timeline.ts';
 import { findIncidentReporter, listIncidentPeople } from '../incident-records/queries.ts';
 import { listCarPositions } from '../incident-records/record-incident-ride.ts';
+import { findOpenSosPosition } from '../incident-records/sos-position.ts';
 
 interface IncidentFilter {
   campusId?: string;
@@ -59,11 +60,11 @@ async function listCarTrack(database: Database, incident: IncidentRow): Promise<
 
 /** The last position of the reporter of an SOS, who may not be in the car. For other kinds, that of the car. */
 export async function findLastPosition(database: Database, incident: IncidentRow): Promise<TimedPosition | null> {
-  const isSos = incident.kind === 'sos';
-  const track = await (isSos
-    ? listIncidentPositions(database, incident.id, 'reporter')
-    : listCarTrack(database, incident));
-  return track.at(-1) ?? null;
+  if (incident.kind !== 'sos') return (await listCarTrack(database, incident)).at(-1) ?? null;
+
+  // The reporter's track grows only while their device reports, but their car may move on after that.
+  const openPosition = incident.status === 'resolved' ? null : await findOpenSosPosition(database, incident.id);
+  return openPosition ?? (await listIncidentPositions(database, incident.id, 'reporter')).at(-1) ?? null;
 }
 
 export async function getIncidentDetails(database: Database, incident: IncidentRow): Promise<IncidentDetails> {

@@ -9,7 +9,7 @@ import { publishResourceChange } from '../../realtime/user-messages.ts';
 import { getProfile } from '../auth/queries.ts';
 import { addIncidentPositions } from '../incident-records/incident-positions.ts';
 import { createSosEvent } from './create-sos-event.ts';
-import { findLastKnownPosition, selectActorPosition } from './last-known-position.ts';
+import { findLastKnownPosition, selectActorPosition } from '../incident-records/sos-position.ts';
 import { lockSosActor } from './lock-sos-actor.ts';
 import { markSafe } from './mark-safe.ts';
 import { notifyContact } from './notify-contact.ts';

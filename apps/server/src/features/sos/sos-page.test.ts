@@ -1,3 +1,4 @@
+import { getLatestIncidentDetails } from '@campus-ride/test-support/incidents';
 import { deleteAccountEndpoint, updateProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
@@ -69,6 +70,25 @@ test('follows the car once the device of the rider has stopped reporting', async
   await driveToStop(app, driver, 'Engineering');
 
   expect(await fetchPageHtml(link)).toContain('Near Engineering');
+});
+
+test.for(['rider', 'driver'] as const)('staff also follow the car of a silent %s', async (actorType, { app }) => {
+  const { driver } = await raiseSosOnTrip(app, actorType);
+
+  await driveToStop(app, driver, 'Engineering');
+
+  const { lastPosition } = await getLatestIncidentDetails(app);
+  expect(lastPosition?.recordedAt).toEqual(app.context.clock.now());
+});
+
+test('staff do not follow the car for a press that reached the server two days late', async ({ app }) => {
+  const { driver } = await createRideOnTrip(app);
+  await reportTestSos(app, driver, { actorType: 'driver', triggeredAt: '2027-01-09T09:41:00.000Z' });
+  const { lastPosition } = await getLatestIncidentDetails(app);
+
+  await driveToStop(app, driver, 'Engineering');
+
+  expect(await getLatestIncidentDetails(app)).toMatchObject({ lastPosition });
 });
 
 test('does not give the position of a guest’s car as the booker’s', async ({ app }) => {

@@ -13,8 +13,8 @@ import { getCampus } from '../campuses/get-campus.ts';
 import { buildMapView, type MapView } from '../tracking/map-view.ts';
 import type { RideDetailsView } from '../tracking/tracking-page.ts';
 import { findEventCar } from './find-event-car.ts';
-import { findRiderBooking } from './find-rider-booking.ts';
-import { findLastKnownPosition } from './last-known-position.ts';
+import { findRiderBooking } from '../incident-records/find-rider-booking.ts';
+import { findLastKnownPosition } from '../incident-records/sos-position.ts';
 
 interface SosPage extends RideDetailsView {
   actorName: string;

@@ -1,9 +1,10 @@
-import type { SosPosition } from '@campus-ride/domain/sos/schemas';
+import { SOS_LINK_LIFETIME_MS, type SosPosition } from '@campus-ride/domain/sos/schemas';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import type { Database } from '../../database/schema.ts';
 import type { SosEventRow, StoredSosPosition } from '../../database/tables/sos.ts';
 import { findDriverPosition } from '../drivers/position-queries.ts';
 import { findRiderBooking } from './find-rider-booking.ts';
+import type { TimedPosition } from './incident-positions.ts';
 
 /** The actor may have fled a car whose trip continues, so the car's position must be this much newer to be used. */
 const DEVICE_PRIORITY_MS = 30 * SECOND_MS;
@@ -48,4 +49,21 @@ export async function findLastKnownPosition(
 
   const carPosition = await findCarPosition(database, event);
   return selectActorPosition(event.position, carPosition && { ...carPosition, isFromCar: true });
+}
+
+/** What the link of the incident's latest open SOS event shows. Null if it is newer than that link's expiry. */
+export async function findOpenSosPosition(database: Database, incidentId: string): Promise<TimedPosition | null> {
+  const event = await database
+    .selectFrom('sosEvents')
+    .selectAll()
+    .where('incidentId', '=', incidentId)
+    .where('markedSafeAt', 'is', null)
+    .orderBy('triggeredAt', 'desc')
+    .executeTakeFirst();
+  const position = event && (await findLastKnownPosition(database, event));
+  if (!position) return null;
+
+  const recordedAt = new Date(position.reportedAt);
+  const hasExpired = recordedAt.getTime() >= event.triggeredAt.getTime() + SOS_LINK_LIFETIME_MS;
+  return hasExpired ? null : { lat: position.lat, lng: position.lng, recordedAt };
 }
