@@ -2,7 +2,7 @@ import { createAppRuntime } from '@campus-ride/client/runtime/app-runtime';
 import { raiseSos } from '@campus-ride/client/sos/raise-sos';
 import { updateProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
-import { createTestBooking, createTestPinLocation } from '@campus-ride/test-support/bookings';
+import { createTestBooking, createTestPinLocation, getTestStop } from '@campus-ride/test-support/bookings';
 import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
 import { holdSosButton } from '@campus-ride/test-support/native/hold-sos-button';
 import { advanceAppTime, pressButton, setAppState } from '@campus-ride/test-support/native/interactions';
@@ -267,4 +267,19 @@ test('a driver’s SOS syncs after a position report with no screen mounted', as
   await device.locationTracker.emitReading(driver.position);
 
   expect(await fetchSosEvents(driver)).toHaveLength(1);
+});
+
+test('a driver’s SMS gives the car’s latest position when the device has none cached', async () => {
+  const app = await startTestApp();
+  const { driver } = await createRideOnTrip(app);
+  const device = await renderDriverApp(app, { user: driver });
+  const engineering = await getTestStop(app, 'Engineering');
+  await screen.findByRole('button', { name: 'SOS' });
+  await act(() => device.network.setMode('offline'));
+  await act(() => device.locationTracker.emitReading(engineering));
+
+  await holdSosButton();
+
+  await screen.findByText('Opened in Messages');
+  expect(device.smsComposer.messages).toMatchObject([{ text: expect.stringContaining('Near Engineering') }]);
 });

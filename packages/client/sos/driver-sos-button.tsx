@@ -13,11 +13,13 @@ function listCarriedRiderNames(waypoints: DriverWaypoint[]): string[] {
     .map(({ passengerName }) => passengerName);
 }
 
-export function DriverSosButton({
-  state,
-}: {
+interface DriverSosButtonProps {
   state: Pick<DriverState, 'vehicle' | 'position' | 'waypoints'>;
-}): ReactElement {
+  /** `state.position` dates from the last change of state, so the device's latest reading is preferred. */
+  findLatestPosition: () => SosSubject['position'];
+}
+
+export function DriverSosButton({ state, findLatestPosition }: DriverSosButtonProps): ReactElement {
   const { name } = useProfile();
   const { vehicle, position, waypoints } = state;
 
@@ -26,7 +28,7 @@ export function DriverSosButton({
     return {
       actorType: 'driver',
       bookingId: null,
-      position,
+      position: findLatestPosition() ?? position,
       car,
       trip: null,
       riderNames: listCarriedRiderNames(waypoints),

@@ -1,3 +1,4 @@
+import type { SosPosition } from '@campus-ride/domain/sos/schemas';
 import { hasErrorCode } from '@campus-ride/client/errors/classify-error';
 import { reportUnexpectedError } from '@campus-ride/client/errors/report-unexpected-error';
 import type { AppRuntime } from '@campus-ride/client/runtime/app-runtime';
@@ -70,6 +71,17 @@ export class PositionReporter {
     return { lat: reading.lat, lng: reading.lng, accuracyMeters: reading.accuracyMeters };
   }
 
+  /** The last usable reading, whatever its age. */
+  findLatestPosition(): SosPosition | null {
+    const { reading } = this.store.getState();
+    return reading && { lat: reading.lat, lng: reading.lng, reportedAt: this.#getReadingTimestamp() };
+  }
+
+  /** When the last usable reading arrived, by the server's clock. */
+  #getReadingTimestamp(): string {
+    return addMilliseconds(this.#runtime.serverClock.now(), this.#readingReceivedAtMs - Date.now()).toISOString();
+  }
+
   async #handleReadings(readings: GpsReading[]): Promise<void> {
     const driverState = getCachedDriverState(this.#runtime);
     const isOffDuty = this.#runtime.session.getToken() === null || (driverState && !isDutyDevice(driverState));
@@ -102,8 +114,7 @@ export class PositionReporter {
 
   async #sendReport({ lat, lng, headingDegrees, accuracyMeters }: GpsReading): Promise<void> {
     const { api, serverClock } = this.#runtime;
-    const recordedAt = addMilliseconds(serverClock.now(), this.#readingReceivedAtMs - Date.now()).toISOString();
-    const fix = { lat, lng, headingDegrees, accuracyMeters, recordedAt };
+    const fix = { lat, lng, headingDegrees, accuracyMeters, recordedAt: this.#getReadingTimestamp() };
     // Until the server hears of a drop-off, it takes the car's position for the rider's.
     if (this.#actionQueue.hasQueuedDropOff()) await this.#actionQueue.flushActions();
     const result = await api.request(reportPositionEndpoint, { body: { fixes: [fix] } });

@@ -1,3 +1,4 @@
+import { useDriverRuntime } from '../../runtime/driver-runtime';
 import { AnnouncementBanners } from '@campus-ride/client/announcements/announcement-banners';
 import { MissedCallBanners } from '@campus-ride/client/calls/missed-call-banners';
 import { DriverSosButton } from '@campus-ride/client/sos/driver-sos-button';
@@ -78,6 +79,7 @@ function renderStep(step: DriveStep, openDialog: () => void): Record<'topLeft' |
 /** One layout serves every step, so the map stays mounted between them. */
 export function DriveScreen(): ReactElement {
   const state = useDriverState();
+  const { positionReporter } = useDriverRuntime();
   const step = useDriveStep();
   const { dialog, openDialog } = useStepDialog(step);
   const { topLeft, panel, footer } = renderStep(step, openDialog);
@@ -91,7 +93,7 @@ export function DriveScreen(): ReactElement {
         <MapSheetLayout
           renderMap={(padding) => <DriveMap padding={padding} offer={offer} />}
           topLeft={<TapGuard key={stepKey}>{topLeft}</TapGuard>}
-          topRight={<DriverSosButton state={state} />}
+          topRight={<DriverSosButton state={state} findLatestPosition={() => positionReporter.findLatestPosition()} />}
           footer={<TapGuard key={stepKey}>{footer}</TapGuard>}
           expansionKey={offer?.id ?? step.kind}
         >

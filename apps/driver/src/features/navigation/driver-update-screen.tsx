@@ -1,3 +1,4 @@
+import { useDriverRuntime } from '../../runtime/driver-runtime';
 import { UpdateScreen } from '@campus-ride/client/app-update/update-screen';
 import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import { DriverSosButton } from '@campus-ride/client/sos/driver-sos-button';
@@ -10,7 +11,8 @@ import { useDriverState } from '../driver-state/use-driver-state';
 
 export function DriverUpdateScreen(): ReactElement {
   const state = useDriverState();
-  return <UpdateScreen sosButton={<DriverSosButton state={state} />} banners={<QueuedActionsBanner />} />;
+  const { positionReporter } = useDriverRuntime();
+  return <UpdateScreen sosButton={<DriverSosButton state={state} findLatestPosition={() => positionReporter.findLatestPosition()} />} banners={<QueuedActionsBanner />} />;
 }
 
 function QueuedActionsBanner(): ReactElement | null {
