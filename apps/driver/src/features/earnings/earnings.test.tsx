@@ -5,7 +5,7 @@ import { completeTestRide, createTestBooking } from '@campus-ride/test-support/b
 import { confirmTestCash, fetchShownCash } from '@campus-ride/test-support/cash';
 import { fetchDebtList } from '@campus-ride/test-support/debts';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
-import { pressButton, enterText } from '@campus-ride/test-support/native/interactions';
+import { advanceAppTime, pressButton, enterText } from '@campus-ride/test-support/native/interactions';
 import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
 import { renderSignedIn } from '@campus-ride/test-support/native/render-signed-in';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
@@ -157,4 +157,19 @@ test('sets the payout number with an SMS code', async () => {
   await enterText('Text message code', getLastSmsCode(app, '+233207654321'));
 
   expect(await screen.findByText('Telecel Cash · 020 765 4321')).toBeOnTheScreen();
+});
+
+test('shows no waiting period for a first payout number', async () => {
+  const app = await startTestApp();
+  await renderDriverApp(app, { user: await createTestDriver(app), path: '/balance' });
+  await pressButton('Add your payout number');
+  await enterText('Mobile number', '024 765 4321');
+  await pressButton('Text me a code');
+  await advanceAppTime(3000);
+  await advanceClock(app, 3000);
+
+  await enterText('Text message code', getLastSmsCode(app, '+233247654321'));
+
+  await screen.findByText('MTN MoMo · 024 765 4321');
+  expect(screen.queryByText('A new number waits 24 hours')).toBeNull();
 });

@@ -1,3 +1,4 @@
+import { useSecondsUntil } from '@campus-ride/client/time/use-seconds-until';
 import { type DriverBalance, PAYOUT_NUMBER_DELAY_HOURS } from '@campus-ride/domain/payouts/schemas';
 import { formatPhoneNumber } from '@campus-ride/domain/phone/phone-number';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
@@ -11,6 +12,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 
+// A first number is usable from the moment that it is saved, which the app's clock may not have reached.
+const CLOCK_TOLERANCE_SECONDS = 5;
+
 interface PayoutNumberRowProps {
   payoutNumber: DriverBalance['payoutNumber'];
   now: Date;
@@ -21,6 +25,8 @@ function openPayoutNumberForm(): void {
 }
 
 export function PayoutNumberRow({ payoutNumber, now }: PayoutNumberRowProps): ReactElement {
+  const isWaiting = useSecondsUntil(payoutNumber?.usableAt ?? null) > CLOCK_TOLERANCE_SECONDS;
+
   if (!payoutNumber) return <Button icon={Plus} label="Add your payout number" onPress={openPayoutNumberForm} />;
 
   const { network, phone, usableAt } = payoutNumber;
@@ -33,7 +39,7 @@ export function PayoutNumberRow({ payoutNumber, now }: PayoutNumberRowProps): Re
         subtitle={`${getMobileMoneyName(network)} · ${formatPhoneNumber(phone)}`}
         onPress={openPayoutNumberForm}
       />
-      {new Date(usableAt) > now && (
+      {isWaiting && (
         <Banner
           tone="warning"
           icon={Clock}
