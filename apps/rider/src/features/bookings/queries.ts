@@ -150,7 +150,11 @@ export function useRateBookingMutation(bookingId: string): UseMutationResult<Boo
   return useMutation({
     // Mutations in one scope run in order, so the last rating selected is the one stored.
     scope: { id: `rating-${bookingId}` },
-    mutationFn: (rating) => api.request(rateBookingEndpoint, { params: { id: bookingId }, body: rating }),
+    mutationFn: (rating) =>
+      recoverLostResponse(api.request(rateBookingEndpoint, { params: { id: bookingId }, body: rating }), {
+        fetchRecord: (options) => api.request(getBookingEndpoint, { params: { id: bookingId } }, options),
+        isApplied: ({ starCount, ratingReason }) => starCount === rating.starCount && ratingReason === rating.reason,
+      }),
     onSuccess: (booking) => cacheBooking(queryClient, booking),
   });
 }

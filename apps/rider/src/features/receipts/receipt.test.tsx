@@ -168,6 +168,16 @@ describe('the receipt screen', () => {
       expect(await fetchBooking(rider, booking)).toMatchObject({ starCount: 4 });
     });
 
+    test('shows no failure when only the response is lost', async () => {
+      const { device } = await openReceipt();
+      device.network.dropNextResponse('PUT /api/bookings/:id/rating');
+
+      await selectRadio('4 stars');
+
+      await screen.findByText('Thanks for rating Kwame');
+      expect(screen.queryByText(/rating may not be saved/)).toBeNull();
+    });
+
     test('clears a rating that was not stored', async () => {
       const { device } = await openReceipt();
 
