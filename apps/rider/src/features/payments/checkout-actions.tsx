@@ -1,3 +1,4 @@
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { Payment } from '@campus-ride/domain/payments/schemas';
@@ -16,7 +17,7 @@ export function CheckoutActions({ payment }: { payment: Payment }): ReactElement
   if (status !== 'pending' && !canStartAttempt) return <Button label="Done" onPress={navigateBack} />;
 
   return (
-    <>
+    <TapGuard resetKey={`${status}:${openPageMutation.submittedAt}`}>
       {openPageMutation.isError && (
         <Banner
           tone="danger"
@@ -45,7 +46,7 @@ export function CheckoutActions({ payment }: { payment: Payment }): ReactElement
           <Button variant="text" label="Not now" onPress={navigateBack} />
         </>
       )}
-    </>
+    </TapGuard>
   );
 }
 

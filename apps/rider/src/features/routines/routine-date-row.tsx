@@ -1,3 +1,4 @@
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
@@ -35,7 +36,8 @@ export function RoutineDateRow({ routineId, date, now, hasDivider }: RoutineDate
   const time = formatDayAndTime(rideAt, now);
 
   return (
-    <>
+    // Undo replaces Skip under the finger.
+    <TapGuard resetKey={status}>
       <ListRow
         icon={status === 'skipped' ? CalendarOff : ICON_BY_TONE[tone]}
         iconTone={tone}
@@ -68,6 +70,6 @@ export function RoutineDateRow({ routineId, date, now, hasDivider }: RoutineDate
           onCancel={() => setIsConfirming(false)}
         />
       )}
-    </>
+    </TapGuard>
   );
 }

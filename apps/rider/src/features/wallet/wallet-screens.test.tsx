@@ -78,6 +78,14 @@ describe('a declined payment', () => {
     });
   });
 
+  test('ignores a second tap on a button that opens the payment page', async () => {
+    await renderWithDevice(<CheckoutActions payment={{ ...PAYMENT, canStartAttempt: true }} />);
+
+    await pressButton('Try again');
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeDisabled();
+  });
+
   test.each([
     [1, true],
     [0, false],
