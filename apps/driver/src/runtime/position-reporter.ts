@@ -1,4 +1,3 @@
-import type { SosPosition } from '@campus-ride/domain/sos/schemas';
 import { hasErrorCode } from '@campus-ride/client/errors/classify-error';
 import { reportUnexpectedError } from '@campus-ride/client/errors/report-unexpected-error';
 import type { AppRuntime } from '@campus-ride/client/runtime/app-runtime';
@@ -7,6 +6,7 @@ import { MAX_ACTION_FIX_AGE_MS, type MeasuredPosition } from '@campus-ride/domai
 import { reportPositionEndpoint } from '@campus-ride/domain/drivers/endpoints';
 import { MOVING_REPORT_INTERVAL_MS, STATIONARY_REPORT_INTERVAL_MS } from '@campus-ride/domain/drivers/schemas';
 import { calculateDistanceMeters } from '@campus-ride/domain/geometry/coordinates';
+import type { SosPosition } from '@campus-ride/domain/sos/schemas';
 import { addMilliseconds } from '@campus-ride/domain/time/durations';
 import { createStore } from 'zustand';
 import { READING_INTERVAL_MS, type GpsReading, type LocationTracker } from '../device/driver-services';

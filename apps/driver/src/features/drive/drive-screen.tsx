@@ -1,4 +1,3 @@
-import { useDriverRuntime } from '../../runtime/driver-runtime';
 import { AnnouncementBanners } from '@campus-ride/client/announcements/announcement-banners';
 import { MissedCallBanners } from '@campus-ride/client/calls/missed-call-banners';
 import { DriverSosButton } from '@campus-ride/client/sos/driver-sos-button';
@@ -7,6 +6,7 @@ import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { MapSheetLayout } from '@campus-ride/ui/layout/map-sheet-layout';
 import { ModalOverlayContext } from '@campus-ride/ui/layout/modal-host';
 import type { ReactElement } from 'react';
+import { useDriverRuntime } from '../../runtime/driver-runtime';
 import { isDutyDevice } from '../../runtime/is-duty-device';
 import { CashActions, CashPanel } from '../cash/cash-panel';
 import { PostponedCashBanners } from '../cash/postponed-cash-banners';

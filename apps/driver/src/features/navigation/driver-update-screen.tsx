@@ -1,4 +1,3 @@
-import { useDriverRuntime } from '../../runtime/driver-runtime';
 import { UpdateScreen } from '@campus-ride/client/app-update/update-screen';
 import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import { DriverSosButton } from '@campus-ride/client/sos/driver-sos-button';
@@ -6,13 +5,19 @@ import { formatCount } from '@campus-ride/domain/text/format-count';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
+import { useDriverRuntime } from '../../runtime/driver-runtime';
 import { QUEUED_ACTIONS } from '../../runtime/queued-actions';
 import { useDriverState } from '../driver-state/use-driver-state';
 
 export function DriverUpdateScreen(): ReactElement {
   const state = useDriverState();
   const { positionReporter } = useDriverRuntime();
-  return <UpdateScreen sosButton={<DriverSosButton state={state} findLatestPosition={() => positionReporter.findLatestPosition()} />} banners={<QueuedActionsBanner />} />;
+  return (
+    <UpdateScreen
+      sosButton={<DriverSosButton state={state} findLatestPosition={() => positionReporter.findLatestPosition()} />}
+      banners={<QueuedActionsBanner />}
+    />
+  );
 }
 
 function QueuedActionsBanner(): ReactElement | null {

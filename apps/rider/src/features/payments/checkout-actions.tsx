@@ -1,9 +1,9 @@
-import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import type { Payment } from '@campus-ride/domain/payments/schemas';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import { ButtonRow } from '@campus-ride/ui/components/buttons/button-row';
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import { navigateBack } from '@campus-ride/ui/layout/navigate-back';
 import { useState, type ReactElement } from 'react';

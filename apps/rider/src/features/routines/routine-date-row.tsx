@@ -1,10 +1,10 @@
-import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
 import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import type { RoutineDate } from '@campus-ride/domain/routines/schemas';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
 import { Chip } from '@campus-ride/ui/components/buttons/chip';
+import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';
 import { ListRow } from '@campus-ride/ui/components/containers/list-row';
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import Calendar from 'lucide-react-native/icons/calendar';

@@ -5,9 +5,9 @@ import type { SosReport } from '@campus-ride/domain/sos/schemas';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { SosEventRow } from '../../database/tables/sos.ts';
 import { getCampus } from '../campuses/get-campus.ts';
+import { findLastKnownPosition } from '../incident-records/sos-position.ts';
 import { generateLinkToken } from '../tracking/link-token.ts';
 import { getRideDetails } from './get-ride-details.ts';
-import { findLastKnownPosition } from '../incident-records/sos-position.ts';
 import { escalatePress } from './sos-incident.ts';
 
 /** Stores a press with the current ride and contact, and alerts the campus's staff. */

@@ -1,8 +1,8 @@
 import type { SosDetails } from '@campus-ride/domain/sos/schemas';
 import type { Database } from '../../database/schema.ts';
 import type { SosEventRow } from '../../database/tables/sos.ts';
-import { findBookingCar } from '../rides/find-booking-car.ts';
 import { findRiderBooking } from '../incident-records/find-rider-booking.ts';
+import { findBookingCar } from '../rides/find-booking-car.ts';
 
 /**
  * A booking can get its driver after the press, so the current car overrides an open event's snapshot, unless the

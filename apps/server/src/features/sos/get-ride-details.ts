@@ -7,9 +7,9 @@ import type { Database } from '../../database/schema.ts';
 import type { BookingRow } from '../../database/tables/bookings.ts';
 import { passengerNameSelection } from '../booking-records/queries.ts';
 import { getDriver } from '../drivers/queries.ts';
+import { findRiderBooking } from '../incident-records/find-rider-booking.ts';
 import { findBookingCar } from '../rides/find-booking-car.ts';
 import { listDriverWaypoints } from '../rides/queries.ts';
-import { findRiderBooking } from '../incident-records/find-rider-booking.ts';
 
 export interface RideDetails extends Omit<SosDetails, 'locationName'> {
   campusId: string;

@@ -1,4 +1,3 @@
-import { getLatestIncidentDetails } from '@campus-ride/test-support/incidents';
 import { deleteAccountEndpoint, updateProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
@@ -21,6 +20,7 @@ import {
   createTestGroup,
   declineTestInvite,
 } from '@campus-ride/test-support/groups';
+import { getLatestIncidentDetails } from '@campus-ride/test-support/incidents';
 import {
   createRideOnTrip,
   fetchPageHtml,

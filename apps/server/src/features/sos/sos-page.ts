@@ -10,11 +10,11 @@ import type { CoreContext } from '../../context.ts';
 import type { SosEventRow } from '../../database/tables/sos.ts';
 import { getUser } from '../auth/queries.ts';
 import { getCampus } from '../campuses/get-campus.ts';
+import { findRiderBooking } from '../incident-records/find-rider-booking.ts';
+import { findLastKnownPosition } from '../incident-records/sos-position.ts';
 import { buildMapView, type MapView } from '../tracking/map-view.ts';
 import type { RideDetailsView } from '../tracking/tracking-page.ts';
 import { findEventCar } from './find-event-car.ts';
-import { findRiderBooking } from '../incident-records/find-rider-booking.ts';
-import { findLastKnownPosition } from '../incident-records/sos-position.ts';
 
 interface SosPage extends RideDetailsView {
   actorName: string;
