@@ -3,5 +3,6 @@ export { Fragment as KeyboardProvider } from 'react';
 export {
   View as KeyboardAvoidingView,
   ScrollView as KeyboardAwareScrollView,
+  Keyboard as KeyboardController,
   View as KeyboardStickyView,
 } from 'react-native';

@@ -4,12 +4,13 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { CodeInput } from '../components/inputs/code-input';
 import { TextField } from '../components/inputs/text-field';
+import { KeyboardController } from './keyboard-views';
 import { ModalHost } from './modal-host';
 import { waitForModalDismissal } from './wait-for-modal-dismissal';
 
-async function renderInModal(input: ReactElement) {
+async function renderInModal(input: ReactElement, onClose = jest.fn()) {
   await render(
-    <ModalHost accessibilityLabel="Sheet" onClose={jest.fn()}>
+    <ModalHost accessibilityLabel="Sheet" onClose={onClose}>
       {input}
     </ModalHost>,
   );
@@ -36,6 +37,27 @@ describe.each([
     await showModal();
 
     expect(screen.getByLabelText('Field')).toHaveProp('autoFocus', true);
+  });
+});
+
+describe('a tap on the backdrop', () => {
+  async function tapBackdrop({ isKeyboardVisible }: { isKeyboardVisible: boolean }) {
+    const onClose = jest.fn();
+    jest.mocked(KeyboardController.isVisible).mockReturnValue(isKeyboardVisible);
+    await renderInModal(<TextField label="Field" />, onClose);
+    await fireEvent.press(screen.getByTestId('backdrop', { includeHiddenElements: true }));
+    return onClose;
+  }
+
+  test('closes the modal while the keyboard is hidden', async () => {
+    expect(await tapBackdrop({ isKeyboardVisible: false })).toHaveBeenCalledTimes(1);
+  });
+
+  test('only hides a visible keyboard', async () => {
+    const onClose = await tapBackdrop({ isKeyboardVisible: true });
+
+    expect(KeyboardController.dismiss).toHaveBeenCalledTimes(1);
+    expect(onClose).not.toHaveBeenCalled();
   });
 });
 

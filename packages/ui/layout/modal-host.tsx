@@ -4,7 +4,7 @@ import { CanShowKeyboardContext } from '../components/inputs/base-text-input';
 import { noOutline } from '../theme/tokens';
 import { useLayout } from '../theme/use-layout';
 import { useTheme } from '../theme/use-theme';
-import { KeyboardAvoidingView } from './keyboard-views';
+import { KeyboardAvoidingView, KeyboardController } from './keyboard-views';
 import { TapBlocker, useBlockTapsOnUnmount } from './tap-blocker';
 
 // Android shows a modal's window as not focusable, and React Native has no event for when it gains focus.
@@ -32,6 +32,12 @@ export function ModalHost({ accessibilityLabel, onClose, children }: ModalHostPr
   const [canShowKeyboard, setCanShowKeyboard] = useState(Platform.OS !== 'android');
   useBlockTapsOnUnmount();
 
+  // A tap that is meant to hide the keyboard must not discard the typed text.
+  function handleBackdropPress(): void {
+    if (KeyboardController.isVisible()) void KeyboardController.dismiss();
+    else onClose();
+  }
+
   if (use(IsHostedContext)) return children;
   return (
     <Modal
@@ -48,7 +54,13 @@ export function ModalHost({ accessibilityLabel, onClose, children }: ModalHostPr
         tabIndex={-1}
         style={[styles.container, isWide && styles.centeredContainer, { backgroundColor: colors.backdrop }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          testID="backdrop"
+          tabIndex={-1}
+          onPress={handleBackdropPress}
+          style={StyleSheet.absoluteFill}
+        />
         <IsHostedContext value>
           <CanShowKeyboardContext value={canShowKeyboard}>{children}</CanShowKeyboardContext>
         </IsHostedContext>
