@@ -1,6 +1,6 @@
 import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
 import type { ReactElement } from 'react';
-import { useReportProblemMutation, type RideProblem } from './queries';
+import { useRideProblemMutation, type RideProblem } from './queries';
 import type { WaypointDialogProps } from './waypoint-dialog-context';
 
 interface ProblemDialogProps extends WaypointDialogProps {
@@ -37,7 +37,7 @@ function getDialogText(
 }
 
 export function ProblemDialog({ problem, waypoint, onClose }: ProblemDialogProps): ReactElement {
-  const problemMutation = useReportProblemMutation(waypoint.bookingId);
+  const problemMutation = useRideProblemMutation(waypoint.bookingId);
 
   return (
     <MutationDialog

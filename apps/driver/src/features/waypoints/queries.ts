@@ -21,7 +21,7 @@ export function usePickUpMutation(bookingId: string): DriverMutation<string> {
   });
 }
 
-export function useReportProblemMutation(bookingId: string): DriverMutation<RideProblem> {
+export function useRideProblemMutation(bookingId: string): DriverMutation<RideProblem> {
   const { actionQueue } = useDriverRuntime();
   return useDriverMutation({
     sendRequest(api, problem) {

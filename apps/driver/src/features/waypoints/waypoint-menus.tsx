@@ -9,6 +9,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { findNextWaypoint } from '../driver-state/find-next-waypoint';
 import { useDriverState } from '../driver-state/use-driver-state';
 import { formatPeerName } from '../messages/format-peer-name';
 import { ReportRiderRow } from '../reports/report-rider-row';
@@ -82,9 +83,7 @@ function ReleasePassengerRow({
 }): ReactElement {
   const openDialog = useOpenWaypointDialog(waypoint);
   const { bookingId, passengerName } = waypoint;
-  const isWaiting = useDriverState().waypoints.some(
-    (other) => other.bookingId === bookingId && other.kind === 'pickup',
-  );
+  const isWaiting = findNextWaypoint(useDriverState(), bookingId)?.kind === 'pickup';
 
   if (isWaiting) {
     return (

@@ -5,13 +5,59 @@ import {
   VIEW_TIME,
 } from '@campus-ride/test-support/booking-views';
 import { renderSignedIn } from '@campus-ride/test-support/native/render-signed-in';
+import { renderWithDevice } from '@campus-ride/test-support/native/render-with-device';
 import { act, screen } from '@testing-library/react-native';
+import { CancelBookingButton } from '../bookings/cancel-booking-button';
 import { ReceiptHeader } from '../receipts/receipt-header';
 import { ActiveRideDetails } from './active-ride-details';
 import { describeRide } from './describe-ride';
 import { describeOutcome } from './no-ride-screen';
+import { RideHeadline } from './ride-headline';
+import { ScheduledDetails } from './scheduled-details';
 
 const RIDE = { etaSeconds: 120, isSharing: false, precedingPickupCount: 0, precedingDropOffCount: 0 };
+
+test('says that others may join a shared booking in its own car', async () => {
+  await renderWithDevice(<RideHeadline booking={buildBookingView({ matchKind: 'ownCar' })} />);
+
+  expect(screen.getByText('Meet at Unity Hall · Your own car')).toBeOnTheScreen();
+  expect(screen.getByText(/Others may join/)).toBeOnTheScreen();
+});
+
+test('says when the rider is pooled', async () => {
+  await renderWithDevice(<RideHeadline booking={buildBookingView({ matchKind: 'pooled' })} />);
+
+  expect(screen.getByText('Meet at Unity Hall · Sharing with another rider')).toBeOnTheScreen();
+});
+
+test('says that an earlier trip cancelled a scheduled ride', () => {
+  const booking = buildCancelledBookingView({ cancellationReason: 'earlierRide' });
+
+  expect(describeOutcome(booking).message).toBe('Your earlier ride hadn’t ended by the pickup time.');
+});
+
+test('tells a member that the organiser cancelled', () => {
+  const booking = buildCancelledBookingView({ viewerRole: 'member', cancellationReason: 'rider' });
+
+  expect(describeOutcome(booking).message).toBe('The organiser cancelled it for everyone.');
+});
+
+test('says when the search for a scheduled ride starts', async () => {
+  await renderSignedIn(<ScheduledDetails booking={buildBookingView({ scheduledFor: '2027-01-11T12:41:00.000Z' })} />);
+
+  expect(screen.getByText('We’ll look for a driver at 12:31 pm and let you know.')).toBeOnTheScreen();
+});
+
+test.each([
+  { status: 'driverArriving', expectedCount: 1 },
+  { status: 'onTrip', expectedCount: 0 },
+])('has $expectedCount Cancel buttons in the status $status', async ({ status, expectedCount }) => {
+  await renderWithDevice(
+    <CancelBookingButton booking={buildBookingView({ status })} label="Cancel ride" variant="text" />,
+  );
+
+  expect(screen.queryAllByRole('button', { name: 'Cancel ride' })).toHaveLength(expectedCount);
+});
 
 test('keeps the booked time of a scheduled ride while the car approaches', () => {
   const { subtitle } = describeRide(buildBookingView({ scheduledFor: '2027-01-11T09:50:00.000Z' }), RIDE);

@@ -1,1 +1,1 @@
-export { CheckoutScreen as default } from '../../../features/wallet/checkout-screen';
+export { CheckoutScreen as default } from '../../../features/payments/checkout-screen';

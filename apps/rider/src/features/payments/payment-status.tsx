@@ -15,8 +15,8 @@ import { spacing } from '@campus-ride/ui/theme/tokens';
 import { useLayout } from '@campus-ride/ui/theme/use-layout';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describePaymentStatus } from '../payments/describe-payment-status';
-import { useWalletQuery } from '../payments/wallet-queries';
+import { describePaymentStatus } from './describe-payment-status';
+import { useWalletQuery } from './wallet-queries';
 
 export function PaymentStatus({ payment }: { payment: Payment }): ReactElement {
   const { title, message } = describePaymentStatus(payment);

@@ -12,10 +12,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useDismissWhenSeen } from '../dismissals/use-dismissals';
-import { CheckoutActions } from '../payments/checkout-actions';
-import { getDeclineKey } from '../payments/payment-banners';
-import { refreshMoneyQueries, usePaymentQuery } from '../payments/queries';
+import { CheckoutActions } from './checkout-actions';
+import { getDeclineKey } from './payment-banners';
 import { PaymentStatus } from './payment-status';
+import { refreshMoneyQueries, usePaymentQuery } from './queries';
 
 export function CheckoutScreen(): ReactElement {
   const { data: params } = idParamsSchema.safeParse(useLocalSearchParams());
