@@ -3,9 +3,9 @@ import { addMilliseconds, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import type { TransactionContext } from '@campus-ride/server/database/run-in-transaction';
 import type { IncidentRow } from '@campus-ride/server/database/tables/incidents';
 import type { AuditActor } from '@campus-ride/server/features/audit-log/record-audit-entry';
+import { refundFare } from '@campus-ride/server/features/booking-management/correct-fare';
 import { openIncident } from '@campus-ride/server/features/incident-records/open-incident';
 import { handleIncident } from '@campus-ride/server/features/incidents/handle-incident';
-import { refundFare } from '@campus-ride/server/features/operator/correct-fare';
 import type { PastRide } from './generate-past-rides.ts';
 
 const RIDES_PER_INCIDENT = 20;

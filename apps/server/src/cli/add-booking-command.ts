@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
-import type { BookingActionRequest } from '../features/operator/record-booking-action.ts';
+import type { BookingActionRequest } from '../features/booking-management/record-booking-action.ts';
 import { resolveReference } from '../features/support/resolve-reference.ts';
 import { createAuditReasonOption, getCliActor } from './cli-request.ts';
 import { createReferenceArgument } from './reference-argument.ts';

@@ -4,7 +4,7 @@ import { Option, type Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
 import { listOutstandingDebts } from '../features/debt-records/queries.ts';
-import { resolveRiderDebt } from '../features/operator/correct-balance.ts';
+import { resolveRiderDebt } from '../features/money-management/correct-balance.ts';
 import { createAuditReasonOption, getCliActor } from './cli-request.ts';
 import { formatDebtTable } from './format-money-tables.ts';
 import { getCampusScope } from './get-campus-scope.ts';

@@ -2,7 +2,7 @@ import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { Command } from 'commander';
 import type { CoreContext } from '../context.ts';
 import { runInTransaction } from '../database/run-in-transaction.ts';
-import { refundPassPurchase } from '../features/operator/correct-balance.ts';
+import { refundPassPurchase } from '../features/money-management/correct-balance.ts';
 import { createAuditReasonOption, getCliActor } from './cli-request.ts';
 import { type CorrectionOptions, createAmountOption, createIdOption } from './money-options.ts';
 import { parseIdArgument } from './parse-arguments.ts';

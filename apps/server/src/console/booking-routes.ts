@@ -8,7 +8,7 @@ import {
 } from '@campus-ride/domain/console/bookings';
 import type { AppContext } from '../context.ts';
 import { recordAuditView } from '../features/audit-log/record-audit-entry.ts';
-import { confirmFareCash, refundFare, reverseFareDebit } from '../features/operator/correct-fare.ts';
+import { confirmFareCash, refundFare, reverseFareDebit } from '../features/booking-management/correct-fare.ts';
 import { listCampusBookings } from '../features/support/booking-summaries.ts';
 import { getBookingDetails } from '../features/support/get-booking-details.ts';
 import { getBookingRecord } from '../features/support/get-booking-record.ts';

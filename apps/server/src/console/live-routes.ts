@@ -8,11 +8,11 @@ import {
 } from '@campus-ride/domain/console/bookings';
 import { getLiveStateEndpoint, getOpeningTimesEndpoint } from '@campus-ride/domain/console/live';
 import type { AppContext } from '../context.ts';
+import { offerBookingToDriver, rematchBooking, startTrip } from '../features/booking-management/dispatch-booking.ts';
+import { cancelAnyBooking, completeTrip } from '../features/booking-management/end-booking.ts';
 import { getServiceCalendar } from '../features/calendar-records/get-service-calendar.ts';
 import { getLiveState } from '../features/live/get-live-state.ts';
 import { listCandidateDrivers } from '../features/live/list-candidate-drivers.ts';
-import { offerBookingToDriver, rematchBooking, startTrip } from '../features/operator/dispatch-booking.ts';
-import { cancelAnyBooking, completeTrip } from '../features/operator/end-booking.ts';
 import type { App } from '../http/fastify-app.ts';
 import { runBookingAction } from './run-booking-action.ts';
 

@@ -13,9 +13,9 @@ import {
 } from '@campus-ride/domain/console/riders';
 import { searchRecordsEndpoint } from '@campus-ride/domain/console/search';
 import type { AppContext } from '../context.ts';
+import { changeAccount, type AccountChange } from '../features/account-management/change-account.ts';
 import { recordAuditView } from '../features/audit-log/record-audit-entry.ts';
-import { changeAccount, type AccountChange } from '../features/operator/change-account.ts';
-import { creditAccount, refundPassPurchase, resolveRiderDebt } from '../features/operator/correct-balance.ts';
+import { creditAccount, refundPassPurchase, resolveRiderDebt } from '../features/money-management/correct-balance.ts';
 import type { AuthenticatedStaff } from '../features/staff/staff-sessions.ts';
 import { getAccountInScope, listCampusAccounts, type ScopedAccount } from '../features/support/account-summaries.ts';
 import { listPayerBookings } from '../features/support/booking-summaries.ts';

@@ -1,6 +1,6 @@
 import type { CoreContext } from '../context.ts';
 import type { TransactionContext } from '../database/run-in-transaction.ts';
-import type { BookingActionRequest } from '../features/operator/record-booking-action.ts';
+import type { BookingActionRequest } from '../features/booking-management/record-booking-action.ts';
 import type { AuthenticatedStaff } from '../features/staff/staff-sessions.ts';
 import { runChange } from './run-change.ts';
 

@@ -1,7 +1,7 @@
 import { getIncomingCallEndpoint } from '@campus-ride/domain/calls/endpoints';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { runInTransaction } from '@campus-ride/server/database/run-in-transaction';
-import { cancelAnyBooking } from '@campus-ride/server/features/operator/end-booking';
+import { cancelAnyBooking } from '@campus-ride/server/features/booking-management/end-booking';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { cancelTestBooking, createTestBooking, fetchBooking, getTestStop } from '@campus-ride/test-support/bookings';
 import { acceptTestOffer, fetchTestDriverState, reportTestPosition } from '@campus-ride/test-support/drivers';
