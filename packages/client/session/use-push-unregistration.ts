@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { z } from 'zod';
+import { useIsOnline } from '../connection/use-is-online';
 import { useDeviceServices } from '../device/use-device-services';
-import { useIsOnline } from '../query/use-is-online';
 import { useStoredValue } from '../runtime/use-stored-value';
 import type { StoredValue } from '../storage/local-store';
 

@@ -1,4 +1,4 @@
-import { useIsOnline } from '@campus-ride/client/query/use-is-online';
+import { useIsOnline } from '@campus-ride/client/connection/use-is-online';
 import { getPollingInterval } from '@campus-ride/client/realtime/get-polling-interval';
 import { useUserSocket } from '@campus-ride/client/realtime/user-socket';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';

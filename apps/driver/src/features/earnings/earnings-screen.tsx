@@ -1,4 +1,4 @@
-import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
+import { ConnectionBanner } from '@campus-ride/client/connection/connection-banner';
 import { PagedList } from '@campus-ride/client/query/paged-list';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import { refreshQueries } from '@campus-ride/client/query/refresh-queries';

@@ -1,5 +1,5 @@
 import { useStartCall } from '@campus-ride/client/calls/use-start-call';
-import { useIsOnline } from '@campus-ride/client/query/use-is-online';
+import { useIsOnline } from '@campus-ride/client/connection/use-is-online';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { Button } from '@campus-ride/ui/components/buttons/button';
 import Phone from 'lucide-react-native/icons/phone';

@@ -1,4 +1,4 @@
-import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
+import { ConnectionBanner } from '@campus-ride/client/connection/connection-banner';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import type { DebtList } from '@campus-ride/domain/debts/schemas';
 import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';

@@ -1,4 +1,4 @@
-import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
+import { ConnectionBanner } from '@campus-ride/client/connection/connection-banner';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';

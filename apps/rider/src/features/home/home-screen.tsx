@@ -1,6 +1,6 @@
 import { AnnouncementBanners } from '@campus-ride/client/announcements/announcement-banners';
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
-import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
+import { ConnectionBanner } from '@campus-ride/client/connection/connection-banner';
 import { RiderSosButton } from '@campus-ride/client/sos/rider-sos-button';
 import { useOfflineSosNote } from '@campus-ride/client/sos/use-offline-sos-note';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';

@@ -1,5 +1,5 @@
+import { ConnectionBanner } from '@campus-ride/client/connection/connection-banner';
 import { useFeatures } from '@campus-ride/client/deployment/use-features';
-import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import { EmptyState } from '@campus-ride/ui/components/states/empty-state';
 import { ListSkeleton } from '@campus-ride/ui/components/states/list-skeleton';

@@ -1,6 +1,6 @@
+import { useIsOnline } from '@campus-ride/client/connection/use-is-online';
 import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
-import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
 import { formatPassName } from '@campus-ride/domain/passes/format-pass-name';
 import type { PassProduct } from '@campus-ride/domain/passes/schemas';

@@ -1,6 +1,6 @@
+import { ConnectionBanner } from '@campus-ride/client/connection/connection-banner';
 import { hasErrorCode } from '@campus-ride/client/errors/classify-error';
 import { NotFoundScreen } from '@campus-ride/client/navigation/not-found-screen';
-import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import { idParamsSchema } from '@campus-ride/domain/api/endpoint';
 import { TapGuard } from '@campus-ride/ui/components/buttons/tap-guard';

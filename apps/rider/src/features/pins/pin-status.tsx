@@ -1,7 +1,7 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import { ConnectionBanner } from '@campus-ride/client/connection/connection-banner';
 import { isTransientError } from '@campus-ride/client/errors/classify-error';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
-import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import type { TripLocation } from '@campus-ride/domain/campuses/trip-location';
 import type { Coordinates } from '@campus-ride/domain/geometry/coordinates';
 import { formatPublicPinName } from '@campus-ride/domain/pins/pin-location';

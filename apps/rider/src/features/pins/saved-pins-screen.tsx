@@ -1,6 +1,6 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import { ConnectionBanner } from '@campus-ride/client/connection/connection-banner';
 import { MapPreview } from '@campus-ride/client/map/map-preview';
-import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import type { Pin } from '@campus-ride/domain/pins/schemas';
 import { Card } from '@campus-ride/ui/components/containers/card';

@@ -1,10 +1,10 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
+import { ConnectionBanner } from '@campus-ride/client/connection/connection-banner';
 import { HelpLinkRow } from '@campus-ride/client/help/help-link-row';
 import { NotificationsLinkRow } from '@campus-ride/client/notifications/notifications-link-row';
 import { DownloadDataRow } from '@campus-ride/client/privacy/download-data-row';
 import { LegalLinks } from '@campus-ride/client/privacy/legal-links';
 import { useProfile } from '@campus-ride/client/profile/use-profile';
-import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { SignOutButton } from '@campus-ride/client/session/sign-out-button';
 import { SaveDataRow } from '@campus-ride/client/settings/save-data-row';
 import { SafetyLinkRow } from '@campus-ride/client/sos/safety-link-row';

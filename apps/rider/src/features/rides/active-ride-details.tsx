@@ -1,4 +1,4 @@
-import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
+import { ConnectionBanner } from '@campus-ride/client/connection/connection-banner';
 import { useOfflineSosNote } from '@campus-ride/client/sos/use-offline-sos-note';
 import type { Booking, BookingDriver } from '@campus-ride/domain/bookings/schemas';
 import { Divider } from '@campus-ride/ui/components/containers/divider';

@@ -1,4 +1,4 @@
-import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
+import { ConnectionBanner } from '@campus-ride/client/connection/connection-banner';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import { getFirstName } from '@campus-ride/domain/text/get-first-name';
 import { formatTime } from '@campus-ride/domain/time/campus-time';

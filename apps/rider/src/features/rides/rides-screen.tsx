@@ -1,5 +1,5 @@
 import { useCampus } from '@campus-ride/client/campuses/use-campus';
-import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
+import { ConnectionBanner } from '@campus-ride/client/connection/connection-banner';
 import { SegmentedControl } from '@campus-ride/ui/components/inputs/segmented-control';
 import { EmptyState } from '@campus-ride/ui/components/states/empty-state';
 import { SectionHeader } from '@campus-ride/ui/components/text/section-header';

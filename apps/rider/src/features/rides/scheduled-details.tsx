@@ -1,4 +1,4 @@
-import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
+import { ConnectionBanner } from '@campus-ride/client/connection/connection-banner';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
 import { DISPATCH_LEAD_TIME_MS } from '@campus-ride/domain/bookings/booking-window';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';

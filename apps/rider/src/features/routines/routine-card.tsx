@@ -1,6 +1,6 @@
+import { useIsOnline } from '@campus-ride/client/connection/use-is-online';
 import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
-import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import { formatRideOptions } from '@campus-ride/domain/fares/format-ride-options';
 import type { Routine } from '@campus-ride/domain/routines/schemas';
 import { formatTime } from '@campus-ride/domain/time/campus-time';

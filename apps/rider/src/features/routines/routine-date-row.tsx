@@ -1,6 +1,6 @@
+import { useIsOnline } from '@campus-ride/client/connection/use-is-online';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
-import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import type { RoutineDate } from '@campus-ride/domain/routines/schemas';
 import { formatDayAndTime } from '@campus-ride/domain/time/campus-time';
 import { Chip } from '@campus-ride/ui/components/buttons/chip';

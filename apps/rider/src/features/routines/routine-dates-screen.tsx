@@ -1,5 +1,5 @@
+import { ConnectionBanner } from '@campus-ride/client/connection/connection-banner';
 import { NotFoundScreen } from '@campus-ride/client/navigation/not-found-screen';
-import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
 import type { Routine } from '@campus-ride/domain/routines/schemas';

@@ -1,5 +1,5 @@
+import { useIsOnline } from '@campus-ride/client/connection/use-is-online';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
-import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import { useStoredValue } from '@campus-ride/client/runtime/use-stored-value';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';

@@ -1,4 +1,4 @@
-import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
+import { ConnectionBanner } from '@campus-ride/client/connection/connection-banner';
 import { QueryFallback } from '@campus-ride/client/query/query-fallback';
 import type { SavedTrip } from '@campus-ride/domain/saved-trips/schemas';
 import { Card } from '@campus-ride/ui/components/containers/card';

@@ -1,6 +1,6 @@
+import { ConnectionBanner } from '@campus-ride/client/connection/connection-banner';
 import { DeviceLocationBanner } from '@campus-ride/client/device/device-location-banner';
 import { useIsDeviceLocationOn } from '@campus-ride/client/device/use-is-device-location-on';
-import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { ListRow } from '@campus-ride/ui/components/containers/list-row';
 import { EmptyState } from '@campus-ride/ui/components/states/empty-state';
 import { Screen } from '@campus-ride/ui/layout/screen';

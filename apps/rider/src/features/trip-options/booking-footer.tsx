@@ -1,7 +1,7 @@
+import { ConnectionBanner } from '@campus-ride/client/connection/connection-banner';
+import { useIsOnline } from '@campus-ride/client/connection/use-is-online';
 import { hasErrorCode, isTransientError } from '@campus-ride/client/errors/classify-error';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
-import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
-import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import type { Booking } from '@campus-ride/domain/bookings/schemas';
 import type { QuoteResponse } from '@campus-ride/domain/bookings/trip-schemas';

@@ -1,8 +1,8 @@
+import { useIsOnline } from '@campus-ride/client/connection/use-is-online';
 import { useFeatures } from '@campus-ride/client/deployment/use-features';
 import { getErrorMessage } from '@campus-ride/client/errors/get-error-message';
 import type { TextFieldDefinition } from '@campus-ride/client/forms/text-fields';
 import { useTextForm } from '@campus-ride/client/forms/use-text-form';
-import { useIsOnline } from '@campus-ride/client/query/use-is-online';
 import { formatCedis, PESEWAS_PER_CEDI } from '@campus-ride/domain/money/format-cedis';
 import { parseCedis } from '@campus-ride/domain/money/parse-cedis';
 import { MAX_TOP_UP_PESEWAS, MIN_TOP_UP_PESEWAS, topUpAmountSchema } from '@campus-ride/domain/payments/schemas';

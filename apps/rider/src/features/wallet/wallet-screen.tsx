@@ -1,5 +1,5 @@
+import { ConnectionBanner } from '@campus-ride/client/connection/connection-banner';
 import { useFeatures } from '@campus-ride/client/deployment/use-features';
-import { ConnectionBanner } from '@campus-ride/client/query/connection-banner';
 import { PagedList } from '@campus-ride/client/query/paged-list';
 import { useServerTime } from '@campus-ride/client/time/use-server-time';
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';

@@ -1,7 +1,7 @@
 import { Banner } from '@campus-ride/ui/components/states/banner';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
-import { useConnectionStatus } from '../connection/use-connection-status';
+import { useConnectionStatus } from './use-connection-status';
 
 /** Renders nothing while connected. `detail` is a sentence on what the lost connection means for this screen. */
 export function ConnectionBanner({ detail = 'This may be out of date.' }: { detail?: string }): ReactElement | null {

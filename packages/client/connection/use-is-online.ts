@@ -1,4 +1,4 @@
-import { useConnectionStatus } from '../connection/use-connection-status';
+import { useConnectionStatus } from './use-connection-status';
 
 /** Whether a request is worth attempting. It is in the `noData` status, since any request may be the first to pass. */
 export function useIsOnline(): boolean {
