@@ -4,7 +4,7 @@ import { advanceClockTo } from '@campus-ride/test-support/advance-clock';
 import { VIEW_TIME } from '@campus-ride/test-support/booking-views';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { pickDateTime } from '@campus-ride/test-support/native/date-time-picker';
-import { pressButton, pressControl } from '@campus-ride/test-support/native/interactions';
+import { pressButton, pressControl, waitForTapGuard } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { renderSignedIn } from '@campus-ride/test-support/native/render-signed-in';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
@@ -291,12 +291,22 @@ describe('the dates', () => {
     expect(await fetchPickupTimes(rider)).toEqual([]);
   });
 
+  test('ignore a second tap on Skip that lands on Undo', async () => {
+    await openEditor();
+    await pressButton(/See or skip dates/);
+
+    await pressButton('Skip: Fri 22 Jan, 7:30 am');
+
+    expect(screen.getByRole('button', { name: 'Undo: Fri 22 Jan, 7:30 am' })).toBeDisabled();
+  });
+
   test('undo the skip of a later date', async () => {
     await openEditor();
     await pressButton(/See or skip dates/);
     await pressButton('Skip: Fri 22 Jan, 7:30 am');
 
     await pressButton('Undo: Fri 22 Jan, 7:30 am');
+    await waitForTapGuard();
 
     expect(await screen.findByRole('button', { name: 'Skip: Fri 22 Jan, 7:30 am' })).toBeEnabled();
   });
