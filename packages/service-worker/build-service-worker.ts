@@ -1,4 +1,4 @@
-// Usage, in an app's directory after `expo export`: node build-service-worker.ts [base path]
+// Usage, in an app's directory after `expo export`: node build-service-worker.ts <base path>
 import { hash } from 'node:crypto';
 import { globSync, readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -25,12 +25,15 @@ function listPrecacheEntries(basePath: string): PrecacheEntry[] {
   ];
 }
 
-/** Matches the path and query of the app's root, and of any URL that starts with the first segment of a route file. */
+/**
+ * Matches the path and query of the app's root, and of any URL that starts with the first segment of a route file. As
+ * in the app's router, `basePath` is optional.
+ */
 function buildRoutePattern(basePath: string): string {
   const firstSegments = listFiles(ROUTES_DIRECTORY, '**/*.tsx').flatMap(
     (file) => /^[a-z][\w-]*/.exec(file.replaceAll(/\([\w-]+\)\//g, '')) ?? [],
   );
-  return `^${basePath}(/?($|\\?)|/(${[...new Set(firstSegments)].join('|')})($|[/?]))`;
+  return `^(${basePath})?(/?($|\\?)|/(${[...new Set(firstSegments)].join('|')})($|[/?]))`;
 }
 
 const basePath = process.argv[2] ?? '';

@@ -35,7 +35,7 @@ const navigationStrategy = new NetworkOnly({
   ],
 });
 
-// The rider app's scope is the whole origin, so only the app's own routes and files are matched.
+// The scope of the rider app's worker is the whole origin, so only the app's own routes and files are matched.
 registerRoute(new NavigationRoute(navigationStrategy, { allowlist: [new RegExp(ROUTE_PATTERN)] }));
 precacheAndRoute(PRECACHE_ENTRIES);
 registerRoute(

@@ -19,7 +19,7 @@ export interface Clock {
 export interface AppConfig {
   /** The server's origin as phones reach it, with no trailing slash. Links in SMS start with it. */
   publicUrl: string;
-  /** The rider web app's origin. It differs from `publicUrl` only in development. */
+  /** The rider web app's base URL, with no trailing slash. */
   riderWebUrl: string;
   /** Signs tokens and keys the HMAC of verification codes. */
   secret: string;

@@ -1,3 +1,4 @@
+import { RIDER_BASE_PATH } from '@campus-ride/domain/api/rider-base-path';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import closeWithGrace from 'close-with-grace';
 import type { AppConfig } from './context.ts';
@@ -17,7 +18,7 @@ function createConfig(settings: Settings): AppConfig {
   const sentryDsn = settings.EXPO_PUBLIC_SENTRY_DSN;
   return {
     publicUrl: settings.PUBLIC_URL,
-    riderWebUrl: settings.PUBLIC_URL,
+    riderWebUrl: settings.PUBLIC_URL + RIDER_BASE_PATH,
     secret: settings.SERVER_SECRET,
     metricsToken: settings.METRICS_TOKEN,
     corsOrigins: [],

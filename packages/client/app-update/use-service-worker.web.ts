@@ -1,7 +1,10 @@
+import { RIDER_BASE_PATH } from '@campus-ride/domain/api/rider-base-path';
 import { useEffect } from 'react';
 import { useDeviceServices } from '../device/use-device-services';
 
 const BASE_PATH = process.env.EXPO_BASE_URL ?? '';
+// The server also serves the rider app at the root, which must open offline too.
+const SCOPE_PATH = BASE_PATH === RIDER_BASE_PATH ? '' : BASE_PATH;
 
 /** On a first visit, chunks start to load before the worker controls the page. Workbox caches the URLs it is sent. */
 function cacheLoadedAssets({ active: worker }: ServiceWorkerRegistration): void {
@@ -16,7 +19,7 @@ function cacheLoadedAssets({ active: worker }: ServiceWorkerRegistration): void 
 }
 
 async function registerServiceWorker(container: ServiceWorkerContainer): Promise<void> {
-  const registration = await container.register(`${BASE_PATH}/service-worker.js`, { scope: BASE_PATH || '/' });
+  const registration = await container.register(`${SCOPE_PATH}/service-worker.js`, { scope: SCOPE_PATH || '/' });
   if (!registration.active) {
     container.addEventListener('controllerchange', () => cacheLoadedAssets(registration), { once: true });
   }

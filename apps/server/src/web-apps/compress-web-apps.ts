@@ -11,7 +11,7 @@ async function compressFile(filePath: string): Promise<void> {
 }
 
 // The last step of `npm run build`, so that the server spends no CPU on compressing these files.
-for (const { directory } of WEB_APPS) {
+for (const directory of new Set(WEB_APPS.map((webApp) => webApp.directory))) {
   const relativePaths = await Array.fromAsync(glob('**/*.{html,css,js,mjs,ttf}', { cwd: directory }));
   await Promise.all(relativePaths.map((relativePath) => compressFile(path.join(directory, relativePath))));
 }
