@@ -63,6 +63,7 @@ test('ignores the server time of a cacheable response', async () => {
   const { api, app, serverClock } = await createSignedInRuntime();
   const params = { id: app.campusId };
   const { version } = await api.request(getCampusEndpoint, { params });
+  await api.request(getProfileEndpoint, {});
   await advanceClock(app, HOUR_MS);
 
   await api.request(getCampusMapEndpoint, { params, querystring: { version } });

@@ -33,7 +33,7 @@ test('answers a socket heartbeat with a keep-alive message during a call', async
   await waitFor(() => expect(getCallState()?.phase).toBe('ringing'));
   device.callMedia.setConnectionState('connected');
 
-  manager.handleMessage({ type: 'heartbeat', version: null });
+  manager.handleMessage({ type: 'heartbeat' });
 
   expect(sendMessage.mock.calls).toMatchObject([[{ type: 'callKeepAlive' }]]);
 });

@@ -215,6 +215,16 @@ describe('a missed call', () => {
     expect(await screen.findByText('Ringing…')).toBeOnTheScreen();
   });
 
+  test('is shown to a rider who has left the ride screen', async () => {
+    const app = await startTestApp();
+    const { rider, driver, booking } = await createMatchedRide(app);
+    await endTestCall(driver, await startTestCall(driver, booking), 'hungUp');
+
+    await renderRiderApp(app, { user: rider, path: '/rides' });
+
+    expect(await screen.findByText('From Kwame, your driver')).toBeOnTheScreen();
+  });
+
   test('is shown to the driver', async () => {
     const app = await startTestApp();
     const { rider, driver, booking } = await createMatchedRide(app);

@@ -1,6 +1,5 @@
 import {
   USER_SOCKET_PATH,
-  userResourceSchema,
   userServerMessageSchema,
   type UserClientMessage,
   type UserServerMessage,
@@ -8,8 +7,8 @@ import {
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Unsubscribe } from '../device-types/device-services';
-import { refreshQueries } from '../query/refresh-queries';
 import { openSessionSocket, type SessionSocket, type SocketDependencies } from './open-session-socket';
+import { createRefetchDeferral } from './refetch-deferral';
 import { createResourceRefresher, type ResourceRefresher } from './resource-refresher';
 
 export type UserMessageListener = (message: UserServerMessage) => void;
@@ -29,7 +28,8 @@ export interface UserSocket extends Pick<ResourceRefresher, 'registerStream'> {
 export function createUserSocket(dependencies: SocketDependencies, queryClient: QueryClient): UserSocket {
   const isLiveStore = createStore(() => false);
   const listeners = new Set<UserMessageListener>();
-  const { handleChange, registerStream } = createResourceRefresher(queryClient);
+  const { handleChange, refreshAllResources, registerStream } = createResourceRefresher(queryClient);
+  const { startDeferral, flushDeferral, cancelDeferral } = createRefetchDeferral(queryClient);
   let socket: SessionSocket | null = null;
   let referenceCount = 0;
 
@@ -41,8 +41,9 @@ export function createUserSocket(dependencies: SocketDependencies, queryClient: 
   function handleLiveChange(isLive: boolean): void {
     isLiveStore.setState(isLive);
     if (!isLive) return;
+    cancelDeferral();
     // The server does not replay the changes that happened while the socket was down.
-    for (const resource of userResourceSchema.options) void refreshQueries(queryClient, [resource]);
+    refreshAllResources();
   }
 
   function releaseConnection(): void {
@@ -62,6 +63,8 @@ export function createUserSocket(dependencies: SocketDependencies, queryClient: 
         messageSchema: userServerMessageSchema,
         onMessage: handleMessage,
         onLiveChange: handleLiveChange,
+        onResume: startDeferral,
+        onFailure: flushDeferral,
       });
       return releaseConnection;
     },

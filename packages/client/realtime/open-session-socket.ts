@@ -19,13 +19,17 @@ interface SessionSocketOptions<Message> {
   messageSchema: z.ZodType<Message>;
   onMessage: (message: Message) => void;
   onLiveChange: (isLive: boolean) => void;
+  /** A connection attempt has followed the socket's opening, a sign-in, or a return online or to the foreground. */
+  onResume?: () => void;
+  /** The connection closed unexpectedly, missed its heartbeat or failed to open. */
+  onFailure?: () => void;
 }
 
 export type SessionSocket = Pick<ReconnectingSocket, 'connect' | 'send' | 'close'>;
 
 function createSocket<Message>(
   { apiUrl, services, session, connection }: SocketDependencies,
-  { path, messageSchema, onMessage, onLiveChange }: SessionSocketOptions<Message>,
+  { path, messageSchema, onMessage, onLiveChange, onFailure }: SessionSocketOptions<Message>,
   token: string,
 ): ReconnectingSocket {
   return new ReconnectingSocket({
@@ -37,7 +41,10 @@ function createSocket<Message>(
       if (message !== undefined) onMessage(message);
     },
     onLiveChange,
-    onFailure: connection.recordFailure,
+    onFailure(): void {
+      connection.recordFailure();
+      onFailure?.();
+    },
     onUnauthenticated: (): void => session.end(),
   });
 }
@@ -50,17 +57,23 @@ export function openSessionSocket<Message>(
   const { session, connection } = dependencies;
   let socket: ReconnectingSocket | null = null;
 
+  function resumeSocket(): void {
+    if (!socket) return;
+    socket.connect();
+    if (socket.isConnecting) options.onResume?.();
+  }
+
   function replaceSocket(): void {
     const token = session.getToken();
     socket?.close();
     socket = token !== null && onlineManager.isOnline() ? createSocket(dependencies, options, token) : null;
-    socket?.connect();
+    resumeSocket();
   }
 
   const subscriptions = [
     session.watchToken(replaceSocket),
     onlineManager.subscribe(replaceSocket),
-    focusManager.subscribe(() => socket?.connect()),
+    focusManager.subscribe((isFocused) => (isFocused ? resumeSocket() : socket?.connect())),
     connection.watchStatus(() => {
       if (connection.getStatus() === 'connected') socket?.connect();
     }),

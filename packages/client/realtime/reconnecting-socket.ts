@@ -36,6 +36,10 @@ export class ReconnectingSocket {
     this.#options = options;
   }
 
+  get isConnecting(): boolean {
+    return this.#status === 'connecting';
+  }
+
   /** Skips any remaining backoff delay. Does nothing while a connection is within its timeout, or after `close`. */
   connect(): void {
     // Timers stop while the phone sleeps, so on resuming, the timeout can be overdue without having fired.

@@ -1,4 +1,8 @@
-import type { ChangedRecord, UserResource } from '@campus-ride/domain/user-socket/socket-messages';
+import {
+  userResourceSchema,
+  type ChangedRecord,
+  type UserResource,
+} from '@campus-ride/domain/user-socket/socket-messages';
 import type { QueryClient } from '@tanstack/react-query';
 import type { Unsubscribe } from '../device-types/device-services';
 import { refreshQueries } from '../query/refresh-queries';
@@ -10,6 +14,7 @@ interface RecordStream {
 
 export interface ResourceRefresher {
   handleChange: (resource: UserResource, record: ChangedRecord | undefined) => void;
+  refreshAllResources: () => void;
   /**
    * Skips the refetches for a record whose own socket updates the cache, until the returned function is called. The
    * resource is then refetched if `getCachedVersion` is behind the last change.
@@ -25,6 +30,13 @@ export function createResourceRefresher(queryClient: QueryClient): ResourceRefre
       const stream = [...streams].find(({ recordId }) => recordId === record?.id);
       if (stream && record) stream.lastChange = { resource, version: record.version };
       else void refreshQueries(queryClient, [resource]);
+    },
+    refreshAllResources(): void {
+      // `refreshQueries` yields between these calls, and a query that mounts there would be requested twice.
+      for (const resource of userResourceSchema.options) {
+        void queryClient.cancelQueries({ queryKey: [resource] });
+        void queryClient.invalidateQueries({ queryKey: [resource] });
+      }
     },
     registerStream(recordId, getCachedVersion): Unsubscribe {
       const stream: RecordStream = { recordId };

@@ -1,4 +1,12 @@
-import { createContext, use, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useStore } from 'zustand';
 import { useAppRuntime } from '../runtime/app-runtime-context';
 import type { UserMessageListener, UserSocket } from './create-user-socket';
@@ -8,7 +16,8 @@ const UserSocketContext = createContext<UserSocket | null>(null);
 /** Keeps the runtime's `/user` socket open while it is mounted. */
 export function UserSocketProvider({ children }: { children: ReactNode }): ReactElement {
   const { userSocket } = useAppRuntime();
-  useEffect(() => userSocket.retainConnection(), [userSocket]);
+  // A layout effect runs before the children's queries mount, so their refetches can wait for the socket.
+  useLayoutEffect(() => userSocket.retainConnection(), [userSocket]);
   return <UserSocketContext value={userSocket}>{children}</UserSocketContext>;
 }
 

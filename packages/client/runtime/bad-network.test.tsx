@@ -3,7 +3,9 @@ import { updateProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { HOUR_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { createTestBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
+import { waitUntilAppIdle } from '@campus-ride/test-support/native/app-activity';
+import { endAppProcess } from '@campus-ride/test-support/native/app-process';
+import { createFakeDevice, type FakeDevice } from '@campus-ride/test-support/native/fake-device';
 import { advanceAppTime, pressButton, setAppState } from '@campus-ride/test-support/native/interactions';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
@@ -158,6 +160,83 @@ describe('a socket that died silently', () => {
     await setAppState('active');
 
     expect(await screen.findByText('Ama Mensah')).toBeVisible();
+  });
+});
+
+describe('a socket that is connecting', () => {
+  function countRequests({ network }: FakeDevice, request: string) {
+    return network.requests.filter((startedRequest) => startedRequest === request).length;
+  }
+
+  /** Ends the app's process, and lets its stored queries become stale. */
+  async function closeApp(device: FakeDevice) {
+    await endAppProcess();
+    jest.setSystemTime(Date.now() + HOUR_MS);
+    device.network.requests.length = 0;
+    return device;
+  }
+
+  test('causes one request for a stored query at launch', async () => {
+    const device = await closeApp(await openAccount());
+
+    await renderRiderApp(app, { device, path: '/account' });
+
+    expect(countRequests(device, 'GET /api/profile')).toBe(1);
+  });
+
+  test('causes one request for a query on returning to the foreground', async () => {
+    const device = await openAccount();
+    await setAppState('background');
+    jest.setSystemTime(Date.now() + HOUR_MS);
+    device.network.requests.length = 0;
+
+    await setAppState('active');
+    await waitUntilAppIdle();
+
+    expect(countRequests(device, 'GET /api/profile')).toBe(1);
+  });
+
+  test('causes one request for a query on coming online', async () => {
+    const device = await openAccount();
+    await act(() => device.network.setMode('offline'));
+    device.network.requests.length = 0;
+
+    await act(() => device.network.setMode('online'));
+    await waitUntilAppIdle();
+
+    expect(countRequests(device, 'GET /api/profile')).toBe(1);
+  });
+
+  test('delays a refetch by at most 5 seconds', async () => {
+    const device = await closeApp(await openAccount());
+    await renameRider();
+    device.network.areSocketsSilent = true;
+    await renderRiderApp(app, { device, path: '/account' });
+
+    await advanceAppTime(5 * SECOND_MS);
+
+    expect(screen.getByText('Ama Mensah')).toBeVisible();
+  });
+
+  test('stops delaying a refetch when it is refused', async () => {
+    const device = await closeApp(await openAccount());
+    await renameRider();
+    const openSocket = device.network.openSocket.bind(device.network);
+    jest.spyOn(device.network, 'openSocket').mockImplementation((url) => openSocket(`${url}/unknown`));
+
+    await renderRiderApp(app, { device, path: '/account' });
+    await advanceAppTime(SECOND_MS);
+
+    expect(screen.getByText('Ama Mensah')).toBeVisible();
+  });
+
+  test.each(['GET /api/bookings/upcoming', 'GET /api/sos-events/open'])('does not delay %s', async (request) => {
+    const device = await closeApp(await renderRiderApp(app, { user: rider }));
+    device.network.areSocketsSilent = true;
+
+    await renderRiderApp(app, { device });
+
+    expect(countRequests(device, request)).toBe(1);
   });
 });
 

@@ -38,7 +38,8 @@ const driverCountsSchema = z.object({
   /** Excludes offers that the server withdrew. */
   offerCount: z.int(),
   acceptedOfferCount: z.int(),
-  cashFareCount: z.int(),
+  /** Null if there is no claim, because the rate is then 0 whatever the count. */
+  cashFareCount: z.int().nullable(),
   unpaidCashClaimCount: z.int(),
 });
 export type DriverCounts = z.infer<typeof driverCountsSchema>;

@@ -18,6 +18,6 @@ export const SOCKET_CLOSE_CODES = {
 /** The first message on every socket. A token in the URL would reach proxy logs. */
 export const authenticateMessageSchema = z.object({ type: z.literal('authenticate'), token: tokenSchema });
 
-/** `version` is the stored version of the socket's snapshot, or null if it has none. A stale client refetches. */
-export const heartbeatMessageSchema = z.object({ type: z.literal('heartbeat'), version: z.int().nullable() });
+/** `version` is the stored version of the socket's snapshot, and is omitted if it has none. A stale client refetches. */
+export const heartbeatMessageSchema = z.object({ type: z.literal('heartbeat'), version: z.int().optional() });
 export type HeartbeatMessage = z.infer<typeof heartbeatMessageSchema>;

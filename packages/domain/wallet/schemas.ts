@@ -25,6 +25,10 @@ export const walletSchema = z.object({
   goodwillPesewas: z.int(),
   /** Oldest booking first. */
   openCharges: z.array(openWalletChargeSchema),
+  /** Whether any debt is neither paid nor waived. */
+  hasDebts: z.boolean(),
+  /** Whether any payment is pending or declined. */
+  hasUnfinishedPayments: z.boolean(),
 });
 export type Wallet = z.infer<typeof walletSchema>;
 

@@ -7,7 +7,8 @@ import type { PositionReporter } from './position-reporter';
 
 function applyMessage(runtime: AppRuntime, message: UserServerMessage): void {
   if (message.type === 'driverState') cacheDriverState(runtime, message.state);
-  if (message.type === 'heartbeat' && message.version !== null) void reconcileStateVersion(runtime, message.version);
+  if (message.type === 'heartbeat' && message.version !== undefined)
+    void reconcileStateVersion(runtime, message.version);
 }
 
 /** Receives the driver's state. On duty it keeps the socket open, also after Android has destroyed the activity. */

@@ -161,6 +161,14 @@ describe("a driver's record", () => {
     ]);
   });
 
+  test('counts no cash fares for a driver without a claim', async ({ app }) => {
+    await completeWalletRide(app, await createTestDriver(app));
+
+    expect(await (await createDriverAdmin(app)).listDrivers()).toMatchObject([
+      { tripCount: 1, cashFareCount: null, unpaidCashClaimCount: 0 },
+    ]);
+  });
+
   test('is audited when it is opened', async ({ app }) => {
     const driver = await createTestDriver(app);
 

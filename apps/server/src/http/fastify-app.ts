@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import { REQUIRED_APP_VERSION_HEADER } from '@campus-ride/domain/api/app-version';
 import { SERVER_TIME_HEADER } from '@campus-ride/domain/api/server-time';
@@ -13,6 +13,8 @@ import { RequestLogController } from './request-log-controller.ts';
 
 const MAX_BODY_BYTES = 32 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 7 * 1024;
+// Every response carries the id, which only has to identify the request in the log.
+const REQUEST_ID_BYTES = 6;
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 
 export type App = FastifyInstance<Server, IncomingMessage, ServerResponse, FastifyBaseLogger, ZodTypeProvider>;
@@ -22,7 +24,7 @@ export async function createFastifyApp({ config, clock, logger }: AppContext): P
   const app = fastify({
     loggerInstance,
     logController: new RequestLogController(),
-    genReqId: () => randomUUID(),
+    genReqId: () => randomBytes(REQUEST_ID_BYTES).toString('hex'),
     frameworkErrors: handleInvalidUrl,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

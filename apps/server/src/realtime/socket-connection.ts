@@ -88,8 +88,8 @@ export class SocketConnection<ServerMessage> {
     this.onClose(() => clearInterval(timer));
   }
 
-  startHeartbeat(getVersion: () => Promise<number | null> | null): void {
-    this.repeatTask(HEARTBEAT_INTERVAL_MS, async () => this.send({ type: 'heartbeat', version: await getVersion() }));
+  startHeartbeat(getVersion?: () => Promise<number | undefined>): void {
+    this.repeatTask(HEARTBEAT_INTERVAL_MS, async () => this.send({ type: 'heartbeat', version: await getVersion?.() }));
   }
 
   #enqueueTask(task: Task): void {

@@ -10,6 +10,8 @@ const SCRIPT_NAME = 'entry-0123456789abcdef0123456789abcdef.js';
 async function createWebApp(basePath: string, name: string) {
   const directory = await mkdtemp(path.join(tmpdir(), 'web-app-'));
   await writeFile(path.join(directory, 'index.html'), name);
+  await writeFile(path.join(directory, 'service-worker.js'), 'start()');
+  await writeFile(path.join(directory, 'manifest.json'), '{}');
   await writeFile(path.join(directory, SCRIPT_NAME), 'start()');
   await writeFile(path.join(directory, `${SCRIPT_NAME}.br`), brotliCompressSync('start()'));
   return { basePath, directory };
@@ -40,6 +42,7 @@ test.for(['/api/unknown', '/entry-of-an-older-build.js'])('responds 404 to %s', 
 
 test.for([
   [`/${SCRIPT_NAME}`, 'public, max-age=31536000, immutable'],
+  ['/manifest.json', 'public, max-age=2592000'],
   ['/wallet', 'no-cache'],
 ])('serves %s with cache-control "%s"', async ([url, expected], { fastify }) => {
   expect((await fastify.inject(url)).headers['cache-control']).toBe(expected);
@@ -55,4 +58,10 @@ test('allows scripts from its own origin only', async ({ fastify }) => {
   const response = await fastify.inject('/');
 
   expect(response.headers['content-security-policy']).toMatch(/^default-src 'self';(?!.*script-src)/);
+});
+
+test('sends the content security policy with a new service worker', async ({ fastify }) => {
+  const response = await fastify.inject({ url: '/service-worker.js', headers: { 'service-worker': 'script' } });
+
+  expect(response.headers['content-security-policy']).toMatch(/^default-src 'self'/);
 });

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 import type { App } from '../http/fastify-app.ts';
 import { handleUnknownRoute } from '../http/handle-error.ts';
 import type { WebApp } from './web-apps.ts';
@@ -8,9 +8,12 @@ import type { WebApp } from './web-apps.ts';
 // Expo's hashes have 32 digits, and the console's have 16.
 const CONTENT_HASH_PATTERN = /[.-][0-9a-f]{16,32}\b/;
 
-function setCacheControl(reply: FastifyReply, filePath: string): void {
-  const hasContentHash = CONTENT_HASH_PATTERN.test(path.basename(filePath));
-  reply.header('cache-control', hasContentHash ? 'public, max-age=31536000, immutable' : 'no-cache');
+// A browser requests these on every visit, and an outdated copy breaks nothing.
+const MANIFEST_OR_ICON_PATTERN = /^manifest\.json$|\.(ico|png)$/;
+
+function getCacheControl(fileName: string): string {
+  if (CONTENT_HASH_PATTERN.test(fileName)) return 'public, max-age=31536000, immutable';
+  return MANIFEST_OR_ICON_PATTERN.test(fileName) ? 'public, max-age=2592000' : 'no-cache';
 }
 
 function isPageNavigation(request: FastifyRequest): boolean {
@@ -28,9 +31,10 @@ export async function registerWebApp(app: App, { basePath, directory }: WebApp):
         preCompressed: true,
         cacheControl: false,
         setHeaders(reply, filePath) {
-          setCacheControl(reply, filePath);
+          const fileName = path.basename(filePath);
+          reply.header('cache-control', getCacheControl(fileName));
           // By default the widest scope of /driver/service-worker.js is /driver/, which excludes /driver itself.
-          if (path.basename(filePath).startsWith('service-worker.js')) reply.header('service-worker-allowed', basePath);
+          if (fileName.startsWith('service-worker.js')) reply.header('service-worker-allowed', basePath);
         },
       });
       for (const url of ['/', '/*']) {

@@ -28,6 +28,8 @@ const RATE_PERIOD = `in ${DRIVER_RATE_DAY_COUNT} days`;
 
 function DriverFigures({ driver }: { driver: DriverRecord }): ReactElement {
   const { acceptedOfferCount, offerCount, unpaidCashClaimCount, cashFareCount } = driver;
+  const unpaidFaresText =
+    cashFareCount === null ? 'None' : `${unpaidCashClaimCount} of ${formatCount(cashFareCount, 'cash fare')}`;
 
   return (
     <SimpleGrid cols={{ base: 2, md: 4 }}>
@@ -45,7 +47,7 @@ function DriverFigures({ driver }: { driver: DriverRecord }): ReactElement {
       <StatCard
         label="Unpaid-cash claims"
         value={formatUnpaidCashRate(driver)}
-        caption={`${unpaidCashClaimCount} of ${formatCount(cashFareCount, 'cash fare')} ${RATE_PERIOD}`}
+        caption={`${unpaidFaresText} ${RATE_PERIOD}`}
       />
     </SimpleGrid>
   );

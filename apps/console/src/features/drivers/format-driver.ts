@@ -16,8 +16,8 @@ export function formatAcceptanceRate({ acceptedOfferCount, offerCount }: DriverR
   return formatPercent(calculatePercent(acceptedOfferCount, offerCount));
 }
 
-export function formatUnpaidCashRate({ unpaidCashClaimCount, cashFareCount }: DriverRecord): string {
-  return formatPercent(calculatePercent(unpaidCashClaimCount, cashFareCount));
+export function formatUnpaidCashRate({ unpaidCashClaimCount, cashFareCount, tripCount }: DriverRecord): string {
+  return formatPercent(calculatePercent(unpaidCashClaimCount, cashFareCount ?? tripCount));
 }
 
 export function formatOptionalDate(date: string | null | undefined): string | null {

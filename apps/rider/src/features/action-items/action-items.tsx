@@ -1,8 +1,8 @@
-import { MissedCallBanners } from '@campus-ride/client/calls/missed-call-banners';
 import { OpenSosBanner } from '@campus-ride/client/sos/open-sos-banner';
 import type { ReactElement } from 'react';
 import { EndedRideBanners } from '../bookings/ended-ride-banners';
 import { ExpectedCashBanners } from '../bookings/expected-cash-banner';
+import { MissedDriverCallBanners } from '../calls/missed-driver-call-banners';
 import { DebtBanner } from '../debts/debt-banner';
 import { PendingInviteBanners } from '../groups/pending-invite-banners';
 import { RequoteBanners } from '../groups/requote-banners';
@@ -20,7 +20,7 @@ export function ActionItems(): ReactElement {
     <>
       <OpenSosBanner />
       <RideCheckBanners />
-      <MissedCallBanners peerRole="driver" />
+      <MissedDriverCallBanners />
       <UnreadMessageBanners />
       <RequoteBanners />
       <GuestSmsBanners />

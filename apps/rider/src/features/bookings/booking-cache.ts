@@ -45,7 +45,8 @@ function isListedAsUpcoming(queryClient: QueryClient, bookingId: string): boolea
 export function applyBookingChange(queryClient: QueryClient, changedBooking: Booking): void {
   const booking = selectNewestBooking(queryClient, changedBooking);
   const isUpcoming = isListedAsUpcoming(queryClient, booking.id);
-  const wasOpen = isUpcoming || findCachedBooking(queryClient, booking.id)?.endedAt === null;
+  const cachedBooking = findCachedBooking(queryClient, booking.id);
+  const wasOpen = isUpcoming || cachedBooking?.endedAt === null;
   const isOpen = booking.endedAt === null;
   cacheBooking(queryClient, booking);
 
@@ -55,7 +56,10 @@ export function applyBookingChange(queryClient: QueryClient, changedBooking: Boo
 
   if (isOpen && isUpcoming) {
     updatePages(queryClient, UPCOMING_BOOKINGS_KEY, replaceBooking);
-  } else if (!isOpen && !wasOpen) {
+  } else if (isOpen) {
+    // The socket's first snapshot repeats the response, which has already started this refetch.
+    if (booking.version !== cachedBooking?.version) void refreshQueries(queryClient, UPCOMING_BOOKINGS_KEY);
+  } else if (!wasOpen) {
     updatePages(queryClient, PAST_BOOKINGS_KEY, replaceBooking);
     updateQueries<Booking[]>(queryClient, RECENT_BOOKINGS_KEY, (bookings) => bookings && replaceBooking(bookings));
   } else {

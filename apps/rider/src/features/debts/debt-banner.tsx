@@ -4,11 +4,17 @@ import { ActionBanner } from '@campus-ride/ui/components/states/action-banner';
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
+import { useWalletQuery } from '../payments/wallet-queries';
 import { formatDebtSummary } from './format-debt';
 import { useDebtsQuery } from './queries';
 
-/** A disputed debt needs nothing from the rider, so it is left out. */
+/** Few riders have a debt, so the list is requested only when the wallet reports one. */
 export function DebtBanner(): ReactElement | null {
+  return useWalletQuery().data?.hasDebts ? <UndisputedDebtBanner /> : null;
+}
+
+/** A disputed debt needs nothing from the rider, so it is left out. */
+function UndisputedDebtBanner(): ReactElement | null {
   const debtList = useDebtsQuery().data;
   const debts = debtList?.debts.filter(({ isDisputed }) => !isDisputed) ?? [];
   if (debts.length === 0) return null;

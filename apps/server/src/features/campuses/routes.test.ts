@@ -4,7 +4,7 @@ import { createCampusDirectoryWithSettings } from '@campus-ride/test-support/cam
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { importCampus } from './import-campus.ts';
 
 async function fetchMapCacheControl(app: TestApp, version: number) {
@@ -79,4 +79,27 @@ test('makes the current version of the map cacheable', async ({ app }) => {
 
 test('does not make the map cacheable under another version', async ({ app }) => {
   expect(await fetchMapCacheControl(app, 2)).toBe('no-store');
+});
+
+describe('a conditional request for a campus', () => {
+  async function prepareConditionalRequest(app: TestApp) {
+    const { sessionToken } = await createTestRider(app);
+    const request = { url: `/api/campuses/${app.campusId}`, headers: { authorization: `Bearer ${sessionToken}` } };
+    const { etag } = (await app.fastify.inject(request)).headers;
+    return { ...request, headers: { ...request.headers, 'if-none-match': etag } };
+  }
+
+  test('gets no body while the campus is unchanged', async ({ app }) => {
+    const request = await prepareConditionalRequest(app);
+
+    expect(await app.fastify.inject(request)).toMatchObject({ statusCode: 304, body: '' });
+  });
+
+  test('gets the campus once it has changed', async ({ app }) => {
+    const request = await prepareConditionalRequest(app);
+
+    await app.context.database.updateTable('campuses').set({ name: 'North Campus' }).execute();
+
+    expect((await app.fastify.inject(request)).json()).toMatchObject({ name: 'North Campus' });
+  });
 });

@@ -1,12 +1,12 @@
 import { getCampusEndpoint, getCampusMapEndpoint, listCampusesEndpoint } from '@campus-ride/domain/campuses/endpoints';
+import etag from '@fastify/etag';
 import type { AppContext } from '../../context.ts';
 import type { App } from '../../http/fastify-app.ts';
 import { getCampus } from './get-campus.ts';
 import { getCampusMap, listLiveCampuses } from './queries.ts';
 
-export function registerCampusRoutes(app: App, { database }: AppContext): void {
+export async function registerCampusRoutes(app: App, { database }: AppContext): Promise<void> {
   app.route({ ...listCampusesEndpoint, handler: () => listLiveCampuses(database) });
-  app.route({ ...getCampusEndpoint, handler: ({ params }) => getCampus(database, params.id) });
   app.route({
     ...getCampusMapEndpoint,
     handler: async ({ params, query }, reply) => {
@@ -14,5 +14,17 @@ export function registerCampusRoutes(app: App, { database }: AppContext): void {
       if (map.version === query.version) reply.header('cache-control', 'private, max-age=31536000, immutable');
       return map;
     },
+  });
+
+  // Every launch requests the campus, which is the largest response and rarely changes.
+  await app.register(async (etagScope: App) => {
+    await etagScope.register(etag, { weak: true });
+    etagScope.route({
+      ...getCampusEndpoint,
+      handler: ({ params }, reply) => {
+        reply.header('cache-control', 'private, max-age=0, must-revalidate');
+        return getCampus(database, params.id);
+      },
+    });
   });
 }

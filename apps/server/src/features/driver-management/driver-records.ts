@@ -26,8 +26,17 @@ async function selectDriverRecords(
   now: Date,
 ): Promise<DriverRecord[]> {
   const since = addMilliseconds(now, -DRIVER_RATE_DAY_COUNT * DAY_MS);
+  const isRecentTrip = sql`bookings.driver_id = users.id and ended_at >= ${since} and bookings.status = 'completed'`;
+  // This looks up the charges of every trip, which costs more than all the rest of the query.
+  const cashFareCount = sql`(
+    select count(*)::integer from bookings
+    join booking_charges as charges on charges.booking_id = bookings.id
+    left join debts on (debts.booking_id, debts.user_id) = (bookings.id, charges.user_id)
+    where ${isRecentTrip} and ((remainder_method = 'cash' and amount_due_pesewas > 0) or debts.id is not null)
+  )`;
   const { rows } = await sql<RecordRow>`
-    select drivers.*, name, email, phone, deleted_at, content as photo, offer_counts.*, trip_counts.*
+    select drivers.*, name, email, phone, deleted_at, content as photo, offer_counts.*, trip_counts.*,
+      case when unpaid_cash_claim_count > 0 then ${cashFareCount} end as cash_fare_count
     from drivers
     join users on users.id = drivers.user_id
     left join driver_photos on driver_photos.driver_id = users.id
@@ -38,13 +47,9 @@ async function selectDriverRecords(
       where driver_id = users.id and expires_at >= ${since} and status not in ('open', 'withdrawn')
     ) as offer_counts
     cross join lateral (
-      select count(distinct bookings.id)::integer as trip_count, count(debts.id)::integer as unpaid_cash_claim_count,
-        (count(*) filter (where (remainder_method = 'cash' and amount_due_pesewas > 0) or debts.id is not null))::integer
-          as cash_fare_count
-      from bookings
-      join booking_charges as charges on charges.booking_id = bookings.id
-      left join debts on (debts.booking_id, debts.user_id) = (bookings.id, charges.user_id)
-      where driver_id = users.id and ended_at >= ${since} and bookings.status = 'completed'
+      select count(distinct bookings.id)::integer as trip_count, count(debts.id)::integer as unpaid_cash_claim_count
+      from bookings left join debts on debts.booking_id = bookings.id
+      where ${isRecentTrip}
     ) as trip_counts
     where ${filter}
     order by name, users.id

@@ -23,5 +23,5 @@ export async function streamDriverState(
     if (version > sentVersion) await sendState();
   });
   await sendState();
-  connection.startHeartbeat(async () => (await findStateVersion(context.database, driver.id)) ?? null);
+  connection.startHeartbeat(() => findStateVersion(context.database, driver.id));
 }

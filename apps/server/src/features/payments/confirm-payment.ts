@@ -52,6 +52,7 @@ async function markMismatched(transaction: TransactionContext, payment: PaymentR
   if (!mismatchedAttempt) return;
 
   publishResourceChange(transaction, payment.userId, 'payments');
+  publishResourceChange(transaction, payment.userId, 'wallet');
   await notifyPaymentFailure(transaction, mismatchedAttempt);
 }
 

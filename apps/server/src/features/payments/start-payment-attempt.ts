@@ -52,6 +52,7 @@ async function insertAttempt(
   const expiresAt = addMilliseconds(now, PAYMENT_LIFETIME_MS);
   await database.updateTable('payments').set({ expiresAt }).where('id', '=', id).execute();
   publishResourceChange(transaction, userId, 'payments');
+  publishResourceChange(transaction, userId, 'wallet');
 
   const { email } = await getProfile(database, userId);
   return { ...payer, reference, email, amountPesewas: payment.amountPesewas };

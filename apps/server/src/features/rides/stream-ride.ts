@@ -56,5 +56,5 @@ export async function streamRide(
 
   sendSnapshot();
   connection.subscribe(driverPositionTopic, source.driverId, sendPosition);
-  connection.startHeartbeat(async () => (await findRideVersion(context.database, rideId)) ?? null);
+  connection.startHeartbeat(() => findRideVersion(context.database, rideId));
 }

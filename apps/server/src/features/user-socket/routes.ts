@@ -34,10 +34,10 @@ async function serveUserSocket(
   connection.subscribe(userMessageTopic, userId, (message) => connection.send(message));
   connection.subscribe(userMessageTopic, ALL_USERS_ID, (message) => connection.send(message));
   connection.onMessage(userClientMessageSchema, (message) => handleClientMessage(context, userId, message));
-  connection.send({ type: 'heartbeat', version: null });
+  connection.send({ type: 'heartbeat' });
 
   if (isActiveDriver) await streamDriverState(context, connection, { id: userId, sessionId });
-  else connection.startHeartbeat(() => null);
+  else connection.startHeartbeat();
 }
 
 export function registerUserSocketRoutes(app: App, context: AppContext): void {
