@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Adapters, Clock } from '@campus-ride/server/context';
 import { closeCoreContext } from '@campus-ride/server/core-context';
 import type { Database } from '@campus-ride/server/database/schema';
+import { getCampus } from '@campus-ride/server/features/campuses/get-campus';
 import { escalateIncidentJob } from '@campus-ride/server/features/incident-records/job-definitions';
 import { createRouterProvider } from '@campus-ride/server/features/routing/router-provider';
 import { sendUrgentSmsJob } from '@campus-ride/server/features/sms/job-definitions';
@@ -41,8 +42,9 @@ export function createFakes(clock: Clock) {
   };
 }
 
-function listCampusVersions(database: Database) {
-  return database.selectFrom('campuses').select(['id', 'version']).execute();
+async function listCampuses(database: Database) {
+  const rows = await database.selectFrom('campuses').select('id').execute();
+  return Promise.all(rows.map(({ id }) => getCampus(database, id)));
 }
 
 /** Provides one app at a time on one database, which it restores for each. */
@@ -51,7 +53,7 @@ export async function openTestAppFactory() {
   const jobClock = new TestClock(TEST_START_TIME);
   const coreContext = await openTestCoreContext(database.url, jobClock);
   const restoreSnapshot = await createDatabaseSnapshot(coreContext.database);
-  const initialCampuses = await listCampusVersions(coreContext.database);
+  const initialCampuses = await listCampuses(coreContext.database);
   let reusableServer: ReusableServer | undefined;
 
   function startServer(fakes: Adapters, options: TestServerOptions) {
@@ -96,7 +98,7 @@ export async function openTestAppFactory() {
     // Setting the time waits for the job queue's statements, but not for its handlers.
     await jobClock.setTime(jobClock.now());
     // The server caches campuses and routers by version, which a restored database would repeat.
-    const campuses = await listCampusVersions(coreContext.database);
+    const campuses = await listCampuses(coreContext.database);
     const hasStoppedWorker = coreContext.jobQueue.getWipData().length < WORKERS.length;
     if (hasStoppedWorker || !isDeepStrictEqual(campuses, initialCampuses)) await closeReusableServer();
   }

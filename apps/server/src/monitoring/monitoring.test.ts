@@ -48,7 +48,10 @@ test.for([
   expect((await fastify.inject(path)).statusCode).toBe(expected);
 });
 
-test('/metrics counts requests by route', async ({ app }) => {
+test('/metrics counts requests by route', async ({ appFactory }) => {
+  // The server of the `app` fixture has counted the requests of earlier tests.
+  const app = await appFactory.createApp();
+  onTestFinished(app.close);
   const rider = await createTestRider(app);
   await rider.api.request(getProfileEndpoint, {});
 
@@ -60,7 +63,8 @@ test('/metrics counts requests by route', async ({ app }) => {
 });
 
 test('/metrics succeeds while the job counts cannot be read', async ({ app }) => {
-  vi.spyOn(app.context.jobQueue, 'getQueues').mockRejectedValueOnce(new Error('connection refused'));
+  using getQueues = vi.spyOn(app.context.jobQueue, 'getQueues');
+  getQueues.mockRejectedValueOnce(new Error('connection refused'));
 
   const response = await fetchMetrics(app);
 
