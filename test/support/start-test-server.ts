@@ -16,8 +16,8 @@ export const TEST_CONFIG: AppConfig = {
   metricsToken: 'test-metrics-token',
   corsOrigins: [],
   trustedProxies: [],
-  // Tests compress hours of fake time into seconds of real time.
   maxUnverifiedCodesPerHour: DEFAULT_MAX_UNVERIFIED_CODES_PER_HOUR,
+  // Tests compress hours of fake time into seconds of real time.
   maxUserRequestsPerMinute: 1_000_000,
   webApps: [],
   errorReportOrigins: [],
