@@ -77,6 +77,7 @@ export default {
     createProject('ios', 'ios', ALL_TESTS),
     createProject('ios-specific', 'ios', PLATFORM_TESTS),
   ],
+  testSequencer: '<rootDir>/test/support/native/test-sequencer.cjs',
   globalSetup: '<rootDir>/test/support/native/global-setup.mjs',
   globalTeardown: '<rootDir>/test/support/native/global-teardown.mjs',
   // Each worker holds up to 15 database connections.

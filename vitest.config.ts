@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
+import { SlowFirstSequencer } from './test/support/test-sequencer.ts';
 
 // A test server holds up to 15 connections and a test may start two. PostgreSQL allows 100 by default.
 const MAX_WORKER_COUNT = 3;
@@ -17,6 +18,7 @@ export default defineConfig({
     isolate: false,
     // Node runs the source as it does in production.
     experimental: { viteModuleRunner: false, nodeLoader: false },
+    sequence: { sequencer: SlowFirstSequencer },
     testTimeout: TIMEOUT_MS,
     hookTimeout: TIMEOUT_MS,
     expect: { poll: { timeout: POLL_TIMEOUT_MS } },

@@ -5,8 +5,8 @@ import { setWindowSize } from './window-size';
 
 configure({ asyncUtilTimeout: 30_000 });
 
-// The preset makes this a mock function, which would record each of React's many calls.
-performance.now = Date.now;
+// React captures a stack trace for 10,000 elements in each second of this clock, which takes a tenth of a test's time.
+performance.now = () => 0;
 
 beforeEach(() => {
   installAppClock();

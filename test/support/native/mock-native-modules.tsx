@@ -159,6 +159,12 @@ jest.mock('react-native-maps', () => {
   return { __esModule: true, default: MapView, Marker: View, Polyline: 'Polyline', Polygon: 'Polygon', Circle: View };
 });
 
+// Each icon has several shapes, and a host component renders faster than the library's classes.
+jest.mock('react-native-svg', () => {
+  const names = ['Svg', 'Circle', 'Defs', 'Ellipse', 'G', 'Line', 'Path', 'Pattern', 'Polygon', 'Polyline', 'Rect'];
+  return { __esModule: true, default: 'Svg', ...Object.fromEntries(names.map((name) => [name, name])) };
+});
+
 jest.mock('expo-updates', () => ({
   isEnabled: true,
   updateId: null,
