@@ -1,4 +1,7 @@
-import { EMERGENCY_NUMBER } from '@campus-ride/domain/sos/schemas';
+import { EMERGENCY_NUMBER, type SosReport } from '@campus-ride/domain/sos/schemas';
+import { isSosOpen } from '@campus-ride/domain/sos/sos-rules';
+import { formatTime } from '@campus-ride/domain/time/campus-time';
+import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import type { ContactStatus, SosView } from './sos-view';
 
 export interface SosHeadline {
@@ -6,6 +9,7 @@ export interface SosHeadline {
   subtitle: string;
 }
 
+const STALE_POSITION_AGE_MS = MINUTE_MS;
 const PROGRESSING_STATUSES = new Set<ContactStatus | null>([null, 'queued', 'sent', 'delivered']);
 
 /** Whether the user should send the SMS themselves. */
@@ -85,4 +89,12 @@ export function describeSos(view: SosView): SosHeadline {
         subtitle: `There’s no connection and this device can’t send texts. We’ll keep trying. Call ${EMERGENCY_NUMBER} if you can.`,
       };
   }
+}
+
+/** A moving car has left an old position, so the user must not give it as the current one. */
+export function formatLocationCaption(report: SosReport, now: Date): string {
+  if (!isSosOpen(report, now)) return 'Last location';
+  const { position } = report;
+  const isStale = position !== null && now.getTime() - Date.parse(position.reportedAt) >= STALE_POSITION_AGE_MS;
+  return isStale ? `Where you were at ${formatTime(position.reportedAt)}` : 'If you call, tell them';
 }

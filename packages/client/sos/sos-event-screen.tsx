@@ -40,7 +40,7 @@ export function SosEventScreen({ view, now }: { view: SosView; now: Date }): Rea
         <Banner tone="primary" icon={MessageSquare} title="From campus staff" message={staff.message} />
       )}
       {isOpen && !isDeviceLocationOn && <DeviceLocationBanner tone="warning" message="It helps people find you." />}
-      <SosLocationCard event={event} isOpen={isOpen} />
+      <SosLocationCard event={event} now={now} />
       <SosRecipients view={view} />
       <SosRideCard event={event} />
     </SosLayout>

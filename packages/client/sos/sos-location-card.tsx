@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCampus } from '../campuses/use-campus';
 import { MapPreview } from '../map/map-preview';
+import { formatLocationCaption } from './describe-sos';
 import type { StoredSosEvent } from './stored-sos-events';
 
 const MAP_HEIGHT = 132;
@@ -17,7 +18,7 @@ function describeLocation(campus: Campus, { report: { position }, details: { tri
   return describePosition(campus.stops, position) ?? `GPS ${position.lat.toFixed(4)}, ${position.lng.toFixed(4)}`;
 }
 
-export function SosLocationCard({ event, isOpen }: { event: StoredSosEvent; isOpen: boolean }): ReactElement {
+export function SosLocationCard({ event, now }: { event: StoredSosEvent; now: Date }): ReactElement {
   const { colors } = useTheme();
   const campus = useCampus();
   // On a short phone the words come first, since the map would push them out of view.
@@ -29,7 +30,7 @@ export function SosLocationCard({ event, isOpen }: { event: StoredSosEvent; isOp
       {position && <MapPreview height={MAP_HEIGHT} sosPosition={position} />}
       <View style={styles.text}>
         <Text variant="caption" color="textSecondary">
-          {isOpen ? 'If you call, tell them' : 'Last location'}
+          {formatLocationCaption(event.report, now)}
         </Text>
         <Text variant="label">{describeLocation(campus, event)}</Text>
       </View>

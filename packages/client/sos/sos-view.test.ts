@@ -1,5 +1,5 @@
 import type { SosEvent } from '@campus-ride/domain/sos/schemas';
-import { describeSos, needsComposer } from './describe-sos';
+import { describeSos, formatLocationCaption, needsComposer } from './describe-sos';
 import { buildServerView, buildStoredView } from './sos-view';
 
 const NOW = '2027-01-11T09:41:00.000Z';
@@ -58,4 +58,13 @@ test('does not say that sharing has stopped while the server lacks the "I’m sa
   const view = buildStoredView({ ...event, syncStatus: 'failed' });
 
   expect(describeSos(view).subtitle).toBe('We’ll let Mum and campus staff know when you’re back online.');
+});
+
+test.each([
+  ['2027-01-11T09:40:30.000Z', 'If you call, tell them'],
+  ['2027-01-11T09:38:00.000Z', 'Where you were at 9:38 am'],
+])('captions a position from %s as "%s"', (reportedAt, expected) => {
+  const { event } = buildView({ position: { lat: 5.65, lng: -0.19, reportedAt } });
+
+  expect(formatLocationCaption(event.report, new Date(NOW))).toBe(expected);
 });
