@@ -51,6 +51,7 @@ export function buildWaypointView(changes: Partial<DriverWaypoint> = {}): Driver
     location: changes.kind === 'dropOff' ? MAIN_LIBRARY : UNITY_HALL,
     passengerName: 'Ama',
     isGuest: false,
+    isGroup: false,
     isAccountless: false,
     pickupNote: null,
     seatCount: 1,

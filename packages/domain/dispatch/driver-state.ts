@@ -54,6 +54,7 @@ const driverWaypointSchema = z.object({
   /** The first name of the rider, or of the guest on a guest booking. */
   passengerName: z.string(),
   isGuest: z.boolean(),
+  isGroup: z.boolean().default(false),
   /** Staff booked for a guest who has no account, so no app receives a call or a message. */
   isAccountless: z.boolean().default(false),
   /** Null on a drop-off. */
@@ -76,6 +77,7 @@ export type DriverWaypoint = z.infer<typeof driverWaypointSchema>;
 export const cashCollectionSchema = z.object({
   bookingId: idSchema,
   passengerName: z.string(),
+  isGroup: z.boolean().default(false),
   cashDuePesewas: z.int(),
   cashChargeIds: cashChargeIdsSchema,
   /** True when a wallet balance was too low at drop-off. */

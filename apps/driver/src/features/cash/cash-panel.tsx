@@ -12,6 +12,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDriverRuntime } from '../../runtime/driver-runtime';
+import { formatPayerName } from '../driver-state/format-payer-name';
 import { useIsSendingAction } from '../driver-state/use-driver-state';
 import { formatCashInstruction } from './format-cash-instruction';
 import { useStoreUnansweredCollection, useUnansweredCollections } from './unanswered-collections';
@@ -23,7 +24,7 @@ export function CashPanel({ collection }: { collection: CashCollection }): React
       <View style={styles.header}>
         <LiveRegion announcement={formatCashInstruction(collection)} style={styles.summary}>
           <Text role="heading" variant="label" color="primary">
-            Collect cash from {collection.passengerName}
+            Collect cash from {formatPayerName(collection)}
           </Text>
           <Text variant="display">{formatCedis(collection.cashDuePesewas)}</Text>
         </LiveRegion>

@@ -1,6 +1,7 @@
 import type { CashCollection } from '@campus-ride/domain/dispatch/driver-state';
 import { formatCedis } from '@campus-ride/domain/money/format-cedis';
+import { formatPayerName } from '../driver-state/format-payer-name';
 
-export function formatCashInstruction({ cashDuePesewas, passengerName }: CashCollection): string {
-  return `Collect ${formatCedis(cashDuePesewas)} from ${passengerName}`;
+export function formatCashInstruction(collection: CashCollection): string {
+  return `Collect ${formatCedis(collection.cashDuePesewas)} from ${formatPayerName(collection)}`;
 }

@@ -1,6 +1,7 @@
 import { MutationDialog } from '@campus-ride/client/forms/mutation-dialog';
 import type { CashCollection } from '@campus-ride/domain/dispatch/driver-state';
 import type { ReactElement } from 'react';
+import { formatPayerName } from '../driver-state/format-payer-name';
 import { formatUnpaidCashEffect } from '../earnings/format-unpaid-cash-effect';
 import { useCashOutcomeMutation } from '../earnings/queries';
 import { useUnansweredCollections } from './unanswered-collections';
@@ -11,7 +12,7 @@ interface UnpaidCashDialogProps {
 }
 
 export function UnpaidCashDialog({ collection, onClose }: UnpaidCashDialogProps): ReactElement {
-  const { bookingId, passengerName, cashDuePesewas, cashChargeIds } = collection;
+  const { bookingId, cashDuePesewas, cashChargeIds } = collection;
   const { markAnswered } = useUnansweredCollections();
   const unpaidMutation = useCashOutcomeMutation(bookingId, 'unpaid');
 
@@ -22,7 +23,7 @@ export function UnpaidCashDialog({ collection, onClose }: UnpaidCashDialogProps)
 
   return (
     <MutationDialog
-      title={`Report that ${passengerName} didn’t pay?`}
+      title={`Report that ${formatPayerName(collection)} didn’t pay?`}
       message={formatUnpaidCashEffect(cashDuePesewas)}
       confirmLabel="Report as unpaid"
       cancelLabel="Go back"

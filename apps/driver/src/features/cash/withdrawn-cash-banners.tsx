@@ -6,6 +6,7 @@ import { ModalSheet } from '@campus-ride/ui/layout/modal-sheet';
 import Banknote from 'lucide-react-native/icons/banknote';
 import { useState, type ReactElement } from 'react';
 import { useDriverRuntime } from '../../runtime/driver-runtime';
+import { formatPayerName } from '../driver-state/format-payer-name';
 import { useDriverState } from '../driver-state/use-driver-state';
 import { useUnansweredCollections } from './unanswered-collections';
 
@@ -31,8 +32,8 @@ function WithdrawnCashBanner({ collection, isHidden }: WithdrawnCashBannerProps)
   const { actionQueue } = useDriverRuntime();
   const { markAnswered } = useUnansweredCollections();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const { bookingId, cashChargeIds, cashDuePesewas, passengerName } = collection;
-  const title = `Did you take ${formatCedis(cashDuePesewas)} from ${passengerName}?`;
+  const { bookingId, cashChargeIds, cashDuePesewas } = collection;
+  const title = `Did you take ${formatCedis(cashDuePesewas)} from ${formatPayerName(collection)}?`;
 
   function submitAnswer(isReceived: boolean): void {
     if (isReceived) actionQueue.enqueueAction({ type: 'confirmCash', bookingId, cashChargeIds });

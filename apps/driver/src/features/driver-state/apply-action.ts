@@ -14,9 +14,11 @@ function applyDropOff(state: DriverState, bookingId: string): DriverState {
   const dropOff = state.waypoints.find((waypoint) => waypoint.bookingId === bookingId && waypoint.kind === 'dropOff');
   if (!dropOff) return state;
 
-  const { passengerName, cashDuePesewas, cashChargeIds, seatCount } = dropOff;
+  const { passengerName, isGroup, cashDuePesewas, cashChargeIds, seatCount } = dropOff;
   const newCollections =
-    cashDuePesewas > 0 ? [{ bookingId, passengerName, cashDuePesewas, cashChargeIds, isCashFallback: false }] : [];
+    cashDuePesewas > 0
+      ? [{ bookingId, passengerName, isGroup, cashDuePesewas, cashChargeIds, isCashFallback: false }]
+      : [];
   return {
     ...state,
     waypoints: state.waypoints.filter((waypoint) => waypoint !== dropOff),

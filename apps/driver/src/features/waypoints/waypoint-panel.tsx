@@ -15,6 +15,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatPayerName } from '../driver-state/format-payer-name';
 import { MessageShortcuts } from '../messages/message-shortcuts';
 import { NavigateButton } from '../position/navigate-button';
 import { LaterWaypointList } from './later-waypoint-list';
@@ -91,7 +92,7 @@ function PaymentBanner({ waypoint }: { waypoint: DriverWaypoint }): ReactElement
   if (waypoint.cashDuePesewas === 0) {
     return <Banner tone="primary" icon={Wallet} title={title} message="Nothing to collect" />;
   }
-  return <Banner icon={Banknote} title={title} message={`${waypoint.passengerName} pays in cash`} />;
+  return <Banner icon={Banknote} title={title} message={`${formatPayerName(waypoint)} pays in cash`} />;
 }
 
 const styles = StyleSheet.create({

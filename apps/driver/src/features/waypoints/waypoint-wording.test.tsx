@@ -41,3 +41,9 @@ test.each([
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
+
+test('asks a group, not its organiser, for the cash', async () => {
+  await renderWaypoint({ kind: 'dropOff', isGroup: true });
+
+  expect(screen.getByText('Ama’s group pays in cash')).toBeOnTheScreen();
+});

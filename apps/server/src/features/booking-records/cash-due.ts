@@ -47,6 +47,7 @@ export async function listUncollectedCash(database: Database, driverId: string):
     .innerJoin('users', 'users.id', 'bookings.riderId')
     .select([
       'bookings.id as bookingId',
+      'bookings.isGroup',
       passengerNameSelection,
       sql<number>`sum(amount_due_pesewas)::integer`.as('cashDuePesewas'),
       sql<string[]>`array_agg(charge_id order by charge_id)`.as('cashChargeIds'),

@@ -22,6 +22,7 @@ export interface DriverBooking
       | 'distanceMeters'
       | 'scheduledFor'
       | 'guestName'
+      | 'isGroup'
       | 'stallStatus'
       | 'noShowAllowedAt'
     >,
@@ -75,6 +76,7 @@ export async function getDriverBookingMap(
     .select([
       'scheduledFor',
       'guestName',
+      'isGroup',
       'stallStatus',
       'noShowAllowedAt',
       passengerNameSelection,
