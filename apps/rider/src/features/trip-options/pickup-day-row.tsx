@@ -65,6 +65,6 @@ export function PickupDayRow({ value, availability, now, onChange }: PickupDayRo
 
 const styles = StyleSheet.create({
   // The row scrolls to the edges of the sheet.
-  scrollView: { marginHorizontal: -screenPadding },
+  scrollView: { flexGrow: 0, marginHorizontal: -screenPadding },
   days: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: screenPadding },
 });
