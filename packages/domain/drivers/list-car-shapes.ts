@@ -18,8 +18,8 @@ export interface CarShape {
 export function listCarShapes(paintColor: string): CarShape[] {
   // The light and dark outlines keep a car of any colour visible on the map in both colour schemes.
   return [
-    { d: BODY_PATH + MIRRORS_PATH, fill: paintColor, stroke: '#FFFFFFD9', strokeWidth: 2.6 },
-    { d: BODY_PATH + MIRRORS_PATH, fill: paintColor, stroke: '#11181499', strokeWidth: 0.8 },
+    { d: BODY_PATH + MIRRORS_PATH, fill: paintColor, stroke: '#FFFFFFD9', strokeWidth: 3 },
+    { d: BODY_PATH + MIRRORS_PATH, fill: paintColor, stroke: '#111814D9', strokeWidth: 1.2 },
     { d: ROOF_PATH, fill: '#FFFFFF26', stroke: 'none', strokeWidth: 0 },
     { d: WINDOWS_PATH, fill: '#1F2A25', stroke: '#FFFFFF66', strokeWidth: 0.4 },
     { d: HEADLIGHTS_PATH, fill: '#FFF8E6', stroke: '#1118144D', strokeWidth: 0.3 },

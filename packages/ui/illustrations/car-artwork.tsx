@@ -37,7 +37,7 @@ export function CarArtwork({ passengerCount = 0, paintColor, transform }: CarArt
         fill={paintColor ?? gold}
       />
       <Path d="M5 41q55 3 111-1v5q0 5-5 5H12q-7 0-7-8z" fill={black} opacity={0.09} />
-      <Path d={BODY_PATH} fill="none" stroke={grey} strokeOpacity={0.6} strokeWidth={0.7} />
+      <Path d={BODY_PATH} fill="none" stroke={grey} strokeWidth={1} />
       <Path d={WINDOW_PATH} fill={paleBlue} />
       {PASSENGERS.slice(0, passengerCount).map(({ x, shirtColor }) => (
         <G key={x} transform={`translate(${x} 0)`}>
