@@ -29,13 +29,13 @@ export function formatIncidentTitle(
   return reporter ? `${title} from ${reporter.name ?? formatPhoneNumber(reporter.phone)}` : title;
 }
 
-/** For example `Driver · White Toyota Vitz · AS 4821-24`. */
+/** For example `Driver · AS 4821-24 · White Toyota Vitz`. */
 export function describePerson({
   role,
   vehicle,
   plate,
 }: Pick<IncidentPersonRow, 'role'> & Partial<IncidentPersonRow>): string {
-  return [ROLE_LABELS[role], vehicle, plate].filter(Boolean).join(' · ');
+  return [ROLE_LABELS[role], plate, vehicle].filter(Boolean).join(' · ');
 }
 
 export function describeTimelineEntry(entry: TimelineEntry): { title: string; detail: string | null } {
