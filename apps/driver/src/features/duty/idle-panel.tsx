@@ -22,7 +22,7 @@ export function IdlePanel(): ReactElement {
 
   if (!isConnected) {
     return (
-      <Headline variant="title" title="Trying to reconnect" subtitle="You’ll get offers again once you’re connected." />
+      <Headline variant="title" title="Trying to reconnect" subtitle="Keep the app open." />
     );
   }
   return (
