@@ -26,12 +26,18 @@ async function openReceipt(app: TestApp, page: Page, rider: TestUser, options?: 
   await expect(page.getByText('You’ve arrived')).toBeVisible();
 }
 
+/** Playwright scrolls when it retries a click that `TapGuard` has absorbed. */
+function scrollToTop(page: Page) {
+  return page.getByText('You’ve arrived').evaluate((element) => element.scrollIntoView({ block: 'end' }));
+}
+
 test('receipt-wallet', async ({ app, page }) => {
   const rider = await createTestRider(app);
   await creditTestWallet(app, rider, 2000);
   await openReceipt(app, page, rider, { paymentMethod: 'wallet' });
   await page.getByRole('radio', { name: '5 stars' }).click();
   await expect(page.getByText('Thanks for rating Kwame')).toBeVisible();
+  await scrollToTop(page);
   await captureScreen(page, 'receipt-wallet');
 });
 
@@ -68,5 +74,6 @@ test('receipt-low-rating', async ({ app, page }) => {
   await page.getByRole('radio', { name: '2 stars' }).click();
   await page.getByRole('radio', { name: 'Late pickup' }).click();
   await expect(page.getByRole('radio', { name: 'Late pickup' })).toBeChecked();
+  await scrollToTop(page);
   await captureScreen(page, 'receipt-low-rating');
 });

@@ -21,9 +21,7 @@ export function IdlePanel(): ReactElement {
   const isConnected = useIsConnected();
 
   if (!isConnected) {
-    return (
-      <Headline variant="title" title="Trying to reconnect" subtitle="Keep the app open." />
-    );
+    return <Headline variant="title" title="Trying to reconnect" subtitle="Keep the app open." />;
   }
   return (
     <>

@@ -10,7 +10,6 @@ import { useCancelBookingMutation } from './queries';
 interface CancelBookingButtonProps {
   booking: Booking;
   label: string;
-  variant: 'secondary' | 'text';
 }
 
 export function canCancelBooking({ viewerRole, status }: Booking): boolean {
@@ -18,13 +17,13 @@ export function canCancelBooking({ viewerRole, status }: Booking): boolean {
 }
 
 /** Renders nothing unless the viewer may cancel `booking`. */
-export function CancelBookingButton({ booking, ...buttonProps }: CancelBookingButtonProps): ReactElement | null {
+export function CancelBookingButton({ booking, label }: CancelBookingButtonProps): ReactElement | null {
   const [isConfirming, setIsConfirming] = useState(false);
 
   if (!canCancelBooking(booking)) return null;
   return (
     <>
-      <Button {...buttonProps} onPress={() => setIsConfirming(true)} />
+      <Button label={label} variant="text" onPress={() => setIsConfirming(true)} />
       {isConfirming && <CancelBookingDialog booking={booking} onClose={() => setIsConfirming(false)} />}
     </>
   );

@@ -53,7 +53,7 @@ export function UpcomingBookingCard({ booking, now, isFirst }: BookingListItemPr
         <RouteSummary pickupName={pickup.name} dropOffName={dropOff.name} />
       </Touchable>
       {canCancelBooking(booking) && <Divider />}
-      <CancelBookingButton booking={booking} label="Cancel ride" variant="text" />
+      <CancelBookingButton booking={booking} label="Cancel ride" />
     </BookingCard>
   );
 }

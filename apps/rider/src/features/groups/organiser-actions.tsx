@@ -36,7 +36,7 @@ export function OrganiserActions({ booking, group }: OrganiserActionsProps): Rea
           <DropAwaitedMembersButton bookingId={booking.id} awaitedNames={formatFirstNames(awaitedMembers)} />
         </>
       )}
-      <CancelBookingButton booking={booking} label="Cancel for free" variant="text" />
+      <CancelBookingButton booking={booking} label="Cancel for free" />
     </>
   );
 }

@@ -86,7 +86,6 @@ function RideActions({ booking }: { booking: Booking }): ReactElement {
       <CancelBookingButton
         booking={booking}
         label={getBookingPhase(booking) === 'matching' ? 'Cancel request' : 'Cancel ride'}
-        variant={booking.driver ? 'text' : 'secondary'}
       />
     </View>
   );
