@@ -1,7 +1,7 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { DatabaseTransaction } from './schema.ts';
 
-type LockKind = 'campus' | 'vehicle' | 'sos' | 'change';
+type LockKind = 'campus' | 'vehicle' | 'sos' | 'change' | 'signUp';
 
 /** For a select list. The lock is held until the transaction ends, and is re-entrant. */
 export function buildAdvisoryLock(kind: LockKind, key: string | Expression<string>): RawBuilder<unknown> {

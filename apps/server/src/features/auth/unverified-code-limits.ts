@@ -1,7 +1,7 @@
 import { ApiError } from '@campus-ride/domain/api/api-error';
 import { addMilliseconds, calculateSecondsUntil, HOUR_MS } from '@campus-ride/domain/time/durations';
-import { sql } from 'kysely';
 import type { AppContext } from '../../context.ts';
+import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
 import type { TransactionContext } from '../../database/run-in-transaction.ts';
 import type { VerificationCodeRow } from '../../database/tables/auth.ts';
 import { consumeRateLimit, type RateLimit } from '../../rate-limits/consume-rate-limit.ts';
@@ -24,7 +24,7 @@ type SignUpCode = Pick<VerificationCodeRow, 'signUpIpHmac' | 'consumedByRequestI
 
 /** Returns the window's codes, newest first. The lock makes concurrent requests count each other's codes. */
 async function lockSignUpCodes({ database, now }: TransactionContext): Promise<SignUpCode[]> {
-  await sql`select pg_advisory_xact_lock(hashtextextended('sign-up-codes', 0))`.execute(database);
+  await acquireAdvisoryLock(database, 'signUp', 'codes');
   return database
     .selectFrom('verificationCodes')
     .select(['signUpIpHmac', 'consumedByRequestId', 'expiresAt'])
