@@ -79,7 +79,7 @@ export const MESSAGE_BY_ERROR_CODE: Record<ErrorCode, string | ((details: ErrorD
   GUEST_BOOKING_LIMIT_REACHED:
     'You already have three open rides for other people. Wait for one to finish, or cancel it.',
   CANCELLATION_LIMIT_REACHED: (details) =>
-    `You cancelled ${MAX_CANCELLATION_COUNT} rides in an hour after a driver had accepted. You can ride now again in ${formatRetryDelay(details)}, or book for later.`,
+    `You cancelled ${MAX_CANCELLATION_COUNT} rides in an hour after a driver had accepted. Try again in ${formatRetryDelay(details)}, or book ahead.`,
   BOOKING_STATUS_CONFLICT: 'This ride has just changed, so that’s no longer possible.',
   NO_SHOW_TOO_EARLY: 'Wait 3 minutes after arriving, and until the booked time, before reporting a no-show.',
   INVITEE_NOT_FOUND: 'No one on this campus uses Campus Ride with that number.',
