@@ -33,5 +33,6 @@ test('sos-unreadable', async ({ app, page }) => {
   await openRiderApp(page, await createTestRider(app));
 
   await expect(page.getByText('Your SOS may not have been sent')).toBeVisible();
+  await expect(page.locator('[data-map-status="idle"]')).toBeVisible();
   await captureScreen(page, 'sos-unreadable');
 });
