@@ -7,7 +7,7 @@ export interface HelpAnswer {
 
 export const SAFETY_ANSWER: HelpAnswer = {
   question: 'I feel unsafe',
-  answer: `SOS is off until you add a trusted contact, in Account under Safety. Then hold SOS during a ride to alert them and campus staff. If you’re in danger, call ${EMERGENCY_NUMBER}.`,
+  answer: `SOS needs a trusted contact. Add one in Account, under Safety. Then hold SOS during a ride to alert them and campus staff. If you’re in danger, call ${EMERGENCY_NUMBER}.`,
 };
 
 export const SIGN_IN_ANSWERS: HelpAnswer[] = [

@@ -52,10 +52,10 @@ export function SosDisabledCard(): ReactElement {
       <View style={styles.row}>
         <Icon icon={ShieldOff} color="warning" size={ICON_SIZE} />
         <Text role="heading" variant="title" color="warning">
-          SOS is off
+          SOS isn’t set up
         </Text>
       </View>
-      <Text color="warning">Add someone you trust to turn it on. We text them only if you send an SOS.</Text>
+      <Text color="warning">Add someone you trust first. We text them only if you send an SOS.</Text>
     </Card>
   );
 }

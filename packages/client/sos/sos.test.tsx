@@ -279,7 +279,7 @@ describe('Safety screen', () => {
     await pressButton('Remove contact');
     await pressButton('Remove');
 
-    await screen.findByText('SOS is off');
+    await screen.findByText('SOS isn’t set up');
     expect(await rider.api.request(getProfileEndpoint, {})).toMatchObject({ trustedContact: null });
   });
 

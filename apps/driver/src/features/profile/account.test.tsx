@@ -61,12 +61,12 @@ test('refuses to sign out while a stored action is unsent', async () => {
   expect(await screen.findByText(/^Some updates haven’t been sent yet/)).toBeOnTheScreen();
 });
 
-test('says that SOS is off without a trusted contact', async () => {
+test('says that SOS is not set up without a trusted contact', async () => {
   const app = await startTestApp();
 
   await renderDriverApp(app, { user: await createTestDriver(app), path: '/safety' });
 
-  expect(await screen.findByText('SOS is off')).toBeOnTheScreen();
+  expect(await screen.findByText('SOS isn’t set up')).toBeOnTheScreen();
 });
 
 test('shows the not-found screen for an unknown link', async () => {

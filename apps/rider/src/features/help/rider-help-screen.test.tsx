@@ -60,5 +60,5 @@ test('says that SOS needs a trusted contact', async () => {
 
   await pressButton('I feel unsafe');
 
-  expect(screen.getByText(/^SOS is off until you add a trusted contact/)).toBeVisible();
+  expect(screen.getByText(/^SOS needs a trusted contact/)).toBeVisible();
 });
