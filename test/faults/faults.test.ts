@@ -158,7 +158,7 @@ test('no SMS message remains queued', () => {
 });
 
 test('no server exited unless it was killed', () => {
-  expect(result.crashCounts).toEqual([0, 0]);
+  expect(result.crashes).toEqual([]);
 });
 
 test('no transaction remains open', () => {

@@ -138,7 +138,7 @@ export async function runFaultScenario({ rideCount, seed }: { rideCount: number;
     freezes: injector.freezes,
     sentSmsTexts: providers.sentSmsTexts,
     requestCount: network.requestCount,
-    crashCounts: servers.map((server) => server.crashCount),
+    crashes: servers.flatMap((server) => server.crashes),
     errorMessages: servers.flatMap((server) => [...server.errorMessages]),
   };
 }

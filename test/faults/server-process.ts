@@ -32,7 +32,8 @@ export class ServerProcess {
   /** The origin of `startBackdatedApi`. It is valid only while `url` is set. */
   backdatedUrl = '';
   isFrozen = false;
-  crashCount = 0;
+  /** Each exit that `kill` did not cause. */
+  readonly crashes: { code: number | null; signal: string | null }[] = [];
   readonly #databaseUrl: URL;
   readonly #providerUrl: string;
   #child: ChildProcess;
@@ -78,10 +79,10 @@ export class ServerProcess {
         this.errorMessages.add(formatLogLine(message.line));
       }
     });
-    child.once('exit', (_code, signal) => {
+    child.once('exit', (code, signal) => {
       this.url = null;
-      if (!child.killed || signal !== 'SIGKILL') this.crashCount += 1;
-      if (!this.#isStopped && this.crashCount < MAX_CRASH_COUNT) this.#child = this.#startChild();
+      if (!child.killed || signal !== 'SIGKILL') this.crashes.push({ code, signal });
+      if (!this.#isStopped && this.crashes.length < MAX_CRASH_COUNT) this.#child = this.#startChild();
     });
     return child;
   }
