@@ -9,7 +9,8 @@ import { advanceAppTime, pressButton, setAppState } from '@campus-ride/test-supp
 import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
-import { createRideOnTrip, fetchSosEvents, listSmsLinks, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
+import { createRideOnTrip, fetchSosEvents, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
+import { listSmsLinks } from '@campus-ride/test-support/sms';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
 

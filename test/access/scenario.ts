@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@campus-ride/domain/time/durations';
 import { runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { buildTestBookingRequest, completeTestRide, createTestBooking } from '@campus-ride/test-support/bookings';
+import { startTestCall } from '@campus-ride/test-support/calls';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createDatabaseSnapshot } from '@campus-ride/test-support/database-snapshot';
 import { createUnpaidRide } from '@campus-ride/test-support/debts';
@@ -11,7 +12,7 @@ import { createTestTopUp, submitPaymentDetails } from '@campus-ride/test-support
 import { saveTestPin } from '@campus-ride/test-support/pins';
 import { openTestRideCheck } from '@campus-ride/test-support/ride-checks';
 import { saveTestRoutine } from '@campus-ride/test-support/routines';
-import { buildTestSosReport, reportTestSos, shareTestRide, startTestCall } from '@campus-ride/test-support/safety';
+import { buildTestSosReport, reportTestSos, shareTestRide } from '@campus-ride/test-support/safety';
 import { saveTestTrip } from '@campus-ride/test-support/saved-trips';
 import { test as serverTest } from '@campus-ride/test-support/server-test';
 import { createTestRider, type TestUser } from '@campus-ride/test-support/users';

@@ -5,7 +5,7 @@ import { dragSlider } from '@campus-ride/test-support/browser/drag-slider';
 import { enterOffCampusGroup } from '@campus-ride/test-support/browser/new-booking-form';
 import { openDriverApp, setBrowserPosition } from '@campus-ride/test-support/browser/open-app';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
-import { listSmsTexts } from '@campus-ride/test-support/safety';
+import { listSmsTexts } from '@campus-ride/test-support/sms';
 import { createTestStaff } from '@campus-ride/test-support/staff';
 import { OFF_CAMPUS_PICKUP, TEST_PASSENGER } from '@campus-ride/test-support/staff-bookings';
 import { expect } from '@playwright/test';

@@ -2,7 +2,8 @@ import { test } from '@campus-ride/test-support/browser/browser-test';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { startDatabaseOutage } from '@campus-ride/test-support/database-outage';
 import { createTestTopUp } from '@campus-ride/test-support/payments';
-import { createRideOnTrip, getSmsLink, reportTestSos, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
+import { createRideOnTrip, reportTestSos, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
+import { getSmsLink } from '@campus-ride/test-support/sms';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { expect } from '@playwright/test';
 

@@ -3,11 +3,12 @@ import { answerRideCheckEndpoint } from '@campus-ride/domain/ride-checks/endpoin
 import { reportSosEndpoint } from '@campus-ride/domain/sos/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import * as tracking from '@campus-ride/domain/tracking/endpoints';
+import { endTestCall, startTestCall } from '@campus-ride/test-support/calls';
 import { holdSosButton } from '@campus-ride/test-support/native/hold-sos-button';
 import { advanceAppTime, pressButton } from '@campus-ride/test-support/native/interactions';
 import { openTestRideCheck } from '@campus-ride/test-support/ride-checks';
 import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
-import { createRideOnTrip, endTestCall, startTestCall } from '@campus-ride/test-support/safety';
+import { createRideOnTrip } from '@campus-ride/test-support/safety';
 import type { LostResponseRow } from './lost-response-row';
 import { openFixture } from './open-rider-screen';
 import { pressButtons } from './press-buttons';

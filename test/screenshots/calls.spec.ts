@@ -4,9 +4,9 @@ import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
 import { openRiderApp } from '@campus-ride/test-support/browser/open-app';
 import { expectActiveCall, openRideInBothApps } from '@campus-ride/test-support/browser/safety';
+import { startTestCall } from '@campus-ride/test-support/calls';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
-import { startTestCall } from '@campus-ride/test-support/safety';
 import { expect, type Page } from '@playwright/test';
 
 async function callDriver(app: TestApp, page: Page, permissions = ['microphone']) {

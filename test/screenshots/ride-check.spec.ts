@@ -3,7 +3,8 @@ import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
 import { openRiderApp } from '@campus-ride/test-support/browser/open-app';
 import { openTestRideCheck } from '@campus-ride/test-support/ride-checks';
-import { createRideOnTrip, getSmsLink, shareTestRide } from '@campus-ride/test-support/safety';
+import { createRideOnTrip, shareTestRide } from '@campus-ride/test-support/safety';
+import { getSmsLink } from '@campus-ride/test-support/sms';
 import { expect } from '@playwright/test';
 
 const GUEST = { name: 'Kofi Asante', phone: '+233201234567' };

@@ -7,6 +7,7 @@ import { addDriverRatings } from '@campus-ride/test-support/browser/add-driver-r
 import { test } from '@campus-ride/test-support/browser/browser-test';
 import { captureScreen } from '@campus-ride/test-support/browser/capture-screen';
 import { openRiderApp, SMALL_VIEWPORT, WIDE_VIEWPORT } from '@campus-ride/test-support/browser/open-app';
+import { endTestCall, startTestCall } from '@campus-ride/test-support/calls';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import {
   acceptTestOffer,
@@ -17,7 +18,7 @@ import {
   startTestTrip,
 } from '@campus-ride/test-support/drivers';
 import { createMatchedRide, createPooledRide, createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
-import { endTestCall, startTestCall, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
+import { TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
 import { reportFirstSms } from '@campus-ride/test-support/sms-reports';
 import type { TestUser } from '@campus-ride/test-support/users';
 import { expect, type Page } from '@playwright/test';

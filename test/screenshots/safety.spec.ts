@@ -10,6 +10,7 @@ import {
   SMALL_VIEWPORT,
 } from '@campus-ride/test-support/browser/open-app';
 import { holdSosButton } from '@campus-ride/test-support/browser/safety';
+import { startTestCall } from '@campus-ride/test-support/calls';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import {
   acknowledgeLatestIncident,
@@ -18,16 +19,8 @@ import {
   saveTestOnCallList,
 } from '@campus-ride/test-support/incidents';
 import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
-import {
-  createRideOnTrip,
-  deliverQueuedSms,
-  getSmsLink,
-  reportTestSos,
-  shareTestRide,
-  startSmsOutage,
-  startTestCall,
-  TRUSTED_CONTACT,
-} from '@campus-ride/test-support/safety';
+import { createRideOnTrip, reportTestSos, shareTestRide, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
+import { deliverQueuedSms, getSmsLink, startSmsOutage } from '@campus-ride/test-support/sms';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { expect, type Page } from '@playwright/test';
 

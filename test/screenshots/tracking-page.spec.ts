@@ -7,13 +7,8 @@ import { captureScreen } from '@campus-ride/test-support/browser/capture-screen'
 import { createRideWithPhoto } from '@campus-ride/test-support/driver-appearance';
 import { createTestFix } from '@campus-ride/test-support/drivers';
 import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
-import {
-  createRideOnTrip,
-  getSmsLink,
-  reportTestSos,
-  shareTestRide,
-  TRUSTED_CONTACT,
-} from '@campus-ride/test-support/safety';
+import { createRideOnTrip, reportTestSos, shareTestRide, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
+import { getSmsLink } from '@campus-ride/test-support/sms';
 import { expect } from '@playwright/test';
 
 test('tracking-page', async ({ app, page }) => {

@@ -2,7 +2,8 @@ import { updateProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { runDueJobs } from './advance-clock.ts';
 import type { TestApp } from './create-test-app.ts';
-import { listSmsTexts, reportTestSos, TRUSTED_CONTACT } from './safety.ts';
+import { reportTestSos, TRUSTED_CONTACT } from './safety.ts';
+import { listSmsTexts } from './sms.ts';
 import { type TestUser } from './users.ts';
 
 export const SAFE_SMS = 'Ama Owusu says "I\'m safe" and has ended their Campus Ride SOS.';

@@ -1,7 +1,7 @@
+import { endTestCall, startTestCall } from '@campus-ride/test-support/calls';
 import { createFakeDevice } from '@campus-ride/test-support/native/fake-device';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
-import { endTestCall, startTestCall } from '@campus-ride/test-support/safety';
 import { waitFor } from '@testing-library/react-native';
 import { createAppRuntime } from '../runtime/app-runtime';
 import { CallManager } from './call-manager';

@@ -1,13 +1,13 @@
 import { getIncomingCallEndpoint } from '@campus-ride/domain/calls/endpoints';
 import { callSchema } from '@campus-ride/domain/calls/schemas';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
+import { answerTestCall, endTestCall, startTestCall } from '@campus-ride/test-support/calls';
 import { acceptTestOffer } from '@campus-ride/test-support/drivers';
 import { advanceAppTime, pressButton, pressControl, setAppState } from '@campus-ride/test-support/native/interactions';
 import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-app';
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { createMatchedRide, createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
-import { answerTestCall, endTestCall, startTestCall } from '@campus-ride/test-support/safety';
 import { openUserSocket } from '@campus-ride/test-support/sockets';
 import { act, screen, waitFor } from '@testing-library/react-native';
 

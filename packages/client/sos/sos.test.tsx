@@ -1,4 +1,5 @@
 import { getProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
+import { startTestCall } from '@campus-ride/test-support/calls';
 import { acknowledgeLatestIncident } from '@campus-ride/test-support/incidents';
 import { holdSosButton } from '@campus-ride/test-support/native/hold-sos-button';
 import { advanceAppTime, enterText, pressButton } from '@campus-ride/test-support/native/interactions';
@@ -6,15 +7,8 @@ import { renderDriverApp } from '@campus-ride/test-support/native/render-driver-
 import { renderRiderApp } from '@campus-ride/test-support/native/render-rider-app';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
 import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
-import {
-  createRideOnTrip,
-  deliverQueuedSms,
-  fetchSosEvents,
-  listSmsTexts,
-  reportTestSos,
-  startTestCall,
-  TRUSTED_CONTACT,
-} from '@campus-ride/test-support/safety';
+import { createRideOnTrip, fetchSosEvents, reportTestSos, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
+import { deliverQueuedSms, listSmsTexts } from '@campus-ride/test-support/sms';
 import { createTestRider, type TestRiderOptions } from '@campus-ride/test-support/users';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';

@@ -9,7 +9,8 @@ import { acceptTestOffer, createTestDriver, pickUpTestRider, startTestTrip } fro
 import { driveTestCar } from '../driving.ts';
 import { getLatestIncident, saveTestOnCallList } from '../incidents.ts';
 import { completeTestPayment } from '../payments.ts';
-import { deliverQueuedSms, reportTestSos, TRUSTED_CONTACT } from '../safety.ts';
+import { reportTestSos, TRUSTED_CONTACT } from '../safety.ts';
+import { deliverQueuedSms } from '../sms.ts';
 import { sendStaffAction } from '../staff.ts';
 import { createTestRider, type TestUser } from '../users.ts';
 

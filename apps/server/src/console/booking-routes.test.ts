@@ -15,8 +15,9 @@ import {
 } from '@campus-ride/test-support/bookings';
 import { driveTestCar } from '@campus-ride/test-support/driving';
 import { createMatchedRide, createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
-import { createRideOnTrip, deliverQueuedSms } from '@campus-ride/test-support/safety';
+import { createRideOnTrip } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
+import { deliverQueuedSms } from '@campus-ride/test-support/sms';
 import { createTestStaff, sendStaffAction } from '@campus-ride/test-support/staff';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet, fetchBalance } from '@campus-ride/test-support/wallet';

@@ -1,8 +1,9 @@
 import { completeTestRide, createTestBooking, createTestPinLocation } from '@campus-ride/test-support/bookings';
 import { acceptTestOffer, createTestDriver } from '@campus-ride/test-support/drivers';
 import { getLatestIncident } from '@campus-ride/test-support/incidents';
-import { deliverQueuedSms, reportTestSos, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
+import { reportTestSos, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
+import { deliverQueuedSms } from '@campus-ride/test-support/sms';
 import { createTestStaff } from '@campus-ride/test-support/staff';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';

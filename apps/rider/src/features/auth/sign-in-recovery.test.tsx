@@ -11,7 +11,8 @@ import {
   verifyEmailAndPhone,
 } from '@campus-ride/test-support/native/sign-in-screens';
 import { startTestApp } from '@campus-ride/test-support/native/start-test-app';
-import { OPERATOR_PHONE, startSmsOutage } from '@campus-ride/test-support/safety';
+import { OPERATOR_PHONE } from '@campus-ride/test-support/safety';
+import { startSmsOutage } from '@campus-ride/test-support/sms';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';

@@ -10,8 +10,8 @@ import {
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { acceptTestOffer, createTestDriver } from '@campus-ride/test-support/drivers';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
-import { listSmsTexts } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
+import { listSmsTexts } from '@campus-ride/test-support/sms';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { buildTestPassPurchase, creditTestWallet, fetchBalance } from '@campus-ride/test-support/wallet';
 import { describe, expect } from 'vitest';

@@ -3,11 +3,16 @@ import { registerPushTokenEndpoint } from '@campus-ride/domain/notifications/end
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { cancelTestBooking, createTestBooking } from '@campus-ride/test-support/bookings';
-import { createActiveCall, createRingingCall } from '@campus-ride/test-support/calls';
+import {
+  createActiveCall,
+  createRingingCall,
+  answerTestCall,
+  endTestCall,
+  startTestCall,
+} from '@campus-ride/test-support/calls';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { acceptTestOffer } from '@campus-ride/test-support/drivers';
 import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
-import { answerTestCall, endTestCall, startTestCall } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
 import { openUserSocket } from '@campus-ride/test-support/sockets';
 import { createTestRider } from '@campus-ride/test-support/users';

@@ -2,6 +2,7 @@ import { getDeploymentEndpoint } from '@campus-ride/domain/deployment/endpoints'
 import { MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import { createTestBooking } from '@campus-ride/test-support/bookings';
+import { startTestCall } from '@campus-ride/test-support/calls';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { createTestDriver } from '@campus-ride/test-support/drivers';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
@@ -15,7 +16,6 @@ import {
   storeTestPayoutNumber,
 } from '@campus-ride/test-support/payouts';
 import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
-import { startTestCall } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { creditTestWallet } from '@campus-ride/test-support/wallet';

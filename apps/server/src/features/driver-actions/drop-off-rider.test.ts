@@ -9,12 +9,12 @@ import { listRideCheckReasons } from '@campus-ride/test-support/ride-checks';
 import {
   createRideOnTrip,
   fetchPageHtml,
-  getSmsLink,
   reportTestSos,
   shareTestRide,
   TRUSTED_CONTACT,
 } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
+import { getSmsLink } from '@campus-ride/test-support/sms';
 import { describe, expect } from 'vitest';
 
 type Trip = Awaited<ReturnType<typeof createRideOnTrip>>;

@@ -9,13 +9,8 @@ import {
   resolveLatestIncident,
   saveTestOnCallList,
 } from '@campus-ride/test-support/incidents';
-import {
-  listSmsLinks,
-  listSmsTexts,
-  OPERATOR_PHONE,
-  reportTestSos,
-  startSmsOutage,
-} from '@campus-ride/test-support/safety';
+import { OPERATOR_PHONE, reportTestSos } from '@campus-ride/test-support/safety';
+import { listSmsLinks, listSmsTexts, startSmsOutage } from '@campus-ride/test-support/sms';
 import { test } from '@campus-ride/test-support/sos-test';
 import type { TestUser } from '@campus-ride/test-support/users';
 import { describe, expect } from 'vitest';

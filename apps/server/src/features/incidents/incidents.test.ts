@@ -16,8 +16,9 @@ import {
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
 import { createMatchedRide, createRequestedRide } from '@campus-ride/test-support/ride-fixtures';
-import { createRideOnTrip, listSmsTexts, OPERATOR_PHONE } from '@campus-ride/test-support/safety';
+import { createRideOnTrip, OPERATOR_PHONE } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
+import { listSmsTexts } from '@campus-ride/test-support/sms';
 import type { TestUser } from '@campus-ride/test-support/users';
 import { describe, expect } from 'vitest';
 

@@ -15,10 +15,10 @@ import {
   createRideOnTrip,
   fetchPageHtml,
   fetchSosEvents,
-  getSmsLink,
   OPERATOR_PHONE,
   reportTestSos,
 } from '@campus-ride/test-support/safety';
+import { getSmsLink } from '@campus-ride/test-support/sms';
 import { test } from '@campus-ride/test-support/sos-test';
 import type { TestUser } from '@campus-ride/test-support/users';
 import { expect } from 'vitest';

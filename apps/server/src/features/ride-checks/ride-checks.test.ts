@@ -11,16 +11,9 @@ import {
 } from '@campus-ride/test-support/incidents';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { answerTestRideCheck, openTestRideCheck, submitGuestAnswer } from '@campus-ride/test-support/ride-checks';
-import {
-  createRideOnTrip,
-  fetchPageHtml,
-  getSmsLink,
-  listSmsLinks,
-  listSmsTexts,
-  OPERATOR_PHONE,
-  shareTestRide,
-} from '@campus-ride/test-support/safety';
+import { createRideOnTrip, fetchPageHtml, OPERATOR_PHONE, shareTestRide } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
+import { getSmsLink, listSmsLinks, listSmsTexts } from '@campus-ride/test-support/sms';
 import { describe, expect } from 'vitest';
 
 const GUEST = { name: 'Kofi Asante', phone: '+233201234567' };

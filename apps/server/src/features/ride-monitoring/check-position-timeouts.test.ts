@@ -11,8 +11,9 @@ import {
 import { listStoredIncidents } from '@campus-ride/test-support/incidents';
 import { fetchNotifications } from '@campus-ride/test-support/notifications';
 import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
-import { createRideOnTrip, listSmsTexts, OPERATOR_PHONE } from '@campus-ride/test-support/safety';
+import { createRideOnTrip, OPERATOR_PHONE } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
+import { listSmsTexts } from '@campus-ride/test-support/sms';
 import { describe, expect } from 'vitest';
 import { monitorRide } from './monitor-ride.ts';
 

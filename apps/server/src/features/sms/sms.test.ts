@@ -1,9 +1,9 @@
 import { DAY_MS, MINUTE_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { listSmsTexts } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
 import { requestPhoneCode } from '@campus-ride/test-support/sign-in';
+import { listSmsTexts } from '@campus-ride/test-support/sms';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { describe, expect, onTestFinished } from 'vitest';
 import { runInTransaction } from '../../database/run-in-transaction.ts';

@@ -1,7 +1,8 @@
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { fetchSosEvents, listSmsTexts, reportTestSos, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
+import { fetchSosEvents, reportTestSos, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
+import { listSmsTexts } from '@campus-ride/test-support/sms';
 import { markTestSosSafe, pressSosAndAdvanceTime, SAFE_SMS } from '@campus-ride/test-support/sos-presses';
 import { test } from '@campus-ride/test-support/sos-test';
 import type { TestUser } from '@campus-ride/test-support/users';

@@ -1,5 +1,5 @@
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
-import { listSmsTexts } from '@campus-ride/test-support/safety';
+import { listSmsTexts } from '@campus-ride/test-support/sms';
 import {
   listSafeSmsTexts,
   markTestSosSafe,

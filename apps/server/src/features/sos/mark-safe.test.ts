@@ -1,14 +1,8 @@
 import { getOpenSosEventEndpoint } from '@campus-ride/domain/sos/endpoints';
 import { MINUTE_MS, SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-clock';
-import {
-  fetchSosEvents,
-  listSmsTexts,
-  OPERATOR_PHONE,
-  reportTestSos,
-  startSmsOutage,
-  TRUSTED_CONTACT,
-} from '@campus-ride/test-support/safety';
+import { fetchSosEvents, OPERATOR_PHONE, reportTestSos, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
+import { listSmsTexts, startSmsOutage } from '@campus-ride/test-support/sms';
 import {
   listSafeSmsTexts,
   markTestSosSafe,

@@ -3,15 +3,8 @@ import { advanceClock, runDueJobs } from '@campus-ride/test-support/advance-cloc
 import { createTestBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { listStoredIncidents, resolveLatestIncident } from '@campus-ride/test-support/incidents';
-import {
-  fetchSosEvents,
-  listSmsLinks,
-  listSmsTexts,
-  OPERATOR_PHONE,
-  reportTestSos,
-  startSmsOutage,
-  TRUSTED_CONTACT,
-} from '@campus-ride/test-support/safety';
+import { fetchSosEvents, OPERATOR_PHONE, reportTestSos, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
+import { listSmsLinks, listSmsTexts, startSmsOutage } from '@campus-ride/test-support/sms';
 import { markTestSosSafe, pressSosAndAdvanceTime, saveTestTrustedContact } from '@campus-ride/test-support/sos-presses';
 import { test } from '@campus-ride/test-support/sos-test';
 import { type TestUser } from '@campus-ride/test-support/users';

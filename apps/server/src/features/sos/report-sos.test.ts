@@ -2,14 +2,8 @@ import { getProfileEndpoint } from '@campus-ride/domain/profile/endpoints';
 import { createTestBooking, createTestPinLocation } from '@campus-ride/test-support/bookings';
 import { acceptTestInvite, createTestGroup } from '@campus-ride/test-support/groups';
 import { createMatchedRide } from '@campus-ride/test-support/ride-fixtures';
-import {
-  createRideOnTrip,
-  listSmsLinks,
-  listSmsTexts,
-  OPERATOR_PHONE,
-  reportTestSos,
-  TRUSTED_CONTACT,
-} from '@campus-ride/test-support/safety';
+import { createRideOnTrip, OPERATOR_PHONE, reportTestSos, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
+import { listSmsLinks, listSmsTexts } from '@campus-ride/test-support/sms';
 import { test } from '@campus-ride/test-support/sos-test';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { sql } from 'kysely';

@@ -2,13 +2,8 @@ import { createTestBooking } from '@campus-ride/test-support/bookings';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { listStoredIncidents } from '@campus-ride/test-support/incidents';
 import { openTestRideCheck, submitGuestAnswer } from '@campus-ride/test-support/ride-checks';
-import {
-  createRideOnTrip,
-  getSmsLink,
-  OPERATOR_PHONE,
-  reportTestSos,
-  TRUSTED_CONTACT,
-} from '@campus-ride/test-support/safety';
+import { createRideOnTrip, OPERATOR_PHONE, reportTestSos, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
+import { getSmsLink } from '@campus-ride/test-support/sms';
 import { test } from '@campus-ride/test-support/sos-test';
 import { TEST_POOL_SIZE } from '@campus-ride/test-support/start-test-server';
 import { expect, onTestFinished } from 'vitest';

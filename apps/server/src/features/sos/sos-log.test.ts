@@ -2,14 +2,8 @@ import { getSosEventEndpoint, listSosEventsEndpoint } from '@campus-ride/domain/
 import { SECOND_MS } from '@campus-ride/domain/time/durations';
 import { advanceClock } from '@campus-ride/test-support/advance-clock';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
-import {
-  createRideOnTrip,
-  deliverQueuedSms,
-  fetchSosEvents,
-  reportTestSos,
-  startSmsOutage,
-  TRUSTED_CONTACT,
-} from '@campus-ride/test-support/safety';
+import { createRideOnTrip, fetchSosEvents, reportTestSos, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
+import { deliverQueuedSms, startSmsOutage } from '@campus-ride/test-support/sms';
 import { openUserSocket } from '@campus-ride/test-support/sockets';
 import { test } from '@campus-ride/test-support/sos-test';
 import { createTestRider } from '@campus-ride/test-support/users';

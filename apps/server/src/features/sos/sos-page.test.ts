@@ -21,14 +21,9 @@ import {
   declineTestInvite,
 } from '@campus-ride/test-support/groups';
 import { getLatestIncidentDetails } from '@campus-ride/test-support/incidents';
-import {
-  createRideOnTrip,
-  fetchPageHtml,
-  getSmsLink,
-  reportTestSos,
-  TRUSTED_CONTACT,
-} from '@campus-ride/test-support/safety';
+import { createRideOnTrip, fetchPageHtml, reportTestSos, TRUSTED_CONTACT } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
+import { getSmsLink } from '@campus-ride/test-support/sms';
 import { createTestRider } from '@campus-ride/test-support/users';
 import { expect } from 'vitest';
 

@@ -9,10 +9,10 @@ import { importTestCampus } from '@campus-ride/test-support/campus-variants';
 import type { TestApp } from '@campus-ride/test-support/create-test-app';
 import { acceptTestOffer, createTestDriver } from '@campus-ride/test-support/drivers';
 import { runOperatorCommand } from '@campus-ride/test-support/operator';
-import { listSmsTexts } from '@campus-ride/test-support/safety';
 import { SAMPLE_POSITIONS } from '@campus-ride/test-support/sample-positions';
 import { test } from '@campus-ride/test-support/server-test';
 import { setTestCapacity } from '@campus-ride/test-support/service-calendar';
+import { listSmsTexts } from '@campus-ride/test-support/sms';
 import { listTestAuditEntries } from '@campus-ride/test-support/staff';
 import {
   createTestStaffBooking,

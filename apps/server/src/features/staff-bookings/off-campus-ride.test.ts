@@ -14,8 +14,9 @@ import {
 import { driveTestCar, parkTestCar } from '@campus-ride/test-support/driving';
 import { listOfferedBookingIds } from '@campus-ride/test-support/offers';
 import { listRideCheckReasons } from '@campus-ride/test-support/ride-checks';
-import { fetchPageHtml, getSmsLink, listSmsTexts } from '@campus-ride/test-support/safety';
+import { fetchPageHtml } from '@campus-ride/test-support/safety';
 import { test } from '@campus-ride/test-support/server-test';
+import { getSmsLink, listSmsTexts } from '@campus-ride/test-support/sms';
 import { createTestStaffBooking, OFF_CAMPUS_PICKUP, TEST_PASSENGER } from '@campus-ride/test-support/staff-bookings';
 import { expect } from 'vitest';
 import { getBooking } from '../booking-records/queries.ts';
